@@ -1,0 +1,34 @@
+from http import HTTPStatus
+
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from portico.api.errors import build_error_response
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+
+
+class BodyLimitMiddleware:
+    """Starlette's body limit, with its plain-text 413 replaced by an error that names the limit.
+
+    An upload route raises the limit with its own `max_body_size`.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = RequestBodyLimitMiddleware(app, MAX_JSON_BODY_BYTES)
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_replaced = False
+
+        async def send_message(message: Message) -> None:
+            nonlocal is_replaced
+            if message.get("status") == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+                is_replaced = True
+                description = f"request body exceeds the limit of {scope[MAX_BODY_SIZE_SCOPE_KEY]} bytes"
+                await build_error_response(message["status"], "body_too_large", description)(
+                    scope, receive, send
+                )
+            elif not is_replaced:
+                await send(message)
+
+        await self._app(scope, receive, send_message)

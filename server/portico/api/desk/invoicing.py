@@ -1,0 +1,22 @@
+from fastapi import APIRouter
+
+from portico.api.dependencies import CurrentActor, Database
+from portico.api.idempotency import Idempotency
+from portico.schemas.invoices import InvoiceResponse
+from portico.schemas.invoicing import InvoicePreview, InvoicePreviewRequest, InvoiceRequest
+from portico.services import invoices, invoicing
+
+router = APIRouter(prefix="/invoices")
+
+
+@router.post("/preview")
+async def preview_invoice(body: InvoicePreviewRequest, actor: CurrentActor) -> InvoicePreview:
+    return invoicing.preview_invoice(body.lines, center=actor.center, today=actor.today)
+
+
+@router.post("", status_code=201)
+async def issue_invoice(
+    body: InvoiceRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> InvoiceResponse:
+    invoice = await invoicing.issue_invoice(db, request=body, center=actor.center, now=actor.now)
+    return idempotency.store_response(await invoices.describe_invoice(db, invoice=invoice))

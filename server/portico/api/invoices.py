@@ -1,0 +1,23 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path
+
+from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.schemas.invoices import InvoiceResponse, StatementPage
+from portico.services import invoices
+
+router = APIRouter(prefix="/invoices", tags=["Billing"])
+
+InvoiceId = Annotated[UUID, Path(alias="invoiceId")]
+
+
+@router.get("")
+async def get_statement(db: Database, actor: CurrentActor, cursor: Cursor = None) -> StatementPage:
+    return await invoices.get_statement(db, member_id=actor.member.id, cursor=cursor)
+
+
+@router.get("/{invoiceId}")
+async def get_invoice(invoice_id: InvoiceId, db: Database, actor: CurrentActor) -> InvoiceResponse:
+    invoice = await invoices.get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
+    return await invoices.describe_invoice(db, invoice=invoice)

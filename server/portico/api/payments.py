@@ -1,0 +1,52 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path, Query
+
+from portico.adapters.payment_gateway import ColorScheme
+from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.api.idempotency import Idempotency
+from portico.api.invoices import InvoiceId
+from portico.schemas.payments import CardFormResponse, CardPaymentRequest, PaymentResponse
+from portico.services import card_payments, payments
+
+router = APIRouter(tags=["Billing"])
+
+PaymentId = Annotated[UUID, Path(alias="paymentId")]
+
+
+@router.get("/invoices/{invoiceId}/card-form")
+async def get_card_form(
+    invoice_id: InvoiceId,
+    db: Database,
+    actor: CurrentActor,
+    runtime: CurrentRuntime,
+    color_scheme: Annotated[ColorScheme, Query(alias="colorScheme")] = "light",
+) -> CardFormResponse:
+    gateway = card_payments.get_gateway(runtime)
+    html = await card_payments.render_card_form(
+        db, gateway=gateway, actor=actor, invoice_id=invoice_id, color_scheme=color_scheme
+    )
+    return CardFormResponse(html=html)
+
+
+@router.post("/invoices/{invoiceId}/payments", status_code=202)
+async def start_payment(
+    invoice_id: InvoiceId,
+    body: CardPaymentRequest,
+    db: Database,
+    actor: CurrentActor,
+    runtime: CurrentRuntime,
+    idempotency: Idempotency,
+) -> PaymentResponse:
+    gateway = card_payments.get_gateway(runtime)
+    payment = await card_payments.start_payment(
+        db, gateway=gateway, actor=actor, invoice_id=invoice_id, request=body
+    )
+    return idempotency.store_response(PaymentResponse.model_validate(payment))
+
+
+@router.get("/payments/{paymentId}")
+async def get_payment(payment_id: PaymentId, db: Database, actor: CurrentActor) -> PaymentResponse:
+    payment = await payments.get_own_payment(db, member_id=actor.member.id, payment_id=payment_id)
+    return PaymentResponse.model_validate(payment)

@@ -1,0 +1,54 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+import socketio
+from fastapi import FastAPI
+
+from portico.adapters import Adapters
+from portico.adapters.events import SocketEventPublisher
+from portico.api.body_limit import BodyLimitMiddleware
+from portico.api.errors import register_error_handlers
+from portico.api.routes import register_routes
+from portico.core.settings import Settings
+from portico.jobs import create_scheduler
+from portico.realtime.connections import create_socket_server, register_connection_handler
+from portico.schemas.errors import ErrorResponse
+from portico.services.runtime import Runtime
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    scheduler = create_scheduler(app.state.runtime)
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    await app.state.runtime.close()
+
+
+def create_http_app() -> FastAPI:
+    """Create the HTTP routes without a runtime, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Portico",
+        version=version("portico"),
+        lifespan=lifespan,
+        # The interactive pages load their scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse}, "503": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    register_routes(app)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    socket_server = create_socket_server()
+    runtime = Runtime(settings, adapters, SocketEventPublisher(socket_server))
+    register_connection_handler(socket_server, runtime)
+    app = create_http_app()
+    app.state.runtime = runtime
+    app.mount("/socket.io", socketio.ASGIApp(socket_server, socketio_path=None))
+    return app

@@ -1,0 +1,79 @@
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import asynccontextmanager, contextmanager
+
+import asyncpg
+from sqlalchemy import func, make_url, select
+from sqlalchemy.exc import ArgumentError, IntegrityError
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+
+from portico.core.errors import PorticoError, StartupError
+
+POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 5
+AFTER_COMMIT_KEY = "after_commit_callbacks"
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
+        async_creator=lambda: asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_use_lifo=True,
+        hide_parameters=True,
+    )
+
+
+@asynccontextmanager
+async def open_connection(
+    database_url: str, database_name: str | None = None
+) -> AsyncIterator[asyncpg.Connection]:
+    """Connect for a command, to `database_name` if given. Raises StartupError, without the password."""
+    try:
+        address = make_url(database_url).set(query={}).render_as_string(hide_password=True)
+    except (ArgumentError, ValueError):
+        raise StartupError("DATABASE_URL must look like postgresql://user:password@host:5432/name") from None
+    try:
+        connection = await asyncpg.connect(
+            database_url, database=database_name, timeout=CONNECT_TIMEOUT_SECONDS
+        )
+    except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        reason = str(error) or type(error).__name__
+        raise StartupError(
+            f"Cannot connect to PostgreSQL at {address} ({reason}); check DATABASE_URL"
+        ) from None
+    try:
+        yield connection
+    finally:
+        await connection.close()
+
+
+@asynccontextmanager
+async def begin_transaction(session_factory: async_sessionmaker[AsyncSession]) -> AsyncIterator[AsyncSession]:
+    """Commit on exit, then call the after-commit callbacks. An exception rolls back and drops them."""
+    async with session_factory() as db:
+        yield db
+        await db.commit()
+    for callback in db.info.get(AFTER_COMMIT_KEY, []):
+        callback()
+
+
+def call_after_commit(db: AsyncSession, callback: Callable[[], None]) -> None:
+    db.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+async def acquire_advisory_lock(db: AsyncSession, lock_name: str) -> None:
+    """Serialize transactions on a name that has no row to lock. Released when the transaction ends."""
+    await db.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+
+
+@contextmanager
+def translate_violation(constraint_name: str, named_error: PorticoError) -> Iterator[None]:
+    """Raise `named_error` if a statement in the block violates `constraint_name`."""
+    try:
+        yield
+    except IntegrityError as error:
+        if getattr(error.driver_exception, "constraint_name", None) == constraint_name:
+            raise named_error from None
+        raise

@@ -1,0 +1,24 @@
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from portico.core.clock import get_system_time
+from portico.services import notification_delivery, reconciliation, retention
+from portico.services.runtime import Runtime
+
+# Every job is idempotent, and also runs at start-up.
+SCHEDULE = (
+    (notification_delivery.deliver_due_notifications, timedelta(seconds=15)),
+    (reconciliation.reconcile_payments, timedelta(seconds=15)),
+    (retention.delete_expired_records, timedelta(hours=1)),
+)
+
+
+def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+    # APScheduler's default skips a run that is more than one second late.
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval in SCHEDULE:
+        scheduler.add_job(
+            job, "interval", args=[runtime], seconds=interval.total_seconds(), next_run_time=get_system_time()
+        )
+    return scheduler

@@ -1,0 +1,39 @@
+from datetime import date, datetime
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import CheckConstraint, Numeric
+from sqlalchemy.orm import Mapped, mapped_column
+
+from portico.models.base import Base
+
+CENTER_ID = 1
+DEFAULT_PAYMENT_TERMS_DAYS = 14
+
+
+class Center(Base):
+    __tablename__ = "center"
+    __table_args__ = (CheckConstraint(f"id = {CENTER_ID}", name="single_row"),)
+
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False, default=CENTER_ID)
+    name: Mapped[str]
+    legal_address: Mapped[str | None]
+    tax_id: Mapped[str | None]
+    contact_email: Mapped[str | None]
+    contact_phone: Mapped[str | None]
+    time_zone: Mapped[str]
+    currency: Mapped[str]
+    tax_percent: Mapped[Decimal] = mapped_column(Numeric(6, 3))
+    payment_terms_days: Mapped[int] = mapped_column(default=DEFAULT_PAYMENT_TERMS_DAYS)
+    transfer_instructions: Mapped[str | None]
+    last_invoice_sequence: Mapped[int] = mapped_column(default=0)
+
+    @property
+    def zone(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
+
+    def get_date(self, instant: datetime) -> date:
+        return instant.astimezone(self.zone).date()
+
+    def get_month(self, instant: datetime) -> date:
+        return self.get_date(instant).replace(day=1)

@@ -1,0 +1,46 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, true
+from sqlalchemy.orm import Mapped, mapped_column
+
+from portico.models.base import Record
+
+UNIQUE_EMAIL_CONSTRAINT = "uq_members_email"
+
+
+class Role(StrEnum):
+    MEMBER = "member"
+    STAFF = "staff"
+
+
+class Member(Record):
+    __tablename__ = "members"
+    __table_args__ = (
+        Index(None, "sort_name", "id"),
+        Index(
+            "ix_members_search_text_trigram",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
+
+    email: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
+    company: Mapped[str]
+    title: Mapped[str | None]
+    bio: Mapped[str | None]
+    skills: Mapped[list[str]] = mapped_column(server_default="{}")
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"), index=True)
+    role: Mapped[Role]
+    listed: Mapped[bool] = mapped_column(server_default=true())
+    active: Mapped[bool] = mapped_column(server_default=true())
+    notifications_enabled: Mapped[bool] = mapped_column(server_default=true())
+    plan_id: Mapped[UUID | None] = mapped_column(ForeignKey("plans.id"))
+    # Normalized name, for alphabetical order.
+    sort_name: Mapped[str]
+    # Normalized name, company and skills.
+    search_text: Mapped[str]
+    created_at: Mapped[datetime]

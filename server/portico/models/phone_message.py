@@ -1,0 +1,24 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from portico.models.base import Record
+
+
+class PhoneMessage(Record):
+    __tablename__ = "phone_messages"
+    __table_args__ = (
+        Index(None, "member_id", "received_at", "id"),
+        Index(None, "received_at", "id"),
+        Index("ix_phone_messages_unread", "member_id", postgresql_where=text("NOT read")),
+    )
+
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    caller_name: Mapped[str]
+    caller_number: Mapped[str | None]
+    text: Mapped[str]
+    received_at: Mapped[datetime]
+    read: Mapped[bool] = mapped_column(default=False)
+    logged_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))

@@ -1,0 +1,17 @@
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, true
+from sqlalchemy.orm import Mapped, mapped_column
+
+from portico.models.base import Record
+
+
+class Room(Record):
+    __tablename__ = "rooms"
+    __table_args__ = (CheckConstraint("capacity > 0", name="positive_capacity"),)
+
+    name: Mapped[str]
+    capacity: Mapped[int]
+    amenities: Mapped[list[str]]
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"))
+    active: Mapped[bool] = mapped_column(server_default=true())

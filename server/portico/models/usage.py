@@ -1,0 +1,26 @@
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from portico.models.base import Record
+from portico.models.plan import ServiceCode
+
+
+class UsageEntry(Record):
+    __tablename__ = "usage_entries"
+    __table_args__ = (
+        CheckConstraint("quantity > 0", name="positive_quantity"),
+        Index(None, "member_id", "month", "service_code", postgresql_include=["quantity"]),
+    )
+
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    service_code: Mapped[ServiceCode]
+    quantity: Mapped[Decimal]
+    occurred_at: Mapped[datetime]
+    # The center's month of `occurred_at`; stored so that a change of time zone moves no billed usage.
+    month: Mapped[date]
+    # The record that caused the entry, such as a booking or a mail notice.
+    source_id: Mapped[UUID | None] = mapped_column(unique=True)

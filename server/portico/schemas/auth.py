@@ -1,0 +1,27 @@
+from pydantic import Field
+
+from portico.schemas.base import RequestSchema, ResponseSchema
+from portico.schemas.fields import EmailAddress, Text
+from portico.schemas.profile import ProfileResponse
+
+
+class CodeRequest(RequestSchema):
+    email: EmailAddress
+
+
+class CodeResponse(ResponseSchema):
+    resend_delay_seconds: int
+
+
+class VerifyRequest(RequestSchema):
+    email: EmailAddress
+    code: str = Field(pattern=r"^[0-9]{6}$")
+
+
+class GoogleSignInRequest(RequestSchema):
+    id_token: Text
+
+
+class SessionResponse(ResponseSchema):
+    token: str
+    member: ProfileResponse

@@ -1,0 +1,14 @@
+from portico.schemas.base import ResponseSchema
+from portico.schemas.bookings import BookingResponse
+from portico.schemas.fields import Instant, Money
+
+
+class DeskSummary(ResponseSchema):
+    waiting_mail_count: int
+    oldest_waiting_mail_at: Instant | None
+    call_count: int
+    unread_call_count: int
+    booking_count: int
+    next_booking: BookingResponse | None
+    overdue_invoice_count: int
+    overdue_amount: Money

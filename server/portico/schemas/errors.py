@@ -1,0 +1,14 @@
+from portico.schemas.base import ResponseSchema
+
+
+class FieldError(ResponseSchema):
+    # A dotted path into the request, such as "lines.0.unitPrice".
+    field: str
+    code: str
+    message: str
+
+
+class ErrorResponse(ResponseSchema):
+    code: str
+    message: str
+    field_errors: list[FieldError]

@@ -1,0 +1,69 @@
+"""Field types that request and response bodies share."""
+
+from contextvars import ContextVar
+from datetime import UTC, date, datetime
+from decimal import Decimal
+from typing import Annotated
+from zoneinfo import ZoneInfo
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BeforeValidator,
+    EmailStr,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
+
+MAX_NAME_LENGTH = 200
+MAX_TEXT_LENGTH = 4000
+MAX_QUANTITY = Decimal("99999.99")
+MAX_AMOUNT = Decimal("9999999.99")
+MIN_INSTANT = datetime(2000, 1, 1, tzinfo=UTC)
+MAX_INSTANT = datetime(2100, 1, 1, tzinfo=UTC)
+# PostgreSQL cannot store a NUL character.
+NO_NUL_PATTERN = r"^[^\x00]*$"
+
+# The center's time zone, set when a request or socket event is authenticated.
+response_time_zone: ContextVar[ZoneInfo] = ContextVar("response_time_zone")
+
+
+def convert_blank_to_none(text: str | None) -> str | None:
+    return text or None
+
+
+def convert_to_response_zone(instant: datetime) -> datetime:
+    return instant.astimezone(response_time_zone.get())
+
+
+# Request fields
+
+ShortText = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH, pattern=NO_NUL_PATTERN)
+]
+LongText = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_TEXT_LENGTH, pattern=NO_NUL_PATTERN)
+]
+Name = Annotated[ShortText, StringConstraints(min_length=1)]
+Text = Annotated[LongText, StringConstraints(min_length=1)]
+OptionalName = Annotated[ShortText | None, AfterValidator(convert_blank_to_none)]
+OptionalText = Annotated[LongText | None, AfterValidator(convert_blank_to_none)]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+QuantityInput = Annotated[Decimal, Field(gt=0, le=MAX_QUANTITY, decimal_places=2)]
+MoneyInput = Annotated[Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT, decimal_places=2)]
+InstantInput = Annotated[AwareDatetime, Field(ge=MIN_INSTANT, lt=MAX_INSTANT)]
+DateInput = Annotated[date, Field(ge=MIN_INSTANT.date(), lt=MAX_INSTANT.date())]
+MonthInput = Annotated[
+    DateInput,
+    BeforeValidator(lambda month: f"{month}-01"),
+    WithJsonSchema({"type": "string", "pattern": r"^20\d\d-(0[1-9]|1[0-2])$"}),
+]
+
+# Response fields
+
+Money = Annotated[Decimal, PlainSerializer(lambda amount: f"{amount:.2f}", return_type=str)]
+Quantity = Annotated[Decimal, PlainSerializer(float, return_type=float)]
+Month = Annotated[date, PlainSerializer(lambda month: f"{month:%Y-%m}", return_type=str)]
+Instant = Annotated[datetime, PlainSerializer(convert_to_response_zone)]

@@ -1,0 +1,18 @@
+from portico.schemas.bookings import BookingResponse
+from portico.schemas.center import CenterResponse
+from portico.schemas.fields import Month
+from portico.schemas.invoices import BalanceSummary
+from portico.schemas.profile import ProfileResponse
+from portico.schemas.usage import ServiceUsage
+
+
+class HomeResponse(BalanceSummary):
+    """Everything that the app needs at start-up."""
+
+    member: ProfileResponse
+    center: CenterResponse
+    next_booking: BookingResponse | None
+    unread_phone_message_count: int
+    unread_mail_notice_count: int
+    month: Month
+    top_services: list[ServiceUsage]

@@ -1,0 +1,45 @@
+from datetime import date
+from uuid import UUID
+
+from portico.models.invoice import InvoiceStatus
+from portico.schemas.base import Page, ResponseSchema
+from portico.schemas.fields import Money, Quantity
+from portico.schemas.invoice_lines import InvoiceLineResponse
+
+
+class InvoiceSummary(ResponseSchema):
+    id: UUID
+    number: str
+    period_start: date
+    period_end: date
+    due_date: date
+    currency: str
+    total: Money
+    paid_amount: Money
+    status: InvoiceStatus
+
+
+class InvoiceHeader(InvoiceSummary):
+    member_id: UUID
+    issued_at: date
+    tax_percent: Quantity
+    subtotal: Money
+    tax: Money
+    balance: Money
+
+
+class InvoiceResponse(InvoiceHeader):
+    lines: list[InvoiceLineResponse]
+    has_pending_payment: bool
+
+
+class BalanceSummary(ResponseSchema):
+    balance: Money
+    open_invoice_count: int
+    # The open invoice with the earliest due date.
+    next_due_invoice_id: UUID | None
+    next_due_date: date | None
+
+
+class StatementPage(Page[InvoiceSummary], BalanceSummary):
+    pass

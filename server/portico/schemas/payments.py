@@ -1,0 +1,30 @@
+from decimal import Decimal
+from uuid import UUID
+
+from pydantic import Field
+
+from portico.models.payment import PaymentStatus
+from portico.schemas.base import RequestSchema, ResponseSchema
+from portico.schemas.fields import Instant, Money, Text
+
+
+class CardFormResponse(ResponseSchema):
+    html: str
+
+
+class CardPaymentRequest(RequestSchema):
+    # The balance that the app showed; the request is refused if it has changed.
+    amount: Decimal = Field(gt=0, max_digits=18, decimal_places=2)
+    card_token: Text = Field(repr=False)
+
+
+class PaymentResponse(ResponseSchema):
+    id: UUID
+    invoice_id: UUID
+    amount: Money
+    currency: str
+    status: PaymentStatus
+    provider_payment_id: str | None
+    failure_reason: str | None
+    created_at: Instant
+    settled_at: Instant | None

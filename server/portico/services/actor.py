@@ -1,0 +1,28 @@
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID
+
+from portico.models.center import Center
+from portico.models.member import Member, Role
+
+
+@dataclass(frozen=True)
+class Actor:
+    """The signed-in member of one request or socket event, with the center and the time of the call."""
+
+    member: Member
+    session_id: UUID
+    center: Center
+    now: datetime
+
+    @property
+    def is_staff(self) -> bool:
+        return self.member.role == Role.STAFF
+
+    @property
+    def today(self) -> date:
+        return self.center.get_date(self.now)
+
+    @property
+    def current_month(self) -> date:
+        return self.center.get_month(self.now)

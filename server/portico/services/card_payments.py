@@ -1,0 +1,105 @@
+"""Starts card payments. The pending payment is committed before the gateway is called."""
+
+import asyncio
+import logging
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.adapters.payment_gateway import CardFormRequest, ChargeRequest, ColorScheme, PaymentGateway
+from portico.core.database import translate_violation
+from portico.core.errors import ConflictError
+from portico.models.invoice import Invoice
+from portico.models.payment import ONE_PENDING_CONSTRAINT, Payment, PaymentStatus
+from portico.schemas.payments import CardPaymentRequest
+from portico.services import events, invoices, settlement
+from portico.services.actor import Actor
+from portico.services.runtime import Runtime, start_after_commit
+
+CHARGE_TIMEOUT_SECONDS = 30
+
+logger = logging.getLogger(__name__)
+
+
+class CardsNotAcceptedError(ConflictError):
+    code = "cards_not_accepted"
+
+
+class InvoiceNotPayableError(ConflictError):
+    code = "invoice_not_payable"
+
+
+class BalanceChangedError(ConflictError):
+    code = "balance_changed"
+
+
+class PaymentPendingError(ConflictError):
+    code = "payment_pending"
+
+
+def get_gateway(runtime: Runtime) -> PaymentGateway:
+    if runtime.adapters.payment_gateway is None:
+        raise CardsNotAcceptedError("PAYMENT_GATEWAY is not set")
+    return runtime.adapters.payment_gateway
+
+
+def check_payable(invoice: Invoice) -> None:
+    if not invoice.is_open:
+        raise InvoiceNotPayableError(f"invoice_id={invoice.id} has status={invoice.status}")
+
+
+async def render_card_form(
+    db: AsyncSession, *, gateway: PaymentGateway, actor: Actor, invoice_id: UUID, color_scheme: ColorScheme
+) -> str:
+    invoice = await invoices.get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
+    check_payable(invoice)
+    request = CardFormRequest(
+        amount=invoice.balance,
+        currency=invoice.currency,
+        cardholder_name=actor.member.name,
+        color_scheme=color_scheme,
+    )
+    return await gateway.render_card_form(request)
+
+
+async def start_payment(
+    db: AsyncSession, *, gateway: PaymentGateway, actor: Actor, invoice_id: UUID, request: CardPaymentRequest
+) -> Payment:
+    invoice = await invoices.get_own_invoice(
+        db, member_id=actor.member.id, invoice_id=invoice_id, for_update=True
+    )
+    check_payable(invoice)
+    if request.amount != invoice.balance:
+        raise BalanceChangedError(f"amount={request.amount} differs from balance={invoice.balance}")
+    payment = Payment(
+        invoice_id=invoice.id,
+        amount=invoice.balance,
+        currency=invoice.currency,
+        status=PaymentStatus.PENDING,
+        created_at=actor.now,
+    )
+    db.add(payment)
+    conflict = PaymentPendingError(f"invoice_id={invoice.id} has a pending payment")
+    with translate_violation(ONE_PENDING_CONSTRAINT, conflict):
+        await db.flush()
+    charge_request = ChargeRequest(
+        invoice_id=invoice.id,
+        payment_id=payment.id,
+        amount=payment.amount,
+        currency=payment.currency,
+        card_token=request.card_token,
+    )
+    events.publish_change(db, "invoice", member_id=invoice.member_id)
+    start_after_commit(db, lambda runtime: run_charge(runtime, gateway, charge_request))
+    return payment
+
+
+async def run_charge(runtime: Runtime, gateway: PaymentGateway, request: ChargeRequest) -> None:
+    """Without an answer from the gateway, the payment stays pending for the reconciler."""
+    try:
+        charge = await asyncio.wait_for(gateway.create_charge(request), CHARGE_TIMEOUT_SECONDS)
+    except Exception as error:
+        # Only the type is logged: an adapter's message can quote the card token.
+        logger.warning("create_charge raised %s for payment_id=%s", type(error).__name__, request.payment_id)
+        return
+    await settlement.settle_payment(runtime, payment_id=request.payment_id, charge=charge)

@@ -1,0 +1,21 @@
+from datetime import timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.adapters import Adapters
+from portico.models.center import CENTER_ID, Center
+from portico.schemas.center import CenterDetails, CenterResponse
+from portico.services.actor import Actor
+
+
+async def get_center(db: AsyncSession) -> Center:
+    return await db.get_one(Center, CENTER_ID)
+
+
+def describe_center(actor: Actor, adapters: Adapters) -> CenterResponse:
+    utc_offset = actor.now.astimezone(actor.center.zone).utcoffset() or timedelta()
+    return CenterResponse(
+        **dict(CenterDetails.model_validate(actor.center)),
+        utc_offset_minutes=utc_offset // timedelta(minutes=1),
+        accepts_cards=adapters.payment_gateway is not None,
+    )

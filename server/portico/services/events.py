@@ -1,0 +1,34 @@
+"""Socket events, sent after the commit."""
+
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.services.runtime import start_after_commit
+
+CENTER_CHANNEL = "center"
+STAFF_CHANNEL = "staff"
+
+
+def get_member_channel(member_id: UUID) -> str:
+    return f"member:{member_id}"
+
+
+def get_session_channel(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def publish_event(
+    db: AsyncSession, name: str, payload: Mapping[str, object], *, channels: Sequence[str]
+) -> None:
+    start_after_commit(db, lambda runtime: runtime.publisher.publish_event(name, payload, channels))
+
+
+def publish_change(db: AsyncSession, resource: str, *, member_id: UUID) -> None:
+    """Send `<resource>:changed` to the member and to staff. It carries no data: the app refetches."""
+    publish_event(db, f"{resource}:changed", {}, channels=[get_member_channel(member_id), STAFF_CHANNEL])
+
+
+def disconnect_channel(db: AsyncSession, channel: str) -> None:
+    start_after_commit(db, lambda runtime: runtime.publisher.disconnect_channel(channel))

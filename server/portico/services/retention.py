@@ -1,0 +1,10 @@
+from portico.services import idempotency, sessions, sign_in_codes
+from portico.services.runtime import Runtime
+
+
+async def delete_expired_records(runtime: Runtime) -> None:
+    now = runtime.adapters.clock()
+    async with runtime.begin_transaction() as db:
+        await sessions.delete_expired_sessions(db, now=now)
+        await sign_in_codes.delete_old_codes(db, now=now)
+        await idempotency.delete_old_records(db, now=now)
