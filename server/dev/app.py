@@ -1,0 +1,33 @@
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.console_email import ConsoleEmailSender
+from dev.fake_gateway import FakePaymentGateway
+from dev.fake_google import FakeGoogleVerifier
+from portico.adapters import Adapters
+from portico.app import create_app
+from portico.core.clock import Clock
+from portico.core.settings import Settings
+
+DEV_SECRET_KEY = "dev-only-secret-key-for-disposable-databases"
+PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
+
+
+def build_dev_settings(database_url: str) -> Settings:
+    return Settings(database_url=database_url, secret_key=DEV_SECRET_KEY)
+
+
+def create_dev_app(database_url: str, clock: Clock) -> FastAPI:
+    email_sender = ConsoleEmailSender()
+    adapters = Adapters(
+        clock=clock,
+        email_sender=email_sender,
+        google_verifier=FakeGoogleVerifier(),
+        payment_gateway=FakePaymentGateway(),
+    )
+    app = create_app(build_dev_settings(database_url), adapters)
+    app.add_middleware(
+        CORSMiddleware, allow_origin_regex=PREVIEW_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
+    )
+    app.add_api_route("/dev/last-email", email_sender.get_last_body, include_in_schema=False)
+    return app

@@ -1,0 +1,28 @@
+"""A fictional center, dated from the day on which it is created."""
+
+from sqlalchemy import delete
+
+from dev.demo.billing import seed_invoices
+from dev.demo.bookings import seed_bookings
+from dev.demo.center import create_center
+from dev.demo.context import DemoContext
+from dev.demo.inbox import seed_inbox
+from dev.demo.members import seed_members
+from dev.demo.usage import seed_usage
+from portico.models.center import CENTER_ID, Center
+from portico.models.notification import Notification
+from portico.services.runtime import Runtime
+
+SEED_STEPS = (seed_members, seed_bookings, seed_inbox, seed_usage, seed_invoices)
+
+
+async def seed_demo_center(runtime: Runtime) -> None:
+    """Do nothing if the database already has a center."""
+    async with runtime.begin_transaction() as db:
+        if await db.get(Center, CENTER_ID):
+            return
+        context = DemoContext(db=db, center=await create_center(db), now=runtime.adapters.clock())
+        for seed_step in SEED_STEPS:
+            await seed_step(context)
+        # The steps replay history through the services; nobody should be notified of it now.
+        await db.execute(delete(Notification))

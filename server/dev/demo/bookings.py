@@ -1,0 +1,78 @@
+from datetime import timedelta
+from pathlib import Path
+
+from dev.demo.context import DemoContext
+from portico.models.member import Member
+from portico.models.room import Room
+from portico.schemas.bookings import BookingRequest
+from portico.services import bookings, photos
+
+PHOTO_DIRECTORY = Path(__file__).parent / "photos"
+ROOMS = (
+    ("Boardroom", 12, ["Screen", "Video calls"]),
+    ("Studio", 6, ["Whiteboard", "Daylight"]),
+    ("Huddle", 4, ["Screen", "Soundproof"]),
+    ("Lounge", 8, ["Sofas", "Coffee"]),
+)
+# Days from today, room, time range and title. The ranges do not overlap OTHER_RANGES.
+BUSY_MEMBER_BOOKINGS = (
+    (-34, "Boardroom", "14:00-16:00", "Board meeting"),
+    (-27, "Studio", "11:00-12:30", "Pricing workshop"),
+    (-20, "Boardroom", "14:00-16:00", "Investor update"),
+    (-7, "Boardroom", "14:00-16:00", "Annual planning"),
+    (-2, "Studio", "11:00-13:00", "Design review"),
+    (0, "Studio", "11:00-12:30", "Client kickoff"),
+    (2, "Huddle", "15:00-16:00", "Interview"),
+    (6, "Boardroom", "14:00-16:00", "Partner meeting"),
+)
+OTHER_RANGES = {
+    "Boardroom": ("09:00-10:00", "12:00-13:30", "16:30-17:30"),
+    "Studio": ("09:30-11:00", "15:00-17:00"),
+    "Huddle": ("10:00-10:30", "13:00-14:00", "17:00-18:00"),
+    "Lounge": ("08:30-09:30", "16:00-18:00"),
+}
+OTHER_TITLES = ("Team meeting", "Client call", "Workshop", "Interview", "Sales demo")
+OTHER_DAY_OFFSETS = range(-3, 8)
+OCCUPANCY = 0.6
+
+
+async def seed_bookings(context: DemoContext) -> None:
+    rooms_by_name = await create_rooms(context)
+    for day_offset, room_name, time_range, title in BUSY_MEMBER_BOOKINGS:
+        await create_booking(
+            context, context.busy_member, rooms_by_name[room_name], day_offset, time_range, title
+        )
+    for day_offset in OTHER_DAY_OFFSETS:
+        for room in rooms_by_name.values():
+            await create_other_bookings(context, room, day_offset)
+
+
+async def create_rooms(context: DemoContext) -> dict[str, Room]:
+    rooms_by_name = {}
+    for name, capacity, amenities in ROOMS:
+        photo_id = await photos.create_photo(context.db, content=read_photo(f"room-{name.lower()}.jpg"))
+        rooms_by_name[name] = Room(name=name, capacity=capacity, amenities=amenities, photo_id=photo_id)
+    context.db.add_all(rooms_by_name.values())
+    await context.db.flush()
+    return rooms_by_name
+
+
+def read_photo(file_name: str) -> bytes:
+    return (PHOTO_DIRECTORY / file_name).read_bytes()
+
+
+async def create_other_bookings(context: DemoContext, room: Room, day_offset: int) -> None:
+    for time_range in OTHER_RANGES[room.name]:
+        if day_offset == 0 or context.random.random() < OCCUPANCY:
+            member, title = context.random.choice(context.other_members), context.random.choice(OTHER_TITLES)
+            await create_booking(context, member, room, day_offset, time_range, title)
+
+
+async def create_booking(
+    context: DemoContext, member: Member, room: Room, day_offset: int, time_range: str, title: str
+) -> None:
+    day = context.today + timedelta(days=day_offset)
+    start, end = (context.get_instant(day, wall_time) for wall_time in time_range.split("-"))
+    actor = context.build_actor(member, min(context.now, start - timedelta(days=1)))
+    request = BookingRequest(room_id=room.id, start=start, end=end, title=title)
+    await bookings.create_booking(context.db, actor=actor, request=request)

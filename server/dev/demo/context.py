@@ -1,0 +1,56 @@
+from dataclasses import dataclass, field
+from datetime import date, datetime, time
+from random import Random
+from uuid import uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.models.center import Center
+from portico.models.member import Member
+from portico.services.actor import Actor
+
+BUSY_MEMBER_EMAIL = "ana@northlight.example"
+NEW_MEMBER_EMAIL = "noah@brightwell.example"
+STAFF_EMAIL = "rosa@harborpoint.example"
+HISTORY_MONTH_COUNT = 6
+
+
+@dataclass
+class DemoContext:
+    db: AsyncSession
+    center: Center
+    now: datetime
+    members_by_email: dict[str, Member] = field(default_factory=dict)
+    random: Random = field(default_factory=lambda: Random(7))
+
+    @property
+    def today(self) -> date:
+        return self.center.get_date(self.now)
+
+    @property
+    def current_month(self) -> date:
+        return self.center.get_month(self.now)
+
+    @property
+    def busy_member(self) -> Member:
+        return self.members_by_email[BUSY_MEMBER_EMAIL]
+
+    @property
+    def staff_member(self) -> Member:
+        return self.members_by_email[STAFF_EMAIL]
+
+    @property
+    def other_members(self) -> list[Member]:
+        """The members on a plan who are not demo logins."""
+        logins = (BUSY_MEMBER_EMAIL, NEW_MEMBER_EMAIL)
+        return [
+            member
+            for member in self.members_by_email.values()
+            if member.plan_id and member.email not in logins
+        ]
+
+    def get_instant(self, day: date, wall_time: str) -> datetime:
+        return datetime.combine(day, time.fromisoformat(wall_time), self.center.zone)
+
+    def build_actor(self, member: Member, now: datetime) -> Actor:
+        return Actor(member=member, session_id=uuid4(), center=self.center, now=now)

@@ -1,0 +1,35 @@
+import csv
+from pathlib import Path
+
+from dev.demo.center import create_plans
+from dev.demo.context import HISTORY_MONTH_COUNT, NEW_MEMBER_EMAIL, DemoContext
+from portico.core.dates import add_months
+from portico.models.member import Member, Role
+from portico.services import members, plan_terms
+
+MEMBERS_CSV = (Path(__file__).parent / "members.csv").read_text(encoding="utf-8")
+
+
+async def seed_members(context: DemoContext) -> None:
+    plans_by_name = await create_plans(context.db)
+    opened_at = context.get_instant(add_months(context.current_month, 1 - HISTORY_MONTH_COUNT), "00:00")
+    for row in csv.DictReader(MEMBERS_CSV.splitlines()):
+        member = Member(
+            email=row["email"],
+            name=row["name"],
+            company=row["company"],
+            title=row["title"] or None,
+            bio=row["bio"] or None,
+            skills=row["skills"].split(";") if row["skills"] else [],
+            role=Role(row["role"]),
+            created_at=context.now if row["email"] == NEW_MEMBER_EMAIL else opened_at,
+        )
+        members.update_search_columns(member)
+        context.db.add(member)
+        await context.db.flush()
+        if row["plan"]:
+            start_month = context.center.get_month(member.created_at)
+            await plan_terms.assign_plan(
+                context.db, member=member, plan=plans_by_name[row["plan"]], start_month=start_month
+            )
+        context.members_by_email[member.email] = member

@@ -1,0 +1,64 @@
+import pytest
+import socketio
+
+from portico.models.session import MemberSession
+from portico.services import retention
+
+
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer malformed"}])
+async def test_request_without_valid_token_is_refused(anonymous_client, headers):
+    response = await anonymous_client.get("/me", headers=headers)
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+
+
+async def test_sign_out_revokes_token(member_client):
+    await member_client.delete("/auth/session")
+
+    assert (await member_client.get("/me")).status_code == 401
+
+
+async def test_sign_out_keeps_other_sessions(member_client, create_client, member):
+    second_client = await create_client(member)
+
+    await member_client.delete("/auth/session")
+
+    assert (await second_client.get("/me")).status_code == 200
+
+
+@pytest.mark.parametrize(("age_days", "expected_status"), [(89, 200), (90, 401)])
+async def test_session_lasts_ninety_days(member_client, clock, age_days, expected_status):
+    clock.advance_time(days=age_days)
+
+    assert (await member_client.get("/me")).status_code == expected_status
+
+
+async def test_inactive_member_is_refused(member_client, member, factory):
+    await factory.update_record(member, active=False)
+
+    assert (await member_client.get("/me")).status_code == 401
+
+
+async def test_retention_job_deletes_only_expired_sessions(runtime, factory, member, staff, clock):
+    await factory.create_token(member)
+    clock.advance_time(days=90)
+    await factory.create_token(staff)
+
+    await retention.delete_expired_records(runtime)
+
+    assert [session.member_id for session in await factory.list_records(MemberSession)] == [staff.id]
+
+
+@pytest.mark.parametrize("token", [None, 7, "malformed"])
+async def test_socket_handshake_without_valid_token_is_refused(connect_socket, token):
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        await connect_socket(token)
+
+
+async def test_sign_out_closes_socket(anonymous_client, connect_socket, factory, member):
+    token = await factory.create_token(member)
+    socket = await connect_socket(token)
+
+    await anonymous_client.delete("/auth/session", headers={"Authorization": f"Bearer {token}"})
+
+    assert await socket.wait_for_event("disconnect") == "server disconnect"

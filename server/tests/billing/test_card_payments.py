@@ -1,0 +1,89 @@
+import asyncio
+from decimal import Decimal
+
+from dev.fake_gateway import DECLINED_TOKEN
+from portico.models.invoice import InvoiceStatus
+from portico.models.payment import Payment
+
+
+async def test_payment_is_accepted_as_pending(pay_invoice):
+    response = await pay_invoice()
+
+    assert (response.status_code, response.json()["status"]) == (202, "pending")
+
+
+async def test_approved_charge_pays_invoice(pay_invoice, fetch_invoice):
+    await pay_invoice()
+
+    invoice = await fetch_invoice()
+    assert (invoice["status"], invoice["paidAmount"], invoice["balance"]) == ("paid", "150.80", "0.00")
+
+
+async def test_declined_payment_has_reason(member_client, pay_invoice):
+    payment_id = (await pay_invoice(DECLINED_TOKEN)).json()["id"]
+
+    payment = (await member_client.get(f"/payments/{payment_id}")).json()
+
+    assert (payment["status"], payment["failureReason"]) == ("failed", "Insufficient funds")
+
+
+async def test_declined_payment_leaves_invoice_unpaid(pay_invoice, fetch_invoice):
+    await pay_invoice(DECLINED_TOKEN)
+
+    assert (await fetch_invoice())["status"] == "unpaid"
+
+
+async def test_retry_after_decline_pays_invoice(pay_invoice, fetch_invoice):
+    await pay_invoice(DECLINED_TOKEN)
+
+    await pay_invoice()
+
+    assert (await fetch_invoice())["status"] == "paid"
+
+
+async def test_concurrent_payments_charge_once(pay_invoice, gateway):
+    responses = await asyncio.gather(*(pay_invoice() for _ in range(10)))
+
+    assert sorted(response.status_code for response in responses) == [202] + [409] * 9
+    assert len(gateway.charge_requests) == 1
+
+
+async def test_changed_balance_conflicts(pay_invoice, invoice, factory):
+    await factory.update_record(invoice, paid_amount=Decimal(50))
+
+    assert (await pay_invoice()).json()["code"] == "balance_changed"
+
+
+async def test_void_invoice_is_not_charged(pay_invoice, invoice, factory, gateway):
+    await factory.update_record(invoice, status=InvoiceStatus.VOID)
+
+    response = await pay_invoice()
+
+    assert (response.status_code, gateway.charge_requests) == (409, [])
+
+
+async def test_payment_without_gateway_conflicts(pay_invoice, runtime):
+    runtime.adapters.payment_gateway = None
+
+    assert (await pay_invoice()).json()["code"] == "cards_not_accepted"
+
+
+async def test_opening_card_form_creates_no_payment(member_client, invoice, factory):
+    (await member_client.get(f"/invoices/{invoice.id}/card-form")).raise_for_status()
+
+    assert await factory.list_records(Payment) == []
+
+
+async def test_card_form_escapes_member_name(member_client, member, invoice, factory):
+    await factory.update_record(member, name='Ana "<b>"')
+
+    response = await member_client.get(f"/invoices/{invoice.id}/card-form")
+
+    assert "Ana &quot;&lt;b&gt;&quot;" in response.json()["html"]
+
+
+async def test_payment_of_another_member_is_not_found(pay_invoice, create_client, factory):
+    payment_id = (await pay_invoice()).json()["id"]
+    other_client = await create_client(await factory.create_member())
+
+    assert (await other_client.get(f"/payments/{payment_id}")).status_code == 404

@@ -1,0 +1,158 @@
+"""Each test gets an empty center in America/New_York with 16% tax, at 2027-01-20 12:00 center time."""
+
+import asyncio
+import socket
+from uuid import uuid4
+
+import httpx
+import pytest
+import uvicorn
+from hypothesis import settings as hypothesis_settings
+
+from dev import databases
+from dev.app import build_dev_settings
+from dev.demo.center import create_center
+from dev.fake_google import FakeGoogleVerifier
+from portico.adapters import Adapters
+from portico.app import create_app
+from portico.migrations import load_metadata
+from portico.models.member import Role
+from tests.support.factory import Factory
+from tests.support.fakes import FakeClock, FakeEmailSender
+from tests.support.gateway import FakeUnreliableGateway
+from tests.support.sockets import SocketClient
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+TABLES = load_metadata().sorted_tables
+
+
+def build_adapters():
+    return Adapters(
+        clock=FakeClock(),
+        email_sender=FakeEmailSender(),
+        google_verifier=FakeGoogleVerifier(),
+        payment_gateway=FakeUnreliableGateway(),
+    )
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    url = databases.get_database_url(f"portico_test_{uuid4().hex[:12]}")
+    await databases.prepare_database(url)
+    yield url
+    await databases.drop_database(url)
+
+
+@pytest.fixture(scope="session")
+async def app(database_url):
+    app = create_app(build_dev_settings(database_url), build_adapters())
+    yield app
+    await app.state.runtime.close()
+
+
+@pytest.fixture(scope="session")
+async def server_url(app):
+    """Serve `app` on loopback without its lifespan, so that no scheduled job runs."""
+    listener = socket.create_server(("127.0.0.1", 0))
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_level="warning"))
+    task = asyncio.create_task(server.serve([listener]))
+    yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+    server.should_exit = True
+    await task
+
+
+@pytest.fixture
+async def runtime(app):
+    runtime = app.state.runtime
+    runtime.adapters = build_adapters()
+    yield runtime
+    await runtime.tasks.stop_tasks()
+    async with runtime.begin_transaction() as db:
+        for table in reversed(TABLES):
+            await db.execute(table.delete())
+
+
+@pytest.fixture
+def clock(runtime):
+    return runtime.adapters.clock
+
+
+@pytest.fixture
+def email_sender(runtime):
+    return runtime.adapters.email_sender
+
+
+@pytest.fixture
+def gateway(runtime):
+    return runtime.adapters.payment_gateway
+
+
+@pytest.fixture
+async def factory(runtime):
+    async with runtime.begin_transaction() as db:
+        return Factory(runtime, await create_center(db))
+
+
+@pytest.fixture
+def create_client(app, runtime, factory):
+    """Create a client whose requests return once their after-commit tasks have finished."""
+
+    async def wait_for_tasks(_response):
+        await runtime.tasks.wait_until_idle()
+
+    async def create_client(member=None):
+        return httpx.AsyncClient(
+            transport=httpx.ASGITransport(app),
+            base_url="http://portico.test",
+            headers={"Authorization": f"Bearer {await factory.create_token(member)}"} if member else {},
+            event_hooks={"response": [wait_for_tasks]},
+        )
+
+    return create_client
+
+
+@pytest.fixture
+async def connect_socket(server_url, runtime):
+    sockets = []
+
+    async def connect_socket(token):
+        socket_client = SocketClient()
+        sockets.append(socket_client)
+        await socket_client.client.connect(
+            server_url, auth={"token": token}, transports=["websocket"], wait_timeout=10
+        )
+        return socket_client
+
+    yield connect_socket
+    for socket_client in sockets:
+        await socket_client.client.disconnect()
+
+
+@pytest.fixture
+async def member(factory):
+    plan = await factory.create_plan()
+    return await factory.create_member(
+        email="ana@example.com", name="Ana Díaz", company="Northlight", plan=plan
+    )
+
+
+@pytest.fixture
+async def staff(factory):
+    return await factory.create_member(name="Rosa Marín", company="Harbor Point", role=Role.STAFF)
+
+
+@pytest.fixture
+async def anonymous_client(create_client):
+    return await create_client()
+
+
+@pytest.fixture
+async def member_client(create_client, member):
+    return await create_client(member)
+
+
+@pytest.fixture
+async def staff_client(create_client, staff):
+    return await create_client(staff)

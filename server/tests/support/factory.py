@@ -1,0 +1,105 @@
+from decimal import Decimal
+from uuid import uuid4
+
+from sqlalchemy import select, update
+
+from dev.demo.center import build_allowances
+from portico.models.member import Member, Role
+from portico.models.plan import Plan, ServiceCode
+from portico.models.room import Room
+from portico.schemas.bookings import BookingRequest
+from portico.schemas.invoicing import InvoiceRequest
+from portico.services import bookings, invoicing, members, plan_terms, sessions, usage
+from portico.services.actor import Actor
+from tests.support.requests import build_booking_request, build_invoice_request
+
+
+class Factory:
+    """Creates committed records, through the services where a rule applies."""
+
+    def __init__(self, runtime, center):
+        self.runtime = runtime
+        self.center = center
+
+    @property
+    def now(self):
+        return self.runtime.adapters.clock()
+
+    def build_actor(self, member):
+        return Actor(member=member, session_id=uuid4(), center=self.center, now=self.now)
+
+    async def insert_record(self, record):
+        async with self.runtime.begin_transaction() as db:
+            db.add(record)
+        return record
+
+    async def update_record(self, record, **values):
+        model = type(record)
+        async with self.runtime.begin_transaction() as db:
+            await db.execute(update(model).where(model.id == record.id).values(**values))
+
+    async def list_records(self, model):
+        async with self.runtime.begin_transaction() as db:
+            return (await db.scalars(select(model))).all()
+
+    async def create_plan(self, *, name="Private Office", monthly_fee="470.00", room_hours=10):
+        allowances = build_allowances((room_hours, 200, 20, 4))
+        return await self.insert_record(
+            Plan(name=name, monthly_fee=Decimal(monthly_fee), allowances=allowances)
+        )
+
+    async def create_member(self, *, plan=None, **overrides):
+        defaults = {
+            "email": f"{uuid4().hex}@example.com",
+            "name": "Maya Okafor",
+            "company": "Fieldnote",
+            "skills": [],
+            "role": Role.MEMBER,
+            "created_at": self.now,
+        }
+        member = Member(**defaults | overrides)
+        members.update_search_columns(member)
+        async with self.runtime.begin_transaction() as db:
+            db.add(member)
+            await db.flush()
+            if plan:
+                await plan_terms.assign_plan(
+                    db, member=member, plan=plan, start_month=self.center.get_month(self.now)
+                )
+        return member
+
+    async def create_token(self, member):
+        secret_key = self.runtime.settings.secret_key
+        async with self.runtime.begin_transaction() as db:
+            session = await sessions.create_session(
+                db, email=member.email, secret_key=secret_key, now=self.now
+            )
+        return session.token
+
+    async def create_room(self, **overrides):
+        return await self.insert_record(
+            Room(**{"name": "Studio", "capacity": 6, "amenities": ["Screen"]} | overrides)
+        )
+
+    async def create_booking(self, *, room=None, member=None, **time_range):
+        request = BookingRequest(**build_booking_request(room or await self.create_room(), **time_range))
+        actor = self.build_actor(member or await self.create_member())
+        async with self.runtime.begin_transaction() as db:
+            return await bookings.create_booking(db, actor=actor, request=request)
+
+    async def create_invoice(self, member, **overrides):
+        request = InvoiceRequest(**build_invoice_request(member, **overrides))
+        async with self.runtime.begin_transaction() as db:
+            return await invoicing.issue_invoice(db, request=request, center=self.center, now=self.now)
+
+    async def create_usage_entry(self, member, service_code, quantity):
+        async with self.runtime.begin_transaction() as db:
+            return usage.add_entry(
+                db,
+                center=self.center,
+                member_id=member.id,
+                service_code=ServiceCode(service_code),
+                quantity=Decimal(quantity),
+                occurred_at=self.now,
+                source_id=None,
+            )

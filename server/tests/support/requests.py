@@ -1,0 +1,41 @@
+"""Builders of request bodies."""
+
+from dev.fake_gateway import APPROVED_TOKEN
+from tests.support.times import TOMORROW, build_instant
+
+
+def build_range(*, day=TOMORROW, start="10:00", end="11:00"):
+    return {"start": build_instant(day, start).isoformat(), "end": build_instant(day, end).isoformat()}
+
+
+def build_booking_request(room, **time_range):
+    return {"roomId": str(room.id), "title": "Planning", **build_range(**time_range)}
+
+
+def build_lines(lines):
+    return [
+        {"description": "Desk rent", "quantity": quantity, "unitPrice": price} for quantity, price in lines
+    ]
+
+
+def build_invoice_request(member, lines=(("2", "50.00"), ("1", "30.00")), **overrides):
+    """The default lines total 150.80 with tax."""
+    return {
+        "memberId": str(member.id),
+        "periodStart": "2027-01-01",
+        "periodEnd": "2027-01-31",
+        "lines": build_lines(lines),
+        **overrides,
+    }
+
+
+def build_payment_request(invoice, card_token=APPROVED_TOKEN):
+    return {"amount": str(invoice.balance), "cardToken": card_token}
+
+
+def build_call_request(member, **overrides):
+    return {"memberId": str(member.id), "callerName": "Marcus Webb", "text": "Please call back.", **overrides}
+
+
+def build_mail_request(member, **overrides):
+    return {"memberId": str(member.id), "type": "package", "sender": "Fenwick Print", **overrides}

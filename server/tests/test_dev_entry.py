@@ -1,0 +1,45 @@
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from dev import databases
+from dev.demo import seed_demo_center
+from portico.core.database import open_connection
+from portico.core.errors import StartupError
+from portico.models.invoice import Invoice, InvoiceStatus
+from tests.support.smtp import find_free_port
+
+
+@pytest.fixture
+async def foreign_database_url():
+    database_url = databases.get_database_url(f"portico_test_{uuid4().hex[:12]}")
+    await databases.create_database(database_url)
+    async with open_connection(database_url) as connection:
+        await connection.execute("CREATE TABLE customers (id int)")
+        yield database_url
+        await connection.execute("DROP TABLE customers")
+    await databases.drop_database(database_url)
+
+
+@pytest.mark.parametrize("operation", [databases.prepare_database, databases.drop_database])
+async def test_database_with_foreign_data_is_refused(foreign_database_url, operation):
+    with pytest.raises(StartupError, match="did not create"):
+        await operation(foreign_database_url)
+
+
+async def test_unreachable_server_error_names_address_without_password():
+    address = f"127.0.0.1:{find_free_port()}/portico"
+
+    with pytest.raises(StartupError, match=rf"portico:\*\*\*@{address}.*DATABASE_URL"):
+        await databases.prepare_database(f"postgresql://portico:hunter2@{address}")
+
+
+@pytest.mark.parametrize("instant", ["2027-03-01T00:05:00-05:00", "2027-12-31T23:55:00-05:00"])
+async def test_demo_center_has_invoices_in_every_status(runtime, clock, instant):
+    clock.set_time(instant)
+
+    await seed_demo_center(runtime)
+
+    async with runtime.begin_transaction() as db:
+        assert set(await db.scalars(select(Invoice.status))) == set(InvoiceStatus)
