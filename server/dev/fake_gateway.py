@@ -20,9 +20,7 @@ class FakePaymentGateway:
         self._charges: dict[UUID, asyncio.Task[Charge]] = {}
 
     async def render_card_form(self, request: CardFormRequest) -> str:
-        return CARD_FORM.substitute(
-            color_scheme=request.color_scheme, cardholder_name=html.escape(request.cardholder_name)
-        )
+        return CARD_FORM.substitute(cardholder_name=html.escape(request.cardholder_name))
 
     async def create_charge(self, request: ChargeRequest) -> Charge:
         if request.payment_id not in self._charges:

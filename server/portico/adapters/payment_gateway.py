@@ -5,15 +5,12 @@ from decimal import Decimal
 from typing import Literal, Protocol
 from uuid import UUID
 
-ColorScheme = Literal["light", "dark"]
-
 
 @dataclass(frozen=True)
 class CardFormRequest:
     amount: Decimal
     currency: str
     cardholder_name: str
-    color_scheme: ColorScheme
 
 
 @dataclass(frozen=True)

@@ -1,9 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path
 
-from portico.adapters.payment_gateway import ColorScheme
 from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
 from portico.api.idempotency import Idempotency
 from portico.api.invoices import InvoiceId
@@ -21,12 +20,9 @@ async def get_card_form(
     db: Database,
     actor: CurrentActor,
     runtime: CurrentRuntime,
-    color_scheme: Annotated[ColorScheme, Query(alias="colorScheme")] = "light",
 ) -> CardFormResponse:
     gateway = card_payments.get_gateway(runtime)
-    html = await card_payments.render_card_form(
-        db, gateway=gateway, actor=actor, invoice_id=invoice_id, color_scheme=color_scheme
-    )
+    html = await card_payments.render_card_form(db, gateway=gateway, actor=actor, invoice_id=invoice_id)
     return CardFormResponse(html=html)
 
 

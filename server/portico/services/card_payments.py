@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.adapters.payment_gateway import CardFormRequest, ChargeRequest, ColorScheme, PaymentGateway
+from portico.adapters.payment_gateway import CardFormRequest, ChargeRequest, PaymentGateway
 from portico.core.database import translate_violation
 from portico.core.errors import ConflictError
 from portico.models.invoice import Invoice
@@ -49,7 +49,7 @@ def check_payable(invoice: Invoice) -> None:
 
 
 async def render_card_form(
-    db: AsyncSession, *, gateway: PaymentGateway, actor: Actor, invoice_id: UUID, color_scheme: ColorScheme
+    db: AsyncSession, *, gateway: PaymentGateway, actor: Actor, invoice_id: UUID
 ) -> str:
     invoice = await invoices.get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
     check_payable(invoice)
@@ -57,7 +57,6 @@ async def render_card_form(
         amount=invoice.balance,
         currency=invoice.currency,
         cardholder_name=actor.member.name,
-        color_scheme=color_scheme,
     )
     return await gateway.render_card_form(request)
 
