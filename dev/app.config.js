@@ -1,0 +1,6 @@
+const releaseConfig = require('../app.config');
+
+module.exports = {
+  ...releaseConfig,
+  platforms: [...releaseConfig.platforms, 'web'],
+};

@@ -1,0 +1,80 @@
+// `npm run dev`: starts the dev server, then gives the terminal to Metro. Arguments go to the server.
+const { spawn } = require('node:child_process');
+const { setTimeout: sleep } = require('node:timers/promises');
+const {
+  EXPO_CLI_PATH,
+  EXPO_ENVIRONMENT,
+} = require('../scripts/expoEnvironment');
+const { spawnServerModule } = require('../scripts/serverEnvironment');
+const demoLogins = require('./demoLogins.json');
+const testCards = require('./testCards.json');
+
+const METRO_PORT = Number(process.env.DEV_PORT ?? 8081);
+const API_PORT = METRO_PORT + 1;
+const HEALTH_POLL_INTERVAL_MS = 250;
+
+const childProcesses = [];
+
+function stopProcesses(exitCode) {
+  childProcesses.forEach(childProcess => childProcess.kill());
+  process.exit(exitCode);
+}
+
+function superviseProcess(childProcess) {
+  childProcesses.push(childProcess);
+  childProcess.on('exit', exitCode => stopProcesses(exitCode ?? 0));
+}
+
+function isServerHealthy() {
+  return fetch(`http://127.0.0.1:${API_PORT}/health`).then(
+    response => response.ok,
+    () => false,
+  );
+}
+
+function printInstructions() {
+  const logins = demoLogins.map(
+    ({ email, description }) => `  ${email.padEnd(28)}${description}`,
+  );
+  console.log(`
+Preview  http://localhost:${METRO_PORT}
+API      http://localhost:${API_PORT}
+
+Demo logins (tap "Continue with Google", or ask for a code, which prints here):
+${logins.join('\n')}
+
+Test cards (any expiry and security code):
+  ${testCards.approved}         Approved
+  ${testCards.declined}         Declined
+  ${testCards.slow}         Approved after 40 s
+`);
+}
+
+async function main() {
+  process.on('SIGINT', () => stopProcesses(0));
+  process.on('SIGTERM', () => stopProcesses(0));
+
+  const serverArguments = ['--port', API_PORT, ...process.argv.slice(2)];
+  superviseProcess(
+    spawnServerModule('dev', serverArguments, ['ignore', 'inherit', 'inherit']),
+  );
+  while (!(await isServerHealthy())) await sleep(HEALTH_POLL_INTERVAL_MS);
+
+  printInstructions();
+  const metroArguments = [
+    EXPO_CLI_PATH,
+    'start',
+    __dirname,
+    '--go',
+    '--port',
+    METRO_PORT,
+  ];
+  superviseProcess(
+    spawn(process.execPath, metroArguments, {
+      env: EXPO_ENVIRONMENT,
+      stdio: 'inherit',
+    }),
+  );
+}
+
+main();

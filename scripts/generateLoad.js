@@ -1,0 +1,51 @@
+// Runs one load phase of the benchmark: options on stdin, results on stdout, both as JSON.
+const { json } = require('node:stream/consumers');
+const autocannon = require('autocannon');
+
+const STOP_CHECK_INTERVAL_MS = 50;
+
+async function generateLoad({
+  url,
+  requests,
+  connectionCount,
+  seconds,
+  isRepeatable,
+}) {
+  // autocannon's own histogram rounds to whole milliseconds.
+  const latenciesMs = [];
+  const failures = new Set();
+  let requestIndex = 0;
+  let lastResponseTime;
+
+  const run = autocannon({
+    url,
+    connections: connectionCount,
+    duration: seconds,
+    sampleInt: STOP_CHECK_INTERVAL_MS,
+    maxOverallRequests: isRepeatable ? undefined : requests.length,
+    requests: [
+      {
+        setupRequest: defaults => ({
+          ...defaults,
+          ...requests[requestIndex++ % requests.length],
+        }),
+      },
+    ],
+  });
+  const startTime = performance.now();
+  run.on('reqError', error => failures.add(error.message));
+  run.on('response', (_client, statusCode, _byteCount, latencyMs) => {
+    latenciesMs.push(latencyMs);
+    lastResponseTime = performance.now();
+    if (statusCode >= 300) failures.add(`status ${statusCode}`);
+  });
+  await run;
+
+  const requestsPerSecond =
+    (latenciesMs.length * 1000) / (lastResponseTime - startTime);
+  return { latenciesMs, requestsPerSecond, failures: [...failures] };
+}
+
+json(process.stdin)
+  .then(generateLoad)
+  .then(result => process.stdout.write(JSON.stringify(result)));

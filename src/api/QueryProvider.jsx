@@ -1,0 +1,27 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+import { useSessionStore } from '../stores/sessionStore';
+import { createPersistOptions, createQueryClient } from './queryCache';
+
+/** Mounted once per session. A response that arrives after sign-out reaches a discarded client. */
+export default function QueryProvider({ memberId, children }) {
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(memberId));
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe(session => {
+        if (session.memberId !== memberId) queryClient.clear();
+      }),
+    [memberId, queryClient],
+  );
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import { AUTH_MESSAGES } from './auth';
+import { BILLING_MESSAGES } from './billing';
+import { BOOKING_MESSAGES } from './booking';
+import { INVOICING_MESSAGES } from './invoicing';
+import { MEMBER_MESSAGES } from './members';
+
+const MESSAGES_BY_CODE = {
+  unreachable:
+    "We can't reach the center. Check your connection and try again.",
+  timeout: 'The center took too long to answer. Try again.',
+  not_found: 'This is no longer available.',
+  forbidden: 'Only reception staff can do this.',
+  validation_failed: "Some details aren't valid. Check them and try again.",
+  body_too_large: "That's too large to send.",
+  ...AUTH_MESSAGES,
+  ...BILLING_MESSAGES,
+  ...BOOKING_MESSAGES,
+  ...INVOICING_MESSAGES,
+  ...MEMBER_MESSAGES,
+};
+
+/** Returns the user's words for an API error. */
+export function getErrorMessage(error) {
+  return MESSAGES_BY_CODE[error.code] ?? 'Something went wrong. Try again.';
+}
+
+export function getFieldErrorMessage(fieldError) {
+  return MESSAGES_BY_CODE[fieldError.code] ?? "This doesn't look right";
+}

@@ -1,0 +1,31 @@
+import { useApiQuery } from './requestHooks';
+
+/** @import { Query } from './requestHooks' */
+/** @import { CenterResponse, HomeResponse, ProfileResponse } from './schema' */
+
+export const HOME_KEY = ['home'];
+
+// The navigator keeps this query mounted, and the socket listener refreshes it on connecting.
+const HOME_QUERY = {
+  queryKey: HOME_KEY,
+  request: { url: '/home' },
+  refetchOnMount: false,
+};
+
+/** @returns {Query<HomeResponse>} */
+export function useHome() {
+  return useApiQuery(HOME_QUERY);
+}
+
+/**
+ * Always defined in a signed-in screen, because the navigator waits for this query.
+ * @returns {CenterResponse}
+ */
+export function useCenter() {
+  return useApiQuery({ ...HOME_QUERY, select: home => home.center }).data;
+}
+
+/** @returns {ProfileResponse} */
+export function useCurrentMember() {
+  return useApiQuery({ ...HOME_QUERY, select: home => home.member }).data;
+}

@@ -1,0 +1,22 @@
+import { useApiQuery, usePagedQuery } from './requestHooks';
+
+/** @import { PagedQuery, Query } from './requestHooks' */
+/** @import { InvoiceResponse, StatementPage } from './schema' */
+
+export const INVOICES_KEY = ['invoices'];
+
+/** @returns {PagedQuery<StatementPage>} */
+export function useStatement() {
+  return usePagedQuery({
+    queryKey: [...INVOICES_KEY, 'statement'],
+    request: { url: '/invoices' },
+  });
+}
+
+/** @returns {Query<InvoiceResponse>} */
+export function useInvoice(invoiceId) {
+  return useApiQuery({
+    queryKey: [...INVOICES_KEY, invoiceId],
+    request: { url: `/invoices/${invoiceId}` },
+  });
+}

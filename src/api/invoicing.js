@@ -1,0 +1,27 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { INVOICES_KEY } from './invoices';
+import { TRANSIENT_QUERY, useApiMutation, useApiQuery } from './requestHooks';
+
+/** @import { Mutation, Query } from './requestHooks' */
+/** @import { InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse } from './schema' */
+
+/**
+ * @param {InvoicePreviewRequest} data
+ * @returns {Query<InvoicePreview>}
+ */
+export function useInvoicePreview(data) {
+  return useApiQuery({
+    queryKey: ['invoice-preview', data],
+    request: { method: 'POST', url: '/desk/invoices/preview', data },
+    placeholderData: keepPreviousData,
+    ...TRANSIENT_QUERY,
+  });
+}
+
+/** @returns {Mutation<InvoiceResponse, InvoiceRequest>} */
+export function useIssueInvoice() {
+  return useApiMutation({
+    buildRequest: data => ({ method: 'POST', url: '/desk/invoices', data }),
+    invalidatedKeys: [INVOICES_KEY],
+  });
+}

@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { useSessionStore } from '../stores/sessionStore';
+
+const STORAGE_KEY = 'portico.queryCache';
+// Increment when a cached response changes shape; a cache of another version is discarded.
+const CACHE_VERSION = 1;
+const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 30_000;
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { staleTime: STALE_TIME_MS, gcTime: MAX_AGE_MS, retry: false },
+      // An action fails at once while offline; it is never queued and sent later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function createPersistOptions(memberId) {
+  const storage = {
+    getItem: key => AsyncStorage.getItem(key),
+    removeItem: key => AsyncStorage.removeItem(key),
+    // Writes are throttled, so one can come due after sign-out.
+    setItem: async (key, value) => {
+      if (memberId && memberId === useSessionStore.getState().memberId)
+        await AsyncStorage.setItem(key, value);
+    },
+  };
+  return {
+    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY }),
+    buster: `${CACHE_VERSION}:${memberId}`,
+    maxAge: MAX_AGE_MS,
+    dehydrateOptions: { shouldDehydrateQuery },
+  };
+}
+
+// Unlike the default, keeps a query whose last refresh failed.
+function shouldDehydrateQuery(query) {
+  return query.state.data !== undefined && !query.meta?.isTransient;
+}
+
+export function deletePersistedCache() {
+  return AsyncStorage.removeItem(STORAGE_KEY);
+}

@@ -1,0 +1,52 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useEffect, useState } from 'react';
+import { useSendCode } from '../../api/auth';
+import Button from '../ui/Button';
+import Footnote from '../ui/Footnote';
+import { showErrorToast, showSuccessToast } from '../ui/Toast';
+
+const TICK_INTERVAL_MS = 1000;
+
+export default function ResendCodeButton({ email, delaySeconds, onResent }) {
+  const sendCode = useSendCode();
+  const [remainingSeconds, setRemainingSeconds] = useState(delaySeconds);
+  const isWaiting = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    // Counts toward a deadline, because timers stop while the user is in the mail app.
+    const deadline = Date.now() + delaySeconds * 1000;
+    const timer = setInterval(
+      () => setRemainingSeconds(Math.round((deadline - Date.now()) / 1000)),
+      TICK_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [delaySeconds, isWaiting]);
+
+  function handleSent() {
+    setRemainingSeconds(delaySeconds);
+    showSuccessToast('We sent you a new code');
+    onResent();
+  }
+
+  if (isWaiting)
+    return (
+      <Footnote icon={Timer}>
+        Send a new code in 0:{String(remainingSeconds).padStart(2, '0')}
+      </Footnote>
+    );
+  return (
+    <Button
+      title="Send a new code"
+      variant="text"
+      compact
+      loading={sendCode.isPending}
+      onPress={() =>
+        sendCode.mutate(
+          { email },
+          { onSuccess: handleSent, onError: showErrorToast },
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Path, Rect, Svg } from 'react-native-svg';
+import { useTheme } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
+import Column from '../ui/Column';
+import GradientSurface from '../ui/GradientSurface';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+const WINDOW_HEIGHT_SHARE = 0.46;
+
+export default function SignInHero() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <GradientSurface
+      style={[
+        styles.hero,
+        {
+          paddingTop: insets.top + spacing.xl,
+          minHeight: height * WINDOW_HEIGHT_SHARE,
+        },
+      ]}
+      motifStyle={styles.motif}
+    >
+      <Row>
+        <Svg width={sizes.logo} height={sizes.logo} viewBox="0 0 36 36">
+          <Rect width={36} height={36} rx={10} fill={colors.onGradient} />
+          <Path
+            d="M9 28V17a9 9 0 0 1 18 0v11h-5V17a4 4 0 0 0-8 0v11Z"
+            fill={colors.brand}
+          />
+        </Svg>
+        <Text variant="heading" color="onGradient">
+          Portico
+        </Text>
+      </Row>
+      <Column gap="sm">
+        <Text
+          role="heading"
+          variant="display"
+          color="onGradient"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {'Your business center,\nin your pocket'}
+        </Text>
+        <Text color="onGradient">Invoices, rooms, calls and mail.</Text>
+      </Column>
+    </GradientSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+    marginBottom: spacing.field,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+    borderRadius: 0,
+    borderBottomLeftRadius: radii.hero,
+    borderBottomRightRadius: radii.hero,
+  },
+  motif: { width: '82%' },
+});

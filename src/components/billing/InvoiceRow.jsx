@@ -1,0 +1,33 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { formatDate, formatPeriodName } from '../../lib/dates';
+import { isInvoiceOpen } from '../../lib/invoices';
+import { formatMoney } from '../../lib/money';
+import Column from '../ui/Column';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import Text from '../ui/Text';
+import InvoiceStatusBadge from './InvoiceStatusBadge';
+
+export default function InvoiceRow({ invoice, onPress }) {
+  return (
+    <ListRow
+      leading={
+        <IconTile
+          icon={FileText}
+          tone={isInvoiceOpen(invoice) ? 'primary' : 'neutral'}
+        />
+      }
+      title={formatPeriodName(invoice)}
+      subtitle={`${invoice.number} · Due ${formatDate(invoice.dueDate)}`}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <Text variant="rowTitle">
+            {formatMoney(invoice.total, invoice.currency)}
+          </Text>
+          <InvoiceStatusBadge status={invoice.status} />
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { formatDate, formatPeriodDates } from '../../lib/dates';
+import { isInvoiceOpen } from '../../lib/invoices';
+import { createStyleHook } from '../../theme';
+import { sizes, spacing } from '../../theme/metrics';
+import Amount from '../ui/Amount';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import Divider from '../ui/Divider';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import InvoiceStatusBadge from './InvoiceStatusBadge';
+
+export default function InvoiceSummaryCard({ invoice }) {
+  const styles = useStyles();
+  const isOpen = isInvoiceOpen(invoice);
+  const dates = {
+    Period: formatPeriodDates(invoice),
+    Issued: formatDate(invoice.issuedAt),
+    Due: formatDate(invoice.dueDate),
+  };
+  return (
+    <Card>
+      <Column gap="xxs">
+        <Row justify="space-between">
+          <Text variant="section" color="textMuted">
+            {isOpen ? 'Amount due' : 'Amount'}
+          </Text>
+          <InvoiceStatusBadge status={invoice.status} />
+        </Row>
+        <Amount
+          amount={isOpen ? invoice.balance : invoice.total}
+          currency={invoice.currency}
+        />
+      </Column>
+      <Divider />
+      <Row wrap>
+        {Object.entries(dates).map(([label, value], index) => (
+          <Column
+            key={label}
+            style={[styles.date, index > 0 && styles.dividedDate]}
+          >
+            <Text variant="caption" color="textMuted">
+              {label}
+            </Text>
+            <Text variant="label">{value}</Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  date: { flexGrow: 1 },
+  dividedDate: {
+    paddingLeft: spacing.card,
+    borderLeftWidth: sizes.border,
+    borderLeftColor: colors.divider,
+  },
+}));

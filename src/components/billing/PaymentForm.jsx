@@ -1,0 +1,87 @@
+import * as Haptics from 'expo-haptics';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatPeriodName } from '../../lib/dates';
+import { isInvoiceOpen } from '../../lib/invoices';
+import { formatMoney } from '../../lib/money';
+import { joinDetails } from '../../lib/text';
+import { spacing } from '../../theme/metrics';
+import Amount from '../ui/Amount';
+import Callout from '../ui/Callout';
+import Column from '../ui/Column';
+import EmptyState from '../ui/EmptyState';
+import ErrorCallout from '../ui/ErrorCallout';
+import Footnote from '../ui/Footnote';
+import CardForm from './CardForm';
+import PendingPaymentCallout from './PendingPaymentCallout';
+import { useCardPayment } from './useCardPayment';
+
+function describeDecline(failureReason) {
+  const reason = failureReason?.replace(/\.$/, '') ?? 'The bank gave no reason';
+  return `${reason}. You weren't charged.`;
+}
+
+export default function PaymentForm({ invoice, onPaid }) {
+  const { payment, error, isCharging, isConfirming, chargeCard } =
+    useCardPayment(invoice);
+  const isDeclined = payment?.status === 'failed';
+  const isPaid = payment?.status === 'succeeded';
+  const handlePaid = useEffectEvent(() => {
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    onPaid(payment);
+  });
+
+  useEffect(() => {
+    if (isPaid) handlePaid();
+  }, [isPaid]);
+
+  if (!isInvoiceOpen(invoice) && !isCharging && !isPaid) {
+    return (
+      <EmptyState
+        icon={CircleCheck}
+        title="Nothing to pay"
+        message={`${invoice.number} is ${invoice.status}.`}
+      />
+    );
+  }
+  return (
+    <>
+      <Column gap="sm" align="center" style={styles.heading}>
+        <Footnote>
+          {joinDetails(invoice.number, formatPeriodName(invoice))}
+        </Footnote>
+        <Amount amount={invoice.balance} currency={invoice.currency} />
+      </Column>
+      {isDeclined && (
+        <Callout
+          tone="error"
+          title="Your card was declined"
+          message={describeDecline(payment.failureReason)}
+        />
+      )}
+      {isConfirming && !isDeclined ? (
+        <PendingPaymentCallout />
+      ) : (
+        <ErrorCallout error={error} />
+      )}
+      <CardForm
+        invoiceId={invoice.id}
+        buttonTitle={
+          isDeclined
+            ? 'Try again'
+            : `Pay ${formatMoney(invoice.balance, invoice.currency)}`
+        }
+        isCharging={isCharging}
+        disabled={isConfirming}
+        onToken={chargeCard}
+      />
+      <Footnote icon={Lock}>The center never sees your card number.</Footnote>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: spacing.md },
+});

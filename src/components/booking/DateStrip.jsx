@@ -1,0 +1,108 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useToday } from '../../hooks/useCenterTime';
+import { countDaysBetween, formatDate, shiftDate } from '../../lib/dates';
+import { createStyleHook } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
+import CalendarSheet from '../ui/CalendarSheet';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+/** Returns how many day tiles fit beside the calendar button. */
+function useDayCount() {
+  const { width } = useWindowDimensions();
+  return (
+    Math.floor(
+      (width - 2 * spacing.gutter + spacing.label) /
+        (sizes.touchTarget + spacing.label),
+    ) - 1
+  );
+}
+
+/** Shows the page of days, counted from today, that contains `date`. */
+export default function DateStrip({ date, maxDate, onChange }) {
+  const styles = useStyles();
+  const today = useToday();
+  const dayCount = useDayCount();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const firstDayOffset =
+    Math.floor(countDaysBetween(today, date) / dayCount) * dayCount;
+  const days = Array.from({ length: dayCount }, (_, index) =>
+    shiftDate(today, firstDayOffset + index),
+  );
+
+  return (
+    <Row gap="label" align="stretch">
+      {days.map(day => (
+        <DayTile
+          key={day}
+          day={day}
+          isSelected={day === date}
+          disabled={day > maxDate}
+          onPress={() => onChange(day)}
+        />
+      ))}
+      <Touchable
+        aria-label="Choose a date"
+        onPress={() => setIsCalendarOpen(true)}
+        style={[styles.tile, styles.calendarTile]}
+      >
+        <Icon icon={Calendar} color="primary" />
+      </Touchable>
+      <CalendarSheet
+        title="Choose a date"
+        visible={isCalendarOpen}
+        date={date}
+        minDate={today}
+        maxDate={maxDate}
+        onChange={onChange}
+        onClose={() => setIsCalendarOpen(false)}
+      />
+    </Row>
+  );
+}
+
+function DayTile({ day, isSelected, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={formatDate(day, 'EEEE, MMMM d')}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+      {...props}
+    >
+      <Text
+        variant="micro"
+        color={isSelected ? 'onPrimary' : 'textMuted'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {formatDate(day, 'EEE')}
+      </Text>
+      <Text
+        variant="heading"
+        color={isSelected ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {formatDate(day, 'd')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  selectedTile: { backgroundColor: colors.primary },
+  calendarTile: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,49 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDeskMembers } from '../../api/deskMembers';
+import { spacing } from '../../theme/metrics';
+import QueryList from '../layout/QueryList';
+import Avatar from '../ui/Avatar';
+import EmptyState from '../ui/EmptyState';
+import ListRow from '../ui/ListRow';
+import SearchField from '../ui/SearchField';
+
+export default function MemberSearch({ onSelect }) {
+  const [searchText, setSearchText] = useState('');
+  const membersQuery = useDeskMembers(searchText);
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          placeholder="Name or company"
+          autoFocus
+          onSearch={setSearchText}
+        />
+      </View>
+      <QueryList
+        query={membersQuery}
+        renderItem={member => (
+          <ListRow
+            leading={<Avatar member={member} />}
+            title={member.name}
+            subtitle={member.company}
+            trailing={null}
+            onPress={() => onSelect(member)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={SearchX}
+            title="Nobody found"
+            message="Try part of a name or company."
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

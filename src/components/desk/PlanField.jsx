@@ -1,0 +1,32 @@
+import { useCenter } from '../../api/home';
+import { usePlans } from '../../api/plans';
+import { formatMoney } from '../../lib/money';
+import RefreshError from '../layout/RefreshError';
+import SelectField from '../ui/SelectField';
+
+const NO_PLAN_OPTION = {
+  value: null,
+  title: 'No plan',
+  subtitle: 'Usage is counted, not charged',
+};
+
+/** The `planId` value of a Desk form. */
+export default function PlanField() {
+  const { currency } = useCenter();
+  const plansQuery = usePlans();
+  const planOptions = (plansQuery.data?.items ?? []).map(plan => ({
+    value: plan.id,
+    title: plan.name,
+    subtitle: `${formatMoney(plan.monthlyFee, currency)} a month`,
+  }));
+  return (
+    <>
+      <SelectField
+        name="planId"
+        label="Plan"
+        options={[...planOptions, NO_PLAN_OPTION]}
+      />
+      <RefreshError query={plansQuery} title="We couldn't load the plans" />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Package from 'lucide-react-native/icons/package';
+import Phone from 'lucide-react-native/icons/phone';
+import { useCenter } from '../../api/home';
+import { useToday } from '../../hooks/useCenterTime';
+import { formatDayDistance, formatTime } from '../../lib/dates';
+import { formatMoney } from '../../lib/money';
+import { formatCount } from '../../lib/text';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+
+export default function TodayCard({ summary }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { currency } = useCenter();
+  const {
+    oldestWaitingMailAt,
+    unreadCallCount,
+    nextBooking,
+    overdueInvoiceCount,
+  } = summary;
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon={Package} tone="warning" />}
+        title={`${formatCount(summary.waitingMailCount, 'mail item')} waiting`}
+        subtitle={
+          oldestWaitingMailAt
+            ? `Oldest arrived ${formatDayDistance(oldestWaitingMailAt, today)}`
+            : 'Nothing to hand over'
+        }
+        onPress={() => navigation.navigate('MailLog')}
+      />
+      <ListRow
+        leading={<IconTile icon={Phone} tone="info" />}
+        title={`${formatCount(summary.callCount, 'call')} logged`}
+        subtitle={
+          unreadCallCount > 0
+            ? `${unreadCallCount} not read yet`
+            : 'None unread'
+        }
+      />
+      <ListRow
+        leading={<IconTile icon={CalendarDays} tone="success" />}
+        title={formatCount(summary.bookingCount, 'booking')}
+        subtitle={
+          nextBooking
+            ? `Next: ${nextBooking.room.name} at ${formatTime(nextBooking.start)}`
+            : 'None still to start'
+        }
+      />
+      <ListRow
+        leading={
+          <IconTile
+            icon={CircleAlert}
+            tone={overdueInvoiceCount > 0 ? 'error' : 'neutral'}
+          />
+        }
+        title={formatCount(overdueInvoiceCount, 'overdue invoice')}
+        subtitle={`${formatMoney(summary.overdueAmount, currency)} to collect`}
+      />
+    </RowGroup>
+  );
+}

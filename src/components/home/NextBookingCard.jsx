@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useToday } from '../../hooks/useCenterTime';
+import { formatDayAndTimeRange } from '../../lib/dates';
+import { joinDetails } from '../../lib/text';
+import RoomPhoto from '../booking/RoomPhoto';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import Icon from '../ui/Icon';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
+import Text from '../ui/Text';
+
+export default function NextBookingCard({ booking }) {
+  const navigation = useNavigation();
+  const today = useToday();
+
+  if (!booking) {
+    return (
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={CalendarPlus} />}
+          title="No upcoming bookings"
+          subtitle="Find a room for your next meeting"
+          onPress={() => navigation.navigate('Book')}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <Card onPress={() => navigation.navigate('MyBookings')}>
+      <Row gap="md">
+        <RoomPhoto room={booking.room} variant="thumbnail" />
+        <Column fill>
+          <Text variant="section" color="primary">
+            Next booking
+          </Text>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {booking.title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(
+              formatDayAndTimeRange(booking, today),
+              booking.room.name,
+            )}
+          </Text>
+        </Column>
+        <Icon icon={ChevronRight} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { formatTime } from '../../lib/dates';
+import { createStyleHook } from '../../theme';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import Column from '../ui/Column';
+import IconTile from '../ui/IconTile';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+/** `notice` is a phone message or a mail notice. A read one loses its tone, weight and dot. */
+export default function InboxRow({
+  notice,
+  icon,
+  tone,
+  title,
+  onPress,
+  children,
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <IconTile icon={icon} tone={notice.read ? 'neutral' : tone} />
+      <Column fill gap="xxs">
+        <Row gap="label">
+          <Text
+            variant="rowTitle"
+            weight={notice.read ? 'medium' : 'bold'}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatTime(notice.receivedAt)}
+          </Text>
+          {!notice.read && (
+            <View role="img" aria-label="Unread" style={styles.dot} />
+          )}
+        </Row>
+        {children}
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.md,
+  },
+  title: { flex: 1 },
+  dot: {
+    width: sizes.dot,
+    height: sizes.dot,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import { usePhoneMessages } from '../../api/phoneMessages';
+import { useToday } from '../../hooks/useCenterTime';
+import { formatRelativeDay } from '../../lib/dates';
+import QueryList from '../layout/QueryList';
+import EmptyState from '../ui/EmptyState';
+import Text from '../ui/Text';
+import InboxRow from './InboxRow';
+
+export default function PhoneMessageList() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const messagesQuery = usePhoneMessages();
+  return (
+    <QueryList
+      query={messagesQuery}
+      getSectionTitle={message => formatRelativeDay(message.receivedAt, today)}
+      renderItem={message => (
+        <InboxRow
+          notice={message}
+          icon={PhoneIncoming}
+          tone="info"
+          title={message.callerName}
+          onPress={() =>
+            navigation.navigate('PhoneMessage', { messageId: message.id })
+          }
+        >
+          {message.callerNumber && (
+            <Text variant="caption" color="textMuted">
+              {message.callerNumber}
+            </Text>
+          )}
+          <Text
+            variant="label"
+            weight="regular"
+            color={message.read ? 'textMuted' : 'text'}
+            numberOfLines={2}
+          >
+            {message.text}
+          </Text>
+        </InboxRow>
+      )}
+      emptyState={
+        <EmptyState
+          icon={PhoneIncoming}
+          title="No messages"
+          message="When reception takes a call for you, you'll find it here."
+        />
+      }
+    />
+  );
+}

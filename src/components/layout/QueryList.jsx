@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useTheme } from '../../theme';
+import { spacing } from '../../theme/metrics';
+import ListCell from './ListCell';
+import QueryContent from './QueryContent';
+import RefreshError from './RefreshError';
+import { useContentPadding } from './ScrollContent';
+
+/**
+ * A FlashList with every state of a query whose data has `items`: loading, error, empty, refresh and
+ * paging. Consecutive items with the same `getSectionTitle(item)` share one card, unless `separateCards`
+ * says that each item draws its own.
+ */
+export default function QueryList({
+  query,
+  renderItem,
+  getSectionTitle,
+  separateCards = false,
+  header,
+  emptyState,
+  skeleton,
+}) {
+  const { colors } = useTheme();
+  const padding = useContentPadding();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  if (!query.data?.items.length) {
+    return (
+      <QueryContent query={query} skeleton={skeleton}>
+        {() => (
+          <>
+            {header}
+            {emptyState}
+          </>
+        )}
+      </QueryContent>
+    );
+  }
+
+  function fetchNextPage() {
+    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlashList
+      data={buildCells(query.data.items, getSectionTitle)}
+      keyExtractor={cell => cell.item.id}
+      renderItem={({ item: cell }) => (
+        <ListCell {...cell} isSeparateCard={separateCards}>
+          {renderItem(cell.item)}
+        </ListCell>
+      )}
+      ListHeaderComponent={
+        <View style={(header || query.isRefetchError) && styles.header}>
+          {query.isRefetchError && <RefreshError query={query} />}
+          {header}
+        </View>
+      }
+      ListFooterComponent={
+        <View>
+          {query.isFetchingNextPage && (
+            <ActivityIndicator
+              aria-label="Loading more"
+              color={colors.primary}
+            />
+          )}
+          {query.isFetchNextPageError && (
+            <RefreshError query={query} title="We couldn't load more" />
+          )}
+        </View>
+      }
+      onEndReached={fetchNextPage}
+      refreshControl={refreshControl}
+      // The default would keep a new first item out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={padding}
+    />
+  );
+}
+
+function buildCells(items, getSectionTitle) {
+  const titles = items.map(item => getSectionTitle?.(item) ?? null);
+  return items.map((item, index) => ({
+    item,
+    sectionTitle: titles[index],
+    isFirst: titles[index] !== titles[index - 1],
+    isLast: titles[index] !== titles[index + 1],
+  }));
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});

@@ -1,0 +1,24 @@
+import { useIsOnline } from '../../stores/connectivityStore';
+import Button from '../ui/Button';
+import ErrorCallout from '../ui/ErrorCallout';
+
+/** Reports a failed query beside content that stays on screen. Offline, the banner does that. */
+export default function RefreshError({
+  query,
+  title = "We couldn't refresh this",
+}) {
+  const isOnline = useIsOnline();
+  return (
+    <ErrorCallout error={isOnline && query.error} title={title}>
+      <Button
+        title="Retry"
+        variant="outline"
+        compact
+        loading={query.isError && query.isFetching}
+        onPress={
+          query.isFetchNextPageError ? query.fetchNextPage : query.refetch
+        }
+      />
+    </ErrorCallout>
+  );
+}

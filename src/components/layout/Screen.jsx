@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../../stores/connectivityStore';
+import { createStyleHook } from '../../theme';
+import { sizes, spacing } from '../../theme/metrics';
+import OfflineBanner from './OfflineBanner';
+
+/**
+ * The frame of every signed-in screen. `header` stays above the scrolling children, and `footer`
+ * stays above the keyboard and the home indicator.
+ */
+export default function Screen({ header, footer, style, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  return (
+    <View style={[styles.screen, style]}>
+      {!isOnline && <OfflineBanner />}
+      {header && <View style={styles.header}>{header}</View>}
+      {children}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={[
+              styles.footer,
+              { paddingBottom: insets.bottom + spacing.md },
+            ]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  footer: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../../theme/metrics';
+
+// Keeps the focused field and its error clear of a one-button footer.
+const KEYBOARD_CLEARANCE = sizes.button + 2 * spacing.xl;
+
+/** Returns the padding of a screen's scrolling content. */
+export function useContentPadding() {
+  const insets = useSafeAreaInsets();
+  return {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: insets.bottom + spacing.gutter,
+  };
+}
+
+/** A screen's scrolling area. `gap` names the spacing between its children; `hero` precedes them, edge to edge. */
+export default function ScrollContent({
+  gap = 'md',
+  hero,
+  children,
+  ...props
+}) {
+  const padding = useContentPadding();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    >
+      {hero}
+      <View style={[styles.content, padding, { gap: spacing[gap] }]}>
+        {children}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

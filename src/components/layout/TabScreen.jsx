@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COMPACT_FONT_SCALE, sizes } from '../../theme/metrics';
+import Column from '../ui/Column';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import Screen from './Screen';
+
+/** A tab's root: a large title with one `action`, then an optional fixed `header`. */
+export default function TabScreen({
+  overline,
+  title,
+  action,
+  header,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const titleRow = (
+    <Row style={styles.titleRow}>
+      <Column fill>
+        {overline && (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {overline}
+          </Text>
+        )}
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {title}
+        </Text>
+      </Column>
+      {action}
+    </Row>
+  );
+  return (
+    <Screen
+      style={{ paddingTop: insets.top }}
+      header={
+        <>
+          {titleRow}
+          {header}
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { minHeight: sizes.button },
+});

@@ -1,0 +1,21 @@
+import { formatMoney } from '../../lib/money';
+import { COMPACT_FONT_SCALE } from '../../theme/metrics';
+import Text from './Text';
+
+const MAX_FULL_SIZE_LENGTH = 10;
+
+/** A screen's main amount, which shrinks to stay on one line. */
+export default function Amount({ amount, currency, ...props }) {
+  const text = formatMoney(amount, currency);
+  return (
+    <Text
+      variant={text.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'amount'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      {...props}
+    >
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,56 @@
+import { ScrollView } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { createStyleHook } from '../../theme';
+import { radii, spacing } from '../../theme/metrics';
+import Button from './Button';
+import Column from './Column';
+import ErrorCallout from './ErrorCallout';
+import Text from './Text';
+
+/** Asks before a destructive action. Open while mounted. `confirmButton` holds a Button's props. */
+export default function ConfirmDialog({
+  title,
+  message,
+  error,
+  confirmButton,
+  dismissTitle,
+  onDismiss,
+}) {
+  const styles = useStyles();
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        contentContainerStyle={styles.dialog}
+      >
+        <ScrollView role="alertdialog" contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textMuted">{message}</Text>
+          <ErrorCallout error={error} />
+          <Column gap="sm" style={styles.actions}>
+            <Button variant="danger" {...confirmButton} />
+            <Button
+              variant="outline"
+              title={dismissTitle}
+              onPress={onDismiss}
+            />
+          </Column>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  dialog: {
+    maxHeight: '90%',
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.lg },
+  actions: { marginTop: spacing.md },
+}));

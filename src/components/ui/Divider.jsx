@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import { sizes, spacing } from '../../theme/metrics';
+
+export default function Divider({ inset = false, style }) {
+  const styles = useStyles();
+  return <View style={[styles.divider, inset && styles.inset, style]} />;
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  divider: { height: sizes.border, backgroundColor: colors.divider },
+  inset: { marginHorizontal: spacing.card },
+}));

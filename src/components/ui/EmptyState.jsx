@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import Button from './Button';
+import Column from './Column';
+import IconHeading from './IconHeading';
+
+/** Takes IconHeading's props. `action` holds the props of an optional Button. */
+export default function EmptyState({ action, ...headingProps }) {
+  return (
+    <Column gap="sm" align="center" style={styles.container}>
+      <IconHeading {...headingProps} />
+      {action && <Button variant="tonal" {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xl,
+  },
+});

@@ -1,0 +1,37 @@
+import Column from './Column';
+import Text from './Text';
+
+/** Puts a label above a control, and its error or hint below. */
+export default function Field({
+  label,
+  optional = false,
+  hint,
+  error,
+  children,
+}) {
+  return (
+    <Column gap="label">
+      {label && (
+        <Text variant="label">
+          {label}
+          {optional && (
+            <Text variant="label" weight="regular" color="textMuted">
+              {' (optional)'}
+            </Text>
+          )}
+        </Text>
+      )}
+      {children}
+      {error && (
+        <Text role="alert" aria-live="polite" variant="caption" color="error">
+          {error.message}
+        </Text>
+      )}
+      {!error && hint && (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,43 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { MAX_NAME_LENGTH } from '../../lib/validation';
+import IconButton from './IconButton';
+import Input from './Input';
+
+/** Holds its own text, so a keystroke re-renders nothing else. `onSearch` is called after a pause. */
+export default function SearchField({ placeholder, onSearch, ...inputProps }) {
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+
+  useEffect(() => {
+    onSearch(searchText);
+  }, [onSearch, searchText]);
+
+  return (
+    <Input
+      role="searchbox"
+      aria-label={placeholder}
+      placeholder={placeholder}
+      icon={Search}
+      value={text}
+      onChangeText={setText}
+      maxLength={MAX_NAME_LENGTH}
+      returnKeyType="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        text !== '' && (
+          <IconButton
+            icon={X}
+            label="Clear search"
+            color="textMuted"
+            onPress={() => setText('')}
+          />
+        )
+      }
+      {...inputProps}
+    />
+  );
+}

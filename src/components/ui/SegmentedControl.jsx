@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
+import CountBadge from './CountBadge';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** `options` are `{ value, label, count? }`. */
+export default function SegmentedControl({ options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? 'onPrimary' : 'textMuted'}
+              align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {option.label}
+            </Text>
+            <CountBadge count={option.count} variant="tonal" />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  track: {
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  segment: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.label,
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.input,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

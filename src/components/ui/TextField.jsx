@@ -1,0 +1,46 @@
+import { useController, useFormContext } from 'react-hook-form';
+import Field from './Field';
+import Input from './Input';
+
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  placeholder: 'name@company.com',
+};
+
+/** A form's text input. The return key moves to the field named `nextField`. */
+export default function TextField({
+  name,
+  label,
+  optional,
+  hint,
+  nextField,
+  ...inputProps
+}) {
+  const { setFocus } = useFormContext();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ name });
+  const returnKeyProps = nextField && {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(nextField),
+  };
+
+  return (
+    <Field label={label} optional={optional} hint={hint} error={error}>
+      <Input
+        ref={ref}
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        hasError={Boolean(error)}
+        {...returnKeyProps}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

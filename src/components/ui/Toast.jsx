@@ -1,0 +1,60 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage from 'react-native-toast-message';
+import { getErrorMessage } from '../../api/errorMessages';
+import { createStyleHook } from '../../theme';
+import { radii, spacing } from '../../theme/metrics';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
+
+const TOAST_TYPES = {
+  success: ({ text1 }) => <ToastCard icon={CircleCheck} message={text1} />,
+  error: ({ text1 }) => <ToastCard icon={CircleAlert} message={text1} />,
+};
+
+function showToast(type, message) {
+  ToastMessage.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showSuccessToast(message) {
+  showToast('success', message);
+}
+
+export function showErrorToast(error) {
+  showToast('error', getErrorMessage(error));
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <ToastMessage config={TOAST_TYPES} topOffset={insets.top + spacing.sm} />
+  );
+}
+
+function ToastCard({ icon, message }) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.card}>
+      <Icon icon={icon} color="background" />
+      <Text variant="label" color="background">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  // Narrow enough to leave the header's back button uncovered.
+  card: {
+    maxWidth: '72%',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.text,
+    boxShadow: shadows.raised,
+  },
+}));

@@ -1,0 +1,40 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { useIsOnline } from '../../stores/connectivityStore';
+import { opacities } from '../../theme/metrics';
+
+/** The one mechanism that disables an action offline: a control sets `requiresConnection`. */
+export function useIsDisabled({
+  disabled = false,
+  requiresConnection = false,
+}) {
+  const isOnline = useIsOnline();
+  return disabled || (requiresConnection && !isOnline);
+}
+
+/** The base of every tappable element: a button role, pressed feedback and a disabled look. */
+export default function Touchable({
+  disabled,
+  requiresConnection,
+  style,
+  disabledStyle = styles.disabled,
+  ...props
+}) {
+  const isDisabled = useIsDisabled({ disabled, requiresConnection });
+  return (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        isDisabled && disabledStyle,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});

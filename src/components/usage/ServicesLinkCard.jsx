@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useCenter } from '../../api/home';
+import { useUsage } from '../../api/usage';
+import { useToday } from '../../hooks/useCenterTime';
+import { getMonthPart } from '../../lib/dates';
+import { formatMoney, isPositiveAmount } from '../../lib/money';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+
+export default function ServicesLinkCard() {
+  const navigation = useNavigation();
+  const { currency } = useCenter();
+  const overageAmount = useUsage(getMonthPart(useToday())).data?.overageAmount;
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon={Gauge} />}
+        title="Services this month"
+        subtitle={
+          isPositiveAmount(overageAmount)
+            ? `${formatMoney(overageAmount, currency)} extra so far`
+            : "See what you've used"
+        }
+        onPress={() => navigation.navigate('Services')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,32 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { getErrorMessage, getFieldErrorMessage } from '../api/errorMessages';
+
+/**
+ * Returns a react-hook-form object with an added `submitForm`. `onSubmit` receives the parsed
+ * values. If it rejects, the error is shown beside its field, or else as the form's root error.
+ */
+export function useApiForm({ schema, defaultValues, onSubmit }) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+
+  function showError(error) {
+    const fieldErrors = (error.fieldErrors ?? []).filter(
+      ({ field }) => field && typeof form.getValues(field) === 'string',
+    );
+    fieldErrors.forEach(fieldError =>
+      form.setError(
+        fieldError.field,
+        { message: getFieldErrorMessage(fieldError) },
+        { shouldFocus: true },
+      ),
+    );
+    if (fieldErrors.length === 0)
+      form.setError('root', { message: getErrorMessage(error) });
+  }
+
+  const submitForm = form.handleSubmit(values =>
+    onSubmit(values).catch(showError),
+  );
+
+  return { ...form, submitForm };
+}

@@ -1,0 +1,109 @@
+// The API's instants carry the center's UTC offset. These functions read only their wall-clock
+// part, so the phone's time zone never matters. A `date` parameter also accepts an instant.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+const DATE_PATTERN = 'yyyy-MM-dd';
+const MS_PER_MINUTE = 60_000;
+const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export function getDatePart(instant) {
+  return instant.slice(0, 10);
+}
+
+export function getMonthPart(date) {
+  return date.slice(0, 7);
+}
+
+function parseDate(date) {
+  return parseISO(getDatePart(date));
+}
+
+/** Returns the wall-clock time at a UTC offset, as `YYYY-MM-DDTHH:mm`. */
+export function getWallClockTime(timestampMs, utcOffsetMinutes) {
+  return new Date(timestampMs + utcOffsetMinutes * MS_PER_MINUTE)
+    .toISOString()
+    .slice(0, 16);
+}
+
+export function shiftDate(date, dayCount) {
+  return format(addDays(parseDate(date), dayCount), DATE_PATTERN);
+}
+
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseDate(endDate), parseDate(startDate));
+}
+
+export function countHours({ start, end }) {
+  return (Date.parse(end) - Date.parse(start)) / (60 * MS_PER_MINUTE);
+}
+
+export function getMonthPeriod(date) {
+  return {
+    periodStart: `${getMonthPart(date)}-01`,
+    periodEnd: format(endOfMonth(parseDate(date)), DATE_PATTERN),
+  };
+}
+
+/** `pattern` is a date-fns pattern without time fields. `date` can also be a `YYYY-MM` month. */
+export function formatDate(date, pattern = 'MMM d') {
+  return format(parseDate(date), pattern);
+}
+
+export function formatMonthName(date) {
+  return formatDate(date, 'MMMM');
+}
+
+export function formatTime(instant) {
+  return instant.slice(11, 16);
+}
+
+export function formatTimeRange({ start, end }) {
+  return `${formatTime(start)}–${formatTime(end)}`;
+}
+
+export function formatDateTime(instant) {
+  return `${formatDate(instant, 'MMM d, yyyy')}, ${formatTime(instant)}`;
+}
+
+export function formatRelativeDay(date, today) {
+  const pattern =
+    date.slice(0, 4) === today.slice(0, 4) ? 'EEE, MMM d' : 'MMM d, yyyy';
+  return (
+    RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
+    formatDate(date, pattern)
+  );
+}
+
+/** Returns a phrase that completes a sentence: "today", "in 5 days" or "6 days ago". */
+export function formatDayDistance(date, today) {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount in RELATIVE_DAY_NAMES)
+    return RELATIVE_DAY_NAMES[dayCount].toLowerCase();
+  return dayCount > 0 ? `in ${dayCount} days` : `${-dayCount} days ago`;
+}
+
+export function formatDayAndTimeRange(range, today) {
+  return `${formatRelativeDay(range.start, today)}, ${formatTimeRange(range)}`;
+}
+
+export function formatPeriodDates({ periodStart, periodEnd }) {
+  if (periodStart === periodEnd) return formatDate(periodStart);
+  const isOneMonth = getMonthPart(periodStart) === getMonthPart(periodEnd);
+  return `${formatDate(periodStart)}–${formatDate(periodEnd, isOneMonth ? 'd' : 'MMM d')}`;
+}
+
+/** Names a period by its month if it covers exactly that month, and otherwise by its dates. */
+export function formatPeriodName(period) {
+  const month = getMonthPeriod(period.periodStart);
+  if (
+    month.periodStart === period.periodStart &&
+    month.periodEnd === period.periodEnd
+  ) {
+    return formatDate(period.periodStart, 'MMMM yyyy');
+  }
+  return `${formatPeriodDates(period)}, ${formatDate(period.periodEnd, 'yyyy')}`;
+}

@@ -1,0 +1,3 @@
+export function isInvoiceOpen({ status }) {
+  return status === 'unpaid' || status === 'overdue';
+}

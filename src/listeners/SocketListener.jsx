@@ -1,0 +1,31 @@
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { invalidateKeys } from '../api/requestHooks';
+import { openSocket } from '../api/socket';
+import { CHANGE_EVENTS } from './changeEvents';
+
+const ALL_QUERIES_KEY = [];
+
+/** Holds the session's one socket, and refetches the queries that its events make outdated. */
+export default function SocketListener({ token }) {
+  const queryClient = useQueryClient();
+  const isRestoringCache = useIsRestoring();
+
+  useEffect(() => {
+    if (isRestoringCache) return undefined;
+    const socket = openSocket(token);
+    const refetchAll = () => invalidateKeys(queryClient, [ALL_QUERIES_KEY]);
+    // The server never replays missed events, so every connection starts with a refetch.
+    socket.on('connect', refetchAll);
+    // A network that blocks WebSockets still gets the refetch at start-up.
+    socket.once('connect_error', refetchAll);
+    for (const [eventName, getQueryKeys] of Object.entries(CHANGE_EVENTS)) {
+      socket.on(eventName, payload =>
+        invalidateKeys(queryClient, getQueryKeys(payload)),
+      );
+    }
+    return () => socket.disconnect();
+  }, [isRestoringCache, queryClient, token]);
+
+  return null;
+}

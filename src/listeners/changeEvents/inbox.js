@@ -1,0 +1,7 @@
+import { MAIL_NOTICE_AFFECTED_KEYS } from '../../api/mailNotices';
+import { PHONE_MESSAGE_AFFECTED_KEYS } from '../../api/phoneMessages';
+
+export const INBOX_EVENTS = {
+  'phone-message:changed': () => PHONE_MESSAGE_AFFECTED_KEYS,
+  'mail-notice:changed': () => MAIL_NOTICE_AFFECTED_KEYS,
+};

@@ -1,0 +1,12 @@
+import { BILLING_EVENTS } from './billing';
+import { BOOKING_EVENTS } from './booking';
+import { INBOX_EVENTS } from './inbox';
+import { USAGE_EVENTS } from './usage';
+
+/** Maps a socket event's name to a function from its payload to the query keys that it outdates. */
+export const CHANGE_EVENTS = {
+  ...BILLING_EVENTS,
+  ...BOOKING_EVENTS,
+  ...INBOX_EVENTS,
+  ...USAGE_EVENTS,
+};

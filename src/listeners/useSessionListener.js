@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
+import { useEffect } from 'react';
+import { deletePersistedCache } from '../api/queryCache';
+import {
+  endSession,
+  startSession,
+  useSessionStore,
+} from '../stores/sessionStore';
+
+const MEMBER_ID_KEY = 'portico.memberId';
+
+/** Restores the session at start-up, stores it on sign-in, and erases its data on sign-out. */
+export function useSessionListener(deviceServices) {
+  useEffect(() => {
+    const unsubscribe = useSessionStore.subscribe(
+      (session, previousSession) => {
+        if (session.status === 'signedOut') eraseSessionData(deviceServices);
+        else if (previousSession.status === 'signedOut')
+          storeSession(deviceServices, session);
+      },
+    );
+    restoreSession(deviceServices).catch(endSession);
+    return unsubscribe;
+  }, [deviceServices]);
+}
+
+async function restoreSession({ tokenStore }) {
+  const [token, memberId] = await Promise.all([
+    tokenStore.readToken(),
+    AsyncStorage.getItem(MEMBER_ID_KEY),
+  ]);
+  // The iOS keychain outlives an uninstall and AsyncStorage does not, so a lone token is discarded.
+  if (token && memberId) startSession({ token, memberId });
+  else endSession();
+}
+
+async function storeSession({ tokenStore }, { token, memberId }) {
+  await tokenStore.writeToken(token);
+  await AsyncStorage.setItem(MEMBER_ID_KEY, memberId);
+}
+
+function eraseSessionData({ tokenStore }) {
+  return Promise.all([
+    tokenStore.deleteToken(),
+    AsyncStorage.removeItem(MEMBER_ID_KEY),
+    deletePersistedCache(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
+}

@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCurrentMember } from '../api/home';
+import StartupScreen from '../screens/home/StartupScreen';
+import { useTheme } from '../theme';
+import { buildStackOptions } from '../theme/libraryThemes';
+import { STACK_ROUTES } from './routes';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+export default function MainNavigator() {
+  const theme = useTheme();
+  const member = useCurrentMember();
+  if (!member) return <StartupScreen />;
+
+  const routes = STACK_ROUTES.filter(
+    route => !route.staffOnly || member.role === 'staff',
+  );
+  return (
+    <Stack.Navigator screenOptions={buildStackOptions(theme)}>
+      <Stack.Screen
+        name="Tabs"
+        component={TabNavigator}
+        options={{ title: 'Portico', headerShown: false }}
+      />
+      {routes.map(({ name, component, title }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

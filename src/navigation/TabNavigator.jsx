@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
+import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useHome } from '../api/home';
+import StatementScreen from '../screens/billing/StatementScreen';
+import RoomsScreen from '../screens/booking/RoomsScreen';
+import DeskScreen from '../screens/desk/DeskScreen';
+import HomeScreen from '../screens/home/HomeScreen';
+import InboxScreen from '../screens/inbox/InboxScreen';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export default function TabNavigator() {
+  const { member, unreadPhoneMessageCount, unreadMailNoticeCount } =
+    useHome().data;
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ icon: House }}
+      />
+      <Tab.Screen
+        name="Billing"
+        component={StatementScreen}
+        options={{ icon: ReceiptText }}
+      />
+      <Tab.Screen
+        name="Book"
+        component={RoomsScreen}
+        options={{ icon: CalendarDays }}
+      />
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{
+          icon: Inbox,
+          tabBarBadge: unreadPhoneMessageCount + unreadMailNoticeCount,
+        }}
+      />
+      {member.role === 'staff' && (
+        <Tab.Screen
+          name="Desk"
+          component={DeskScreen}
+          options={{ icon: ConciergeBell }}
+        />
+      )}
+    </Tab.Navigator>
+  );
+}

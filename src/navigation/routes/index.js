@@ -1,0 +1,16 @@
+import { BILLING_ROUTES } from './billing';
+import { BOOKING_ROUTES } from './booking';
+import { INBOX_ROUTES } from './inbox';
+import { INVOICING_ROUTES } from './invoicing';
+import { MEMBER_ROUTES } from './members';
+import { PROFILE_ROUTES } from './profile';
+
+/** The screens that are pushed over the tabs. */
+export const STACK_ROUTES = [
+  ...BILLING_ROUTES,
+  ...BOOKING_ROUTES,
+  ...INBOX_ROUTES,
+  ...INVOICING_ROUTES,
+  ...MEMBER_ROUTES,
+  ...PROFILE_ROUTES,
+];

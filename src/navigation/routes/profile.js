@@ -1,0 +1,5 @@
+import SettingsScreen from '../../screens/profile/SettingsScreen';
+
+export const PROFILE_ROUTES = [
+  { name: 'Settings', component: SettingsScreen, title: 'Profile' },
+];

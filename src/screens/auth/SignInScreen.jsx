@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import { FormProvider } from 'react-hook-form';
+import { z } from 'zod/v3';
+import { useGoogleSignIn, useSendCode } from '../../api/auth';
+import SignInHero from '../../components/auth/SignInHero';
+import ScrollContent from '../../components/layout/ScrollContent';
+import Button from '../../components/ui/Button';
+import Callout from '../../components/ui/Callout';
+import Column from '../../components/ui/Column';
+import Divider from '../../components/ui/Divider';
+import ErrorCallout from '../../components/ui/ErrorCallout';
+import Footnote from '../../components/ui/Footnote';
+import Icon from '../../components/ui/Icon';
+import Row from '../../components/ui/Row';
+import TextField, { EMAIL_INPUT_PROPS } from '../../components/ui/TextField';
+import { useDeviceServices } from '../../contexts/deviceServices';
+import { useApiForm } from '../../hooks/useApiForm';
+import { emailSchema } from '../../lib/validation';
+
+const schema = z.object({ email: emailSchema });
+
+export default function SignInScreen({ navigation }) {
+  const isFocused = useIsFocused();
+  const hasGoogleSignIn = Boolean(useDeviceServices().googleSignIn);
+  const googleSignIn = useGoogleSignIn();
+  const sendCode = useSendCode();
+  const form = useApiForm({
+    schema,
+    defaultValues: { email: '' },
+    onSubmit: requestCode,
+  });
+  const formError = form.formState.errors.root;
+
+  async function requestCode({ email }) {
+    googleSignIn.reset();
+    const { resendDelaySeconds } = await sendCode.mutateAsync({ email });
+    navigation.navigate('CodeEntry', { email, resendDelaySeconds });
+  }
+
+  return (
+    <ScrollContent gap="gutter" hero={<SignInHero />} bounces={false}>
+      {isFocused && <StatusBar style="light" />}
+      <ErrorCallout error={googleSignIn.error} />
+      {formError && <Callout tone="error" message={formError.message} />}
+      <FormProvider {...form}>
+        <TextField
+          name="email"
+          label="E-mail"
+          icon={Mail}
+          {...EMAIL_INPUT_PROPS}
+          autoComplete="email"
+          returnKeyType="send"
+          onSubmitEditing={() => form.submitForm()}
+        />
+      </FormProvider>
+      <Button
+        title="Send me a code"
+        loading={sendCode.isPending}
+        onPress={form.submitForm}
+      >
+        <Icon icon={ArrowRight} color="onPrimary" />
+      </Button>
+      {hasGoogleSignIn && (
+        <>
+          <Row gap="md">
+            <Column fill>
+              <Divider />
+            </Column>
+            <Footnote>or</Footnote>
+            <Column fill>
+              <Divider />
+            </Column>
+          </Row>
+          <Button
+            title="Continue with Google"
+            variant="outline"
+            loading={googleSignIn.isPending}
+            onPress={googleSignIn.mutate}
+          />
+        </>
+      )}
+      <Footnote icon={Lock}>Use the address reception invited.</Footnote>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,60 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useCenter } from '../../api/home';
+import { useInvoice } from '../../api/invoices';
+import InvoiceSummaryCard from '../../components/billing/InvoiceSummaryCard';
+import PendingPaymentCallout from '../../components/billing/PendingPaymentCallout';
+import InvoiceChargesCard from '../../components/invoicing/InvoiceChargesCard';
+import QueryContent from '../../components/layout/QueryContent';
+import Screen from '../../components/layout/Screen';
+import Button from '../../components/ui/Button';
+import Callout from '../../components/ui/Callout';
+import SectionLabel from '../../components/ui/SectionLabel';
+import Skeleton from '../../components/ui/Skeleton';
+import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { isInvoiceOpen } from '../../lib/invoices';
+import { formatMoney } from '../../lib/money';
+import { sizes } from '../../theme/metrics';
+
+export default function InvoiceDetailScreen({ navigation, route }) {
+  const { invoiceId } = route.params;
+  const { acceptsCards, transferInstructions } = useCenter();
+  const invoiceQuery = useInvoice(invoiceId);
+  const invoice = invoiceQuery.data;
+  const isOpen = Boolean(invoice) && isInvoiceOpen(invoice);
+  useScreenTitle(invoice?.number);
+
+  const payButton = isOpen && acceptsCards && (
+    <Button
+      title={`Pay ${formatMoney(invoice.balance, invoice.currency)}`}
+      icon={CreditCard}
+      disabled={invoice.hasPendingPayment}
+      requiresConnection
+      onPress={() => navigation.navigate('Payment', { invoiceId })}
+    />
+  );
+
+  return (
+    <Screen footer={payButton}>
+      <QueryContent
+        query={invoiceQuery}
+        skeleton={<Skeleton blockHeights={[sizes.summaryCard]} rowCount={3} />}
+      >
+        {() => (
+          <>
+            <InvoiceSummaryCard invoice={invoice} />
+            {invoice.hasPendingPayment && <PendingPaymentCallout />}
+            {isOpen && !acceptsCards && (
+              <Callout
+                tone="info"
+                title="How to pay"
+                message={transferInstructions ?? 'Pay at reception.'}
+              />
+            )}
+            <SectionLabel title="Charges" />
+            <InvoiceChargesCard invoice={invoice} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import { useState } from 'react';
+import { useAvailability, useRooms } from '../../api/rooms';
+import DateStrip from '../../components/booking/DateStrip';
+import RoomCard from '../../components/booking/RoomCard';
+import QueryList from '../../components/layout/QueryList';
+import RefreshError from '../../components/layout/RefreshError';
+import TabScreen from '../../components/layout/TabScreen';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import Skeleton from '../../components/ui/Skeleton';
+import { useToday } from '../../hooks/useCenterTime';
+import { buildRoomDay } from '../../lib/slots';
+import { useNow } from '../../stores/clockStore';
+import { sizes } from '../../theme/metrics';
+
+export default function RoomsScreen({ navigation }) {
+  const now = useNow();
+  const today = useToday();
+  const [chosenDate, setChosenDate] = useState(today);
+  // The tab can stay open past midnight.
+  const date = chosenDate < today ? today : chosenDate;
+  const roomsQuery = useRooms();
+  const availabilityQuery = useAvailability(date);
+  const availability = availabilityQuery.data;
+
+  return (
+    <TabScreen
+      title="Book a room"
+      action={
+        <Button
+          title="My bookings"
+          variant="tonal"
+          compact
+          onPress={() => navigation.navigate('MyBookings')}
+        />
+      }
+      header={
+        <>
+          <DateStrip
+            date={date}
+            maxDate={availability?.lastBookableDate}
+            onChange={setChosenDate}
+          />
+          {roomsQuery.isSuccess && (
+            <RefreshError
+              query={availabilityQuery}
+              title="We couldn't load free times"
+            />
+          )}
+        </>
+      }
+    >
+      <QueryList
+        query={roomsQuery}
+        separateCards
+        renderItem={room => (
+          <RoomCard
+            room={room}
+            slots={
+              availability && buildRoomDay(availability, room.id, now).slots
+            }
+            onPress={() => navigation.navigate('RoomDay', { room, date })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={DoorOpen}
+            title="No rooms yet"
+            message="Rooms appear here once reception adds them."
+          />
+        }
+        skeleton={<Skeleton blockHeights={[sizes.cardForm, sizes.cardForm]} />}
+      />
+    </TabScreen>
+  );
+}

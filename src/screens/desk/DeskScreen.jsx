@@ -1,0 +1,49 @@
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import { useDeskSummary } from '../../api/deskSummary';
+import ManageCard from '../../components/desk/ManageCard';
+import QuickActionCard from '../../components/desk/QuickActionCard';
+import TodayCard from '../../components/desk/TodayCard';
+import QueryFallback from '../../components/layout/QueryFallback';
+import RefreshError from '../../components/layout/RefreshError';
+import ScrollContent from '../../components/layout/ScrollContent';
+import TabScreen from '../../components/layout/TabScreen';
+import CellRow from '../../components/ui/CellRow';
+import SectionLabel from '../../components/ui/SectionLabel';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+
+/** The actions stay usable while the summary loads or fails. */
+export default function DeskScreen({ navigation }) {
+  const summaryQuery = useDeskSummary();
+  const summary = summaryQuery.data;
+  const refreshControl = useRefreshControl(summaryQuery.refetch);
+  return (
+    <TabScreen title="Desk">
+      <ScrollContent refreshControl={refreshControl}>
+        <CellRow>
+          <QuickActionCard
+            title="Log call"
+            icon={PhoneIncoming}
+            gradient="violet"
+            onPress={() => navigation.navigate('LogCall')}
+          />
+          <QuickActionCard
+            title="Log mail"
+            icon={PackagePlus}
+            gradient="teal"
+            onPress={() => navigation.navigate('LogMail')}
+          />
+        </CellRow>
+        <SectionLabel title="Today" />
+        {summary && <RefreshError query={summaryQuery} />}
+        {summary ? (
+          <TodayCard summary={summary} />
+        ) : (
+          <QueryFallback query={summaryQuery} />
+        )}
+        <SectionLabel title="Manage" />
+        <ManageCard />
+      </ScrollContent>
+    </TabScreen>
+  );
+}

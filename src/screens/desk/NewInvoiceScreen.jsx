@@ -1,0 +1,62 @@
+import { z } from 'zod/v3';
+import { useIssueInvoice } from '../../api/invoicing';
+import MemberField, { memberSchema } from '../../components/desk/MemberField';
+import InvoiceLineFields, {
+  EMPTY_LINE,
+  lineSchema,
+} from '../../components/invoicing/InvoiceLineFields';
+import InvoicePreviewCard from '../../components/invoicing/InvoicePreviewCard';
+import FormScreen from '../../components/layout/FormScreen';
+import CellRow from '../../components/ui/CellRow';
+import Column from '../../components/ui/Column';
+import DateField from '../../components/ui/DateField';
+import SectionLabel from '../../components/ui/SectionLabel';
+import { showSuccessToast } from '../../components/ui/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useToday } from '../../hooks/useCenterTime';
+import { getMonthPeriod } from '../../lib/dates';
+
+const schema = z.object({
+  member: memberSchema,
+  periodStart: z.string(),
+  periodEnd: z.string(),
+  lines: z.array(lineSchema),
+});
+
+export default function NewInvoiceScreen({ navigation }) {
+  const today = useToday();
+  const issueInvoice = useIssueInvoice();
+  const form = useApiForm({
+    schema,
+    defaultValues: {
+      member: null,
+      ...getMonthPeriod(today),
+      lines: [EMPTY_LINE],
+    },
+    onSubmit: saveInvoice,
+  });
+
+  async function saveInvoice({ member, ...draft }) {
+    const invoice = await issueInvoice.mutateAsync({
+      memberId: member.id,
+      ...draft,
+    });
+    showSuccessToast(`${invoice.number} issued to ${member.name}`);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitTitle="Issue invoice">
+      <MemberField />
+      <CellRow>
+        <DateField name="periodStart" label="Period start" />
+        <DateField name="periodEnd" label="Period end" />
+      </CellRow>
+      <Column gap="md">
+        <SectionLabel title="Charges" />
+        <InvoiceLineFields />
+        <InvoicePreviewCard />
+      </Column>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useHome } from '../../api/home';
+import MailNoticeList from '../../components/inbox/MailNoticeList';
+import PhoneMessageList from '../../components/inbox/PhoneMessageList';
+import TabScreen from '../../components/layout/TabScreen';
+import SegmentedControl from '../../components/ui/SegmentedControl';
+
+export default function InboxScreen({ navigation, route }) {
+  const segment = route.params?.segment ?? 'calls';
+  const { unreadPhoneMessageCount, unreadMailNoticeCount } = useHome().data;
+  const segments = [
+    { value: 'calls', label: 'Phone messages', count: unreadPhoneMessageCount },
+    { value: 'mail', label: 'Mail', count: unreadMailNoticeCount },
+  ];
+  return (
+    <TabScreen
+      title="Inbox"
+      header={
+        <SegmentedControl
+          options={segments}
+          value={segment}
+          onChange={value => navigation.setParams({ segment: value })}
+        />
+      }
+    >
+      {segment === 'calls' ? <PhoneMessageList /> : <MailNoticeList />}
+    </TabScreen>
+  );
+}

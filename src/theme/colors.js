@@ -1,0 +1,72 @@
+const sharedColors = {
+  accent: '#8b77ff',
+  overage: '#ef4444',
+  alert: '#dc2626',
+  onAlert: '#ffffff',
+  onGradient: '#ffffff',
+  gradientMotif: 'rgba(255, 255, 255, 0.14)',
+  // Text and icons on a white element that sits on the gradient.
+  brand: '#5540cf',
+};
+
+export const lightColors = {
+  ...sharedColors,
+  background: '#f7f9ff',
+  surface: '#ffffff',
+  surfaceMuted: '#f1f5f9',
+  text: '#0f172a',
+  textMuted: '#5b6880',
+  divider: '#e8ebf5',
+  inputBorder: '#d5d9ea',
+  primary: '#6450dc',
+  onPrimary: '#ffffff',
+  primaryContainer: '#f1efff',
+  success: '#15803d',
+  successContainer: '#dcfce7',
+  warning: '#a16207',
+  warningContainer: '#fef9c3',
+  error: '#b91c1c',
+  errorContainer: '#fee2e2',
+  info: '#1d4ed8',
+  infoContainer: '#dbeafe',
+  backdrop: 'rgba(15, 23, 42, 0.45)',
+};
+
+export const darkColors = {
+  ...sharedColors,
+  background: '#0f1020',
+  surface: '#191b2e',
+  surfaceMuted: '#23263d',
+  text: '#f1f3fb',
+  textMuted: '#a3abc4',
+  divider: '#2a2d47',
+  inputBorder: '#3a3e5e',
+  primary: '#b0a3ff',
+  onPrimary: '#17123a',
+  primaryContainer: '#2b2757',
+  success: '#6ee7a0',
+  successContainer: '#12331f',
+  warning: '#fcd34d',
+  warningContainer: '#3a2e0c',
+  error: '#fca5a5',
+  errorContainer: '#431a1d',
+  info: '#93c5fd',
+  infoContainer: '#172a4d',
+  backdrop: 'rgba(0, 0, 0, 0.65)',
+};
+
+export const gradients = {
+  full: ['#7450ec', '#5661d6', '#24799f'],
+  violet: ['#7450ec', '#5661d6'],
+  teal: ['#5661d6', '#24799f'],
+};
+
+export const lightShadows = {
+  card: '0 4px 14px rgba(100, 80, 220, 0.08)',
+  // Falls only below a row, so that it does not tint the row above.
+  lastRow: '0 10px 14px -6px rgba(100, 80, 220, 0.08)',
+  raised: '0 8px 16px rgba(100, 80, 220, 0.24)',
+  tabBar: '0 -4px 16px rgba(15, 23, 42, 0.07)',
+};
+
+export const darkShadows = {};

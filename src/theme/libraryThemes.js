@@ -1,0 +1,58 @@
+// The theme in the formats of Paper, React Navigation and react-native-calendars.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { fontFamilies, typography } from './typography';
+
+export function buildPaperTheme({ colorScheme, colors }) {
+  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, ...colors, onSurface: colors.text },
+  };
+}
+
+export function buildNavigationTheme({ colorScheme, colors }) {
+  return {
+    dark: colorScheme === 'dark',
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.alert,
+    },
+    fonts: {
+      regular: { fontFamily: fontFamilies.regular, fontWeight: 'normal' },
+      medium: { fontFamily: fontFamilies.medium, fontWeight: 'normal' },
+      bold: { fontFamily: fontFamilies.bold, fontWeight: 'normal' },
+      heavy: { fontFamily: fontFamilies.extrabold, fontWeight: 'normal' },
+    },
+  };
+}
+
+export function buildCalendarTheme({ colors }) {
+  return {
+    calendarBackground: colors.surface,
+    monthTextColor: colors.text,
+    dayTextColor: colors.text,
+    todayTextColor: colors.primary,
+    textDisabledColor: colors.inputBorder,
+    textSectionTitleColor: colors.textMuted,
+    selectedDayBackgroundColor: colors.primary,
+    selectedDayTextColor: colors.onPrimary,
+    textDayFontFamily: fontFamilies.medium,
+    textDayFontWeight: 'normal',
+    textDayHeaderFontFamily: fontFamilies.semibold,
+    textMonthFontFamily: fontFamilies.bold,
+    textMonthFontWeight: 'normal',
+  };
+}
+
+export function buildStackOptions({ colors }) {
+  return {
+    headerShadowVisible: false,
+    headerBackButtonDisplayMode: 'minimal',
+    headerTintColor: colors.text,
+    headerTitleStyle: typography.heading,
+  };
+}

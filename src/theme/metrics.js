@@ -1,0 +1,60 @@
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  label: 6,
+  sm: 8,
+  md: 12,
+  card: 14,
+  gutter: 16,
+  field: 18,
+  lg: 24,
+  xl: 32,
+};
+
+export const radii = {
+  mark: 3,
+  input: 12,
+  button: 14,
+  card: 16,
+  sheet: 20,
+  hero: 28,
+  pill: 999,
+};
+
+export const sizes = {
+  border: 1,
+  focusBorder: 2,
+  dot: 8,
+  bar: 8,
+  iconSmall: 16,
+  icon: 20,
+  iconLarge: 24,
+  iconHero: 34,
+  countBadge: 18,
+  tabDisc: 34,
+  logo: 36,
+  iconTile: 40,
+  touchTarget: 44,
+  avatar: 44,
+  avatarLarge: 88,
+  input: 50,
+  multilineInput: 116,
+  button: 52,
+  thumbnail: 64,
+  ringInner: 72,
+  ringOuter: 100,
+  summaryCard: 150,
+  cardPhoto: 132,
+  heroPhoto: 170,
+  cardForm: 264,
+  slot: 44,
+  timeLabel: 50,
+  sheetHandle: 40,
+  // The narrowest that a flexible cell gets before its row wraps.
+  minCell: 120,
+};
+
+export const opacities = { pressed: 0.65, disabled: 0.5 };
+
+// The cap on text scaling where the container cannot grow, such as a tab or a badge.
+export const COMPACT_FONT_SCALE = 1.2;
