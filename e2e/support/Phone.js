@@ -1,0 +1,90 @@
+const { expect } = require('@playwright/test');
+
+const SETTLE_DELAY_MS = 500;
+const THEME_DELAY_MS = 150;
+
+/** One phone with the app open. Its locators skip the screens that the navigator keeps hidden. */
+class Phone {
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** A string matches exactly. */
+  getText(text) {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true })
+      .first();
+  }
+
+  /** A string matches the start of the accessible name. */
+  getControl(role, name) {
+    const pattern =
+      typeof name === 'string'
+        ? new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}`)
+        : name;
+    return this.page.getByRole(role, { name: pattern }).first();
+  }
+
+  getButton(name) {
+    return this.getControl('button', name);
+  }
+
+  tapButton(name) {
+    return this.getButton(name).click();
+  }
+
+  /** Opens a tab of the tab bar or of a segmented control. */
+  openTab(name) {
+    return this.getControl('tab', name).click();
+  }
+
+  goBack() {
+    return this.page
+      .getByLabel(/(Go|,) back$/)
+      .filter({ visible: true })
+      .click();
+  }
+
+  chooseOption(name) {
+    return this.getControl('radio', name).click();
+  }
+
+  /** Fills the last input with each label. */
+  async fillFields(valuesByLabel) {
+    for (const [label, value] of Object.entries(valuesByLabel)) {
+      await this.page
+        .getByLabel(label, { exact: true })
+        .filter({ visible: true })
+        .last()
+        .fill(value);
+    }
+  }
+
+  async chooseMember({ name, company }) {
+    await this.tapButton('Member:');
+    await this.fillFields({ 'Name or company': company ?? name });
+    await this.page
+      .getByRole('dialog')
+      .getByRole('button', { name: company ?? name })
+      .click();
+    await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+
+  /** Writes `screenshots/<width>/<name>-light.png` and `-dark.png`. */
+  async takeScreenshots(name, { isLoading = false } = {}) {
+    if (!isLoading)
+      await expect(this.getControl('progressbar', 'Loading')).toBeHidden();
+    await this.page.waitForTimeout(SETTLE_DELAY_MS);
+    for (const colorScheme of ['dark', 'light']) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(THEME_DELAY_MS);
+      await this.page.screenshot({
+        path: `screenshots/${this.page.viewportSize().width}/${name}-${colorScheme}.png`,
+      });
+    }
+  }
+}
+
+module.exports = { Phone };

@@ -1,0 +1,15 @@
+/** Fills the invoice form with 2 × 50.00 and 1 × 30.00. */
+async function fillInvoiceForm(phone, member) {
+  await phone.openTab('Desk');
+  await phone.tapButton('New invoice');
+  await phone.chooseMember(member);
+  await phone.fillFields({
+    Description: 'Day office',
+    Quantity: '2',
+    'Unit price': '50',
+  });
+  await phone.tapButton('Add a line');
+  await phone.fillFields({ Description: 'Parking', 'Unit price': '30,00' });
+}
+
+module.exports = { fillInvoiceForm };

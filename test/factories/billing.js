@@ -1,0 +1,39 @@
+import { ZERO_BALANCE } from './home';
+import { buildInvoiceTotals } from './invoicing';
+import { buildPage } from './page';
+
+export function buildInvoice(overrides) {
+  return {
+    ...buildInvoiceTotals(),
+    id: 'invoice-1',
+    number: 'INV-00142',
+    memberId: 'member-1',
+    periodStart: '2027-02-01',
+    periodEnd: '2027-02-28',
+    issuedAt: '2027-02-01',
+    paidAmount: '0.00',
+    balance: '150.80',
+    status: 'unpaid',
+    hasPendingPayment: false,
+    ...overrides,
+  };
+}
+
+export function buildStatement(invoices) {
+  return { ...buildPage(invoices), ...ZERO_BALANCE };
+}
+
+export function buildPayment(overrides) {
+  return {
+    id: 'payment-1',
+    invoiceId: 'invoice-1',
+    amount: '150.80',
+    currency: 'USD',
+    status: 'succeeded',
+    providerPaymentId: 'ch_8F21C4',
+    failureReason: null,
+    createdAt: '2027-02-10T09:41:00-05:00',
+    settledAt: '2027-02-10T09:41:02-05:00',
+    ...overrides,
+  };
+}

@@ -1,0 +1,62 @@
+export const TOMORROW = '2027-02-11';
+
+export function buildRange(start, end, date = TOMORROW) {
+  return { start: `${date}T${start}:00-05:00`, end: `${date}T${end}:00-05:00` };
+}
+
+export function buildRoom(overrides) {
+  return {
+    id: 'room-1',
+    name: 'Studio',
+    capacity: 6,
+    amenities: ['Screen'],
+    photoUrl: null,
+    active: true,
+    ...overrides,
+  };
+}
+
+function formatSlotTime(index) {
+  return `${String(8 + Math.floor(index / 2)).padStart(2, '0')}:${index % 2 ? '30' : '00'}`;
+}
+
+export function buildAvailability(bookedRanges = [], date = TOMORROW) {
+  return {
+    date,
+    lastBookableDate: '2027-04-11',
+    maxSlotCount: 16,
+    slots: Array.from({ length: 24 }, (_, index) =>
+      buildRange(formatSlotTime(index), formatSlotTime(index + 1), date),
+    ),
+    rooms: [
+      {
+        roomId: 'room-1',
+        bookedRanges: bookedRanges.map(range => ({ ownTitle: null, ...range })),
+      },
+    ],
+  };
+}
+
+export function buildBooking(overrides) {
+  return {
+    id: 'booking-1',
+    roomId: 'room-1',
+    memberId: 'member-1',
+    room: buildRoom(),
+    title: 'Planning',
+    ...buildRange('10:00', '12:00'),
+    status: 'confirmed',
+    hours: 2,
+    ...overrides,
+  };
+}
+
+export function buildBookingPreview(overrides) {
+  return {
+    hours: 2,
+    month: '2027-02',
+    overageHours: 0,
+    overageAmount: '0.00',
+    ...overrides,
+  };
+}

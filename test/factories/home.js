@@ -1,0 +1,59 @@
+import { buildServiceUsage } from './usage';
+
+export function buildProfile(overrides) {
+  return {
+    id: 'member-1',
+    email: 'ana@example.com',
+    name: 'Ana Díaz',
+    company: 'Northlight',
+    title: null,
+    bio: null,
+    skills: [],
+    photoUrl: null,
+    role: 'member',
+    listed: true,
+    notificationsEnabled: true,
+    planId: null,
+    createdAt: '2026-09-01T09:00:00-04:00',
+    ...overrides,
+  };
+}
+
+export function buildCenter(overrides) {
+  return {
+    name: 'Harbor Point',
+    legalAddress: null,
+    taxId: null,
+    contactEmail: null,
+    contactPhone: null,
+    timeZone: 'America/New_York',
+    utcOffsetMinutes: -300,
+    currency: 'USD',
+    taxPercent: 16,
+    paymentTermsDays: 14,
+    transferInstructions: null,
+    acceptsCards: true,
+    ...overrides,
+  };
+}
+
+export const ZERO_BALANCE = {
+  balance: '0.00',
+  openInvoiceCount: 0,
+  nextDueInvoiceId: null,
+  nextDueDate: null,
+};
+
+export function buildHome(overrides) {
+  return {
+    ...ZERO_BALANCE,
+    member: buildProfile(),
+    center: buildCenter(),
+    nextBooking: null,
+    unreadPhoneMessageCount: 0,
+    unreadMailNoticeCount: 0,
+    month: '2027-02',
+    topServices: [buildServiceUsage()],
+    ...overrides,
+  };
+}

@@ -1,0 +1,8 @@
+import { useImperativeHandle } from 'react';
+import { View } from 'react-native';
+
+/** A test posts the page's messages by firing `message` on this view. */
+export default function FakeCardFormView({ ref, onMessage }) {
+  useImperativeHandle(ref, () => ({ submitCard: jest.fn() }));
+  return <View aria-label="Card details" onMessage={onMessage} />;
+}

@@ -1,0 +1,60 @@
+import {
+  applySlotTap,
+  buildRoomDay,
+  extendSelection,
+} from '../../src/lib/slots';
+import { buildAvailability, buildRange } from '../factories/booking';
+
+const freeDay = buildRoomDay(buildAvailability(), 'room-1', 0);
+// Slots 4 and 5 are booked.
+const bookedDay = buildRoomDay(
+  buildAvailability([buildRange('10:00', '11:00')]),
+  'room-1',
+  0,
+);
+
+it('marks a slot as past from its start', () => {
+  const { slots } = buildRoomDay(
+    buildAvailability(),
+    'room-1',
+    Date.parse('2027-02-11T08:30:00-05:00'),
+  );
+
+  expect(slots.slice(0, 3).map(slot => slot.status)).toEqual([
+    'past',
+    'past',
+    'free',
+  ]);
+});
+
+it('stops a selection at a booked slot', () => {
+  expect(extendSelection(bookedDay, 1, 9)).toEqual({
+    firstIndex: 1,
+    lastIndex: 3,
+  });
+});
+
+it('stops a selection at eight hours', () => {
+  expect(extendSelection(freeDay, 0, 23)).toEqual({
+    firstIndex: 0,
+    lastIndex: 15,
+  });
+});
+
+it('stops an upward selection at the first slot', () => {
+  expect(extendSelection(freeDay, 2, -3)).toEqual({
+    firstIndex: 0,
+    lastIndex: 2,
+  });
+});
+
+it('starts a new selection on a tap beyond a booked slot', () => {
+  expect(applySlotTap(bookedDay, { firstIndex: 1, lastIndex: 1 }, 9)).toEqual({
+    firstIndex: 9,
+    lastIndex: 9,
+  });
+});
+
+it('clears a single slot on a second tap', () => {
+  expect(applySlotTap(freeDay, { firstIndex: 1, lastIndex: 1 }, 1)).toBeNull();
+});

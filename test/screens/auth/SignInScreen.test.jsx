@@ -1,0 +1,69 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import SignInScreen from '../../../src/screens/auth/SignInScreen';
+import {
+  mockError,
+  mockNetworkError,
+  mockResponse,
+} from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { fillFields, pressButton } from '../../support/userActions';
+
+it('opens code entry for the normalized address', async () => {
+  mockResponse('POST /auth/code', { resendDelaySeconds: 30 });
+  const { navigations } = renderScreen(SignInScreen);
+  fillFields({ 'E-mail': ' Ana@Example.com' });
+
+  await pressButton('Send me a code');
+
+  await waitFor(() =>
+    expect(navigations).toEqual([
+      {
+        name: 'CodeEntry',
+        params: { email: 'ana@example.com', resendDelaySeconds: 30 },
+      },
+    ]),
+  );
+});
+
+it('shows a field error for a malformed address', async () => {
+  renderScreen(SignInScreen);
+  fillFields({ 'E-mail': 'ana' });
+
+  await pressButton('Send me a code');
+
+  expect(
+    await screen.findByText('Enter an address like name@company.com'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the address when the server is unreachable', async () => {
+  mockNetworkError('POST /auth/code');
+  renderScreen(SignInScreen);
+  fillFields({ 'E-mail': 'ana@example.com' });
+
+  await pressButton('Send me a code');
+
+  expect(await screen.findByText(/can't reach the center/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ana@example.com');
+});
+
+it('hides Google when it is not configured', () => {
+  renderScreen(SignInScreen, { deviceServices: { googleSignIn: null } });
+
+  expect(screen.queryByText('Continue with Google')).not.toBeOnTheScreen();
+});
+
+it('tells an uninvited Google account to ask reception', async () => {
+  mockError('POST /auth/google', 403, 'not_registered');
+  renderScreen(SignInScreen, {
+    deviceServices: {
+      googleSignIn: { requestIdToken: async () => 'id-token' },
+    },
+  });
+
+  await pressButton('Continue with Google');
+
+  expect(
+    await screen.findByText(/isn't registered with the center/),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+import StatementScreen from '../../../src/screens/billing/StatementScreen';
+import { buildInvoice, buildStatement } from '../../factories/billing';
+import { buildUsage } from '../../factories/usage';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+
+beforeEach(() => {
+  mockResponse('GET /usage', buildUsage());
+});
+
+describeQueryStates(StatementScreen, {
+  route: 'GET /invoices',
+  response: buildStatement([buildInvoice()]),
+  expectedText: 'INV-00142 · Due Feb 15',
+});
+
+it('shows the empty state without invoices', async () => {
+  mockResponse('GET /invoices', buildStatement([]));
+
+  renderScreen(StatementScreen);
+
+  expect(await screen.findByText('No invoices yet.')).toBeOnTheScreen();
+});

@@ -1,0 +1,65 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import RoomDayScreen from '../../../src/screens/booking/RoomDayScreen';
+import {
+  buildAvailability,
+  buildRange,
+  buildRoom,
+  TOMORROW,
+} from '../../factories/booking';
+import { buildUsage } from '../../factories/usage';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const params = { room: buildRoom(), date: TOMORROW };
+const availability = buildAvailability([buildRange('12:00', '13:30')]);
+
+beforeEach(() => {
+  mockResponse('GET /usage', buildUsage());
+  mockResponse('GET /availability', availability);
+});
+
+describeQueryStates(RoomDayScreen, {
+  route: 'GET /availability',
+  params,
+  response: availability,
+  expectedText: 'Booked · 12:00–13:30',
+});
+
+it('opens Booking confirm after taps on a start and an end', async () => {
+  const { navigations } = renderScreen(RoomDayScreen, { params });
+
+  await pressButton('10:00–10:30, free');
+  await pressButton('11:30–12:00, free');
+
+  expect(navigations[0].params.range).toEqual(buildRange('10:00', '12:00'));
+});
+
+it('opens Booking confirm after a drag', async () => {
+  const { navigations } = renderScreen(RoomDayScreen, { params });
+  await screen.findByText('08:00');
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('grid-drag'), [
+      { state: State.BEGAN, y: 10 },
+      { state: State.ACTIVE, y: 10 },
+      { state: State.END, y: 100, translationY: 90 },
+    ]),
+  );
+
+  expect(navigations[0].params.range).toEqual(buildRange('08:00', '09:30'));
+});
+
+it('disables a booked slot', async () => {
+  renderScreen(RoomDayScreen, { params });
+
+  expect(
+    await screen.findByRole('button', { name: '12:00–12:30, booked' }),
+  ).toBeDisabled();
+});

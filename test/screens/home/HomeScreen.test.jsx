@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import HomeScreen from '../../../src/screens/home/HomeScreen';
+import { buildBooking } from '../../factories/booking';
+import { buildHome } from '../../factories/home';
+import { buildServiceUsage } from '../../factories/usage';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const home = buildHome({
+  balance: '638.00',
+  openInvoiceCount: 1,
+  nextDueInvoiceId: 'invoice-1',
+  nextDueDate: '2027-02-15',
+  nextBooking: buildBooking(),
+});
+
+it('shows the balance with its due date', () => {
+  renderScreen(HomeScreen, { home });
+
+  expect(screen.getByText('$638.00')).toBeOnTheScreen();
+  expect(screen.getByText('Due in 5 days')).toBeOnTheScreen();
+});
+
+it('hides Pay now when nothing is due', () => {
+  renderScreen(HomeScreen);
+
+  expect(screen.queryByText('Pay now')).not.toBeOnTheScreen();
+});
+
+it('disables Pay now when offline', () => {
+  renderScreen(HomeScreen, { home });
+
+  setOffline();
+
+  expect(screen.getByRole('button', { name: 'Pay now' })).toBeDisabled();
+});
+
+it('shows how far a service is over its allowance', () => {
+  const topServices = [
+    buildServiceUsage({ used: 12, remaining: 0, overageQuantity: 2 }),
+  ];
+
+  renderScreen(HomeScreen, { home: buildHome({ topServices }) });
+
+  expect(screen.getByText('2 h over')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Pay now', { name: 'Payment', params: { invoiceId: 'invoice-1' } }],
+  ['Next booking', { name: 'MyBookings' }],
+  ['Messages', { name: 'Inbox', params: { segment: 'calls' } }],
+  ['Mail', { name: 'Inbox', params: { segment: 'mail' } }],
+  ['Room hours', { name: 'Services' }],
+])('opens the screen behind %s', async (buttonName, expectedNavigation) => {
+  const { navigations } = renderScreen(HomeScreen, { home });
+
+  await pressButton(buttonName);
+
+  expect(navigations).toEqual([expectedNavigation]);
+});

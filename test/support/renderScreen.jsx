@@ -1,0 +1,65 @@
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { HOME_KEY } from '../../src/api/home';
+import { createQueryClient } from '../../src/api/queryCache';
+import UiProvider from '../../src/components/layout/UiProvider';
+import { DeviceServicesContext } from '../../src/contexts/deviceServices';
+import { useConnectivityStore } from '../../src/stores/connectivityStore';
+import { buildHome } from '../factories/home';
+import { mockResponse } from './mockApi';
+
+const Stack = createNativeStackNavigator();
+
+/**
+ * Renders a screen as pushed over another, with `home` already cached. `navigations` records each
+ * navigation to another route as `{ name, params }`; `isScreenOpen` is false once the screen went back.
+ */
+export function renderScreen(
+  Component,
+  { params, home = buildHome(), deviceServices = {} } = {},
+) {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(HOME_KEY, home);
+  mockResponse('GET /home', home);
+  const navigationRef = createNavigationContainerRef();
+  const navigations = [];
+
+  render(
+    <DeviceServicesContext value={deviceServices}>
+      <QueryClientProvider client={queryClient}>
+        <UiProvider>
+          <NavigationContainer
+            ref={navigationRef}
+            initialState={{
+              routes: [{ name: 'Previous' }, { name: 'Tested', params }],
+            }}
+            onUnhandledAction={({ payload }) =>
+              navigations.push({ name: payload.name, params: payload.params })
+            }
+          >
+            <Stack.Navigator>
+              <Stack.Screen name="Previous" component={View} />
+              <Stack.Screen name="Tested" component={Component} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </UiProvider>
+      </QueryClientProvider>
+    </DeviceServicesContext>,
+  );
+  return {
+    queryClient,
+    navigations,
+    isScreenOpen: () => navigationRef.getCurrentRoute().name === 'Tested',
+  };
+}
+
+export function setOffline() {
+  onlineManager.setOnline(false);
+  act(() => useConnectivityStore.setState({ hasNetwork: false }));
+}

@@ -1,0 +1,27 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { buildDeskMember } from '../factories/members';
+import { buildPage } from '../factories/page';
+import { mockResponse } from './mockApi';
+
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export function fillFields(valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    fireEvent.changeText(screen.getByLabelText(label), value);
+  }
+}
+
+/** Picks a member in a Desk form's member field, and returns that member. */
+export async function chooseMember() {
+  const member = buildDeskMember();
+  mockResponse('GET /desk/members', buildPage([member]));
+  await pressButton(/^Member:/);
+  await pressButton(member.name);
+  return member;
+}
