@@ -2,6 +2,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.console_email import ConsoleEmailSender
+from dev.console_push import ConsolePushSender
 from dev.fake_gateway import FakePaymentGateway
 from dev.fake_google import FakeGoogleVerifier
 from portico.adapters import Adapters
@@ -22,6 +23,7 @@ def create_dev_app(database_url: str, clock: Clock) -> FastAPI:
     adapters = Adapters(
         clock=clock,
         email_sender=email_sender,
+        push_sender=ConsolePushSender(),
         google_verifier=FakeGoogleVerifier(),
         payment_gateway=FakePaymentGateway(),
     )

@@ -12,7 +12,8 @@ from portico.api.errors import register_error_handlers
 from portico.api.routes import register_routes
 from portico.core.settings import Settings
 from portico.jobs import create_scheduler
-from portico.realtime.connections import create_socket_server, register_connection_handler
+from portico.realtime import register_socket_handlers
+from portico.realtime.connections import create_socket_server
 from portico.schemas.errors import ErrorResponse
 from portico.services.runtime import Runtime
 
@@ -47,7 +48,7 @@ def create_http_app() -> FastAPI:
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     socket_server = create_socket_server()
     runtime = Runtime(settings, adapters, SocketEventPublisher(socket_server))
-    register_connection_handler(socket_server, runtime)
+    register_socket_handlers(socket_server, runtime)
     app = create_http_app()
     app.state.runtime = runtime
     app.mount("/socket.io", socketio.ASGIApp(socket_server, socketio_path=None))

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 
 from portico.adapters import Adapters
 from portico.adapters.email import SmtpEmailSender
+from portico.adapters.expo_push import ExpoPushSender
 from portico.adapters.google import GoogleCertificateVerifier
 from portico.app import create_app
 from portico.core.clock import get_system_time
@@ -14,11 +15,13 @@ from portico.core.settings import ProductionSettings
 
 
 def build_adapters(settings: ProductionSettings) -> Adapters:
-    client_ids = settings.google_client_ids
+    http_client = httpx.AsyncClient()
+    client_ids, access_token = settings.google_client_ids, settings.expo_access_token
     return Adapters(
         clock=get_system_time,
         email_sender=SmtpEmailSender(settings),
-        google_verifier=GoogleCertificateVerifier(client_ids, httpx.AsyncClient()) if client_ids else None,
+        push_sender=ExpoPushSender(http_client, access_token.get_secret_value() if access_token else None),
+        google_verifier=GoogleCertificateVerifier(client_ids, http_client) if client_ids else None,
         payment_gateway=pkgutil.resolve_name(settings.payment_gateway)()
         if settings.payment_gateway
         else None,

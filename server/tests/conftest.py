@@ -20,6 +20,7 @@ from portico.models.member import Role
 from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, FakeEmailSender
 from tests.support.gateway import FakeUnreliableGateway
+from tests.support.push import FakePushSender
 from tests.support.sockets import SocketClient
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -32,6 +33,7 @@ def build_adapters():
     return Adapters(
         clock=FakeClock(),
         email_sender=FakeEmailSender(),
+        push_sender=FakePushSender(),
         google_verifier=FakeGoogleVerifier(),
         payment_gateway=FakeUnreliableGateway(),
     )
@@ -82,6 +84,11 @@ def clock(runtime):
 @pytest.fixture
 def email_sender(runtime):
     return runtime.adapters.email_sender
+
+
+@pytest.fixture
+def push_sender(runtime):
+    return runtime.adapters.push_sender
 
 
 @pytest.fixture

@@ -5,7 +5,9 @@ from sqlalchemy import delete
 from dev.demo.billing import seed_invoices
 from dev.demo.bookings import seed_bookings
 from dev.demo.center import create_center
+from dev.demo.chats import seed_chats
 from dev.demo.context import DemoContext
+from dev.demo.guests import seed_guests
 from dev.demo.inbox import seed_inbox
 from dev.demo.members import seed_members
 from dev.demo.usage import seed_usage
@@ -13,7 +15,7 @@ from portico.models.center import CENTER_ID, Center
 from portico.models.notification import Notification
 from portico.services.runtime import Runtime
 
-SEED_STEPS = (seed_members, seed_bookings, seed_inbox, seed_usage, seed_invoices)
+SEED_STEPS = (seed_members, seed_bookings, seed_inbox, seed_guests, seed_usage, seed_invoices, seed_chats)
 
 
 async def seed_demo_center(runtime: Runtime) -> None:

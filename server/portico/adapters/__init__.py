@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from portico.adapters.email import EmailSender
 from portico.adapters.google import GoogleVerifier
 from portico.adapters.payment_gateway import PaymentGateway
+from portico.adapters.push import PushSender
 from portico.core.clock import Clock
 
 
@@ -12,5 +13,6 @@ class Adapters:
 
     clock: Clock
     email_sender: EmailSender
+    push_sender: PushSender
     google_verifier: GoogleVerifier | None
     payment_gateway: PaymentGateway | None

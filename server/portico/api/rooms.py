@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from portico.api.dependencies import CurrentActor, Database
-from portico.api.photo_response import PhotoId, PhotoResponse
+from portico.api.photos import PhotoId, PhotoResponse
 from portico.schemas.availability import AvailabilityResponse
 from portico.schemas.fields import DateInput
 from portico.schemas.rooms import RoomPage

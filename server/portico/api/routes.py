@@ -4,6 +4,9 @@ from portico.api import (
     auth,
     bookings,
     center,
+    chat,
+    directory,
+    guests,
     health,
     home,
     invoices,
@@ -11,6 +14,7 @@ from portico.api import (
     payments,
     phone_messages,
     profile,
+    push_tokens,
     rooms,
     usage,
 )
@@ -30,6 +34,10 @@ MEMBER_ROUTERS = (
     bookings.router,
     phone_messages.router,
     mail_notices.router,
+    directory.router,
+    chat.router,
+    guests.router,
+    push_tokens.router,
 )
 
 

@@ -28,6 +28,7 @@ class ProductionSettings(Settings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     google_client_ids: Annotated[list[str], NoDecode] = []
+    expo_access_token: SecretStr | None = None
     payment_gateway: str | None = None
 
     @field_validator("google_client_ids", mode="before")

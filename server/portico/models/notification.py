@@ -1,19 +1,42 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Base, Record
+
+
+class Medium(StrEnum):
+    PUSH = "push"
+    EMAIL = "email"
 
 
 class Notification(Record):
-    """An outbox row: written in the transaction of its event and deleted once delivered."""
+    """An outbox row: written in the transaction of its event and deleted once delivered.
+
+    A push row with an `email_body` becomes an e-mail row if its member has no push token.
+    """
 
     __tablename__ = "notifications"
+    __table_args__ = (Index(None, "medium", "next_attempt_at"),)
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
-    title: Mapped[str]
-    body: Mapped[str]
+    medium: Mapped[Medium]
+    push_title: Mapped[str | None]
+    push_body: Mapped[str | None]
+    deep_link: Mapped[str | None]
+    email_subject: Mapped[str | None]
+    email_body: Mapped[str | None]
+    # The invoice whose PDF is rendered and attached at delivery.
+    attached_invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"))
     attempt_count: Mapped[int] = mapped_column(default=0)
-    next_attempt_at: Mapped[datetime] = mapped_column(index=True)
+    next_attempt_at: Mapped[datetime]
+
+
+class PushToken(Base):
+    __tablename__ = "push_tokens"
+
+    token: Mapped[str] = mapped_column(primary_key=True)
+    session_id: Mapped[UUID] = mapped_column(ForeignKey("sessions.id", ondelete="CASCADE"), index=True)

@@ -45,4 +45,6 @@ def queue_invitation(db: AsyncSession, *, member: Member, center: Center, now: d
         f"Install the Portico app and sign in with {member.email}. "
         "There is no password: we e-mail you a code."
     )
-    notifications.queue_email(db, member=member, subject=f"Welcome to {center.name}", body=body, now=now)
+    notifications.queue_email(
+        db, member=member, email=notifications.EmailContent(f"Welcome to {center.name}", body), now=now
+    )

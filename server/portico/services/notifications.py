@@ -1,13 +1,73 @@
+"""Writes outbox rows. These functions run no statement: the rows are inserted with the next flush."""
+
+from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.member import Member
-from portico.models.notification import Notification
+from portico.models.notification import Medium, Notification
 from portico.services.notification_delivery import deliver_due_notifications
 from portico.services.runtime import start_after_commit
 
+DELIVERY_SCHEDULED_KEY = "is_delivery_scheduled"
 
-def queue_email(db: AsyncSession, *, member: Member, subject: str, body: str, now: datetime) -> None:
-    db.add(Notification(member_id=member.id, title=subject, body=body, next_attempt_at=now))
-    start_after_commit(db, deliver_due_notifications)
+
+@dataclass(frozen=True)
+class PushContent:
+    title: str
+    body: str
+    # A path of the app, such as "invoices/<id>".
+    deep_link: str
+
+
+@dataclass(frozen=True)
+class EmailContent:
+    subject: str
+    body: str
+    attached_invoice_id: UUID | None = None
+
+
+def queue_push(
+    db: AsyncSession,
+    *,
+    member: Member,
+    push: PushContent,
+    now: datetime,
+    fallback_email: EmailContent | None = None,
+) -> None:
+    """Respects the member's notifications toggle. `fallback_email` is sent if they have no push token."""
+    if not (member.active and member.notifications_enabled):
+        return
+    notification = Notification(
+        member_id=member.id,
+        medium=Medium.PUSH,
+        push_title=push.title,
+        push_body=push.body,
+        deep_link=push.deep_link,
+        email_subject=fallback_email.subject if fallback_email else None,
+        email_body=fallback_email.body if fallback_email else None,
+        next_attempt_at=now,
+    )
+    add_notification(db, notification)
+
+
+def queue_email(db: AsyncSession, *, member: Member, email: EmailContent, now: datetime) -> None:
+    """Ignores the member's notifications toggle."""
+    notification = Notification(
+        member_id=member.id,
+        medium=Medium.EMAIL,
+        email_subject=email.subject,
+        email_body=email.body,
+        attached_invoice_id=email.attached_invoice_id,
+        next_attempt_at=now,
+    )
+    add_notification(db, notification)
+
+
+def add_notification(db: AsyncSession, notification: Notification) -> None:
+    db.add(notification)
+    if not db.info.get(DELIVERY_SCHEDULED_KEY):
+        db.info[DELIVERY_SCHEDULED_KEY] = True
+        start_after_commit(db, deliver_due_notifications)

@@ -1,27 +1,34 @@
 import asyncio
-from io import BytesIO
+from concurrent.futures import ThreadPoolExecutor
 from typing import Literal
 from uuid import UUID
 
-from PIL import Image, ImageOps
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
+from portico.core.images import build_renditions
 from portico.models.photo import Photo
 
-FULL_SIZE_PIXELS = 1600
-THUMBNAIL_SIZE_PIXELS = 360
-JPEG_QUALITY = 82
+# One thread, so that a worker never holds more than one decoded photo in memory.
+DECODER = ThreadPoolExecutor(max_workers=1)
 
 PhotoSize = Literal["full", "thumbnail"]
 
 
 async def create_photo(db: AsyncSession, *, content: bytes) -> UUID:
-    photo = await asyncio.to_thread(build_photo, content)
+    full_size, thumbnail = await asyncio.get_running_loop().run_in_executor(
+        DECODER, build_renditions, content
+    )
+    photo = Photo(content=full_size, thumbnail=thumbnail)
     db.add(photo)
     await db.flush()
     return photo.id
+
+
+async def delete_photo(db: AsyncSession, *, photo_id: UUID | None) -> None:
+    if photo_id:
+        await db.execute(delete(Photo).where(Photo.id == photo_id))
 
 
 async def get_photo_content(
@@ -33,19 +40,3 @@ async def get_photo_content(
     if content is None:
         raise NotFoundError(f"photo_id={photo_id} does not exist")
     return content
-
-
-def build_photo(content: bytes) -> Photo:
-    image = ImageOps.exif_transpose(Image.open(BytesIO(content))).convert("RGB")
-    image.info.clear()
-    return Photo(
-        content=encode_jpeg(image, FULL_SIZE_PIXELS), thumbnail=encode_jpeg(image, THUMBNAIL_SIZE_PIXELS)
-    )
-
-
-def encode_jpeg(image: Image.Image, max_size_pixels: int) -> bytes:
-    """Shrink `image` in place to fit `max_size_pixels`, and encode it."""
-    image.thumbnail((max_size_pixels, max_size_pixels))
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()

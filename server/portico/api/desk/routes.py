@@ -1,10 +1,37 @@
-from portico.api.desk import invoicing, mail_notices, members, phone_messages, plans, summary
+from portico.api.desk import (
+    billing_runs,
+    bookings,
+    center,
+    exports,
+    guests,
+    invoices,
+    invoicing,
+    mail_notices,
+    member_import,
+    members,
+    phone_messages,
+    plans,
+    reports,
+    rooms,
+    summary,
+    usage,
+)
 
 DESK_ROUTERS = (
     summary.router,
     phone_messages.router,
     mail_notices.router,
+    member_import.router,
     members.router,
     plans.router,
+    usage.router,
     invoicing.router,
+    invoices.router,
+    billing_runs.router,
+    exports.router,
+    rooms.router,
+    bookings.router,
+    guests.router,
+    reports.router,
+    center.router,
 )

@@ -233,21 +233,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT read"),
     )
     op.create_table(
-        "notifications",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("member_id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
-    )
-    op.create_index(op.f("ix_notifications_member_id"), "notifications", ["member_id"], unique=False)
-    op.create_index(
-        op.f("ix_notifications_next_attempt_at"), "notifications", ["next_attempt_at"], unique=False
-    )
-    op.create_table(
         "phone_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -343,6 +328,34 @@ def upgrade() -> None:
         sa.UniqueConstraint("invoice_id", "line_index", name=op.f("uq_invoice_lines_invoice_id_line_index")),
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "medium", sa.Enum("push", "email", name="medium", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("push_title", sa.Text(), nullable=True),
+        sa.Column("push_body", sa.Text(), nullable=True),
+        sa.Column("deep_link", sa.Text(), nullable=True),
+        sa.Column("email_subject", sa.Text(), nullable=True),
+        sa.Column("email_body", sa.Text(), nullable=True),
+        sa.Column("attached_invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attached_invoice_id"], ["invoices.id"], name=op.f("fk_notifications_attached_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_medium_next_attempt_at"),
+        "notifications",
+        ["medium", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_notifications_member_id"), "notifications", ["member_id"], unique=False)
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
@@ -369,3 +382,13 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.create_table(
+        "push_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_push_tokens_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)

@@ -1,0 +1,56 @@
+"""Decodes uploaded images. These functions block, so callers run them in a thread."""
+
+from io import BytesIO
+
+from pi_heif import register_heif_opener
+from PIL import Image, ImageOps
+
+from portico.core.errors import RuleError
+
+FULL_SIZE_PIXELS = 1600
+THUMBNAIL_SIZE_PIXELS = 360
+MAX_MEGAPIXELS = 50
+JPEG_QUALITY = 82
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+
+register_heif_opener()
+
+
+class InvalidPhotoError(RuleError):
+    code = "invalid_photo"
+
+
+class PhotoTooLargeError(RuleError):
+    code = "photo_too_large"
+
+
+def build_renditions(content: bytes) -> tuple[bytes, bytes]:
+    """Return a full-size JPEG and a thumbnail, upright and without metadata."""
+    try:
+        image = decode_image(content)
+    except Image.DecompressionBombError:
+        raise PhotoTooLargeError(f"file exceeds the limit of {MAX_MEGAPIXELS} megapixels") from None
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError):
+        raise InvalidPhotoError(f"file is not an intact image in one of {ACCEPTED_FORMATS}") from None
+    full_size = encode_jpeg(image)
+    image.thumbnail((THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS))
+    return full_size, encode_jpeg(image)
+
+
+def decode_image(content: bytes) -> Image.Image:
+    # Opening reads only the header, so the size is checked before any pixel is decoded.
+    image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+        raise Image.DecompressionBombError
+    image.thumbnail((FULL_SIZE_PIXELS, FULL_SIZE_PIXELS))
+    upright = ImageOps.exif_transpose(image).convert("RGBA")
+    # A new image has no metadata, and gives transparent pixels a white background.
+    flattened = Image.new("RGB", upright.size, "white")
+    flattened.paste(upright, mask=upright)
+    return flattened
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
