@@ -37,7 +37,8 @@ async function generateLoad({
   run.on('response', (_client, statusCode, _byteCount, latencyMs) => {
     latenciesMs.push(latencyMs);
     lastResponseTime = performance.now();
-    if (statusCode >= 300) failures.add(`status ${statusCode}`);
+    if (statusCode >= 300)
+      failures.add(`status ${statusCode} on ${requests[0].path}`);
   });
   await run;
 

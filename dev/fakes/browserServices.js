@@ -1,8 +1,13 @@
 import FakeCardFormView from './FakeCardFormView';
+import { fakeDocumentPicker, fakePhotoPicker } from './fakeFilePickers';
+import { fakeFileSharing } from './fakeFileSharing';
 import { fakeTokenStore } from './fakeTokenStore';
 
 /** Stand-ins for the device services that a browser lacks. */
 export const browserServices = {
   tokenStore: fakeTokenStore,
+  fileSharing: fakeFileSharing,
+  photoPicker: fakePhotoPicker,
+  documentPicker: fakeDocumentPicker,
   CardFormView: FakeCardFormView,
 };

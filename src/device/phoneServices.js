@@ -1,8 +1,14 @@
 import CardFormView from './CardFormView';
+import { documentPicker } from './documentPicker';
+import { fileSharing } from './fileSharing';
+import { photoPicker } from './photoPicker';
 import { tokenStore } from './tokenStore';
 
 /** The device services that work in both a release build and Expo Go. */
 export const phoneServices = {
   tokenStore,
+  fileSharing,
+  photoPicker,
+  documentPicker,
   CardFormView,
 };

@@ -40,11 +40,12 @@ async function storeSession({ tokenStore }, { token, memberId }) {
   await AsyncStorage.setItem(MEMBER_ID_KEY, memberId);
 }
 
-function eraseSessionData({ tokenStore }) {
+function eraseSessionData({ tokenStore, fileSharing }) {
   return Promise.all([
     tokenStore.deleteToken(),
     AsyncStorage.removeItem(MEMBER_ID_KEY),
     deletePersistedCache(),
+    fileSharing.deleteSavedFiles(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);

@@ -1,8 +1,11 @@
 import { AUTH_MESSAGES } from './auth';
 import { BILLING_MESSAGES } from './billing';
 import { BOOKING_MESSAGES } from './booking';
+import { COMMUNITY_MESSAGES } from './community';
+import { INBOX_MESSAGES } from './inbox';
 import { INVOICING_MESSAGES } from './invoicing';
 import { MEMBER_MESSAGES } from './members';
+import { PROFILE_MESSAGES } from './profile';
 
 const MESSAGES_BY_CODE = {
   unreachable:
@@ -12,11 +15,18 @@ const MESSAGES_BY_CODE = {
   forbidden: 'Only reception staff can do this.',
   validation_failed: "Some details aren't valid. Check them and try again.",
   body_too_large: "That's too large to send.",
+  camera_denied:
+    "Portico can't use the camera. Allow it in your phone's settings, or go on without a photo.",
+  invalid_photo: "That file isn't a photo we can read.",
+  photo_too_large: 'That photo is larger than 50 megapixels.',
   ...AUTH_MESSAGES,
   ...BILLING_MESSAGES,
   ...BOOKING_MESSAGES,
   ...INVOICING_MESSAGES,
   ...MEMBER_MESSAGES,
+  ...PROFILE_MESSAGES,
+  ...COMMUNITY_MESSAGES,
+  ...INBOX_MESSAGES,
 };
 
 /** Returns the user's words for an API error. */

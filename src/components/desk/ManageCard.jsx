@@ -1,6 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import Building from 'lucide-react-native/icons/building';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
+import Layers from 'lucide-react-native/icons/layers';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import Ticket from 'lucide-react-native/icons/ticket';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme/metrics';
 import Card from '../ui/Card';
@@ -9,8 +19,18 @@ import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
 const SHORTCUTS = [
+  { title: 'Members', icon: Users, routeName: 'DeskMembers' },
   { title: 'Invite', icon: UserPlus, routeName: 'InviteMember' },
+  { title: 'Invoices', icon: FileText, routeName: 'DeskInvoices' },
   { title: 'New invoice', icon: FilePlus, routeName: 'NewInvoice' },
+  { title: 'Bill month', icon: CalendarCheck, routeName: 'BillingRun' },
+  { title: 'Usage', icon: Printer, routeName: 'RecordUsage' },
+  { title: 'Rooms', icon: DoorOpen, routeName: 'DeskRooms' },
+  { title: 'Plans', icon: Layers, routeName: 'Plans' },
+  { title: 'Guests', icon: Ticket, routeName: 'DeskGuests' },
+  { title: 'Reports', icon: Flag, routeName: 'DeskReports' },
+  { title: 'Export', icon: Share, routeName: 'Export' },
+  { title: 'Center', icon: Building, routeName: 'CenterSettings' },
 ];
 
 export default function ManageCard() {

@@ -42,6 +42,7 @@ export default function TodayCard({ summary }) {
             ? `${unreadCallCount} not read yet`
             : 'None unread'
         }
+        onPress={() => navigation.navigate('CallLog')}
       />
       <ListRow
         leading={<IconTile icon={CalendarDays} tone="success" />}
@@ -51,6 +52,7 @@ export default function TodayCard({ summary }) {
             ? `Next: ${nextBooking.room.name} at ${formatTime(nextBooking.start)}`
             : 'None still to start'
         }
+        onPress={() => navigation.navigate('DeskBookings')}
       />
       <ListRow
         leading={
@@ -61,6 +63,9 @@ export default function TodayCard({ summary }) {
         }
         title={formatCount(overdueInvoiceCount, 'overdue invoice')}
         subtitle={`${formatMoney(summary.overdueAmount, currency)} to collect`}
+        onPress={() =>
+          navigation.navigate('DeskInvoices', { status: 'overdue' })
+        }
       />
     </RowGroup>
   );

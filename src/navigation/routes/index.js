@@ -1,5 +1,6 @@
 import { BILLING_ROUTES } from './billing';
 import { BOOKING_ROUTES } from './booking';
+import { COMMUNITY_ROUTES } from './community';
 import { INBOX_ROUTES } from './inbox';
 import { INVOICING_ROUTES } from './invoicing';
 import { MEMBER_ROUTES } from './members';
@@ -9,6 +10,7 @@ import { PROFILE_ROUTES } from './profile';
 export const STACK_ROUTES = [
   ...BILLING_ROUTES,
   ...BOOKING_ROUTES,
+  ...COMMUNITY_ROUTES,
   ...INBOX_ROUTES,
   ...INVOICING_ROUTES,
   ...MEMBER_ROUTES,

@@ -1,5 +1,6 @@
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import Search from 'lucide-react-native/icons/search';
 import { useDeskSummary } from '../../api/deskSummary';
 import ManageCard from '../../components/desk/ManageCard';
 import QuickActionCard from '../../components/desk/QuickActionCard';
@@ -9,6 +10,7 @@ import RefreshError from '../../components/layout/RefreshError';
 import ScrollContent from '../../components/layout/ScrollContent';
 import TabScreen from '../../components/layout/TabScreen';
 import CellRow from '../../components/ui/CellRow';
+import IconButton from '../../components/ui/IconButton';
 import SectionLabel from '../../components/ui/SectionLabel';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 
@@ -18,7 +20,17 @@ export default function DeskScreen({ navigation }) {
   const summary = summaryQuery.data;
   const refreshControl = useRefreshControl(summaryQuery.refetch);
   return (
-    <TabScreen title="Desk">
+    <TabScreen
+      title="Desk"
+      action={
+        <IconButton
+          icon={Search}
+          label="Find a member"
+          raised
+          onPress={() => navigation.navigate('DeskMembers')}
+        />
+      }
+    >
       <ScrollContent refreshControl={refreshControl}>
         <CellRow>
           <QuickActionCard

@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+import { useDeviceServices } from '../contexts/deviceServices';
+import { buildFileSource } from './client';
+
+/** Builds the request that uploads a picked photo or document as the multipart field `file`. */
+export function buildUploadRequest(method, url, file) {
+  const data = new FormData();
+  data.append('file', file);
+  return {
+    method,
+    url,
+    data,
+    headers: { 'Content-Type': 'multipart/form-data' },
+  };
+}
+
+/** Downloads an authenticated path and opens the share sheet. */
+export function useShareFile() {
+  const { fileSharing } = useDeviceServices();
+  return useMutation({
+    mutationFn: ({ path, params, fileName, mimeType }) =>
+      fileSharing.shareRemoteFile({
+        ...buildFileSource(path, params),
+        fileName,
+        mimeType,
+      }),
+  });
+}

@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import Trash from 'lucide-react-native/icons/trash';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import { radii, spacing } from '../../theme/metrics';
+import Field from './Field';
+import IconButton from './IconButton';
+import Photo from './Photo';
+import PhotoSourceButtons from './PhotoSourceButtons';
+
+/** A form's optional photo. Its value is a stored `photoUrl`, a newly picked photo, or null. */
+export default function PhotoField({ name, label }) {
+  const styles = useStyles();
+  const {
+    field: { value, onChange },
+  } = useController({ name });
+  return (
+    <Field label={label} optional>
+      {value ? (
+        <View>
+          {value.uri ? (
+            <Image source={value.uri} alt={label} style={styles.photo} />
+          ) : (
+            <Photo photoUrl={value} alt={label} style={styles.photo} />
+          )}
+          <IconButton
+            icon={Trash}
+            label="Remove photo"
+            raised
+            onPress={() => onChange(null)}
+            style={styles.removeButton}
+          />
+        </View>
+      ) : (
+        <PhotoSourceButtons onPick={onChange} />
+      )}
+    </Field>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  photo: {
+    aspectRatio: 16 / 9,
+    borderRadius: radii.card,
+    backgroundColor: colors.divider,
+  },
+  removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+}));
