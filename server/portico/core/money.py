@@ -2,6 +2,8 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 
+from babel.numbers import format_currency
+
 ZERO = Decimal("0.00")
 CENT = Decimal("0.01")
 
@@ -27,3 +29,7 @@ def calculate_totals(amounts: Iterable[Decimal], tax_percent: Decimal) -> Totals
     subtotal = sum(amounts, ZERO)
     tax = round_money(subtotal * tax_percent / 100)
     return Totals(subtotal=subtotal, tax=tax, total=subtotal + tax)
+
+
+def format_money(amount: Decimal, currency: str) -> str:
+    return format_currency(amount, currency, locale="en_US", currency_digits=False)
