@@ -28,6 +28,13 @@ module.exports = defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     {
+      // Tests that change every member, such as billing the month.
+      name: 'acceptance-last',
+      testDir: 'e2e/acceptance-last',
+      dependencies: ['acceptance'],
+      workers: 1,
+    },
+    {
       name: 'screenshots-390',
       testDir: 'e2e/screenshots',
       use: { deviceScaleFactor: 2 },
