@@ -19,11 +19,11 @@ def build_dev_settings(database_url: str) -> Settings:
 
 
 def create_dev_app(database_url: str, clock: Clock) -> FastAPI:
-    email_sender = ConsoleEmailSender()
+    email_sender, push_sender = ConsoleEmailSender(), ConsolePushSender()
     adapters = Adapters(
         clock=clock,
         email_sender=email_sender,
-        push_sender=ConsolePushSender(),
+        push_sender=push_sender,
         google_verifier=FakeGoogleVerifier(),
         payment_gateway=FakePaymentGateway(),
     )
@@ -32,4 +32,5 @@ def create_dev_app(database_url: str, clock: Clock) -> FastAPI:
         CORSMiddleware, allow_origin_regex=PREVIEW_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
     )
     app.add_api_route("/dev/last-email", email_sender.get_last_body, include_in_schema=False)
+    app.add_api_route("/dev/pushes", push_sender.list_pushes, include_in_schema=False)
     return app

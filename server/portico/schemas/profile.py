@@ -1,8 +1,27 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from portico.models.member import Role
-from portico.schemas.fields import Instant
+from portico.schemas.base import RequestSchema
+from portico.schemas.fields import Instant, Name, OptionalName, OptionalText
 from portico.schemas.member_summary import MemberSummary
+
+MAX_SKILL_COUNT = 20
+
+
+class ProfileUpdate(RequestSchema):
+    """An omitted field keeps its value."""
+
+    title: OptionalName = None
+    bio: OptionalText = None
+    skills: list[Name] = Field(default_factory=list, max_length=MAX_SKILL_COUNT)
+    listed: bool = Field(default_factory=bool)
+    notifications_enabled: bool = Field(default_factory=bool)
+
+
+class PushTokenRequest(RequestSchema):
+    token: Name
 
 
 class ProfileResponse(MemberSummary):
