@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, true
+from sqlalchemy import ForeignKey, Index, literal_column, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Record
@@ -44,3 +44,12 @@ class Member(Record):
     # Normalized name, company and skills.
     search_text: Mapped[str]
     created_at: Mapped[datetime]
+    last_signed_in_at: Mapped[datetime | None]
+    # A deleted account is inactive and anonymized. The row remains for its invoices and payments.
+    deleted_at: Mapped[datetime | None]
+
+
+# The role is a literal, because a bound parameter cannot match the partial index in a generic plan.
+IS_ACTIVE_STAFF = Member.active & (Member.role == literal_column(f"'{Role.STAFF}'"))
+
+Index("ix_members_active_staff", Member.id, postgresql_where=IS_ACTIVE_STAFF)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, select, true
+from sqlalchemy import ColumnElement, bindparam, delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import AuthenticationError, ForbiddenError
@@ -57,7 +57,9 @@ async def create_session(
     db: AsyncSession, *, email: str, secret_key: SecretStr, now: datetime
 ) -> SessionResponse:
     """Sign in the owner of `email`, which the caller has verified."""
-    member = await db.scalar(select(Member).where(Member.email == email, Member.active))
+    # The update's row lock orders this sign-in with a concurrent deactivation or e-mail change.
+    statement = update(Member).where(Member.email == email, Member.active).values(last_signed_in_at=now)
+    member = await db.scalar(statement.returning(Member))
     if member is None:
         raise NotRegisteredError("email matches no active member")
     session = MemberSession(member_id=member.id, expires_at=now + SESSION_LIFETIME)
@@ -79,11 +81,18 @@ async def authenticate_session(db: AsyncSession, *, session_id: UUID, now: datet
 
 
 async def revoke_session(db: AsyncSession, *, session_id: UUID) -> None:
-    await db.execute(delete(MemberSession).where(MemberSession.id == session_id))
-    events.disconnect_channel(db, events.get_session_channel(session_id))
+    await delete_sessions(db, MemberSession.id == session_id)
+
+
+async def revoke_member_sessions(db: AsyncSession, *, member_id: UUID) -> None:
+    await delete_sessions(db, MemberSession.member_id == member_id)
 
 
 async def delete_expired_sessions(db: AsyncSession, *, now: datetime) -> None:
-    statement = delete(MemberSession).where(MemberSession.expires_at <= now).returning(MemberSession.id)
-    for session_id in await db.scalars(statement):
+    await delete_sessions(db, MemberSession.expires_at <= now)
+
+
+async def delete_sessions(db: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Delete the matching sessions with their push tokens, and close their sockets after the commit."""
+    for session_id in await db.scalars(delete(MemberSession).where(condition).returning(MemberSession.id)):
         events.disconnect_channel(db, events.get_session_channel(session_id))
