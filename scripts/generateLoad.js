@@ -1,16 +1,21 @@
 // Runs one load phase of the benchmark: options on stdin, results on stdout, both as JSON.
+const { Buffer } = require('node:buffer');
 const { json } = require('node:stream/consumers');
 const autocannon = require('autocannon');
 
 const STOP_CHECK_INTERVAL_MS = 50;
+const TIMEOUT_SECONDS = 300;
 
 async function generateLoad({
   url,
   requests,
   connectionCount,
   seconds,
+  minResponseCount,
   isRepeatable,
+  multipartBodyBase64,
 }) {
+  const multipartBody = Buffer.from(multipartBodyBase64, 'base64');
   // autocannon's own histogram rounds to whole milliseconds.
   const latenciesMs = [];
   const failures = new Set();
@@ -20,13 +25,16 @@ async function generateLoad({
   const run = autocannon({
     url,
     connections: connectionCount,
-    duration: seconds,
+    duration: TIMEOUT_SECONDS,
+    timeout: TIMEOUT_SECONDS,
+    bailout: 1,
     sampleInt: STOP_CHECK_INTERVAL_MS,
     maxOverallRequests: isRepeatable ? undefined : requests.length,
     requests: [
       {
         setupRequest: defaults => ({
           ...defaults,
+          body: multipartBody,
           ...requests[requestIndex++ % requests.length],
         }),
       },
@@ -39,6 +47,11 @@ async function generateLoad({
     lastResponseTime = performance.now();
     if (statusCode >= 300)
       failures.add(`status ${statusCode} on ${requests[0].path}`);
+    if (
+      lastResponseTime - startTime >= seconds * 1000 &&
+      latenciesMs.length >= minResponseCount
+    )
+      run.stop();
   });
   await run;
 
