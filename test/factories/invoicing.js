@@ -4,6 +4,8 @@ export function buildInvoiceLine(overrides) {
     quantity: 2,
     unitPrice: '65.00',
     amount: '130.00',
+    month: null,
+    serviceCode: null,
     ...overrides,
   };
 }

@@ -24,3 +24,6 @@ class UsageEntry(Record):
     month: Mapped[date]
     # The record that caused the entry, such as a booking or a mail notice.
     source_id: Mapped[UUID | None] = mapped_column(unique=True)
+    description: Mapped[str | None]
+    # The staff member who recorded an entry that has no source.
+    recorded_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))

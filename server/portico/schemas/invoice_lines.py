@@ -1,5 +1,6 @@
+from portico.models.plan import ServiceCode
 from portico.schemas.base import RequestSchema, ResponseSchema
-from portico.schemas.fields import Money, MoneyInput, Name, Quantity, QuantityInput
+from portico.schemas.fields import Money, MoneyInput, Month, Name, Quantity, QuantityInput
 
 
 class InvoiceLineRequest(RequestSchema):
@@ -13,3 +14,7 @@ class InvoiceLineResponse(ResponseSchema):
     quantity: Quantity
     unit_price: Money
     amount: Money
+    # The month that a plan fee, overage or credit line is for.
+    month: Month | None
+    # The service that an overage or credit line is for.
+    service_code: ServiceCode | None

@@ -10,22 +10,34 @@ from portico.schemas.invoice_lines import InvoiceLineRequest, InvoiceLineRespons
 MAX_LINE_COUNT = 500
 
 
-class InvoicePreviewRequest(RequestSchema):
+class InvoiceContentRequest(RequestSchema):
     lines: list[InvoiceLineRequest] = Field(max_length=MAX_LINE_COUNT)
+    include_plan_fee: bool = Field(
+        default=False, description="Adds the plan fee of the month of periodStart."
+    )
 
 
-class InvoiceRequest(RequestSchema):
+class InvoicePreviewRequest(InvoiceContentRequest):
+    member_id: UUID | None = None
+    period_start: DateInput | None = None
+
+
+class InvoiceRequest(InvoiceContentRequest):
     member_id: UUID
     period_start: DateInput
     period_end: DateInput
-    lines: list[InvoiceLineRequest] = Field(min_length=1, max_length=MAX_LINE_COUNT)
 
 
-class InvoicePreview(ResponseSchema):
+class InvoiceCharges(ResponseSchema):
     lines: list[InvoiceLineResponse]
     currency: str
     tax_percent: Quantity
     subtotal: Money
     tax: Money
     total: Money
+
+
+class InvoicePreview(InvoiceCharges):
     due_date: date
+    # The plan fee of the month of `period_start`, unless it is already invoiced.
+    missing_plan_fee: InvoiceLineResponse | None

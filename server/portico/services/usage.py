@@ -26,6 +26,8 @@ def add_entry(
     quantity: Decimal,
     occurred_at: datetime,
     source_id: UUID | None,
+    description: str | None = None,
+    recorded_by: UUID | None = None,
 ) -> UsageEntry:
     entry = UsageEntry(
         member_id=member_id,
@@ -34,6 +36,8 @@ def add_entry(
         occurred_at=occurred_at,
         month=center.get_month(occurred_at),
         source_id=source_id,
+        description=description,
+        recorded_by=recorded_by,
     )
     db.add(entry)
     events.publish_change(db, "usage", member_id=member_id)

@@ -70,7 +70,7 @@ async def test_invalid_invoice_is_refused(staff_client, member, overrides, expec
 async def test_numbers_have_no_gap_or_duplicate(runtime, factory, member):
     await asyncio.gather(*(factory.create_invoice(member) for _ in range(20)))
     async with runtime.begin_transaction() as db:
-        await invoicing.allocate_sequence(db)
+        await invoicing.allocate_sequences(db, 1)
         await db.rollback()
 
     await factory.create_invoice(member)

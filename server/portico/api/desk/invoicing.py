@@ -4,14 +4,14 @@ from portico.api.dependencies import CurrentActor, Database
 from portico.api.idempotency import Idempotency
 from portico.schemas.invoices import InvoiceResponse
 from portico.schemas.invoicing import InvoicePreview, InvoicePreviewRequest, InvoiceRequest
-from portico.services import invoices, invoicing
+from portico.services import invoice_previews, invoices, invoicing
 
 router = APIRouter(prefix="/invoices")
 
 
 @router.post("/preview")
-async def preview_invoice(body: InvoicePreviewRequest, actor: CurrentActor) -> InvoicePreview:
-    return invoicing.preview_invoice(body.lines, center=actor.center, today=actor.today)
+async def preview_invoice(body: InvoicePreviewRequest, db: Database, actor: CurrentActor) -> InvoicePreview:
+    return await invoice_previews.preview_invoice(db, actor=actor, request=body)
 
 
 @router.post("", status_code=201)

@@ -1,0 +1,31 @@
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from portico.core.money import ZERO
+from portico.models.base import Record
+
+
+class BillingRun(Record):
+    """Progress is committed with each batch of invoices, so an interrupted run resumes where it stopped."""
+
+    __tablename__ = "billing_runs"
+
+    month: Mapped[date]
+    excluded_member_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    member_count: Mapped[int]
+    processed_member_count: Mapped[int] = mapped_column(default=0)
+    # Members are processed in id order.
+    last_member_id: Mapped[UUID | None]
+    invoice_count: Mapped[int] = mapped_column(default=0)
+    total: Mapped[Decimal] = mapped_column(default=ZERO)
+    started_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    started_at: Mapped[datetime]
+    finished_at: Mapped[datetime | None]
+
+
+IS_RUNNING = BillingRun.finished_at.is_(None)
