@@ -14,7 +14,12 @@ export function buildInvoice(overrides) {
     paidAmount: '0.00',
     balance: '150.80',
     status: 'unpaid',
+    overpaidAmount: '0.00',
+    voidedAt: null,
+    voidReason: null,
+    payments: [],
     hasPendingPayment: false,
+    pdfUrl: '/invoices/invoice-1/pdf',
     ...overrides,
   };
 }
@@ -29,11 +34,13 @@ export function buildPayment(overrides) {
     invoiceId: 'invoice-1',
     amount: '150.80',
     currency: 'USD',
+    method: 'card',
     status: 'succeeded',
     providerPaymentId: 'ch_8F21C4',
     failureReason: null,
     createdAt: '2027-02-10T09:41:00-05:00',
     settledAt: '2027-02-10T09:41:02-05:00',
+    reversedAt: null,
     ...overrides,
   };
 }

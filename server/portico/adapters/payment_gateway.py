@@ -5,6 +5,9 @@ from decimal import Decimal
 from typing import Literal, Protocol
 from uuid import UUID
 
+CARD_FORM_TIMEOUT_SECONDS = 10
+CHARGE_TIMEOUT_SECONDS = 30
+
 
 @dataclass(frozen=True)
 class CardFormRequest:

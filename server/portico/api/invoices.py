@@ -4,8 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.api.downloads import PdfResponse, build_download_headers
 from portico.schemas.invoices import InvoiceResponse, StatementPage
-from portico.services import invoices
+from portico.services import invoice_documents, invoices
 
 router = APIRouter(prefix="/invoices", tags=["Billing"])
 
@@ -21,3 +22,13 @@ async def get_statement(db: Database, actor: CurrentActor, cursor: Cursor = None
 async def get_invoice(invoice_id: InvoiceId, db: Database, actor: CurrentActor) -> InvoiceResponse:
     invoice = await invoices.get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
     return await invoices.describe_invoice(db, invoice=invoice)
+
+
+@router.get("/{invoiceId}/pdf", response_class=PdfResponse)
+async def get_invoice_pdf(invoice_id: InvoiceId, db: Database, actor: CurrentActor) -> PdfResponse:
+    invoice = await invoices.get_visible_invoice(db, actor=actor, invoice_id=invoice_id)
+    document = await invoice_documents.load_document(db, invoice=invoice, center=actor.center)
+    # Returns the connection to the pool before the rendering starts.
+    await db.commit()
+    content = await invoice_documents.render_document(document)
+    return PdfResponse(content, headers=build_download_headers(document.file_name))

@@ -1,9 +1,9 @@
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.core.money import ZERO
@@ -26,6 +26,12 @@ class Invoice(Record):
         CheckConstraint("paid_amount >= 0", name="valid_paid_amount"),
         Index(None, "member_id", "sequence"),
         Index(None, "status", "sequence"),
+        Index(None, "issued_at", "sequence"),
+        Index(
+            "ix_invoices_overpaid",
+            "sequence",
+            postgresql_where=text("paid_amount > total OR (status = 'void' AND paid_amount > 0)"),
+        ),
     )
 
     sequence: Mapped[int] = mapped_column(unique=True)
@@ -49,6 +55,8 @@ class Invoice(Record):
     issuer_phone: Mapped[str | None]
     bill_to_name: Mapped[str]
     bill_to_company: Mapped[str]
+    voided_at: Mapped[datetime | None]
+    void_reason: Mapped[str | None]
 
     @property
     def is_open(self) -> bool:
@@ -58,5 +66,14 @@ class Invoice(Record):
     def balance(self) -> Decimal:
         return self.total - self.paid_amount if self.is_open else ZERO
 
+    @property
+    def overpaid_amount(self) -> Decimal:
+        payable_amount = ZERO if self.status == InvoiceStatus.VOID else self.total
+        return max(self.paid_amount - payable_amount, ZERO)
+
 
 IS_OPEN = (Invoice.status == InvoiceStatus.UNPAID) | (Invoice.status == InvoiceStatus.OVERDUE)
+# Literals, because a prepared statement cannot match a bound parameter to a partial index.
+IS_OVERPAID = (Invoice.paid_amount > Invoice.total) | (
+    (Invoice.status == literal_column("'void'")) & (Invoice.paid_amount > literal_column("0"))
+)

@@ -17,21 +17,37 @@ class PaymentStatus(StrEnum):
     FAILED = "failed"
 
 
+class PaymentMethod(StrEnum):
+    CARD = "card"
+    CASH = "cash"
+    TRANSFER = "transfer"
+    CHECK = "check"
+
+
 class Payment(Record):
     __tablename__ = "payments"
     __table_args__ = (
         CheckConstraint("amount > 0", name="positive_amount"),
         Index(ONE_PENDING_CONSTRAINT, "invoice_id", unique=True, postgresql_where=text("status = 'pending'")),
+        Index(None, "recheck_until", postgresql_where=text("recheck_until IS NOT NULL")),
+        Index(None, "reversed_at", postgresql_where=text("reversed_at IS NOT NULL")),
     )
 
     invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
     amount: Mapped[Decimal]
     currency: Mapped[str]
+    method: Mapped[PaymentMethod] = mapped_column(server_default=PaymentMethod.CARD.value)
     status: Mapped[PaymentStatus]
+    # The gateway's charge id, or the check number or transfer reference that staff entered.
     provider_payment_id: Mapped[str | None]
     failure_reason: Mapped[str | None]
     created_at: Mapped[datetime]
-    settled_at: Mapped[datetime | None]
+    settled_at: Mapped[datetime | None] = mapped_column(index=True)
+    # Set on a payment that failed because the gateway had no such charge.
+    recheck_until: Mapped[datetime | None]
+    recorded_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    reversed_at: Mapped[datetime | None]
+    reversed_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
 
 
 # A literal, because a prepared statement cannot match a bound parameter to a partial index.

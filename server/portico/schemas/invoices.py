@@ -1,10 +1,13 @@
 from datetime import date
 from uuid import UUID
 
+from pydantic import computed_field
+
 from portico.models.invoice import InvoiceStatus
 from portico.schemas.base import Page, ResponseSchema
-from portico.schemas.fields import Money, Quantity
+from portico.schemas.fields import Instant, Money, Quantity
 from portico.schemas.invoice_lines import InvoiceLineResponse
+from portico.schemas.payments import PaymentResponse
 
 
 class InvoiceSummary(ResponseSchema):
@@ -26,11 +29,20 @@ class InvoiceHeader(InvoiceSummary):
     subtotal: Money
     tax: Money
     balance: Money
+    overpaid_amount: Money
+    voided_at: Instant | None
+    void_reason: str | None
 
 
 class InvoiceResponse(InvoiceHeader):
     lines: list[InvoiceLineResponse]
+    # Every attempt, newest first.
+    payments: list[PaymentResponse]
     has_pending_payment: bool
+
+    @computed_field
+    def pdf_url(self) -> str:
+        return f"/invoices/{self.id}/pdf"
 
 
 class BalanceSummary(ResponseSchema):

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from portico.models.payment import PaymentStatus
+from portico.models.payment import PaymentMethod, PaymentStatus
 from portico.schemas.base import RequestSchema, ResponseSchema
 from portico.schemas.fields import Instant, Money, Text
 
@@ -23,8 +23,10 @@ class PaymentResponse(ResponseSchema):
     invoice_id: UUID
     amount: Money
     currency: str
+    method: PaymentMethod
     status: PaymentStatus
     provider_payment_id: str | None
     failure_reason: str | None
     created_at: Instant
     settled_at: Instant | None
+    reversed_at: Instant | None

@@ -6,17 +6,21 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.adapters.payment_gateway import CardFormRequest, ChargeRequest, PaymentGateway
+from portico.adapters.payment_gateway import (
+    CARD_FORM_TIMEOUT_SECONDS,
+    CHARGE_TIMEOUT_SECONDS,
+    CardFormRequest,
+    ChargeRequest,
+    PaymentGateway,
+)
 from portico.core.database import translate_violation
-from portico.core.errors import ConflictError
-from portico.models.invoice import Invoice
+from portico.core.errors import ConflictError, UnavailableError
 from portico.models.payment import ONE_PENDING_CONSTRAINT, Payment, PaymentStatus
 from portico.schemas.payments import CardPaymentRequest
 from portico.services import events, invoices, settlement
 from portico.services.actor import Actor
+from portico.services.payments import PaymentPendingError, check_payable
 from portico.services.runtime import Runtime, start_after_commit
-
-CHARGE_TIMEOUT_SECONDS = 30
 
 logger = logging.getLogger(__name__)
 
@@ -25,27 +29,18 @@ class CardsNotAcceptedError(ConflictError):
     code = "cards_not_accepted"
 
 
-class InvoiceNotPayableError(ConflictError):
-    code = "invoice_not_payable"
+class CardFormUnavailableError(UnavailableError):
+    code = "card_form_unavailable"
 
 
 class BalanceChangedError(ConflictError):
     code = "balance_changed"
 
 
-class PaymentPendingError(ConflictError):
-    code = "payment_pending"
-
-
 def get_gateway(runtime: Runtime) -> PaymentGateway:
     if runtime.adapters.payment_gateway is None:
         raise CardsNotAcceptedError("PAYMENT_GATEWAY is not set")
     return runtime.adapters.payment_gateway
-
-
-def check_payable(invoice: Invoice) -> None:
-    if not invoice.is_open:
-        raise InvoiceNotPayableError(f"invoice_id={invoice.id} has status={invoice.status}")
 
 
 async def render_card_form(
@@ -58,7 +53,13 @@ async def render_card_form(
         currency=invoice.currency,
         cardholder_name=actor.member.name,
     )
-    return await gateway.render_card_form(request)
+    # Returns the connection to the pool before the gateway is called.
+    await db.commit()
+    try:
+        return await asyncio.wait_for(gateway.render_card_form(request), CARD_FORM_TIMEOUT_SECONDS)
+    except Exception as error:
+        logger.warning("render_card_form raised %s for invoice_id=%s", type(error).__name__, invoice.id)
+        raise CardFormUnavailableError("the payment gateway returned no card form") from None
 
 
 async def start_payment(
@@ -101,4 +102,6 @@ async def run_charge(runtime: Runtime, gateway: PaymentGateway, request: ChargeR
         # Only the type is logged: an adapter's message can quote the card token.
         logger.warning("create_charge raised %s for payment_id=%s", type(error).__name__, request.payment_id)
         return
-    await settlement.settle_payment(runtime, payment_id=request.payment_id, charge=charge)
+    await settlement.settle_payment(
+        runtime, invoice_id=request.invoice_id, payment_id=request.payment_id, charge=charge
+    )

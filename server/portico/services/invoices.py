@@ -1,8 +1,9 @@
 """Reads a member's invoices and balance."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
@@ -10,8 +11,10 @@ from portico.core.money import ZERO
 from portico.core.pagination import fetch_page
 from portico.models.invoice import IS_OPEN, Invoice
 from portico.models.invoice_line import InvoiceLine
-from portico.models.payment import IS_PENDING, Payment
+from portico.models.payment import PaymentStatus
 from portico.schemas.invoices import BalanceSummary, InvoiceHeader, InvoiceResponse, StatementPage
+from portico.services import payments
+from portico.services.actor import Actor
 
 SUMMARY_COLUMNS = (
     Invoice.id,
@@ -23,6 +26,11 @@ SUMMARY_COLUMNS = (
     Invoice.total,
     Invoice.paid_amount,
     Invoice.status,
+)
+SELECT_LINES = (
+    select(InvoiceLine)
+    .where(InvoiceLine.invoice_id == bindparam("invoice_id"))
+    .order_by(InvoiceLine.line_index)
 )
 
 
@@ -51,24 +59,37 @@ async def get_statement(db: AsyncSession, *, member_id: UUID, cursor: str | None
     return StatementPage(items=page.items, next_cursor=page.next_cursor, **dict(balance))
 
 
-async def get_own_invoice(
-    db: AsyncSession, *, member_id: UUID, invoice_id: UUID, for_update: bool = False
-) -> Invoice:
+async def get_invoice(db: AsyncSession, *, invoice_id: UUID, for_update: bool = False) -> Invoice:
     invoice = await db.get(Invoice, invoice_id, with_for_update=for_update)
-    if invoice is None or invoice.member_id != member_id:
+    if invoice is None:
         raise NotFoundError(f"invoice_id={invoice_id} does not exist")
     return invoice
 
 
+async def get_own_invoice(
+    db: AsyncSession, *, member_id: UUID, invoice_id: UUID, for_update: bool = False
+) -> Invoice:
+    invoice = await get_invoice(db, invoice_id=invoice_id, for_update=for_update)
+    if invoice.member_id != member_id:
+        raise NotFoundError(f"invoice_id={invoice_id} does not exist")
+    return invoice
+
+
+async def get_visible_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) -> Invoice:
+    if actor.is_staff:
+        return await get_invoice(db, invoice_id=invoice_id)
+    return await get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
+
+
+async def list_lines(db: AsyncSession, *, invoice_id: UUID) -> Sequence[InvoiceLine]:
+    return (await db.scalars(SELECT_LINES, {"invoice_id": invoice_id})).all()
+
+
 async def describe_invoice(db: AsyncSession, *, invoice: Invoice) -> InvoiceResponse:
-    lines = await db.scalars(
-        select(InvoiceLine).where(InvoiceLine.invoice_id == invoice.id).order_by(InvoiceLine.line_index)
-    )
-    has_pending_payment = await db.scalar(
-        select(exists().where(Payment.invoice_id == invoice.id, IS_PENDING))
-    )
+    invoice_payments = await payments.list_payments(db, invoice_id=invoice.id)
     return InvoiceResponse(
         **dict(InvoiceHeader.model_validate(invoice)),
-        lines=lines.all(),
-        has_pending_payment=has_pending_payment,
+        lines=await list_lines(db, invoice_id=invoice.id),
+        payments=invoice_payments,
+        has_pending_payment=any(payment.status == PaymentStatus.PENDING for payment in invoice_payments),
     )

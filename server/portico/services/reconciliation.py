@@ -6,25 +6,30 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from portico.adapters.payment_gateway import Charge, PaymentGateway
+from portico.adapters.payment_gateway import CHARGE_TIMEOUT_SECONDS, PaymentGateway
 from portico.models.payment import IS_PENDING, Payment
 from portico.services import settlement
-from portico.services.card_payments import CHARGE_TIMEOUT_SECONDS
 from portico.services.runtime import Runtime
 
 MISSING_CHARGE_TIMEOUT = timedelta(minutes=5)
-MISSING_CHARGE = Charge(status="failed", failure_reason="The payment didn't reach the card provider")
 
 logger = logging.getLogger(__name__)
 
 
 async def reconcile_payments(runtime: Runtime) -> None:
+    """Look up the pending payments that timed out, then recheck those that failed for a missing charge."""
     gateway = runtime.adapters.payment_gateway
     if gateway is None:
         return
-    cutoff = runtime.adapters.clock() - timedelta(seconds=CHARGE_TIMEOUT_SECONDS)
+    now = runtime.adapters.clock()
+    has_timed_out = IS_PENDING & (Payment.created_at <= now - timedelta(seconds=CHARGE_TIMEOUT_SECONDS))
+    statement = (
+        select(Payment)
+        .where(has_timed_out | (Payment.recheck_until > now))
+        .order_by(IS_PENDING.desc(), Payment.created_at)
+    )
     async with runtime.begin_transaction() as db:
-        payments = (await db.scalars(select(Payment).where(IS_PENDING, Payment.created_at <= cutoff))).all()
+        payments = (await db.scalars(statement)).all()
     for payment in payments:
         await reconcile_payment(runtime, gateway, payment)
 
@@ -37,4 +42,9 @@ async def reconcile_payment(runtime: Runtime, gateway: PaymentGateway, payment: 
         return
     if charge is None and runtime.adapters.clock() - payment.created_at < MISSING_CHARGE_TIMEOUT:
         return
-    await settlement.settle_payment(runtime, payment_id=payment.id, charge=charge or MISSING_CHARGE)
+    await settlement.settle_payment(
+        runtime,
+        invoice_id=payment.invoice_id,
+        payment_id=payment.id,
+        charge=charge or settlement.MISSING_CHARGE,
+    )

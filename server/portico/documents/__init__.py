@@ -1,0 +1,1 @@
+"""Turns loaded records into files. Nothing here queries the database."""

@@ -1,0 +1,69 @@
+"""Lays an invoice's sections out on pages."""
+
+from io import BytesIO
+
+from reportlab.lib.colors import HexColor
+from reportlab.pdfgen.canvas import Canvas
+from reportlab.platypus import BaseDocTemplate, Frame, PageTemplate
+
+from portico.documents.invoice_sections import InvoiceDocument, build_sections
+from portico.documents.pdf_tables import MARGIN, PAGE_HEIGHT, PAGE_WIDTH
+from portico.documents.pdf_text import BODY, LABEL, MUTED_COLOR
+
+BAND_HEIGHT_POINTS = 8
+BAND_COLORS = [HexColor("#7450ec"), HexColor("#5661d6"), HexColor("#24799f")]
+FOOTER_BASELINE_POINTS = 30
+
+
+class NumberedCanvas(Canvas):
+    """Each page refers to a form with its number, which is drawn once the page count is known."""
+
+    def showPage(self) -> None:  # noqa: N802
+        self.doForm(f"page_number_{self.getPageNumber()}")
+        super().showPage()
+
+    def save(self) -> None:
+        page_count = self.getPageNumber() - 1
+        for page_number in range(1, page_count + 1):
+            self.beginForm(f"page_number_{page_number}")
+            set_footer_style(self)
+            self.drawRightString(
+                PAGE_WIDTH - MARGIN, FOOTER_BASELINE_POINTS, f"Page {page_number} of {page_count}"
+            )
+            self.endForm()
+        super().save()
+
+
+def render_invoice_pdf(document: InvoiceDocument) -> bytes:
+    """Blocks, and is not thread-safe."""
+    output = BytesIO()
+    frame = Frame(0, 0, PAGE_WIDTH, PAGE_HEIGHT, MARGIN, MARGIN, MARGIN, MARGIN)
+    template = BaseDocTemplate(
+        output,
+        pagesize=(PAGE_WIDTH, PAGE_HEIGHT),
+        pageTemplates=[PageTemplate(frames=[frame], onPage=decorate_page)],
+        title=f"Invoice {document.invoice.number}",
+        author=document.invoice.issuer_name,
+        subject="",
+        creator="Portico",
+        lang="en",
+        initialFontName=BODY.fontName,
+    )
+    template.build(build_sections(document), canvasmaker=NumberedCanvas)
+    return output.getvalue()
+
+
+def decorate_page(canvas: Canvas, template: BaseDocTemplate) -> None:
+    canvas.saveState()
+    set_footer_style(canvas)
+    canvas.drawString(MARGIN, FOOTER_BASELINE_POINTS, str(template.title))
+    band = canvas.beginPath()
+    band.rect(0, PAGE_HEIGHT - BAND_HEIGHT_POINTS, PAGE_WIDTH, BAND_HEIGHT_POINTS)
+    canvas.clipPath(band, stroke=0)
+    canvas.linearGradient(0, 0, PAGE_WIDTH, 0, BAND_COLORS)
+    canvas.restoreState()
+
+
+def set_footer_style(canvas: Canvas) -> None:
+    canvas.setFont(BODY.fontName, LABEL.fontSize)
+    canvas.setFillColor(MUTED_COLOR)
