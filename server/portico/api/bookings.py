@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Response
 
 from portico.api.dependencies import CurrentActor, Cursor, Database
 from portico.api.idempotency import Idempotency
@@ -12,24 +12,36 @@ from portico.schemas.bookings import (
     BookingRangeRequest,
     BookingRequest,
     BookingResponse,
+    CancellationScope,
+    MonthOverage,
+    RoomRangeRequest,
+    SeriesPreview,
+    SeriesRangeRequest,
+    SeriesRequest,
 )
-from portico.services import booking_queries, bookings
+from portico.services import booking_calendar, booking_previews, booking_queries, bookings
 
 router = APIRouter(prefix="/bookings", tags=["Bookings"])
 
 BookingId = Annotated[UUID, Path(alias="bookingId")]
 
 
+class CalendarResponse(Response):
+    media_type = "text/calendar"
+
+
 @router.get("")
 async def list_bookings(
     db: Database, actor: CurrentActor, period: BookingPeriod = "upcoming", cursor: Cursor = None
 ) -> BookingPage:
-    return await booking_queries.list_own_bookings(db, actor=actor, period=period, cursor=cursor)
+    return await booking_queries.list_member_bookings(
+        db, actor=actor, member_id=actor.member.id, period=period, cursor=cursor
+    )
 
 
 @router.post("/preview")
 async def preview_booking(body: BookingRangeRequest, db: Database, actor: CurrentActor) -> BookingPreview:
-    return await bookings.preview_booking(db, actor=actor, request=body)
+    return await booking_previews.preview_booking(db, actor=actor, member_id=actor.member.id, request=body)
 
 
 @router.post("", status_code=201)
@@ -40,8 +52,42 @@ async def create_booking(
     return idempotency.store_response(await booking_queries.get_booking(db, booking_id=booking.id))
 
 
+@router.post("/series/preview")
+async def preview_booking_series(body: SeriesRangeRequest, db: Database, actor: CurrentActor) -> SeriesPreview:
+    return await booking_previews.preview_series(db, actor=actor, request=body)
+
+
+@router.post("/series", status_code=201)
+async def create_booking_series(
+    body: SeriesRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> BookingPage:
+    series = await bookings.create_series(db, actor=actor, request=body)
+    return idempotency.store_response(await booking_queries.describe_bookings(db, series))
+
+
+@router.post("/{bookingId}/move/preview")
+async def preview_booking_move(
+    booking_id: BookingId, body: RoomRangeRequest, db: Database, actor: CurrentActor
+) -> MonthOverage:
+    return await booking_previews.preview_move(db, actor=actor, booking_id=booking_id, request=body)
+
+
+@router.post("/{bookingId}/move")
+async def move_booking(
+    booking_id: BookingId, body: RoomRangeRequest, db: Database, actor: CurrentActor
+) -> BookingResponse:
+    await bookings.move_booking(db, actor=actor, booking_id=booking_id, request=body)
+    return await booking_queries.get_booking(db, booking_id=booking_id)
+
+
 @router.post("/{bookingId}/cancel")
-async def cancel_booking(booking_id: BookingId, db: Database, actor: CurrentActor) -> BookingResponse:
-    booking = await bookings.lock_own_booking(db, actor=actor, booking_id=booking_id)
-    await bookings.cancel_booking(db, actor=actor, booking=booking)
-    return await booking_queries.get_booking(db, booking_id=booking.id)
+async def cancel_booking(
+    booking_id: BookingId, db: Database, actor: CurrentActor, scope: CancellationScope = "single"
+) -> BookingResponse:
+    await bookings.cancel_own_booking(db, actor=actor, booking_id=booking_id, scope=scope)
+    return await booking_queries.get_booking(db, booking_id=booking_id)
+
+
+@router.get("/{bookingId}/calendar", response_class=CalendarResponse)
+async def get_booking_calendar_file(booking_id: BookingId, db: Database, actor: CurrentActor) -> CalendarResponse:
+    return CalendarResponse(await booking_calendar.render_calendar_file(db, actor=actor, booking_id=booking_id))

@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, column
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Base, Record
 
 NO_OVERLAP_CONSTRAINT = "ex_bookings_no_overlap"
 
@@ -15,6 +15,9 @@ NO_OVERLAP_CONSTRAINT = "ex_bookings_no_overlap"
 class BookingStatus(StrEnum):
     CONFIRMED = "confirmed"
     CANCELLED = "cancelled"
+    # A room block. It shares the table so that one constraint excludes every overlap. Its `member_id`
+    # is the staff member who created it, and its `title` is the reason.
+    BLOCKED = "blocked"
 
 
 class Booking(Record):
@@ -24,7 +27,7 @@ class Booking(Record):
         ExcludeConstraint(
             (func.tstzrange(column("start"), column("end")), "&&"),
             ("room_id", "="),
-            where="status = 'confirmed'",
+            where="status <> 'cancelled'",
             name=NO_OVERLAP_CONSTRAINT,
         ),
         Index(None, "member_id", "start", "id"),
@@ -37,12 +40,33 @@ class Booking(Record):
     end: Mapped[datetime]
     status: Mapped[BookingStatus]
     hours: Mapped[Decimal]
+    # Shared by the bookings of one weekly series.
+    series_id: Mapped[UUID | None]
 
 
-# A literal, because a prepared statement cannot match a bound parameter to a partial index.
+class BookingReminder(Base):
+    """A reminder that was sent. The key includes the room and the start, so a moved booking gets another.
+
+    Not a column of `bookings`, where an update without the room's lock can deadlock on the constraint.
+    """
+
+    __tablename__ = "booking_reminders"
+
+    booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id", ondelete="CASCADE"), primary_key=True)
+    room_id: Mapped[UUID] = mapped_column(primary_key=True)
+    start: Mapped[datetime] = mapped_column(primary_key=True)
+
+
+# Literals, because a prepared statement cannot match a bound parameter to a partial index.
 IS_CONFIRMED = Booking.status == literal_column("'confirmed'")
+IS_BLOCK = Booking.status == literal_column("'blocked'")
+OCCUPIES_ROOM = Booking.status != literal_column("'cancelled'")
 
 
-def match_confirmed_overlap(start: datetime, end: datetime) -> ColumnElement[bool]:
-    """Build the overlap condition in the form that the exclusion constraint's index serves."""
-    return IS_CONFIRMED & func.tstzrange(Booking.start, Booking.end).bool_op("&&")(func.tstzrange(start, end))
+def match_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:
+    """Match bookings and blocks in the form that the constraint's index serves. A null `end` is unbounded."""
+    return OCCUPIES_ROOM & func.tstzrange(Booking.start, Booking.end).bool_op("&&")(func.tstzrange(start, end))
+
+
+def match_confirmed_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:
+    return IS_CONFIRMED & match_overlap(start, end)

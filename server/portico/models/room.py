@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, true
+from sqlalchemy import CheckConstraint, ForeignKey, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Record
@@ -15,3 +15,4 @@ class Room(Record):
     amenities: Mapped[list[str]]
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"))
     active: Mapped[bool] = mapped_column(server_default=true())
+    deleted: Mapped[bool] = mapped_column(server_default=false())

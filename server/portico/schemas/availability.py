@@ -11,8 +11,11 @@ class Slot(ResponseSchema):
 
 
 class BookedRange(Slot):
-    # Null for another member's booking.
+    # Both are null for a block and for another member's booking.
+    own_booking_id: UUID | None
     own_title: str | None
+    # Null for a booking. A block can start or end on another date.
+    block_reason: str | None
 
 
 class RoomAvailability(ResponseSchema):
@@ -25,5 +28,5 @@ class AvailabilityResponse(ResponseSchema):
     last_bookable_date: datetime.date
     max_slot_count: int
     slots: list[Slot]
-    # Only rooms that have a booking on the date.
+    # Only rooms that have a booking or a block on the date.
     rooms: list[RoomAvailability]

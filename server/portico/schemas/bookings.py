@@ -1,12 +1,17 @@
+from datetime import date, time
 from typing import Literal
 from uuid import UUID
 
 from portico.models.booking import BookingStatus
+from portico.schemas.availability import Slot
 from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import Instant, InstantInput, Money, Month, OptionalName, Quantity
+from portico.schemas.fields import DateInput, Instant, InstantInput, Money, Month, Name, OptionalName, Quantity
+from portico.schemas.member_summary import MemberSummary
 from portico.schemas.rooms import RoomSummary
 
 BookingPeriod = Literal["upcoming", "past"]
+# "following" adds the later bookings of the same weekly series.
+CancellationScope = Literal["single", "following"]
 
 
 class BookingRangeRequest(RequestSchema):
@@ -14,18 +19,63 @@ class BookingRangeRequest(RequestSchema):
     end: InstantInput
 
 
-class BookingRequest(BookingRangeRequest):
+class RoomRangeRequest(BookingRangeRequest):
     room_id: UUID
+
+
+class BookingRequest(RoomRangeRequest):
     title: OptionalName = None
 
 
-class BookingPreview(ResponseSchema):
-    """The effect of a booking on the allowance of the month in which it starts."""
+class DeskBookingRequest(BookingRequest):
+    member_id: UUID
 
-    hours: Quantity
+
+class SeriesRangeRequest(RoomRangeRequest):
+    """`start` and `end` repeat at the same wall-clock time every week through `last_date`."""
+
+    last_date: DateInput
+
+
+class SeriesRequest(SeriesRangeRequest):
+    title: OptionalName = None
+    # The dates that the preview showed as taken. A conflict on any other date refuses the whole series.
+    skipped_dates: frozenset[DateInput] = frozenset()
+
+
+class RoomBlockRequest(RequestSchema):
+    """One continuous range. A null room means every active room; a null time means opening or closing."""
+
+    room_id: UUID | None
+    reason: Name
+    start_date: DateInput
+    end_date: DateInput
+    start_time: time | None = None
+    end_time: time | None = None
+
+
+class MonthOverage(ResponseSchema):
+    """The overage that new room hours add to a month."""
+
     month: Month
     overage_hours: Quantity
     overage_amount: Money
+
+
+class BookingPreview(MonthOverage):
+    hours: Quantity
+    # The later dates, a week apart, through which the booking can repeat.
+    repeat_dates: list[date]
+
+
+class Occurrence(Slot):
+    is_taken: bool
+
+
+class SeriesPreview(ResponseSchema):
+    occurrences: list[Occurrence]
+    # Taken occurrences are not counted.
+    months: list[MonthOverage]
 
 
 class BookingResponse(ResponseSchema):
@@ -38,7 +88,16 @@ class BookingResponse(ResponseSchema):
     end: Instant
     status: BookingStatus
     hours: Quantity
+    series_id: UUID | None
 
 
 class BookingPage(Page[BookingResponse]):
+    pass
+
+
+class DeskBookingResponse(BookingResponse):
+    member: MemberSummary
+
+
+class DeskBookingPage(Page[DeskBookingResponse]):
     pass

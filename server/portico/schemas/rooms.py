@@ -1,8 +1,20 @@
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, computed_field
 
-from portico.schemas.base import Page, ResponseSchema
+from portico.schemas.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.fields import Name
+
+MAX_CAPACITY = 999
+MAX_AMENITY_COUNT = 20
+
+
+class RoomRequest(RequestSchema):
+    name: Name
+    capacity: Annotated[int, Field(ge=1, le=MAX_CAPACITY)]
+    amenities: list[Name] = Field(default=[], max_length=MAX_AMENITY_COUNT)
+    active: bool = True
 
 
 class RoomSummary(ResponseSchema):

@@ -1,17 +1,24 @@
+from collections.abc import Sequence
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.dates import get_day_bounds
+from portico.core.errors import NotFoundError
 from portico.core.pagination import fetch_page
-from portico.models.booking import IS_CONFIRMED, Booking
+from portico.models.booking import IS_BLOCK, IS_CONFIRMED, Booking, match_overlap
+from portico.models.member import Member
 from portico.models.room import Room
-from portico.schemas.bookings import BookingPage, BookingPeriod, BookingResponse
+from portico.schemas.bookings import BookingPage, BookingPeriod, BookingResponse, DeskBookingPage
 from portico.services.actor import Actor
+from portico.services.members import MEMBER_SUMMARY
 from portico.services.rooms import ROOM_SUMMARY
 from portico.services.slots import MAX_DURATION
 
 SELECT_BOOKINGS = select(Booking.__table__, ROOM_SUMMARY).join_from(Booking, Room)
+SELECT_DESK_BOOKINGS = SELECT_BOOKINGS.add_columns(MEMBER_SUMMARY).join(Member, Member.id == Booking.member_id)
 
 
 def match_upcoming(actor: Actor) -> ColumnElement[bool]:
@@ -24,6 +31,11 @@ async def get_booking(db: AsyncSession, *, booking_id: UUID) -> BookingResponse:
     return BookingResponse.model_validate(result.one())
 
 
+async def describe_bookings(db: AsyncSession, bookings: Sequence[Booking]) -> BookingPage:
+    statement = SELECT_BOOKINGS.where(Booking.id.in_([booking.id for booking in bookings]))
+    return BookingPage(items=(await db.execute(statement.order_by(Booking.start, Room.name))).all())
+
+
 async def find_first_booking(db: AsyncSession, condition: ColumnElement[bool]) -> BookingResponse | None:
     row = (await db.execute(SELECT_BOOKINGS.where(condition).order_by(Booking.start).limit(1))).first()
     return BookingResponse.model_validate(row) if row else None
@@ -33,15 +45,29 @@ async def find_next_booking(db: AsyncSession, *, actor: Actor) -> BookingRespons
     return await find_first_booking(db, (Booking.member_id == actor.member.id) & match_upcoming(actor))
 
 
-async def list_own_bookings(
-    db: AsyncSession, *, actor: Actor, period: BookingPeriod, cursor: str | None
+async def get_own_confirmed_booking(db: AsyncSession, *, actor: Actor, booking_id: UUID) -> BookingResponse:
+    is_own = Booking.member_id == actor.member.id
+    booking = await find_first_booking(db, (Booking.id == booking_id) & is_own & IS_CONFIRMED)
+    if booking is None:
+        raise NotFoundError(f"booking_id={booking_id} is not a confirmed booking of member_id={actor.member.id}")
+    return booking
+
+
+async def list_member_bookings(
+    db: AsyncSession, *, actor: Actor, member_id: UUID, period: BookingPeriod, cursor: str | None
 ) -> BookingPage:
     """Upcoming bookings come soonest first; past and cancelled ones, latest first."""
     is_past = period == "past"
-    statement = SELECT_BOOKINGS.where(
-        Booking.member_id == actor.member.id, ~match_upcoming(actor) if is_past else match_upcoming(actor)
-    )
+    is_in_period = ~IS_BLOCK & ~match_upcoming(actor) if is_past else match_upcoming(actor)
+    statement = SELECT_BOOKINGS.where(Booking.member_id == member_id, is_in_period)
     page = await fetch_page(
         db, statement, sort_key=[Booking.start, Booking.id], cursor=cursor, descending=is_past
     )
     return BookingPage.model_validate(page)
+
+
+async def list_day_bookings(db: AsyncSession, *, actor: Actor, day: date, cursor: str | None) -> DeskBookingPage:
+    """List the confirmed bookings and the blocks of every room, earliest first."""
+    statement = SELECT_DESK_BOOKINGS.where(match_overlap(*get_day_bounds(day, actor.center.zone)))
+    page = await fetch_page(db, statement, sort_key=[Booking.start, Booking.id], cursor=cursor, descending=False)
+    return DeskBookingPage.model_validate(page)

@@ -6,12 +6,14 @@ from zoneinfo import ZoneInfo
 
 from portico.core.errors import RuleError
 from portico.schemas.availability import Slot
+from portico.schemas.bookings import SeriesRangeRequest
 
 OPENING_TIME = time(8)
 CLOSING_TIME = time(20)
 SLOT_DURATION = timedelta(minutes=30)
 MAX_DURATION = timedelta(hours=8)
 BOOKING_WINDOW = timedelta(days=60)
+WEEK = timedelta(weeks=1)
 
 
 class BookingMisalignedError(RuleError):
@@ -34,6 +36,10 @@ class BookingTooFarAheadError(RuleError):
     code = "booking_too_far_ahead"
 
 
+class EmptySeriesError(RuleError):
+    code = "booking_series_empty"
+
+
 def get_opening_hours(day: date, zone: ZoneInfo) -> tuple[datetime, datetime]:
     return datetime.combine(day, OPENING_TIME, zone), datetime.combine(day, CLOSING_TIME, zone)
 
@@ -48,17 +54,53 @@ def calculate_hours(start: datetime, end: datetime) -> Decimal:
     return Decimal((end - start) // timedelta(minutes=1)) / 60
 
 
-def validate_range(start: datetime, end: datetime, *, zone: ZoneInfo, now: datetime) -> None:
-    day = start.astimezone(zone).date()
-    opening, closing = get_opening_hours(day, zone)
-    values = f"start={start.isoformat()}, end={end.isoformat()}"
+def get_slot_start(instant: datetime, zone: ZoneInfo) -> datetime:
+    """Round `instant` down to a slot boundary."""
+    local_time = instant.astimezone(zone)
+    opening, _ = get_opening_hours(local_time.date(), zone)
+    return local_time - (local_time - opening) % SLOT_DURATION
+
+
+def list_weekly_dates(first_date: date, last_date: date) -> list[date]:
+    return [first_date + index * WEEK for index in range((last_date - first_date) // WEEK + 1)]
+
+
+def list_weekly_ranges(request: SeriesRangeRequest, *, zone: ZoneInfo, now: datetime) -> list[Slot]:
+    """Return validated ranges in `zone`, which keep their wall-clock time across a clock change."""
+    start, end = request.start.astimezone(zone), request.end.astimezone(zone)
+    if request.last_date < start.date():
+        raise EmptySeriesError(f"lastDate={request.last_date} is before start={start.isoformat()}")
+    offsets = [day - start.date() for day in list_weekly_dates(start.date(), request.last_date)]
+    for offset in offsets:
+        validate_range(start + offset, end + offset, zone=zone, now=now)
+    return [Slot(start=start + offset, end=end + offset) for offset in offsets]
+
+
+def format_range(start: datetime, end: datetime) -> str:
+    return f"start={start.isoformat()}, end={end.isoformat()}"
+
+
+def validate_alignment(start: datetime, end: datetime, *, zone: ZoneInfo) -> None:
+    opening, _ = get_opening_hours(start.astimezone(zone).date(), zone)
     if (start - opening) % SLOT_DURATION or (end - opening) % SLOT_DURATION:
-        raise BookingMisalignedError(f"{values} must fall on multiples of {SLOT_DURATION}")
+        raise BookingMisalignedError(f"{format_range(start, end)} must fall on multiples of {SLOT_DURATION}")
+
+
+def validate_times(start: datetime, end: datetime, *, zone: ZoneInfo) -> None:
+    """Check the rules that do not depend on the current time."""
+    validate_alignment(start, end, zone=zone)
+    opening, closing = get_opening_hours(start.astimezone(zone).date(), zone)
+    values = format_range(start, end)
     if not SLOT_DURATION <= end - start <= MAX_DURATION:
         raise BookingDurationError(f"{values} must span {SLOT_DURATION} to {MAX_DURATION}")
     if start < opening or end > closing:
         raise BookingOutsideHoursError(f"{values} must be within {OPENING_TIME} to {CLOSING_TIME} in {zone}")
+
+
+def validate_range(start: datetime, end: datetime, *, zone: ZoneInfo, now: datetime) -> None:
+    validate_times(start, end, zone=zone)
+    values = format_range(start, end)
     if start <= now:
         raise BookingInPastError(f"{values} must start after {now.isoformat()}")
-    if day > now.astimezone(zone).date() + BOOKING_WINDOW:
+    if start.astimezone(zone).date() > now.astimezone(zone).date() + BOOKING_WINDOW:
         raise BookingTooFarAheadError(f"{values} must be at most {BOOKING_WINDOW.days} days ahead")

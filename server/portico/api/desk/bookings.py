@@ -1,3 +1,72 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path
+
+from portico.api.bookings import BookingId
+from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.api.idempotency import Idempotency
+from portico.schemas.bookings import (
+    BookingPage,
+    BookingPeriod,
+    BookingPreview,
+    BookingRangeRequest,
+    BookingResponse,
+    CancellationScope,
+    DeskBookingPage,
+    DeskBookingRequest,
+    RoomBlockRequest,
+)
+from portico.schemas.fields import DateInput
+from portico.services import booking_previews, booking_queries, desk_bookings, room_blocks
 
 router = APIRouter()
+
+MemberId = Annotated[UUID, Path(alias="memberId")]
+BlockId = Annotated[UUID, Path(alias="blockId")]
+
+
+@router.get("/bookings")
+async def list_desk_bookings(date: DateInput, db: Database, actor: CurrentActor, cursor: Cursor = None) -> DeskBookingPage:
+    return await booking_queries.list_day_bookings(db, actor=actor, day=date, cursor=cursor)
+
+
+@router.post("/bookings/{bookingId}/cancel")
+async def cancel_member_booking(
+    booking_id: BookingId, db: Database, actor: CurrentActor, scope: CancellationScope = "single"
+) -> BookingResponse:
+    return await desk_bookings.cancel_for_member(db, actor=actor, booking_id=booking_id, scope=scope)
+
+
+@router.get("/members/{memberId}/bookings")
+async def list_member_bookings(
+    member_id: MemberId, db: Database, actor: CurrentActor, period: BookingPeriod = "upcoming", cursor: Cursor = None
+) -> BookingPage:
+    return await booking_queries.list_member_bookings(db, actor=actor, member_id=member_id, period=period, cursor=cursor)
+
+
+@router.post("/members/{memberId}/bookings/preview")
+async def preview_member_booking(
+    member_id: MemberId, body: BookingRangeRequest, db: Database, actor: CurrentActor
+) -> BookingPreview:
+    return await booking_previews.preview_booking(db, actor=actor, member_id=member_id, request=body)
+
+
+@router.post("/bookings", status_code=201)
+async def create_member_booking(
+    body: DeskBookingRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> BookingResponse:
+    return idempotency.store_response(await desk_bookings.book_for_member(db, actor=actor, request=body))
+
+
+@router.post("/room-blocks", status_code=201)
+async def create_room_blocks(
+    body: RoomBlockRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> BookingPage:
+    blocks = await room_blocks.create_blocks(db, actor=actor, request=body)
+    return idempotency.store_response(await booking_queries.describe_bookings(db, blocks))
+
+
+@router.delete("/room-blocks/{blockId}", status_code=204)
+async def delete_room_block(block_id: BlockId, db: Database) -> None:
+    await room_blocks.delete_block(db, block_id=block_id)

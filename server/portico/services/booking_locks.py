@@ -1,0 +1,45 @@
+"""Row locks for changes to existing bookings.
+
+A transaction locks the member, then bookings, then rooms, each in id order, and writes only afterwards.
+A writer that waits on the exclusion constraint thus waits on a transaction that needs no further lock.
+"""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from portico.core.errors import NotFoundError
+from portico.models.booking import IS_BLOCK, IS_CONFIRMED, Booking
+from portico.models.member import Member
+from portico.schemas.bookings import CancellationScope
+
+FirstBooking = aliased(Booking)
+
+
+async def lock_owner(db: AsyncSession, *, booking_id: UUID, member_id: UUID | None) -> Member:
+    """Take FOR KEY SHARE on the booking's member, who must be `member_id` unless that is None."""
+    statement = select(Member).join(Booking).where(Booking.id == booking_id, ~IS_BLOCK)
+    owner = await db.scalar(statement.with_for_update(read=True, key_share=True, of=Member))
+    if owner is None or member_id not in (None, owner.id):
+        raise NotFoundError(f"booking_id={booking_id} does not exist")
+    return owner
+
+
+async def lock_confirmed_bookings(db: AsyncSession, condition: ColumnElement[bool]) -> Sequence[Booking]:
+    """Take FOR NO KEY UPDATE."""
+    statement = select(Booking).where(IS_CONFIRMED, condition).order_by(Booking.id)
+    return (await db.scalars(statement.with_for_update(key_share=True, of=Booking))).all()
+
+
+def match_scope(booking_id: UUID, scope: CancellationScope) -> ColumnElement[bool]:
+    if scope == "single":
+        return Booking.id == booking_id
+    return (
+        (FirstBooking.id == booking_id)
+        & (Booking.member_id == FirstBooking.member_id)
+        & (Booking.start >= FirstBooking.start)
+        & ((Booking.id == booking_id) | (Booking.series_id == FirstBooking.series_id))
+    )

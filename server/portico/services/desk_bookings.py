@@ -1,0 +1,48 @@
+"""Bookings that staff create or cancel for a member, who is notified."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.models.member import Member
+from portico.schemas.bookings import BookingResponse, CancellationScope, DeskBookingRequest
+from portico.services import booking_locks, booking_queries, bookings, members, notifications
+from portico.services.actor import Actor
+from portico.services.notifications import EmailContent, PushContent
+
+
+async def book_for_member(db: AsyncSession, *, actor: Actor, request: DeskBookingRequest) -> BookingResponse:
+    member = await members.get_active_member(db, member_id=request.member_id)
+    new_booking = await bookings.create_booking(db, actor=actor, request=request, member_id=member.id)
+    booking = await booking_queries.get_booking(db, booking_id=new_booking.id)
+    body = f"Reception booked {format_room_and_time(booking, actor)} for you."
+    notify_member(db, actor=actor, member=member, title="Room booked", body=body)
+    return booking
+
+
+async def cancel_for_member(
+    db: AsyncSession, *, actor: Actor, booking_id: UUID, scope: CancellationScope
+) -> BookingResponse:
+    member = await booking_locks.lock_owner(db, booking_id=booking_id, member_id=None)
+    cancelled_bookings = await bookings.cancel_bookings(db, booking_locks.match_scope(booking_id, scope), actor=actor)
+    booking = await booking_queries.get_booking(db, booking_id=booking_id)
+    if cancelled_bookings:
+        series_text = ", and the weekly bookings after it" if len(cancelled_bookings) > 1 else ""
+        body = f"Reception cancelled your booking of {format_room_and_time(booking, actor)}{series_text}."
+        notify_member(db, actor=actor, member=member, title="Booking cancelled", body=body)
+    return booking
+
+
+def format_room_and_time(booking: BookingResponse, actor: Actor) -> str:
+    start, end = booking.start.astimezone(actor.center.zone), booking.end.astimezone(actor.center.zone)
+    return f"{booking.room.name} on {start:%b} {start.day} from {start:%H:%M} to {end:%H:%M}"
+
+
+def notify_member(db: AsyncSession, *, actor: Actor, member: Member, title: str, body: str) -> None:
+    notifications.queue_push(
+        db,
+        member=member,
+        push=PushContent(title=title, body=body, deep_link=bookings.DEEP_LINK),
+        now=actor.now,
+        fallback_email=EmailContent(subject=f"{title} at {actor.center.name}", body=body),
+    )

@@ -1,0 +1,73 @@
+"""Time in which staff take a room out of use. A block has no usage entry."""
+
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.database import translate_violation
+from portico.core.errors import ConflictError, NotFoundError, RuleError
+from portico.models.booking import IS_BLOCK, NO_OVERLAP_CONSTRAINT, Booking, BookingStatus
+from portico.models.room import Room
+from portico.schemas.bookings import RoomBlockRequest
+from portico.services import rooms, slots
+from portico.services.actor import Actor
+
+
+class RoomBlockConflictError(ConflictError):
+    code = "room_block_conflict"
+
+
+class RoomBlockOrderError(RuleError):
+    code = "room_block_order"
+
+
+async def create_blocks(db: AsyncSession, *, actor: Actor, request: RoomBlockRequest) -> list[Booking]:
+    """Create one block per room, or none if any of the rooms is booked or blocked in the range."""
+    start, end = resolve_range(request, actor=actor)
+    locked_rooms = (
+        [await rooms.lock_room(db, room_id=request.room_id)]
+        if request.room_id
+        else await rooms.lock_rooms(db, Room.active.is_(True))
+    )
+    blocks = [
+        Booking(
+            room_id=room.id,
+            member_id=actor.member.id,
+            title=request.reason,
+            start=start,
+            end=end,
+            status=BookingStatus.BLOCKED,
+            hours=Decimal(0),
+        )
+        for room in locked_rooms
+    ]
+    db.add_all(blocks)
+    conflict = RoomBlockConflictError(f"a room is booked or blocked between start={start} and end={end}")
+    with translate_violation(NO_OVERLAP_CONSTRAINT, conflict):
+        await db.flush()
+    rooms.publish_room_change(db)
+    return blocks
+
+
+def resolve_range(request: RoomBlockRequest, *, actor: Actor) -> tuple[datetime, datetime]:
+    """A start in the past becomes the current slot's start, so that finished bookings do not conflict."""
+    zone = actor.center.zone
+    start = datetime.combine(request.start_date, request.start_time or slots.OPENING_TIME, zone)
+    end = datetime.combine(request.end_date, request.end_time or slots.CLOSING_TIME, zone)
+    slots.validate_alignment(start, end, zone=zone)
+    if end <= start:
+        raise RoomBlockOrderError(f"end={end.isoformat()} must be after start={start.isoformat()}")
+    if end <= actor.now:
+        raise slots.BookingInPastError(f"end={end.isoformat()} must be after {actor.now.isoformat()}")
+    if not all(slots.OPENING_TIME <= instant.time() <= slots.CLOSING_TIME for instant in (start, end)):
+        raise slots.BookingOutsideHoursError(f"{slots.format_range(start, end)} must be within opening hours")
+    return max(start, slots.get_slot_start(actor.now, zone)), end
+
+
+async def delete_block(db: AsyncSession, *, block_id: UUID) -> None:
+    if not await db.scalar(delete(Booking).where(Booking.id == block_id, IS_BLOCK).returning(Booking.id)):
+        raise NotFoundError(f"block_id={block_id} does not exist")
+    rooms.publish_room_change(db)
