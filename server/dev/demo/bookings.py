@@ -1,11 +1,11 @@
-from datetime import timedelta
+from datetime import time, timedelta
 from pathlib import Path
 
 from dev.demo.context import DemoContext
 from portico.models.member import Member
 from portico.models.room import Room
-from portico.schemas.bookings import BookingRequest
-from portico.services import bookings, photos
+from portico.schemas.bookings import BookingRequest, RoomBlockRequest, SeriesRequest
+from portico.services import bookings, photos, room_blocks
 
 PHOTO_DIRECTORY = Path(__file__).parent / "photos"
 ROOMS = (
@@ -23,7 +23,6 @@ BUSY_MEMBER_BOOKINGS = (
     (-2, "Studio", "11:00-13:00", "Design review"),
     (0, "Studio", "11:00-12:30", "Client kickoff"),
     (2, "Huddle", "15:00-16:00", "Interview"),
-    (6, "Boardroom", "14:00-16:00", "Partner meeting"),
 )
 OTHER_RANGES = {
     "Boardroom": ("09:00-10:00", "12:00-13:30", "16:30-17:30"),
@@ -45,6 +44,33 @@ async def seed_bookings(context: DemoContext) -> None:
     for day_offset in OTHER_DAY_OFFSETS:
         for room in rooms_by_name.values():
             await create_other_bookings(context, room, day_offset)
+    await create_weekly_series(context, rooms_by_name["Lounge"])
+    await create_block(context, rooms_by_name["Huddle"])
+
+
+async def create_weekly_series(context: DemoContext, room: Room) -> None:
+    first_date = context.today + timedelta(days=6)
+    request = SeriesRequest(
+        room_id=room.id,
+        title="Partner meeting",
+        start=context.get_instant(first_date, "14:00"),
+        end=context.get_instant(first_date, "15:00"),
+        last_date=first_date + timedelta(weeks=3),
+    )
+    await bookings.create_series(context.db, actor=context.build_actor(context.busy_member, context.now), request=request)
+
+
+async def create_block(context: DemoContext, room: Room) -> None:
+    request = RoomBlockRequest(
+        room_id=room.id,
+        reason="Screen repair",
+        start_date=context.today,
+        end_date=context.today,
+        start_time=time(14, 30),
+        end_time=time(16, 30),
+    )
+    actor = context.build_actor(context.staff_member, context.now - timedelta(days=1))
+    await room_blocks.create_blocks(context.db, actor=actor, request=request)
 
 
 async def create_rooms(context: DemoContext) -> dict[str, Room]:

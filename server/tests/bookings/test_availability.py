@@ -8,11 +8,8 @@ from PIL import Image
 
 from dev.demo.bookings import read_photo
 from portico.services import photos, slots
+from tests.bookings.support import fetch_availability
 from tests.support.times import TOMORROW
-
-
-async def fetch_availability(client, day=TOMORROW):
-    return (await client.get("/availability", params={"date": day})).json()
 
 
 async def test_day_of_clock_change_has_24_slots_from_opening(member_client):

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from portico.models.booking import Booking
 from portico.models.usage import UsageEntry
 from tests.support.requests import build_booking_request, build_range
 from tests.support.usage import fetch_service_usage
@@ -67,6 +68,20 @@ async def test_last_eight_hours_of_day_sixty_are_bookable(member_client, room):
     body = build_booking_request(room, day="2027-03-21", start="12:00", end="20:00")
 
     assert (await member_client.post("/bookings", json=body)).status_code == 201
+
+
+@pytest.mark.parametrize(("day", "expected_utc_time"), [("2027-03-13", "15:00"), ("2027-03-15", "14:00")])
+async def test_stored_instant_follows_clock_change(member_client, factory, room, day, expected_utc_time):
+    await member_client.post("/bookings", json=build_booking_request(room, day=day, start="10:00"))
+
+    [booking] = await factory.list_records(Booking)
+    assert booking.start.isoformat() == f"{day}T{expected_utc_time}:00+00:00"
+
+
+async def test_range_in_another_offset_is_answered_in_center_time(member_client, room):
+    body = {"roomId": str(room.id), "start": "2027-02-11T00:00:00+09:00", "end": "2027-02-11T01:00:00+09:00"}
+
+    assert (await member_client.post("/bookings", json=body)).json()["start"] == "2027-02-10T10:00:00-05:00"
 
 
 async def test_inactive_room_takes_no_booking(member_client, factory):

@@ -1,0 +1,77 @@
+from tests.bookings.support import create_series, fetch_items, fetch_used_hours, get_error
+from tests.support.push import create_push_token
+from tests.support.requests import build_booking_request, build_range
+from tests.support.times import TOMORROW
+
+
+def book_for_member(client, member, room):
+    return client.post("/desk/bookings", json=build_booking_request(room) | {"memberId": str(member.id)})
+
+
+async def test_day_list_names_who_booked_each_room(staff_client, member, factory):
+    await factory.create_booking(start="11:00", end="12:00", room=await factory.create_room(name="Lounge"))
+    await factory.create_booking(member=member)
+    await factory.create_booking(day="2027-01-22")
+
+    items = await fetch_items(staff_client, f"/desk/bookings?date={TOMORROW}")
+
+    names = [(item["room"]["name"], item["member"]["name"]) for item in items]
+    assert names == [("Studio", "Ana Díaz"), ("Lounge", "Maya Okafor")]
+
+
+async def test_member_list_holds_only_that_member(staff_client, member, factory):
+    booking = await factory.create_booking(member=member)
+    await factory.create_booking()
+
+    items = await fetch_items(staff_client, f"/desk/members/{member.id}/bookings")
+
+    assert [item["id"] for item in items] == [str(booking.id)]
+
+
+async def test_staff_booking_uses_allowance_of_member(staff_client, member_client, member, room):
+    await book_for_member(staff_client, member, room)
+
+    assert (await fetch_used_hours(member_client), await fetch_used_hours(staff_client)) == (1, 0)
+
+
+async def test_staff_booking_notifies_member(staff_client, member, factory, room, push_sender):
+    await create_push_token(factory, member)
+
+    await book_for_member(staff_client, member, room)
+
+    [push] = push_sender.pushes
+    assert push.body == "Reception booked Studio on Jan 21 from 10:00 to 11:00 for you."
+
+
+async def test_inactive_member_gets_no_booking(staff_client, factory, room):
+    response = await book_for_member(staff_client, await factory.create_member(active=False), room)
+
+    assert get_error(response) == (404, "member_not_found")
+
+
+async def test_preview_uses_allowance_of_member(staff_client, member, factory):
+    await factory.create_usage_entry(member, "room_hours", "10")
+
+    response = await staff_client.post(f"/desk/members/{member.id}/bookings/preview", json=build_range())
+
+    assert response.json()["overageAmount"] == "20.00"
+
+
+async def test_repeated_staff_cancellation_emails_member_once(staff_client, member_client, member, factory, email_sender):
+    booking = await factory.create_booking(member=member)
+
+    for _ in range(2):
+        await staff_client.post(f"/desk/bookings/{booking.id}/cancel")
+
+    assert [email.subject for email in email_sender.emails] == ["Booking cancelled at Harbor Point Business Center"]
+    assert await fetch_used_hours(member_client) == 0
+
+
+async def test_series_cancellation_sends_one_push(staff_client, member_client, member, factory, room, push_sender):
+    await create_push_token(factory, member)
+    first_booking = (await create_series(member_client, room)).json()["items"][0]
+
+    await staff_client.post(f"/desk/bookings/{first_booking['id']}/cancel?scope=following")
+
+    [push] = push_sender.pushes
+    assert push.body.endswith("Jan 21 from 10:00 to 11:00, and the weekly bookings after it.")

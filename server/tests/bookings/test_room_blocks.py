@@ -1,0 +1,102 @@
+import pytest
+
+from portico.models.booking import Booking
+from portico.models.usage import UsageEntry
+from tests.bookings.support import create_block, fetch_availability, fetch_items, get_error
+from tests.support.requests import build_booking_request
+
+TODAY = {"startDate": "2027-01-20", "endDate": "2027-01-20"}
+
+
+@pytest.mark.parametrize(("day", "expected_status"), [("2027-01-22", 409), ("2027-01-23", 409), ("2027-01-24", 201)])
+async def test_block_covers_whole_days(staff_client, member_client, room, day, expected_status):
+    await create_block(staff_client, room, endDate="2027-01-23")
+
+    response = await member_client.post("/bookings", json=build_booking_request(room, day=day, start="19:30", end="20:00"))
+
+    assert response.status_code == expected_status
+
+
+async def test_availability_shows_reason_of_block(staff_client, room):
+    await create_block(staff_client, room, startTime="09:00", endTime="10:30")
+
+    [availability] = (await fetch_availability(staff_client))["rooms"]
+
+    assert availability["bookedRanges"] == [
+        {
+            "start": "2027-01-21T09:00:00-05:00",
+            "end": "2027-01-21T10:30:00-05:00",
+            "ownBookingId": None,
+            "ownTitle": None,
+            "blockReason": "Painting",
+        }
+    ]
+
+
+async def test_block_uses_no_allowance(staff_client, factory, room):
+    response = await create_block(staff_client, room)
+
+    assert (response.status_code, await factory.list_records(UsageEntry)) == (201, [])
+
+
+async def test_block_is_not_listed_as_booking(staff_client, room):
+    assert (await create_block(staff_client, room, **TODAY, startTime="15:00")).status_code == 201
+
+    summary = (await staff_client.get("/desk/summary")).json()
+
+    assert (summary["bookingCount"], summary["nextBooking"]) == (0, None)
+    assert (await staff_client.get("/home")).json()["nextBooking"] is None
+    assert await fetch_items(staff_client, "/bookings?period=past") == []
+
+
+async def test_block_without_room_covers_every_active_room(staff_client, factory, room):
+    await factory.create_room(name="Lounge")
+    await factory.create_room(name="Annex", active=False)
+
+    response = await create_block(staff_client, None)
+
+    assert [block["room"]["name"] for block in response.json()["items"]] == ["Lounge", "Studio"]
+
+
+async def test_booking_in_one_room_refuses_all_blocks(staff_client, factory, room):
+    await factory.create_booking()
+
+    response = await create_block(staff_client, None)
+
+    assert get_error(response) == (409, "room_block_conflict")
+    assert len(await factory.list_records(Booking)) == 1
+
+
+async def test_block_of_today_starts_at_current_slot(staff_client, room, clock):
+    clock.advance_time(minutes=40)
+
+    [block] = (await create_block(staff_client, room, **TODAY)).json()["items"]
+
+    assert block["start"] == "2027-01-20T12:30:00-05:00"
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_code"),
+    [
+        ({"endDate": "2027-01-20"}, "room_block_order"),
+        ({"startTime": "09:10"}, "booking_misaligned"),
+        ({"endTime": "23:00"}, "booking_outside_hours"),
+        ({**TODAY, "endTime": "12:00"}, "booking_in_past"),
+    ],
+)
+async def test_block_that_breaks_rule_is_refused(staff_client, room, overrides, expected_code):
+    assert get_error(await create_block(staff_client, room, **overrides)) == (422, expected_code)
+
+
+async def test_deleted_block_frees_room(staff_client, room):
+    [block] = (await create_block(staff_client, room)).json()["items"]
+
+    await staff_client.delete(f"/desk/room-blocks/{block['id']}")
+
+    assert (await fetch_availability(staff_client))["rooms"] == []
+
+
+async def test_booking_cannot_be_deleted_as_block(staff_client, factory):
+    booking = await factory.create_booking()
+
+    assert (await staff_client.delete(f"/desk/room-blocks/{booking.id}")).status_code == 404
