@@ -31,7 +31,12 @@ export function buildAvailability(bookedRanges = [], date = TOMORROW) {
     rooms: [
       {
         roomId: 'room-1',
-        bookedRanges: bookedRanges.map(range => ({ ownTitle: null, ...range })),
+        bookedRanges: bookedRanges.map(range => ({
+          ownBookingId: null,
+          ownTitle: null,
+          blockReason: null,
+          ...range,
+        })),
       },
     ],
   };
@@ -47,6 +52,7 @@ export function buildBooking(overrides) {
     ...buildRange('10:00', '12:00'),
     status: 'confirmed',
     hours: 2,
+    seriesId: null,
     ...overrides,
   };
 }
@@ -57,6 +63,7 @@ export function buildBookingPreview(overrides) {
     month: '2027-02',
     overageHours: 0,
     overageAmount: '0.00',
+    repeatDates: ['2027-02-18', '2027-02-25', '2027-03-04'],
     ...overrides,
   };
 }

@@ -57,7 +57,9 @@ async def create_weekly_series(context: DemoContext, room: Room) -> None:
         end=context.get_instant(first_date, "15:00"),
         last_date=first_date + timedelta(weeks=3),
     )
-    await bookings.create_series(context.db, actor=context.build_actor(context.busy_member, context.now), request=request)
+    await bookings.create_series(
+        context.db, actor=context.build_actor(context.busy_member, context.now), request=request
+    )
 
 
 async def create_block(context: DemoContext, room: Room) -> None:

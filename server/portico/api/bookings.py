@@ -53,7 +53,9 @@ async def create_booking(
 
 
 @router.post("/series/preview")
-async def preview_booking_series(body: SeriesRangeRequest, db: Database, actor: CurrentActor) -> SeriesPreview:
+async def preview_booking_series(
+    body: SeriesRangeRequest, db: Database, actor: CurrentActor
+) -> SeriesPreview:
     return await booking_previews.preview_series(db, actor=actor, request=body)
 
 
@@ -89,5 +91,9 @@ async def cancel_booking(
 
 
 @router.get("/{bookingId}/calendar", response_class=CalendarResponse)
-async def get_booking_calendar_file(booking_id: BookingId, db: Database, actor: CurrentActor) -> CalendarResponse:
-    return CalendarResponse(await booking_calendar.render_calendar_file(db, actor=actor, booking_id=booking_id))
+async def get_booking_calendar_file(
+    booking_id: BookingId, db: Database, actor: CurrentActor
+) -> CalendarResponse:
+    return CalendarResponse(
+        await booking_calendar.render_calendar_file(db, actor=actor, booking_id=booking_id)
+    )

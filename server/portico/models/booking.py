@@ -65,7 +65,9 @@ OCCUPIES_ROOM = Booking.status != literal_column("'cancelled'")
 
 def match_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:
     """Match bookings and blocks in the form that the constraint's index serves. A null `end` is unbounded."""
-    return OCCUPIES_ROOM & func.tstzrange(Booking.start, Booking.end).bool_op("&&")(func.tstzrange(start, end))
+    return OCCUPIES_ROOM & func.tstzrange(Booking.start, Booking.end).bool_op("&&")(
+        func.tstzrange(start, end)
+    )
 
 
 def match_confirmed_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:

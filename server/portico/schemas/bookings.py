@@ -5,7 +5,16 @@ from uuid import UUID
 from portico.models.booking import BookingStatus
 from portico.schemas.availability import Slot
 from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import DateInput, Instant, InstantInput, Money, Month, Name, OptionalName, Quantity
+from portico.schemas.fields import (
+    DateInput,
+    Instant,
+    InstantInput,
+    Money,
+    Month,
+    Name,
+    OptionalName,
+    Quantity,
+)
 from portico.schemas.member_summary import MemberSummary
 from portico.schemas.rooms import RoomSummary
 

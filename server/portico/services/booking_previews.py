@@ -34,7 +34,9 @@ async def preview_booking(
     return BookingPreview(**dict(overage), hours=hours, repeat_dates=dates[1:])
 
 
-async def preview_move(db: AsyncSession, *, actor: Actor, booking_id: UUID, request: RoomRangeRequest) -> MonthOverage:
+async def preview_move(
+    db: AsyncSession, *, actor: Actor, booking_id: UUID, request: RoomRangeRequest
+) -> MonthOverage:
     booking = await booking_queries.get_own_confirmed_booking(db, actor=actor, booking_id=booking_id)
     bookings.validate_move(booking, request, actor=actor)
     month = actor.center.get_month(request.start)
@@ -58,7 +60,9 @@ async def preview_series(db: AsyncSession, *, actor: Actor, request: SeriesRange
     return SeriesPreview(occurrences=occurrences, months=months)
 
 
-async def list_occurrences(db: AsyncSession, *, actor: Actor, request: SeriesRangeRequest) -> list[Occurrence]:
+async def list_occurrences(
+    db: AsyncSession, *, actor: Actor, request: SeriesRangeRequest
+) -> list[Occurrence]:
     ranges = slots.list_weekly_ranges(request, zone=actor.center.zone, now=actor.now)
     overlaps = or_(*(match_overlap(time_range.start, time_range.end) for time_range in ranges))
     statement = select(Booking.start, Booking.end).where(Booking.room_id == request.room_id, overlaps)
@@ -72,7 +76,9 @@ async def list_occurrences(db: AsyncSession, *, actor: Actor, request: SeriesRan
     ]
 
 
-async def preview_month(db: AsyncSession, *, member_id: UUID, month: date, added_hours: Decimal) -> MonthOverage:
+async def preview_month(
+    db: AsyncSession, *, member_id: UUID, month: date, added_hours: Decimal
+) -> MonthOverage:
     overage_hours, overage_amount = await usage.preview_overage(
         db, member_id=member_id, month=month, service_code=ServiceCode.ROOM_HOURS, added_quantity=added_hours
     )

@@ -18,7 +18,9 @@ from portico.services.rooms import ROOM_SUMMARY
 from portico.services.slots import MAX_DURATION
 
 SELECT_BOOKINGS = select(Booking.__table__, ROOM_SUMMARY).join_from(Booking, Room)
-SELECT_DESK_BOOKINGS = SELECT_BOOKINGS.add_columns(MEMBER_SUMMARY).join(Member, Member.id == Booking.member_id)
+SELECT_DESK_BOOKINGS = SELECT_BOOKINGS.add_columns(MEMBER_SUMMARY).join(
+    Member, Member.id == Booking.member_id
+)
 
 
 def match_upcoming(actor: Actor) -> ColumnElement[bool]:
@@ -49,7 +51,9 @@ async def get_own_confirmed_booking(db: AsyncSession, *, actor: Actor, booking_i
     is_own = Booking.member_id == actor.member.id
     booking = await find_first_booking(db, (Booking.id == booking_id) & is_own & IS_CONFIRMED)
     if booking is None:
-        raise NotFoundError(f"booking_id={booking_id} is not a confirmed booking of member_id={actor.member.id}")
+        raise NotFoundError(
+            f"booking_id={booking_id} is not a confirmed booking of member_id={actor.member.id}"
+        )
     return booking
 
 
@@ -66,8 +70,12 @@ async def list_member_bookings(
     return BookingPage.model_validate(page)
 
 
-async def list_day_bookings(db: AsyncSession, *, actor: Actor, day: date, cursor: str | None) -> DeskBookingPage:
+async def list_day_bookings(
+    db: AsyncSession, *, actor: Actor, day: date, cursor: str | None
+) -> DeskBookingPage:
     """List the confirmed bookings and the blocks of every room, earliest first."""
     statement = SELECT_DESK_BOOKINGS.where(match_overlap(*get_day_bounds(day, actor.center.zone)))
-    page = await fetch_page(db, statement, sort_key=[Booking.start, Booking.id], cursor=cursor, descending=False)
+    page = await fetch_page(
+        db, statement, sort_key=[Booking.start, Booking.id], cursor=cursor, descending=False
+    )
     return DeskBookingPage.model_validate(page)

@@ -13,7 +13,13 @@ from portico.models.center import Center
 from portico.models.plan import ServiceCode
 from portico.models.room import Room
 from portico.schemas.availability import Slot
-from portico.schemas.bookings import BookingRequest, BookingResponse, CancellationScope, RoomRangeRequest, SeriesRequest
+from portico.schemas.bookings import (
+    BookingRequest,
+    BookingResponse,
+    CancellationScope,
+    RoomRangeRequest,
+    SeriesRequest,
+)
 from portico.services import booking_locks, events, rooms, slots, usage
 from portico.services.actor import Actor
 
@@ -57,7 +63,11 @@ async def create_series(db: AsyncSession, *, actor: Actor, request: SeriesReques
 
 
 def build_booking(
-    request: BookingRequest | SeriesRequest, time_range: Slot, *, member_id: UUID, series_id: UUID | None = None
+    request: BookingRequest | SeriesRequest,
+    time_range: Slot,
+    *,
+    member_id: UUID,
+    series_id: UUID | None = None,
 ) -> Booking:
     return Booking(
         room_id=request.room_id,
@@ -71,7 +81,9 @@ def build_booking(
     )
 
 
-async def insert_bookings(db: AsyncSession, bookings: Sequence[Booking], *, room_id: UUID, center: Center) -> None:
+async def insert_bookings(
+    db: AsyncSession, bookings: Sequence[Booking], *, room_id: UUID, center: Center
+) -> None:
     room = await rooms.lock_bookable_room(db, room_id=room_id)
     db.add_all(bookings)
     await save_bookings(db, bookings, room=room, center=center)
@@ -96,7 +108,9 @@ async def save_bookings(db: AsyncSession, bookings: Sequence[Booking], *, room: 
         publish_booking_change(db, booking=booking, center=center)
 
 
-async def move_booking(db: AsyncSession, *, actor: Actor, booking_id: UUID, request: RoomRangeRequest) -> None:
+async def move_booking(
+    db: AsyncSession, *, actor: Actor, booking_id: UUID, request: RoomRangeRequest
+) -> None:
     await booking_locks.lock_owner(db, booking_id=booking_id, member_id=actor.member.id)
     confirmed_bookings = await booking_locks.lock_confirmed_bookings(db, Booking.id == booking_id)
     if not confirmed_bookings:
@@ -117,11 +131,15 @@ def validate_move(booking: Booking | BookingResponse, request: RoomRangeRequest,
         return
     keeps_start = (request.room_id, request.start) == (booking.room_id, booking.start)
     if not (keeps_start and actor.now < booking.end <= request.end):
-        raise BookingStartedError(f"booking_id={booking.id} has started; it can only be extended, until it ends")
+        raise BookingStartedError(
+            f"booking_id={booking.id} has started; it can only be extended, until it ends"
+        )
     slots.validate_times(request.start, request.end, zone=actor.center.zone)
 
 
-async def cancel_own_booking(db: AsyncSession, *, actor: Actor, booking_id: UUID, scope: CancellationScope) -> None:
+async def cancel_own_booking(
+    db: AsyncSession, *, actor: Actor, booking_id: UUID, scope: CancellationScope
+) -> None:
     await booking_locks.lock_owner(db, booking_id=booking_id, member_id=actor.member.id)
     await cancel_bookings(db, booking_locks.match_scope(booking_id, scope), actor=actor)
 
@@ -131,7 +149,9 @@ async def cancel_future_bookings(db: AsyncSession, *, actor: Actor, member_id: U
     await cancel_bookings(db, (Booking.member_id == member_id) & (Booking.start > actor.now), actor=actor)
 
 
-async def cancel_bookings(db: AsyncSession, condition: ColumnElement[bool], *, actor: Actor) -> Sequence[Booking]:
+async def cancel_bookings(
+    db: AsyncSession, condition: ColumnElement[bool], *, actor: Actor
+) -> Sequence[Booking]:
     """Cancel the confirmed bookings that match `condition`, and return them."""
     bookings = await booking_locks.lock_confirmed_bookings(db, condition)
     for booking in bookings:

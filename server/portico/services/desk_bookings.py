@@ -24,7 +24,9 @@ async def cancel_for_member(
     db: AsyncSession, *, actor: Actor, booking_id: UUID, scope: CancellationScope
 ) -> BookingResponse:
     member = await booking_locks.lock_owner(db, booking_id=booking_id, member_id=None)
-    cancelled_bookings = await bookings.cancel_bookings(db, booking_locks.match_scope(booking_id, scope), actor=actor)
+    cancelled_bookings = await bookings.cancel_bookings(
+        db, booking_locks.match_scope(booking_id, scope), actor=actor
+    )
     booking = await booking_queries.get_booking(db, booking_id=booking_id)
     if cancelled_bookings:
         series_text = ", and the weekly bookings after it" if len(cancelled_bookings) > 1 else ""

@@ -48,7 +48,9 @@ async def lock_room(db: AsyncSession, *, room_id: UUID, previous_room_id: UUID |
     raise NotFoundError(f"room_id={room_id} does not exist")
 
 
-async def lock_bookable_room(db: AsyncSession, *, room_id: UUID, previous_room_id: UUID | None = None) -> Room:
+async def lock_bookable_room(
+    db: AsyncSession, *, room_id: UUID, previous_room_id: UUID | None = None
+) -> Room:
     room = await lock_room(db, room_id=room_id, previous_room_id=previous_room_id)
     if not room.active:
         raise RoomInactiveError(f"room_id={room.id} is inactive")

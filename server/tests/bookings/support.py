@@ -13,7 +13,9 @@ def move_booking(client, booking, room, **time_range):
 
 def create_series(client, room, **overrides):
     """The default series is 10:00-11:00 on January 21 and 28 and February 4."""
-    return client.post("/bookings/series", json=build_booking_request(room) | {"lastDate": "2027-02-04"} | overrides)
+    return client.post(
+        "/bookings/series", json=build_booking_request(room) | {"lastDate": "2027-02-04"} | overrides
+    )
 
 
 def create_block(client, room, **overrides):

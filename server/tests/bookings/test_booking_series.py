@@ -1,6 +1,12 @@
 import pytest
 
-from tests.bookings.support import build_room_range, create_series, fetch_upcoming_starts, fetch_used_hours, get_error
+from tests.bookings.support import (
+    build_room_range,
+    create_series,
+    fetch_upcoming_starts,
+    fetch_used_hours,
+    get_error,
+)
 
 
 async def fetch_preview(client, room):

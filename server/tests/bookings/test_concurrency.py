@@ -30,7 +30,9 @@ async def test_concurrent_moves_cancels_and_creates_keep_usage_consistent(member
     assert {response.status_code for response in responses} <= {200, 201, 409}
     bookings = [booking for booking in await factory.list_records(Booking) if booking.status == "confirmed"]
     entries = await factory.list_records(UsageEntry)
-    assert {(entry.source_id, entry.occurred_at) for entry in entries} == {(booking.id, booking.start) for booking in bookings}
+    assert {(entry.source_id, entry.occurred_at) for entry in entries} == {
+        (booking.id, booking.start) for booking in bookings
+    }
 
 
 async def test_concurrent_room_swaps_conflict_without_deadlock(member_client, member, factory):

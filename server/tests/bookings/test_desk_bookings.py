@@ -57,17 +57,23 @@ async def test_preview_uses_allowance_of_member(staff_client, member, factory):
     assert response.json()["overageAmount"] == "20.00"
 
 
-async def test_repeated_staff_cancellation_emails_member_once(staff_client, member_client, member, factory, email_sender):
+async def test_repeated_staff_cancellation_emails_member_once(
+    staff_client, member_client, member, factory, email_sender
+):
     booking = await factory.create_booking(member=member)
 
     for _ in range(2):
         await staff_client.post(f"/desk/bookings/{booking.id}/cancel")
 
-    assert [email.subject for email in email_sender.emails] == ["Booking cancelled at Harbor Point Business Center"]
+    assert [email.subject for email in email_sender.emails] == [
+        "Booking cancelled at Harbor Point Business Center"
+    ]
     assert await fetch_used_hours(member_client) == 0
 
 
-async def test_series_cancellation_sends_one_push(staff_client, member_client, member, factory, room, push_sender):
+async def test_series_cancellation_sends_one_push(
+    staff_client, member_client, member, factory, room, push_sender
+):
     await create_push_token(factory, member)
     first_booking = (await create_series(member_client, room)).json()["items"][0]
 

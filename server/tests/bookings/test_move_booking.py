@@ -1,6 +1,12 @@
 import pytest
 
-from tests.bookings.support import build_room_range, fetch_upcoming_starts, fetch_used_hours, get_error, move_booking
+from tests.bookings.support import (
+    build_room_range,
+    fetch_upcoming_starts,
+    fetch_used_hours,
+    get_error,
+    move_booking,
+)
 
 
 @pytest.fixture
@@ -59,7 +65,9 @@ async def test_running_booking_can_be_extended(member_client, booking, room, clo
     ("wall_time", "time_range"),
     [("10:10", {"end": "10:30"}), ("10:10", {"start": "14:00", "end": "15:00"}), ("11:00", {"end": "12:00"})],
 )
-async def test_started_booking_refuses_other_changes(member_client, booking, room, clock, wall_time, time_range):
+async def test_started_booking_refuses_other_changes(
+    member_client, booking, room, clock, wall_time, time_range
+):
     clock.set_time(f"2027-01-21T{wall_time}:00-05:00")
 
     response = await move_booking(member_client, booking, room, **time_range)
@@ -84,7 +92,9 @@ async def test_booking_of_another_member_cannot_move(staff_client, booking, room
 
 
 @pytest.mark.parametrize(("day", "expected_hours"), [("2027-01-22", 1), ("2027-02-01", 0)])
-async def test_preview_counts_only_added_hours(member_client, member, booking, factory, room, day, expected_hours):
+async def test_preview_counts_only_added_hours(
+    member_client, member, booking, factory, room, day, expected_hours
+):
     await factory.create_usage_entry(member, "room_hours", "9")
     body = build_room_range(room, day=day, end="12:00")
 

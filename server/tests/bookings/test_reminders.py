@@ -44,7 +44,9 @@ async def test_concurrent_and_later_runs_remind_once(booking, run_job, push_send
     assert len(push_sender.pushes) == 1
 
 
-@pytest.mark.parametrize(("start", "wall_time", "expected_count"), [("10:30", "10:15:00", 2), ("10:00", "09:50:00", 1)])
+@pytest.mark.parametrize(
+    ("start", "wall_time", "expected_count"), [("10:30", "10:15:00", 2), ("10:00", "09:50:00", 1)]
+)
 async def test_only_new_start_gets_another_reminder(
     member_client, booking, room, run_job, push_sender, start, wall_time, expected_count
 ):

@@ -8,11 +8,15 @@ from tests.support.requests import build_booking_request
 TODAY = {"startDate": "2027-01-20", "endDate": "2027-01-20"}
 
 
-@pytest.mark.parametrize(("day", "expected_status"), [("2027-01-22", 409), ("2027-01-23", 409), ("2027-01-24", 201)])
+@pytest.mark.parametrize(
+    ("day", "expected_status"), [("2027-01-22", 409), ("2027-01-23", 409), ("2027-01-24", 201)]
+)
 async def test_block_covers_whole_days(staff_client, member_client, room, day, expected_status):
     await create_block(staff_client, room, endDate="2027-01-23")
 
-    response = await member_client.post("/bookings", json=build_booking_request(room, day=day, start="19:30", end="20:00"))
+    response = await member_client.post(
+        "/bookings", json=build_booking_request(room, day=day, start="19:30", end="20:00")
+    )
 
     assert response.status_code == expected_status
 

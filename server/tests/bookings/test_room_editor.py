@@ -21,7 +21,9 @@ async def test_new_room_is_listed_for_members(staff_client, member_client):
     assert room.items() >= ROOM_REQUEST.items()
 
 
-@pytest.mark.parametrize("overrides", [{"name": " "}, {"capacity": 0}, {"capacity": 1000}, {"amenities": ["TV"] * 21}])
+@pytest.mark.parametrize(
+    "overrides", [{"name": " "}, {"capacity": 0}, {"capacity": 1000}, {"amenities": ["TV"] * 21}]
+)
 async def test_invalid_room_is_refused(staff_client, overrides):
     assert (await staff_client.post("/desk/rooms", json=ROOM_REQUEST | overrides)).status_code == 422
 
@@ -55,14 +57,18 @@ async def test_removed_photo_is_deleted(staff_client, factory, room):
 
 
 @pytest.mark.parametrize("wall_time", ["09:00", "10:59"])
-async def test_room_with_future_or_running_booking_cannot_be_deleted(staff_client, factory, room, clock, wall_time):
+async def test_room_with_future_or_running_booking_cannot_be_deleted(
+    staff_client, factory, room, clock, wall_time
+):
     await factory.create_booking(room=room)
     clock.set_time(f"{TOMORROW}T{wall_time}:00-05:00")
 
     assert get_error(await staff_client.delete(f"/desk/rooms/{room.id}")) == (409, "room_has_bookings")
 
 
-async def test_deleted_room_keeps_history_and_usage(staff_client, member_client, member, factory, room, clock):
+async def test_deleted_room_keeps_history_and_usage(
+    staff_client, member_client, member, factory, room, clock
+):
     await factory.create_booking(room=room, member=member)
     clock.set_time(f"{TOMORROW}T11:00:00-05:00")
 

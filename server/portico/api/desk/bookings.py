@@ -27,7 +27,9 @@ BlockId = Annotated[UUID, Path(alias="blockId")]
 
 
 @router.get("/bookings")
-async def list_desk_bookings(date: DateInput, db: Database, actor: CurrentActor, cursor: Cursor = None) -> DeskBookingPage:
+async def list_desk_bookings(
+    date: DateInput, db: Database, actor: CurrentActor, cursor: Cursor = None
+) -> DeskBookingPage:
     return await booking_queries.list_day_bookings(db, actor=actor, day=date, cursor=cursor)
 
 
@@ -40,9 +42,15 @@ async def cancel_member_booking(
 
 @router.get("/members/{memberId}/bookings")
 async def list_member_bookings(
-    member_id: MemberId, db: Database, actor: CurrentActor, period: BookingPeriod = "upcoming", cursor: Cursor = None
+    member_id: MemberId,
+    db: Database,
+    actor: CurrentActor,
+    period: BookingPeriod = "upcoming",
+    cursor: Cursor = None,
 ) -> BookingPage:
-    return await booking_queries.list_member_bookings(db, actor=actor, member_id=member_id, period=period, cursor=cursor)
+    return await booking_queries.list_member_bookings(
+        db, actor=actor, member_id=member_id, period=period, cursor=cursor
+    )
 
 
 @router.post("/members/{memberId}/bookings/preview")
