@@ -7,6 +7,7 @@ export function buildServiceUsage(overrides) {
     unitPrice: '20.00',
     overageQuantity: 0,
     overageAmount: '0.00',
+    unbilledAmount: '0.00',
     ...overrides,
   };
 }

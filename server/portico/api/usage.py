@@ -1,13 +1,44 @@
-from fastapi import APIRouter
+from datetime import date
+from typing import Annotated
 
-from portico.api.dependencies import CurrentActor, Database
+from fastapi import APIRouter, Depends, Query
+
+from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.models.plan import ServiceCode
 from portico.schemas.fields import MonthInput
-from portico.schemas.usage import UsageResponse
-from portico.services import usage
+from portico.schemas.invoicing import InvoiceCharges
+from portico.schemas.usage import UsageEntryPage, UsageResponse
+from portico.services import invoice_previews, usage, usage_entries
 
 router = APIRouter(prefix="/usage", tags=["Usage"])
 
 
+async def get_requested_month(actor: CurrentActor, month: MonthInput | None = None) -> date:
+    return month or actor.current_month
+
+
+RequestedMonth = Annotated[date, Depends(get_requested_month)]
+ServiceCodeQuery = Annotated[ServiceCode, Query(alias="serviceCode")]
+
+
 @router.get("")
-async def get_usage(db: Database, actor: CurrentActor, month: MonthInput | None = None) -> UsageResponse:
-    return await usage.get_usage(db, member_id=actor.member.id, month=month or actor.current_month)
+async def get_usage(db: Database, actor: CurrentActor, month: RequestedMonth) -> UsageResponse:
+    return await usage.get_usage(db, member_id=actor.member.id, month=month)
+
+
+@router.get("/entries")
+async def list_usage_entries(
+    db: Database,
+    actor: CurrentActor,
+    month: RequestedMonth,
+    service_code: ServiceCodeQuery,
+    cursor: Cursor = None,
+) -> UsageEntryPage:
+    return await usage_entries.list_entries(
+        db, member_id=actor.member.id, month=month, service_code=service_code, cursor=cursor
+    )
+
+
+@router.get("/next-invoice")
+async def get_next_invoice(db: Database, actor: CurrentActor) -> InvoiceCharges:
+    return await invoice_previews.preview_next_invoice(db, actor=actor, member=actor.member)

@@ -1,8 +1,33 @@
+from decimal import Decimal
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field, field_validator
+
 from portico.models.plan import ServiceCode
-from portico.schemas.base import Page, ResponseSchema
-from portico.schemas.fields import Money, Quantity
+from portico.schemas.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.fields import MAX_AMOUNT, MAX_QUANTITY, Money, Name, Quantity
+
+PriceInput = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT, decimal_places=2)]
+
+
+class AllowanceRequest(RequestSchema):
+    service_code: ServiceCode
+    included: Decimal = Field(ge=0, le=MAX_QUANTITY, decimal_places=2)
+    unit_price: PriceInput
+
+
+class PlanRequest(RequestSchema):
+    name: Name
+    monthly_fee: PriceInput
+    allowances: list[AllowanceRequest]
+
+    @field_validator("allowances")
+    @classmethod
+    def check_unique_services(cls, allowances: list[AllowanceRequest]) -> list[AllowanceRequest]:
+        if len({allowance.service_code for allowance in allowances}) != len(allowances):
+            raise ValueError("allowances repeats a serviceCode")
+        return allowances
 
 
 class AllowanceResponse(ResponseSchema):

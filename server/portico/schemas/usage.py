@@ -1,8 +1,12 @@
 from datetime import date
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field, computed_field
 
 from portico.models.plan import ServiceCode
-from portico.schemas.base import ResponseSchema
-from portico.schemas.fields import Money, Month, Quantity
+from portico.schemas.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.fields import MAX_QUANTITY, DateInput, Instant, Money, Month, OptionalName, Quantity
 
 
 class ServiceUsage(ResponseSchema):
@@ -13,6 +17,8 @@ class ServiceUsage(ResponseSchema):
     unit_price: Money
     overage_quantity: Quantity
     overage_amount: Money
+    # The part of `overage_amount` that no invoice holds; negative if a credit is due.
+    unbilled_amount: Money
 
 
 class UsageResponse(ResponseSchema):
@@ -22,3 +28,30 @@ class UsageResponse(ResponseSchema):
     plan_name: str | None
     services: list[ServiceUsage]
     overage_amount: Money
+
+
+class UsageEntryRequest(RequestSchema):
+    member_id: UUID
+    # Bookings and mail notices write the other services' entries.
+    service_code: Literal[ServiceCode.COPIES, ServiceCode.GUEST_PASSES]
+    quantity: int = Field(gt=0, le=int(MAX_QUANTITY))
+    description: OptionalName = None
+    occurred_on: DateInput | None = Field(default=None, description="Defaults to today.")
+
+
+class UsageEntryResponse(ResponseSchema):
+    id: UUID
+    service_code: ServiceCode
+    quantity: Quantity
+    occurred_at: Instant
+    description: str | None
+    source_id: UUID | None
+    recorded_by_name: str | None = None
+
+    @computed_field
+    def is_deletable(self) -> bool:
+        return self.source_id is None
+
+
+class UsageEntryPage(Page[UsageEntryResponse]):
+    pass

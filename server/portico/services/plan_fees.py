@@ -13,7 +13,7 @@ from portico.core.pagination import AnySelect
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import IS_PLAN_FEE, InvoiceLine
 from portico.models.member import Member
-from portico.models.plan import PlanTerms
+from portico.services import plan_terms
 from portico.services.invoice_drafts import LineDraft
 
 
@@ -26,13 +26,7 @@ class MissingFee:
 
 
 def select_missing_fees() -> AnySelect:
-    terms = (
-        select(PlanTerms.plan_name, PlanTerms.monthly_fee)
-        .where(PlanTerms.member_id == Member.id, PlanTerms.start_month <= bindparam("month"))
-        .order_by(PlanTerms.start_month.desc())
-        .limit(1)
-        .lateral()
-    )
+    terms = plan_terms.select_terms(Member.id, bindparam("month")).lateral()
     latest_fee = (
         select(InvoiceLine.month, InvoiceLine.description, InvoiceLine.amount)
         .join(Invoice)
@@ -43,7 +37,7 @@ def select_missing_fees() -> AnySelect:
         .lateral()
     )
     return (
-        select(Member.id, *terms.c, *latest_fee.c)
+        select(Member.id, terms.c.plan_name, terms.c.monthly_fee, *latest_fee.c)
         .join_from(Member, terms, true())
         .outerjoin(latest_fee, true())
         .where(Member.id.in_(bindparam("member_ids")), Member.active)

@@ -4,12 +4,16 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
-from portico.models.plan import Plan
-from portico.schemas.plans import PlanPage
+from portico.core.money import ZERO
+from portico.models.plan import Allowance, Plan, ServiceCode
+from portico.schemas.plans import PlanPage, PlanRequest
+from portico.services import events, plan_terms
+from portico.services.actor import Actor
 
 
-async def get_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
-    plan = await db.get(Plan, plan_id)
+async def get_plan(db: AsyncSession, *, plan_id: UUID, for_update: bool = False) -> Plan:
+    """Takes at least a share lock, so that no member is assigned terms that an edit is replacing."""
+    plan = await db.get(Plan, plan_id, with_for_update={"read": not for_update})
     if plan is None:
         raise NotFoundError(f"plan_id={plan_id} does not exist")
     return plan
@@ -18,3 +22,28 @@ async def get_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
 async def list_plans(db: AsyncSession) -> PlanPage:
     plans = await db.scalars(select(Plan).order_by(Plan.monthly_fee, Plan.name))
     return PlanPage(items=plans.all())
+
+
+async def create_plan(db: AsyncSession, *, request: PlanRequest) -> Plan:
+    plan = Plan()
+    await save_plan(db, plan=plan, request=request)
+    return plan
+
+
+async def update_plan(db: AsyncSession, *, actor: Actor, plan_id: UUID, request: PlanRequest) -> Plan:
+    """The edit applies to the plan's members from the current month onward."""
+    plan = await get_plan(db, plan_id=plan_id, for_update=True)
+    await save_plan(db, plan=plan, request=request)
+    await plan_terms.replace_member_terms(db, plan_id=plan.id, start_month=actor.current_month)
+    return plan
+
+
+async def save_plan(db: AsyncSession, *, plan: Plan, request: PlanRequest) -> None:
+    """A service that the request omits is free of charge."""
+    allowances = {allowance.service_code: Allowance(**dict(allowance)) for allowance in request.allowances}
+    plan.name = request.name
+    plan.monthly_fee = request.monthly_fee
+    plan.allowances = [allowances.get(code, Allowance(code, ZERO, ZERO)) for code in ServiceCode]
+    db.add(plan)
+    await db.flush()
+    events.publish_event(db, "plan:changed", {}, channels=[events.CENTER_CHANNEL])

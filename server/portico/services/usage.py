@@ -3,16 +3,17 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_month_end
 from portico.core.money import ZERO, calculate_amount
+from portico.core.pagination import AnySelect
 from portico.models.center import Center
 from portico.models.plan import Allowance, ServiceCode
 from portico.models.usage import UsageEntry
 from portico.schemas.usage import ServiceUsage, UsageResponse
-from portico.services import events, plan_terms
+from portico.services import events, overage, plan_terms
 
 TOP_SERVICE_COUNT = 3
 
@@ -50,17 +51,29 @@ async def delete_entries(db: AsyncSession, *, source_id: UUID) -> None:
         events.publish_change(db, "usage", member_id=member_id)
 
 
+def select_month_usage() -> AnySelect:
+    """Select a row per used or billed service, each with the terms; either side can be null."""
+    terms = plan_terms.select_terms(bindparam("member_id"), bindparam("month")).subquery()
+    all_totals = overage.select_service_totals()
+    totals = all_totals.where(all_totals.selected_columns.month == bindparam("month")).subquery()
+    return select(
+        terms.c.plan_name, terms.c.allowances, totals.c.service_code, totals.c.used, totals.c.billed_amount
+    ).join_from(terms, totals, true(), full=True)
+
+
+SELECT_MONTH_USAGE = select_month_usage()
+
+
 async def get_usage(db: AsyncSession, *, member_id: UUID, month: date) -> UsageResponse:
-    terms = await plan_terms.get_terms(db, member_id=member_id, month=month)
-    statement = (
-        select(UsageEntry.service_code, func.sum(UsageEntry.quantity).label("used"))
-        .where(UsageEntry.member_id == member_id, UsageEntry.month == month)
-        .group_by(UsageEntry.service_code)
-    )
-    used_by_service = {row.service_code: row.used for row in await db.execute(statement)}
+    parameters = {"member_id": member_id, "member_ids": [member_id], "month": month}
+    rows = (await db.execute(SELECT_MONTH_USAGE, parameters)).all()
+    terms = rows[0] if rows and rows[0].plan_name else None
     allowances = terms.allowances if terms else []
+    used = {row.service_code: row.used for row in rows}
+    billed = {row.service_code: row.billed_amount for row in rows}
     services = [
-        calculate_service_usage(code, used_by_service.get(code, ZERO), allowances) for code in ServiceCode
+        calculate_service_usage(code, used.get(code, ZERO), allowances, billed.get(code, ZERO))
+        for code in ServiceCode
     ]
     return UsageResponse(
         month=month,
@@ -85,13 +98,14 @@ async def preview_overage(
 
 
 def calculate_service_usage(
-    service_code: ServiceCode, used: Decimal, allowances: Sequence[Allowance]
+    service_code: ServiceCode, used: Decimal, allowances: Sequence[Allowance], billed_amount: Decimal
 ) -> ServiceUsage:
     """Without an allowance for the service, usage is counted and not charged."""
     allowance = next((allowance for allowance in allowances if allowance.service_code == service_code), None)
     included = allowance.included if allowance else ZERO
     unit_price = allowance.unit_price if allowance else ZERO
     overage_quantity = max(ZERO, used - included) if allowance else ZERO
+    overage_amount = calculate_amount(overage_quantity, unit_price)
     return ServiceUsage(
         service_code=service_code,
         included=included,
@@ -99,7 +113,8 @@ def calculate_service_usage(
         remaining=max(ZERO, included - used),
         unit_price=unit_price,
         overage_quantity=overage_quantity,
-        overage_amount=calculate_amount(overage_quantity, unit_price),
+        overage_amount=overage_amount,
+        unbilled_amount=overage_amount - billed_amount,
     )
 
 

@@ -1,3 +1,31 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, Path
+
+from portico.api.dependencies import CurrentActor, Database
+from portico.api.idempotency import Idempotency
+from portico.schemas.billing_runs import BillingPreview, BillingRunRequest, BillingRunResponse
+from portico.services import billing_previews, billing_runs
+
+router = APIRouter(prefix="/billing-runs")
+
+
+@router.post("/preview")
+async def preview_billing_run(body: BillingRunRequest, db: Database, actor: CurrentActor) -> BillingPreview:
+    return await billing_previews.preview_run(db, actor=actor, request=body)
+
+
+@router.post("", status_code=202)
+async def start_billing_run(
+    body: BillingRunRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> BillingRunResponse:
+    run = await billing_runs.start_run(db, actor=actor, request=body)
+    return idempotency.store_response(BillingRunResponse.model_validate(run))
+
+
+@router.get("/{billingRunId}")
+async def get_billing_run(
+    run_id: Annotated[UUID, Path(alias="billingRunId")], db: Database
+) -> BillingRunResponse:
+    return BillingRunResponse.model_validate(await billing_runs.get_run(db, run_id=run_id))

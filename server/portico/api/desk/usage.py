@@ -1,3 +1,59 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Path
+
+from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.api.idempotency import Idempotency
+from portico.api.usage import RequestedMonth, ServiceCodeQuery
+from portico.models.member import Member
+from portico.schemas.invoicing import InvoiceCharges
+from portico.schemas.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse, UsageResponse
+from portico.services import invoice_previews, members, usage, usage_entries
 
 router = APIRouter()
+
+
+async def get_path_member(db: Database, member_id: Annotated[UUID, Path(alias="memberId")]) -> Member:
+    member = await db.get(Member, member_id)
+    if member is None:
+        raise members.MemberNotFoundError(f"member_id={member_id} does not exist")
+    return member
+
+
+PathMember = Annotated[Member, Depends(get_path_member)]
+
+
+@router.get("/members/{memberId}/usage")
+async def get_member_usage(db: Database, member: PathMember, month: RequestedMonth) -> UsageResponse:
+    return await usage.get_usage(db, member_id=member.id, month=month)
+
+
+@router.get("/members/{memberId}/usage/entries")
+async def list_member_usage_entries(
+    db: Database,
+    member: PathMember,
+    month: RequestedMonth,
+    service_code: ServiceCodeQuery,
+    cursor: Cursor = None,
+) -> UsageEntryPage:
+    return await usage_entries.list_entries(
+        db, member_id=member.id, month=month, service_code=service_code, cursor=cursor
+    )
+
+
+@router.get("/members/{memberId}/usage/next-invoice")
+async def get_member_next_invoice(db: Database, actor: CurrentActor, member: PathMember) -> InvoiceCharges:
+    return await invoice_previews.preview_next_invoice(db, actor=actor, member=member)
+
+
+@router.post("/usage-entries", status_code=201)
+async def record_usage(
+    body: UsageEntryRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> UsageEntryResponse:
+    return idempotency.store_response(await usage_entries.record_entry(db, actor=actor, request=body))
+
+
+@router.delete("/usage-entries/{usageEntryId}", status_code=204)
+async def delete_usage_entry(db: Database, entry_id: Annotated[UUID, Path(alias="usageEntryId")]) -> None:
+    await usage_entries.delete_recorded_entry(db, entry_id=entry_id)

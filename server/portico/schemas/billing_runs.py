@@ -1,0 +1,54 @@
+from datetime import date
+from enum import StrEnum
+from uuid import UUID
+
+from portico.schemas.base import RequestSchema, ResponseSchema
+from portico.schemas.fields import Instant, Money, Month, MonthInput
+from portico.schemas.member_summary import MemberSummary
+
+
+class ReviewReason(StrEnum):
+    FIRST_INVOICE = "first_invoice"
+    CHANGED_PLAN = "changed_plan"
+    CHANGED_PRICE = "changed_price"
+    INACTIVE_MEMBER = "inactive_member"
+    OVERAGE = "overage"
+    CREDIT = "credit"
+    USAGE_WITHOUT_PLAN = "usage_without_plan"
+
+
+class BillingRunRequest(RequestSchema):
+    month: MonthInput
+    excluded_member_ids: frozenset[UUID] = frozenset()
+
+
+class BillingPreviewItem(ResponseSchema):
+    member: MemberSummary
+    reasons: list[ReviewReason]
+    overage_amount: Money
+    credit_amount: Money
+    # With tax; None if there is nothing to invoice.
+    total: Money | None
+
+
+class BillingPreview(ResponseSchema):
+    """Excluded members stay in the lists, and are left out of the counts and totals."""
+
+    month: Month
+    due_date: date
+    invoice_count: int
+    total: Money
+    exceptions: list[BillingPreviewItem]
+    unchanged: list[BillingPreviewItem]
+    unchanged_total: Money
+    running_run_id: UUID | None
+
+
+class BillingRunResponse(ResponseSchema):
+    id: UUID
+    month: Month
+    member_count: int
+    processed_member_count: int
+    invoice_count: int
+    total: Money
+    finished_at: Instant | None

@@ -1,0 +1,106 @@
+"""Bills a month in the background, one batch of members per transaction.
+
+A batch reads what is unbilled under its members' locks, so concurrent or repeated runs bill nothing twice.
+"""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.dates import add_months, get_month_end
+from portico.core.errors import NotFoundError, RuleError
+from portico.models.billing_run import IS_RUNNING, BillingRun
+from portico.models.member import Member
+from portico.schemas.billing_runs import BillingRunRequest
+from portico.services import invoicing
+from portico.services.actor import Actor
+from portico.services.center import get_center
+from portico.services.invoice_drafts import InvoiceDraft
+from portico.services.monthly_charges import HAS_PLAN, fetch_monthly_charges
+from portico.services.runtime import Runtime, start_after_commit
+
+# Bounds the time for which a batch holds the event loop, its members' locks and the invoice counter.
+BATCH_SIZE = 100
+MAX_MONTHS_AHEAD = 12
+
+
+class MonthTooFarAheadError(RuleError):
+    code = "month_too_far_ahead"
+    field = "month"
+
+
+async def start_run(db: AsyncSession, *, actor: Actor, request: BillingRunRequest) -> BillingRun:
+    if request.month > add_months(actor.current_month, MAX_MONTHS_AHEAD):
+        raise MonthTooFarAheadError(f"month={request.month:%Y-%m} is over {MAX_MONTHS_AHEAD} months ahead")
+    run = BillingRun(
+        month=request.month,
+        excluded_member_ids=list(request.excluded_member_ids),
+        member_count=await db.scalar(select(func.count()).where(HAS_PLAN)),
+        started_by=actor.member.id,
+        started_at=actor.now,
+    )
+    db.add(run)
+    await db.flush()
+    start_after_commit(db, lambda runtime: process_run(runtime, run.id))
+    return run
+
+
+async def get_run(db: AsyncSession, *, run_id: UUID) -> BillingRun:
+    run = await db.get(BillingRun, run_id)
+    if run is None:
+        raise NotFoundError(f"billing_run_id={run_id} does not exist")
+    return run
+
+
+async def resume_runs(runtime: Runtime) -> None:
+    """Finish the runs that a restart or a failed batch interrupted."""
+    async with runtime.begin_transaction() as db:
+        run_ids = await db.scalars(select(BillingRun.id).where(IS_RUNNING).order_by(BillingRun.started_at))
+    for run_id in run_ids:
+        await process_run(runtime, run_id)
+
+
+async def process_run(runtime: Runtime, run_id: UUID) -> None:
+    """Return when the run has finished, or when another worker holds it."""
+    claim = select(BillingRun).where(BillingRun.id == run_id, IS_RUNNING).with_for_update(skip_locked=True)
+    while True:
+        async with runtime.begin_transaction() as db:
+            run = await db.scalar(claim)
+            if run is None:
+                return
+            await process_next_batch(db, run=run, now=runtime.adapters.clock())
+
+
+async def process_next_batch(db: AsyncSession, *, run: BillingRun, now: datetime) -> None:
+    statement = invoicing.LOCK_MEMBERS.where(HAS_PLAN).limit(BATCH_SIZE)
+    if run.last_member_id:
+        statement = statement.where(Member.id > run.last_member_id)
+    members = (await db.scalars(statement)).all()
+    if not members:
+        run.finished_at = now
+        return
+    excluded_member_ids = set(run.excluded_member_ids)
+    included_members = [member for member in members if member.id not in excluded_member_ids]
+    await bill_members(db, run=run, members=included_members, now=now)
+    run.last_member_id = members[-1].id
+    # Members who join during the run were not counted at its start.
+    run.processed_member_count = min(run.processed_member_count + len(members), run.member_count)
+
+
+async def bill_members(
+    db: AsyncSession, *, run: BillingRun, members: Sequence[Member], now: datetime
+) -> None:
+    center = await get_center(db)
+    batch = await fetch_monthly_charges(
+        db, members=members, month=run.month, current_month=center.get_month(now)
+    )
+    drafts = [
+        InvoiceDraft(charges.member, run.month, get_month_end(run.month), charges.lines, center.tax_percent)
+        for charges in batch
+    ]
+    invoices = await invoicing.issue_invoices(db, drafts=drafts, center=center, now=now)
+    run.invoice_count += len(invoices)
+    run.total += sum(invoice.total for invoice in invoices)

@@ -1,0 +1,91 @@
+import pytest
+
+from portico.models.invoice import Invoice
+from tests.support.invoicing import change_plan, edit_plan
+
+
+@pytest.fixture
+async def billed_member(factory, member):
+    """A member whose January fee is invoiced."""
+    await factory.create_invoice(member, includePlanFee=True)
+    return member
+
+
+async def fetch_preview(staff_client, **overrides):
+    return (
+        await staff_client.post("/desk/billing-runs/preview", json={"month": "2027-02", **overrides})
+    ).json()
+
+
+async def fetch_only_exception(staff_client):
+    [item] = (await fetch_preview(staff_client))["exceptions"]
+    return item
+
+
+@pytest.mark.usefixtures("billed_member")
+async def test_same_fee_as_last_month_is_no_exception(staff_client):
+    preview = await fetch_preview(staff_client)
+
+    assert (preview["exceptions"], len(preview["unchanged"]), preview["unchangedTotal"]) == ([], 1, "545.20")
+
+
+@pytest.mark.usefixtures("member")
+async def test_first_plan_fee_is_exception(staff_client):
+    assert (await fetch_only_exception(staff_client))["reasons"] == ["first_invoice"]
+
+
+async def test_changed_plan_is_exception(staff_client, factory, billed_member):
+    await change_plan(factory, billed_member, name="Dedicated Desk", monthly_fee="280.00")
+
+    assert (await fetch_only_exception(staff_client))["reasons"] == ["changed_plan"]
+
+
+async def test_changed_price_is_exception(staff_client, billed_member):
+    await edit_plan(staff_client, billed_member, monthlyFee="500.00")
+
+    assert (await fetch_only_exception(staff_client))["reasons"] == ["changed_price"]
+
+
+async def test_overage_is_exception(staff_client, factory, billed_member):
+    await factory.create_usage_entry(billed_member, "copies", 240)
+
+    item = await fetch_only_exception(staff_client)
+
+    assert (item["reasons"], item["overageAmount"], item["total"]) == (["overage"], "6.00", "552.16")
+
+
+@pytest.mark.usefixtures("credit")
+async def test_credit_is_exception(staff_client):
+    item = await fetch_only_exception(staff_client)
+
+    assert (item["reasons"][-1], item["creditAmount"], item["total"]) == ("credit", "50.00", "487.20")
+
+
+@pytest.mark.usefixtures("overage_entry")
+async def test_overage_of_inactive_member_is_exception(staff_client, factory, member):
+    await factory.update_record(member, active=False)
+
+    assert (await fetch_only_exception(staff_client))["reasons"] == ["inactive_member", "overage"]
+
+
+async def test_usage_without_plan_is_exception_without_invoice(staff_client, factory):
+    await factory.create_usage_entry(await factory.create_member(), "copies", 30)
+
+    item = await fetch_only_exception(staff_client)
+
+    assert (item["reasons"], item["total"]) == (["usage_without_plan"], None)
+
+
+async def test_excluded_member_is_listed_and_not_counted(staff_client, member):
+    preview = await fetch_preview(staff_client, excludedMemberIds=[str(member.id)])
+
+    assert (len(preview["exceptions"]), preview["invoiceCount"], preview["total"]) == (1, 0, "0.00")
+
+
+@pytest.mark.usefixtures("overage_entry")
+async def test_run_issues_previewed_total(staff_client, factory):
+    preview = await fetch_preview(staff_client)
+
+    await staff_client.post("/desk/billing-runs", json={"month": "2027-02"})
+
+    assert [str(invoice.total) for invoice in await factory.list_records(Invoice)] == [preview["total"]]

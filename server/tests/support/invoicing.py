@@ -1,0 +1,46 @@
+"""Steps that the usage, plan and invoicing tests share."""
+
+from portico.models.invoice import InvoiceStatus
+from portico.models.member import Member
+from portico.services import plan_terms
+from tests.support.requests import build_invoice_request
+
+
+def build_plan_request(*, included=10, unit_price="20.00", **overrides):
+    allowance = {"serviceCode": "room_hours", "included": included, "unitPrice": unit_price}
+    return {"name": "Private Office", "monthlyFee": "470.00", "allowances": [allowance], **overrides}
+
+
+async def edit_plan(staff_client, member, **overrides):
+    return await staff_client.put(f"/desk/plans/{member.plan_id}", json=build_plan_request(**overrides))
+
+
+async def change_plan(factory, member, **plan_values):
+    plan = await factory.create_plan(**plan_values)
+    async with factory.runtime.begin_transaction() as db:
+        await plan_terms.assign_plan(
+            db,
+            member=await db.get(Member, member.id),
+            plan=plan,
+            start_month=factory.center.get_month(factory.now),
+        )
+
+
+async def void_invoice(factory, invoice):
+    await factory.update_record(invoice, status=InvoiceStatus.VOID)
+
+
+async def post_invoice(staff_client, member, lines=(("1", "500.00"),), **overrides):
+    response = await staff_client.post(
+        "/desk/invoices", json=build_invoice_request(member, lines, **overrides)
+    )
+    return response.json()
+
+
+def list_usage_lines(invoice):
+    """Return the description, quantity and unit price of each overage or credit line."""
+    return [
+        (line["description"], line["quantity"], line["unitPrice"])
+        for line in invoice["lines"]
+        if line["serviceCode"]
+    ]

@@ -1,0 +1,56 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.invoicing import build_plan_request, edit_plan
+from tests.support.usage import fetch_service_usage
+
+
+async def test_created_plan_is_listed(staff_client):
+    response = await staff_client.post("/desk/plans", json=build_plan_request())
+
+    assert response.status_code == 201
+    assert (await staff_client.get("/desk/plans")).json()["items"] == [response.json()]
+
+
+async def test_omitted_service_is_free(staff_client):
+    plan = (await staff_client.post("/desk/plans", json=build_plan_request())).json()
+
+    assert [allowance["unitPrice"] for allowance in plan["allowances"]] == ["20.00", "0.00", "0.00", "0.00"]
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"name": " "},
+        {"monthlyFee": "-1"},
+        {"included": -1},
+        {"unit_price": "0.155"},
+        {"allowances": build_plan_request()["allowances"] * 2},
+    ],
+)
+async def test_invalid_plan_is_refused(staff_client, overrides):
+    assert (await staff_client.post("/desk/plans", json=build_plan_request(**overrides))).status_code == 422
+
+
+@pytest.mark.parametrize(("month", "expected_included"), [("2027-01", 10), ("2027-02", 15), ("2027-03", 15)])
+async def test_edit_applies_from_current_month(
+    staff_client, member_client, member, clock, month, expected_included
+):
+    clock.set_time("2027-02-10T12:00:00-05:00")
+
+    await edit_plan(staff_client, member, included=15)
+
+    assert (await fetch_service_usage(member_client, "room_hours", month))["included"] == expected_included
+
+
+async def test_edit_leaves_members_of_other_plans(staff_client, member_client, factory):
+    other_member = await factory.create_member(plan=await factory.create_plan(name="Flex"))
+
+    await edit_plan(staff_client, other_member, included=15)
+
+    assert (await fetch_service_usage(member_client, "room_hours"))["included"] == 10
+
+
+async def test_edit_of_unknown_plan_is_not_found(staff_client):
+    assert (await staff_client.put(f"/desk/plans/{uuid4()}", json=build_plan_request())).status_code == 404
