@@ -8,6 +8,7 @@ import { DeviceServicesContext } from './src/contexts/deviceServices';
 import SocketListener from './src/listeners/SocketListener';
 import { useAppStateListener } from './src/listeners/useAppStateListener';
 import { useConnectivityListener } from './src/listeners/useConnectivityListener';
+import { useDeepLinkListener } from './src/listeners/useDeepLinkListener';
 import { useSessionListener } from './src/listeners/useSessionListener';
 import RootNavigator from './src/navigation/RootNavigator';
 import { useSessionStore } from './src/stores/sessionStore';
@@ -25,6 +26,7 @@ export default function App({ apiUrl, deviceServices }) {
   useSessionListener(deviceServices);
   useConnectivityListener();
   useAppStateListener();
+  useDeepLinkListener();
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -1,16 +1,26 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
 import { useSessionStore } from '../stores/sessionStore';
 import { useTheme } from '../theme';
 import { buildNavigationTheme } from '../theme/libraryThemes';
 import AuthNavigator from './AuthNavigator';
+import DeepLinkHandler from './DeepLinkHandler';
+import { LINKING } from './linking';
 import MainNavigator from './MainNavigator';
 
 export default function RootNavigator() {
   const theme = useTheme();
   const isSignedIn = useSessionStore(session => session.status === 'signedIn');
+  // MainNavigator mounts its stack, and so becomes ready, once the Home query has data.
+  const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationContainer theme={buildNavigationTheme(theme)}>
+    <NavigationContainer
+      theme={buildNavigationTheme(theme)}
+      linking={LINKING}
+      onReady={() => setIsReady(true)}
+    >
       {isSignedIn ? <MainNavigator /> : <AuthNavigator />}
+      {isSignedIn && isReady && <DeepLinkHandler />}
     </NavigationContainer>
   );
 }

@@ -19,3 +19,8 @@ jest.mock('react-native-worklets', () =>
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
+
+// Animated then sets each final value at once, instead of rendering frames from timers outside act().
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
+  value: true,
+});
