@@ -1,32 +1,62 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Depends, Path
 
 from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.schemas.mail_notices import MailNoticePage, MailNoticeResponse
-from portico.services import mail_notices
+from portico.api.idempotency import Idempotency
+from portico.api.photos import PhotoId, PhotoResponse
+from portico.models.mail_notice import MailNotice
+from portico.schemas.mail_notices import MailActionRequest, MailNoticePage, MailNoticeResponse
+from portico.services import mail_notices, mail_photos, mail_queries, mail_requests
+from portico.services.photos import PhotoSize
 
 router = APIRouter(prefix="/mail-notices", tags=["Inbox"])
 
 MailNoticeId = Annotated[UUID, Path(alias="mailNoticeId")]
 
 
+async def lock_own_notice(notice_id: MailNoticeId, db: Database, actor: CurrentActor) -> MailNotice:
+    return await mail_queries.get_notice(db, notice_id=notice_id, owner_id=actor.member.id, for_update=True)
+
+
+LockedOwnNotice = Annotated[MailNotice, Depends(lock_own_notice)]
+
+
 @router.get("")
 async def list_mail_notices(db: Database, actor: CurrentActor, cursor: Cursor = None) -> MailNoticePage:
-    return await mail_notices.list_own_notices(db, member_id=actor.member.id, cursor=cursor)
+    return await mail_queries.list_own_notices(db, member_id=actor.member.id, cursor=cursor)
 
 
 @router.get("/{mailNoticeId}")
 async def get_mail_notice(notice_id: MailNoticeId, db: Database, actor: CurrentActor) -> MailNoticeResponse:
-    notice = await mail_notices.get_own_notice(db, member_id=actor.member.id, notice_id=notice_id)
+    notice = await mail_queries.get_notice(db, notice_id=notice_id, owner_id=actor.member.id)
     return MailNoticeResponse.model_validate(notice)
 
 
 @router.post("/{mailNoticeId}/read")
-async def mark_mail_notice_read(
-    notice_id: MailNoticeId, db: Database, actor: CurrentActor
-) -> MailNoticeResponse:
-    notice = await mail_notices.get_own_notice(db, member_id=actor.member.id, notice_id=notice_id)
+async def mark_mail_notice_read(notice: LockedOwnNotice, db: Database) -> MailNoticeResponse:
     mail_notices.mark_read(db, notice=notice)
+    return MailNoticeResponse.model_validate(notice)
+
+
+@router.get("/{mailNoticeId}/photos/{photoId}", response_class=PhotoResponse)
+async def get_mail_photo(
+    notice_id: MailNoticeId, photo_id: PhotoId, db: Database, actor: CurrentActor, size: PhotoSize = "full"
+) -> PhotoResponse:
+    content = await mail_photos.get_photo(db, actor=actor, notice_id=notice_id, photo_id=photo_id, size=size)
+    return PhotoResponse(content)
+
+
+@router.post("/{mailNoticeId}/request", status_code=201)
+async def create_mail_request(
+    notice: LockedOwnNotice, body: MailActionRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> MailNoticeResponse:
+    mail_requests.create_request(db, actor=actor, notice=notice, request=body)
+    return idempotency.store_response(MailNoticeResponse.model_validate(notice))
+
+
+@router.delete("/{mailNoticeId}/request")
+async def withdraw_mail_request(notice: LockedOwnNotice, db: Database) -> MailNoticeResponse:
+    await mail_requests.withdraw_request(db, notice=notice)
     return MailNoticeResponse.model_validate(notice)

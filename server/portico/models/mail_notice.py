@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, literal_column, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Record
@@ -17,21 +18,79 @@ class MailType(StrEnum):
 class MailStatus(StrEnum):
     WAITING = "waiting"
     COLLECTED = "collected"
+    FORWARDED = "forwarded"
+    DISCARDED = "discarded"
+
+
+class MailAction(StrEnum):
+    SCAN = "scan"
+    FORWARD = "forward"
+    DISCARD = "discard"
+
+
+TYPE_NAMES = {MailType.LETTER: "Letter", MailType.PACKAGE: "Package", MailType.CERTIFIED: "Certified mail"}
 
 
 class MailNotice(Record):
     __tablename__ = "mail_notices"
     __table_args__ = (
+        CheckConstraint("requested_action IS NULL OR status = 'waiting'", name="request_on_waiting_mail"),
         Index(None, "member_id", "received_at", "id"),
         Index(None, "status", "received_at", "id"),
         Index("ix_mail_notices_unread", "member_id", postgresql_where=text("NOT read")),
+        Index("ix_mail_notices_closed", "received_at", "id", postgresql_where=text("status <> 'waiting'")),
+        Index(
+            "ix_mail_notices_open_request",
+            "received_at",
+            "id",
+            postgresql_where=text("requested_action IS NOT NULL"),
+        ),
+        Index(
+            "ix_mail_notices_flagged",
+            "received_at",
+            "id",
+            postgresql_where=text("escalated_at IS NOT NULL AND NOT read AND status = 'waiting'"),
+        ),
+        Index(
+            "ix_mail_notices_search_text_trigram",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     type: Mapped[MailType]
     sender: Mapped[str | None]
+    # Normalized sender.
+    search_text: Mapped[str] = mapped_column(server_default="")
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"), index=True)
     received_at: Mapped[datetime]
     status: Mapped[MailStatus] = mapped_column(default=MailStatus.WAITING)
-    collected_at: Mapped[datetime | None]
+    # When the mail was collected, forwarded or discarded.
+    closed_at: Mapped[datetime | None]
     read: Mapped[bool] = mapped_column(default=False)
     logged_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+
+    # The member's open request; null once it is completed or withdrawn.
+    requested_action: Mapped[MailAction | None]
+    requested_at: Mapped[datetime | None]
+    forward_address: Mapped[str | None]
+    tracking_number: Mapped[str | None]
+    # In page order. The member can see the pages once `scanned_at` is set.
+    scan_photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    scanned_at: Mapped[datetime | None]
+
+    # When unread certified mail was e-mailed.
+    escalated_at: Mapped[datetime | None]
+    reminded_at: Mapped[datetime | None]
+
+    @property
+    def description(self) -> str:
+        return f"{TYPE_NAMES[self.type]} from {self.sender}" if self.sender else TYPE_NAMES[self.type]
+
+
+# A literal, because a prepared statement cannot match a bound parameter to a partial index.
+IS_WAITING = MailNotice.status == literal_column("'waiting'")
+HAS_OPEN_REQUEST = MailNotice.requested_action.is_not(None)
+IS_FLAGGED = MailNotice.escalated_at.is_not(None) & ~MailNotice.read & IS_WAITING

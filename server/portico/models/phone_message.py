@@ -13,6 +13,12 @@ class PhoneMessage(Record):
         Index(None, "member_id", "received_at", "id"),
         Index(None, "received_at", "id"),
         Index("ix_phone_messages_unread", "member_id", postgresql_where=text("NOT read")),
+        Index(
+            "ix_phone_messages_open_reply",
+            "received_at",
+            "id",
+            postgresql_where=text("replied_at IS NOT NULL AND reply_done_at IS NULL"),
+        ),
     )
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
@@ -22,3 +28,9 @@ class PhoneMessage(Record):
     received_at: Mapped[datetime]
     read: Mapped[bool] = mapped_column(default=False)
     logged_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    reply_text: Mapped[str | None]
+    replied_at: Mapped[datetime | None]
+    reply_done_at: Mapped[datetime | None]
+
+
+HAS_OPEN_REPLY = PhoneMessage.replied_at.is_not(None) & PhoneMessage.reply_done_at.is_(None)

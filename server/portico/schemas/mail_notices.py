@@ -1,8 +1,10 @@
 from uuid import UUID
 
-from portico.models.mail_notice import MailStatus, MailType
+from pydantic import Field, computed_field
+
+from portico.models.mail_notice import MailAction, MailStatus, MailType
 from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import Instant, OptionalName
+from portico.schemas.fields import Instant, OptionalName, OptionalText
 from portico.schemas.member_summary import MemberSummary
 
 
@@ -12,24 +14,65 @@ class MailNoticeRequest(RequestSchema):
     sender: OptionalName = None
 
 
-class MailNoticeResponse(ResponseSchema):
+class MailActionRequest(RequestSchema):
+    action: MailAction
+    forward_address: OptionalText = Field(default=None, description="Required to forward.")
+
+
+class MailCompletionRequest(MailActionRequest):
+    """Repeats the request that staff fulfilled, so that one changed in the meantime stays open."""
+
+    tracking_number: OptionalName = None
+
+
+class MailNoticeSummary(ResponseSchema):
     id: UUID
     member_id: UUID
     type: MailType
     sender: str | None
+    photo_id: UUID | None = Field(exclude=True)
     received_at: Instant
     status: MailStatus
-    collected_at: Instant | None
     read: bool
+    requested_action: MailAction | None
+    forward_address: str | None
+    scanned_at: Instant | None
+
+    @computed_field
+    def photo_url(self) -> str | None:
+        return self.build_photo_url(self.photo_id) if self.photo_id else None
+
+    def build_photo_url(self, photo_id: UUID) -> str:
+        return f"/mail-notices/{self.id}/photos/{photo_id}"
 
 
-class DeskMailNotice(MailNoticeResponse):
+class MailNoticeResponse(MailNoticeSummary):
+    closed_at: Instant | None
+    requested_at: Instant | None
+    tracking_number: str | None
+    scan_photo_ids: list[UUID] = Field(exclude=True)
+
+    @computed_field(description="Served to the member once scannedAt is set.")
+    def scan_page_urls(self) -> list[str]:
+        return [self.build_photo_url(photo_id) for photo_id in self.scan_photo_ids]
+
+
+class DeskMailFields(ResponseSchema):
     member: MemberSummary
+    flagged: bool = Field(description="Certified mail that is still unread after its e-mail.")
 
 
-class MailNoticePage(Page[MailNoticeResponse]):
+class DeskMailSummary(MailNoticeSummary, DeskMailFields):
     pass
 
 
-class DeskMailNoticePage(Page[DeskMailNotice]):
+class DeskMailNotice(MailNoticeResponse, DeskMailFields):
+    pass
+
+
+class MailNoticePage(Page[MailNoticeSummary]):
+    pass
+
+
+class DeskMailNoticePage(Page[DeskMailSummary]):
     pass

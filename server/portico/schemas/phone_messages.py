@@ -2,12 +2,17 @@ from uuid import UUID
 
 from portico.schemas.base import Page, RequestSchema, ResponseSchema
 from portico.schemas.fields import Instant, Name, OptionalName, Text
+from portico.schemas.member_summary import MemberSummary
 
 
 class PhoneMessageRequest(RequestSchema):
     member_id: UUID
     caller_name: Name
     caller_number: OptionalName = None
+    text: Text
+
+
+class ReplyRequest(RequestSchema):
     text: Text
 
 
@@ -19,7 +24,18 @@ class PhoneMessageResponse(ResponseSchema):
     text: str
     received_at: Instant
     read: bool
+    reply_text: str | None
+    replied_at: Instant | None
+    reply_done_at: Instant | None
+
+
+class DeskPhoneMessage(PhoneMessageResponse):
+    member: MemberSummary
 
 
 class PhoneMessagePage(Page[PhoneMessageResponse]):
+    pass
+
+
+class DeskPhoneMessagePage(Page[DeskPhoneMessage]):
     pass

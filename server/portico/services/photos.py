@@ -1,4 +1,5 @@
 import asyncio
+from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
 from typing import Literal
 from uuid import UUID
@@ -27,8 +28,12 @@ async def create_photo(db: AsyncSession, *, content: bytes) -> UUID:
 
 
 async def delete_photo(db: AsyncSession, *, photo_id: UUID | None) -> None:
-    if photo_id:
-        await db.execute(delete(Photo).where(Photo.id == photo_id))
+    await delete_photos(db, photo_ids=[photo_id])
+
+
+async def delete_photos(db: AsyncSession, *, photo_ids: Iterable[UUID | None]) -> None:
+    if stored_ids := [photo_id for photo_id in photo_ids if photo_id]:
+        await db.execute(delete(Photo).where(Photo.id.in_(stored_ids)))
 
 
 async def get_photo_content(

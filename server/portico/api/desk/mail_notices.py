@@ -1,20 +1,42 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
+from fastapi import APIRouter, Depends, Query
+
+from portico.api.dependencies import CurrentActor, Cursor, Database, SearchQuery
 from portico.api.idempotency import Idempotency
 from portico.api.mail_notices import MailNoticeId
-from portico.models.mail_notice import MailStatus
-from portico.schemas.mail_notices import DeskMailNoticePage, MailNoticeRequest, MailNoticeResponse
-from portico.services import mail_notices
+from portico.api.photos import MAX_PHOTO_BYTES, PhotoId, PhotoUpload
+from portico.models.mail_notice import MailNotice, MailStatus
+from portico.schemas.mail_notices import (
+    DeskMailNotice,
+    DeskMailNoticePage,
+    MailCompletionRequest,
+    MailNoticeRequest,
+    MailNoticeResponse,
+)
+from portico.services import mail_notices, mail_photos, mail_queries, mail_requests
+from portico.services.mail_queries import MailFilter
 
 router = APIRouter(prefix="/mail-notices")
 
 
+async def lock_notice(notice_id: MailNoticeId, db: Database) -> MailNotice:
+    return await mail_queries.get_notice(db, notice_id=notice_id, for_update=True)
+
+
+LockedNotice = Annotated[MailNotice, Depends(lock_notice)]
+
+
 @router.get("")
 async def list_desk_mail_notices(
-    db: Database, status: MailStatus = MailStatus.WAITING, cursor: Cursor = None
+    db: Database,
+    status: MailFilter = MailStatus.WAITING,
+    member_id: Annotated[UUID | None, Query(alias="memberId")] = None,
+    query: SearchQuery = "",
+    cursor: Cursor = None,
 ) -> DeskMailNoticePage:
-    return await mail_notices.list_desk_notices(db, status=status, cursor=cursor)
+    return await mail_queries.list_desk_notices(db, status=status, member_id=member_id, query=query, cursor=cursor)
 
 
 @router.post("", status_code=201)
@@ -25,9 +47,57 @@ async def log_mail(
     return idempotency.store_response(MailNoticeResponse.model_validate(notice))
 
 
-@router.post("/{mailNoticeId}/collect")
-async def mark_mail_collected(
-    notice_id: MailNoticeId, db: Database, actor: CurrentActor
+@router.get("/{mailNoticeId}")
+async def get_desk_mail_notice(notice_id: MailNoticeId, db: Database) -> DeskMailNotice:
+    return await mail_queries.get_desk_notice(db, notice_id=notice_id)
+
+
+@router.put("/{mailNoticeId}")
+async def update_mail_notice(
+    notice: LockedNotice, body: MailNoticeRequest, db: Database, actor: CurrentActor
 ) -> MailNoticeResponse:
-    notice = await mail_notices.mark_collected(db, actor=actor, notice_id=notice_id)
+    await mail_notices.update_notice(db, actor=actor, notice=notice, request=body)
+    return MailNoticeResponse.model_validate(notice)
+
+
+@router.delete("/{mailNoticeId}", status_code=204)
+async def delete_mail_notice(notice: LockedNotice, db: Database) -> None:
+    await mail_notices.delete_notice(db, notice=notice)
+
+
+@router.post("/{mailNoticeId}/collect")
+async def mark_mail_collected(notice: LockedNotice, db: Database, actor: CurrentActor) -> MailNoticeResponse:
+    await mail_notices.mark_collected(db, actor=actor, notice=notice)
+    return MailNoticeResponse.model_validate(notice)
+
+
+@router.post("/{mailNoticeId}/reopen")
+async def undo_mail_collection(notice: LockedNotice, db: Database) -> MailNoticeResponse:
+    mail_notices.undo_collection(db, notice=notice)
+    return MailNoticeResponse.model_validate(notice)
+
+
+@router.post("/{mailNoticeId}/request/complete")
+async def complete_mail_request(
+    notice: LockedNotice, body: MailCompletionRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> MailNoticeResponse:
+    await mail_requests.complete_request(db, actor=actor, notice=notice, request=body)
+    return idempotency.store_response(MailNoticeResponse.model_validate(notice))
+
+
+@router.put("/{mailNoticeId}/photo", max_body_size=MAX_PHOTO_BYTES)
+async def set_mail_photo(notice: LockedNotice, file: PhotoUpload, db: Database) -> MailNoticeResponse:
+    await mail_photos.set_photo(db, notice=notice, content=file)
+    return MailNoticeResponse.model_validate(notice)
+
+
+@router.post("/{mailNoticeId}/scan-pages", status_code=201, max_body_size=MAX_PHOTO_BYTES)
+async def add_scan_page(notice: LockedNotice, file: PhotoUpload, db: Database) -> MailNoticeResponse:
+    await mail_photos.add_scan_page(db, notice=notice, content=file)
+    return MailNoticeResponse.model_validate(notice)
+
+
+@router.delete("/{mailNoticeId}/photos/{photoId}")
+async def delete_mail_photo(notice: LockedNotice, photo_id: PhotoId, db: Database) -> MailNoticeResponse:
+    await mail_photos.delete_photo(db, notice=notice, photo_id=photo_id)
     return MailNoticeResponse.model_validate(notice)

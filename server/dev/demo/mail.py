@@ -1,0 +1,84 @@
+from datetime import timedelta
+
+from dev.demo.bookings import read_photo
+from dev.demo.context import DemoContext
+from portico.models.mail_notice import MailAction, MailNotice, MailType
+from portico.models.member import Member
+from portico.schemas.mail_notices import MailActionRequest, MailCompletionRequest, MailNoticeRequest
+from portico.services import mail_notices, mail_photos, mail_reminders, mail_requests
+
+SCAN_PAGES = ("mail-scan-1.png", "mail-scan-2.png")
+UNREAD_AGE = timedelta(hours=2)
+PHOTO_AGE = timedelta(days=1)
+REQUEST_DELAY = timedelta(minutes=40)
+HANDLING_DELAY = timedelta(hours=3)
+SCAN = MailActionRequest(action=MailAction.SCAN)
+FORWARD = MailActionRequest(action=MailAction.FORWARD, forward_address="48 Juniper Lane\nBurlington, VT 05401")
+DISCARD = MailActionRequest(action=MailAction.DISCARD)
+TRACKING_NUMBER = "9400 1000 0000 0000 0142 07"
+
+
+async def seed_mail(context: DemoContext) -> None:
+    await create_busy_member_mail(context)
+    await create_other_mail(context)
+    await mail_reminders.escalate_certified_mail(context.db, now=context.now)
+    await mail_reminders.remind_of_waiting_mail(context.db, now=context.now)
+
+
+async def create_busy_member_mail(context: DemoContext) -> None:
+    member = context.busy_member
+    await create_mail(context, member, 35, MailType.PACKAGE, "Fenwick Print")
+    scanned = await create_mail(context, member, 1380, MailType.CERTIFIED, "County Clerk's Office", SCAN)
+    for file_name in SCAN_PAGES:
+        await mail_photos.add_scan_page(context.db, notice=scanned, content=read_photo(file_name))
+    await complete_request(context, scanned, MailCompletionRequest(**dict(SCAN)))
+    forwarded = await create_mail(context, member, 8600, MailType.LETTER, "Alder Street Bank", FORWARD)
+    await complete_request(
+        context, forwarded, MailCompletionRequest(**dict(FORWARD), tracking_number=TRACKING_NUMBER)
+    )
+    await collect_mail(context, await create_mail(context, member, 17100, MailType.LETTER, None))
+
+
+async def create_other_mail(context: DemoContext) -> None:
+    members = iter(context.other_members)
+    await create_mail(context, next(members), 52, MailType.PACKAGE, "Northern Paper Co.")
+    await create_mail(context, next(members), 75, MailType.LETTER, "State University", SCAN)
+    unread = await create_mail(context, next(members), 1190, MailType.CERTIFIED, "Zoning Board")
+    unread.read = False
+    await create_mail(context, next(members), 1310, MailType.PACKAGE, "Circuit Supply", FORWARD)
+    await create_mail(context, next(members), 2790, MailType.LETTER, "Office Furniture Outlet", DISCARD)
+    await create_mail(context, next(members), 11400, MailType.LETTER, "Department of Revenue")
+    await collect_mail(context, await create_mail(context, next(members), 2700, MailType.PACKAGE, "Bloom & Stem"))
+    await collect_mail(context, await create_mail(context, next(members), 7100, MailType.LETTER, "Harbor Power"))
+
+
+async def create_mail(
+    context: DemoContext,
+    member: Member,
+    age_minutes: int,
+    mail_type: MailType,
+    sender: str | None,
+    action_request: MailActionRequest | None = None,
+) -> MailNotice:
+    age = timedelta(minutes=age_minutes)
+    staff_actor = context.build_actor(context.staff_member, context.now - age)
+    request = MailNoticeRequest(member_id=member.id, type=mail_type, sender=sender)
+    notice = await mail_notices.log_mail(context.db, actor=staff_actor, request=request)
+    notice.read = age > UNREAD_AGE
+    if age < PHOTO_AGE:
+        file_name = "mail-package.jpg" if mail_type == MailType.PACKAGE else "mail-letter.jpg"
+        await mail_photos.set_photo(context.db, notice=notice, content=read_photo(file_name))
+    if action_request:
+        member_actor = context.build_actor(member, staff_actor.now + REQUEST_DELAY)
+        mail_requests.create_request(context.db, actor=member_actor, notice=notice, request=action_request)
+    return notice
+
+
+async def complete_request(context: DemoContext, notice: MailNotice, request: MailCompletionRequest) -> None:
+    actor = context.build_actor(context.staff_member, notice.received_at + HANDLING_DELAY)
+    await mail_requests.complete_request(context.db, actor=actor, notice=notice, request=request)
+
+
+async def collect_mail(context: DemoContext, notice: MailNotice) -> None:
+    actor = context.build_actor(context.staff_member, notice.received_at + HANDLING_DELAY)
+    await mail_notices.mark_collected(context.db, actor=actor, notice=notice)

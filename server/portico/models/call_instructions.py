@@ -1,0 +1,18 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from portico.models.base import Base
+
+
+class CallInstructions(Base):
+    """How reception handles a member's calls."""
+
+    __tablename__ = "call_instructions"
+
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), primary_key=True)
+    text: Mapped[str]
+    # The last day on which the instructions apply; null if they do not expire.
+    until_date: Mapped[date | None]

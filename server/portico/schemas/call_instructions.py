@@ -1,0 +1,28 @@
+from datetime import date
+
+from portico.schemas.base import RequestSchema, ResponseSchema
+from portico.schemas.fields import DateInput, Instant, Text
+
+
+class CallInstructionsRequest(RequestSchema):
+    text: Text
+    until_date: DateInput | None = None
+
+
+class CallInstructionsResponse(ResponseSchema):
+    """`text` is null if the member has no instructions that apply today."""
+
+    text: str | None = None
+    until_date: date | None = None
+
+
+class MemberLocation(ResponseSchema):
+    room_name: str
+    until: Instant
+
+
+class CallContext(ResponseSchema):
+    """What reception needs in order to answer a member's call."""
+
+    instructions: CallInstructionsResponse
+    location: MemberLocation | None

@@ -1,0 +1,79 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.dates import get_day_bounds
+from portico.core.errors import RuleError
+from portico.models.booking import IS_CONFIRMED, Booking
+from portico.models.call_instructions import CallInstructions
+from portico.models.room import Room
+from portico.schemas.call_instructions import (
+    CallContext,
+    CallInstructionsRequest,
+    CallInstructionsResponse,
+    MemberLocation,
+)
+from portico.services import events
+from portico.services.actor import Actor
+
+
+class UntilDateInPastError(RuleError):
+    code = "until_date_in_past"
+    field = "untilDate"
+
+
+async def get_instructions(db: AsyncSession, *, member_id: UUID, today: date) -> CallInstructionsResponse:
+    instructions = await db.get(CallInstructions, member_id)
+    if instructions is None or (instructions.until_date and instructions.until_date < today):
+        return CallInstructionsResponse()
+    return CallInstructionsResponse.model_validate(instructions)
+
+
+async def set_instructions(
+    db: AsyncSession, *, actor: Actor, request: CallInstructionsRequest
+) -> CallInstructionsResponse:
+    if request.until_date and request.until_date < actor.today:
+        raise UntilDateInPastError(f"until_date={request.until_date} is before today={actor.today}")
+    await db.execute(
+        insert(CallInstructions)
+        .values(member_id=actor.member.id, **dict(request))
+        .on_conflict_do_update(index_elements=["member_id"], set_=dict(request))
+    )
+    events.publish_change(db, "call-instructions", member_id=actor.member.id)
+    return CallInstructionsResponse.model_validate(request)
+
+
+async def delete_instructions(db: AsyncSession, *, member_id: UUID) -> None:
+    await db.execute(delete(CallInstructions).where(CallInstructions.member_id == member_id))
+    events.publish_change(db, "call-instructions", member_id=member_id)
+
+
+async def get_call_context(db: AsyncSession, *, actor: Actor, member_id: UUID) -> CallContext:
+    return CallContext(
+        instructions=await get_instructions(db, member_id=member_id, today=actor.today),
+        location=await find_location(db, actor=actor, member_id=member_id),
+    )
+
+
+async def find_location(db: AsyncSession, *, actor: Actor, member_id: UUID) -> MemberLocation | None:
+    """Return the room of the member's running booking. Back-to-back bookings of that room count as one."""
+    day_start, day_end = get_day_bounds(actor.today, actor.center.zone)
+    statement = (
+        select(Room.name, Booking.room_id, Booking.start, Booking.end)
+        .join_from(Booking, Room)
+        .where(Booking.member_id == member_id, Booking.start.between(day_start, day_end))
+        .where(IS_CONFIRMED, Booking.end > actor.now)
+        .order_by(Booking.start)
+    )
+    bookings = (await db.execute(statement)).all()
+    if not bookings or bookings[0].start > actor.now:
+        return None
+    running_booking, *later_bookings = bookings
+    until = running_booking.end
+    for booking in later_bookings:
+        if booking.room_id == running_booking.room_id and booking.start == until:
+            until = booking.end
+    return MemberLocation(room_name=running_booking.name, until=until)

@@ -1,0 +1,97 @@
+"""The pushes and e-mails about calls and mail."""
+
+from datetime import datetime
+
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.models.center import Center
+from portico.models.mail_notice import MailAction, MailNotice
+from portico.models.member import Member
+from portico.models.notification import Notification
+from portico.models.phone_message import PhoneMessage
+from portico.services import notifications
+from portico.services.actor import Actor
+from portico.services.notifications import EmailContent, PushContent
+
+COMPLETION_HEADLINES = {
+    MailAction.SCAN: "Scan ready",
+    MailAction.FORWARD: "Mail forwarded",
+    MailAction.DISCARD: "Mail discarded",
+}
+
+
+def notify_call(db: AsyncSession, *, actor: Actor, member: Member, message: PhoneMessage) -> None:
+    headline = f"New phone message from {message.caller_name}"
+    details = {"Caller": message.caller_name, "Number": message.caller_number, "Message": message.text}
+    push, email = build_contents(actor.center, message, headline, details)
+    notifications.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
+
+
+def notify_mail(db: AsyncSession, *, actor: Actor, member: Member, notice: MailNotice) -> None:
+    push, email = build_mail_contents(actor.center, notice, f"Mail received: {notice.type}")
+    notifications.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
+
+
+def notify_completion(
+    db: AsyncSession, *, actor: Actor, member: Member, notice: MailNotice, action: MailAction
+) -> None:
+    headline = f"{COMPLETION_HEADLINES[action]}: {notice.description}"
+    push, email = build_mail_contents(actor.center, notice, headline)
+    notifications.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
+
+
+def notify_unread_certified_mail(
+    db: AsyncSession, *, center: Center, member: Member, notice: MailNotice, now: datetime
+) -> None:
+    push, email = build_mail_contents(center, notice, f"{notice.description} is waiting for you")
+    notifications.queue_push(db, member=member, push=push, now=now)
+    notifications.queue_email(db, member=member, email=email, now=now)
+
+
+def notify_waiting_mail(
+    db: AsyncSession, *, center: Center, member: Member, notice: MailNotice, now: datetime
+) -> None:
+    push, email = build_mail_contents(center, notice, f"Still waiting at reception: {notice.description}")
+    notifications.queue_push(db, member=member, push=push, fallback_email=email, now=now)
+
+
+async def cancel_notifications(db: AsyncSession, *, notice: PhoneMessage | MailNotice) -> None:
+    """Drop what the outbox has not yet delivered about a notice that its member is about to lose."""
+    await db.execute(
+        delete(Notification).where(
+            Notification.member_id == notice.member_id, Notification.deep_link == build_deep_link(notice)
+        )
+    )
+
+
+def build_deep_link(notice: PhoneMessage | MailNotice) -> str:
+    return f"phone-messages/{notice.id}" if isinstance(notice, PhoneMessage) else f"mail-notices/{notice.id}"
+
+
+def build_mail_contents(center: Center, notice: MailNotice, headline: str) -> tuple[PushContent, EmailContent]:
+    details = {
+        "Item": notice.description,
+        "Forwarding address": notice.forward_address,
+        "Tracking number": notice.tracking_number,
+    }
+    return build_contents(center, notice, headline, details)
+
+
+def build_contents(
+    center: Center, notice: PhoneMessage | MailNotice, headline: str, details: dict[str, str | None]
+) -> tuple[PushContent, EmailContent]:
+    """`headline` is the push's body and the e-mail's subject. The e-mail lists the non-null `details`."""
+    received_at = notice.received_at.astimezone(center.zone)
+    lines = [
+        *(f"{label}: {value}" for label, value in details.items() if value),
+        f"Received: {received_at:%b} {received_at.day}, {received_at:%H:%M}",
+        "",
+        "Open your Inbox in Portico to see it.",
+        "",
+        center.name,
+    ]
+    return (
+        PushContent(title=center.name, body=headline, deep_link=build_deep_link(notice)),
+        EmailContent(subject=headline, body="\n".join(lines)),
+    )

@@ -1,0 +1,59 @@
+"""A notice's photo and its scan pages. The row of `notice` must be locked."""
+
+from uuid import UUID
+
+from sqlalchemy import exists
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.errors import NotFoundError, RuleError
+from portico.models.mail_notice import MailAction, MailNotice
+from portico.services import mail_notices, photos
+from portico.services.actor import Actor
+from portico.services.mail_requests import RequestChangedError
+from portico.services.photos import PhotoSize
+
+MAX_SCAN_PAGE_COUNT = 30
+
+
+class TooManyScanPagesError(RuleError):
+    code = "too_many_scan_pages"
+
+
+async def set_photo(db: AsyncSession, *, notice: MailNotice, content: bytes) -> None:
+    previous_photo_id = notice.photo_id
+    notice.photo_id = await photos.create_photo(db, content=content)
+    await photos.delete_photo(db, photo_id=previous_photo_id)
+    mail_notices.publish_change(db, notice)
+
+
+async def add_scan_page(db: AsyncSession, *, notice: MailNotice, content: bytes) -> None:
+    if notice.requested_action != MailAction.SCAN and notice.scanned_at is None:
+        raise RequestChangedError(f"mail_notice_id={notice.id} has no requested or completed scan")
+    if len(notice.scan_photo_ids) >= MAX_SCAN_PAGE_COUNT:
+        raise TooManyScanPagesError(f"mail_notice_id={notice.id} is at the limit of {MAX_SCAN_PAGE_COUNT} pages")
+    notice.scan_photo_ids = [*notice.scan_photo_ids, await photos.create_photo(db, content=content)]
+    mail_notices.publish_change(db, notice)
+
+
+async def delete_photo(db: AsyncSession, *, notice: MailNotice, photo_id: UUID) -> None:
+    """Delete the notice's photo or a scan page. Without its last page, the mail counts as not scanned."""
+    if photo_id == notice.photo_id:
+        notice.photo_id = None
+    elif photo_id in notice.scan_photo_ids:
+        notice.scan_photo_ids = [page_id for page_id in notice.scan_photo_ids if page_id != photo_id]
+        if not notice.scan_photo_ids:
+            notice.scanned_at = None
+    else:
+        raise NotFoundError(f"mail_notice_id={notice.id} has no photo_id={photo_id}")
+    await photos.delete_photo(db, photo_id=photo_id)
+    mail_notices.publish_change(db, notice)
+
+
+async def get_photo(db: AsyncSession, *, actor: Actor, notice_id: UUID, photo_id: UUID, size: PhotoSize) -> bytes:
+    access_rule = exists().where(MailNotice.id == notice_id)
+    is_visible_page = MailNotice.scan_photo_ids.contains([photo_id])
+    if not actor.is_staff:
+        access_rule = access_rule.where(MailNotice.member_id == actor.member.id)
+        is_visible_page &= MailNotice.scanned_at.is_not(None)
+    access_rule = access_rule.where((MailNotice.photo_id == photo_id) | is_visible_page)
+    return await photos.get_photo_content(db, photo_id=photo_id, size=size, access_rule=access_rule)

@@ -1,0 +1,190 @@
+import pytest
+
+from portico.models.photo import Photo
+from portico.services.mail_photos import MAX_SCAN_PAGE_COUNT
+from tests.support.images import build_image, build_photo_upload, fetch_image
+from tests.support.push import create_push_token
+from tests.support.requests import build_mail_request
+
+SCAN = {"action": "scan"}
+FORWARD = {"action": "forward", "forwardAddress": "48 Juniper Lane"}
+DISCARD = {"action": "discard"}
+
+
+@pytest.fixture
+def create_request(member_client, mail_path):
+    return lambda body: member_client.post(f"{mail_path}/request", json=body)
+
+
+@pytest.fixture
+def complete_request(staff_client, mail_path):
+    return lambda body: staff_client.post(f"/desk{mail_path}/request/complete", json=body)
+
+
+@pytest.fixture
+def add_scan_page(staff_client, mail_path):
+    return lambda width=100: staff_client.post(
+        f"/desk{mail_path}/scan-pages", files=build_photo_upload(build_image(size=(width, 100)))
+    )
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+@pytest.mark.parametrize("body", [SCAN, FORWARD, DISCARD])
+async def test_request_enters_desk_queue(staff_client, create_request, body):
+    await create_request(body)
+
+    [notice] = (await staff_client.get("/desk/mail-notices?status=requested")).json()["items"]
+
+    assert (notice["requestedAction"], notice["forwardAddress"]) == (body["action"], body.get("forwardAddress"))
+
+
+async def test_forward_request_needs_address(create_request):
+    assert get_error(await create_request(FORWARD | {"forwardAddress": " "})) == (422, "forward_address_required")
+
+
+async def test_second_open_request_is_refused(create_request):
+    await create_request(SCAN)
+
+    assert get_error(await create_request(DISCARD)) == (409, "mail_request_exists")
+
+
+async def test_request_on_collected_mail_is_refused(staff_client, mail_path, create_request):
+    await staff_client.post(f"/desk{mail_path}/collect")
+
+    assert get_error(await create_request(SCAN)) == (409, "mail_closed")
+
+
+async def test_request_on_mail_of_another_member_is_not_found(other_client, mail_path):
+    assert (await other_client.post(f"{mail_path}/request", json=FORWARD)).status_code == 404
+
+
+async def test_withdrawn_request_cannot_be_completed(member_client, mail_path, create_request, complete_request):
+    await create_request(DISCARD)
+
+    await member_client.delete(f"{mail_path}/request")
+
+    assert get_error(await complete_request(DISCARD)) == (409, "mail_request_changed")
+
+
+async def test_completion_with_outdated_address_is_refused(create_request, complete_request):
+    await create_request(FORWARD | {"forwardAddress": "7 Elm Street"})
+
+    assert get_error(await complete_request(FORWARD)) == (409, "mail_request_changed")
+
+
+async def test_completed_request_cannot_be_withdrawn(member_client, mail_path, create_request, complete_request):
+    await create_request(DISCARD)
+    await complete_request(DISCARD)
+
+    assert get_error(await member_client.delete(f"{mail_path}/request")) == (409, "mail_closed")
+
+
+async def test_collection_closes_open_request(staff_client, mail_path, create_request):
+    await create_request(FORWARD)
+
+    notice = (await staff_client.post(f"/desk{mail_path}/collect")).json()
+
+    assert (notice["requestedAction"], notice["forwardAddress"]) == (None, None)
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_status", "expected_headline"),
+    [(SCAN, "waiting", "Scan ready"), (FORWARD, "forwarded", "Mail forwarded"), (DISCARD, "discarded", "Mail discarded")],
+)
+async def test_completion_sets_status_and_notifies(
+    member, factory, push_sender, create_request, add_scan_page, complete_request, body, expected_status, expected_headline
+):
+    await create_push_token(factory, member)
+    await create_request(body)
+    if body == SCAN:
+        await add_scan_page()
+
+    notice = (await complete_request(body)).json()
+
+    assert (notice["status"], notice["requestedAction"]) == (expected_status, None)
+    assert [push.body for push in push_sender.pushes] == [f"{expected_headline}: Package from Fenwick Print"]
+
+
+async def test_member_gets_tracking_number(member_client, mail_path, email_sender, create_request, complete_request):
+    await create_request(FORWARD)
+
+    await complete_request(FORWARD | {"trackingNumber": "1Z999"})
+
+    assert (await member_client.get(mail_path)).json()["trackingNumber"] == "1Z999"
+    assert "Tracking number: 1Z999" in email_sender.emails[-1].body
+
+
+async def test_reassignment_removes_forward_address(staff_client, other_client, other_member, mail_path, create_request):
+    await create_request(FORWARD)
+
+    await staff_client.put(f"/desk{mail_path}", json=build_mail_request(other_member))
+
+    assert (await other_client.get(mail_path)).json()["forwardAddress"] is None
+
+
+async def test_forwarded_mail_cannot_be_reassigned(staff_client, other_member, mail_path, create_request, complete_request):
+    await create_request(FORWARD)
+    await complete_request(FORWARD)
+
+    response = await staff_client.put(f"/desk{mail_path}", json=build_mail_request(other_member))
+
+    assert get_error(response) == (409, "forwarded_mail_reassigned")
+
+
+async def test_member_gets_scan_pages_in_order(member_client, create_request, add_scan_page, complete_request):
+    await create_request(SCAN)
+    await add_scan_page(width=101)
+    await add_scan_page(width=102)
+
+    page_urls = (await complete_request(SCAN)).json()["scanPageUrls"]
+
+    assert [(await fetch_image(member_client, url)).width for url in page_urls] == [101, 102]
+
+
+async def test_page_of_unfinished_scan_is_served_only_to_staff(member_client, staff_client, create_request, add_scan_page):
+    await create_request(SCAN)
+
+    [page_url] = (await add_scan_page()).json()["scanPageUrls"]
+
+    assert (await staff_client.get(page_url)).status_code == 200
+    assert (await member_client.get(page_url)).status_code == 404
+
+
+async def test_scan_without_pages_cannot_be_completed(create_request, complete_request):
+    await create_request(SCAN)
+
+    assert get_error(await complete_request(SCAN)) == (422, "scan_empty")
+
+
+async def test_scan_page_without_request_is_refused(add_scan_page):
+    assert get_error(await add_scan_page()) == (409, "mail_request_changed")
+
+
+async def test_scan_page_limit_is_named(create_request, add_scan_page):
+    await create_request(SCAN)
+    for _ in range(MAX_SCAN_PAGE_COUNT):
+        await add_scan_page()
+
+    assert "limit of 30 pages" in (await add_scan_page()).json()["message"]
+
+
+async def test_withdrawal_deletes_unfinished_scan(member_client, mail_path, factory, create_request, add_scan_page):
+    await create_request(SCAN)
+    await add_scan_page()
+
+    await member_client.delete(f"{mail_path}/request")
+
+    assert await factory.list_records(Photo) == []
+
+
+async def test_deleting_last_page_undoes_scan(staff_client, create_request, add_scan_page, complete_request):
+    await create_request(SCAN)
+    await add_scan_page()
+    [page_url] = (await complete_request(SCAN)).json()["scanPageUrls"]
+
+    notice = (await staff_client.delete(f"/desk{page_url}")).json()
+
+    assert (notice["scanPageUrls"], notice["scannedAt"]) == ([], None)
