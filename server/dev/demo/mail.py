@@ -13,7 +13,9 @@ PHOTO_AGE = timedelta(days=1)
 REQUEST_DELAY = timedelta(minutes=40)
 HANDLING_DELAY = timedelta(hours=3)
 SCAN = MailActionRequest(action=MailAction.SCAN)
-FORWARD = MailActionRequest(action=MailAction.FORWARD, forward_address="48 Juniper Lane\nBurlington, VT 05401")
+FORWARD = MailActionRequest(
+    action=MailAction.FORWARD, forward_address="48 Juniper Lane\nBurlington, VT 05401"
+)
 DISCARD = MailActionRequest(action=MailAction.DISCARD)
 TRACKING_NUMBER = "9400 1000 0000 0000 0142 07"
 
@@ -48,8 +50,12 @@ async def create_other_mail(context: DemoContext) -> None:
     await create_mail(context, next(members), 1310, MailType.PACKAGE, "Circuit Supply", FORWARD)
     await create_mail(context, next(members), 2790, MailType.LETTER, "Office Furniture Outlet", DISCARD)
     await create_mail(context, next(members), 11400, MailType.LETTER, "Department of Revenue")
-    await collect_mail(context, await create_mail(context, next(members), 2700, MailType.PACKAGE, "Bloom & Stem"))
-    await collect_mail(context, await create_mail(context, next(members), 7100, MailType.LETTER, "Harbor Power"))
+    await collect_mail(
+        context, await create_mail(context, next(members), 2700, MailType.PACKAGE, "Bloom & Stem")
+    )
+    await collect_mail(
+        context, await create_mail(context, next(members), 7100, MailType.LETTER, "Harbor Power")
+    )
 
 
 async def create_mail(

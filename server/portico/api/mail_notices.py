@@ -50,7 +50,11 @@ async def get_mail_photo(
 
 @router.post("/{mailNoticeId}/request", status_code=201)
 async def create_mail_request(
-    notice: LockedOwnNotice, body: MailActionRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+    notice: LockedOwnNotice,
+    body: MailActionRequest,
+    db: Database,
+    actor: CurrentActor,
+    idempotency: Idempotency,
 ) -> MailNoticeResponse:
     mail_requests.create_request(db, actor=actor, notice=notice, request=body)
     return idempotency.store_response(MailNoticeResponse.model_validate(notice))

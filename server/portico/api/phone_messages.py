@@ -15,7 +15,9 @@ PhoneMessageId = Annotated[UUID, Path(alias="phoneMessageId")]
 
 
 async def lock_own_message(message_id: PhoneMessageId, db: Database, actor: CurrentActor) -> PhoneMessage:
-    return await phone_messages.get_message(db, message_id=message_id, owner_id=actor.member.id, for_update=True)
+    return await phone_messages.get_message(
+        db, message_id=message_id, owner_id=actor.member.id, for_update=True
+    )
 
 
 LockedOwnMessage = Annotated[PhoneMessage, Depends(lock_own_message)]

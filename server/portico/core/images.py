@@ -10,6 +10,8 @@ from portico.core.errors import RuleError
 FULL_SIZE_PIXELS = 1600
 THUMBNAIL_SIZE_PIXELS = 360
 MAX_MEGAPIXELS = 50
+# The WebP decoder holds three copies of the pixels, which is 600 MB at 50 megapixels.
+MAX_WEBP_MEGAPIXELS = 25
 JPEG_QUALITY = 82
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 
@@ -39,9 +41,16 @@ def build_renditions(content: bytes) -> tuple[bytes, bytes]:
 
 def decode_image(content: bytes) -> Image.Image:
     # Opening reads only the header, so the size is checked before any pixel is decoded.
-    image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-        raise Image.DecompressionBombError
+    image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    max_megapixels = MAX_WEBP_MEGAPIXELS if image.format == "WEBP" else MAX_MEGAPIXELS
+    if image.width * image.height > max_megapixels * 1_000_000:
+        raise PhotoTooLargeError(f"{image.format} file exceeds the limit of {max_megapixels} megapixels")
+    # Lets the JPEG decoder scale down as it reads, so that it never holds all the pixels.
+    image.draft(None, (FULL_SIZE_PIXELS, FULL_SIZE_PIXELS))
+    if image.mode in ("RGBA", "LA"):
+        # Resizing would keep both the original and its premultiplied copy; rebinding frees the original.
+        image = image.convert("RGBA")
+        image = image.convert("RGBa")
     image.thumbnail((FULL_SIZE_PIXELS, FULL_SIZE_PIXELS))
     upright = ImageOps.exif_transpose(image).convert("RGBA")
     # A new image has no metadata, and gives transparent pixels a white background.

@@ -69,7 +69,9 @@ def build_deep_link(notice: PhoneMessage | MailNotice) -> str:
     return f"phone-messages/{notice.id}" if isinstance(notice, PhoneMessage) else f"mail-notices/{notice.id}"
 
 
-def build_mail_contents(center: Center, notice: MailNotice, headline: str) -> tuple[PushContent, EmailContent]:
+def build_mail_contents(
+    center: Center, notice: MailNotice, headline: str
+) -> tuple[PushContent, EmailContent]:
     details = {
         "Item": notice.description,
         "Forwarding address": notice.forward_address,

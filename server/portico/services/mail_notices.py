@@ -35,7 +35,9 @@ async def log_mail(db: AsyncSession, *, actor: Actor, request: MailNoticeRequest
     return notice
 
 
-async def update_notice(db: AsyncSession, *, actor: Actor, notice: MailNotice, request: MailNoticeRequest) -> None:
+async def update_notice(
+    db: AsyncSession, *, actor: Actor, notice: MailNotice, request: MailNoticeRequest
+) -> None:
     await usage.delete_entries(db, source_id=notice.id)
     set_details(notice, request)
     publish_change(db, notice)
@@ -100,7 +102,9 @@ async def cancel_request(db: AsyncSession, *, notice: MailNotice) -> None:
 
 def require_status(notice: MailNotice, expected_status: MailStatus) -> None:
     if notice.status != expected_status:
-        raise MailClosedError(f"mail_notice_id={notice.id} has status={notice.status}, expected {expected_status}")
+        raise MailClosedError(
+            f"mail_notice_id={notice.id} has status={notice.status}, expected {expected_status}"
+        )
 
 
 def set_details(notice: MailNotice, request: MailNoticeRequest) -> None:

@@ -30,7 +30,9 @@ async def add_scan_page(db: AsyncSession, *, notice: MailNotice, content: bytes)
     if notice.requested_action != MailAction.SCAN and notice.scanned_at is None:
         raise RequestChangedError(f"mail_notice_id={notice.id} has no requested or completed scan")
     if len(notice.scan_photo_ids) >= MAX_SCAN_PAGE_COUNT:
-        raise TooManyScanPagesError(f"mail_notice_id={notice.id} is at the limit of {MAX_SCAN_PAGE_COUNT} pages")
+        raise TooManyScanPagesError(
+            f"mail_notice_id={notice.id} is at the limit of {MAX_SCAN_PAGE_COUNT} pages"
+        )
     notice.scan_photo_ids = [*notice.scan_photo_ids, await photos.create_photo(db, content=content)]
     mail_notices.publish_change(db, notice)
 
@@ -49,7 +51,9 @@ async def delete_photo(db: AsyncSession, *, notice: MailNotice, photo_id: UUID) 
     mail_notices.publish_change(db, notice)
 
 
-async def get_photo(db: AsyncSession, *, actor: Actor, notice_id: UUID, photo_id: UUID, size: PhotoSize) -> bytes:
+async def get_photo(
+    db: AsyncSession, *, actor: Actor, notice_id: UUID, photo_id: UUID, size: PhotoSize
+) -> bytes:
     access_rule = exists().where(MailNotice.id == notice_id)
     is_visible_page = MailNotice.scan_photo_ids.contains([photo_id])
     if not actor.is_staff:

@@ -31,7 +31,9 @@ async def escalate_certified_mail(db: AsyncSession, *, now: datetime) -> None:
         MailNotice.received_at <= now - ESCALATION_DELAY,
     ):
         notice.escalated_at = now
-        inbox_notifications.notify_unread_certified_mail(db, center=center, member=member, notice=notice, now=now)
+        inbox_notifications.notify_unread_certified_mail(
+            db, center=center, member=member, notice=notice, now=now
+        )
         mail_notices.publish_change(db, notice)
 
 
@@ -39,7 +41,10 @@ async def remind_of_waiting_mail(db: AsyncSession, *, now: datetime) -> None:
     """Skips mail with an open request, on which the next step is reception's."""
     center = await get_center(db)
     for notice, member in await lock_waiting_mail(
-        db, ~HAS_OPEN_REQUEST, MailNotice.reminded_at.is_(None), MailNotice.received_at <= now - REMINDER_DELAY
+        db,
+        ~HAS_OPEN_REQUEST,
+        MailNotice.reminded_at.is_(None),
+        MailNotice.received_at <= now - REMINDER_DELAY,
     ):
         notice.reminded_at = now
         inbox_notifications.notify_waiting_mail(db, center=center, member=member, notice=notice, now=now)

@@ -67,5 +67,7 @@ async def complete_request(
             notice.closed_at = actor.now
     notice.requested_action = notice.requested_at = None
     member = await db.get_one(Member, notice.member_id)
-    inbox_notifications.notify_completion(db, actor=actor, member=member, notice=notice, action=request.action)
+    inbox_notifications.notify_completion(
+        db, actor=actor, member=member, notice=notice, action=request.action
+    )
     mail_notices.publish_change(db, notice)

@@ -8,7 +8,9 @@ def log_call(staff_client):
     """Log a call, and return the path of its phone message."""
 
     async def log_call(member, **overrides):
-        response = await staff_client.post("/desk/phone-messages", json=build_call_request(member, **overrides))
+        response = await staff_client.post(
+            "/desk/phone-messages", json=build_call_request(member, **overrides)
+        )
         return f"/phone-messages/{response.json()['id']}"
 
     return log_call

@@ -48,14 +48,19 @@ async def test_past_until_date_is_refused(member_client):
     ("wall_time", "expected_end"),
     [("10:59", None), ("11:00", "12:30"), ("12:29", "12:30"), ("12:30", None), ("13:10", "14:00")],
 )
-async def test_location_spans_back_to_back_bookings(staff_client, member, factory, clock, wall_time, expected_end):
+async def test_location_spans_back_to_back_bookings(
+    staff_client, member, factory, clock, wall_time, expected_end
+):
     room = await factory.create_room(name="Studio")
     for start, end in [("11:00", "12:00"), ("12:00", "12:30"), ("13:00", "14:00")]:
         await factory.create_booking(room=room, member=member, start=start, end=end)
 
     clock.set_time(f"2027-01-21T{wall_time}:00-05:00")
 
-    expected_location = expected_end and {"roomName": "Studio", "until": f"2027-01-21T{expected_end}:00-05:00"}
+    expected_location = expected_end and {
+        "roomName": "Studio",
+        "until": f"2027-01-21T{expected_end}:00-05:00",
+    }
     assert (await fetch_call_context(staff_client, member))["location"] == expected_location
 
 

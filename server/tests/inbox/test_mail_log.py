@@ -57,7 +57,12 @@ async def test_staff_undo_collection(staff_client, mail_path):
 
 @pytest.mark.parametrize(
     ("status", "expected_senders"),
-    [("waiting", ["Bank"]), ("collected", ["Fenwick Print"]), ("closed", ["Fenwick Print"]), ("requested", [])],
+    [
+        ("waiting", ["Bank"]),
+        ("collected", ["Fenwick Print"]),
+        ("closed", ["Fenwick Print"]),
+        ("requested", []),
+    ],
 )
 async def test_desk_lists_mail_by_status(staff_client, log_mail, member, mail_path, status, expected_senders):
     await log_mail(member, sender="Bank")

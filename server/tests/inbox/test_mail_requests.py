@@ -38,11 +38,17 @@ async def test_request_enters_desk_queue(staff_client, create_request, body):
 
     [notice] = (await staff_client.get("/desk/mail-notices?status=requested")).json()["items"]
 
-    assert (notice["requestedAction"], notice["forwardAddress"]) == (body["action"], body.get("forwardAddress"))
+    assert (notice["requestedAction"], notice["forwardAddress"]) == (
+        body["action"],
+        body.get("forwardAddress"),
+    )
 
 
 async def test_forward_request_needs_address(create_request):
-    assert get_error(await create_request(FORWARD | {"forwardAddress": " "})) == (422, "forward_address_required")
+    assert get_error(await create_request(FORWARD | {"forwardAddress": " "})) == (
+        422,
+        "forward_address_required",
+    )
 
 
 async def test_second_open_request_is_refused(create_request):
@@ -61,7 +67,9 @@ async def test_request_on_mail_of_another_member_is_not_found(other_client, mail
     assert (await other_client.post(f"{mail_path}/request", json=FORWARD)).status_code == 404
 
 
-async def test_withdrawn_request_cannot_be_completed(member_client, mail_path, create_request, complete_request):
+async def test_withdrawn_request_cannot_be_completed(
+    member_client, mail_path, create_request, complete_request
+):
     await create_request(DISCARD)
 
     await member_client.delete(f"{mail_path}/request")
@@ -75,7 +83,9 @@ async def test_completion_with_outdated_address_is_refused(create_request, compl
     assert get_error(await complete_request(FORWARD)) == (409, "mail_request_changed")
 
 
-async def test_completed_request_cannot_be_withdrawn(member_client, mail_path, create_request, complete_request):
+async def test_completed_request_cannot_be_withdrawn(
+    member_client, mail_path, create_request, complete_request
+):
     await create_request(DISCARD)
     await complete_request(DISCARD)
 
@@ -92,10 +102,22 @@ async def test_collection_closes_open_request(staff_client, mail_path, create_re
 
 @pytest.mark.parametrize(
     ("body", "expected_status", "expected_headline"),
-    [(SCAN, "waiting", "Scan ready"), (FORWARD, "forwarded", "Mail forwarded"), (DISCARD, "discarded", "Mail discarded")],
+    [
+        (SCAN, "waiting", "Scan ready"),
+        (FORWARD, "forwarded", "Mail forwarded"),
+        (DISCARD, "discarded", "Mail discarded"),
+    ],
 )
 async def test_completion_sets_status_and_notifies(
-    member, factory, push_sender, create_request, add_scan_page, complete_request, body, expected_status, expected_headline
+    member,
+    factory,
+    push_sender,
+    create_request,
+    add_scan_page,
+    complete_request,
+    body,
+    expected_status,
+    expected_headline,
 ):
     await create_push_token(factory, member)
     await create_request(body)
@@ -108,7 +130,9 @@ async def test_completion_sets_status_and_notifies(
     assert [push.body for push in push_sender.pushes] == [f"{expected_headline}: Package from Fenwick Print"]
 
 
-async def test_member_gets_tracking_number(member_client, mail_path, email_sender, create_request, complete_request):
+async def test_member_gets_tracking_number(
+    member_client, mail_path, email_sender, create_request, complete_request
+):
     await create_request(FORWARD)
 
     await complete_request(FORWARD | {"trackingNumber": "1Z999"})
@@ -117,7 +141,9 @@ async def test_member_gets_tracking_number(member_client, mail_path, email_sende
     assert "Tracking number: 1Z999" in email_sender.emails[-1].body
 
 
-async def test_reassignment_removes_forward_address(staff_client, other_client, other_member, mail_path, create_request):
+async def test_reassignment_removes_forward_address(
+    staff_client, other_client, other_member, mail_path, create_request
+):
     await create_request(FORWARD)
 
     await staff_client.put(f"/desk{mail_path}", json=build_mail_request(other_member))
@@ -125,7 +151,9 @@ async def test_reassignment_removes_forward_address(staff_client, other_client, 
     assert (await other_client.get(mail_path)).json()["forwardAddress"] is None
 
 
-async def test_forwarded_mail_cannot_be_reassigned(staff_client, other_member, mail_path, create_request, complete_request):
+async def test_forwarded_mail_cannot_be_reassigned(
+    staff_client, other_member, mail_path, create_request, complete_request
+):
     await create_request(FORWARD)
     await complete_request(FORWARD)
 
@@ -134,7 +162,9 @@ async def test_forwarded_mail_cannot_be_reassigned(staff_client, other_member, m
     assert get_error(response) == (409, "forwarded_mail_reassigned")
 
 
-async def test_member_gets_scan_pages_in_order(member_client, create_request, add_scan_page, complete_request):
+async def test_member_gets_scan_pages_in_order(
+    member_client, create_request, add_scan_page, complete_request
+):
     await create_request(SCAN)
     await add_scan_page(width=101)
     await add_scan_page(width=102)
@@ -144,7 +174,9 @@ async def test_member_gets_scan_pages_in_order(member_client, create_request, ad
     assert [(await fetch_image(member_client, url)).width for url in page_urls] == [101, 102]
 
 
-async def test_page_of_unfinished_scan_is_served_only_to_staff(member_client, staff_client, create_request, add_scan_page):
+async def test_page_of_unfinished_scan_is_served_only_to_staff(
+    member_client, staff_client, create_request, add_scan_page
+):
     await create_request(SCAN)
 
     [page_url] = (await add_scan_page()).json()["scanPageUrls"]
@@ -171,7 +203,9 @@ async def test_scan_page_limit_is_named(create_request, add_scan_page):
     assert "limit of 30 pages" in (await add_scan_page()).json()["message"]
 
 
-async def test_withdrawal_deletes_unfinished_scan(member_client, mail_path, factory, create_request, add_scan_page):
+async def test_withdrawal_deletes_unfinished_scan(
+    member_client, mail_path, factory, create_request, add_scan_page
+):
     await create_request(SCAN)
     await add_scan_page()
 

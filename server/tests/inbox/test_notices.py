@@ -120,7 +120,9 @@ async def test_reassignment_replaces_undelivered_notification(
 
 
 async def test_reassignment_to_unknown_member_is_refused(staff_client, member, notice_path, build_request):
-    response = await staff_client.put(f"/desk{notice_path}", json=build_request(member, memberId=str(uuid4())))
+    response = await staff_client.put(
+        f"/desk{notice_path}", json=build_request(member, memberId=str(uuid4()))
+    )
 
     assert (response.status_code, response.json()["code"]) == (404, "member_not_found")
 
@@ -131,7 +133,9 @@ async def test_deleted_notice_leaves_inbox(staff_client, member_client, path, no
     assert (await member_client.get(path)).json()["items"] == []
 
 
-async def test_deletion_drops_undelivered_notification(staff_client, log_notice, member, factory, email_sender):
+async def test_deletion_drops_undelivered_notification(
+    staff_client, log_notice, member, factory, email_sender
+):
     email_sender.is_reachable = False
     notice_path = await log_notice(member)
 

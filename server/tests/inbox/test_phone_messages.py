@@ -86,7 +86,9 @@ async def test_reply_to_message_of_another_member_is_not_found(other_client, mes
     assert (await other_client.put(f"{message_path}/reply", json=REPLY)).status_code == 404
 
 
-async def test_reassignment_removes_reply(staff_client, member_client, other_client, other_member, message_path):
+async def test_reassignment_removes_reply(
+    staff_client, member_client, other_client, other_member, message_path
+):
     await member_client.put(f"{message_path}/reply", json=REPLY)
 
     await staff_client.put(f"/desk{message_path}", json=build_call_request(other_member))

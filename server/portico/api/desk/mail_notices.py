@@ -36,7 +36,9 @@ async def list_desk_mail_notices(
     query: SearchQuery = "",
     cursor: Cursor = None,
 ) -> DeskMailNoticePage:
-    return await mail_queries.list_desk_notices(db, status=status, member_id=member_id, query=query, cursor=cursor)
+    return await mail_queries.list_desk_notices(
+        db, status=status, member_id=member_id, query=query, cursor=cursor
+    )
 
 
 @router.post("", status_code=201)
@@ -79,7 +81,11 @@ async def undo_mail_collection(notice: LockedNotice, db: Database) -> MailNotice
 
 @router.post("/{mailNoticeId}/request/complete")
 async def complete_mail_request(
-    notice: LockedNotice, body: MailCompletionRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+    notice: LockedNotice,
+    body: MailCompletionRequest,
+    db: Database,
+    actor: CurrentActor,
+    idempotency: Idempotency,
 ) -> MailNoticeResponse:
     await mail_requests.complete_request(db, actor=actor, notice=notice, request=body)
     return idempotency.store_response(MailNoticeResponse.model_validate(notice))

@@ -7,7 +7,7 @@ from sqlalchemy.dialects import postgresql
 from portico.core.search import normalize_search_text
 
 revision = "0939186"
-down_revision = "0938530"
+down_revision = "0939240"
 
 
 def upgrade() -> None:
@@ -75,7 +75,9 @@ def upgrade() -> None:
         op.f("fk_mail_notices_photo_id"), "mail_notices", "photos", ["photo_id"], ["id"], ondelete="SET NULL"
     )
     op.create_check_constraint(
-        op.f("ck_mail_notices_request_on_waiting_mail"), "mail_notices", "requested_action IS NULL OR status = 'waiting'"
+        op.f("ck_mail_notices_request_on_waiting_mail"),
+        "mail_notices",
+        "requested_action IS NULL OR status = 'waiting'",
     )
     op.add_column("phone_messages", sa.Column("reply_text", sa.Text(), nullable=True))
     op.add_column("phone_messages", sa.Column("replied_at", sa.DateTime(timezone=True), nullable=True))
