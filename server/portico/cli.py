@@ -1,24 +1,84 @@
+import asyncio
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 import click
 import uvicorn
+from pydantic import ValidationError
 
-from portico.core.settings import DatabaseSettings
-from portico.migrations import upgrade_database
+from portico import installation
+from portico.core.errors import StartupError
+from portico.core.settings import DatabaseSettings, ProductionSettings, load_settings
+from portico.schemas.center import CenterSetup
+
+SHUTDOWN_TIMEOUT_SECONDS = 15
+
+
+@contextmanager
+def report_startup_error() -> Iterator[None]:
+    """Print a StartupError as one line and exit with status 1."""
+    try:
+        yield
+    except StartupError as error:
+        raise click.ClickException(" ".join(str(error).split())) from None
 
 
 @click.group()
+@click.version_option(package_name="portico")
 def cli() -> None:
     """Run a Portico server. Settings come from environment variables."""
 
 
-@cli.command()
-def migrate() -> None:
-    """Apply pending database migrations."""
-    upgrade_database(DatabaseSettings().database_url)
+@cli.command("migrate")
+@report_startup_error()
+def migrate_database() -> None:
+    """Create or upgrade the database tables."""
+    asyncio.run(installation.migrate_database(load_settings(DatabaseSettings).database_url))
+    click.echo("The database is up to date.")
 
 
-@cli.command()
-@click.option("--host", default="127.0.0.1", show_default=True)
-@click.option("--port", default=8000, show_default=True)
-def serve(host: str, port: int) -> None:
-    """Serve the API."""
-    uvicorn.run("portico.main:create_production_app", factory=True, host=host, port=port)
+@cli.command("init")
+@click.option("--name", required=True, help="Name of the center.")
+@click.option("--time-zone", required=True, help="IANA time zone, such as America/New_York.")
+@click.option("--currency", required=True, help="ISO 4217 code, such as USD.")
+@click.option("--tax-percent", required=True, help="Tax added to invoices, from 0 to 100.")
+@click.option("--staff-email", required=True, help="Sign-in address of the first staff account.")
+@click.option("--staff-name", required=True, help="Name on the first staff account.")
+@report_startup_error()
+def initialize_center(**options: str) -> None:
+    """Create the center and its first staff account."""
+    try:
+        setup = CenterSetup.model_validate(options)
+    except ValidationError as error:
+        detail = error.errors()[0]
+        option_name = str(detail["loc"][0]).replace("_", "-")
+        raise StartupError(f"--{option_name}={detail['input']!r} is invalid: {detail['msg']}") from None
+    asyncio.run(installation.initialize_center(load_settings(DatabaseSettings).database_url, setup))
+    click.echo(f"Created {setup.name}. Run `portico serve`, then sign in to the app as {setup.staff_email}.")
+
+
+@cli.command("serve")
+@click.option("--host", default="127.0.0.1", show_default=True, help="Address to listen on.")
+@click.option("--port", default=8000, show_default=True, type=click.IntRange(1, 65535))
+@click.option(
+    "--workers", default=1, show_default=True, type=click.IntRange(1), help="Above 1, requires REDIS_URL."
+)
+@report_startup_error()
+def serve_api(host: str, port: int, workers: int) -> None:
+    """Check the settings and the database, then serve the API."""
+    settings = load_settings(ProductionSettings)
+    if workers > 1 and settings.redis_url is None:
+        raise StartupError(
+            f"--workers={workers} requires REDIS_URL: "
+            "without it, a socket event reaches only the clients of the worker that sent it"
+        )
+    installation.load_payment_gateway(settings.payment_gateway)
+    asyncio.run(installation.check_database_ready(settings.database_url))
+    uvicorn.run(
+        "portico.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )

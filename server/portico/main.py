@@ -1,7 +1,5 @@
 """The production entry: builds the real adapters from the environment."""
 
-import pkgutil
-
 import httpx
 from fastapi import FastAPI
 
@@ -11,7 +9,8 @@ from portico.adapters.expo_push import ExpoPushSender
 from portico.adapters.google import GoogleCertificateVerifier
 from portico.app import create_app
 from portico.core.clock import get_system_time
-from portico.core.settings import ProductionSettings
+from portico.core.settings import ProductionSettings, load_settings
+from portico.installation import load_payment_gateway
 
 
 def build_adapters(settings: ProductionSettings) -> Adapters:
@@ -22,12 +21,10 @@ def build_adapters(settings: ProductionSettings) -> Adapters:
         email_sender=SmtpEmailSender(settings),
         push_sender=ExpoPushSender(http_client, access_token.get_secret_value() if access_token else None),
         google_verifier=GoogleCertificateVerifier(client_ids, http_client) if client_ids else None,
-        payment_gateway=pkgutil.resolve_name(settings.payment_gateway)()
-        if settings.payment_gateway
-        else None,
+        payment_gateway=load_payment_gateway(settings.payment_gateway),
     )
 
 
 def create_production_app() -> FastAPI:
-    settings = ProductionSettings()
+    settings = load_settings(ProductionSettings)
     return create_app(settings, build_adapters(settings))

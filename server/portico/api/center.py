@@ -1,8 +1,9 @@
 from fastapi import APIRouter
+from fastapi.responses import HTMLResponse
 
-from portico.api.dependencies import CurrentActor, CurrentRuntime
+from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
 from portico.schemas.center import CenterResponse
-from portico.services import center
+from portico.services import center, welcome_page
 
 router = APIRouter(tags=["Center"])
 
@@ -10,3 +11,8 @@ router = APIRouter(tags=["Center"])
 @router.get("/center")
 async def get_center(actor: CurrentActor, runtime: CurrentRuntime) -> CenterResponse:
     return center.describe_center(actor, runtime.adapters)
+
+
+@router.get("/", include_in_schema=False)
+async def get_welcome_page(db: Database) -> HTMLResponse:
+    return HTMLResponse(welcome_page.render_page(await center.get_center(db)))

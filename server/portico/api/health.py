@@ -1,12 +1,12 @@
 from fastapi import APIRouter
-from sqlalchemy import select
 
-from portico.api.dependencies import Database
+from portico.api.dependencies import CurrentRuntime
+from portico.services import health
 
 router = APIRouter(tags=["Center"])
 
 
 @router.get("/health")
-async def check_health(db: Database) -> dict[str, str]:
-    await db.execute(select(1))
+async def check_health(runtime: CurrentRuntime) -> dict[str, str]:
+    await health.check_database(runtime.engine)
     return {"status": "ok"}

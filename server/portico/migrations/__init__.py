@@ -4,6 +4,7 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
+from alembic.script import ScriptDirectory
 from sqlalchemy import MetaData
 
 from portico import models
@@ -21,6 +22,11 @@ def build_alembic_config(database_url: str) -> Config:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", str(Path(__file__).parent))
     return config
+
+
+def list_revisions() -> list[str]:
+    """Return the revision ids, newest first."""
+    return [script.revision for script in ScriptDirectory(Path(__file__).parent).walk_revisions()]
 
 
 def upgrade_database(database_url: str) -> None:

@@ -32,6 +32,10 @@ class Center(Base):
     def zone(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
 
+    @property
+    def has_invoices(self) -> bool:
+        return self.last_invoice_sequence > 0
+
     def get_date(self, instant: datetime) -> date:
         return instant.astimezone(self.zone).date()
 

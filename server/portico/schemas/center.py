@@ -1,5 +1,58 @@
-from portico.schemas.base import ResponseSchema
-from portico.schemas.fields import Quantity
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, Field
+from pydantic_core import PydanticCustomError
+
+from portico.core import regions
+from portico.schemas.base import RequestSchema, ResponseSchema
+from portico.schemas.fields import EmailAddress, Name, OptionalName, OptionalText, Quantity
+
+MAX_PAYMENT_TERMS_DAYS = 365
+
+
+def check_time_zone(name: str) -> str:
+    if name not in regions.list_time_zones():
+        raise PydanticCustomError("unknown_time_zone", "expected an IANA time zone such as America/New_York")
+    return name
+
+
+def check_currency(code: str) -> str:
+    if code not in regions.get_currency_names():
+        raise PydanticCustomError("unknown_currency", "expected an ISO 4217 code such as USD")
+    return code
+
+
+TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
+CurrencyCode = Annotated[str, AfterValidator(str.upper), AfterValidator(check_currency)]
+TaxPercent = Annotated[Decimal, Field(ge=0, le=100, decimal_places=3)]
+PaymentTermsDays = Annotated[int, Field(ge=0, le=MAX_PAYMENT_TERMS_DAYS)]
+
+
+class CenterSetup(BaseModel):
+    """The options of `portico init`."""
+
+    name: Name
+    time_zone: TimeZoneName
+    currency: CurrencyCode
+    tax_percent: TaxPercent
+    staff_email: EmailAddress
+    staff_name: Name
+
+
+class CenterUpdate(RequestSchema):
+    """An omitted field keeps its value."""
+
+    name: Name = Field(default_factory=str)
+    legal_address: OptionalText = None
+    tax_id: OptionalName = None
+    contact_email: EmailAddress | None = None
+    contact_phone: OptionalName = None
+    time_zone: TimeZoneName = Field(default_factory=str)
+    currency: CurrencyCode = Field(default_factory=str)
+    tax_percent: TaxPercent = Field(default_factory=Decimal)
+    payment_terms_days: PaymentTermsDays = Field(default_factory=int)
+    transfer_instructions: OptionalText = None
 
 
 class CenterDetails(ResponseSchema):
@@ -19,3 +72,10 @@ class CenterResponse(CenterDetails):
     # The current offset. The app derives the center's date from it, without a time-zone database.
     utc_offset_minutes: int
     accepts_cards: bool
+
+
+class CenterSettingsResponse(CenterDetails):
+    is_currency_fixed: bool
+    time_zones: list[str]
+    # Keyed by ISO 4217 code.
+    currency_names: dict[str, str]

@@ -1,8 +1,14 @@
+from typing import Literal
 from uuid import UUID
 
+from portico.models.member import Role
 from portico.schemas.base import Page, RequestSchema
-from portico.schemas.fields import EmailAddress, Name
+from portico.schemas.fields import EmailAddress, Instant, Money, Name
 from portico.schemas.member_summary import MemberSummary
+from portico.schemas.profile import ProfileResponse
+from portico.schemas.usage import ServiceUsage
+
+MemberGroup = Literal["active", "inactive", "staff", "all"]
 
 
 class InvitationRequest(RequestSchema):
@@ -10,7 +16,43 @@ class InvitationRequest(RequestSchema):
     name: Name
     company: Name
     plan_id: UUID | None = None
+    role: Role = Role.MEMBER
 
 
-class DeskMemberPage(Page[MemberSummary]):
+class MemberUpdate(RequestSchema):
+    """A field that is omitted or null keeps its value."""
+
+    email: EmailAddress | None = None
+    name: Name | None = None
+    company: Name | None = None
+    plan_id: UUID | None = None
+    role: Role | None = None
+    active: bool | None = None
+
+
+class DeskMemberSummary(MemberSummary):
+    role: Role
+    active: bool
+
+
+class DeskMemberPage(Page[DeskMemberSummary]):
     pass
+
+
+class DeskMemberResponse(ProfileResponse):
+    active: bool
+    last_signed_in_at: Instant | None
+
+
+class DeskMemberOverview(DeskMemberResponse):
+    is_sign_in_locked: bool
+    plan_name: str | None
+    balance: Money
+    open_invoice_count: int
+    overdue_invoice_count: int
+    top_services: list[ServiceUsage]
+    # Bookings that have not started.
+    future_booking_count: int
+    next_booking_start: Instant | None
+    unread_call_count: int
+    waiting_mail_count: int

@@ -1,16 +1,49 @@
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.pagination import fetch_page
-from portico.core.search import match_all_words
-from portico.models.member import Member
-from portico.schemas.members import DeskMemberPage
+from portico.core.search import match_all_words, normalize_search_text
+from portico.models.member import IS_ACTIVE_STAFF, IS_DEACTIVATED, Member
+from portico.schemas.members import DeskMemberPage, MemberGroup
 from portico.services.members import SUMMARY_COLUMNS
 
+SELECT_MEMBERS = select(*SUMMARY_COLUMNS, Member.role, Member.active)
+STATEMENTS_BY_GROUP = {
+    "active": SELECT_MEMBERS.where(Member.active),
+    "inactive": SELECT_MEMBERS.where(IS_DEACTIVATED),
+    "staff": SELECT_MEMBERS.where(IS_ACTIVE_STAFF),
+    "all": SELECT_MEMBERS.where(Member.deleted_at.is_(None)),
+}
 
-async def list_members(db: AsyncSession, *, query: str, cursor: str | None) -> DeskMemberPage:
-    statement = select(*SUMMARY_COLUMNS).where(Member.active, match_all_words(Member.search_text, query))
+
+async def list_members(
+    db: AsyncSession, *, group: MemberGroup, query: str, cursor: str | None
+) -> DeskMemberPage:
+    """List the best matches of `query` first, and equal matches alphabetically."""
+    statement = STATEMENTS_BY_GROUP[group].where(match_query(query))
+    rank = [build_match_rank(query)] if query else []
     page = await fetch_page(
-        db, statement, sort_key=[Member.sort_name, Member.id], cursor=cursor, descending=False
+        db, statement, sort_key=[*rank, Member.sort_name, Member.id], cursor=cursor, descending=False
     )
     return DeskMemberPage.model_validate(page)
+
+
+def match_query(query: str) -> ColumnElement[bool]:
+    has_all_words = match_all_words(Member.search_text, query)
+    if "@" in query:
+        return has_all_words | Member.email.contains(query.lower(), autoescape=True)
+    return has_all_words
+
+
+def build_match_rank(query: str) -> ColumnElement[int]:
+    """Rank by what starts with `query`: the name, a later word of it, the company, any word, or nothing."""
+    prefix = " ".join(normalize_search_text(query).split())
+    word_prefix = f" {prefix}"
+    return case(
+        (func.starts_with(Member.sort_name, prefix), 0),
+        (func.strpos(Member.sort_name, word_prefix) > 0, 1),
+        # In search_text, the company follows the name.
+        (func.starts_with(Member.search_text, Member.sort_name + word_prefix), 2),
+        (func.strpos(Member.search_text, word_prefix) > 0, 3),
+        else_=4,
+    )

@@ -1,50 +1,52 @@
-from datetime import datetime
+from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.database import translate_violation
-from portico.core.errors import ConflictError
-from portico.models.center import Center
-from portico.models.member import UNIQUE_EMAIL_CONSTRAINT, Member, Role
+from portico.models.member import Member, Role
+from portico.models.plan import Plan
 from portico.schemas.members import InvitationRequest
-from portico.services import members, notifications, plan_terms, plans
+from portico.services import events, members, notifications, plan_terms, plans
+from portico.services.actor import Actor
 
-
-class EmailTakenError(ConflictError):
-    code = "email_taken"
-    field = "email"
+FEATURES_BY_ROLE = {
+    Role.MEMBER: "pay invoices, book rooms and see the calls and mail that reception takes for you",
+    Role.STAFF: "run the front desk: members, calls, mail, rooms and invoices",
+}
 
 
 async def invite_member(
-    db: AsyncSession, *, request: InvitationRequest, center: Center, now: datetime
+    db: AsyncSession, *, actor: Actor, request: InvitationRequest, public_url: str
 ) -> Member:
-    member = Member(
-        email=request.email,
-        name=request.name,
-        company=request.company,
-        skills=[],
-        role=Role.MEMBER,
-        created_at=now,
+    plan = await plans.get_plan(db, plan_id=request.plan_id) if request.plan_id else None
+    member = members.build_member(
+        email=request.email, name=request.name, company=request.company, role=request.role, now=actor.now
     )
-    members.update_search_columns(member)
-    db.add(member)
-    with translate_violation(UNIQUE_EMAIL_CONSTRAINT, EmailTakenError("email belongs to another member")):
-        await db.flush()
-    if request.plan_id:
-        plan = await plans.get_plan(db, plan_id=request.plan_id)
-        await plan_terms.assign_plan(db, member=member, plan=plan, start_month=center.get_month(now))
-    queue_invitation(db, member=member, center=center, now=now)
+    await add_members(db, actor=actor, new_members=[(member, plan)], public_url=public_url)
     return member
 
 
-def queue_invitation(db: AsyncSession, *, member: Member, center: Center, now: datetime) -> None:
+async def add_members(
+    db: AsyncSession, *, actor: Actor, new_members: Sequence[tuple[Member, Plan | None]], public_url: str
+) -> None:
+    """Insert members with their plan terms and invitations, in one batch per table."""
+    for member, plan in new_members:
+        member.plan_id = plan.id if plan else None
+        db.add(member)
+    await members.flush_members(db)
+    for member, plan in new_members:
+        if plan:
+            db.add(plan_terms.build_terms(member_id=member.id, plan=plan, start_month=actor.current_month))
+        queue_invitation(db, actor=actor, member=member, public_url=public_url)
+    events.publish_event(db, "member:changed", {}, channels=[events.STAFF_CHANNEL])
+
+
+def queue_invitation(db: AsyncSession, *, actor: Actor, member: Member, public_url: str) -> None:
+    center_name = actor.center.name
     body = (
         f"Hello {member.name},\n\n"
-        f"{center.name} has invited you to Portico, where you can pay invoices, book rooms "
-        "and see the calls and mail that reception takes for you.\n\n"
-        f"Install the Portico app and sign in with {member.email}. "
-        "There is no password: we e-mail you a code."
+        f"{center_name} has invited you to Portico, where you can {FEATURES_BY_ROLE[member.role]}.\n\n"
+        f"Open this link on your phone to get started:\n{public_url}\n\n"
+        f"Sign in to the app with {member.email}. There is no password: we e-mail you a code."
     )
-    notifications.queue_email(
-        db, member=member, email=notifications.EmailContent(f"Welcome to {center.name}", body), now=now
-    )
+    email = notifications.EmailContent(f"Welcome to {center_name}", body)
+    notifications.queue_email(db, member=member, email=email, now=actor.now)

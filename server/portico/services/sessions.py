@@ -88,6 +88,12 @@ async def revoke_member_sessions(db: AsyncSession, *, member_id: UUID) -> None:
     await delete_sessions(db, MemberSession.member_id == member_id)
 
 
+async def disconnect_member_sockets(db: AsyncSession, *, member_id: UUID) -> None:
+    """Close sockets by session channel, which a socket joins before its handshake reads the role."""
+    for session_id in await db.scalars(select(MemberSession.id).where(MemberSession.member_id == member_id)):
+        events.disconnect_channel(db, events.get_session_channel(session_id))
+
+
 async def delete_expired_sessions(db: AsyncSession, *, now: datetime) -> None:
     await delete_sessions(db, MemberSession.expires_at <= now)
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters.email import Email
@@ -12,6 +12,7 @@ from portico.core.database import acquire_advisory_lock
 from portico.core.errors import RateLimitError, RuleError
 from portico.models.member import Member
 from portico.models.session import SignInCode
+from portico.services import events
 from portico.services.runtime import start_after_commit
 
 CODE_LIFETIME_MINUTES = 10
@@ -84,6 +85,26 @@ async def redeem_code(
     await db.commit()
     if not is_correct:
         raise IncorrectCodeError("code does not match the latest code sent to email")
+
+
+def match_locked_email(
+    email: SQLColumnExpression[str], *, now: ColumnElement[datetime]
+) -> ColumnElement[bool]:
+    """Build the condition that `email` has reached the daily attempt limit or the hourly code limit."""
+    failed_attempt_count = func.coalesce(func.sum(SignInCode.failed_attempt_count), 0)
+    hourly_code_count = func.count().filter(SignInCode.created_at > now - HOUR)
+    is_locked = (failed_attempt_count >= MAX_FAILED_ATTEMPTS_PER_DAY) | (
+        hourly_code_count >= MAX_CODES_PER_HOUR
+    )
+    statement = select(is_locked).where(SignInCode.email == email, SignInCode.created_at > now - RETENTION)
+    return statement.scalar_subquery()
+
+
+async def clear_lock(db: AsyncSession, *, member: Member) -> None:
+    """Delete the codes that the limits count. The member then requests a new one."""
+    await acquire_advisory_lock(db, f"sign_in:{member.email}")
+    await db.execute(delete(SignInCode).where(SignInCode.email == member.email))
+    events.publish_change(db, "member", member_id=member.id)
 
 
 async def delete_old_codes(db: AsyncSession, *, now: datetime) -> None:

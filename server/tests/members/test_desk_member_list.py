@@ -31,3 +31,44 @@ async def test_pages_list_each_member_once_in_order(staff_client, factory):
 
     assert [member["name"] for member in first_page["items"] + second_page["items"]] == expected_names
     assert second_page["nextCursor"] is None
+
+
+async def test_two_letters_list_best_matches_first(staff_client, factory):
+    expected_members = [
+        ("Nora Weiss", "Weiss"),
+        ("Luis Novak", "Faro"),
+        ("Carl Berg", "Northlight"),
+        ("Beth Ames", "True North"),
+        ("Arno Adler", "Adler"),
+    ]
+    for name, company in reversed(expected_members):
+        await factory.create_member(name=name, company=company)
+
+    response = await staff_client.get("/desk/members", params={"query": "no"})
+
+    assert [(member["name"], member["company"]) for member in response.json()["items"]] == expected_members
+
+
+async def test_search_matches_email_address(staff_client, member):
+    response = await staff_client.get("/desk/members", params={"query": "Ana@Example"})
+
+    assert [item["id"] for item in response.json()["items"]] == [str(member.id)]
+
+
+@pytest.mark.parametrize(
+    ("params", "expected_names"),
+    [
+        ({}, ["Ana Díaz", "Rosa Marín"]),
+        ({"group": "all"}, ["Ana Díaz", "Ian Cole", "Rosa Marín"]),
+        ({"group": "inactive"}, ["Ian Cole"]),
+        ({"group": "staff"}, ["Rosa Marín"]),
+    ],
+)
+@pytest.mark.usefixtures("member")
+async def test_group_filters_members_and_omits_deleted(staff_client, factory, params, expected_names):
+    await factory.create_member(name="Ian Cole", active=False)
+    await factory.create_member(active=False, deleted_at=factory.now)
+
+    response = await staff_client.get("/desk/members", params=params)
+
+    assert [member["name"] for member in response.json()["items"]] == expected_names

@@ -1,5 +1,6 @@
 import pytest
 
+from portico.models.member import Member
 from portico.services.notification_delivery import deliver_due_notifications
 
 
@@ -55,3 +56,25 @@ async def test_invalid_field_is_named(staff_client, field, value):
     response = await staff_client.post("/desk/members", json=build_invitation(**{field: value}))
 
     assert [error["field"] for error in response.json()["fieldErrors"]] == [field]
+
+
+async def test_invited_staff_can_open_desk(staff_client, create_client):
+    await staff_client.post("/desk/members", json=build_invitation(role="staff"))
+
+    invited_client = await create_client(Member(email="ana.diaz@example.com"))
+
+    assert (await invited_client.get("/desk/members")).status_code == 200
+
+
+async def test_resent_invitation_links_to_public_url(staff_client, member, email_sender, runtime):
+    await staff_client.post(f"/desk/members/{member.id}/invitation")
+
+    [email] = email_sender.emails
+    assert email.recipient == member.email
+    assert str(runtime.settings.public_url) in email.body
+
+
+async def test_inactive_member_gets_no_invitation(staff_client, factory):
+    inactive_member = await factory.create_member(active=False)
+
+    assert (await staff_client.post(f"/desk/members/{inactive_member.id}/invitation")).status_code == 404

@@ -1,22 +1,77 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-from portico.api.dependencies import CurrentActor, Cursor, Database, SearchQuery
+from fastapi import APIRouter, Path
+
+from portico.api.dependencies import CurrentActor, CurrentRuntime, Cursor, Database, SearchQuery
 from portico.api.idempotency import Idempotency
-from portico.schemas.members import DeskMemberPage, InvitationRequest
+from portico.schemas.members import (
+    DeskMemberOverview,
+    DeskMemberPage,
+    DeskMemberResponse,
+    InvitationRequest,
+    MemberGroup,
+    MemberUpdate,
+)
 from portico.schemas.profile import ProfileResponse
-from portico.services import desk_members, invitations
+from portico.services import (
+    desk_members,
+    invitations,
+    member_overview,
+    member_updates,
+    members,
+    sign_in_codes,
+)
 
 router = APIRouter(prefix="/members")
 
+MemberId = Annotated[UUID, Path(alias="memberId")]
+
 
 @router.get("")
-async def list_desk_members(db: Database, query: SearchQuery = "", cursor: Cursor = None) -> DeskMemberPage:
-    return await desk_members.list_members(db, query=query, cursor=cursor)
+async def list_desk_members(
+    db: Database, group: MemberGroup = "active", query: SearchQuery = "", cursor: Cursor = None
+) -> DeskMemberPage:
+    return await desk_members.list_members(db, group=group, query=query, cursor=cursor)
 
 
 @router.post("", status_code=201)
 async def invite_member(
-    body: InvitationRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+    body: InvitationRequest,
+    db: Database,
+    actor: CurrentActor,
+    runtime: CurrentRuntime,
+    idempotency: Idempotency,
 ) -> ProfileResponse:
-    member = await invitations.invite_member(db, request=body, center=actor.center, now=actor.now)
+    member = await invitations.invite_member(
+        db, actor=actor, request=body, public_url=str(runtime.settings.public_url)
+    )
     return idempotency.store_response(ProfileResponse.model_validate(member))
+
+
+@router.get("/{memberId}")
+async def get_desk_member(member_id: MemberId, db: Database, actor: CurrentActor) -> DeskMemberOverview:
+    return await member_overview.get_overview(db, actor=actor, member_id=member_id)
+
+
+@router.patch("/{memberId}")
+async def update_member(
+    member_id: MemberId, body: MemberUpdate, db: Database, actor: CurrentActor, runtime: CurrentRuntime
+) -> DeskMemberResponse:
+    member = await member_updates.update_member(
+        db, actor=actor, member_id=member_id, request=body, public_url=str(runtime.settings.public_url)
+    )
+    return DeskMemberResponse.model_validate(member)
+
+
+@router.post("/{memberId}/invitation", status_code=204)
+async def resend_invitation(
+    member_id: MemberId, db: Database, actor: CurrentActor, runtime: CurrentRuntime
+) -> None:
+    member = await members.get_active_member(db, member_id=member_id)
+    invitations.queue_invitation(db, actor=actor, member=member, public_url=str(runtime.settings.public_url))
+
+
+@router.delete("/{memberId}/sign-in-lock", status_code=204)
+async def clear_sign_in_lock(member_id: MemberId, db: Database) -> None:
+    await sign_in_codes.clear_lock(db, member=await members.get_member(db, member_id=member_id))

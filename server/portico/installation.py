@@ -1,0 +1,79 @@
+"""The set-up steps and start-up checks of the commands. Each failure is a StartupError."""
+
+import asyncio
+import pkgutil
+
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from portico import migrations
+from portico.adapters.payment_gateway import PaymentGateway
+from portico.core import database
+from portico.core.clock import get_system_time
+from portico.core.errors import StartupError
+from portico.schemas.center import CenterSetup
+from portico.services import center_settings
+
+GATEWAY_METHOD_NAMES = ("render_card_form", "create_charge", "get_charge")
+
+
+async def migrate_database(database_url: str) -> None:
+    await fetch_revision(database_url)
+    try:
+        await asyncio.to_thread(migrations.upgrade_database, database_url)
+    except DBAPIError as error:
+        raise StartupError(f"Migration of DATABASE_URL failed and was rolled back: {error.orig}") from None
+
+
+async def initialize_center(database_url: str, setup: CenterSetup) -> None:
+    await check_database_migrated(database_url)
+    engine = database.create_engine(database_url)
+    try:
+        async with database.begin_transaction(async_sessionmaker(engine)) as db:
+            await center_settings.create_center(db, setup=setup, now=get_system_time())
+    except center_settings.CenterExistsError:
+        raise StartupError("DATABASE_URL already has a center; change its settings on the Desk tab") from None
+    finally:
+        await engine.dispose()
+
+
+async def check_database_ready(database_url: str) -> None:
+    await check_database_migrated(database_url)
+    async with database.open_connection(database_url) as connection:
+        if not await connection.fetchval("SELECT EXISTS (SELECT FROM center)"):
+            raise StartupError("DATABASE_URL has no center; run `portico init`")
+
+
+async def check_database_migrated(database_url: str) -> None:
+    if await fetch_revision(database_url) != migrations.list_revisions()[0]:
+        raise StartupError("DATABASE_URL has pending migrations; run `portico migrate`")
+
+
+async def fetch_revision(database_url: str) -> str | None:
+    """Return None before the first migration. Raises for a database that this version cannot use."""
+    async with database.open_connection(database_url) as connection:
+        encoding = await connection.fetchval("SHOW server_encoding")
+        if encoding != "UTF8":
+            raise StartupError(f"DATABASE_URL has encoding {encoding}, expected UTF8")
+        if await connection.fetchval("SELECT to_regclass('alembic_version') IS NULL"):
+            return None
+        if not await connection.fetchval("SELECT has_table_privilege('alembic_version', 'SELECT')"):
+            raise StartupError("The role in DATABASE_URL cannot read the tables; use the role that owns them")
+        revision: str | None = await connection.fetchval("SELECT version_num FROM alembic_version")
+    if revision and revision not in migrations.list_revisions():
+        raise StartupError(f"DATABASE_URL is at revision {revision}, from a newer version; upgrade Portico")
+    return revision
+
+
+def load_payment_gateway(import_path: str | None) -> PaymentGateway | None:
+    if import_path is None:
+        return None
+    try:
+        gateway: PaymentGateway = pkgutil.resolve_name(import_path)()
+    # The operator's module and constructor can raise anything.
+    except Exception as error:
+        raise StartupError(f"PAYMENT_GATEWAY={import_path} failed to load: {error!r}") from None
+    missing_names = [name for name in GATEWAY_METHOD_NAMES if not callable(getattr(gateway, name, None))]
+    if missing_names:
+        raise StartupError(f"PAYMENT_GATEWAY={import_path} does not implement {', '.join(missing_names)}")
+    return gateway

@@ -1,0 +1,59 @@
+from typing import Literal
+
+from portico.schemas.base import ResponseSchema
+from portico.schemas.fields import Money
+
+ImportColumn = Literal["email", "name", "company", "plan", "openingBalance"]
+ImportErrorCode = Literal[
+    "missing_column",
+    "duplicate_column",
+    "malformed_quotes",
+    "extra_cells",
+    "missing_value",
+    "invalid_text",
+    "invalid_email",
+    "duplicate_email",
+    "unknown_plan",
+    "ambiguous_plan",
+    "invalid_amount",
+    "ambiguous_amount",
+    "negative_amount",
+    "amount_too_large",
+]
+
+
+class ImportRowError(ResponseSchema):
+    # As a spreadsheet numbers it: title, header and empty rows count.
+    row_number: int
+    # Null for an error in the row as a whole.
+    column: ImportColumn | None
+    value: str
+    code: ImportErrorCode
+    message: str
+
+
+class ImportRowResponse(ResponseSchema):
+    row_number: int
+    email: str
+    name: str
+    company: str
+    plan_name: str | None
+    opening_balance: Money
+    # The address already belongs to a member, so the row is skipped.
+    is_existing: bool
+
+
+class ImportSummary(ResponseSchema):
+    new_member_count: int
+    existing_member_count: int
+    opening_balance_count: int
+    opening_balance_total: Money
+
+
+class ImportPreview(ImportSummary):
+    # The valid rows.
+    rows: list[ImportRowResponse]
+    ignored_columns: list[str]
+    error_count: int
+    # The first errors, in row order.
+    errors: list[ImportRowError]

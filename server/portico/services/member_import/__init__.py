@@ -1,0 +1,74 @@
+"""Imports members from CSV. The preview and the import read a file through the same function."""
+
+import asyncio
+
+from sqlalchemy import Text, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.database import acquire_advisory_lock
+from portico.core.money import ZERO
+from portico.models.member import Member, Role
+from portico.models.plan import Plan
+from portico.schemas.member_import import ImportPreview, ImportSummary
+from portico.services import invitations, invoicing, members
+from portico.services.actor import Actor
+from portico.services.member_import.errors import InvalidRowsError
+from portico.services.member_import.rows import ParsedFile, parse_file
+
+MAX_LISTED_ERRORS = 200
+
+
+async def preview_import(db: AsyncSession, *, content: bytes, currency: str) -> ImportPreview:
+    parsed_file = await read_file(db, content=content, currency=currency)
+    return ImportPreview(
+        **dict(summarize_file(parsed_file)),
+        rows=parsed_file.rows,
+        ignored_columns=parsed_file.ignored_columns,
+        error_count=len(parsed_file.errors),
+        errors=parsed_file.errors[:MAX_LISTED_ERRORS],
+    )
+
+
+async def import_members(db: AsyncSession, *, actor: Actor, content: bytes, public_url: str) -> ImportSummary:
+    """Add every new member or none. Imports are serialized, so a concurrent repeat skips every row."""
+    await acquire_advisory_lock(db, "member_import")
+    parsed_file = await read_file(db, content=content, currency=actor.center.currency)
+    if errors := parsed_file.errors:
+        raise InvalidRowsError(f"{errors[0].message} (error 1 of {len(errors)})")
+    rows_by_member = {
+        members.build_member(
+            email=row.email, name=row.name, company=row.company, role=Role.MEMBER, now=actor.now
+        ): row
+        for row in parsed_file.new_rows
+    }
+    new_members = [(member, row.plan) for member, row in rows_by_member.items()]
+    await invitations.add_members(db, actor=actor, new_members=new_members, public_url=public_url)
+    balances = [
+        (member, row.opening_balance) for member, row in rows_by_member.items() if row.opening_balance
+    ]
+    if balances:
+        await invoicing.issue_opening_balances(db, balances=balances, center=actor.center, now=actor.now)
+    return summarize_file(parsed_file)
+
+
+async def read_file(db: AsyncSession, *, content: bytes, currency: str) -> ParsedFile:
+    """Parse `content` in a thread, and mark the rows whose address already belongs to a member."""
+    plans = (await db.scalars(select(Plan))).all()
+    parsed_file = await asyncio.to_thread(parse_file, content, plans=plans, currency=currency)
+    emails = literal([row.email for row in parsed_file.rows], ARRAY(Text))
+    existing_emails = set(await db.scalars(select(Member.email).where(Member.email == any_(emails))))
+    for row in parsed_file.rows:
+        row.is_existing = row.email in existing_emails
+    return parsed_file
+
+
+def summarize_file(parsed_file: ParsedFile) -> ImportSummary:
+    new_rows = parsed_file.new_rows
+    balances = [row.opening_balance for row in new_rows if row.opening_balance]
+    return ImportSummary(
+        new_member_count=len(new_rows),
+        existing_member_count=len(parsed_file.rows) - len(new_rows),
+        opening_balance_count=len(balances),
+        opening_balance_total=sum(balances, ZERO),
+    )

@@ -1,0 +1,52 @@
+"""Parses an amount without knowing the locale of the spreadsheet that wrote it."""
+
+import re
+from decimal import Decimal
+from functools import cache
+from string import ascii_uppercase
+
+from babel.numbers import get_currency_symbol
+
+from portico.core.money import ZERO, round_money
+from portico.schemas.fields import MAX_AMOUNT
+from portico.services.member_import.errors import InvalidCellError
+
+# Accounting formats write zero as a dash.
+ZERO_SPELLINGS = ("", "-", "–", "—")
+NEGATIVE_PATTERN = re.compile(r"[-−–].+|.+-|\(.+\)")
+AMBIGUOUS_PATTERN = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
+AMOUNT_PATTERN = re.compile(
+    r"""
+    (?P<integer> \d* | [1-9]\d{0,2} (?P<separator>[.,'’ ]) (?:\d{2,3}(?P=separator))* \d{3} )
+    (?: (?!(?P=separator)) [.,] (?P<fraction>\d{1,2}) 0* )?
+    """,
+    re.VERBOSE,
+)
+
+
+def parse_amount(text: str, currency: str) -> Decimal:
+    """Accept a decimal point or comma, digit grouping, and the code or symbol of `currency`."""
+    number = build_currency_pattern(currency).sub("", text).strip().removeprefix("+")
+    if number in ZERO_SPELLINGS:
+        return ZERO
+    if NEGATIVE_PATTERN.fullmatch(number):
+        raise InvalidCellError("negative_amount")
+    if AMBIGUOUS_PATTERN.fullmatch(number):
+        raise InvalidCellError("ambiguous_amount")
+    match = AMOUNT_PATTERN.fullmatch(number)
+    if match is None:
+        raise InvalidCellError("invalid_amount")
+    integer_digits = re.sub(r"\D", "", match["integer"])
+    amount = Decimal(f"{integer_digits}.{match['fraction'] or 0}")
+    if amount > MAX_AMOUNT:
+        raise InvalidCellError("amount_too_large")
+    return round_money(amount)
+
+
+@cache
+def build_currency_pattern(currency: str) -> re.Pattern[str]:
+    """Match the currency at either end of a value: for MXN, that is "MXN", "MX$" or "$"."""
+    symbol = get_currency_symbol(currency, locale="en")
+    local_symbol = symbol.lstrip(ascii_uppercase) or symbol
+    alternatives = "|".join(map(re.escape, [currency, symbol, local_symbol]))
+    return re.compile(f"^(?:{alternatives})|(?:{alternatives})$", re.IGNORECASE)

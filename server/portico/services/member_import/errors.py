@@ -1,0 +1,67 @@
+from portico.core.errors import RuleError
+from portico.schemas.fields import MAX_AMOUNT, MAX_NAME_LENGTH
+from portico.schemas.member_import import ImportColumn, ImportErrorCode, ImportRowError
+
+MAX_QUOTED_VALUE_LENGTH = 80
+
+REASONS_BY_CODE: dict[ImportErrorCode, str] = {
+    "missing_column": "is not in the header; add the column",
+    "duplicate_column": "is in the header twice; remove one column",
+    "malformed_quotes": "has an unbalanced quotation mark; close or remove it",
+    "extra_cells": "is beyond the last column; quote any value that contains the delimiter",
+    "missing_value": "is empty; enter a value",
+    "invalid_text": f"must have at most {MAX_NAME_LENGTH} characters and no NUL",
+    "invalid_email": "is not an e-mail address; write it as name@example.com",
+    "duplicate_email": "is also in an earlier row; remove one row",
+    "unknown_plan": "matches no plan; create the plan or correct the name",
+    "ambiguous_plan": "matches several plans; rename one plan",
+    "invalid_amount": "is not an amount in the center's currency; write it as 1234.50",
+    "ambiguous_amount": "has a decimal or a thousands separator; write two decimals, as in 1234.00 or 1.23",
+    "negative_amount": "is negative; clear it and add the credit to a later invoice",
+    "amount_too_large": f"exceeds {MAX_AMOUNT}",
+}
+
+
+class FileTooLargeError(RuleError):
+    code = "import_too_large"
+
+
+class TooManyRowsError(RuleError):
+    code = "import_too_many_rows"
+
+
+class UnreadableFileError(RuleError):
+    code = "import_unreadable"
+
+
+class HeaderNotFoundError(RuleError):
+    code = "import_header_not_found"
+
+
+class NoRowsError(RuleError):
+    code = "import_no_rows"
+
+
+class InvalidRowsError(RuleError):
+    code = "import_invalid_rows"
+
+
+class InvalidCellError(Exception):
+    def __init__(self, code: ImportErrorCode) -> None:
+        self.code = code
+
+
+def build_row_error(
+    code: ImportErrorCode, *, row_number: int, column: ImportColumn | None = None, value: str = ""
+) -> ImportRowError:
+    quoted_value = value[:MAX_QUOTED_VALUE_LENGTH]
+    subject = column or "a cell"
+    if quoted_value:
+        subject += f" {quoted_value!r}"
+    return ImportRowError(
+        row_number=row_number,
+        column=column,
+        value=quoted_value,
+        code=code,
+        message=f"row {row_number}: {subject} {REASONS_BY_CODE[code]}",
+    )

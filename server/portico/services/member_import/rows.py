@@ -1,0 +1,104 @@
+"""Validates the cells of an import file. Runs no SQL, so it can run in a thread."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+
+from pydantic import TypeAdapter, ValidationError
+
+from portico.models.plan import Plan
+from portico.schemas.fields import EmailAddress, Name
+from portico.schemas.member_import import ImportColumn, ImportErrorCode, ImportRowError
+from portico.services.member_import.amounts import parse_amount
+from portico.services.member_import.errors import InvalidCellError, build_row_error
+from portico.services.member_import.table import read_table
+
+EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(EmailAddress)
+NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(Name)
+
+
+@dataclass
+class ImportRow:
+    row_number: int
+    email: str
+    name: str
+    company: str
+    plan: Plan | None
+    opening_balance: Decimal
+    is_existing: bool = False
+
+    @property
+    def plan_name(self) -> str | None:
+        return self.plan.name if self.plan else None
+
+
+@dataclass(frozen=True)
+class ParsedFile:
+    rows: list[ImportRow]
+    errors: list[ImportRowError]
+    ignored_columns: list[str]
+
+    @property
+    def new_rows(self) -> list[ImportRow]:
+        return [row for row in self.rows if not row.is_existing]
+
+
+def parse_file(content: bytes, *, plans: Sequence[Plan], currency: str) -> ParsedFile:
+    table = read_table(content)
+    seen_emails: set[str] = set()
+    # In the order of ImportRow's fields.
+    parsers_by_column: dict[ImportColumn, Callable[[str], Any]] = {
+        "email": lambda cell: parse_email(cell, seen_emails),
+        "name": parse_name,
+        "company": parse_name,
+        "plan": lambda cell: find_plan(cell, plans),
+        "openingBalance": lambda cell: parse_amount(cell, currency),
+    }
+    rows, errors = [], list(table.errors)
+    for record in table.records:
+        values = []
+        for column, parse_cell in parsers_by_column.items():
+            cell = table.get_cell(record, column)
+            try:
+                values.append(parse_cell(cell))
+            except InvalidCellError as error:
+                errors.append(
+                    build_row_error(error.code, row_number=record.row_number, column=column, value=cell)
+                )
+        if len(values) == len(parsers_by_column):
+            rows.append(ImportRow(record.row_number, *values))
+    return ParsedFile(rows, sorted(errors, key=lambda error: error.row_number), table.ignored_columns)
+
+
+def parse_email(cell: str, seen_emails: set[str]) -> str:
+    """Adds the address to `seen_emails`."""
+    email = validate_cell(cell, EMAIL_ADAPTER, "invalid_email")
+    if email in seen_emails:
+        raise InvalidCellError("duplicate_email")
+    seen_emails.add(email)
+    return email
+
+
+def parse_name(cell: str) -> str:
+    return validate_cell(cell, NAME_ADAPTER, "invalid_text")
+
+
+def validate_cell(cell: str, adapter: TypeAdapter[str], error_code: ImportErrorCode) -> str:
+    if not cell:
+        raise InvalidCellError("missing_value")
+    try:
+        return adapter.validate_python(cell)
+    except ValidationError:
+        raise InvalidCellError(error_code) from None
+
+
+def find_plan(cell: str, plans: Sequence[Plan]) -> Plan | None:
+    """Match a plan's name, ignoring case and spacing. An empty cell means no plan."""
+    if not cell:
+        return None
+    words = cell.casefold().split()
+    matching_plans = [plan for plan in plans if plan.name.casefold().split() == words]
+    if len(matching_plans) != 1:
+        raise InvalidCellError("ambiguous_plan" if matching_plans else "unknown_plan")
+    return matching_plans[0]

@@ -1,0 +1,72 @@
+"""The changes that staff make to a member's account."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.errors import RuleError
+from portico.models.member import Member, Role
+from portico.schemas.members import MemberUpdate
+from portico.services import (
+    bookings,
+    events,
+    invitations,
+    members,
+    plan_terms,
+    plans,
+    sessions,
+    staff_accounts,
+)
+from portico.services.actor import Actor
+
+
+class PlanRequiredError(RuleError):
+    code = "plan_required"
+    field = "planId"
+
+
+async def update_member(
+    db: AsyncSession, *, actor: Actor, member_id: UUID, request: MemberUpdate, public_url: str
+) -> Member:
+    if request.active is False or request.role == Role.MEMBER:
+        await staff_accounts.check_not_last_staff(
+            db, member=await members.get_member(db, member_id=member_id)
+        )
+    member = await members.get_member(db, member_id=member_id, for_update=True)
+    if "plan_id" in request.model_fields_set and request.plan_id != member.plan_id:
+        await change_plan(db, actor=actor, member=member, plan_id=request.plan_id)
+    if request.role and request.role != member.role:
+        # A client reconnects at once, and the handshake picks the channels of its new role.
+        await sessions.disconnect_member_sockets(db, member_id=member.id)
+        member.role = request.role
+    if request.active is not None and request.active != member.active:
+        await set_active(db, actor=actor, member=member, active=request.active)
+    member.name = request.name or member.name
+    member.company = request.company or member.company
+    members.update_search_columns(member)
+    if request.email and request.email != member.email:
+        await change_email(db, member=member, email=request.email)
+        if member.active:
+            invitations.queue_invitation(db, actor=actor, member=member, public_url=public_url)
+    events.publish_change(db, "member", member_id=member.id)
+    return member
+
+
+async def change_plan(db: AsyncSession, *, actor: Actor, member: Member, plan_id: UUID | None) -> None:
+    if plan_id is None:
+        raise PlanRequiredError(f"planId of member_id={member.id} can be changed, not removed")
+    plan = await plans.get_plan(db, plan_id=plan_id)
+    await plan_terms.assign_plan(db, member=member, plan=plan, start_month=actor.current_month)
+
+
+async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: bool) -> None:
+    if not active:
+        await sessions.revoke_member_sessions(db, member_id=member.id)
+        await bookings.cancel_future_bookings(db, actor=actor, member_id=member.id)
+    member.active = active
+
+
+async def change_email(db: AsyncSession, *, member: Member, email: str) -> None:
+    member.email = email
+    await members.flush_members(db)
+    await sessions.revoke_member_sessions(db, member_id=member.id)

@@ -1,0 +1,112 @@
+"""Runs the production commands as real processes, from the checkout."""
+
+import asyncio
+import os
+import secrets
+import sys
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from pathlib import Path
+from uuid import uuid4
+
+import httpx
+
+from dev import databases
+from portico.core.settings import ProductionSettings
+from tests.support.smtp import find_free_port
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+PROCESS_TIMEOUT_SECONDS = 90
+POLL_INTERVAL_SECONDS = 0.1
+STAFF_EMAIL = "rosa@example.com"
+INIT_OPTIONS = {
+    "--name": "Harbor Point",
+    "--time-zone": "America/New_York",
+    "--currency": "USD",
+    "--tax-percent": "16",
+    "--staff-email": STAFF_EMAIL,
+    "--staff-name": "Rosa Marín",
+}
+
+
+@dataclass(frozen=True)
+class ServerProcess:
+    url: str
+    process: asyncio.subprocess.Process
+
+
+def build_init_arguments(overrides=None):
+    return ["init", *(f"{option}={value}" for option, value in (INIT_OPTIONS | (overrides or {})).items())]
+
+
+def build_environment(database_url, *, smtp_port):
+    """Return valid production settings. The optional ones are blank, so that none is inherited."""
+    return {name.upper(): "" for name in ProductionSettings.model_fields} | {
+        "DATABASE_URL": database_url,
+        "SECRET_KEY": secrets.token_urlsafe(48),
+        "PUBLIC_URL": "https://portico.example.com",
+        "SMTP_HOST": "127.0.0.1",
+        "SMTP_PORT": str(smtp_port),
+        "SMTP_FROM": "reception@example.com",
+        "SMTP_SECURITY": "none",
+    }
+
+
+@asynccontextmanager
+async def create_empty_database():
+    """Yield the URL of a database without tables, and drop it on exit."""
+    database_url = databases.get_database_url(f"portico_test_{uuid4().hex[:12]}")
+    await databases.create_database(database_url)
+    await databases.claim_database(database_url)
+    try:
+        yield database_url
+    finally:
+        await databases.drop_database(database_url)
+
+
+async def wait_until(fetch_result):
+    """Await `fetch_result()` repeatedly, and return its first truthy result."""
+    async with asyncio.timeout(PROCESS_TIMEOUT_SECONDS):
+        while True:
+            if result := await fetch_result():
+                return result
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+@asynccontextmanager
+async def start_command(arguments, environment):
+    """Yield the process of `portico <arguments>`, whose output pytest captures. Terminates it on exit."""
+    process = await asyncio.create_subprocess_exec(
+        sys.executable, "-m", "portico", *arguments, cwd=SERVER_DIRECTORY, env=os.environ | environment
+    )
+    try:
+        yield process
+    finally:
+        if process.returncode is None:
+            process.terminate()
+        await process.wait()
+
+
+async def run_command(arguments, environment):
+    async with start_command(arguments, environment) as process:
+        exit_code = await asyncio.wait_for(process.wait(), PROCESS_TIMEOUT_SECONDS)
+    assert exit_code == 0, f"portico {arguments[0]} exited with {exit_code}"
+
+
+@asynccontextmanager
+async def run_server(environment, *options):
+    """Yield a ServerProcess once `portico serve` answers /health."""
+    port = find_free_port()
+    async with start_command(["serve", f"--port={port}", *options], environment) as process:
+        server = ServerProcess(f"http://127.0.0.1:{port}", process)
+        await wait_until(lambda: is_healthy(server))
+        yield server
+
+
+async def is_healthy(server):
+    assert server.process.returncode is None, f"portico serve exited with {server.process.returncode}"
+    try:
+        async with httpx.AsyncClient() as client:
+            return (await client.get(f"{server.url}/health")).is_success
+    except httpx.TransportError:
+        return False
