@@ -1,3 +1,35 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, Path
+
+from portico.api.dependencies import CurrentActor, Cursor, Database, SearchQuery
+from portico.api.photos import PhotoId, PhotoResponse
+from portico.schemas.directory import DirectoryPage, PublicProfileResponse
+from portico.services import directory
+from portico.services.photos import PhotoSize
+
+router = APIRouter(prefix="/members", tags=["Directory"])
+
+MemberId = Annotated[UUID, Path(alias="memberId")]
+
+
+@router.get("")
+async def search_directory(
+    db: Database, _actor: CurrentActor, query: SearchQuery = "", cursor: Cursor = None
+) -> DirectoryPage:
+    return await directory.search_members(db, query=query, cursor=cursor)
+
+
+@router.get("/{memberId}")
+async def get_public_profile(member_id: MemberId, db: Database, actor: CurrentActor) -> PublicProfileResponse:
+    return await directory.get_profile(db, actor=actor, member_id=member_id)
+
+
+@router.get("/{memberId}/photos/{photoId}", response_class=PhotoResponse)
+async def get_member_photo(
+    member_id: MemberId, photo_id: PhotoId, db: Database, actor: CurrentActor, size: PhotoSize = "full"
+) -> PhotoResponse:
+    return PhotoResponse(
+        await directory.get_profile_photo(db, actor=actor, member_id=member_id, photo_id=photo_id, size=size)
+    )

@@ -1,13 +1,25 @@
+import logging
+
 import socketio
 
 from portico.core.errors import AuthenticationError
 from portico.services import events, sessions
 from portico.services.runtime import Runtime
 
+SERVER_ERROR_CODE = "server_error"
+
+logger = logging.getLogger(__name__)
+
 
 def create_socket_server() -> socketio.AsyncServer:
-    # The handshake carries a token and no cookie, so an origin check would protect nothing.
-    return socketio.AsyncServer(async_mode="asgi", transports=["websocket"], cors_allowed_origins=[])
+    return socketio.AsyncServer(
+        async_mode="asgi",
+        transports=["websocket"],
+        # The handshake carries a token and no cookie, so an origin check would protect nothing.
+        cors_allowed_origins=[],
+        # One socket's events run one at a time, so its messages are stored in the order sent.
+        async_handlers=False,
+    )
 
 
 def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Runtime) -> None:
@@ -22,6 +34,13 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
                 )
         except AuthenticationError as error:
             raise socketio.exceptions.ConnectionRefusedError(str(error), {"code": error.code}) from None
+        except Exception:
+            # Any other exception would leave the handshake unanswered, and the app would never retry.
+            logger.exception("Socket handshake failed")
+            raise socketio.exceptions.ConnectionRefusedError(
+                "handshake failed with an internal error", {"code": SERVER_ERROR_CODE}
+            ) from None
+        await socket_server.save_session(socket_id, {"session_id": session_id})
         await socket_server.enter_room(socket_id, events.CENTER_CHANNEL)
         await socket_server.enter_room(socket_id, events.get_member_channel(actor.member.id))
         if actor.is_staff:

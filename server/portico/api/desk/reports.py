@@ -1,3 +1,22 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, Path
+
+from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.schemas.reports import DeskReportPage, ReportResponse, ReportStatus
+from portico.services import reports
+
+router = APIRouter(prefix="/reports")
+
+ReportId = Annotated[UUID, Path(alias="reportId")]
+
+
+@router.get("")
+async def list_reports(db: Database, status: ReportStatus = "open", cursor: Cursor = None) -> DeskReportPage:
+    return await reports.list_reports(db, status=status, cursor=cursor)
+
+
+@router.post("/{reportId}/resolve")
+async def resolve_report(report_id: ReportId, db: Database, actor: CurrentActor) -> ReportResponse:
+    return ReportResponse.model_validate(await reports.resolve_report(db, report_id=report_id, now=actor.now))

@@ -1,0 +1,30 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.realtime.dispatch import Acknowledgement, EventHandler
+from portico.schemas.chat import ChatMessageRequest, ReadMarkRequest
+from portico.services import chat_messages, chat_sending
+from portico.services.actor import Actor
+
+
+async def handle_message_send(db: AsyncSession, actor: Actor, payload: object) -> Acknowledgement:
+    request = ChatMessageRequest.model_validate(payload)
+    # Read now, because a rollback expires the member.
+    sender_id = actor.member.id
+    try:
+        message = await chat_sending.send_message(db, actor=actor, request=request)
+    except chat_sending.DuplicateMessageError:
+        await db.rollback()
+        message = await chat_sending.get_resent_message(db, sender_id=sender_id, request=request)
+    return message.model_dump(mode="json")
+
+
+async def handle_message_read(db: AsyncSession, actor: Actor, payload: object) -> Acknowledgement:
+    request = ReadMarkRequest.model_validate(payload)
+    await chat_messages.mark_messages_read(db, recipient_id=actor.member.id, request=request)
+    return {}
+
+
+CHAT_HANDLERS: dict[str, EventHandler] = {
+    "message:send": handle_message_send,
+    "message:read": handle_message_read,
+}

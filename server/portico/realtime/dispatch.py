@@ -1,0 +1,51 @@
+"""Runs each client event like a request: one transaction, a session check, then an acknowledgement."""
+
+import logging
+from collections.abc import Awaitable, Callable, Mapping
+
+import socketio
+from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.errors import NotFoundError, PorticoError
+from portico.realtime.connections import SERVER_ERROR_CODE
+from portico.services import sessions
+from portico.services.actor import Actor
+from portico.services.runtime import Runtime
+
+# A failure is `{code, message}`.
+Acknowledgement = dict[str, object]
+EventHandler = Callable[[AsyncSession, Actor, object], Awaitable[Acknowledgement]]
+
+logger = logging.getLogger(__name__)
+
+
+def register_event_handlers(
+    socket_server: socketio.AsyncServer, runtime: Runtime, handlers: Mapping[str, EventHandler]
+) -> None:
+    async def dispatch_event(
+        event_name: str, socket_id: str, payload: object = None, *_extra_arguments: object
+    ) -> Acknowledgement:
+        try:
+            session_id = (await socket_server.get_session(socket_id))["session_id"]
+            async with runtime.begin_transaction() as db:
+                actor = await sessions.authenticate_session(
+                    db, session_id=session_id, now=runtime.adapters.clock()
+                )
+                if event_name not in handlers:
+                    raise NotFoundError(f"event name must be one of {', '.join(handlers)}")
+                return await handlers[event_name](db, actor, payload)
+        except PorticoError as error:
+            return {"code": error.code, "message": str(error)}
+        except ValidationError as error:
+            return {"code": "validation_failed", "message": describe_first_error(error)}
+        except Exception:
+            logger.exception("Socket event failed")
+            return {"code": SERVER_ERROR_CODE, "message": "event failed with an internal error"}
+
+    socket_server.on("*", dispatch_event)
+
+
+def describe_first_error(error: ValidationError) -> str:
+    detail = error.errors()[0]
+    return f"{'.'.join(map(str, detail['loc'])) or 'payload'}: {detail['msg']}"

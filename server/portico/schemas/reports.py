@@ -1,0 +1,31 @@
+from typing import Literal
+from uuid import UUID
+
+from portico.models.report import ReportReason
+from portico.schemas.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.fields import Instant
+from portico.schemas.member_summary import MemberSummary
+
+ReportStatus = Literal["open", "resolved"]
+
+
+class ReportRequest(RequestSchema):
+    reason: ReportReason
+
+
+class ReportResponse(ResponseSchema):
+    id: UUID
+    text: str
+    sent_at: Instant
+    reason: ReportReason
+    created_at: Instant
+    resolved_at: Instant | None
+
+
+class DeskReport(ReportResponse):
+    sender: MemberSummary
+    reporter: MemberSummary
+
+
+class DeskReportPage(Page[DeskReport]):
+    pass
