@@ -56,7 +56,7 @@ ITEMS_STYLE: list[Any] = [
 def build_columns(cells: Sequence[Sequence[Flowable]], width_shares: Sequence[float]) -> Table:
     widths = [CONTENT_WIDTH * share for share in width_shares]
     # Without splitInRow, a cell taller than a page raises LayoutError.
-    return Table([cells], widths, style=COLUMNS_STYLE, splitInRow=1)
+    return Table([list(cells)], widths, style=COLUMNS_STYLE, splitInRow=1)
 
 
 def build_panel(content: Sequence[Flowable], trailing: Flowable) -> Table:
@@ -83,7 +83,7 @@ def measure_column(texts: Sequence[str]) -> float:
     return max(MIN_NUMBER_WIDTH, *(stringWidth(text, BODY.fontName, BODY.fontSize) for text in texts))
 
 
-def build_totals_table(rows: Sequence[Sequence[str]], *, bold_row_indexes: Sequence[int]) -> Table:
+def build_totals_table(rows: Sequence[list[str]], *, bold_row_indexes: Sequence[int]) -> Table:
     style = [*BASE_STYLE, ("ALIGN", (1, 0), (1, -1), "RIGHT"), ("TOPPADDING", (0, 0), (-1, -1), 5)]
     for index in bold_row_indexes:
         style.append(("FONTNAME", (0, index), (-1, index), STRONG.fontName))

@@ -20,8 +20,10 @@ BOLD_FONT = TTFont("Inter-Bold", FONT_DIRECTORY / "Inter-Bold.ttf")
 # The PDF viewer supplies these fonts. Each covers the characters that its codec can encode.
 CJK_FONT_NAMES_BY_CODEC = {"shift_jis": "HeiseiKakuGo-W5", "gbk": "STSong-Light", "cp949": "HYGothic-Medium"}
 
-for font in (REGULAR_FONT, BOLD_FONT, *map(UnicodeCIDFont, CJK_FONT_NAMES_BY_CODEC.values())):
-    registerFont(font)
+registerFont(REGULAR_FONT)
+registerFont(BOLD_FONT)
+for cjk_font_name in CJK_FONT_NAMES_BY_CODEC.values():
+    registerFont(UnicodeCIDFont(cjk_font_name))
 
 TEXT_COLOR = HexColor("#0f172a")
 MUTED_COLOR = HexColor("#5b6880")
@@ -38,7 +40,7 @@ TITLE = ParagraphStyle("title", HEADING, textColor=PRIMARY_COLOR, alignment=TA_R
 
 
 def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:
-    """Print `text` literally, with line breaks as spaces. reportlab parses markup and has no font fallback."""
+    """Print `text` literally, as one paragraph. reportlab parses markup and has no font fallback."""
     runs = groupby(unicodedata.normalize("NFC", text), select_font_name)
     markup = "".join(build_markup("".join(characters), font_name) for font_name, characters in runs)
     return Paragraph(markup, style)

@@ -1,11 +1,14 @@
 from decimal import Decimal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from portico.models.payment import PaymentMethod, PaymentStatus
 from portico.schemas.base import RequestSchema, ResponseSchema
-from portico.schemas.fields import Instant, Money, Text
+from portico.schemas.fields import DateInput, Instant, Money, OptionalName, Text
+
+PaymentAmount = Annotated[Decimal, Field(gt=0, max_digits=18, decimal_places=2)]
 
 
 class CardFormResponse(ResponseSchema):
@@ -14,8 +17,16 @@ class CardFormResponse(ResponseSchema):
 
 class CardPaymentRequest(RequestSchema):
     # The balance that the app showed; the request is refused if it has changed.
-    amount: Decimal = Field(gt=0, max_digits=18, decimal_places=2)
+    amount: PaymentAmount
     card_token: Text = Field(repr=False)
+
+
+class ManualPaymentRequest(RequestSchema):
+    amount: PaymentAmount
+    method: Literal["cash", "transfer", "check"]
+    reference: OptionalName = None
+    # Today by default.
+    received_on: DateInput | None = None
 
 
 class PaymentResponse(ResponseSchema):

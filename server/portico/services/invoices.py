@@ -11,7 +11,7 @@ from portico.core.money import ZERO
 from portico.core.pagination import fetch_page
 from portico.models.invoice import IS_OPEN, Invoice
 from portico.models.invoice_line import InvoiceLine
-from portico.models.payment import PaymentStatus
+from portico.models.payment import Payment, PaymentStatus
 from portico.schemas.invoices import BalanceSummary, InvoiceHeader, InvoiceResponse, StatementPage
 from portico.services import payments
 from portico.services.actor import Actor
@@ -86,10 +86,16 @@ async def list_lines(db: AsyncSession, *, invoice_id: UUID) -> Sequence[InvoiceL
 
 
 async def describe_invoice(db: AsyncSession, *, invoice: Invoice) -> InvoiceResponse:
-    invoice_payments = await payments.list_payments(db, invoice_id=invoice.id)
+    lines = await list_lines(db, invoice_id=invoice.id)
+    return build_response(invoice, lines, await payments.list_payments(db, invoice_id=invoice.id))
+
+
+def build_response(
+    invoice: Invoice, lines: Sequence[InvoiceLine], invoice_payments: Sequence[Payment]
+) -> InvoiceResponse:
     return InvoiceResponse(
         **dict(InvoiceHeader.model_validate(invoice)),
-        lines=await list_lines(db, invoice_id=invoice.id),
+        lines=lines,
         payments=invoice_payments,
         has_pending_payment=any(payment.status == PaymentStatus.PENDING for payment in invoice_payments),
     )

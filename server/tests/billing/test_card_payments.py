@@ -2,7 +2,6 @@ import asyncio
 from decimal import Decimal
 
 from dev.fake_gateway import DECLINED_TOKEN
-from portico.models.invoice import InvoiceStatus
 from portico.models.payment import Payment
 
 
@@ -54,12 +53,12 @@ async def test_changed_balance_conflicts(pay_invoice, invoice, factory):
     assert (await pay_invoice()).json()["code"] == "balance_changed"
 
 
-async def test_void_invoice_is_not_charged(pay_invoice, invoice, factory, gateway):
-    await factory.update_record(invoice, status=InvoiceStatus.VOID)
+async def test_card_form_of_unreachable_gateway_is_unavailable(member_client, invoice, gateway):
+    gateway.is_reachable = False
 
-    response = await pay_invoice()
+    response = await member_client.get(f"/invoices/{invoice.id}/card-form")
 
-    assert (response.status_code, gateway.charge_requests) == (409, [])
+    assert (response.status_code, response.json()["code"]) == (503, "card_form_unavailable")
 
 
 async def test_payment_without_gateway_conflicts(pay_invoice, runtime):

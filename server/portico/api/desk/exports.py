@@ -1,3 +1,33 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter()
+from fastapi import APIRouter, Depends, Query
+
+from portico.api.dependencies import CurrentActor, Database
+from portico.api.downloads import CsvResponse, build_download_headers
+from portico.schemas.fields import DateInput
+from portico.services import exports
+from portico.services.exports import ExportPeriod
+
+router = APIRouter(prefix="/exports", default_response_class=CsvResponse)
+
+
+async def get_period(
+    start: Annotated[DateInput, Query(alias="periodStart")],
+    end: Annotated[DateInput, Query(alias="periodEnd")],
+) -> ExportPeriod:
+    return ExportPeriod(start, end)
+
+
+Period = Annotated[ExportPeriod, Depends(get_period)]
+
+
+@router.get("/invoices")
+async def export_invoices(period: Period, db: Database, actor: CurrentActor) -> CsvResponse:
+    content = await exports.export_invoices(db, center=actor.center, period=period)
+    return CsvResponse(content, headers=build_download_headers(f"invoices_{period.start}_{period.end}.csv"))
+
+
+@router.get("/payments")
+async def export_payments(period: Period, db: Database, actor: CurrentActor) -> CsvResponse:
+    content = await exports.export_payments(db, center=actor.center, period=period)
+    return CsvResponse(content, headers=build_download_headers(f"payments_{period.start}_{period.end}.csv"))

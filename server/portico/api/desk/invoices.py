@@ -1,3 +1,72 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, Query
+
+from portico.api.dependencies import CurrentActor, Cursor, Database, SearchQuery
+from portico.api.idempotency import Idempotency
+from portico.api.invoices import InvoiceId
+from portico.api.payments import PaymentId
+from portico.schemas.desk_invoices import (
+    DeskInvoicePage,
+    DeskInvoiceResponse,
+    InvoiceFilter,
+    VoidInvoiceRequest,
+)
+from portico.schemas.invoices import InvoiceHeader
+from portico.schemas.payments import ManualPaymentRequest, PaymentResponse
+from portico.services import desk_invoices, manual_payments, voiding
+
+router = APIRouter(prefix="/invoices")
+
+
+@router.get("")
+async def list_desk_invoices(
+    db: Database,
+    status: InvoiceFilter | None = None,
+    member_id: Annotated[UUID | None, Query(alias="memberId")] = None,
+    query: SearchQuery = "",
+    cursor: Cursor = None,
+) -> DeskInvoicePage:
+    return await desk_invoices.list_invoices(
+        db, status=status, member_id=member_id, query=query, cursor=cursor
+    )
+
+
+@router.get("/{invoiceId}")
+async def get_desk_invoice(invoice_id: InvoiceId, db: Database) -> DeskInvoiceResponse:
+    return await desk_invoices.get_invoice(db, invoice_id=invoice_id)
+
+
+@router.post("/{invoiceId}/void", status_code=200)
+async def void_invoice(
+    invoice_id: InvoiceId,
+    body: VoidInvoiceRequest,
+    db: Database,
+    actor: CurrentActor,
+    idempotency: Idempotency,
+) -> InvoiceHeader:
+    invoice = await voiding.void_invoice(db, invoice_id=invoice_id, reason=body.reason, now=actor.now)
+    return idempotency.store_response(InvoiceHeader.model_validate(invoice))
+
+
+@router.post("/{invoiceId}/payments", status_code=201)
+async def record_payment(
+    invoice_id: InvoiceId,
+    body: ManualPaymentRequest,
+    db: Database,
+    actor: CurrentActor,
+    idempotency: Idempotency,
+) -> PaymentResponse:
+    payment = await manual_payments.record_payment(db, actor=actor, invoice_id=invoice_id, request=body)
+    return idempotency.store_response(PaymentResponse.model_validate(payment))
+
+
+@router.post("/{invoiceId}/payments/{paymentId}/reverse", status_code=200)
+async def reverse_payment(
+    invoice_id: InvoiceId, payment_id: PaymentId, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> PaymentResponse:
+    payment = await manual_payments.reverse_payment(
+        db, actor=actor, invoice_id=invoice_id, payment_id=payment_id
+    )
+    return idempotency.store_response(PaymentResponse.model_validate(payment))

@@ -1,0 +1,18 @@
+import csv
+import re
+from collections.abc import Iterable
+from io import StringIO
+
+# Where the list separator is a semicolon, a spreadsheet also starts a cell after one or after a line break.
+FORMULA_START_PATTERN = re.compile(r"(^|[;\t\r\n])(?= *\"*[=+\-@])")
+
+
+def encode_rows(rows: Iterable[Iterable[object]]) -> bytes:
+    output = StringIO()
+    csv.writer(output).writerows(map(escape_formula, row) for row in rows)
+    return output.getvalue().encode()
+
+
+def escape_formula(value: object) -> object:
+    """An apostrophe makes a spreadsheet read text as text. Numbers keep their minus sign."""
+    return FORMULA_START_PATTERN.sub(r"\1'", value) if isinstance(value, str) else value

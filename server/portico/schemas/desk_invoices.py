@@ -1,0 +1,28 @@
+from typing import Literal
+from uuid import UUID
+
+from portico.schemas.base import Page, RequestSchema
+from portico.schemas.fields import Name
+from portico.schemas.invoices import InvoiceResponse, InvoiceSummary
+from portico.schemas.member_summary import MemberSummary
+
+InvoiceFilter = Literal["unpaid", "overdue", "paid", "void", "overpaid"]
+
+
+class VoidInvoiceRequest(RequestSchema):
+    reason: Name
+
+
+class DeskInvoiceSummary(InvoiceSummary):
+    member: MemberSummary
+    is_overpaid: bool
+
+
+class DeskInvoicePage(Page[DeskInvoiceSummary]):
+    pass
+
+
+class DeskInvoiceResponse(InvoiceResponse):
+    member: MemberSummary
+    is_voidable: bool
+    reversible_payment_ids: list[UUID]

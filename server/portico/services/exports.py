@@ -1,0 +1,115 @@
+"""Builds the accountant's CSV files. A column's label is its header."""
+
+import codecs
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import SQLColumnExpression, Text, case, func, literal, select, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.dates import get_day_bounds
+from portico.core.money import ZERO
+from portico.core.pagination import AnyRow, AnySelect
+from portico.documents.csv_rows import encode_rows
+from portico.models.center import Center
+from portico.models.invoice import IS_OPEN, Invoice
+from portico.models.member import Member
+from portico.models.payment import Payment, PaymentStatus
+from portico.services.invoicing import InvalidPeriodError
+
+# Other requests run between batches, so this bounds how long an export holds the event loop.
+BATCH_ROW_COUNT = 200
+
+
+@dataclass(frozen=True)
+class ExportPeriod:
+    """Both dates are included."""
+
+    start: date
+    end: date
+
+    def __post_init__(self) -> None:
+        if self.end < self.start:
+            raise InvalidPeriodError(f"periodEnd={self.end} is before periodStart={self.start}")
+
+
+async def export_invoices(db: AsyncSession, *, center: Center, period: ExportPeriod) -> bytes:
+    statement = (
+        select(
+            Invoice.number.label("Invoice"),
+            Invoice.issued_at.label("Issue date"),
+            Invoice.due_date.label("Due date"),
+            Invoice.bill_to_name.label("Member"),
+            Invoice.bill_to_company.label("Company"),
+            Invoice.period_start.label("Period start"),
+            Invoice.period_end.label("Period end"),
+            Invoice.status.label("Status"),
+            Invoice.currency.label("Currency"),
+            Invoice.subtotal.label("Subtotal"),
+            func.trim_scale(Invoice.tax_percent).cast(Text).label("Tax percent"),
+            Invoice.tax.label("Tax"),
+            Invoice.total.label("Total"),
+            Invoice.paid_amount.label("Paid"),
+            case((IS_OPEN, Invoice.total - Invoice.paid_amount), else_=ZERO).label("Balance"),
+            Invoice.void_reason.label("Void reason"),
+        )
+        .where(Invoice.issued_at.between(period.start, period.end))
+        .order_by(Invoice.issued_at, Invoice.sequence)
+    )
+    return await build_csv(db, statement, center)
+
+
+async def export_payments(db: AsyncSession, *, center: Center, period: ExportPeriod) -> bytes:
+    """A reversal is a negative row on its own date, so it does not change an earlier period."""
+    start, _ = get_day_bounds(period.start, center.zone)
+    _, end = get_day_bounds(period.end, center.zone)
+    entries = union_all(
+        select_entries("payment", Payment.settled_at, Payment.amount, Payment.recorded_by),
+        select_entries("reversal", Payment.reversed_at, -Payment.amount, Payment.reversed_by),
+    ).subquery()
+    statement = (
+        select(entries)
+        .where(entries.c.Date >= start, entries.c.Date < end)
+        .order_by(entries.c.Date, entries.c.Type)
+    )
+    return await build_csv(db, statement, center)
+
+
+def select_entries(
+    entry_type: str,
+    instant: SQLColumnExpression[datetime | None],
+    amount: SQLColumnExpression[Decimal],
+    staff_id: SQLColumnExpression[UUID | None],
+) -> AnySelect:
+    return (
+        select(
+            instant.label("Date"),
+            literal(entry_type).label("Type"),
+            Invoice.number.label("Invoice"),
+            Invoice.bill_to_name.label("Member"),
+            Invoice.bill_to_company.label("Company"),
+            Payment.method.label("Method"),
+            Payment.provider_payment_id.label("Reference"),
+            Payment.currency.label("Currency"),
+            amount.label("Amount"),
+            Member.name.label("Recorded by"),
+        )
+        .join_from(Payment, Invoice)
+        .outerjoin(Member, Member.id == staff_id)
+        .where(Payment.status == PaymentStatus.SUCCEEDED)
+    )
+
+
+async def build_csv(db: AsyncSession, statement: AnySelect, center: Center) -> bytes:
+    result = await db.stream(statement.execution_options(yield_per=BATCH_ROW_COUNT))
+    # Excel reads UTF-8 only after a byte-order mark.
+    chunks = [codecs.BOM_UTF8, encode_rows([result.keys()])]
+    async for rows in result.partitions():
+        chunks.append(encode_rows(convert_instants_to_dates(row, center) for row in rows))
+    return b"".join(chunks)
+
+
+def convert_instants_to_dates(row: AnyRow, center: Center) -> list[object]:
+    return [center.get_date(value) if isinstance(value, datetime) else value for value in row]

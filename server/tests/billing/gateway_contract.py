@@ -1,0 +1,90 @@
+"""The behavior that Portico relies on from a PaymentGateway. See docs/payment-adapter.md."""
+
+import asyncio
+from dataclasses import replace
+from decimal import Decimal
+from uuid import uuid4
+
+from portico.adapters.payment_gateway import CHARGE_TIMEOUT_SECONDS, CardFormRequest, ChargeRequest
+
+AMOUNT = Decimal("150.80")
+POLL_INTERVAL_SECONDS = 1
+
+
+async def wait_until_settled(gateway, request):
+    async with asyncio.timeout(CHARGE_TIMEOUT_SECONDS):
+        charge = await gateway.create_charge(request)
+        while charge.status == "pending":
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+            charge = await gateway.get_charge(request.payment_id)
+    return charge
+
+
+class PaymentGatewayContract:
+    """A subclass provides the fixtures `gateway`, `approved_token` and `declined_token`."""
+
+    currency = "USD"
+
+    def build_request(self, card_token):
+        return ChargeRequest(
+            invoice_id=uuid4(),
+            payment_id=uuid4(),
+            amount=AMOUNT,
+            currency=self.currency,
+            card_token=card_token,
+        )
+
+    async def test_card_form_uses_message_protocol(self, gateway):
+        html = await gateway.render_card_form(CardFormRequest(AMOUNT, self.currency, "Ana Díaz"))
+
+        assert "submitCard" in html
+        assert "ReactNativeWebView.postMessage" in html
+
+    async def test_card_form_escapes_cardholder_name(self, gateway):
+        name = '"></script><b>Ana'
+
+        assert name not in await gateway.render_card_form(CardFormRequest(AMOUNT, self.currency, name))
+
+    async def test_approved_charge_has_provider_id(self, gateway, approved_token):
+        charge = await wait_until_settled(gateway, self.build_request(approved_token))
+
+        assert (charge.status, charge.failure_reason) == ("succeeded", None)
+        assert charge.provider_payment_id
+
+    async def test_decline_is_returned_with_reason(self, gateway, declined_token):
+        charge = await wait_until_settled(gateway, self.build_request(declined_token))
+
+        assert charge.status == "failed"
+        assert charge.failure_reason
+        assert declined_token not in charge.failure_reason
+
+    async def test_repeated_payment_id_charges_once(self, gateway, approved_token):
+        request = self.build_request(approved_token)
+        first_charge = await wait_until_settled(gateway, request)
+
+        assert await wait_until_settled(gateway, request) == first_charge
+
+    async def test_new_payment_id_retries_declined_invoice(self, gateway, approved_token, declined_token):
+        request = self.build_request(declined_token)
+        await wait_until_settled(gateway, request)
+
+        charge = await wait_until_settled(
+            gateway, replace(request, payment_id=uuid4(), card_token=approved_token)
+        )
+
+        assert charge.status == "succeeded"
+
+    async def test_approved_charge_is_found_by_payment_id(self, gateway, approved_token):
+        request = self.build_request(approved_token)
+        charge = await wait_until_settled(gateway, request)
+
+        assert await gateway.get_charge(request.payment_id) == charge
+
+    async def test_declined_charge_is_found_by_payment_id(self, gateway, declined_token):
+        request = self.build_request(declined_token)
+        charge = await wait_until_settled(gateway, request)
+
+        assert await gateway.get_charge(request.payment_id) == charge
+
+    async def test_unknown_payment_id_has_no_charge(self, gateway):
+        assert await gateway.get_charge(uuid4()) is None

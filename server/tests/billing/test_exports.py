@@ -1,0 +1,125 @@
+import codecs
+import csv
+from io import StringIO
+
+import pytest
+
+from dev.fake_gateway import DECLINED_TOKEN
+from portico.documents.csv_rows import escape_formula
+
+JANUARY = {"periodStart": "2027-01-01", "periodEnd": "2027-01-31"}
+
+
+@pytest.fixture
+def export_rows(staff_client):
+    async def export_rows(resource, **period):
+        response = await staff_client.get(f"/desk/exports/{resource}", params=JANUARY | period)
+        return list(csv.DictReader(StringIO(response.raise_for_status().content.decode("utf-8-sig"))))
+
+    return export_rows
+
+
+async def test_invoice_row_has_dates_and_amounts(record_payment, export_rows):
+    await record_payment("50")
+
+    assert await export_rows("invoices") == [
+        {
+            "Invoice": "INV-00001",
+            "Issue date": "2027-01-20",
+            "Due date": "2027-02-03",
+            "Member": "Ana Díaz",
+            "Company": "Northlight",
+            "Period start": "2027-01-01",
+            "Period end": "2027-01-31",
+            "Status": "unpaid",
+            "Currency": "USD",
+            "Subtotal": "130.00",
+            "Tax percent": "16",
+            "Tax": "20.80",
+            "Total": "150.80",
+            "Paid": "50.00",
+            "Balance": "100.80",
+            "Void reason": "",
+        }
+    ]
+
+
+async def test_void_invoice_is_listed_without_balance(void_invoice, export_rows):
+    await void_invoice("Wrong period")
+
+    [row] = await export_rows("invoices")
+
+    assert (row["Status"], row["Balance"], row["Void reason"]) == ("void", "0.00", "Wrong period")
+
+
+async def test_payment_row_has_method_and_staff_name(record_payment, export_rows):
+    await record_payment("50", method="check", reference="1042")
+
+    assert await export_rows("payments") == [
+        {
+            "Date": "2027-01-20",
+            "Type": "payment",
+            "Invoice": "INV-00001",
+            "Member": "Ana Díaz",
+            "Company": "Northlight",
+            "Method": "check",
+            "Reference": "1042",
+            "Currency": "USD",
+            "Amount": "50.00",
+            "Recorded by": "Rosa Marín",
+        }
+    ]
+
+
+async def test_reversal_is_negative_row_on_its_own_date(record_payment, reverse_payment, export_rows, clock):
+    payment = (await record_payment("50")).json()
+    clock.advance_time(days=1)
+    await reverse_payment(payment)
+
+    rows = await export_rows("payments")
+
+    assert [(row["Date"], row["Amount"]) for row in rows] == [
+        ("2027-01-20", "50.00"),
+        ("2027-01-21", "-50.00"),
+    ]
+
+
+async def test_declined_payment_is_omitted(pay_invoice, export_rows):
+    await pay_invoice(DECLINED_TOKEN)
+
+    assert await export_rows("payments") == []
+
+
+@pytest.mark.parametrize("resource", ["invoices", "payments"])
+@pytest.mark.parametrize(("day", "expected_count"), [("2027-01-19", 0), ("2027-01-20", 1), ("2027-01-21", 0)])
+async def test_period_covers_center_days(record_payment, export_rows, clock, resource, day, expected_count):
+    clock.set_time("2027-01-21T04:59:59Z")
+    await record_payment()
+
+    assert len(await export_rows(resource, periodStart=day, periodEnd=day)) == expected_count
+
+
+async def test_names_open_in_excel_as_text(staff_client, factory):
+    await factory.create_invoice(await factory.create_member(name="=SUM(A1)", company="Muñoz, Inc."))
+
+    response = await staff_client.get("/desk/exports/invoices", params=JANUARY)
+
+    assert response.content.startswith(codecs.BOM_UTF8)
+    assert ',\'=SUM(A1),"Muñoz, Inc.",' in response.text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [("+1", "'+1"), ("-1", "'-1"), ("@A1", "'@A1"), ("Ana;=A1", "Ana;'=A1"), ("Jean-Luc", "Jean-Luc")],
+)
+def test_formula_start_is_escaped(text, expected_text):
+    assert escape_formula(text) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("period_end", "expected_code"), [("2026-12-31", "invalid_period"), ("9999-12-31", "validation_failed")]
+)
+async def test_invalid_period_is_refused(staff_client, period_end, expected_code):
+    response = await staff_client.get("/desk/exports/payments", params=JANUARY | {"periodEnd": period_end})
+
+    assert (response.status_code, response.json()["code"]) == (422, expected_code)

@@ -1,0 +1,37 @@
+import asyncio
+from datetime import date
+
+import pytest
+
+from portico.models.invoice import InvoiceStatus
+from portico.services.overdue import mark_overdue_invoices
+
+
+@pytest.mark.parametrize(
+    ("status", "instant", "expected_status"),
+    [
+        (InvoiceStatus.UNPAID, "2027-02-01T04:59:59Z", "unpaid"),
+        (InvoiceStatus.UNPAID, "2027-02-01T05:00:00Z", "overdue"),
+        (InvoiceStatus.PAID, "2027-02-01T05:00:00Z", "paid"),
+        (InvoiceStatus.VOID, "2027-02-01T05:00:00Z", "void"),
+    ],
+)
+async def test_only_unpaid_invoice_turns_overdue_at_center_midnight(
+    invoice, fetch_invoice, factory, runtime, clock, status, instant, expected_status
+):
+    await factory.update_record(invoice, due_date=date(2027, 1, 31), status=status)
+    clock.set_time(instant)
+
+    await mark_overdue_invoices(runtime)
+
+    assert (await fetch_invoice())["status"] == expected_status
+
+
+async def test_concurrent_and_repeated_runs_send_one_reminder(invoice, runtime, clock, email_sender):
+    clock.advance_time(days=15)
+
+    await asyncio.gather(mark_overdue_invoices(runtime), mark_overdue_invoices(runtime))
+    await mark_overdue_invoices(runtime)
+
+    await runtime.tasks.wait_until_idle()
+    assert [email.subject for email in email_sender.emails] == ["Invoice INV-00001 was due on Feb 3, 2027"]
