@@ -4,6 +4,7 @@ from uuid import uuid4
 from dev.demo.context import BUSY_MEMBER_EMAIL, STAFF_EMAIL, DemoContext
 from portico.models.report import ReportReason
 from portico.schemas.chat import ChatMessageRequest, ChatMessageResponse, ReadMarkRequest
+from portico.schemas.fields import response_time_zone
 from portico.services import chat_messages, chat_sending, reports
 
 ANA = BUSY_MEMBER_EMAIL
@@ -30,6 +31,8 @@ REPORTED_MESSAGE = (190, QUINN, GRACE, "LAST CHANCE: 50% off podcast ads! Forwar
 
 
 async def seed_chats(context: DemoContext) -> None:
+    # Sending serializes the message for its socket event.
+    response_time_zone.set(context.center.zone)
     for row in READ_MESSAGES:
         message = await create_message(context, *row)
         read_mark = ReadMarkRequest(sender_id=message.sender_id, sequence=message.sequence)
