@@ -1,6 +1,7 @@
 import FakeCardFormView from './FakeCardFormView';
 import { fakeDocumentPicker, fakePhotoPicker } from './fakeFilePickers';
 import { fakeFileSharing } from './fakeFileSharing';
+import { fakePush } from './fakePush';
 import { fakeTokenStore } from './fakeTokenStore';
 
 /** Stand-ins for the device services that a browser lacks. */
@@ -9,5 +10,6 @@ export const browserServices = {
   fileSharing: fakeFileSharing,
   photoPicker: fakePhotoPicker,
   documentPicker: fakeDocumentPicker,
+  push: fakePush,
   CardFormView: FakeCardFormView,
 };

@@ -1,7 +1,7 @@
 from collections import defaultdict, deque
 from collections.abc import Sequence
 
-from portico.adapters.push import PushTicket
+from portico.adapters.push import PushStatus, PushTicket
 
 RETAINED_PUSH_COUNT = 20
 
@@ -21,6 +21,9 @@ class ConsolePushSender:
             self._pushes[token].append({"title": title, "body": body, "deepLink": deep_link})
         print(f"\nPush that opens {deep_link}: {title}\n{body}\n", flush=True)
         return [PushTicket(token, "accepted") for token in tokens]
+
+    async def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushStatus]:
+        return dict.fromkeys(ticket_ids, "accepted")
 
     async def list_pushes(self, token: str) -> list[Push]:
         return list(self._pushes.get(token, ()))

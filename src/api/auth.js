@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useDeviceServices } from '../contexts/deviceServices';
-import { endSession, startSession } from '../stores/sessionStore';
+import { endSession, startSession, useSessionStore } from '../stores/sessionStore';
 import { sendRequest } from './client';
 import { useApiMutation } from './requestHooks';
 
@@ -44,10 +44,39 @@ export function useGoogleSignIn() {
   });
 }
 
-/** Ends the session on this phone even if the server is unreachable. */
+/** Returns a function that ends the session on this phone and removes its pushes from the tray. */
+export function useEndSession() {
+  const { push } = useDeviceServices();
+  return () => {
+    endSession();
+    push.dismissPushes();
+  };
+}
+
+/** Returns a function that signs out at once, without waiting for the server. */
 export function useSignOut() {
-  return useApiMutation({
-    buildRequest: () => ({ method: 'DELETE', url: '/auth/session' }),
-    onSettled: endSession,
-  });
+  const endLocalSession = useEndSession();
+  return () => {
+    revokeSession(useSessionStore.getState().token);
+    endLocalSession();
+  };
+}
+
+/** If the server is unreachable, tries again when the connection returns while the app is running. */
+async function revokeSession(token) {
+  const headers = { Authorization: `Bearer ${token}` };
+  try {
+    await sendRequest({ method: 'DELETE', url: '/auth/session', headers, validateStatus: isSessionRevoked });
+  } catch {
+    const unsubscribe = onlineManager.subscribe(isOnline => {
+      if (!isOnline) return;
+      unsubscribe();
+      revokeSession(token);
+    });
+  }
+}
+
+// As an error, a 401 for this token would end the session that is current by then.
+function isSessionRevoked(status) {
+  return status === 204 || status === 401;
 }

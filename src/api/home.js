@@ -29,3 +29,8 @@ export function useCenter() {
 export function useCurrentMember() {
   return useApiQuery({ ...HOME_QUERY, select: home => home.member }).data;
 }
+
+/** @param {Partial<HomeResponse>} changes */
+export function updateCachedHome(queryClient, changes) {
+  queryClient.setQueryData(HOME_KEY, home => home && { ...home, ...changes });
+}

@@ -2,6 +2,7 @@ import CardFormView from './CardFormView';
 import { documentPicker } from './documentPicker';
 import { fileSharing } from './fileSharing';
 import { photoPicker } from './photoPicker';
+import { push } from './push';
 import { tokenStore } from './tokenStore';
 
 /** The device services that work in both a release build and Expo Go. */
@@ -10,5 +11,6 @@ export const phoneServices = {
   fileSharing,
   photoPicker,
   documentPicker,
+  push,
   CardFormView,
 };

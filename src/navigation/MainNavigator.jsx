@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCurrentMember } from '../api/home';
+import PushListener from '../listeners/PushListener';
 import StartupScreen from '../screens/home/StartupScreen';
 import { useTheme } from '../theme';
 import { buildStackOptions } from '../theme/libraryThemes';
@@ -17,7 +18,7 @@ export default function MainNavigator() {
     route => !route.staffOnly || member.role === 'staff',
   );
   return (
-    <Stack.Navigator screenOptions={buildStackOptions(theme)}>
+    <><Stack.Navigator screenOptions={buildStackOptions(theme)}>
       <Stack.Screen
         name="Tabs"
         component={TabNavigator}
@@ -31,6 +32,6 @@ export default function MainNavigator() {
           options={{ title }}
         />
       ))}
-    </Stack.Navigator>
+    </Stack.Navigator><PushListener /></>
   );
 }

@@ -1,5 +1,31 @@
+from datetime import timedelta
+
 from dev.demo.context import DemoContext
+from portico.models.member import Member
+from portico.schemas.guests import GuestRequest
+from portico.services import guests
+
+# Each row is a name, a day offset from today and a time.
+BUSY_MEMBER_GUESTS = (("Dana Whitfield", -6, "11:00"), ("Marcus Webb", 0, "14:30"), ("Priya Raman", 2, "10:00"))
+OTHER_GUESTS = (("Helen Park", 0, "09:00"), ("Omar Haddad", 0, "10:15"), ("Greta Lindqvist", 0, "16:00"))
+CHECKED_IN_GUEST_NAMES = ("Dana Whitfield", "Helen Park")
 
 
 async def seed_guests(context: DemoContext) -> None:
-    """The demo center has no guests."""
+    for visit in BUSY_MEMBER_GUESTS:
+        await create_guest(context, context.busy_member, *visit)
+    for host, visit in zip(context.other_members, OTHER_GUESTS, strict=False):
+        await create_guest(context, host, *visit)
+
+
+async def create_guest(context: DemoContext, host: Member, name: str, day_offset: int, wall_time: str) -> None:
+    expected_at = context.get_instant(context.today + timedelta(days=day_offset), wall_time)
+    guest = await guests.announce_guest(
+        context.db,
+        actor=context.build_actor(host, expected_at - timedelta(days=3)),
+        request=GuestRequest(name=name, expected_at=expected_at),
+    )
+    arrived_at = expected_at - timedelta(minutes=4)
+    if name in CHECKED_IN_GUEST_NAMES and arrived_at <= context.now:
+        receptionist = context.build_actor(context.staff_member, arrived_at)
+        await guests.check_in_guest(context.db, actor=receptionist, guest_id=guest.id)

@@ -12,10 +12,19 @@ SEND_TIMEOUT_SECONDS = 30
 
 
 @dataclass(frozen=True)
+class Attachment:
+    """A PDF file."""
+
+    file_name: str
+    content: bytes
+
+
+@dataclass(frozen=True)
 class Email:
     recipient: str
     subject: str
     body: str
+    attachment: Attachment | None = None
 
 
 class EmailDeliveryError(Exception):
@@ -59,4 +68,8 @@ def build_message(email: Email, *, sender: str) -> EmailMessage:
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].partition("@")[2])
     message.set_content(email.body)
+    if attachment := email.attachment:
+        message.add_attachment(
+            attachment.content, maintype="application", subtype="pdf", filename=attachment.file_name
+        )
     return message

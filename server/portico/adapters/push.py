@@ -2,6 +2,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Literal, Protocol
 
+PushStatus = Literal["accepted", "unregistered", "retryable", "rejected"]
+
 
 class PushDeliveryError(Exception):
     """The push service was unreachable or refused the whole request."""
@@ -9,10 +11,10 @@ class PushDeliveryError(Exception):
 
 @dataclass(frozen=True)
 class PushTicket:
-    """The push service's answer for one token."""
+    """The push service's answer for one token. With a `ticket_id`, the final status comes in a receipt."""
 
     token: str
-    status: Literal["accepted", "unregistered", "retryable", "rejected"]
+    status: PushStatus
     ticket_id: str | None = None
 
 
@@ -21,3 +23,6 @@ class PushSender(Protocol):
         self, tokens: Sequence[str], title: str, body: str, deep_link: str | None = None
     ) -> list[PushTicket]:
         """Return one ticket per token. Raises PushDeliveryError."""
+
+    async def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushStatus]:
+        """Return the status of each ticket whose receipt is ready. Raises PushDeliveryError."""

@@ -1,3 +1,33 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, Path
+
+from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.api.idempotency import Idempotency
+from portico.schemas.guests import GuestPage, GuestPeriod, GuestRequest, GuestResponse
+from portico.services import guests
+
+router = APIRouter(prefix="/guests", tags=["Guests"])
+
+GuestId = Annotated[UUID, Path(alias="guestId")]
+
+
+@router.get("")
+async def list_guests(
+    db: Database, actor: CurrentActor, period: GuestPeriod = "upcoming", cursor: Cursor = None
+) -> GuestPage:
+    return await guests.list_own_guests(db, actor=actor, period=period, cursor=cursor)
+
+
+@router.post("", status_code=201)
+async def announce_guest(
+    body: GuestRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> GuestResponse:
+    guest = await guests.announce_guest(db, actor=actor, request=body)
+    return idempotency.store_response(GuestResponse.model_validate(guest))
+
+
+@router.post("/{guestId}/cancel")
+async def cancel_guest(guest_id: GuestId, db: Database, actor: CurrentActor) -> GuestResponse:
+    return GuestResponse.model_validate(await guests.cancel_guest(db, actor=actor, guest_id=guest_id))

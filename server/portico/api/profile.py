@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from portico.api.dependencies import CurrentActor, Database
+from portico.api.photos import MAX_PHOTO_BYTES, PhotoUpload
 from portico.schemas.profile import ProfileResponse, ProfileUpdate
 from portico.services import profile
 
@@ -15,4 +16,16 @@ async def get_profile(actor: CurrentActor) -> ProfileResponse:
 @router.patch("")
 async def update_profile(body: ProfileUpdate, db: Database, actor: CurrentActor) -> ProfileResponse:
     profile.update_profile(db, member=actor.member, update=body)
+    return ProfileResponse.model_validate(actor.member)
+
+
+@router.put("/photo", max_body_size=MAX_PHOTO_BYTES)
+async def set_profile_photo(file: PhotoUpload, db: Database, actor: CurrentActor) -> ProfileResponse:
+    await profile.replace_photo(db, member=actor.member, content=file)
+    return ProfileResponse.model_validate(actor.member)
+
+
+@router.delete("/photo")
+async def remove_profile_photo(db: Database, actor: CurrentActor) -> ProfileResponse:
+    await profile.replace_photo(db, member=actor.member, content=None)
     return ProfileResponse.model_validate(actor.member)

@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Base, Record
@@ -10,13 +11,15 @@ from portico.models.base import Base, Record
 
 class Medium(StrEnum):
     PUSH = "push"
+    # A push that the service has accepted, and whose receipts have yet to be checked.
+    PUSH_RECEIPT = "push_receipt"
     EMAIL = "email"
 
 
 class Notification(Record):
     """An outbox row: written in the transaction of its event and deleted once delivered.
 
-    A push row with an `email_body` becomes an e-mail row if its member has no push token.
+    A push row with an `email_body` becomes an e-mail row if it can reach none of the member's phones.
     """
 
     __tablename__ = "notifications"
@@ -27,6 +30,9 @@ class Notification(Record):
     push_title: Mapped[str | None]
     push_body: Mapped[str | None]
     deep_link: Mapped[str | None]
+    tokens_by_ticket_id: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
+    # Overrides the member's address, for the last invoices of a deleted account.
+    email_address: Mapped[str | None]
     email_subject: Mapped[str | None]
     email_body: Mapped[str | None]
     # The invoice whose PDF is rendered and attached at delivery.

@@ -8,6 +8,8 @@ class DeskSummary(ResponseSchema):
     oldest_waiting_mail_at: Instant | None
     call_count: int
     unread_call_count: int
+    guest_count: int
+    expected_guest_count: int
     booking_count: int
     next_booking: BookingResponse | None
     overdue_invoice_count: int

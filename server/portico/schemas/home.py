@@ -14,5 +14,9 @@ class HomeResponse(BalanceSummary):
     next_booking: BookingResponse | None
     unread_phone_message_count: int
     unread_mail_notice_count: int
+    unread_chat_message_count: int
+    expected_guest_count: int
+    # The token that this session has registered.
+    push_token: str | None
     month: Month
     top_services: list[ServiceUsage]

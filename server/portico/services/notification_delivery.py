@@ -1,81 +1,98 @@
-"""Delivers the outbox at least once. No transaction is open while a message is being sent."""
+"""Sends outbox rows. Each medium has its own consumer, so an outage of one never delays another."""
 
-import logging
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
 from datetime import timedelta
+from functools import partial
 
-from sqlalchemy import delete, func, select
-
-from portico.adapters.email import Email, EmailDeliveryError
-from portico.adapters.push import PushDeliveryError
-from portico.models.member import Member
-from portico.models.notification import Notification, PushToken
-from portico.models.session import MemberSession
+from portico.adapters.email import Attachment, Email
+from portico.adapters.push import PushStatus, PushTicket
+from portico.models.notification import Medium
+from portico.services import invoice_documents, outbox, push_tokens
+from portico.services.outbox import Consumer, Delivery, DeliveryHandler, Outcome, Requeue
 from portico.services.runtime import Runtime
 
-# Longer than the send timeout, so that no second worker claims a row that is being sent.
-FIRST_RETRY_DELAY_SECONDS = 60
-MAX_RETRY_DELAY_SECONDS = 900
-
-logger = logging.getLogger(__name__)
-
-
-@dataclass(frozen=True)
-class Delivery:
-    notification: Notification
-    email_address: str
-    push_tokens: Sequence[str] | None
+RECEIPT_DELAY = timedelta(minutes=15)
+# Each push is its own request, because one token of another project fails a whole request.
+PUSH_BATCH_SIZE = 10
+RECEIPT_BATCH_SIZE = 300
+# Some mail providers refuse a fourth concurrent connection.
+EMAIL_BATCH_SIZE = 3
 
 
 async def deliver_due_notifications(runtime: Runtime) -> None:
-    while delivery := await claim_delivery(runtime):
-        try:
-            await send_notification(runtime, delivery)
-        except (EmailDeliveryError, PushDeliveryError) as error:
-            logger.warning("notification_id=%s was not delivered: %s", delivery.notification.id, error)
-            continue
+    """Start every consumer in the background."""
+    for consumer in CONSUMERS.values():
+        runtime.tasks.start_task(consumer.drain_queue(runtime))
+
+
+async def deliver_batch(runtime: Runtime, deliveries: Sequence[Delivery], handler: DeliveryHandler) -> None:
+    for medium in await outbox.process_batch(runtime, deliveries, handler):
+        runtime.tasks.start_task(CONSUMERS[medium].drain_queue(runtime))
+
+
+async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
+    await deliver_batch(runtime, deliveries, partial(send_email, runtime))
+
+
+async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
+    attachment = None
+    if invoice_id := delivery.attached_invoice_id:
+        attachment = Attachment(*await invoice_documents.render_invoice_attachment(runtime, invoice_id))
+    await runtime.adapters.email_sender.send(
+        Email(delivery.email_address, delivery.email_subject, delivery.email_body, attachment)
+    )
+    return "finished"
+
+
+async def send_pushes(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
+    await deliver_batch(runtime, deliveries, partial(send_push, runtime))
+
+
+async def send_push(runtime: Runtime, delivery: Delivery) -> Outcome:
+    if not delivery.push_tokens:
+        return choose_fallback(delivery)
+    tickets = await runtime.adapters.push_sender.send(
+        delivery.push_tokens, delivery.push_title, delivery.push_body, delivery.deep_link
+    )
+    return await resolve_tickets(runtime, delivery, tickets, retry_outcome="retry")
+
+
+async def check_receipts(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
+    ticket_ids = [ticket_id for delivery in deliveries for ticket_id in delivery.tokens_by_ticket_id]
+    statuses = await runtime.adapters.push_sender.fetch_receipts(ticket_ids)
+    await deliver_batch(runtime, deliveries, partial(check_receipt, runtime, statuses))
+
+
+async def check_receipt(runtime: Runtime, statuses: Mapping[str, PushStatus], delivery: Delivery) -> Outcome:
+    # Without a receipt, the ticket's status stands.
+    tickets = [
+        PushTicket(token, statuses.get(ticket_id, "accepted"))
+        for ticket_id, token in delivery.tokens_by_ticket_id.items()
+    ]
+    return await resolve_tickets(runtime, delivery, tickets, retry_outcome=Requeue(Medium.PUSH))
+
+
+async def resolve_tickets(
+    runtime: Runtime, delivery: Delivery, tickets: Sequence[PushTicket], *, retry_outcome: Outcome
+) -> Outcome:
+    """Delete the unregistered tokens. A push that reaches one of the member's phones is delivered."""
+    if unregistered_tokens := [ticket.token for ticket in tickets if ticket.status == "unregistered"]:
         async with runtime.begin_transaction() as db:
-            await db.execute(delete(Notification).where(Notification.id == delivery.notification.id))
+            await push_tokens.delete_tokens(db, tokens=unregistered_tokens)
+    if tokens_by_ticket_id := {ticket.ticket_id: ticket.token for ticket in tickets if ticket.ticket_id}:
+        return Requeue(Medium.PUSH_RECEIPT, RECEIPT_DELAY, tokens_by_ticket_id)
+    statuses = {ticket.status for ticket in tickets}
+    if "accepted" in statuses:
+        return "finished"
+    return retry_outcome if "retryable" in statuses else choose_fallback(delivery)
 
 
-async def send_notification(runtime: Runtime, delivery: Delivery) -> None:
-    row = delivery.notification
-    if row.push_title and row.push_body and delivery.push_tokens:
-        await runtime.adapters.push_sender.send(
-            delivery.push_tokens, row.push_title, row.push_body, row.deep_link
-        )
-    elif row.email_subject and row.email_body:
-        await runtime.adapters.email_sender.send(
-            Email(delivery.email_address, row.email_subject, row.email_body)
-        )
+def choose_fallback(delivery: Delivery) -> Outcome:
+    return Requeue(Medium.EMAIL) if delivery.email_body else "finished"
 
 
-async def claim_delivery(runtime: Runtime) -> Delivery | None:
-    """Return the next due row. Its retry is scheduled first, so a crash loses nothing."""
-    now = runtime.adapters.clock()
-    push_tokens = (
-        select(func.array_agg(PushToken.token))
-        .join(MemberSession)
-        .where(MemberSession.member_id == Member.id)
-    )
-    statement = (
-        select(Notification, Member.email, push_tokens.scalar_subquery())
-        .join(Member)
-        .where(Notification.next_attempt_at <= now)
-        .order_by(Notification.next_attempt_at)
-        .limit(1)
-        .with_for_update(of=Notification, skip_locked=True)
-    )
-    async with runtime.begin_transaction() as db:
-        row = (await db.execute(statement)).first()
-        if row is None:
-            return None
-        delivery = Delivery(*row)
-        delivery.notification.next_attempt_at = now + get_retry_delay(delivery.notification.attempt_count)
-        delivery.notification.attempt_count += 1
-    return delivery
-
-
-def get_retry_delay(attempt_count: int) -> timedelta:
-    return timedelta(seconds=min(FIRST_RETRY_DELAY_SECONDS * 2**attempt_count, MAX_RETRY_DELAY_SECONDS))
+CONSUMERS = {
+    Medium.PUSH: Consumer(Medium.PUSH, PUSH_BATCH_SIZE, send_pushes),
+    Medium.PUSH_RECEIPT: Consumer(Medium.PUSH_RECEIPT, RECEIPT_BATCH_SIZE, check_receipts),
+    Medium.EMAIL: Consumer(Medium.EMAIL, EMAIL_BATCH_SIZE, send_emails),
+}

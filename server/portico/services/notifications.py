@@ -8,10 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.member import Member
 from portico.models.notification import Medium, Notification
-from portico.services.notification_delivery import deliver_due_notifications
+from portico.services.notification_delivery import CONSUMERS
 from portico.services.runtime import start_after_commit
 
-DELIVERY_SCHEDULED_KEY = "is_delivery_scheduled"
+SCHEDULED_MEDIA_KEY = "scheduled_media"
 
 
 @dataclass(frozen=True)
@@ -68,6 +68,7 @@ def queue_email(db: AsyncSession, *, member: Member, email: EmailContent, now: d
 
 def add_notification(db: AsyncSession, notification: Notification) -> None:
     db.add(notification)
-    if not db.info.get(DELIVERY_SCHEDULED_KEY):
-        db.info[DELIVERY_SCHEDULED_KEY] = True
-        start_after_commit(db, deliver_due_notifications)
+    scheduled_media = db.info.setdefault(SCHEDULED_MEDIA_KEY, set())
+    if notification.medium not in scheduled_media:
+        scheduled_media.add(notification.medium)
+        start_after_commit(db, CONSUMERS[notification.medium].drain_queue)

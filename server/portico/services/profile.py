@@ -2,13 +2,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.member import Member
 from portico.schemas.profile import ProfileUpdate
-from portico.services import events, members
+from portico.services import events, members, photos
 
 
 def update_profile(db: AsyncSession, *, member: Member, update: ProfileUpdate) -> None:
     for field_name, value in update.model_dump(exclude_unset=True).items():
         setattr(member, field_name, value)
     members.update_search_columns(member)
+    publish_profile_change(db, member=member)
+
+
+async def replace_photo(db: AsyncSession, *, member: Member, content: bytes | None) -> None:
+    """None removes the photo. Locks the member, so that concurrent uploads leave no unreferenced photo."""
+    photo_id = None if content is None else await photos.create_photo(db, content=content)
+    await db.refresh(member, with_for_update={"key_share": True})
+    await photos.delete_photo(db, photo_id=member.photo_id)
+    member.photo_id = photo_id
     publish_profile_change(db, member=member)
 
 

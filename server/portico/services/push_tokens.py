@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -25,3 +26,7 @@ async def register_token(db: AsyncSession, *, session_id: UUID, token: str) -> N
 
 async def unregister_token(db: AsyncSession, *, session_id: UUID) -> None:
     await db.execute(delete(PushToken).where(PushToken.session_id == session_id))
+
+
+async def delete_tokens(db: AsyncSession, *, tokens: Sequence[str]) -> None:
+    await db.execute(delete(PushToken).where(PushToken.token.in_(tokens)))

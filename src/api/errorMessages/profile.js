@@ -1,1 +1,6 @@
-export const PROFILE_MESSAGES = {};
+export const PROFILE_MESSAGES = {
+  guest_time_passed: 'That time has already passed',
+  guest_too_far_ahead: 'Choose a day within the next year',
+  guest_arrived: 'This guest has already checked in.',
+  guest_not_expected: 'This guest is no longer expected today.',
+};

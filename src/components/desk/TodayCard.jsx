@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { useCenter } from '../../api/home';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatDayDistance, formatTime } from '../../lib/dates';
@@ -19,6 +20,7 @@ export default function TodayCard({ summary }) {
   const {
     oldestWaitingMailAt,
     unreadCallCount,
+    expectedGuestCount,
     nextBooking,
     overdueInvoiceCount,
   } = summary;
@@ -43,6 +45,12 @@ export default function TodayCard({ summary }) {
             : 'None unread'
         }
         onPress={() => navigation.navigate('CallLog')}
+      />
+      <ListRow
+        leading={<IconTile icon={Ticket} />}
+        title={formatCount(summary.guestCount, 'guest')}
+        subtitle={expectedGuestCount > 0 ? `${expectedGuestCount} still to arrive` : 'Nobody to check in'}
+        onPress={() => navigation.navigate('DeskGuests')}
       />
       <ListRow
         leading={<IconTile icon={CalendarDays} tone="success" />}

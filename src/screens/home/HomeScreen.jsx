@@ -1,8 +1,11 @@
 import Package from 'lucide-react-native/icons/package';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import { useHome } from '../../api/home';
+import { usePushPermission } from '../../api/push';
 import BalanceCard from '../../components/home/BalanceCard';
+import GuestsCard from '../../components/home/GuestsCard';
 import NextBookingCard from '../../components/home/NextBookingCard';
+import PushPromptCard from '../../components/home/PushPromptCard';
 import TopServicesCard from '../../components/home/TopServicesCard';
 import UnreadCard from '../../components/home/UnreadCard';
 import QueryContent from '../../components/layout/QueryContent';
@@ -24,6 +27,7 @@ export default function HomeScreen({ navigation }) {
   const homeQuery = useHome();
   const { center, member } = homeQuery.data;
   const greeting = getGreeting(formatTime(useCenterTime()));
+  const { permission, requestPermission } = usePushPermission();
   const openServices = () => navigation.navigate('Services');
 
   return (
@@ -43,6 +47,7 @@ export default function HomeScreen({ navigation }) {
         {home => (
           <>
             <BalanceCard home={home} />
+            {permission === 'requestable' && member.notificationsEnabled && <PushPromptCard onAccept={requestPermission} />}
             <NextBookingCard booking={home.nextBooking} />
             <CellRow>
               <UnreadCard
@@ -64,6 +69,7 @@ export default function HomeScreen({ navigation }) {
                 }
               />
             </CellRow>
+<GuestsCard expectedCount={home.expectedGuestCount} />
             <SectionLabel
               title={`${formatMonthName(home.month)} services`}
               actionTitle="See all"

@@ -1,49 +1,84 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useSignOut } from '../../api/auth';
 import { useCurrentMember } from '../../api/home';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
-import Avatar from '../../components/ui/Avatar';
-import Button from '../../components/ui/Button';
+import CenterContactCard from '../../components/profile/CenterContactCard';
+import PreferenceSwitch from '../../components/profile/PreferenceSwitch';
+import ProfileCard from '../../components/profile/ProfileCard';
+import PushPermissionBanner from '../../components/profile/PushPermissionBanner';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
-import DetailRow from '../../components/ui/DetailRow';
+import IconTile from '../../components/ui/IconTile';
 import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
+import SectionLabel from '../../components/ui/SectionLabel';
 
-export default function SettingsScreen() {
+const STAFF_LISTING_PROPS = {
+  subtitle: 'Reception staff are always listed',
+  value: true,
+  disabled: true,
+};
+
+export default function SettingsScreen({ navigation }) {
   const member = useCurrentMember();
   const signOut = useSignOut();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <Screen>
       <ScrollContent>
+        <ProfileCard member={member} />
+        {member.notificationsEnabled && <PushPermissionBanner />}
+        <SectionLabel title="Preferences" />
+        <RowGroup>
+          <PreferenceSwitch
+            name="notificationsEnabled"
+            icon={Bell}
+            title="Notifications"
+            subtitle="Calls, mail, guests and chats"
+          />
+          <PreferenceSwitch
+            name="listed"
+            icon={Users}
+            title="Listed in directory"
+            subtitle="Other members can find you"
+            {...(member.role === 'staff' && STAFF_LISTING_PROPS)}
+          />
+          <ListRow
+            leading={<IconTile icon={Ban} />}
+            title="Blocked members"
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
+        </RowGroup>
+        <SectionLabel title="Your center" />
+        <CenterContactCard />
+        <SectionLabel title="Account" />
         <RowGroup>
           <ListRow
-            leading={<Avatar member={member} />}
-            title={member.name}
-            subtitle={member.company}
+            leading={<IconTile icon={LogOut} tone="neutral" />}
+            title="Sign out"
+            subtitle={member.email}
+            trailing={null}
+            onPress={() => setIsConfirmingSignOut(true)}
           />
-          <DetailRow label="E-mail" value={member.email} />
+          <ListRow
+            leading={<IconTile icon={Trash} tone="error" />}
+            title="Delete account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </RowGroup>
-        <Button
-          title="Sign out"
-          variant="outline"
-          icon={LogOut}
-          onPress={() => setIsConfirming(true)}
-        />
       </ScrollContent>
-      {isConfirming && (
+      {isConfirmingSignOut && (
         <ConfirmDialog
           title="Sign out?"
           message="Everything saved on this phone for offline use is erased."
-          confirmButton={{
-            title: 'Sign out',
-            loading: signOut.isPending,
-            onPress: signOut.mutate,
-          }}
+          confirmButton={{ title: 'Sign out', onPress: signOut }}
           dismissTitle="Stay signed in"
-          onDismiss={() => setIsConfirming(false)}
+          onDismiss={() => setIsConfirmingSignOut(false)}
         />
       )}
     </Screen>

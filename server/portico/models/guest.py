@@ -1,0 +1,26 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from portico.models.base import Record
+
+
+class GuestStatus(StrEnum):
+    EXPECTED = "expected"
+    ARRIVED = "arrived"
+    CANCELLED = "cancelled"
+
+
+class Guest(Record):
+    __tablename__ = "guests"
+    __table_args__ = (Index(None, "member_id", "expected_at", "id"), Index(None, "expected_at", "id"))
+
+    # The host.
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    name: Mapped[str]
+    expected_at: Mapped[datetime]
+    status: Mapped[GuestStatus] = mapped_column(default=GuestStatus.EXPECTED)
+    checked_in_at: Mapped[datetime | None]

@@ -1,0 +1,32 @@
+import { useCheckInGuest } from '../../api/guests';
+import { joinDetails } from '../../lib/text';
+import Text from '../ui/Text';
+import { showErrorToast, showSuccessToast } from '../ui/Toast';
+import GuestRow from './GuestRow';
+
+export default function DeskGuestRow({ guest }) {
+  const { mutateAsync, isPending, variables } = useCheckInGuest();
+
+  function checkInGuest() {
+    mutateAsync(guest.id).then(
+      () => showSuccessToast(`${guest.name} is checked in`),
+      showErrorToast,
+    );
+  }
+
+  return (
+    <GuestRow
+      guest={guest}
+      action={{
+        title: 'Check in',
+        // FlashList reuses a row, with its state, for another guest.
+        loading: isPending && variables === guest.id,
+        onPress: checkInGuest,
+      }}
+    >
+      <Text variant="caption">
+        {joinDetails(`For ${guest.member.name}`, guest.member.company)}
+      </Text>
+    </GuestRow>
+  );
+}

@@ -1,0 +1,42 @@
+import Building from 'lucide-react-native/icons/building';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import { Linking } from 'react-native';
+import { useCenter } from '../../api/home';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+import { showErrorToast } from '../ui/Toast';
+
+function openUrl(url) {
+  Linking.openURL(url).catch(showErrorToast);
+}
+
+export default function CenterContactCard() {
+  const { name, legalAddress, contactPhone, contactEmail } = useCenter();
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon={Building} tone="info" />}
+        title={name}
+        subtitle={legalAddress}
+      />
+      {contactPhone && (
+        <ListRow
+          leading={<IconTile icon={Phone} tone="info" />}
+          title="Call reception"
+          subtitle={contactPhone}
+          onPress={() => openUrl(`tel:${contactPhone.replace(/[^\d+]/g, '')}`)}
+        />
+      )}
+      {contactEmail && (
+        <ListRow
+          leading={<IconTile icon={Mail} tone="info" />}
+          title="E-mail reception"
+          subtitle={contactEmail}
+          onPress={() => openUrl(`mailto:${contactEmail}`)}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,47 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useSetProfilePhoto } from '../../api/profile';
+import BottomSheet from '../ui/BottomSheet';
+import Button from '../ui/Button';
+import ErrorCallout from '../ui/ErrorCallout';
+import PhotoSourceButtons from '../ui/PhotoSourceButtons';
+import { showSuccessToast } from '../ui/Toast';
+
+export default function ProfilePhotoSheet({ hasPhoto, onClose }) {
+  const setPhoto = useSetProfilePhoto();
+
+  function savePhoto(photo) {
+    setPhoto.mutate(photo, {
+      onSuccess: () => {
+        showSuccessToast(photo ? 'Photo updated' : 'Photo removed');
+        onClose();
+      },
+    });
+  }
+
+  return (
+    <BottomSheet title="Profile photo" visible onClose={onClose}>
+      <ErrorCallout error={setPhoto.error}>
+        <Button
+          title="Retry"
+          variant="outline"
+          compact
+          onPress={() => savePhoto(setPhoto.variables)}
+        />
+      </ErrorCallout>
+      {setPhoto.isPending ? (
+        <Button title="Saving" variant="tonal" loading />
+      ) : (
+        <PhotoSourceButtons onPick={savePhoto} />
+      )}
+      {hasPhoto && (
+        <Button
+          title="Remove photo"
+          variant="danger"
+          icon={Trash}
+          disabled={setPhoto.isPending}
+          onPress={() => savePhoto(null)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

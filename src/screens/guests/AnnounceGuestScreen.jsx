@@ -1,0 +1,73 @@
+import { z } from 'zod/v3';
+import { useAnnounceGuest } from '../../api/guests';
+import { useCenter } from '../../api/home';
+import ArrivalTimeField from '../../components/guests/ArrivalTimeField';
+import FormScreen from '../../components/layout/FormScreen';
+import Callout from '../../components/ui/Callout';
+import CellRow from '../../components/ui/CellRow';
+import DateField from '../../components/ui/DateField';
+import TextField from '../../components/ui/TextField';
+import { showSuccessToast } from '../../components/ui/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useToday } from '../../hooks/useCenterTime';
+import { getWallClockTime, shiftDate } from '../../lib/dates';
+import { buildRequiredText } from '../../lib/validation';
+import { useNow } from '../../stores/clockStore';
+
+const MAX_DAYS_AHEAD = 365;
+const MS_PER_HOUR = 3_600_000;
+
+// The time of day has the API field's name, so that the server's errors show beside it.
+const schema = z.object({
+  name: buildRequiredText("Enter your guest's name"),
+  date: z.string(),
+  expectedAt: z.string(),
+});
+
+function useNextFullHour() {
+  const { utcOffsetMinutes } = useCenter();
+  const time = getWallClockTime(useNow() + MS_PER_HOUR, utcOffsetMinutes);
+  const [date, hour] = time.split(/[T:]/);
+  return { date, expectedAt: `${hour}:00` };
+}
+
+export default function AnnounceGuestScreen({ navigation }) {
+  const today = useToday();
+  const announceGuest = useAnnounceGuest();
+  const form = useApiForm({
+    schema,
+    defaultValues: { name: '', ...useNextFullHour() },
+    onSubmit: saveGuest,
+  });
+
+  async function saveGuest({ name, date, expectedAt }) {
+    await announceGuest.mutateAsync({ name, expectedAt: `${date}T${expectedAt}` });
+    showSuccessToast(`Reception expects ${name}`);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitTitle="Tell reception">
+      <TextField
+        name="name"
+        label="Guest's name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <CellRow>
+        <DateField
+          name="date"
+          label="Date"
+          minDate={today}
+          maxDate={shiftDate(today, MAX_DAYS_AHEAD)}
+        />
+        <ArrivalTimeField name="expectedAt" />
+      </CellRow>
+      <Callout
+        tone="info"
+        message="We'll let you know when your guest checks in. That uses one guest pass."
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useState } from 'react';
+import { useGuests } from '../../api/guests';
+import CancelGuestDialog from '../../components/guests/CancelGuestDialog';
+import GuestRow from '../../components/guests/GuestRow';
+import QueryList from '../../components/layout/QueryList';
+import Screen from '../../components/layout/Screen';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import SegmentedControl from '../../components/ui/SegmentedControl';
+import { useToday } from '../../hooks/useCenterTime';
+import { formatRelativeDay } from '../../lib/dates';
+
+const PERIODS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+];
+
+export default function GuestsScreen({ navigation }) {
+  const today = useToday();
+  const [period, setPeriod] = useState('upcoming');
+  const [guestToCancel, setGuestToCancel] = useState(null);
+  const guestsQuery = useGuests(period);
+
+  return (
+    <Screen
+      header={<SegmentedControl options={PERIODS} value={period} onChange={setPeriod} />}
+      footer={
+        <Button
+          title="Announce a guest"
+          icon={Plus}
+          requiresConnection
+          onPress={() => navigation.navigate('AnnounceGuest')}
+        />
+      }
+    >
+      <QueryList
+        key={period}
+        query={guestsQuery}
+        getSectionTitle={guest => formatRelativeDay(guest.expectedAt, today)}
+        renderItem={guest => (
+          <GuestRow
+            guest={guest}
+            action={{ title: 'Cancel', onPress: () => setGuestToCancel(guest) }}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Ticket}
+            title={`No ${period} guests`}
+            message="Tell reception who's coming, and we'll let you know when they arrive."
+          />
+        }
+      />
+      {guestToCancel && (
+        <CancelGuestDialog
+          guest={guestToCancel}
+          onClose={() => setGuestToCancel(null)}
+        />
+      )}
+    </Screen>
+  );
+}

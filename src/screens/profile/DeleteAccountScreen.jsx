@@ -1,0 +1,94 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Eraser from 'lucide-react-native/icons/eraser';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
+import { useHome } from '../../api/home';
+import { useDeleteAccount } from '../../api/profile';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
+import Button from '../../components/ui/Button';
+import Callout from '../../components/ui/Callout';
+import ConfirmDialog from '../../components/ui/ConfirmDialog';
+import IconHeading from '../../components/ui/IconHeading';
+import IconTile from '../../components/ui/IconTile';
+import ListRow from '../../components/ui/ListRow';
+import RowGroup from '../../components/ui/RowGroup';
+import { formatMoney, isPositiveAmount } from '../../lib/money';
+
+const CONSEQUENCES = [
+  {
+    icon: Eraser,
+    title: 'Your data is erased',
+    subtitle:
+      'Profile, e-mail address, photos, phone messages, mail notices, guests and chats.',
+  },
+  {
+    icon: CalendarX,
+    title: 'Upcoming bookings are cancelled',
+    subtitle: "Extras you've already used go on a last invoice, by e-mail.",
+  },
+  {
+    icon: ReceiptText,
+    title: 'The center keeps its records',
+    subtitle: 'Invoices, payments and any reported messages.',
+  },
+];
+
+export default function DeleteAccountScreen() {
+  const { balance, center } = useHome().data;
+  const deleteAccount = useDeleteAccount();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Screen
+      footer={
+        <Button
+          title="Delete my account"
+          variant="danger"
+          requiresConnection
+          onPress={() => setIsConfirming(true)}
+        />
+      }
+    >
+      <ScrollContent>
+        <IconHeading
+          icon={UserX}
+          tone="error"
+          title="This can't be undone"
+          message={`To use Portico again, you'd need a new invitation from ${center.name}.`}
+        />
+        {isPositiveAmount(balance) && (
+          <Callout
+            tone="warning"
+            title={`${formatMoney(balance, center.currency)} is still due`}
+            message="You'll still owe it, and can no longer pay it in the app."
+          />
+        )}
+        <RowGroup>
+          {CONSEQUENCES.map(({ icon, ...rowProps }) => (
+            <ListRow
+              key={rowProps.title}
+              leading={<IconTile icon={icon} tone="neutral" />}
+              {...rowProps}
+            />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+      {isConfirming && (
+        <ConfirmDialog
+          title="Delete your account?"
+          message="Your data is erased now, and you're signed out on every phone."
+          error={deleteAccount.error}
+          confirmButton={{
+            title: 'Delete for good',
+            requiresConnection: true,
+            loading: deleteAccount.isPending,
+            onPress: deleteAccount.mutate,
+          }}
+          dismissTitle="Keep my account"
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { z } from 'zod/v3';
+import { useCurrentMember } from '../../api/home';
+import { useUpdateProfile } from '../../api/profile';
+import FormScreen from '../../components/layout/FormScreen';
+import SkillsField from '../../components/profile/SkillsField';
+import Footnote from '../../components/ui/Footnote';
+import TextField from '../../components/ui/TextField';
+import { showSuccessToast } from '../../components/ui/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { addSkills } from '../../lib/skills';
+import { buildOptionalText, MAX_TEXT_LENGTH } from '../../lib/validation';
+
+const MAX_SKILL_COUNT = 20;
+
+const schema = z
+  .object({
+    title: buildOptionalText(),
+    bio: buildOptionalText(MAX_TEXT_LENGTH),
+    skills: z.array(z.string()),
+    newSkill: buildOptionalText(),
+  })
+  .transform(({ skills, newSkill, ...profile }) => ({
+    ...profile,
+    skills: addSkills(skills, newSkill),
+  }))
+  .refine(({ skills }) => skills.length <= MAX_SKILL_COUNT, {
+    message: `List at most ${MAX_SKILL_COUNT} skills`,
+    path: ['newSkill'],
+  });
+
+export default function EditProfileScreen({ navigation }) {
+  const { title, bio, skills } = useCurrentMember();
+  const updateProfile = useUpdateProfile();
+  const form = useApiForm({
+    schema,
+    defaultValues: { title: title ?? '', bio: bio ?? '', skills, newSkill: '' },
+    onSubmit: saveProfile,
+  });
+
+  async function saveProfile(profile) {
+    await updateProfile.mutateAsync(profile);
+    showSuccessToast('Profile saved');
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitTitle="Save profile">
+      <TextField
+        name="title"
+        label="Title"
+        optional
+        placeholder="What you do"
+        autoComplete="organization-title"
+        nextField="bio"
+      />
+      <TextField
+        name="bio"
+        label="Bio"
+        optional
+        placeholder="A few words about you and your work"
+        multiline
+      />
+      <SkillsField />
+      <Footnote>Reception can change your name, company or e-mail.</Footnote>
+    </FormScreen>
+  );
+}
