@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from portico.api.dependencies import CurrentActor, Database
 from portico.api.photos import MAX_PHOTO_BYTES, PhotoUpload
 from portico.schemas.profile import ProfileResponse, ProfileUpdate
-from portico.services import profile
+from portico.services import account_deletion, profile
 
 router = APIRouter(prefix="/me", tags=["Profile"])
 
@@ -17,6 +17,11 @@ async def get_profile(actor: CurrentActor) -> ProfileResponse:
 async def update_profile(body: ProfileUpdate, db: Database, actor: CurrentActor) -> ProfileResponse:
     profile.update_profile(db, member=actor.member, update=body)
     return ProfileResponse.model_validate(actor.member)
+
+
+@router.delete("", status_code=204)
+async def delete_account(db: Database, actor: CurrentActor) -> None:
+    await account_deletion.delete_account(db, actor=actor)
 
 
 @router.put("/photo", max_body_size=MAX_PHOTO_BYTES)

@@ -1,14 +1,22 @@
-from sqlalchemy import func, select, true
+from typing import Any
+
+from sqlalchemy import bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
 from portico.models.booking import Booking, match_confirmed_overlap
+from portico.models.guest import Guest, GuestStatus
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.mail_notice import MailNotice, MailStatus
+from portico.models.member import Member
 from portico.models.phone_message import PhoneMessage
 from portico.schemas.desk_summary import DeskSummary
-from portico.services import booking_queries
+from portico.services import booking_queries, guests
 from portico.services.actor import Actor
+
+DAY_START: Any = bindparam("day_start", type_=Booking.start.type)
+DAY_END: Any = bindparam("day_end", type_=Booking.start.type)
+IS_BOOKED_TODAY = match_confirmed_overlap(DAY_START, DAY_END)
 
 WAITING_MAIL = (
     select(
@@ -16,6 +24,20 @@ WAITING_MAIL = (
         func.min(MailNotice.received_at).label("oldest_waiting_mail_at"),
     )
     .where(MailNotice.status == MailStatus.WAITING)
+    .subquery()
+)
+CALLS = (
+    select(func.count().label("call_count"), func.count().filter(~PhoneMessage.read).label("unread_call_count"))
+    .where(PhoneMessage.received_at >= DAY_START, PhoneMessage.received_at < DAY_END)
+    .subquery()
+)
+GUESTS = (
+    select(
+        func.count().label("guest_count"),
+        func.count().filter(Guest.status == GuestStatus.EXPECTED).label("expected_guest_count"),
+    )
+    .join_from(Guest, Member)
+    .where(guests.IS_ON_DESK_LIST)
     .subquery()
 )
 OVERDUE_INVOICES = (
@@ -26,23 +48,21 @@ OVERDUE_INVOICES = (
     .where(Invoice.status == InvoiceStatus.OVERDUE)
     .subquery()
 )
+# Each subquery yields one row, so the cross join does too.
+AGGREGATES = WAITING_MAIL.join(CALLS, true()).join(GUESTS, true()).join(OVERDUE_INVOICES, true())
+SELECT_COUNTS = select(
+    AGGREGATES, select(func.count()).where(IS_BOOKED_TODAY).label("booking_count")
+).select_from(AGGREGATES)
+SELECT_NEXT_BOOKING = (
+    booking_queries.SELECT_BOOKINGS.where(IS_BOOKED_TODAY, Booking.start > bindparam("now"))
+    .order_by(Booking.start)
+    .limit(1)
+)
 
 
 async def get_desk_summary(db: AsyncSession, *, actor: Actor) -> DeskSummary:
     day_start, day_end = get_day_bounds(actor.today, actor.center.zone)
-    is_booked_today = match_confirmed_overlap(day_start, day_end)
-    calls = (
-        select(
-            func.count().label("call_count"),
-            func.count().filter(~PhoneMessage.read).label("unread_call_count"),
-        )
-        .where(PhoneMessage.received_at >= day_start)
-        .subquery()
-    )
-    booking_count = select(func.count()).where(is_booked_today).label("booking_count")
-    # Each subquery yields one row, so the cross join does too.
-    aggregates = calls.join(WAITING_MAIL, true()).join(OVERDUE_INVOICES, true())
-    statement = select(aggregates, booking_count).select_from(aggregates)
-    counts = (await db.execute(statement)).one()
-    next_booking = await booking_queries.find_first_booking(db, is_booked_today & (Booking.start > actor.now))
+    parameters = {"day_start": day_start, "day_end": day_end, "now": actor.now}
+    counts = (await db.execute(SELECT_COUNTS, parameters)).one()
+    next_booking = (await db.execute(SELECT_NEXT_BOOKING, parameters)).first()
     return DeskSummary(**counts._asdict(), next_booking=next_booking)

@@ -7,7 +7,7 @@ from functools import partial
 from portico.adapters.email import Attachment, Email
 from portico.adapters.push import PushStatus, PushTicket
 from portico.models.notification import Medium
-from portico.services import invoice_documents, outbox, push_tokens
+from portico.services import outbox, push_tokens
 from portico.services.outbox import Consumer, Delivery, DeliveryHandler, Outcome, Requeue
 from portico.services.runtime import Runtime
 
@@ -35,6 +35,9 @@ async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
 
 
 async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
+    # Imported here because the invoice services queue notifications, which imports this module.
+    from portico.services import invoice_documents  # noqa: PLC0415
+
     attachment = None
     if invoice_id := delivery.attached_invoice_id:
         attachment = Attachment(*await invoice_documents.render_invoice_attachment(runtime, invoice_id))

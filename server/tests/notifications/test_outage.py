@@ -1,0 +1,69 @@
+"""The real push and SMTP adapters, against a mock transport and a local mail server."""
+
+import asyncio
+import socket
+
+import pytest
+
+from portico.models.notification import Notification
+from portico.services.notification_delivery import deliver_due_notifications
+from portico.services.runtime import Runtime
+from tests.support.requests import build_call_request
+from tests.support.smtp import build_smtp_sender, find_free_port, run_smtp_server
+
+# Shorter than the SMTP timeout.
+RESPONSE_TIMEOUT_SECONDS = 20
+
+pytestmark = pytest.mark.usefixtures("push_token")
+
+
+@pytest.fixture
+def smtp_port(runtime):
+    port = find_free_port()
+    runtime.adapters.email_sender = build_smtp_sender(port)
+    return port
+
+
+@pytest.fixture
+async def log_calls(staff_client, member, factory):
+    """Log a call for a member with a push token, and one for a member without."""
+    recipients = (await factory.create_member(email="maya@example.com"), member)
+
+    async def log_calls():
+        return [
+            await staff_client.post("/desk/phone-messages", json=build_call_request(recipient))
+            for recipient in recipients
+        ]
+
+    return log_calls
+
+
+async def test_logging_call_does_not_wait_for_delivery(log_calls, staff_client, expo, smtp_port, factory):
+    # The client's hook would wait for the delivery.
+    staff_client.event_hooks = {}
+    expo.can_respond.clear()
+
+    # This listener accepts connections and never sends the SMTP greeting.
+    with socket.create_server(("127.0.0.1", smtp_port)):
+        responses = await asyncio.wait_for(log_calls(), RESPONSE_TIMEOUT_SECONDS)
+        undelivered_rows = await factory.list_records(Notification)
+    expo.can_respond.set()
+
+    assert [response.status_code for response in responses] == [201, 201]
+    assert len(undelivered_rows) == 2
+
+
+async def test_notices_are_delivered_after_outage_and_restart(log_calls, runtime, clock, expo, smtp_port):
+    expo.is_available = False
+    await log_calls()
+    restarted_runtime = Runtime(runtime.settings, runtime.adapters, runtime.publisher)
+    clock.advance_time(minutes=2)
+    expo.is_available = True
+
+    with run_smtp_server(smtp_port) as emails:
+        await deliver_due_notifications(restarted_runtime)
+        await restarted_runtime.tasks.wait_until_idle()
+    await restarted_runtime.close()
+
+    assert [message["body"] for message in expo.messages] == ["New phone message from Marcus Webb"]
+    assert [email["To"] for email in emails] == ["maya@example.com"]

@@ -1,0 +1,89 @@
+from decimal import Decimal
+
+from sqlalchemy import Text, cast, select
+
+from portico.migrations import load_metadata
+from portico.models.booking import Booking
+from portico.models.invoice import Invoice
+from portico.models.photo import Photo
+from tests.support.requests import build_call_request, build_mail_request
+
+
+async def dump_database(runtime):
+    async with runtime.begin_transaction() as db:
+        rows = [
+            row
+            for table in load_metadata().sorted_tables
+            for row in await db.scalars(select(cast(table.table_valued(), Text)))
+        ]
+    return "\n".join(rows)
+
+
+async def test_personal_data_is_erased_from_every_table(
+    member_client, staff_client, member, runtime, email_sender, announce_guest, check_in_guest
+):
+    email_sender.is_reachable = False
+    staff_client.headers["Idempotency-Key"] = "key-1"
+    await member_client.patch("/me", json={"title": "Founder", "bio": "Sails", "skills": ["Strategy"]})
+    await member_client.post("/auth/code", json={"email": member.email})
+    await staff_client.post("/desk/phone-messages", json=build_call_request(member))
+    await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
+    await check_in_guest(await announce_guest(name="Priya Raman"))
+    values = [member.email, member.name, member.company, "Founder", "Sails", "strategy", "Marcus", "Fenwick", "Priya"]
+
+    await member_client.delete("/me")
+
+    content = await dump_database(runtime)
+    assert [value for value in values if value in content] == []
+
+
+async def test_photo_is_erased(member_client, upload_photo, factory):
+    await upload_photo()
+
+    await member_client.delete("/me")
+
+    assert await factory.list_records(Photo) == []
+
+
+async def test_every_session_is_revoked(member_client, create_client, member):
+    other_client = await create_client(member)
+
+    await member_client.delete("/me")
+
+    assert (await other_client.get("/me")).status_code == 401
+
+
+async def test_future_booking_is_cancelled_and_not_billed(member_client, member, factory):
+    await factory.create_usage_entry(member, "room_hours", 10)
+    await factory.create_booking(member=member)
+
+    await member_client.delete("/me")
+
+    assert [booking.status for booking in await factory.list_records(Booking)] == ["cancelled"]
+    assert await factory.list_records(Invoice) == []
+
+
+async def test_unbilled_overage_is_invoiced_and_mailed(member_client, member, factory, email_sender):
+    await factory.create_usage_entry(member, "room_hours", 12)
+
+    await member_client.delete("/me")
+
+    [invoice] = await factory.list_records(Invoice)
+    assert (invoice.bill_to_name, invoice.total) == (member.name, Decimal("46.40"))
+    assert [email.recipient for email in email_sender.emails] == [member.email]
+
+
+async def test_address_can_be_invited_again(member_client, staff_client, member):
+    await member_client.delete("/me")
+
+    response = await staff_client.post(
+        "/desk/members", json={"email": member.email, "name": "Ana", "company": "Northlight"}
+    )
+
+    assert response.status_code == 201
+
+
+async def test_last_staff_account_cannot_be_deleted(staff_client):
+    response = await staff_client.delete("/me")
+
+    assert (response.status_code, response.json()["code"]) == (409, "last_staff")
