@@ -1,0 +1,48 @@
+const { STAFF, callApi, createMember } = require('../support/api');
+const { signInWithCode } = require('../support/authSteps');
+const { test, expect } = require('../support/fixtures');
+const { tapPush, waitForPushRegistration, waitForPushes } = require('../support/pushSteps');
+
+test('checking a guest in notifies the host and uses a pass', async ({ openPhone }) => {
+  const member = await createMember();
+  const guestName = `Guest of ${member.company}`;
+  const memberPhone = await openPhone(member);
+  await memberPhone.tapButton('Your guests');
+  await memberPhone.tapButton('Announce a guest');
+  await memberPhone.fillFields({ "Guest's name": guestName });
+  await memberPhone.tapButton('Tell reception');
+  await expect(memberPhone.getText(guestName)).toBeVisible();
+  await memberPhone.goBack();
+  const staffPhone = await openPhone(STAFF);
+  await staffPhone.openTab('Desk');
+  await staffPhone.tapButton('Guests');
+
+  await staffPhone.tapButton(`Check in ${guestName}`);
+
+  const [push] = await waitForPushes(memberPhone);
+  expect(push.body).toBe(`Your guest ${guestName} has arrived`);
+  await tapPush(memberPhone, push);
+  await expect(memberPhone.getText('Arrived')).toBeVisible();
+  const { services } = await callApi(member, 'GET /usage?month=2027-02');
+  expect(services).toContainEqual(expect.objectContaining({ serviceCode: 'guest_passes', used: 1 }));
+});
+
+test("after an offline sign-out, the phone gets only the next member's push", async ({ openPhone }) => {
+  const firstMember = await createMember();
+  const secondMember = await createMember();
+  const phone = await openPhone(firstMember);
+  await waitForPushRegistration(phone);
+  await phone.tapButton('Profile and settings');
+  await phone.page.context().setOffline(true);
+  await phone.tapButton('Sign out');
+  await phone.tapButton(/^Sign out$/);
+  await phone.page.context().setOffline(false);
+  await signInWithCode(phone, secondMember);
+  await waitForPushRegistration(phone);
+
+  for (const { id, company } of [firstMember, secondMember]) {
+    await callApi(STAFF, 'POST /desk/phone-messages', { memberId: id, callerName: company, text: 'Please call back.' });
+  }
+
+  expect(await waitForPushes(phone)).toMatchObject([{ body: `New phone message from ${secondMember.company}` }]);
+});

@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import DeskGuestsScreen from '../../../src/screens/desk/DeskGuestsScreen';
+import { buildGuest } from '../../factories/guests';
+import { buildMemberSummary } from '../../factories/members';
+import { buildPage } from '../../factories/page';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const CHECK_IN_ROUTE = 'POST /desk/guests/{guestId}/check-in';
+const guestPage = buildPage([buildGuest({ member: buildMemberSummary() })]);
+
+function renderGuests(page = guestPage) {
+  mockResponse('GET /desk/guests', page);
+  renderScreen(DeskGuestsScreen);
+}
+
+describeQueryStates(DeskGuestsScreen, {
+  route: 'GET /desk/guests',
+  response: guestPage,
+  expectedText: /For Maya Okafor/,
+});
+
+it('has an empty state', async () => {
+  renderGuests(buildPage([]));
+
+  expect(await screen.findByText('No guests today')).toBeOnTheScreen();
+});
+
+it('checks a guest in', async () => {
+  mockResponse(CHECK_IN_ROUTE, buildGuest({ status: 'arrived' }));
+  renderGuests();
+
+  await pressButton('Check in Marcus Webb');
+
+  expect(await screen.findByText('Marcus Webb is checked in')).toBeOnTheScreen();
+});
+
+it('explains that the host has cancelled', async () => {
+  mockError(CHECK_IN_ROUTE, 409, 'guest_not_expected');
+  renderGuests();
+
+  await pressButton('Check in Marcus Webb');
+
+  expect(await screen.findByText(/no longer expected/)).toBeOnTheScreen();
+});
+
+it('disables Check in when offline', async () => {
+  renderGuests();
+  const button = await screen.findByLabelText('Check in Marcus Webb');
+
+  setOffline();
+
+  expect(button).toBeDisabled();
+});

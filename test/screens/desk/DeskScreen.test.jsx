@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import DeskScreen from '../../../src/screens/desk/DeskScreen';
+import { buildDeskSummary } from '../../factories/deskSummary';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+describeQueryStates(DeskScreen, {
+  route: 'GET /desk/summary',
+  response: buildDeskSummary(),
+  expectedText: 'Oldest arrived 6 days ago',
+});
+
+it.each([
+  ['7 mail items waiting', { name: 'MailLog' }],
+  ['3 not read yet', { name: 'CallLog' }],
+  ['2 still to arrive', { name: 'DeskGuests' }],
+  ['9 bookings', { name: 'DeskBookings' }],
+  ['$1,218.00 to collect', { name: 'DeskInvoices', params: { status: 'overdue' } }],
+])('opens the screen behind %s', async (buttonName, expectedNavigation) => {
+  mockResponse('GET /desk/summary', buildDeskSummary());
+  const { navigations } = renderScreen(DeskScreen);
+
+  await pressButton(buttonName);
+
+  expect(navigations).toEqual([expectedNavigation]);
+});
+
+it('keeps Log call usable when the summary fails', async () => {
+  mockError('GET /desk/summary', 500, 'server_error');
+  const { navigations } = renderScreen(DeskScreen);
+  await screen.findByText("We couldn't load this");
+
+  await pressButton('Log call');
+
+  expect(navigations).toEqual([{ name: 'LogCall' }]);
+});
+
+it.each(['Log call', 'New invoice'])('disables %s when offline', name => {
+  setOffline();
+
+  renderScreen(DeskScreen);
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});

@@ -1,0 +1,46 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import DeleteAccountScreen from '../../../src/screens/profile/DeleteAccountScreen';
+import { startSession, useSessionStore } from '../../../src/stores/sessionStore';
+import { buildHome } from '../../factories/home';
+import { createFakePush } from '../../fakes/createFakePush';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+async function confirmDeletion() {
+  startSession({ token: 'token-1', memberId: 'member-1' });
+  renderScreen(DeleteAccountScreen, { deviceServices: { push: createFakePush() } });
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+}
+
+it('signs out once the account is deleted', async () => {
+  mockResponse('DELETE /me');
+
+  await confirmDeletion();
+
+  await waitFor(() => expect(useSessionStore.getState().status).toBe('signedOut'));
+});
+
+it('tells the last staff account why it stays', async () => {
+  mockError('DELETE /me', 409, 'last_staff');
+
+  await confirmDeletion();
+
+  expect(await screen.findByText(/staff/)).toBeOnTheScreen();
+  expect(useSessionStore.getState().status).toBe('signedIn');
+});
+
+it('warns of an unpaid balance', () => {
+  renderScreen(DeleteAccountScreen, { home: buildHome({ balance: '638.00' }) });
+
+  expect(screen.getByText('$638.00 is still due')).toBeOnTheScreen();
+});
+
+it('is disabled offline', () => {
+  renderScreen(DeleteAccountScreen);
+
+  setOffline();
+
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});

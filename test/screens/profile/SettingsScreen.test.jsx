@@ -1,0 +1,128 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import SettingsScreen from '../../../src/screens/profile/SettingsScreen';
+import { startSession, useSessionStore } from '../../../src/stores/sessionStore';
+import { buildCenter, buildHome, buildProfile } from '../../factories/home';
+import { createFakePush } from '../../fakes/createFakePush';
+import { mockError, mockNetworkError, mockPendingResponse, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+function renderSettings({ permission, ...homeOverrides } = {}) {
+  const push = createFakePush(permission);
+  const photoPicker = { pickPhoto: async () => new Blob(['photo']) };
+  renderScreen(SettingsScreen, {
+    home: buildHome(homeOverrides),
+    deviceServices: { push, photoPicker },
+  });
+  return push;
+}
+
+function getSwitch(name) {
+  return screen.getByRole('switch', { name });
+}
+
+async function signOut() {
+  startSession({ token: 'token-1', memberId: 'member-1' });
+  const push = renderSettings();
+  await pressButton('Sign out');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  return push;
+}
+
+it.each([
+  ['Listed in directory', { listed: false }],
+  ['Notifications', { notificationsEnabled: false }],
+])('saves the switch %s', async (name, body) => {
+  const requests = mockResponse('PATCH /me', buildProfile(body));
+  renderSettings();
+
+  fireEvent(getSwitch(name), 'valueChange', false);
+
+  await waitFor(() => expect(requests).toMatchObject([{ body }]));
+  expect(getSwitch(name)).not.toBeChecked();
+});
+
+it('moves a switch back when saving fails', async () => {
+  mockError('PATCH /me', 500, 'server_error');
+  renderSettings();
+
+  fireEvent(getSwitch('Notifications'), 'valueChange', false);
+
+  await screen.findByText('Something went wrong. Try again.');
+  await waitFor(() => expect(getSwitch('Notifications')).toBeChecked());
+});
+
+it('disables the switches when offline', async () => {
+  setOffline();
+
+  renderSettings();
+
+  await waitFor(() => expect(getSwitch('Notifications')).toHaveProp('disabled', true));
+});
+
+it.each([
+  ['denied', 'Open settings', 'openSettings'],
+  ['requestable', 'Allow notifications', 'requestPermission'],
+])('clears the %s banner through %s', async (permission, buttonName, method) => {
+  const push = renderSettings({ permission });
+
+  await pressButton(buttonName);
+
+  expect(push[method]).toHaveBeenCalled();
+  await waitFor(() => expect(screen.queryByText(/are off/)).not.toBeOnTheScreen());
+});
+
+it('uploads the same photo on Retry', async () => {
+  mockError('PUT /me/photo', 500, 'server_error');
+  renderSettings();
+  await pressButton('Add a photo');
+  await pressButton('Gallery');
+  await screen.findByText('Retry');
+  mockResponse('PUT /me/photo', buildProfile());
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Photo updated')).toBeOnTheScreen();
+});
+
+it('removes the photo', async () => {
+  mockResponse('DELETE /me/photo', buildProfile());
+  renderSettings({ member: buildProfile({ photoUrl: '/members/1/photos/1' }) });
+  await pressButton('Change photo');
+
+  await pressButton('Remove photo');
+
+  expect(await screen.findByLabelText('Add a photo')).toBeOnTheScreen();
+});
+
+it('dials reception', async () => {
+  Linking.openURL.mockResolvedValue();
+  renderSettings({ center: buildCenter({ contactPhone: '+1 202 555 0100' }) });
+
+  await pressButton('Call reception');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550100');
+});
+
+it('signs out without waiting for the server', async () => {
+  mockPendingResponse('DELETE /auth/session');
+
+  const push = await signOut();
+
+  expect(useSessionStore.getState().status).toBe('signedOut');
+  expect(push.dismissPushes).toHaveBeenCalled();
+});
+
+it('revokes the session when the connection returns', async () => {
+  mockNetworkError('DELETE /auth/session');
+  onlineManager.setOnline(false);
+  await signOut();
+  await screen.findByText(/^Offline/, { includeHiddenElements: true });
+  const requests = mockResponse('DELETE /auth/session');
+
+  act(() => onlineManager.setOnline(true));
+
+  await waitFor(() => expect(requests).toMatchObject([{ headers: { authorization: 'Bearer token-1' } }]));
+});
