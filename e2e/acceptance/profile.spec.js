@@ -1,9 +1,15 @@
 const { STAFF, callApi, createMember } = require('../support/api');
-const { signInWithCode } = require('../support/authSteps');
+const { signInByCode } = require('../support/authSteps');
 const { test, expect } = require('../support/fixtures');
-const { tapPush, waitForPushRegistration, waitForPushes } = require('../support/pushSteps');
+const {
+  tapPush,
+  waitForPushRegistration,
+  waitForPushes,
+} = require('../support/pushSteps');
 
-test('checking a guest in notifies the host and uses a pass', async ({ openPhone }) => {
+test('checking a guest in notifies the host and uses a pass', async ({
+  openPhone,
+}) => {
   const member = await createMember();
   const guestName = `Guest of ${member.company}`;
   const memberPhone = await openPhone(member);
@@ -24,10 +30,14 @@ test('checking a guest in notifies the host and uses a pass', async ({ openPhone
   await tapPush(memberPhone, push);
   await expect(memberPhone.getText('Arrived')).toBeVisible();
   const { services } = await callApi(member, 'GET /usage?month=2027-02');
-  expect(services).toContainEqual(expect.objectContaining({ serviceCode: 'guest_passes', used: 1 }));
+  expect(services).toContainEqual(
+    expect.objectContaining({ serviceCode: 'guest_passes', used: 1 }),
+  );
 });
 
-test("after an offline sign-out, the phone gets only the next member's push", async ({ openPhone }) => {
+test("after an offline sign-out, the phone gets only the next member's push", async ({
+  openPhone,
+}) => {
   const firstMember = await createMember();
   const secondMember = await createMember();
   const phone = await openPhone(firstMember);
@@ -37,12 +47,18 @@ test("after an offline sign-out, the phone gets only the next member's push", as
   await phone.tapButton('Sign out');
   await phone.tapButton(/^Sign out$/);
   await phone.page.context().setOffline(false);
-  await signInWithCode(phone, secondMember);
+  await signInByCode(phone, secondMember);
   await waitForPushRegistration(phone);
 
   for (const { id, company } of [firstMember, secondMember]) {
-    await callApi(STAFF, 'POST /desk/phone-messages', { memberId: id, callerName: company, text: 'Please call back.' });
+    await callApi(STAFF, 'POST /desk/phone-messages', {
+      memberId: id,
+      callerName: company,
+      text: 'Please call back.',
+    });
   }
 
-  expect(await waitForPushes(phone)).toMatchObject([{ body: `New phone message from ${secondMember.company}` }]);
+  expect(await waitForPushes(phone)).toMatchObject([
+    { body: `New phone message from ${secondMember.company}` },
+  ]);
 });

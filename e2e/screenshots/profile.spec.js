@@ -1,4 +1,9 @@
-const { BUSY_MEMBER, NEW_MEMBER, STAFF, createMember } = require('../support/api');
+const {
+  BUSY_MEMBER,
+  NEW_MEMBER,
+  STAFF,
+  createMember,
+} = require('../support/api');
 const { test, expect } = require('../support/fixtures');
 const { restartWithPushPermission } = require('../support/pushSteps');
 

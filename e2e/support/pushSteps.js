@@ -28,7 +28,8 @@ async function waitForPushes(phone) {
 
 function tapPush(phone, { deepLink }) {
   return phone.page.evaluate(
-    detail => window.dispatchEvent(new CustomEvent('portico:push-tap', { detail })),
+    detail =>
+      window.dispatchEvent(new CustomEvent('portico:push-tap', { detail })),
     deepLink,
   );
 }
@@ -41,4 +42,9 @@ async function restartWithPushPermission(phone, permission) {
   await phone.page.goto('/');
 }
 
-module.exports = { restartWithPushPermission, tapPush, waitForPushRegistration, waitForPushes };
+module.exports = {
+  restartWithPushPermission,
+  tapPush,
+  waitForPushRegistration,
+  waitForPushes,
+};

@@ -1,6 +1,10 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useDeviceServices } from '../contexts/deviceServices';
-import { endSession, startSession, useSessionStore } from '../stores/sessionStore';
+import {
+  endSession,
+  startSession,
+  useSessionStore,
+} from '../stores/sessionStore';
 import { sendRequest } from './client';
 import { useApiMutation } from './requestHooks';
 
@@ -66,7 +70,12 @@ export function useSignOut() {
 async function revokeSession(token) {
   const headers = { Authorization: `Bearer ${token}` };
   try {
-    await sendRequest({ method: 'DELETE', url: '/auth/session', headers, validateStatus: isSessionRevoked });
+    await sendRequest({
+      method: 'DELETE',
+      url: '/auth/session',
+      headers,
+      validateStatus: isSessionRevoked,
+    });
   } catch {
     const unsubscribe = onlineManager.subscribe(isOnline => {
       if (!isOnline) return;

@@ -1,28 +1,28 @@
-import { useLinkTo, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useDeviceServices } from '../contexts/deviceServices';
+import { useDeepLinkStore } from '../stores/deepLinkStore';
 import { usePushRegistration } from './usePushRegistration';
 
-/** Opens the item of a tapped push. Render it after the navigator, which must mount first. */
+function isChatOpen({ name, params }, deepLink) {
+  return name === 'Chat' && deepLink === `chats/${params.memberId}`;
+}
+
+/** Registers this phone for pushes, and opens the item of a tapped one. */
 export default function PushListener() {
   const { push } = useDeviceServices();
   const navigation = useNavigation();
-  const linkTo = useLinkTo();
   usePushRegistration();
-
-  const openDeepLink = useEffectEvent(deepLink => linkTo(`/${deepLink}`));
-  const isChatOpen = useEffectEvent(deepLink => {
-    const { name, params } = navigation.getCurrentRoute();
-    return name === 'Chat' && deepLink === `chats/${params.memberId}`;
-  });
 
   useEffect(
     () =>
       push.subscribeToPushes({
-        onTap: deepLink => openDeepLink(deepLink),
-        shouldDisplay: deepLink => !isChatOpen(deepLink),
+        onTap: deepLink =>
+          useDeepLinkStore.setState({ pendingPath: `/${deepLink}` }),
+        shouldDisplay: deepLink =>
+          !isChatOpen(navigation.getCurrentRoute(), deepLink),
       }),
-    [push],
+    [navigation, push],
   );
 
   return null;

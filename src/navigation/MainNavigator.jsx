@@ -18,20 +18,23 @@ export default function MainNavigator() {
     route => !route.staffOnly || member.role === 'staff',
   );
   return (
-    <><Stack.Navigator screenOptions={buildStackOptions(theme)}>
-      <Stack.Screen
-        name="Tabs"
-        component={TabNavigator}
-        options={{ title: 'Portico', headerShown: false }}
-      />
-      {routes.map(({ name, component, title }) => (
+    <>
+      <Stack.Navigator screenOptions={buildStackOptions(theme)}>
         <Stack.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{ title }}
+          name="Tabs"
+          component={TabNavigator}
+          options={{ title: 'Portico', headerShown: false }}
         />
-      ))}
-    </Stack.Navigator><PushListener /></>
+        {routes.map(({ name, component, title }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title }}
+          />
+        ))}
+      </Stack.Navigator>
+      <PushListener />
+    </>
   );
 }

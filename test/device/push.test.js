@@ -51,7 +51,9 @@ it('is unavailable without a project id', async () => {
 it('has created the Android channel when it asks for permission', async () => {
   let channelIds;
   Notifications.requestPermissionsAsync.mockImplementation(async () => {
-    channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+    channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(
+      ([id]) => id,
+    );
     return { granted: true };
   });
 
@@ -65,7 +67,9 @@ it("gets the token of the build's project", async () => {
 });
 
 it('reports and clears the tap that launched the app', () => {
-  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification });
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification,
+  });
   const onTap = jest.fn();
 
   push.subscribeToPushes({ onTap });
@@ -77,18 +81,22 @@ it('reports and clears the tap that launched the app', () => {
 it('reports a tap while the app is running', () => {
   const onTap = jest.fn();
   push.subscribeToPushes({ onTap });
-  const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  const [listener] =
+    Notifications.addNotificationResponseReceivedListener.mock.lastCall;
 
   listener({ notification });
 
   expect(onTap.mock.calls).toEqual([['guests']]);
 });
 
-it.each([true, false])('shows a foreground banner if shouldDisplay is %s', async isDisplayed => {
-  push.subscribeToPushes({ shouldDisplay: () => isDisplayed });
-  const [handler] = Notifications.setNotificationHandler.mock.lastCall;
+it.each([true, false])(
+  'shows a foreground banner if shouldDisplay is %s',
+  async isDisplayed => {
+    push.subscribeToPushes({ shouldDisplay: () => isDisplayed });
+    const [handler] = Notifications.setNotificationHandler.mock.lastCall;
 
-  const behavior = await handler.handleNotification(notification);
+    const behavior = await handler.handleNotification(notification);
 
-  expect(behavior.shouldShowBanner).toBe(isDisplayed);
-});
+    expect(behavior.shouldShowBanner).toBe(isDisplayed);
+  },
+);

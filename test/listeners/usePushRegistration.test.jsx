@@ -21,17 +21,23 @@ async function renderRegistration(pushToken) {
     deviceServices: { push },
   });
   await screen.findByText(DEVICE_TOKEN);
-  const refreshHome = () => act(() => queryClient.refetchQueries({ queryKey: HOME_KEY }));
+  const refreshHome = () =>
+    act(() => queryClient.refetchQueries({ queryKey: HOME_KEY }));
   return { push, refreshHome };
 }
 
-it.each([null, 'ExponentPushToken[old]'])('registers the token if the session has %s', async pushToken => {
-  const requests = mockResponse('PUT /me/push-token');
+it.each([null, 'ExponentPushToken[old]'])(
+  'registers the token if the session has %s',
+  async pushToken => {
+    const requests = mockResponse('PUT /me/push-token');
 
-  await renderRegistration(pushToken);
+    await renderRegistration(pushToken);
 
-  await waitFor(() => expect(requests).toMatchObject([{ body: { token: DEVICE_TOKEN } }]));
-});
+    await waitFor(() =>
+      expect(requests).toMatchObject([{ body: { token: DEVICE_TOKEN } }]),
+    );
+  },
+);
 
 it('sends nothing if the session has the token', async () => {
   const requests = mockResponse('PUT /me/push-token');

@@ -6,7 +6,11 @@ from portico.schemas.guests import GuestRequest
 from portico.services import guests
 
 # Each row is a name, a day offset from today and a time.
-BUSY_MEMBER_GUESTS = (("Dana Whitfield", -6, "11:00"), ("Marcus Webb", 0, "14:30"), ("Priya Raman", 2, "10:00"))
+BUSY_MEMBER_GUESTS = (
+    ("Dana Whitfield", -6, "11:00"),
+    ("Marcus Webb", 0, "14:30"),
+    ("Priya Raman", 2, "10:00"),
+)
 OTHER_GUESTS = (("Helen Park", 0, "09:00"), ("Omar Haddad", 0, "10:15"), ("Greta Lindqvist", 0, "16:00"))
 CHECKED_IN_GUEST_NAMES = ("Dana Whitfield", "Helen Park")
 
@@ -18,7 +22,9 @@ async def seed_guests(context: DemoContext) -> None:
         await create_guest(context, host, *visit)
 
 
-async def create_guest(context: DemoContext, host: Member, name: str, day_offset: int, wall_time: str) -> None:
+async def create_guest(
+    context: DemoContext, host: Member, name: str, day_offset: int, wall_time: str
+) -> None:
     expected_at = context.get_instant(context.today + timedelta(days=day_offset), wall_time)
     guest = await guests.announce_guest(
         context.db,

@@ -42,7 +42,8 @@ class ExpoPushSender:
         }
         tickets: list[PushTicket] = []
         for batch in split_batches(tokens, MAX_MESSAGES_PER_REQUEST):
-            results = await self._post_json(SEND_URL, [{"to": token, **message} for token in batch])
+            content = await self._post_json(SEND_URL, [{"to": token, **message} for token in batch])
+            results = content["data"]
             # The result of a single message can be an object instead of a list.
             for token, result in zip(batch, results if isinstance(results, list) else [results], strict=True):
                 tickets.append(PushTicket(token, parse_status(result), result.get("id")))
@@ -51,19 +52,19 @@ class ExpoPushSender:
     async def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushStatus]:
         statuses: dict[str, PushStatus] = {}
         for batch in split_batches(ticket_ids, MAX_RECEIPTS_PER_REQUEST):
-            receipts = await self._post_json(RECEIPTS_URL, {"ids": batch})
+            receipts = (await self._post_json(RECEIPTS_URL, {"ids": batch}))["data"]
             statuses |= {ticket_id: parse_status(receipt) for ticket_id, receipt in receipts.items()}
         return statuses
 
-    async def _post_json(self, url: str, payload: object) -> Any:
+    async def _post_json(self, url: str, payload: object) -> dict[str, Any]:
         try:
             response = await self._http_client.post(url, json=payload, headers=self._headers)
-            content = response.raise_for_status().json()
+            content: dict[str, Any] = response.raise_for_status().json()
         except (httpx.HTTPError, ValueError) as error:
             raise PushDeliveryError(f"POST {url} failed: {error!r}") from error
         if errors := content.get("errors"):
             raise PushDeliveryError(f"POST {url} failed with codes={[error['code'] for error in errors]}")
-        return content["data"]
+        return content
 
 
 def split_batches(items: Sequence[str], batch_size: int) -> list[Sequence[str]]:

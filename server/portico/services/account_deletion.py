@@ -26,7 +26,7 @@ DELETED_MEMBER_NAME = "Former member"
 
 
 async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
-    """Erase the actor's personal data. Invoices, payments and reported messages stay. Raises LastStaffError."""
+    """Erase the actor's personal data. Invoices, payments and reported messages stay."""
     member = actor.member
     await staff_accounts.check_not_last_staff(db, member=member)
     # Waits for the transactions that are inserting a row for the member, so that it is erased too.
@@ -57,7 +57,9 @@ async def erase_outbox_rows(db: AsyncSession, *, member: Member) -> None:
         delete(Notification).where(is_own | is_chat_from_member, Notification.attached_invoice_id.is_(None))
     )
     await db.execute(
-        update(Notification).where(is_own, Notification.email_address.is_(None)).values(email_address=member.email)
+        update(Notification)
+        .where(is_own, Notification.email_address.is_(None))
+        .values(email_address=member.email)
     )
 
 

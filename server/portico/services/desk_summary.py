@@ -27,7 +27,9 @@ WAITING_MAIL = (
     .subquery()
 )
 CALLS = (
-    select(func.count().label("call_count"), func.count().filter(~PhoneMessage.read).label("unread_call_count"))
+    select(
+        func.count().label("call_count"), func.count().filter(~PhoneMessage.read).label("unread_call_count")
+    )
     .where(PhoneMessage.received_at >= DAY_START, PhoneMessage.received_at < DAY_END)
     .subquery()
 )

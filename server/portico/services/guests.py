@@ -58,7 +58,9 @@ async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestReques
     if expected_at < actor.now - GRACE_PERIOD:
         raise GuestTimePassedError(f"expectedAt={expected_at.isoformat()} is in the past")
     if expected_at >= window_end:
-        raise GuestTooFarAheadError(f"expectedAt={expected_at.isoformat()} is over {MAX_DAYS_AHEAD} days ahead")
+        raise GuestTooFarAheadError(
+            f"expectedAt={expected_at.isoformat()} is over {MAX_DAYS_AHEAD} days ahead"
+        )
     guest = Guest(member_id=actor.member.id, name=request.name, expected_at=expected_at)
     db.add(guest)
     await db.flush()

@@ -28,7 +28,10 @@ SELECT_COUNTS = select(
     .label("expected_guest_count"),
 )
 SELECT_COUNTS_AND_PUSH_TOKEN = SELECT_COUNTS.add_columns(
-    select(PushToken.token).where(PushToken.session_id == bindparam("session_id")).limit(1).label("push_token")
+    select(PushToken.token)
+    .where(PushToken.session_id == bindparam("session_id"))
+    .limit(1)
+    .label("push_token")
 )
 
 

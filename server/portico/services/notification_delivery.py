@@ -36,7 +36,7 @@ async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
 
 async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
     # Imported here because the invoice services queue notifications, which imports this module.
-    from portico.services import invoice_documents  # noqa: PLC0415
+    from portico.services import invoice_documents
 
     attachment = None
     if invoice_id := delivery.attached_invoice_id:

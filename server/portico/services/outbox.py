@@ -50,7 +50,7 @@ CLAIM_ROWS = (
         Notification.deep_link,
         LIVE_PUSH_TOKENS.label("push_tokens"),
         Notification.tokens_by_ticket_id,
-        func.coalesce(Notification.email_address, Member.email),
+        func.coalesce(Notification.email_address, Member.email).label("email_address"),
         Notification.email_subject,
         Notification.email_body,
         Notification.attached_invoice_id,
@@ -88,6 +88,7 @@ class Requeue:
     tokens_by_ticket_id: Mapping[str, str] | None = None
 
 
+Parameters = Mapping[str, object]
 Outcome = Literal["finished", "retry"] | Requeue
 DeliveryHandler = Callable[[Delivery], Awaitable[Outcome]]
 
@@ -128,7 +129,9 @@ class Consumer:
             await self._handle_batch(runtime, deliveries)
 
 
-async def execute_statement(runtime: Runtime, statement: Executable, parameters: Any) -> CursorResult[Any]:
+async def execute_statement(
+    runtime: Runtime, statement: Executable, parameters: Parameters | Sequence[Parameters]
+) -> CursorResult[Any]:
     """Autocommit saves the round trips of BEGIN and COMMIT."""
     async with runtime.engine.connect() as connection:
         await connection.execution_options(isolation_level="AUTOCOMMIT")
@@ -138,7 +141,7 @@ async def execute_statement(runtime: Runtime, statement: Executable, parameters:
 async def claim_batch(runtime: Runtime, medium: Medium, batch_size: int) -> list[Delivery]:
     """Claiming a row schedules its retry, so a crash loses nothing."""
     parameters = {"claimed_medium": medium, "batch_size": batch_size, "now": runtime.adapters.clock()}
-    return [Delivery(*row) for row in await execute_statement(runtime, CLAIM_ROWS, parameters)]
+    return [Delivery(**row._asdict()) for row in await execute_statement(runtime, CLAIM_ROWS, parameters)]
 
 
 async def process_batch(
@@ -164,7 +167,9 @@ async def attempt_delivery(delivery: Delivery, handle_delivery: DeliveryHandler)
         logger.warning("notification_id=%s was not delivered: %r", delivery.id, error)
         outcome = "retry"
     if outcome != "finished" and delivery.attempt_count >= MAX_ATTEMPT_COUNT:
-        logger.error("notification_id=%s is discarded at attempt_count=%s", delivery.id, delivery.attempt_count)
+        logger.error(
+            "notification_id=%s is discarded at attempt_count=%s", delivery.id, delivery.attempt_count
+        )
         return "finished"
     return outcome
 

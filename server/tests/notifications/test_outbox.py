@@ -79,7 +79,9 @@ async def test_failing_rows_do_not_block_others(queue_emails, runtime):
 
 
 @pytest.mark.usefixtures("push_token")
-async def test_hanging_mail_server_does_not_delay_push(queue_emails, queue_notice, hanging_sender, push_sender):
+async def test_hanging_mail_server_does_not_delay_push(
+    queue_emails, queue_notice, hanging_sender, push_sender
+):
     await queue_emails(["Invoice"] * 30)
 
     await queue_notice()
@@ -88,7 +90,9 @@ async def test_hanging_mail_server_does_not_delay_push(queue_emails, queue_notic
     assert hanging_sender.emails == []
 
 
-async def test_notice_precedes_queued_emails(queue_emails, deliver_notice, run_job_after, email_sender, clock):
+async def test_notice_precedes_queued_emails(
+    queue_emails, deliver_notice, run_job_after, email_sender, clock
+):
     email_sender.is_reachable = False
     await deliver_notice()
     clock.advance_time(seconds=90)

@@ -14,7 +14,9 @@ async def test_member_with_token_gets_push_and_no_email(deliver_notice, expo, pu
 async def test_member_without_token_gets_email(deliver_notice, member, email_sender):
     await deliver_notice()
 
-    assert [(email.recipient, email.subject) for email in email_sender.emails] == [(member.email, "Marcus called")]
+    assert [(email.recipient, email.subject) for email in email_sender.emails] == [
+        (member.email, "Marcus called")
+    ]
 
 
 async def test_push_without_token_or_fallback_is_discarded(deliver_notice, factory, email_sender):
@@ -46,7 +48,15 @@ async def test_token_of_expired_session_is_not_used(deliver_notice, expo, clock,
     ("error_code", "expected_token_count"), [("DeviceNotRegistered", 0), ("InvalidCredentials", 1)]
 )
 async def test_refused_push_falls_back_to_email(
-    deliver_notice, run_job_after, expo, push_token, factory, email_sender, stage, error_code, expected_token_count
+    deliver_notice,
+    run_job_after,
+    expo,
+    push_token,
+    factory,
+    email_sender,
+    stage,
+    error_code,
+    expected_token_count,
 ):
     getattr(expo, stage)[push_token] = error_code
 
@@ -57,7 +67,9 @@ async def test_refused_push_falls_back_to_email(
     assert len(await factory.list_records(PushToken)) == expected_token_count
 
 
-async def test_one_working_phone_prevents_fallback(deliver_notice, expo, push_token, factory, member, email_sender):
+async def test_one_working_phone_prevents_fallback(
+    deliver_notice, expo, push_token, factory, member, email_sender
+):
     await create_push_token(factory, member)
     expo.ticket_errors[push_token] = "DeviceNotRegistered"
 
@@ -68,7 +80,9 @@ async def test_one_working_phone_prevents_fallback(deliver_notice, expo, push_to
 
 @pytest.mark.usefixtures("push_token")
 @pytest.mark.parametrize(("minutes", "expected_row_count"), [(14, 1), (15, 0)])
-async def test_row_is_kept_until_receipt_is_checked(deliver_notice, run_job_after, expo, factory, minutes, expected_row_count):
+async def test_row_is_kept_until_receipt_is_checked(
+    deliver_notice, run_job_after, expo, factory, minutes, expected_row_count
+):
     await deliver_notice()
 
     await run_job_after(minutes=minutes)

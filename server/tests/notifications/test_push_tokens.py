@@ -44,7 +44,9 @@ async def test_phone_gets_only_new_members_push_after_offline_sign_out(
     await register_token(await create_client(next_member))
 
     for recipient, caller_name in ((member, "First caller"), (next_member, "Second caller")):
-        await staff_client.post("/desk/phone-messages", json=build_call_request(recipient, callerName=caller_name))
+        await staff_client.post(
+            "/desk/phone-messages", json=build_call_request(recipient, callerName=caller_name)
+        )
 
     assert [(push.tokens, push.body) for push in push_sender.pushes] == [
         ([TOKEN], "New phone message from Second caller")

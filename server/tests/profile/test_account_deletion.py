@@ -29,7 +29,17 @@ async def test_personal_data_is_erased_from_every_table(
     await staff_client.post("/desk/phone-messages", json=build_call_request(member))
     await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
     await check_in_guest(await announce_guest(name="Priya Raman"))
-    values = [member.email, member.name, member.company, "Founder", "Sails", "strategy", "Marcus", "Fenwick", "Priya"]
+    values = [
+        member.email,
+        member.name,
+        member.company,
+        "Founder",
+        "Sails",
+        "strategy",
+        "Marcus",
+        "Fenwick",
+        "Priya",
+    ]
 
     await member_client.delete("/me")
 

@@ -109,7 +109,9 @@ async def test_arrived_guest_cannot_be_cancelled(announce_guest, check_in_guest,
     assert (await cancel_guest(member_client, guest)).json()["code"] == "guest_arrived"
 
 
-async def test_summaries_count_guests_still_expected(announce_guest, check_in_guest, member_client, staff_client):
+async def test_summaries_count_guests_still_expected(
+    announce_guest, check_in_guest, member_client, staff_client
+):
     await check_in_guest(await announce_guest())
     await announce_guest()
     await announce_guest("2027-01-21T10:00")

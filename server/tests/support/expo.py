@@ -42,7 +42,9 @@ class FakeExpoService:
         payload = json.loads(request.content)
         if request.url == SEND_URL:
             self.batches.append(payload)
-            return httpx.Response(200, json={"data": [self.create_ticket(message["to"]) for message in payload]})
+            return httpx.Response(
+                200, json={"data": [self.create_ticket(message["to"]) for message in payload]}
+            )
         receipts = {
             ticket_id: build_result(self.receipt_errors.get(self._tokens_by_ticket_id[ticket_id]))
             for ticket_id in payload["ids"]

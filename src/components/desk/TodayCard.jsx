@@ -49,7 +49,11 @@ export default function TodayCard({ summary }) {
       <ListRow
         leading={<IconTile icon={Ticket} />}
         title={formatCount(summary.guestCount, 'guest')}
-        subtitle={expectedGuestCount > 0 ? `${expectedGuestCount} still to arrive` : 'Nobody to check in'}
+        subtitle={
+          expectedGuestCount > 0
+            ? `${expectedGuestCount} still to arrive`
+            : 'Nobody to check in'
+        }
         onPress={() => navigation.navigate('DeskGuests')}
       />
       <ListRow

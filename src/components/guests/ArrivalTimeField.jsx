@@ -65,14 +65,23 @@ function OptionGrid({ title, options, columnCount, value, onChange }) {
   return (
     <>
       <SectionLabel title={title} />
-      <Card role="radiogroup" aria-label={title} padded={false} style={styles.grid}>
+      <Card
+        role="radiogroup"
+        aria-label={title}
+        padded={false}
+        style={styles.grid}
+      >
         {options.map(option => (
           <Touchable
             key={option}
             role="radio"
             aria-checked={option === value}
             onPress={() => onChange(option)}
-            style={[styles.option, { flexBasis }, option === value && styles.selected]}
+            style={[
+              styles.option,
+              { flexBasis },
+              option === value && styles.selected,
+            ]}
           >
             <Text
               variant="rowTitle"

@@ -18,7 +18,10 @@ export default function GuestRow({ guest, action, children }) {
         guest.checkedInAt ? (
           <IconTile icon={UserCheck} tone="success" />
         ) : (
-          <IconTile icon={UserRound} tone={isExpected ? 'primary' : 'neutral'} />
+          <IconTile
+            icon={UserRound}
+            tone={isExpected ? 'primary' : 'neutral'}
+          />
         )
       }
       title={guest.name}

@@ -41,7 +41,10 @@ export default function AnnounceGuestScreen({ navigation }) {
   });
 
   async function saveGuest({ name, date, expectedAt }) {
-    await announceGuest.mutateAsync({ name, expectedAt: `${date}T${expectedAt}` });
+    await announceGuest.mutateAsync({
+      name,
+      expectedAt: `${date}T${expectedAt}`,
+    });
     showSuccessToast(`Reception expects ${name}`);
     navigation.goBack();
   }

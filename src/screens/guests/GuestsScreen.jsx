@@ -25,7 +25,13 @@ export default function GuestsScreen({ navigation }) {
 
   return (
     <Screen
-      header={<SegmentedControl options={PERIODS} value={period} onChange={setPeriod} />}
+      header={
+        <SegmentedControl
+          options={PERIODS}
+          value={period}
+          onChange={setPeriod}
+        />
+      }
       footer={
         <Button
           title="Announce a guest"

@@ -47,7 +47,9 @@ export default function HomeScreen({ navigation }) {
         {home => (
           <>
             <BalanceCard home={home} />
-            {permission === 'requestable' && member.notificationsEnabled && <PushPromptCard onAccept={requestPermission} />}
+            {permission === 'requestable' && member.notificationsEnabled && (
+              <PushPromptCard onAccept={requestPermission} />
+            )}
             <NextBookingCard booking={home.nextBooking} />
             <CellRow>
               <UnreadCard
@@ -69,7 +71,7 @@ export default function HomeScreen({ navigation }) {
                 }
               />
             </CellRow>
-<GuestsCard expectedCount={home.expectedGuestCount} />
+            <GuestsCard expectedCount={home.expectedGuestCount} />
             <SectionLabel
               title={`${formatMonthName(home.month)} services`}
               actionTitle="See all"

@@ -34,7 +34,9 @@ it('checks a guest in', async () => {
 
   await pressButton('Check in Marcus Webb');
 
-  expect(await screen.findByText('Marcus Webb is checked in')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Marcus Webb is checked in'),
+  ).toBeOnTheScreen();
 });
 
 it('explains that the host has cancelled', async () => {

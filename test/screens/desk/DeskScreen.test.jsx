@@ -17,7 +17,10 @@ it.each([
   ['3 not read yet', { name: 'CallLog' }],
   ['2 still to arrive', { name: 'DeskGuests' }],
   ['9 bookings', { name: 'DeskBookings' }],
-  ['$1,218.00 to collect', { name: 'DeskInvoices', params: { status: 'overdue' } }],
+  [
+    '$1,218.00 to collect',
+    { name: 'DeskInvoices', params: { status: 'overdue' } },
+  ],
 ])('opens the screen behind %s', async (buttonName, expectedNavigation) => {
   mockResponse('GET /desk/summary', buildDeskSummary());
   const { navigations } = renderScreen(DeskScreen);

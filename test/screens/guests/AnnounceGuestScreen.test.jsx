@@ -4,7 +4,11 @@ import { useClockStore } from '../../../src/stores/clockStore';
 import { buildGuest } from '../../factories/guests';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
-import { fillFields, pressButton, pressControl } from '../../support/userActions';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../../support/userActions';
 
 it("sends the chosen time as the center's wall-clock time", async () => {
   const requests = mockResponse('POST /guests', buildGuest());
@@ -17,7 +21,10 @@ it("sends the chosen time as the center's wall-clock time", async () => {
   await pressButton('Tell reception');
 
   await waitFor(() => expect(isScreenOpen()).toBe(false));
-  expect(requests[0].body).toEqual({ name: 'Marcus Webb', expectedAt: '2027-02-10T14:30' });
+  expect(requests[0].body).toEqual({
+    name: 'Marcus Webb',
+    expectedAt: '2027-02-10T14:30',
+  });
 });
 
 it('suggests tomorrow in the last hour of the day', () => {

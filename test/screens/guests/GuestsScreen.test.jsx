@@ -37,7 +37,10 @@ it('marks a guest who did not come on the day', async () => {
 });
 
 it('cancels a visit after asking', async () => {
-  const requests = mockResponse('POST /guests/{guestId}/cancel', buildGuest({ status: 'cancelled' }));
+  const requests = mockResponse(
+    'POST /guests/{guestId}/cancel',
+    buildGuest({ status: 'cancelled' }),
+  );
 
   await cancelVisit();
 

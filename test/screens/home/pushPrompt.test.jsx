@@ -9,13 +9,18 @@ const PROMPT_TITLE = 'Hear from reception at once';
 it.each([
   ['Turn on', 1],
   ['Not now', 0],
-])('closes on %s after %i system prompts', async (buttonName, expectedCount) => {
-  const push = createFakePush('requestable');
-  renderScreen(HomeScreen, { deviceServices: { push } });
-  await screen.findByText(PROMPT_TITLE);
+])(
+  'closes on %s after %i system prompts',
+  async (buttonName, expectedCount) => {
+    const push = createFakePush('requestable');
+    renderScreen(HomeScreen, { deviceServices: { push } });
+    await screen.findByText(PROMPT_TITLE);
 
-  await pressButton(buttonName);
+    await pressButton(buttonName);
 
-  await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen());
-  expect(push.requestPermission).toHaveBeenCalledTimes(expectedCount);
-});
+    await waitFor(() =>
+      expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen(),
+    );
+    expect(push.requestPermission).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import DeleteAccountScreen from '../../../src/screens/profile/DeleteAccountScreen';
-import { startSession, useSessionStore } from '../../../src/stores/sessionStore';
+import {
+  startSession,
+  useSessionStore,
+} from '../../../src/stores/sessionStore';
 import { buildHome } from '../../factories/home';
 import { createFakePush } from '../../fakes/createFakePush';
 import { mockError, mockResponse } from '../../support/mockApi';
@@ -9,7 +12,9 @@ import { pressButton } from '../../support/userActions';
 
 async function confirmDeletion() {
   startSession({ token: 'token-1', memberId: 'member-1' });
-  renderScreen(DeleteAccountScreen, { deviceServices: { push: createFakePush() } });
+  renderScreen(DeleteAccountScreen, {
+    deviceServices: { push: createFakePush() },
+  });
   await pressButton('Delete my account');
   await pressButton('Delete for good');
 }
@@ -19,7 +24,9 @@ it('signs out once the account is deleted', async () => {
 
   await confirmDeletion();
 
-  await waitFor(() => expect(useSessionStore.getState().status).toBe('signedOut'));
+  await waitFor(() =>
+    expect(useSessionStore.getState().status).toBe('signedOut'),
+  );
 });
 
 it('tells the last staff account why it stays', async () => {
@@ -42,5 +49,7 @@ it('is disabled offline', () => {
 
   setOffline();
 
-  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: 'Delete my account' }),
+  ).toBeDisabled();
 });

@@ -6,7 +6,9 @@ import { renderScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 function renderForm(skills = []) {
-  return renderScreen(EditProfileScreen, { home: buildHome({ member: buildProfile({ skills }) }) });
+  return renderScreen(EditProfileScreen, {
+    home: buildHome({ member: buildProfile({ skills }) }),
+  });
 }
 
 it('saves a skill that was typed and not added', async () => {
@@ -17,7 +19,11 @@ it('saves a skill that was typed and not added', async () => {
   await pressButton('Save profile');
 
   await waitFor(() => expect(isScreenOpen()).toBe(false));
-  expect(requests[0].body).toEqual({ title: 'Founder', bio: '', skills: ['Strategy', 'Pricing'] });
+  expect(requests[0].body).toEqual({
+    title: 'Founder',
+    bio: '',
+    skills: ['Strategy', 'Pricing'],
+  });
 });
 
 it('adds comma-separated skills without duplicates', async () => {

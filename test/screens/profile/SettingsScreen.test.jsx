@@ -1,11 +1,25 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import SettingsScreen from '../../../src/screens/profile/SettingsScreen';
-import { startSession, useSessionStore } from '../../../src/stores/sessionStore';
+import {
+  startSession,
+  useSessionStore,
+} from '../../../src/stores/sessionStore';
 import { buildCenter, buildHome, buildProfile } from '../../factories/home';
 import { createFakePush } from '../../fakes/createFakePush';
-import { mockError, mockNetworkError, mockPendingResponse, mockResponse } from '../../support/mockApi';
+import {
+  mockError,
+  mockNetworkError,
+  mockPendingResponse,
+  mockResponse,
+} from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
@@ -27,7 +41,9 @@ async function signOut() {
   startSession({ token: 'token-1', memberId: 'member-1' });
   const push = renderSettings();
   await pressButton('Sign out');
-  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await userEvent.press(
+    screen.getAllByRole('button', { name: 'Sign out' }).at(-1),
+  );
   return push;
 }
 
@@ -59,20 +75,27 @@ it('disables the switches when offline', async () => {
 
   renderSettings();
 
-  await waitFor(() => expect(getSwitch('Notifications')).toHaveProp('disabled', true));
+  await waitFor(() =>
+    expect(getSwitch('Notifications')).toHaveProp('disabled', true),
+  );
 });
 
 it.each([
   ['denied', 'Open settings', 'openSettings'],
   ['requestable', 'Allow notifications', 'requestPermission'],
-])('clears the %s banner through %s', async (permission, buttonName, method) => {
-  const push = renderSettings({ permission });
+])(
+  'clears the %s banner through %s',
+  async (permission, buttonName, method) => {
+    const push = renderSettings({ permission });
 
-  await pressButton(buttonName);
+    await pressButton(buttonName);
 
-  expect(push[method]).toHaveBeenCalled();
-  await waitFor(() => expect(screen.queryByText(/are off/)).not.toBeOnTheScreen());
-});
+    expect(push[method]).toHaveBeenCalled();
+    await waitFor(() =>
+      expect(screen.queryByText(/are off/)).not.toBeOnTheScreen(),
+    );
+  },
+);
 
 it('uploads the same photo on Retry', async () => {
   mockError('PUT /me/photo', 500, 'server_error');
@@ -124,5 +147,9 @@ it('revokes the session when the connection returns', async () => {
 
   act(() => onlineManager.setOnline(true));
 
-  await waitFor(() => expect(requests).toMatchObject([{ headers: { authorization: 'Bearer token-1' } }]));
+  await waitFor(() =>
+    expect(requests).toMatchObject([
+      { headers: { authorization: 'Bearer token-1' } },
+    ]),
+  );
 });
