@@ -1,43 +1,126 @@
-const { STAFF, createMember } = require('../support/api');
+const { STAFF, callApi, createMember } = require('../support/api');
 const { test, expect } = require('../support/fixtures');
+const {
+  createMailNotice,
+  openCallLog,
+  openMailLog,
+  pickPhoto,
+  searchMailLog,
+} = require('../support/inboxSteps');
 
-let member;
-let memberPhone;
-let staffPhone;
-
-test.beforeEach(async ({ openPhone }) => {
-  member = await createMember();
-  memberPhone = await openPhone(member);
-  staffPhone = await openPhone(STAFF);
+/** Opens a new member's Inbox and the Desk. `name` tells the member apart in the Desk's shared logs. */
+async function openPhones(openPhone, name) {
+  const member = await createMember({ name });
+  const memberPhone = await openPhone(member);
+  const staffPhone = await openPhone(STAFF);
   await memberPhone.openTab('Inbox');
   await staffPhone.openTab('Desk');
-});
+  return { member, memberPhone, staffPhone };
+}
 
-test('a logged package appears in Mail without a reload', async () => {
+test('Check 10: Mail notice', async ({ openPhone }) => {
+  const { member, memberPhone, staffPhone } = await openPhones(
+    openPhone,
+    'Iris Bell',
+  );
+  const token = `ExponentPushToken[${member.id}]`;
+  await callApi(member, 'PUT /me/push-token', { token });
   await memberPhone.openTab('Mail');
   await expect(memberPhone.getText('No mail waiting')).toBeVisible();
 
   await staffPhone.tapButton('Log mail');
   await staffPhone.chooseMember(member);
   await staffPhone.chooseOption('Package');
-  await staffPhone.tapButton('Save and notify Zoe');
+  await pickPhoto(staffPhone, 'mail-package.jpg');
+  await staffPhone.tapButton('Save and notify Iris');
 
+  await expect
+    .poll(() => callApi(member, `GET /dev/pushes?token=${token}`))
+    .toMatchObject([{ body: 'Mail received: package' }]);
   await expect(memberPhone.getButton(/Package.*Waiting/)).toBeVisible();
+
+  await openMailLog(staffPhone);
+  await searchMailLog(staffPhone, member.company);
+  await staffPhone.tapButton('Mark collected: Iris Bell');
+
+  await memberPhone.tapButton(/Package.*Collected/);
+  await expect(memberPhone.getButton('View photo')).toBeVisible();
 });
 
-test('opening a logged call clears the unread badge', async () => {
+test('reception follows call instructions and passes on a reply', async ({
+  openPhone,
+}) => {
+  const { member, memberPhone, staffPhone } = await openPhones(
+    openPhone,
+    'Vera Cole',
+  );
+  await memberPhone.tapButton('Call instructions');
+  await memberPhone.fillFields({
+    'When someone calls': 'Put the bank through',
+  });
+  await memberPhone.tapButton('Save instructions');
+
   await staffPhone.tapButton('Log call');
   await staffPhone.chooseMember(member);
+  await expect(staffPhone.getText('Put the bank through')).toBeVisible();
   await staffPhone.fillFields({
     Caller: 'Marcus Webb',
     Message: 'Please call back.',
   });
-  await staffPhone.tapButton('Save and notify Zoe');
+  await staffPhone.tapButton('Save and notify Vera');
+
   await expect(memberPhone.getControl('tab', 'Inbox, 1 unread')).toBeVisible();
-
   await memberPhone.tapButton('Marcus Webb');
-  await expect(memberPhone.getText('Received')).toBeVisible();
+  await memberPhone.tapButton('Reply');
+  await memberPhone.fillFields({
+    'Your reply': "Tell them I'll call at 15:00",
+  });
+  await memberPhone.tapButton('Send to reception');
 
+  await openCallLog(staffPhone);
+  await staffPhone.openTab('Replies');
+  await expect(
+    staffPhone.getText("Tell them I'll call at 15:00"),
+  ).toBeVisible();
+  await staffPhone.tapButton('Mark done: Vera Cole');
+
+  await expect(staffPhone.getButton('Vera Cole')).toBeHidden();
+  await expect(memberPhone.getText(/^Done today at/)).toBeVisible();
   await memberPhone.goBack();
   await expect(memberPhone.getControl('tab', /^Inbox$/)).toBeVisible();
+});
+
+test('reception scans and then forwards mail on request', async ({
+  openPhone,
+}) => {
+  const { member, memberPhone, staffPhone } = await openPhones(
+    openPhone,
+    'Wren Adler',
+  );
+  await createMailNotice(member, 'Tax Office');
+  await memberPhone.openTab('Mail');
+  await memberPhone.tapButton('Letter');
+  await memberPhone.tapButton('Discard');
+  await memberPhone.tapButton('Ask to discard');
+  await memberPhone.tapButton('Withdraw request');
+  await memberPhone.tapButton('Scan');
+
+  await openMailLog(staffPhone);
+  await staffPhone.openTab('Requests');
+  await staffPhone.tapButton(/^Wren Adler.*Scan requested/);
+  await pickPhoto(staffPhone, 'mail-scan-1.png');
+  await staffPhone.tapButton('Send scan to Wren');
+  await expect(memberPhone.getButton('Page 1')).toBeVisible();
+
+  await memberPhone.tapButton('Forward');
+  await memberPhone.fillFields({ Address: '7 Elm Street, Dover' });
+  await memberPhone.tapButton('Ask to forward');
+
+  await staffPhone.tapButton('Mark forwarded');
+  await expect(staffPhone.getText('7 Elm Street, Dover')).toBeVisible();
+  await staffPhone.fillFields({ 'Tracking number': '1Z999' });
+  await staffPhone.tapButton('Save and notify Wren');
+
+  await expect(memberPhone.getText('Forwarded')).toBeVisible();
+  await expect(memberPhone.getText('1Z999')).toBeVisible();
 });

@@ -1,17 +1,71 @@
-const { BUSY_MEMBER, NEW_MEMBER, STAFF } = require('../support/api');
+const {
+  BUSY_MEMBER,
+  NEW_MEMBER,
+  STAFF,
+  callApi,
+  createMember,
+} = require('../support/api');
 const { test } = require('../support/fixtures');
+const { createMailNotice } = require('../support/inboxSteps');
 
-test('inbox', async ({ openPhone }) => {
+test('phone messages', async ({ openPhone }) => {
   const phone = await openPhone(BUSY_MEMBER);
   await phone.openTab('Inbox');
   await phone.takeScreenshots('inbox-calls');
   await phone.tapButton('Priya Raman');
-  await phone.takeScreenshots('inbox-call');
+  await phone.takeScreenshots('inbox-call-replied');
   await phone.goBack();
+  await phone.tapButton('Dana Whitfield');
+  await phone.takeScreenshots('inbox-call-done');
+  await phone.tapButton('Reply');
+  await phone.takeScreenshots('inbox-reply');
+  await phone.goBack();
+  await phone.goBack();
+  await phone.tapButton('Call instructions');
+  await phone.takeScreenshots('inbox-instructions');
+});
+
+test('mail', async ({ openPhone }) => {
+  const phone = await openPhone(BUSY_MEMBER);
+  await phone.openTab('Inbox');
   await phone.openTab('Mail');
   await phone.takeScreenshots('inbox-mail');
+  await phone.tapButton(/Forwarded/);
+  await phone.takeScreenshots('inbox-mail-forwarded');
+  await phone.goBack();
   await phone.tapButton('Certified');
-  await phone.takeScreenshots('inbox-mail-notice');
+  await phone.takeScreenshots('inbox-mail-scanned');
+  await phone.tapButton('Page 1');
+  await phone.takeScreenshots('inbox-scan-page');
+  await phone.page.mouse.dblclick(160, 350, { delay: 30 });
+  await phone.takeScreenshots('inbox-scan-zoomed');
+  await phone.goBack();
+  await phone.tapButton('Forward');
+  await phone.takeScreenshots('inbox-forward');
+});
+
+test('mail requests and long names', async ({ openPhone }) => {
+  const longName = 'The International Association of Independent Harbor Pilots';
+  const member = await createMember();
+  await createMailNotice(member, longName);
+  await callApi(STAFF, 'POST /desk/phone-messages', {
+    memberId: member.id,
+    callerName: longName,
+    text: 'Will call again.',
+  });
+  const phone = await openPhone(member);
+  await phone.openTab('Inbox');
+  await phone.tapButton(longName);
+  await phone.takeScreenshots('inbox-call-long-name');
+  await phone.goBack();
+  await phone.openTab('Mail');
+  await phone.tapButton('Letter');
+  await phone.takeScreenshots('inbox-mail-waiting');
+  await phone.tapButton('Discard');
+  await phone.takeScreenshots('inbox-discard');
+  await phone.tapButton('Ask to discard');
+  await phone.getButton('Withdraw request').waitFor();
+  await phone.takeScreenshots('inbox-mail-requested');
 });
 
 test('empty inbox', async ({ openPhone }) => {
@@ -19,22 +73,6 @@ test('empty inbox', async ({ openPhone }) => {
   await phone.openTab('Inbox');
   await phone.openTab('Mail');
   await phone.takeScreenshots('inbox-empty');
-});
-
-test('desk logs', async ({ openPhone }) => {
-  const phone = await openPhone(STAFF);
-  await phone.openTab('Desk');
-  await phone.tapButton(/mail items waiting/);
-  await phone.takeScreenshots('inbox-mail-log');
-  await phone.goBack();
-  await phone.tapButton('Log call');
-  await phone.tapButton('Save and notify');
-  await phone.takeScreenshots('inbox-log-call-errors');
-  await phone.tapButton('Member:');
-  await phone.takeScreenshots('inbox-member-picker');
-  await phone.tapButton('Close');
-  await phone.goBack();
-  await phone.tapButton('Log mail');
-  await phone.chooseMember(BUSY_MEMBER);
-  await phone.takeScreenshots('inbox-log-mail');
+  await phone.tapButton('Call instructions');
+  await phone.takeScreenshots('inbox-instructions-empty');
 });

@@ -3,7 +3,7 @@ import { HOME_KEY } from './home';
 import { useApiMutation, useApiQuery, usePagedQuery } from './requestHooks';
 
 /** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { PhoneMessagePage, PhoneMessageRequest, PhoneMessageResponse } from './schema' */
+/** @import { DeskPhoneMessage, DeskPhoneMessagePage, PhoneMessagePage, PhoneMessageRequest, PhoneMessageResponse, ReplyRequest } from './schema' */
 
 const PHONE_MESSAGES_KEY = ['phone-messages'];
 export const PHONE_MESSAGE_AFFECTED_KEYS = [
@@ -11,6 +11,13 @@ export const PHONE_MESSAGE_AFFECTED_KEYS = [
   HOME_KEY,
   DESK_SUMMARY_KEY,
 ];
+
+function usePhoneMessageMutation(buildRequest) {
+  return useApiMutation({
+    buildRequest,
+    invalidatedKeys: PHONE_MESSAGE_AFFECTED_KEYS,
+  });
+}
 
 /** @returns {PagedQuery<PhoneMessagePage>} */
 export function usePhoneMessages() {
@@ -30,23 +37,61 @@ export function usePhoneMessage(messageId) {
 
 /** @returns {Mutation<PhoneMessageResponse, string>} */
 export function useMarkPhoneMessageRead() {
-  return useApiMutation({
-    buildRequest: messageId => ({
-      method: 'POST',
-      url: `/phone-messages/${messageId}/read`,
-    }),
-    invalidatedKeys: PHONE_MESSAGE_AFFECTED_KEYS,
+  return usePhoneMessageMutation(messageId => ({
+    method: 'POST',
+    url: `/phone-messages/${messageId}/read`,
+  }));
+}
+
+/** @returns {Mutation<PhoneMessageResponse, ReplyRequest>} */
+export function useSendReply(messageId) {
+  return usePhoneMessageMutation(data => ({
+    method: 'PUT',
+    url: `/phone-messages/${messageId}/reply`,
+    data,
+  }));
+}
+
+/** @returns {PagedQuery<DeskPhoneMessagePage>} */
+export function useDeskPhoneMessages({ status, memberId }) {
+  const params = { status, memberId };
+  return usePagedQuery({
+    queryKey: [...PHONE_MESSAGES_KEY, 'desk', params],
+    request: { url: '/desk/phone-messages', params },
   });
 }
 
 /** @returns {Mutation<PhoneMessageResponse, PhoneMessageRequest>} */
 export function useLogCall() {
-  return useApiMutation({
-    buildRequest: data => ({
-      method: 'POST',
-      url: '/desk/phone-messages',
-      data,
-    }),
-    invalidatedKeys: PHONE_MESSAGE_AFFECTED_KEYS,
-  });
+  return usePhoneMessageMutation(data => ({
+    method: 'POST',
+    url: '/desk/phone-messages',
+    data,
+  }));
+}
+
+/** @returns {Mutation<PhoneMessageResponse, PhoneMessageRequest>} */
+export function useUpdatePhoneMessage(messageId) {
+  return usePhoneMessageMutation(data => ({
+    method: 'PUT',
+    url: `/desk/phone-messages/${messageId}`,
+    data,
+  }));
+}
+
+/** @returns {Mutation<void, string>} */
+export function useDeletePhoneMessage() {
+  return usePhoneMessageMutation(messageId => ({
+    method: 'DELETE',
+    url: `/desk/phone-messages/${messageId}`,
+  }));
+}
+
+/** @returns {Mutation<PhoneMessageResponse, DeskPhoneMessage>} */
+export function useMarkReplyDone() {
+  return usePhoneMessageMutation(message => ({
+    method: 'POST',
+    url: `/desk/phone-messages/${message.id}/reply/done`,
+    data: { text: message.replyText },
+  }));
 }

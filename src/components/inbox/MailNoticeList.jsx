@@ -4,12 +4,12 @@ import { useMailNotices } from '../../api/mailNotices';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatRelativeDay } from '../../lib/dates';
 import QueryList from '../layout/QueryList';
-import Badge from '../ui/Badge';
 import EmptyState from '../ui/EmptyState';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import InboxRow from './InboxRow';
-import { describeSender, MAIL_STATUS_BADGES, MAIL_TYPES } from './mailLabels';
+import { MailProgressBadges, MailStatusBadge } from './MailBadges';
+import { describeSender, MAIL_TYPES } from './mailLabels';
 
 export default function MailNoticeList() {
   const navigation = useNavigation();
@@ -33,8 +33,9 @@ export default function MailNoticeList() {
             <Text variant="caption" color="textMuted" numberOfLines={2}>
               {describeSender(notice)}
             </Text>
-            <Badge {...MAIL_STATUS_BADGES[notice.status]} />
+            <MailStatusBadge notice={notice} />
           </Row>
+          <MailProgressBadges notice={notice} />
         </InboxRow>
       )}
       emptyState={

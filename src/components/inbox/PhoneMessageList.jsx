@@ -1,20 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import { useCallInstructions } from '../../api/callInstructions';
 import { usePhoneMessages } from '../../api/phoneMessages';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatRelativeDay } from '../../lib/dates';
 import QueryList from '../layout/QueryList';
 import EmptyState from '../ui/EmptyState';
 import Text from '../ui/Text';
+import CallInstructionsCard from './CallInstructionsCard';
 import InboxRow from './InboxRow';
 
 export default function PhoneMessageList() {
   const navigation = useNavigation();
   const today = useToday();
   const messagesQuery = usePhoneMessages();
+  const instructions = useCallInstructions().data;
   return (
     <QueryList
       query={messagesQuery}
+      header={
+        instructions?.text && (
+          <CallInstructionsCard instructions={instructions} />
+        )
+      }
       getSectionTitle={message => formatRelativeDay(message.receivedAt, today)}
       renderItem={message => (
         <InboxRow

@@ -8,7 +8,7 @@ import Column from './Column';
 import ErrorCallout from './ErrorCallout';
 
 /** Calls `onPick` with a photo that has a `uri` and can be uploaded. */
-export default function PhotoSourceButtons({ onPick }) {
+export default function PhotoSourceButtons({ onPick, ...buttonProps }) {
   const { photoPicker } = useDeviceServices();
   const [error, setError] = useState(null);
 
@@ -27,12 +27,14 @@ export default function PhotoSourceButtons({ onPick }) {
           variant="outline"
           icon={Camera}
           onPress={() => pickPhoto('camera')}
+          {...buttonProps}
         />
         <Button
           title="Gallery"
           variant="outline"
           icon={Images}
           onPress={() => pickPhoto('gallery')}
+          {...buttonProps}
         />
       </CellRow>
       <ErrorCallout error={error} />

@@ -1,30 +1,86 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Mailbox from 'lucide-react-native/icons/mailbox';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useDeskMailNotices } from '../../api/mailNotices';
+import { useDeskMailNotices } from '../../api/deskMailNotices';
 import MailLogRow from '../../components/inbox/MailLogRow';
+import { useDeskLogFilter } from '../../components/inbox/useDeskLogFilter';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
+import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
+import SearchField from '../../components/ui/SearchField';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatRelativeDay } from '../../lib/dates';
 
-const STATUSES = [
+const SEGMENTS = [
   { value: 'waiting', label: 'Waiting' },
-  { value: 'collected', label: 'Collected' },
+  { value: 'requested', label: 'Requests' },
+  { value: 'flagged', label: 'Flagged' },
+  { value: 'closed', label: 'History' },
 ];
+const EMPTY_STATES = {
+  waiting: {
+    icon: Mailbox,
+    title: 'No mail waiting',
+    message: 'Log a letter or package, and its owner hears at once.',
+  },
+  requested: {
+    icon: ScanText,
+    title: 'No requests',
+    message: 'Requests to scan, forward or discard mail appear here.',
+  },
+  flagged: {
+    icon: BadgeCheck,
+    title: 'Nothing flagged',
+    message: 'Certified mail appears here if it is unread after 4 hours.',
+  },
+  closed: {
+    icon: Mailbox,
+    title: 'No history yet',
+    message: 'Collected, forwarded and discarded mail appears here.',
+  },
+  search: {
+    icon: SearchX,
+    title: 'No mail found',
+    message: 'Try part of a name, company or sender.',
+  },
+};
 
 export default function MailLogScreen({ navigation }) {
   const today = useToday();
-  const [status, setStatus] = useState('waiting');
-  const noticesQuery = useDeskMailNotices(status);
+  const { status, setStatus, member } = useDeskLogFilter({
+    title: 'Mail',
+    defaultStatus: 'waiting',
+  });
+  const [searchText, setSearchText] = useState('');
+  const noticesQuery = useDeskMailNotices({
+    status,
+    memberId: member?.id,
+    searchText,
+  });
   return (
     <Screen
       header={
-        <SegmentedControl
-          options={STATUSES}
-          value={status}
-          onChange={setStatus}
+        <>
+          <SegmentedControl
+            options={SEGMENTS}
+            value={status}
+            onChange={setStatus}
+          />
+          <SearchField
+            placeholder="Member, company or sender"
+            onSearch={setSearchText}
+          />
+        </>
+      }
+      footer={
+        <Button
+          title="Log mail"
+          requiresConnection
+          onPress={() => navigation.navigate('LogMail', { member })}
         />
       }
     >
@@ -34,16 +90,7 @@ export default function MailLogScreen({ navigation }) {
         getSectionTitle={notice => formatRelativeDay(notice.receivedAt, today)}
         renderItem={notice => <MailLogRow notice={notice} />}
         emptyState={
-          <EmptyState
-            icon={Mailbox}
-            title={`No mail ${status}`}
-            message="Log a letter or package, and its owner hears at once."
-            action={{
-              title: 'Log mail',
-              requiresConnection: true,
-              onPress: () => navigation.navigate('LogMail'),
-            }}
-          />
+          <EmptyState {...EMPTY_STATES[searchText ? 'search' : status]} />
         }
       />
     </Screen>

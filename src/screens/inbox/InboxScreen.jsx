@@ -1,7 +1,9 @@
+import Headset from 'lucide-react-native/icons/headset';
 import { useHome } from '../../api/home';
 import MailNoticeList from '../../components/inbox/MailNoticeList';
 import PhoneMessageList from '../../components/inbox/PhoneMessageList';
 import TabScreen from '../../components/layout/TabScreen';
+import Button from '../../components/ui/Button';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 
 export default function InboxScreen({ navigation, route }) {
@@ -14,6 +16,15 @@ export default function InboxScreen({ navigation, route }) {
   return (
     <TabScreen
       title="Inbox"
+      action={
+        <Button
+          title="Call instructions"
+          variant="tonal"
+          icon={Headset}
+          compact
+          onPress={() => navigation.navigate('CallInstructions')}
+        />
+      }
       header={
         <SegmentedControl
           options={segments}

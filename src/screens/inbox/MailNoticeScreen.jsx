@@ -1,55 +1,49 @@
-import { useMailNotice, useMarkMailNoticeRead } from '../../api/mailNotices';
 import {
-  describeSender,
-  MAIL_STATUS_BADGES,
-  MAIL_TYPES,
-} from '../../components/inbox/mailLabels';
+  useMailNotice,
+  useMarkMailNoticeRead,
+  useWithdrawMailRequest,
+} from '../../api/mailNotices';
+import MailDetailsCard from '../../components/inbox/MailDetailsCard';
+import MailRequestNote from '../../components/inbox/MailRequestNote';
+import MailRequestOptions from '../../components/inbox/MailRequestOptions';
+import MutationButton from '../../components/inbox/MutationButton';
+import ScanPageGrid from '../../components/inbox/ScanPageGrid';
 import { useMarkReadOnOpen } from '../../components/inbox/useMarkReadOnOpen';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
-import Badge from '../../components/ui/Badge';
-import Callout from '../../components/ui/Callout';
-import DetailRow from '../../components/ui/DetailRow';
-import IconHeading from '../../components/ui/IconHeading';
-import Row from '../../components/ui/Row';
-import RowGroup from '../../components/ui/RowGroup';
-import { formatDateTime } from '../../lib/dates';
+import SectionLabel from '../../components/ui/SectionLabel';
 
 export default function MailNoticeScreen({ route }) {
-  const noticeQuery = useMailNotice(route.params.noticeId);
+  const { noticeId } = route.params;
+  const noticeQuery = useMailNotice(noticeId);
+  const withdrawRequest = useWithdrawMailRequest(noticeId);
   useMarkReadOnOpen(noticeQuery.data, useMarkMailNoticeRead().mutate);
   return (
     <Screen>
       <QueryContent query={noticeQuery}>
         {notice => (
           <>
-            <IconHeading
-              icon={MAIL_TYPES[notice.type].icon}
-              tone="warning"
-              title={MAIL_TYPES[notice.type].label}
-              message={describeSender(notice)}
-            >
-              <Row justify="center">
-                <Badge {...MAIL_STATUS_BADGES[notice.status]} />
-              </Row>
-            </IconHeading>
-            <RowGroup>
-              <DetailRow
-                label="Received"
-                value={formatDateTime(notice.receivedAt)}
-              />
-              {notice.collectedAt && (
-                <DetailRow
-                  label="Picked up"
-                  value={formatDateTime(notice.collectedAt)}
+            <MailDetailsCard notice={notice} />
+            {notice.scannedAt && (
+              <>
+                <SectionLabel title="Your scan" />
+                <ScanPageGrid pageUrls={notice.scanPageUrls} />
+              </>
+            )}
+            {notice.requestedAction && (
+              <>
+                <SectionLabel title="Your request" />
+                <MailRequestNote notice={notice} />
+                <MutationButton
+                  title="Withdraw request"
+                  variant="outline"
+                  mutation={withdrawRequest}
+                  successMessage="Request withdrawn"
                 />
-              )}
-            </RowGroup>
-            {notice.status === 'waiting' && (
-              <Callout
-                tone="info"
-                message="Reception is holding this for you."
-              />
+              </>
+            )}
+            {notice.status === 'waiting' && !notice.requestedAction && (
+              <MailRequestOptions notice={notice} />
             )}
           </>
         )}

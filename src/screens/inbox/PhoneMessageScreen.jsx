@@ -3,22 +3,27 @@ import {
   useMarkPhoneMessageRead,
   usePhoneMessage,
 } from '../../api/phoneMessages';
+import PhoneMessageActions from '../../components/inbox/PhoneMessageActions';
+import PhoneMessageCard from '../../components/inbox/PhoneMessageCard';
+import ReplyNote from '../../components/inbox/ReplyNote';
 import { useMarkReadOnOpen } from '../../components/inbox/useMarkReadOnOpen';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
-import Card from '../../components/ui/Card';
-import DetailRow from '../../components/ui/DetailRow';
+import Footnote from '../../components/ui/Footnote';
 import IconHeading from '../../components/ui/IconHeading';
-import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
-import Text from '../../components/ui/Text';
-import { formatDateTime } from '../../lib/dates';
+import { hasOpenReply } from '../../lib/calls';
 
 export default function PhoneMessageScreen({ route }) {
   const messageQuery = usePhoneMessage(route.params.messageId);
   useMarkReadOnOpen(messageQuery.data, useMarkPhoneMessageRead().mutate);
+  const isAvailable = messageQuery.data && messageQuery.error?.status !== 404;
   return (
-    <Screen>
+    <Screen
+      footer={
+        isAvailable && <PhoneMessageActions message={messageQuery.data} />
+      }
+    >
       <QueryContent query={messageQuery}>
         {message => (
           <>
@@ -26,21 +31,19 @@ export default function PhoneMessageScreen({ route }) {
               icon={PhoneIncoming}
               tone="info"
               title={message.callerName}
+              titleVariant="title"
               message="called for you"
             />
-            <SectionLabel title="Message" />
-            <Card>
-              <Text selectable>{message.text}</Text>
-            </Card>
-            <RowGroup>
-              {message.callerNumber && (
-                <DetailRow label="Number" value={message.callerNumber} />
-              )}
-              <DetailRow
-                label="Received"
-                value={formatDateTime(message.receivedAt)}
-              />
-            </RowGroup>
+            <PhoneMessageCard message={message} />
+            {message.replyText && (
+              <>
+                <SectionLabel title="Your reply to reception" />
+                <ReplyNote message={message} />
+              </>
+            )}
+            {hasOpenReply(message) && (
+              <Footnote>Reception marks it done once it is passed on.</Footnote>
+            )}
           </>
         )}
       </QueryContent>

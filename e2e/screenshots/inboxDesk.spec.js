@@ -1,0 +1,89 @@
+const { BUSY_MEMBER, STAFF } = require('../support/api');
+const { test } = require('../support/fixtures');
+const {
+  openCallLog,
+  openMailLog,
+  pickPhoto,
+  searchMailLog,
+} = require('../support/inboxSteps');
+
+let phone;
+
+test.beforeEach(async ({ openPhone }) => {
+  phone = await openPhone(STAFF);
+  await phone.openTab('Desk');
+});
+
+test('log call', async () => {
+  // The demo booking starts at 11:00, later than the test clock.
+  await phone.page.route('**/call-context', async route => {
+    const response = await route.fetch();
+    const location = { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' };
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), location },
+    });
+  });
+  await phone.tapButton('Log call');
+  await phone.tapButton('Member:');
+  await phone.takeScreenshots('inbox-desk-member-picker');
+  await phone.tapButton('Close');
+  await phone.chooseMember(BUSY_MEMBER);
+  await phone.takeScreenshots('inbox-desk-log-call');
+  await phone.tapButton('Save and notify');
+  await phone.takeScreenshots('inbox-desk-log-call-errors');
+});
+
+test('call log', async () => {
+  await openCallLog(phone);
+  await phone.takeScreenshots('inbox-desk-calls');
+  await phone.openTab('Replies');
+  await phone.takeScreenshots('inbox-desk-replies');
+  await phone.tapButton(/Priya Raman/);
+  await phone.takeScreenshots('inbox-desk-call');
+  await phone.tapButton('Edit or reassign');
+  await phone.takeScreenshots('inbox-desk-edit-call');
+});
+
+test('log mail', async () => {
+  await phone.tapButton('Log mail');
+  await phone.takeScreenshots('inbox-desk-log-mail-empty');
+  await phone.chooseMember({ name: 'Quinn Avery' });
+  await phone.chooseOption('Package');
+  await pickPhoto(phone, 'mail-package.jpg');
+  await phone.takeScreenshots('inbox-desk-log-mail');
+  await phone.tapButton('Remove photo');
+  await pickPhoto(phone, '../members.csv');
+  await phone.tapButton('Save and notify');
+  await phone.getButton('Retry upload').waitFor();
+  await phone.takeScreenshots('inbox-desk-upload-failed');
+});
+
+test('mail log', async () => {
+  await openMailLog(phone);
+  await phone.takeScreenshots('inbox-desk-mail');
+  await phone.openTab('Flagged');
+  await phone.tapButton(/Zoning Board/);
+  await phone.takeScreenshots('inbox-desk-flagged');
+  await phone.goBack();
+  await phone.openTab('History');
+  await phone.takeScreenshots('inbox-desk-history');
+  await searchMailLog(phone, 'zzz');
+  await phone.getText('No mail found').waitFor();
+  await phone.takeScreenshots('inbox-desk-no-results');
+});
+
+test('mail request queue', async () => {
+  await openMailLog(phone);
+  await phone.openTab('Requests');
+  await phone.takeScreenshots('inbox-desk-requests');
+  await phone.tapButton(/State University/);
+  await pickPhoto(phone, 'mail-scan-1.png');
+  await phone.getButton('Page 1').waitFor();
+  await phone.takeScreenshots('inbox-desk-scan');
+  await phone.goBack();
+  await phone.tapButton(/Circuit Supply/);
+  await phone.takeScreenshots('inbox-desk-forward');
+  await phone.tapButton('Mark forwarded');
+  await phone.takeScreenshots('inbox-desk-tracking');
+});

@@ -1,0 +1,39 @@
+const path = require('node:path');
+const { STAFF, callApi } = require('./api');
+
+const PHOTO_DIRECTORY = path.join(__dirname, '../../server/dev/demo/photos');
+
+function createMailNotice(member, sender) {
+  return callApi(STAFF, 'POST /desk/mail-notices', {
+    memberId: member.id,
+    type: 'letter',
+    sender,
+  });
+}
+
+/** Picks one of the demo center's photos through the Gallery button. */
+async function pickPhoto(phone, fileName) {
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.tapButton('Gallery');
+  await (await fileChooser).setFiles(path.join(PHOTO_DIRECTORY, fileName));
+}
+
+function openCallLog(phone) {
+  return phone.tapButton(/calls? logged/);
+}
+
+function openMailLog(phone) {
+  return phone.tapButton(/mail items? waiting/);
+}
+
+function searchMailLog(phone, searchText) {
+  return phone.fillFields({ 'Member, company or sender': searchText });
+}
+
+module.exports = {
+  createMailNotice,
+  openCallLog,
+  openMailLog,
+  pickPhoto,
+  searchMailLog,
+};

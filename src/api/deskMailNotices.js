@@ -1,0 +1,98 @@
+import { buildUploadRequest } from './files';
+import { MAIL_NOTICES_KEY, useMailMutation } from './mailNotices';
+import { buildSearchOptions, useApiQuery, usePagedQuery } from './requestHooks';
+
+/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
+/** @import { DeskMailNotice, DeskMailNoticePage, MailCompletionRequest, MailNoticeRequest, MailNoticeResponse } from './schema' */
+
+const BASE_URL = '/desk/mail-notices';
+
+/** @returns {PagedQuery<DeskMailNoticePage>} */
+export function useDeskMailNotices({ status, memberId, searchText }) {
+  const params = { status, memberId, query: searchText };
+  return usePagedQuery({
+    queryKey: [...MAIL_NOTICES_KEY, 'desk', params],
+    request: { url: BASE_URL, params },
+    ...buildSearchOptions(searchText),
+  });
+}
+
+/** @returns {Query<DeskMailNotice>} */
+export function useDeskMailNotice(noticeId) {
+  return useApiQuery({
+    queryKey: [...MAIL_NOTICES_KEY, 'desk', noticeId],
+    request: { url: `${BASE_URL}/${noticeId}` },
+  });
+}
+
+/** @returns {Mutation<MailNoticeResponse, MailNoticeRequest>} */
+export function useLogMail() {
+  return useMailMutation(data => ({ method: 'POST', url: BASE_URL, data }));
+}
+
+/** @returns {Mutation<MailNoticeResponse, MailNoticeRequest>} */
+export function useUpdateMailNotice(noticeId) {
+  return useMailMutation(data => ({
+    method: 'PUT',
+    url: `${BASE_URL}/${noticeId}`,
+    data,
+  }));
+}
+
+/** @returns {Mutation<void, string>} */
+export function useDeleteMailNotice() {
+  return useMailMutation(noticeId => ({
+    method: 'DELETE',
+    url: `${BASE_URL}/${noticeId}`,
+  }));
+}
+
+/** @returns {Mutation<MailNoticeResponse, string>} */
+export function useMarkMailCollected() {
+  return useMailMutation(noticeId => ({
+    method: 'POST',
+    url: `${BASE_URL}/${noticeId}/collect`,
+  }));
+}
+
+/** @returns {Mutation<MailNoticeResponse, string>} */
+export function useUndoMailCollection() {
+  return useMailMutation(noticeId => ({
+    method: 'POST',
+    url: `${BASE_URL}/${noticeId}/reopen`,
+  }));
+}
+
+/** @returns {Mutation<MailNoticeResponse, MailCompletionRequest>} */
+export function useCompleteMailRequest(noticeId) {
+  return useMailMutation(data => ({
+    method: 'POST',
+    url: `${BASE_URL}/${noticeId}/request/complete`,
+    data,
+  }));
+}
+
+/** @returns {Mutation<MailNoticeResponse, { noticeId: string, photo: object }>} */
+export function useUploadMailPhoto() {
+  return useMailMutation(({ noticeId, photo }) =>
+    buildUploadRequest('PUT', `${BASE_URL}/${noticeId}/photo`, photo),
+  );
+}
+
+/** @returns {Mutation<MailNoticeResponse, object>} */
+export function useAddScanPage(noticeId) {
+  return useMailMutation(photo =>
+    buildUploadRequest('POST', `${BASE_URL}/${noticeId}/scan-pages`, photo),
+  );
+}
+
+/**
+ * Takes the URL of a notice's photo or of a scan page.
+ * @returns {Mutation<MailNoticeResponse, string>}
+ */
+export function useDeleteMailPhoto() {
+  return useMailMutation(photoUrl => ({
+    method: 'DELETE',
+    url: `/desk${photoUrl}`,
+  }));
+}

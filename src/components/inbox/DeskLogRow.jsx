@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+import { formatTime } from '../../lib/dates';
+import { joinDetails } from '../../lib/text';
+import { sizes, spacing } from '../../theme/metrics';
+import Avatar from '../ui/Avatar';
+import Column from '../ui/Column';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+/** A logged call or mail notice. `footer` is outside the tappable area, so it can hold buttons. */
+export default function DeskLogRow({
+  notice,
+  details,
+  badge,
+  footer,
+  onPress,
+  children,
+}) {
+  return (
+    <>
+      <Touchable onPress={onPress}>
+        <Row gap="md" align="flex-start" style={styles.row}>
+          <Avatar member={notice.member} />
+          <Column fill gap="xxs">
+            <Row justify="space-between">
+              <Text variant="rowTitle">{notice.member.name}</Text>
+              {badge}
+            </Row>
+            <Text variant="caption" color="textMuted">
+              {joinDetails(...details, formatTime(notice.receivedAt))}
+            </Text>
+            {children}
+          </Column>
+        </Row>
+      </Touchable>
+      {footer && (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.card, paddingVertical: spacing.md },
+  footer: {
+    paddingLeft: spacing.card + sizes.avatar + spacing.md,
+    paddingRight: spacing.card,
+    paddingBottom: spacing.md,
+  },
+});

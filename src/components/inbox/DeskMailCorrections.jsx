@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import {
+  useDeleteMailNotice,
+  useUndoMailCollection,
+} from '../../api/deskMailNotices';
+import Button from '../ui/Button';
+import CellRow from '../ui/CellRow';
+import MarkCollectedButton from './MarkCollectedButton';
+import MutationButton from './MutationButton';
+import MutationDialog from './MutationDialog';
+
+export default function DeskMailCorrections({ notice }) {
+  const navigation = useNavigation();
+  const undoCollection = useUndoMailCollection();
+  const deleteNotice = useDeleteMailNotice();
+  const [isDeleting, setIsDeleting] = useState(false);
+  return (
+    <>
+      {notice.requestedAction && (
+        <MarkCollectedButton notice={notice} variant="outline" compact />
+      )}
+      {notice.status === 'collected' && (
+        <MutationButton
+          title="Mark as still waiting"
+          variant="outline"
+          compact
+          mutation={undoCollection}
+          variables={notice.id}
+          successMessage="Marked as waiting"
+        />
+      )}
+      <CellRow>
+        <Button
+          title="Edit or reassign"
+          variant="tonal"
+          compact
+          requiresConnection
+          onPress={() => navigation.navigate('EditMail', { notice })}
+        />
+        <Button
+          title="Delete"
+          variant="danger"
+          compact
+          requiresConnection
+          onPress={() => setIsDeleting(true)}
+        />
+      </CellRow>
+      {isDeleting && (
+        <MutationDialog
+          title="Delete this notice?"
+          message={`It leaves the Inbox of ${notice.member.name} with its photos, and no longer counts as a mail item.`}
+          confirmTitle="Delete notice"
+          mutation={deleteNotice}
+          variables={notice.id}
+          successMessage="Notice deleted"
+          onSuccess={navigation.goBack}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+    </>
+  );
+}

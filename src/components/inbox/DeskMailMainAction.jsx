@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useCompleteMailRequest } from '../../api/deskMailNotices';
+import { getFirstName } from '../../lib/text';
+import Button from '../ui/Button';
+import MarkCollectedButton from './MarkCollectedButton';
+import MutationButton from './MutationButton';
+import MutationDialog from './MutationDialog';
+
+const SCAN_COMPLETION = { action: 'scan' };
+
+/** The next step for waiting mail: complete the member's request, or else hand it over. */
+export default function DeskMailMainAction({ notice, isUploadingPage }) {
+  const navigation = useNavigation();
+  const completeRequest = useCompleteMailRequest(notice.id);
+  const firstName = getFirstName(notice.member.name);
+  switch (notice.requestedAction) {
+    case 'scan':
+      return (
+        <MutationButton
+          title={`Send scan to ${firstName}`}
+          disabled={notice.scanPageUrls.length === 0 || isUploadingPage}
+          mutation={completeRequest}
+          variables={SCAN_COMPLETION}
+          successMessage="Scan sent"
+        />
+      );
+    case 'forward':
+      return (
+        <Button
+          title="Mark forwarded"
+          requiresConnection
+          onPress={() => navigation.navigate('MarkForwarded', { notice })}
+        />
+      );
+    case 'discard':
+      return (
+        <MarkDiscardedButton
+          firstName={firstName}
+          completeRequest={completeRequest}
+        />
+      );
+    default:
+      return <MarkCollectedButton notice={notice} />;
+  }
+}
+
+function MarkDiscardedButton({ firstName, completeRequest }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        title="Mark discarded"
+        requiresConnection
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <MutationDialog
+          title="Discard this mail?"
+          message={`${firstName} is told that it was thrown away. This can't be undone.`}
+          confirmTitle="Discard"
+          mutation={completeRequest}
+          variables={{ action: 'discard' }}
+          successMessage="Marked as discarded"
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import Badge from '../ui/Badge';
+import RowActions from '../ui/RowActions';
+import { describeRequest } from './mailLabels';
+
+const STATUS_BADGES = {
+  waiting: { label: 'Waiting', tone: 'warning' },
+  collected: { label: 'Collected', tone: 'success' },
+  forwarded: { label: 'Forwarded', tone: 'success' },
+  discarded: { label: 'Discarded', tone: 'neutral' },
+};
+
+export function MailStatusBadge({ notice }) {
+  return <Badge {...STATUS_BADGES[notice.status]} />;
+}
+
+/** What applies to waiting mail besides its status. Renders nothing if nothing does. */
+export function MailProgressBadges({ notice }) {
+  const { flagged, requestedAction, scannedAt } = notice;
+  if (!flagged && !requestedAction && !scannedAt) return null;
+  return (
+    <RowActions>
+      {flagged && <Badge label="Unread over 4 hours" tone="error" />}
+      {requestedAction && (
+        <Badge label={describeRequest(notice)} tone="primary" />
+      )}
+      {scannedAt && <Badge label="Scanned" tone="info" />}
+    </RowActions>
+  );
+}

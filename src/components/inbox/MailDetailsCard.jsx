@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { View } from 'react-native';
+import { formatDateTime } from '../../lib/dates';
+import { createStyleHook } from '../../theme';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import DetailRow from '../ui/DetailRow';
+import Icon from '../ui/Icon';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import Photo from '../ui/Photo';
+import RowGroup from '../ui/RowGroup';
+import Touchable from '../ui/Touchable';
+import { MailStatusBadge } from './MailBadges';
+import { describeSender, MAIL_TYPES } from './mailLabels';
+
+const CLOSING_LABELS = {
+  collected: 'Picked up',
+  forwarded: 'Sent on',
+  discarded: 'Thrown away',
+};
+
+export default function MailDetailsCard({ notice }) {
+  const { icon, label } = MAIL_TYPES[notice.type];
+  return (
+    <RowGroup
+      header={notice.photoUrl && <MailPhoto photoUrl={notice.photoUrl} />}
+    >
+      <ListRow
+        leading={<IconTile icon={icon} tone="warning" />}
+        title={label}
+        subtitle={describeSender(notice)}
+        trailing={<MailStatusBadge notice={notice} />}
+      />
+      <DetailRow label="Received" value={formatDateTime(notice.receivedAt)} />
+      {notice.closedAt && (
+        <DetailRow
+          label={CLOSING_LABELS[notice.status]}
+          value={formatDateTime(notice.closedAt)}
+        />
+      )}
+      {notice.status === 'forwarded' && (
+        <DetailRow label="To" value={notice.forwardAddress} />
+      )}
+      {notice.trackingNumber && (
+        <DetailRow label="Tracking" value={notice.trackingNumber} />
+      )}
+    </RowGroup>
+  );
+}
+
+function MailPhoto({ photoUrl }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      aria-label="View photo"
+      onPress={() =>
+        navigation.navigate('MailPhotos', { photoUrls: [photoUrl] })
+      }
+    >
+      <Photo photoUrl={photoUrl} style={styles.photo} />
+      <View style={styles.zoomHint}>
+        <Icon icon={Maximize2} color="text" size={sizes.iconSmall} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  photo: {
+    aspectRatio: 16 / 9,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.divider,
+  },
+  zoomHint: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { z } from 'zod/v3';
+import {
+  useDeleteMailPhoto,
+  useUploadMailPhoto,
+} from '../../api/deskMailNotices';
+import { useApiForm } from '../../hooks/useApiForm';
+import { buildOptionalText } from '../../lib/validation';
+import MemberField, { memberSchema } from '../desk/MemberField';
+import FormScreen from '../layout/FormScreen';
+import ChoiceField from '../ui/ChoiceField';
+import PhotoField from '../ui/PhotoField';
+import TextField from '../ui/TextField';
+import { showSuccessToast } from '../ui/Toast';
+import { MAIL_TYPES } from './mailLabels';
+import MailPhotoRetry from './MailPhotoRetry';
+import { useNoticeSubmitTitle } from './useNoticeSubmitTitle';
+
+const TYPE_OPTIONS = Object.entries(MAIL_TYPES).map(([value, mailType]) => ({
+  value,
+  ...mailType,
+}));
+
+const schema = z.object({
+  member: memberSchema,
+  type: z.string(),
+  sender: buildOptionalText(),
+  photo: z.any(),
+});
+
+/** Logs mail, or edits `notice` if one is given. The photo is sent last, so its failure loses no notice. */
+export default function MailForm({
+  notice,
+  initialMember = null,
+  saveMutation,
+}) {
+  const navigation = useNavigation();
+  const uploadPhoto = useUploadMailPhoto();
+  const deletePhoto = useDeleteMailPhoto();
+  const [hasUploadFailed, setHasUploadFailed] = useState(false);
+  const form = useApiForm({
+    schema,
+    defaultValues: {
+      member: initialMember,
+      type: notice?.type ?? 'letter',
+      sender: notice?.sender ?? '',
+      photo: notice?.photoUrl ?? null,
+    },
+    onSubmit: saveMail,
+  });
+  const submitTitle = useNoticeSubmitTitle(form, notice);
+
+  async function saveMail({ member, photo, ...mail }) {
+    const { id: noticeId, photoUrl } = await saveMutation.mutateAsync({
+      memberId: member.id,
+      ...mail,
+    });
+    if (photoUrl && !photo) await deletePhoto.mutateAsync(photoUrl);
+    try {
+      if (photo?.uri) await uploadPhoto.mutateAsync({ noticeId, photo });
+    } catch {
+      setHasUploadFailed(true);
+      return;
+    }
+    showSuccessToast(`Mail ${notice ? 'saved' : 'logged'} for ${member.name}`);
+    navigation.goBack();
+  }
+
+  if (hasUploadFailed) return <MailPhotoRetry upload={uploadPhoto} />;
+  return (
+    <FormScreen form={form} submitTitle={submitTitle}>
+      <MemberField />
+      <ChoiceField name="type" label="Type" options={TYPE_OPTIONS} />
+      <TextField
+        name="sender"
+        label="Sender"
+        optional
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <PhotoField name="photo" label="Photo" />
+    </FormScreen>
+  );
+}

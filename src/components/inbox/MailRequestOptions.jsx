@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useCreateMailRequest, useMailNotices } from '../../api/mailNotices';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+import SectionLabel from '../ui/SectionLabel';
+import { MAIL_ACTIONS } from './mailLabels';
+import { runMutation } from './MutationButton';
+import MutationDialog from './MutationDialog';
+
+export default function MailRequestOptions({ notice }) {
+  const navigation = useNavigation();
+  const requestScan = useCreateMailRequest(notice.id);
+  const requestDiscard = useCreateMailRequest(notice.id);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const previousAddress = useMailNotices().data?.items.find(
+    item => item.forwardAddress,
+  )?.forwardAddress;
+  return (
+    <>
+      <SectionLabel title="Can't pick it up?" />
+      <RowGroup>
+        {!notice.scannedAt && (
+          <ActionRow
+            action="scan"
+            subtitle="Reception opens it and sends you the pages"
+            disabled={requestScan.isPending}
+            onPress={() =>
+              runMutation(
+                requestScan,
+                { action: 'scan' },
+                'Request sent to reception',
+              )
+            }
+          />
+        )}
+        <ActionRow
+          action="forward"
+          subtitle="Have it sent to another address"
+          onPress={() =>
+            navigation.navigate('ForwardMail', {
+              noticeId: notice.id,
+              previousAddress,
+            })
+          }
+        />
+        <ActionRow
+          action="discard"
+          subtitle="Reception throws it away"
+          onPress={() => setIsDiscarding(true)}
+        />
+      </RowGroup>
+      {isDiscarding && (
+        <MutationDialog
+          title="Discard this mail?"
+          message="Reception will throw it away. You can withdraw the request until they do."
+          confirmTitle="Ask to discard"
+          mutation={requestDiscard}
+          variables={{ action: 'discard' }}
+          successMessage="Request sent to reception"
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ActionRow({ action, ...rowProps }) {
+  const { icon, label } = MAIL_ACTIONS[action];
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} />}
+      title={label}
+      requiresConnection
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useMarkMailCollected } from '../../api/deskMailNotices';
+import MutationButton from './MutationButton';
+
+export default function MarkCollectedButton({ notice, ...buttonProps }) {
+  const markCollected = useMarkMailCollected();
+  return (
+    <MutationButton
+      title="Mark collected"
+      aria-label={`Mark collected: ${notice.member.name}`}
+      mutation={markCollected}
+      variables={notice.id}
+      successMessage="Marked as collected"
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { formatDateTime } from '../../lib/dates';
+import { spacing } from '../../theme/metrics';
+import DetailRow from '../ui/DetailRow';
+import RowGroup from '../ui/RowGroup';
+import Text from '../ui/Text';
+
+export default function PhoneMessageCard({ message }) {
+  return (
+    <RowGroup>
+      <Text variant="heading" weight="medium" selectable style={styles.text}>
+        {message.text}
+      </Text>
+      {message.callerNumber && (
+        <DetailRow label="Number" value={message.callerNumber} />
+      )}
+      <DetailRow label="Received" value={formatDateTime(message.receivedAt)} />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { paddingHorizontal: spacing.card, paddingVertical: spacing.gutter },
+});

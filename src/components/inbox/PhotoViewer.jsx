@@ -1,0 +1,41 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../../theme';
+import Column from '../ui/Column';
+import EmptyState from '../ui/EmptyState';
+import ZoomablePhoto from './ZoomablePhoto';
+
+/** One photo at full size, with its loading and error states. */
+export default function PhotoViewer({ photoUrl, label }) {
+  const { colors } = useTheme();
+  const [status, setStatus] = useState('loading');
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        icon={ImageOff}
+        tone="error"
+        title="We couldn't load this photo"
+        message="Check your connection and try again."
+        action={{ title: 'Retry', onPress: () => setStatus('loading') }}
+      />
+    );
+  }
+  return (
+    <Column fill>
+      {status === 'loading' && (
+        <ActivityIndicator
+          aria-label="Loading"
+          color={colors.primary}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <ZoomablePhoto
+        photoUrl={photoUrl}
+        accessibilityLabel={label}
+        onLoad={() => setStatus('loaded')}
+        onError={() => setStatus('failed')}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,10 @@
+import Badge from '../ui/Badge';
+
+/** Tells staff whether the member has opened a phone message or mail notice. */
+export default function ReadBadge({ notice }) {
+  return notice.read ? (
+    <Badge label="Read" tone="success" />
+  ) : (
+    <Badge label="Unread" tone="warning" />
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useDeleteMailPhoto } from '../../api/deskMailNotices';
+import Footnote from '../ui/Footnote';
+import PhotoSourceButtons from '../ui/PhotoSourceButtons';
+import SectionLabel from '../ui/SectionLabel';
+import MutationDialog from './MutationDialog';
+import PhotoUploadError from './PhotoUploadError';
+import ScanPageGrid from './ScanPageGrid';
+
+/** Uploads each page as soon as it is picked, through the `addPage` mutation. */
+export default function ScanEditor({ pageUrls, addPage }) {
+  const deletePage = useDeleteMailPhoto();
+  const [removedPageUrl, setRemovedPageUrl] = useState(null);
+  const nextPageNumber = pageUrls.length + 1;
+  return (
+    <>
+      <SectionLabel title="Scan" />
+      {pageUrls.length > 0 && (
+        <ScanPageGrid pageUrls={pageUrls} onRemove={setRemovedPageUrl} />
+      )}
+      <PhotoUploadError upload={addPage} />
+      <PhotoSourceButtons
+        requiresConnection
+        disabled={addPage.isPending}
+        onPick={addPage.mutate}
+      />
+      <Footnote>
+        {addPage.isPending
+          ? `Uploading page ${nextPageNumber}…`
+          : `Add a photo of page ${nextPageNumber}`}
+      </Footnote>
+      {removedPageUrl && (
+        <MutationDialog
+          title="Remove this page?"
+          message="Its photo is deleted from the scan."
+          confirmTitle="Remove"
+          mutation={deletePage}
+          variables={removedPageUrl}
+          successMessage="Page removed"
+          onClose={() => setRemovedPageUrl(null)}
+        />
+      )}
+    </>
+  );
+}

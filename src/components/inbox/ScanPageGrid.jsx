@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import IconButton from '../ui/IconButton';
+import Photo from '../ui/Photo';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+/** Thumbnails that open at full size. With `onRemove`, each has a button that passes it the page's URL. */
+export default function ScanPageGrid({ pageUrls, onRemove }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Row gap="md" wrap>
+      {pageUrls.map((pageUrl, index) => (
+        <View key={pageUrl} style={styles.cell}>
+          <Touchable
+            onPress={() =>
+              navigation.navigate('MailPhotos', { photoUrls: pageUrls, index })
+            }
+          >
+            <Photo photoUrl={pageUrl} size="thumbnail" style={styles.page} />
+            <Text variant="caption" color="textMuted" align="center">
+              Page {index + 1}
+            </Text>
+          </Touchable>
+          {onRemove && (
+            <IconButton
+              icon={Trash}
+              label={`Remove page ${index + 1}`}
+              raised
+              requiresConnection
+              onPress={() => onRemove(pageUrl)}
+              style={styles.removeButton}
+            />
+          )}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  cell: { width: '30%' },
+  page: {
+    aspectRatio: 3 / 4,
+    marginBottom: spacing.xs,
+    borderRadius: radii.input,
+    borderWidth: sizes.border,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.divider,
+  },
+  removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+}));

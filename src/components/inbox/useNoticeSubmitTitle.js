@@ -1,0 +1,11 @@
+import { useWatch } from 'react-hook-form';
+import { useNotifyTitle } from '../desk/useNotifyTitle';
+
+/** An edit of `savedNotice` notifies only if it changes the member. */
+export function useNoticeSubmitTitle(form, savedNotice) {
+  const notifyTitle = useNotifyTitle(form);
+  const member = useWatch({ control: form.control, name: 'member' });
+  return savedNotice && member.id === savedNotice.memberId
+    ? 'Save changes'
+    : notifyTitle;
+}

@@ -1,0 +1,84 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Phone from 'lucide-react-native/icons/phone';
+import Reply from 'lucide-react-native/icons/reply';
+import { useState } from 'react';
+import { useDeskPhoneMessages } from '../../api/phoneMessages';
+import CallLogRow from '../../components/inbox/CallLogRow';
+import CallSheet from '../../components/inbox/CallSheet';
+import { useDeskLogFilter } from '../../components/inbox/useDeskLogFilter';
+import QueryList from '../../components/layout/QueryList';
+import Screen from '../../components/layout/Screen';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import SegmentedControl from '../../components/ui/SegmentedControl';
+import { useToday } from '../../hooks/useCenterTime';
+import { formatRelativeDay } from '../../lib/dates';
+
+const SEGMENTS = [
+  { value: 'all', label: 'All' },
+  { value: 'unread', label: 'Unread' },
+  { value: 'replied', label: 'Replies' },
+];
+const EMPTY_STATES = {
+  all: {
+    icon: Phone,
+    title: 'No calls logged',
+    message: 'Log a call, and the member hears at once.',
+  },
+  unread: {
+    icon: CheckCheck,
+    title: 'Nothing unread',
+    message: 'Every message has been opened.',
+  },
+  replied: {
+    icon: Reply,
+    title: 'No replies to pass on',
+    message: "A member's reply stays here until you mark it done.",
+  },
+};
+
+export default function CallLogScreen({ navigation }) {
+  const today = useToday();
+  const { status, setStatus, member } = useDeskLogFilter({
+    title: 'Calls',
+    defaultStatus: 'all',
+  });
+  const messagesQuery = useDeskPhoneMessages({ status, memberId: member?.id });
+  const [openMessage, setOpenMessage] = useState(null);
+  return (
+    <Screen
+      header={
+        <SegmentedControl
+          options={SEGMENTS}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      footer={
+        <Button
+          title="Log call"
+          requiresConnection
+          onPress={() => navigation.navigate('LogCall', { member })}
+        />
+      }
+    >
+      <QueryList
+        key={status}
+        query={messagesQuery}
+        getSectionTitle={message =>
+          formatRelativeDay(message.receivedAt, today)
+        }
+        renderItem={message => (
+          <CallLogRow
+            message={message}
+            onPress={() => setOpenMessage(message)}
+          />
+        )}
+        emptyState={<EmptyState {...EMPTY_STATES[status]} />}
+      />
+      {openMessage && (
+        <CallSheet message={openMessage} onClose={() => setOpenMessage(null)} />
+      )}
+    </Screen>
+  );
+}

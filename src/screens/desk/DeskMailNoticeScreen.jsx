@@ -1,0 +1,61 @@
+import { useAddScanPage, useDeskMailNotice } from '../../api/deskMailNotices';
+import DeskMailCorrections from '../../components/inbox/DeskMailCorrections';
+import DeskMailMainAction from '../../components/inbox/DeskMailMainAction';
+import MailDetailsCard from '../../components/inbox/MailDetailsCard';
+import MailRequestNote from '../../components/inbox/MailRequestNote';
+import ReadBadge from '../../components/inbox/ReadBadge';
+import ScanEditor from '../../components/inbox/ScanEditor';
+import QueryContent from '../../components/layout/QueryContent';
+import Screen from '../../components/layout/Screen';
+import Avatar from '../../components/ui/Avatar';
+import Callout from '../../components/ui/Callout';
+import Card from '../../components/ui/Card';
+import ListRow from '../../components/ui/ListRow';
+
+export default function DeskMailNoticeScreen({ route }) {
+  const { noticeId } = route.params;
+  const noticeQuery = useDeskMailNotice(noticeId);
+  const addPage = useAddScanPage(noticeId);
+  const isWaiting =
+    noticeQuery.data?.status === 'waiting' && noticeQuery.error?.status !== 404;
+  return (
+    <Screen
+      footer={
+        isWaiting && (
+          <DeskMailMainAction
+            notice={noticeQuery.data}
+            isUploadingPage={addPage.isPending}
+          />
+        )
+      }
+    >
+      <QueryContent query={noticeQuery}>
+        {notice => (
+          <>
+            <Card padded={false}>
+              <ListRow
+                leading={<Avatar member={notice.member} />}
+                title={notice.member.name}
+                subtitle={notice.member.company}
+                trailing={<ReadBadge notice={notice} />}
+              />
+            </Card>
+            {notice.flagged && (
+              <Callout
+                tone="error"
+                title="Unread over 4 hours"
+                message="We e-mailed them too. Certified mail can have a deadline, so try to reach them."
+              />
+            )}
+            {notice.requestedAction && <MailRequestNote notice={notice} />}
+            {(notice.requestedAction === 'scan' || notice.scannedAt) && (
+              <ScanEditor pageUrls={notice.scanPageUrls} addPage={addPage} />
+            )}
+            <MailDetailsCard notice={notice} />
+            <DeskMailCorrections notice={notice} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod/v3';
+import { useCompleteMailRequest } from '../../api/deskMailNotices';
+import MailRequestNote from '../../components/inbox/MailRequestNote';
+import FormScreen from '../../components/layout/FormScreen';
+import TextField from '../../components/ui/TextField';
+import { showSuccessToast } from '../../components/ui/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { getFirstName } from '../../lib/text';
+import { buildOptionalText } from '../../lib/validation';
+
+const schema = z.object({ trackingNumber: buildOptionalText() });
+
+export default function MarkForwardedScreen({ navigation, route }) {
+  const { notice } = route.params;
+  const completeRequest = useCompleteMailRequest(notice.id);
+  const form = useApiForm({
+    schema,
+    defaultValues: { trackingNumber: '' },
+    onSubmit: markForwarded,
+  });
+
+  async function markForwarded({ trackingNumber }) {
+    await completeRequest.mutateAsync({
+      action: 'forward',
+      forwardAddress: notice.forwardAddress,
+      trackingNumber,
+    });
+    showSuccessToast('Marked as forwarded');
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitTitle={`Save and notify ${getFirstName(notice.member.name)}`}
+    >
+      <MailRequestNote notice={notice} />
+      <TextField
+        name="trackingNumber"
+        label="Tracking number"
+        optional
+        hint="Leave it empty for untracked post."
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod/v3';
+import { useCreateMailRequest } from '../../api/mailNotices';
+import FormScreen from '../../components/layout/FormScreen';
+import TextField from '../../components/ui/TextField';
+import { showSuccessToast } from '../../components/ui/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { buildRequiredText, MAX_TEXT_LENGTH } from '../../lib/validation';
+
+const schema = z.object({
+  forwardAddress: buildRequiredText('Enter the address', MAX_TEXT_LENGTH),
+});
+
+export default function ForwardMailScreen({ navigation, route }) {
+  const { noticeId, previousAddress = '' } = route.params;
+  const createRequest = useCreateMailRequest(noticeId);
+  const form = useApiForm({
+    schema,
+    defaultValues: { forwardAddress: previousAddress },
+    onSubmit: requestForwarding,
+  });
+
+  async function requestForwarding({ forwardAddress }) {
+    await createRequest.mutateAsync({ action: 'forward', forwardAddress });
+    showSuccessToast('Request sent to reception');
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitTitle="Ask to forward">
+      <TextField
+        name="forwardAddress"
+        label="Address"
+        placeholder="Street, city, postal code and country"
+        hint="We'll tell you when it's on its way, with the tracking number if there is one."
+        autoComplete="street-address"
+        autoCapitalize="words"
+        multiline
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import { z } from 'zod/v3';
+import { useSendReply } from '../../api/phoneMessages';
+import NoteBox from '../../components/inbox/NoteBox';
+import TextSuggestions from '../../components/inbox/TextSuggestions';
+import FormScreen from '../../components/layout/FormScreen';
+import TextField from '../../components/ui/TextField';
+import { showSuccessToast } from '../../components/ui/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { hasOpenReply } from '../../lib/calls';
+import { buildRequiredText, MAX_TEXT_LENGTH } from '../../lib/validation';
+
+const SUGGESTIONS = [
+  "Tell them I'll call back today",
+  'Ask them to e-mail me',
+  'Put them through next time',
+];
+
+const schema = z.object({
+  text: buildRequiredText('Enter your reply', MAX_TEXT_LENGTH),
+});
+
+export default function PhoneMessageReplyScreen({ navigation, route }) {
+  const { message } = route.params;
+  const sendReply = useSendReply(message.id);
+  const form = useApiForm({
+    schema,
+    defaultValues: { text: hasOpenReply(message) ? message.replyText : '' },
+    onSubmit: submitReply,
+  });
+
+  async function submitReply(reply) {
+    await sendReply.mutateAsync(reply);
+    showSuccessToast('Reply sent to reception');
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitTitle="Send to reception">
+      <NoteBox
+        icon={PhoneIncoming}
+        tone="info"
+        label={message.callerName}
+        text={message.text}
+      />
+      <TextField
+        name="text"
+        label="Your reply"
+        placeholder="Tell them I'll call at 15:00"
+        hint="Reception passes it on to the caller."
+        multiline
+      />
+      <TextSuggestions name="text" suggestions={SUGGESTIONS} />
+    </FormScreen>
+  );
+}
