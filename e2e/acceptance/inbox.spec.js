@@ -1,4 +1,4 @@
-const { STAFF, callApi, createMember } = require('../support/api');
+const { STAFF, createMember } = require('../support/api');
 const { test, expect } = require('../support/fixtures');
 const {
   createMailNotice,
@@ -7,6 +7,11 @@ const {
   pickPhoto,
   searchMailLog,
 } = require('../support/inboxSteps');
+const {
+  tapPush,
+  waitForPushRegistration,
+  waitForPushes,
+} = require('../support/pushSteps');
 
 /** Opens a new member's Inbox and the Desk. `name` tells the member apart in the Desk's shared logs. */
 async function openPhones(openPhone, name) {
@@ -23,8 +28,7 @@ test('Check 10: Mail notice', async ({ openPhone }) => {
     openPhone,
     'Iris Bell',
   );
-  const token = `ExponentPushToken[${member.id}]`;
-  await callApi(member, 'PUT /me/push-token', { token });
+  await waitForPushRegistration(memberPhone);
   await memberPhone.openTab('Mail');
   await expect(memberPhone.getText('No mail waiting')).toBeVisible();
 
@@ -34,16 +38,16 @@ test('Check 10: Mail notice', async ({ openPhone }) => {
   await pickPhoto(staffPhone, 'mail-package.jpg');
   await staffPhone.tapButton('Save and notify Iris');
 
-  await expect
-    .poll(() => callApi(member, `GET /dev/pushes?token=${token}`))
-    .toMatchObject([{ body: 'Mail received: package' }]);
+  const [push] = await waitForPushes(memberPhone);
+  expect(push.body).toBe('Mail received: package');
   await expect(memberPhone.getButton(/Package.*Waiting/)).toBeVisible();
 
   await openMailLog(staffPhone);
   await searchMailLog(staffPhone, member.company);
   await staffPhone.tapButton('Mark collected: Iris Bell');
 
-  await memberPhone.tapButton(/Package.*Collected/);
+  await expect(memberPhone.getButton(/Package.*Collected/)).toBeVisible();
+  await tapPush(memberPhone, push);
   await expect(memberPhone.getButton('View photo')).toBeVisible();
 });
 

@@ -1,7 +1,25 @@
+import { buildMemberSummary } from './members';
+
 const NOTICE_FIELDS = {
   memberId: 'member-1',
   receivedAt: '2027-02-10T09:32:00-05:00',
   read: true,
+};
+const RECIPIENT = buildMemberSummary({
+  id: 'member-1',
+  name: 'Ana Díaz',
+  company: 'Northlight',
+});
+
+export const OPEN_REPLY = {
+  replyText: "I'll call at 15:00",
+  repliedAt: '2027-02-10T09:35:00-05:00',
+};
+export const PHOTO_URL = '/mail-notices/notice-1/photos/photo-1';
+export const PICKED_PHOTO = {
+  uri: 'file:///photo.jpg',
+  name: 'photo.jpg',
+  type: 'image/jpeg',
 };
 
 export function buildPhoneMessage(overrides) {
@@ -11,8 +29,19 @@ export function buildPhoneMessage(overrides) {
     callerName: 'Marcus Webb',
     callerNumber: '+1 202 555 0147',
     text: 'Please call back.',
+    replyText: null,
+    repliedAt: null,
+    replyDoneAt: null,
     ...overrides,
   };
+}
+
+export function buildDeskPhoneMessage(overrides) {
+  return buildPhoneMessage({ member: RECIPIENT, ...overrides });
+}
+
+export function buildCallInstructions(overrides) {
+  return { text: null, untilDate: null, ...overrides };
 }
 
 export function buildMailNotice(overrides) {
@@ -21,8 +50,21 @@ export function buildMailNotice(overrides) {
     id: 'notice-1',
     type: 'package',
     sender: 'Fenwick Print',
+    photoUrl: null,
     status: 'waiting',
-    collectedAt: null,
+    closedAt: null,
+    requestedAction: null,
+    requestedAt: overrides?.requestedAction
+      ? '2027-02-10T09:35:00-05:00'
+      : null,
+    forwardAddress: null,
+    trackingNumber: null,
+    scannedAt: null,
+    scanPageUrls: [],
     ...overrides,
   };
+}
+
+export function buildDeskMailNotice(overrides) {
+  return buildMailNotice({ member: RECIPIENT, flagged: false, ...overrides });
 }

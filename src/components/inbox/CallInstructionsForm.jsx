@@ -47,6 +47,11 @@ export default function CallInstructionsForm({ instructions }) {
     navigation.goBack();
   }
 
+  function handleRemoved() {
+    form.reset({ text: '', untilDate: null });
+    setIsRemoving(false);
+  }
+
   return (
     <FormScreen form={form} submitTitle="Save instructions">
       <TextField
@@ -96,7 +101,7 @@ export default function CallInstructionsForm({ instructions }) {
           dismissTitle="Keep them"
           mutation={deleteInstructions}
           successMessage="Instructions removed"
-          onSuccess={navigation.goBack}
+          onSuccess={handleRemoved}
           onClose={() => setIsRemoving(false)}
         />
       )}

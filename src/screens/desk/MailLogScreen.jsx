@@ -50,17 +50,11 @@ const EMPTY_STATES = {
 };
 
 export default function MailLogScreen({ navigation }) {
-  const today = useToday();
   const { status, setStatus, member } = useDeskLogFilter({
     title: 'Mail',
     defaultStatus: 'waiting',
   });
   const [searchText, setSearchText] = useState('');
-  const noticesQuery = useDeskMailNotices({
-    status,
-    memberId: member?.id,
-    searchText,
-  });
   return (
     <Screen
       header={
@@ -84,15 +78,28 @@ export default function MailLogScreen({ navigation }) {
         />
       }
     >
-      <QueryList
+      {/* Remounted, or the previous segment's rows would stay until the next ones load. */}
+      <MailLogList
         key={status}
-        query={noticesQuery}
-        getSectionTitle={notice => formatRelativeDay(notice.receivedAt, today)}
-        renderItem={notice => <MailLogRow notice={notice} />}
-        emptyState={
-          <EmptyState {...EMPTY_STATES[searchText ? 'search' : status]} />
-        }
+        status={status}
+        memberId={member?.id}
+        searchText={searchText}
       />
     </Screen>
+  );
+}
+
+function MailLogList({ status, memberId, searchText }) {
+  const today = useToday();
+  const noticesQuery = useDeskMailNotices({ status, memberId, searchText });
+  return (
+    <QueryList
+      query={noticesQuery}
+      getSectionTitle={notice => formatRelativeDay(notice.receivedAt, today)}
+      renderItem={notice => <MailLogRow notice={notice} />}
+      emptyState={
+        <EmptyState {...EMPTY_STATES[searchText ? 'search' : status]} />
+      }
+    />
   );
 }

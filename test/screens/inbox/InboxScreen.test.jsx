@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import InboxScreen from '../../../src/screens/inbox/InboxScreen';
-import { buildMailNotice, buildPhoneMessage } from '../../factories/inbox';
+import {
+  buildCallInstructions,
+  buildMailNotice,
+  buildPhoneMessage,
+} from '../../factories/inbox';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
+
+beforeEach(() => {
+  mockResponse('GET /call-instructions', buildCallInstructions());
+});
 
 describeQueryStates(InboxScreen, {
   route: 'GET /phone-messages',
@@ -28,4 +36,18 @@ it.each([
   renderScreen(InboxScreen, { params: { segment } });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows active call instructions above the messages', async () => {
+  mockResponse('GET /phone-messages', buildPage([buildPhoneMessage()]));
+  mockResponse('GET /call-instructions', {
+    text: 'Take a message',
+    untilDate: '2027-02-19',
+  });
+
+  renderScreen(InboxScreen);
+
+  expect(
+    await screen.findByText('Instructions until Feb 19'),
+  ).toBeOnTheScreen();
 });

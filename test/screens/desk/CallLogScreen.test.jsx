@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import CallLogScreen from '../../../src/screens/desk/CallLogScreen';
+import { buildDeskPhoneMessage, OPEN_REPLY } from '../../factories/inbox';
+import { buildMemberSummary } from '../../factories/members';
+import { buildPage } from '../../factories/page';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton, pressControl } from '../../support/userActions';
+
+const route = 'GET /desk/phone-messages';
+const doneRoute = 'POST /desk/phone-messages/{phoneMessageId}/reply/done';
+
+function openLog(message) {
+  mockResponse(route, buildPage([message]));
+  return renderScreen(CallLogScreen);
+}
+
+describeQueryStates(CallLogScreen, {
+  route,
+  response: buildPage([buildDeskPhoneMessage()]),
+  expectedText: 'Ana Díaz',
+});
+
+it.each([
+  [true, /Read/],
+  [false, /Unread/],
+])('labels a message with read=%p', async (read, expectedLabel) => {
+  openLog(buildDeskPhoneMessage({ read }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Ana Díaz' }),
+  ).toHaveTextContent(expectedLabel);
+});
+
+it("filters one member's calls by segment", async () => {
+  const member = buildMemberSummary();
+  const requests = mockResponse(route, buildPage([]));
+  renderScreen(CallLogScreen, { params: { member } });
+
+  await pressControl('tab', 'Replies');
+
+  expect(await screen.findByText('No replies to pass on')).toBeOnTheScreen();
+  expect(requests.at(-1).query).toEqual({
+    status: 'replied',
+    memberId: member.id,
+  });
+});
+
+it('marks the reply on screen as done', async () => {
+  const requests = mockResponse(doneRoute, buildDeskPhoneMessage());
+  openLog(buildDeskPhoneMessage(OPEN_REPLY));
+
+  await pressButton(/^Mark done/);
+
+  await screen.findByText('Marked as done');
+  expect(requests[0].body).toEqual({ text: OPEN_REPLY.replyText });
+});
+
+it('reports that the reply has changed', async () => {
+  mockError(doneRoute, 409, 'reply_changed');
+  openLog(buildDeskPhoneMessage(OPEN_REPLY));
+
+  await pressButton(/^Mark done/);
+
+  expect(await screen.findByText(/just changed this reply/)).toBeOnTheScreen();
+});
+
+it('opens a message for editing', async () => {
+  const message = buildDeskPhoneMessage();
+  const { navigations } = openLog(message);
+
+  await pressButton('Ana Díaz');
+  await pressButton('Edit or reassign');
+
+  expect(navigations).toEqual([{ name: 'EditCall', params: { message } }]);
+});
+
+it('deletes a message after asking', async () => {
+  const requests = mockResponse('DELETE /desk/phone-messages/{phoneMessageId}');
+  openLog(buildDeskPhoneMessage());
+  await pressButton('Ana Díaz');
+
+  await pressButton('Delete');
+  await pressButton('Delete message');
+
+  await screen.findByText('Message deleted');
+  expect(requests[0].params).toEqual({ phoneMessageId: 'message-1' });
+});

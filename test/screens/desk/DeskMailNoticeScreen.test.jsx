@@ -1,0 +1,150 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import DeskMailNoticeScreen from '../../../src/screens/desk/DeskMailNoticeScreen';
+import MarkForwardedScreen from '../../../src/screens/desk/MarkForwardedScreen';
+import {
+  buildDeskMailNotice,
+  PHOTO_URL,
+  PICKED_PHOTO,
+} from '../../factories/inbox';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import {
+  mockError,
+  mockPendingResponse,
+  mockResponse,
+} from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { fillFields, pressButton } from '../../support/userActions';
+
+const route = 'GET /desk/mail-notices/{mailNoticeId}';
+const pageRoute = 'POST /desk/mail-notices/{mailNoticeId}/scan-pages';
+const completeRoute = 'POST /desk/mail-notices/{mailNoticeId}/request/complete';
+const renderOptions = {
+  params: { noticeId: 'notice-1' },
+  deviceServices: { photoPicker: { pickPhoto: async () => PICKED_PHOTO } },
+};
+const startedScan = { requestedAction: 'scan', scanPageUrls: [PHOTO_URL] };
+
+function openNotice(overrides) {
+  mockResponse(route, buildDeskMailNotice(overrides));
+  return renderScreen(DeskMailNoticeScreen, renderOptions);
+}
+
+describeQueryStates(DeskMailNoticeScreen, {
+  route,
+  response: buildDeskMailNotice(),
+  expectedText: 'Ana Díaz',
+  ...renderOptions,
+});
+
+it('closes once the notice is deleted', async () => {
+  mockResponse('DELETE /desk/mail-notices/{mailNoticeId}');
+  const { isScreenOpen } = openNotice();
+
+  await pressButton('Delete');
+  await pressButton('Delete notice');
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+});
+
+it('undoes a collection', async () => {
+  mockResponse(
+    'POST /desk/mail-notices/{mailNoticeId}/reopen',
+    buildDeskMailNotice(),
+  );
+  openNotice({ status: 'collected' });
+
+  await pressButton('Mark as still waiting');
+
+  expect(await screen.findByText('Marked as waiting')).toBeOnTheScreen();
+});
+
+it('reports that a discard request was withdrawn', async () => {
+  mockError(completeRoute, 409, 'mail_request_changed');
+  openNotice({ requestedAction: 'discard' });
+
+  await pressButton('Mark discarded');
+  await pressButton('Discard');
+
+  expect(await screen.findByText(/just changed, withdrawn/)).toBeOnTheScreen();
+});
+
+describe('scanning', () => {
+  it('cannot send a scan without pages', async () => {
+    openNotice({ requestedAction: 'scan' });
+
+    expect(
+      await screen.findByRole('button', { name: 'Send scan to Ana' }),
+    ).toBeDisabled();
+  });
+
+  it('cannot send a scan while a page uploads', async () => {
+    mockPendingResponse(pageRoute);
+    openNotice(startedScan);
+
+    await pressButton('Camera');
+
+    await screen.findByText('Uploading page 2…');
+    expect(
+      screen.getByRole('button', { name: 'Send scan to Ana' }),
+    ).toBeDisabled();
+  });
+
+  it('adds a page on a retry of its failed upload', async () => {
+    mockError(pageRoute, 500, 'server_error');
+    openNotice({ requestedAction: 'scan' });
+    await pressButton('Camera');
+    await screen.findByText("The photo wasn't uploaded");
+    mockResponse(pageRoute, buildDeskMailNotice(startedScan));
+    mockResponse(route, buildDeskMailNotice(startedScan));
+
+    await pressButton('Retry upload');
+
+    expect(await screen.findByText('Page 1')).toBeOnTheScreen();
+  });
+
+  it('sends the scan', async () => {
+    const requests = mockResponse(completeRoute, buildDeskMailNotice());
+    openNotice(startedScan);
+
+    await pressButton('Send scan to Ana');
+
+    await screen.findByText('Scan sent');
+    expect(requests[0].body).toEqual({ action: 'scan' });
+  });
+});
+
+describe('forwarding', () => {
+  async function submitTrackingNumber() {
+    const notice = buildDeskMailNotice({
+      requestedAction: 'forward',
+      forwardAddress: '7 Elm Street',
+    });
+    renderScreen(MarkForwardedScreen, { params: { notice } });
+    fillFields({ 'Tracking number': '1Z999' });
+    await pressButton('Save and notify Ana');
+  }
+
+  it('records the tracking number for the address on screen', async () => {
+    const requests = mockResponse(completeRoute, buildDeskMailNotice());
+
+    await submitTrackingNumber();
+
+    await screen.findByText('Marked as forwarded');
+    expect(requests[0].body).toEqual({
+      action: 'forward',
+      forwardAddress: '7 Elm Street',
+      trackingNumber: '1Z999',
+    });
+  });
+
+  it('keeps the tracking number when saving fails', async () => {
+    mockError(completeRoute, 500, 'server_error');
+
+    await submitTrackingNumber();
+
+    await screen.findByText('Something went wrong. Try again.');
+    expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue(
+      '1Z999',
+    );
+  });
+});

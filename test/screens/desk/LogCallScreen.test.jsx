@@ -1,0 +1,108 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import EditCallScreen from '../../../src/screens/desk/EditCallScreen';
+import LogCallScreen from '../../../src/screens/desk/LogCallScreen';
+import {
+  buildCallInstructions,
+  buildDeskPhoneMessage,
+} from '../../factories/inbox';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import {
+  chooseMember,
+  fillFields,
+  pressButton,
+} from '../../support/userActions';
+
+const contextRoute = 'GET /desk/members/{memberId}/call-context';
+const message = buildDeskPhoneMessage();
+
+async function submitCall() {
+  const view = renderScreen(LogCallScreen, {
+    params: { member: message.member },
+  });
+  fillFields({ Caller: 'Marcus Webb', Message: 'Please call back.' });
+  await pressButton('Save and notify Ana');
+  return view;
+}
+
+it("shows the chosen member's room and instructions", async () => {
+  mockResponse(contextRoute, {
+    instructions: buildCallInstructions({ text: 'Put the bank through' }),
+    location: { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' },
+  });
+  renderScreen(LogCallScreen);
+
+  await chooseMember();
+
+  expect(await screen.findByText('In Studio until 12:30')).toBeOnTheScreen();
+  expect(screen.getByText('Put the bank through')).toBeOnTheScreen();
+});
+
+it('logs the call even if the instructions fail to load', async () => {
+  mockError(contextRoute, 500, 'server_error');
+  const requests = mockResponse('POST /desk/phone-messages', message);
+
+  const { isScreenOpen } = await submitCall();
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+  expect(requests[0].body).toEqual({
+    memberId: 'member-1',
+    callerName: 'Marcus Webb',
+    callerNumber: '',
+    text: 'Please call back.',
+  });
+});
+
+it('keeps the message when saving fails', async () => {
+  mockResponse(contextRoute, {
+    instructions: buildCallInstructions(),
+    location: null,
+  });
+  mockError('POST /desk/phone-messages', 500, 'server_error');
+
+  await submitCall();
+
+  expect(
+    await screen.findByText('Something went wrong. Try again.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+    'Please call back.',
+  );
+});
+
+it('cannot save when offline', async () => {
+  renderScreen(LogCallScreen);
+
+  setOffline();
+
+  expect(
+    await screen.findByRole('button', { name: 'Save and notify' }),
+  ).toBeDisabled();
+});
+
+describe('editing', () => {
+  it('does not promise a notification for the same member', async () => {
+    renderScreen(EditCallScreen, { params: { message } });
+
+    expect(
+      await screen.findByRole('button', { name: 'Save changes' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reassigns the message to another member', async () => {
+    const requests = mockResponse(
+      'PUT /desk/phone-messages/{phoneMessageId}',
+      message,
+    );
+    renderScreen(EditCallScreen, { params: { message } });
+    const member = await chooseMember();
+
+    await pressButton('Save and notify Maya');
+
+    await screen.findByText('Call saved for Maya Okafor');
+    expect(requests[0].body).toMatchObject({
+      memberId: member.id,
+      text: message.text,
+    });
+  });
+});

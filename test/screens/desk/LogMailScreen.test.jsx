@@ -1,0 +1,117 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import EditMailScreen from '../../../src/screens/desk/EditMailScreen';
+import LogMailScreen from '../../../src/screens/desk/LogMailScreen';
+import {
+  buildDeskMailNotice,
+  PHOTO_URL,
+  PICKED_PHOTO,
+} from '../../factories/inbox';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const logRoute = 'POST /desk/mail-notices';
+const uploadRoute = 'PUT /desk/mail-notices/{mailNoticeId}/photo';
+const notice = buildDeskMailNotice();
+const photoPicker = { pickPhoto: jest.fn(async () => PICKED_PHOTO) };
+const deviceServices = { photoPicker };
+
+let logRequests;
+
+async function takePhoto() {
+  const view = renderScreen(LogMailScreen, {
+    params: { member: notice.member },
+    deviceServices,
+  });
+  await pressButton('Camera');
+  return view;
+}
+
+beforeEach(() => {
+  logRequests = mockResponse(logRoute, notice);
+});
+
+it('uploads the photo to the new notice', async () => {
+  const uploads = mockResponse(uploadRoute, notice);
+  await takePhoto();
+
+  await pressButton('Save and notify Ana');
+
+  await screen.findByText('Mail logged for Ana Díaz');
+  expect(uploads[0].params).toEqual({ mailNoticeId: notice.id });
+});
+
+it('saves without a photo when the camera is denied', async () => {
+  photoPicker.pickPhoto.mockRejectedValueOnce({ code: 'camera_denied' });
+  await takePhoto();
+  await screen.findByText(/can't use the camera/);
+
+  await pressButton('Save and notify Ana');
+
+  expect(await screen.findByText('Mail logged for Ana Díaz')).toBeOnTheScreen();
+});
+
+it.each([
+  [413, 'body_too_large', 'That photo is larger than 15 MB.'],
+  [422, 'photo_too_large', 'That photo is larger than 50 megapixels.'],
+])(
+  'keeps the notice and names the limit after a %i %s',
+  async (status, code, expectedText) => {
+    mockError(uploadRoute, status, code);
+    await takePhoto();
+
+    await pressButton('Save and notify Ana');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText('The mail is saved')).toBeOnTheScreen();
+  },
+);
+
+it.each(['Retry upload', 'Continue without photo'])(
+  'closes on %s without logging the mail again',
+  async buttonName => {
+    mockError(uploadRoute, 500, 'server_error');
+    const { isScreenOpen } = await takePhoto();
+    await pressButton('Save and notify Ana');
+    await screen.findByText('The mail is saved');
+    mockResponse(uploadRoute, notice);
+
+    await pressButton(buttonName);
+
+    await waitFor(() => expect(isScreenOpen()).toBe(false));
+    expect(logRequests).toHaveLength(1);
+  },
+);
+
+it('keeps the photo when the notice is not saved', async () => {
+  mockError(logRoute, 500, 'server_error');
+  await takePhoto();
+
+  await pressButton('Save and notify Ana');
+
+  expect(
+    await screen.findByText('Something went wrong. Try again.'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Remove photo' }),
+  ).toBeOnTheScreen();
+});
+
+it('deletes the stored photo that an edit removes', async () => {
+  const savedNotice = buildDeskMailNotice({ photoUrl: PHOTO_URL });
+  mockResponse('PUT /desk/mail-notices/{mailNoticeId}', savedNotice);
+  const deletions = mockResponse(
+    'DELETE /desk/mail-notices/{mailNoticeId}/photos/{photoId}',
+    notice,
+  );
+  renderScreen(EditMailScreen, {
+    params: { notice: savedNotice },
+    deviceServices,
+  });
+
+  await pressButton('Remove photo');
+  await pressButton('Save changes');
+
+  await screen.findByText('Mail saved for Ana Díaz');
+  expect(deletions[0].params.photoId).toBe('photo-1');
+});

@@ -1,0 +1,122 @@
+import { screen } from '@testing-library/react-native';
+import MailNoticeScreen from '../../../src/screens/inbox/MailNoticeScreen';
+import { buildMailNotice, PHOTO_URL } from '../../factories/inbox';
+import { buildPage } from '../../factories/page';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const route = 'GET /mail-notices/{mailNoticeId}';
+const requestRoute = 'POST /mail-notices/{mailNoticeId}/request';
+const params = { noticeId: 'notice-1' };
+const forwardedFields = {
+  status: 'forwarded',
+  forwardAddress: '7 Elm Street',
+  trackingNumber: '1Z999',
+};
+
+async function openNotice(overrides) {
+  mockResponse(route, buildMailNotice(overrides));
+  const view = renderScreen(MailNoticeScreen, { params });
+  await screen.findByText('From Fenwick Print');
+  return view;
+}
+
+beforeEach(() => {
+  mockResponse(
+    'GET /mail-notices',
+    buildPage([buildMailNotice(forwardedFields)]),
+  );
+});
+
+describeQueryStates(MailNoticeScreen, {
+  route,
+  params,
+  response: buildMailNotice(),
+  expectedText: 'From Fenwick Print',
+});
+
+it('opens the photo at full size', async () => {
+  const { navigations } = await openNotice({ photoUrl: PHOTO_URL });
+
+  await pressButton('View photo');
+
+  expect(navigations).toEqual([
+    { name: 'MailPhotos', params: { photoUrls: [PHOTO_URL] } },
+  ]);
+});
+
+it.each([
+  ['scan', [/^Scan/]],
+  ['discard', [/^Discard/, 'Ask to discard']],
+])('sends a %s request', async (action, buttonNames) => {
+  const requests = mockResponse(
+    requestRoute,
+    buildMailNotice({ requestedAction: action }),
+  );
+  await openNotice();
+
+  for (const name of buttonNames) await pressButton(name);
+
+  await screen.findByText('Request sent to reception');
+  expect(requests.map(request => request.body)).toEqual([{ action }]);
+});
+
+it('reports a refused request', async () => {
+  mockError(requestRoute, 409, 'mail_closed');
+  await openNotice();
+
+  await pressButton(/^Scan/);
+
+  expect(
+    await screen.findByText('This mail is no longer at reception.'),
+  ).toBeOnTheScreen();
+});
+
+it('offers the previous forwarding address', async () => {
+  const { navigations } = await openNotice();
+
+  await pressButton(/^Forward/);
+
+  expect(navigations).toEqual([
+    {
+      name: 'ForwardMail',
+      params: { ...params, previousAddress: '7 Elm Street' },
+    },
+  ]);
+});
+
+it('offers the requests again after a withdrawal', async () => {
+  await openNotice({ requestedAction: 'scan' });
+  mockResponse(
+    'DELETE /mail-notices/{mailNoticeId}/request',
+    buildMailNotice(),
+  );
+  mockResponse(route, buildMailNotice());
+
+  await pressButton('Withdraw request');
+
+  expect(await screen.findByText("Can't pick it up?")).toBeOnTheScreen();
+});
+
+it('shows the tracking number of forwarded mail instead of the requests', async () => {
+  await openNotice(forwardedFields);
+
+  expect(screen.getByText('1Z999')).toBeOnTheScreen();
+  expect(screen.queryByText("Can't pick it up?")).not.toBeOnTheScreen();
+});
+
+it('hides the pages of an unfinished scan', async () => {
+  await openNotice({ requestedAction: 'scan', scanPageUrls: [PHOTO_URL] });
+
+  expect(screen.queryByText('Page 1')).not.toBeOnTheScreen();
+});
+
+it('disables the requests when offline', async () => {
+  await openNotice();
+
+  setOffline();
+
+  expect(screen.getByRole('button', { name: /^Scan/ })).toBeDisabled();
+});

@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import MailPhotosScreen from '../../../src/screens/inbox/MailPhotosScreen';
+import { API_URL } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const fileSharing = { shareRemoteFile: jest.fn(async () => {}) };
+
+beforeEach(() => {
+  renderScreen(MailPhotosScreen, {
+    params: { photoUrls: ['/page-1', '/page-2'] },
+    deviceServices: { fileSharing },
+  });
+});
+
+it('stops at the last page', async () => {
+  await pressButton('Next page');
+
+  expect(screen.getByLabelText('Page 2 of 2')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next page' })).toBeDisabled();
+});
+
+it('shares the page on screen', async () => {
+  await pressButton('Next page');
+
+  await pressButton('Save or share');
+
+  expect(fileSharing.shareRemoteFile).toHaveBeenCalledWith(
+    expect.objectContaining({
+      uri: `${API_URL}/page-2`,
+      mimeType: 'image/jpeg',
+    }),
+  );
+});
+
+it('shows the photo again on Retry after a failed load', async () => {
+  fireEvent(screen.getByLabelText('Page 1 of 2'), 'error', {
+    nativeEvent: { error: 'timeout' },
+  });
+
+  await pressButton('Retry');
+
+  expect(screen.getByLabelText('Page 1 of 2')).toBeOnTheScreen();
+});

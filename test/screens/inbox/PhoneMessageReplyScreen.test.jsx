@@ -1,0 +1,46 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import PhoneMessageReplyScreen from '../../../src/screens/inbox/PhoneMessageReplyScreen';
+import { buildPhoneMessage, OPEN_REPLY } from '../../factories/inbox';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { fillFields, pressButton } from '../../support/userActions';
+
+const route = 'PUT /phone-messages/{phoneMessageId}/reply';
+
+function openReplyForm(overrides) {
+  return renderScreen(PhoneMessageReplyScreen, {
+    params: { message: buildPhoneMessage(overrides) },
+  });
+}
+
+it('sends a suggested reply and closes', async () => {
+  const requests = mockResponse(route, buildPhoneMessage(OPEN_REPLY));
+  const { isScreenOpen } = openReplyForm();
+
+  await pressButton('Ask them to e-mail me');
+  await pressButton('Send to reception');
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+  expect(requests[0].body).toEqual({ text: 'Ask them to e-mail me' });
+});
+
+it('starts from a reply that is not done yet', async () => {
+  openReplyForm(OPEN_REPLY);
+
+  expect(await screen.findByLabelText('Your reply')).toHaveDisplayValue(
+    OPEN_REPLY.replyText,
+  );
+});
+
+it('keeps the text when sending fails', async () => {
+  mockError(route, 404, 'not_found');
+  openReplyForm();
+  fillFields({ 'Your reply': 'At 16:00' });
+
+  await pressButton('Send to reception');
+
+  expect(
+    await screen.findByText('This is no longer available.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('At 16:00');
+});
