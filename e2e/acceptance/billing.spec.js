@@ -1,6 +1,10 @@
 const testCards = require('../../dev/testCards.json');
 const { createInvoice, createMember } = require('../support/api');
-const { openInvoice, submitCard } = require('../support/billingSteps');
+const {
+  downloadFile,
+  openInvoice,
+  submitCard,
+} = require('../support/billingSteps');
 const { test, expect } = require('../support/fixtures');
 
 test('Check 2: Empty billing', async ({ openPhone }) => {
@@ -48,4 +52,32 @@ test.describe('with an unpaid invoice of 150.80', () => {
 
     await expect(phone.getText('Payment received')).toBeVisible();
   });
+});
+
+test('Check 6: PDF download', async ({ openPhone }) => {
+  const member = await createMember();
+  const invoice = await createInvoice(member);
+  const phone = await openPhone(member);
+  await openInvoice(phone);
+
+  const { fileName, content } = await downloadFile(phone, 'Download PDF');
+
+  expect(fileName).toBe(`${invoice.number}.pdf`);
+  expect(content).toMatch(/^%PDF-.*%%EOF\s*$/s);
+});
+
+test("an invoice's dates do not shift in another time zone", async ({
+  openPhone,
+}) => {
+  const member = await createMember();
+  await createInvoice(member, {
+    periodStart: '2027-01-31',
+    periodEnd: '2027-01-31',
+  });
+  const phone = await openPhone(member, { timezoneId: 'America/Los_Angeles' });
+
+  await openInvoice(phone);
+
+  await expect(phone.getText('Jan 31')).toBeVisible();
+  await expect(phone.getText('Feb 24')).toBeVisible();
 });

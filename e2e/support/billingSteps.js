@@ -1,3 +1,6 @@
+const { readFile } = require('node:fs/promises');
+const { expect } = require('@playwright/test');
+
 async function openInvoice(phone, number = 'INV-') {
   await phone.openTab('Billing');
   await phone.tapButton(new RegExp(number));
@@ -12,4 +15,26 @@ async function submitCard(phone, cardNumber) {
   await phone.tapButton(/^(Pay \$|Try again)/);
 }
 
-module.exports = { openInvoice, submitCard };
+async function openDeskInvoice(phone, { number }) {
+  await phone.openTab('Desk');
+  await phone.tapButton('Invoices');
+  const invoiceRows = phone.page.getByRole('button', { name: /INV-/ });
+  await phone.fillFields({ 'Number, name or company': number });
+  // The list reuses its rows, so a tap before the results arrive can open another invoice.
+  await expect(invoiceRows).toHaveCount(1);
+  await phone.tapButton(new RegExp(number));
+}
+
+/** Taps a button that opens the share sheet, for which the preview makes a download. */
+async function downloadFile(phone, buttonName) {
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tapButton(buttonName),
+  ]);
+  return {
+    fileName: download.suggestedFilename(),
+    content: await readFile(await download.path(), 'utf8'),
+  };
+}
+
+module.exports = { downloadFile, openDeskInvoice, openInvoice, submitCard };

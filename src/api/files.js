@@ -1,6 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useDeviceServices } from '../contexts/deviceServices';
 import { buildFileSource } from './client';
+import { HOME_KEY } from './home';
+import { invalidateKeys } from './requestHooks';
 
 /** Builds the request that uploads a picked photo or document as the multipart field `file`. */
 export function buildUploadRequest(method, url, file) {
@@ -17,6 +19,7 @@ export function buildUploadRequest(method, url, file) {
 /** Downloads an authenticated path and opens the share sheet. */
 export function useShareFile() {
   const { fileSharing } = useDeviceServices();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ path, params, fileName, mimeType }) =>
       fileSharing.shareRemoteFile({
@@ -24,5 +27,7 @@ export function useShareFile() {
         fileName,
         mimeType,
       }),
+    // A native download reports no status code. An API request detects an expired session or an outage.
+    onError: () => invalidateKeys(queryClient, [HOME_KEY]),
   });
 }

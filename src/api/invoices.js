@@ -18,5 +18,6 @@ export function useInvoice(invoiceId) {
   return useApiQuery({
     queryKey: [...INVOICES_KEY, invoiceId],
     request: { url: `/invoices/${invoiceId}` },
+    enabled: Boolean(invoiceId),
   });
 }

@@ -1,5 +1,6 @@
 import { ZERO_BALANCE } from './home';
 import { buildInvoiceTotals } from './invoicing';
+import { buildMemberSummary } from './members';
 import { buildPage } from './page';
 
 export function buildInvoice(overrides) {
@@ -22,6 +23,16 @@ export function buildInvoice(overrides) {
     pdfUrl: '/invoices/invoice-1/pdf',
     ...overrides,
   };
+}
+
+export function buildDeskInvoice(overrides) {
+  return buildInvoice({
+    member: buildMemberSummary(),
+    isOverpaid: false,
+    isVoidable: true,
+    reversiblePaymentIds: [],
+    ...overrides,
+  });
 }
 
 export function buildStatement(invoices) {

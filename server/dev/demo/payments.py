@@ -2,20 +2,32 @@ from datetime import timedelta
 
 from dev.demo.context import DemoContext
 from portico.models.invoice import Invoice, InvoiceStatus
-from portico.models.payment import Payment, PaymentStatus
+from portico.models.payment import Payment, PaymentMethod, PaymentStatus
+from portico.services import voiding
+
+METHOD_WEIGHTS = {PaymentMethod.CARD: 6, PaymentMethod.TRANSFER: 3, PaymentMethod.CHECK: 1}
+REFERENCE_FORMATS = {
+    PaymentMethod.CARD: "ch_{:06X}",
+    PaymentMethod.TRANSFER: "ACH {}",
+    PaymentMethod.CHECK: "No. {}",
+}
 
 
 async def pay_invoice(context: DemoContext, invoice: Invoice) -> None:
-    paid_at = context.get_instant(invoice.issued_at + timedelta(days=context.random.randint(1, 12)), "10:15")
+    paid_on = invoice.issued_at + timedelta(days=context.random.randint(1, 12))
+    paid_at = min(context.get_instant(paid_on, "10:15"), context.now)
+    [method] = context.random.choices(list(METHOD_WEIGHTS), list(METHOD_WEIGHTS.values()))
     context.db.add(
         Payment(
             invoice_id=invoice.id,
             amount=invoice.total,
             currency=invoice.currency,
+            method=method,
             status=PaymentStatus.SUCCEEDED,
-            provider_payment_id=f"ch_{context.random.getrandbits(24):06X}",
+            provider_payment_id=REFERENCE_FORMATS[method].format(context.random.getrandbits(24)),
             created_at=paid_at,
             settled_at=paid_at,
+            recorded_by=None if method == PaymentMethod.CARD else context.staff_member.id,
         )
     )
     invoice.paid_amount = invoice.total
@@ -24,5 +36,6 @@ async def pay_invoice(context: DemoContext, invoice: Invoice) -> None:
 
 
 async def void_invoice(context: DemoContext, invoice: Invoice) -> None:
-    invoice.status = InvoiceStatus.VOID
+    voided_at = context.get_instant(invoice.issued_at, "09:30")
+    await voiding.void_invoice(context.db, invoice_id=invoice.id, reason="Issued by mistake", now=voided_at)
     await context.db.flush()

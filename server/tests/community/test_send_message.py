@@ -62,7 +62,9 @@ async def test_client_message_id_with_other_text_is_refused(member_socket, partn
 
 
 async def test_concurrent_first_messages_share_conversation(member_socket, partner_socket, member, partner):
-    messages = await asyncio.gather(send_message(member_socket, partner), send_message(partner_socket, member))
+    messages = await asyncio.gather(
+        send_message(member_socket, partner), send_message(partner_socket, member)
+    )
 
     assert sorted(message["sequence"] for message in messages) == [1, 2]
 

@@ -25,7 +25,9 @@ def raise_internal_error():
     ids=["blank", "too_long", "nul", "surrogate", "malformed_id", "no_client_id", "sender_in_payload"],
 )
 async def test_invalid_field_is_named_in_acknowledgement(member_socket, partner, field, value):
-    failure = await member_socket.client.call("message:send", build_message_request(partner, **{field: value}))
+    failure = await member_socket.client.call(
+        "message:send", build_message_request(partner, **{field: value})
+    )
 
     assert failure["code"] == "validation_failed"
     assert failure["message"].startswith(field)

@@ -3,4 +3,11 @@ export const BILLING_MESSAGES = {
   payment_pending: 'A payment for this invoice is already being confirmed.',
   invoice_not_payable: 'This invoice no longer needs paying.',
   cards_not_accepted: "The center doesn't take cards in the app.",
+  card_form_unavailable:
+    "The card provider isn't answering. Try again in a moment.",
+  amount_exceeds_balance: "That's more than the amount due",
+  future_payment_date: 'Choose today or an earlier date',
+  payment_not_reversible: 'This payment can no longer be reversed.',
+  invoice_not_voidable: 'This invoice has a payment or is already void.',
+  download_failed: "We couldn't download the file. Try again.",
 };

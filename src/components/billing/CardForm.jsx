@@ -36,14 +36,13 @@ export default function CardForm({
 
   function handleMessage(data) {
     const message = JSON.parse(data);
-    if (message.type === 'resize') {
-      setHeight(message.height);
-      return;
-    }
+    if (message.type === 'resize') setHeight(message.height);
+    if (message.type === 'invalid') setTokenStatus('idle');
     // Only a tap on the button starts a charge.
-    if (message.type === 'token' && tokenStatus === 'requested')
+    if (message.type === 'token' && tokenStatus === 'requested') {
       onToken(message.token);
-    setTokenStatus('idle');
+      setTokenStatus('idle');
+    }
   }
 
   if (!formQuery.data)

@@ -8,7 +8,8 @@ import ListRow from '../ui/ListRow';
 import Text from '../ui/Text';
 import InvoiceStatusBadge from './InvoiceStatusBadge';
 
-export default function InvoiceRow({ invoice, onPress }) {
+/** `rowProps` override the ListRow's defaults. */
+export default function InvoiceRow({ invoice, ...rowProps }) {
   return (
     <ListRow
       leading={
@@ -24,10 +25,12 @@ export default function InvoiceRow({ invoice, onPress }) {
           <Text variant="rowTitle">
             {formatMoney(invoice.total, invoice.currency)}
           </Text>
-          <InvoiceStatusBadge status={invoice.status} />
+          <InvoiceStatusBadge
+            status={invoice.isOverpaid ? 'overpaid' : invoice.status}
+          />
         </Column>
       }
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }

@@ -4,6 +4,7 @@ const BADGES_BY_STATUS = {
   unpaid: { label: 'Unpaid', tone: 'warning' },
   overdue: { label: 'Overdue', tone: 'error' },
   paid: { label: 'Paid', tone: 'success' },
+  overpaid: { label: 'Overpaid', tone: 'info' },
   void: { label: 'Void', tone: 'neutral' },
 };
 

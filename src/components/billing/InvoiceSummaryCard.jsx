@@ -1,5 +1,6 @@
 import { formatDate, formatPeriodDates } from '../../lib/dates';
 import { isInvoiceOpen } from '../../lib/invoices';
+import { formatMoney, isPositiveAmount } from '../../lib/money';
 import { createStyleHook } from '../../theme';
 import { sizes, spacing } from '../../theme/metrics';
 import Amount from '../ui/Amount';
@@ -10,9 +11,18 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import InvoiceStatusBadge from './InvoiceStatusBadge';
 
+function describeAmount(invoice) {
+  const { currency, paidAmount, total, voidedAt, voidReason } = invoice;
+  if (voidedAt) return `Voided ${formatDate(voidedAt)}: ${voidReason}`;
+  if (isInvoiceOpen(invoice) && isPositiveAmount(paidAmount))
+    return `${formatMoney(paidAmount, currency)} of ${formatMoney(total, currency)} paid`;
+  return null;
+}
+
 export default function InvoiceSummaryCard({ invoice }) {
   const styles = useStyles();
   const isOpen = isInvoiceOpen(invoice);
+  const note = describeAmount(invoice);
   const dates = {
     Period: formatPeriodDates(invoice),
     Issued: formatDate(invoice.issuedAt),
@@ -31,6 +41,11 @@ export default function InvoiceSummaryCard({ invoice }) {
           amount={isOpen ? invoice.balance : invoice.total}
           currency={invoice.currency}
         />
+        {note && (
+          <Text variant="caption" color="textMuted">
+            {note}
+          </Text>
+        )}
       </Column>
       <Divider />
       <Row wrap>

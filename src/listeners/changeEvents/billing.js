@@ -1,13 +1,5 @@
-import { DESK_SUMMARY_KEY } from '../../api/deskSummary';
-import { HOME_KEY } from '../../api/home';
-import { INVOICES_KEY } from '../../api/invoices';
-import { PAYMENTS_KEY } from '../../api/payments';
+import { INVOICE_AFFECTED_KEYS } from '../../api/deskInvoices';
 
 export const BILLING_EVENTS = {
-  'invoice:changed': () => [
-    INVOICES_KEY,
-    PAYMENTS_KEY,
-    HOME_KEY,
-    DESK_SUMMARY_KEY,
-  ],
+  'invoice:changed': () => INVOICE_AFFECTED_KEYS,
 };

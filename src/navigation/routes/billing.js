@@ -1,9 +1,49 @@
 import InvoiceDetailScreen from '../../screens/billing/InvoiceDetailScreen';
 import PaymentScreen from '../../screens/billing/PaymentScreen';
 import ReceiptScreen from '../../screens/billing/ReceiptScreen';
+import DeskInvoiceScreen from '../../screens/desk/DeskInvoiceScreen';
+import DeskInvoicesScreen from '../../screens/desk/DeskInvoicesScreen';
+import ExportScreen from '../../screens/desk/ExportScreen';
+import RecordPaymentScreen from '../../screens/desk/RecordPaymentScreen';
+import VoidInvoiceScreen from '../../screens/desk/VoidInvoiceScreen';
 
 export const BILLING_ROUTES = [
-  { name: 'InvoiceDetail', component: InvoiceDetailScreen, title: 'Invoice' },
+  {
+    name: 'InvoiceDetail',
+    component: InvoiceDetailScreen,
+    title: 'Invoice',
+    path: 'invoices/:invoiceId',
+  },
   { name: 'Payment', component: PaymentScreen, title: 'Payment' },
-  { name: 'Receipt', component: ReceiptScreen, title: 'Receipt' },
+  {
+    name: 'Receipt',
+    component: ReceiptScreen,
+    title: 'Receipt',
+    path: 'payments/:paymentId',
+  },
+  {
+    name: 'DeskInvoices',
+    component: DeskInvoicesScreen,
+    title: 'Invoices',
+    staffOnly: true,
+  },
+  {
+    name: 'DeskInvoice',
+    component: DeskInvoiceScreen,
+    title: 'Invoice',
+    staffOnly: true,
+  },
+  {
+    name: 'RecordPayment',
+    component: RecordPaymentScreen,
+    title: 'Record payment',
+    staffOnly: true,
+  },
+  {
+    name: 'VoidInvoice',
+    component: VoidInvoiceScreen,
+    title: 'Void invoice',
+    staffOnly: true,
+  },
+  { name: 'Export', component: ExportScreen, title: 'Export', staffOnly: true },
 ];

@@ -1,7 +1,10 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useCenter } from '../../api/home';
 import { useInvoice } from '../../api/invoices';
+import DownloadPdfButton from '../../components/billing/DownloadPdfButton';
 import InvoiceSummaryCard from '../../components/billing/InvoiceSummaryCard';
+import OverpaidCallout from '../../components/billing/OverpaidCallout';
+import PaymentHistory from '../../components/billing/PaymentHistory';
 import PendingPaymentCallout from '../../components/billing/PendingPaymentCallout';
 import InvoiceChargesCard from '../../components/invoicing/InvoiceChargesCard';
 import QueryContent from '../../components/layout/QueryContent';
@@ -23,6 +26,16 @@ export default function InvoiceDetailScreen({ navigation, route }) {
   const isOpen = Boolean(invoice) && isInvoiceOpen(invoice);
   useScreenTitle(invoice?.number);
 
+  function getPaymentAction(payment) {
+    return (
+      payment.status === 'succeeded' && {
+        title: 'View receipt',
+        onPress: () =>
+          navigation.navigate('Receipt', { paymentId: payment.id }),
+      }
+    );
+  }
+
   const payButton = isOpen && acceptsCards && (
     <Button
       title={`Pay ${formatMoney(invoice.balance, invoice.currency)}`}
@@ -43,6 +56,10 @@ export default function InvoiceDetailScreen({ navigation, route }) {
           <>
             <InvoiceSummaryCard invoice={invoice} />
             {invoice.hasPendingPayment && <PendingPaymentCallout />}
+            <OverpaidCallout
+              invoice={invoice}
+              message="Ask reception about a refund."
+            />
             {isOpen && !acceptsCards && (
               <Callout
                 tone="info"
@@ -52,6 +69,11 @@ export default function InvoiceDetailScreen({ navigation, route }) {
             )}
             <SectionLabel title="Charges" />
             <InvoiceChargesCard invoice={invoice} />
+            <DownloadPdfButton invoice={invoice} />
+            <PaymentHistory
+              payments={invoice.payments}
+              getAction={getPaymentAction}
+            />
           </>
         )}
       </QueryContent>

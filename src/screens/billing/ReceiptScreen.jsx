@@ -1,7 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
 import { useHome } from '../../api/home';
 import { useInvoice } from '../../api/invoices';
 import { usePayment } from '../../api/payments';
+import DownloadPdfButton from '../../components/billing/DownloadPdfButton';
+import {
+  formatPaymentDate,
+  getPaymentOutcome,
+  PAYMENT_METHODS,
+} from '../../components/billing/paymentLabels';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Amount from '../../components/ui/Amount';
@@ -9,36 +14,59 @@ import Button from '../../components/ui/Button';
 import DetailRow from '../../components/ui/DetailRow';
 import IconHeading from '../../components/ui/IconHeading';
 import RowGroup from '../../components/ui/RowGroup';
-import { formatDateTime } from '../../lib/dates';
+import Text from '../../components/ui/Text';
+import { formatDate } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 
 export default function ReceiptScreen({ navigation, route }) {
   const paymentQuery = usePayment(route.params.paymentId);
+  const invoice = useInvoice(paymentQuery.data?.invoiceId).data;
   return (
-    <Screen footer={<Button title="Done" onPress={navigation.goBack} />}>
+    <Screen
+      footer={
+        <>
+          {invoice && <DownloadPdfButton invoice={invoice} />}
+          <Button title="Done" onPress={navigation.goBack} />
+        </>
+      }
+    >
       <QueryContent query={paymentQuery}>
-        {payment => <Receipt payment={payment} />}
+        {payment => <Receipt payment={payment} invoice={invoice} />}
       </QueryContent>
     </Screen>
   );
 }
 
-function Receipt({ payment }) {
-  const invoice = useInvoice(payment.invoiceId).data;
+function describeOutcome({ status, reversedAt }) {
+  if (reversedAt) return `Reception reversed it on ${formatDate(reversedAt)}.`;
+  if (status === 'pending') return "There's no need to pay again.";
+  return status === 'failed'
+    ? "You weren't charged."
+    : 'We e-mailed you a copy.';
+}
+
+function Receipt({ payment, invoice }) {
   const { balance } = useHome().data;
+  const { label, tone, icon } = getPaymentOutcome(payment);
   return (
     <>
-      <IconHeading icon={Check} tone="success" filled title="Payment received">
+      <IconHeading icon={icon} tone={tone} filled title={`Payment ${label}`}>
         <Amount
           amount={payment.amount}
           currency={payment.currency}
           align="center"
         />
+        <Text color="textMuted" align="center">
+          {describeOutcome(payment)}
+        </Text>
       </IconHeading>
       <RowGroup>
         {invoice && <DetailRow label="Invoice" value={invoice.number} />}
-        <DetailRow label="Paid" value={formatDateTime(payment.settledAt)} />
-        <DetailRow label="Method" value="Card" />
+        <DetailRow label="Date" value={formatPaymentDate(payment)} />
+        <DetailRow
+          label="Method"
+          value={PAYMENT_METHODS[payment.method].label}
+        />
         {payment.providerPaymentId && (
           <DetailRow label="Reference" value={payment.providerPaymentId} />
         )}

@@ -1,10 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import InvoiceDetailScreen from '../../../src/screens/billing/InvoiceDetailScreen';
-import { buildInvoice } from '../../factories/billing';
+import {
+  startSession,
+  useSessionStore,
+} from '../../../src/stores/sessionStore';
+import { buildInvoice, buildPayment } from '../../factories/billing';
 import { buildCenter, buildHome } from '../../factories/home';
+import { createFakeFileSharing } from '../../fakes/fakeFileSharing';
 import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { API_URL, mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
 
 const route = 'GET /invoices/{invoiceId}';
 const params = { invoiceId: 'invoice-1' };
@@ -45,4 +51,95 @@ it('shows transfer instructions when the center takes no cards', async () => {
   renderScreen(InvoiceDetailScreen, { params, home: buildHome({ center }) });
 
   expect(await screen.findByText('Account 123')).toBeOnTheScreen();
+});
+
+it.each([
+  ['$50.00 of $150.80 paid', { paidAmount: '50.00', balance: '100.80' }],
+  ['Overpaid by $150.80', { status: 'paid', overpaidAmount: '150.80' }],
+  [
+    'Voided Feb 3: Wrong period',
+    {
+      status: 'void',
+      voidedAt: '2027-02-03T10:00:00-05:00',
+      voidReason: 'Wrong period',
+    },
+  ],
+  [
+    'Insufficient funds',
+    {
+      payments: [
+        buildPayment({ status: 'failed', failureReason: 'Insufficient funds' }),
+      ],
+    },
+  ],
+])('shows "%s"', async (expectedText, overrides) => {
+  mockResponse(route, buildInvoice(overrides));
+
+  renderScreen(InvoiceDetailScreen, { params });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('reopens a receipt from the payment history', async () => {
+  mockResponse(route, buildInvoice({ payments: [buildPayment()] }));
+  const { navigations } = renderScreen(InvoiceDetailScreen, { params });
+
+  await pressButton('View receipt: Card, $150.80');
+
+  expect(navigations).toEqual([
+    { name: 'Receipt', params: { paymentId: 'payment-1' } },
+  ]);
+});
+
+describe('Download PDF', () => {
+  let fileSharing;
+
+  beforeEach(async () => {
+    fileSharing = createFakeFileSharing();
+    startSession({ token: 'token-1', memberId: 'member-1' });
+    mockResponse(route, buildInvoice());
+    renderScreen(InvoiceDetailScreen, {
+      params,
+      deviceServices: { fileSharing },
+    });
+    await screen.findByText('Charges');
+  });
+
+  it("shares the file at the invoice's pdfUrl", async () => {
+    await pressButton('Download PDF');
+
+    expect(fileSharing.shareRemoteFile).toHaveBeenCalledWith({
+      uri: `${API_URL}/invoices/invoice-1/pdf`,
+      headers: { Authorization: 'Bearer token-1' },
+      fileName: 'INV-00142.pdf',
+      mimeType: 'application/pdf',
+    });
+  });
+
+  it('says when the download fails', async () => {
+    fileSharing.shareRemoteFile.mockRejectedValue({ code: 'download_failed' });
+
+    await pressButton('Download PDF');
+
+    expect(
+      await screen.findByText("We couldn't download the file. Try again."),
+    ).toBeOnTheScreen();
+  });
+
+  it('signs out when the session has expired', async () => {
+    fileSharing.shareRemoteFile.mockRejectedValue({ code: 'download_failed' });
+    mockError('GET /home', 401, 'unauthenticated');
+
+    await pressButton('Download PDF');
+
+    await waitFor(() =>
+      expect(useSessionStore.getState().status).toBe('signedOut'),
+    );
+  });
+
+  it('is disabled offline', () => {
+    setOffline();
+
+    expect(screen.getByRole('button', { name: 'Download PDF' })).toBeDisabled();
+  });
 });

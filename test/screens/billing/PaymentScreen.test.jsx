@@ -2,17 +2,32 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import PaymentScreen from '../../../src/screens/billing/PaymentScreen';
 import { buildInvoice, buildPayment } from '../../factories/billing';
 import FakeCardFormView from '../../fakes/FakeCardFormView';
+import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const pendingPayment = buildPayment({ status: 'pending', settledAt: null });
+const renderOptions = {
+  params: { invoiceId: 'invoice-1' },
+  deviceServices: { CardFormView: FakeCardFormView },
+};
 
-async function submitCard(resultingPayment) {
-  mockResponse('GET /invoices/{invoiceId}', buildInvoice());
+beforeEach(() => {
   mockResponse('GET /invoices/{invoiceId}/card-form', {
     html: '<form></form>',
   });
+});
+
+describeQueryStates(PaymentScreen, {
+  route: 'GET /invoices/{invoiceId}',
+  response: buildInvoice(),
+  expectedText: '$150.80',
+  ...renderOptions,
+});
+
+async function submitCard(resultingPayment) {
+  mockResponse('GET /invoices/{invoiceId}', buildInvoice());
   const pollRequests = mockResponse(
     'GET /payments/{paymentId}',
     resultingPayment,
@@ -21,10 +36,7 @@ async function submitCard(resultingPayment) {
     'POST /invoices/{invoiceId}/payments',
     pendingPayment,
   );
-  const { navigations } = renderScreen(PaymentScreen, {
-    params: { invoiceId: 'invoice-1' },
-    deviceServices: { CardFormView: FakeCardFormView },
-  });
+  const { navigations } = renderScreen(PaymentScreen, renderOptions);
   await pressButton('Pay $150.80');
   fireEvent(
     screen.getByLabelText('Card details'),

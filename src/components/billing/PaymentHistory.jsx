@@ -1,0 +1,71 @@
+import { formatMoney } from '../../lib/money';
+import { capitalizeText } from '../../lib/text';
+import Badge from '../ui/Badge';
+import Button from '../ui/Button';
+import Column from '../ui/Column';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import RowActions from '../ui/RowActions';
+import RowGroup from '../ui/RowGroup';
+import SectionLabel from '../ui/SectionLabel';
+import Text from '../ui/Text';
+import {
+  formatPaymentDate,
+  getPaymentOutcome,
+  PAYMENT_METHODS,
+} from './paymentLabels';
+
+/** `getAction` returns the Button props of a payment's row, or a falsy value for none. */
+export default function PaymentHistory({ payments, getAction }) {
+  if (payments.length === 0) return null;
+  return (
+    <>
+      <SectionLabel title="Payments" />
+      <RowGroup>
+        {payments.map(payment => (
+          <PaymentRow
+            key={payment.id}
+            payment={payment}
+            action={getAction(payment)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function PaymentRow({ payment, action }) {
+  const method = PAYMENT_METHODS[payment.method];
+  const { label, tone } = getPaymentOutcome(payment);
+  const amount = formatMoney(payment.amount, payment.currency);
+  const detail = payment.failureReason ?? payment.providerPaymentId;
+  return (
+    <ListRow
+      leading={<IconTile icon={method.icon} tone={tone} />}
+      title={method.label}
+      subtitle={formatPaymentDate(payment)}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <Text variant="rowTitle">{amount}</Text>
+          <Badge label={capitalizeText(label)} tone={tone} />
+        </Column>
+      }
+    >
+      {Boolean(detail) && (
+        <Text variant="caption" color="textMuted">
+          {detail}
+        </Text>
+      )}
+      {action && (
+        <RowActions>
+          <Button
+            variant="tonal"
+            compact
+            aria-label={`${action.title}: ${method.label}, ${amount}`}
+            {...action}
+          />
+        </RowActions>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,112 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import { useState } from 'react';
+import { useDeskInvoice } from '../../api/deskInvoices';
+import DownloadPdfButton from '../../components/billing/DownloadPdfButton';
+import InvoiceSummaryCard from '../../components/billing/InvoiceSummaryCard';
+import OverpaidCallout from '../../components/billing/OverpaidCallout';
+import PaymentHistory from '../../components/billing/PaymentHistory';
+import ReversePaymentDialog from '../../components/billing/ReversePaymentDialog';
+import InvoiceChargesCard from '../../components/invoicing/InvoiceChargesCard';
+import QueryContent from '../../components/layout/QueryContent';
+import Screen from '../../components/layout/Screen';
+import Avatar from '../../components/ui/Avatar';
+import Button from '../../components/ui/Button';
+import Callout from '../../components/ui/Callout';
+import ListRow from '../../components/ui/ListRow';
+import RowGroup from '../../components/ui/RowGroup';
+import SectionLabel from '../../components/ui/SectionLabel';
+import Skeleton from '../../components/ui/Skeleton';
+import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { isInvoiceOpen } from '../../lib/invoices';
+import { sizes } from '../../theme/metrics';
+
+export default function DeskInvoiceScreen({ navigation, route }) {
+  const invoiceQuery = useDeskInvoice(route.params.invoiceId);
+  const invoice = invoiceQuery.data;
+  const [paymentToReverse, setPaymentToReverse] = useState(null);
+  useScreenTitle(invoice?.number);
+
+  const actionProps = {
+    disabled: invoice?.hasPendingPayment,
+    requiresConnection: true,
+  };
+
+  function getPaymentAction(payment) {
+    return (
+      invoice.reversiblePaymentIds.includes(payment.id) && {
+        title: 'Reverse',
+        onPress: () => setPaymentToReverse(payment),
+        ...actionProps,
+      }
+    );
+  }
+
+  const recordButton = invoice && isInvoiceOpen(invoice) && (
+    <Button
+      title="Record payment"
+      icon={Banknote}
+      onPress={() => navigation.navigate('RecordPayment', { invoice })}
+      {...actionProps}
+    />
+  );
+
+  return (
+    <Screen footer={recordButton}>
+      <QueryContent
+        query={invoiceQuery}
+        skeleton={
+          <Skeleton
+            blockHeights={[sizes.thumbnail, sizes.summaryCard]}
+            rowCount={3}
+          />
+        }
+      >
+        {({ member }) => (
+          <>
+            <RowGroup>
+              <ListRow
+                leading={<Avatar member={member} />}
+                title={member.name}
+                subtitle={member.company}
+              />
+            </RowGroup>
+            <InvoiceSummaryCard invoice={invoice} />
+            {invoice.hasPendingPayment && (
+              <Callout
+                tone="info"
+                title="A card payment is being confirmed"
+                message="You can change this invoice again once the bank answers."
+              />
+            )}
+            <OverpaidCallout
+              invoice={invoice}
+              message="A card payment arrived late. Refund the extra payment, then reverse it below."
+            />
+            <PaymentHistory
+              payments={invoice.payments}
+              getAction={getPaymentAction}
+            />
+            <SectionLabel title="Charges" />
+            <InvoiceChargesCard invoice={invoice} member={member} />
+            <DownloadPdfButton invoice={invoice} />
+            {invoice.isVoidable && (
+              <Button
+                title="Void invoice"
+                variant="danger"
+                onPress={() => navigation.navigate('VoidInvoice', { invoice })}
+                {...actionProps}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+      {paymentToReverse && (
+        <ReversePaymentDialog
+          payment={paymentToReverse}
+          invoice={invoice}
+          onClose={() => setPaymentToReverse(null)}
+        />
+      )}
+    </Screen>
+  );
+}

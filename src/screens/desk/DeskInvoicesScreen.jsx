@@ -1,0 +1,115 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useDeskInvoices } from '../../api/deskInvoices';
+import InvoiceRow from '../../components/billing/InvoiceRow';
+import QueryList from '../../components/layout/QueryList';
+import Screen from '../../components/layout/Screen';
+import Avatar from '../../components/ui/Avatar';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import FilterChips from '../../components/ui/FilterChips';
+import SearchField from '../../components/ui/SearchField';
+import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { getFirstName } from '../../lib/text';
+
+const STATUSES = [
+  { value: null, label: 'All' },
+  { value: 'unpaid', label: 'Unpaid' },
+  { value: 'overdue', label: 'Overdue' },
+  { value: 'overpaid', label: 'Overpaid' },
+  { value: 'paid', label: 'Paid' },
+  { value: 'void', label: 'Void' },
+];
+
+export default function DeskInvoicesScreen({ navigation, route }) {
+  const member = route.params?.member;
+  const [status, setStatus] = useState(route.params?.status ?? null);
+  const [searchText, setSearchText] = useState('');
+  const invoicesQuery = useDeskInvoices({
+    status,
+    memberId: member?.id,
+    searchText,
+  });
+  useScreenTitle(member && `${getFirstName(member.name)}'s invoices`);
+
+  function renderInvoice(invoice) {
+    const memberProps = !member && {
+      leading: <Avatar member={invoice.member} />,
+      title: invoice.member.name,
+    };
+    return (
+      <InvoiceRow
+        invoice={invoice}
+        onPress={() =>
+          navigation.navigate('DeskInvoice', { invoiceId: invoice.id })
+        }
+        {...memberProps}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          {!member && (
+            <SearchField
+              placeholder="Number, name or company"
+              onSearch={setSearchText}
+            />
+          )}
+          <FilterChips
+            label="Status"
+            options={STATUSES}
+            value={status}
+            onChange={setStatus}
+          />
+        </>
+      }
+      footer={
+        !searchText && (
+          <Button
+            title="New invoice"
+            icon={Plus}
+            requiresConnection
+            onPress={() => navigation.navigate('NewInvoice', { member })}
+          />
+        )
+      }
+    >
+      <QueryList
+        key={status}
+        query={invoicesQuery}
+        renderItem={renderInvoice}
+        emptyState={
+          <NoInvoices status={status} isSearch={Boolean(searchText)} />
+        }
+      />
+    </Screen>
+  );
+}
+
+function NoInvoices({ status, isSearch }) {
+  const title = status ? `No ${status} invoices` : 'No invoices';
+  if (isSearch)
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={`${title} found`}
+        message="Try an invoice number, or part of a name or company."
+      />
+    );
+  return (
+    <EmptyState
+      icon={ReceiptText}
+      title={title}
+      message={
+        status
+          ? 'Choose All to see the others.'
+          : "They'll appear here as you issue them."
+      }
+    />
+  );
+}

@@ -1,0 +1,116 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { z } from 'zod/v3';
+import { useShareFile } from '../../api/files';
+import { listExportPeriods } from '../../components/billing/exportPeriods';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
+import Button from '../../components/ui/Button';
+import Callout from '../../components/ui/Callout';
+import CellRow from '../../components/ui/CellRow';
+import ChoiceField from '../../components/ui/ChoiceField';
+import DateField from '../../components/ui/DateField';
+import ErrorCallout from '../../components/ui/ErrorCallout';
+import Field from '../../components/ui/Field';
+import FilterChips from '../../components/ui/FilterChips';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useToday } from '../../hooks/useCenterTime';
+
+const RESOURCE_OPTIONS = [
+  { value: 'invoices', label: 'Invoices', icon: FileText },
+  { value: 'payments', label: 'Payments', icon: Banknote },
+];
+const DESCRIPTIONS_BY_RESOURCE = {
+  invoices:
+    'One row for each invoice issued in the period, void ones included, with its tax, total and balance.',
+  payments:
+    'One row for each payment received in the period. A reversal is a negative row on the day it was made.',
+};
+
+const schema = z
+  .object({
+    resource: z.string(),
+    periodStart: z.string(),
+    periodEnd: z.string(),
+  })
+  .refine(({ periodStart, periodEnd }) => periodStart <= periodEnd, {
+    path: ['periodEnd'],
+    message: "Can't be before the start",
+  });
+
+// Not a FormScreen: leaving loses nothing, so it must not ask first.
+export default function ExportScreen() {
+  const periods = listExportPeriods(useToday());
+  const shareFile = useShareFile();
+  const form = useApiForm({
+    schema,
+    defaultValues: { resource: 'invoices', ...periods[0].value },
+    onSubmit: shareExport,
+  });
+  const values = useWatch({ control: form.control });
+  const selectedPeriod = periods.find(
+    ({ value }) =>
+      value.periodStart === values.periodStart &&
+      value.periodEnd === values.periodEnd,
+  );
+
+  function selectPeriod({ periodStart, periodEnd }) {
+    form.setValue('periodStart', periodStart);
+    form.setValue('periodEnd', periodEnd, { shouldValidate: true });
+  }
+
+  function shareExport({ resource, ...period }) {
+    return shareFile.mutateAsync({
+      path: `/desk/exports/${resource}`,
+      params: period,
+      fileName: `${resource}_${period.periodStart}_${period.periodEnd}.csv`,
+      mimeType: 'text/csv',
+    });
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        footer={
+          <>
+            <ErrorCallout error={shareFile.error} />
+            <Button
+              title="Export CSV"
+              icon={Share}
+              loading={shareFile.isPending}
+              requiresConnection
+              onPress={form.submitForm}
+            />
+          </>
+        }
+      >
+        <ScrollContent gap="field">
+          <ChoiceField
+            name="resource"
+            label="Records"
+            options={RESOURCE_OPTIONS}
+          />
+          <Field label="Period">
+            <FilterChips
+              label="Period"
+              options={periods}
+              value={selectedPeriod?.value}
+              onChange={selectPeriod}
+            />
+          </Field>
+          <CellRow>
+            <DateField name="periodStart" label="From" />
+            <DateField name="periodEnd" label="To" />
+          </CellRow>
+          <Callout
+            tone="info"
+            title="A spreadsheet for your accountant"
+            message={DESCRIPTIONS_BY_RESOURCE[values.resource]}
+          />
+        </ScrollContent>
+      </Screen>
+    </FormProvider>
+  );
+}

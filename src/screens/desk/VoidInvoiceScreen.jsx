@@ -1,0 +1,49 @@
+import { z } from 'zod/v3';
+import { useVoidInvoice } from '../../api/deskInvoices';
+import InvoiceBalanceCard from '../../components/billing/InvoiceBalanceCard';
+import FormScreen from '../../components/layout/FormScreen';
+import Callout from '../../components/ui/Callout';
+import TextField from '../../components/ui/TextField';
+import { showSuccessToast } from '../../components/ui/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { getFirstName } from '../../lib/text';
+import { buildRequiredText } from '../../lib/validation';
+
+const schema = z.object({ reason: buildRequiredText('Enter a reason') });
+
+export default function VoidInvoiceScreen({ navigation, route }) {
+  const { invoice } = route.params;
+  const voidInvoice = useVoidInvoice(invoice.id);
+  const form = useApiForm({
+    schema,
+    defaultValues: { reason: '' },
+    onSubmit: submitVoid,
+  });
+
+  async function submitVoid(values) {
+    await voidInvoice.mutateAsync(values);
+    showSuccessToast(`${invoice.number} voided`);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitTitle={`Void ${invoice.number}`}
+      submitVariant="danger"
+    >
+      <InvoiceBalanceCard invoice={invoice} />
+      <Callout
+        tone="warning"
+        title="This can't be undone"
+        message="The invoice keeps its number and is no longer owed. Its plan fee and extra usage can be billed again."
+      />
+      <TextField
+        name="reason"
+        label="Reason"
+        hint={`${getFirstName(invoice.member.name)} sees this on the invoice and by e-mail.`}
+        returnKeyType="done"
+      />
+    </FormScreen>
+  );
+}

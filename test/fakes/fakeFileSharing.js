@@ -1,0 +1,3 @@
+export function createFakeFileSharing() {
+  return { shareRemoteFile: jest.fn().mockResolvedValue() };
+}

@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+import DeskInvoiceScreen from '../../../src/screens/desk/DeskInvoiceScreen';
+import { buildDeskInvoice, buildPayment } from '../../factories/billing';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const route = 'GET /desk/invoices/{invoiceId}';
+const reverseRoute =
+  'POST /desk/invoices/{invoiceId}/payments/{paymentId}/reverse';
+const params = { invoiceId: 'invoice-1' };
+
+async function renderInvoice(overrides) {
+  mockResponse(route, buildDeskInvoice(overrides));
+  const result = renderScreen(DeskInvoiceScreen, { params });
+  await screen.findByText('Charges');
+  return result;
+}
+
+async function openReverseDialog(method) {
+  await renderInvoice({
+    payments: [buildPayment({ method })],
+    reversiblePaymentIds: ['payment-1'],
+  });
+  await pressButton(/^Reverse:/);
+}
+
+describeQueryStates(DeskInvoiceScreen, {
+  route,
+  params,
+  response: buildDeskInvoice(),
+  expectedText: 'Maya Okafor',
+});
+
+describe.each([
+  ['Record payment', 'RecordPayment'],
+  ['Void invoice', 'VoidInvoice'],
+])('%s', (name, routeName) => {
+  it('opens its form', async () => {
+    const { navigations } = await renderInvoice();
+
+    await pressButton(name);
+
+    expect(navigations).toMatchObject([
+      { name: routeName, params: { invoice: { id: 'invoice-1' } } },
+    ]);
+  });
+
+  it('is hidden on a paid invoice', async () => {
+    await renderInvoice({ status: 'paid', isVoidable: false });
+
+    expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen();
+  });
+
+  it('is disabled while a card payment is pending', async () => {
+    await renderInvoice({ hasPendingPayment: true });
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
+  it('is disabled offline', async () => {
+    await renderInvoice();
+
+    setOffline();
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+});
+
+it('shows the overpaid amount', async () => {
+  await renderInvoice({ status: 'paid', overpaidAmount: '50.00' });
+
+  expect(screen.getByText('Overpaid by $50.00')).toBeOnTheScreen();
+});
+
+it('reverses a payment after confirmation', async () => {
+  const requests = mockResponse(reverseRoute, buildPayment());
+  await openReverseDialog('cash');
+
+  await pressButton('Reverse payment');
+
+  expect(await screen.findByText('Payment reversed')).toBeOnTheScreen();
+  expect(requests[0].params).toEqual({
+    invoiceId: 'invoice-1',
+    paymentId: 'payment-1',
+  });
+});
+
+it('explains a refused reversal', async () => {
+  mockError(reverseRoute, 409, 'payment_not_reversible');
+  await openReverseDialog('cash');
+
+  await pressButton('Reverse payment');
+
+  expect(
+    await screen.findByText('This payment can no longer be reversed.'),
+  ).toBeOnTheScreen();
+});
+
+it('warns that reversing a card payment refunds nothing', async () => {
+  await openReverseDialog('card');
+
+  expect(await screen.findByText(/This sends no money/)).toBeOnTheScreen();
+});

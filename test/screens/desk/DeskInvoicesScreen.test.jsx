@@ -1,0 +1,80 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import DeskInvoicesScreen from '../../../src/screens/desk/DeskInvoicesScreen';
+import { buildDeskInvoice } from '../../factories/billing';
+import { buildMemberSummary } from '../../factories/members';
+import { buildPage } from '../../factories/page';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../../support/userActions';
+
+const route = 'GET /desk/invoices';
+const page = buildPage([buildDeskInvoice()]);
+
+describeQueryStates(DeskInvoicesScreen, {
+  route,
+  response: page,
+  expectedText: 'Maya Okafor',
+});
+
+it('starts with the status and member of its route', async () => {
+  const requests = mockResponse(route, buildPage([]));
+
+  renderScreen(DeskInvoicesScreen, {
+    params: { status: 'overdue', member: buildMemberSummary() },
+  });
+
+  expect(await screen.findByText('No overdue invoices')).toBeOnTheScreen();
+  expect(requests[0].query).toMatchObject({
+    status: 'overdue',
+    memberId: 'member-2',
+  });
+});
+
+it('filters by the chosen status', async () => {
+  const requests = mockResponse(route, page);
+  renderScreen(DeskInvoicesScreen);
+
+  await pressControl('radio', 'Void');
+
+  await waitFor(() => expect(requests.at(-1).query.status).toBe('void'));
+});
+
+it('says when a search finds nothing', async () => {
+  const requests = mockResponse(route, buildPage([]));
+  renderScreen(DeskInvoicesScreen);
+  await screen.findByText('No invoices');
+
+  fillFields({ 'Number, name or company': '142' });
+
+  expect(await screen.findByText('No invoices found')).toBeOnTheScreen();
+  await waitFor(() => expect(requests.at(-1).query.query).toBe('142'));
+});
+
+it('flags an overpaid invoice', async () => {
+  mockResponse(
+    route,
+    buildPage([buildDeskInvoice({ status: 'paid', isOverpaid: true })]),
+  );
+
+  renderScreen(DeskInvoicesScreen);
+
+  expect(
+    await screen.findByRole('button', { name: 'Overpaid' }),
+  ).toBeOnTheScreen();
+});
+
+it('opens an invoice', async () => {
+  mockResponse(route, page);
+  const { navigations } = renderScreen(DeskInvoicesScreen);
+
+  await pressButton('Maya Okafor');
+
+  expect(navigations).toEqual([
+    { name: 'DeskInvoice', params: { invoiceId: 'invoice-1' } },
+  ]);
+});
