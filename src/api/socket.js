@@ -1,7 +1,20 @@
 import { io } from 'socket.io-client';
 import { endSession } from '../stores/sessionStore';
+import { useSocketStore } from '../stores/socketStore';
 import { getApiUrl, REQUEST_TIMEOUT_MS } from './client';
 
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 15_000;
+
+class SocketError extends Error {
+  constructor({ code, message }) {
+    super(message);
+    this.name = 'SocketError';
+    this.code = code;
+  }
+}
+
+/** Opens a socket that reconnects until its session is revoked or `closeSocket` is called. */
 export function openSocket(token) {
   const socket = io(getApiUrl(), {
     auth: { token },
@@ -9,12 +22,49 @@ export function openSocket(token) {
     timeout: REQUEST_TIMEOUT_MS,
     forceNew: true,
   });
-  // The client does not reconnect after a server disconnect; the new handshake rechecks the session.
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let retryTimer;
+
+  socket.on('connect', () => {
+    retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    useSocketStore.setState({ connectedSocket: socket });
+  });
   socket.on('disconnect', reason => {
+    useSocketStore.setState({ connectedSocket: null });
+    // The library does not reconnect after a server disconnect; the new handshake rechecks the session.
     if (reason === 'io server disconnect') socket.connect();
   });
   socket.on('connect_error', error => {
-    if (error.data?.code === 'unauthenticated') endSession();
+    if (error.data?.code === 'unauthenticated') {
+      endSession();
+    } else if (!socket.active) {
+      // The library retries a transport failure, but not a refused handshake.
+      retryTimer = setTimeout(() => socket.connect(), retryDelayMs);
+      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+    }
   });
-  return socket;
+
+  function closeSocket() {
+    clearTimeout(retryTimer);
+    socket.disconnect();
+  }
+
+  return { socket, closeSocket };
+}
+
+/** Resolves to the event's acknowledgement, or rejects with a SocketError. Never buffers the event. */
+export async function emitEvent(eventName, payload) {
+  const { connectedSocket } = useSocketStore.getState();
+  if (!connectedSocket)
+    throw new SocketError({
+      code: 'unreachable',
+      message: `Cannot emit ${eventName} while the socket is disconnected`,
+    });
+  const acknowledgement = await connectedSocket
+    .timeout(REQUEST_TIMEOUT_MS)
+    .emitWithAck(eventName, payload)
+    .catch(({ message }) => ({ code: 'unreachable', message }));
+  if (acknowledgement.code === 'unauthenticated') endSession();
+  if (acknowledgement.code) throw new SocketError(acknowledgement);
+  return acknowledgement;
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { invalidateKeys } from '../api/requestHooks';
 import { openSocket } from '../api/socket';
 import { CHANGE_EVENTS } from './changeEvents';
+import { addMessageListeners } from './messageEvents';
 
 const ALL_QUERIES_KEY = [];
 
@@ -13,7 +14,7 @@ export default function SocketListener({ token }) {
 
   useEffect(() => {
     if (isRestoringCache) return undefined;
-    const socket = openSocket(token);
+    const { socket, closeSocket } = openSocket(token);
     const refetchAll = () => invalidateKeys(queryClient, [ALL_QUERIES_KEY]);
     // The server never replays missed events, so every connection starts with a refetch.
     socket.on('connect', refetchAll);
@@ -24,7 +25,8 @@ export default function SocketListener({ token }) {
         invalidateKeys(queryClient, getQueryKeys(payload)),
       );
     }
-    return () => socket.disconnect();
+    addMessageListeners(socket, queryClient);
+    return closeSocket;
   }, [isRestoringCache, queryClient, token]);
 
   return null;

@@ -4,9 +4,11 @@ import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useHome } from '../api/home';
 import StatementScreen from '../screens/billing/StatementScreen';
 import RoomsScreen from '../screens/booking/RoomsScreen';
+import CommunityScreen from '../screens/community/CommunityScreen';
 import DeskScreen from '../screens/desk/DeskScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import InboxScreen from '../screens/inbox/InboxScreen';
@@ -15,7 +17,7 @@ import TabBar from './TabBar';
 const Tab = createBottomTabNavigator();
 
 export default function TabNavigator() {
-  const { member, unreadPhoneMessageCount, unreadMailNoticeCount } =
+  const { member, unreadPhoneMessageCount, unreadMailNoticeCount, unreadChatMessageCount } =
     useHome().data;
   return (
     <Tab.Navigator
@@ -45,6 +47,7 @@ export default function TabNavigator() {
           tabBarBadge: unreadPhoneMessageCount + unreadMailNoticeCount,
         }}
       />
+      <Tab.Screen name="Community" component={CommunityScreen} options={{ icon: UsersRound, tabBarBadge: unreadChatMessageCount }} />
       {member.role === 'staff' && (
         <Tab.Screen
           name="Desk"

@@ -1,1 +1,13 @@
-export const COMMUNITY_ROUTES = [];
+import BlockedMembersScreen from '../../screens/community/BlockedMembersScreen';
+import ChatScreen from '../../screens/community/ChatScreen';
+import ConversationsScreen from '../../screens/community/ConversationsScreen';
+import MemberProfileScreen from '../../screens/community/MemberProfileScreen';
+import DeskReportsScreen from '../../screens/desk/DeskReportsScreen';
+
+export const COMMUNITY_ROUTES = [
+  { name: 'MemberProfile', component: MemberProfileScreen, title: 'Profile' },
+  { name: 'Conversations', component: ConversationsScreen, title: 'Chats' },
+  { name: 'Chat', component: ChatScreen, title: 'Chat', path: 'chats/:memberId' },
+  { name: 'BlockedMembers', component: BlockedMembersScreen, title: 'Blocked members' },
+  { name: 'DeskReports', component: DeskReportsScreen, title: 'Reported messages', staffOnly: true },
+];

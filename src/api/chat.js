@@ -1,0 +1,57 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useApiMutation, usePagedQuery } from './requestHooks';
+import { emitEvent } from './socket';
+import { deleteCachedMessage, dropOlderPages, getThreadKey } from './threadCache';
+
+/** @import { Mutation, PagedQuery } from './requestHooks' */
+/** @import { ChatMessagePage, ChatMessageResponse, ConversationPage } from './schema' */
+
+export const CONVERSATIONS_KEY = ['conversations'];
+
+/** @returns {PagedQuery<ConversationPage>} */
+export function useConversations() {
+  return usePagedQuery({
+    queryKey: CONVERSATIONS_KEY,
+    request: { url: '/conversations' },
+  });
+}
+
+/** @returns {PagedQuery<ChatMessagePage>} */
+export function useThread(partnerId) {
+  const queryClient = useQueryClient();
+  useEffect(
+    () => () => dropOlderPages(queryClient, partnerId),
+    [partnerId, queryClient],
+  );
+  return usePagedQuery({
+    queryKey: getThreadKey(partnerId),
+    request: { url: `/conversations/${partnerId}/messages` },
+    // An event marks the cached thread fresh, even if earlier events were missed.
+    refetchOnMount: 'always',
+    refetchOnWindowFocus: false,
+    // It compares by index, so a new message would give every other one a new identity.
+    structuralSharing: false,
+  });
+}
+
+/** @returns {Mutation<{}, { senderId: string, sequence: number }>} */
+export function useMarkMessagesRead() {
+  return useMutation({
+    mutationFn: readMark => emitEvent('message:read', readMark),
+  });
+}
+
+/** @returns {Mutation<ChatMessageResponse, string>} */
+export function useDeleteMessage() {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    buildRequest: messageId => ({
+      method: 'DELETE',
+      url: `/chat-messages/${messageId}`,
+    }),
+    onSuccess: message =>
+      deleteCachedMessage(queryClient, message.recipientId, message),
+    invalidatedKeys: [CONVERSATIONS_KEY],
+  });
+}

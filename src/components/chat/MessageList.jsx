@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useUnsentMessages } from '../../api/chatOutbox';
+import { useToday } from '../../hooks/useCenterTime';
+import { getFirstName } from '../../lib/text';
+import { buildThreadRows } from '../../lib/threadRows';
+import { useTheme } from '../../theme';
+import { spacing } from '../../theme/metrics';
+import RefreshError from '../layout/RefreshError';
+import ScrollContent from '../layout/ScrollContent';
+import EmptyState from '../ui/EmptyState';
+import MessageActions from './MessageActions';
+import MessageRow from './MessageRow';
+import { useMarkReadWhileVisible } from './useMarkReadWhileVisible';
+
+// Opens at the newest message, and follows new ones within this fraction of a screen from the end.
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+// Unlike the id, this is the same before and after the server stores a message.
+function getRowKey({ message }) {
+  return `${message.recipientId}:${message.clientMessageId}`;
+}
+
+export default function MessageList({ partner, threadQuery }) {
+  const { colors } = useTheme();
+  const today = useToday();
+  const listRef = useRef(null);
+  const [selectedMessage, setSelectedMessage] = useState(null);
+  const storedMessages = threadQuery.data.items;
+  const unsentMessages = useUnsentMessages(partner.id, storedMessages);
+  const messages = [...storedMessages].reverse().concat(unsentMessages);
+  const lastUnsentId = unsentMessages.at(-1)?.clientMessageId;
+
+  useMarkReadWhileVisible(partner.id, storedMessages);
+  useEffect(() => {
+    if (lastUnsentId) listRef.current.scrollToEnd();
+  }, [lastUnsentId]);
+
+  function fetchOlderPage() {
+    if (threadQuery.hasNextPage) threadQuery.fetchNextPage({ cancelRefetch: false });
+  }
+
+  if (messages.length === 0) {
+    return (
+      <ScrollContent enabled={false}>
+        <EmptyState
+          icon={MessageCircle}
+          title={`Say hello to ${getFirstName(partner.name)}`}
+          message="Your messages stay between the two of you, unless one is reported."
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      {threadQuery.isError && (
+        <View style={styles.content}>
+          <RefreshError query={threadQuery} title="Some messages didn't load" />
+        </View>
+      )}
+      <FlashList
+        ref={listRef}
+        data={buildThreadRows(messages, { partnerId: partner.id, today })}
+        keyExtractor={getRowKey}
+        renderItem={({ item }) => <MessageRow {...item} today={today} onSelect={setSelectedMessage} />}
+        ListHeaderComponent={
+          <ActivityIndicator aria-hidden animating={threadQuery.isFetchingNextPage} color={colors.primary} />
+        }
+        onStartReached={fetchOlderPage}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {selectedMessage && (
+        <MessageActions
+          message={selectedMessage}
+          isOwn={selectedMessage.recipientId === partner.id}
+          onClose={() => setSelectedMessage(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,48 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useReportMessage } from '../../api/reports';
+import { REPORT_REASON_LABELS } from '../community/reportReasons';
+import Button from '../ui/Button';
+import ErrorCallout from '../ui/ErrorCallout';
+import Footnote from '../ui/Footnote';
+import Icon from '../ui/Icon';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+import { showSuccessToast } from '../ui/Toast';
+
+export default function ReportForm({ messageId, onReported }) {
+  const [reason, setReason] = useState(null);
+  const reportMessage = useReportMessage(messageId);
+
+  function handleSuccess() {
+    showSuccessToast('Reported to reception');
+    onReported();
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {Object.entries(REPORT_REASON_LABELS).map(([value, label]) => (
+          <ListRow
+            key={value}
+            role="radio"
+            aria-checked={value === reason}
+            title={label}
+            trailing={value === reason ? <Icon icon={CircleCheck} color="primary" /> : <Icon icon={Circle} />}
+            onPress={() => setReason(value)}
+          />
+        ))}
+      </RowGroup>
+      <Footnote>Reception sees this message and no other.</Footnote>
+      <ErrorCallout error={reportMessage.error} />
+      <Button
+        title="Send report"
+        disabled={reason === null}
+        loading={reportMessage.isPending}
+        requiresConnection
+        onPress={() => reportMessage.mutate({ reason }, { onSuccess: handleSuccess })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useResolveReport } from '../../api/reports';
+import { formatDateTime } from '../../lib/dates';
+import MessageQuote from '../chat/MessageQuote';
+import Avatar from '../ui/Avatar';
+import Badge from '../ui/Badge';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import { showErrorToast, showSuccessToast } from '../ui/Toast';
+import { REPORT_REASON_LABELS } from './reportReasons';
+
+export default function ReportCard({ report }) {
+  const resolveReport = useResolveReport();
+
+  // A promise, because the card can leave the list before the response arrives.
+  function handleResolve() {
+    resolveReport
+      .mutateAsync(report.id)
+      .then(() => showSuccessToast('Report resolved'), showErrorToast);
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar member={report.sender} />
+        <Column fill>
+          <Text variant="rowTitle">{report.sender.name}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatDateTime(report.sentAt)}
+          </Text>
+        </Column>
+        <Badge
+          label={REPORT_REASON_LABELS[report.reason]}
+          tone={report.resolvedAt ? 'neutral' : 'error'}
+        />
+      </Row>
+      <MessageQuote text={report.text} />
+      <Text variant="caption" color="textMuted">
+        Reported by {report.reporter.name} on {formatDateTime(report.createdAt)}
+      </Text>
+      {!report.resolvedAt && (
+        <Button
+          title="Mark resolved"
+          aria-label={`Mark resolved: ${report.sender.name}`}
+          variant="tonal"
+          compact
+          requiresConnection
+          // FlashList reuses a card, with its state, for another report.
+          loading={resolveReport.isPending && resolveReport.variables === report.id}
+          onPress={handleResolve}
+        />
+      )}
+    </Card>
+  );
+}

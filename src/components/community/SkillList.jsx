@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import { radii, spacing } from '../../theme/metrics';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+export default function SkillList({ skills, highlightedSkills }) {
+  const styles = useStyles();
+  return (
+    <Row gap="label" wrap>
+      {skills.map((skill, index) => {
+        const isHighlighted = highlightedSkills.includes(skill);
+        return (
+          <View key={index} style={[styles.chip, isHighlighted && styles.highlighted]}>
+            <Text variant="caption" weight="semibold" color={isHighlighted ? 'primary' : 'textMuted'}>
+              {skill}
+            </Text>
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  chip: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceMuted,
+  },
+  highlighted: { backgroundColor: colors.primaryContainer },
+}));

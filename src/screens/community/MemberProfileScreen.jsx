@@ -1,0 +1,56 @@
+import Ban from 'lucide-react-native/icons/ban';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useState } from 'react';
+import { usePublicProfile } from '../../api/directory';
+import BlockDialog from '../../components/community/BlockDialog';
+import MessagingGuard from '../../components/community/MessagingGuard';
+import PublicProfile from '../../components/community/PublicProfile';
+import QueryContent from '../../components/layout/QueryContent';
+import Screen from '../../components/layout/Screen';
+import Button from '../../components/ui/Button';
+import Column from '../../components/ui/Column';
+import Row from '../../components/ui/Row';
+import Skeleton from '../../components/ui/Skeleton';
+import { sizes } from '../../theme/metrics';
+
+export default function MemberProfileScreen({ navigation, route }) {
+  const { memberId } = route.params;
+  const profileQuery = usePublicProfile(memberId);
+  const [isBlockDialogOpen, setIsBlockDialogOpen] = useState(false);
+  const member = profileQuery.error?.status === 404 ? undefined : profileQuery.data;
+
+  const footer = member && (
+    <MessagingGuard member={member}>
+      <Row gap="md">
+        <Button
+          title="Block"
+          icon={Ban}
+          variant="outline"
+          requiresConnection
+          onPress={() => setIsBlockDialogOpen(true)}
+        />
+        <Column fill>
+          <Button
+            title="Message"
+            icon={MessageCircle}
+            requiresConnection
+            onPress={() => navigation.navigate('Chat', { memberId }, { pop: true })}
+          />
+        </Column>
+      </Row>
+    </MessagingGuard>
+  );
+  return (
+    <Screen footer={footer}>
+      <QueryContent
+        query={profileQuery}
+        skeleton={<Skeleton blockHeights={[sizes.heroPhoto, sizes.thumbnail, sizes.thumbnail]} />}
+      >
+        {profile => <PublicProfile member={profile} />}
+      </QueryContent>
+      {isBlockDialogOpen && (
+        <BlockDialog member={profileQuery.data} onClose={() => setIsBlockDialogOpen(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import MemberProfileScreen from '../../../src/screens/community/MemberProfileScreen';
+import { buildPublicProfile } from '../../factories/community';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+async function renderProfile(overrides) {
+  const profile = buildPublicProfile(overrides);
+  mockResponse('GET /members/{memberId}', profile);
+  const result = renderScreen(MemberProfileScreen, { params: { memberId: profile.id } });
+  await screen.findByText(profile.bio);
+  return result;
+}
+
+describeQueryStates(MemberProfileScreen, {
+  route: 'GET /members/{memberId}',
+  params: { memberId: 'member-2' },
+  response: buildPublicProfile(),
+  expectedText: 'Founder · Fieldnote',
+});
+
+it('opens the chat on Message', async () => {
+  const { navigations } = await renderProfile();
+
+  await pressButton('Message');
+
+  expect(navigations).toEqual([{ name: 'Chat', params: { memberId: 'member-2' } }]);
+});
+
+it.each([
+  [{ id: 'member-1' }, 'This is you.'],
+  [{ isBlocked: true }, 'You blocked Maya.'],
+  [{ active: false }, 'Maya is no longer with the center.'],
+])('replaces Message for %j', async (overrides, expectedText) => {
+  await renderProfile(overrides);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Message' })).not.toBeOnTheScreen();
+});
+
+it('disables Message offline', async () => {
+  await renderProfile();
+
+  setOffline();
+
+  expect(screen.getByRole('button', { name: 'Message' })).toBeDisabled();
+});
+
+it('shows why a block failed', async () => {
+  mockError('PUT /blocks/{memberId}', 500, 'server_error');
+  await renderProfile();
+  await pressButton('Block');
+
+  await pressButton('Block member');
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+});

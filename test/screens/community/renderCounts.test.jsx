@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import CommunityScreen from '../../../src/screens/community/CommunityScreen';
+import { buildChatMessage, buildDirectoryEntry } from '../../factories/community';
+import { buildPage } from '../../factories/page';
+import { mockResponse } from '../../support/mockApi';
+import { takeRenderedIds } from '../../support/profileRenders';
+import { mockThread, renderChat } from '../../support/renderChat';
+import { renderScreen } from '../../support/renderScreen';
+import { fillFields } from '../../support/userActions';
+
+jest.mock('socket.io-client', () => ({ io: jest.fn() }));
+jest.mock('../../../src/components/ui/Text', () =>
+  require('../../support/profileRenders').profileComponent(
+    jest.requireActual('../../../src/components/ui/Text').default,
+    props => String(props.children),
+  ),
+);
+// Without sizes, FlashList would mount every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+}));
+
+describe('a thread of 5,000 messages', () => {
+  let threadRequests;
+  let receiveEvent;
+
+  beforeEach(async () => {
+    threadRequests = mockThread(
+      Array.from({ length: 5000 }, (_, index) => buildChatMessage({ sequence: index + 1 })),
+    );
+    ({ receiveEvent } = await renderChat());
+    await screen.findByText('Message 5000');
+    await takeRenderedIds();
+  });
+
+  it('redraws only a new message and the one whose time label it takes', async () => {
+    const requestCount = threadRequests.length;
+
+    await receiveEvent('message:new', buildChatMessage({ sequence: 5001, read: false }));
+
+    await screen.findByText('Message 5001');
+    expect(await takeRenderedIds()).toEqual(['09:05', 'Message 5000', 'Message 5001']);
+    expect(threadRequests).toHaveLength(requestCount);
+  });
+
+  it('redraws no text for a keystroke in the composer', async () => {
+    fillFields({ Message: 'H' });
+
+    expect(screen.getByDisplayValue('H')).toBeOnTheScreen();
+    expect(await takeRenderedIds()).toEqual([]);
+  });
+});
+
+it('redraws only the count for a keystroke in search that removes a member', async () => {
+  const remainingEntry = buildDirectoryEntry();
+  mockResponse('GET /members', buildPage([remainingEntry, buildDirectoryEntry({ id: 'member-3', name: 'Yuki' })]));
+  renderScreen(CommunityScreen);
+  await screen.findByText('Yuki');
+  mockResponse('GET /members', buildPage([remainingEntry]));
+  await takeRenderedIds();
+
+  fillFields({ 'Name, company or skill': 'ma' });
+
+  await screen.findByText('1 member');
+  expect(await takeRenderedIds()).not.toContain(remainingEntry.name);
+});

@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import DeskReportsScreen from '../../../src/screens/desk/DeskReportsScreen';
+import { buildReport } from '../../factories/community';
+import { buildPage } from '../../factories/page';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const RESOLVE_ROUTE = 'POST /desk/reports/{reportId}/resolve';
+const REPORTS = buildPage([buildReport()]);
+
+describeQueryStates(DeskReportsScreen, {
+  route: 'GET /desk/reports',
+  response: REPORTS,
+  expectedText: 'Buy now!',
+});
+
+it('shows the empty state after the last report is resolved', async () => {
+  mockResponse('GET /desk/reports', REPORTS);
+  const requests = mockResponse(RESOLVE_ROUTE, buildReport());
+  renderScreen(DeskReportsScreen);
+  await screen.findByText('Buy now!');
+  mockResponse('GET /desk/reports', buildPage([]));
+
+  await pressButton(/^Mark resolved/);
+
+  expect(await screen.findByText('No open reports')).toBeOnTheScreen();
+  expect(requests[0].params).toEqual({ reportId: 'report-1' });
+});
+
+it('shows why resolving failed', async () => {
+  mockResponse('GET /desk/reports', REPORTS);
+  mockError(RESOLVE_ROUTE, 500, 'server_error');
+  renderScreen(DeskReportsScreen);
+
+  await pressButton(/^Mark resolved/);
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+});
