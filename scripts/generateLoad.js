@@ -4,5 +4,9 @@ const { generateHttpLoad } = require('./load/httpLoad');
 const { generateSocketLoad } = require('./load/socketLoad');
 
 json(process.stdin)
-  .then(options => (options.deliveryEventName ? generateSocketLoad(options) : generateHttpLoad(options)))
+  .then(options =>
+    options.deliveryEventName
+      ? generateSocketLoad(options)
+      : generateHttpLoad(options),
+  )
   .then(result => process.stdout.write(JSON.stringify(result)));

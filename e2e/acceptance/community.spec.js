@@ -1,6 +1,11 @@
 const { randomUUID } = require('node:crypto');
 const { callApi, createMember } = require('../support/api');
-const { createMessages, openChatFromDirectory, searchDirectory, sendMessage } = require('../support/communitySteps');
+const {
+  createMessages,
+  openChatFromDirectory,
+  searchDirectory,
+  sendMessage,
+} = require('../support/communitySteps');
 const { test, expect } = require('../support/fixtures');
 
 test('Check 11: Directory visibility', async ({ openPhone }) => {
@@ -25,7 +30,9 @@ test('two members chat live', async ({ openPhone }) => {
   await openChatFromDirectory(senderPhone, recipient);
 
   await sendMessage(senderPhone, 'Coffee at ten?');
-  await expect(recipientPhone.getControl('tab', 'Community, 1 unread')).toBeVisible();
+  await expect(
+    recipientPhone.getControl('tab', 'Community, 1 unread'),
+  ).toBeVisible();
 
   await recipientPhone.tapButton('Chats, 1 unread');
   await recipientPhone.tapButton('Zoe Hart · 1 unread · Coffee at ten?');
@@ -39,9 +46,15 @@ test('two members chat live', async ({ openPhone }) => {
   await expect(recipientPhone.getControl('tab', /^Community$/)).toBeVisible();
 });
 
-test('a long thread opens at its end and scrolls back to its start', async ({ openPhone }) => {
+test('a long thread opens at its end and scrolls back to its start', async ({
+  openPhone,
+}) => {
   const [member, partner] = [await createMember(), await createMember()];
-  await createMessages(partner, member, Array.from({ length: 60 }, (_, index) => `Note ${index + 1}`));
+  await createMessages(
+    partner,
+    member,
+    Array.from({ length: 60 }, (_, index) => `Note ${index + 1}`),
+  );
   const phone = await openPhone(member);
   await openChatFromDirectory(phone, partner);
   await expect(phone.getText('Note 60')).toBeInViewport();

@@ -1,5 +1,16 @@
-const { BUSY_MEMBER, NEW_MEMBER, STAFF, callApi, createMember } = require('../support/api');
-const { createMessages, openChatFromDirectory, searchDirectory, sendMessage } = require('../support/communitySteps');
+const {
+  BUSY_MEMBER,
+  NEW_MEMBER,
+  STAFF,
+  callApi,
+  createMember,
+} = require('../support/api');
+const {
+  createMessages,
+  openChatFromDirectory,
+  searchDirectory,
+  sendMessage,
+} = require('../support/communitySteps');
 const { test } = require('../support/fixtures');
 
 test('directory', async ({ openPhone }) => {
@@ -39,7 +50,9 @@ test('no chats', async ({ openPhone }) => {
 
 test('delete, report and block', async ({ openPhone }) => {
   const member = await createMember();
-  const partner = await createMember({ name: 'Maximiliana Featherstonehaugh-Wolfeschlegel de la Torre' });
+  const partner = await createMember({
+    name: 'Maximiliana Featherstonehaugh-Wolfeschlegel de la Torre',
+  });
   await createMessages(partner, member, ['Buy ten, get one free!']);
   await createMessages(member, partner, ['Wrong chat, sorry.']);
   await callApi(partner, `PUT /blocks/${member.id}`);

@@ -23,11 +23,24 @@ async function sendMessage(phone, text) {
 /** Sends `texts` through the socket, without a phone. */
 async function createMessages(sender, recipient, texts) {
   const { token } = await createSession(sender);
-  const socket = io(API_URL, { auth: { token }, transports: ['websocket'], forceNew: true });
+  const socket = io(API_URL, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+  });
   for (const text of texts) {
-    await socket.emitWithAck('message:send', { toId: recipient.id, text, clientMessageId: randomUUID() });
+    await socket.emitWithAck('message:send', {
+      toId: recipient.id,
+      text,
+      clientMessageId: randomUUID(),
+    });
   }
   socket.disconnect();
 }
 
-module.exports = { createMessages, openChatFromDirectory, searchDirectory, sendMessage };
+module.exports = {
+  createMessages,
+  openChatFromDirectory,
+  searchDirectory,
+  sendMessage,
+};

@@ -23,7 +23,10 @@ export function useBlockMember() {
 /** @returns {Mutation<void, string>} */
 export function useUnblockMember() {
   return useApiMutation({
-    buildRequest: memberId => ({ method: 'DELETE', url: `/blocks/${memberId}` }),
+    buildRequest: memberId => ({
+      method: 'DELETE',
+      url: `/blocks/${memberId}`,
+    }),
     invalidatedKeys: BLOCK_AFFECTED_KEYS,
   });
 }

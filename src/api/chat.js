@@ -2,7 +2,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApiMutation, usePagedQuery } from './requestHooks';
 import { emitEvent } from './socket';
-import { deleteCachedMessage, dropOlderPages, getThreadKey } from './threadCache';
+import {
+  deleteCachedMessage,
+  dropOlderPages,
+  getThreadKey,
+} from './threadCache';
 
 /** @import { Mutation, PagedQuery } from './requestHooks' */
 /** @import { ChatMessagePage, ChatMessageResponse, ConversationPage } from './schema' */

@@ -33,7 +33,8 @@ export function useSendMessage(partnerId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: SEND_MUTATION_KEY,
-    mutationFn: entry => emitEvent('message:send', { toId: partnerId, ...entry }),
+    mutationFn: entry =>
+      emitEvent('message:send', { toId: partnerId, ...entry }),
     onMutate: entry => {
       removeFromOutbox(queryClient, partnerId, entry.clientMessageId);
       queryClient.setQueryData(getOutboxKey(partnerId), (entries = []) => [
@@ -82,7 +83,9 @@ export function useUnsentMessages(partnerId, storedMessages) {
     .map(entry => ({
       ...entry,
       recipientId: partnerId,
-      sendStatus: sendingIds.includes(entry.clientMessageId) ? 'sending' : 'failed',
+      sendStatus: sendingIds.includes(entry.clientMessageId)
+        ? 'sending'
+        : 'failed',
     }));
 }
 
@@ -90,7 +93,9 @@ export function useUnsentMessages(partnerId, storedMessages) {
 export function useDraft(partnerId) {
   const queryClient = useQueryClient();
   const queryKey = ['chat-drafts', partnerId];
-  const [text, setText] = useState(() => queryClient.getQueryData(queryKey) ?? '');
+  const [text, setText] = useState(
+    () => queryClient.getQueryData(queryKey) ?? '',
+  );
   const saveDraft = useEffectEvent(() => {
     queryClient.setQueryData(queryKey, text);
   });

@@ -7,7 +7,8 @@ function isSameGroup(message, nextMessage) {
     Boolean(message.sentAt && nextMessage?.sentAt) &&
     message.recipientId === nextMessage.recipientId &&
     getDatePart(message.sentAt) === getDatePart(nextMessage.sentAt) &&
-    Date.parse(nextMessage.sentAt) - Date.parse(message.sentAt) <= MAX_GROUP_GAP_MS
+    Date.parse(nextMessage.sentAt) - Date.parse(message.sentAt) <=
+      MAX_GROUP_GAP_MS
   );
 }
 
@@ -18,7 +19,8 @@ function isSameGroup(message, nextMessage) {
 export function buildThreadRows(messages, { partnerId, today }) {
   const dates = messages.map(message => getDatePart(message.sentAt ?? today));
   const storedOwnMessages = messages.filter(
-    message => message.recipientId === partnerId && message.sentAt && message.text,
+    message =>
+      message.recipientId === partnerId && message.sentAt && message.text,
   );
   const markedMessages = [
     storedOwnMessages.at(-1),

@@ -1,7 +1,11 @@
 import { CONVERSATIONS_KEY } from '../api/chat';
 import { HOME_KEY } from '../api/home';
 import { invalidateKeys } from '../api/requestHooks';
-import { addCachedMessage, applyReadMark, deleteCachedMessage } from '../api/threadCache';
+import {
+  addCachedMessage,
+  applyReadMark,
+  deleteCachedMessage,
+} from '../api/threadCache';
 import { useSessionStore } from '../stores/sessionStore';
 
 const THREAD_UPDATERS = {

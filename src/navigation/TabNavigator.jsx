@@ -17,8 +17,12 @@ import TabBar from './TabBar';
 const Tab = createBottomTabNavigator();
 
 export default function TabNavigator() {
-  const { member, unreadPhoneMessageCount, unreadMailNoticeCount, unreadChatMessageCount } =
-    useHome().data;
+  const {
+    member,
+    unreadPhoneMessageCount,
+    unreadMailNoticeCount,
+    unreadChatMessageCount,
+  } = useHome().data;
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
@@ -47,7 +51,11 @@ export default function TabNavigator() {
           tabBarBadge: unreadPhoneMessageCount + unreadMailNoticeCount,
         }}
       />
-      <Tab.Screen name="Community" component={CommunityScreen} options={{ icon: UsersRound, tabBarBadge: unreadChatMessageCount }} />
+      <Tab.Screen
+        name="Community"
+        component={CommunityScreen}
+        options={{ icon: UsersRound, tabBarBadge: unreadChatMessageCount }}
+      />
       {member.role === 'staff' && (
         <Tab.Screen
           name="Desk"

@@ -62,6 +62,8 @@ it('does not reconnect once closed', () => {
 });
 
 it('rejects an event while disconnected instead of buffering it', async () => {
-  await expect(emitEvent('message:send', {})).rejects.toMatchObject({ code: 'unreachable' });
+  await expect(emitEvent('message:send', {})).rejects.toMatchObject({
+    code: 'unreachable',
+  });
   expect(socket.emitWithAck).not.toHaveBeenCalled();
 });

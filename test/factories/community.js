@@ -1,7 +1,12 @@
 import { buildMemberSummary } from './members';
 
 function buildPublicMember() {
-  return { ...buildMemberSummary(), title: 'Founder', skills: ['Product design', 'Research'], role: 'member' };
+  return {
+    ...buildMemberSummary(),
+    title: 'Founder',
+    skills: ['Product design', 'Research'],
+    role: 'member',
+  };
 }
 
 export function buildDirectoryEntry(overrides) {
@@ -9,7 +14,13 @@ export function buildDirectoryEntry(overrides) {
 }
 
 export function buildPublicProfile(overrides) {
-  return { ...buildPublicMember(), bio: 'Builds a research notebook.', active: true, isBlocked: false, ...overrides };
+  return {
+    ...buildPublicMember(),
+    bio: 'Builds a research notebook.',
+    active: true,
+    isBlocked: false,
+    ...overrides,
+  };
 }
 
 /** A message from member-2 to the signed-in member-1. */
@@ -28,7 +39,12 @@ export function buildChatMessage({ sequence = 1, ...overrides } = {}) {
 }
 
 export function buildOwnMessage(overrides) {
-  return buildChatMessage({ senderId: 'member-1', recipientId: 'member-2', read: false, ...overrides });
+  return buildChatMessage({
+    senderId: 'member-1',
+    recipientId: 'member-2',
+    read: false,
+    ...overrides,
+  });
 }
 
 export function buildConversation(overrides) {

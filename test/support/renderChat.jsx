@@ -23,18 +23,28 @@ function ConnectedChatScreen(props) {
 
 /** `messages` are oldest first. */
 export function mockThread(messages, nextCursor) {
-  return mockResponse(THREAD_ROUTE, buildPage([...messages].reverse(), nextCursor));
+  return mockResponse(
+    THREAD_ROUTE,
+    buildPage([...messages].reverse(), nextCursor),
+  );
 }
 
 /** Opens the mocked thread with member-2, on a connected FakeSocket. */
 export async function renderChat(partnerOverrides) {
   const socket = new FakeSocket();
-  const receiveEvent = (name, payload) => act(async () => socket.emit(name, payload));
+  const receiveEvent = (name, payload) =>
+    act(async () => socket.emit(name, payload));
   io.mockReturnValue(socket);
   startSession({ token: 'token-1', memberId: 'member-1' });
   mockResponse('GET /members/{memberId}', buildPublicProfile(partnerOverrides));
-  const result = renderScreen(ConnectedChatScreen, { params: { memberId: 'member-2' } });
+  const result = renderScreen(ConnectedChatScreen, {
+    params: { memberId: 'member-2' },
+  });
   await receiveEvent('connect');
-  await waitFor(() => expect(screen.queryByRole('progressbar', { name: 'Loading' })).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(
+      screen.queryByRole('progressbar', { name: 'Loading' }),
+    ).not.toBeOnTheScreen(),
+  );
   return { ...result, socket, receiveEvent };
 }

@@ -20,7 +20,10 @@ import Text from '../ui/Text';
 
 // The native header does not limit a custom title to the space between its two buttons.
 const HEADER_BUTTONS_WIDTH = 2 * (sizes.touchTarget + spacing.xl);
-const TITLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+const TITLE_LINE_PROPS = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+};
 
 /** Puts the partner and the options button in the stack's header, and renders what that button opens. */
 export default function ChatHeader({ partner }) {
@@ -35,21 +38,41 @@ export default function ChatHeader({ partner }) {
     }
     navigation.setOptions({
       headerTitle: () => <PartnerTitle partner={partner} />,
-      headerRight: () => <IconButton icon={EllipsisVertical} label="Chat options" onPress={openOptions} />,
+      headerRight: () => (
+        <IconButton
+          icon={EllipsisVertical}
+          label="Chat options"
+          onPress={openOptions}
+        />
+      ),
     });
-    return () => navigation.setOptions({ headerTitle: undefined, headerRight: undefined });
+    return () =>
+      navigation.setOptions({ headerTitle: undefined, headerRight: undefined });
   }, [navigation, partner]);
 
   function openProfile() {
     closeOverlay();
-    navigation.navigate('MemberProfile', { memberId: partner.id }, { pop: true });
+    navigation.navigate(
+      'MemberProfile',
+      { memberId: partner.id },
+      { pop: true },
+    );
   }
 
-  if (overlay === 'block') return <BlockDialog member={partner} onClose={closeOverlay} />;
+  if (overlay === 'block')
+    return <BlockDialog member={partner} onClose={closeOverlay} />;
   return (
-    <BottomSheet title={partner.name} visible={overlay === 'options'} onClose={closeOverlay}>
+    <BottomSheet
+      title={partner.name}
+      visible={overlay === 'options'}
+      onClose={closeOverlay}
+    >
       <RowGroup>
-        <ListRow leading={<IconTile icon={UserRound} />} title="View profile" onPress={openProfile} />
+        <ListRow
+          leading={<IconTile icon={UserRound} />}
+          title="View profile"
+          onPress={openProfile}
+        />
         {!partner.isBlocked && (
           <ListRow
             leading={<IconTile icon={Ban} tone="error" />}

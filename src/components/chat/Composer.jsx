@@ -24,7 +24,9 @@ export default function Composer({ partnerId }) {
   const isTooLong = text.length > MAX_TEXT_LENGTH;
 
   function sendDraft() {
-    sendMessage.mutateAsync({ clientMessageId: randomUUID(), text }).catch(showErrorToast);
+    sendMessage
+      .mutateAsync({ clientMessageId: randomUUID(), text })
+      .catch(showErrorToast);
     setDraft('');
   }
 
@@ -32,7 +34,10 @@ export default function Composer({ partnerId }) {
     <>
       {!isConnected && <Footnote>Waiting for a connection…</Footnote>}
       {isTooLong && (
-        <Callout tone="error" message={`A message can have up to ${MAX_TEXT_LENGTH} characters.`} />
+        <Callout
+          tone="error"
+          message={`A message can have up to ${MAX_TEXT_LENGTH} characters.`}
+        />
       )}
       <Row align="flex-end">
         <TextInput

@@ -19,17 +19,30 @@ export default function ConversationRow({ conversation }) {
   const { senderId, sentAt, text } = lastMessage;
   const isUnread = unreadCount > 0;
   const preview = `${senderId === member.id ? '' : 'You: '}${text ?? DELETED_MESSAGE_LABEL}`;
-  const timeLabel = getDatePart(sentAt) === today ? formatTime(sentAt) : formatRelativeDay(sentAt, today);
+  const timeLabel =
+    getDatePart(sentAt) === today
+      ? formatTime(sentAt)
+      : formatRelativeDay(sentAt, today);
   return (
     <Touchable
-      aria-label={joinDetails(member.name, isUnread && `${unreadCount} unread`, preview, timeLabel)}
+      aria-label={joinDetails(
+        member.name,
+        isUnread && `${unreadCount} unread`,
+        preview,
+        timeLabel,
+      )}
       onPress={() => navigation.navigate('Chat', { memberId: member.id })}
       style={styles.row}
     >
       <Avatar member={member} />
       <Column fill gap="xxs">
         <Row>
-          <Text variant="rowTitle" weight={isUnread ? 'bold' : 'semibold'} numberOfLines={1} style={styles.fill}>
+          <Text
+            variant="rowTitle"
+            weight={isUnread ? 'bold' : 'semibold'}
+            numberOfLines={1}
+            style={styles.fill}
+          >
             {member.name}
           </Text>
           <Text variant="caption" color={isUnread ? 'primary' : 'textMuted'}>
@@ -54,6 +67,11 @@ export default function ConversationRow({ conversation }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.card,
+  },
   fill: { flex: 1 },
 });

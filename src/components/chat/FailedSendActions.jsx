@@ -16,14 +16,23 @@ export default function FailedSendActions({ message }) {
       <Text role="alert" variant="caption" weight="semibold" color="error">
         Not sent
       </Text>
-      <Button title="Discard" variant="outline" compact onPress={() => discardMessage(clientMessageId)} />
+      <Button
+        title="Discard"
+        variant="outline"
+        compact
+        onPress={() => discardMessage(clientMessageId)}
+      />
       <Button
         title="Retry"
         icon={RotateCw}
         variant="tonal"
         compact
         disabled={!isConnected}
-        onPress={() => sendMessage.mutateAsync({ clientMessageId, text }).catch(showErrorToast)}
+        onPress={() =>
+          sendMessage
+            .mutateAsync({ clientMessageId, text })
+            .catch(showErrorToast)
+        }
       />
     </Row>
   );

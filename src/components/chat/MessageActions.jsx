@@ -27,7 +27,8 @@ export default function MessageActions({ message, isOwn, onClose }) {
           title: 'Delete for both',
           loading: deleteMessage.isPending,
           requiresConnection: true,
-          onPress: () => deleteMessage.mutate(message.id, { onSuccess: onClose }),
+          onPress: () =>
+            deleteMessage.mutate(message.id, { onSuccess: onClose }),
         }}
         dismissTitle="Keep message"
         onDismiss={onClose}
@@ -35,7 +36,11 @@ export default function MessageActions({ message, isOwn, onClose }) {
     );
   }
   return (
-    <BottomSheet title={step === 'report' ? 'Report to reception' : 'Message'} visible onClose={onClose}>
+    <BottomSheet
+      title={step === 'report' ? 'Report to reception' : 'Message'}
+      visible
+      onClose={onClose}
+    >
       <MessageQuote text={message.text} />
       {step === 'report' ? (
         <ReportForm messageId={message.id} onReported={onClose} />

@@ -41,6 +41,10 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     borderRadius: radii.card,
   },
   own: { backgroundColor: colors.primary, borderBottomRightRadius: radii.mark },
-  received: { backgroundColor: colors.surface, borderBottomLeftRadius: radii.mark, boxShadow: shadows.card },
+  received: {
+    backgroundColor: colors.surface,
+    borderBottomLeftRadius: radii.mark,
+    boxShadow: shadows.card,
+  },
   deleted: { borderWidth: sizes.border, borderColor: colors.inputBorder },
 }));

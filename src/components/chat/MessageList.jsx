@@ -16,7 +16,10 @@ import MessageRow from './MessageRow';
 import { useMarkReadWhileVisible } from './useMarkReadWhileVisible';
 
 // Opens at the newest message, and follows new ones within this fraction of a screen from the end.
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
 
 // Unlike the id, this is the same before and after the server stores a message.
 function getRowKey({ message }) {
@@ -39,7 +42,8 @@ export default function MessageList({ partner, threadQuery }) {
   }, [lastUnsentId]);
 
   function fetchOlderPage() {
-    if (threadQuery.hasNextPage) threadQuery.fetchNextPage({ cancelRefetch: false });
+    if (threadQuery.hasNextPage)
+      threadQuery.fetchNextPage({ cancelRefetch: false });
   }
 
   if (messages.length === 0) {
@@ -64,9 +68,15 @@ export default function MessageList({ partner, threadQuery }) {
         ref={listRef}
         data={buildThreadRows(messages, { partnerId: partner.id, today })}
         keyExtractor={getRowKey}
-        renderItem={({ item }) => <MessageRow {...item} today={today} onSelect={setSelectedMessage} />}
+        renderItem={({ item }) => (
+          <MessageRow {...item} today={today} onSelect={setSelectedMessage} />
+        )}
         ListHeaderComponent={
-          <ActivityIndicator aria-hidden animating={threadQuery.isFetchingNextPage} color={colors.primary} />
+          <ActivityIndicator
+            aria-hidden
+            animating={threadQuery.isFetchingNextPage}
+            color={colors.primary}
+          />
         }
         onStartReached={fetchOlderPage}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -14,5 +14,9 @@ export default function MessageQuote({ text }) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  quote: { padding: spacing.card, borderRadius: radii.input, backgroundColor: colors.surfaceMuted },
+  quote: {
+    padding: spacing.card,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceMuted,
+  },
 }));

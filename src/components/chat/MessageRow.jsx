@@ -31,27 +31,43 @@ export default memo(function MessageRow({
   }
 
   return (
-    <Column gap="label" align={isOwn ? 'flex-end' : 'flex-start'} style={styles.row}>
+    <Column
+      gap="label"
+      align={isOwn ? 'flex-end' : 'flex-start'}
+      style={styles.row}
+    >
       {separatorDate && (
-        <Text role="heading" variant="caption" color="textMuted" style={styles.separator}>
+        <Text
+          role="heading"
+          variant="caption"
+          color="textMuted"
+          style={styles.separator}
+        >
           {formatRelativeDay(separatorDate, today)}
         </Text>
       )}
       <MessageBubble message={message} isOwn={isOwn} onPress={selectMessage} />
-      {isGroupEnd && <MessageStatus message={message} hasReadMark={hasReadMark} />}
+      {isGroupEnd && (
+        <MessageStatus message={message} hasReadMark={hasReadMark} />
+      )}
     </Column>
   );
 });
 
 function MessageStatus({ message, hasReadMark }) {
-  if (message.sendStatus === 'failed') return <FailedSendActions message={message} />;
+  if (message.sendStatus === 'failed')
+    return <FailedSendActions message={message} />;
   const mark = hasReadMark && (message.read ? READ_MARK : SENT_MARK);
   return (
     <Row gap="xs">
       <Text variant="caption" color="textMuted">
-        {message.sendStatus ? 'Sending…' : joinDetails(formatTime(message.sentAt), mark && mark.label)}
+        {message.sendStatus
+          ? 'Sending…'
+          : joinDetails(formatTime(message.sentAt), mark && mark.label)}
       </Text>
-      {mark && <Icon icon={mark.icon} color={mark.color} size={sizes.iconSmall} />}
+      {mark && (
+        <Icon icon={mark.icon} color={mark.color} size={sizes.iconSmall} />
+      )}
     </Row>
   );
 }

@@ -29,7 +29,13 @@ export default function ReportForm({ messageId, onReported }) {
             role="radio"
             aria-checked={value === reason}
             title={label}
-            trailing={value === reason ? <Icon icon={CircleCheck} color="primary" /> : <Icon icon={Circle} />}
+            trailing={
+              value === reason ? (
+                <Icon icon={CircleCheck} color="primary" />
+              ) : (
+                <Icon icon={Circle} />
+              )
+            }
             onPress={() => setReason(value)}
           />
         ))}
@@ -41,7 +47,9 @@ export default function ReportForm({ messageId, onReported }) {
         disabled={reason === null}
         loading={reportMessage.isPending}
         requiresConnection
-        onPress={() => reportMessage.mutate({ reason }, { onSuccess: handleSuccess })}
+        onPress={() =>
+          reportMessage.mutate({ reason }, { onSuccess: handleSuccess })
+        }
       />
     </>
   );

@@ -9,7 +9,9 @@ export function useMarkReadWhileVisible(partnerId, messages) {
   const { mutate: markRead } = useMarkMessagesRead();
   const isConnected = useIsSocketConnected();
   const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
   const canMarkRead = isConnected && isScreenFocused && isAppActive;
   const sequence = messages.find(
     message => message.senderId === partnerId && !message.read && message.text,

@@ -20,7 +20,8 @@ export default function BlockDialog({ member, onClose }) {
         title: 'Block member',
         loading: blockMember.isPending,
         requiresConnection: true,
-        onPress: () => blockMember.mutate(member.id, { onSuccess: handleSuccess }),
+        onPress: () =>
+          blockMember.mutate(member.id, { onSuccess: handleSuccess }),
       }}
       dismissTitle="Cancel"
       onDismiss={onClose}

@@ -9,7 +9,9 @@ import MemberCard from './MemberCard';
 
 function formatMemberCount({ data, hasNextPage }) {
   const memberCount = data.items.length;
-  return hasNextPage ? `${memberCount}+ members` : formatCount(memberCount, 'member');
+  return hasNextPage
+    ? `${memberCount}+ members`
+    : formatCount(memberCount, 'member');
 }
 
 export default function DirectoryList({ searchText }) {

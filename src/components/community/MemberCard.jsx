@@ -17,7 +17,10 @@ const MAX_SHOWN_SKILL_COUNT = 3;
 
 /** Matching skills come first, so that the limit never hides why the member was found. */
 function selectShownSkills({ skills, matchingSkills }) {
-  const shownSkills = [...new Set([...matchingSkills, ...skills])].slice(0, MAX_SHOWN_SKILL_COUNT);
+  const shownSkills = [...new Set([...matchingSkills, ...skills])].slice(
+    0,
+    MAX_SHOWN_SKILL_COUNT,
+  );
   const hiddenCount = skills.length - shownSkills.length;
   return hiddenCount > 0 ? [...shownSkills, `+${hiddenCount}`] : shownSkills;
 }
@@ -26,7 +29,9 @@ export default memo(function MemberCard({ member }) {
   const navigation = useNavigation();
   return (
     <Card
-      onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
+      onPress={() =>
+        navigation.navigate('MemberProfile', { memberId: member.id })
+      }
       style={styles.card}
     >
       <Row gap="md">
@@ -44,7 +49,10 @@ export default memo(function MemberCard({ member }) {
       </Row>
       {member.skills.length > 0 && (
         <View style={styles.skills}>
-          <SkillList skills={selectShownSkills(member)} highlightedSkills={member.matchingSkills} />
+          <SkillList
+            skills={selectShownSkills(member)}
+            highlightedSkills={member.matchingSkills}
+          />
         </View>
       )}
     </Card>

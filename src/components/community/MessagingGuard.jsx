@@ -9,7 +9,8 @@ export default function MessagingGuard({ member, children }) {
   const currentMember = useCurrentMember();
   const firstName = getFirstName(member.name);
   if (member.id === currentMember.id) return <Footnote>This is you.</Footnote>;
-  if (!member.active) return <Footnote>{firstName} is no longer with the center.</Footnote>;
+  if (!member.active)
+    return <Footnote>{firstName} is no longer with the center.</Footnote>;
   if (!member.isBlocked) return children;
   return (
     <>

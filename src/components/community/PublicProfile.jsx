@@ -36,7 +36,10 @@ export default function PublicProfile({ member }) {
         <>
           <SectionLabel title="Skills" />
           <Card>
-            <SkillList skills={member.skills} highlightedSkills={member.skills} />
+            <SkillList
+              skills={member.skills}
+              highlightedSkills={member.skills}
+            />
           </Card>
         </>
       )}

@@ -48,7 +48,9 @@ export default function ReportCard({ report }) {
           compact
           requiresConnection
           // FlashList reuses a card, with its state, for another report.
-          loading={resolveReport.isPending && resolveReport.variables === report.id}
+          loading={
+            resolveReport.isPending && resolveReport.variables === report.id
+          }
           onPress={handleResolve}
         />
       )}

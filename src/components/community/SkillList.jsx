@@ -11,8 +11,15 @@ export default function SkillList({ skills, highlightedSkills }) {
       {skills.map((skill, index) => {
         const isHighlighted = highlightedSkills.includes(skill);
         return (
-          <View key={index} style={[styles.chip, isHighlighted && styles.highlighted]}>
-            <Text variant="caption" weight="semibold" color={isHighlighted ? 'primary' : 'textMuted'}>
+          <View
+            key={index}
+            style={[styles.chip, isHighlighted && styles.highlighted]}
+          >
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={isHighlighted ? 'primary' : 'textMuted'}
+            >
               {skill}
             </Text>
           </View>

@@ -10,7 +10,10 @@ export default function UnblockButton({ member, compact }) {
   function handlePress() {
     unblockMember
       .mutateAsync(member.id)
-      .then(() => showSuccessToast(`${getFirstName(member.name)} unblocked`), showErrorToast);
+      .then(
+        () => showSuccessToast(`${getFirstName(member.name)} unblocked`),
+        showErrorToast,
+      );
   }
 
   return (

@@ -7,6 +7,11 @@ import { THREADS_KEY } from '../../api/threadCache';
 
 export const COMMUNITY_EVENTS = {
   'block:changed': () => BLOCK_AFFECTED_KEYS,
-  'conversation:changed': () => [CONVERSATIONS_KEY, THREADS_KEY, DIRECTORY_KEY, HOME_KEY],
+  'conversation:changed': () => [
+    CONVERSATIONS_KEY,
+    THREADS_KEY,
+    DIRECTORY_KEY,
+    HOME_KEY,
+  ],
   'report:changed': () => REPORT_AFFECTED_KEYS,
 };

@@ -7,7 +7,21 @@ import DeskReportsScreen from '../../screens/desk/DeskReportsScreen';
 export const COMMUNITY_ROUTES = [
   { name: 'MemberProfile', component: MemberProfileScreen, title: 'Profile' },
   { name: 'Conversations', component: ConversationsScreen, title: 'Chats' },
-  { name: 'Chat', component: ChatScreen, title: 'Chat', path: 'chats/:memberId' },
-  { name: 'BlockedMembers', component: BlockedMembersScreen, title: 'Blocked members' },
-  { name: 'DeskReports', component: DeskReportsScreen, title: 'Reported messages', staffOnly: true },
+  {
+    name: 'Chat',
+    component: ChatScreen,
+    title: 'Chat',
+    path: 'chats/:memberId',
+  },
+  {
+    name: 'BlockedMembers',
+    component: BlockedMembersScreen,
+    title: 'Blocked members',
+  },
+  {
+    name: 'DeskReports',
+    component: DeskReportsScreen,
+    title: 'Reported messages',
+    staffOnly: true,
+  },
 ];

@@ -19,7 +19,8 @@ export default function ChatScreen({ route }) {
   const insets = useSafeAreaInsets();
   const partnerQuery = usePublicProfile(memberId);
   const threadQuery = useThread(memberId);
-  const partner = partnerQuery.error?.status === 404 ? undefined : partnerQuery.data;
+  const partner =
+    partnerQuery.error?.status === 404 ? undefined : partnerQuery.data;
 
   // The key resets the screen's state when a push opens another member's chat in it.
   return (
@@ -34,7 +35,12 @@ export default function ChatScreen({ route }) {
           style={styles.content}
         >
           <MessageList partner={partner} threadQuery={threadQuery} />
-          <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+          <View
+            style={[
+              styles.footer,
+              { paddingBottom: insets.bottom + spacing.md },
+            ]}
+          >
             <MessagingGuard member={partner}>
               <Composer partnerId={partner.id} />
             </MessagingGuard>

@@ -21,7 +21,11 @@ export default function CommunityScreen({ navigation }) {
       action={
         <Button
           title="Chats"
-          aria-label={unreadChatMessageCount ? `Chats, ${unreadChatMessageCount} unread` : 'Chats'}
+          aria-label={
+            unreadChatMessageCount
+              ? `Chats, ${unreadChatMessageCount} unread`
+              : 'Chats'
+          }
           icon={MessageCircle}
           variant="tonal"
           compact
@@ -30,7 +34,12 @@ export default function CommunityScreen({ navigation }) {
           <CountBadge count={unreadChatMessageCount} />
         </Button>
       }
-      header={<SearchField placeholder="Name, company or skill" onSearch={setSearchText} />}
+      header={
+        <SearchField
+          placeholder="Name, company or skill"
+          onSearch={setSearchText}
+        />
+      }
     >
       {isSearchTooShort ? (
         <ScrollContent>

@@ -11,7 +11,9 @@ export default function ConversationsScreen({ navigation }) {
     <Screen>
       <QueryList
         query={conversationsQuery}
-        renderItem={conversation => <ConversationRow conversation={conversation} />}
+        renderItem={conversation => (
+          <ConversationRow conversation={conversation} />
+        )}
         emptyState={
           <EmptyState
             icon={MessagesSquare}

@@ -17,7 +17,8 @@ export default function MemberProfileScreen({ navigation, route }) {
   const { memberId } = route.params;
   const profileQuery = usePublicProfile(memberId);
   const [isBlockDialogOpen, setIsBlockDialogOpen] = useState(false);
-  const member = profileQuery.error?.status === 404 ? undefined : profileQuery.data;
+  const member =
+    profileQuery.error?.status === 404 ? undefined : profileQuery.data;
 
   const footer = member && (
     <MessagingGuard member={member}>
@@ -34,7 +35,9 @@ export default function MemberProfileScreen({ navigation, route }) {
             title="Message"
             icon={MessageCircle}
             requiresConnection
-            onPress={() => navigation.navigate('Chat', { memberId }, { pop: true })}
+            onPress={() =>
+              navigation.navigate('Chat', { memberId }, { pop: true })
+            }
           />
         </Column>
       </Row>
@@ -44,12 +47,19 @@ export default function MemberProfileScreen({ navigation, route }) {
     <Screen footer={footer}>
       <QueryContent
         query={profileQuery}
-        skeleton={<Skeleton blockHeights={[sizes.heroPhoto, sizes.thumbnail, sizes.thumbnail]} />}
+        skeleton={
+          <Skeleton
+            blockHeights={[sizes.heroPhoto, sizes.thumbnail, sizes.thumbnail]}
+          />
+        }
       >
         {profile => <PublicProfile member={profile} />}
       </QueryContent>
       {isBlockDialogOpen && (
-        <BlockDialog member={profileQuery.data} onClose={() => setIsBlockDialogOpen(false)} />
+        <BlockDialog
+          member={profileQuery.data}
+          onClose={() => setIsBlockDialogOpen(false)}
+        />
       )}
     </Screen>
   );

@@ -16,7 +16,15 @@ export default function DeskReportsScreen() {
   const [status, setStatus] = useState('open');
   const reportsQuery = useDeskReports(status);
   return (
-    <Screen header={<SegmentedControl options={STATUSES} value={status} onChange={setStatus} />}>
+    <Screen
+      header={
+        <SegmentedControl
+          options={STATUSES}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+    >
       <QueryList
         key={status}
         query={reportsQuery}

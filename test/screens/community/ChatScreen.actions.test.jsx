@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildChatMessage, buildOwnMessage, buildPublicProfile, buildReport } from '../../factories/community';
+import {
+  buildChatMessage,
+  buildOwnMessage,
+  buildPublicProfile,
+  buildReport,
+} from '../../factories/community';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockThread, renderChat } from '../../support/renderChat';
 import { pressButton, pressControl } from '../../support/userActions';
@@ -41,7 +46,9 @@ it('shows why a deletion failed', async () => {
 
   await deleteOwnMessage();
 
-  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This is no longer available.'),
+  ).toBeOnTheScreen();
 });
 
 it('reports a received message with a reason', async () => {
@@ -50,7 +57,9 @@ it('reports a received message with a reason', async () => {
   await reportReceivedMessage();
 
   expect(await screen.findByText('Reported to reception')).toBeOnTheScreen();
-  expect(requests).toMatchObject([{ params: { chatMessageId: 'message-1' }, body: { reason: 'spam' } }]);
+  expect(requests).toMatchObject([
+    { params: { chatMessageId: 'message-1' }, body: { reason: 'spam' } },
+  ]);
 });
 
 it('keeps the reason when a report fails', async () => {
@@ -64,7 +73,10 @@ it('keeps the reason when a report fails', async () => {
 
 it('replaces the composer after a block', async () => {
   mockResponse('PUT /blocks/{memberId}');
-  mockResponse('GET /members/{memberId}', buildPublicProfile({ isBlocked: true }));
+  mockResponse(
+    'GET /members/{memberId}',
+    buildPublicProfile({ isBlocked: true }),
+  );
   await pressButton('Chat options');
   await pressButton('Block');
 

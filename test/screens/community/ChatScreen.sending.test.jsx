@@ -15,7 +15,9 @@ function buildStoredMessage({ clientMessageId, text }) {
 
 /** Returns the payload of the send. */
 async function failToSend() {
-  socket.emitWithAck.mockRejectedValueOnce(new Error('operation has timed out'));
+  socket.emitWithAck.mockRejectedValueOnce(
+    new Error('operation has timed out'),
+  );
   fillFields({ Message: 'Coffee?' });
   await pressButton('Send');
   await screen.findByText('Not sent');
@@ -25,7 +27,9 @@ async function failToSend() {
 beforeEach(async () => {
   mockThread([]);
   ({ socket, receiveEvent } = await renderChat());
-  socket.emitWithAck.mockImplementation(async (_name, payload) => buildStoredMessage(payload));
+  socket.emitWithAck.mockImplementation(async (_name, payload) =>
+    buildStoredMessage(payload),
+  );
 });
 
 it('sends the trimmed text and clears the composer', async () => {
@@ -48,7 +52,11 @@ it('retries a failed send with the same clientMessageId', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('09:05 · Sent')).toBeOnTheScreen();
-  expect(socket.emitWithAck).toHaveBeenNthCalledWith(2, 'message:send', payload);
+  expect(socket.emitWithAck).toHaveBeenNthCalledWith(
+    2,
+    'message:send',
+    payload,
+  );
 });
 
 it('shows a message once when only its acknowledgement was lost', async () => {
@@ -65,16 +73,23 @@ it('discards a failed send', async () => {
 
   await pressButton('Discard');
 
-  await waitFor(() => expect(screen.queryByText('Coffee?')).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText('Coffee?')).not.toBeOnTheScreen(),
+  );
 });
 
 it('explains a refused send', async () => {
-  socket.emitWithAck.mockResolvedValue({ code: 'recipient_unavailable', message: 'refused' });
+  socket.emitWithAck.mockResolvedValue({
+    code: 'recipient_unavailable',
+    message: 'refused',
+  });
   fillFields({ Message: 'Coffee?' });
 
   await pressButton('Send');
 
-  expect(await screen.findByText("This member can't receive your messages.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("This member can't receive your messages."),
+  ).toBeOnTheScreen();
 });
 
 it('names the length limit and keeps a longer text unsent', () => {
@@ -87,11 +102,14 @@ it('names the length limit and keeps a longer text unsent', () => {
 it.each([
   ['the socket is down', () => receiveEvent('disconnect', 'transport close')],
   ['offline', setOffline],
-])('disables the composer and keeps its text while %s', async (_state, loseConnection) => {
-  fillFields({ Message: 'Coffee?' });
+])(
+  'disables the composer and keeps its text while %s',
+  async (_state, loseConnection) => {
+    fillFields({ Message: 'Coffee?' });
 
-  await loseConnection();
+    await loseConnection();
 
-  expect(screen.getByDisplayValue('Coffee?')).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-});
+    expect(screen.getByDisplayValue('Coffee?')).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  },
+);

@@ -2,7 +2,11 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import ChatScreen from '../../../src/screens/community/ChatScreen';
-import { buildChatMessage, buildOwnMessage, buildPublicProfile } from '../../factories/community';
+import {
+  buildChatMessage,
+  buildOwnMessage,
+  buildPublicProfile,
+} from '../../factories/community';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse, mockRoute } from '../../support/mockApi';
@@ -10,10 +14,14 @@ import { mockThread, renderChat, THREAD_ROUTE } from '../../support/renderChat';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
-const [FIRST, SECOND, THIRD, FOURTH] = [1, 2, 3, 4].map(sequence => buildChatMessage({ sequence }));
+const [FIRST, SECOND, THIRD, FOURTH] = [1, 2, 3, 4].map(sequence =>
+  buildChatMessage({ sequence }),
+);
 
 function getShownTexts() {
-  return screen.getAllByText(/^Message \d/).map(element => element.props.children);
+  return screen
+    .getAllByText(/^Message \d/)
+    .map(element => element.props.children);
 }
 
 beforeEach(() => {
@@ -37,7 +45,11 @@ it('invites a first message in an empty thread', async () => {
 });
 
 it('separates days', async () => {
-  mockThread([{ ...FIRST, sentAt: '2027-02-09T17:20:00-05:00' }, SECOND, THIRD]);
+  mockThread([
+    { ...FIRST, sentAt: '2027-02-09T17:20:00-05:00' },
+    SECOND,
+    THIRD,
+  ]);
 
   await renderChat();
 
@@ -47,7 +59,9 @@ it('separates days', async () => {
 
 it('loads the older page at the start of the list', async () => {
   mockRoute(THREAD_ROUTE, ({ query }) =>
-    HttpResponse.json(query.cursor ? buildPage([FIRST]) : buildPage([SECOND], 'cursor-1')),
+    HttpResponse.json(
+      query.cursor ? buildPage([FIRST]) : buildPage([SECOND], 'cursor-1'),
+    ),
   );
 
   await renderChat();
@@ -68,7 +82,11 @@ it('shows messages sent while offline, reconnecting and back once each, in order
   await screen.findByText(SECOND.text);
   await receiveEvent('message:new', FOURTH);
 
-  await waitFor(() => expect(getShownTexts()).toEqual([FIRST, SECOND, THIRD, FOURTH].map(({ text }) => text)));
+  await waitFor(() =>
+    expect(getShownTexts()).toEqual(
+      [FIRST, SECOND, THIRD, FOURTH].map(({ text }) => text),
+    ),
+  );
 });
 
 it('marks received messages read only in the foreground', async () => {
@@ -79,7 +97,9 @@ it('marks received messages read only in the foreground', async () => {
 
   await act(async () => focusManager.setFocused(true));
 
-  expect(socket.emitWithAck.mock.calls).toEqual([['message:read', { senderId: 'member-2', sequence: 2 }]]);
+  expect(socket.emitWithAck.mock.calls).toEqual([
+    ['message:read', { senderId: 'member-2', sequence: 2 }],
+  ]);
 });
 
 it('shows the read mark when the partner reads', async () => {
@@ -87,7 +107,11 @@ it('shows the read mark when the partner reads', async () => {
   const { receiveEvent } = await renderChat();
   await screen.findByText('09:05 · Sent');
 
-  await receiveEvent('message:read', { senderId: 'member-1', recipientId: 'member-2', sequence: 1 });
+  await receiveEvent('message:read', {
+    senderId: 'member-1',
+    recipientId: 'member-2',
+    sequence: 1,
+  });
 
   expect(await screen.findByText('09:05 · Read')).toBeOnTheScreen();
 });

@@ -52,12 +52,19 @@ it('does not present the cached list as the result of an offline search', async 
 
   searchDirectory('zz');
 
-  expect(await screen.findByText('Search needs a connection')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Search needs a connection'),
+  ).toBeOnTheScreen();
 });
 
 it('shows a matching skill before the ones that do not fit', async () => {
   const skills = ['Hiring', 'Sales', 'Tax', 'Video', 'Web design'];
-  mockResponse('GET /members', buildPage([buildDirectoryEntry({ skills, matchingSkills: ['Web design'] })]));
+  mockResponse(
+    'GET /members',
+    buildPage([
+      buildDirectoryEntry({ skills, matchingSkills: ['Web design'] }),
+    ]),
+  );
 
   renderScreen(CommunityScreen);
 
@@ -70,11 +77,15 @@ it('opens a profile', async () => {
 
   await pressButton(/Maya Okafor/);
 
-  expect(navigations).toEqual([{ name: 'MemberProfile', params: { memberId: 'member-2' } }]);
+  expect(navigations).toEqual([
+    { name: 'MemberProfile', params: { memberId: 'member-2' } },
+  ]);
 });
 
 it('shows the unread count on Chats', async () => {
   await renderDirectory({ home: buildHome({ unreadChatMessageCount: 3 }) });
 
-  expect(screen.getByRole('button', { name: 'Chats, 3 unread' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Chats, 3 unread' }),
+  ).toBeOnTheScreen();
 });

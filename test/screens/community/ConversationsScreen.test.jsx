@@ -22,10 +22,15 @@ it('shows the empty state', async () => {
 });
 
 it('opens a conversation with unread messages', async () => {
-  mockResponse('GET /conversations', buildPage([buildConversation({ unreadCount: 2 })]));
+  mockResponse(
+    'GET /conversations',
+    buildPage([buildConversation({ unreadCount: 2 })]),
+  );
   const { navigations } = renderScreen(ConversationsScreen);
 
   await pressButton(/Maya Okafor · 2 unread/);
 
-  expect(navigations).toEqual([{ name: 'Chat', params: { memberId: 'member-2' } }]);
+  expect(navigations).toEqual([
+    { name: 'Chat', params: { memberId: 'member-2' } },
+  ]);
 });

@@ -9,7 +9,9 @@ import { pressButton } from '../../support/userActions';
 async function renderProfile(overrides) {
   const profile = buildPublicProfile(overrides);
   mockResponse('GET /members/{memberId}', profile);
-  const result = renderScreen(MemberProfileScreen, { params: { memberId: profile.id } });
+  const result = renderScreen(MemberProfileScreen, {
+    params: { memberId: profile.id },
+  });
   await screen.findByText(profile.bio);
   return result;
 }
@@ -26,7 +28,9 @@ it('opens the chat on Message', async () => {
 
   await pressButton('Message');
 
-  expect(navigations).toEqual([{ name: 'Chat', params: { memberId: 'member-2' } }]);
+  expect(navigations).toEqual([
+    { name: 'Chat', params: { memberId: 'member-2' } },
+  ]);
 });
 
 it.each([
@@ -37,7 +41,9 @@ it.each([
   await renderProfile(overrides);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Message' })).not.toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: 'Message' }),
+  ).not.toBeOnTheScreen();
 });
 
 it('disables Message offline', async () => {

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import CommunityScreen from '../../../src/screens/community/CommunityScreen';
-import { buildChatMessage, buildDirectoryEntry } from '../../factories/community';
+import {
+  buildChatMessage,
+  buildDirectoryEntry,
+} from '../../factories/community';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
 import { takeRenderedIds } from '../../support/profileRenders';
@@ -17,7 +20,9 @@ jest.mock('../../../src/components/ui/Text', () =>
 );
 // Without sizes, FlashList would mount every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  ...jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+  ),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
@@ -29,7 +34,9 @@ describe('a thread of 5,000 messages', () => {
 
   beforeEach(async () => {
     threadRequests = mockThread(
-      Array.from({ length: 5000 }, (_, index) => buildChatMessage({ sequence: index + 1 })),
+      Array.from({ length: 5000 }, (_, index) =>
+        buildChatMessage({ sequence: index + 1 }),
+      ),
     );
     ({ receiveEvent } = await renderChat());
     await screen.findByText('Message 5000');
@@ -39,10 +46,17 @@ describe('a thread of 5,000 messages', () => {
   it('redraws only a new message and the one whose time label it takes', async () => {
     const requestCount = threadRequests.length;
 
-    await receiveEvent('message:new', buildChatMessage({ sequence: 5001, read: false }));
+    await receiveEvent(
+      'message:new',
+      buildChatMessage({ sequence: 5001, read: false }),
+    );
 
     await screen.findByText('Message 5001');
-    expect(await takeRenderedIds()).toEqual(['09:05', 'Message 5000', 'Message 5001']);
+    expect(await takeRenderedIds()).toEqual([
+      '09:05',
+      'Message 5000',
+      'Message 5001',
+    ]);
     expect(threadRequests).toHaveLength(requestCount);
   });
 
@@ -56,7 +70,13 @@ describe('a thread of 5,000 messages', () => {
 
 it('redraws only the count for a keystroke in search that removes a member', async () => {
   const remainingEntry = buildDirectoryEntry();
-  mockResponse('GET /members', buildPage([remainingEntry, buildDirectoryEntry({ id: 'member-3', name: 'Yuki' })]));
+  mockResponse(
+    'GET /members',
+    buildPage([
+      remainingEntry,
+      buildDirectoryEntry({ id: 'member-3', name: 'Yuki' }),
+    ]),
+  );
   renderScreen(CommunityScreen);
   await screen.findByText('Yuki');
   mockResponse('GET /members', buildPage([remainingEntry]));
