@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased
 
-from portico.core.pagination import fetch_page
+from portico.core.pagination import AnySelect, fetch_page
 from portico.models.chat import ChatMessage, Conversation
 from portico.models.member import Member
 from portico.schemas.chat import ChatMessagePage, ConversationPage
@@ -15,7 +15,7 @@ LAST_MESSAGE = aliased(ChatMessage.__table__)
 IS_FIRST_MEMBER = Conversation.first_member_id == bindparam("member_id")
 PARTNER_ID = case((IS_FIRST_MEMBER, Conversation.second_member_id), else_=Conversation.first_member_id)
 
-SELECT_CONVERSATIONS = (
+SELECT_CONVERSATIONS: AnySelect = (
     select(
         Conversation.id,
         MEMBER_SUMMARY,

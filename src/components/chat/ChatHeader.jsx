@@ -63,7 +63,7 @@ export default function ChatHeader({ partner }) {
     return <BlockDialog member={partner} onClose={closeOverlay} />;
   return (
     <BottomSheet
-      title={partner.name}
+      title="Chat options"
       visible={overlay === 'options'}
       onClose={closeOverlay}
     >

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useUnsentMessages } from '../../api/chatOutbox';
 import { useToday } from '../../hooks/useCenterTime';
@@ -14,6 +14,7 @@ import EmptyState from '../ui/EmptyState';
 import MessageActions from './MessageActions';
 import MessageRow from './MessageRow';
 import { useMarkReadWhileVisible } from './useMarkReadWhileVisible';
+import { useScrollToOwnMessage } from './useScrollToOwnMessage';
 
 // Opens at the newest message, and follows new ones within this fraction of a screen from the end.
 const SCROLL_ANCHORING = {
@@ -29,17 +30,16 @@ function getRowKey({ message }) {
 export default function MessageList({ partner, threadQuery }) {
   const { colors } = useTheme();
   const today = useToday();
-  const listRef = useRef(null);
   const [selectedMessage, setSelectedMessage] = useState(null);
   const storedMessages = threadQuery.data.items;
   const unsentMessages = useUnsentMessages(partner.id, storedMessages);
   const messages = [...storedMessages].reverse().concat(unsentMessages);
-  const lastUnsentId = unsentMessages.at(-1)?.clientMessageId;
+  const listRef = useScrollToOwnMessage(
+    messages.findLast(message => message.recipientId === partner.id)
+      ?.clientMessageId,
+  );
 
   useMarkReadWhileVisible(partner.id, storedMessages);
-  useEffect(() => {
-    if (lastUnsentId) listRef.current.scrollToEnd();
-  }, [lastUnsentId]);
 
   function fetchOlderPage() {
     if (threadQuery.hasNextPage)

@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
@@ -18,10 +19,11 @@ const [FIRST, SECOND, THIRD, FOURTH] = [1, 2, 3, 4].map(sequence =>
   buildChatMessage({ sequence }),
 );
 
+// FlashList recycles its cells, so the order of its elements is not the order on screen.
 function getShownTexts() {
   return screen
-    .getAllByText(/^Message \d/)
-    .map(element => element.props.children);
+    .UNSAFE_getByType(FlashList.type)
+    .props.data.map(row => row.message.text);
 }
 
 beforeEach(() => {

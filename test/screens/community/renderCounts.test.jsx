@@ -68,7 +68,7 @@ describe('a thread of 5,000 messages', () => {
   });
 });
 
-it('redraws only the count for a keystroke in search that removes a member', async () => {
+it('does not redraw a member who still matches after a keystroke in search', async () => {
   const remainingEntry = buildDirectoryEntry();
   mockResponse(
     'GET /members',
@@ -86,4 +86,18 @@ it('redraws only the count for a keystroke in search that removes a member', asy
 
   await screen.findByText('1 member');
   expect(await takeRenderedIds()).not.toContain(remainingEntry.name);
+});
+
+it('redraws no text for a keystroke in search before the pause', async () => {
+  mockResponse('GET /members', buildPage([buildDirectoryEntry()]));
+  renderScreen(CommunityScreen);
+  await screen.findByText('1 member');
+  await takeRenderedIds();
+  jest.useFakeTimers();
+
+  fillFields({ 'Name, company or skill': 'ma' });
+
+  expect(screen.getByDisplayValue('ma')).toBeOnTheScreen();
+  jest.useRealTimers();
+  expect(await takeRenderedIds()).toEqual([]);
 });
