@@ -16,7 +16,12 @@ test('Check 11: Directory visibility', async ({ openPhone }) => {
   await searchDirectory(searcherPhone, surname);
   await expect(searcherPhone.getText('1 member')).toBeVisible();
 
-  await callApi(member, 'PATCH /me', { listed: false });
+  const memberPhone = await openPhone(member);
+  await memberPhone.tapButton('Profile and settings');
+  await memberPhone.getControl('switch', 'Listed in directory').click();
+  await expect
+    .poll(() => callApi(member, 'GET /me'))
+    .toMatchObject({ listed: false });
   await searchDirectory(searcherPhone, member.name);
 
   await expect(searcherPhone.getText('No members found')).toBeVisible();

@@ -77,9 +77,21 @@ test('delete, report and block', async ({ openPhone }) => {
   await phone.takeScreenshots('chat-blocked');
 });
 
+test('blocked members', async ({ openPhone }) => {
+  const member = await createMember();
+  const blockedMember = await createMember({ name: 'Leo Park' });
+  await callApi(member, `PUT /blocks/${blockedMember.id}`);
+  const phone = await openPhone(member);
+  await phone.tapButton('Profile and settings');
+  await phone.tapButton('Blocked members');
+  await phone.takeScreenshots('community-blocked');
+  await phone.tapButton('Unblock');
+  await phone.takeScreenshots('community-blocked-empty');
+});
+
 test('desk reports', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
   await phone.openTab('Desk');
-  await phone.tapButton(/Report/);
+  await phone.tapButton('Reports');
   await phone.takeScreenshots('community-desk-reports');
 });

@@ -34,10 +34,7 @@ export default function MessageList({ partner, threadQuery }) {
   const storedMessages = threadQuery.data.items;
   const unsentMessages = useUnsentMessages(partner.id, storedMessages);
   const messages = [...storedMessages].reverse().concat(unsentMessages);
-  const listRef = useScrollToOwnMessage(
-    messages.findLast(message => message.recipientId === partner.id)
-      ?.clientMessageId,
-  );
+  const listRef = useScrollToOwnMessage(partner.id, messages.at(-1));
 
   useMarkReadWhileVisible(partner.id, storedMessages);
 

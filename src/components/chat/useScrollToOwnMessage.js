@@ -1,15 +1,16 @@
 import { useEffect, useRef } from 'react';
 
-/** Returns a ref for a list, which scrolls to its end when the id of the newest own message changes. */
-export function useScrollToOwnMessage(clientMessageId) {
+/** Returns a ref for a list, which scrolls to its end when `lastMessage` is a new one to the partner. */
+export function useScrollToOwnMessage(partnerId, lastMessage) {
+  const { clientMessageId, recipientId } = lastMessage ?? {};
   const listRef = useRef(null);
   const previousId = useRef(clientMessageId);
 
   useEffect(() => {
-    if (clientMessageId === previousId.current) return;
+    if (recipientId === partnerId && clientMessageId !== previousId.current)
+      listRef.current.scrollToEnd({ animated: false });
     previousId.current = clientMessageId;
-    listRef.current?.scrollToEnd({ animated: false });
-  }, [clientMessageId]);
+  }, [clientMessageId, partnerId, recipientId]);
 
   return listRef;
 }
