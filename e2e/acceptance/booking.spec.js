@@ -1,5 +1,16 @@
-const { createBooking, createMember } = require('../support/api');
-const { openRoomDay, tapRange } = require('../support/bookingSteps');
+const { readFile } = require('node:fs/promises');
+const {
+  STAFF,
+  callApi,
+  createBooking,
+  createMember,
+} = require('../support/api');
+const {
+  dragHandle,
+  getHandlePosition,
+  openRoomDay,
+  tapRange,
+} = require('../support/bookingSteps');
 const { test, expect } = require('../support/fixtures');
 
 const LONG_PRESS_MS = 500;
@@ -76,4 +87,81 @@ test('dragging over slots opens Booking confirm with that range', async ({
 
   await expect(phone.getText('Uses 1.5 room hours')).toBeVisible();
   await expect(phone.getText('09:00–10:30')).toBeVisible();
+});
+
+test('a weekly booking skips a taken date, is extended, shared and cancelled', async ({
+  openPhone,
+}) => {
+  const roomName = 'Lounge';
+  await createBooking(await createMember(), {
+    roomName,
+    date: '2027-02-26',
+    start: '09:00',
+    end: '10:00',
+  });
+  const phone = await openPhone(await createMember());
+  await openRoomDay(phone, { roomName, date: '2027-02-19' });
+  await phone.tapButton('09:00–');
+  // The tap on the next slot lands inside the touch area of the handle.
+  const handle = await getHandlePosition(phone, '09:30');
+  await phone.page.mouse.click(handle.x, handle.y + handle.slotHeight / 4);
+
+  await phone.tapButton('Repeat:');
+  await phone.chooseOption('Weekly until Mar 12');
+  await expect(phone.getText('Already taken: Feb 26')).toBeVisible();
+  await phone.tapButton('Reserve');
+  await expect(phone.getText('Fri, Mar 12')).toBeVisible();
+
+  await phone.tapButton('Change Meeting');
+  await dragHandle(phone, { time: '10:00', slotCount: 2 });
+  await phone.tapButton('Continue');
+  await phone.tapButton('Save change');
+  await expect(phone.getText('09:00–11:00 · Lounge')).toBeVisible();
+
+  const download = phone.page.waitForEvent('download');
+  await phone.tapButton('Add to calendar');
+  const calendarText = await readFile(await (await download).path(), 'utf8');
+  expect(calendarText).toContain('DTEND:20270219T160000Z');
+
+  await phone.page
+    .getByRole('button', { name: 'Cancel Meeting' })
+    .nth(1)
+    .click();
+  await phone.tapButton('Cancel this and all that follow');
+  await expect(phone.getText('Bookings cancelled')).toBeVisible();
+  await expect(
+    phone.page.getByRole('button', { name: 'Cancel Meeting' }),
+  ).toHaveCount(1);
+  await phone.goBack();
+  await openServices(phone);
+  await expect(phone.getText('2 h used')).toBeVisible();
+});
+
+test("a room added on Desk is booked in the center's time from Tokyo", async ({
+  openPhone,
+}) => {
+  const member = await createMember();
+  const phone = await openPhone(member, { timezoneId: 'Asia/Tokyo' });
+  await phone.openTab('Book');
+  const deskPhone = await openPhone(STAFF);
+  await deskPhone.openTab('Desk');
+  await deskPhone.tapButton('Rooms');
+  await deskPhone.tapButton('Add room');
+  await deskPhone.fillFields({ Name: 'Garden room', Capacity: '4' });
+  const fileChooser = deskPhone.page.waitForEvent('filechooser');
+  await deskPhone.tapButton('Gallery');
+  await (await fileChooser).setFiles('server/dev/demo/photos/room-lounge.jpg');
+  await deskPhone.tapButton('Save room');
+  await expect(deskPhone.getText('Garden room saved')).toBeVisible();
+
+  await phone.tapButton('Garden room');
+  await tapRange(phone, { start: '10:00', end: '11:00' });
+  await expect(phone.getText('Wednesday, February 10')).toBeVisible();
+  await phone.tapButton('Reserve');
+
+  await expect(phone.getText('10:00–11:00 · Garden room')).toBeVisible();
+  const { items } = await callApi(member, 'GET /bookings');
+  expect(new Date(items[0].start).toISOString()).toBe(
+    '2027-02-10T15:00:00.000Z',
+  );
 });

@@ -1,6 +1,11 @@
-const { BUSY_MEMBER } = require('../support/api');
+const { BUSY_MEMBER, NEW_MEMBER, STAFF } = require('../support/api');
 const { tapRange } = require('../support/bookingSteps');
 const { test } = require('../support/fixtures');
+
+async function openDeskBookings(phone) {
+  await phone.openTab('Desk');
+  await phone.tapButton(/^\d+ bookings/);
+}
 
 test('booking a room', async ({ openPhone }) => {
   const phone = await openPhone(BUSY_MEMBER);
@@ -10,10 +15,22 @@ test('booking a room', async ({ openPhone }) => {
   await phone.takeScreenshots('booking-calendar');
   await phone.tapButton('Close');
   await phone.tapButton('Boardroom');
+  await phone.takeScreenshots('booking-grid-open');
   await tapRange(phone, { start: '14:00', end: '16:00' });
   await phone.takeScreenshots('booking-confirm');
   await phone.goBack();
   await phone.takeScreenshots('booking-grid');
+});
+
+test('repeating a booking', async ({ openPhone }) => {
+  const phone = await openPhone(BUSY_MEMBER);
+  await phone.openTab('Book');
+  await phone.tapButton('Boardroom');
+  await tapRange(phone, { start: '13:30', end: '16:30' });
+  await phone.tapButton('Repeat:');
+  await phone.takeScreenshots('booking-repeat-options');
+  await phone.chooseOption('Weekly until Mar 24');
+  await phone.takeScreenshots('booking-repeat');
 });
 
 test('my bookings', async ({ openPhone }) => {
@@ -22,4 +39,83 @@ test('my bookings', async ({ openPhone }) => {
   await phone.takeScreenshots('booking-upcoming');
   await phone.tapButton('Cancel Interview');
   await phone.takeScreenshots('booking-cancel');
+  await phone.tapButton('Keep booking');
+  await phone.tapButton('Cancel Partner meeting');
+  await phone.takeScreenshots('booking-cancel-series');
+  await phone.tapButton('Keep booking');
+  await phone.openTab('Past');
+  await phone.takeScreenshots('booking-past');
+});
+
+test('no bookings', async ({ openPhone }) => {
+  const phone = await openPhone(NEW_MEMBER);
+  await phone.openTab('Book');
+  await phone.tapButton('My bookings');
+  await phone.takeScreenshots('booking-empty');
+});
+
+test('moving a booking', async ({ openPhone }) => {
+  const phone = await openPhone(BUSY_MEMBER);
+  await phone.tapButton('Next booking');
+  await phone.tapButton('Change Client kickoff');
+  await phone.takeScreenshots('booking-move');
+  await tapRange(phone, { start: '11:00', end: '14:30' });
+  await phone.takeScreenshots('booking-move-confirm');
+});
+
+test('extending a running booking', async ({ openPhone }) => {
+  const phone = await openPhone(BUSY_MEMBER);
+  await phone.page.clock.setSystemTime('2027-02-10T12:10:00-05:00');
+  await phone.page.reload();
+  await phone.tapButton('Next booking');
+  await phone.tapButton('Extend');
+  await phone.takeScreenshots('booking-extend');
+});
+
+test('bookings on Desk', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await openDeskBookings(phone);
+  await phone.takeScreenshots('booking-desk-day');
+  await phone.tapButton('Cancel');
+  await phone.takeScreenshots('booking-desk-cancel');
+  await phone.tapButton('Keep booking');
+  await phone.tapButton('Unblock Huddle');
+  await phone.takeScreenshots('booking-desk-unblock');
+  await phone.tapButton('Keep blocked');
+  await phone.tapButton('New booking');
+  await phone.takeScreenshots('booking-desk-room-sheet');
+  await phone.tapButton('Huddle');
+  await phone.takeScreenshots('booking-desk-grid');
+  await tapRange(phone, { start: '11:00', end: '13:00' });
+  await phone.chooseMember({ name: 'Ana Díaz' });
+  await phone.takeScreenshots('booking-desk-confirm');
+});
+
+test('blocking a room', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await openDeskBookings(phone);
+  await phone.tapButton('Block a room');
+  await phone.takeScreenshots('booking-desk-block');
+  await phone.tapButton('Room:');
+  await phone.chooseOption('All rooms');
+  await phone.chooseOption('Part of a day');
+  await phone.fillFields({ Reason: 'Fire drill' });
+  await phone.tapButton('Block this time');
+  await phone.takeScreenshots('booking-desk-block-conflict');
+});
+
+test('editing rooms', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await phone.openTab('Desk');
+  await phone.tapButton('Rooms');
+  await phone.takeScreenshots('booking-desk-rooms');
+  await phone.tapButton('Add room');
+  await phone.tapButton('Save room');
+  await phone.takeScreenshots('booking-desk-room-new');
+  await phone.goBack();
+  await phone.tapButton('Boardroom');
+  await phone.takeScreenshots('booking-desk-room-editor');
+  await phone.tapButton('Delete room');
+  await phone.tapButton('Delete for good');
+  await phone.takeScreenshots('booking-desk-room-delete');
 });

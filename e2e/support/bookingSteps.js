@@ -12,4 +12,21 @@ async function tapRange(phone, { start, end }) {
   await phone.tapButton(new RegExp(`–${end}, free`));
 }
 
-module.exports = { openRoomDay, tapRange };
+/** Returns the center of a selection handle on the line at `time`. */
+async function getHandlePosition(phone, time) {
+  // A slot's last child is the cell beside its time label.
+  const cell = phone.getButton(`${time}–`).locator('> :last-child');
+  await cell.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await cell.boundingBox();
+  return { x: x + width / 2, y, slotHeight: height };
+}
+
+async function dragHandle(phone, { time, slotCount }) {
+  const { x, y, slotHeight } = await getHandlePosition(phone, time);
+  await phone.page.mouse.move(x, y);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x, y + slotCount * slotHeight, { steps: 20 });
+  await phone.page.mouse.up();
+}
+
+module.exports = { dragHandle, getHandlePosition, openRoomDay, tapRange };

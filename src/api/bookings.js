@@ -1,3 +1,4 @@
+import { DESK_SUMMARY_KEY } from './deskSummary';
 import { HOME_KEY } from './home';
 import {
   TRANSIENT_QUERY,
@@ -9,10 +10,26 @@ import { AVAILABILITY_KEY } from './rooms';
 import { USAGE_KEY } from './usage';
 
 /** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse } from './schema' */
+/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, MonthOverage, RoomRangeRequest, SeriesPreview, SeriesRequest } from './schema' */
 
 export const BOOKINGS_KEY = ['bookings'];
-const AFFECTED_KEYS = [BOOKINGS_KEY, AVAILABILITY_KEY, USAGE_KEY, HOME_KEY];
+export const BOOKING_LIST_KEYS = [BOOKINGS_KEY, HOME_KEY, DESK_SUMMARY_KEY];
+
+export function useBookingMutation(buildRequest) {
+  return useApiMutation({
+    buildRequest,
+    invalidatedKeys: [...BOOKING_LIST_KEYS, AVAILABILITY_KEY, USAGE_KEY],
+  });
+}
+
+export function usePreviewQuery(url, data, options) {
+  return useApiQuery({
+    queryKey: ['booking-preview', url, data],
+    request: { method: 'POST', url, data },
+    ...TRANSIENT_QUERY,
+    ...options,
+  });
+}
 
 /**
  * @param {'upcoming' | 'past'} period
@@ -26,29 +43,69 @@ export function useBookings(period) {
 }
 
 /** @returns {Query<BookingPreview>} */
-export function useBookingPreview({ start, end }) {
-  return useApiQuery({
-    queryKey: ['booking-preview', start, end],
-    request: { method: 'POST', url: '/bookings/preview', data: { start, end } },
-    ...TRANSIENT_QUERY,
+export function useBookingPreview(range) {
+  return usePreviewQuery('/bookings/preview', range);
+}
+
+/**
+ * Disabled while `series.lastDate` is null.
+ * @returns {Query<SeriesPreview>}
+ */
+export function useSeriesPreview(series) {
+  return usePreviewQuery('/bookings/series/preview', series, {
+    enabled: series.lastDate !== null,
   });
+}
+
+/** @returns {Query<MonthOverage>} */
+export function useMovePreview(bookingId, roomRange) {
+  return usePreviewQuery(`/bookings/${bookingId}/move/preview`, roomRange);
 }
 
 /** @returns {Mutation<BookingResponse, BookingRequest>} */
 export function useCreateBooking() {
-  return useApiMutation({
-    buildRequest: data => ({ method: 'POST', url: '/bookings', data }),
-    invalidatedKeys: AFFECTED_KEYS,
-  });
+  return useBookingMutation(data => ({
+    method: 'POST',
+    url: '/bookings',
+    data,
+  }));
 }
 
-/** @returns {Mutation<BookingResponse, string>} */
-export function useCancelBooking() {
-  return useApiMutation({
-    buildRequest: bookingId => ({
-      method: 'POST',
-      url: `/bookings/${bookingId}/cancel`,
-    }),
-    invalidatedKeys: AFFECTED_KEYS,
-  });
+/** @returns {Mutation<BookingPage, SeriesRequest>} */
+export function useCreateSeries() {
+  return useBookingMutation(data => ({
+    method: 'POST',
+    url: '/bookings/series',
+    data,
+  }));
+}
+
+/** @returns {Mutation<BookingResponse, RoomRangeRequest>} */
+export function useMoveBooking(bookingId) {
+  return useBookingMutation(data => ({
+    method: 'POST',
+    url: `/bookings/${bookingId}/move`,
+    data,
+  }));
+}
+
+/**
+ * With `isDesk`, staff cancel any member's booking, and that member is notified.
+ * @returns {Mutation<BookingResponse, 'single' | 'following'>}
+ */
+export function useCancelBooking(bookingId, { isDesk }) {
+  return useBookingMutation(scope => ({
+    method: 'POST',
+    url: `${isDesk ? '/desk' : ''}/bookings/${bookingId}/cancel`,
+    params: { scope },
+  }));
+}
+
+/** Builds the variables of useShareFile. */
+export function buildCalendarFile(booking) {
+  return {
+    path: `/bookings/${booking.id}/calendar`,
+    fileName: 'booking.ics',
+    mimeType: 'text/calendar',
+  };
 }

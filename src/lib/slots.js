@@ -1,21 +1,33 @@
 // A selection is `{ firstIndex, lastIndex }`, inclusive indexes into a day's slots.
+import { formatTime } from './dates';
 
-/** Combines the availability response into one room's day. `now` is a timestamp in milliseconds. */
-export function buildRoomDay(availability, roomId, now) {
-  const ranges =
+/**
+ * Combines the availability response into one room's day. `now` is a timestamp in milliseconds.
+ * The slots of the booking with `movedBookingId` count as free.
+ */
+export function buildRoomDay(availability, roomId, now, movedBookingId) {
+  const roomRanges =
     availability.rooms.find(room => room.roomId === roomId)?.bookedRanges ?? [];
+  const ranges = roomRanges.filter(
+    range => range.ownBookingId !== movedBookingId,
+  );
   const slots = availability.slots.map(slot => ({
     ...slot,
     status: getSlotStatus(slot, ranges, now),
   }));
   const bookedRanges = ranges
-    .map(range => ({
-      ...range,
-      firstIndex: slots.findIndex(slot => isOverlapping(slot, range)),
-      lastIndex: slots.findLastIndex(slot => isOverlapping(slot, range)),
-    }))
-    .filter(range => range.firstIndex >= 0);
+    .filter(range => slots.some(slot => isOverlapping(slot, range)))
+    .map(range => clipRange(slots, range));
   return { slots, bookedRanges, maxSlotCount: availability.maxSlotCount };
+}
+
+/** Limits a range, which can span several days, to the slots that it overlaps. */
+function clipRange(slots, range) {
+  const indexes = {
+    firstIndex: slots.findIndex(slot => isOverlapping(slot, range)),
+    lastIndex: slots.findLastIndex(slot => isOverlapping(slot, range)),
+  };
+  return { ...range, ...indexes, ...getSelectedRange({ slots }, indexes) };
 }
 
 function isOverlapping(first, second) {
@@ -31,20 +43,16 @@ function getSlotStatus(slot, bookedRanges, now) {
 }
 
 /** Selects from `anchorIndex` toward `targetIndex`, stopping at an unavailable slot or the maximum length. */
-export function extendSelection(
-  { slots, maxSlotCount },
-  anchorIndex,
-  targetIndex,
-) {
+export function extendSelection(roomDay, anchorIndex, targetIndex) {
   const step = Math.sign(targetIndex - anchorIndex);
   const maxDistance = Math.min(
     Math.abs(targetIndex - anchorIndex),
-    maxSlotCount - 1,
+    roomDay.maxSlotCount - 1,
   );
   let edgeIndex = anchorIndex;
   while (
     Math.abs(edgeIndex - anchorIndex) < maxDistance &&
-    slots[edgeIndex + step]?.status === 'free'
+    isSlotFree(roomDay, edgeIndex + step)
   ) {
     edgeIndex += step;
   }
@@ -78,10 +86,56 @@ export function containsIndex(selection, index) {
   );
 }
 
-export function isSelectionFree({ slots }, { firstIndex, lastIndex }) {
-  return slots
-    .slice(firstIndex, lastIndex + 1)
-    .every(slot => slot.status === 'free');
+export function isSameSelection(selection, otherSelection) {
+  return (
+    selection.firstIndex === otherSelection?.firstIndex &&
+    selection.lastIndex === otherSelection.lastIndex
+  );
+}
+
+export function isSlotFree({ slots }, index) {
+  return slots[index]?.status === 'free';
+}
+
+function findSelection({ slots }, { start, end }) {
+  return {
+    firstIndex: slots.findIndex(
+      slot => formatTime(slot.start) === formatTime(start),
+    ),
+    lastIndex: slots.findIndex(
+      slot => formatTime(slot.end) === formatTime(end),
+    ),
+  };
+}
+
+/** Selects the wall-clock times of `range`, on any date. Returns null unless all of those slots are free. */
+export function findFreeSelection(roomDay, range) {
+  const selection = findSelection(roomDay, range);
+  const { firstIndex, lastIndex } = selection;
+  const isFree =
+    isSlotFree(roomDay, firstIndex) &&
+    isSameSelection(selection, extendSelection(roomDay, firstIndex, lastIndex));
+  return isFree ? selection : null;
+}
+
+/** Lists the instants to which `booking` can be extended. */
+export function listLaterEnds(roomDay, booking) {
+  const selection = findSelection(roomDay, booking);
+  const { lastIndex } = extendSelection(
+    roomDay,
+    selection.lastIndex,
+    selection.firstIndex + roomDay.maxSlotCount - 1,
+  );
+  return roomDay.slots
+    .slice(selection.lastIndex + 1, lastIndex + 1)
+    .map(slot => slot.end);
+}
+
+/** The grid opens one slot above the selection, or else above the first free slot. */
+export function getFirstVisibleIndex({ slots }, selection) {
+  const index =
+    selection?.firstIndex ?? slots.findIndex(slot => slot.status === 'free');
+  return Math.max(0, index - 1);
 }
 
 export function getSelectedRange({ slots }, { firstIndex, lastIndex }) {

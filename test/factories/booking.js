@@ -1,4 +1,6 @@
+export const TODAY = '2027-02-10';
 export const TOMORROW = '2027-02-11';
+const REPEAT_DATES = ['2027-02-18', '2027-02-25', '2027-03-04'];
 
 export function buildRange(start, end, date = TOMORROW) {
   return { start: `${date}T${start}:00-05:00`, end: `${date}T${end}:00-05:00` };
@@ -63,7 +65,22 @@ export function buildBookingPreview(overrides) {
     month: '2027-02',
     overageHours: 0,
     overageAmount: '0.00',
-    repeatDates: ['2027-02-18', '2027-02-25', '2027-03-04'],
+    repeatDates: REPEAT_DATES,
     ...overrides,
+  };
+}
+
+export function buildOverage(month) {
+  return { month, overageHours: 1, overageAmount: '20.00' };
+}
+
+/** Four weeks from tomorrow, with overage in February and in March. */
+export function buildSeriesPreview(takenDates) {
+  return {
+    occurrences: [TOMORROW, ...REPEAT_DATES].map(date => ({
+      ...buildRange('10:00', '12:00', date),
+      isTaken: takenDates.includes(date),
+    })),
+    months: [buildOverage('2027-02'), buildOverage('2027-03')],
   };
 }

@@ -1,7 +1,11 @@
+import { formatTime } from '../../src/lib/dates';
 import {
   applySlotTap,
   buildRoomDay,
   extendSelection,
+  findFreeSelection,
+  getFirstVisibleIndex,
+  listLaterEnds,
 } from '../../src/lib/slots';
 import { buildAvailability, buildRange } from '../factories/booking';
 
@@ -57,4 +61,31 @@ it('starts a new selection on a tap beyond a booked slot', () => {
 
 it('clears a single slot on a second tap', () => {
   expect(applySlotTap(freeDay, { firstIndex: 1, lastIndex: 1 }, 1)).toBeNull();
+});
+
+it('drops a selection once one of its slots is booked', () => {
+  expect(findFreeSelection(bookedDay, buildRange('09:00', '10:30'))).toBeNull();
+});
+
+it.each([
+  ['08:00', '15:00', ['15:30', '16:00']],
+  ['18:00', '19:30', ['20:00']],
+  ['19:00', '20:00', []],
+])(
+  'extends %s-%s within eight hours and closing time',
+  (start, end, expectedTimes) => {
+    expect(
+      listLaterEnds(freeDay, buildRange(start, end)).map(formatTime),
+    ).toEqual(expectedTimes);
+  },
+);
+
+it('opens the grid one slot above the first free slot', () => {
+  const roomDay = buildRoomDay(
+    buildAvailability([buildRange('08:00', '11:00')]),
+    'room-1',
+    0,
+  );
+
+  expect(getFirstVisibleIndex(roomDay, null)).toBe(5);
 });

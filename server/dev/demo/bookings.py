@@ -44,6 +44,10 @@ async def seed_bookings(context: DemoContext) -> None:
     for day_offset in OTHER_DAY_OFFSETS:
         for room in rooms_by_name.values():
             await create_other_bookings(context, room, day_offset)
+    # A weekly series that starts this afternoon meets a taken date.
+    await create_booking(
+        context, context.other_members[0], rooms_by_name["Boardroom"], 7, "14:30-15:30", "Pitch"
+    )
     await create_weekly_series(context, rooms_by_name["Lounge"])
     await create_block(context, rooms_by_name["Huddle"])
 

@@ -1,26 +1,34 @@
-import { useBookingPreview } from '../../api/bookings';
 import { useCenter } from '../../api/home';
-import { formatMonthName } from '../../lib/dates';
+import { useToday } from '../../hooks/useCenterTime';
+import { formatMonthName, getMonthPart } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 import RefreshError from '../layout/RefreshError';
 import Callout from '../ui/Callout';
 
-export default function AllowanceWarning({ range }) {
+/** `query` is the preview of one month. The other props are OverageCallout's. */
+export default function AllowanceWarning({ query, ...calloutProps }) {
+  return query.data ? (
+    <OverageCallout overage={query.data} {...calloutProps} />
+  ) : (
+    <RefreshError query={query} title="We couldn't check the allowance" />
+  );
+}
+
+export function OverageCallout({ overage, possessive = 'your' }) {
   const { currency } = useCenter();
-  const previewQuery = useBookingPreview(range);
-  const preview = previewQuery.data;
-  if (!preview?.overageHours)
-    return (
-      <RefreshError
-        query={previewQuery}
-        title="We couldn't check your allowance"
-      />
-    );
+  const today = useToday();
+  if (overage.overageHours === 0) return null;
+  const monthName = formatMonthName(overage.month);
+  // An invoice takes overage only through the month in which it is issued.
+  const invoiceName =
+    overage.month > getMonthPart(today)
+      ? `first invoice from ${monthName}`
+      : 'next invoice';
   return (
     <Callout
       tone="warning"
-      title={`${preview.overageHours} h over your ${formatMonthName(preview.month)} allowance`}
-      message={`${formatMoney(preview.overageAmount, currency)} plus tax goes on your next invoice.`}
+      title={`${overage.overageHours} h over ${possessive} ${monthName} allowance`}
+      message={`${formatMoney(overage.overageAmount, currency)} plus tax goes on ${possessive} ${invoiceName}.`}
     />
   );
 }

@@ -4,14 +4,17 @@ import { Defs, Pattern, Rect, Svg } from 'react-native-svg';
 import { formatTimeRange } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
 import { createStyleHook, useTheme } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, spacing } from '../../theme/metrics';
+import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
 import Text from '../ui/Text';
+import { getBlockStyle } from './gridLayout';
 
-export default function BookedBlock({ range, style }) {
+export default function BookedBlock({ range }) {
   const styles = useStyles();
   const isOwn = range.ownTitle !== null;
   return (
-    <View style={[styles.block, isOwn && styles.ownBlock, style]}>
+    <View
+      style={[styles.block, isOwn && styles.ownBlock, getBlockStyle(range)]}
+    >
       {!isOwn && <Stripes />}
       <Text
         variant="caption"
@@ -21,7 +24,10 @@ export default function BookedBlock({ range, style }) {
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.label}
       >
-        {joinDetails(range.ownTitle ?? 'Booked', formatTimeRange(range))}
+        {joinDetails(
+          range.ownTitle ?? range.blockReason ?? 'Booked',
+          formatTimeRange(range),
+        )}
       </Text>
     </View>
   );
@@ -59,6 +65,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
     pointerEvents: 'none',
   },
-  ownBlock: { backgroundColor: colors.primaryContainer },
+  ownBlock: {
+    borderWidth: sizes.border,
+    borderColor: colors.accent,
+    backgroundColor: colors.primaryContainer,
+  },
   label: { marginTop: spacing.md, marginHorizontal: spacing.md },
 }));

@@ -1,37 +1,29 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import { formatTimeRange } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
-import { useNow } from '../../stores/clockStore';
-import Badge from '../ui/Badge';
-import Button from '../ui/Button';
+import { sizes } from '../../theme/metrics';
+import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
 import RoomPhoto from './RoomPhoto';
 
-export default function BookingRow({ booking, onCancel }) {
+export default function BookingRow({ booking, trailing }) {
   return (
     <ListRow
       leading={<RoomPhoto room={booking.room} variant="thumbnail" />}
       title={booking.title}
       subtitle={joinDetails(formatTimeRange(booking), booking.room.name)}
-      trailing={<BookingAction booking={booking} onCancel={onCancel} />}
-    />
-  );
-}
-
-function BookingAction({ booking, onCancel }) {
-  const now = useNow();
-  if (booking.status === 'cancelled')
-    return <Badge label="Cancelled" tone="neutral" />;
-  if (Date.parse(booking.end) <= now) return null;
-  if (Date.parse(booking.start) <= now)
-    return <Badge label="Now" tone="success" />;
-  return (
-    <Button
-      title="Cancel"
-      aria-label={`Cancel ${booking.title}`}
-      variant="tonal"
-      compact
-      requiresConnection
-      onPress={onCancel}
-    />
+      trailing={trailing}
+    >
+      {booking.seriesId && (
+        <Row gap="xs">
+          <Icon icon={Repeat} size={sizes.iconSmall} />
+          <Text variant="caption" color="textMuted">
+            Weekly
+          </Text>
+        </Row>
+      )}
+    </ListRow>
   );
 }

@@ -1,6 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useToday } from '../../hooks/useCenterTime';
 import {
   countHours,
@@ -12,27 +13,37 @@ import { capitalizeText, formatCount } from '../../lib/text';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
-import { describeRoom } from './RoomCard';
+import { describeRoom } from './roomLabels';
 import RoomPhoto from './RoomPhoto';
 
-export default function BookingSummaryCard({ room, range }) {
+/** With `lastDate`, describes a weekly series; its warnings take the place of the photo. */
+export default function BookingSummaryCard({ room, range, lastDate }) {
   const today = useToday();
+  const usageText = `Uses ${formatCount(countHours(range), 'room hour')}`;
   return (
-    <RowGroup header={<RoomPhoto room={room} variant="hero" />}>
+    <RowGroup header={!lastDate && <RoomPhoto room={room} variant="hero" />}>
       <ListRow
         leading={<IconTile icon={DoorOpen} />}
         title={room.name}
         subtitle={describeRoom(room)}
       />
-      <ListRow
-        leading={<IconTile icon={Calendar} />}
-        title={formatDate(range.start, 'EEEE, MMMM d')}
-        subtitle={capitalizeText(formatDayDistance(range.start, today))}
-      />
+      {lastDate ? (
+        <ListRow
+          leading={<IconTile icon={Repeat} />}
+          title={`Every ${formatDate(range.start, 'EEEE')}`}
+          subtitle={`${formatDate(range.start)} to ${formatDate(lastDate)}`}
+        />
+      ) : (
+        <ListRow
+          leading={<IconTile icon={Calendar} />}
+          title={formatDate(range.start, 'EEEE, MMMM d')}
+          subtitle={capitalizeText(formatDayDistance(range.start, today))}
+        />
+      )}
       <ListRow
         leading={<IconTile icon={Clock} />}
         title={formatTimeRange(range)}
-        subtitle={`Uses ${formatCount(countHours(range), 'room hour')}`}
+        subtitle={lastDate ? `${usageText} each week` : usageText}
       />
     </RowGroup>
   );

@@ -1,18 +1,19 @@
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { countHours, formatTimeRange } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { createStyleHook } from '../../theme';
 import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
 import Text from '../ui/Text';
 
-/** The selected range. Taps pass through it to the slots, except on its two handles. */
-export default function SelectionBlock({ range, startDrag, endDrag, style }) {
+const GRIP_HEIGHT = sizes.bar + spacing.xxs;
+
+/** The selected range and its two grips. Touches pass through it. */
+export default function SelectionBlock({ range, style }) {
   const styles = useStyles();
   const hours = countHours(range);
   return (
-    <View style={[styles.block, style]}>
-      <View aria-hidden style={styles.labels}>
+    <View aria-hidden style={[styles.block, style]}>
+      <View style={styles.labels}>
         <Text
           variant="label"
           color="onPrimary"
@@ -30,20 +31,9 @@ export default function SelectionBlock({ range, startDrag, endDrag, style }) {
           </Text>
         )}
       </View>
-      {startDrag && <Handle gesture={startDrag} style={styles.startHandle} />}
-      {endDrag && <Handle gesture={endDrag} style={styles.endHandle} />}
+      <View style={[styles.grip, styles.startGrip]} />
+      <View style={[styles.grip, styles.endGrip]} />
     </View>
-  );
-}
-
-function Handle({ gesture, style }) {
-  const styles = useStyles();
-  return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={[styles.handle, style]}>
-        <View style={styles.grip} />
-      </View>
-    </GestureDetector>
   );
 }
 
@@ -52,29 +42,22 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
   labels: {
     paddingTop: spacing.sm + spacing.xxs,
     paddingHorizontal: spacing.md,
-    pointerEvents: 'none',
   },
-  handle: {
+  grip: {
     position: 'absolute',
     alignSelf: 'center',
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  startHandle: { top: -sizes.touchTarget / 2 },
-  endHandle: { bottom: -sizes.touchTarget / 2 },
-  grip: {
     width: sizes.logo,
-    height: sizes.bar + spacing.xxs,
+    height: GRIP_HEIGHT,
     borderRadius: radii.pill,
     borderWidth: sizes.focusBorder,
     borderColor: colors.primary,
     backgroundColor: colors.surface,
   },
+  startGrip: { top: -GRIP_HEIGHT / 2 },
+  endGrip: { bottom: -GRIP_HEIGHT / 2 },
 }));

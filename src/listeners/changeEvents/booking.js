@@ -1,9 +1,8 @@
-import { BOOKINGS_KEY } from '../../api/bookings';
-import { DESK_SUMMARY_KEY } from '../../api/deskSummary';
-import { HOME_KEY } from '../../api/home';
-import { AVAILABILITY_KEY } from '../../api/rooms';
+import { BOOKING_LIST_KEYS } from '../../api/bookings';
+import { AVAILABILITY_KEY, ROOMS_KEY } from '../../api/rooms';
 
 export const BOOKING_EVENTS = {
-  'booking:changed': () => [BOOKINGS_KEY, HOME_KEY, DESK_SUMMARY_KEY],
+  'booking:changed': () => BOOKING_LIST_KEYS,
   'availability:changed': ({ date }) => [[...AVAILABILITY_KEY, date]],
+  'room:changed': () => [ROOMS_KEY, AVAILABILITY_KEY, ...BOOKING_LIST_KEYS],
 };

@@ -1,40 +1,73 @@
-import * as Haptics from 'expo-haptics';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useCreateBooking } from '../../api/bookings';
+import {
+  useBookingPreview,
+  useCreateBooking,
+  useCreateSeries,
+  useSeriesPreview,
+} from '../../api/bookings';
 import AllowanceWarning from '../../components/booking/AllowanceWarning';
 import BookingSummaryCard from '../../components/booking/BookingSummaryCard';
+import RepeatField from '../../components/booking/RepeatField';
+import { reportReservation } from '../../components/booking/reservationFeedback';
+import SeriesWarnings from '../../components/booking/SeriesWarnings';
 import FormScreen from '../../components/layout/FormScreen';
 import Footnote from '../../components/ui/Footnote';
 import TextField from '../../components/ui/TextField';
-import { showErrorToast, showSuccessToast } from '../../components/ui/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
+import { listTakenDates } from '../../lib/bookings';
 import { buildOptionalText } from '../../lib/validation';
 
-const schema = z.object({ title: buildOptionalText() });
+const schema = z.object({
+  title: buildOptionalText(),
+  lastDate: z.string().nullable(),
+});
 
 export default function BookingConfirmScreen({ navigation, route }) {
   const { room, range } = route.params;
+  const roomRange = { roomId: room.id, ...range };
   const createBooking = useCreateBooking();
+  const createSeries = useCreateSeries();
   const form = useApiForm({
     schema,
-    defaultValues: { title: route.params.title ?? '' },
+    defaultValues: { title: route.params.title ?? '', lastDate: null },
     onSubmit: reserveRoom,
   });
+  const lastDate = useWatch({ control: form.control, name: 'lastDate' });
+  const previewQuery = useBookingPreview(range);
+  const seriesQuery = useSeriesPreview({ ...roomRange, lastDate });
+  const repeatDates = previewQuery.data?.repeatDates ?? [];
+
+  async function sendReservation(title) {
+    if (!lastDate) return createBooking.mutateAsync({ ...roomRange, title });
+    if (!seriesQuery.data)
+      throw Object.assign(
+        new Error(`Series preview through lastDate=${lastDate} is not loaded`),
+        { code: 'booking_series_unchecked' },
+      );
+    const skippedDates = listTakenDates(seriesQuery.data);
+    return createSeries.mutateAsync({
+      ...roomRange,
+      title,
+      lastDate,
+      skippedDates,
+    });
+  }
 
   async function reserveRoom({ title }) {
-    try {
-      await createBooking.mutateAsync({ roomId: room.id, title, ...range });
-    } catch (error) {
-      if (error.code !== 'booking_conflict') throw error;
-      showErrorToast(error);
+    const isReserved = await reportReservation(
+      sendReservation(title),
+      `${room.name} is reserved`,
+    );
+    if (isReserved) {
+      navigation.popToTop();
+      navigation.navigate('MyBookings');
+    } else if (lastDate) {
+      await seriesQuery.refetch();
+    } else {
       // The grid hands the title back with the next selection.
       navigation.popTo('RoomDay', { title }, { merge: true });
-      return;
     }
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    showSuccessToast(`${room.name} is reserved`);
-    navigation.popToTop();
-    navigation.navigate('MyBookings');
   }
 
   return (
@@ -43,14 +76,19 @@ export default function BookingConfirmScreen({ navigation, route }) {
       submitTitle="Reserve"
       footer={<Footnote>Free to cancel until it starts.</Footnote>}
     >
-      <BookingSummaryCard room={room} range={range} />
-      <AllowanceWarning range={range} />
+      <BookingSummaryCard room={room} range={range} lastDate={lastDate} />
+      {lastDate ? (
+        <SeriesWarnings query={seriesQuery} />
+      ) : (
+        <AllowanceWarning query={previewQuery} />
+      )}
       <TextField
         name="title"
         label="Title"
         placeholder="Meeting"
         returnKeyType="done"
       />
+      {repeatDates.length > 0 && <RepeatField repeatDates={repeatDates} />}
     </FormScreen>
   );
 }

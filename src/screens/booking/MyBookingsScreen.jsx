@@ -1,57 +1,35 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useBookings } from '../../api/bookings';
-import BookingRow from '../../components/booking/BookingRow';
+import BookingPeriodList from '../../components/booking/BookingPeriodList';
 import CancelBookingDialog from '../../components/booking/CancelBookingDialog';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import EmptyState from '../../components/ui/EmptyState';
-import SegmentedControl from '../../components/ui/SegmentedControl';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatRelativeDay } from '../../lib/dates';
-
-const PERIODS = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
-];
+import ExtendBookingSheet from '../../components/booking/ExtendBookingSheet';
+import OwnBookingCard from '../../components/booking/OwnBookingCard';
 
 export default function MyBookingsScreen({ navigation }) {
-  const today = useToday();
   const [period, setPeriod] = useState('upcoming');
   const [bookingToCancel, setBookingToCancel] = useState(null);
+  const [bookingToExtend, setBookingToExtend] = useState(null);
   const bookingsQuery = useBookings(period);
 
   return (
-    <Screen
-      header={
-        <SegmentedControl
-          options={PERIODS}
-          value={period}
-          onChange={setPeriod}
-        />
-      }
-    >
-      <QueryList
-        key={period}
+    <>
+      <BookingPeriodList
+        period={period}
+        onPeriodChange={setPeriod}
         query={bookingsQuery}
-        getSectionTitle={booking => formatRelativeDay(booking.start, today)}
+        separateCards
         renderItem={booking => (
-          <BookingRow
+          <OwnBookingCard
             booking={booking}
+            onExtend={() => setBookingToExtend(booking)}
             onCancel={() => setBookingToCancel(booking)}
           />
         )}
-        emptyState={
-          <EmptyState
-            icon={CalendarDays}
-            title={`No ${period} bookings`}
-            message="Pick a room and a time, and it will show up here."
-            action={{
-              title: 'Book a room',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Book' }),
-            }}
-          />
-        }
+        emptyMessage="Pick a room and a time, and it will show up here."
+        emptyAction={{
+          title: 'Book a room',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Book' }),
+        }}
       />
       {bookingToCancel && (
         <CancelBookingDialog
@@ -59,6 +37,12 @@ export default function MyBookingsScreen({ navigation }) {
           onClose={() => setBookingToCancel(null)}
         />
       )}
-    </Screen>
+      {bookingToExtend && (
+        <ExtendBookingSheet
+          booking={bookingToExtend}
+          onClose={() => setBookingToExtend(null)}
+        />
+      )}
+    </>
   );
 }

@@ -4,14 +4,20 @@ import {
   buildBookingPreview,
   buildRange,
   buildRoom,
+  buildSeriesPreview,
 } from '../../factories/booking';
+import { buildPage } from '../../factories/page';
 import {
   mockError,
   mockPendingResponse,
   mockResponse,
 } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
-import { fillFields, pressButton } from '../../support/userActions';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../../support/userActions';
 
 const params = { room: buildRoom(), range: buildRange('10:00', '12:00') };
 
@@ -61,4 +67,67 @@ it('disables Reserve when offline', () => {
   renderScreen(BookingConfirmScreen, { params });
 
   expect(screen.getByRole('button', { name: 'Reserve' })).toBeDisabled();
+});
+
+describe('weekly series', () => {
+  const PREVIEW_ROUTE = 'POST /bookings/series/preview';
+
+  async function chooseWeeklyRepeat() {
+    renderScreen(BookingConfirmScreen, { params });
+    await pressButton(/^Repeat:/);
+    await pressControl('radio', /^Weekly until Mar 4/);
+  }
+
+  beforeEach(() => {
+    mockResponse(PREVIEW_ROUTE, buildSeriesPreview(['2027-02-18']));
+  });
+
+  it("shows each month's overage", async () => {
+    await chooseWeeklyRepeat();
+
+    expect(
+      await screen.findAllByText(/^1 h over your (February|March) allowance/),
+    ).toHaveLength(2);
+  });
+
+  it('skips the dates that it showed as taken', async () => {
+    const requests = mockResponse('POST /bookings/series', buildPage([]));
+    await chooseWeeklyRepeat();
+    await screen.findByText('Already taken: Feb 18');
+
+    await pressButton('Reserve');
+
+    await screen.findByText('Studio is reserved');
+    expect(requests[0].body).toMatchObject({
+      lastDate: '2027-03-04',
+      skippedDates: ['2027-02-18'],
+    });
+  });
+
+  it('refreshes the taken dates after a conflict', async () => {
+    mockError('POST /bookings/series', 409, 'booking_conflict');
+    await chooseWeeklyRepeat();
+    await screen.findByText('Already taken: Feb 18');
+    mockResponse(
+      PREVIEW_ROUTE,
+      buildSeriesPreview(['2027-02-18', '2027-02-25']),
+    );
+
+    await pressButton('Reserve');
+
+    expect(
+      await screen.findByText('Already taken: Feb 18, Feb 25'),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not reserve before the dates are checked', async () => {
+    mockPendingResponse(PREVIEW_ROUTE);
+    await chooseWeeklyRepeat();
+
+    await pressButton('Reserve');
+
+    expect(
+      await screen.findByText(/haven't checked those dates/),
+    ).toBeOnTheScreen();
+  });
 });

@@ -63,3 +63,16 @@ it('disables a booked slot', async () => {
     await screen.findByRole('button', { name: '12:00–12:30, booked' }),
   ).toBeDisabled();
 });
+
+it("labels a block of several days with its reason and this day's hours", async () => {
+  const block = {
+    start: '2027-02-10T14:00:00-05:00',
+    end: '2027-02-12T20:00:00-05:00',
+    blockReason: 'Painting',
+  };
+  mockResponse('GET /availability', buildAvailability([block]));
+
+  renderScreen(RoomDayScreen, { params });
+
+  expect(await screen.findByText('Painting · 08:00–20:00')).toBeOnTheScreen();
+});

@@ -1,0 +1,57 @@
+import { BOOKINGS_KEY, useBookingMutation, usePreviewQuery } from './bookings';
+import { usePagedQuery } from './requestHooks';
+
+/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
+/** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingPage, DeskBookingRequest, RoomBlockRequest } from './schema' */
+
+/** @returns {PagedQuery<DeskBookingPage>} */
+export function useDeskBookings(date) {
+  return usePagedQuery({
+    queryKey: [...BOOKINGS_KEY, 'desk', date],
+    request: { url: '/desk/bookings', params: { date } },
+  });
+}
+
+/** @returns {PagedQuery<BookingPage>} */
+export function useMemberBookings(memberId, period) {
+  return usePagedQuery({
+    queryKey: [...BOOKINGS_KEY, 'member', memberId, period],
+    request: { url: `/desk/members/${memberId}/bookings`, params: { period } },
+  });
+}
+
+/**
+ * Disabled while `memberId` is undefined.
+ * @returns {Query<BookingPreview>}
+ */
+export function useMemberBookingPreview(memberId, range) {
+  return usePreviewQuery(`/desk/members/${memberId}/bookings/preview`, range, {
+    enabled: memberId !== undefined,
+  });
+}
+
+/** @returns {Mutation<BookingResponse, DeskBookingRequest>} */
+export function useCreateMemberBooking() {
+  return useBookingMutation(data => ({
+    method: 'POST',
+    url: '/desk/bookings',
+    data,
+  }));
+}
+
+/** @returns {Mutation<BookingPage, RoomBlockRequest>} */
+export function useCreateRoomBlocks() {
+  return useBookingMutation(data => ({
+    method: 'POST',
+    url: '/desk/room-blocks',
+    data,
+  }));
+}
+
+/** @returns {Mutation<void, string>} */
+export function useDeleteRoomBlock() {
+  return useBookingMutation(blockId => ({
+    method: 'DELETE',
+    url: `/desk/room-blocks/${blockId}`,
+  }));
+}

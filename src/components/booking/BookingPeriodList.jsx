@@ -1,0 +1,50 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useToday } from '../../hooks/useCenterTime';
+import { formatRelativeDay } from '../../lib/dates';
+import QueryList from '../layout/QueryList';
+import Screen from '../layout/Screen';
+import EmptyState from '../ui/EmptyState';
+import SegmentedControl from '../ui/SegmentedControl';
+
+const PERIODS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+];
+
+/** A screen with one member's upcoming or past bookings, by day. The other props are QueryList's. */
+export default function BookingPeriodList({
+  period,
+  onPeriodChange,
+  emptyMessage,
+  emptyAction,
+  footer,
+  ...listProps
+}) {
+  const today = useToday();
+  return (
+    <Screen
+      header={
+        <SegmentedControl
+          options={PERIODS}
+          value={period}
+          onChange={onPeriodChange}
+        />
+      }
+      footer={footer}
+    >
+      <QueryList
+        key={period}
+        getSectionTitle={booking => formatRelativeDay(booking.start, today)}
+        emptyState={
+          <EmptyState
+            icon={CalendarDays}
+            title={`No ${period} bookings`}
+            message={emptyMessage}
+            action={emptyAction}
+          />
+        }
+        {...listProps}
+      />
+    </Screen>
+  );
+}

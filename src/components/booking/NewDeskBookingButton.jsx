@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import Button from '../ui/Button';
+import RoomSheet from './RoomSheet';
+
+/** Starts a booking for a member with the choice of a room. `date` and `member` are optional defaults. */
+export default function NewDeskBookingButton({ date, member }) {
+  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Button
+        title="New booking"
+        requiresConnection
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <RoomSheet
+        visible={isSheetOpen}
+        onSelect={room =>
+          navigation.navigate('DeskRoomDay', { room, date, member })
+        }
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod/v3';
+import { useCreateRoomBlocks } from '../../api/deskBookings';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useToday } from '../../hooks/useCenterTime';
+import { formatTime } from '../../lib/dates';
+import { formatCount } from '../../lib/text';
+import { buildRequiredChoice, buildRequiredText } from '../../lib/validation';
+import FormScreen from '../layout/FormScreen';
+import CellRow from '../ui/CellRow';
+import ChoiceField from '../ui/ChoiceField';
+import DateField from '../ui/DateField';
+import Footnote from '../ui/Footnote';
+import SelectField from '../ui/SelectField';
+import TextField from '../ui/TextField';
+import { showSuccessToast } from '../ui/Toast';
+
+const ALL_ROOMS = { value: 'all', title: 'All rooms' };
+const UNIT_OPTIONS = [
+  { value: 'days', label: 'Whole days', icon: CalendarDays },
+  { value: 'hours', label: 'Part of a day', icon: Clock },
+];
+
+const schema = z
+  .object({
+    roomId: buildRequiredChoice('Choose a room'),
+    unit: z.string(),
+    startDate: z.string(),
+    endDate: z.string(),
+    startTime: z.string(),
+    endTime: z.string(),
+    reason: buildRequiredText('Enter a reason'),
+  })
+  .refine(block => block.unit === 'hours' || block.startDate <= block.endDate, {
+    path: ['endDate'],
+    message: "Can't be before the first day",
+  })
+  .refine(block => block.unit === 'days' || block.startTime < block.endTime, {
+    path: ['endTime'],
+    message: 'Must be after the start',
+  });
+
+function buildBlockRequest({
+  roomId,
+  unit,
+  endDate,
+  startTime,
+  endTime,
+  ...block
+}) {
+  return {
+    ...block,
+    roomId: roomId === ALL_ROOMS.value ? null : roomId,
+    ...(unit === 'days'
+      ? { endDate }
+      : { endDate: block.startDate, startTime, endTime }),
+  };
+}
+
+function buildTimeOption(instant) {
+  return { value: formatTime(instant), title: formatTime(instant) };
+}
+
+export default function RoomBlockForm({ date, rooms, slots }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const createBlocks = useCreateRoomBlocks();
+  const form = useApiForm({
+    schema,
+    defaultValues: {
+      roomId: null,
+      unit: 'days',
+      startDate: date,
+      endDate: date,
+      startTime: formatTime(slots[0].start),
+      endTime: formatTime(slots.at(-1).end),
+      reason: '',
+    },
+    onSubmit: blockRooms,
+  });
+  const [unit, startDate] = useWatch({
+    control: form.control,
+    name: ['unit', 'startDate'],
+  });
+  const roomOptions = rooms.map(room => ({ value: room.id, title: room.name }));
+
+  async function blockRooms(values) {
+    const { items } = await createBlocks.mutateAsync(buildBlockRequest(values));
+    showSuccessToast(`${formatCount(items.length, 'room')} blocked`);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitTitle="Block this time"
+      footer={<Footnote>A block uses nobody&apos;s allowance.</Footnote>}
+    >
+      <SelectField
+        name="roomId"
+        label="Room"
+        placeholder="Choose a room"
+        options={[ALL_ROOMS, ...roomOptions]}
+      />
+      <ChoiceField name="unit" label="Length" options={UNIT_OPTIONS} />
+      {unit === 'days' ? (
+        <CellRow>
+          <DateField name="startDate" label="First day" minDate={today} />
+          <DateField name="endDate" label="Last day" minDate={startDate} />
+        </CellRow>
+      ) : (
+        <>
+          <DateField name="startDate" label="Date" minDate={today} />
+          <CellRow>
+            <SelectField
+              name="startTime"
+              label="From"
+              options={slots.map(slot => buildTimeOption(slot.start))}
+            />
+            <SelectField
+              name="endTime"
+              label="Until"
+              options={slots.map(slot => buildTimeOption(slot.end))}
+            />
+          </CellRow>
+        </>
+      )}
+      <TextField
+        name="reason"
+        label="Reason"
+        placeholder="Maintenance, holiday…"
+        hint="Members see this on the room's calendar."
+        returnKeyType="done"
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import Badge from '../ui/Badge';
+import ListRow from '../ui/ListRow';
+import { describeRoom } from './roomLabels';
+import RoomPhoto from './RoomPhoto';
+
+export default function RoomRow({ room, onPress }) {
+  return (
+    <ListRow
+      leading={<RoomPhoto room={room} variant="thumbnail" />}
+      title={room.name}
+      subtitle={describeRoom(room)}
+      trailing={
+        room.active ? undefined : <Badge label="Inactive" tone="neutral" />
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useRef, useState } from 'react';
+import { useAvailability } from '../../api/rooms';
+import {
+  buildRoomDay,
+  findFreeSelection,
+  getFirstVisibleIndex,
+  getSelectedRange,
+} from '../../lib/slots';
+import { useNow } from '../../stores/clockStore';
+import { sizes } from '../../theme/metrics';
+import QueryContent from '../layout/QueryContent';
+import Screen from '../layout/Screen';
+import Skeleton from '../ui/Skeleton';
+import AllowanceCaption from './AllowanceCaption';
+import DateStrip from './DateStrip';
+import DayGrid from './DayGrid';
+import SelectionFooter from './SelectionFooter';
+import { useSelectedDate } from './useSelectedDate';
+
+/**
+ * A screen on which to select a range in `room`; `onContinue` receives it. The slots of `movedBooking`
+ * count as free, and its times are selected at first.
+ */
+export default function RoomSchedule({
+  room,
+  initialDate,
+  movedBooking,
+  showsAllowance = false,
+  header,
+  onContinue,
+}) {
+  const now = useNow();
+  const scrollRef = useRef(null);
+  const [date, setDate] = useSelectedDate(initialDate);
+  const [chosenRange, setChosenRange] = useState(movedBooking ?? null);
+  const availabilityQuery = useAvailability(date);
+  const availability = availabilityQuery.data;
+  const roomDay =
+    availability && buildRoomDay(availability, room.id, now, movedBooking?.id);
+  const selection =
+    roomDay && chosenRange ? findFreeSelection(roomDay, chosenRange) : null;
+  const range = selection && getSelectedRange(roomDay, selection);
+
+  function changeSelection(nextSelection) {
+    setChosenRange(nextSelection && getSelectedRange(roomDay, nextSelection));
+  }
+
+  function scrollToFirstSlot() {
+    scrollRef.current.scrollTo({
+      y: getFirstVisibleIndex(roomDay, selection) * sizes.slot,
+      animated: false,
+    });
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          {header}
+          <DateStrip
+            date={date}
+            maxDate={availability?.lastBookableDate}
+            onChange={setDate}
+          />
+        </>
+      }
+      footer={
+        <SelectionFooter range={range} onContinue={() => onContinue(range)}>
+          {showsAllowance && <AllowanceCaption date={date} />}
+        </SelectionFooter>
+      }
+    >
+      <QueryContent
+        ref={scrollRef}
+        query={availabilityQuery}
+        skeleton={<Skeleton rowCount={8} />}
+      >
+        {() => (
+          <DayGrid
+            key={date}
+            roomDay={roomDay}
+            selection={selection}
+            onChange={changeSelection}
+            onComplete={finalSelection =>
+              onContinue(getSelectedRange(roomDay, finalSelection))
+            }
+            onLayout={scrollToFirstSlot}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { formatDate, getDatePart } from './dates';
+
+/** Returns 'cancelled', 'finished', 'running' or 'upcoming'. `now` is a timestamp in milliseconds. */
+export function getBookingPhase(booking, now) {
+  if (booking.status === 'cancelled') return 'cancelled';
+  if (Date.parse(booking.end) <= now) return 'finished';
+  return Date.parse(booking.start) <= now ? 'running' : 'upcoming';
+}
+
+export function listTakenDates(seriesPreview) {
+  return seriesPreview.occurrences
+    .filter(occurrence => occurrence.isTaken)
+    .map(occurrence => getDatePart(occurrence.start));
+}
+
+export function formatDateList(dates) {
+  return dates.map(date => formatDate(date)).join(', ');
+}

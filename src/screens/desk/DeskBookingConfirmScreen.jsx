@@ -1,0 +1,64 @@
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod/v3';
+import {
+  useCreateMemberBooking,
+  useMemberBookingPreview,
+} from '../../api/deskBookings';
+import AllowanceWarning from '../../components/booking/AllowanceWarning';
+import BookingSummaryCard from '../../components/booking/BookingSummaryCard';
+import { reportReservation } from '../../components/booking/reservationFeedback';
+import MemberField, { memberSchema } from '../../components/desk/MemberField';
+import { useNotifyTitle } from '../../components/desk/useNotifyTitle';
+import FormScreen from '../../components/layout/FormScreen';
+import TextField from '../../components/ui/TextField';
+import { useApiForm } from '../../hooks/useApiForm';
+import { buildOptionalText } from '../../lib/validation';
+
+// This screen and the grid.
+const FLOW_SCREEN_COUNT = 2;
+
+const schema = z.object({ member: memberSchema, title: buildOptionalText() });
+
+export default function DeskBookingConfirmScreen({ navigation, route }) {
+  const { room, range } = route.params;
+  const createBooking = useCreateMemberBooking();
+  const form = useApiForm({
+    schema,
+    defaultValues: {
+      member: route.params.member ?? null,
+      title: route.params.title ?? '',
+    },
+    onSubmit: reserveRoom,
+  });
+  const selectedMember = useWatch({ control: form.control, name: 'member' });
+  const previewQuery = useMemberBookingPreview(selectedMember?.id, range);
+  const submitTitle = useNotifyTitle(form);
+
+  async function reserveRoom({ member, title }) {
+    const isReserved = await reportReservation(
+      createBooking.mutateAsync({
+        memberId: member.id,
+        roomId: room.id,
+        title,
+        ...range,
+      }),
+      `${room.name} is reserved for ${member.name}`,
+    );
+    if (isReserved) navigation.pop(FLOW_SCREEN_COUNT);
+    else navigation.popTo('DeskRoomDay', { member, title }, { merge: true });
+  }
+
+  return (
+    <FormScreen form={form} submitTitle={submitTitle}>
+      <MemberField />
+      <AllowanceWarning query={previewQuery} possessive="their" />
+      <TextField
+        name="title"
+        label="Title"
+        placeholder="Meeting"
+        returnKeyType="done"
+      />
+      <BookingSummaryCard room={room} range={range} />
+    </FormScreen>
+  );
+}

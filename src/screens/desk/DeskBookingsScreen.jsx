@@ -1,0 +1,81 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { useDeskBookings } from '../../api/deskBookings';
+import CancelBookingDialog from '../../components/booking/CancelBookingDialog';
+import DateStrip from '../../components/booking/DateStrip';
+import DeskBookingRow from '../../components/booking/DeskBookingRow';
+import NewDeskBookingButton from '../../components/booking/NewDeskBookingButton';
+import OccupancyCard from '../../components/booking/OccupancyCard';
+import RoomBlockRow from '../../components/booking/RoomBlockRow';
+import UnblockRoomDialog from '../../components/booking/UnblockRoomDialog';
+import { useSelectedDate } from '../../components/booking/useSelectedDate';
+import QueryList from '../../components/layout/QueryList';
+import Screen from '../../components/layout/Screen';
+import Button from '../../components/ui/Button';
+import CellRow from '../../components/ui/CellRow';
+import EmptyState from '../../components/ui/EmptyState';
+
+export default function DeskBookingsScreen({ navigation }) {
+  const [date, setDate] = useSelectedDate();
+  const [bookingToCancel, setBookingToCancel] = useState(null);
+  const [blockToRemove, setBlockToRemove] = useState(null);
+  const bookingsQuery = useDeskBookings(date);
+
+  function renderRow(booking) {
+    return booking.status === 'blocked' ? (
+      <RoomBlockRow
+        block={booking}
+        onRemove={() => setBlockToRemove(booking)}
+      />
+    ) : (
+      <DeskBookingRow
+        booking={booking}
+        onCancel={() => setBookingToCancel(booking)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<DateStrip date={date} onChange={setDate} />}
+      footer={
+        <CellRow>
+          <Button
+            title="Block a room"
+            variant="outline"
+            requiresConnection
+            onPress={() => navigation.navigate('BlockRoom', { date })}
+          />
+          <NewDeskBookingButton date={date} />
+        </CellRow>
+      }
+    >
+      <QueryList
+        key={date}
+        query={bookingsQuery}
+        header={<OccupancyCard date={date} />}
+        renderItem={renderRow}
+        emptyState={
+          <EmptyState
+            icon={CalendarDays}
+            title="No bookings"
+            message="Every room is free on this day."
+          />
+        }
+      />
+      {bookingToCancel && (
+        <CancelBookingDialog
+          booking={bookingToCancel}
+          member={bookingToCancel.member}
+          onClose={() => setBookingToCancel(null)}
+        />
+      )}
+      {blockToRemove && (
+        <UnblockRoomDialog
+          block={blockToRemove}
+          onClose={() => setBlockToRemove(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { z } from 'zod/v3';
+import { useSaveRoom, useSaveRoomPhoto } from '../../api/rooms';
+import DeleteRoomButton from '../../components/booking/DeleteRoomButton';
+import FormScreen from '../../components/layout/FormScreen';
+import PhotoField from '../../components/ui/PhotoField';
+import RowGroup from '../../components/ui/RowGroup';
+import SwitchRow from '../../components/ui/SwitchRow';
+import TextField from '../../components/ui/TextField';
+import { showSuccessToast } from '../../components/ui/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { buildRequiredText, MAX_NAME_LENGTH } from '../../lib/validation';
+
+const MAX_AMENITY_COUNT = 20;
+
+function parseAmenities(text) {
+  return text
+    .split(',')
+    .map(amenity => amenity.trim())
+    .filter(Boolean);
+}
+
+const schema = z.object({
+  name: buildRequiredText("Enter the room's name"),
+  capacity: z
+    .string()
+    .trim()
+    .regex(/^[1-9]\d{0,2}$/, 'Enter a number from 1 to 999')
+    .transform(Number),
+  amenities: z
+    .string()
+    .transform(parseAmenities)
+    .pipe(
+      z
+        .array(z.string())
+        .max(MAX_AMENITY_COUNT, `List at most ${MAX_AMENITY_COUNT} amenities`)
+        .refine(
+          amenities =>
+            amenities.every(amenity => amenity.length <= MAX_NAME_LENGTH),
+          `Use at most ${MAX_NAME_LENGTH} characters for each`,
+        ),
+    ),
+  photo: z.any(),
+  active: z.boolean(),
+});
+
+function buildDefaultValues(room) {
+  return {
+    name: room?.name ?? '',
+    capacity: String(room?.capacity ?? ''),
+    amenities: room?.amenities.join(', ') ?? '',
+    photo: room?.photoUrl ?? null,
+    active: room?.active ?? true,
+  };
+}
+
+export default function RoomEditorScreen({ navigation, route }) {
+  const room = route.params?.room;
+  // Set once a new room is created, so that a retry after a failed upload does not create another.
+  const [roomId, setRoomId] = useState(room?.id);
+  const saveRoom = useSaveRoom(roomId);
+  const savePhoto = useSaveRoomPhoto();
+  const form = useApiForm({
+    schema,
+    defaultValues: buildDefaultValues(room),
+    onSubmit: submitRoom,
+  });
+  useScreenTitle(room && 'Edit room');
+
+  async function submitRoom({ photo, ...details }) {
+    const savedRoom = await saveRoom.mutateAsync(details);
+    setRoomId(savedRoom.id);
+    if (photo !== (room?.photoUrl ?? null))
+      await savePhoto.mutateAsync({ roomId: savedRoom.id, photo });
+    showSuccessToast(`${savedRoom.name} saved`);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitTitle="Save room">
+      <PhotoField name="photo" label="Photo" />
+      <TextField
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        nextField="capacity"
+      />
+      <TextField
+        name="capacity"
+        label="Capacity"
+        placeholder="Number of people"
+        inputMode="numeric"
+        nextField="amenities"
+      />
+      <TextField
+        name="amenities"
+        label="Amenities"
+        optional
+        placeholder="Screen, Whiteboard"
+        hint="Separate them with commas."
+        returnKeyType="done"
+      />
+      <Controller
+        name="active"
+        render={({ field }) => (
+          <RowGroup>
+            <SwitchRow
+              title="Active"
+              subtitle="Turn off to stop new bookings. Existing ones stay."
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </RowGroup>
+        )}
+      />
+      {room && <DeleteRoomButton room={room} />}
+    </FormScreen>
+  );
+}

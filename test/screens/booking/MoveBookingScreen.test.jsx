@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import MoveBookingScreen from '../../../src/screens/booking/MoveBookingScreen';
+import {
+  buildAvailability,
+  buildBooking,
+  buildRange,
+  buildRoom,
+} from '../../factories/booking';
+import { buildPage } from '../../factories/page';
+import { buildUsage } from '../../factories/usage';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const params = { booking: buildBooking() };
+const range = buildRange('10:00', '12:00');
+const availability = buildAvailability([
+  { ...range, ownBookingId: 'booking-1', ownTitle: 'Planning' },
+]);
+const otherRoom = buildRoom({ id: 'room-2', name: 'Lounge' });
+
+beforeEach(() => {
+  mockResponse('GET /rooms', buildPage([otherRoom]));
+  mockResponse('GET /usage', buildUsage());
+  mockResponse('GET /availability', availability);
+});
+
+describeQueryStates(MoveBookingScreen, {
+  route: 'GET /availability',
+  params,
+  response: availability,
+  expectedText: 'Tomorrow, 10:00–12:00',
+});
+
+it("treats the booking's own slots as free", async () => {
+  const { navigations } = renderScreen(MoveBookingScreen, { params });
+
+  await pressButton('11:00–11:30, free');
+  await pressButton('12:30–13:00, free');
+
+  expect(navigations[0].params.range).toEqual(buildRange('11:00', '13:00'));
+});
+
+it('keeps the times when the room changes', async () => {
+  const { navigations } = renderScreen(MoveBookingScreen, { params });
+  await screen.findByText('08:00');
+  await pressButton('Room: Studio');
+  await pressButton(/^Lounge/);
+
+  await pressButton('Continue');
+
+  expect(navigations[0].params).toMatchObject({ room: otherRoom, range });
+});

@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import MoveConfirmScreen from '../../../src/screens/booking/MoveConfirmScreen';
+import {
+  buildBooking,
+  buildOverage,
+  buildRange,
+  buildRoom,
+} from '../../factories/booking';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const MOVE_ROUTE = 'POST /bookings/{bookingId}/move';
+const range = buildRange('10:00', '13:00', '2027-03-01');
+const params = { booking: buildBooking(), room: buildRoom(), range };
+
+beforeEach(() => {
+  mockResponse(`${MOVE_ROUTE}/preview`, buildOverage('2027-03'));
+});
+
+it('says when the overage of a later month is invoiced', async () => {
+  renderScreen(MoveConfirmScreen, { params });
+
+  expect(
+    await screen.findByText(
+      '$20.00 plus tax goes on your first invoice from March.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('sends the new range and returns to My bookings', async () => {
+  const requests = mockResponse(MOVE_ROUTE, buildBooking(range));
+  const { navigations } = renderScreen(MoveConfirmScreen, { params });
+
+  await pressButton('Save change');
+
+  await screen.findByText('Booking changed');
+  expect(requests[0].body).toEqual({ roomId: 'room-1', ...range });
+  expect(navigations[0].name).toBe('MyBookings');
+});
+
+it('goes back when the new range was taken', async () => {
+  mockError(MOVE_ROUTE, 409, 'booking_conflict');
+  const { isScreenOpen } = renderScreen(MoveConfirmScreen, { params });
+
+  await pressButton('Save change');
+
+  await screen.findByText('That slot was just taken');
+  expect(isScreenOpen()).toBe(false);
+});
+
+it('disables Save change when offline', () => {
+  setOffline();
+
+  renderScreen(MoveConfirmScreen, { params });
+
+  expect(screen.getByRole('button', { name: 'Save change' })).toBeDisabled();
+});

@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import MyBookingsScreen from '../../../src/screens/booking/MyBookingsScreen';
+import {
+  buildAvailability,
+  buildBooking,
+  buildRange,
+  TODAY,
+} from '../../factories/booking';
+import { buildPage } from '../../factories/page';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { API_URL, mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const CANCEL_ROUTE = 'POST /bookings/{bookingId}/cancel';
+
+function renderBookings(bookings, options) {
+  mockResponse('GET /bookings', buildPage(bookings));
+  return renderScreen(MyBookingsScreen, options);
+}
+
+function renderRunningBooking({ nextStart }) {
+  const range = buildRange('09:00', '10:00', TODAY);
+  mockResponse(
+    'GET /availability',
+    buildAvailability([range, buildRange(nextStart, '12:00', TODAY)], TODAY),
+  );
+  return renderBookings([buildBooking(range)]);
+}
+
+describeQueryStates(MyBookingsScreen, {
+  route: 'GET /bookings',
+  response: buildPage([buildBooking()]),
+  expectedText: 'Planning',
+});
+
+it('explains an empty list', async () => {
+  renderBookings([]);
+
+  expect(await screen.findByText('No upcoming bookings')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Cancel only this one', 'single'],
+  ['Cancel this and all that follow', 'following'],
+])('sends the scope of "%s"', async (buttonTitle, expectedScope) => {
+  const requests = mockResponse(CANCEL_ROUTE, buildBooking());
+  renderBookings([buildBooking({ seriesId: 'series-1' })]);
+  await pressButton('Cancel Planning');
+
+  await pressButton(buttonTitle);
+
+  await screen.findByText(/^Bookings? cancelled/);
+  expect(requests[0].query).toEqual({ scope: expectedScope });
+});
+
+it('explains a refused cancellation', async () => {
+  mockError(CANCEL_ROUTE, 409, 'booking_started');
+  renderBookings([buildBooking()]);
+  await pressButton('Cancel Planning');
+
+  await pressButton('Cancel booking');
+
+  expect(
+    await screen.findByText(/^This booking has started/),
+  ).toBeOnTheScreen();
+});
+
+it('shares the calendar file', async () => {
+  const fileSharing = { shareRemoteFile: jest.fn() };
+  renderBookings([buildBooking()], { deviceServices: { fileSharing } });
+
+  await pressButton(/^Add to calendar/);
+
+  expect(fileSharing.shareRemoteFile).toHaveBeenCalledWith(
+    expect.objectContaining({
+      uri: `${API_URL}/bookings/booking-1/calendar`,
+      mimeType: 'text/calendar',
+    }),
+  );
+});
+
+it('extends a running booking up to the next one', async () => {
+  const { navigations } = renderRunningBooking({ nextStart: '11:00' });
+  await pressButton('Extend Planning');
+  expect(await screen.findAllByText(/^Until/)).toHaveLength(2);
+
+  await pressButton(/^Until 11:00/);
+
+  expect(navigations[0].params.range).toEqual(
+    buildRange('09:00', '11:00', TODAY),
+  );
+});
+
+it('explains that a running booking cannot be extended', async () => {
+  renderRunningBooking({ nextStart: '10:00' });
+
+  await pressButton('Extend Planning');
+
+  expect(
+    await screen.findByText('No more time in this room'),
+  ).toBeOnTheScreen();
+});
+
+it.each(['Change Planning', 'Cancel Planning'])(
+  'disables %s when offline',
+  async name => {
+    renderBookings([buildBooking()]);
+    await screen.findByText('Planning');
+
+    setOffline();
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  },
+);

@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import RoomsScreen from '../../../src/screens/booking/RoomsScreen';
+import {
+  buildAvailability,
+  buildRange,
+  buildRoom,
+  TODAY,
+} from '../../factories/booking';
+import { buildPage } from '../../factories/page';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+
+const rooms = buildPage([buildRoom()]);
+
+beforeEach(() => {
+  mockResponse(
+    'GET /availability',
+    buildAvailability([buildRange('10:00', '11:00', TODAY)], TODAY),
+  );
+});
+
+describeQueryStates(RoomsScreen, {
+  route: 'GET /rooms',
+  response: rooms,
+  expectedText: 'Studio',
+});
+
+it('shows the first time that is neither past nor booked', async () => {
+  mockResponse('GET /rooms', rooms);
+
+  renderScreen(RoomsScreen);
+
+  expect(await screen.findByText('Free at 11:00')).toBeOnTheScreen();
+});
+
+it('explains an empty room list', async () => {
+  mockResponse('GET /rooms', buildPage([]));
+
+  renderScreen(RoomsScreen);
+
+  expect(await screen.findByText('No rooms yet')).toBeOnTheScreen();
+});

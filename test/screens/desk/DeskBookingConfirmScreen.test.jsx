@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import DeskBookingConfirmScreen from '../../../src/screens/desk/DeskBookingConfirmScreen';
+import {
+  buildBooking,
+  buildBookingPreview,
+  buildOverage,
+  buildRange,
+  buildRoom,
+} from '../../factories/booking';
+import { buildMemberSummary } from '../../factories/members';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { fillFields, pressButton } from '../../support/userActions';
+
+const member = buildMemberSummary();
+const range = buildRange('10:00', '12:00');
+
+function renderForm(params) {
+  mockResponse(
+    'POST /desk/members/{memberId}/bookings/preview',
+    buildBookingPreview(buildOverage('2027-02')),
+  );
+  return renderScreen(DeskBookingConfirmScreen, {
+    params: { room: buildRoom(), range, ...params },
+  });
+}
+
+it('requires a member', async () => {
+  renderForm();
+
+  await pressButton('Save and notify');
+
+  expect(
+    await screen.findByRole('alert', { name: 'Choose a member' }),
+  ).toBeOnTheScreen();
+});
+
+it("warns of the member's overage", async () => {
+  renderForm({ member });
+
+  expect(
+    await screen.findByText('1 h over their February allowance'),
+  ).toBeOnTheScreen();
+});
+
+it('books for the member', async () => {
+  const requests = mockResponse('POST /desk/bookings', buildBooking());
+  renderForm({ member });
+
+  await pressButton('Save and notify Maya');
+
+  await screen.findByText('Studio is reserved for Maya Okafor');
+  expect(requests[0].body).toMatchObject({ memberId: member.id, ...range });
+});
+
+it('returns to the grid with the input when the slot was taken', async () => {
+  mockError('POST /desk/bookings', 409, 'booking_conflict');
+  const { navigations } = renderForm({ member });
+  fillFields({ Title: 'Review' });
+
+  await pressButton('Save and notify Maya');
+
+  await screen.findByText('That slot was just taken');
+  expect(navigations[0].params).toEqual({ member, title: 'Review' });
+});

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import DeskBookingsScreen from '../../../src/screens/desk/DeskBookingsScreen';
+import {
+  buildAvailability,
+  buildBooking,
+  buildRoom,
+  TODAY,
+} from '../../factories/booking';
+import { buildMemberSummary } from '../../factories/members';
+import { buildPage } from '../../factories/page';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const booking = buildBooking({ member: buildMemberSummary() });
+
+function renderBookings(bookings) {
+  mockResponse('GET /desk/bookings', buildPage(bookings));
+  renderScreen(DeskBookingsScreen);
+}
+
+beforeEach(() => {
+  mockResponse('GET /rooms', buildPage([buildRoom()]));
+  mockResponse('GET /availability', buildAvailability([], TODAY));
+});
+
+describeQueryStates(DeskBookingsScreen, {
+  route: 'GET /desk/bookings',
+  response: buildPage([booking]),
+  expectedText: 'Maya Okafor',
+});
+
+it('explains a day without bookings', async () => {
+  renderBookings([]);
+
+  expect(await screen.findByText('No bookings')).toBeOnTheScreen();
+});
+
+it("cancels on a member's behalf", async () => {
+  const requests = mockResponse(
+    'POST /desk/bookings/{bookingId}/cancel',
+    booking,
+  );
+  renderBookings([booking]);
+  await pressButton('Cancel Planning for Maya Okafor');
+
+  await pressButton('Cancel booking');
+
+  await screen.findByText('Booking cancelled');
+  expect(requests[0].params).toEqual({ bookingId: booking.id });
+});
+
+it('unblocks a room', async () => {
+  const requests = mockResponse('DELETE /desk/room-blocks/{blockId}');
+  renderBookings([{ ...booking, status: 'blocked' }]);
+  await pressButton('Unblock Studio');
+
+  await pressButton('Unblock room');
+
+  await screen.findByText('Studio is unblocked');
+  expect(requests[0].params).toEqual({ blockId: booking.id });
+});

@@ -1,0 +1,98 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import RoomEditorScreen from '../../../src/screens/desk/RoomEditorScreen';
+import { buildRoom } from '../../factories/booking';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { fillFields, pressButton } from '../../support/userActions';
+
+const params = { room: buildRoom({ photoUrl: '/rooms/room-1/photos/1' }) };
+
+it('creates a room with a list of amenities', async () => {
+  const requests = mockResponse('POST /desk/rooms', buildRoom());
+  renderScreen(RoomEditorScreen);
+  fillFields({
+    Name: 'Studio',
+    Capacity: '6',
+    Amenities: 'Screen, , Daylight ',
+  });
+
+  await pressButton('Save room');
+
+  await screen.findByText('Studio saved');
+  expect(requests[0].body).toEqual({
+    name: 'Studio',
+    capacity: 6,
+    amenities: ['Screen', 'Daylight'],
+    active: true,
+  });
+});
+
+it('refuses a capacity of zero', async () => {
+  renderScreen(RoomEditorScreen, { params });
+  fillFields({ Capacity: '0' });
+
+  await pressButton('Save room');
+
+  expect(
+    await screen.findByText('Enter a number from 1 to 999'),
+  ).toBeOnTheScreen();
+});
+
+it('creates one room when a failed upload is retried', async () => {
+  const createRequests = mockResponse('POST /desk/rooms', buildRoom());
+  mockResponse('PUT /desk/rooms/{roomId}', buildRoom());
+  mockError('PUT /desk/rooms/{roomId}/photo', 500, 'server_error');
+  const photoPicker = { pickPhoto: async () => ({ uri: 'file:///photo.jpg' }) };
+  renderScreen(RoomEditorScreen, { deviceServices: { photoPicker } });
+  fillFields({ Name: 'Studio', Capacity: '6' });
+  await pressButton('Gallery');
+  await pressButton('Save room');
+  await screen.findByText('Something went wrong. Try again.');
+  mockResponse('PUT /desk/rooms/{roomId}/photo', params.room);
+
+  await pressButton('Save room');
+
+  await screen.findByText('Studio saved');
+  expect(createRequests).toHaveLength(1);
+});
+
+it('deletes a removed photo on saving', async () => {
+  mockResponse('PUT /desk/rooms/{roomId}', params.room);
+  const requests = mockResponse('DELETE /desk/rooms/{roomId}/photo');
+  renderScreen(RoomEditorScreen, { params });
+  await pressButton('Remove photo');
+
+  await pressButton('Save room');
+
+  await screen.findByText('Studio saved');
+  expect(requests).toHaveLength(1);
+});
+
+it('closes a changed form after deleting the room', async () => {
+  mockResponse('DELETE /desk/rooms/{roomId}');
+  const { isScreenOpen } = renderScreen(RoomEditorScreen, { params });
+  fillFields({ Name: 'Old studio' });
+  await pressButton('Delete room');
+
+  await pressButton('Delete for good');
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+});
+
+it('explains that a room with bookings cannot be deleted', async () => {
+  mockError('DELETE /desk/rooms/{roomId}', 409, 'room_has_bookings');
+  renderScreen(RoomEditorScreen, { params });
+  await pressButton('Delete room');
+
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText(/has upcoming bookings/)).toBeOnTheScreen();
+});
+
+it.each(['Save room', 'Delete room'])('disables %s when offline', name => {
+  setOffline();
+
+  renderScreen(RoomEditorScreen, { params });
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
