@@ -1,6 +1,7 @@
 """Sends outbox rows. Each medium has its own consumer, so an outage of one never delays another."""
 
-from collections.abc import Mapping, Sequence
+import asyncio
+from collections.abc import Awaitable, Mapping, Sequence
 from datetime import timedelta
 from functools import partial
 
@@ -62,11 +63,15 @@ async def send_push(runtime: Runtime, delivery: Delivery) -> Outcome:
 
 async def check_receipts(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
     ticket_ids = [ticket_id for delivery in deliveries for ticket_id in delivery.tokens_by_ticket_id]
-    statuses = await runtime.adapters.push_sender.fetch_receipts(ticket_ids)
-    await deliver_batch(runtime, deliveries, partial(check_receipt, runtime, statuses))
+    # Each row awaits the one request, so that its failure counts as an attempt of each.
+    receipts = asyncio.create_task(runtime.adapters.push_sender.fetch_receipts(ticket_ids))
+    await deliver_batch(runtime, deliveries, partial(check_receipt, runtime, receipts))
 
 
-async def check_receipt(runtime: Runtime, statuses: Mapping[str, PushStatus], delivery: Delivery) -> Outcome:
+async def check_receipt(
+    runtime: Runtime, receipts: Awaitable[Mapping[str, PushStatus]], delivery: Delivery
+) -> Outcome:
+    statuses = await receipts
     # Without a receipt, the ticket's status stands.
     tickets = [
         PushTicket(token, statuses.get(ticket_id, "accepted"))

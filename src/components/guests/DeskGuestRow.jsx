@@ -1,5 +1,4 @@
 import { useCheckInGuest } from '../../api/guests';
-import { joinDetails } from '../../lib/text';
 import Text from '../ui/Text';
 import { showErrorToast, showSuccessToast } from '../ui/Toast';
 import GuestRow from './GuestRow';
@@ -24,9 +23,7 @@ export default function DeskGuestRow({ guest }) {
         onPress: checkInGuest,
       }}
     >
-      <Text variant="caption">
-        {joinDetails(`For ${guest.member.name}`, guest.member.company)}
-      </Text>
+      <Text variant="caption">Visiting {guest.member.name}</Text>
     </GuestRow>
   );
 }

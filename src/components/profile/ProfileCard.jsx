@@ -3,7 +3,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { joinDetails } from '../../lib/text';
 import { createStyleHook } from '../../theme';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import Avatar from '../ui/Avatar';
@@ -36,8 +35,9 @@ export default function ProfileCard({ member }) {
         </Touchable>
         <Column fill>
           <Text variant="heading">{member.name}</Text>
+          {member.title && <Text variant="caption">{member.title}</Text>}
           <Text variant="caption" color="textMuted">
-            {joinDetails(member.title, member.company)}
+            {member.company}
           </Text>
           <RowActions>
             <Button

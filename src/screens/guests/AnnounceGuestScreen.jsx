@@ -4,7 +4,6 @@ import { useCenter } from '../../api/home';
 import ArrivalTimeField from '../../components/guests/ArrivalTimeField';
 import FormScreen from '../../components/layout/FormScreen';
 import Callout from '../../components/ui/Callout';
-import CellRow from '../../components/ui/CellRow';
 import DateField from '../../components/ui/DateField';
 import TextField from '../../components/ui/TextField';
 import { showSuccessToast } from '../../components/ui/Toast';
@@ -58,15 +57,13 @@ export default function AnnounceGuestScreen({ navigation }) {
         autoCorrect={false}
         returnKeyType="done"
       />
-      <CellRow>
-        <DateField
-          name="date"
-          label="Date"
-          minDate={today}
-          maxDate={shiftDate(today, MAX_DAYS_AHEAD)}
-        />
-        <ArrivalTimeField name="expectedAt" />
-      </CellRow>
+      <DateField
+        name="date"
+        label="Date"
+        minDate={today}
+        maxDate={shiftDate(today, MAX_DAYS_AHEAD)}
+      />
+      <ArrivalTimeField name="expectedAt" />
       <Callout
         tone="info"
         message="We'll let you know when your guest checks in. That uses one guest pass."

@@ -33,8 +33,10 @@ function renderSettings({ permission, ...homeOverrides } = {}) {
   return push;
 }
 
-function getSwitch(name) {
-  return screen.getByRole('switch', { name });
+// Testing Library does not recognize Android's switch, whose props have other names.
+function getSwitchState(name) {
+  const { value, on, disabled, enabled } = screen.getByLabelText(name).props;
+  return { isOn: value ?? on, isDisabled: disabled ?? !enabled };
 }
 
 async function signOut() {
@@ -54,20 +56,20 @@ it.each([
   const requests = mockResponse('PATCH /me', buildProfile(body));
   renderSettings();
 
-  fireEvent(getSwitch(name), 'valueChange', false);
+  fireEvent(screen.getByLabelText(name), 'valueChange', false);
 
   await waitFor(() => expect(requests).toMatchObject([{ body }]));
-  expect(getSwitch(name)).not.toBeChecked();
+  expect(getSwitchState(name).isOn).toBe(false);
 });
 
 it('moves a switch back when saving fails', async () => {
   mockError('PATCH /me', 500, 'server_error');
   renderSettings();
 
-  fireEvent(getSwitch('Notifications'), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false);
 
   await screen.findByText('Something went wrong. Try again.');
-  await waitFor(() => expect(getSwitch('Notifications')).toBeChecked());
+  await waitFor(() => expect(getSwitchState('Notifications').isOn).toBe(true));
 });
 
 it('disables the switches when offline', async () => {
@@ -76,7 +78,7 @@ it('disables the switches when offline', async () => {
   renderSettings();
 
   await waitFor(() =>
-    expect(getSwitch('Notifications')).toHaveProp('disabled', true),
+    expect(getSwitchState('Notifications').isDisabled).toBe(true),
   );
 });
 
