@@ -5,6 +5,7 @@ const {
   createMember,
 } = require('../support/api');
 const { test, expect } = require('../support/fixtures');
+const { pickPhoto } = require('../support/inboxSteps');
 const { restartWithPushPermission } = require('../support/pushSteps');
 
 test('profile', async ({ openPhone }) => {
@@ -26,9 +27,7 @@ test('profile photo', async ({ openPhone }) => {
   const phone = await openPhone(await createMember());
   await phone.tapButton('Profile and settings');
   await phone.tapButton('Add a photo');
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton('Gallery');
-  await (await fileChooser).setFiles('server/dev/demo/photos/room-lounge.jpg');
+  await pickPhoto(phone, 'room-lounge.jpg');
   await expect(phone.getText('Photo updated')).toBeVisible();
   await phone.tapButton('Change photo');
   await phone.takeScreenshots('profile-photo');

@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import { useCenter } from '../../api/home';
+import { buildDialUrl } from '../../lib/phoneNumbers';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
@@ -14,6 +15,7 @@ function openUrl(url) {
 
 export default function CenterContactCard() {
   const { name, legalAddress, contactPhone, contactEmail } = useCenter();
+  const dialUrl = buildDialUrl(contactPhone);
   return (
     <RowGroup>
       <ListRow
@@ -26,7 +28,7 @@ export default function CenterContactCard() {
           leading={<IconTile icon={Phone} tone="info" />}
           title="Call reception"
           subtitle={contactPhone}
-          onPress={() => openUrl(`tel:${contactPhone.replace(/[^\d+]/g, '')}`)}
+          onPress={dialUrl && (() => openUrl(dialUrl))}
         />
       )}
       {contactEmail && (
