@@ -57,7 +57,7 @@ export default function CallInstructionsForm({ instructions }) {
       <TextField
         name="text"
         label="When someone calls"
-        placeholder="Take a message; put the bank through"
+        placeholder="For example: take a message; put the bank through"
         hint="Reception sees this while your caller is on the line."
         multiline
       />

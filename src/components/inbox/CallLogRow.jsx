@@ -1,8 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { useMarkReplyDone } from '../../api/phoneMessages';
 import { hasOpenReply } from '../../lib/calls';
+import { buildDialUrl } from '../../lib/phoneNumbers';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import CallBackButton from './CallBackButton';
 import DeskLogRow from './DeskLogRow';
 import MutationButton from './MutationButton';
 import ReadBadge from './ReadBadge';
@@ -17,6 +19,11 @@ export default function CallLogRow({ message, onPress }) {
       footer={hasOpenReply(message) && <OpenReply message={message} />}
       onPress={onPress}
     >
+      {message.callerNumber && (
+        <Text variant="caption" color="textMuted">
+          {message.callerNumber}
+        </Text>
+      )}
       <Text variant="label" weight="regular" numberOfLines={2}>
         {message.text}
       </Text>
@@ -26,10 +33,11 @@ export default function CallLogRow({ message, onPress }) {
 
 function OpenReply({ message }) {
   const markDone = useMarkReplyDone();
+  const dialUrl = buildDialUrl(message.callerNumber);
   return (
     <>
       <ReplyNote message={message} />
-      <Row justify="space-between" wrap>
+      <Row wrap>
         <MutationButton
           title="Mark done"
           aria-label={`Mark done: ${message.member.name}`}
@@ -40,9 +48,14 @@ function OpenReply({ message }) {
           variables={message}
           successMessage="Marked as done"
         />
-        <Text variant="label" selectable>
-          {message.callerNumber}
-        </Text>
+        {dialUrl && (
+          <CallBackButton
+            dialUrl={dialUrl}
+            title="Call"
+            variant="outline"
+            compact
+          />
+        )}
       </Row>
     </>
   );

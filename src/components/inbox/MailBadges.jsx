@@ -13,7 +13,7 @@ export function MailStatusBadge({ notice }) {
   return <Badge {...STATUS_BADGES[notice.status]} />;
 }
 
-/** What applies to waiting mail besides its status. Renders nothing if nothing does. */
+/** The notice's flag, open request and completed scan. Renders nothing if it has none. */
 export function MailProgressBadges({ notice }) {
   const { flagged, requestedAction, scannedAt } = notice;
   if (!flagged && !requestedAction && !scannedAt) return null;

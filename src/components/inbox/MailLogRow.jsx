@@ -13,7 +13,7 @@ export default function MailLogRow({ notice }) {
     <DeskLogRow
       notice={notice}
       details={[MAIL_TYPES[notice.type].label, notice.sender]}
-      badge={<MailStatusBadge notice={notice} />}
+      badge={notice.status !== 'waiting' && <MailStatusBadge notice={notice} />}
       footer={
         isAwaitingPickup && (
           <Row>

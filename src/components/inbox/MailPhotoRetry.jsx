@@ -4,7 +4,9 @@ import Screen from '../layout/Screen';
 import ScrollContent from '../layout/ScrollContent';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
+import Field from '../ui/Field';
 import IconHeading from '../ui/IconHeading';
+import PhotoSourceButtons from '../ui/PhotoSourceButtons';
 import { showSuccessToast } from '../ui/Toast';
 import PhotoUploadError from './PhotoUploadError';
 
@@ -34,6 +36,18 @@ export default function MailPhotoRetry({ upload }) {
           <Callout tone="info" message="Uploading the photo…" />
         )}
         <PhotoUploadError upload={upload} onSuccess={handleUploaded} />
+        <Field label="Use another photo">
+          <PhotoSourceButtons
+            requiresConnection
+            disabled={upload.isPending}
+            onPick={photo =>
+              upload.mutate(
+                { ...upload.variables, photo },
+                { onSuccess: handleUploaded },
+              )
+            }
+          />
+        </Field>
       </ScrollContent>
     </Screen>
   );

@@ -1,18 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Phone from 'lucide-react-native/icons/phone';
 import Reply from 'lucide-react-native/icons/reply';
-import { Linking } from 'react-native';
 import { hasOpenReply } from '../../lib/calls';
 import { buildDialUrl } from '../../lib/phoneNumbers';
 import Button from '../ui/Button';
 import CellRow from '../ui/CellRow';
-import { showErrorToast } from '../ui/Toast';
-
-function openDialer(dialUrl) {
-  Linking.openURL(dialUrl).catch(() =>
-    showErrorToast({ code: 'dialer_unavailable' }),
-  );
-}
+import CallBackButton from './CallBackButton';
 
 export default function PhoneMessageActions({ message }) {
   const navigation = useNavigation();
@@ -26,13 +18,7 @@ export default function PhoneMessageActions({ message }) {
         requiresConnection
         onPress={() => navigation.navigate('PhoneMessageReply', { message })}
       />
-      {dialUrl && (
-        <Button
-          title="Call back"
-          icon={Phone}
-          onPress={() => openDialer(dialUrl)}
-        />
-      )}
+      {dialUrl && <CallBackButton dialUrl={dialUrl} />}
     </CellRow>
   );
 }

@@ -5,7 +5,9 @@ import { usePhoneMessages } from '../../api/phoneMessages';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatRelativeDay } from '../../lib/dates';
 import QueryList from '../layout/QueryList';
+import Badge from '../ui/Badge';
 import EmptyState from '../ui/EmptyState';
+import RowActions from '../ui/RowActions';
 import Text from '../ui/Text';
 import CallInstructionsCard from './CallInstructionsCard';
 import InboxRow from './InboxRow';
@@ -47,6 +49,15 @@ export default function PhoneMessageList() {
           >
             {message.text}
           </Text>
+          {message.repliedAt && (
+            <RowActions>
+              {message.replyDoneAt ? (
+                <Badge label="Reply passed on" tone="success" />
+              ) : (
+                <Badge label="Reply sent" tone="primary" />
+              )}
+            </RowActions>
+          )}
         </InboxRow>
       )}
       emptyState={

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDeleteMailPhoto } from '../../api/deskMailNotices';
-import Footnote from '../ui/Footnote';
+import Field from '../ui/Field';
 import PhotoSourceButtons from '../ui/PhotoSourceButtons';
 import SectionLabel from '../ui/SectionLabel';
 import MutationDialog from './MutationDialog';
@@ -19,16 +19,19 @@ export default function ScanEditor({ pageUrls, addPage }) {
         <ScanPageGrid pageUrls={pageUrls} onRemove={setRemovedPageUrl} />
       )}
       <PhotoUploadError upload={addPage} />
-      <PhotoSourceButtons
-        requiresConnection
-        disabled={addPage.isPending}
-        onPick={addPage.mutate}
-      />
-      <Footnote>
-        {addPage.isPending
-          ? `Uploading page ${nextPageNumber}…`
-          : `Add a photo of page ${nextPageNumber}`}
-      </Footnote>
+      <Field
+        label={
+          addPage.isPending
+            ? `Uploading page ${nextPageNumber}…`
+            : `Add a photo of page ${nextPageNumber}`
+        }
+      >
+        <PhotoSourceButtons
+          requiresConnection
+          disabled={addPage.isPending}
+          onPick={addPage.mutate}
+        />
+      </Field>
       {removedPageUrl && (
         <MutationDialog
           title="Remove this page?"

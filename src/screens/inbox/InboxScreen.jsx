@@ -1,4 +1,5 @@
 import Headset from 'lucide-react-native/icons/headset';
+import { StyleSheet } from 'react-native';
 import { useHome } from '../../api/home';
 import MailNoticeList from '../../components/inbox/MailNoticeList';
 import PhoneMessageList from '../../components/inbox/PhoneMessageList';
@@ -22,6 +23,7 @@ export default function InboxScreen({ navigation, route }) {
           variant="tonal"
           icon={Headset}
           compact
+          style={styles.action}
           onPress={() => navigation.navigate('CallInstructions')}
         />
       }
@@ -37,3 +39,8 @@ export default function InboxScreen({ navigation, route }) {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the button wraps and leaves room for the title.
+  action: { maxWidth: '65%' },
+});

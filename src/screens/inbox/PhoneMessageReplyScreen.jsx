@@ -46,7 +46,7 @@ export default function PhoneMessageReplyScreen({ navigation, route }) {
       <TextField
         name="text"
         label="Your reply"
-        placeholder="Tell them I'll call at 15:00"
+        placeholder="For example: tell them I'll call at 15:00"
         hint="Reception passes it on to the caller."
         multiline
       />
