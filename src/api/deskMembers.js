@@ -1,20 +1,44 @@
+import { DESK_SUMMARY_KEY } from './deskSummary';
+import { HOME_KEY } from './home';
 import {
   buildSearchOptions,
   useApiMutation,
+  useApiQuery,
   usePagedQuery,
 } from './requestHooks';
 
-/** @import { Mutation, PagedQuery } from './requestHooks' */
-/** @import { DeskMemberPage, InvitationRequest, ProfileResponse } from './schema' */
+/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
+/** @import { DeskMemberOverview, DeskMemberPage, DeskMemberResponse } from './schema' */
+/** @import { InvitationRequest, MemberUpdate, ProfileResponse } from './schema' */
 
 export const DESK_MEMBERS_KEY = ['desk-members'];
+// Under the Desk summary, because the same invoice, booking, call and mail events outdate both.
+const OVERVIEW_KEY = [...DESK_SUMMARY_KEY, 'member'];
+export const MEMBER_AFFECTED_KEYS = [DESK_MEMBERS_KEY, OVERVIEW_KEY, HOME_KEY];
 
-/** @returns {PagedQuery<DeskMemberPage>} */
-export function useDeskMembers(searchText) {
+/**
+ * @param {string} searchText
+ * @param {'active' | 'inactive' | 'staff' | 'all'} group
+ * @returns {PagedQuery<DeskMemberPage>}
+ */
+export function useDeskMembers(searchText, group = 'active') {
   return usePagedQuery({
-    queryKey: [...DESK_MEMBERS_KEY, 'list', searchText],
-    request: { url: '/desk/members', params: { query: searchText } },
+    queryKey: [...DESK_MEMBERS_KEY, group, searchText],
+    request: { url: '/desk/members', params: { group, query: searchText } },
     ...buildSearchOptions(searchText),
+  });
+}
+
+/**
+ * Refetches each time `isFocused` becomes true.
+ * @returns {Query<DeskMemberOverview>}
+ */
+export function useMemberOverview(memberId, isFocused) {
+  return useApiQuery({
+    queryKey: [...OVERVIEW_KEY, memberId],
+    request: { url: `/desk/members/${memberId}` },
+    staleTime: 0,
+    subscribed: isFocused,
   });
 }
 
@@ -23,5 +47,38 @@ export function useInviteMember() {
   return useApiMutation({
     buildRequest: data => ({ method: 'POST', url: '/desk/members', data }),
     invalidatedKeys: [DESK_MEMBERS_KEY],
+  });
+}
+
+/** @returns {Mutation<DeskMemberResponse, MemberUpdate>} */
+export function useUpdateMember(memberId) {
+  return useApiMutation({
+    buildRequest: data => ({
+      method: 'PATCH',
+      url: `/desk/members/${memberId}`,
+      data,
+    }),
+    invalidatedKeys: MEMBER_AFFECTED_KEYS,
+  });
+}
+
+/** @returns {Mutation<void, void>} */
+export function useResendInvitation(memberId) {
+  return useApiMutation({
+    buildRequest: () => ({
+      method: 'POST',
+      url: `/desk/members/${memberId}/invitation`,
+    }),
+  });
+}
+
+/** @returns {Mutation<void, void>} */
+export function useClearSignInLock(memberId) {
+  return useApiMutation({
+    buildRequest: () => ({
+      method: 'DELETE',
+      url: `/desk/members/${memberId}/sign-in-lock`,
+    }),
+    invalidatedKeys: [OVERVIEW_KEY],
   });
 }

@@ -28,5 +28,5 @@ def list_time_zones() -> list[str]:
 def get_currency_names() -> dict[str, str]:
     """Map the ISO 4217 code of each currency in circulation to its English name."""
     locale = Locale("en")
-    codes = {code for territory in locale.territories for code in get_territory_currencies(territory)}
+    codes = {code for territory in locale.territories for code in get_territory_currencies(str(territory))}
     return {code: locale.currencies.get(code, code) for code in sorted(codes)}

@@ -74,7 +74,9 @@ class CenterResponse(CenterDetails):
     accepts_cards: bool
 
 
-class CenterSettingsResponse(CenterDetails):
+class CenterChoices(ResponseSchema):
+    """The values that CenterUpdate accepts."""
+
     is_currency_fixed: bool
     time_zones: list[str]
     # Keyed by ISO 4217 code.

@@ -7,7 +7,7 @@ from portico.core.database import translate_violation
 from portico.core.errors import ConflictError
 from portico.models.center import Center
 from portico.models.member import Role
-from portico.schemas.center import CenterDetails, CenterSettingsResponse, CenterSetup, CenterUpdate
+from portico.schemas.center import CenterChoices, CenterSetup, CenterUpdate
 from portico.services import events, members
 
 
@@ -34,9 +34,8 @@ async def create_center(db: AsyncSession, *, setup: CenterSetup, now: datetime) 
     db.add(staff)
 
 
-def describe_settings(center: Center) -> CenterSettingsResponse:
-    return CenterSettingsResponse(
-        **dict(CenterDetails.model_validate(center)),
+def list_choices(center: Center) -> CenterChoices:
+    return CenterChoices(
         is_currency_fixed=center.has_invoices,
         time_zones=regions.list_time_zones(),
         currency_names=regions.get_currency_names(),

@@ -57,6 +57,7 @@ async def change_plan(db: AsyncSession, *, actor: Actor, member: Member, plan_id
         raise PlanRequiredError(f"planId of member_id={member.id} can be changed, not removed")
     plan = await plans.get_plan(db, plan_id=plan_id)
     await plan_terms.assign_plan(db, member=member, plan=plan, start_month=actor.current_month)
+    events.publish_change(db, "usage", member_id=member.id)
 
 
 async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: bool) -> None:

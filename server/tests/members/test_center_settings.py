@@ -31,14 +31,14 @@ async def test_currency_is_fixed_once_invoice_exists(
     response = await staff_client.patch("/desk/center", json={"currency": currency})
 
     assert response.status_code == expected_status
-    assert (await staff_client.get("/desk/center")).json()["isCurrencyFixed"]
+    assert (await staff_client.get("/desk/center/choices")).json()["isCurrencyFixed"]
 
 
-async def test_settings_list_time_zones_and_currencies(staff_client):
-    settings = (await staff_client.get("/desk/center")).json()
+async def test_choices_list_time_zones_and_currencies(staff_client):
+    choices = (await staff_client.get("/desk/center/choices")).json()
 
-    assert "Europe/Madrid" in settings["timeZones"]
-    assert settings["currencyNames"]["MXN"] == "Mexican Peso"
+    assert "Europe/Madrid" in choices["timeZones"]
+    assert choices["currencyNames"]["MXN"] == "Mexican Peso"
 
 
 @pytest.mark.parametrize(

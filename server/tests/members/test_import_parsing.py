@@ -54,6 +54,16 @@ def test_spreadsheet_variants_give_same_row(content):
     ] == [("jose@example.com", "José Núñez", "Muñoz, Inc.", PLANS[0], Decimal("1234.50"))]
 
 
+@pytest.mark.parametrize(
+    ("name", "encoding"),
+    [("שרה Ñ", "utf-8"), ("株式会社", "utf-8"), ("Côté Conceição Œuvre Þórður", "cp1252")],
+)
+def test_short_file_keeps_non_ascii_name(name, encoding):
+    [row] = parse_content(f"{HEADER}\nana@example.com,{name},{name},,".encode(encoding)).rows
+
+    assert row.name == name
+
+
 def test_unknown_columns_are_listed():
     content = build_csv("jose@example.com,José,Faro,,10", header="email,name,company,plan,Saldo")
 
@@ -107,6 +117,7 @@ def test_amount_with_two_decimals_parses_in_any_locale(amount, locale):
         ("12,5", "12.50"),
         (".5", "0.50"),
         ("12.5000", "12.50"),
+        ("1.2345E+03", "1234.50"),
         ("1 234", "1234.00"),
         ("1.234.567", "1234567.00"),
         ("1,23,456.00", "123456.00"),

@@ -22,6 +22,8 @@ export default function MemberSearch({ onSelect }) {
         />
       </View>
       <QueryList
+        // Another search starts at the top, where its best matches are.
+        key={searchText}
         query={membersQuery}
         renderItem={member => (
           <ListRow

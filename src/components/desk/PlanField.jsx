@@ -10,8 +10,8 @@ const NO_PLAN_OPTION = {
   subtitle: 'Usage is counted, not charged',
 };
 
-/** The `planId` value of a Desk form. */
-export default function PlanField() {
+/** The `planId` value of a Desk form. With `required`, "No plan" is not offered. */
+export default function PlanField({ required = false }) {
   const { currency } = useCenter();
   const plansQuery = usePlans();
   const planOptions = (plansQuery.data?.items ?? []).map(plan => ({
@@ -24,7 +24,8 @@ export default function PlanField() {
       <SelectField
         name="planId"
         label="Plan"
-        options={[...planOptions, NO_PLAN_OPTION]}
+        placeholder="Choose a plan"
+        options={required ? planOptions : [...planOptions, NO_PLAN_OPTION]}
       />
       <RefreshError query={plansQuery} title="We couldn't load the plans" />
     </>

@@ -1,24 +1,24 @@
 import { z } from 'zod/v3';
 import { useInviteMember } from '../../api/deskMembers';
+import { useCenter } from '../../api/home';
 import PlanField from '../../components/desk/PlanField';
 import FormScreen from '../../components/layout/FormScreen';
-import TextField, { EMAIL_INPUT_PROPS } from '../../components/ui/TextField';
+import AccountFields, {
+  accountSchema,
+} from '../../components/members/AccountFields';
 import { showSuccessToast } from '../../components/ui/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
-import { buildRequiredText, emailSchema } from '../../lib/validation';
 
-const schema = z.object({
-  email: emailSchema,
-  name: buildRequiredText('Enter their name'),
-  company: buildRequiredText('Enter their company'),
-  planId: z.string().nullable(),
-});
+const schema = accountSchema.extend({ planId: z.string().nullable() });
 
-export default function InviteMemberScreen({ navigation }) {
+export default function InviteMemberScreen({ navigation, route }) {
+  const role = route.params?.role ?? 'member';
+  const center = useCenter();
   const inviteMember = useInviteMember();
+  const company = role === 'staff' ? center.name : '';
   const form = useApiForm({
     schema,
-    defaultValues: { email: '', name: '', company: '', planId: null },
+    defaultValues: { email: '', name: '', company, role, planId: null },
     onSubmit: sendInvitation,
   });
 
@@ -30,25 +30,7 @@ export default function InviteMemberScreen({ navigation }) {
 
   return (
     <FormScreen form={form} submitTitle="Send invitation">
-      <TextField
-        name="email"
-        label="E-mail"
-        hint="They sign in with this address."
-        {...EMAIL_INPUT_PROPS}
-        nextField="name"
-      />
-      <TextField
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        nextField="company"
-      />
-      <TextField
-        name="company"
-        label="Company"
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+      <AccountFields emailHint="They sign in with this address." />
       <PlanField />
     </FormScreen>
   );

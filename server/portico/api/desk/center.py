@@ -1,15 +1,15 @@
 from fastapi import APIRouter
 
 from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
-from portico.schemas.center import CenterResponse, CenterSettingsResponse, CenterUpdate
+from portico.schemas.center import CenterResponse, CenterChoices, CenterUpdate
 from portico.services import center, center_settings
 
 router = APIRouter(prefix="/center")
 
 
-@router.get("")
-async def get_center_settings(actor: CurrentActor) -> CenterSettingsResponse:
-    return center_settings.describe_settings(actor.center)
+@router.get("/choices")
+async def list_center_choices(actor: CurrentActor) -> CenterChoices:
+    return center_settings.list_choices(actor.center)
 
 
 @router.patch("")

@@ -14,6 +14,7 @@ from portico.services.member_import.errors import InvalidCellError
 # Accounting formats write zero as a dash.
 ZERO_SPELLINGS = ("", "-", "–", "—")
 NEGATIVE_PATTERN = re.compile(r"[-−–].+|.+-|\(.+\)")
+EXPONENT_PATTERN = re.compile(r"\d+(?:[.,]\d+)?[eE][-+]?\d{1,2}")
 AMBIGUOUS_PATTERN = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 AMOUNT_PATTERN = re.compile(
     r"""
@@ -33,6 +34,8 @@ def parse_amount(text: str, currency: str) -> Decimal:
         raise InvalidCellError("negative_amount")
     if AMBIGUOUS_PATTERN.fullmatch(number):
         raise InvalidCellError("ambiguous_amount")
+    if EXPONENT_PATTERN.fullmatch(number):
+        number = f"{Decimal(number.replace(',', '.')):.6f}"
     match = AMOUNT_PATTERN.fullmatch(number)
     if match is None:
         raise InvalidCellError("invalid_amount")

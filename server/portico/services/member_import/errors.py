@@ -55,7 +55,7 @@ def build_row_error(
     code: ImportErrorCode, *, row_number: int, column: ImportColumn | None = None, value: str = ""
 ) -> ImportRowError:
     quoted_value = value[:MAX_QUOTED_VALUE_LENGTH]
-    subject = column or "a cell"
+    subject: str = column or "a cell"
     if quoted_value:
         subject += f" {quoted_value!r}"
     return ImportRowError(

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useUpdateCenter } from '../../api/centerSettings';
+import { useCenter } from '../../api/home';
+import { useApiForm } from '../../hooks/useApiForm';
+import { pickDirtyValues } from '../../lib/dirtyValues';
+import FormScreen from '../layout/FormScreen';
+import CellRow from '../ui/CellRow';
+import SectionLabel from '../ui/SectionLabel';
+import TextField, { EMAIL_INPUT_PROPS } from '../ui/TextField';
+import { showSuccessToast } from '../ui/Toast';
+import { buildCenterFormValues, centerSchema } from './centerFormValues';
+import SearchSelectField from './SearchSelectField';
+
+function buildTimeZoneOption(timeZone) {
+  const parts = timeZone.replaceAll('_', ' ').split('/');
+  const city = parts.pop();
+  return { value: timeZone, title: city, subtitle: parts.join(', ') };
+}
+
+function buildCurrencyOption([code, name]) {
+  return { value: code, title: code, subtitle: name };
+}
+
+export default function CenterSettingsForm({ choices }) {
+  const navigation = useNavigation();
+  const center = useCenter();
+  const updateCenter = useUpdateCenter();
+  const form = useApiForm({
+    schema: centerSchema,
+    defaultValues: buildCenterFormValues(center),
+    onSubmit: saveSettings,
+  });
+
+  async function saveSettings(values) {
+    await updateCenter.mutateAsync(pickDirtyValues(form, values));
+    showSuccessToast('Settings saved');
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitTitle="Save settings">
+      <TextField
+        name="name"
+        label="Center name"
+        autoCapitalize="words"
+        nextField="contactEmail"
+      />
+      <TextField
+        name="contactEmail"
+        label="Contact e-mail"
+        optional
+        {...EMAIL_INPUT_PROPS}
+        nextField="contactPhone"
+      />
+      <TextField
+        name="contactPhone"
+        label="Contact phone"
+        optional
+        inputMode="tel"
+      />
+      <SearchSelectField
+        name="timeZone"
+        label="Time zone"
+        hint="Opening hours, months and due dates follow it."
+        searchPlaceholder="Nearest large city"
+        options={choices.timeZones.map(buildTimeZoneOption)}
+      />
+      <SectionLabel title="On new invoices" />
+      <TextField name="legalAddress" label="Legal address" optional multiline />
+      <TextField
+        name="taxId"
+        label="Tax ID"
+        optional
+        autoCapitalize="characters"
+        autoCorrect={false}
+        nextField="taxPercent"
+      />
+      <CellRow>
+        <TextField
+          name="taxPercent"
+          label="Tax (%)"
+          inputMode="decimal"
+          nextField="paymentTermsDays"
+        />
+        <TextField
+          name="paymentTermsDays"
+          label="Days to pay"
+          inputMode="numeric"
+        />
+      </CellRow>
+      {choices.isCurrencyFixed ? (
+        <TextField
+          name="currency"
+          label="Currency"
+          hint="Fixed, because invoices have been issued in it."
+          readOnly
+        />
+      ) : (
+        <SearchSelectField
+          name="currency"
+          label="Currency"
+          hint="It can't change after the first invoice."
+          searchPlaceholder="Currency name or code"
+          options={Object.entries(choices.currencyNames).map(
+            buildCurrencyOption,
+          )}
+        />
+      )}
+      <TextField
+        name="transferInstructions"
+        label="Bank transfer instructions"
+        hint="Members see these on open invoices."
+        optional
+        multiline
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import ListCell from '../layout/ListCell';
+import { useContentPadding } from '../layout/ScrollContent';
+import BottomSheet from '../ui/BottomSheet';
+import Footnote from '../ui/Footnote';
+import Icon from '../ui/Icon';
+import ListRow from '../ui/ListRow';
+import PickerField from '../ui/PickerField';
+import SearchField from '../ui/SearchField';
+
+/** A form's choice from a long list. `options` are `{ value, title, subtitle }`. */
+export default function SearchSelectField({
+  name,
+  label,
+  hint,
+  options,
+  searchPlaceholder,
+}) {
+  const { field, fieldState } = useController({ name });
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find(option => option.value === field.value);
+
+  function selectValue(value) {
+    field.onChange(value);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        hint={hint}
+        title={selectedOption?.title ?? field.value}
+        subtitle={selectedOption?.subtitle}
+        error={fieldState.error}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet
+        title={label}
+        tall
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
+        <OptionSearch
+          placeholder={searchPlaceholder}
+          options={options}
+          selectedValue={field.value}
+          onSelect={selectValue}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+function OptionSearch({ placeholder, options, selectedValue, onSelect }) {
+  const padding = useContentPadding();
+  const [searchText, setSearchText] = useState('');
+  const matches = options.filter(({ title, subtitle }) =>
+    `${title} ${subtitle}`.toLowerCase().includes(searchText.toLowerCase()),
+  );
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={placeholder}
+          autoFocus
+          onSearch={setSearchText}
+        />
+      </View>
+      <FlashList
+        // Another search starts at the top.
+        key={searchText}
+        data={matches}
+        keyExtractor={option => option.value}
+        renderItem={({ item: { value, title, subtitle }, index }) => (
+          <ListCell isFirst={index === 0} isLast={index === matches.length - 1}>
+            <ListRow
+              role="radio"
+              aria-checked={value === selectedValue}
+              title={title}
+              subtitle={subtitle}
+              trailing={
+                value === selectedValue && <Icon icon={Check} color="primary" />
+              }
+              onPress={() => onSelect(value)}
+            />
+          </ListCell>
+        )}
+        ListEmptyComponent={<Footnote>Nothing matches that search.</Footnote>}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,54 @@
+import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
+import User from 'lucide-react-native/icons/user';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod/v3';
+import { buildRequiredText, emailSchema } from '../../lib/validation';
+import Callout from '../ui/Callout';
+import ChoiceField from '../ui/ChoiceField';
+import TextField, { EMAIL_INPUT_PROPS } from '../ui/TextField';
+
+const ROLE_OPTIONS = [
+  { value: 'member', label: 'Member', icon: User },
+  { value: 'staff', label: 'Staff', icon: ConciergeBell },
+];
+
+export const accountSchema = z.object({
+  email: emailSchema,
+  name: buildRequiredText('Enter their name'),
+  company: buildRequiredText('Enter their company'),
+  role: z.enum(['member', 'staff']),
+});
+
+export default function AccountFields({ emailHint }) {
+  const role = useWatch({ name: 'role' });
+  return (
+    <>
+      <TextField
+        name="email"
+        label="E-mail"
+        hint={emailHint}
+        {...EMAIL_INPUT_PROPS}
+        nextField="name"
+      />
+      <TextField
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        nextField="company"
+      />
+      <TextField
+        name="company"
+        label="Company"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <ChoiceField name="role" label="Role" options={ROLE_OPTIONS} />
+      {role === 'staff' && (
+        <Callout
+          tone="info"
+          message="Staff get the Desk tab, with every member's invoices, calls and mail."
+        />
+      )}
+    </>
+  );
+}

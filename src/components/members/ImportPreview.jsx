@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useImportMembers, useImportPreview } from '../../api/memberImport';
+import { formatCount } from '../../lib/text';
+import QueryList from '../layout/QueryList';
+import Screen from '../layout/Screen';
+import Button from '../ui/Button';
+import ErrorCallout from '../ui/ErrorCallout';
+import { showSuccessToast } from '../ui/Toast';
+import ImportErrorRow from './ImportErrorRow';
+import ImportInstructions from './ImportInstructions';
+import ImportMemberRow from './ImportMemberRow';
+import ImportSummary from './ImportSummary';
+
+export default function ImportPreview({ file, onChooseFile }) {
+  const navigation = useNavigation();
+  const previewQuery = useImportPreview(file);
+  const importMembers = useImportMembers();
+  const preview = previewQuery.data;
+  const hasErrors = preview?.errorCount > 0;
+
+  function handleSuccess({ newMemberCount }) {
+    // A retry after a lost response finds everyone already added.
+    showSuccessToast(
+      newMemberCount > 0
+        ? `${formatCount(newMemberCount, 'member')} imported`
+        : 'Everyone in the file is imported',
+    );
+    navigation.goBack();
+  }
+
+  if (previewQuery.error?.status < 500) {
+    return (
+      <ImportInstructions
+        fileName={file.name}
+        error={previewQuery.error}
+        onChooseFile={onChooseFile}
+      />
+    );
+  }
+
+  const buttonProps =
+    !hasErrors && preview?.newMemberCount > 0
+      ? {
+          title: `Import and invite ${formatCount(preview.newMemberCount, 'member')}`,
+          loading: importMembers.isPending,
+          onPress: () =>
+            importMembers.mutate(file, { onSuccess: handleSuccess }),
+        }
+      : {
+          title: 'Choose another file',
+          variant: 'tonal',
+          onPress: onChooseFile,
+        };
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorCallout error={importMembers.error} />
+          <Button requiresConnection {...buttonProps} />
+        </>
+      }
+    >
+      <QueryList
+        query={previewQuery}
+        header={
+          preview && (
+            <ImportSummary
+              fileName={file.name}
+              preview={preview}
+              onChooseFile={onChooseFile}
+            />
+          )
+        }
+        renderItem={item =>
+          hasErrors ? (
+            <ImportErrorRow error={item} />
+          ) : (
+            <ImportMemberRow row={item} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

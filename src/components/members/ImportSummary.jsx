@@ -1,0 +1,72 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useCenter } from '../../api/home';
+import { formatMoney } from '../../lib/money';
+import { formatCount, joinDetails } from '../../lib/text';
+import Button from '../ui/Button';
+import Callout from '../ui/Callout';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+import SummaryCard from '../ui/SummaryCard';
+
+function describeCounts({ errorCount, newMemberCount, existingMemberCount }) {
+  if (errorCount > 0) return 'Not ready to import';
+  if (newMemberCount === 0) return 'Everyone is already a member';
+  return joinDetails(
+    `${newMemberCount} new`,
+    existingMemberCount > 0 && `${existingMemberCount} already here`,
+  );
+}
+
+function describeErrors({ errorCount, errors }) {
+  const instruction = 'Correct the spreadsheet, then choose it again.';
+  return errorCount > errors.length
+    ? `These are the first ${errors.length}. ${instruction}`
+    : instruction;
+}
+
+export default function ImportSummary({ fileName, preview, onChooseFile }) {
+  const { currency } = useCenter();
+  const { errorCount, ignoredColumns, openingBalanceCount } = preview;
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={FileSpreadsheet} tone="success" />}
+          title={fileName}
+          subtitle={describeCounts(preview)}
+          trailing={
+            <Button
+              title="Change"
+              variant="text"
+              compact
+              requiresConnection
+              onPress={onChooseFile}
+            />
+          }
+        />
+      </RowGroup>
+      {errorCount > 0 && (
+        <Callout
+          tone="error"
+          title={`${formatCount(errorCount, 'thing')} to fix`}
+          message={describeErrors(preview)}
+        />
+      )}
+      {errorCount === 0 && openingBalanceCount > 0 && (
+        <SummaryCard
+          label="Opening balances"
+          amount={preview.openingBalanceTotal}
+          currency={currency}
+          caption={`${formatCount(openingBalanceCount, 'invoice')} without tax`}
+        />
+      )}
+      {ignoredColumns.length > 0 && (
+        <Callout
+          tone="info"
+          message={`Columns left out: ${ignoredColumns.join(', ')}`}
+        />
+      )}
+    </>
+  );
+}

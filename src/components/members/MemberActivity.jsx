@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Package from 'lucide-react-native/icons/package';
+import Phone from 'lucide-react-native/icons/phone';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useCenter } from '../../api/home';
+import { useToday } from '../../hooks/useCenterTime';
+import {
+  formatMonthName,
+  formatRelativeDay,
+  formatTime,
+} from '../../lib/dates';
+import { formatCount, joinDetails } from '../../lib/text';
+import TopServicesCard from '../home/TopServicesCard';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+import SectionLabel from '../ui/SectionLabel';
+import SummaryCard from '../ui/SummaryCard';
+import MemberShortcuts from './MemberShortcuts';
+
+function describeInvoices({ openInvoiceCount, overdueInvoiceCount }) {
+  if (openInvoiceCount === 0) return 'Nothing to pay';
+  return joinDetails(
+    formatCount(openInvoiceCount, 'open invoice'),
+    overdueInvoiceCount > 0 && `${overdueInvoiceCount} overdue`,
+  );
+}
+
+function describeBookings({ futureBookingCount, nextBookingStart }, today) {
+  if (!nextBookingStart) return 'None coming up';
+  return joinDetails(
+    `${futureBookingCount} coming up`,
+    `${formatRelativeDay(nextBookingStart, today)}, ${formatTime(nextBookingStart)}`,
+  );
+}
+
+/** A member's balance, records and usage. Each part opens the Desk screen for that member. */
+export default function MemberActivity({ overview }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { currency } = useCenter();
+
+  function openRoute(routeName) {
+    const { id, name, company, photoUrl } = overview;
+    navigation.navigate(routeName, { member: { id, name, company, photoUrl } });
+  }
+
+  return (
+    <>
+      <SummaryCard
+        label="Balance due"
+        amount={overview.balance}
+        currency={currency}
+        caption={overview.planName ?? 'No plan'}
+      />
+      {overview.active && <MemberShortcuts onOpenRoute={openRoute} />}
+      <RowGroup>
+        <ListRow
+          leading={
+            <IconTile
+              icon={ReceiptText}
+              tone={overview.overdueInvoiceCount > 0 ? 'error' : 'primary'}
+            />
+          }
+          title="Invoices"
+          subtitle={describeInvoices(overview)}
+          onPress={() => openRoute('DeskInvoices')}
+        />
+        <ListRow
+          leading={<IconTile icon={CalendarDays} tone="success" />}
+          title="Bookings"
+          subtitle={describeBookings(overview, today)}
+          onPress={() => openRoute('DeskMemberBookings')}
+        />
+        <ListRow
+          leading={<IconTile icon={Phone} tone="info" />}
+          title="Calls"
+          subtitle={`${overview.unreadCallCount || 'None'} unread`}
+          onPress={() => openRoute('CallLog')}
+        />
+        <ListRow
+          leading={<IconTile icon={Package} tone="warning" />}
+          title="Mail"
+          subtitle={`${overview.waitingMailCount || 'Nothing'} waiting`}
+          onPress={() => openRoute('MailLog')}
+        />
+      </RowGroup>
+      <SectionLabel
+        title={`${formatMonthName(today)} usage`}
+        actionTitle="See all"
+        onAction={() => openRoute('DeskMemberUsage')}
+      />
+      <TopServicesCard
+        services={overview.topServices}
+        onPress={() => openRoute('DeskMemberUsage')}
+      />
+    </>
+  );
+}

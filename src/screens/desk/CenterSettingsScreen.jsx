@@ -1,0 +1,18 @@
+import { useCenterChoices } from '../../api/centerSettings';
+import CenterSettingsForm from '../../components/center/CenterSettingsForm';
+import QueryFallback from '../../components/layout/QueryFallback';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
+
+export default function CenterSettingsScreen() {
+  const choicesQuery = useCenterChoices();
+  if (choicesQuery.data)
+    return <CenterSettingsForm choices={choicesQuery.data} />;
+  return (
+    <Screen>
+      <ScrollContent>
+        <QueryFallback query={choicesQuery} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod/v3';
+import { useUpdateMember } from '../../api/deskMembers';
+import PlanField from '../../components/desk/PlanField';
+import FormScreen from '../../components/layout/FormScreen';
+import MemberHeader from '../../components/members/MemberHeader';
+import Callout from '../../components/ui/Callout';
+import { showSuccessToast } from '../../components/ui/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useToday } from '../../hooks/useCenterTime';
+import { formatMonthName } from '../../lib/dates';
+import { buildRequiredChoice } from '../../lib/validation';
+
+const schema = z.object({ planId: buildRequiredChoice('Choose a plan') });
+
+export default function ChangePlanScreen({ navigation, route }) {
+  const { member } = route.params;
+  const today = useToday();
+  const updateMember = useUpdateMember(member.id);
+  const form = useApiForm({
+    schema,
+    defaultValues: { planId: member.planId },
+    onSubmit: savePlan,
+  });
+
+  async function savePlan(values) {
+    await updateMember.mutateAsync(values);
+    showSuccessToast('Plan saved');
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitTitle="Save plan">
+      <MemberHeader member={member} />
+      <PlanField required />
+      <Callout
+        tone="info"
+        message={`The new plan covers all of ${formatMonthName(today)} onward. Earlier months and invoices already issued don't change.`}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemberOverview } from '../../api/deskMembers';
+import QueryContent from '../../components/layout/QueryContent';
+import Screen from '../../components/layout/Screen';
+import ActivationButton from '../../components/members/ActivationButton';
+import MemberAccountCard from '../../components/members/MemberAccountCard';
+import MemberActivity from '../../components/members/MemberActivity';
+import MemberHeader from '../../components/members/MemberHeader';
+import SignInLockCallout from '../../components/members/SignInLockCallout';
+import SectionLabel from '../../components/ui/SectionLabel';
+import Skeleton from '../../components/ui/Skeleton';
+import { sizes } from '../../theme/metrics';
+
+export default function DeskMemberScreen({ route }) {
+  const isFocused = useIsFocused();
+  const overviewQuery = useMemberOverview(route.params.memberId, isFocused);
+  return (
+    <Screen>
+      <QueryContent
+        query={overviewQuery}
+        skeleton={
+          <Skeleton
+            blockHeights={[sizes.avatarLarge, sizes.summaryCard]}
+            rowCount={4}
+          />
+        }
+      >
+        {overview => (
+          <>
+            <MemberHeader member={overview} />
+            {overview.active && overview.isSignInLocked && (
+              <SignInLockCallout member={overview} />
+            )}
+            <MemberActivity overview={overview} />
+            <SectionLabel title="Account" />
+            <MemberAccountCard overview={overview} />
+            <ActivationButton overview={overview} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { MAX_IMPORT_BYTES } from '../../api/memberImport';
+import ImportInstructions from '../../components/members/ImportInstructions';
+import ImportPreview from '../../components/members/ImportPreview';
+import { showErrorToast } from '../../components/ui/Toast';
+import { useDeviceServices } from '../../contexts/deviceServices';
+
+export default function ImportMembersScreen() {
+  const { documentPicker } = useDeviceServices();
+  const [file, setFile] = useState(null);
+
+  async function chooseFile() {
+    try {
+      setFile((await documentPicker.pickDocument()) ?? file);
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  if (!file) return <ImportInstructions onChooseFile={chooseFile} />;
+  if (file.size > MAX_IMPORT_BYTES) {
+    return (
+      <ImportInstructions
+        fileName={file.name}
+        error={{ code: 'import_too_large' }}
+        onChooseFile={chooseFile}
+      />
+    );
+  }
+  return <ImportPreview key={file.uri} file={file} onChooseFile={chooseFile} />;
+}
