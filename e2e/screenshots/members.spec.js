@@ -1,11 +1,83 @@
-const { STAFF } = require('../support/api');
+const { BUSY_MEMBER, STAFF } = require('../support/api');
 const { test } = require('../support/fixtures');
+const {
+  chooseCsvFile,
+  openMemberPage,
+  openMembers,
+} = require('../support/memberSteps');
 
-test('invitation', async ({ openPhone }) => {
-  const phone = await openPhone(STAFF);
-  await phone.openTab('Desk');
+const HEADER = 'Email,Name,Company,Plan,Opening balance,Phone';
+
+test('member list and invitation', async ({ openPhone }) => {
+  const phone = await openMembers(openPhone);
+  await phone.takeScreenshots('members-list');
+  await phone.openTab('Inactive');
+  await phone.tapButton(/Iris Calloway/);
+  await phone.takeScreenshots('members-page-inactive');
+  await phone.goBack();
+  await phone.openTab('Staff');
+  await phone.takeScreenshots('members-list-staff');
   await phone.tapButton('Invite');
   await phone.takeScreenshots('members-invite');
   await phone.tapButton('Plan:');
   await phone.takeScreenshots('members-plan-picker');
+});
+
+test('member page', async ({ openPhone }) => {
+  const phone = await openMembers(openPhone);
+  await openMemberPage(phone, { ...BUSY_MEMBER, company: 'Northlight' });
+  await phone.takeScreenshots('members-page');
+  await phone.tapButton('Edit details');
+  await phone.takeScreenshots('members-edit');
+  await phone.goBack();
+  await phone.tapButton('Change plan');
+  await phone.takeScreenshots('members-change-plan');
+  await phone.goBack();
+  await phone.getButton('Deactivate account').scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('members-page-account');
+  await phone.tapButton('Deactivate account');
+  await phone.takeScreenshots('members-deactivate');
+});
+
+test('sign-in lock', async ({ openPhone }) => {
+  const phone = await openMembers(openPhone);
+  await openMemberPage(phone, {
+    email: 'tomas@meridian.example',
+    company: 'Meridian',
+  });
+  await phone.takeScreenshots('members-page-locked');
+});
+
+test('import', async ({ openPhone }) => {
+  const phone = await openMembers(openPhone);
+  await phone.tapButton('Import');
+  await phone.takeScreenshots('members-import');
+  await chooseCsvFile(phone, 'Choose a CSV file', [HEADER]);
+  await phone.getText(/header but no members/).waitFor();
+  await phone.takeScreenshots('members-import-refused');
+  await chooseCsvFile(phone, 'Choose a CSV file', [
+    HEADER,
+    'ines@atlas,Inés Roca,Atlas Legal,Private Office,1.234,',
+    'ben@kiln.example,Ben Ito,,Gold,,',
+  ]);
+  await phone.takeScreenshots('members-import-errors');
+  await chooseCsvFile(phone, 'Choose another file', [
+    HEADER,
+    'ines@atlas.example,Inés Roca,Atlas Legal,Private Office,1234.00,',
+    'ben@kiln.example,Ben Ito,Kiln Ceramics,Virtual Office,,',
+    `${BUSY_MEMBER.email},Ana Díaz,Northlight,Private Office,,`,
+  ]);
+  await phone.takeScreenshots('members-import-preview');
+});
+
+test('center settings', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await phone.openTab('Desk');
+  await phone.tapButton('Center');
+  await phone.takeScreenshots('members-center');
+  await phone.getText(/^Members see these/).scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('members-center-invoices');
+  await phone.tapButton('Time zone:');
+  await phone.fillFields({ 'Nearest large city': 'new' });
+  await phone.takeScreenshots('members-center-time-zone');
 });

@@ -1,3 +1,6 @@
+import { buildProfile } from './home';
+import { buildServiceUsage } from './usage';
+
 export function buildMemberSummary(overrides) {
   return {
     id: 'member-2',
@@ -9,5 +12,47 @@ export function buildMemberSummary(overrides) {
 }
 
 export function buildDeskMember(overrides) {
-  return buildMemberSummary(overrides);
+  return buildMemberSummary({ role: 'member', active: true, ...overrides });
+}
+
+export function buildMemberOverview(overrides) {
+  return {
+    ...buildProfile(buildDeskMember({ email: 'maya@example.com' })),
+    lastSignedInAt: null,
+    isSignInLocked: false,
+    planName: 'Private Office',
+    balance: '150.80',
+    openInvoiceCount: 2,
+    overdueInvoiceCount: 1,
+    topServices: [buildServiceUsage()],
+    futureBookingCount: 2,
+    nextBookingStart: '2027-02-20T10:00:00-05:00',
+    unreadCallCount: 0,
+    waitingMailCount: 3,
+    ...overrides,
+  };
+}
+
+export function buildImportPreview(overrides) {
+  return {
+    newMemberCount: 1,
+    existingMemberCount: 0,
+    openingBalanceCount: 1,
+    openingBalanceTotal: '120.50',
+    rows: [
+      {
+        rowNumber: 2,
+        email: 'jose@example.com',
+        name: 'José Núñez',
+        company: 'Faro',
+        planName: 'Private Office',
+        openingBalance: '120.50',
+        isExisting: false,
+      },
+    ],
+    ignoredColumns: [],
+    errorCount: 0,
+    errors: [],
+    ...overrides,
+  };
 }

@@ -1,13 +1,17 @@
 import csv
+from datetime import datetime
 from pathlib import Path
 
 from dev.demo.center import create_plans
 from dev.demo.context import HISTORY_MONTH_COUNT, NEW_MEMBER_EMAIL, DemoContext
 from portico.core.dates import add_months
 from portico.models.member import Member, Role
+from portico.models.session import SignInCode
 from portico.services import members, plan_terms
+from portico.services.sign_in_codes import MAX_FAILED_ATTEMPTS_PER_DAY
 
 MEMBERS_CSV = (Path(__file__).parent / "members.csv").read_text(encoding="utf-8")
+LOCKED_MEMBER_EMAIL = "tomas@meridian.example"
 
 
 async def seed_members(context: DemoContext) -> None:
@@ -23,6 +27,7 @@ async def seed_members(context: DemoContext) -> None:
             skills=row["skills"].split(";") if row["skills"] else [],
             role=Role(row["role"]),
             created_at=context.now if row["email"] == NEW_MEMBER_EMAIL else opened_at,
+            last_signed_in_at=None if row["email"] == NEW_MEMBER_EMAIL else opened_at,
         )
         members.update_search_columns(member)
         context.db.add(member)
@@ -33,3 +38,26 @@ async def seed_members(context: DemoContext) -> None:
                 context.db, member=member, plan=plans_by_name[row["plan"]], start_month=start_month
             )
         context.members_by_email[member.email] = member
+    context.db.add_all([build_deactivated_member(opened_at), build_sign_in_lock(context.now)])
+
+
+def build_deactivated_member(created_at: datetime) -> Member:
+    member = members.build_member(
+        email="iris@calloway.example",
+        name="Iris Calloway",
+        company="Calloway Interiors",
+        role=Role.MEMBER,
+        now=created_at,
+    )
+    member.active = False
+    return member
+
+
+def build_sign_in_lock(now: datetime) -> SignInCode:
+    return SignInCode(
+        email=LOCKED_MEMBER_EMAIL,
+        code_hash="",
+        created_at=now,
+        failed_attempt_count=MAX_FAILED_ATTEMPTS_PER_DAY,
+        is_mailed_to_unregistered=False,
+    )

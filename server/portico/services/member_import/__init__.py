@@ -54,7 +54,8 @@ async def import_members(db: AsyncSession, *, actor: Actor, content: bytes, publ
 
 async def read_file(db: AsyncSession, *, content: bytes, currency: str) -> ParsedFile:
     """Parse `content` in a thread, and mark the rows whose address already belongs to a member."""
-    plans = (await db.scalars(select(Plan))).all()
+    # The share lock keeps a concurrent plan edit from missing the new members.
+    plans = (await db.scalars(select(Plan).with_for_update(read=True))).all()
     parsed_file = await asyncio.to_thread(parse_file, content, plans=plans, currency=currency)
     emails = literal([row.email for row in parsed_file.rows], ARRAY(Text))
     existing_emails = set(await db.scalars(select(Member.email).where(Member.email == any_(emails))))

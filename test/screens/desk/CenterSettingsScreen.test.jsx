@@ -1,0 +1,82 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import CenterSettingsScreen from '../../../src/screens/desk/CenterSettingsScreen';
+import { buildCenter } from '../../factories/home';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../../support/userActions';
+
+const CHOICES_ROUTE = 'GET /desk/center/choices';
+const UPDATE_ROUTE = 'PATCH /desk/center';
+const CHOICES = {
+  isCurrencyFixed: false,
+  timeZones: ['America/New_York', 'Europe/Madrid'],
+  currencyNames: { EUR: 'Euro', USD: 'US Dollar' },
+};
+
+async function renderForm(overrides) {
+  mockResponse(CHOICES_ROUTE, { ...CHOICES, ...overrides });
+  const view = renderScreen(CenterSettingsScreen);
+  await screen.findByText('Save settings');
+  return view;
+}
+
+describeQueryStates(CenterSettingsScreen, {
+  route: CHOICES_ROUTE,
+  response: CHOICES,
+  expectedText: 'New York',
+});
+
+it('sends only the edited settings', async () => {
+  const requests = mockResponse(UPDATE_ROUTE, buildCenter());
+  const { isScreenOpen } = await renderForm();
+  fillFields({ 'Tax (%)': '8,875', 'Days to pay': '30' });
+  await pressButton(/^Currency:/);
+  await pressControl('radio', /Euro/);
+
+  await pressButton('Save settings');
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+  expect(requests[0].body).toEqual({
+    taxPercent: '8.875',
+    paymentTermsDays: 30,
+    currency: 'EUR',
+  });
+});
+
+it('has no currency picker once an invoice exists', async () => {
+  await renderForm({ isCurrencyFixed: true });
+
+  expect(screen.getByText(/^Fixed, because invoices/)).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /^Currency:/ }),
+  ).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['Tax (%)', '101', 'Enter 0 to 100, with at most 3 decimals'],
+  ['Days to pay', '366', 'Enter 0 to 365 days'],
+  ['Contact e-mail', 'reception', 'Enter an address like name@company.com'],
+])('refuses %s of %s', async (label, value, expectedMessage) => {
+  await renderForm();
+  fillFields({ [label]: value });
+
+  await pressButton('Save settings');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('keeps the input after a failed save', async () => {
+  mockError(UPDATE_ROUTE, 500, 'server_error');
+  await renderForm();
+  fillFields({ 'Center name': 'Faro' });
+
+  await pressButton('Save settings');
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Center name')).toHaveDisplayValue('Faro');
+});

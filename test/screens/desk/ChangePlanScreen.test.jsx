@@ -1,0 +1,53 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import ChangePlanScreen from '../../../src/screens/desk/ChangePlanScreen';
+import { buildPlan } from '../../factories/invoicing';
+import { buildMemberOverview } from '../../factories/members';
+import { buildPage } from '../../factories/page';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton, pressControl } from '../../support/userActions';
+
+const ROUTE = 'PATCH /desk/members/{memberId}';
+const plan = buildPlan({ name: 'Suite' });
+
+function renderForm() {
+  mockResponse('GET /desk/plans', buildPage([plan]));
+  return renderScreen(ChangePlanScreen, {
+    params: { member: buildMemberOverview() },
+  });
+}
+
+async function submitPlan() {
+  await pressButton(/^Plan:/);
+  await pressControl('radio', /Suite/);
+  await pressButton('Save plan');
+}
+
+it('saves the chosen plan', async () => {
+  const requests = mockResponse(ROUTE, buildMemberOverview());
+  const { isScreenOpen } = renderForm();
+
+  await submitPlan();
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+  expect(requests[0].body).toEqual({ planId: plan.id });
+});
+
+it('does not offer to remove the plan', async () => {
+  renderForm();
+
+  await pressButton(/^Plan:/);
+
+  await screen.findByText('Suite');
+  expect(screen.queryByText('No plan')).not.toBeOnTheScreen();
+});
+
+it('keeps the choice after a failed save', async () => {
+  mockError(ROUTE, 500, 'server_error');
+  renderForm();
+
+  await submitPlan();
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Plan: Suite' })).toBeOnTheScreen();
+});

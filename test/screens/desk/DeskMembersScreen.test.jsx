@@ -1,0 +1,66 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import DeskMembersScreen from '../../../src/screens/desk/DeskMembersScreen';
+import { buildDeskMember } from '../../factories/members';
+import { buildPage } from '../../factories/page';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../../support/userActions';
+
+const ROUTE = 'GET /desk/members';
+
+describeQueryStates(DeskMembersScreen, {
+  route: ROUTE,
+  response: buildPage([buildDeskMember()]),
+  expectedText: 'Maya Okafor',
+});
+
+it('opens the page of a member', async () => {
+  mockResponse(ROUTE, buildPage([buildDeskMember()]));
+  const { navigations } = renderScreen(DeskMembersScreen);
+
+  await pressButton(/Maya Okafor/);
+
+  expect(navigations).toEqual([
+    { name: 'DeskMember', params: { memberId: 'member-2' } },
+  ]);
+});
+
+it('searches inactive members too', async () => {
+  const requests = mockResponse(ROUTE, buildPage([]));
+  renderScreen(DeskMembersScreen);
+
+  fillFields({ 'Name, company or e-mail': 'ma' });
+
+  await waitFor(() =>
+    expect(requests.at(-1).query).toEqual({ group: 'all', query: 'ma' }),
+  );
+  expect(await screen.findByText('Nobody found')).toBeOnTheScreen();
+});
+
+it('says when nobody is inactive', async () => {
+  mockResponse(ROUTE, buildPage([buildDeskMember()]));
+  renderScreen(DeskMembersScreen);
+  await screen.findByText('Maya Okafor');
+  mockResponse(ROUTE, buildPage([]));
+
+  await pressControl('tab', 'Inactive');
+
+  expect(await screen.findByText('Everyone is active')).toBeOnTheScreen();
+});
+
+it('invites staff from the staff list', async () => {
+  mockResponse(ROUTE, buildPage([buildDeskMember()]));
+  const { navigations } = renderScreen(DeskMembersScreen);
+  await pressControl('tab', 'Staff');
+
+  await pressButton('Invite');
+
+  expect(navigations).toEqual([
+    { name: 'InviteMember', params: { role: 'staff' } },
+  ]);
+});

@@ -1,0 +1,44 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import EditMemberScreen from '../../../src/screens/desk/EditMemberScreen';
+import { buildMemberOverview } from '../../factories/members';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../../support/userActions';
+
+const ROUTE = 'PATCH /desk/members/{memberId}';
+const params = { member: buildMemberOverview() };
+
+it('sends only the edited fields', async () => {
+  const requests = mockResponse(ROUTE, buildMemberOverview());
+  const { isScreenOpen } = renderScreen(EditMemberScreen, { params });
+  fillFields({ Company: 'Faro' });
+  await pressControl('radio', 'Staff');
+
+  await pressButton('Save changes');
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+  expect(requests[0].body).toEqual({ company: 'Faro', role: 'staff' });
+});
+
+it('keeps a taken address beside its error', async () => {
+  mockError(ROUTE, 409, 'email_taken', 'email');
+  renderScreen(EditMemberScreen, { params });
+  fillFields({ 'E-mail': 'ana@example.com' });
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/already invited/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ana@example.com');
+});
+
+it('cannot save when offline', () => {
+  renderScreen(EditMemberScreen, { params });
+
+  setOffline();
+
+  expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
+});
