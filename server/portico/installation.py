@@ -27,6 +27,8 @@ async def migrate_database(database_url: str) -> None:
 
 async def initialize_center(database_url: str, setup: CenterSetup) -> None:
     await check_database_migrated(database_url)
+    # The members table has foreign keys to tables that this command does not otherwise import.
+    migrations.load_metadata()
     engine = database.create_engine(database_url)
     try:
         async with database.begin_transaction(async_sessionmaker(engine)) as db:

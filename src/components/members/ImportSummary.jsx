@@ -1,6 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useCenter } from '../../api/home';
-import { formatMoney } from '../../lib/money';
 import { formatCount, joinDetails } from '../../lib/text';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';

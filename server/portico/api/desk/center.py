@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
-from portico.schemas.center import CenterResponse, CenterChoices, CenterUpdate
+from portico.schemas.center import CenterChoices, CenterResponse, CenterUpdate
 from portico.services import center, center_settings
 
 router = APIRouter(prefix="/center")

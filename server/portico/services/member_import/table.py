@@ -72,7 +72,9 @@ def decode_content(content: bytes) -> str:
     if len(content) > MAX_FILE_BYTES:
         raise errors.FileTooLargeError(f"file exceeds the limit of {MAX_FILE_BYTES} bytes")
     # The library's statistics misjudge lists of names. With a minimal sample, validity alone decides.
-    match = from_bytes(content, steps=1, chunk_size=1, threshold=math.inf, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    match = from_bytes(
+        content, steps=1, chunk_size=1, threshold=math.inf, cp_isolation=["utf_8", "utf_16", "cp1252"]
+    ).best()
     if match is None:
         raise errors.UnreadableFileError(
             "file is not UTF-8, UTF-16 or Windows-1252 text; save it as CSV UTF-8"
