@@ -45,6 +45,7 @@ async def test_invitation_is_delivered_after_smtp_outage(staff_client, email_sen
     clock.advance_time(minutes=1)
 
     await deliver_due_notifications(runtime)
+    await runtime.tasks.wait_until_idle()
 
     assert len(email_sender.emails) == 1
 

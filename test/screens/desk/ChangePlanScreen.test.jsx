@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import ChangePlanScreen from '../../../src/screens/desk/ChangePlanScreen';
-import { buildPlan } from '../../factories/invoicing';
 import { buildMemberOverview } from '../../factories/members';
 import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
@@ -8,7 +7,7 @@ import { renderScreen } from '../../support/renderScreen';
 import { pressButton, pressControl } from '../../support/userActions';
 
 const ROUTE = 'PATCH /desk/members/{memberId}';
-const plan = buildPlan({ name: 'Suite' });
+const plan = { id: 'plan-2', name: 'Suite', monthlyFee: '900.00', allowances: [] };
 
 function renderForm() {
   mockResponse('GET /desk/plans', buildPage([plan]));
