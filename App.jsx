@@ -1,8 +1,9 @@
 import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { setApiUrl } from './src/api/client';
 import QueryProvider from './src/api/QueryProvider';
+import AppErrorBoundary from './src/components/layout/AppErrorBoundary';
+import SplashGate from './src/components/layout/SplashGate';
 import UiProvider from './src/components/layout/UiProvider';
 import { DeviceServicesContext } from './src/contexts/deviceServices';
 import SocketListener from './src/listeners/SocketListener';
@@ -13,8 +14,6 @@ import { useSessionListener } from './src/listeners/useSessionListener';
 import RootNavigator from './src/navigation/RootNavigator';
 import { useSessionStore } from './src/stores/sessionStore';
 import { FONT_FILES } from './src/theme/typography';
-
-SplashScreen.preventAutoHideAsync();
 
 export default function App({ apiUrl, deviceServices }) {
   const { status, token, memberId } = useSessionStore();
@@ -28,10 +27,6 @@ export default function App({ apiUrl, deviceServices }) {
   useAppStateListener();
   useDeepLinkListener();
 
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
   if (!isReady) return null;
 
   return (
@@ -40,7 +35,7 @@ export default function App({ apiUrl, deviceServices }) {
       <QueryProvider key={token} memberId={memberId}>
         <UiProvider>
           {token && <SocketListener token={token} />}
-          <RootNavigator />
+          <SplashGate><AppErrorBoundary><RootNavigator /></AppErrorBoundary></SplashGate>
         </UiProvider>
       </QueryProvider>
     </DeviceServicesContext>

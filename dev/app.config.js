@@ -1,6 +1,7 @@
-const releaseConfig = require('../app.config');
+// The icons and plugins apply to native builds only, and their paths are relative to the release root.
+const { android, icon, plugins, ...sharedConfig } = require('../app.config');
 
 module.exports = {
-  ...releaseConfig,
-  platforms: [...releaseConfig.platforms, 'web'],
+  ...sharedConfig,
+  platforms: [...sharedConfig.platforms, 'web'],
 };

@@ -20,6 +20,7 @@ const apiUrl = `http://${metroUrl.hostname}:${Number(metroUrl.port) + 1}`;
 
 const deviceServices = {
   ...(isBrowser ? browserServices : phoneServices),
+  crashReporter: { reportError: console.error },
   googleSignIn: fakeGoogleSignIn,
 };
 

@@ -6,10 +6,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 // What a reverse proxy answers while the server is down.
 const PROXY_ERROR_STATUSES = [502, 503, 504];
 
-const client = createAxios({
-  timeout: REQUEST_TIMEOUT_MS,
-  transitional: { clarifyTimeoutError: true },
-});
+const client = createAxios();
 
 /** Holds no request data, so that a crash report cannot carry a token. */
 class ApiError extends Error {
@@ -23,8 +20,8 @@ class ApiError extends Error {
   }
 }
 
-function getTransportErrorCode({ code, response }) {
-  if (code === 'ETIMEDOUT') return 'timeout';
+function getTransportErrorCode({ config, response }) {
+  if (config?.signal.aborted) return 'timeout';
   return !response || PROXY_ERROR_STATUSES.includes(response.status)
     ? 'unreachable'
     : 'server_error';
@@ -50,26 +47,42 @@ export function buildFileSource(path, params) {
   };
 }
 
-/** Sends an axios request and resolves to the response body. Rejects with an ApiError. */
-export async function sendRequest(config) {
+/**
+ * Sends an axios request and resolves to the response body. Rejects with an ApiError. If the session
+ * changes first, it never settles, so that no callback shows one member's data to the next.
+ */
+export function sendRequest(config) {
+  // A request with its own credentials is independent of the current session.
+  if (config.headers?.Authorization) return fetchBody(config);
   const { token } = useSessionStore.getState();
+  const isSessionCurrent = () => token === useSessionStore.getState().token;
+  const headers = { ...buildAuthHeaders(token), ...config.headers };
+  return new Promise((resolve, reject) => {
+    fetchBody({ ...config, headers }).then(
+      body => isSessionCurrent() && resolve(body),
+      error => {
+        if (!isSessionCurrent()) return;
+        if (error.code === 'unauthenticated') endSession();
+        reject(error);
+      },
+    );
+  });
+}
+
+/** Applies the timeout, and records the outcome in the connectivity store. */
+async function fetchBody(config) {
+  // Android reports the expiry of axios's `timeout` as a network error.
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
   try {
-    const response = await client.request({
-      ...config,
-      headers: { ...buildAuthHeaders(token), ...config.headers },
-    });
-    useConnectivityStore.setState({ isServerReachable: true });
+    const response = await client.request({ ...config, signal });
+    useConnectivityStore.setState({ isServerReachable: true, hasTimedOut: false });
     return response.data;
   } catch (axiosError) {
     const error = new ApiError(axiosError);
     if (error.code === 'unreachable')
       useConnectivityStore.setState({ isServerReachable: false });
-    // A late 401 for an earlier session must not end the current one.
-    if (
-      error.code === 'unauthenticated' &&
-      token === useSessionStore.getState().token
-    )
-      endSession();
+    if (error.code === 'timeout')
+      useConnectivityStore.setState({ hasTimedOut: true });
     throw error;
   }
 }

@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '../stores/sessionStore';
+import { serializeCache } from './cacheSerializer';
 
 const STORAGE_KEY = 'portico.queryCache';
 // Increment when a cached response changes shape; a cache of another version is discarded.
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
 
@@ -30,16 +31,16 @@ export function createPersistOptions(memberId) {
     },
   };
   return {
-    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY }),
+    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY, serialize: serializeCache }),
     buster: `${CACHE_VERSION}:${memberId}`,
     maxAge: MAX_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery },
   };
 }
 
-// Unlike the default, keeps a query whose last refresh failed.
-function shouldDehydrateQuery(query) {
-  return query.state.data !== undefined && !query.meta?.isTransient;
+// Unlike the default, keeps a query whose last refresh failed, unless its record is gone.
+function shouldDehydrateQuery({ state, meta }) {
+  return state.data !== undefined && state.error?.status !== 404 && !meta?.isTransient;
 }
 
 export function deletePersistedCache() {

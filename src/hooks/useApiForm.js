@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage, getFieldErrorMessage } from '../api/errorMessages';
 
@@ -8,6 +9,7 @@ import { getErrorMessage, getFieldErrorMessage } from '../api/errorMessages';
  */
 export function useApiForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const isSubmittingRef = useRef(false);
 
   function showError(error) {
     const fieldErrors = (error.fieldErrors ?? []).filter(
@@ -24,9 +26,13 @@ export function useApiForm({ schema, defaultValues, onSubmit }) {
       form.setError('root', { message: getErrorMessage(error) });
   }
 
-  const submitForm = form.handleSubmit(values =>
-    onSubmit(values).catch(showError),
-  );
+  async function submitForm() {
+    // The return key stays active while the submit button is disabled.
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    await form.handleSubmit(values => onSubmit(values).catch(showError))();
+    isSubmittingRef.current = false;
+  }
 
   return { ...form, submitForm };
 }

@@ -1,30 +1,49 @@
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
-import { noop, onlineManager } from '@tanstack/react-query';
+import * as NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { sendRequest } from '../api/client';
 import { useConnectivityStore } from '../stores/connectivityStore';
 
 const HEALTH_POLL_INTERVAL_MS = 3000;
 
-// sendRequest records the outcome in the connectivity store.
+// By default, NetInfo polls a Google address on iOS. Only the center's server matters here.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Resolves to whether the server answered. sendRequest records a success in the connectivity store. */
 function checkServerHealth() {
-  sendRequest({ url: '/health' }).catch(noop);
+  return sendRequest({ url: '/health' }).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** Pauses queries while offline, and polls an unreachable server until it answers. */
 export function useConnectivityListener() {
-  const hasNetwork = useConnectivityStore(state => state.hasNetwork);
-  const isServerReachable = useConnectivityStore(
-    state => state.isServerReachable,
+  const { hasNetwork, isServerReachable, hasTimedOut } = useConnectivityStore(
+    useShallow(state => state),
   );
 
   useEffect(
     () =>
-      addNetworkListener(({ isConnected }) =>
+      NetInfo.addEventListener(({ isConnected }) =>
         useConnectivityStore.setState({ hasNetwork: isConnected !== false }),
       ),
     [],
   );
+
+  // Tells one slow request from a server that drops every packet.
+  useEffect(() => {
+    if (!hasTimedOut) return undefined;
+    let isCurrent = true;
+    checkServerHealth().then(isHealthy => {
+      if (isCurrent && !isHealthy)
+        useConnectivityStore.setState({ isServerReachable: false });
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [hasTimedOut]);
 
   useEffect(() => {
     onlineManager.setOnline(hasNetwork && isServerReachable);

@@ -1,5 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsOnline } from '../stores/connectivityStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useTheme } from '../theme';
 import { buildNavigationTheme } from '../theme/libraryThemes';
@@ -13,6 +15,8 @@ export default function RootNavigator() {
   const isSignedIn = useSessionStore(session => session.status === 'signedIn');
   // MainNavigator mounts its stack, and so becomes ready, once the Home query has data.
   const [isReady, setIsReady] = useState(false);
+  // Announced here because every mounted screen has its own banner.
+  useAnnouncement(!useIsOnline() && "You're offline");
   return (
     <NavigationContainer
       theme={buildNavigationTheme(theme)}

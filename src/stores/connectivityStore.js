@@ -3,6 +3,8 @@ import { create } from 'zustand';
 export const useConnectivityStore = create(() => ({
   hasNetwork: true,
   isServerReachable: true,
+  // True from a request's timeout until any request succeeds.
+  hasTimedOut: false,
 }));
 
 /** An unreachable server counts as offline. */

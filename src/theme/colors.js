@@ -1,3 +1,5 @@
+import brand from './brand.json';
+
 const sharedColors = {
   accent: '#8b77ff',
   overage: '#ef4444',
@@ -6,12 +8,12 @@ const sharedColors = {
   onGradient: '#ffffff',
   gradientMotif: 'rgba(255, 255, 255, 0.14)',
   // Text and icons on a white element that sits on the gradient.
-  brand: '#5540cf',
+  brand: brand.color,
 };
 
 export const lightColors = {
   ...sharedColors,
-  background: '#f7f9ff',
+  background: brand.lightBackground,
   surface: '#ffffff',
   surfaceMuted: '#f1f5f9',
   text: '#0f172a',
@@ -34,7 +36,7 @@ export const lightColors = {
 
 export const darkColors = {
   ...sharedColors,
-  background: '#0f1020',
+  background: brand.darkBackground,
   surface: '#191b2e',
   surfaceMuted: '#23263d',
   text: '#f1f3fb',
@@ -56,9 +58,9 @@ export const darkColors = {
 };
 
 export const gradients = {
-  full: ['#7450ec', '#5661d6', '#24799f'],
-  violet: ['#7450ec', '#5661d6'],
-  teal: ['#5661d6', '#24799f'],
+  full: brand.gradient,
+  violet: brand.gradient.slice(0, 2),
+  teal: brand.gradient.slice(1),
 };
 
 export const lightShadows = {

@@ -50,8 +50,11 @@ export const sizes = {
   slot: 44,
   timeLabel: 50,
   sheetHandle: 40,
+  sheetDismissDistance: 96,
   // The narrowest that a flexible cell gets before its row wraps.
   minCell: 120,
+  // The narrowest that a list row's text gets before its trailing element moves below it.
+  minRowText: 72,
 };
 
 export const opacities = { pressed: 0.65, disabled: 0.5 };

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Path, Rect, Svg } from 'react-native-svg';
 import { useTheme } from '../../theme';
+import brand from '../../theme/brand.json';
 import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
 import Column from '../ui/Column';
 import GradientSurface from '../ui/GradientSurface';
@@ -29,7 +30,7 @@ export default function SignInHero() {
         <Svg width={sizes.logo} height={sizes.logo} viewBox="0 0 36 36">
           <Rect width={36} height={36} rx={10} fill={colors.onGradient} />
           <Path
-            d="M9 28V17a9 9 0 0 1 18 0v11h-5V17a4 4 0 0 0-8 0v11Z"
+            d={brand.archPath}
             fill={colors.brand}
           />
         </Svg>

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -26,10 +25,7 @@ export default function FormScreen({
   const [blockedAction, setBlockedAction] = useState(null);
 
   // A form leaves from its onSubmit, while isSubmitting is still true.
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
 
   return (
     <FormProvider {...form}>

@@ -29,7 +29,6 @@ export default function OfflineBanner() {
     <Row
       accessible
       role="alert"
-      aria-live="polite"
       justify="center"
       style={styles.banner}
     >

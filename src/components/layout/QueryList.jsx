@@ -62,7 +62,7 @@ export default function QueryList({
         <View>
           {query.isFetchingNextPage && (
             <ActivityIndicator
-              aria-label="Loading more"
+              accessibilityLabel="Loading more"
               color={colors.primary}
             />
           )}
@@ -76,6 +76,7 @@ export default function QueryList({
       // The default would keep a new first item out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={padding}
     />
   );

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../stores/connectivityStore';
 import { createStyleHook } from '../../theme';
 import { sizes, spacing } from '../../theme/metrics';
+import { FooterHeightContext } from './footerHeight';
 import OfflineBanner from './OfflineBanner';
 
 /**
@@ -14,14 +16,16 @@ export default function Screen({ header, footer, style, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.screen, style]}>
       {!isOnline && <OfflineBanner />}
       {header && <View style={styles.header}>{header}</View>}
-      {children}
+<FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
+onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - insets.bottom)}
             style={[
               styles.footer,
               { paddingBottom: insets.bottom + spacing.md },

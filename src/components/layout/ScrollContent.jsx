@@ -1,10 +1,12 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme/metrics';
+import { FooterHeightContext } from './footerHeight';
 
-// Keeps the focused field and its error clear of a one-button footer.
-const KEYBOARD_CLEARANCE = sizes.button + 2 * spacing.xl;
+// Room below the caret for the rest of its field and an error line.
+const CARET_CLEARANCE = 2 * spacing.lg;
 
 /** Returns the padding of a screen's scrolling content. */
 export function useContentPadding() {
@@ -24,9 +26,11 @@ export default function ScrollContent({
   ...props
 }) {
   const padding = useContentPadding();
+  const footerHeight = use(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      // A form without a footer has its button below the field.
+ bottomOffset={CARET_CLEARANCE + Math.max(footerHeight, sizes.button)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

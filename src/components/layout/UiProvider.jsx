@@ -16,7 +16,8 @@ export default function UiProvider({ children }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <KeyboardProvider>
+        {/* Preloading opens the iOS keyboard for an instant, and this mounts once per session. */}
+<KeyboardProvider preload={false}>
           <StatusBar style="auto" />
           <PaperProvider theme={paperTheme}>{children}</PaperProvider>
           <ToastHost />

@@ -1,8 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import {
-  Directions,
-  Gesture,
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
@@ -13,6 +11,7 @@ import { radii, sizes, spacing } from '../../theme/metrics';
 import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
+import { useSheetMotion } from './useSheetMotion';
 
 /** Fits and scrolls its content. With `tall`, it fills the screen and the children scroll themselves. */
 export default function BottomSheet({
@@ -24,10 +23,7 @@ export default function BottomSheet({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const swipeDown = Gesture.Fling()
-    .direction(Directions.DOWN)
-    .runOnJS(true)
-    .onStart(() => onClose());
+  const { translateY, dragGesture } = useSheetMotion({ visible, onClose });
 
   return (
     <Modal
@@ -49,15 +45,15 @@ export default function BottomSheet({
           pointerEvents="box-none"
           style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
         >
-          <View
+          <Animated.View
             onAccessibilityEscape={onClose}
             style={[
               styles.sheet,
               tall && styles.tall,
-              { paddingBottom: insets.bottom },
+              { paddingBottom: insets.bottom, transform: [{ translateY }] },
             ]}
           >
-            <GestureDetector gesture={swipeDown}>
+            <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
                 <Row justify="space-between">
@@ -83,7 +79,7 @@ export default function BottomSheet({
                 {children}
               </ScrollView>
             )}
-          </View>
+          </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>

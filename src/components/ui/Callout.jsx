@@ -3,6 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { joinDetails } from '../../lib/text';
 import { useTheme } from '../../theme';
 import { radii, spacing } from '../../theme/metrics';
 import Column from './Column';
@@ -20,9 +22,10 @@ const ICONS_BY_TONE = {
 /** A tinted message inside a screen. `children`, such as a button, follow the text. */
 export default function Callout({ tone, title, message, children }) {
   const { backgroundColor } = useTheme().tones[tone];
+  useAnnouncement(tone === 'error' && joinDetails(title, message));
   return (
     <Column gap="md" style={[styles.callout, { backgroundColor }]}>
-      <Row accessible role="alert" aria-live="polite" align="flex-start">
+      <Row accessible role="alert" align="flex-start">
         <Icon icon={ICONS_BY_TONE[tone]} color={tone} />
         <Column fill>
           {title && (

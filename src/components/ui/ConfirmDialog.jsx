@@ -1,5 +1,7 @@
-import { ScrollView } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyleHook } from '../../theme';
 import { radii, spacing } from '../../theme/metrics';
 import Button from './Button';
@@ -17,6 +19,9 @@ export default function ConfirmDialog({
   onDismiss,
 }) {
   const styles = useStyles();
+  useAnnouncement(title);
+  // The keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Modal

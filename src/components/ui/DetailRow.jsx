@@ -6,7 +6,7 @@ import Text from './Text';
 /** A label and its value, for a RowGroup. */
 export default function DetailRow({ label, value }) {
   return (
-    <Row justify="space-between" wrap style={styles.row}>
+    <Row accessible justify="space-between" wrap style={styles.row}>
       <Text color="textMuted">{label}</Text>
       <Text variant="label" selectable>
         {value}

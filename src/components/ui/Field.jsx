@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Column from './Column';
 import Text from './Text';
 
@@ -9,6 +10,7 @@ export default function Field({
   error,
   children,
 }) {
+  useAnnouncement(error?.message);
   return (
     <Column gap="label">
       {label && (
@@ -23,7 +25,7 @@ export default function Field({
       )}
       {children}
       {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {error.message}
         </Text>
       )}

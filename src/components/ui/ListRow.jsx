@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/metrics';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../theme/metrics';
 import Column from './Column';
 import Icon from './Icon';
+import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -15,12 +16,13 @@ export default function ListRow({
   children,
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
   const Container = props.onPress ? Touchable : View;
   const hasChevron = Boolean(props.onPress) && trailing === undefined;
   return (
     <Container style={styles.row} {...props}>
       {leading}
-      <Column fill>
+      <Row gap="md" wrap style={styles.content}><Column style={[styles.text, { flexBasis: sizes.minRowText * fontScale }]}>
         <Text variant="rowTitle">{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="textMuted">
@@ -29,7 +31,8 @@ export default function ListRow({
         )}
         {children}
       </Column>
-      {hasChevron ? <Icon icon={ChevronRight} /> : trailing}
+      {trailing}</Row>
+{hasChevron && <Icon icon={ChevronRight} />}
     </Container>
   );
 }
@@ -42,4 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.md,
   },
+  content: { flex: 1, rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -16,7 +16,8 @@ export default function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
 import { getErrorMessage } from '../../api/errorMessages';
@@ -10,6 +11,7 @@ import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 const TOAST_TYPES = {
   success: ({ text1 }) => <ToastCard icon={CircleCheck} message={text1} />,
   error: ({ text1 }) => <ToastCard icon={CircleAlert} message={text1} />,
@@ -30,8 +32,9 @@ export function showErrorToast(error) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
-    <ToastMessage config={TOAST_TYPES} topOffset={insets.top + spacing.sm} />
+    <ToastMessage config={TOAST_TYPES} animationConfig={isMotionReduced ? NO_ANIMATION : undefined} topOffset={insets.top + spacing.sm} />
   );
 }
 

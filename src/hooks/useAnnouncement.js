@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `message` when it appears or changes. iOS has no live regions. */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
