@@ -12,7 +12,7 @@ const PRIORITY_KEYS = [
   ['rooms'],
   ['phone-messages', 'inbox'],
   ['mail-notices', 'inbox'],
-  ['directory'],
+  ['directory', 'list'],
 ];
 
 /** Serializes a persisted client, leaving out the pages and queries that exceed the limits. */

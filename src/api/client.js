@@ -10,18 +10,18 @@ const client = createAxios();
 
 /** Holds no request data, so that a crash report cannot carry a token. */
 class ApiError extends Error {
-  constructor(axiosError) {
+  constructor(axiosError, hasTimedOut) {
     const { response } = axiosError;
     super(response?.data?.message ?? axiosError.message);
     this.name = 'ApiError';
     this.status = response?.status;
-    this.code = response?.data?.code ?? getTransportErrorCode(axiosError);
+    this.code = response?.data?.code ?? getTransportErrorCode(response, hasTimedOut);
     this.fieldErrors = response?.data?.fieldErrors ?? [];
   }
 }
 
-function getTransportErrorCode({ config, response }) {
-  if (config?.signal.aborted) return 'timeout';
+function getTransportErrorCode(response, hasTimedOut) {
+  if (hasTimedOut) return 'timeout';
   return !response || PROXY_ERROR_STATUSES.includes(response.status)
     ? 'unreachable'
     : 'server_error';
@@ -78,7 +78,7 @@ async function fetchBody(config) {
     useConnectivityStore.setState({ isServerReachable: true, hasTimedOut: false });
     return response.data;
   } catch (axiosError) {
-    const error = new ApiError(axiosError);
+    const error = new ApiError(axiosError, signal.aborted);
     if (error.code === 'unreachable')
       useConnectivityStore.setState({ isServerReachable: false });
     if (error.code === 'timeout')

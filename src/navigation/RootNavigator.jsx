@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import OfflinePrefetcher from '../listeners/OfflinePrefetcher';
 import { useIsOnline } from '../stores/connectivityStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useTheme } from '../theme';
@@ -24,7 +25,7 @@ export default function RootNavigator() {
       onReady={() => setIsReady(true)}
     >
       {isSignedIn ? <MainNavigator /> : <AuthNavigator />}
-      {isSignedIn && isReady && <DeepLinkHandler />}
+      {isSignedIn && isReady && <><DeepLinkHandler /><OfflinePrefetcher /></>}
     </NavigationContainer>
   );
 }

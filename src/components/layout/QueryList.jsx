@@ -40,7 +40,8 @@ export default function QueryList({
   }
 
   function fetchNextPage() {
-    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
+    // FlashList reports the end again after each render, which would repeat a failing request forever.
+    if (query.hasNextPage && !query.isFetchNextPageError) query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -1,0 +1,24 @@
+const { NEW_MEMBER, STAFF } = require('../support/api');
+const { API_URL } = require('../support/environment');
+const { test } = require('../support/fixtures');
+
+test('sheet and discard prompt', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await phone.openTab('Desk');
+  await phone.tapButton('Log call');
+  await phone.tapButton('Member:');
+  await phone.takeScreenshots('state-sheet');
+  await phone.tapButton(/Ana Díaz/);
+  await phone.goBack();
+  await phone.takeScreenshots('state-discard');
+});
+
+test('error boundary', async ({ openPhone }) => {
+  const phone = await openPhone(NEW_MEMBER);
+  await phone.page.route(`${API_URL}/invoices*`, route =>
+    route.fulfill({ json: { items: [{}] } }),
+  );
+  await phone.openTab('Billing');
+  await phone.getButton('Back to start').waitFor();
+  await phone.takeScreenshots('state-crash');
+});

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useBookings } from '../api/bookings';
+import { useStatement } from '../api/invoices';
+import { useMailNotices } from '../api/mailNotices';
+import { usePhoneMessages } from '../api/phoneMessages';
+import { useAvailability, useRooms } from '../api/rooms';
+import { useToday } from '../hooks/useCenterTime';
+import { useTimeout } from '../hooks/useTimeout';
+
+// Leaves the launch to the first screen's own request.
+const PREFETCH_DELAY_MS = 5000;
+
+/** Keeps the main lists cached, so that they are there offline even if their tabs were never opened. */
+export default function OfflinePrefetcher() {
+  const [isDue, setIsDue] = useState(false);
+  useTimeout(!isDue, PREFETCH_DELAY_MS, () => setIsDue(true));
+  return isDue && <MainListObserver />;
+}
+
+function MainListObserver() {
+  useStatement();
+  useBookings('upcoming');
+  useRooms();
+  useAvailability(useToday());
+  usePhoneMessages();
+  useMailNotices();
+  return null;
+}

@@ -1,0 +1,152 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as NetInfo from '@react-native-community/netinfo';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { buildInvoice, buildStatement } from '../factories/billing';
+import { mockNetworkError, mockPendingResponse, mockResponse } from '../support/mockApi';
+import { buildMemberHome, connectSocket, emitNativeEvent, findGreeting, openTab, renderApp, restartApp, setUpSignedInPhone, waitUntilStored } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
+
+const BANNER = /^Offline · updated/;
+const STATEMENT = buildStatement([buildInvoice({ number: 'INV-00142' })]);
+
+const getRealTime = Date.now;
+const dateSpy = jest.spyOn(Date, 'now');
+
+afterEach(() => dateSpy.mockImplementation(getRealTime));
+
+function advanceDate(durationMs) {
+  dateSpy.mockImplementation(() => getRealTime() + durationMs);
+}
+
+async function launchAndCacheHome() {
+  const deviceServices = await setUpSignedInPhone();
+  renderApp(deviceServices);
+  await waitUntilStored('Ana');
+  return deviceServices;
+}
+
+function setNetworkState(isConnected) {
+  return act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
+}
+
+describe('a warm start', () => {
+  it('draws Home from the cache before any response', async () => {
+    const deviceServices = await launchAndCacheHome();
+    mockPendingResponse('GET /home');
+
+    restartApp(deviceServices);
+
+    expect(await findGreeting('Ana')).toBeOnTheScreen();
+  });
+
+  it('refreshes a stale Home with one request', async () => {
+    const deviceServices = await launchAndCacheHome();
+    const requests = mockResponse('GET /home', buildMemberHome('Anita'));
+    advanceDate(60_000);
+
+    restartApp(deviceServices);
+    await findGreeting('Ana');
+    await emitNativeEvent(AppState, 'change', 'active');
+    await connectSocket();
+
+    await findGreeting('Anita');
+    expect(requests).toHaveLength(1);
+  });
+
+  it.each([
+    ['version', /"buster":"\d+/, '"buster":"0'],
+    ['member', /("buster":"\d+):/, '$1:other-'],
+  ])('discards the cache of another %s', async (_, pattern, replacement) => {
+    const deviceServices = await launchAndCacheHome();
+    const cache = await AsyncStorage.getItem('portico.queryCache');
+    await AsyncStorage.setItem('portico.queryCache', cache.replace(pattern, replacement));
+    mockNetworkError('GET /home');
+
+    restartApp(deviceServices);
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  });
+});
+
+it('shows a list that was never opened after a restart while offline', async () => {
+  const deviceServices = await setUpSignedInPhone();
+  mockResponse('GET /invoices', STATEMENT);
+  renderApp(deviceServices);
+  await findGreeting('Ana');
+  await waitUntilStored('INV-00142');
+
+  restartApp(deviceServices);
+  await setNetworkState(false);
+  await openTab('Billing');
+
+  expect(await screen.findByText(/INV-00142/)).toBeOnTheScreen();
+  expect(screen.getByText(BANNER)).toBeOnTheScreen();
+});
+
+it('counts an unreachable server as offline until it answers again', async () => {
+  renderApp(await setUpSignedInPhone());
+  mockNetworkError('GET /invoices');
+  await openTab('Billing');
+  await screen.findByText(BANNER);
+
+  mockResponse('GET /invoices', STATEMENT);
+
+  expect(await screen.findByText(/INV-00142/)).toBeOnTheScreen();
+  expect(screen.queryByText(BANNER)).not.toBeOnTheScreen();
+});
+
+it('refreshes on returning to the foreground', async () => {
+  await launchAndCacheHome();
+  await emitNativeEvent(AppState, 'change', 'background');
+  mockResponse('GET /home', buildMemberHome('Anita'));
+  advanceDate(60_000);
+
+  await emitNativeEvent(AppState, 'change', 'active');
+
+  expect(await findGreeting('Anita')).toBeOnTheScreen();
+});
+
+describe('a request without an answer for 15 s', () => {
+  let timeoutControllers;
+  let timeoutSpy;
+
+  function expireRequests() {
+    return act(async () => timeoutControllers.splice(0).forEach(controller => controller.abort()));
+  }
+
+  beforeEach(async () => {
+    timeoutControllers = [];
+    timeoutSpy = jest.spyOn(AbortSignal, 'timeout').mockImplementation(() => {
+      timeoutControllers.push(new AbortController());
+      return timeoutControllers.at(-1).signal;
+    });
+    renderApp(await setUpSignedInPhone());
+    const requests = mockPendingResponse('GET /invoices');
+    await openTab('Billing');
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
+  afterEach(() => timeoutSpy.mockRestore());
+
+  it('times out, and loads on Retry', async () => {
+    await expireRequests();
+    await screen.findByText(/took too long/);
+    mockResponse('GET /invoices', STATEMENT);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(/INV-00142/)).toBeOnTheScreen();
+    expect(timeoutSpy).toHaveBeenCalledWith(15_000);
+  });
+
+  it('counts as offline if the health check times out too', async () => {
+    const healthRequests = mockPendingResponse('GET /health');
+    await expireRequests();
+    await waitFor(() => expect(healthRequests).toHaveLength(1));
+
+    await expireRequests();
+
+    expect(await screen.findByText(BANNER)).toBeOnTheScreen();
+  });
+});

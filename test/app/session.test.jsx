@@ -1,0 +1,72 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { HttpResponse } from 'msw';
+import { endSession } from '../../src/stores/sessionStore';
+import { buildInvoice, buildStatement } from '../factories/billing';
+import { mockError, mockResponse, mockRoute } from '../support/mockApi';
+import { buildMemberHome, connectSocket, findGreeting, openTab, readStorage, renderApp, restartApp, setUpPhone, setUpSignedInPhone, signInWithGoogle, waitUntilStored } from '../support/renderApp';
+
+
+it('restores the session after a restart', async () => {
+  const deviceServices = setUpPhone();
+  const requests = mockResponse('GET /invoices', buildStatement([]));
+  renderApp(deviceServices);
+  await signInWithGoogle(buildMemberHome('Ana'));
+  await findGreeting('Ana');
+
+  restartApp(deviceServices);
+  await openTab('Billing');
+
+  await screen.findByText(/^No invoices yet/);
+  expect(requests.at(-1).headers.authorization).toBe('Bearer token-Ana');
+});
+
+it('clears a token that outlived a reinstall', async () => {
+  const deviceServices = setUpPhone();
+  await deviceServices.tokenStore.writeToken('keychain-token');
+
+  renderApp(deviceServices);
+
+  expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
+  expect(await deviceServices.tokenStore.readToken()).toBeNull();
+});
+
+it('erases the token, cache, files and images on a 401', async () => {
+  const deviceServices = await setUpSignedInPhone();
+  renderApp(deviceServices);
+  await waitUntilStored('Ana');
+  mockError('GET /home', 401, 'unauthenticated');
+
+  await connectSocket();
+
+  expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
+  expect(await deviceServices.tokenStore.readToken()).toBeNull();
+  expect(await readStorage()).toBe('[]');
+  expect(deviceServices.fileSharing.deleteSavedFiles).toHaveBeenCalled();
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+describe("a response to A's request that arrives after B signed in", () => {
+  it.each([
+    ['data', 200, buildStatement([buildInvoice({ number: 'INV-OF-A' })])],
+    ['a 401', 401, { code: 'unauthenticated', message: 'Revoked' }],
+  ])('is dropped if it is %s', async (_, status, body) => {
+    let sendResponse;
+    renderApp(await setUpSignedInPhone());
+    mockRoute('GET /invoices', () => new Promise(resolve => (sendResponse = resolve)));
+    await openTab('Billing');
+    await waitFor(() => expect(sendResponse).toBeDefined());
+    act(endSession);
+    await signInWithGoogle(buildMemberHome('Ben'));
+    await findGreeting('Ben');
+    mockResponse('GET /invoices', buildStatement([buildInvoice({ number: 'INV-OF-B' })]));
+
+    sendResponse(HttpResponse.json(body, { status }));
+    await openTab('Billing');
+
+    await waitUntilStored('INV-OF-B');
+    expect(screen.getByText(/INV-OF-B/)).toBeOnTheScreen();
+    expect(screen.queryByText(/INV-OF-A/)).not.toBeOnTheScreen();
+    expect(await readStorage()).not.toMatch(/INV-OF-A|Ana/);
+  });
+});
