@@ -35,7 +35,11 @@ export default function App({ apiUrl, deviceServices }) {
       <QueryProvider key={token} memberId={memberId}>
         <UiProvider>
           {token && <SocketListener token={token} />}
-          <SplashGate><AppErrorBoundary><RootNavigator /></AppErrorBoundary></SplashGate>
+          <SplashGate>
+            <AppErrorBoundary>
+              <RootNavigator />
+            </AppErrorBoundary>
+          </SplashGate>
         </UiProvider>
       </QueryProvider>
     </DeviceServicesContext>

@@ -46,10 +46,7 @@ const plugins = [
       microphonePermission: false,
     },
   ],
-  [
-    'expo-secure-store',
-    { faceIDPermission: false },
-  ],
+  ['expo-secure-store', { faceIDPermission: false }],
 ];
 
 if (googleIosClientId) {

@@ -9,7 +9,9 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set at build time');
 
 const deviceServices = {
   ...phoneServices,
-  crashReporter: createCrashReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
+  crashReporter: createCrashReporter({
+    dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+  }),
   googleSignIn: createGoogleSignIn({
     webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
     iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,

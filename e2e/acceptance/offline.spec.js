@@ -1,8 +1,17 @@
-const { STAFF, callApi, createBooking, createInvoice, createMember } = require('../support/api');
+const {
+  STAFF,
+  callApi,
+  createBooking,
+  createInvoice,
+  createMember,
+} = require('../support/api');
 const { openInvoice } = require('../support/billingSteps');
 const { openRoomDay, tapRange } = require('../support/bookingSteps');
 const { test, expect } = require('../support/fixtures');
-const { enableAirplaneMode, waitUntilCached } = require('../support/offlineSteps');
+const {
+  enableAirplaneMode,
+  waitUntilCached,
+} = require('../support/offlineSteps');
 
 const BANNER = /^Offline · updated/;
 const ROOM_NAME = 'Boardroom';
@@ -26,14 +35,30 @@ test('Check 12: Offline mode', async ({ openPhone }) => {
   await expect(phone.getButton('Reserve')).toBeEnabled();
 });
 
-test('a member who restarts in airplane mode still sees their data', async ({ openPhone }) => {
+test('a member who restarts in airplane mode still sees their data', async ({
+  openPhone,
+}) => {
   const member = await createMember();
   const invoice = await createInvoice(member);
-  await createBooking(member, { roomName: ROOM_NAME, date: '2027-02-27', start: '19:00', end: '20:00' });
-  await callApi(STAFF, 'POST /desk/phone-messages', { memberId: member.id, callerName: 'Lena Fox', text: 'Please call back' });
+  await createBooking(member, {
+    roomName: ROOM_NAME,
+    date: '2027-02-27',
+    start: '19:00',
+    end: '20:00',
+  });
+  await callApi(STAFF, 'POST /desk/phone-messages', {
+    memberId: member.id,
+    callerName: 'Lena Fox',
+    text: 'Please call back',
+  });
   const phone = await openPhone(member);
   await openInvoice(phone, invoice.number);
-  await waitUntilCached(phone, ['Day office', 'Lena Fox', 'upcoming', 'amenities']);
+  await waitUntilCached(phone, [
+    'Day office',
+    'Lena Fox',
+    'upcoming',
+    'amenities',
+  ]);
 
   await enableAirplaneMode(phone);
   await phone.page.reload();

@@ -38,7 +38,10 @@ function trimQuery({ state, ...query }) {
         }
       : state.data;
   // A failed refresh is not reported again after a restart.
-  return { ...query, state: { ...state, data, status: 'success', error: null } };
+  return {
+    ...query,
+    state: { ...state, data, status: 'success', error: null },
+  };
 }
 
 function compareQueries(first, second) {

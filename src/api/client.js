@@ -15,7 +15,8 @@ class ApiError extends Error {
     super(response?.data?.message ?? axiosError.message);
     this.name = 'ApiError';
     this.status = response?.status;
-    this.code = response?.data?.code ?? getTransportErrorCode(response, hasTimedOut);
+    this.code =
+      response?.data?.code ?? getTransportErrorCode(response, hasTimedOut);
     this.fieldErrors = response?.data?.fieldErrors ?? [];
   }
 }
@@ -75,7 +76,10 @@ async function fetchBody(config) {
   const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
   try {
     const response = await client.request({ ...config, signal });
-    useConnectivityStore.setState({ isServerReachable: true, hasTimedOut: false });
+    useConnectivityStore.setState({
+      isServerReachable: true,
+      hasTimedOut: false,
+    });
     return response.data;
   } catch (axiosError) {
     const error = new ApiError(axiosError, signal.aborted);

@@ -31,7 +31,11 @@ export function createPersistOptions(memberId) {
     },
   };
   return {
-    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY, serialize: serializeCache }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: STORAGE_KEY,
+      serialize: serializeCache,
+    }),
     buster: `${CACHE_VERSION}:${memberId}`,
     maxAge: MAX_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery },
@@ -40,7 +44,11 @@ export function createPersistOptions(memberId) {
 
 // Unlike the default, keeps a query whose last refresh failed, unless its record is gone.
 function shouldDehydrateQuery({ state, meta }) {
-  return state.data !== undefined && state.error?.status !== 404 && !meta?.isTransient;
+  return (
+    state.data !== undefined &&
+    state.error?.status !== 404 &&
+    !meta?.isTransient
+  );
 }
 
 export function deletePersistedCache() {

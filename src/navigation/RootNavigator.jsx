@@ -25,7 +25,12 @@ export default function RootNavigator() {
       onReady={() => setIsReady(true)}
     >
       {isSignedIn ? <MainNavigator /> : <AuthNavigator />}
-      {isSignedIn && isReady && <><DeepLinkHandler /><OfflinePrefetcher /></>}
+      {isSignedIn && isReady && (
+        <>
+          <DeepLinkHandler />
+          <OfflinePrefetcher />
+        </>
+      )}
     </NavigationContainer>
   );
 }

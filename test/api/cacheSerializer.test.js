@@ -6,19 +6,30 @@ import { buildPage } from '../factories/page';
 const LARGE_TEXT = '語'.repeat(100_000);
 
 function getStoredQueries(queryClient) {
-  const clientState = dehydrate(queryClient, { shouldDehydrateQuery: () => true });
+  const clientState = dehydrate(queryClient, {
+    shouldDehydrateQuery: () => true,
+  });
   return JSON.parse(serializeCache({ clientState })).clientState.queries;
 }
 
 it('keeps Home, the main lists and then the newest queries within 1 MB', () => {
   const queryClient = new QueryClient();
-  [['home'], ['invoices', 'statement'], ['invoices', 'older'], ['invoices', 'newer']].forEach((queryKey, index) =>
+  [
+    ['home'],
+    ['invoices', 'statement'],
+    ['invoices', 'older'],
+    ['invoices', 'newer'],
+  ].forEach((queryKey, index) =>
     queryClient.setQueryData(queryKey, LARGE_TEXT, { updatedAt: index + 1 }),
   );
 
   const queries = getStoredQueries(queryClient);
 
-  expect(queries.map(query => query.queryKey)).toEqual([['home'], ['invoices', 'statement'], ['invoices', 'newer']]);
+  expect(queries.map(query => query.queryKey)).toEqual([
+    ['home'],
+    ['invoices', 'statement'],
+    ['invoices', 'newer'],
+  ]);
 });
 
 it('keeps the first two pages of a list', async () => {
@@ -33,15 +44,25 @@ it('keeps the first two pages of a list', async () => {
 
   const [query] = getStoredQueries(queryClient);
 
-  expect(query.state.data).toEqual({ pages: [buildPage([], 1), buildPage([], 2)], pageParams: [0, 1] });
+  expect(query.state.data).toEqual({
+    pages: [buildPage([], 1), buildPage([], 2)],
+    pageParams: [0, 1],
+  });
 });
 
 it('keeps the data of a failed refresh without its error', async () => {
   const queryClient = new QueryClient();
   queryClient.setQueryData(['home'], 'cached');
-  await queryClient.prefetchQuery({ queryKey: ['home'], queryFn: () => Promise.reject(new Error('Timeout')) });
+  await queryClient.prefetchQuery({
+    queryKey: ['home'],
+    queryFn: () => Promise.reject(new Error('Timeout')),
+  });
 
   const [query] = getStoredQueries(queryClient);
 
-  expect(query.state).toMatchObject({ data: 'cached', status: 'success', error: null });
+  expect(query.state).toMatchObject({
+    data: 'cached',
+    status: 'success',
+    error: null,
+  });
 });

@@ -2,7 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { Linking } from 'react-native';
 import { mockRoute } from '../support/mockApi';
-import { buildMemberHome, emitNativeEvent, findGreeting, renderApp, setUpPhone, setUpSignedInPhone, signInWithGoogle } from '../support/renderApp';
+import {
+  buildMemberHome,
+  emitNativeEvent,
+  findGreeting,
+  renderApp,
+  setUpPhone,
+  setUpSignedInPhone,
+  signInWithGoogle,
+} from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
 jest.mock('../../src/navigation/routes', () => ({
@@ -48,7 +56,9 @@ describe('a deep link', () => {
     await screen.findByRole('progressbar', { name: 'Loading' });
     await openLink('portico://notes/7');
 
-    await act(async () => sendResponse(HttpResponse.json(buildMemberHome('Ana'))));
+    await act(async () =>
+      sendResponse(HttpResponse.json(buildMemberHome('Ana'))),
+    );
 
     expect(await screen.findByText('Close note 7')).toBeOnTheScreen();
   });
@@ -72,18 +82,17 @@ describe('a deep link', () => {
     expect(await screen.findByText(/^No invoices yet/)).toBeOnTheScreen();
   });
 
-  it.each([
-    'portico://unknown',
-    'portico://notes/..%2Fme',
-    'other://notes/7',
-  ])('is ignored if it is %s', async url => {
-    await launchToHome();
+  it.each(['portico://unknown', 'portico://notes/..%2Fme', 'other://notes/7'])(
+    'is ignored if it is %s',
+    async url => {
+      await launchToHome();
 
-    await openLink(url);
+      await openLink(url);
 
-    expect(await findGreeting('Ana')).toBeOnTheScreen();
-    expect(screen.queryByText(/^Close note/)).not.toBeOnTheScreen();
-  });
+      expect(await findGreeting('Ana')).toBeOnTheScreen();
+      expect(screen.queryByText(/^Close note/)).not.toBeOnTheScreen();
+    },
+  );
 
   it('does not open a staff screen for a member', async () => {
     await launchToHome();
@@ -111,7 +120,9 @@ describe('a screen that throws', () => {
 
     await openLink('portico://failing');
 
-    expect(crashReporter.reportError).toHaveBeenCalledWith(new Error('Render failed'));
+    expect(crashReporter.reportError).toHaveBeenCalledWith(
+      new Error('Render failed'),
+    );
   });
 
   it('offers a way back to Home', async () => {

@@ -3,8 +3,22 @@ import * as NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildInvoice, buildStatement } from '../factories/billing';
-import { mockNetworkError, mockPendingResponse, mockResponse } from '../support/mockApi';
-import { buildMemberHome, connectSocket, emitNativeEvent, findGreeting, openTab, renderApp, restartApp, setUpSignedInPhone, waitUntilStored } from '../support/renderApp';
+import {
+  mockNetworkError,
+  mockPendingResponse,
+  mockResponse,
+} from '../support/mockApi';
+import {
+  buildMemberHome,
+  connectSocket,
+  emitNativeEvent,
+  findGreeting,
+  openTab,
+  renderApp,
+  restartApp,
+  setUpSignedInPhone,
+  waitUntilStored,
+} from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 
 const BANNER = /^Offline · updated/;
@@ -27,7 +41,9 @@ async function launchAndCacheHome() {
 }
 
 function setNetworkState(isConnected) {
-  return act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
+  return act(async () =>
+    NetInfo.addEventListener.mock.lastCall[0]({ isConnected }),
+  );
 }
 
 describe('a warm start', () => {
@@ -60,7 +76,10 @@ describe('a warm start', () => {
   ])('discards the cache of another %s', async (_, pattern, replacement) => {
     const deviceServices = await launchAndCacheHome();
     const cache = await AsyncStorage.getItem('portico.queryCache');
-    await AsyncStorage.setItem('portico.queryCache', cache.replace(pattern, replacement));
+    await AsyncStorage.setItem(
+      'portico.queryCache',
+      cache.replace(pattern, replacement),
+    );
     mockNetworkError('GET /home');
 
     restartApp(deviceServices);
@@ -112,7 +131,9 @@ describe('a request without an answer for 15 s', () => {
   let timeoutSpy;
 
   function expireRequests() {
-    return act(async () => timeoutControllers.splice(0).forEach(controller => controller.abort()));
+    return act(async () =>
+      timeoutControllers.splice(0).forEach(controller => controller.abort()),
+    );
   }
 
   beforeEach(async () => {

@@ -4,8 +4,19 @@ import { HttpResponse } from 'msw';
 import { endSession } from '../../src/stores/sessionStore';
 import { buildInvoice, buildStatement } from '../factories/billing';
 import { mockError, mockResponse, mockRoute } from '../support/mockApi';
-import { buildMemberHome, connectSocket, findGreeting, openTab, readStorage, renderApp, restartApp, setUpPhone, setUpSignedInPhone, signInWithGoogle, waitUntilStored } from '../support/renderApp';
-
+import {
+  buildMemberHome,
+  connectSocket,
+  findGreeting,
+  openTab,
+  readStorage,
+  renderApp,
+  restartApp,
+  setUpPhone,
+  setUpSignedInPhone,
+  signInWithGoogle,
+  waitUntilStored,
+} from '../support/renderApp';
 
 it('restores the session after a restart', async () => {
   const deviceServices = setUpPhone();
@@ -53,13 +64,19 @@ describe("a response to A's request that arrives after B signed in", () => {
   ])('is dropped if it is %s', async (_, status, body) => {
     let sendResponse;
     renderApp(await setUpSignedInPhone());
-    mockRoute('GET /invoices', () => new Promise(resolve => (sendResponse = resolve)));
+    mockRoute(
+      'GET /invoices',
+      () => new Promise(resolve => (sendResponse = resolve)),
+    );
     await openTab('Billing');
     await waitFor(() => expect(sendResponse).toBeDefined());
     act(endSession);
     await signInWithGoogle(buildMemberHome('Ben'));
     await findGreeting('Ben');
-    mockResponse('GET /invoices', buildStatement([buildInvoice({ number: 'INV-OF-B' })]));
+    mockResponse(
+      'GET /invoices',
+      buildStatement([buildInvoice({ number: 'INV-OF-B' })]),
+    );
 
     sendResponse(HttpResponse.json(body, { status }));
     await openTab('Billing');

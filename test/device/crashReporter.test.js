@@ -1,7 +1,10 @@
 import * as Sentry from '@sentry/react-native';
 import { createCrashReporter } from '../../src/device/crashReporter';
 
-jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  captureException: jest.fn(),
+}));
 
 const SETTINGS = { dsn: 'https://key@sentry.test/1' };
 
@@ -46,7 +49,13 @@ it.each([
   ['Cannot open tel:+1 (212) 555-0100', 'Cannot open tel:+[number]'],
   ['Request failed with status 500', 'Request failed with status 500'],
 ])('scrubs "%s" to "%s"', (text, expected) => {
-  const event = scrubEvent({ message: text, exception: { values: [{ value: text }] } });
+  const event = scrubEvent({
+    message: text,
+    exception: { values: [{ value: text }] },
+  });
 
-  expect(event).toEqual({ message: expected, exception: { values: [{ value: expected }] } });
+  expect(event).toEqual({
+    message: expected,
+    exception: { values: [{ value: expected }] },
+  });
 });

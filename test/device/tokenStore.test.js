@@ -24,7 +24,11 @@ it('reads null after the token is deleted', async () => {
 });
 
 it('binds the token to this device', () => {
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith(expect.any(String), 'session-token', {
-    keychainAccessible: 'this-device-only',
-  });
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
+    expect.any(String),
+    'session-token',
+    {
+      keychainAccessible: 'this-device-only',
+    },
+  );
 });

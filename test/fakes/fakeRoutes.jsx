@@ -1,7 +1,12 @@
 import Button from '../../src/components/ui/Button';
 
 function NoteScreen({ navigation, route }) {
-  return <Button title={`Close note ${route.params.noteId}`} onPress={navigation.goBack} />;
+  return (
+    <Button
+      title={`Close note ${route.params.noteId}`}
+      onPress={navigation.goBack}
+    />
+  );
 }
 
 function FailingScreen() {
@@ -10,6 +15,11 @@ function FailingScreen() {
 
 export const FAKE_ROUTES = [
   { name: 'Note', component: NoteScreen, path: 'notes/:noteId' },
-  { name: 'StaffNote', component: NoteScreen, path: 'staff-notes/:noteId', staffOnly: true },
+  {
+    name: 'StaffNote',
+    component: NoteScreen,
+    path: 'staff-notes/:noteId',
+    staffOnly: true,
+  },
   { name: 'Failing', component: FailingScreen, path: 'failing' },
 ];

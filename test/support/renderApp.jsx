@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { io } from 'socket.io-client';
 import App from '../../App';
@@ -34,7 +40,12 @@ export function setUpPhone() {
   mockResponse('GET /invoices', buildStatement([]));
   mockResponse('GET /usage', buildUsage());
   mockResponse('GET /availability', buildAvailability());
-  for (const path of ['/bookings', '/rooms', '/phone-messages', '/mail-notices'])
+  for (const path of [
+    '/bookings',
+    '/rooms',
+    '/phone-messages',
+    '/mail-notices',
+  ])
     mockResponse(`GET ${path}`, buildPage([]));
   return {
     tokenStore: {

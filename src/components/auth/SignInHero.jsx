@@ -29,10 +29,7 @@ export default function SignInHero() {
       <Row>
         <Svg width={sizes.logo} height={sizes.logo} viewBox="0 0 36 36">
           <Rect width={36} height={36} rx={10} fill={colors.onGradient} />
-          <Path
-            d={brand.archPath}
-            fill={colors.brand}
-          />
+          <Path d={brand.archPath} fill={colors.brand} />
         </Svg>
         <Text variant="heading" color="onGradient">
           Portico

@@ -25,7 +25,9 @@ export default function FormScreen({
   const [blockedAction, setBlockedAction] = useState(null);
 
   // A form leaves from its onSubmit, while isSubmitting is still true.
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   return (
     <FormProvider {...form}>

@@ -26,12 +26,7 @@ export default function OfflineBanner() {
       ? formatTime(updatedAt)
       : formatDate(updatedAt);
   return (
-    <Row
-      accessible
-      role="alert"
-      justify="center"
-      style={styles.banner}
-    >
+    <Row accessible role="alert" justify="center" style={styles.banner}>
       <Icon icon={WifiOff} color="warning" size={sizes.iconSmall} />
       <Text variant="caption" weight="semibold" color="warning">
         Offline · updated {updateLabel}

@@ -41,7 +41,8 @@ export default function QueryList({
 
   function fetchNextPage() {
     // FlashList reports the end again after each render, which would repeat a failing request forever.
-    if (query.hasNextPage && !query.isFetchNextPageError) query.fetchNextPage({ cancelRefetch: false });
+    if (query.hasNextPage && !query.isFetchNextPageError)
+      query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -21,11 +21,15 @@ export default function Screen({ header, footer, style, children }) {
     <View style={[styles.screen, style]}>
       {!isOnline && <OfflineBanner />}
       {header && <View style={styles.header}>{header}</View>}
-<FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        {children}
+      </FooterHeightContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - insets.bottom)}
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height - insets.bottom)
+            }
             style={[
               styles.footer,
               { paddingBottom: insets.bottom + spacing.md },

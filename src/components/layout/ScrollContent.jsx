@@ -30,7 +30,7 @@ export default function ScrollContent({
   return (
     <KeyboardAwareScrollView
       // A form without a footer has its button below the field.
- bottomOffset={CARET_CLEARANCE + Math.max(footerHeight, sizes.button)}
+      bottomOffset={CARET_CLEARANCE + Math.max(footerHeight, sizes.button)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

@@ -17,7 +17,7 @@ export default function UiProvider({ children }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         {/* Preloading opens the iOS keyboard for an instant, and this mounts once per session. */}
-<KeyboardProvider preload={false}>
+        <KeyboardProvider preload={false}>
           <StatusBar style="auto" />
           <PaperProvider theme={paperTheme}>{children}</PaperProvider>
           <ToastHost />

@@ -1,5 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,

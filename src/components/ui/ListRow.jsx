@@ -22,17 +22,21 @@ export default function ListRow({
   return (
     <Container style={styles.row} {...props}>
       {leading}
-      <Row gap="md" wrap style={styles.content}><Column style={[styles.text, { flexBasis: sizes.minRowText * fontScale }]}>
-        <Text variant="rowTitle">{title}</Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        )}
-        {children}
-      </Column>
-      {trailing}</Row>
-{hasChevron && <Icon icon={ChevronRight} />}
+      <Row gap="md" wrap style={styles.content}>
+        <Column
+          style={[styles.text, { flexBasis: sizes.minRowText * fontScale }]}
+        >
+          <Text variant="rowTitle">{title}</Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </Column>
+        {trailing}
+      </Row>
+      {hasChevron && <Icon icon={ChevronRight} />}
     </Container>
   );
 }

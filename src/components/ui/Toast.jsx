@@ -34,7 +34,11 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
-    <ToastMessage config={TOAST_TYPES} animationConfig={isMotionReduced ? NO_ANIMATION : undefined} topOffset={insets.top + spacing.sm} />
+    <ToastMessage
+      config={TOAST_TYPES}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      topOffset={insets.top + spacing.sm}
+    />
   );
 }
 

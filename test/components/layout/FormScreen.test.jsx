@@ -42,7 +42,9 @@ function pressHardwareBack() {
 
 // What the native stack reports after it has refused an iOS swipe-back.
 function swipeBack() {
-  fireEvent(screen.getByText('Save'), 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+  fireEvent(screen.getByText('Save'), 'nativeDismissCancelled', {
+    nativeEvent: { dismissCount: 1 },
+  });
 }
 
 it('leaves an unchanged form without asking', async () => {
@@ -107,5 +109,7 @@ it('announces a field error to the screen reader', async () => {
   await pressButton('Save');
 
   await screen.findByText('Enter a note');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a note');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter a note',
+  );
 });

@@ -8,12 +8,23 @@ import { renderScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 function InvoiceList() {
-  const query = usePagedQuery({ queryKey: ['invoices'], request: { url: '/invoices' } });
-  return <QueryList query={query} renderItem={invoice => <ListRow title={invoice.id} />} />;
+  const query = usePagedQuery({
+    queryKey: ['invoices'],
+    request: { url: '/invoices' },
+  });
+  return (
+    <QueryList
+      query={query}
+      renderItem={invoice => <ListRow title={invoice.id} />}
+    />
+  );
 }
 
 function mockPage(id, nextCursor = null) {
-  return mockResponse('GET /invoices', { ...buildStatement([buildInvoice({ id })]), nextCursor });
+  return mockResponse('GET /invoices', {
+    ...buildStatement([buildInvoice({ id })]),
+    nextCursor,
+  });
 }
 
 function scrollToEnd() {
@@ -33,7 +44,9 @@ it('appends the next page at the end of the list', async () => {
 
   expect(await screen.findByText('second')).toBeOnTheScreen();
   expect(screen.getByText('first')).toBeOnTheScreen();
-  expect(requests.map(request => request.query)).toEqual([{ cursor: 'cursor-2' }]);
+  expect(requests.map(request => request.query)).toEqual([
+    { cursor: 'cursor-2' },
+  ]);
 });
 
 it('loads a failed next page on Retry', async () => {

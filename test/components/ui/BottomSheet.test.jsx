@@ -1,6 +1,9 @@
 import { act, render } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import BottomSheet from '../../../src/components/ui/BottomSheet';
 
 it.each([

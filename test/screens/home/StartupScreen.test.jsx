@@ -1,6 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { mockError, mockNetworkError, mockPendingResponse, mockResponse } from '../../support/mockApi';
-import { buildMemberHome, findGreeting, renderApp, setUpSignedInPhone } from '../../support/renderApp';
+import {
+  mockError,
+  mockNetworkError,
+  mockPendingResponse,
+  mockResponse,
+} from '../../support/mockApi';
+import {
+  buildMemberHome,
+  findGreeting,
+  renderApp,
+  setUpSignedInPhone,
+} from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 let deviceServices;
@@ -14,7 +24,9 @@ it('shows a skeleton and no tabs until Home answers', async () => {
 
   renderApp(deviceServices);
 
-  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('progressbar', { name: 'Loading' }),
+  ).toBeOnTheScreen();
   expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
 });
 
