@@ -58,6 +58,7 @@ test('a member who restarts in airplane mode still sees their data', async ({
     'Lena Fox',
     'upcoming',
     'amenities',
+    'Ana Díaz',
   ]);
 
   await enableAirplaneMode(phone);
@@ -71,6 +72,8 @@ test('a member who restarts in airplane mode still sees their data', async ({
   await phone.goBack();
   await phone.openTab('Inbox');
   await expect(phone.getText('Lena Fox')).toBeVisible();
+  await phone.openTab('Community');
+  await expect(phone.getButton(/Ana Díaz/)).toBeVisible();
   await phone.openTab('Book');
   await expect(phone.getButton(ROOM_NAME)).toBeVisible();
   await phone.tapButton('My bookings');

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useBookings } from '../api/bookings';
+import { useDirectory } from '../api/directory';
 import { useStatement } from '../api/invoices';
 import { useMailNotices } from '../api/mailNotices';
 import { usePhoneMessages } from '../api/phoneMessages';
@@ -24,5 +25,6 @@ function MainListObserver() {
   useAvailability(useToday());
   usePhoneMessages();
   useMailNotices();
+  useDirectory('');
   return null;
 }

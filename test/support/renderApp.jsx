@@ -17,6 +17,7 @@ import { buildAvailability } from '../factories/booking';
 import { buildHome, buildProfile } from '../factories/home';
 import { buildPage } from '../factories/page';
 import { buildUsage } from '../factories/usage';
+import { createFakePush } from '../fakes/createFakePush';
 import { API_URL, mockResponse } from './mockApi';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
@@ -45,6 +46,7 @@ export function setUpPhone() {
     '/rooms',
     '/phone-messages',
     '/mail-notices',
+    '/members',
   ])
     mockResponse(`GET ${path}`, buildPage([]));
   return {
@@ -56,11 +58,7 @@ export function setUpPhone() {
     fileSharing: { deleteSavedFiles: jest.fn() },
     googleSignIn: { requestIdToken: async () => 'id-token' },
     crashReporter: { reportError: jest.fn() },
-    push: {
-      getPermission: async () => 'denied',
-      subscribeToPushes: jest.fn(),
-      dismissPushes: jest.fn(),
-    },
+    push: createFakePush('denied'),
   };
 }
 
