@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { INVOICES_KEY } from './invoices';
 import { TRANSIENT_QUERY, useApiMutation, useApiQuery } from './requestHooks';
+import { USAGE_KEY } from './usage';
 
 /** @import { Mutation, Query } from './requestHooks' */
 /** @import { InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse } from './schema' */
@@ -11,7 +12,7 @@ import { TRANSIENT_QUERY, useApiMutation, useApiQuery } from './requestHooks';
  */
 export function useInvoicePreview(data) {
   return useApiQuery({
-    queryKey: ['invoice-preview', data],
+    queryKey: [...USAGE_KEY, 'invoice-preview', data],
     request: { method: 'POST', url: '/desk/invoices/preview', data },
     placeholderData: keepPreviousData,
     ...TRANSIENT_QUERY,

@@ -1,11 +1,25 @@
-import { useApiQuery } from './requestHooks';
+import { useApiMutation, useApiQuery } from './requestHooks';
 
-/** @import { Query } from './requestHooks' */
-/** @import { PlanPage } from './schema' */
+/** @import { Mutation, Query } from './requestHooks' */
+/** @import { PlanPage, PlanRequest, PlanResponse } from './schema' */
 
-const PLANS_KEY = ['plans'];
+export const PLANS_KEY = ['plans'];
 
 /** @returns {Query<PlanPage>} */
 export function usePlans() {
   return useApiQuery({ queryKey: PLANS_KEY, request: { url: '/desk/plans' } });
+}
+
+/**
+ * Creates a plan if there is no `planId`.
+ * @returns {Mutation<PlanResponse, PlanRequest>}
+ */
+export function useSavePlan(planId) {
+  return useApiMutation({
+    buildRequest: data =>
+      planId
+        ? { method: 'PUT', url: `/desk/plans/${planId}`, data }
+        : { method: 'POST', url: '/desk/plans', data },
+    invalidatedKeys: [PLANS_KEY],
+  });
 }

@@ -15,7 +15,7 @@ from portico.models.center import CENTER_ID, Center
 from portico.models.notification import Notification
 from portico.services.runtime import Runtime
 
-SEED_STEPS = (seed_members, seed_bookings, seed_inbox, seed_guests, seed_usage, seed_invoices, seed_chats)
+SEED_STEPS = (seed_members, seed_bookings, seed_inbox, seed_guests, seed_invoices, seed_usage, seed_chats)
 
 
 async def seed_demo_center(runtime: Runtime) -> None:

@@ -2,10 +2,10 @@ from datetime import date, timedelta
 
 from dev.demo.context import HISTORY_MONTH_COUNT, DemoContext
 from dev.demo.payments import pay_invoice, void_invoice
+from dev.demo.usage import record_last_month_overage
 from portico.core.dates import add_months, get_month_end
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.member import Member
-from portico.models.plan import Plan
 from portico.schemas.invoice_lines import InvoiceLineRequest
 from portico.schemas.invoicing import InvoiceRequest
 from portico.services import invoicing
@@ -21,6 +21,8 @@ async def seed_invoices(context: DemoContext) -> None:
         month = add_months(context.current_month, month_offset)
         if month_offset == -2:
             await void_invoice(context, await issue_monthly_invoice(context, context.busy_member, month))
+        if month_offset == 0:
+            await record_last_month_overage(context)
         for member in (context.busy_member, *context.other_members):
             invoice = await issue_monthly_invoice(context, member, month)
             if month_offset == -1 and member.email in LATE_PAYER_EMAILS:
@@ -30,15 +32,15 @@ async def seed_invoices(context: DemoContext) -> None:
 
 
 async def issue_monthly_invoice(context: DemoContext, member: Member, month: date) -> Invoice:
-    plan = await context.db.get_one(Plan, member.plan_id)
-    lines = [InvoiceLineRequest(description=f"{plan.name} plan", quantity=1, unit_price=plan.monthly_fee)]
-    if member is context.busy_member:
-        lines.append(PARKING_LINE)
     issue_date = (
         max(month, context.today - MAX_CURRENT_INVOICE_AGE) if month == context.current_month else month
     )
     request = InvoiceRequest(
-        member_id=member.id, period_start=month, period_end=get_month_end(month), lines=lines
+        member_id=member.id,
+        period_start=month,
+        period_end=get_month_end(month),
+        lines=[PARKING_LINE] if member is context.busy_member else [],
+        include_plan_fee=True,
     )
     now = context.get_instant(issue_date, "00:00")
     return await invoicing.issue_invoice(context.db, request=request, center=context.center, now=now)

@@ -1,27 +1,64 @@
-from datetime import timedelta
-from decimal import Decimal
+from datetime import datetime, timedelta
 
-from dev.demo.context import DemoContext
-from portico.models.plan import ServiceCode
-from portico.services import usage
+from sqlalchemy import select
 
-# Age in days, service and quantity. The copies exceed the busy member's allowance by 40.
-BUSY_MEMBER_ENTRIES = (
-    (7, ServiceCode.COPIES, 150),
-    (2, ServiceCode.COPIES, 90),
-    (5, ServiceCode.GUEST_PASSES, 1),
+from dev.demo.context import BUSY_MEMBER_EMAIL, DemoContext
+from portico.core.dates import add_months
+from portico.models.member import Member, Role
+from portico.models.plan import Plan, ServiceCode
+from portico.schemas.usage import UsageEntryRequest
+from portico.services import members, plan_terms, usage_entries
+
+NO_PLAN_MEMBER_EMAIL = "priya@tidalworks.example"
+UPGRADED_MEMBER_EMAIL = "soren@lundpartners.example"
+# Day of the month, copy count and description. They exceed the busy member's allowance by 120.
+LAST_MONTH_COPIES = ((8, 180, "Annual report drafts"), (21, 140, "Workshop handouts"))
+# Member, age in days, copy count and description. They exceed the busy member's allowance by 40.
+CURRENT_MONTH_COPIES = (
+    (BUSY_MEMBER_EMAIL, 7, 150, "Board packs"),
+    (BUSY_MEMBER_EMAIL, 2, 90, "Client proposals"),
+    ("amara@osei-law.example", 4, 420, "Court bundles"),
+    (NO_PLAN_MEMBER_EMAIL, 3, 35, "Flyers"),
 )
 
 
+async def record_last_month_overage(context: DemoContext) -> None:
+    last_month = add_months(context.current_month, -1)
+    for day, copy_count, description in LAST_MONTH_COPIES:
+        recorded_at = context.get_instant(last_month.replace(day=day), "11:20")
+        await record_copies(context, context.busy_member, copy_count, description, recorded_at)
+
+
 async def seed_usage(context: DemoContext) -> None:
+    """Add what happened after this month's invoices, which next month's billing preview shows."""
     month_start = context.get_instant(context.current_month, "00:00")
-    for age_days, service_code, quantity in BUSY_MEMBER_ENTRIES:
-        usage.add_entry(
-            context.db,
-            center=context.center,
-            member_id=context.busy_member.id,
-            service_code=service_code,
-            quantity=Decimal(quantity),
-            occurred_at=max(month_start, context.now - timedelta(days=age_days)),
-            source_id=None,
-        )
+    await add_member_without_plan(context, month_start)
+    for email, age_days, copy_count, description in CURRENT_MONTH_COPIES:
+        recorded_at = max(month_start, context.now - timedelta(days=age_days))
+        await record_copies(context, context.members_by_email[email], copy_count, description, recorded_at)
+    largest_plan = (await context.db.scalars(select(Plan).order_by(Plan.monthly_fee.desc()).limit(1))).one()
+    await plan_terms.assign_plan(
+        context.db,
+        member=context.members_by_email[UPGRADED_MEMBER_EMAIL],
+        plan=largest_plan,
+        start_month=context.current_month,
+    )
+
+
+async def add_member_without_plan(context: DemoContext, now: datetime) -> None:
+    member = members.build_member(
+        email=NO_PLAN_MEMBER_EMAIL, name="Priya Raman", company="Tidal Works", role=Role.MEMBER, now=now
+    )
+    context.db.add(member)
+    await context.db.flush()
+    context.members_by_email[member.email] = member
+
+
+async def record_copies(
+    context: DemoContext, member: Member, copy_count: int, description: str, now: datetime
+) -> None:
+    request = UsageEntryRequest(
+        member_id=member.id, service_code=ServiceCode.COPIES, quantity=copy_count, description=description
+    )
+    actor = context.build_actor(context.staff_member, now)
+    await usage_entries.record_entry(context.db, actor=actor, request=request)

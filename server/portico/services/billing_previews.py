@@ -18,7 +18,7 @@ from portico.schemas.billing_runs import BillingPreview, BillingPreviewItem, Bil
 from portico.services.actor import Actor
 from portico.services.invoice_drafts import calculate_due_date, calculate_line_totals, sum_amounts
 from portico.services.members import SUMMARY_COLUMNS
-from portico.services.monthly_charges import HAS_PLAN, MonthlyCharges, fetch_monthly_charges
+from portico.services.monthly_charges import IS_BILLABLE, MonthlyCharges, fetch_monthly_charges
 from portico.services.plan_fees import MissingFee
 
 # Bounds the time for which one batch holds the event loop.
@@ -55,7 +55,7 @@ def list_invoice_totals(items: Iterable[BillingPreviewItem], excluded_member_ids
 
 async def list_billable_members(db: AsyncSession, *, actor: Actor, month: date) -> list[BillingPreviewItem]:
     items = []
-    result = await db.stream_scalars(SELECT_MEMBERS.where(HAS_PLAN).execution_options(yield_per=BATCH_SIZE))
+    result = await db.stream_scalars(SELECT_MEMBERS.where(IS_BILLABLE).execution_options(yield_per=BATCH_SIZE))
     async for members in result.partitions():
         batch = await fetch_monthly_charges(
             db, members=members, month=month, current_month=actor.current_month
@@ -99,7 +99,7 @@ async def list_members_without_plan(db: AsyncSession, *, month: date) -> list[Bi
     has_usage = exists().where(
         UsageEntry.member_id == Member.id, UsageEntry.month.between(add_months(month, -1), month)
     )
-    statement = SELECT_MEMBERS.where(~HAS_PLAN, Member.active, Member.role == Role.MEMBER, has_usage)
+    statement = SELECT_MEMBERS.where(Member.plan_id.is_(None), Member.active, Member.role == Role.MEMBER, has_usage)
     reasons = [ReviewReason.USAGE_WITHOUT_PLAN]
     return [
         BillingPreviewItem(

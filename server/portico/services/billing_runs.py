@@ -19,7 +19,7 @@ from portico.services import invoicing
 from portico.services.actor import Actor
 from portico.services.center import get_center
 from portico.services.invoice_drafts import InvoiceDraft
-from portico.services.monthly_charges import HAS_PLAN, fetch_monthly_charges
+from portico.services.monthly_charges import IS_BILLABLE, fetch_monthly_charges
 from portico.services.runtime import Runtime, start_after_commit
 
 # Bounds the time for which a batch holds the event loop, its members' locks and the invoice counter.
@@ -38,7 +38,7 @@ async def start_run(db: AsyncSession, *, actor: Actor, request: BillingRunReques
     run = BillingRun(
         month=request.month,
         excluded_member_ids=list(request.excluded_member_ids),
-        member_count=await db.scalar(select(func.count()).where(HAS_PLAN)),
+        member_count=await db.scalar(select(func.count()).where(IS_BILLABLE)),
         started_by=actor.member.id,
         started_at=actor.now,
     )
@@ -75,7 +75,7 @@ async def process_run(runtime: Runtime, run_id: UUID) -> None:
 
 
 async def process_next_batch(db: AsyncSession, *, run: BillingRun, now: datetime) -> None:
-    statement = invoicing.LOCK_MEMBERS.where(HAS_PLAN).limit(BATCH_SIZE)
+    statement = invoicing.LOCK_MEMBERS.where(IS_BILLABLE).limit(BATCH_SIZE)
     if run.last_member_id:
         statement = statement.where(Member.id > run.last_member_id)
     members = (await db.scalars(statement)).all()

@@ -11,8 +11,8 @@ from portico.services import overage, plan_fees
 from portico.services.invoice_drafts import LineDraft
 from portico.services.plan_fees import MissingFee
 
-# A plan cannot be removed, so no other member can owe a fee or overage.
-HAS_PLAN = Member.plan_id.is_not(None)
+# A plan cannot be removed, and deleting an account invoices its overage, so no other member owes anything.
+IS_BILLABLE = Member.plan_id.is_not(None) & Member.deleted_at.is_(None)
 
 
 @dataclass(frozen=True)

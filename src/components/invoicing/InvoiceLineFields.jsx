@@ -41,7 +41,7 @@ export default function InvoiceLineFields() {
             label="Description"
             nextField={`lines.${index}.quantity`}
             trailing={
-              fields.length > 1 && (
+              (
                 <IconButton
                   icon={X}
                   label={`Remove line ${index + 1}`}

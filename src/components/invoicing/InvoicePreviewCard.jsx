@@ -1,37 +1,24 @@
 import { useWatch } from 'react-hook-form';
-import { useInvoicePreview } from '../../api/invoicing';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { formatDate } from '../../lib/dates';
 import RefreshError from '../layout/RefreshError';
 import Footnote from '../ui/Footnote';
-import RowGroup from '../ui/RowGroup';
-import { lineSchema } from './InvoiceLineFields';
-import InvoiceTotals from './InvoiceTotals';
+import SectionLabel from '../ui/SectionLabel';
+import InvoiceChargesCard from './InvoiceChargesCard';
+import { useInvoiceFormPreview } from './useInvoiceFormPreview';
 
-/** Returns the lines whose numbers are valid. The description is constant, so typing one sends no request. */
-function getPricedLines(lines) {
-  return lines
-    .map(line => lineSchema.safeParse({ ...line, description: 'Preview' }).data)
-    .filter(Boolean);
-}
-
-/** The server's totals for the invoice form's current lines. */
+/** The overage and credit lines that the server adds to the invoice form, and the totals. */
 export default function InvoicePreviewCard() {
-  const lines = useDebouncedValue(useWatch({ name: 'lines' }));
-  const previewQuery = useInvoicePreview({ lines: getPricedLines(lines) });
+  const member = useWatch({ name: 'member' });
+  const previewQuery = useInvoiceFormPreview();
   const preview = previewQuery.data;
-  if (!preview)
-    return (
-      <RefreshError
-        query={previewQuery}
-        title="We couldn't work out the total"
-      />
-    );
+  if (!preview) {
+    return <RefreshError query={previewQuery} title="We couldn't work out the total" />;
+  }
+  const usageLines = preview.lines.filter(line => line.serviceCode);
   return (
     <>
-      <RowGroup>
-        <InvoiceTotals invoice={preview} />
-      </RowGroup>
+      {usageLines.length > 0 && <SectionLabel title="Added from usage" />}
+      <InvoiceChargesCard invoice={{ ...preview, lines: usageLines }} member={member} />
       <Footnote>{`Due ${formatDate(preview.dueDate)}. An issued invoice can't be edited.`}</Footnote>
     </>
   );

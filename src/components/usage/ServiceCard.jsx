@@ -1,32 +1,29 @@
-import { useCenter } from '../../api/home';
-import { formatMoney, isPositiveAmount } from '../../lib/money';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { isPositiveAmount } from '../../lib/money';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
+import Icon from '../ui/Icon';
 import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import OverageStatus from './OverageStatus';
 import { formatQuantity, SERVICES } from './services';
 import UsageBar from './UsageBar';
 
 const FIGURE_NAMES = ['used', 'remaining', 'included'];
 
-export default function ServiceCard({ service }) {
-  const { currency } = useCenter();
+export default function ServiceCard({ service, month, onPress }) {
   const { name, icon } = SERVICES[service.serviceCode];
   const isCharged = isPositiveAmount(service.overageAmount);
   return (
-    <Card>
+    <Card onPress={onPress}>
       <Row gap="md">
         <IconTile icon={icon} tone={isCharged ? 'error' : 'primary'} />
         <Column fill>
           <Text variant="rowTitle">{name}</Text>
-          {isCharged && (
-            <Text variant="caption" weight="semibold" color="error">
-              {formatMoney(service.overageAmount, currency)} · Charged on next
-              invoice
-            </Text>
-          )}
+          <OverageStatus service={service} month={month} />
         </Column>
+        {onPress && <Icon icon={ChevronRight} />}
       </Row>
       <UsageBar service={service} />
       <Row justify="space-between" wrap>

@@ -1,31 +1,71 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useUsage } from '../../api/usage';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
-import Column from '../../components/ui/Column';
-import Footnote from '../../components/ui/Footnote';
-import Text from '../../components/ui/Text';
+import Button from '../../components/ui/Button';
+import MonthStepper from '../../components/ui/MonthStepper';
+import Skeleton from '../../components/ui/Skeleton';
+import NextInvoiceCard from '../../components/usage/NextInvoiceCard';
 import ServiceCard from '../../components/usage/ServiceCard';
+import { SERVICES } from '../../components/usage/services';
 import { useToday } from '../../hooks/useCenterTime';
-import { formatDate, formatPeriodDates, getMonthPart } from '../../lib/dates';
+import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { getMonthPart } from '../../lib/dates';
+import { shiftMonth } from '../../lib/months';
+import { sizes } from '../../theme/metrics';
 
-export default function ServicesScreen() {
-  const usageQuery = useUsage(getMonthPart(useToday()));
+// Bookings already count in these months.
+const FUTURE_MONTH_COUNT = 2;
+const SKELETON_HEIGHTS = Object.keys(SERVICES).map(() => sizes.multilineInput);
+
+function describePlan({ planName }) {
+  return planName ? `${planName} plan` : 'No plan · counted, not charged';
+}
+
+/** With a `member` parameter, this is the staff's view of that member. */
+export default function ServicesScreen({ navigation, route }) {
+  const member = route.params?.member;
+  const currentMonth = getMonthPart(useToday());
+  const [month, setMonth] = useState(currentMonth);
+  const usageQuery = useUsage(month, member);
+  useScreenTitle(member?.name);
+
   return (
-    <Screen>
-      <QueryContent query={usageQuery}>
+    <Screen
+      header={
+        <MonthStepper
+          month={month}
+          maxMonth={shiftMonth(currentMonth, FUTURE_MONTH_COUNT)}
+          caption={usageQuery.data && describePlan(usageQuery.data)}
+          onChange={setMonth}
+        />
+      }
+      footer={
+        member && (
+          <Button
+            title="Record usage"
+            icon={Plus}
+            requiresConnection
+            onPress={() => navigation.navigate('RecordUsage', { member })}
+          />
+        )
+      }
+    >
+      <QueryContent query={usageQuery} skeleton={<Skeleton blockHeights={SKELETON_HEIGHTS} />}>
         {usage => (
           <>
-            <Column align="center">
-              <Text variant="rowTitle">
-                {formatPeriodDates(usage)}, {formatDate(usage.month, 'yyyy')}
-              </Text>
-              <Footnote>
-                {usage.planName ? `${usage.planName} plan` : 'No plan'}
-              </Footnote>
-            </Column>
             {usage.services.map(service => (
-              <ServiceCard key={service.serviceCode} service={service} />
+              <ServiceCard
+                key={service.serviceCode}
+                service={service}
+                month={month}
+                onPress={() =>
+                  navigation.navigate('UsageEntries', { serviceCode: service.serviceCode, month, member })
+                }
+              />
             ))}
+            {month === currentMonth && <NextInvoiceCard member={member} />}
           </>
         )}
       </QueryContent>

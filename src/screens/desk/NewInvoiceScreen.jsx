@@ -6,6 +6,7 @@ import InvoiceLineFields, {
   lineSchema,
 } from '../../components/invoicing/InvoiceLineFields';
 import InvoicePreviewCard from '../../components/invoicing/InvoicePreviewCard';
+import PlanFeeField from '../../components/invoicing/PlanFeeField';
 import FormScreen from '../../components/layout/FormScreen';
 import CellRow from '../../components/ui/CellRow';
 import Column from '../../components/ui/Column';
@@ -20,17 +21,19 @@ const schema = z.object({
   member: memberSchema,
   periodStart: z.string(),
   periodEnd: z.string(),
+  includePlanFee: z.boolean(),
   lines: z.array(lineSchema),
 });
 
-export default function NewInvoiceScreen({ navigation }) {
+export default function NewInvoiceScreen({ navigation, route }) {
   const today = useToday();
   const issueInvoice = useIssueInvoice();
   const form = useApiForm({
     schema,
     defaultValues: {
-      member: null,
+      member: route.params?.member ?? null,
       ...getMonthPeriod(today),
+      includePlanFee: false,
       lines: [EMPTY_LINE],
     },
     onSubmit: saveInvoice,
@@ -54,6 +57,7 @@ export default function NewInvoiceScreen({ navigation }) {
       </CellRow>
       <Column gap="md">
         <SectionLabel title="Charges" />
+        <PlanFeeField />
         <InvoiceLineFields />
         <InvoicePreviewCard />
       </Column>

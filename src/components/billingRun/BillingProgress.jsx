@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
+import { View } from 'react-native';
+import { useBillingRun } from '../../api/billingRuns';
+import { useCenter } from '../../api/home';
+import { formatCount } from '../../lib/text';
+import { createStyleHook } from '../../theme';
+import { radii, sizes } from '../../theme/metrics';
+import QueryContent from '../layout/QueryContent';
+import Screen from '../layout/Screen';
+import Amount from '../ui/Amount';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import IconHeading from '../ui/IconHeading';
+import Skeleton from '../ui/Skeleton';
+import Text from '../ui/Text';
+
+export default function BillingProgress({ runId }) {
+  const navigation = useNavigation();
+  const runQuery = useBillingRun(runId);
+  const footer = runQuery.data?.finishedAt && (
+    <>
+      <Button title="See invoices" variant="tonal" onPress={() => navigation.replace('DeskInvoices')} />
+      <Button title="Done" onPress={navigation.goBack} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <QueryContent query={runQuery} skeleton={<Skeleton blockHeights={[sizes.summaryCard]} />}>
+        {run => (run.finishedAt ? <FinishedRun run={run} /> : <UnfinishedRun run={run} />)}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function UnfinishedRun({ run: { memberCount, processedMemberCount } }) {
+  const styles = useStyles();
+  return (
+    <>
+      <IconHeading
+        icon={FileText}
+        title="Issuing invoices"
+        message="You can leave this screen. Billing carries on by itself."
+      />
+      <Card
+        accessible
+        role="progressbar"
+        aria-label="Members done"
+        aria-valuemin={0}
+        aria-valuemax={memberCount}
+        aria-valuenow={processedMemberCount}
+      >
+        <Text variant="label">
+          {processedMemberCount} of {formatCount(memberCount, 'member')}
+        </Text>
+        <View style={styles.track}>
+          <View style={[styles.bar, { flex: processedMemberCount }]} />
+          <View style={{ flex: memberCount - processedMemberCount }} />
+        </View>
+      </Card>
+    </>
+  );
+}
+
+function FinishedRun({ run: { invoiceCount, total } }) {
+  const { currency } = useCenter();
+  return (
+    <IconHeading icon={Check} tone="success" filled title={`${formatCount(invoiceCount, 'invoice')} issued`}>
+      <Amount amount={total} currency={currency} align="center" />
+      <Text color="textMuted" align="center">
+        {invoiceCount > 0 ? 'Each member gets theirs by e-mail.' : 'Everyone had already been billed.'}
+      </Text>
+    </IconHeading>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    height: sizes.bar,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryContainer,
+  },
+  bar: { borderRadius: radii.pill, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,72 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState } from 'react';
+import { useBillingPreview } from '../../api/billingRuns';
+import { sizes } from '../../theme/metrics';
+import QueryList from '../layout/QueryList';
+import Screen from '../layout/Screen';
+import EmptyState from '../ui/EmptyState';
+import Skeleton from '../ui/Skeleton';
+import BillingSummary from './BillingSummary';
+import ExceptionRow from './ExceptionRow';
+import MemberChargesSheet from './MemberChargesSheet';
+import StartRunButton from './StartRunButton';
+import UnchangedMembersRow from './UnchangedMembersRow';
+import UnchangedMembersSheet from './UnchangedMembersSheet';
+import { useExclusions } from './useExclusions';
+
+/** The preview of a billing run: its total, the exceptions, then the members with nothing new. */
+export default function BillingReview({ month, header, onOpenRun }) {
+  const exclusions = useExclusions();
+  const request = { month, excludedMemberIds: exclusions.memberIds };
+  const previewQuery = useBillingPreview(request);
+  const preview = previewQuery.data;
+  const [openMember, setOpenMember] = useState(null);
+  const [isUnchangedOpen, setIsUnchangedOpen] = useState(false);
+
+  function getSectionTitle(item) {
+    if (!item.member) return null;
+    const { length } = preview.exceptions;
+    return length === 1 ? 'Check this one' : `Check these ${length}`;
+  }
+
+  function renderItem(item) {
+    return item.member ? (
+      <ExceptionRow item={item} isExcluded={exclusions.hasMember(item.member)} onOpenCharges={setOpenMember} />
+    ) : (
+      <UnchangedMembersRow preview={preview} exclusions={exclusions} onPress={() => setIsUnchangedOpen(true)} />
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        preview?.invoiceCount > 0 && (
+          <StartRunButton previewQuery={previewQuery} request={request} onStart={onOpenRun} />
+        )
+      }
+    >
+      <QueryList
+        query={previewQuery}
+        skeleton={<Skeleton blockHeights={[sizes.summaryCard]} rowCount={4} />}
+        header={preview?.items.length > 0 && <BillingSummary preview={preview} onOpenRun={onOpenRun} />}
+        getSectionTitle={getSectionTitle}
+        renderItem={renderItem}
+        emptyState={
+          <EmptyState
+            icon={CalendarCheck}
+            tone="success"
+            title="Nothing left to bill"
+            message="Everyone on a plan has an invoice for this month. New extras go on their next one."
+          />
+        }
+      />
+      {openMember && (
+        <MemberChargesSheet member={openMember} month={month} exclusions={exclusions} onClose={() => setOpenMember(null)} />
+      )}
+      {preview && isUnchangedOpen && (
+        <UnchangedMembersSheet items={preview.unchanged} exclusions={exclusions} onClose={() => setIsUnchangedOpen(false)} />
+      )}
+    </Screen>
+  );
+}

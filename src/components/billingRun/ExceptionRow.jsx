@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCenter } from '../../api/home';
+import { formatMoney } from '../../lib/money';
+import { joinDetails } from '../../lib/text';
+import Avatar from '../ui/Avatar';
+import Badge from '../ui/Badge';
+import ListRow from '../ui/ListRow';
+import Text from '../ui/Text';
+
+function describeReasons({ reasons, overageAmount, creditAmount }, currency) {
+  const labels = {
+    first_invoice: 'First invoice',
+    changed_plan: 'Changed plan',
+    changed_price: 'Changed price',
+    inactive_member: 'Has left',
+    overage: `${formatMoney(overageAmount, currency)} in extras`,
+    credit: `${formatMoney(creditAmount, currency)} credit`,
+    usage_without_plan: 'Has usage but no plan',
+  };
+  return joinDetails(...reasons.map(reason => labels[reason]));
+}
+
+/** Opens the member's charges, or their usage if they get no invoice. */
+export default function ExceptionRow({ item, isExcluded, onOpenCharges }) {
+  const navigation = useNavigation();
+  const { currency } = useCenter();
+  const { member, total } = item;
+  return (
+    <ListRow
+      leading={<Avatar member={member} />}
+      title={member.name}
+      subtitle={describeReasons(item, currency)}
+      trailing={
+        total && !isExcluded ? (
+          <Text variant="rowTitle">{formatMoney(total, currency)}</Text>
+        ) : (
+          <Badge label={isExcluded ? 'Left out' : 'Skipped'} tone="neutral" />
+        )
+      }
+      onPress={() => (total ? onOpenCharges(member) : navigation.navigate('DeskMemberUsage', { member }))}
+    />
+  );
+}

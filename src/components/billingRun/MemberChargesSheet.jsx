@@ -1,0 +1,39 @@
+import { useInvoicePreview } from '../../api/invoicing';
+import InvoiceChargesCard from '../invoicing/InvoiceChargesCard';
+import QueryFallback from '../layout/QueryFallback';
+import BottomSheet from '../ui/BottomSheet';
+import Button from '../ui/Button';
+import Footnote from '../ui/Footnote';
+import Skeleton from '../ui/Skeleton';
+
+/** The invoice that the run would issue to one member. Open while mounted. */
+export default function MemberChargesSheet({ member, month, exclusions, onClose }) {
+  const previewQuery = useInvoicePreview({
+    memberId: member.id,
+    periodStart: `${month}-01`,
+    includePlanFee: true,
+    lines: [],
+  });
+
+  function toggleExclusion() {
+    exclusions.toggleMember(member);
+    onClose();
+  }
+
+  return (
+    <BottomSheet title={member.name} visible onClose={onClose}>
+      {previewQuery.data ? (
+        <InvoiceChargesCard invoice={previewQuery.data} member={member} onOpenUsage={onClose} />
+      ) : (
+        <QueryFallback query={previewQuery} skeleton={<Skeleton rowCount={3} />} />
+      )}
+      <Button
+        title={exclusions.hasMember(member) ? 'Include in this run' : 'Leave out of this run'}
+        variant="outline"
+        requiresConnection
+        onPress={toggleExclusion}
+      />
+      <Footnote>Bill this month again to pick up anyone left out.</Footnote>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,22 @@
+import Check from 'lucide-react-native/icons/check';
+import { useCenter } from '../../api/home';
+import { formatMoney } from '../../lib/money';
+import { joinDetails } from '../../lib/text';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+
+export default function UnchangedMembersRow({ preview, exclusions, onPress }) {
+  const { currency } = useCenter();
+  const excludedCount = preview.unchanged.filter(item => exclusions.hasMember(item.member)).length;
+  return (
+    <ListRow
+      leading={<IconTile icon={Check} tone="success" />}
+      title={`${preview.unchanged.length} same as last month`}
+      subtitle={joinDetails(
+        formatMoney(preview.unchangedTotal, currency),
+        excludedCount > 0 && `${excludedCount} left out`,
+      )}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useWatch } from 'react-hook-form';
+import { useInvoicePreview } from '../../api/invoicing';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { lineSchema } from './InvoiceLineFields';
+
+/** Returns the lines whose numbers are valid. The description is constant, so typing one sends no request. */
+function getPricedLines(lines) {
+  return lines
+    .map(line => lineSchema.safeParse({ ...line, description: 'Preview' }).data)
+    .filter(Boolean);
+}
+
+/** Returns the query of the server's preview of the invoice form's current values. */
+export function useInvoiceFormPreview() {
+  const [member, periodStart, includePlanFee] = useWatch({
+    name: ['member', 'periodStart', 'includePlanFee'],
+  });
+  const lines = useDebouncedValue(useWatch({ name: 'lines' }));
+  return useInvoicePreview({
+    memberId: member?.id,
+    periodStart,
+    includePlanFee,
+    lines: getPricedLines(lines),
+  });
+}

@@ -1,0 +1,43 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useNextInvoice } from '../../api/usage';
+import { formatMoney } from '../../lib/money';
+import InvoiceChargesCard from '../invoicing/InvoiceChargesCard';
+import RefreshError from '../layout/RefreshError';
+import BottomSheet from '../ui/BottomSheet';
+import Footnote from '../ui/Footnote';
+import IconTile from '../ui/IconTile';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+import Text from '../ui/Text';
+
+const TITLE = 'Next invoice so far';
+
+export default function NextInvoiceCard({ member }) {
+  const chargesQuery = useNextInvoice(member);
+  const [isOpen, setIsOpen] = useState(false);
+  const charges = chargesQuery.data;
+  const closeSheet = () => setIsOpen(false);
+
+  if (!charges) {
+    return <RefreshError query={chargesQuery} title="We couldn't work out the next invoice" />;
+  }
+  if (charges.lines.length === 0) return null;
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={ReceiptText} tone="neutral" />}
+          title={TITLE}
+          subtitle="Plan, extras and tax"
+          trailing={<Text variant="heading">{formatMoney(charges.total, charges.currency)}</Text>}
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
+      <BottomSheet title={TITLE} visible={isOpen} onClose={closeSheet}>
+        <InvoiceChargesCard invoice={charges} member={member} onOpenUsage={closeSheet} />
+        <Footnote>Later extras and any other charges are added to this.</Footnote>
+      </BottomSheet>
+    </>
+  );
+}

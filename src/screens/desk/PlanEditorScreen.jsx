@@ -1,0 +1,84 @@
+import { z } from 'zod/v3';
+import { useCenter } from '../../api/home';
+import { useSavePlan } from '../../api/plans';
+import FormScreen from '../../components/layout/FormScreen';
+import Callout from '../../components/ui/Callout';
+import Column from '../../components/ui/Column';
+import SectionLabel from '../../components/ui/SectionLabel';
+import TextField from '../../components/ui/TextField';
+import { showSuccessToast } from '../../components/ui/Toast';
+import AllowanceFields from '../../components/usage/AllowanceFields';
+import { SERVICES } from '../../components/usage/services';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { amountSchema, buildRequiredText } from '../../lib/validation';
+
+const SERVICE_CODES = Object.keys(SERVICES);
+const EMPTY_PLAN = {
+  name: '',
+  monthlyFee: '',
+  allowances: SERVICE_CODES.map(serviceCode => ({ serviceCode, included: '', unitPrice: '' })),
+};
+
+const nonNegativeSchema = amountSchema.refine(text => Number(text) >= 0, "Can't be negative");
+
+const schema = z.object({
+  name: buildRequiredText('Name the plan'),
+  monthlyFee: nonNegativeSchema,
+  allowances: z.array(
+    z.object({ serviceCode: z.string(), included: nonNegativeSchema, unitPrice: nonNegativeSchema }),
+  ),
+});
+
+function buildFormValues({ name, monthlyFee, allowances }) {
+  return {
+    name,
+    monthlyFee,
+    allowances: allowances.map(allowance => ({ ...allowance, included: String(allowance.included) })),
+  };
+}
+
+/** Edits the `plan` parameter, or creates a plan if there is none. */
+export default function PlanEditorScreen({ navigation, route }) {
+  const plan = route.params?.plan;
+  const { currency } = useCenter();
+  const savePlan = useSavePlan(plan?.id);
+  const form = useApiForm({
+    schema,
+    defaultValues: buildFormValues(plan ?? EMPTY_PLAN),
+    onSubmit: submitPlan,
+  });
+  useScreenTitle(plan && 'Edit plan');
+
+  async function submitPlan(values) {
+    await savePlan.mutateAsync(values);
+    showSuccessToast(`${values.name} saved`);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitTitle="Save plan">
+      {plan && (
+        <Callout
+          tone="info"
+          message="Changes apply to everyone on this plan, from this month on. Earlier months and issued invoices stay as they are."
+        />
+      )}
+      <TextField name="name" label="Name" autoCapitalize="words" nextField="monthlyFee" />
+      <TextField
+        name="monthlyFee"
+        label="Monthly fee"
+        hint={`Prices are in ${currency}, before tax.`}
+        placeholder="0.00"
+        inputMode="decimal"
+        nextField="allowances.0.included"
+      />
+      <Column gap="md">
+        <SectionLabel title="Each month" />
+        {SERVICE_CODES.map((serviceCode, index) => (
+          <AllowanceFields key={serviceCode} serviceCode={serviceCode} index={index} />
+        ))}
+      </Column>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCenter } from '../../api/home';
+import { usePlans } from '../../api/plans';
+import QueryList from '../../components/layout/QueryList';
+import Screen from '../../components/layout/Screen';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import IconTile from '../../components/ui/IconTile';
+import ListRow from '../../components/ui/ListRow';
+import Text from '../../components/ui/Text';
+import { formatQuantityWithUnit } from '../../components/usage/services';
+import { formatMoney } from '../../lib/money';
+
+function describeAllowances({ allowances }) {
+  return allowances
+    .map(({ serviceCode, included }) => formatQuantityWithUnit({ serviceCode, quantity: included }))
+    .join(', ');
+}
+
+export default function PlansScreen({ navigation }) {
+  const { currency } = useCenter();
+  const plansQuery = usePlans();
+  return (
+    <Screen
+      footer={
+        <Button title="New plan" icon={Plus} requiresConnection onPress={() => navigation.navigate('PlanEditor')} />
+      }
+    >
+      <QueryList
+        query={plansQuery}
+        renderItem={plan => (
+          <ListRow
+            leading={<IconTile icon={Layers} />}
+            title={plan.name}
+            onPress={() => navigation.navigate('PlanEditor', { plan })}
+          >
+            <Text variant="label" color="primary">
+              {formatMoney(plan.monthlyFee, currency)} a month
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {describeAllowances(plan)}
+            </Text>
+          </ListRow>
+        )}
+        emptyState={
+          <EmptyState
+            icon={Layers}
+            title="No plans yet"
+            message="A plan sets a member's monthly fee, what it includes and the price of extras."
+          />
+        }
+      />
+    </Screen>
+  );
+}
