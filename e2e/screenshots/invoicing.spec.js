@@ -1,16 +1,118 @@
-const { BUSY_MEMBER, STAFF } = require('../support/api');
-const { test } = require('../support/fixtures');
-const { fillInvoiceForm } = require('../support/invoicingSteps');
+const {
+  BUSY_MEMBER,
+  NEW_MEMBER,
+  STAFF,
+  callApi,
+  createMember,
+} = require('../support/api');
+const { test, expect } = require('../support/fixtures');
+const {
+  confirmBillingRun,
+  fillInvoiceForm,
+  openNextMonthBilling,
+} = require('../support/invoicingSteps');
+
+async function openDeskScreen(openPhone, shortcutName) {
+  const phone = await openPhone(STAFF);
+  await phone.openTab('Desk');
+  await phone.tapButton(shortcutName);
+  return phone;
+}
+
+/** A real run would invoice the members in the other screenshots. */
+function stubBillingRun(phone, progress) {
+  const json = {
+    id: 'run-1',
+    memberCount: 240,
+    invoiceCount: 238,
+    total: '81268.40',
+    ...progress,
+  };
+  return phone.page.route(/\/desk\/billing-runs(\/run-1)?$/, route =>
+    route.fulfill({ json }),
+  );
+}
 
 test('services', async ({ openPhone }) => {
   const phone = await openPhone(BUSY_MEMBER);
-  await phone.tapButton('See all');
+  await phone.openTab('Billing');
+  await phone.tapButton('Services this month');
   await phone.takeScreenshots('invoicing-services');
+  await phone.tapButton('Next invoice so far');
+  await phone.takeScreenshots('invoicing-next-invoice');
+  await phone.tapButton('Extra copies');
+  await phone.takeScreenshots('invoicing-entries-copies');
+  await phone.goBack();
+  await phone.tapButton('Room hours');
+  await phone.takeScreenshots('invoicing-entries-bookings');
+  await phone.goBack();
+  await phone.tapButton('Previous month');
+  await phone.takeScreenshots('invoicing-services-past');
+});
+
+test('services of a new member', async ({ openPhone }) => {
+  const phone = await openPhone(NEW_MEMBER);
+  await phone.openTab('Billing');
+  await phone.tapButton('Services this month');
+  await phone.tapButton('Guest passes');
+  await phone.takeScreenshots('invoicing-entries-empty');
+});
+
+test('record usage', async ({ openPhone }) => {
+  const phone = await openDeskScreen(openPhone, 'Usage');
+  await phone.chooseMember(BUSY_MEMBER);
+  await phone.fillFields({ Quantity: '24' });
+  await phone.takeScreenshots('invoicing-record-usage');
+  await phone.tapButton('Copies');
+  await phone.takeScreenshots('invoicing-entries-staff');
+  await phone.tapButton('Delete Board packs');
+  await phone.takeScreenshots('invoicing-entries-delete');
+});
+
+test('plans', async ({ openPhone }) => {
+  const phone = await openDeskScreen(openPhone, 'Plans');
+  await phone.takeScreenshots('invoicing-plans');
+  await phone.tapButton('Private Office');
+  await phone.takeScreenshots('invoicing-plan-editor');
+});
+
+test('bill the month', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await openNextMonthBilling(phone);
+  await phone.takeScreenshots('invoicing-run-preview');
+  await phone.tapButton('Priya Raman');
+  await phone.takeScreenshots('invoicing-services-staff');
+  await phone.goBack();
+  await phone.tapButton('Amara Osei');
+  await phone.takeScreenshots('invoicing-run-member');
+  await phone.tapButton('Leave out of this run');
+  await phone.tapButton(/same as last month/);
+  await phone.takeScreenshots('invoicing-run-unchanged');
+  await phone.tapButton('Close');
+  await phone.takeScreenshots('invoicing-run-left-out');
+  await stubBillingRun(phone, { processedMemberCount: 100 });
+  await confirmBillingRun(phone);
+  await phone.takeScreenshots('invoicing-run-progress');
+  await stubBillingRun(phone, { finishedAt: '2027-02-10T09:42:00-05:00' });
+  await expect(phone.getButton('Done')).toBeVisible();
+  await phone.takeScreenshots('invoicing-run-finished');
+});
+
+test('a month that is already billed', async ({ openPhone }) => {
+  const phone = await openDeskScreen(openPhone, 'Bill month');
+  await phone.tapButton('Previous month');
+  await phone.takeScreenshots('invoicing-run-empty');
 });
 
 test('new invoice', async ({ openPhone }) => {
+  const member = await createMember();
+  await callApi(STAFF, 'POST /desk/usage-entries', {
+    memberId: member.id,
+    serviceCode: 'copies',
+    quantity: 260,
+  });
   const phone = await openPhone(STAFF);
-  await fillInvoiceForm(phone, BUSY_MEMBER);
+  await fillInvoiceForm(phone, member);
   await phone.takeScreenshots('invoicing-form');
   await phone.getText('Total').scrollIntoViewIfNeeded();
   await phone.takeScreenshots('invoicing-form-totals');

@@ -12,4 +12,15 @@ async function fillInvoiceForm(phone, member) {
   await phone.fillFields({ Description: 'Parking', 'Unit price': '30,00' });
 }
 
-module.exports = { fillInvoiceForm };
+async function openNextMonthBilling(phone) {
+  await phone.openTab('Desk');
+  await phone.tapButton('Bill month');
+  await phone.tapButton('Next month');
+}
+
+async function confirmBillingRun(phone) {
+  await phone.tapButton(/^Issue \d+ invoices?$/);
+  await phone.tapButton('Issue and send');
+}
+
+module.exports = { confirmBillingRun, fillInvoiceForm, openNextMonthBilling };

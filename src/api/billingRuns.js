@@ -8,7 +8,10 @@ import { TRANSIENT_QUERY, useApiMutation, useApiQuery } from './requestHooks';
 const POLL_INTERVAL_MS = 700;
 
 function addListItems(preview) {
-  const items = preview.exceptions.map(item => ({ ...item, id: item.member.id }));
+  const items = preview.exceptions.map(item => ({
+    ...item,
+    id: item.member.id,
+  }));
   if (preview.unchanged.length > 0) items.push({ id: 'unchanged' });
   return { ...preview, items };
 }

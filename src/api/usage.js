@@ -33,7 +33,11 @@ export function useNextInvoice(member) {
 /** @returns {Mutation<UsageEntryResponse, UsageEntryRequest>} */
 export function useRecordUsage() {
   return useApiMutation({
-    buildRequest: data => ({ method: 'POST', url: '/desk/usage-entries', data }),
+    buildRequest: data => ({
+      method: 'POST',
+      url: '/desk/usage-entries',
+      data,
+    }),
     invalidatedKeys: [USAGE_KEY],
   });
 }
@@ -41,7 +45,10 @@ export function useRecordUsage() {
 /** @returns {Mutation<void, string>} */
 export function useDeleteUsageEntry() {
   return useApiMutation({
-    buildRequest: entryId => ({ method: 'DELETE', url: `/desk/usage-entries/${entryId}` }),
+    buildRequest: entryId => ({
+      method: 'DELETE',
+      url: `/desk/usage-entries/${entryId}`,
+    }),
     invalidatedKeys: [USAGE_KEY],
   });
 }

@@ -21,3 +21,15 @@ export function buildInvoiceTotals() {
     dueDate: '2027-02-15',
   };
 }
+
+export function buildOverageLine() {
+  return buildInvoiceLine({
+    description: 'Extra room hours, January 2027',
+    month: '2027-01',
+    serviceCode: 'room_hours',
+  });
+}
+
+export function buildInvoicePreview(overrides) {
+  return { ...buildInvoiceTotals(), missingPlanFee: null, ...overrides };
+}

@@ -23,3 +23,31 @@ export function buildUsage(overrides) {
     ...overrides,
   };
 }
+
+export function buildUsageEntry(overrides) {
+  return {
+    id: 'entry-1',
+    serviceCode: 'copies',
+    quantity: 150,
+    occurredAt: '2027-02-03T11:20:00-05:00',
+    description: 'Board packs',
+    sourceId: null,
+    recordedByName: 'Rosa Marín',
+    isDeletable: true,
+    ...overrides,
+  };
+}
+
+export function buildPlan() {
+  return {
+    id: 'plan-1',
+    name: 'Private Office',
+    monthlyFee: '470.00',
+    allowances: [
+      { serviceCode: 'room_hours', included: 10, unitPrice: '20.00' },
+      { serviceCode: 'copies', included: 200, unitPrice: '0.15' },
+      { serviceCode: 'mail_items', included: 20, unitPrice: '1.50' },
+      { serviceCode: 'guest_passes', included: 4, unitPrice: '12.00' },
+    ],
+  };
+}

@@ -55,7 +55,9 @@ def list_invoice_totals(items: Iterable[BillingPreviewItem], excluded_member_ids
 
 async def list_billable_members(db: AsyncSession, *, actor: Actor, month: date) -> list[BillingPreviewItem]:
     items = []
-    result = await db.stream_scalars(SELECT_MEMBERS.where(IS_BILLABLE).execution_options(yield_per=BATCH_SIZE))
+    result = await db.stream_scalars(
+        SELECT_MEMBERS.where(IS_BILLABLE).execution_options(yield_per=BATCH_SIZE)
+    )
     async for members in result.partitions():
         batch = await fetch_monthly_charges(
             db, members=members, month=month, current_month=actor.current_month
@@ -99,7 +101,9 @@ async def list_members_without_plan(db: AsyncSession, *, month: date) -> list[Bi
     has_usage = exists().where(
         UsageEntry.member_id == Member.id, UsageEntry.month.between(add_months(month, -1), month)
     )
-    statement = SELECT_MEMBERS.where(Member.plan_id.is_(None), Member.active, Member.role == Role.MEMBER, has_usage)
+    statement = SELECT_MEMBERS.where(
+        Member.plan_id.is_(None), Member.active, Member.role == Role.MEMBER, has_usage
+    )
     reasons = [ReviewReason.USAGE_WITHOUT_PLAN]
     return [
         BillingPreviewItem(

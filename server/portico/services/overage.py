@@ -81,7 +81,9 @@ def select_allowance_periods() -> AnySelect:
 
 def select_unbilled_overage() -> AnySelect:
     """Price overage in SQL, so that the settled months of a long history are not transferred."""
-    totals, allowances = select_service_totals().subquery(), select_allowance_periods().subquery()
+    totals = select_service_totals().subquery()
+    # Inlined, the JSON would be expanded once for each row of totals.
+    allowances = select_allowance_periods().cte().prefix_with("MATERIALIZED")
     overage_quantity = func.greatest(totals.c.used - allowances.c.included, 0)
     unbilled_amount = func.round(overage_quantity * allowances.c.unit_price, 2) - totals.c.billed_amount
     is_in_force = (

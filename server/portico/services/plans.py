@@ -3,7 +3,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.errors import NotFoundError
+from portico.core.database import acquire_advisory_lock
+from portico.core.errors import ConflictError, NotFoundError
 from portico.core.money import ZERO
 from portico.models.plan import Allowance, Plan, ServiceCode
 from portico.schemas.plans import PlanPage, PlanRequest
@@ -11,9 +12,14 @@ from portico.services import events, plan_terms
 from portico.services.actor import Actor
 
 
+class PlanNameTakenError(ConflictError):
+    code = "plan_name_taken"
+    field = "name"
+
+
 async def get_plan(db: AsyncSession, *, plan_id: UUID, for_update: bool = False) -> Plan:
     """Takes at least a share lock, so that no member is assigned terms that an edit is replacing."""
-    plan = await db.get(Plan, plan_id, with_for_update={"read": not for_update})
+    plan = await db.get(Plan, plan_id, with_for_update={"key_share": True} if for_update else {"read": True})
     if plan is None:
         raise NotFoundError(f"plan_id={plan_id} does not exist")
     return plan
@@ -40,6 +46,7 @@ async def update_plan(db: AsyncSession, *, actor: Actor, plan_id: UUID, request:
 
 async def save_plan(db: AsyncSession, *, plan: Plan, request: PlanRequest) -> None:
     """A service that the request omits is free of charge."""
+    await check_name_is_unused(db, plan=plan, name=request.name)
     allowances = {allowance.service_code: Allowance(**dict(allowance)) for allowance in request.allowances}
     plan.name = request.name
     plan.monthly_fee = request.monthly_fee
@@ -47,3 +54,11 @@ async def save_plan(db: AsyncSession, *, plan: Plan, request: PlanRequest) -> No
     db.add(plan)
     await db.flush()
     events.publish_event(db, "plan:changed", {}, channels=[events.CENTER_CHANNEL])
+
+
+async def check_name_is_unused(db: AsyncSession, *, plan: Plan, name: str) -> None:
+    """The member import and the billing preview identify a plan by its name."""
+    await acquire_advisory_lock(db, "plan_names")
+    other_names = await db.scalars(select(Plan.name).where(Plan.id.is_distinct_from(plan.id)))
+    if name.casefold() in map(str.casefold, other_names):
+        raise PlanNameTakenError(f"name={name!r} belongs to another plan")

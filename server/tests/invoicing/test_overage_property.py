@@ -55,7 +55,7 @@ class AccountModel:
         allowances = [
             {"serviceCode": code, "included": included, "unitPrice": unit_price} for code in SERVICE_CODES
         ]
-        request = PlanRequest(name="Flex", monthly_fee=100, allowances=allowances)
+        request = PlanRequest(name=f"Flex {self.member.id}", monthly_fee=100, allowances=allowances)
         actor = self.factory.build_actor(self.member)
         async with self.factory.runtime.begin_transaction() as db:
             await plans.update_plan(db, actor=actor, plan_id=self.member.plan_id, request=request)

@@ -47,10 +47,18 @@ async def test_edit_applies_from_current_month(
 async def test_edit_leaves_members_of_other_plans(staff_client, member_client, factory):
     other_member = await factory.create_member(plan=await factory.create_plan(name="Flex"))
 
-    await edit_plan(staff_client, other_member, included=15)
+    await edit_plan(staff_client, other_member, name="Flex", included=15)
 
     assert (await fetch_service_usage(member_client, "room_hours"))["included"] == 10
 
 
 async def test_edit_of_unknown_plan_is_not_found(staff_client):
     assert (await staff_client.put(f"/desk/plans/{uuid4()}", json=build_plan_request())).status_code == 404
+
+
+async def test_name_of_another_plan_is_refused(staff_client, factory):
+    await factory.create_plan(name="Flex")
+
+    response = await staff_client.post("/desk/plans", json=build_plan_request(name="FLEX"))
+
+    assert (response.status_code, response.json()["code"]) == (409, "plan_name_taken")

@@ -21,14 +21,27 @@ export default function BillingProgress({ runId }) {
   const runQuery = useBillingRun(runId);
   const footer = runQuery.data?.finishedAt && (
     <>
-      <Button title="See invoices" variant="tonal" onPress={() => navigation.replace('DeskInvoices')} />
+      <Button
+        title="See invoices"
+        variant="tonal"
+        onPress={() => navigation.replace('DeskInvoices')}
+      />
       <Button title="Done" onPress={navigation.goBack} />
     </>
   );
   return (
     <Screen footer={footer}>
-      <QueryContent query={runQuery} skeleton={<Skeleton blockHeights={[sizes.summaryCard]} />}>
-        {run => (run.finishedAt ? <FinishedRun run={run} /> : <UnfinishedRun run={run} />)}
+      <QueryContent
+        query={runQuery}
+        skeleton={<Skeleton blockHeights={[sizes.summaryCard]} />}
+      >
+        {run =>
+          run.finishedAt ? (
+            <FinishedRun run={run} />
+          ) : (
+            <UnfinishedRun run={run} />
+          )
+        }
       </QueryContent>
     </Screen>
   );
@@ -66,10 +79,17 @@ function UnfinishedRun({ run: { memberCount, processedMemberCount } }) {
 function FinishedRun({ run: { invoiceCount, total } }) {
   const { currency } = useCenter();
   return (
-    <IconHeading icon={Check} tone="success" filled title={`${formatCount(invoiceCount, 'invoice')} issued`}>
+    <IconHeading
+      icon={Check}
+      tone="success"
+      filled
+      title={`${formatCount(invoiceCount, 'invoice')} issued`}
+    >
       <Amount amount={total} currency={currency} align="center" />
       <Text color="textMuted" align="center">
-        {invoiceCount > 0 ? 'Each member gets theirs by e-mail.' : 'Everyone had already been billed.'}
+        {invoiceCount > 0
+          ? 'Each member gets theirs by e-mail.'
+          : 'Everyone had already been billed.'}
       </Text>
     </IconHeading>
   );

@@ -31,9 +31,17 @@ export default function BillingReview({ month, header, onOpenRun }) {
 
   function renderItem(item) {
     return item.member ? (
-      <ExceptionRow item={item} isExcluded={exclusions.hasMember(item.member)} onOpenCharges={setOpenMember} />
+      <ExceptionRow
+        item={item}
+        isExcluded={exclusions.hasMember(item.member)}
+        onOpenCharges={setOpenMember}
+      />
     ) : (
-      <UnchangedMembersRow preview={preview} exclusions={exclusions} onPress={() => setIsUnchangedOpen(true)} />
+      <UnchangedMembersRow
+        preview={preview}
+        exclusions={exclusions}
+        onPress={() => setIsUnchangedOpen(true)}
+      />
     );
   }
 
@@ -42,14 +50,22 @@ export default function BillingReview({ month, header, onOpenRun }) {
       header={header}
       footer={
         preview?.invoiceCount > 0 && (
-          <StartRunButton previewQuery={previewQuery} request={request} onStart={onOpenRun} />
+          <StartRunButton
+            previewQuery={previewQuery}
+            request={request}
+            onStart={onOpenRun}
+          />
         )
       }
     >
       <QueryList
         query={previewQuery}
         skeleton={<Skeleton blockHeights={[sizes.summaryCard]} rowCount={4} />}
-        header={preview?.items.length > 0 && <BillingSummary preview={preview} onOpenRun={onOpenRun} />}
+        header={
+          preview?.items.length > 0 && (
+            <BillingSummary preview={preview} onOpenRun={onOpenRun} />
+          )
+        }
         getSectionTitle={getSectionTitle}
         renderItem={renderItem}
         emptyState={
@@ -62,10 +78,19 @@ export default function BillingReview({ month, header, onOpenRun }) {
         }
       />
       {openMember && (
-        <MemberChargesSheet member={openMember} month={month} exclusions={exclusions} onClose={() => setOpenMember(null)} />
+        <MemberChargesSheet
+          member={openMember}
+          month={month}
+          exclusions={exclusions}
+          onClose={() => setOpenMember(null)}
+        />
       )}
       {preview && isUnchangedOpen && (
-        <UnchangedMembersSheet items={preview.unchanged} exclusions={exclusions} onClose={() => setIsUnchangedOpen(false)} />
+        <UnchangedMembersSheet
+          items={preview.unchanged}
+          exclusions={exclusions}
+          onClose={() => setIsUnchangedOpen(false)}
+        />
       )}
     </Screen>
   );

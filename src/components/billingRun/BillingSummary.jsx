@@ -12,7 +12,12 @@ export default function BillingSummary({ preview, onOpenRun }) {
     <>
       {runningRunId && (
         <Callout tone="info" message="This month is being billed right now.">
-          <Button title="See progress" variant="outline" compact onPress={() => onOpenRun(runningRunId)} />
+          <Button
+            title="See progress"
+            variant="outline"
+            compact
+            onPress={() => onOpenRun(runningRunId)}
+          />
         </Callout>
       )}
       <SummaryCard

@@ -37,7 +37,11 @@ export default function ExceptionRow({ item, isExcluded, onOpenCharges }) {
           <Badge label={isExcluded ? 'Left out' : 'Skipped'} tone="neutral" />
         )
       }
-      onPress={() => (total ? onOpenCharges(member) : navigation.navigate('DeskMemberUsage', { member }))}
+      onPress={() =>
+        total
+          ? onOpenCharges(member)
+          : navigation.navigate('DeskMemberUsage', { member })
+      }
     />
   );
 }

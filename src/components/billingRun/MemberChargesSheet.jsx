@@ -7,7 +7,12 @@ import Footnote from '../ui/Footnote';
 import Skeleton from '../ui/Skeleton';
 
 /** The invoice that the run would issue to one member. Open while mounted. */
-export default function MemberChargesSheet({ member, month, exclusions, onClose }) {
+export default function MemberChargesSheet({
+  member,
+  month,
+  exclusions,
+  onClose,
+}) {
   const previewQuery = useInvoicePreview({
     memberId: member.id,
     periodStart: `${month}-01`,
@@ -23,12 +28,23 @@ export default function MemberChargesSheet({ member, month, exclusions, onClose 
   return (
     <BottomSheet title={member.name} visible onClose={onClose}>
       {previewQuery.data ? (
-        <InvoiceChargesCard invoice={previewQuery.data} member={member} onOpenUsage={onClose} />
+        <InvoiceChargesCard
+          invoice={previewQuery.data}
+          member={member}
+          onOpenUsage={onClose}
+        />
       ) : (
-        <QueryFallback query={previewQuery} skeleton={<Skeleton rowCount={3} />} />
+        <QueryFallback
+          query={previewQuery}
+          skeleton={<Skeleton rowCount={3} />}
+        />
       )}
       <Button
-        title={exclusions.hasMember(member) ? 'Include in this run' : 'Leave out of this run'}
+        title={
+          exclusions.hasMember(member)
+            ? 'Include in this run'
+            : 'Leave out of this run'
+        }
         variant="outline"
         requiresConnection
         onPress={toggleExclusion}

@@ -32,7 +32,8 @@ export default function StartRunButton({ previewQuery, request, onStart }) {
             variant: 'primary',
             loading: startRun.isPending,
             requiresConnection: true,
-            onPress: () => startRun.mutate(request, { onSuccess: run => onStart(run.id) }),
+            onPress: () =>
+              startRun.mutate(request, { onSuccess: run => onStart(run.id) }),
           }}
           dismissTitle="Not yet"
           onDismiss={() => setIsConfirming(false)}

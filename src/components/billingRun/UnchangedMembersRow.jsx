@@ -7,7 +7,9 @@ import ListRow from '../ui/ListRow';
 
 export default function UnchangedMembersRow({ preview, exclusions, onPress }) {
   const { currency } = useCenter();
-  const excludedCount = preview.unchanged.filter(item => exclusions.hasMember(item.member)).length;
+  const excludedCount = preview.unchanged.filter(item =>
+    exclusions.hasMember(item.member),
+  ).length;
   return (
     <ListRow
       leading={<IconTile icon={Check} tone="success" />}

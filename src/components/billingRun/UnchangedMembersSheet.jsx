@@ -21,7 +21,9 @@ function normalizeText(text) {
 
 function filterItems(items, searchText) {
   const query = normalizeText(searchText);
-  return items.filter(({ member }) => normalizeText(`${member.name} ${member.company}`).includes(query));
+  return items.filter(({ member }) =>
+    normalizeText(`${member.name} ${member.company}`).includes(query),
+  );
 }
 
 /** Lists the members with nothing to review, each with a switch that includes them. Open while mounted. */
@@ -37,7 +39,10 @@ export default function UnchangedMembersSheet({ items, exclusions, onClose }) {
         <SwitchRow
           leading={<Avatar member={member} />}
           title={member.name}
-          subtitle={joinDetails(isExcluded ? 'Left out' : formatMoney(total, currency), member.company)}
+          subtitle={joinDetails(
+            isExcluded ? 'Left out' : formatMoney(total, currency),
+            member.company,
+          )}
           value={!isExcluded}
           requiresConnection
           onChange={() => exclusions.toggleMember(member)}
@@ -54,7 +59,9 @@ export default function UnchangedMembersSheet({ items, exclusions, onClose }) {
           data={matches}
           keyExtractor={item => item.member.id}
           renderItem={renderItem}
-          ListEmptyComponent={<Footnote>Nobody here matches that search.</Footnote>}
+          ListEmptyComponent={
+            <Footnote>Nobody here matches that search.</Footnote>
+          }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
         />

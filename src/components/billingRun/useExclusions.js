@@ -5,8 +5,14 @@ export function useExclusions() {
   const [memberIds, setMemberIds] = useState([]);
 
   function toggleMember({ id }) {
-    setMemberIds(ids => (ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id]));
+    setMemberIds(ids =>
+      ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id],
+    );
   }
 
-  return { memberIds, hasMember: member => memberIds.includes(member.id), toggleMember };
+  return {
+    memberIds,
+    hasMember: member => memberIds.includes(member.id),
+    toggleMember,
+  };
 }

@@ -41,14 +41,12 @@ export default function InvoiceLineFields() {
             label="Description"
             nextField={`lines.${index}.quantity`}
             trailing={
-              (
-                <IconButton
-                  icon={X}
-                  label={`Remove line ${index + 1}`}
-                  color="textMuted"
-                  onPress={() => remove(index)}
-                />
-              )
+              <IconButton
+                icon={X}
+                label={`Remove line ${index + 1}`}
+                color="textMuted"
+                onPress={() => remove(index)}
+              />
             }
           />
           <CellRow>

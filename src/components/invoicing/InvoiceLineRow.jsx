@@ -6,7 +6,9 @@ export default function InvoiceLineRow({ line, currency, onOpenUsage }) {
   return (
     <ListRow
       title={line.description}
-      trailing={<Text variant="rowTitle">{formatMoney(line.amount, currency)}</Text>}
+      trailing={
+        <Text variant="rowTitle">{formatMoney(line.amount, currency)}</Text>
+      }
       onPress={onOpenUsage}
     >
       <Text variant="caption" color="textMuted">

@@ -12,13 +12,21 @@ export default function InvoicePreviewCard() {
   const previewQuery = useInvoiceFormPreview();
   const preview = previewQuery.data;
   if (!preview) {
-    return <RefreshError query={previewQuery} title="We couldn't work out the total" />;
+    return (
+      <RefreshError
+        query={previewQuery}
+        title="We couldn't work out the total"
+      />
+    );
   }
   const usageLines = preview.lines.filter(line => line.serviceCode);
   return (
     <>
       {usageLines.length > 0 && <SectionLabel title="Added from usage" />}
-      <InvoiceChargesCard invoice={{ ...preview, lines: usageLines }} member={member} />
+      <InvoiceChargesCard
+        invoice={{ ...preview, lines: usageLines }}
+        member={member}
+      />
       <Footnote>{`Due ${formatDate(preview.dueDate)}. An issued invoice can't be edited.`}</Footnote>
     </>
   );

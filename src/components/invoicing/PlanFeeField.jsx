@@ -21,7 +21,10 @@ export default function PlanFeeField() {
     field.onChange(isIncluded);
     if (!isIncluded) return;
     // The fee can be the whole invoice, so a blank line must not fail validation.
-    setValue('lines', getValues('lines').filter(line => line.description || line.unitPrice));
+    setValue(
+      'lines',
+      getValues('lines').filter(line => line.description || line.unitPrice),
+    );
   }
 
   return (

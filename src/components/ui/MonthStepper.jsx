@@ -9,7 +9,13 @@ import Row from './Row';
 import Text from './Text';
 
 /** Shows a month's dates between two arrows. Months are `YYYY-MM`; `minMonth` is optional. */
-export default function MonthStepper({ month, minMonth, maxMonth, caption, onChange }) {
+export default function MonthStepper({
+  month,
+  minMonth,
+  maxMonth,
+  caption,
+  onChange,
+}) {
   return (
     <Row>
       <IconButton
@@ -21,7 +27,8 @@ export default function MonthStepper({ month, minMonth, maxMonth, caption, onCha
       />
       <Column fill aria-live="polite">
         <Text variant="rowTitle" align="center">
-          {formatPeriodDates(getMonthPeriod(month))}, {formatDate(month, 'yyyy')}
+          {formatPeriodDates(getMonthPeriod(month))},{' '}
+          {formatDate(month, 'yyyy')}
         </Text>
         {caption && <Footnote>{caption}</Footnote>}
       </Column>

@@ -21,7 +21,8 @@ export default function DeleteUsageEntryDialog({ entry, onClose }) {
         title: 'Delete entry',
         loading: deleteEntry.isPending,
         requiresConnection: true,
-        onPress: () => deleteEntry.mutate(entry.id, { onSuccess: handleDeleted }),
+        onPress: () =>
+          deleteEntry.mutate(entry.id, { onSuccess: handleDeleted }),
       }}
       dismissTitle="Keep it"
       onDismiss={onClose}

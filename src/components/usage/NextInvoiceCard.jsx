@@ -20,7 +20,12 @@ export default function NextInvoiceCard({ member }) {
   const closeSheet = () => setIsOpen(false);
 
   if (!charges) {
-    return <RefreshError query={chargesQuery} title="We couldn't work out the next invoice" />;
+    return (
+      <RefreshError
+        query={chargesQuery}
+        title="We couldn't work out the next invoice"
+      />
+    );
   }
   if (charges.lines.length === 0) return null;
   return (
@@ -30,13 +35,23 @@ export default function NextInvoiceCard({ member }) {
           leading={<IconTile icon={ReceiptText} tone="neutral" />}
           title={TITLE}
           subtitle="Plan, extras and tax"
-          trailing={<Text variant="heading">{formatMoney(charges.total, charges.currency)}</Text>}
+          trailing={
+            <Text variant="heading">
+              {formatMoney(charges.total, charges.currency)}
+            </Text>
+          }
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>
       <BottomSheet title={TITLE} visible={isOpen} onClose={closeSheet}>
-        <InvoiceChargesCard invoice={charges} member={member} onOpenUsage={closeSheet} />
-        <Footnote>Later extras and any other charges are added to this.</Footnote>
+        <InvoiceChargesCard
+          invoice={charges}
+          member={member}
+          onOpenUsage={closeSheet}
+        />
+        <Footnote>
+          Later extras and any other charges are added to this.
+        </Footnote>
       </BottomSheet>
     </>
   );

@@ -13,10 +13,18 @@ function getStatus({ overageAmount, unbilledAmount }, month, currentMonth) {
     return { amount: unbilledAmount, label, color: 'error' };
   }
   if (Number(unbilledAmount) < 0) {
-    return { amount: unbilledAmount, label: 'Credited on a coming invoice', color: 'success' };
+    return {
+      amount: unbilledAmount,
+      label: 'Credited on a coming invoice',
+      color: 'success',
+    };
   }
   if (isPositiveAmount(overageAmount)) {
-    return { amount: overageAmount, label: 'Already invoiced', color: 'textMuted' };
+    return {
+      amount: overageAmount,
+      label: 'Already invoiced',
+      color: 'textMuted',
+    };
   }
   return null;
 }

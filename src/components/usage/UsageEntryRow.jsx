@@ -20,7 +20,9 @@ export default function UsageEntryRow({ entry, onDelete }) {
       }
       trailing={
         <Row gap="xs">
-          <Text variant="rowTitle">{formatQuantity(entry.serviceCode, entry.quantity)}</Text>
+          <Text variant="rowTitle">
+            {formatQuantity(entry.serviceCode, entry.quantity)}
+          </Text>
           {onDelete && entry.isDeletable && (
             <IconButton
               icon={Trash}

@@ -52,7 +52,10 @@ export default function ServicesScreen({ navigation, route }) {
         )
       }
     >
-      <QueryContent query={usageQuery} skeleton={<Skeleton blockHeights={SKELETON_HEIGHTS} />}>
+      <QueryContent
+        query={usageQuery}
+        skeleton={<Skeleton blockHeights={SKELETON_HEIGHTS} />}
+      >
         {usage => (
           <>
             {usage.services.map(service => (
@@ -61,7 +64,11 @@ export default function ServicesScreen({ navigation, route }) {
                 service={service}
                 month={month}
                 onPress={() =>
-                  navigation.navigate('UsageEntries', { serviceCode: service.serviceCode, month, member })
+                  navigation.navigate('UsageEntries', {
+                    serviceCode: service.serviceCode,
+                    month,
+                    member,
+                  })
                 }
               />
             ))}

@@ -24,8 +24,12 @@ export default function UsageEntriesScreen({ route }) {
       <QueryList
         query={entriesQuery}
         header={<MemberServiceCard {...route.params} />}
-        getSectionTitle={() => (member ? `Used by ${member.name}` : 'What you used')}
-        renderItem={entry => <UsageEntryRow entry={entry} onDelete={member && setEntryToDelete} />}
+        getSectionTitle={() =>
+          member ? `Used by ${member.name}` : 'What you used'
+        }
+        renderItem={entry => (
+          <UsageEntryRow entry={entry} onDelete={member && setEntryToDelete} />
+        )}
         emptyState={
           <EmptyState
             icon={icon}
@@ -35,7 +39,10 @@ export default function UsageEntriesScreen({ route }) {
         }
       />
       {entryToDelete && (
-        <DeleteUsageEntryDialog entry={entryToDelete} onClose={() => setEntryToDelete(null)} />
+        <DeleteUsageEntryDialog
+          entry={entryToDelete}
+          onClose={() => setEntryToDelete(null)}
+        />
       )}
     </Screen>
   );

@@ -17,16 +17,27 @@ const SERVICE_CODES = Object.keys(SERVICES);
 const EMPTY_PLAN = {
   name: '',
   monthlyFee: '',
-  allowances: SERVICE_CODES.map(serviceCode => ({ serviceCode, included: '', unitPrice: '' })),
+  allowances: SERVICE_CODES.map(serviceCode => ({
+    serviceCode,
+    included: '',
+    unitPrice: '',
+  })),
 };
 
-const nonNegativeSchema = amountSchema.refine(text => Number(text) >= 0, "Can't be negative");
+const nonNegativeSchema = amountSchema.refine(
+  text => Number(text) >= 0,
+  "Can't be negative",
+);
 
 const schema = z.object({
   name: buildRequiredText('Name the plan'),
   monthlyFee: nonNegativeSchema,
   allowances: z.array(
-    z.object({ serviceCode: z.string(), included: nonNegativeSchema, unitPrice: nonNegativeSchema }),
+    z.object({
+      serviceCode: z.string(),
+      included: nonNegativeSchema,
+      unitPrice: nonNegativeSchema,
+    }),
   ),
 });
 
@@ -34,7 +45,10 @@ function buildFormValues({ name, monthlyFee, allowances }) {
   return {
     name,
     monthlyFee,
-    allowances: allowances.map(allowance => ({ ...allowance, included: String(allowance.included) })),
+    allowances: allowances.map(allowance => ({
+      ...allowance,
+      included: String(allowance.included),
+    })),
   };
 }
 
@@ -64,7 +78,12 @@ export default function PlanEditorScreen({ navigation, route }) {
           message="Changes apply to everyone on this plan, from this month on. Earlier months and issued invoices stay as they are."
         />
       )}
-      <TextField name="name" label="Name" autoCapitalize="words" nextField="monthlyFee" />
+      <TextField
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        nextField="monthlyFee"
+      />
       <TextField
         name="monthlyFee"
         label="Monthly fee"
@@ -76,7 +95,11 @@ export default function PlanEditorScreen({ navigation, route }) {
       <Column gap="md">
         <SectionLabel title="Each month" />
         {SERVICE_CODES.map((serviceCode, index) => (
-          <AllowanceFields key={serviceCode} serviceCode={serviceCode} index={index} />
+          <AllowanceFields
+            key={serviceCode}
+            serviceCode={serviceCode}
+            index={index}
+          />
         ))}
       </Column>
     </FormScreen>

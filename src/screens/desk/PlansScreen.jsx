@@ -14,7 +14,9 @@ import { formatMoney } from '../../lib/money';
 
 function describeAllowances({ allowances }) {
   return allowances
-    .map(({ serviceCode, included }) => formatQuantityWithUnit({ serviceCode, quantity: included }))
+    .map(({ serviceCode, included }) =>
+      formatQuantityWithUnit({ serviceCode, quantity: included }),
+    )
     .join(', ');
 }
 
@@ -24,7 +26,12 @@ export default function PlansScreen({ navigation }) {
   return (
     <Screen
       footer={
-        <Button title="New plan" icon={Plus} requiresConnection onPress={() => navigation.navigate('PlanEditor')} />
+        <Button
+          title="New plan"
+          icon={Plus}
+          requiresConnection
+          onPress={() => navigation.navigate('PlanEditor')}
+        />
       }
     >
       <QueryList

@@ -9,7 +9,10 @@ import DateField from '../../components/ui/DateField';
 import TextField from '../../components/ui/TextField';
 import { showSuccessToast } from '../../components/ui/Toast';
 import MemberServiceCard from '../../components/usage/MemberServiceCard';
-import { formatQuantityWithUnit, SERVICES } from '../../components/usage/services';
+import {
+  formatQuantityWithUnit,
+  SERVICES,
+} from '../../components/usage/services';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useToday } from '../../hooks/useCenterTime';
 import { getMonthPart } from '../../lib/dates';
@@ -47,20 +50,35 @@ export default function RecordUsageScreen({ navigation, route }) {
     control: form.control,
     name: ['member', 'serviceCode', 'occurredOn'],
   });
-  const usageParams = { member: selectedMember, serviceCode, month: getMonthPart(occurredOn) };
+  const usageParams = {
+    member: selectedMember,
+    serviceCode,
+    month: getMonthPart(occurredOn),
+  };
 
   async function saveEntry({ member, ...entry }) {
     await recordUsage.mutateAsync({ memberId: member.id, ...entry });
-    showSuccessToast(`${formatQuantityWithUnit(entry)} recorded for ${member.name}`);
+    showSuccessToast(
+      `${formatQuantityWithUnit(entry)} recorded for ${member.name}`,
+    );
     navigation.goBack();
   }
 
   return (
     <FormScreen form={form} submitTitle="Record usage">
       <MemberField />
-      <ChoiceField name="serviceCode" label="Service" options={SERVICE_OPTIONS} />
+      <ChoiceField
+        name="serviceCode"
+        label="Service"
+        options={SERVICE_OPTIONS}
+      />
       <CellRow>
-        <TextField name="quantity" label="Quantity" inputMode="numeric" nextField="description" />
+        <TextField
+          name="quantity"
+          label="Quantity"
+          inputMode="numeric"
+          nextField="description"
+        />
         <DateField name="occurredOn" label="Date" maxDate={today} />
       </CellRow>
       <TextField
@@ -71,7 +89,10 @@ export default function RecordUsageScreen({ navigation, route }) {
         returnKeyType="done"
       />
       {selectedMember && (
-        <MemberServiceCard {...usageParams} onPress={() => navigation.navigate('UsageEntries', usageParams)} />
+        <MemberServiceCard
+          {...usageParams}
+          onPress={() => navigation.navigate('UsageEntries', usageParams)}
+        />
       )}
     </FormScreen>
   );

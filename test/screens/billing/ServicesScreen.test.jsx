@@ -1,9 +1,25 @@
 import { screen } from '@testing-library/react-native';
 import ServicesScreen from '../../../src/screens/billing/ServicesScreen';
+import {
+  buildInvoiceTotals,
+  buildOverageLine,
+} from '../../factories/invoicing';
+import { buildMemberSummary } from '../../factories/members';
 import { buildServiceUsage, buildUsage } from '../../factories/usage';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+function mockOverage(overageAmount, unbilledAmount) {
+  const services = [buildServiceUsage({ overageAmount, unbilledAmount })];
+  mockResponse('GET /usage', buildUsage({ services }));
+}
+
+beforeEach(() => {
+  mockResponse('GET /usage', buildUsage());
+  mockResponse('GET /usage/next-invoice', buildInvoiceTotals());
+});
 
 describeQueryStates(ServicesScreen, {
   route: 'GET /usage',
@@ -11,19 +27,79 @@ describeQueryStates(ServicesScreen, {
   expectedText: '8 h remaining',
 });
 
-it('says that overage is charged on the next invoice', async () => {
-  mockResponse(
-    'GET /usage',
-    buildUsage({
-      services: [
-        buildServiceUsage({ overageQuantity: 2, overageAmount: '40.00' }),
-      ],
-    }),
-  );
+it.each([
+  ['40.00', '40.00', '$40.00 · Charged on next invoice'],
+  ['40.00', '10.00', '$10.00 · Charged on next invoice'],
+  ['40.00', '0.00', '$40.00 · Already invoiced'],
+  ['0.00', '-40.00', '-$40.00 · Credited on a coming invoice'],
+])(
+  'describes overage of %s with %s unbilled',
+  async (overageAmount, unbilledAmount, expectedText) => {
+    mockOverage(overageAmount, unbilledAmount);
 
+    renderScreen(ServicesScreen);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it("says when a future month's overage is charged", async () => {
+  mockOverage('40.00', '40.00');
   renderScreen(ServicesScreen);
 
+  await pressButton('Next month');
+
   expect(
-    await screen.findByText('$40.00 · Charged on next invoice'),
+    await screen.findByText('$40.00 · Charged after March starts'),
   ).toBeOnTheScreen();
+});
+
+it('loads the previous month', async () => {
+  renderScreen(ServicesScreen);
+  await screen.findByText('Private Office plan');
+  const requests = mockResponse('GET /usage', buildUsage({ planName: 'Flex' }));
+
+  await pressButton('Previous month');
+
+  expect(await screen.findByText('Flex plan')).toBeOnTheScreen();
+  expect(requests[0].query).toEqual({ month: '2027-01' });
+});
+
+it("opens a service's entries", async () => {
+  const { navigations } = renderScreen(ServicesScreen);
+
+  await pressButton(/^Room hours/);
+
+  expect(navigations).toEqual([
+    {
+      name: 'UsageEntries',
+      params: { serviceCode: 'room_hours', month: '2027-02' },
+    },
+  ]);
+});
+
+it('shows the next invoice so far', async () => {
+  renderScreen(ServicesScreen);
+
+  expect(await screen.findByText('$150.80')).toBeOnTheScreen();
+});
+
+it("opens the staff view from an overage line of a member's next invoice", async () => {
+  const member = buildMemberSummary();
+  mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
+  mockResponse('GET /desk/members/{memberId}/usage/next-invoice', {
+    ...buildInvoiceTotals(),
+    lines: [buildOverageLine()],
+  });
+  const { navigations } = renderScreen(ServicesScreen, { params: { member } });
+  await pressButton(/^Next invoice so far/);
+
+  await pressButton(/See usage/);
+
+  expect(navigations).toEqual([
+    {
+      name: 'UsageEntries',
+      params: { serviceCode: 'room_hours', month: '2027-01', member },
+    },
+  ]);
 });

@@ -1,8 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import NewInvoiceScreen from '../../../src/screens/desk/NewInvoiceScreen';
-import { buildInvoiceTotals } from '../../factories/invoicing';
+import { buildInvoice } from '../../factories/billing';
+import {
+  buildInvoiceLine,
+  buildInvoicePreview,
+  buildOverageLine,
+} from '../../factories/invoicing';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderScreen, setOffline } from '../../support/renderScreen';
 import {
   chooseMember,
   fillFields,
@@ -14,7 +19,7 @@ let previewRequests;
 beforeEach(() => {
   previewRequests = mockResponse(
     'POST /desk/invoices/preview',
-    buildInvoiceTotals(),
+    buildInvoicePreview(),
   );
   renderScreen(NewInvoiceScreen);
 });
@@ -47,4 +52,46 @@ it('explains a negative total', async () => {
   expect(
     await screen.findByText(/The total can't be negative/),
   ).toBeOnTheScreen();
+});
+
+it("shows the member's unbilled overage before issuing", async () => {
+  const requests = mockResponse(
+    'POST /desk/invoices/preview',
+    buildInvoicePreview({ lines: [buildOverageLine()] }),
+  );
+
+  const member = await chooseMember();
+
+  expect(
+    await screen.findByText('Extra room hours, January 2027'),
+  ).toBeOnTheScreen();
+  await waitFor(() => expect(requests.at(-1).body.memberId).toBe(member.id));
+});
+
+it('issues the missing plan fee without another line', async () => {
+  const missingPlanFee = buildInvoiceLine({ month: '2027-02' });
+  mockResponse(
+    'POST /desk/invoices/preview',
+    buildInvoicePreview({ missingPlanFee }),
+  );
+  const requests = mockResponse('POST /desk/invoices', buildInvoice());
+  await chooseMember();
+  fireEvent(
+    await screen.findByLabelText('Add the plan fee'),
+    'valueChange',
+    true,
+  );
+
+  await pressButton('Issue invoice');
+
+  await screen.findByText(/issued to Maya Okafor/);
+  expect(requests[0].body).toMatchObject({ includePlanFee: true, lines: [] });
+});
+
+it('disables issuing offline', async () => {
+  await screen.findByText('Total');
+
+  setOffline();
+
+  expect(screen.getByRole('button', { name: 'Issue invoice' })).toBeDisabled();
 });

@@ -19,4 +19,5 @@ async def issue_invoice(
     body: InvoiceRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> InvoiceResponse:
     invoice = await invoicing.issue_invoice(db, request=body, center=actor.center, now=actor.now)
-    return idempotency.store_response(await invoices.describe_invoice(db, invoice=invoice))
+    lines = await invoices.list_lines(db, invoice_id=invoice.id)
+    return idempotency.store_response(invoices.build_response(invoice, lines, invoice_payments=[]))

@@ -15,6 +15,7 @@ router = APIRouter()
 
 
 async def get_path_member(db: Database, member_id: Annotated[UUID, Path(alias="memberId")]) -> Member:
+    """Also finds a deleted account, whose invoices still open the usage behind them."""
     member = await db.get(Member, member_id)
     if member is None:
         raise members.MemberNotFoundError(f"member_id={member_id} does not exist")

@@ -1,0 +1,35 @@
+const { BUSY_MEMBER, STAFF } = require('../support/api');
+const { test, expect } = require('../support/fixtures');
+const {
+  confirmBillingRun,
+  openNextMonthBilling,
+} = require('../support/invoicingSteps');
+
+test('Billing the month twice bills each member once and picks up one who was left out', async ({
+  openPhone,
+}) => {
+  const staffPhone = await openPhone(STAFF);
+  await openNextMonthBilling(staffPhone);
+  await expect(staffPhone.getButton(/^Ana Díaz.*in extras/)).toBeVisible();
+  await staffPhone.tapButton(/^Amara Osei.*in extras/);
+  await staffPhone.tapButton('Leave out of this run');
+  await confirmBillingRun(staffPhone);
+  await expect(staffPhone.getText(/^\d\d+ invoices issued$/)).toBeVisible();
+  await staffPhone.tapButton('Done');
+
+  await openNextMonthBilling(staffPhone);
+  await expect(staffPhone.getButton('Amara Osei')).toBeVisible();
+  await confirmBillingRun(staffPhone);
+  await expect(staffPhone.getText('1 invoice issued')).toBeVisible();
+
+  const memberPhone = await openPhone(BUSY_MEMBER);
+  await memberPhone.openTab('Billing');
+  await expect(
+    memberPhone.page.getByRole('button', { name: /^March 2027/ }),
+  ).toHaveCount(1);
+  await memberPhone.tapButton('March 2027');
+  await memberPhone.tapButton(
+    /^Extra copies, February 2027.*See usage.*\$6\.00/,
+  );
+  await expect(memberPhone.getText(/Recorded by Rosa Marín/)).toBeVisible();
+});

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import UsageEntriesScreen from '../../../src/screens/billing/UsageEntriesScreen';
+import { buildMemberSummary } from '../../factories/members';
+import { buildPage } from '../../factories/page';
+import { buildUsage, buildUsageEntry } from '../../factories/usage';
+import { describeQueryStates } from '../../support/describeQueryStates';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
+
+const STAFF_ROUTE = 'GET /desk/members/{memberId}/usage/entries';
+const DELETE_ROUTE = 'DELETE /desk/usage-entries/{usageEntryId}';
+const params = { serviceCode: 'copies', month: '2027-02' };
+
+function renderStaffView(entry = buildUsageEntry()) {
+  mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
+  mockResponse(STAFF_ROUTE, buildPage([entry]));
+  renderScreen(UsageEntriesScreen, {
+    params: { ...params, member: buildMemberSummary() },
+  });
+}
+
+beforeEach(() => {
+  mockResponse('GET /usage', buildUsage());
+});
+
+describeQueryStates(UsageEntriesScreen, {
+  route: 'GET /usage/entries',
+  response: buildPage([buildUsageEntry()]),
+  expectedText: 'Wed, Feb 3 · Recorded by Rosa Marín',
+  params,
+});
+
+it('names the service and month when there are no entries', async () => {
+  mockResponse('GET /usage/entries', buildPage([]));
+
+  renderScreen(UsageEntriesScreen, { params });
+
+  expect(await screen.findByText('No copies in February')).toBeOnTheScreen();
+});
+
+it('offers a member no Delete', async () => {
+  mockResponse('GET /usage/entries', buildPage([buildUsageEntry()]));
+
+  renderScreen(UsageEntriesScreen, { params });
+
+  await screen.findByText('Board packs');
+  expect(
+    screen.queryByRole('button', { name: /^Delete/ }),
+  ).not.toBeOnTheScreen();
+});
+
+it('offers staff no Delete for an automatic entry', async () => {
+  renderStaffView(buildUsageEntry({ isDeletable: false }));
+
+  await screen.findByText('Board packs');
+  expect(
+    screen.queryByRole('button', { name: /^Delete/ }),
+  ).not.toBeOnTheScreen();
+});
+
+it('removes an entry that staff delete', async () => {
+  const requests = mockResponse(DELETE_ROUTE);
+  renderStaffView();
+  await pressButton('Delete Board packs');
+  mockResponse(STAFF_ROUTE, buildPage([]));
+
+  await pressButton('Delete entry');
+
+  expect(await screen.findByText('No copies in February')).toBeOnTheScreen();
+  expect(requests[0].params).toEqual({ usageEntryId: 'entry-1' });
+});
+
+it('shows a failed deletion in the dialog', async () => {
+  mockError(DELETE_ROUTE, 500, 'server_error');
+  renderStaffView();
+  await pressButton('Delete Board packs');
+
+  await pressButton('Delete entry');
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+});

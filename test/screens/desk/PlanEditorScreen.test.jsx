@@ -1,0 +1,76 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { SERVICES } from '../../../src/components/usage/services';
+import PlanEditorScreen from '../../../src/screens/desk/PlanEditorScreen';
+import { buildPlan } from '../../factories/usage';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { renderScreen, setOffline } from '../../support/renderScreen';
+import { fillFields, pressButton } from '../../support/userActions';
+
+const params = { plan: buildPlan() };
+
+it('creates a plan with four allowances', async () => {
+  const requests = mockResponse('POST /desk/plans', buildPlan());
+  const { isScreenOpen } = renderScreen(PlanEditorScreen);
+  fillFields({ Name: 'Flex', 'Monthly fee': '120' });
+  for (const { name, unit } of Object.values(SERVICES)) {
+    fillFields({
+      [`${name} included`]: '0',
+      [`Price per extra ${unit}`]: '1,50',
+    });
+  }
+
+  await pressButton('Save plan');
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+  expect(requests[0].body.allowances).toEqual(
+    Object.keys(SERVICES).map(serviceCode => ({
+      serviceCode,
+      included: '0',
+      unitPrice: '1.50',
+    })),
+  );
+});
+
+it('saves an edit to the given plan', async () => {
+  const requests = mockResponse('PUT /desk/plans/{planId}', buildPlan());
+  const { isScreenOpen } = renderScreen(PlanEditorScreen, { params });
+  fillFields({ 'Monthly fee': '500' });
+
+  await pressButton('Save plan');
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+  expect(requests[0]).toMatchObject({
+    params: { planId: 'plan-1' },
+    body: { name: 'Private Office', monthlyFee: '500' },
+  });
+});
+
+it('shows a field error for a negative price', async () => {
+  renderScreen(PlanEditorScreen, { params });
+  fillFields({ 'Price per extra copy': '-1' });
+
+  await pressButton('Save plan');
+
+  expect(await screen.findByText("Can't be negative")).toBeOnTheScreen();
+});
+
+it('says that the name is taken', async () => {
+  mockError('PUT /desk/plans/{planId}', 409, 'plan_name_taken', 'name');
+  renderScreen(PlanEditorScreen, { params });
+
+  await pressButton('Save plan');
+
+  expect(
+    await screen.findByText('Another plan has this name'),
+  ).toBeOnTheScreen();
+});
+
+it('disables saving offline', async () => {
+  renderScreen(PlanEditorScreen, { params });
+
+  setOffline();
+
+  expect(
+    await screen.findByRole('button', { name: 'Save plan' }),
+  ).toBeDisabled();
+});
