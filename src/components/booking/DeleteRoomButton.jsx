@@ -1,28 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useState } from 'react';
 import { useDeleteRoom } from '../../api/rooms';
 import Button from '../ui/Button';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import { showSuccessToast } from '../ui/Toast';
 
-/** Deletes the room of the enclosing form, and closes that form. */
-export default function DeleteRoomButton({ room }) {
-  const navigation = useNavigation();
-  const { reset } = useFormContext();
-  const { isDirty } = useFormState();
+export default function DeleteRoomButton({ room, onDeleted }) {
   const deleteRoom = useDeleteRoom();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  // A form that is still dirty would ask to discard its changes.
-  const canClose = deleteRoom.isSuccess && !isDirty;
-
-  useEffect(() => {
-    if (canClose) navigation.goBack();
-  }, [canClose, navigation]);
 
   function handleDeleted() {
     showSuccessToast(`${room.name} deleted`);
-    reset();
+    onDeleted();
   }
 
   function dismissDialog() {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useSaveRoom, useSaveRoomPhoto } from '../../api/rooms';
@@ -60,6 +60,7 @@ export default function RoomEditorScreen({ navigation, route }) {
   const room = route.params?.room;
   // Set once a new room is created, so that a retry after a failed upload does not create another.
   const [roomId, setRoomId] = useState(room?.id);
+  const [isDeleted, setIsDeleted] = useState(false);
   const saveRoom = useSaveRoom(roomId);
   const savePhoto = useSaveRoomPhoto();
   const form = useApiForm({
@@ -68,6 +69,10 @@ export default function RoomEditorScreen({ navigation, route }) {
     onSubmit: submitRoom,
   });
   useScreenTitle(room && 'Edit room');
+
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   async function submitRoom({ photo, ...details }) {
     const savedRoom = await saveRoom.mutateAsync(details);
@@ -78,6 +83,8 @@ export default function RoomEditorScreen({ navigation, route }) {
     navigation.goBack();
   }
 
+  // A mounted form would ask to discard its changes.
+  if (isDeleted) return null;
   return (
     <FormScreen form={form} submitTitle="Save room">
       <PhotoField name="photo" label="Photo" />
@@ -115,7 +122,7 @@ export default function RoomEditorScreen({ navigation, route }) {
           </RowGroup>
         )}
       />
-      {room && <DeleteRoomButton room={room} />}
+      {room && <DeleteRoomButton room={room} onDeleted={() => setIsDeleted(true)} />}
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Path
 
 from portico.api.bookings import BookingId
 from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.api.desk.members import MemberId
 from portico.api.idempotency import Idempotency
 from portico.schemas.bookings import (
     BookingPage,
@@ -22,7 +23,6 @@ from portico.services import booking_previews, booking_queries, desk_bookings, r
 
 router = APIRouter()
 
-MemberId = Annotated[UUID, Path(alias="memberId")]
 BlockId = Annotated[UUID, Path(alias="blockId")]
 
 
