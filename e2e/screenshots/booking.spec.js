@@ -1,6 +1,7 @@
 const { BUSY_MEMBER, NEW_MEMBER, STAFF } = require('../support/api');
 const { tapRange } = require('../support/bookingSteps');
 const { test } = require('../support/fixtures');
+const { openMemberPage, openMembers } = require('../support/memberSteps');
 
 async function openDeskBookings(phone) {
   await phone.openTab('Desk');
@@ -118,4 +119,11 @@ test('editing rooms', async ({ openPhone }) => {
   await phone.tapButton('Delete room');
   await phone.tapButton('Delete for good');
   await phone.takeScreenshots('booking-desk-room-delete');
+});
+
+test("a member's bookings on Desk", async ({ openPhone }) => {
+  const phone = await openMembers(openPhone);
+  await openMemberPage(phone, { ...BUSY_MEMBER, company: 'Northlight' });
+  await phone.tapButton('Bookings');
+  await phone.takeScreenshots('booking-desk-member');
 });

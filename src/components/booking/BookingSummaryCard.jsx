@@ -16,12 +16,17 @@ import RowGroup from '../ui/RowGroup';
 import { describeRoom } from './roomLabels';
 import RoomPhoto from './RoomPhoto';
 
-/** With `lastDate`, describes a weekly series; its warnings take the place of the photo. */
-export default function BookingSummaryCard({ room, range, lastDate }) {
+/** With `lastDate`, describes a weekly series. */
+export default function BookingSummaryCard({
+  room,
+  range,
+  lastDate,
+  showsPhoto = false,
+}) {
   const today = useToday();
   const usageText = `Uses ${formatCount(countHours(range), 'room hour')}`;
   return (
-    <RowGroup header={!lastDate && <RoomPhoto room={room} variant="hero" />}>
+    <RowGroup header={showsPhoto && <RoomPhoto room={room} variant="hero" />}>
       <ListRow
         leading={<IconTile icon={DoorOpen} />}
         title={room.name}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useCreateRoomBlocks } from '../../api/deskBookings';
@@ -33,10 +34,6 @@ const schema = z
     startTime: z.string(),
     endTime: z.string(),
     reason: buildRequiredText('Enter a reason'),
-  })
-  .refine(block => block.unit === 'hours' || block.startDate <= block.endDate, {
-    path: ['endDate'],
-    message: "Can't be before the first day",
   })
   .refine(block => block.unit === 'days' || block.startTime < block.endTime, {
     path: ['endTime'],
@@ -81,11 +78,16 @@ export default function RoomBlockForm({ date, rooms, slots }) {
     },
     onSubmit: blockRooms,
   });
-  const [unit, startDate] = useWatch({
-    control: form.control,
-    name: ['unit', 'startDate'],
+  const { control, setValue } = form;
+  const [unit, startDate, endDate] = useWatch({
+    control,
+    name: ['unit', 'startDate', 'endDate'],
   });
   const roomOptions = rooms.map(room => ({ value: room.id, title: room.name }));
+
+  useEffect(() => {
+    if (endDate < startDate) setValue('endDate', startDate);
+  }, [endDate, setValue, startDate]);
 
   async function blockRooms(values) {
     const { items } = await createBlocks.mutateAsync(buildBlockRequest(values));

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../api/rooms';
 import {
   buildRoomDay,
@@ -7,7 +8,7 @@ import {
   getSelectedRange,
 } from '../../lib/slots';
 import { useNow } from '../../stores/clockStore';
-import { sizes } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme/metrics';
 import QueryContent from '../layout/QueryContent';
 import Screen from '../layout/Screen';
 import Skeleton from '../ui/Skeleton';
@@ -72,6 +73,7 @@ export default function RoomSchedule({
     >
       <QueryContent
         ref={scrollRef}
+        style={styles.grid}
         query={availabilityQuery}
         skeleton={<Skeleton rowCount={8} />}
       >
@@ -91,3 +93,8 @@ export default function RoomSchedule({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the scrolled grid apart from the date strip.
+  grid: { marginTop: spacing.sm },
+});

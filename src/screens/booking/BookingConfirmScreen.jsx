@@ -76,7 +76,13 @@ export default function BookingConfirmScreen({ navigation, route }) {
       submitTitle="Reserve"
       footer={<Footnote>Free to cancel until it starts.</Footnote>}
     >
-      <BookingSummaryCard room={room} range={range} lastDate={lastDate} />
+      <BookingSummaryCard
+        room={room}
+        range={range}
+        lastDate={lastDate}
+        // A series needs the space for its warnings.
+        showsPhoto={!lastDate}
+      />
       {lastDate ? (
         <SeriesWarnings query={seriesQuery} />
       ) : (

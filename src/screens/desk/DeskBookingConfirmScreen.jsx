@@ -50,6 +50,7 @@ export default function DeskBookingConfirmScreen({ navigation, route }) {
 
   return (
     <FormScreen form={form} submitTitle={submitTitle}>
+      <BookingSummaryCard room={room} range={range} />
       <MemberField />
       <AllowanceWarning query={previewQuery} possessive="their" />
       <TextField
@@ -58,7 +59,6 @@ export default function DeskBookingConfirmScreen({ navigation, route }) {
         placeholder="Meeting"
         returnKeyType="done"
       />
-      <BookingSummaryCard room={room} range={range} />
     </FormScreen>
   );
 }

@@ -115,14 +115,20 @@ export default function RoomEditorScreen({ navigation, route }) {
           <RowGroup>
             <SwitchRow
               title="Active"
-              subtitle="Turn off to stop new bookings. Existing ones stay."
+              subtitle={
+                field.value
+                  ? 'Members can book this room'
+                  : 'No new bookings; existing ones stay'
+              }
               value={field.value}
               onChange={field.onChange}
             />
           </RowGroup>
         )}
       />
-      {room && <DeleteRoomButton room={room} onDeleted={() => setIsDeleted(true)} />}
+      {room && (
+        <DeleteRoomButton room={room} onDeleted={() => setIsDeleted(true)} />
+      )}
     </FormScreen>
   );
 }

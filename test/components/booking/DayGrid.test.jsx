@@ -10,21 +10,16 @@ import DayGrid from '../../../src/components/booking/DayGrid';
 import { buildRoomDay } from '../../../src/lib/slots';
 import { sizes } from '../../../src/theme/metrics';
 import { buildAvailability, buildRange } from '../../factories/booking';
-
-const mockOnRowRender = jest.fn();
+import { takeRenderedIds } from '../../support/profileRenders';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 jest.mock('../../../src/components/booking/SlotRow', () => {
-  const React = require('react');
+  const { profileComponent } = require('../../support/profileRenders');
   const slotRow = jest.requireActual('../../../src/components/booking/SlotRow');
-  function ProfiledSlotRow(props) {
-    return (
-      <React.Profiler id="row" onRender={mockOnRowRender}>
-        <slotRow.default {...props} />
-      </React.Profiler>
-    );
-  }
-  return { ...slotRow, __esModule: true, default: ProfiledSlotRow };
+  return {
+    ...slotRow,
+    ...profileComponent(slotRow.default, ({ slot }) => slot.start),
+  };
 });
 
 // Slots 8 and 9 are booked.
@@ -85,13 +80,14 @@ it('commits once per slot that a drag enters', async () => {
 
 it('renders no row again during a drag', async () => {
   renderGrid();
+  expect(await takeRenderedIds()).toContain(roomDay.slots[0].start);
 
   await dragOverSlots(4);
 
   expect(
     screen.getByText('08:00–10:00', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
-  expect(mockOnRowRender).toHaveBeenCalledTimes(roomDay.slots.length);
+  expect(await takeRenderedIds()).toEqual([]);
 });
 
 it('gives one haptic per slot, and none past a booked slot', async () => {
