@@ -5,6 +5,7 @@ import { TRANSIENT_QUERY, useApiMutation, useApiQuery } from './requestHooks';
 /** @import { Mutation, Query } from './requestHooks' */
 /** @import { BillingPreview, BillingRunRequest, BillingRunResponse } from './schema' */
 
+export const BILLING_PREVIEW_KEY = ['billing-preview'];
 const POLL_INTERVAL_MS = 700;
 
 function addListItems(preview) {
@@ -23,7 +24,7 @@ function addListItems(preview) {
  */
 export function useBillingPreview(data) {
   return useApiQuery({
-    queryKey: ['billing-preview', data],
+    queryKey: [...BILLING_PREVIEW_KEY, data],
     request: { method: 'POST', url: '/desk/billing-runs/preview', data },
     select: addListItems,
     placeholderData: keepPreviousData,

@@ -1,3 +1,4 @@
+import { BILLING_PREVIEW_KEY } from './billingRuns';
 import { INVOICES_KEY } from './invoices';
 import { useApiMutation, useApiQuery, usePagedQuery } from './requestHooks';
 
@@ -38,7 +39,7 @@ export function useRecordUsage() {
       url: '/desk/usage-entries',
       data,
     }),
-    invalidatedKeys: [USAGE_KEY],
+    invalidatedKeys: [USAGE_KEY, BILLING_PREVIEW_KEY],
   });
 }
 
@@ -49,6 +50,6 @@ export function useDeleteUsageEntry() {
       method: 'DELETE',
       url: `/desk/usage-entries/${entryId}`,
     }),
-    invalidatedKeys: [USAGE_KEY],
+    invalidatedKeys: [USAGE_KEY, BILLING_PREVIEW_KEY],
   });
 }

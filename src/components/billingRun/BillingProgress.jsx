@@ -54,7 +54,7 @@ function UnfinishedRun({ run: { memberCount, processedMemberCount } }) {
       <IconHeading
         icon={FileText}
         title="Issuing invoices"
-        message="You can leave this screen. Billing carries on by itself."
+        message="Billing carries on if you leave this screen."
       />
       <Card
         accessible

@@ -73,7 +73,7 @@ export default function BillingReview({ month, header, onOpenRun }) {
             icon={CalendarCheck}
             tone="success"
             title="Nothing left to bill"
-            message="Everyone on a plan has an invoice for this month. New extras go on their next one."
+            message="Every plan fee for this month is invoiced. New extras go on the next invoice."
           />
         }
       />

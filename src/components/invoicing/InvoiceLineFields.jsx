@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { z } from 'zod/v3';
@@ -42,7 +42,7 @@ export default function InvoiceLineFields() {
             nextField={`lines.${index}.quantity`}
             trailing={
               <IconButton
-                icon={X}
+                icon={Trash}
                 label={`Remove line ${index + 1}`}
                 color="textMuted"
                 onPress={() => remove(index)}
