@@ -70,22 +70,13 @@ export function useSignOut() {
 async function revokeSession(token) {
   const headers = { Authorization: `Bearer ${token}` };
   try {
-    await sendRequest({
-      method: 'DELETE',
-      url: '/auth/session',
-      headers,
-      validateStatus: isSessionRevoked,
-    });
-  } catch {
+    await sendRequest({ method: 'DELETE', url: '/auth/session', headers });
+  } catch (error) {
+    if (error.code === 'unauthenticated') return;
     const unsubscribe = onlineManager.subscribe(isOnline => {
       if (!isOnline) return;
       unsubscribe();
       revokeSession(token);
     });
   }
-}
-
-// As an error, a 401 for this token would end the session that is current by then.
-function isSessionRevoked(status) {
-  return status === 204 || status === 401;
 }
