@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
 import { useUpdateCenter } from '../../api/centerSettings';
 import { useCenter } from '../../api/home';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -93,6 +94,7 @@ export default function CenterSettingsForm({ choices }) {
           name="currency"
           label="Currency"
           hint="Fixed, because invoices have been issued in it."
+          icon={Lock}
           readOnly
         />
       ) : (

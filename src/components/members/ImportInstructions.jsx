@@ -30,7 +30,7 @@ export default function ImportInstructions({ fileName, error, onChooseFile }) {
           <ListRow
             leading={<IconTile icon={FileSpreadsheet} tone="success" />}
             title="Save your spreadsheet as CSV"
-            subtitle="You check a preview before anything is saved."
+            subtitle="You see a preview before importing."
           />
         </RowGroup>
         <SectionLabel title="Columns, in any order" />
