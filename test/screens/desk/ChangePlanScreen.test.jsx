@@ -2,12 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import ChangePlanScreen from '../../../src/screens/desk/ChangePlanScreen';
 import { buildMemberOverview } from '../../factories/members';
 import { buildPage } from '../../factories/page';
+import { buildPlan } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { pressButton, pressControl } from '../../support/userActions';
 
 const ROUTE = 'PATCH /desk/members/{memberId}';
-const plan = { id: 'plan-2', name: 'Suite', monthlyFee: '900.00', allowances: [] };
+const plan = buildPlan();
 
 function renderForm() {
   mockResponse('GET /desk/plans', buildPage([plan]));
@@ -18,7 +19,7 @@ function renderForm() {
 
 async function submitPlan() {
   await pressButton(/^Plan:/);
-  await pressControl('radio', /Suite/);
+  await pressControl('radio', /Private Office/);
   await pressButton('Save plan');
 }
 
@@ -37,7 +38,7 @@ it('does not offer to remove the plan', async () => {
 
   await pressButton(/^Plan:/);
 
-  await screen.findByText('Suite');
+  await screen.findByText('Private Office');
   expect(screen.queryByText('No plan')).not.toBeOnTheScreen();
 });
 
@@ -48,5 +49,7 @@ it('keeps the choice after a failed save', async () => {
   await submitPlan();
 
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Plan: Suite' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Plan: Private Office' }),
+  ).toBeOnTheScreen();
 });
