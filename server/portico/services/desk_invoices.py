@@ -53,9 +53,9 @@ def match_query(query: str) -> ColumnElement[bool]:
     number_match = INVOICE_NUMBER_PATTERN.fullmatch(query)
     if number_match is None:
         return matches_member
-    # With both conditions on one table, PostgreSQL combines two indexes instead of scanning it.
-    member_ids = func.array(select(Member.id).where(matches_member).correlate(None).scalar_subquery())
-    return (Invoice.sequence == int(number_match[1])) | (Invoice.member_id == any_(member_ids))
+    # One array uses the index on sequence; with OR, PostgreSQL filters the whole table in sequence order.
+    sequences = select(Invoice.sequence).join(Member).where(matches_member).correlate(None).scalar_subquery()
+    return Invoice.sequence == any_(func.array_append(func.array(sequences), int(number_match[1])))
 
 
 async def get_invoice(db: AsyncSession, *, invoice_id: UUID) -> DeskInvoiceResponse:

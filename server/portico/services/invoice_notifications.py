@@ -74,6 +74,9 @@ def queue_messages(
     attach_pdf: bool = False,
 ) -> None:
     """Queue `push`, and an e-mail with the push's body as its subject."""
+    # A deleted account keeps its invoices but has no address.
+    if member.deleted_at:
+        return
     paragraphs = [f"Hello {invoice.bill_to_name},", details, describe_balance(invoice), invoice.issuer_name]
     email = EmailContent(push.body, "\n\n".join(paragraphs), invoice.id if attach_pdf else None)
     notifications.queue_push(db, member=member, push=push, now=now)

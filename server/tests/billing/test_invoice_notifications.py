@@ -53,3 +53,11 @@ async def test_reversal_is_emailed(record_payment, reverse_payment, email_sender
     await reverse_payment((await record_payment()).json())
 
     assert email_sender.emails[-1].subject == "Your $150.80 cash payment on INV-00001 was reversed"
+
+
+async def test_deleted_account_gets_no_email(record_payment, member, factory, email_sender):
+    await factory.update_record(member, active=False, deleted_at=factory.now)
+
+    (await record_payment()).raise_for_status()
+
+    assert email_sender.emails == []

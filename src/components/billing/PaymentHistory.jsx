@@ -1,11 +1,12 @@
+import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../lib/money';
 import { capitalizeText } from '../../lib/text';
+import { spacing } from '../../theme/metrics';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
-import RowActions from '../ui/RowActions';
 import RowGroup from '../ui/RowGroup';
 import SectionLabel from '../ui/SectionLabel';
 import Text from '../ui/Text';
@@ -40,32 +41,37 @@ function PaymentRow({ payment, action }) {
   const amount = formatMoney(payment.amount, payment.currency);
   const detail = payment.failureReason ?? payment.providerPaymentId;
   return (
-    <ListRow
-      leading={<IconTile icon={method.icon} tone={tone} />}
-      title={method.label}
-      subtitle={formatPaymentDate(payment)}
-      trailing={
-        <Column gap="xs" align="flex-end">
-          <Text variant="rowTitle">{amount}</Text>
-          <Badge label={capitalizeText(label)} tone={tone} />
-        </Column>
-      }
-    >
-      {Boolean(detail) && (
-        <Text variant="caption" color="textMuted">
-          {detail}
-        </Text>
-      )}
+    <>
+      <ListRow
+        leading={<IconTile icon={method.icon} tone={tone} />}
+        title={method.label}
+        subtitle={formatPaymentDate(payment)}
+        trailing={
+          <Column gap="xs" align="flex-end">
+            <Text variant="rowTitle">{amount}</Text>
+            <Badge label={capitalizeText(label)} tone={tone} />
+          </Column>
+        }
+      >
+        {Boolean(detail) && (
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        )}
+      </ListRow>
       {action && (
-        <RowActions>
-          <Button
-            variant="tonal"
-            compact
-            aria-label={`${action.title}: ${method.label}, ${amount}`}
-            {...action}
-          />
-        </RowActions>
+        <Button
+          variant="outline"
+          compact
+          aria-label={`${action.title}: ${method.label}, ${amount}`}
+          style={styles.action}
+          {...action}
+        />
       )}
-    </ListRow>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { marginHorizontal: spacing.card, marginBottom: spacing.card },
+});

@@ -18,8 +18,8 @@ const STATUSES = [
   { value: null, label: 'All' },
   { value: 'unpaid', label: 'Unpaid' },
   { value: 'overdue', label: 'Overdue' },
-  { value: 'overpaid', label: 'Overpaid' },
   { value: 'paid', label: 'Paid' },
+  { value: 'overpaid', label: 'Overpaid' },
   { value: 'void', label: 'Void' },
 ];
 
