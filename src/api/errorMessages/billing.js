@@ -7,7 +7,8 @@ export const BILLING_MESSAGES = {
     "The card provider isn't answering. Try again in a moment.",
   amount_exceeds_balance: "That's more than the amount due",
   future_payment_date: 'Choose today or an earlier date',
-  payment_not_reversible: 'This payment can no longer be reversed.',
+  payment_not_reversible:
+    'This payment is already reversed, or no longer can be.',
   invoice_not_voidable: 'This invoice has a payment or is already void.',
   download_failed: "We couldn't download the file. Try again.",
 };

@@ -19,7 +19,7 @@ export default function InvoiceRow({ invoice, ...rowProps }) {
         />
       }
       title={formatPeriodName(invoice)}
-      subtitle={`${invoice.number} · Due ${formatDate(invoice.dueDate)}`}
+      subtitle={`${invoice.number} · Due\u00a0${formatDate(invoice.dueDate, 'MMM\u00a0d')}`}
       trailing={
         <Column gap="xs" align="flex-end">
           <Text variant="rowTitle">

@@ -94,7 +94,9 @@ it('explains a refused reversal', async () => {
   await pressButton('Reverse payment');
 
   expect(
-    await screen.findByText('This payment can no longer be reversed.'),
+    await screen.findByText(
+      'This payment is already reversed, or no longer can be.',
+    ),
   ).toBeOnTheScreen();
 });
 

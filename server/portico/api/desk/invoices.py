@@ -62,11 +62,11 @@ async def record_payment(
     return idempotency.store_response(PaymentResponse.model_validate(payment))
 
 
-@router.post("/{invoiceId}/payments/{paymentId}/reverse", status_code=200)
+@router.post("/{invoiceId}/payments/{paymentId}/reverse")
 async def reverse_payment(
-    invoice_id: InvoiceId, payment_id: PaymentId, db: Database, actor: CurrentActor, idempotency: Idempotency
+    invoice_id: InvoiceId, payment_id: PaymentId, db: Database, actor: CurrentActor
 ) -> PaymentResponse:
     payment = await manual_payments.reverse_payment(
         db, actor=actor, invoice_id=invoice_id, payment_id=payment_id
     )
-    return idempotency.store_response(PaymentResponse.model_validate(payment))
+    return PaymentResponse.model_validate(payment)
