@@ -3,13 +3,25 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from portico.core.clock import get_system_time
-from portico.services import notification_delivery, reconciliation, retention
+from portico.services import (
+    billing_runs,
+    booking_reminders,
+    mail_reminders,
+    notification_delivery,
+    overdue,
+    reconciliation,
+    retention,
+)
 from portico.services.runtime import Runtime
 
 # Every job is idempotent, and also runs at start-up.
 SCHEDULE = (
     (notification_delivery.deliver_due_notifications, timedelta(seconds=15)),
     (reconciliation.reconcile_payments, timedelta(seconds=15)),
+    (billing_runs.resume_runs, timedelta(seconds=15)),
+    (booking_reminders.send_booking_reminders, timedelta(minutes=1)),
+    (mail_reminders.send_mail_reminders, timedelta(minutes=5)),
+    (overdue.mark_overdue_invoices, timedelta(hours=1)),
     (retention.delete_expired_records, timedelta(hours=1)),
 )
 
