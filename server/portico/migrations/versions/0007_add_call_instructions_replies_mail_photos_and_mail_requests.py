@@ -6,8 +6,8 @@ from sqlalchemy.dialects import postgresql
 
 from portico.core.search import normalize_search_text
 
-revision = "0939186"
-down_revision = "0939240"
+revision = "0007"
+down_revision = "0006"
 
 
 def upgrade() -> None:

@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "0942348"
-down_revision = "0940372"
+revision = "0009"
+down_revision = "0008"
 
 
 def upgrade() -> None:

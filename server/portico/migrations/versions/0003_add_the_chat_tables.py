@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0937429"
-down_revision = "0937164"
+revision = "0003"
+down_revision = "0002"
 
 
 def upgrade() -> None:
