@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useResolveReport } from '../../api/reports';
 import { formatDateTime } from '../../lib/dates';
 import MessageQuote from '../chat/MessageQuote';
@@ -5,6 +6,7 @@ import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
+import CellRow from '../ui/CellRow';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -12,6 +14,7 @@ import { showErrorToast, showSuccessToast } from '../ui/Toast';
 import { REPORT_REASON_LABELS } from './reportReasons';
 
 export default function ReportCard({ report }) {
+  const navigation = useNavigation();
   const resolveReport = useResolveReport();
 
   // A promise, because the card can leave the list before the response arrives.
@@ -40,20 +43,31 @@ export default function ReportCard({ report }) {
       <Text variant="caption" color="textMuted">
         Reported by {report.reporter.name} on {formatDateTime(report.createdAt)}
       </Text>
-      {!report.resolvedAt && (
+      <CellRow>
         <Button
-          title="Mark resolved"
-          aria-label={`Mark resolved: ${report.sender.name}`}
-          variant="tonal"
+          title="View sender"
+          aria-label={`View sender: ${report.sender.name}`}
+          variant="outline"
           compact
-          requiresConnection
-          // FlashList reuses a card, with its state, for another report.
-          loading={
-            resolveReport.isPending && resolveReport.variables === report.id
+          onPress={() =>
+            navigation.navigate('DeskMember', { memberId: report.sender.id })
           }
-          onPress={handleResolve}
         />
-      )}
+        {!report.resolvedAt && (
+          <Button
+            title="Resolve"
+            aria-label={`Resolve: ${report.sender.name}`}
+            variant="tonal"
+            compact
+            requiresConnection
+            // FlashList reuses a card, with its state, for another report.
+            loading={
+              resolveReport.isPending && resolveReport.variables === report.id
+            }
+            onPress={handleResolve}
+          />
+        )}
+      </CellRow>
     </Card>
   );
 }

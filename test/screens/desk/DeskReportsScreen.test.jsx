@@ -23,7 +23,7 @@ it('shows the empty state after the last report is resolved', async () => {
   await screen.findByText('Buy now!');
   mockResponse('GET /desk/reports', buildPage([]));
 
-  await pressButton(/^Mark resolved/);
+  await pressButton(/^Resolve:/);
 
   expect(await screen.findByText('No open reports')).toBeOnTheScreen();
   expect(requests[0].params).toEqual({ reportId: 'report-1' });
@@ -34,7 +34,18 @@ it('shows why resolving failed', async () => {
   mockError(RESOLVE_ROUTE, 500, 'server_error');
   renderScreen(DeskReportsScreen);
 
-  await pressButton(/^Mark resolved/);
+  await pressButton(/^Resolve:/);
 
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+});
+
+it("opens the sender's Desk page", async () => {
+  mockResponse('GET /desk/reports', REPORTS);
+  const { navigations } = renderScreen(DeskReportsScreen);
+
+  await pressButton(/^View sender/);
+
+  expect(navigations).toEqual([
+    { name: 'DeskMember', params: { memberId: 'member-2' } },
+  ]);
 });
