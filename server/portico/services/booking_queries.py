@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
@@ -18,6 +18,7 @@ from portico.services.rooms import ROOM_SUMMARY
 from portico.services.slots import MAX_DURATION
 
 SELECT_BOOKINGS = select(Booking.__table__, ROOM_SUMMARY).join_from(Booking, Room)
+SELECT_BOOKING = SELECT_BOOKINGS.where(Booking.id == bindparam("booking_id"))
 SELECT_DESK_BOOKINGS = SELECT_BOOKINGS.add_columns(MEMBER_SUMMARY).join(
     Member, Member.id == Booking.member_id
 )
@@ -29,7 +30,7 @@ def match_upcoming(actor: Actor) -> ColumnElement[bool]:
 
 
 async def get_booking(db: AsyncSession, *, booking_id: UUID) -> BookingResponse:
-    result = await db.execute(SELECT_BOOKINGS.where(Booking.id == booking_id))
+    result = await db.execute(SELECT_BOOKING, {"booking_id": booking_id})
     return BookingResponse.model_validate(result.one())
 
 

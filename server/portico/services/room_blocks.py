@@ -10,7 +10,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.database import translate_violation
 from portico.core.errors import ConflictError, NotFoundError, RuleError
 from portico.models.booking import IS_BLOCK, NO_OVERLAP_CONSTRAINT, Booking, BookingStatus
-from portico.models.room import Room
 from portico.schemas.bookings import RoomBlockRequest
 from portico.services import rooms, slots
 from portico.services.actor import Actor
@@ -30,7 +29,7 @@ async def create_blocks(db: AsyncSession, *, actor: Actor, request: RoomBlockReq
     locked_rooms = (
         [await rooms.lock_room(db, room_id=request.room_id)]
         if request.room_id
-        else await rooms.lock_rooms(db, Room.active.is_(True))
+        else await rooms.lock_active_rooms(db)
     )
     blocks = [
         Booking(

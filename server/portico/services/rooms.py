@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -16,6 +16,11 @@ from portico.services import events, photos
 # Selects a nested `room` that validates as RoomSummary.
 ROOM_SUMMARY: Bundle[Any] = Bundle("room", Room.id, Room.name, Room.photo_id)
 SELECT_ROOMS = select(Room.__table__).where(~Room.deleted).order_by(Room.name, Room.id)
+# FOR NO KEY UPDATE; without it, concurrent bookings deadlock on the exclusion constraint.
+LOCK_ROOMS = select(Room).where(~Room.deleted).order_by(Room.id).with_for_update(key_share=True)
+LOCK_ROOM_PAIR = LOCK_ROOMS.where(
+    (Room.id == bindparam("room_id")) | (Room.id == bindparam("previous_room_id"))
+)
 
 
 class RoomInactiveError(ConflictError):
@@ -34,15 +39,13 @@ async def list_active_rooms(db: AsyncSession) -> RoomPage:
     return RoomPage(items=(await db.execute(SELECT_ROOMS.where(Room.active))).all())
 
 
-async def lock_rooms(db: AsyncSession, condition: ColumnElement[bool]) -> Sequence[Room]:
-    """Take FOR NO KEY UPDATE; without it, concurrent bookings deadlock on the exclusion constraint."""
-    statement = select(Room).where(condition, ~Room.deleted).order_by(Room.id)
-    return (await db.scalars(statement.with_for_update(key_share=True))).all()
+async def lock_active_rooms(db: AsyncSession) -> Sequence[Room]:
+    return (await db.scalars(LOCK_ROOMS.where(Room.active))).all()
 
 
 async def lock_room(db: AsyncSession, *, room_id: UUID, previous_room_id: UUID | None = None) -> Room:
     """`previous_room_id`, the room that a moved booking leaves, is locked in the same statement."""
-    for room in await lock_rooms(db, Room.id.in_([room_id, previous_room_id or room_id])):
+    for room in await db.scalars(LOCK_ROOM_PAIR, {"room_id": room_id, "previous_room_id": previous_room_id}):
         if room.id == room_id:
             return room
     raise NotFoundError(f"room_id={room_id} does not exist")

@@ -4,7 +4,7 @@ import Button from '../ui/Button';
 import RoomSheet from './RoomSheet';
 
 /** Starts a booking for a member with the choice of a room. `date` and `member` are optional defaults. */
-export default function NewDeskBookingButton({ date, member }) {
+export default function NewDeskBookingButton({ date, member, style }) {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -12,6 +12,7 @@ export default function NewDeskBookingButton({ date, member }) {
       <Button
         title="New booking"
         requiresConnection
+        style={style}
         onPress={() => setIsSheetOpen(true)}
       />
       <RoomSheet

@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDeskBookings } from '../../api/deskBookings';
 import CancelBookingDialog from '../../components/booking/CancelBookingDialog';
 import DateStrip from '../../components/booking/DateStrip';
@@ -14,6 +15,7 @@ import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
 import CellRow from '../../components/ui/CellRow';
 import EmptyState from '../../components/ui/EmptyState';
+import { spacing } from '../../theme/metrics';
 
 export default function DeskBookingsScreen({ navigation }) {
   const [date, setDate] = useSelectedDate();
@@ -44,9 +46,10 @@ export default function DeskBookingsScreen({ navigation }) {
             title="Block a room"
             variant="outline"
             requiresConnection
+            style={styles.footerButton}
             onPress={() => navigation.navigate('BlockRoom', { date })}
           />
-          <NewDeskBookingButton date={date} />
+          <NewDeskBookingButton date={date} style={styles.footerButton} />
         </CellRow>
       }
     >
@@ -79,3 +82,8 @@ export default function DeskBookingsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps both titles on one line on a narrow phone.
+  footerButton: { paddingHorizontal: spacing.sm },
+});
