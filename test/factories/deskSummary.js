@@ -10,6 +10,11 @@ export function buildDeskSummary(overrides) {
     nextBooking: null,
     overdueInvoiceCount: 2,
     overdueAmount: '1218.00',
+    openReplyCount: 0,
+    mailRequestCount: 0,
+    flaggedMailCount: 0,
+    openReportCount: 0,
+    overpaidInvoiceCount: 0,
     ...overrides,
   };
 }

@@ -14,3 +14,8 @@ class DeskSummary(ResponseSchema):
     next_booking: BookingResponse | None
     overdue_invoice_count: int
     overdue_amount: Money
+    open_reply_count: int
+    mail_request_count: int
+    flagged_mail_count: int
+    open_report_count: int
+    overpaid_invoice_count: int

@@ -6,12 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.dates import get_day_bounds
 from portico.models.booking import Booking, match_confirmed_overlap
 from portico.models.guest import Guest, GuestStatus
-from portico.models.invoice import Invoice, InvoiceStatus
-from portico.models.mail_notice import MailNotice, MailStatus
+from portico.models.invoice import IS_OVERPAID, Invoice, InvoiceStatus
+from portico.models.mail_notice import HAS_OPEN_REQUEST, IS_FLAGGED, IS_WAITING, MailNotice
 from portico.models.member import Member
-from portico.models.phone_message import PhoneMessage
+from portico.models.phone_message import HAS_OPEN_REPLY, PhoneMessage
 from portico.schemas.desk_summary import DeskSummary
-from portico.services import booking_queries, guests
+from portico.services import booking_queries, guests, reports
 from portico.services.actor import Actor
 
 DAY_START: Any = bindparam("day_start", type_=Booking.start.type)
@@ -23,7 +23,7 @@ WAITING_MAIL = (
         func.count().label("waiting_mail_count"),
         func.min(MailNotice.received_at).label("oldest_waiting_mail_at"),
     )
-    .where(MailNotice.status == MailStatus.WAITING)
+    .where(IS_WAITING)
     .subquery()
 )
 CALLS = (
@@ -53,7 +53,13 @@ OVERDUE_INVOICES = (
 # Each subquery yields one row, so the cross join does too.
 AGGREGATES = WAITING_MAIL.join(CALLS, true()).join(GUESTS, true()).join(OVERDUE_INVOICES, true())
 SELECT_COUNTS = select(
-    AGGREGATES, select(func.count()).where(IS_BOOKED_TODAY).label("booking_count")
+    AGGREGATES,
+    select(func.count()).where(IS_BOOKED_TODAY).label("booking_count"),
+    select(func.count()).where(HAS_OPEN_REPLY).label("open_reply_count"),
+    select(func.count()).where(HAS_OPEN_REQUEST).label("mail_request_count"),
+    select(func.count()).where(IS_FLAGGED).label("flagged_mail_count"),
+    select(func.count()).where(reports.IS_REPORT_OPEN).label("open_report_count"),
+    select(func.count()).where(IS_OVERPAID).label("overpaid_invoice_count"),
 ).select_from(AGGREGATES)
 SELECT_NEXT_BOOKING = (
     booking_queries.SELECT_BOOKINGS.where(IS_BOOKED_TODAY, Booking.start > bindparam("now"))

@@ -2,6 +2,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Search from 'lucide-react-native/icons/search';
 import { useDeskSummary } from '../../api/deskSummary';
+import AttentionSection from '../../components/desk/AttentionSection';
 import ManageCard from '../../components/desk/ManageCard';
 import QuickActionCard from '../../components/desk/QuickActionCard';
 import TodayCard from '../../components/desk/TodayCard';
@@ -46,8 +47,9 @@ export default function DeskScreen({ navigation }) {
             onPress={() => navigation.navigate('LogMail')}
           />
         </CellRow>
-        <SectionLabel title="Today" />
         {summary && <RefreshError query={summaryQuery} />}
+        {summary && <AttentionSection summary={summary} />}
+        <SectionLabel title="Today" />
         {summary ? (
           <TodayCard summary={summary} />
         ) : (

@@ -30,6 +30,43 @@ it.each([
   expect(navigations).toEqual([expectedNavigation]);
 });
 
+it.each([
+  ['openReplyCount', '2 replies to pass on', 'CallLog', { status: 'replied' }],
+  [
+    'flaggedMailCount',
+    '2 certified items unread',
+    'MailLog',
+    { status: 'flagged' },
+  ],
+  ['mailRequestCount', '2 mail requests', 'MailLog', { status: 'requested' }],
+  ['openReportCount', '2 reported messages', 'DeskReports', undefined],
+  [
+    'overpaidInvoiceCount',
+    '2 overpaid invoices',
+    'DeskInvoices',
+    { status: 'overpaid' },
+  ],
+])(
+  'links a positive %s to its list',
+  async (countField, buttonName, name, params) => {
+    mockResponse('GET /desk/summary', buildDeskSummary({ [countField]: 2 }));
+    const { navigations } = renderScreen(DeskScreen);
+
+    await pressButton(buttonName);
+
+    expect(navigations).toEqual([{ name, params }]);
+  },
+);
+
+it('hides Needs attention when every count is zero', async () => {
+  mockResponse('GET /desk/summary', buildDeskSummary());
+
+  renderScreen(DeskScreen);
+
+  await screen.findByText('9 bookings');
+  expect(screen.queryByText('Needs attention')).not.toBeOnTheScreen();
+});
+
 it('keeps Log call usable when the summary fails', async () => {
   mockError('GET /desk/summary', 500, 'server_error');
   const { navigations } = renderScreen(DeskScreen);

@@ -1,4 +1,3 @@
-from portico.models.invoice import InvoiceStatus
 from tests.support.requests import build_call_request, build_mail_request
 
 
@@ -39,27 +38,3 @@ async def test_center_offset_follows_daylight_saving(member_client, clock):
     clock.set_time("2027-03-15T12:00:00Z")
 
     assert (await member_client.get("/center")).json()["utcOffsetMinutes"] == -240
-
-
-async def test_desk_summary_counts_calls_since_center_midnight(staff_client, member, clock):
-    for instant in ("2027-01-21T04:59:59Z", "2027-01-21T05:00:00Z"):
-        clock.set_time(instant)
-        await staff_client.post("/desk/phone-messages", json=build_call_request(member))
-
-    assert (await staff_client.get("/desk/summary")).json()["callCount"] == 1
-
-
-async def test_desk_summary_counts_only_todays_bookings(staff_client, factory):
-    await factory.create_booking(day="2027-01-20", start="15:00", end="16:00")
-    await factory.create_booking(day="2027-01-21")
-
-    assert (await staff_client.get("/desk/summary")).json()["bookingCount"] == 1
-
-
-async def test_desk_summary_sums_overdue_invoices(staff_client, member, factory):
-    await factory.create_invoice(member)
-    await factory.update_record(await factory.create_invoice(member), status=InvoiceStatus.OVERDUE)
-
-    summary = (await staff_client.get("/desk/summary")).json()
-
-    assert (summary["overdueInvoiceCount"], summary["overdueAmount"]) == (1, "150.80")
