@@ -1,0 +1,96 @@
+import asyncio
+from datetime import UTC, datetime
+from pathlib import Path
+from string import Template
+from uuid import uuid4
+
+import pytest
+from alembic import command
+from sqlalchemy import text
+
+from portico import migrations
+from portico.core.database import create_engine, open_connection
+from tests.support.processes import create_empty_database
+
+FIRST_REVISION_ROWS = Template(
+    (Path(__file__).parent / "first_revision_rows.sql").read_text(encoding="utf-8")
+)
+RENAMED_COLUMNS = {"collected_at": "closed_at"}
+# Alembic's own comparison skips check constraints, exclusion constraints and index predicates.
+SELECT_DEFINITIONS = """
+    SELECT * FROM (
+        SELECT table_name::text, concat_ws(
+            ' ', column_name, udt_name, character_maximum_length, numeric_precision, numeric_scale,
+            is_nullable, column_default
+        )
+        FROM information_schema.columns WHERE table_schema = 'public'
+        UNION ALL
+        SELECT conrelid::regclass::text, conname || ' ' || pg_get_constraintdef(oid)
+        FROM pg_constraint WHERE connamespace = 'public'::regnamespace
+        UNION ALL
+        SELECT tablename::text, indexdef FROM pg_indexes WHERE schemaname = 'public'
+    ) AS definitions WHERE table_name <> 'alembic_version'
+"""
+
+
+async def fetch_definitions(database_url):
+    async with open_connection(database_url) as connection:
+        return {tuple(row) for row in await connection.fetch(SELECT_DEFINITIONS)}
+
+
+async def fetch_rows_by_table(database_url):
+    table_names = {table_name for table_name, _ in await fetch_definitions(database_url)}
+    async with open_connection(database_url) as connection:
+        return {name: await connection.fetch(f"SELECT * FROM {name}") for name in table_names}
+
+
+async def create_model_tables(database_url):
+    engine = create_engine(database_url)
+    async with engine.begin() as connection:
+        for extension_name in ("btree_gist", "pg_trgm"):
+            await connection.execute(text(f"CREATE EXTENSION {extension_name}"))
+        await connection.run_sync(migrations.load_metadata().create_all)
+    await engine.dispose()
+
+
+@pytest.fixture(scope="module")
+async def upgrade_snapshots():
+    """The rows of each table at the first revision, and after the upgrade to head."""
+    async with create_empty_database() as database_url:
+        await asyncio.to_thread(command.upgrade, migrations.build_alembic_config(database_url), "0001")
+        async with open_connection(database_url) as connection:
+            await connection.execute(FIRST_REVISION_ROWS.substitute(id=uuid4()))
+        old_rows = await fetch_rows_by_table(database_url)
+        await asyncio.to_thread(migrations.upgrade_database, database_url)
+        return old_rows, await fetch_rows_by_table(database_url)
+
+
+async def test_migrations_match_models(database_url):
+    async with create_empty_database() as model_database_url:
+        await create_model_tables(model_database_url)
+
+        assert await fetch_definitions(database_url) == await fetch_definitions(model_database_url)
+
+
+def test_upgrade_keeps_every_value(upgrade_snapshots):
+    old_rows, new_rows = upgrade_snapshots
+
+    for table_name, [old_row] in old_rows.items():
+        [new_row] = new_rows[table_name]
+        expected = {RENAMED_COLUMNS.get(name, name): value for name, value in old_row.items()}
+        assert {name: new_row[name] for name in expected} == expected
+
+
+@pytest.mark.parametrize(
+    ("table_name", "column_name", "expected"),
+    [
+        ("members", "last_signed_in_at", datetime(2027, 1, 1, tzinfo=UTC)),
+        ("mail_notices", "search_text", "cafe fenwick"),
+        ("payments", "method", "card"),
+        ("rooms", "deleted", False),
+    ],
+)
+def test_upgrade_fills_new_column(upgrade_snapshots, table_name, column_name, expected):
+    _, new_rows = upgrade_snapshots
+
+    assert [row[column_name] for row in new_rows[table_name]] == [expected]
