@@ -1,12 +1,12 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentRuntime
+from portico.api.dependencies import Database
 from portico.services import health
 
 router = APIRouter(tags=["Center"])
 
 
 @router.get("/health")
-async def check_health(runtime: CurrentRuntime) -> dict[str, str]:
-    await health.check_database(runtime.engine)
+async def check_health(db: Database) -> dict[str, str]:
+    await health.check_database(db)
     return {"status": "ok"}

@@ -34,6 +34,10 @@ class ServerProcess:
     url: str
     process: asyncio.subprocess.Process
 
+    async def kill(self):
+        self.process.kill()
+        await self.process.wait()
+
 
 def build_init_arguments(overrides=None):
     return ["init", *(f"{option}={value}" for option, value in (INIT_OPTIONS | (overrides or {})).items())]

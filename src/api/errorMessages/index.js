@@ -11,6 +11,8 @@ const MESSAGES_BY_CODE = {
   unreachable:
     "We can't reach the center. Check your connection and try again.",
   timeout: 'The center took too long to answer. Try again.',
+  database_unavailable:
+    "The center's system is unavailable right now. Try again in a moment.",
   not_found: 'This is no longer available.',
   forbidden: 'Only reception staff can do this.',
   validation_failed: "Some details aren't valid. Check them and try again.",

@@ -1,0 +1,85 @@
+import asyncio
+import re
+from contextlib import asynccontextmanager
+from uuid import uuid4
+
+import httpx
+
+from dev import databases
+from dev.app import build_dev_settings
+from portico.app import create_app
+from portico.core import database
+from portico.models.invoice import Invoice
+from portico.services.sessions import encode_token
+from tests.support.deployment import post_until_answered
+from tests.support.requests import build_invoice_request
+
+INVOICE_COUNT = 60
+CONCURRENT_REQUEST_COUNT = 12
+INVOICES_PER_TERMINATION = 10
+# These routes have no session check, so they reach the database only with a valid body.
+PUBLIC_BODIES = {
+    "/auth/code": {"email": "ana@example.com"},
+    "/auth/verify": {"email": "ana@example.com", "code": "123456"},
+    "/auth/google": {"idToken": "ana@example.com"},
+}
+
+
+@asynccontextmanager
+async def open_app(database_url, adapters):
+    """Yield an app with its own pool, and a client whose token has a valid signature."""
+    app = create_app(build_dev_settings(database_url), adapters)
+    headers = {"Authorization": f"Bearer {encode_token(uuid4(), app.state.runtime.settings.secret_key)}"}
+    yield (
+        app,
+        httpx.AsyncClient(
+            transport=httpx.ASGITransport(app), base_url="http://portico.test", headers=headers
+        ),
+    )
+    await app.state.runtime.close()
+
+
+async def test_connections_terminated_under_load_lose_and_repeat_no_invoice(
+    deployment, server, factory, staff
+):
+    client = await deployment.create_client(server, staff)
+    members = [await factory.create_member() for _ in range(INVOICE_COUNT)]
+    semaphore = asyncio.Semaphore(CONCURRENT_REQUEST_COUNT)
+
+    async def issue_invoice(index, member):
+        async with semaphore:
+            if index % INVOICES_PER_TERMINATION == 0:
+                await deployment.terminate_database_connections()
+            return await post_until_answered(client, "/desk/invoices", build_invoice_request(member))
+
+    attempts = await asyncio.gather(*(issue_invoice(index, member) for index, member in enumerate(members)))
+
+    invoices = await factory.list_records(Invoice)
+    assert {response.status_code for responses in attempts for response in responses} == {201, 503}
+    assert {str(invoice.id) for invoice in invoices} == {responses[-1].json()["id"] for responses in attempts}
+    assert sorted(invoice.sequence for invoice in invoices) == list(range(1, INVOICE_COUNT + 1))
+
+
+async def test_every_route_answers_503_without_database(runtime):
+    missing_database_url = databases.get_database_url(f"portico_test_{uuid4().hex[:12]}")
+    outcomes = {}
+
+    async with open_app(missing_database_url, runtime.adapters) as (app, client):
+        for path, operations in app.openapi()["paths"].items():
+            for method in operations:
+                response = await client.request(
+                    method, re.sub(r"{\w+}", str(uuid4()), path), json=PUBLIC_BODIES.get(path)
+                )
+                outcomes[method, path] = (response.status_code, response.json()["code"])
+
+    assert outcomes == dict.fromkeys(outcomes, (503, "database_unavailable"))
+
+
+async def test_pool_timeout_answers_503(runtime, database_url, monkeypatch):
+    monkeypatch.setattr(database, "POOL_SIZE", 1)
+    monkeypatch.setattr(database, "POOL_TIMEOUT_SECONDS", 0.01)
+
+    async with open_app(database_url, runtime.adapters) as (app, client), app.state.runtime.engine.connect():
+        response = await client.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
