@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -11,20 +12,30 @@ from portico.api.body_limit import BodyLimitMiddleware
 from portico.api.errors import register_error_handlers
 from portico.api.routes import register_routes
 from portico.core.settings import Settings
-from portico.jobs import create_scheduler
+from portico.jobs import run_scheduler
 from portico.realtime import register_socket_handlers
 from portico.realtime.connections import create_socket_server
+from portico.realtime.stale_sockets import CHECK_INTERVAL_SECONDS, disconnect_stale_sockets
 from portico.schemas.errors import ErrorResponse
 from portico.services.runtime import Runtime
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    scheduler = create_scheduler(app.state.runtime)
-    scheduler.start()
-    yield
-    scheduler.shutdown()
-    await app.state.runtime.close()
+    runtime, socket_server = app.state.runtime, app.state.socket_server
+    # Modules, routes and schemas live as long as the process, so later collections need not scan them.
+    gc.collect()
+    gc.freeze()
+    async with run_scheduler(runtime) as scheduler:
+        # Outside the job lock: each worker checks its own sockets.
+        scheduler.add_job(
+            disconnect_stale_sockets,
+            "interval",
+            args=[socket_server, runtime],
+            seconds=CHECK_INTERVAL_SECONDS,
+        )
+        yield
+    await runtime.close()
 
 
 def create_http_app() -> FastAPI:
@@ -46,10 +57,11 @@ def create_http_app() -> FastAPI:
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
-    socket_server = create_socket_server()
+    socket_server = create_socket_server(settings)
     runtime = Runtime(settings, adapters, SocketEventPublisher(socket_server))
     register_socket_handlers(socket_server, runtime)
     app = create_http_app()
     app.state.runtime = runtime
+    app.state.socket_server = socket_server
     app.mount("/socket.io", socketio.ASGIApp(socket_server, socketio_path=None))
     return app

@@ -12,6 +12,8 @@ from portico.core.settings import DatabaseSettings, ProductionSettings, load_set
 from portico.schemas.center import CenterSetup
 
 SHUTDOWN_TIMEOUT_SECONDS = 15
+# Uvicorn's default of 5 seconds kills a worker that is still importing on a busy machine.
+WORKER_HEALTH_TIMEOUT_SECONDS = 30
 
 
 @contextmanager
@@ -81,4 +83,7 @@ def serve_api(host: str, port: int, workers: int) -> None:
         port=port,
         workers=workers,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_TIMEOUT_SECONDS,
+        # Events are small, and compression keeps two zlib streams in memory per socket.
+        ws_per_message_deflate=False,
     )

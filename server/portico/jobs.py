@@ -1,8 +1,11 @@
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from portico.core.clock import get_system_time
+from portico.core.job_lock import JobLock
 from portico.services import (
     billing_runs,
     booking_reminders,
@@ -26,11 +29,29 @@ SCHEDULE = (
 )
 
 
-def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+async def run_job(job: Callable[[Runtime], Awaitable[None]], runtime: Runtime, job_lock: JobLock) -> None:
+    if await job_lock.try_acquire():
+        await job(runtime)
+
+
+@asynccontextmanager
+async def run_scheduler(runtime: Runtime) -> AsyncIterator[AsyncIOScheduler]:
+    """Every worker keeps the schedule, and the one that holds the job lock runs the jobs."""
+    job_lock = JobLock(runtime.settings.database_url)
     # APScheduler's default skips a run that is more than one second late.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, interval in SCHEDULE:
         scheduler.add_job(
-            job, "interval", args=[runtime], seconds=interval.total_seconds(), next_run_time=get_system_time()
+            run_job,
+            "interval",
+            name=job.__name__,
+            args=[job, runtime, job_lock],
+            seconds=interval.total_seconds(),
+            next_run_time=get_system_time(),
         )
-    return scheduler
+    scheduler.start()
+    try:
+        yield scheduler
+    finally:
+        scheduler.shutdown()
+        await job_lock.release()

@@ -1,18 +1,25 @@
+import asyncio
 import logging
 
 import socketio
 
-from portico.core.errors import AuthenticationError
+from portico.adapters.events import create_client_manager
+from portico.core.errors import AuthenticationError, PorticoError
+from portico.core.settings import Settings
 from portico.services import events, sessions
 from portico.services.runtime import Runtime
 
 SERVER_ERROR_CODE = "server_error"
+SESSION_CHANGED_CODE = "session_changed"
+# Every phone reconnects after a restart. The limit leaves the rest of the database pool to requests.
+MAX_CONCURRENT_HANDSHAKES = 4
 
 logger = logging.getLogger(__name__)
 
 
-def create_socket_server() -> socketio.AsyncServer:
+def create_socket_server(settings: Settings) -> socketio.AsyncServer:
     return socketio.AsyncServer(
+        client_manager=create_client_manager(settings),
         async_mode="asgi",
         transports=["websocket"],
         # The handshake carries a token and no cookie, so an origin check would protect nothing.
@@ -23,16 +30,19 @@ def create_socket_server() -> socketio.AsyncServer:
 
 
 def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Runtime) -> None:
+    handshake_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HANDSHAKES)
+
     async def handle_connect(socket_id: str, _environ: object, auth: object) -> None:
         try:
             session_id = sessions.decode_token(get_token(auth), runtime.settings.secret_key)
+            session_channel = events.get_session_channel(session_id)
             # Joined before the check, so that a concurrent sign-out finds this socket.
-            await socket_server.enter_room(socket_id, events.get_session_channel(session_id))
-            async with runtime.begin_transaction() as db:
+            await socket_server.enter_room(socket_id, session_channel)
+            async with handshake_semaphore, runtime.begin_transaction() as db:
                 actor = await sessions.authenticate_session(
                     db, session_id=session_id, now=runtime.adapters.clock()
                 )
-        except AuthenticationError as error:
+        except PorticoError as error:
             raise socketio.exceptions.ConnectionRefusedError(str(error), {"code": error.code}) from None
         except Exception:
             # Any other exception would leave the handshake unanswered, and the app would never retry.
@@ -40,13 +50,23 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
             raise socketio.exceptions.ConnectionRefusedError(
                 "handshake failed with an internal error", {"code": SERVER_ERROR_CODE}
             ) from None
-        await socket_server.save_session(socket_id, {"session_id": session_id})
+        # Socket.IO ignores a disconnect during the handshake, so only the closed channel shows it.
+        if socket_id not in list_socket_ids(socket_server, session_channel):
+            raise socketio.exceptions.ConnectionRefusedError(
+                "session changed during the handshake", {"code": SESSION_CHANGED_CODE}
+            )
+        await socket_server.save_session(socket_id, {"session_id": session_id, "role": actor.member.role})
         await socket_server.enter_room(socket_id, events.CENTER_CHANNEL)
         await socket_server.enter_room(socket_id, events.get_member_channel(actor.member.id))
         if actor.is_staff:
             await socket_server.enter_room(socket_id, events.STAFF_CHANNEL)
 
     socket_server.on("connect", handle_connect)
+
+
+def list_socket_ids(socket_server: socketio.AsyncServer, channel: str) -> list[str]:
+    """Return this worker's sockets in `channel`."""
+    return [socket_id for socket_id, _ in socket_server.manager.get_participants("/", channel)]
 
 
 def get_token(auth: object) -> str:
