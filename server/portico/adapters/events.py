@@ -31,7 +31,7 @@ class SocketEventPublisher:
 
 
 class LocalClientManager(socketio.AsyncManager):  # type: ignore[misc]
-    """Makes `close_room` disconnect the channel's sockets, because Socket.IO disconnects only by socket id."""
+    """Makes `close_room` disconnect the channel's sockets; Socket.IO disconnects only by socket id."""
 
     async def close_room(self, room: str, namespace: str) -> None:
         socket_ids = [socket_id for socket_id, _ in self.get_participants(namespace, room)]
