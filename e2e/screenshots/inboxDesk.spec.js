@@ -1,6 +1,7 @@
-const { BUSY_MEMBER, STAFF } = require('../support/api');
+const { BUSY_MEMBER, STAFF, callApi, createMember } = require('../support/api');
 const { test } = require('../support/fixtures');
 const {
+  createMailNotice,
   openCallLog,
   openMailLog,
   pickPhoto,
@@ -55,7 +56,7 @@ test('log mail', async () => {
   await phone.tapButton('Remove photo');
   await pickPhoto(phone, '../members.csv');
   await phone.tapButton('Save and notify');
-  await phone.getButton('Retry upload').waitFor();
+  await phone.getButton('Continue without photo').waitFor();
   await phone.takeScreenshots('inbox-desk-upload-failed');
 });
 
@@ -86,4 +87,30 @@ test('mail request queue', async () => {
   await phone.takeScreenshots('inbox-desk-forward');
   await phone.tapButton('Mark forwarded');
   await phone.takeScreenshots('inbox-desk-tracking');
+});
+
+test('long names', async () => {
+  const longName = 'The Metropolitan Chamber of Commerce, Industry and Tourism';
+  const member = await createMember({
+    name: 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre',
+  });
+  await createMailNotice(member, longName);
+  await callApi(STAFF, 'POST /desk/phone-messages', {
+    memberId: member.id,
+    callerName: longName,
+    callerNumber: '+44 (0)20 7946 0958 extension 4417',
+    text: 'Asks whether the delegation can visit on Thursday. '.repeat(6),
+  });
+  await openCallLog(phone);
+  await phone.takeScreenshots('inbox-desk-calls-long-names');
+  await phone.tapButton(/Metropolitan/);
+  await phone.takeScreenshots('inbox-desk-call-long-names');
+  await phone.tapButton('Delete');
+  await phone.takeScreenshots('inbox-desk-delete-call');
+  await phone.tapButton('Delete message');
+  await phone.goBack();
+  await openMailLog(phone);
+  await phone.takeScreenshots('inbox-desk-mail-long-names');
+  await phone.tapButton(/Metropolitan/);
+  await phone.takeScreenshots('inbox-desk-notice-long-names');
 });

@@ -4,6 +4,7 @@ from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBody
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from portico.api.errors import build_error_response
+from portico.api.photos import MAX_PHOTO_BYTES
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
 
@@ -24,10 +25,10 @@ class BodyLimitMiddleware:
             nonlocal is_replaced
             if message.get("status") == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
                 is_replaced = True
-                description = f"request body exceeds the limit of {scope[MAX_BODY_SIZE_SCOPE_KEY]} bytes"
-                await build_error_response(message["status"], "body_too_large", description)(
-                    scope, receive, send
-                )
+                limit_bytes = scope[MAX_BODY_SIZE_SCOPE_KEY]
+                code = "photo_file_too_large" if limit_bytes == MAX_PHOTO_BYTES else "body_too_large"
+                description = f"request body exceeds the limit of {limit_bytes} bytes"
+                await build_error_response(message["status"], code, description)(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 

@@ -33,7 +33,12 @@ async def add_scan_page(db: AsyncSession, *, notice: MailNotice, content: bytes)
         raise TooManyScanPagesError(
             f"mail_notice_id={notice.id} is at the limit of {MAX_SCAN_PAGE_COUNT} pages"
         )
-    notice.scan_photo_ids = [*notice.scan_photo_ids, await photos.create_photo(db, content=content)]
+    page_id = await photos.create_photo(db, content=content)
+    # A retry after a lost response repeats the last page.
+    if await photos.is_duplicate(db, photo_id=page_id, other_ids=notice.scan_photo_ids[-1:]):
+        await photos.delete_photo(db, photo_id=page_id)
+        return
+    notice.scan_photo_ids = [*notice.scan_photo_ids, page_id]
     mail_notices.publish_change(db, notice)
 
 

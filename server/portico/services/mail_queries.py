@@ -1,12 +1,14 @@
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, func, select
+from sqlalchemy import ColumnElement, Text, Uuid, any_, bindparam, func, literal, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
 
 from portico.core.errors import NotFoundError
 from portico.core.pagination import fetch_page
-from portico.core.search import match_all_words
+from portico.core.search import normalize_search_text
 from portico.models.mail_notice import HAS_OPEN_REQUEST, IS_FLAGGED, IS_WAITING, MailNotice, MailStatus
 from portico.models.member import Member
 from portico.schemas.mail_notices import DeskMailNotice, DeskMailNoticePage, MailNoticePage, MailNoticeSummary
@@ -22,11 +24,19 @@ FILTER_CONDITIONS: dict[MailFilter, ColumnElement[bool]] = {
     "closed": ~IS_WAITING,
 }
 SUMMARY_COLUMNS = [MailNotice.__table__.c[name] for name in MailNoticeSummary.model_fields]
-SELECT_DESK_FIELDS = select(members.MEMBER_SUMMARY, IS_FLAGGED.label("flagged")).join_from(
-    MailNotice, Member, Member.id == MailNotice.member_id
+# The LIMIT keeps this an index lookup per notice. As a plain join, a search hashes every member.
+NOTICE_MEMBER = select(*members.SUMMARY_COLUMNS).where(Member.id == MailNotice.member_id).limit(1).lateral()
+SELECT_DESK_FIELDS = select(Bundle[Any]("member", *NOTICE_MEMBER.c), IS_FLAGGED.label("flagged")).join_from(
+    MailNotice, NOTICE_MEMBER, true()
 )
 SELECT_DESK_SUMMARIES = SELECT_DESK_FIELDS.add_columns(*SUMMARY_COLUMNS)
 SELECT_DESK_NOTICES = SELECT_DESK_FIELDS.add_columns(MailNotice.__table__)
+
+UUID_ARRAY = ARRAY(Uuid)
+LIKE_ESCAPES = str.maketrans({"%": r"\%", "_": r"\_", "\\": r"\\"})
+PATTERN = func.unnest(bindparam("patterns", type_=ARRAY(Text))).column_valued("pattern")
+MATCHING_MEMBER_IDS = select(Member.id).where(Member.search_text.like(PATTERN)).scalar_subquery()
+SELECT_MEMBER_IDS_BY_PATTERN = select(PATTERN, func.array(MATCHING_MEMBER_IDS))
 
 
 async def list_own_notices(db: AsyncSession, *, member_id: UUID, cursor: str | None) -> MailNoticePage:
@@ -38,20 +48,26 @@ async def list_own_notices(db: AsyncSession, *, member_id: UUID, cursor: str | N
 async def list_desk_notices(
     db: AsyncSession, *, status: MailFilter, member_id: UUID | None, query: str, cursor: str | None
 ) -> DeskMailNoticePage:
-    statement = SELECT_DESK_SUMMARIES.where(
-        FILTER_CONDITIONS[status], *(match_member_or_sender(word) for word in query.split())
-    )
+    statement = SELECT_DESK_SUMMARIES.where(FILTER_CONDITIONS[status])
+    if words := normalize_search_text(query).split():
+        statement = statement.where(*await build_search_conditions(db, words=words))
     if member_id:
         statement = statement.where(MailNotice.member_id == member_id)
     page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=True)
     return DeskMailNoticePage.model_validate(page)
 
 
-def match_member_or_sender(word: str) -> ColumnElement[bool]:
-    member_ids = select(Member.id).where(match_all_words(Member.search_text, word)).correlate(None)
-    # Unlike IN (subquery), ANY (array) lets PostgreSQL use an index on each side of the OR.
-    is_member_match = MailNotice.member_id == any_(func.array(member_ids.scalar_subquery()))
-    return is_member_match | match_all_words(MailNotice.search_text, word)
+async def build_search_conditions(db: AsyncSession, *, words: list[str]) -> list[ColumnElement[bool]]:
+    """Each word must match the member or the sender.
+
+    The members are fetched first, so that the planner knows how many match. With a subquery, it
+    expects ten and filters the whole history in date order.
+    """
+    patterns = [f"%{word.translate(LIKE_ESCAPES)}%" for word in words]
+    return [
+        (MailNotice.member_id == any_(literal(member_ids, UUID_ARRAY))) | MailNotice.search_text.like(pattern)
+        for pattern, member_ids in await db.execute(SELECT_MEMBER_IDS_BY_PATTERN, {"patterns": patterns})
+    ]
 
 
 async def get_notice(

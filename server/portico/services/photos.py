@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
@@ -25,6 +25,11 @@ async def create_photo(db: AsyncSession, *, content: bytes) -> UUID:
     db.add(photo)
     await db.flush()
     return photo.id
+
+
+async def is_duplicate(db: AsyncSession, *, photo_id: UUID, other_ids: Iterable[UUID]) -> bool:
+    content = select(Photo.content).where(Photo.id == photo_id).correlate(None).scalar_subquery()
+    return bool(await db.scalar(select(exists().where(Photo.id.in_(other_ids), Photo.content == content))))
 
 
 async def delete_photo(db: AsyncSession, *, photo_id: UUID | None) -> None:

@@ -80,6 +80,8 @@ async def test_desk_lists_mail_by_status(staff_client, log_mail, member, mail_pa
         ("ana union", ["Crédit Union"]),
         ("ana fenwick", []),
         ("%", []),
+        ("an_", []),
+        ("\\ana", []),
     ],
 )
 async def test_search_matches_member_company_and_sender(

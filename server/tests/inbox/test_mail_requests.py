@@ -174,6 +174,16 @@ async def test_member_gets_scan_pages_in_order(
     assert [(await fetch_image(member_client, url)).width for url in page_urls] == [101, 102]
 
 
+async def test_retried_scan_page_is_added_once(factory, create_request, add_scan_page):
+    await create_request(SCAN)
+    first_response = await add_scan_page()
+
+    retry_response = await add_scan_page()
+
+    assert retry_response.json() == first_response.json()
+    assert len(await factory.list_records(Photo)) == 1
+
+
 async def test_page_of_unfinished_scan_is_served_only_to_staff(
     member_client, staff_client, create_request, add_scan_page
 ):
@@ -197,8 +207,8 @@ async def test_scan_page_without_request_is_refused(add_scan_page):
 
 async def test_scan_page_limit_is_named(create_request, add_scan_page):
     await create_request(SCAN)
-    for _ in range(MAX_SCAN_PAGE_COUNT):
-        await add_scan_page()
+    for index in range(MAX_SCAN_PAGE_COUNT):
+        await add_scan_page(width=101 + index)
 
     assert "limit of 30 pages" in (await add_scan_page()).json()["message"]
 

@@ -20,6 +20,7 @@ const MESSAGES_BY_CODE = {
   camera_denied:
     "Portico can't use the camera. Allow it in your phone's settings, or go on without a photo.",
   invalid_photo: "That file isn't a photo we can read.",
+  photo_file_too_large: 'That photo is larger than 15 MB.',
   photo_too_large: 'That photo is larger than 50 megapixels.',
   ...AUTH_MESSAGES,
   ...BILLING_MESSAGES,

@@ -13,12 +13,13 @@ export function MailStatusBadge({ notice }) {
   return <Badge {...STATUS_BADGES[notice.status]} />;
 }
 
-/** The notice's flag, open request and completed scan. Renders nothing if it has none. */
-export function MailProgressBadges({ notice }) {
+/** `children`, then the notice's flag, open request and completed scan. Renders nothing if it has none. */
+export function MailProgressBadges({ notice, children }) {
   const { flagged, requestedAction, scannedAt } = notice;
-  if (!flagged && !requestedAction && !scannedAt) return null;
+  if (!children && !flagged && !requestedAction && !scannedAt) return null;
   return (
     <RowActions>
+      {children}
       {flagged && <Badge label="Unread over 4 hours" tone="error" />}
       {requestedAction && (
         <Badge label={describeRequest(notice)} tone="primary" />

@@ -12,7 +12,7 @@ import Photo from '../ui/Photo';
 import RowGroup from '../ui/RowGroup';
 import Touchable from '../ui/Touchable';
 import { MailStatusBadge } from './MailBadges';
-import { describeSender, MAIL_TYPES } from './mailLabels';
+import { MAIL_TYPES } from './mailLabels';
 
 const CLOSING_LABELS = {
   collected: 'Picked up',
@@ -29,9 +29,9 @@ export default function MailDetailsCard({ notice }) {
       <ListRow
         leading={<IconTile icon={icon} tone="warning" />}
         title={label}
-        subtitle={describeSender(notice)}
         trailing={<MailStatusBadge notice={notice} />}
       />
+      <DetailRow label="From" value={notice.sender ?? 'Not noted'} />
       <DetailRow label="Received" value={formatDateTime(notice.receivedAt)} />
       {notice.closedAt && (
         <DetailRow

@@ -5,7 +5,6 @@ import { useToday } from '../../hooks/useCenterTime';
 import { formatRelativeDay } from '../../lib/dates';
 import QueryList from '../layout/QueryList';
 import EmptyState from '../ui/EmptyState';
-import Row from '../ui/Row';
 import Text from '../ui/Text';
 import InboxRow from './InboxRow';
 import { MailProgressBadges, MailStatusBadge } from './MailBadges';
@@ -29,13 +28,12 @@ export default function MailNoticeList() {
             navigation.navigate('MailNotice', { noticeId: notice.id })
           }
         >
-          <Row justify="space-between">
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {describeSender(notice)}
-            </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {describeSender(notice)}
+          </Text>
+          <MailProgressBadges notice={notice}>
             <MailStatusBadge notice={notice} />
-          </Row>
-          <MailProgressBadges notice={notice} />
+          </MailProgressBadges>
         </InboxRow>
       )}
       emptyState={

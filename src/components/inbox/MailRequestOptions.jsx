@@ -39,10 +39,7 @@ export default function MailRequestOptions({ notice }) {
           action="forward"
           subtitle="Have it sent to another address"
           onPress={() =>
-            navigation.navigate('ForwardMail', {
-              noticeId: notice.id,
-              previousAddress,
-            })
+            navigation.navigate('ForwardMail', { notice, previousAddress })
           }
         />
         <ActionRow

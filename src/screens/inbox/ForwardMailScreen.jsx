@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
 import { useCreateMailRequest } from '../../api/mailNotices';
+import { describeSender, MAIL_TYPES } from '../../components/inbox/mailLabels';
+import NoteBox from '../../components/inbox/NoteBox';
 import FormScreen from '../../components/layout/FormScreen';
 import TextField from '../../components/ui/TextField';
 import { showSuccessToast } from '../../components/ui/Toast';
@@ -11,8 +13,8 @@ const schema = z.object({
 });
 
 export default function ForwardMailScreen({ navigation, route }) {
-  const { noticeId, previousAddress = '' } = route.params;
-  const createRequest = useCreateMailRequest(noticeId);
+  const { notice, previousAddress = '' } = route.params;
+  const createRequest = useCreateMailRequest(notice.id);
   const form = useApiForm({
     schema,
     defaultValues: { forwardAddress: previousAddress },
@@ -27,6 +29,11 @@ export default function ForwardMailScreen({ navigation, route }) {
 
   return (
     <FormScreen form={form} submitTitle="Ask to forward">
+      <NoteBox
+        {...MAIL_TYPES[notice.type]}
+        tone="warning"
+        text={describeSender(notice)}
+      />
       <TextField
         name="forwardAddress"
         label="Address"

@@ -102,6 +102,20 @@ describe('scanning', () => {
     expect(await screen.findByText('Page 1')).toBeOnTheScreen();
   });
 
+  it('removes a page after asking', async () => {
+    const requests = mockResponse(
+      'DELETE /desk/mail-notices/{mailNoticeId}/photos/{photoId}',
+      buildDeskMailNotice(),
+    );
+    openNotice(startedScan);
+
+    await pressButton('Remove page 1');
+    await pressButton('Remove');
+
+    await screen.findByText('Page removed');
+    expect(requests[0].params.photoId).toBe('photo-1');
+  });
+
   it('sends the scan', async () => {
     const requests = mockResponse(completeRoute, buildDeskMailNotice());
     openNotice(startedScan);

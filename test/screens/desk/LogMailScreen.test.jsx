@@ -52,7 +52,7 @@ it('saves without a photo when the camera is denied', async () => {
 });
 
 it.each([
-  [413, 'body_too_large', 'That photo is larger than 15 MB.'],
+  [413, 'photo_file_too_large', 'That photo is larger than 15 MB.'],
   [422, 'photo_too_large', 'That photo is larger than 50 megapixels.'],
 ])(
   'keeps the notice and names the limit after a %i %s',
@@ -66,6 +66,16 @@ it.each([
     expect(screen.getByText('The mail is saved')).toBeOnTheScreen();
   },
 );
+
+it('does not offer to resend a refused photo', async () => {
+  mockError(uploadRoute, 422, 'invalid_photo');
+  await takePhoto();
+
+  await pressButton('Save and notify Ana');
+
+  await screen.findByText("The photo wasn't uploaded");
+  expect(screen.queryByText('Retry upload')).not.toBeOnTheScreen();
+});
 
 it.each(['Retry upload', 'Continue without photo'])(
   'closes on %s without logging the mail again',

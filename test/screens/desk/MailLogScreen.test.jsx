@@ -63,3 +63,12 @@ it('searches within the selected status', async () => {
     expect(requests.at(-1).query).toEqual({ status: 'closed', query: 'bank' }),
   );
 });
+
+it('says that a search found nothing', async () => {
+  await openLog();
+  mockResponse(route, buildPage([]));
+
+  fillFields({ 'Member, company or sender': 'bank' });
+
+  expect(await screen.findByText('No mail found')).toBeOnTheScreen();
+});

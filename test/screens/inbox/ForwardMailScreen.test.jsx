@@ -9,7 +9,7 @@ const route = 'POST /mail-notices/{mailNoticeId}/request';
 
 async function submitAddress(previousAddress) {
   const view = renderScreen(ForwardMailScreen, {
-    params: { noticeId: 'notice-1', previousAddress },
+    params: { notice: buildMailNotice(), previousAddress },
   });
   await pressButton('Ask to forward');
   return view;

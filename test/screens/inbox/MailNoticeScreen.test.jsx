@@ -1,9 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import MailNoticeScreen from '../../../src/screens/inbox/MailNoticeScreen';
 import { buildMailNotice, PHOTO_URL } from '../../factories/inbox';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockError, mockResponse } from '../../support/mockApi';
+import {
+  mockError,
+  mockPendingResponse,
+  mockResponse,
+} from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
@@ -19,7 +23,7 @@ const forwardedFields = {
 async function openNotice(overrides) {
   mockResponse(route, buildMailNotice(overrides));
   const view = renderScreen(MailNoticeScreen, { params });
-  await screen.findByText('From Fenwick Print');
+  await screen.findByText('Fenwick Print');
   return view;
 }
 
@@ -34,7 +38,17 @@ describeQueryStates(MailNoticeScreen, {
   route,
   params,
   response: buildMailNotice(),
-  expectedText: 'From Fenwick Print',
+  expectedText: 'Fenwick Print',
+});
+
+it('marks unread mail as read', async () => {
+  const requests = mockPendingResponse(
+    'POST /mail-notices/{mailNoticeId}/read',
+  );
+
+  await openNotice({ read: false });
+
+  await waitFor(() => expect(requests).toHaveLength(1));
 });
 
 it('opens the photo at full size', async () => {
@@ -82,7 +96,7 @@ it('offers the previous forwarding address', async () => {
   expect(navigations).toEqual([
     {
       name: 'ForwardMail',
-      params: { ...params, previousAddress: '7 Elm Street' },
+      params: { notice: buildMailNotice(), previousAddress: '7 Elm Street' },
     },
   ]);
 });

@@ -92,13 +92,13 @@ async def complete_mail_request(
 
 
 @router.put("/{mailNoticeId}/photo", max_body_size=MAX_PHOTO_BYTES)
-async def set_mail_photo(notice: LockedNotice, file: PhotoUpload, db: Database) -> MailNoticeResponse:
+async def set_mail_photo(file: PhotoUpload, notice: LockedNotice, db: Database) -> MailNoticeResponse:
     await mail_photos.set_photo(db, notice=notice, content=file)
     return MailNoticeResponse.model_validate(notice)
 
 
 @router.post("/{mailNoticeId}/scan-pages", status_code=201, max_body_size=MAX_PHOTO_BYTES)
-async def add_scan_page(notice: LockedNotice, file: PhotoUpload, db: Database) -> MailNoticeResponse:
+async def add_scan_page(file: PhotoUpload, notice: LockedNotice, db: Database) -> MailNoticeResponse:
     await mail_photos.add_scan_page(db, notice=notice, content=file)
     return MailNoticeResponse.model_validate(notice)
 
