@@ -107,7 +107,7 @@ test('long names', async () => {
   await phone.takeScreenshots('inbox-desk-call-long-names');
   await phone.tapButton('Delete');
   await phone.takeScreenshots('inbox-desk-delete-call');
-  await phone.tapButton('Delete message');
+  await phone.tapButton('Keep it');
   await phone.goBack();
   await openMailLog(phone);
   await phone.takeScreenshots('inbox-desk-mail-long-names');

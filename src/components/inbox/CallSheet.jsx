@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDeletePhoneMessage } from '../../api/phoneMessages';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
+import DetailRow from '../ui/DetailRow';
 import MutationDialog from './MutationDialog';
 import PhoneMessageCard from './PhoneMessageCard';
 import ReplyNote from './ReplyNote';
@@ -32,12 +33,11 @@ export default function CallSheet({ message, onClose }) {
     );
   }
   return (
-    <BottomSheet
-      title={`${message.callerName} for ${message.member.name}`}
-      visible
-      onClose={onClose}
-    >
-      <PhoneMessageCard message={message} />
+    <BottomSheet title="Phone message" visible onClose={onClose}>
+      <PhoneMessageCard message={message}>
+        <DetailRow label="For" value={message.member.name} />
+        <DetailRow label="Caller" value={message.callerName} />
+      </PhoneMessageCard>
       {message.replyText && <ReplyNote message={message} />}
       <Button
         title="Edit or reassign"

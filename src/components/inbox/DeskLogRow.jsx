@@ -23,8 +23,10 @@ export default function DeskLogRow({
         <Row gap="md" align="flex-start" style={styles.row}>
           <Avatar member={notice.member} />
           <Column fill gap="xxs">
-            <Row justify="space-between">
-              <Text variant="rowTitle">{notice.member.name}</Text>
+            <Row>
+              <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+                {notice.member.name}
+              </Text>
               {badge}
             </Row>
             <Text variant="caption" color="textMuted">
@@ -45,6 +47,7 @@ export default function DeskLogRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.card, paddingVertical: spacing.md },
+  name: { flex: 1 },
   footer: {
     paddingLeft: spacing.card + sizes.avatar + spacing.md,
     paddingRight: spacing.card,

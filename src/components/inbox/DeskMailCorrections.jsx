@@ -5,7 +5,6 @@ import {
   useUndoMailCollection,
 } from '../../api/deskMailNotices';
 import Button from '../ui/Button';
-import CellRow from '../ui/CellRow';
 import MarkCollectedButton from './MarkCollectedButton';
 import MutationButton from './MutationButton';
 import MutationDialog from './MutationDialog';
@@ -30,22 +29,20 @@ export default function DeskMailCorrections({ notice }) {
           successMessage="Marked as waiting"
         />
       )}
-      <CellRow>
-        <Button
-          title="Edit or reassign"
-          variant="tonal"
-          compact
-          requiresConnection
-          onPress={() => navigation.navigate('EditMail', { notice })}
-        />
-        <Button
-          title="Delete"
-          variant="danger"
-          compact
-          requiresConnection
-          onPress={() => setIsDeleting(true)}
-        />
-      </CellRow>
+      <Button
+        title="Edit or reassign"
+        variant="tonal"
+        compact
+        requiresConnection
+        onPress={() => navigation.navigate('EditMail', { notice })}
+      />
+      <Button
+        title="Delete"
+        variant="danger"
+        compact
+        requiresConnection
+        onPress={() => setIsDeleting(true)}
+      />
       {isDeleting && (
         <MutationDialog
           title="Delete this notice?"

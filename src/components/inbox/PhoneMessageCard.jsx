@@ -5,12 +5,14 @@ import DetailRow from '../ui/DetailRow';
 import RowGroup from '../ui/RowGroup';
 import Text from '../ui/Text';
 
-export default function PhoneMessageCard({ message }) {
+/** `children` are further rows, shown below the text. */
+export default function PhoneMessageCard({ message, children }) {
   return (
     <RowGroup>
       <Text variant="heading" weight="medium" selectable style={styles.text}>
         {message.text}
       </Text>
+      {children}
       {message.callerNumber && (
         <DetailRow label="Number" value={message.callerNumber} />
       )}
