@@ -1,5 +1,8 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES =
   'lucide-react-native|rettime|until-async|@open-draft|@shopify/flash-list';
+const PRECOMPILED_FILE_PATTERN = '/node_modules/.+/lib/commonjs/.+\\.js$';
 
 function buildProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -13,6 +16,7 @@ function buildProject(platform) {
     transformIgnorePatterns: [
       nodeModulesPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
       ...otherPatterns,
+      PRECOMPILED_FILE_PATTERN,
     ],
     clearMocks: true,
   };
@@ -20,6 +24,8 @@ function buildProject(platform) {
 
 module.exports = {
   projects: [buildProject('ios'), buildProject('android')],
+  // One more than the cores, because a worker idles during each simulated press and poll.
+  maxWorkers: availableParallelism() + 1,
   // A file's first test also compiles the modules that React Native loads lazily.
   testTimeout: 90_000,
 };

@@ -1,4 +1,4 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 // Adds the debug ids that match a crash report to its source map.
-module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+module.exports = getSentryExpoConfig(__dirname);

@@ -75,6 +75,12 @@ test('delete, report and block', async ({ openPhone }) => {
   await phone.takeScreenshots('chat-block-dialog');
   await phone.tapButton('Block member');
   await phone.takeScreenshots('chat-blocked');
+  await phone.goBack();
+  await phone.takeScreenshots('community-profile-long-name');
+  await phone.goBack();
+  await phone.takeScreenshots('community-search-long-name');
+  await phone.tapButton('Chats');
+  await phone.takeScreenshots('chat-list-long-name');
 });
 
 test('blocked members', async ({ openPhone }) => {

@@ -22,3 +22,16 @@ test('error boundary', async ({ openPhone }) => {
   await phone.getButton('Back to start').waitFor();
   await phone.takeScreenshots('state-crash');
 });
+
+test('loading, error and offline with six tabs', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  const pendingRoute = new Promise(resolve =>
+    phone.page.route(`${API_URL}/members?*`, resolve),
+  );
+  await phone.openTab('Community');
+  await phone.takeScreenshots('state-staff-loading', { isLoading: true });
+  await (await pendingRoute).fulfill({ status: 500 });
+  await phone.takeScreenshots('state-staff-error');
+  await phone.page.context().setOffline(true);
+  await phone.takeScreenshots('state-staff-offline');
+});

@@ -7,6 +7,9 @@ const MAX_PAGE_COUNT = 2;
 // Queries under these keys are kept first, in this order; the others follow, newest first.
 const PRIORITY_KEYS = [
   ['home'],
+  // Unsent text exists nowhere else.
+  ['chat-outbox'],
+  ['chat-drafts'],
   ['invoices', 'statement'],
   ['bookings', 'upcoming'],
   ['rooms'],

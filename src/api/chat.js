@@ -25,7 +25,7 @@ export function useConversations() {
 export function useThread(partnerId) {
   const queryClient = useQueryClient();
   useEffect(
-    () => () => dropOlderPages(queryClient, partnerId),
+    () => () => dropOlderPages(queryClient, getThreadKey(partnerId)),
     [partnerId, queryClient],
   );
   return usePagedQuery({
@@ -33,7 +33,9 @@ export function useThread(partnerId) {
     request: { url: `/conversations/${partnerId}/messages` },
     // An event marks the cached thread fresh, even if earlier events were missed.
     refetchOnMount: 'always',
+    // The socket keeps an open thread current, and refetches it after a reconnect.
     refetchOnWindowFocus: false,
+    refetchOnReconnect: query => query.state.status === 'error',
     // It compares by index, so a new message would give every other one a new identity.
     structuralSharing: false,
   });

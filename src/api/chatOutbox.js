@@ -1,5 +1,6 @@
 // Drafts and unacknowledged messages. They are in the query cache, which is persisted and erased on sign-out.
 import {
+  focusManager,
   skipToken,
   useMutation,
   useMutationState,
@@ -89,7 +90,7 @@ export function useUnsentMessages(partnerId, storedMessages) {
     }));
 }
 
-/** Like useState, for a text that is saved when the component unmounts. */
+/** Like useState, for a text that is saved on unmount and when the app enters the background. */
 export function useDraft(partnerId) {
   const queryClient = useQueryClient();
   const queryKey = ['chat-drafts', partnerId];
@@ -99,6 +100,12 @@ export function useDraft(partnerId) {
   const saveDraft = useEffectEvent(() => {
     queryClient.setQueryData(queryKey, text);
   });
-  useEffect(() => () => saveDraft(), []);
+  useEffect(() => {
+    const unsubscribe = focusManager.subscribe(() => saveDraft());
+    return () => {
+      unsubscribe();
+      saveDraft();
+    };
+  }, []);
   return [text, setText];
 }

@@ -1,5 +1,8 @@
 import { create as createAxios } from 'axios';
-import { useConnectivityStore } from '../stores/connectivityStore';
+import {
+  requestHealthCheck,
+  useConnectivityStore,
+} from '../stores/connectivityStore';
 import { endSession, useSessionStore } from '../stores/sessionStore';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -78,15 +81,14 @@ async function fetchBody(config) {
     const response = await client.request({ ...config, signal });
     useConnectivityStore.setState({
       isServerReachable: true,
-      hasTimedOut: false,
+      needsHealthCheck: false,
     });
     return response.data;
   } catch (axiosError) {
     const error = new ApiError(axiosError, signal.aborted);
     if (error.code === 'unreachable')
       useConnectivityStore.setState({ isServerReachable: false });
-    if (error.code === 'timeout')
-      useConnectivityStore.setState({ hasTimedOut: true });
+    if (error.code === 'timeout') requestHealthCheck();
     throw error;
   }
 }

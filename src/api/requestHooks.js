@@ -7,7 +7,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { createContext, use, useRef } from 'react';
 import { sendRequest } from './client';
 
 /** @template T @typedef {import('@tanstack/react-query').UseQueryResult<T>} Query */
@@ -29,14 +29,22 @@ export function buildSearchOptions(searchText) {
   };
 }
 
+/** Default options of the queries in a subtree. */
+export const QueryOptionsContext = createContext({});
+
 /** `request` is an axios config; the other options are TanStack Query's. */
 export function useApiQuery({ request, ...options }) {
-  return useQuery({ queryFn: () => sendRequest(request), ...options });
+  return useQuery({
+    ...use(QueryOptionsContext),
+    queryFn: () => sendRequest(request),
+    ...options,
+  });
 }
 
 /** For `{ items, nextCursor }` lists. `data` is the first page, with the items of all loaded pages. */
 export function usePagedQuery({ request, ...options }) {
   return useInfiniteQuery({
+    ...use(QueryOptionsContext),
     queryFn: ({ pageParam }) =>
       sendRequest({
         ...request,

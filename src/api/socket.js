@@ -1,4 +1,5 @@
 import { io } from 'socket.io-client';
+import { requestHealthCheck } from '../stores/connectivityStore';
 import { endSession } from '../stores/sessionStore';
 import { useSocketStore } from '../stores/socketStore';
 import { getApiUrl, REQUEST_TIMEOUT_MS } from './client';
@@ -37,7 +38,10 @@ export function openSocket(token) {
   socket.on('connect_error', error => {
     if (error.data?.code === 'unauthenticated') {
       endSession();
-    } else if (!socket.active) {
+      return;
+    }
+    requestHealthCheck();
+    if (!socket.active) {
       // The library retries a transport failure, but not a refused handshake.
       retryTimer = setTimeout(() => socket.connect(), retryDelayMs);
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);

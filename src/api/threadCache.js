@@ -58,14 +58,13 @@ export function applyReadMark(queryClient, partnerId, { senderId, sequence }) {
   updateMessages(queryClient, partnerId, isNewlyRead, { read: true });
 }
 
-/** Keeps the newest page, so that a long thread is neither persisted nor refetched in full. */
-export function dropOlderPages(queryClient, partnerId) {
-  queryClient.setQueryData(
-    getThreadKey(partnerId),
-    thread =>
-      thread && {
-        pages: thread.pages.slice(0, 1),
-        pageParams: thread.pageParams.slice(0, 1),
-      },
+/** Keeps the newest page of each thread under `queryKey`, so that its refetch is one request. */
+export function dropOlderPages(queryClient, queryKey) {
+  queryClient.setQueriesData(
+    { queryKey, predicate: ({ state }) => state.data?.pages.length > 1 },
+    ({ pages, pageParams }) => ({
+      pages: pages.slice(0, 1),
+      pageParams: pageParams.slice(0, 1),
+    }),
   );
 }

@@ -2,6 +2,7 @@ import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { invalidateKeys } from '../api/requestHooks';
 import { openSocket } from '../api/socket';
+import { dropOlderPages, THREADS_KEY } from '../api/threadCache';
 import { CHANGE_EVENTS } from './changeEvents';
 import { addMessageListeners } from './messageEvents';
 
@@ -15,12 +16,15 @@ export default function SocketListener({ token }) {
   useEffect(() => {
     if (isRestoringCache) return undefined;
     const { socket, closeSocket } = openSocket(token);
-    const refetchAll = () => invalidateKeys(queryClient, [ALL_QUERIES_KEY]);
+    function refetchAll() {
+      dropOlderPages(queryClient, THREADS_KEY);
+      invalidateKeys(queryClient, [ALL_QUERIES_KEY]);
+    }
     // The server never replays missed events, so every connection starts with a refetch.
     socket.on('connect', refetchAll);
     // A network that blocks WebSockets still gets the refetch at start-up.
     socket.once('connect_error', refetchAll);
-    for (const [eventName, getQueryKeys] of Object.entries(CHANGE_EVENTS)) {
+    for (const [eventName, getQueryKeys] of CHANGE_EVENTS) {
       socket.on(eventName, payload =>
         invalidateKeys(queryClient, getQueryKeys(payload)),
       );

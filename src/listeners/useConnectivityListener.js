@@ -20,9 +20,8 @@ function checkServerHealth() {
 
 /** Pauses queries while offline, and polls an unreachable server until it answers. */
 export function useConnectivityListener() {
-  const { hasNetwork, isServerReachable, hasTimedOut } = useConnectivityStore(
-    useShallow(state => state),
-  );
+  const { hasNetwork, isServerReachable, needsHealthCheck } =
+    useConnectivityStore(useShallow(state => state));
 
   useEffect(
     () =>
@@ -32,9 +31,9 @@ export function useConnectivityListener() {
     [],
   );
 
-  // Tells one slow request from a server that drops every packet.
+  // Distinguishes one slow request or a blocked WebSocket from an unreachable server.
   useEffect(() => {
-    if (!hasTimedOut) return undefined;
+    if (!hasNetwork || !needsHealthCheck) return undefined;
     let isCurrent = true;
     checkServerHealth().then(isHealthy => {
       if (isCurrent && !isHealthy)
@@ -43,7 +42,7 @@ export function useConnectivityListener() {
     return () => {
       isCurrent = false;
     };
-  }, [hasTimedOut]);
+  }, [hasNetwork, needsHealthCheck]);
 
   useEffect(() => {
     onlineManager.setOnline(hasNetwork && isServerReachable);

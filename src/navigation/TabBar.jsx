@@ -27,6 +27,9 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             aria-label={
               tabBarBadge ? `${route.name}, ${tabBarBadge} unread` : route.name
             }
+            // The label cannot scale, so iOS enlarges it on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={route.name}
             onPress={() => navigation.navigate(route.name, route.params)}
             style={styles.tab}
           >

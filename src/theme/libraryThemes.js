@@ -1,13 +1,9 @@
 // The theme in the formats of Paper, React Navigation and react-native-calendars.
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { fontFamilies, typography } from './typography';
 
+// PaperProvider supplies the rest. Importing MD3LightTheme would bundle every Paper component.
 export function buildPaperTheme({ colorScheme, colors }) {
-  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...baseTheme,
-    colors: { ...baseTheme.colors, ...colors, onSurface: colors.text },
-  };
+  return { dark: colorScheme === 'dark', colors };
 }
 
 export function buildNavigationTheme({ colorScheme, colors }) {

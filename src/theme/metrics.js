@@ -47,6 +47,7 @@ export const sizes = {
   cardPhoto: 132,
   heroPhoto: 170,
   cardForm: 264,
+  emptyState: 320,
   slot: 44,
   timeLabel: 50,
   sheetHandle: 40,

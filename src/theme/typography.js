@@ -20,6 +20,9 @@ export const fontFamilies = {
   extrabold: 'Inter_800ExtraBold',
 };
 
+// The text size setting enlarges a style up to this size, at which a long word still fits a line.
+export const MAX_FONT_SIZE = 40;
+
 function buildTextStyle(weight, fontSize, lineHeight, letterSpacing = 0) {
   return {
     fontFamily: fontFamilies[weight],

@@ -32,6 +32,21 @@ it('keeps Home, the main lists and then the newest queries within 1 MB', () => {
   ]);
 });
 
+it('keeps unsent chat text before the main lists', () => {
+  const queryClient = new QueryClient();
+  const expectedKeys = [
+    ['home'],
+    ['chat-outbox', 'member-2'],
+    ['chat-drafts', 'member-2'],
+  ];
+  for (const queryKey of [...expectedKeys, ['invoices', 'statement']])
+    queryClient.setQueryData(queryKey, LARGE_TEXT);
+
+  const queries = getStoredQueries(queryClient);
+
+  expect(queries.map(query => query.queryKey)).toEqual(expectedKeys);
+});
+
 it('keeps the first two pages of a list', async () => {
   const queryClient = new QueryClient();
   await queryClient.prefetchInfiniteQuery({

@@ -1,7 +1,27 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { useDraft } from '../../src/api/chatOutbox';
 import { createQueryClient } from '../../src/api/queryCache';
+
+let queryClient;
+let openDraft;
+
+function renderDraft(partnerId) {
+  return renderHook(() => useDraft(partnerId), {
+    wrapper: props => <QueryClientProvider client={queryClient} {...props} />,
+  });
+}
+
+function readSavedDraft(partnerId) {
+  return renderDraft(partnerId).result.current[0];
+}
+
+beforeEach(() => {
+  queryClient = createQueryClient();
+  openDraft = renderDraft('member-2');
+  const [, setDraft] = openDraft.result.current;
+  act(() => setDraft('Coffee?'));
+});
 
 it.each([
   ['member-2', 'Coffee?'],
@@ -9,18 +29,14 @@ it.each([
 ])(
   'after leaving a draft for member-2, opens %s with "%s"',
   (partnerId, expectedText) => {
-    const queryClient = createQueryClient();
-    const wrapper = props => (
-      <QueryClientProvider client={queryClient} {...props} />
-    );
-    const firstVisit = renderHook(() => useDraft('member-2'), { wrapper });
-    const [, setDraft] = firstVisit.result.current;
-    act(() => setDraft('Coffee?'));
-    firstVisit.unmount();
+    openDraft.unmount();
 
-    const [draft] = renderHook(() => useDraft(partnerId), { wrapper }).result
-      .current;
-
-    expect(draft).toBe(expectedText);
+    expect(readSavedDraft(partnerId)).toBe(expectedText);
   },
 );
+
+it('saves an open draft when the app enters the background', () => {
+  focusManager.setFocused(false);
+
+  expect(readSavedDraft('member-2')).toBe('Coffee?');
+});

@@ -10,8 +10,8 @@ import {
 } from '../support/mockApi';
 import {
   buildMemberHome,
-  connectSocket,
   emitNativeEvent,
+  emitSocketEvent,
   findGreeting,
   openTab,
   renderApp,
@@ -64,7 +64,7 @@ describe('a warm start', () => {
     restartApp(deviceServices);
     await findGreeting('Ana');
     await emitNativeEvent(AppState, 'change', 'active');
-    await connectSocket();
+    await emitSocketEvent('connect');
 
     await findGreeting('Anita');
     expect(requests).toHaveLength(1);
@@ -113,6 +113,29 @@ it('counts an unreachable server as offline until it answers again', async () =>
 
   expect(await screen.findByText(/INV-00142/)).toBeOnTheScreen();
   expect(screen.queryByText(BANNER)).not.toBeOnTheScreen();
+});
+
+describe('a failed socket connection', () => {
+  beforeEach(async () => {
+    renderApp(await setUpSignedInPhone());
+    await findGreeting('Ana');
+    // Only the first failure refetches Home.
+    mockResponse('GET /home', buildMemberHome('Anita'));
+    await emitSocketEvent('connect_error', {});
+    await findGreeting('Anita');
+  });
+
+  it('does not count as offline while the health check passes', () => {
+    expect(screen.queryByText(BANNER)).not.toBeOnTheScreen();
+  });
+
+  it('counts as offline if the health check fails too', async () => {
+    mockNetworkError('GET /health');
+
+    await emitSocketEvent('connect_error', {});
+
+    expect(await screen.findByText(BANNER)).toBeOnTheScreen();
+  });
 });
 
 it('refreshes on returning to the foreground', async () => {

@@ -6,7 +6,7 @@ import { buildInvoice, buildStatement } from '../factories/billing';
 import { mockError, mockResponse, mockRoute } from '../support/mockApi';
 import {
   buildMemberHome,
-  connectSocket,
+  emitSocketEvent,
   findGreeting,
   openTab,
   readStorage,
@@ -48,7 +48,7 @@ it('erases the token, cache, files and images on a 401', async () => {
   await waitUntilStored('Ana');
   mockError('GET /home', 401, 'unauthenticated');
 
-  await connectSocket();
+  await emitSocketEvent('connect');
 
   expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
   expect(await deviceServices.tokenStore.readToken()).toBeNull();

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { EventEmitter } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
@@ -12,18 +11,15 @@ import { Image } from 'expo-image';
 import { io } from 'socket.io-client';
 import App from '../../App';
 import { useSessionStore } from '../../src/stores/sessionStore';
-import { buildStatement } from '../factories/billing';
-import { buildAvailability } from '../factories/booking';
 import { buildHome, buildProfile } from '../factories/home';
-import { buildPage } from '../factories/page';
 import { buildUsage } from '../factories/usage';
 import { createFakePush } from '../fakes/createFakePush';
+import { FakeSocket } from '../fakes/FakeSocket';
 import { API_URL, mockResponse } from './mockApi';
+import { mockMainLists } from './mockMainLists';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-io.mockImplementation(() =>
-  Object.assign(new EventEmitter(), { disconnect: jest.fn() }),
-);
+io.mockImplementation(() => new FakeSocket());
 jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
 jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
 
@@ -38,17 +34,8 @@ export function buildMemberHome(name, overrides) {
 export function setUpPhone() {
   let storedToken = null;
   mockResponse('GET /health', { status: 'ok' });
-  mockResponse('GET /invoices', buildStatement([]));
   mockResponse('GET /usage', buildUsage());
-  mockResponse('GET /availability', buildAvailability());
-  for (const path of [
-    '/bookings',
-    '/rooms',
-    '/phone-messages',
-    '/mail-notices',
-    '/members',
-  ])
-    mockResponse(`GET ${path}`, buildPage([]));
+  mockMainLists();
   return {
     tokenStore: {
       readToken: async () => storedToken,
@@ -86,8 +73,8 @@ export function findGreeting(name) {
   return screen.findByText(new RegExp(`^Good \\w+, ${name}$`));
 }
 
-export function connectSocket() {
-  return act(async () => io.mock.results.at(-1).value.emit('connect'));
+export function emitSocketEvent(eventName, payload) {
+  return act(async () => io.mock.results.at(-1).value.emit(eventName, payload));
 }
 
 /** Calls each listener that was passed to a mocked `addEventListener(eventName, listener)`. */

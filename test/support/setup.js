@@ -5,6 +5,8 @@ import {
   timeoutManager,
 } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+// Its mock replaces requestAnimationFrame, so it must load before the wrapper below.
+import 'react-native-worklets';
 import { setApiUrl } from '../../src/api/client';
 import { useClockStore } from '../../src/stores/clockStore';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';
@@ -12,16 +14,30 @@ import { useSessionStore } from '../../src/stores/sessionStore';
 import { API_URL, mockServer } from './mockApi';
 
 const NOW = '2027-02-10T09:41:00-05:00';
+const MAX_TIMER_DELAY_MS = 60_000;
 
-configure({ asyncUtilTimeout: 10_000 });
+// React captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction(notify => act(notify));
-// The cache's garbage-collection timers must not keep the Jest process alive.
+// FlashList sets state in an animation frame after its first layout.
+const requestFrame = global.requestAnimationFrame;
+global.requestAnimationFrame = callback =>
+  requestFrame(timestamp =>
+    act(() => {
+      callback(timestamp);
+    }),
+  );
+// A pending garbage-collection timer would keep every module of its test file in memory.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) =>
+    delayMs > MAX_TIMER_DELAY_MS ? undefined : setTimeout(callback, delayMs),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearTimeout: timer => clearTimeout(timer),
   clearInterval: timer => clearInterval(timer),
 });
+// A request times out only in a test that mocks this.
+AbortSignal.timeout = () => new AbortController().signal;
 setApiUrl(API_URL);
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));

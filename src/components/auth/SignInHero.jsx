@@ -10,11 +10,13 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 
 const WINDOW_HEIGHT_SHARE = 0.46;
+// Below this window width, the headline's first line would wrap at its full size.
+const MIN_FULL_SIZE_WIDTH = 375;
 
 export default function SignInHero() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   return (
     <GradientSurface
       style={[
@@ -38,7 +40,7 @@ export default function SignInHero() {
       <Column gap="sm">
         <Text
           role="heading"
-          variant="display"
+          variant={width < MIN_FULL_SIZE_WIDTH ? 'title' : 'display'}
           color="onGradient"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >

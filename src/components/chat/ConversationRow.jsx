@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatRelativeDay, formatTime, getDatePart } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
-import { spacing } from '../../theme/metrics';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme/metrics';
 import Avatar from '../ui/Avatar';
 import Column from '../ui/Column';
 import CountBadge from '../ui/CountBadge';
@@ -18,7 +18,8 @@ export default function ConversationRow({ conversation }) {
   const { member, lastMessage, unreadCount } = conversation;
   const { senderId, sentAt, text } = lastMessage;
   const isUnread = unreadCount > 0;
-  const preview = `${senderId === member.id ? '' : 'You: '}${text ?? DELETED_MESSAGE_LABEL}`;
+  const senderPrefix = senderId === member.id ? '' : 'You: ';
+  const preview = text ? senderPrefix + text : DELETED_MESSAGE_LABEL;
   const timeLabel =
     getDatePart(sentAt) === today
       ? formatTime(sentAt)
@@ -45,7 +46,11 @@ export default function ConversationRow({ conversation }) {
           >
             {member.name}
           </Text>
-          <Text variant="caption" color={isUnread ? 'primary' : 'textMuted'}>
+          <Text
+            variant="caption"
+            color={isUnread ? 'primary' : 'textMuted'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {timeLabel}
           </Text>
         </Row>

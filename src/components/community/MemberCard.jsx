@@ -37,7 +37,7 @@ export default memo(function MemberCard({ member }) {
       <Row gap="md">
         <Avatar member={member} />
         <Column fill>
-          <Row>
+          <Row wrap style={styles.nameRow}>
             <Text variant="rowTitle">{member.name}</Text>
             {member.role === 'staff' && <Badge label="Staff" tone="info" />}
           </Row>
@@ -61,5 +61,6 @@ export default memo(function MemberCard({ member }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  nameRow: { rowGap: 0 },
   skills: { marginLeft: sizes.avatar + spacing.md },
 });

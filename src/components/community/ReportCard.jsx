@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useResolveReport } from '../../api/reports';
-import { formatDateTime } from '../../lib/dates';
+import { formatDate, formatDateTime } from '../../lib/dates';
 import MessageQuote from '../chat/MessageQuote';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
@@ -29,19 +29,19 @@ export default function ReportCard({ report }) {
       <Row gap="md">
         <Avatar member={report.sender} />
         <Column fill>
-          <Text variant="rowTitle">{report.sender.name}</Text>
+          <Row gap="xs" justify="space-between" wrap><Text variant="rowTitle">{report.sender.name}</Text>
+        <Badge
+          label={REPORT_REASON_LABELS[report.reason]}
+          tone={report.resolvedAt ? 'neutral' : 'error'}
+        /></Row>
           <Text variant="caption" color="textMuted">
             {formatDateTime(report.sentAt)}
           </Text>
         </Column>
-        <Badge
-          label={REPORT_REASON_LABELS[report.reason]}
-          tone={report.resolvedAt ? 'neutral' : 'error'}
-        />
       </Row>
       <MessageQuote text={report.text} />
       <Text variant="caption" color="textMuted">
-        Reported by {report.reporter.name} on {formatDateTime(report.createdAt)}
+        Reported by {report.reporter.name} on {formatDate(report.createdAt)}
       </Text>
       <CellRow>
         <Button

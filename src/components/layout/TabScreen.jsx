@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMPACT_FONT_SCALE, sizes } from '../../theme/metrics';
 import Column from '../ui/Column';
@@ -15,9 +15,11 @@ export default function TabScreen({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const titleRow = (
-    <Row style={styles.titleRow}>
-      <Column fill>
+    <Row wrap={fontScale > 1} style={styles.titleRow}>
+      {/* With large text, the action moves below the title. */}
+      <Column style={[styles.title, { flexBasis: sizes.minCell * fontScale }]}>
         {overline && (
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {overline}
@@ -51,5 +53,6 @@ export default function TabScreen({
 }
 
 const styles = StyleSheet.create({
-  titleRow: { minHeight: sizes.button },
+  titleRow: { minHeight: sizes.button, alignContent: 'center' },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme/metrics';
 import Button from './Button';
 import Column from './Column';
 import IconHeading from './IconHeading';
@@ -9,7 +9,7 @@ export default function EmptyState({ action, ...headingProps }) {
   return (
     <Column gap="sm" align="center" style={styles.container}>
       <IconHeading {...headingProps} />
-      {action && <Button variant="tonal" {...action} />}
+      {action && <Button variant="tonal" style={styles.action} {...action} />}
     </Column>
   );
 }
@@ -18,7 +18,11 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.emptyState,
+    paddingHorizontal: spacing.md,
     paddingBottom: spacing.xl,
   },
+  action: { minWidth: sizes.minCell },
 });

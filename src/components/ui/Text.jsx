@@ -1,6 +1,10 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme';
-import { fontFamilies, typography } from '../../theme/typography';
+import {
+  fontFamilies,
+  MAX_FONT_SIZE,
+  typography,
+} from '../../theme/typography';
 
 /** `variant`, `color` and `weight` name entries of the theme's typography, colors and fontFamilies. */
 export default function Text({
@@ -14,6 +18,7 @@ export default function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SIZE / typography[variant].fontSize}
       style={[
         styles.text,
         typography[variant],

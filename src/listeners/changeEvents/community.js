@@ -13,5 +13,7 @@ export const COMMUNITY_EVENTS = {
     DIRECTORY_KEY,
     HOME_KEY,
   ],
+  'member:changed': () => [DIRECTORY_KEY],
+  'profile:changed': () => [DIRECTORY_KEY],
   'report:changed': () => REPORT_AFFECTED_KEYS,
 };

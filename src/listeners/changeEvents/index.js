@@ -6,13 +6,16 @@ import { MEMBER_EVENTS } from './members';
 import { PROFILE_EVENTS } from './profile';
 import { USAGE_EVENTS } from './usage';
 
-/** Maps a socket event's name to a function from its payload to the query keys that it outdates. */
-export const CHANGE_EVENTS = {
-  ...BILLING_EVENTS,
-  ...BOOKING_EVENTS,
-  ...INBOX_EVENTS,
-  ...COMMUNITY_EVENTS,
-  ...MEMBER_EVENTS,
-  ...PROFILE_EVENTS,
-  ...USAGE_EVENTS,
-};
+/**
+ * Pairs of a socket event's name and a function from its payload to the query keys that it outdates.
+ * Several areas can list the same event.
+ */
+export const CHANGE_EVENTS = [
+  BILLING_EVENTS,
+  BOOKING_EVENTS,
+  INBOX_EVENTS,
+  COMMUNITY_EVENTS,
+  MEMBER_EVENTS,
+  PROFILE_EVENTS,
+  USAGE_EVENTS,
+].flatMap(Object.entries);

@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePublicProfile } from '../../api/directory';
 import BlockDialog from '../../components/community/BlockDialog';
 import MessagingGuard from '../../components/community/MessagingGuard';
@@ -8,7 +9,6 @@ import PublicProfile from '../../components/community/PublicProfile';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
-import Column from '../../components/ui/Column';
 import Row from '../../components/ui/Row';
 import Skeleton from '../../components/ui/Skeleton';
 import { sizes } from '../../theme/metrics';
@@ -22,7 +22,7 @@ export default function MemberProfileScreen({ navigation, route }) {
 
   const footer = member && (
     <MessagingGuard member={member}>
-      <Row gap="md">
+      <Row gap="md" wrap>
         <Button
           title="Block"
           icon={Ban}
@@ -30,16 +30,15 @@ export default function MemberProfileScreen({ navigation, route }) {
           requiresConnection
           onPress={() => setIsBlockDialogOpen(true)}
         />
-        <Column fill>
-          <Button
-            title="Message"
-            icon={MessageCircle}
-            requiresConnection
-            onPress={() =>
-              navigation.navigate('Chat', { memberId }, { pop: true })
-            }
-          />
-        </Column>
+        <Button
+          title="Message"
+          icon={MessageCircle}
+          requiresConnection
+          onPress={() =>
+            navigation.navigate('Chat', { memberId }, { pop: true })
+          }
+          style={styles.mainButton}
+        />
       </Row>
     </MessagingGuard>
   );
@@ -64,3 +63,7 @@ export default function MemberProfileScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  mainButton: { flexGrow: 1 },
+});
