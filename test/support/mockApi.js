@@ -6,12 +6,13 @@ import openApi from '../../server/openapi.json';
 export const API_URL = 'http://portico.test';
 export const mockServer = setupServer();
 
-const ajv = new Ajv2020({ strict: false, validateFormats: false,
-// Each test file compiles its own validators, so compile time outweighs their speed.
-validateSchema: false, code: { optimize: false } }).addSchema(
-  { components: openApi.components },
-  'openapi',
-);
+const ajv = new Ajv2020({
+  strict: false,
+  validateFormats: false,
+  // Each test file compiles its own validators, so compile time outweighs their speed.
+  validateSchema: false,
+  code: { optimize: false },
+}).addSchema({ components: openApi.components }, 'openapi');
 
 function getSuccessResponse(route) {
   const [method, path] = route.split(' ');

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from portico.core.errors import ConflictError, RuleError
 from portico.models.chat import Block, ChatMessage, Conversation
@@ -17,8 +18,13 @@ from portico.services.members import MemberNotFoundError
 MAX_PUSH_BODY_LENGTH = 200
 
 HAS_BLOCKED_VIEWER = exists().where(Block.blocker_id == Member.id, Block.blocked_id == directory.VIEWER_ID)
-SELECT_RECIPIENT = select(Member, directory.IS_BLOCKED_BY_VIEWER, HAS_BLOCKED_VIEWER).where(
-    Member.id == bindparam("member_id"), directory.IS_VISIBLE
+SENDER = aliased(Member)
+# Locks both members before the conversation, in the order of an account deletion.
+SELECT_RECIPIENT = (
+    select(Member, directory.IS_BLOCKED_BY_VIEWER, HAS_BLOCKED_VIEWER)
+    .join_from(Member, SENDER, SENDER.id == directory.VIEWER_ID)
+    .where(Member.id == bindparam("member_id"), directory.IS_VISIBLE, SENDER.deleted_at.is_(None))
+    .with_for_update(read=True, key_share=True)
 )
 # The row lock that this takes makes a conversation's messages commit in the order of their sequence.
 ADVANCE_CONVERSATION = (

@@ -1,10 +1,17 @@
 import asyncio
 
 import pytest
+import sqlalchemy
 
 from portico.models.chat import ChatMessage
+from portico.models.member import Member
+from portico.services.account_deletion import delete_account
+from portico.services.members import MemberNotFoundError
 from tests.support.chat import build_message_request, create_chat_message, fetch_messages
+from tests.support.processes import wait_until
 from tests.support.push import create_push_token
+
+SELECT_IS_BLOCKING = "SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 
 
 def send_message(socket, recipient, **overrides):
@@ -113,6 +120,22 @@ async def test_reply_to_inactive_member_is_refused(member_socket, factory, membe
     await factory.update_record(partner, active=False)
 
     assert (await send_message(member_socket, partner))["code"] == "recipient_unavailable"
+
+
+@pytest.mark.parametrize("is_sender_deleted", [False, True])
+async def test_message_during_account_deletion_is_refused(
+    runtime, factory, member, partner, is_sender_deleted
+):
+    sender, recipient = (partner, member) if is_sender_deleted else (member, partner)
+
+    async with runtime.begin_transaction() as db:
+        await delete_account(db, actor=factory.build_actor(await db.get_one(Member, partner.id)))
+        send_task = asyncio.create_task(create_chat_message(factory, sender, recipient))
+        await wait_until(lambda: db.scalar(sqlalchemy.text(SELECT_IS_BLOCKING)))
+
+    with pytest.raises(MemberNotFoundError):
+        await send_task
+    assert await factory.list_records(ChatMessage) == []
 
 
 async def test_message_is_pushed_once(member_socket, runtime, factory, push_sender, member, partner):

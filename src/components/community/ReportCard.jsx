@@ -29,11 +29,13 @@ export default function ReportCard({ report }) {
       <Row gap="md">
         <Avatar member={report.sender} />
         <Column fill>
-          <Row gap="xs" justify="space-between" wrap><Text variant="rowTitle">{report.sender.name}</Text>
-        <Badge
-          label={REPORT_REASON_LABELS[report.reason]}
-          tone={report.resolvedAt ? 'neutral' : 'error'}
-        /></Row>
+          <Row gap="xs" justify="space-between" wrap>
+            <Text variant="rowTitle">{report.sender.name}</Text>
+            <Badge
+              label={REPORT_REASON_LABELS[report.reason]}
+              tone={report.resolvedAt ? 'neutral' : 'error'}
+            />
+          </Row>
           <Text variant="caption" color="textMuted">
             {formatDateTime(report.sentAt)}
           </Text>
