@@ -49,7 +49,7 @@ async def create_booking(
     body: BookingRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BookingResponse:
     booking = await bookings.create_booking(db, actor=actor, request=body)
-    return idempotency.store_response(await booking_queries.get_booking(db, booking_id=booking.id))
+    return idempotency.store_response(BookingResponse.model_validate(booking))
 
 
 @router.post("/series/preview")
@@ -64,7 +64,7 @@ async def create_booking_series(
     body: SeriesRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BookingPage:
     series = await bookings.create_series(db, actor=actor, request=body)
-    return idempotency.store_response(await booking_queries.describe_bookings(db, series))
+    return idempotency.store_response(BookingPage(items=series))
 
 
 @router.post("/{bookingId}/move/preview")
@@ -78,8 +78,8 @@ async def preview_booking_move(
 async def move_booking(
     booking_id: BookingId, body: RoomRangeRequest, db: Database, actor: CurrentActor
 ) -> BookingResponse:
-    await bookings.move_booking(db, actor=actor, booking_id=booking_id, request=body)
-    return await booking_queries.get_booking(db, booking_id=booking_id)
+    booking = await bookings.move_booking(db, actor=actor, booking_id=booking_id, request=body)
+    return BookingResponse.model_validate(booking)
 
 
 @router.post("/{bookingId}/cancel")

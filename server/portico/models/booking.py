@@ -1,13 +1,24 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, column, func, literal_column
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    bindparam,
+    column,
+    func,
+    literal_column,
+)
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from portico.models.base import Base, Record
+from portico.models.room import Room
 
 NO_OVERLAP_CONSTRAINT = "ex_bookings_no_overlap"
 
@@ -40,8 +51,11 @@ class Booking(Record):
     end: Mapped[datetime]
     status: Mapped[BookingStatus]
     hours: Mapped[Decimal]
-    # Shared by the bookings of one weekly series.
+    # Shared by the bookings of one weekly series, or by the blocks that one request put on several rooms.
     series_id: Mapped[UUID | None]
+
+    # Never loaded. A service assigns the room that it has locked, so the response needs no further query.
+    room: Mapped[Room] = relationship(lazy="raise")
 
 
 class BookingReminder(Base):
@@ -72,3 +86,8 @@ def match_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:
 
 def match_confirmed_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:
     return IS_CONFIRMED & match_overlap(start, end)
+
+
+DAY_START: Any = bindparam("day_start", type_=Booking.start.type)
+DAY_END: Any = bindparam("day_end", type_=Booking.start.type)
+OVERLAPS_DAY = match_overlap(DAY_START, DAY_END)

@@ -21,6 +21,8 @@ from portico.schemas.rooms import RoomSummary
 BookingPeriod = Literal["upcoming", "past"]
 # "following" adds the later bookings of the same weekly series.
 CancellationScope = Literal["single", "following"]
+# "all" adds the blocks that the same request put on other rooms.
+UnblockScope = Literal["single", "all"]
 
 
 class BookingRangeRequest(RequestSchema):

@@ -6,28 +6,42 @@ from sqlalchemy import bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
-from portico.core.pagination import AnyRow
-from portico.models.booking import IS_BLOCK, IS_CONFIRMED, Booking, match_overlap
+from portico.models.booking import IS_BLOCK, IS_CONFIRMED, OVERLAPS_DAY, Booking
 from portico.schemas.availability import AvailabilityResponse, RoomAvailability
 from portico.services import slots
 from portico.services.actor import Actor
 
 IS_OWN = IS_CONFIRMED & (Booking.member_id == bindparam("member_id"))
-SELECT_BOOKED_RANGES = select(
-    Booking.room_id,
-    Booking.start,
-    Booking.end,
-    case((IS_OWN, Booking.id)).label("own_booking_id"),
-    case((IS_OWN, Booking.title)).label("own_title"),
-    case((IS_BLOCK, Booking.title)).label("block_reason"),
-).order_by(Booking.start)
+SELECT_BOOKED_RANGES = (
+    select(
+        Booking.room_id,
+        Booking.start,
+        Booking.end,
+        case((IS_OWN, Booking.id)),
+        case((IS_OWN, Booking.title)),
+        case((IS_BLOCK, Booking.title)),
+    )
+    .where(OVERLAPS_DAY)
+    .order_by(Booking.start)
+)
 
 
 async def get_availability(db: AsyncSession, *, actor: Actor, day: date) -> AvailabilityResponse:
-    statement = SELECT_BOOKED_RANGES.where(match_overlap(*get_day_bounds(day, actor.center.zone)))
-    ranges_by_room: dict[UUID, list[AnyRow]] = defaultdict(list)
-    for row in await db.execute(statement, {"member_id": actor.member.id}):
-        ranges_by_room[row.room_id].append(row)
+    day_start, day_end = get_day_bounds(day, actor.center.zone)
+    parameters = {"member_id": actor.member.id, "day_start": day_start, "day_end": day_end}
+    rows = (await db.execute(SELECT_BOOKED_RANGES, parameters)).all()
+    # Pydantic validates a dict about four times faster than a result row.
+    ranges_by_room: dict[UUID, list[dict[str, object]]] = defaultdict(list)
+    for room_id, start, end, own_booking_id, own_title, block_reason in rows:
+        ranges_by_room[room_id].append(
+            {
+                "start": start,
+                "end": end,
+                "own_booking_id": own_booking_id,
+                "own_title": own_title,
+                "block_reason": block_reason,
+            }
+        )
     return AvailabilityResponse(
         date=day,
         last_bookable_date=actor.today + slots.BOOKING_WINDOW,

@@ -1,4 +1,4 @@
-"""Row locks for changes to existing bookings.
+"""Row locks for creating and changing bookings.
 
 A transaction locks the member, then bookings, then rooms, each in id order, and writes only afterwards.
 A writer that waits on the exclusion constraint thus waits on a transaction that needs no further lock.
@@ -7,7 +7,7 @@ A writer that waits on the exclusion constraint thus waits on a transaction that
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -15,8 +15,20 @@ from portico.core.errors import NotFoundError
 from portico.models.booking import IS_BLOCK, IS_CONFIRMED, Booking
 from portico.models.member import Member
 from portico.schemas.bookings import CancellationScope
+from portico.services.members import MemberNotFoundError
 
 FirstBooking = aliased(Booking)
+LOCK_ACTIVE_MEMBER = (
+    select(Member).where(Member.id == bindparam("member_id"), Member.active).with_for_update(read=True)
+)
+
+
+async def lock_active_member(db: AsyncSession, *, member_id: UUID) -> Member:
+    """Take FOR SHARE, so that a concurrent deactivation or deletion waits, then cancels the new booking."""
+    member = await db.scalar(LOCK_ACTIVE_MEMBER, {"member_id": member_id})
+    if member is None:
+        raise MemberNotFoundError(f"member_id={member_id} is not an active member")
+    return member
 
 
 async def lock_owner(db: AsyncSession, *, booking_id: UUID, member_id: UUID | None) -> Member:

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
@@ -8,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.dates import get_day_bounds
 from portico.core.errors import NotFoundError
 from portico.core.pagination import fetch_page
-from portico.models.booking import IS_BLOCK, IS_CONFIRMED, Booking, match_overlap
+from portico.models.booking import IS_BLOCK, IS_CONFIRMED, OVERLAPS_DAY, Booking
 from portico.models.member import Member
 from portico.models.room import Room
 from portico.schemas.bookings import BookingPage, BookingPeriod, BookingResponse, DeskBookingPage
@@ -19,8 +18,12 @@ from portico.services.slots import MAX_DURATION
 
 SELECT_BOOKINGS = select(Booking.__table__, ROOM_SUMMARY).join_from(Booking, Room)
 SELECT_BOOKING = SELECT_BOOKINGS.where(Booking.id == bindparam("booking_id"))
-SELECT_DESK_BOOKINGS = SELECT_BOOKINGS.add_columns(MEMBER_SUMMARY).join(
-    Member, Member.id == Booking.member_id
+# Sorted before the joins, so that only the rows of one page are joined to their members.
+DAY_BOOKINGS = select(Booking.__table__).where(OVERLAPS_DAY).order_by(Booking.start, Booking.id).subquery()
+SELECT_DAY_BOOKINGS = (
+    select(DAY_BOOKINGS, ROOM_SUMMARY, MEMBER_SUMMARY)
+    .join_from(DAY_BOOKINGS, Room)
+    .join_from(DAY_BOOKINGS, Member)
 )
 
 
@@ -32,11 +35,6 @@ def match_upcoming(actor: Actor) -> ColumnElement[bool]:
 async def get_booking(db: AsyncSession, *, booking_id: UUID) -> BookingResponse:
     result = await db.execute(SELECT_BOOKING, {"booking_id": booking_id})
     return BookingResponse.model_validate(result.one())
-
-
-async def describe_bookings(db: AsyncSession, bookings: Sequence[Booking]) -> BookingPage:
-    statement = SELECT_BOOKINGS.where(Booking.id.in_([booking.id for booking in bookings]))
-    return BookingPage(items=(await db.execute(statement.order_by(Booking.start, Room.name))).all())
 
 
 async def find_first_booking(db: AsyncSession, condition: ColumnElement[bool]) -> BookingResponse | None:
@@ -75,8 +73,9 @@ async def list_day_bookings(
     db: AsyncSession, *, actor: Actor, day: date, cursor: str | None
 ) -> DeskBookingPage:
     """List the confirmed bookings and the blocks of every room, earliest first."""
-    statement = SELECT_DESK_BOOKINGS.where(match_overlap(*get_day_bounds(day, actor.center.zone)))
+    day_start, day_end = get_day_bounds(day, actor.center.zone)
+    statement = SELECT_DAY_BOOKINGS.params(day_start=day_start, day_end=day_end)
     page = await fetch_page(
-        db, statement, sort_key=[Booking.start, Booking.id], cursor=cursor, descending=False
+        db, statement, sort_key=[DAY_BOOKINGS.c.start, DAY_BOOKINGS.c.id], cursor=cursor, descending=False
     )
     return DeskBookingPage.model_validate(page)

@@ -10,6 +10,7 @@ from portico.core.database import translate_violation
 from portico.core.errors import ConflictError
 from portico.models.booking import NO_OVERLAP_CONSTRAINT, Booking, BookingStatus
 from portico.models.center import Center
+from portico.models.member import Member
 from portico.models.plan import ServiceCode
 from portico.models.room import Room
 from portico.schemas.availability import Slot
@@ -39,40 +40,53 @@ class BookingCancelledError(ConflictError):
     code = "booking_cancelled"
 
 
-async def create_booking(
-    db: AsyncSession, *, actor: Actor, request: BookingRequest, member_id: UUID | None = None
+async def create_booking(db: AsyncSession, *, actor: Actor, request: BookingRequest) -> Booking:
+    member = await booking_locks.lock_active_member(db, member_id=actor.member.id)
+    return await insert_booking(db, actor=actor, member=member, request=request)
+
+
+async def insert_booking(
+    db: AsyncSession, *, actor: Actor, member: Member, request: BookingRequest
 ) -> Booking:
-    """Book for `member_id`, by default the actor."""
+    """`member` must come from booking_locks.lock_active_member."""
     slots.validate_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
-    booking = build_booking(request, Slot.model_validate(request), member_id=member_id or actor.member.id)
-    await insert_bookings(db, [booking], room_id=request.room_id, center=actor.center)
+    room = await rooms.lock_bookable_room(db, room_id=request.room_id)
+    booking = build_booking(request, member=member, room=room, title=request.title)
+    await save_bookings(db, [booking], room=room, center=actor.center)
     return booking
 
 
 async def create_series(db: AsyncSession, *, actor: Actor, request: SeriesRequest) -> list[Booking]:
-    series_id = uuid4()
-    series = [
-        build_booking(request, time_range, member_id=actor.member.id, series_id=series_id)
+    time_ranges = [
+        time_range
         for time_range in slots.list_weekly_ranges(request, zone=actor.center.zone, now=actor.now)
         if time_range.start.date() not in request.skipped_dates
     ]
-    if not series:
+    if not time_ranges:
         raise slots.EmptySeriesError(f"skippedDates covers every date through {request.last_date}")
-    await insert_bookings(db, series, room_id=request.room_id, center=actor.center)
+    member = await booking_locks.lock_active_member(db, member_id=actor.member.id)
+    room = await rooms.lock_bookable_room(db, room_id=request.room_id)
+    series_id = uuid4()
+    series = [
+        build_booking(time_range, member=member, room=room, title=request.title, series_id=series_id)
+        for time_range in time_ranges
+    ]
+    await save_bookings(db, series, room=room, center=actor.center)
     return series
 
 
 def build_booking(
-    request: BookingRequest | SeriesRequest,
-    time_range: Slot,
+    time_range: Slot | BookingRequest,
     *,
-    member_id: UUID,
+    member: Member,
+    room: Room,
+    title: str | None,
     series_id: UUID | None = None,
 ) -> Booking:
     return Booking(
-        room_id=request.room_id,
-        member_id=member_id,
-        title=request.title or DEFAULT_TITLE,
+        room=room,
+        member_id=member.id,
+        title=title or DEFAULT_TITLE,
         start=time_range.start,
         end=time_range.end,
         status=BookingStatus.CONFIRMED,
@@ -81,16 +95,9 @@ def build_booking(
     )
 
 
-async def insert_bookings(
-    db: AsyncSession, bookings: Sequence[Booking], *, room_id: UUID, center: Center
-) -> None:
-    room = await rooms.lock_bookable_room(db, room_id=room_id)
-    db.add_all(bookings)
-    await save_bookings(db, bookings, room=room, center=center)
-
-
 async def save_bookings(db: AsyncSession, bookings: Sequence[Booking], *, room: Room, center: Center) -> None:
     """Flush new or moved bookings of the locked `room`, and add their usage entries."""
+    db.add_all(bookings)
     conflict = BookingConflictError(f"room_id={room.id} is booked or blocked in a requested range")
     with translate_violation(NO_OVERLAP_CONSTRAINT, conflict):
         await db.flush()
@@ -110,7 +117,7 @@ async def save_bookings(db: AsyncSession, bookings: Sequence[Booking], *, room: 
 
 async def move_booking(
     db: AsyncSession, *, actor: Actor, booking_id: UUID, request: RoomRangeRequest
-) -> None:
+) -> Booking:
     await booking_locks.lock_owner(db, booking_id=booking_id, member_id=actor.member.id)
     confirmed_bookings = await booking_locks.lock_confirmed_bookings(db, Booking.id == booking_id)
     if not confirmed_bookings:
@@ -119,9 +126,10 @@ async def move_booking(
     validate_move(booking, request, actor=actor)
     room = await rooms.lock_bookable_room(db, room_id=request.room_id, previous_room_id=booking.room_id)
     await release_booking(db, booking=booking, center=actor.center)
-    booking.room_id, booking.start, booking.end = room.id, request.start, request.end
+    booking.room, booking.start, booking.end = room, request.start, request.end
     booking.hours = slots.calculate_hours(request.start, request.end)
     await save_bookings(db, [booking], room=room, center=actor.center)
+    return booking
 
 
 def validate_move(booking: Booking | BookingResponse, request: RoomRangeRequest, *, actor: Actor) -> None:

@@ -6,15 +6,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.member import Member
 from portico.schemas.bookings import BookingResponse, CancellationScope, DeskBookingRequest
-from portico.services import booking_locks, booking_queries, bookings, members, notifications
+from portico.services import booking_locks, booking_queries, bookings, notifications
 from portico.services.actor import Actor
 from portico.services.notifications import EmailContent, PushContent
 
 
 async def book_for_member(db: AsyncSession, *, actor: Actor, request: DeskBookingRequest) -> BookingResponse:
-    member = await members.get_active_member(db, member_id=request.member_id)
-    new_booking = await bookings.create_booking(db, actor=actor, request=request, member_id=member.id)
-    booking = await booking_queries.get_booking(db, booking_id=new_booking.id)
+    member = await booking_locks.lock_active_member(db, member_id=request.member_id)
+    new_booking = await bookings.insert_booking(db, actor=actor, member=member, request=request)
+    booking = BookingResponse.model_validate(new_booking)
     body = f"Reception booked {format_room_and_time(booking, actor)} for you."
     notify_member(db, actor=actor, member=member, title="Room booked", body=body)
     return booking

@@ -2,15 +2,15 @@
 
 from datetime import datetime
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.database import translate_violation
 from portico.core.errors import ConflictError, NotFoundError, RuleError
-from portico.models.booking import IS_BLOCK, NO_OVERLAP_CONSTRAINT, Booking, BookingStatus
-from portico.schemas.bookings import RoomBlockRequest
+from portico.models.booking import IS_BLOCK, NO_OVERLAP_CONSTRAINT, Booking, BookingStatus, match_overlap
+from portico.schemas.bookings import RoomBlockRequest, UnblockScope
 from portico.services import rooms, slots
 from portico.services.actor import Actor
 
@@ -31,15 +31,17 @@ async def create_blocks(db: AsyncSession, *, actor: Actor, request: RoomBlockReq
         if request.room_id
         else await rooms.lock_active_rooms(db)
     )
+    series_id = uuid4() if len(locked_rooms) > 1 else None
     blocks = [
         Booking(
-            room_id=room.id,
+            room=room,
             member_id=actor.member.id,
             title=request.reason,
             start=start,
             end=end,
             status=BookingStatus.BLOCKED,
             hours=Decimal(0),
+            series_id=series_id,
         )
         for room in locked_rooms
     ]
@@ -66,7 +68,13 @@ def resolve_range(request: RoomBlockRequest, *, actor: Actor) -> tuple[datetime,
     return max(start, slots.get_slot_start(actor.now, zone)), end
 
 
-async def delete_block(db: AsyncSession, *, block_id: UUID) -> None:
-    if not await db.scalar(delete(Booking).where(Booking.id == block_id, IS_BLOCK).returning(Booking.id)):
+async def delete_block(db: AsyncSession, *, block_id: UUID, scope: UnblockScope) -> None:
+    block = await db.scalar(select(Booking).where(Booking.id == block_id, IS_BLOCK))
+    if block is None:
         raise NotFoundError(f"block_id={block_id} does not exist")
+    is_in_scope = Booking.id == block_id
+    if scope == "all" and block.series_id:
+        # The range is implied by `series_id`, but served by the index.
+        is_in_scope = (Booking.series_id == block.series_id) & match_overlap(block.start, block.end)
+    await db.execute(delete(Booking).where(is_in_scope))
     rooms.publish_room_change(db)

@@ -1,4 +1,5 @@
-from tests.bookings.support import create_series, fetch_items, fetch_used_hours, get_error
+from portico.core.pagination import PAGE_SIZE
+from tests.bookings.support import create_block, create_series, fetch_items, fetch_used_hours, get_error
 from tests.support.push import create_push_token
 from tests.support.requests import build_booking_request, build_range
 from tests.support.times import TOMORROW
@@ -17,6 +18,19 @@ async def test_day_list_names_who_booked_each_room(staff_client, member, factory
 
     names = [(item["room"]["name"], item["member"]["name"]) for item in items]
     assert names == [("Studio", "Ana Díaz"), ("Lounge", "Maya Okafor")]
+
+
+async def test_day_list_continues_after_cursor(staff_client, factory):
+    rooms = [await factory.create_room() for _ in range(PAGE_SIZE + 1)]
+    await create_block(staff_client, None)
+    first_page = (await staff_client.get("/desk/bookings", params={"date": TOMORROW})).json()
+
+    response = await staff_client.get(
+        "/desk/bookings", params={"date": TOMORROW, "cursor": first_page["nextCursor"]}
+    )
+
+    items = first_page["items"] + response.json()["items"]
+    assert sorted(item["roomId"] for item in items) == sorted(str(room.id) for room in rooms)
 
 
 async def test_member_list_holds_only_that_member(staff_client, member, factory):

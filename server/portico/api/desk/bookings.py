@@ -17,6 +17,7 @@ from portico.schemas.bookings import (
     DeskBookingPage,
     DeskBookingRequest,
     RoomBlockRequest,
+    UnblockScope,
 )
 from portico.schemas.fields import DateInput
 from portico.services import booking_previews, booking_queries, desk_bookings, room_blocks
@@ -72,9 +73,9 @@ async def create_room_blocks(
     body: RoomBlockRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BookingPage:
     blocks = await room_blocks.create_blocks(db, actor=actor, request=body)
-    return idempotency.store_response(await booking_queries.describe_bookings(db, blocks))
+    return idempotency.store_response(BookingPage(items=blocks))
 
 
 @router.delete("/room-blocks/{blockId}", status_code=204)
-async def delete_room_block(block_id: BlockId, db: Database) -> None:
-    await room_blocks.delete_block(db, block_id=block_id)
+async def delete_room_block(block_id: BlockId, db: Database, scope: UnblockScope = "single") -> None:
+    await room_blocks.delete_block(db, block_id=block_id, scope=scope)
