@@ -89,6 +89,23 @@ test('dragging over slots opens Booking confirm with that range', async ({
   await expect(phone.getText('09:00–10:30')).toBeVisible();
 });
 
+test('a drag held at the edge scrolls the grid and stops at 8 hours', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone(await createMember());
+  await openRoomDay(phone, { roomName: 'Studio', date: '2027-02-25' });
+  await phone.getButton('11:00–').hover();
+  const footerButton = await phone.getButton('Continue').boundingBox();
+
+  await phone.page.mouse.down();
+  await phone.page.waitForTimeout(LONG_PRESS_MS);
+  await phone.page.mouse.move(footerButton.x, footerButton.y, { steps: 5 });
+  await expect(phone.page.getByText('11:00–19:00')).toBeAttached();
+  await phone.page.mouse.up();
+
+  await expect(phone.getText('Uses 8 room hours')).toBeVisible();
+});
+
 test('a weekly booking skips a taken date, is extended, shared and cancelled', async ({
   openPhone,
 }) => {

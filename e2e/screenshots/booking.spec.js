@@ -1,11 +1,24 @@
-const { BUSY_MEMBER, NEW_MEMBER, STAFF } = require('../support/api');
+const { BUSY_MEMBER, NEW_MEMBER, STAFF, callApi } = require('../support/api');
 const { tapRange } = require('../support/bookingSteps');
 const { test } = require('../support/fixtures');
 const { openMemberPage, openMembers } = require('../support/memberSteps');
 
+const LONG_NAME =
+  'Maximiliane Featherstonehaugh-Cholmondeley Conference Center';
+
 async function openDeskBookings(phone) {
   await phone.openTab('Desk');
   await phone.tapButton(/^\d+ bookings/);
+}
+
+/** Overrides fields of every item in a list response, which leaves the demo center unchanged. */
+function rewriteItems(phone, urlPattern, overrides) {
+  return phone.page.route(urlPattern, async route => {
+    const response = await route.fetch();
+    const page = await response.json();
+    const items = page.items.map(item => ({ ...item, ...overrides }));
+    await route.fulfill({ response, json: { ...page, items } });
+  });
 }
 
 test('booking a room', async ({ openPhone }) => {
@@ -103,6 +116,41 @@ test('blocking a room', async ({ openPhone }) => {
   await phone.fillFields({ Reason: 'Fire drill' });
   await phone.tapButton('Block this time');
   await phone.takeScreenshots('booking-desk-block-conflict');
+});
+
+test('a past day and an all-rooms block on Desk', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await rewriteItems(phone, /\/desk\/bookings\?/, { seriesId: 'series-1' });
+  await openDeskBookings(phone);
+  await phone.tapButton('Unblock Huddle');
+  await phone.takeScreenshots('booking-desk-unblock-all');
+  await phone.tapButton('Keep blocked');
+  await phone.tapButton('Choose a date');
+  await phone.tapButton(/ 8 February 2027/);
+  await phone.takeScreenshots('booking-desk-past');
+});
+
+test('a room with a long name and no photo', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await rewriteItems(phone, /\/rooms$/, {
+    name: LONG_NAME,
+    capacity: 999,
+    amenities: ['Screen', 'Video calls', 'Whiteboard', 'Daylight', 'Catering'],
+    photoUrl: null,
+  });
+  // Saving a room makes the app fetch the list again.
+  await phone.openTab('Desk');
+  const { items } = await callApi(STAFF, 'GET /rooms');
+  const { id, name, capacity, amenities } = items[0];
+  await callApi(STAFF, `PUT /desk/rooms/${id}`, { name, capacity, amenities });
+  await phone.openTab('Book');
+  await phone.getText(LONG_NAME).waitFor();
+  await phone.takeScreenshots('booking-long-rooms');
+  await phone.tapButton(LONG_NAME);
+  await phone.tapButton('14:00–');
+  await phone.takeScreenshots('booking-long-grid');
+  await phone.tapButton('Continue');
+  await phone.takeScreenshots('booking-long-confirm');
 });
 
 test('editing rooms', async ({ openPhone }) => {

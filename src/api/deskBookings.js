@@ -48,10 +48,11 @@ export function useCreateRoomBlocks() {
   }));
 }
 
-/** @returns {Mutation<void, string>} */
-export function useDeleteRoomBlock() {
-  return useBookingMutation(blockId => ({
+/** @returns {Mutation<void, 'single' | 'all'>} */
+export function useDeleteRoomBlock(blockId) {
+  return useBookingMutation(scope => ({
     method: 'DELETE',
     url: `/desk/room-blocks/${blockId}`,
+    params: { scope },
   }));
 }

@@ -6,12 +6,11 @@ import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
-import RoomPhoto from './RoomPhoto';
 
-export default function BookingRow({ booking, trailing }) {
+export default function BookingRow({ booking, leading, trailing }) {
   return (
     <ListRow
-      leading={<RoomPhoto room={booking.room} variant="thumbnail" />}
+      leading={leading}
       title={booking.title}
       subtitle={joinDetails(formatTimeRange(booking), booking.room.name)}
       trailing={trailing}

@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Repeat from 'lucide-react-native/icons/repeat';
+import { useWindowDimensions } from 'react-native';
 import { useToday } from '../../hooks/useCenterTime';
 import {
   countHours,
@@ -16,6 +17,9 @@ import RowGroup from '../ui/RowGroup';
 import { describeRoom } from './roomLabels';
 import RoomPhoto from './RoomPhoto';
 
+// In a shorter window, the photo would push the allowance warning out of view.
+const MIN_WINDOW_HEIGHT_FOR_PHOTO = 780;
+
 /** With `lastDate`, describes a weekly series. */
 export default function BookingSummaryCard({
   room,
@@ -24,9 +28,11 @@ export default function BookingSummaryCard({
   showsPhoto = false,
 }) {
   const today = useToday();
+  const { height } = useWindowDimensions();
+  const hasPhoto = showsPhoto && height >= MIN_WINDOW_HEIGHT_FOR_PHOTO;
   const usageText = `Uses ${formatCount(countHours(range), 'room hour')}`;
   return (
-    <RowGroup header={showsPhoto && <RoomPhoto room={room} variant="hero" />}>
+    <RowGroup header={hasPhoto && <RoomPhoto room={room} variant="card" />}>
       <ListRow
         leading={<IconTile icon={DoorOpen} />}
         title={room.name}

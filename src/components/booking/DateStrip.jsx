@@ -23,7 +23,12 @@ function useDayCount() {
 }
 
 /** Shows the page of days, counted from today, that contains `date`. */
-export default function DateStrip({ date, maxDate, onChange }) {
+export default function DateStrip({
+  date,
+  maxDate,
+  allowsPast = false,
+  onChange,
+}) {
   const styles = useStyles();
   const today = useToday();
   const dayCount = useDayCount();
@@ -56,7 +61,7 @@ export default function DateStrip({ date, maxDate, onChange }) {
         title="Choose a date"
         visible={isCalendarOpen}
         date={date}
-        minDate={today}
+        minDate={allowsPast ? undefined : today}
         maxDate={maxDate}
         onChange={onChange}
         onClose={() => setIsCalendarOpen(false)}

@@ -11,6 +11,7 @@ import SlotRow, { TimeLabel } from './SlotRow';
 export default function DayGrid({
   roomDay,
   selection,
+  gridScroll,
   onChange,
   onComplete,
   onLayout,
@@ -31,6 +32,7 @@ export default function DayGrid({
       <SelectionLayer
         roomDay={roomDay}
         selection={selection}
+        gridScroll={gridScroll}
         onSelect={selectSlots}
         onResize={onChange}
         onSlotTap={handleSlotTap}

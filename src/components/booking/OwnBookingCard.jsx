@@ -11,6 +11,7 @@ import RowGroup from '../ui/RowGroup';
 import { showErrorToast } from '../ui/Toast';
 import BookingBadge from './BookingBadge';
 import BookingRow from './BookingRow';
+import RoomPhoto from './RoomPhoto';
 
 export default function OwnBookingCard({ booking, onExtend, onCancel }) {
   const navigation = useNavigation();
@@ -18,7 +19,11 @@ export default function OwnBookingCard({ booking, onExtend, onCancel }) {
   const phase = getBookingPhase(booking, useNow());
   return (
     <RowGroup>
-      <BookingRow booking={booking} trailing={<BookingBadge phase={phase} />} />
+      <BookingRow
+        booking={booking}
+        leading={<RoomPhoto room={booking.room} variant="thumbnail" />}
+        trailing={<BookingBadge phase={phase} />}
+      />
       {phase === 'running' && (
         <CardAction title="Extend" booking={booking} onPress={onExtend} />
       )}

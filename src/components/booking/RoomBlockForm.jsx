@@ -109,10 +109,10 @@ export default function RoomBlockForm({ date, rooms, slots }) {
       />
       <ChoiceField name="unit" label="Length" options={UNIT_OPTIONS} />
       {unit === 'days' ? (
-        <CellRow>
+        <>
           <DateField name="startDate" label="First day" minDate={today} />
           <DateField name="endDate" label="Last day" minDate={startDate} />
-        </CellRow>
+        </>
       ) : (
         <>
           <DateField name="startDate" label="Date" minDate={today} />

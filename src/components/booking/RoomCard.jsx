@@ -19,8 +19,12 @@ export default function RoomCard({ room, slots, onPress }) {
     <Card padded={false} onPress={onPress}>
       <RoomPhoto room={room} variant="card" />
       <Column gap="xxs" style={styles.details}>
-        <Row justify="space-between">
-          <Text variant="heading">{room.name}</Text>
+        <Row>
+          <Column fill>
+            <Text variant="heading" numberOfLines={2}>
+              {room.name}
+            </Text>
+          </Column>
           {firstFreeSlot && (
             <Badge
               label={`Free at ${formatTime(firstFreeSlot.start)}`}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../api/rooms';
 import {
@@ -8,7 +8,7 @@ import {
   getSelectedRange,
 } from '../../lib/slots';
 import { useNow } from '../../stores/clockStore';
-import { sizes, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import QueryContent from '../layout/QueryContent';
 import Screen from '../layout/Screen';
 import Skeleton from '../ui/Skeleton';
@@ -16,6 +16,7 @@ import AllowanceCaption from './AllowanceCaption';
 import DateStrip from './DateStrip';
 import DayGrid from './DayGrid';
 import SelectionFooter from './SelectionFooter';
+import { useGridScroll } from './useGridScroll';
 import { useSelectedDate } from './useSelectedDate';
 
 /**
@@ -31,7 +32,7 @@ export default function RoomSchedule({
   onContinue,
 }) {
   const now = useNow();
-  const scrollRef = useRef(null);
+  const gridScroll = useGridScroll();
   const [date, setDate] = useSelectedDate(initialDate);
   const [chosenRange, setChosenRange] = useState(movedBooking ?? null);
   const availabilityQuery = useAvailability(date);
@@ -46,11 +47,11 @@ export default function RoomSchedule({
     setChosenRange(nextSelection && getSelectedRange(roomDay, nextSelection));
   }
 
-  function scrollToFirstSlot() {
-    scrollRef.current.scrollTo({
-      y: getFirstVisibleIndex(roomDay, selection) * sizes.slot,
-      animated: false,
-    });
+  function scrollToFirstSlot({ nativeEvent }) {
+    gridScroll.initializeScroll(
+      nativeEvent.layout,
+      getFirstVisibleIndex(roomDay, selection),
+    );
   }
 
   return (
@@ -72,7 +73,7 @@ export default function RoomSchedule({
       }
     >
       <QueryContent
-        ref={scrollRef}
+        {...gridScroll.scrollProps}
         style={styles.grid}
         query={availabilityQuery}
         skeleton={<Skeleton rowCount={8} />}
@@ -82,6 +83,7 @@ export default function RoomSchedule({
             key={date}
             roomDay={roomDay}
             selection={selection}
+            gridScroll={gridScroll}
             onChange={changeSelection}
             onComplete={finalSelection =>
               onContinue(getSelectedRange(roomDay, finalSelection))

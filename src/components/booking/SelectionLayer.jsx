@@ -1,20 +1,19 @@
-import * as Haptics from 'expo-haptics';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import {
-  extendSelection,
-  getSelectedRange,
-  isSameSelection,
-  isSlotFree,
-} from '../../lib/slots';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { getSelectedRange, isSlotFree } from '../../lib/slots';
 import { sizes } from '../../theme/metrics';
 import { getBlockStyle } from './gridLayout';
 import SelectionBlock from './SelectionBlock';
 import SelectionHandle from './SelectionHandle';
+import { useSlotDrag } from './useSlotDrag';
 
 // A swipe that starts sooner scrolls the grid.
 const DRAG_DELAY_MS = 200;
+
+function getGridDragOrigin({ y, translationY }) {
+  const startY = y - translationY;
+  return { anchorIndex: Math.floor(startY / sizes.slot), startY };
+}
 
 /**
  * Draws the selection over `children`, the grid's rows. The state of a drag is kept here, so a drag
@@ -23,54 +22,29 @@ const DRAG_DELAY_MS = 200;
 export default function SelectionLayer({
   roomDay,
   selection,
+  gridScroll,
   onSelect,
   onResize,
   onSlotTap,
   children,
 }) {
-  const [draggedSelection, setDraggedSelection] = useState(null);
-  const shownSelection = draggedSelection ?? selection;
-
-  function updateDrag(nextSelection) {
-    if (!nextSelection || isSameSelection(nextSelection, shownSelection))
-      return;
-    Haptics.selectionAsync();
-    setDraggedSelection(nextSelection);
-  }
-
-  function createDrag(getSelection, onDrop) {
-    return Gesture.Pan()
-      .runOnJS(true)
-      .onStart(event => updateDrag(getSelection(event)))
-      .onUpdate(event => updateDrag(getSelection(event)))
-      .onEnd((event, isSuccessful) => {
-        const nextSelection = getSelection(event);
-        if (isSuccessful && nextSelection) onDrop(nextSelection);
-      })
-      .onFinalize(() => setDraggedSelection(null));
-  }
-
-  function getGridDragSelection({ y, translationY }) {
-    const anchorIndex = Math.floor((y - translationY) / sizes.slot);
-    if (!isSlotFree(roomDay, anchorIndex)) return null;
-    return extendSelection(roomDay, anchorIndex, Math.floor(y / sizes.slot));
-  }
+  const { shownSelection, createDrag } = useSlotDrag({
+    roomDay,
+    selection,
+    gridScroll,
+  });
 
   function createHandleDrag(anchorIndex, edgeIndex) {
-    const getSelection = ({ translationY }) =>
-      extendSelection(
-        roomDay,
-        anchorIndex,
-        edgeIndex + Math.round(translationY / sizes.slot),
-      );
-    return createDrag(getSelection, onResize);
+    // From the slot's center, the edge snaps to the nearest line.
+    const startY = (edgeIndex + 0.5) * sizes.slot;
+    return createDrag(() => ({ anchorIndex, startY }), onResize);
   }
 
   function forwardTap(index) {
     if (isSlotFree(roomDay, index)) onSlotTap(index);
   }
 
-  const gridDrag = createDrag(getGridDragSelection, onSelect)
+  const gridDrag = createDrag(getGridDragOrigin, onSelect)
     .activateAfterLongPress(DRAG_DELAY_MS)
     .withTestId('grid-drag');
 

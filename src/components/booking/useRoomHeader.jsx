@@ -15,6 +15,9 @@ export function useRoomHeader(room) {
     navigation.setOptions({
       title: room.name,
       headerRight: () => <CapacityChip room={room} />,
+      // For React Navigation's JavaScript header; a native header insets and truncates by itself.
+      headerTitleContainerStyle: { maxWidth: '50%' },
+      headerRightContainerStyle: { paddingEnd: spacing.gutter },
     });
   }, [navigation, room]);
 }

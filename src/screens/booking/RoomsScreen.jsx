@@ -1,25 +1,21 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { useState } from 'react';
 import { useAvailability, useRooms } from '../../api/rooms';
 import DateStrip from '../../components/booking/DateStrip';
 import RoomCard from '../../components/booking/RoomCard';
+import { useSelectedDate } from '../../components/booking/useSelectedDate';
 import QueryList from '../../components/layout/QueryList';
 import RefreshError from '../../components/layout/RefreshError';
 import TabScreen from '../../components/layout/TabScreen';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Skeleton from '../../components/ui/Skeleton';
-import { useToday } from '../../hooks/useCenterTime';
 import { buildRoomDay } from '../../lib/slots';
 import { useNow } from '../../stores/clockStore';
 import { sizes } from '../../theme/metrics';
 
 export default function RoomsScreen({ navigation }) {
   const now = useNow();
-  const today = useToday();
-  const [chosenDate, setChosenDate] = useState(today);
-  // The tab can stay open past midnight.
-  const date = chosenDate < today ? today : chosenDate;
+  const [date, setDate] = useSelectedDate();
   const roomsQuery = useRooms();
   const availabilityQuery = useAvailability(date);
   const availability = availabilityQuery.data;
@@ -40,7 +36,7 @@ export default function RoomsScreen({ navigation }) {
           <DateStrip
             date={date}
             maxDate={availability?.lastBookableDate}
-            onChange={setChosenDate}
+            onChange={setDate}
           />
           {roomsQuery.isSuccess && (
             <RefreshError

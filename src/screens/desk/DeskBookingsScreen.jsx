@@ -9,19 +9,22 @@ import NewDeskBookingButton from '../../components/booking/NewDeskBookingButton'
 import OccupancyCard from '../../components/booking/OccupancyCard';
 import RoomBlockRow from '../../components/booking/RoomBlockRow';
 import UnblockRoomDialog from '../../components/booking/UnblockRoomDialog';
-import { useSelectedDate } from '../../components/booking/useSelectedDate';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
 import CellRow from '../../components/ui/CellRow';
 import EmptyState from '../../components/ui/EmptyState';
+import { useToday } from '../../hooks/useCenterTime';
 import { spacing } from '../../theme/metrics';
 
 export default function DeskBookingsScreen({ navigation }) {
-  const [date, setDate] = useSelectedDate();
+  const today = useToday();
+  const [date, setDate] = useState(today);
   const [bookingToCancel, setBookingToCancel] = useState(null);
   const [blockToRemove, setBlockToRemove] = useState(null);
   const bookingsQuery = useDeskBookings(date);
+  const isPast = date < today;
+  const bookableDate = isPast ? today : date;
 
   function renderRow(booking) {
     return booking.status === 'blocked' ? (
@@ -39,7 +42,7 @@ export default function DeskBookingsScreen({ navigation }) {
 
   return (
     <Screen
-      header={<DateStrip date={date} onChange={setDate} />}
+      header={<DateStrip date={date} allowsPast onChange={setDate} />}
       footer={
         <CellRow>
           <Button
@@ -47,22 +50,31 @@ export default function DeskBookingsScreen({ navigation }) {
             variant="outline"
             requiresConnection
             style={styles.footerButton}
-            onPress={() => navigation.navigate('BlockRoom', { date })}
+            onPress={() =>
+              navigation.navigate('BlockRoom', { date: bookableDate })
+            }
           />
-          <NewDeskBookingButton date={date} style={styles.footerButton} />
+          <NewDeskBookingButton
+            date={bookableDate}
+            style={styles.footerButton}
+          />
         </CellRow>
       }
     >
       <QueryList
         key={date}
         query={bookingsQuery}
-        header={<OccupancyCard date={date} />}
+        header={isPast ? undefined : <OccupancyCard date={date} />}
         renderItem={renderRow}
         emptyState={
           <EmptyState
             icon={CalendarDays}
             title="No bookings"
-            message="Every room is free on this day."
+            message={
+              isPast
+                ? 'No room was booked on this day.'
+                : 'Every room is free on this day.'
+            }
           />
         }
       />

@@ -29,12 +29,28 @@ const roomDay = buildRoomDay(
   0,
 );
 
-function renderGrid(selection = null) {
+/** A viewport that scrolls to keep the dragged position within `height`. */
+function buildFakeScroll(height) {
+  let offset = 0;
+  return {
+    getOffset: () => offset,
+    scrollToward: gridY => {
+      if (gridY - offset > height) offset += sizes.slot;
+    },
+  };
+}
+
+function renderGrid(selection = null, gridScroll = buildFakeScroll(Infinity)) {
   const callbacks = { onChange: jest.fn(), onComplete: jest.fn() };
   const onGridRender = jest.fn();
   render(
     <Profiler id="grid" onRender={onGridRender}>
-      <DayGrid roomDay={roomDay} selection={selection} {...callbacks} />
+      <DayGrid
+        roomDay={roomDay}
+        selection={selection}
+        gridScroll={gridScroll}
+        {...callbacks}
+      />
     </Profiler>,
   );
   return { ...callbacks, onGridRender };
@@ -42,6 +58,9 @@ function renderGrid(selection = null) {
 
 /** Drags down from the first slot in steps of 4 points, without lifting the finger. */
 async function dragOverSlots(slotCount) {
+  await act(async () =>
+    getByGestureTestId('grid-drag').handlers.onStart({ y: 0, translationY: 0 }),
+  );
   for (let y = 0; y < slotCount * sizes.slot; y += 4) {
     await act(async () =>
       getByGestureTestId('grid-drag').handlers.onUpdate({ y, translationY: y }),
@@ -66,8 +85,6 @@ function tapBelowEndHandle() {
     ]),
   );
 }
-
-beforeEach(() => jest.clearAllMocks());
 
 it('commits once per slot that a drag enters', async () => {
   const { onGridRender } = renderGrid();
@@ -96,6 +113,22 @@ it('gives one haptic per slot, and none past a booked slot', async () => {
   await dragOverSlots(11);
 
   expect(Haptics.selectionAsync).toHaveBeenCalledTimes(8);
+});
+
+it('extends a drag that rests at the edge, and stops scrolling at a booked slot', async () => {
+  jest.useFakeTimers();
+  const gridScroll = buildFakeScroll(3 * sizes.slot);
+  renderGrid(null, gridScroll);
+  await dragOverSlots(4);
+
+  for (let frame = 0; frame < 30; frame += 1) {
+    act(() => jest.advanceTimersByTime(16));
+  }
+
+  expect(
+    screen.getByText('08:00–12:00', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+  expect(gridScroll.getOffset()).toBe(5 * sizes.slot);
 });
 
 it.each([

@@ -10,7 +10,7 @@ import { buildMemberSummary } from '../../factories/members';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const booking = buildBooking({ member: buildMemberSummary() });
@@ -51,6 +51,31 @@ it("cancels on a member's behalf", async () => {
   expect(requests[0].params).toEqual({ bookingId: booking.id });
 });
 
+it('lists the bookings of a past day', async () => {
+  const requests = mockResponse('GET /desk/bookings', buildPage([]));
+  renderScreen(DeskBookingsScreen);
+  await pressButton('Choose a date');
+
+  await pressButton(/ 3 February 2027/);
+
+  await screen.findByText('No room was booked on this day.');
+  expect(requests.at(-1).query).toEqual({ date: '2027-02-03' });
+});
+
+it.each([
+  ['Unblock only this room', 'single'],
+  ['Unblock all rooms', 'all'],
+])('sends the scope of "%s"', async (buttonTitle, expectedScope) => {
+  const requests = mockResponse('DELETE /desk/room-blocks/{blockId}');
+  renderBookings([{ ...booking, status: 'blocked', seriesId: 'series-1' }]);
+  await pressButton('Unblock Studio');
+
+  await pressButton(buttonTitle);
+
+  await screen.findByText(/ unblocked$/);
+  expect(requests[0].query).toEqual({ scope: expectedScope });
+});
+
 it('unblocks a room', async () => {
   const requests = mockResponse('DELETE /desk/room-blocks/{blockId}');
   renderBookings([{ ...booking, status: 'blocked' }]);
@@ -60,4 +85,18 @@ it('unblocks a room', async () => {
 
   await screen.findByText('Studio is unblocked');
   expect(requests[0].params).toEqual({ blockId: booking.id });
+});
+
+it.each([
+  'New booking',
+  'Block a room',
+  'Cancel Planning for Maya Okafor',
+  'Unblock Studio',
+])('disables %s when offline', async name => {
+  renderBookings([booking, { ...booking, id: 'block-1', status: 'blocked' }]);
+  await screen.findByText('Studio blocked');
+
+  setOffline();
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
 });
