@@ -5,6 +5,7 @@ from fastapi import APIRouter, Path
 
 from portico.api.dependencies import CurrentActor, Cursor, Database
 from portico.api.downloads import PdfResponse, build_download_headers
+from portico.documents import pdf_worker
 from portico.schemas.invoices import InvoiceResponse, StatementPage
 from portico.services import invoice_documents, invoices
 
@@ -30,5 +31,5 @@ async def get_invoice_pdf(invoice_id: InvoiceId, db: Database, actor: CurrentAct
     document = await invoice_documents.load_document(db, invoice=invoice, center=actor.center)
     # Returns the connection to the pool before the rendering starts.
     await db.commit()
-    content = await invoice_documents.render_document(document)
+    content = await pdf_worker.render_document(document)
     return PdfResponse(content, headers=build_download_headers(document.file_name))

@@ -1,10 +1,12 @@
 import asyncio
+import multiprocessing
 from decimal import Decimal
 from io import BytesIO
 
 import pytest
 from pypdf import PdfReader
 
+from portico.documents import pdf_worker
 from tests.support.requests import build_invoice_request, build_payment_request
 
 
@@ -121,6 +123,25 @@ async def test_repeated_downloads_have_same_content(invoice, fetch_pdf_text):
     texts = await asyncio.gather(*(fetch_pdf_text(invoice) for _ in range(4)))
 
     assert len(set(texts)) == 1
+
+
+async def test_concurrent_downloads_get_their_own_invoice(member, factory, fetch_pdf_text):
+    invoices = [await factory.create_invoice(member) for _ in range(3)]
+
+    texts = await asyncio.gather(*map(fetch_pdf_text, invoices))
+
+    assert all(invoice.number in text for invoice, text in zip(invoices, texts, strict=True))
+
+
+async def test_killed_worker_fails_one_download_and_is_replaced(member_client, invoice, fetch_pdf_text):
+    await fetch_pdf_text(invoice)
+    [worker] = [child for child in multiprocessing.active_children() if child.name == pdf_worker.PROCESS_NAME]
+    worker.kill()
+    worker.join()
+
+    responses = [await member_client.get(f"/invoices/{invoice.id}/pdf") for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [503, 200]
 
 
 async def test_expired_session_gets_no_pdf(member_client, invoice, clock):
