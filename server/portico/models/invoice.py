@@ -4,10 +4,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, literal_column, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from portico.core.money import ZERO
 from portico.models.base import Record
+from portico.models.invoice_line import InvoiceLine
 
 
 class InvoiceStatus(StrEnum):
@@ -57,6 +58,8 @@ class Invoice(Record):
     bill_to_company: Mapped[str]
     voided_at: Mapped[datetime | None]
     void_reason: Mapped[str | None]
+    # Loaded only on a newly issued invoice.
+    lines: Mapped[list[InvoiceLine]] = relationship(lazy="raise")
 
     @property
     def is_open(self) -> bool:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from decimal import Decimal
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import ConflictError, RuleError
@@ -19,6 +19,13 @@ from portico.services.invoice_drafts import InvoiceDraft, LineDraft, calculate_d
 
 # FOR NO KEY UPDATE serializes a member's invoices without blocking inserts that reference the member.
 LOCK_MEMBERS = select(Member).order_by(Member.id).with_for_update(key_share=True)
+LOCK_ACTIVE_MEMBER = LOCK_MEMBERS.where(Member.id == bindparam("member_id"), Member.active)
+ADVANCE_COUNTER = (
+    update(Center)
+    .values(last_invoice_sequence=Center.last_invoice_sequence + bindparam("count"))
+    .returning(Center.last_invoice_sequence, Center.currency)
+    .execution_options(synchronize_session=False)
+)
 
 
 class NegativeTotalError(RuleError):
@@ -46,7 +53,7 @@ async def issue_invoice(
         raise InvalidPeriodError(
             f"periodEnd={request.period_end} is before periodStart={request.period_start}"
         )
-    member = await db.scalar(LOCK_MEMBERS.where(Member.id == request.member_id, Member.active))
+    member = await db.scalar(LOCK_ACTIVE_MEMBER, {"member_id": request.member_id})
     if member is None:
         raise members.MemberNotFoundError(f"member_id={request.member_id} is not an active member")
     lines = await overage.append_member_overage(
@@ -106,15 +113,14 @@ async def issue_invoices(
     if not drafts:
         return []
     today = center.get_date(now)
-    sequences = await allocate_sequences(db, len(drafts))
+    sequences, currency = await allocate_sequences(db, len(drafts))
     invoices = [
-        build_invoice(draft, sequence=sequence, center=center, today=today)
+        build_invoice(draft, sequence=sequence, currency=currency, center=center, today=today)
         for draft, sequence in zip(drafts, sequences, strict=True)
     ]
     db.add_all(invoices)
     await db.flush()
     for draft, invoice in zip(drafts, invoices, strict=True):
-        db.add_all(build_line(line, invoice, line_index) for line_index, line in enumerate(draft.lines))
         invoice_notifications.notify_invoice_issued(db, invoice=invoice, member=draft.member, now=now)
     # One event for the batch, so that the phones of staff refetch once.
     member_channels = [events.get_member_channel(draft.member.id) for draft in drafts]
@@ -122,7 +128,9 @@ async def issue_invoices(
     return invoices
 
 
-def build_invoice(draft: InvoiceDraft, *, sequence: int, center: Center, today: date) -> Invoice:
+def build_invoice(
+    draft: InvoiceDraft, *, sequence: int, currency: str, center: Center, today: date
+) -> Invoice:
     totals = calculate_line_totals(draft.lines, draft.tax_percent)
     if totals.total < 0:
         raise NegativeTotalError(f"total={totals.total} is negative")
@@ -134,7 +142,7 @@ def build_invoice(draft: InvoiceDraft, *, sequence: int, center: Center, today: 
         period_end=draft.period_end,
         issued_at=today,
         due_date=calculate_due_date(center, today),
-        currency=center.currency,
+        currency=currency,
         tax_percent=draft.tax_percent,
         subtotal=totals.subtotal,
         tax=totals.tax,
@@ -148,26 +156,23 @@ def build_invoice(draft: InvoiceDraft, *, sequence: int, center: Center, today: 
         issuer_phone=center.contact_phone,
         bill_to_name=draft.member.name,
         bill_to_company=draft.member.company,
+        lines=[build_line(line, draft.member, line_index) for line_index, line in enumerate(draft.lines)],
     )
 
 
-def build_line(line: LineDraft, invoice: Invoice, line_index: int) -> InvoiceLine:
+def build_line(line: LineDraft, member: Member, line_index: int) -> InvoiceLine:
     return InvoiceLine(
         **vars(line),
         amount=line.amount,
-        invoice_id=invoice.id,
         line_index=line_index,
-        member_id=invoice.member_id if line.month else None,
+        member_id=member.id if line.month else None,
     )
 
 
-async def allocate_sequences(db: AsyncSession, count: int) -> range:
-    """Advance the counter. Its row stays locked until the commit, so numbers have no gap or duplicate."""
-    statement = (
-        update(Center)
-        .values(last_invoice_sequence=Center.last_invoice_sequence + count)
-        .returning(Center.last_invoice_sequence)
-        .execution_options(synchronize_session=False)
-    )
-    last_sequence = (await db.execute(statement)).scalar_one()
-    return range(last_sequence - count + 1, last_sequence + 1)
+async def allocate_sequences(db: AsyncSession, count: int) -> tuple[range, str]:
+    """Advance the counter, and return the new sequences and the center's currency.
+
+    The row stays locked until the commit, so numbers have no gap or duplicate and the currency is current.
+    """
+    last_sequence, currency = (await db.execute(ADVANCE_COUNTER, {"count": count})).one()
+    return range(last_sequence - count + 1, last_sequence + 1), currency

@@ -88,6 +88,14 @@ async def test_invoice_keeps_tax_percent_of_issue(member_client, member, factory
     assert (await member_client.get(f"/invoices/{invoice.id}")).json()["taxPercent"] == 16
 
 
+async def test_invoice_has_currency_committed_after_center_was_loaded(member, factory):
+    await factory.update_record(factory.center, currency="EUR")
+
+    invoice = await factory.create_invoice(member)
+
+    assert (factory.center.currency, invoice.currency) == ("USD", "EUR")
+
+
 async def test_new_invoice_reaches_member_socket(staff_client, member, factory, connect_socket):
     socket = await connect_socket(await factory.create_token(member))
 

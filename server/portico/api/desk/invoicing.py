@@ -19,5 +19,4 @@ async def issue_invoice(
     body: InvoiceRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> InvoiceResponse:
     invoice = await invoicing.issue_invoice(db, request=body, center=actor.center, now=actor.now)
-    lines = await invoices.list_lines(db, invoice_id=invoice.id)
-    return idempotency.store_response(invoices.build_response(invoice, lines, invoice_payments=[]))
+    return idempotency.store_response(invoices.build_response(invoice, invoice.lines, invoice_payments=[]))
