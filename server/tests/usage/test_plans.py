@@ -1,9 +1,22 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
+from portico.services import members, plan_terms
 from tests.support.invoicing import build_plan_request, edit_plan
+from tests.support.processes import wait_until
 from tests.support.usage import fetch_service_usage
+
+COUNT_LOCK_WAITS = text(
+    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+
+
+async def count_lock_waits(runtime):
+    async with runtime.begin_transaction() as db:
+        return await db.scalar(COUNT_LOCK_WAITS)
 
 
 async def test_created_plan_is_listed(staff_client):
@@ -50,6 +63,23 @@ async def test_edit_leaves_members_of_other_plans(staff_client, member_client, f
     await edit_plan(staff_client, other_member, name="Flex", included=15)
 
     assert (await fetch_service_usage(member_client, "room_hours"))["included"] == 10
+
+
+async def test_edit_keeps_terms_of_concurrent_plan_change(
+    runtime, staff_client, member_client, member, factory
+):
+    new_plan = await factory.create_plan(name="Flex", room_hours=20)
+
+    async with runtime.begin_transaction() as db:
+        locked_member = await members.get_member(db, member_id=member.id, for_update=True)
+        month = factory.center.get_month(factory.now)
+        await plan_terms.assign_plan(db, member=locked_member, plan=new_plan, start_month=month)
+        await db.flush()
+        edit_task = asyncio.create_task(edit_plan(staff_client, member, included=15))
+        await wait_until(lambda: count_lock_waits(runtime))
+    (await edit_task).raise_for_status()
+
+    assert (await fetch_service_usage(member_client, "room_hours"))["included"] == 20
 
 
 async def test_edit_of_unknown_plan_is_not_found(staff_client):
