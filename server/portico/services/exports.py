@@ -53,6 +53,7 @@ async def export_invoices(db: AsyncSession, *, center: Center, period: ExportPer
             Invoice.total.label("Total"),
             Invoice.paid_amount.label("Paid"),
             case((IS_OPEN, Invoice.total - Invoice.paid_amount), else_=ZERO).label("Balance"),
+            Invoice.voided_at.label("Void date"),
             Invoice.void_reason.label("Void reason"),
         )
         .where(Invoice.issued_at.between(period.start, period.end))
@@ -72,7 +73,7 @@ async def export_payments(db: AsyncSession, *, center: Center, period: ExportPer
     statement = (
         select(entries)
         .where(entries.c.Date >= start, entries.c.Date < end)
-        .order_by(entries.c.Date, entries.c.Type)
+        .order_by(entries.c.Date, entries.c.Type, entries.c.Invoice)
     )
     return await build_csv(db, statement, center)
 

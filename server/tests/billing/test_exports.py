@@ -39,6 +39,7 @@ async def test_invoice_row_has_dates_and_amounts(record_payment, export_rows):
             "Total": "150.80",
             "Paid": "50.00",
             "Balance": "100.80",
+            "Void date": "",
             "Void reason": "",
         }
     ]
@@ -50,6 +51,15 @@ async def test_void_invoice_is_listed_without_balance(void_invoice, export_rows)
     [row] = await export_rows("invoices")
 
     assert (row["Status"], row["Balance"], row["Void reason"]) == ("void", "0.00", "Wrong period")
+
+
+async def test_void_after_period_has_its_center_date(void_invoice, export_rows, clock):
+    clock.set_time("2027-02-10T23:30:00-05:00")
+    await void_invoice("Wrong period")
+
+    [row] = await export_rows("invoices")
+
+    assert row["Void date"] == "2027-02-10"
 
 
 async def test_payment_row_has_method_and_staff_name(record_payment, export_rows):
