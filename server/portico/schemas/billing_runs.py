@@ -11,6 +11,7 @@ class ReviewReason(StrEnum):
     FIRST_INVOICE = "first_invoice"
     CHANGED_PLAN = "changed_plan"
     CHANGED_PRICE = "changed_price"
+    PREVIOUS_MONTH_UNBILLED = "previous_month_unbilled"
     INACTIVE_MEMBER = "inactive_member"
     OVERAGE = "overage"
     CREDIT = "credit"

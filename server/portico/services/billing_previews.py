@@ -62,16 +62,17 @@ async def list_billable_members(db: AsyncSession, *, actor: Actor, month: date) 
         batch = await fetch_monthly_charges(
             db, members=members, month=month, current_month=actor.current_month
         )
-        items += [build_item(charges, actor.center.tax_percent) for charges in batch]
+        items += [build_item(charges, month, actor.center.tax_percent) for charges in batch]
     return items
 
 
-def build_item(charges: MonthlyCharges, tax_percent: Decimal) -> BillingPreviewItem:
+def build_item(charges: MonthlyCharges, month: date, tax_percent: Decimal) -> BillingPreviewItem:
     usage_lines = [line for line in charges.lines if line.service_code]
     overage_amount = sum_amounts(line for line in usage_lines if line.amount > 0)
     credit_amount = abs(sum_amounts(line for line in usage_lines if line.amount < 0))
     reasons = (
         find_fee_reason(charges.fee),
+        ReviewReason.PREVIOUS_MONTH_UNBILLED if has_fee_gap(charges.fee, month) else None,
         ReviewReason.OVERAGE if overage_amount else None,
         ReviewReason.CREDIT if credit_amount else None,
     )
@@ -94,6 +95,11 @@ def find_fee_reason(fee: MissingFee | None) -> ReviewReason | None:
     if fee.previous_amount != fee.line.amount:
         return ReviewReason.CHANGED_PRICE
     return None
+
+
+def has_fee_gap(fee: MissingFee | None, month: date) -> bool:
+    """Return whether the member's latest fee line is older than the month before `month`."""
+    return bool(fee and fee.previous_month and fee.previous_month < add_months(month, -1))
 
 
 async def list_members_without_plan(db: AsyncSession, *, month: date) -> list[BillingPreviewItem]:

@@ -21,6 +21,7 @@ from portico.services.invoice_drafts import LineDraft
 class MissingFee:
     line: LineDraft
     # Of the latest fee line of an earlier month; None if there is none.
+    previous_month: date | None
     previous_description: str | None
     previous_amount: Decimal | None
 
@@ -57,7 +58,9 @@ async def fetch_missing_fees(
     """
     rows = await db.execute(SELECT_MISSING_FEES, {"member_ids": member_ids, "month": month})
     return {
-        row.id: MissingFee(build_fee_line(row.plan_name, row.monthly_fee, month), row.description, row.amount)
+        row.id: MissingFee(
+            build_fee_line(row.plan_name, row.monthly_fee, month), row.month, row.description, row.amount
+        )
         for row in rows
     }
 

@@ -46,6 +46,13 @@ async def test_changed_price_is_exception(staff_client, billed_member):
     assert (await fetch_only_exception(staff_client))["reasons"] == ["changed_price"]
 
 
+@pytest.mark.usefixtures("billed_member")
+async def test_unbilled_previous_month_is_exception(staff_client):
+    [item] = (await fetch_preview(staff_client, month="2027-03"))["exceptions"]
+
+    assert item["reasons"] == ["previous_month_unbilled"]
+
+
 async def test_overage_is_exception(staff_client, factory, billed_member):
     await factory.create_usage_entry(billed_member, "copies", 240)
 

@@ -46,6 +46,7 @@ it.each([
     { reasons: ['changed_price', 'credit'], creditAmount: '20.00' },
     'Changed price · $20.00 credit',
   ],
+  [{ reasons: ['previous_month_unbilled'] }, 'Previous month not billed'],
   [{ reasons: ['usage_without_plan'], total: null }, 'Has usage but no plan'],
 ])('gives the reasons of the exception %j', async (overrides, expectedText) => {
   renderPreview({ exceptions: [buildPreviewItem(overrides)] });
