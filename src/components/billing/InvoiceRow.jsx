@@ -1,25 +1,34 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { formatDate, formatPeriodName } from '../../lib/dates';
-import { isInvoiceOpen } from '../../lib/invoices';
+import { isInvoiceOpen, isInvoicePartlyPaid } from '../../lib/invoices';
 import { formatMoney } from '../../lib/money';
+import Avatar from '../ui/Avatar';
 import Column from '../ui/Column';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import Text from '../ui/Text';
 import InvoiceStatusBadge from './InvoiceStatusBadge';
+import { useInvoiceDateFormat } from './useInvoiceDateFormat';
 
-/** `rowProps` override the ListRow's defaults. */
-export default function InvoiceRow({ invoice, ...rowProps }) {
+/** With a `member`, the row names that member in place of the period. */
+export default function InvoiceRow({ invoice, member, onPress }) {
+  const formatInvoiceDate = useInvoiceDateFormat();
+  // The period's name already has the year.
+  const dueDate = member
+    ? formatInvoiceDate(invoice.dueDate)
+    : formatDate(invoice.dueDate, 'MMM\u00a0d');
+  const tone = isInvoiceOpen(invoice) ? 'primary' : 'neutral';
   return (
     <ListRow
       leading={
-        <IconTile
-          icon={FileText}
-          tone={isInvoiceOpen(invoice) ? 'primary' : 'neutral'}
-        />
+        member ? (
+          <Avatar member={member} />
+        ) : (
+          <IconTile icon={FileText} tone={tone} />
+        )
       }
-      title={formatPeriodName(invoice)}
-      subtitle={`${invoice.number} · Due\u00a0${formatDate(invoice.dueDate, 'MMM\u00a0d')}`}
+      title={member?.name ?? formatPeriodName(invoice)}
+      subtitle={`${invoice.number} · Due\u00a0${dueDate}`}
       trailing={
         <Column gap="xs" align="flex-end">
           <Text variant="rowTitle">
@@ -30,7 +39,13 @@ export default function InvoiceRow({ invoice, ...rowProps }) {
           />
         </Column>
       }
-      {...rowProps}
-    />
+      onPress={onPress}
+    >
+      {isInvoicePartlyPaid(invoice) && (
+        <Text variant="caption" color="success">
+          {formatMoney(invoice.paidAmount, invoice.currency)} paid
+        </Text>
+      )}
+    </ListRow>
   );
 }

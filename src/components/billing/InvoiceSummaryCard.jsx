@@ -1,6 +1,6 @@
 import { formatDate, formatPeriodDates } from '../../lib/dates';
-import { isInvoiceOpen } from '../../lib/invoices';
-import { formatMoney, isPositiveAmount } from '../../lib/money';
+import { isInvoiceOpen, isInvoicePartlyPaid } from '../../lib/invoices';
+import { formatMoney } from '../../lib/money';
 import { createStyleHook } from '../../theme';
 import { sizes, spacing } from '../../theme/metrics';
 import Amount from '../ui/Amount';
@@ -10,22 +10,24 @@ import Divider from '../ui/Divider';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import InvoiceStatusBadge from './InvoiceStatusBadge';
+import { useInvoiceDateFormat } from './useInvoiceDateFormat';
 
 function describeAmount(invoice) {
   const { currency, paidAmount, total, voidedAt, voidReason } = invoice;
   if (voidedAt) return `Voided ${formatDate(voidedAt)}: ${voidReason}`;
-  if (isInvoiceOpen(invoice) && isPositiveAmount(paidAmount))
+  if (isInvoicePartlyPaid(invoice))
     return `${formatMoney(paidAmount, currency)} of ${formatMoney(total, currency)} paid`;
   return null;
 }
 
 export default function InvoiceSummaryCard({ invoice }) {
   const styles = useStyles();
+  const formatInvoiceDate = useInvoiceDateFormat();
   const isOpen = isInvoiceOpen(invoice);
   const note = describeAmount(invoice);
   const dates = {
     Period: formatPeriodDates(invoice),
-    Issued: formatDate(invoice.issuedAt),
+    Issued: formatInvoiceDate(invoice.issuedAt),
     Due: formatDate(invoice.dueDate),
   };
   return (

@@ -49,9 +49,7 @@ export default function NextInvoiceCard({ member }) {
           member={member}
           onOpenUsage={closeSheet}
         />
-        <Footnote>
-          Later extras and any other charges are added to this.
-        </Footnote>
+        <Footnote>Later extras and charges are added.</Footnote>
       </BottomSheet>
     </>
   );

@@ -20,7 +20,7 @@ const FUTURE_MONTH_COUNT = 2;
 const SKELETON_HEIGHTS = Object.keys(SERVICES).map(() => sizes.multilineInput);
 
 function describePlan({ planName }) {
-  return planName ? `${planName} plan` : 'No plan · counted, not charged';
+  return planName ? `${planName} plan` : 'No plan · not charged';
 }
 
 /** With a `member` parameter, this is the staff's view of that member. */

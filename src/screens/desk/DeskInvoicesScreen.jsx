@@ -6,7 +6,6 @@ import { useDeskInvoices } from '../../api/deskInvoices';
 import InvoiceRow from '../../components/billing/InvoiceRow';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
-import Avatar from '../../components/ui/Avatar';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import FilterChips from '../../components/ui/FilterChips';
@@ -35,17 +34,13 @@ export default function DeskInvoicesScreen({ navigation, route }) {
   useScreenTitle(member && `${getFirstName(member.name)}'s invoices`);
 
   function renderInvoice(invoice) {
-    const memberProps = !member && {
-      leading: <Avatar member={invoice.member} />,
-      title: invoice.member.name,
-    };
     return (
       <InvoiceRow
         invoice={invoice}
+        member={member ? null : invoice.member}
         onPress={() =>
           navigation.navigate('DeskInvoice', { invoiceId: invoice.id })
         }
-        {...memberProps}
       />
     );
   }

@@ -11,8 +11,13 @@ import AllowanceFields from '../../components/usage/AllowanceFields';
 import { SERVICES } from '../../components/usage/services';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useScreenTitle } from '../../hooks/useScreenTitle';
-import { amountSchema, buildRequiredText } from '../../lib/validation';
+import {
+  amountSchema,
+  buildRequiredText,
+  decimalSchema,
+} from '../../lib/validation';
 
+const MAX_INCLUDED_QUANTITY = 99_999.99;
 const SERVICE_CODES = Object.keys(SERVICES);
 const EMPTY_PLAN = {
   name: '',
@@ -24,19 +29,24 @@ const EMPTY_PLAN = {
   })),
 };
 
-const nonNegativeSchema = amountSchema.refine(
-  text => Number(text) >= 0,
-  "Can't be negative",
+function rejectNegative(numberSchema) {
+  return numberSchema.refine(text => Number(text) >= 0, "Can't be negative");
+}
+
+const priceSchema = rejectNegative(amountSchema);
+const includedSchema = rejectNegative(decimalSchema).refine(
+  text => Number(text) <= MAX_INCLUDED_QUANTITY,
+  'Must be under 100,000',
 );
 
 const schema = z.object({
   name: buildRequiredText('Name the plan'),
-  monthlyFee: nonNegativeSchema,
+  monthlyFee: priceSchema,
   allowances: z.array(
     z.object({
       serviceCode: z.string(),
-      included: nonNegativeSchema,
-      unitPrice: nonNegativeSchema,
+      included: includedSchema,
+      unitPrice: priceSchema,
     }),
   ),
 });

@@ -12,11 +12,14 @@ import Text from '../../components/ui/Text';
 import { formatQuantityWithUnit } from '../../components/usage/services';
 import { formatMoney } from '../../lib/money';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function describeAllowances({ allowances }) {
   return allowances
     .map(({ serviceCode, included }) =>
       formatQuantityWithUnit({ serviceCode, quantity: included }),
     )
+    .map(text => text.replaceAll(' ', NO_BREAK_SPACE))
     .join(', ');
 }
 

@@ -55,6 +55,7 @@ it('shows transfer instructions when the center takes no cards', async () => {
 
 it.each([
   ['$50.00 of $150.80 paid', { paidAmount: '50.00', balance: '100.80' }],
+  ['Dec 1, 2026', { issuedAt: '2026-12-01' }],
   ['Overpaid by $150.80', { status: 'paid', overpaidAmount: '150.80' }],
   [
     'Voided Feb 3: Wrong period',

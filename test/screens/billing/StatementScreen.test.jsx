@@ -23,3 +23,12 @@ it('shows the empty state without invoices', async () => {
 
   expect(await screen.findByText('No invoices yet.')).toBeOnTheScreen();
 });
+
+it('shows the paid amount of a partly paid invoice', async () => {
+  const invoice = buildInvoice({ paidAmount: '50.00' });
+  mockResponse('GET /invoices', buildStatement([invoice]));
+
+  renderScreen(StatementScreen);
+
+  expect(await screen.findByText('$50.00 paid')).toBeOnTheScreen();
+});

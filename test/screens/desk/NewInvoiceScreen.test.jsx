@@ -68,6 +68,26 @@ it("shows the member's unbilled overage before issuing", async () => {
   await waitFor(() => expect(requests.at(-1).body.memberId).toBe(member.id));
 });
 
+it('issues only the typed line while a plan fee is offered', async () => {
+  const missingPlanFee = buildInvoiceLine({ month: '2027-02' });
+  mockResponse(
+    'POST /desk/invoices/preview',
+    buildInvoicePreview({ missingPlanFee }),
+  );
+  const requests = mockResponse('POST /desk/invoices', buildInvoice());
+  await chooseMember();
+  await screen.findByLabelText('Add the plan fee');
+  fillFields({ Description: 'Day office', Quantity: '2', 'Unit price': '50' });
+
+  await pressButton('Issue invoice');
+
+  await screen.findByText(/issued to Maya Okafor/);
+  expect(requests[0].body).toMatchObject({
+    includePlanFee: false,
+    lines: [{ description: 'Day office', quantity: '2', unitPrice: '50' }],
+  });
+});
+
 it('issues the missing plan fee without another line', async () => {
   const missingPlanFee = buildInvoiceLine({ month: '2027-02' });
   mockResponse(

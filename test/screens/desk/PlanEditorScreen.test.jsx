@@ -45,13 +45,16 @@ it('saves an edit to the given plan', async () => {
   });
 });
 
-it('shows a field error for a negative price', async () => {
+it.each([
+  ['Price per extra copy', '-1', "Can't be negative"],
+  ['Copies included', '999999', 'Must be under 100,000'],
+])('shows a field error when %s is %s', async (label, text, expectedText) => {
   renderScreen(PlanEditorScreen, { params });
-  fillFields({ 'Price per extra copy': '-1' });
+  fillFields({ [label]: text });
 
   await pressButton('Save plan');
 
-  expect(await screen.findByText("Can't be negative")).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('says that the name is taken', async () => {

@@ -1,0 +1,133 @@
+// These states are stubbed: they need a late charge, or would show in the other screenshots.
+const { BUSY_MEMBER, STAFF } = require('../support/api');
+const { openInvoice } = require('../support/billingSteps');
+const { test } = require('../support/fixtures');
+const { openNextMonthBilling } = require('../support/invoicingSteps');
+
+const INVOICE_URL = /\/invoices\/[\da-f-]{36}$/;
+const INVOICE_LIST_URL = /\/invoices(\?.*)?$/;
+const LONG_NAMES = {
+  name: 'María Guadalupe Fernández de Córdoba y Villavicencio-Salazar',
+  company: 'Intercontinental Maritime Insurance and Reinsurance Partners',
+};
+const LARGE_TOTAL = '1432098.75';
+const LARGE_INVOICE = {
+  status: 'overdue',
+  subtotal: '1234567.89',
+  tax: '197530.86',
+  total: LARGE_TOTAL,
+  paidAmount: '0.00',
+  balance: LARGE_TOTAL,
+  payments: [],
+  hasPendingPayment: false,
+  lines: [
+    {
+      description:
+        'Fit-out of the whole third floor, with furniture and cabling',
+      quantity: 1,
+      unitPrice: '1234567.89',
+      amount: '1234567.89',
+    },
+  ],
+};
+
+/** Merges `buildOverrides(body)` into the server's responses to `url`. */
+function patchResponses(phone, url, buildOverrides) {
+  return phone.page.route(url, async route => {
+    const response = await route.fetch();
+    const body = await response.json();
+    await route.fulfill({
+      response,
+      json: { ...body, ...buildOverrides(body) },
+    });
+  });
+}
+
+function buildOverpayment({ id, total, currency }) {
+  const payments = [
+    ['card', 'ch_4F2A91', '2027-02-10T09:12:00-05:00'],
+    ['transfer', 'ACH 481207', '2027-02-09T12:00:00-05:00'],
+  ].map(([method, providerPaymentId, settledAt]) => ({
+    id: `${id}-${method}`,
+    amount: total,
+    currency,
+    method,
+    status: 'succeeded',
+    providerPaymentId,
+    settledAt,
+  }));
+  return {
+    status: 'paid',
+    balance: '0.00',
+    overpaidAmount: total,
+    voidedAt: null,
+    payments,
+    hasPendingPayment: false,
+    isVoidable: false,
+    reversiblePaymentIds: payments.map(payment => payment.id),
+  };
+}
+
+function applyExtremeValues(record) {
+  return {
+    ...record,
+    ...LARGE_INVOICE,
+    member: { ...record.member, ...LONG_NAMES },
+  };
+}
+
+async function patchExtremeInvoices(phone) {
+  await patchResponses(phone, INVOICE_URL, applyExtremeValues);
+  await patchResponses(phone, INVOICE_LIST_URL, ({ items }) => ({
+    balance: LARGE_TOTAL,
+    items: items.with(0, applyExtremeValues(items[0])),
+  }));
+}
+
+test('overpaid invoice', async ({ openPhone }) => {
+  const phone = await openPhone(BUSY_MEMBER);
+  await patchResponses(phone, INVOICE_URL, buildOverpayment);
+  await openInvoice(phone);
+  await phone.takeScreenshots('billing-overpaid');
+});
+
+test('overpaid invoice on Desk', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await patchResponses(phone, INVOICE_URL, buildOverpayment);
+  await phone.openTab('Desk');
+  await phone.tapButton('Invoices');
+  await phone.tapButton(/INV-/);
+  await phone.takeScreenshots('billing-overpaid-desk');
+  await phone.tapButton('Reverse: Card');
+  await phone.takeScreenshots('billing-overpaid-reverse');
+});
+
+test('seven-digit invoice', async ({ openPhone }) => {
+  const phone = await openPhone(BUSY_MEMBER);
+  await patchExtremeInvoices(phone);
+  await phone.openTab('Billing');
+  await phone.takeScreenshots('billing-extreme-statement');
+  await openInvoice(phone);
+  await phone.takeScreenshots('billing-extreme-invoice');
+});
+
+test('long names and seven-digit amounts on Desk', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await patchExtremeInvoices(phone);
+  await patchResponses(phone, /\/billing-runs\/preview$/, ({ exceptions }) => ({
+    total: LARGE_TOTAL,
+    exceptions: exceptions.with(0, {
+      ...applyExtremeValues(exceptions[0]),
+      reasons: ['changed_plan', 'previous_month_unbilled', 'overage'],
+    }),
+  }));
+  await openNextMonthBilling(phone);
+  await phone.takeScreenshots('billing-extreme-run');
+  await phone.goBack();
+  await phone.tapButton('Invoices');
+  await phone.takeScreenshots('billing-extreme-desk-invoices');
+  await phone.tapButton(/INV-/);
+  await phone.takeScreenshots('billing-extreme-desk-invoice');
+  await phone.tapButton('Record payment');
+  await phone.takeScreenshots('billing-extreme-record-payment');
+});
