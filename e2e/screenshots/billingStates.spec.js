@@ -80,7 +80,9 @@ async function patchExtremeInvoices(phone) {
   await patchResponses(phone, INVOICE_URL, applyExtremeValues);
   await patchResponses(phone, INVOICE_LIST_URL, ({ items }) => ({
     balance: LARGE_TOTAL,
-    items: items.with(0, applyExtremeValues(items[0])),
+    items: items.map((item, index) =>
+      index === 0 ? applyExtremeValues(item) : item,
+    ),
   }));
 }
 
