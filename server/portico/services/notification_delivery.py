@@ -8,8 +8,8 @@ from functools import partial
 from portico.adapters.email import Attachment, Email
 from portico.adapters.push import PushStatus, PushTicket
 from portico.models.notification import Medium
-from portico.services import outbox, push_tokens
-from portico.services.outbox import Consumer, Delivery, DeliveryHandler, Outcome, Requeue
+from portico.services import invoice_documents, outbox, push_tokens
+from portico.services.outbox import Delivery, Outcome, Requeue
 from portico.services.runtime import Runtime
 
 RECEIPT_DELAY = timedelta(minutes=15)
@@ -22,23 +22,15 @@ EMAIL_BATCH_SIZE = 3
 
 async def deliver_due_notifications(runtime: Runtime) -> None:
     """Start every consumer in the background."""
-    for consumer in CONSUMERS.values():
-        runtime.tasks.start_task(consumer.drain_queue(runtime))
-
-
-async def deliver_batch(runtime: Runtime, deliveries: Sequence[Delivery], handler: DeliveryHandler) -> None:
-    for medium in await outbox.process_batch(runtime, deliveries, handler):
-        runtime.tasks.start_task(CONSUMERS[medium].drain_queue(runtime))
+    for medium in Medium:
+        runtime.tasks.start_task(outbox.drain_queue(runtime, medium=medium))
 
 
 async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
-    await deliver_batch(runtime, deliveries, partial(send_email, runtime))
+    await outbox.process_batch(runtime, deliveries, partial(send_email, runtime))
 
 
 async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
-    # Imported here because the invoice services queue notifications, which imports this module.
-    from portico.services import invoice_documents
-
     attachment = None
     if invoice_id := delivery.attached_invoice_id:
         attachment = Attachment(*await invoice_documents.render_invoice_attachment(runtime, invoice_id))
@@ -49,7 +41,7 @@ async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
 
 
 async def send_pushes(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
-    await deliver_batch(runtime, deliveries, partial(send_push, runtime))
+    await outbox.process_batch(runtime, deliveries, partial(send_push, runtime))
 
 
 async def send_push(runtime: Runtime, delivery: Delivery) -> Outcome:
@@ -65,7 +57,7 @@ async def check_receipts(runtime: Runtime, deliveries: Sequence[Delivery]) -> No
     ticket_ids = [ticket_id for delivery in deliveries for ticket_id in delivery.tokens_by_ticket_id]
     # Each row awaits the one request, so that its failure counts as an attempt of each.
     receipts = asyncio.create_task(runtime.adapters.push_sender.fetch_receipts(ticket_ids))
-    await deliver_batch(runtime, deliveries, partial(check_receipt, runtime, receipts))
+    await outbox.process_batch(runtime, deliveries, partial(check_receipt, runtime, receipts))
 
 
 async def check_receipt(
@@ -99,8 +91,6 @@ def choose_fallback(delivery: Delivery) -> Outcome:
     return Requeue(Medium.EMAIL) if delivery.email_body else "finished"
 
 
-CONSUMERS = {
-    Medium.PUSH: Consumer(Medium.PUSH, PUSH_BATCH_SIZE, send_pushes),
-    Medium.PUSH_RECEIPT: Consumer(Medium.PUSH_RECEIPT, RECEIPT_BATCH_SIZE, check_receipts),
-    Medium.EMAIL: Consumer(Medium.EMAIL, EMAIL_BATCH_SIZE, send_emails),
-}
+outbox.register_consumer(Medium.PUSH, PUSH_BATCH_SIZE, send_pushes)
+outbox.register_consumer(Medium.PUSH_RECEIPT, RECEIPT_BATCH_SIZE, check_receipts)
+outbox.register_consumer(Medium.EMAIL, EMAIL_BATCH_SIZE, send_emails)

@@ -2,13 +2,14 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.member import Member
 from portico.models.notification import Medium, Notification
-from portico.services.notification_delivery import CONSUMERS
+from portico.services import outbox
 from portico.services.runtime import start_after_commit
 
 SCHEDULED_MEDIA_KEY = "scheduled_media"
@@ -71,4 +72,4 @@ def add_notification(db: AsyncSession, notification: Notification) -> None:
     scheduled_media = db.info.setdefault(SCHEDULED_MEDIA_KEY, set())
     if notification.medium not in scheduled_media:
         scheduled_media.add(notification.medium)
-        start_after_commit(db, CONSUMERS[notification.medium].drain_queue)
+        start_after_commit(db, partial(outbox.drain_queue, medium=notification.medium))

@@ -91,17 +91,13 @@ class Requeue:
 Parameters = Mapping[str, object]
 Outcome = Literal["finished", "retry"] | Requeue
 DeliveryHandler = Callable[[Delivery], Awaitable[Outcome]]
+BatchHandler = Callable[[Runtime, Sequence[Delivery]], Awaitable[None]]
 
 
 class Consumer:
     """Drains one medium's queue in batches, in at most one task per worker."""
 
-    def __init__(
-        self,
-        medium: Medium,
-        batch_size: int,
-        handle_batch: Callable[[Runtime, Sequence[Delivery]], Awaitable[None]],
-    ) -> None:
+    def __init__(self, medium: Medium, batch_size: int, handle_batch: BatchHandler) -> None:
         self._medium = medium
         self._batch_size = batch_size
         self._handle_batch = handle_batch
@@ -129,6 +125,18 @@ class Consumer:
             await self._handle_batch(runtime, deliveries)
 
 
+CONSUMERS: dict[Medium, Consumer] = {}
+
+
+def register_consumer(medium: Medium, batch_size: int, handle_batch: BatchHandler) -> None:
+    """Handlers are registered, not imported, because they depend on services that queue notifications."""
+    CONSUMERS[medium] = Consumer(medium, batch_size, handle_batch)
+
+
+async def drain_queue(runtime: Runtime, *, medium: Medium) -> None:
+    await CONSUMERS[medium].drain_queue(runtime)
+
+
 async def execute_statement(
     runtime: Runtime, statement: Executable, parameters: Parameters | Sequence[Parameters]
 ) -> CursorResult[Any]:
@@ -146,8 +154,8 @@ async def claim_batch(runtime: Runtime, medium: Medium, batch_size: int) -> list
 
 async def process_batch(
     runtime: Runtime, deliveries: Sequence[Delivery], handle_delivery: DeliveryHandler
-) -> set[Medium]:
-    """Handle the rows concurrently and store their outcomes. Return the media that gained a due row."""
+) -> None:
+    """Handle the rows concurrently, store their outcomes, and drain the queues that gained a due row."""
     outcomes = await asyncio.gather(*(attempt_delivery(delivery, handle_delivery) for delivery in deliveries))
     outcomes_by_id = {delivery.id: outcome for delivery, outcome in zip(deliveries, outcomes, strict=True)}
     finished_ids = [row_id for row_id, outcome in outcomes_by_id.items() if outcome == "finished"]
@@ -156,7 +164,8 @@ async def process_batch(
         await execute_statement(runtime, DELETE_ROWS, {"row_ids": finished_ids})
     if requeues:
         await requeue_rows(runtime, requeues)
-    return {requeue.medium for requeue in requeues.values() if not requeue.delay}
+    for medium in {requeue.medium for requeue in requeues.values() if not requeue.delay}:
+        runtime.tasks.start_task(drain_queue(runtime, medium=medium))
 
 
 async def attempt_delivery(delivery: Delivery, handle_delivery: DeliveryHandler) -> Outcome:
