@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import ColumnElement, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.pagination import fetch_page
@@ -6,6 +6,9 @@ from portico.core.search import match_all_words, normalize_search_text
 from portico.models.member import IS_ACTIVE_STAFF, IS_DEACTIVATED, Member
 from portico.schemas.members import DeskMemberPage, MemberGroup
 from portico.services.members import SUMMARY_COLUMNS
+
+TRIGRAM_LENGTH = 3
+WORD_SEPARATORS = " -"
 
 SELECT_MEMBERS = select(*SUMMARY_COLUMNS, Member.role, Member.active)
 STATEMENTS_BY_GROUP = {
@@ -29,10 +32,21 @@ async def list_members(
 
 
 def match_query(query: str) -> ColumnElement[bool]:
+    normalized_query = normalize_search_text(query).strip()
+    # The trigram index finds fewer than three characters only at the start of a word.
+    if 0 < len(normalized_query) < TRIGRAM_LENGTH:
+        return match_word_prefix(normalized_query)
     has_all_words = match_all_words(Member.search_text, query)
     if "@" in query:
         return has_all_words | Member.email.contains(query.lower(), autoescape=True)
     return has_all_words
+
+
+def match_word_prefix(prefix: str) -> ColumnElement[bool]:
+    return or_(
+        Member.search_text.startswith(prefix, autoescape=True),
+        *(Member.search_text.contains(separator + prefix, autoescape=True) for separator in WORD_SEPARATORS),
+    )
 
 
 def build_match_rank(query: str) -> ColumnElement[int]:

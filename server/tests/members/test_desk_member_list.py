@@ -7,6 +7,8 @@ import pytest
         ("nunez", ["José Núñez"]),
         ("SOREN", ["Søren Lund"]),
         ("faro jo", ["José Núñez"]),
+        ("une", ["José Núñez"]),
+        ("un", []),
         ("%%", []),
         ("__", []),
     ],
@@ -39,7 +41,7 @@ async def test_two_letters_list_best_matches_first(staff_client, factory):
         ("Luis Novak", "Faro"),
         ("Carl Berg", "Northlight"),
         ("Beth Ames", "True North"),
-        ("Arno Adler", "Adler"),
+        ("Ann Adler-Nolte", "Adler"),
     ]
     for name, company in reversed(expected_members):
         await factory.create_member(name=name, company=company)
