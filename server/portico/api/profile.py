@@ -15,7 +15,7 @@ async def get_profile(actor: CurrentActor) -> ProfileResponse:
 
 @router.patch("")
 async def update_profile(body: ProfileUpdate, db: Database, actor: CurrentActor) -> ProfileResponse:
-    profile.update_profile(db, member=actor.member, update=body)
+    await profile.update_profile(db, member=actor.member, update=body)
     return ProfileResponse.model_validate(actor.member)
 
 

@@ -29,7 +29,7 @@ class Notification(Record):
     medium: Mapped[Medium]
     push_title: Mapped[str | None]
     push_body: Mapped[str | None]
-    deep_link: Mapped[str | None]
+    deep_link: Mapped[str | None] = mapped_column(index=True)
     tokens_by_ticket_id: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
     # Overrides the member's address, for the last invoices of a deleted account.
     email_address: Mapped[str | None]

@@ -61,7 +61,8 @@ async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestReques
         raise GuestTooFarAheadError(
             f"expectedAt={expected_at.isoformat()} is over {MAX_DAYS_AHEAD} days ahead"
         )
-    guest = Guest(member_id=actor.member.id, name=request.name, expected_at=expected_at)
+    host = await members.get_active_member(db, member_id=actor.member.id)
+    guest = Guest(member_id=host.id, name=request.name, expected_at=expected_at)
     db.add(guest)
     await db.flush()
     events.publish_change(db, "guest", member_id=guest.member_id)

@@ -28,11 +28,9 @@ class PlanRequiredError(RuleError):
 async def update_member(
     db: AsyncSession, *, actor: Actor, member_id: UUID, request: MemberUpdate, public_url: str
 ) -> Member:
-    if request.active is False or request.role == Role.MEMBER:
-        await staff_accounts.check_not_last_staff(
-            db, member=await members.get_member(db, member_id=member_id)
-        )
     member = await members.get_member(db, member_id=member_id, for_update=True)
+    if request.active is False or request.role == Role.MEMBER:
+        await staff_accounts.check_not_last_staff(db, member=member)
     if "plan_id" in request.model_fields_set and request.plan_id != member.plan_id:
         await change_plan(db, actor=actor, member=member, plan_id=request.plan_id)
     if request.role and request.role != member.role:
@@ -65,6 +63,8 @@ async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: 
         await sessions.revoke_member_sessions(db, member_id=member.id)
         await bookings.cancel_future_bookings(db, actor=actor, member_id=member.id)
     member.active = active
+    # Desk lists only the guests of active hosts.
+    events.publish_change(db, "guest", member_id=member.id)
 
 
 async def change_email(db: AsyncSession, *, member: Member, email: str) -> None:

@@ -49,7 +49,9 @@ async def get_member(db: AsyncSession, *, member_id: UUID, for_update: bool = Fa
 
 
 async def get_active_member(db: AsyncSession, *, member_id: UUID) -> Member:
-    member = await db.get(Member, member_id)
+    """Takes FOR KEY SHARE, so that no row is added for a member whose account is being deleted."""
+    row_lock = {"read": True, "key_share": True}
+    member = await db.get(Member, member_id, with_for_update=row_lock, populate_existing=True)
     if member is None or not member.active:
         raise MemberNotFoundError(f"member_id={member_id} is not an active member")
     return member

@@ -5,7 +5,9 @@ from portico.schemas.profile import ProfileUpdate
 from portico.services import events, members, photos
 
 
-def update_profile(db: AsyncSession, *, member: Member, update: ProfileUpdate) -> None:
+async def update_profile(db: AsyncSession, *, member: Member, update: ProfileUpdate) -> None:
+    """Locks and reloads the member, so that a concurrent rename or deletion is not overwritten."""
+    await members.get_member(db, member_id=member.id, for_update=True)
     for field_name, value in update.model_dump(exclude_unset=True).items():
         setattr(member, field_name, value)
     members.update_search_columns(member)
@@ -15,7 +17,7 @@ def update_profile(db: AsyncSession, *, member: Member, update: ProfileUpdate) -
 async def replace_photo(db: AsyncSession, *, member: Member, content: bytes | None) -> None:
     """None removes the photo. Locks the member, so that concurrent uploads leave no unreferenced photo."""
     photo_id = None if content is None else await photos.create_photo(db, content=content)
-    await db.refresh(member, with_for_update={"key_share": True})
+    await members.get_member(db, member_id=member.id, for_update=True)
     await photos.delete_photo(db, photo_id=member.photo_id)
     member.photo_id = photo_id
     publish_profile_change(db, member=member)

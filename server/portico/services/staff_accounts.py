@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.database import acquire_advisory_lock
 from portico.core.errors import ConflictError
-from portico.models.member import IS_ACTIVE_STAFF, Member
+from portico.models.member import IS_ACTIVE_STAFF, Member, Role
 
 
 class LastStaffError(ConflictError):
@@ -13,9 +13,11 @@ class LastStaffError(ConflictError):
 async def check_not_last_staff(db: AsyncSession, *, member: Member) -> None:
     """Raise LastStaffError if `member` is the only active staff account.
 
-    Serializes deactivations, demotions and deletions until the transaction ends. Call it before
-    changing or locking the member's row.
+    Serializes deactivations, demotions and deletions of staff until the transaction ends. Call it after
+    locking the member's row and before changing it.
     """
+    if member.role != Role.STAFF:
+        return
     await acquire_advisory_lock(db, "staff_accounts")
     staff_ids = await db.scalars(select(Member.id).where(IS_ACTIVE_STAFF).limit(2))
     if staff_ids.all() == [member.id]:
