@@ -22,6 +22,8 @@ test('desk', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
   await phone.openTab('Desk');
   await phone.takeScreenshots('desk');
+  await phone.getButton('Center').scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('desk-manage');
 });
 
 test('loading and error states', async ({ openPhone }) => {

@@ -1,4 +1,10 @@
-const { BUSY_MEMBER, STAFF } = require('../support/api');
+const {
+  BUSY_MEMBER,
+  STAFF,
+  callApi,
+  createInvoice,
+  createMember,
+} = require('../support/api');
 const { test } = require('../support/fixtures');
 const {
   chooseCsvFile,
@@ -37,6 +43,29 @@ test('member page', async ({ openPhone }) => {
   await phone.takeScreenshots('members-page-account');
   await phone.tapButton('Deactivate account');
   await phone.takeScreenshots('members-deactivate');
+});
+
+test('long names and a large balance', async ({ openPhone }) => {
+  const member = await createMember({
+    name: 'Maximiliana-Wilhelmina Featherstonehaugh de la Cruz y Borbón',
+    company: 'Featherstonehaugh International Maritime Arbitration Partners',
+  });
+  await createInvoice(member, {
+    lines: [{ description: 'Fit-out', quantity: '1', unitPrice: '1234567.00' }],
+  });
+  await callApi(member, 'PATCH /me', {
+    skills: ['Cross-border maritime arbitration and cargo insurance claims'],
+  });
+  const phone = await openPhone(member);
+  await phone.openTab('Home');
+  await phone.takeScreenshots('home-long');
+  await phone.tapButton('Profile and settings');
+  await phone.takeScreenshots('profile-long');
+  await phone.tapButton('Edit profile');
+  await phone.takeScreenshots('profile-edit-long');
+  const staffPhone = await openMembers(openPhone);
+  await openMemberPage(staffPhone, member);
+  await staffPhone.takeScreenshots('members-page-long');
 });
 
 test('sign-in lock', async ({ openPhone }) => {

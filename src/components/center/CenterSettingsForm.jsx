@@ -62,7 +62,7 @@ export default function CenterSettingsForm({ choices }) {
       <SearchSelectField
         name="timeZone"
         label="Time zone"
-        hint="Opening hours, months and due dates follow it."
+        hint="Opening hours and billing dates follow it."
         searchPlaceholder="Nearest large city"
         options={choices.timeZones.map(buildTimeZoneOption)}
       />

@@ -11,12 +11,7 @@ import Share from 'lucide-react-native/icons/share';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { StyleSheet } from 'react-native';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme/metrics';
-import Card from '../ui/Card';
-import IconTile from '../ui/IconTile';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import ShortcutGrid from './ShortcutGrid';
 
 const SHORTCUTS = [
   { title: 'Members', icon: Users, routeName: 'DeskMembers' },
@@ -36,35 +31,9 @@ const SHORTCUTS = [
 export default function ManageCard() {
   const navigation = useNavigation();
   return (
-    <Card padded={false} style={styles.grid}>
-      {SHORTCUTS.map(({ title, icon, routeName }) => (
-        <Touchable
-          key={routeName}
-          requiresConnection
-          onPress={() => navigation.navigate(routeName)}
-          style={styles.shortcut}
-        >
-          <IconTile icon={icon} />
-          <Text
-            variant="caption"
-            weight="semibold"
-            align="center"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {title}
-          </Text>
-        </Touchable>
-      ))}
-    </Card>
+    <ShortcutGrid
+      shortcuts={SHORTCUTS}
+      onOpenRoute={routeName => navigation.navigate(routeName)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.sm },
-  shortcut: {
-    width: '25%',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
-});

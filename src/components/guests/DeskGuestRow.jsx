@@ -16,6 +16,8 @@ export default function DeskGuestRow({ guest }) {
   return (
     <GuestRow
       guest={guest}
+      // Three lines and a button leave no room for an icon at 320 points.
+      leading={null}
       action={{
         title: 'Check in',
         // FlashList reuses a row, with its state, for another guest.

@@ -8,7 +8,7 @@ import ListRow from '../ui/ListRow';
 import GuestStatusBadge from './GuestStatusBadge';
 
 /** `action` holds the props of the Button that shows while the guest is still expected. */
-export default function GuestRow({ guest, action, children }) {
+export default function GuestRow({ guest, action, ...rowProps }) {
   const today = useToday();
   const isExpected =
     guest.status === 'expected' && getDatePart(guest.expectedAt) >= today;
@@ -43,8 +43,7 @@ export default function GuestRow({ guest, action, children }) {
           <GuestStatusBadge guest={guest} />
         )
       }
-    >
-      {children}
-    </ListRow>
+      {...rowProps}
+    />
   );
 }

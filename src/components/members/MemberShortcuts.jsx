@@ -2,33 +2,15 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Printer from 'lucide-react-native/icons/printer';
-import Button from '../ui/Button';
-import CellRow from '../ui/CellRow';
+import ShortcutGrid from '../desk/ShortcutGrid';
 
-const SHORTCUT_ROWS = [
-  [
-    { title: 'Log call', icon: PhoneIncoming, routeName: 'LogCall' },
-    { title: 'Log mail', icon: PackagePlus, routeName: 'LogMail' },
-  ],
-  [
-    { title: 'New invoice', icon: FilePlus, routeName: 'NewInvoice' },
-    { title: 'Add usage', icon: Printer, routeName: 'RecordUsage' },
-  ],
+const SHORTCUTS = [
+  { title: 'Log call', icon: PhoneIncoming, routeName: 'LogCall' },
+  { title: 'Log mail', icon: PackagePlus, routeName: 'LogMail' },
+  { title: 'New invoice', icon: FilePlus, routeName: 'NewInvoice' },
+  { title: 'Add usage', icon: Printer, routeName: 'RecordUsage' },
 ];
 
 export default function MemberShortcuts({ onOpenRoute }) {
-  return SHORTCUT_ROWS.map((shortcuts, rowIndex) => (
-    <CellRow key={rowIndex}>
-      {shortcuts.map(({ routeName, ...buttonProps }) => (
-        <Button
-          key={routeName}
-          variant="outline"
-          compact
-          requiresConnection
-          onPress={() => onOpenRoute(routeName)}
-          {...buttonProps}
-        />
-      ))}
-    </CellRow>
-  ));
+  return <ShortcutGrid shortcuts={SHORTCUTS} onOpenRoute={onOpenRoute} />;
 }

@@ -54,7 +54,7 @@ export default function SkillsField() {
             onPress={() => onChange(skills.filter(other => other !== skill))}
             style={styles.chip}
           >
-            <Text variant="label" color="primary">
+            <Text variant="label" color="primary" style={styles.label}>
               {skill}
             </Text>
             <Icon icon={X} color="primary" size={sizes.iconSmall} />
@@ -76,4 +76,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primaryContainer,
   },
+  label: { flexShrink: 1 },
 }));

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme/metrics';
+import Card from '../ui/Card';
+import IconTile from '../ui/IconTile';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+/** `shortcuts` are `{ title, icon, routeName }`, four to a row. */
+export default function ShortcutGrid({ shortcuts, onOpenRoute }) {
+  return (
+    <Card padded={false} style={styles.grid}>
+      {shortcuts.map(({ title, icon, routeName }) => (
+        <Touchable
+          key={routeName}
+          requiresConnection
+          onPress={() => onOpenRoute(routeName)}
+          style={styles.shortcut}
+        >
+          <IconTile icon={icon} />
+          <Text
+            variant="caption"
+            weight="semibold"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.sm },
+  shortcut: {
+    width: '25%',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
+});
