@@ -96,6 +96,7 @@ it('shows a list that was never opened after a restart while offline', async () 
   await waitUntilStored('INV-00142');
 
   restartApp(deviceServices);
+  await findGreeting('Ana');
   await setNetworkState(false);
   await openTab('Billing');
 

@@ -6,7 +6,6 @@ import { buildInvoice, buildStatement } from '../factories/billing';
 import { mockError, mockResponse, mockRoute } from '../support/mockApi';
 import {
   buildMemberHome,
-  emitSocketEvent,
   findGreeting,
   openTab,
   readStorage,
@@ -46,9 +45,9 @@ it('erases the token, cache, files and images on a 401', async () => {
   const deviceServices = await setUpSignedInPhone();
   renderApp(deviceServices);
   await waitUntilStored('Ana');
-  mockError('GET /home', 401, 'unauthenticated');
+  mockError('GET /invoices', 401, 'unauthenticated');
 
-  await emitSocketEvent('connect');
+  await openTab('Billing');
 
   expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
   expect(await deviceServices.tokenStore.readToken()).toBeNull();
