@@ -6,7 +6,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from portico.api.errors import build_error_response
 from portico.api.photos import MAX_PHOTO_BYTES
 
-MAX_JSON_BODY_BYTES = 1024 * 1024
+BYTES_PER_MEGABYTE = 1024 * 1024
+MAX_JSON_BODY_BYTES = BYTES_PER_MEGABYTE
 
 
 class BodyLimitMiddleware:
@@ -27,9 +28,13 @@ class BodyLimitMiddleware:
                 is_replaced = True
                 limit_bytes = scope[MAX_BODY_SIZE_SCOPE_KEY]
                 code = "photo_file_too_large" if limit_bytes == MAX_PHOTO_BYTES else "body_too_large"
-                description = f"request body exceeds the limit of {limit_bytes} bytes"
+                description = describe_limit(limit_bytes)
                 await build_error_response(message["status"], code, description)(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 
         await self._app(scope, receive, send_message)
+
+
+def describe_limit(limit_bytes: int) -> str:
+    return f"request body exceeds the limit of {limit_bytes} bytes ({limit_bytes // BYTES_PER_MEGABYTE} MB)"

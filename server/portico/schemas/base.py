@@ -1,13 +1,39 @@
+from decimal import Decimal
 from typing import Generic, TypeVar
 
-from pydantic import AliasGenerator, BaseModel, ConfigDict
+from pydantic import AliasGenerator, BaseModel, ConfigDict, field_validator, model_validator
 from pydantic.alias_generators import to_camel
+
+MAX_VALUE_COUNT = 10_000
+MAX_DECIMAL_EXPONENT = 10
 
 ItemT = TypeVar("ItemT")
 
 
 class RequestSchema(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, extra="forbid")
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_value_count(cls, body: object) -> object:
+        """Validation builds an error for each invalid value, which takes over 1 GB for 1 MB of them."""
+        values = [body]
+        for value in values:
+            if isinstance(value, dict):
+                values.extend(value.values())
+            elif isinstance(value, list):
+                values.extend(value)
+            if len(values) > MAX_VALUE_COUNT:
+                raise ValueError(f"expected at most {MAX_VALUE_COUNT} values")
+        return body
+
+    @field_validator("*")
+    @classmethod
+    def check_decimal_exponent(cls, value: object) -> object:
+        """A value such as 0e999999 passes the range and precision checks, but PostgreSQL cannot take it."""
+        if isinstance(value, Decimal) and abs(int(value.as_tuple().exponent)) > MAX_DECIMAL_EXPONENT:
+            raise ValueError(f"expected an exponent from -{MAX_DECIMAL_EXPONENT} to {MAX_DECIMAL_EXPONENT}")
+        return value
 
 
 class ResponseSchema(BaseModel):
