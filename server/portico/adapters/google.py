@@ -53,7 +53,7 @@ class GoogleCertificateVerifier:
                 audience=self._client_ids,
                 clock_skew_in_seconds=CLOCK_SKEW_SECONDS,
             )
-        except (ValueError, GoogleAuthError):
+        except (ValueError, RecursionError, GoogleAuthError):
             # google-auth's messages can quote the token.
             raise InvalidGoogleTokenError("idToken has an invalid signature, lifetime or audience") from None
         if claims.get("iss") not in ISSUERS:
@@ -67,8 +67,8 @@ class GoogleCertificateVerifier:
     async def _refresh_certificates(self) -> None:
         try:
             response = (await self._http_client.get(CERTIFICATES_URL)).raise_for_status()
-        except httpx.HTTPError as error:
+            self._certificates = response.json()
+        except (httpx.HTTPError, ValueError) as error:
             raise GoogleUnavailableError(f"GET {CERTIFICATES_URL} failed: {error!r}") from error
         max_age = re.search(r"max-age=(\d+)", response.headers.get("Cache-Control", ""))
-        self._certificates = response.json()
         self._cache_deadline = time.monotonic() + (int(max_age[1]) if max_age else 0)

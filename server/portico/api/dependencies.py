@@ -1,7 +1,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends, Query, Request
+from fastapi import Depends, Query, Request, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,7 +20,11 @@ async def get_runtime(request: Request) -> Runtime:
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def begin_request_transaction(runtime: CurrentRuntime) -> AsyncIterator[AsyncSession]:
+async def begin_request_transaction(
+    runtime: CurrentRuntime, response: Response
+) -> AsyncIterator[AsyncSession]:
+    # Sign-out does not erase the HTTP cache of a phone, so data from the database must stay out of it.
+    response.headers["Cache-Control"] = "no-store"
     async with runtime.begin_transaction() as db:
         yield db
 

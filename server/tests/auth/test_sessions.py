@@ -1,15 +1,32 @@
+import secrets
+
 import pytest
 import socketio
+from jwt.utils import base64url_encode
+from pydantic import SecretStr
 
 from portico.models.session import MemberSession
-from portico.services import retention
+from portico.services import retention, sessions
 
 
-@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer malformed"}])
-async def test_request_without_valid_token_is_refused(anonymous_client, headers):
-    response = await anonymous_client.get("/me", headers=headers)
+@pytest.mark.parametrize(
+    "token",
+    [b"malformed", b"\xff", base64url_encode(b"[" * 20_000) + b".e30.e30"],
+    ids=["text", "not_ascii", "deeply_nested"],
+)
+async def test_malformed_token_is_refused(anonymous_client, token):
+    response = await anonymous_client.get("/me", headers={"Authorization": b"Bearer " + token})
 
     assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+
+
+async def test_token_signed_with_another_key_is_refused(member_client, factory):
+    [session] = await factory.list_records(MemberSession)
+    token = sessions.encode_token(session.id, SecretStr(secrets.token_hex(32)))
+
+    response = await member_client.get("/me", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.status_code == 401
 
 
 async def test_sign_out_revokes_token(member_client):
