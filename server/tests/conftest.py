@@ -58,6 +58,8 @@ async def app(database_url):
 async def server_url(app):
     """Serve `app` on loopback without its lifespan, so that no scheduled job runs."""
     listener = socket.create_server(("127.0.0.1", 0))
+    # Without it, each response waits 40 ms for a delayed ACK.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_level="warning"))
     task = asyncio.create_task(server.serve([listener]))
     yield f"http://127.0.0.1:{listener.getsockname()[1]}"

@@ -1,0 +1,51 @@
+"""The operations of the OpenAPI document, from which the access and bad-input tests are generated."""
+
+import re
+from dataclasses import dataclass
+
+from portico.app import create_http_app
+
+OPENAPI_DOCUMENT = create_http_app().openapi()
+PUBLIC_LABELS = {"POST /auth/code", "POST /auth/verify", "POST /auth/google", "GET /health"}
+
+
+@dataclass(frozen=True)
+class Operation:
+    method: str
+    path: str
+
+    def __str__(self):
+        return self.label
+
+    @property
+    def label(self):
+        return f"{self.method} {self.path}"
+
+    @property
+    def is_desk(self):
+        return self.path.startswith("/desk/")
+
+    @property
+    def definition(self):
+        return OPENAPI_DOCUMENT["paths"][self.path][self.method.lower()]
+
+    @property
+    def path_parameter_names(self):
+        return re.findall(r"{(\w+)}", self.path)
+
+    @property
+    def query_parameters(self):
+        parameters = self.definition.get("parameters", [])
+        return [parameter for parameter in parameters if parameter["in"] == "query"]
+
+    def get_body_schema_name(self, media_type):
+        content = self.definition.get("requestBody", {}).get("content", {})
+        return content[media_type]["schema"]["$ref"].rpartition("/")[2] if media_type in content else None
+
+
+OPERATIONS = [
+    Operation(method.upper(), path)
+    for path, path_item in OPENAPI_DOCUMENT["paths"].items()
+    for method in path_item
+]
+PRIVATE_OPERATIONS = [operation for operation in OPERATIONS if operation.label not in PUBLIC_LABELS]

@@ -1,0 +1,144 @@
+"""One builder for each id that a request can hold. A builder creates the record and returns its id."""
+
+from dataclasses import dataclass, field
+
+import httpx
+
+from portico.models.mail_notice import MailNotice
+from portico.models.member import Member
+from portico.models.photo import Photo
+from portico.models.room import Room
+from tests.api.operations import Operation
+from tests.support.chat import create_chat_message
+from tests.support.factory import Factory
+from tests.support.images import build_image
+from tests.support.requests import build_call_request, build_mail_request
+from tests.support.times import TOMORROW
+
+REPLY_TEXT = "I will call back."
+PHOTO_PARENT_MODELS = {"memberId": Member, "roomId": Room, "mailNoticeId": MailNotice}
+
+
+@dataclass
+class RecordContext:
+    operation: Operation
+    factory: Factory
+    owner: Member
+    owner_client: httpx.AsyncClient
+    staff_client: httpx.AsyncClient
+    ids: dict = field(default_factory=dict)
+
+    async def get_record_id(self, name):
+        """Create the record on first use."""
+        if name not in self.ids:
+            assert name in RECORD_BUILDERS, f"RECORD_BUILDERS has no entry for {name} of {self.operation}"
+            self.ids[name] = str(await RECORD_BUILDERS[name](self))
+        return self.ids[name]
+
+
+async def post_record(client, path, body):
+    return (await client.post(path, json=body)).raise_for_status().json()["id"]
+
+
+async def create_partner(context):
+    """An unlisted member, whom the owner can see because they have a conversation."""
+    partner = await context.factory.create_member(listed=False, plan=await context.factory.create_plan())
+    await create_chat_message(context.factory, partner, context.owner)
+    return partner.id
+
+
+async def create_message(context):
+    """Only the sender can delete a message, and only the recipient can report it."""
+    partner = await context.factory.create_member()
+    if context.operation.method == "DELETE":
+        return (await create_chat_message(context.factory, context.owner, partner)).id
+    return (await create_chat_message(context.factory, partner, context.owner)).id
+
+
+async def create_report(context):
+    path = f"/chat-messages/{await context.get_record_id('chatMessageId')}/reports"
+    return await post_record(context.owner_client, path, {"reason": "spam"})
+
+
+async def create_plan(context):
+    return (await context.factory.create_plan(name="Hot Desk")).id
+
+
+async def create_invoice(context):
+    return (await context.factory.create_invoice(context.owner)).id
+
+
+async def create_payment(context):
+    path = f"/desk/invoices/{await context.get_record_id('invoiceId')}/payments"
+    return await post_record(context.staff_client, path, {"amount": "10.00", "method": "cash"})
+
+
+async def create_billing_run(context):
+    return await post_record(context.staff_client, "/desk/billing-runs", {"month": "2027-01"})
+
+
+async def create_usage_entry(context):
+    return (await context.factory.create_usage_entry(context.owner, "copies", 5)).id
+
+
+async def create_room(context):
+    return (await context.factory.create_room()).id
+
+
+async def create_booking(context):
+    return (await context.factory.create_booking(member=context.owner)).id
+
+
+async def create_room_block(context):
+    room_id = await context.get_record_id("roomId")
+    body = {"roomId": room_id, "reason": "Painting", "startDate": TOMORROW, "endDate": TOMORROW}
+    response = await context.staff_client.post("/desk/room-blocks", json=body)
+    return response.raise_for_status().json()["items"][0]["id"]
+
+
+async def create_guest(context):
+    body = {"name": "Marcus Webb", "expectedAt": "2027-01-20T14:30:00-05:00"}
+    return await post_record(context.owner_client, "/guests", body)
+
+
+async def create_phone_message(context):
+    """A message with a reply."""
+    body = build_call_request(context.owner)
+    message_id = await post_record(context.staff_client, "/desk/phone-messages", body)
+    await context.owner_client.put(f"/phone-messages/{message_id}/reply", json={"text": REPLY_TEXT})
+    return message_id
+
+
+async def create_mail_notice(context):
+    """A letter with an open scan request."""
+    body = build_mail_request(context.owner, type="letter")
+    notice_id = await post_record(context.staff_client, "/desk/mail-notices", body)
+    return await post_record(context.owner_client, f"/mail-notices/{notice_id}/request", {"action": "scan"})
+
+
+async def create_photo(context):
+    """The photo of the record that the path names first."""
+    parent_name = context.operation.path_parameter_names[0]
+    parent = PHOTO_PARENT_MODELS[parent_name](id=await context.get_record_id(parent_name))
+    photo = await context.factory.insert_record(Photo(content=build_image(), thumbnail=build_image()))
+    await context.factory.update_record(parent, photo_id=photo.id)
+    return photo.id
+
+
+RECORD_BUILDERS = {
+    "billingRunId": create_billing_run,
+    "blockId": create_room_block,
+    "bookingId": create_booking,
+    "chatMessageId": create_message,
+    "guestId": create_guest,
+    "invoiceId": create_invoice,
+    "mailNoticeId": create_mail_notice,
+    "memberId": create_partner,
+    "paymentId": create_payment,
+    "phoneMessageId": create_phone_message,
+    "photoId": create_photo,
+    "planId": create_plan,
+    "reportId": create_report,
+    "roomId": create_room,
+    "usageEntryId": create_usage_entry,
+}

@@ -1,0 +1,75 @@
+import pytest
+import socketio
+from hypothesis import given
+from hypothesis import strategies as st
+
+from portico.realtime.chat import CHAT_HANDLERS
+from tests.api.fuzzing import build_fuzz_settings
+from tests.support.chat import build_message_request, create_chat_message
+from tests.support.sockets import EVENT_TIMEOUT_SECONDS
+
+# Unlike the default alphabet, this one has lone surrogates.
+TEXTS = st.text(st.characters())
+JSON_VALUES = st.recursive(
+    st.none() | st.booleans() | st.integers() | st.floats() | TEXTS | st.uuids().map(str),
+    lambda values: st.lists(values, max_size=3) | st.dictionaries(TEXTS, values, max_size=3),
+    max_leaves=5,
+)
+EVENT_VALUES = JSON_VALUES | TEXTS | st.integers() | st.binary()
+PAYLOAD_BUILDERS = {
+    "message:send": build_message_request,
+    "message:read": lambda partner: {"senderId": str(partner.id), "sequence": 1},
+}
+
+
+@pytest.fixture
+async def member_socket(connect_socket, factory, member, staff):
+    """The socket of a member who has a conversation with `staff`."""
+    token = await factory.create_token(member)
+    await create_chat_message(factory, staff, member)
+    return await connect_socket(token)
+
+
+def build_payload_strategy(valid_payload):
+    """A valid payload with one value replaced, any value, or several arguments."""
+    overrides = st.dictionaries(st.sampled_from(list(valid_payload)), EVENT_VALUES, max_size=1)
+    return overrides.map(lambda values: valid_payload | values) | st.lists(EVENT_VALUES, max_size=3).map(
+        tuple
+    )
+
+
+@pytest.mark.parametrize("event_name", CHAT_HANDLERS)
+@build_fuzz_settings(seeded_example_count=100)
+@given(data=st.data())
+async def test_event_is_acknowledged_without_server_error(
+    member_socket, staff, list_logged_errors, event_name, data
+):
+    payload = data.draw(build_payload_strategy(PAYLOAD_BUILDERS[event_name](staff)))
+
+    acknowledgement = await member_socket.client.call(event_name, payload, timeout=EVENT_TIMEOUT_SECONDS)
+
+    assert acknowledgement.get("code") != "server_error"
+    assert list_logged_errors() == []
+
+
+@build_fuzz_settings(seeded_example_count=25)
+@given(event_name=TEXTS.map("unknown:{}".format), payload=EVENT_VALUES)
+async def test_unknown_event_is_not_found(member_socket, event_name, payload):
+    acknowledgement = await member_socket.client.call(event_name, payload, timeout=EVENT_TIMEOUT_SECONDS)
+
+    assert acknowledgement["code"] == "not_found"
+
+
+@build_fuzz_settings(seeded_example_count=25)
+@given(auth=JSON_VALUES | st.fixed_dictionaries({"token": JSON_VALUES | TEXTS}))
+async def test_handshake_without_valid_token_is_unauthenticated(server_url, auth):
+    refusals = []
+    client = socketio.AsyncClient(reconnection=False)
+    client.on("connect_error", refusals.append)
+
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        await client.connect(
+            server_url, auth=auth, transports=["websocket"], wait_timeout=EVENT_TIMEOUT_SECONDS
+        )
+
+    assert refusals[0]["data"] == {"code": "unauthenticated"}
