@@ -47,4 +47,4 @@ async def run_capped_server():
             process.rlimit(psutil.RLIMIT_DATA, (cap_bytes, cap_bytes))
             yield CappedServer(server.url, await create_staff_token(environment))
             # A process that has reached the cap can hang in its shutdown.
-            server.process.kill()
+            await server.kill()
