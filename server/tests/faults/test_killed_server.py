@@ -70,9 +70,11 @@ async def test_billing_run_interrupted_by_kill_bills_each_member_once(
         server, client, database_url=database_url, month=month, last_member_id=member_ids[-1]
     )
     committed_count = len(await factory.list_records(Invoice))
-    await deployment.start_server()
-
+    restarted_server = await deployment.start_server()
     run = await wait_for_record(factory, BillingRun, lambda record: record.finished_at)
+    # A graceful stop would wait for the invoice e-mails.
+    await restarted_server.kill()
+
     invoices = await factory.list_records(Invoice)
     assert 0 < committed_count < len(member_ids)
     assert sorted(invoice.member_id for invoice in invoices) == member_ids
