@@ -2,7 +2,7 @@
 
 from alembic import op
 
-revision = "1025273"
+revision = "0010"
 down_revision = "0009"
 
 
