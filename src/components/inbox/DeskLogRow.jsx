@@ -24,9 +24,11 @@ export default function DeskLogRow({
           <Avatar member={notice.member} />
           <Column fill gap="xxs">
             <Row>
-              <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
-                {notice.member.name}
-              </Text>
+              <Column fill>
+                <Text variant="rowTitle" numberOfLines={2}>
+                  {notice.member.name}
+                </Text>
+              </Column>
               {badge}
             </Row>
             <Text variant="caption" color="textMuted">
@@ -47,7 +49,6 @@ export default function DeskLogRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.card, paddingVertical: spacing.md },
-  name: { flex: 1 },
   footer: {
     paddingLeft: spacing.card + sizes.avatar + spacing.md,
     paddingRight: spacing.card,
