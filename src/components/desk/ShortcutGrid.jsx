@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     width: '25%',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
 });
