@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import bindparam, func, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
@@ -8,7 +8,6 @@ from portico.models.booking import Booking, match_confirmed_overlap
 from portico.models.guest import Guest, GuestStatus
 from portico.models.invoice import IS_OVERPAID, Invoice, InvoiceStatus
 from portico.models.mail_notice import HAS_OPEN_REQUEST, IS_FLAGGED, IS_WAITING, MailNotice
-from portico.models.member import Member
 from portico.models.phone_message import HAS_OPEN_REPLY, PhoneMessage
 from portico.schemas.desk_summary import DeskSummary
 from portico.services import booking_queries, guests, reports
@@ -38,7 +37,6 @@ GUESTS = (
         func.count().label("guest_count"),
         func.count().filter(Guest.status == GuestStatus.EXPECTED).label("expected_guest_count"),
     )
-    .join_from(Guest, Member)
     .where(guests.IS_ON_DESK_LIST)
     .subquery()
 )
@@ -47,7 +45,8 @@ OVERDUE_INVOICES = (
         func.count().label("overdue_invoice_count"),
         func.coalesce(func.sum(Invoice.total - Invoice.paid_amount), 0).label("overdue_amount"),
     )
-    .where(Invoice.status == InvoiceStatus.OVERDUE)
+    # A literal, so that the statement's generic plan uses the index.
+    .where(Invoice.status == literal_column(f"'{InvoiceStatus.OVERDUE}'"))
     .subquery()
 )
 # Each subquery yields one row, so the cross join does too.

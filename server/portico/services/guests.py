@@ -9,7 +9,7 @@ from portico.core.dates import get_day_bounds
 from portico.core.errors import ConflictError, NotFoundError, RuleError
 from portico.core.pagination import fetch_page
 from portico.models.guest import Guest, GuestStatus
-from portico.models.member import Member
+from portico.models.member import IS_DEACTIVATED, Member
 from portico.models.plan import ServiceCode
 from portico.schemas.guests import DeskGuestPage, GuestPage, GuestPeriod, GuestRequest
 from portico.services import events, members, notifications, usage
@@ -22,12 +22,13 @@ GRACE_PERIOD = timedelta(minutes=15)
 
 SORT_KEY = (Guest.expected_at, Guest.id)
 IS_NOT_CANCELLED = Guest.status != GuestStatus.CANCELLED
-# Needs a join to the host.
+# Cheaper than a join to every host. A deleted member has no guests.
+DEACTIVATED_MEMBER_IDS = select(Member.id).where(IS_DEACTIVATED).correlate(None)
 IS_ON_DESK_LIST = (
     (Guest.expected_at >= bindparam("day_start"))
     & (Guest.expected_at < bindparam("day_end"))
     & IS_NOT_CANCELLED
-    & Member.active
+    & Guest.member_id.not_in(DEACTIVATED_MEMBER_IDS)
 )
 SELECT_DESK_GUESTS = (
     select(Guest.__table__, members.MEMBER_SUMMARY).join_from(Guest, Member).where(IS_ON_DESK_LIST)

@@ -88,3 +88,10 @@ async def test_summary_counts_overpaid_invoices(fetch_summary, member, factory):
     await factory.update_record(await factory.create_invoice(member), paid_amount=1000)
 
     assert (await fetch_summary())["overpaidInvoiceCount"] == 1
+
+
+async def test_summary_omits_guests_of_deactivated_host(fetch_summary, announce_guest, member, factory):
+    await announce_guest()
+    await factory.update_record(member, active=False)
+
+    assert (await fetch_summary())["guestCount"] == 0
