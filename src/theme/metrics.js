@@ -55,7 +55,8 @@ export const sizes = {
   // The narrowest that a flexible cell gets before its row wraps.
   minCell: 120,
   // The narrowest that a list row's text gets before its trailing element moves below it.
-  minRowText: 72,
+  minRowText: 100,
+  minDateCell: 160,
 };
 
 export const opacities = { pressed: 0.65, disabled: 0.5 };

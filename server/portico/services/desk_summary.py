@@ -1,10 +1,8 @@
-from typing import Any
-
 from sqlalchemy import bindparam, func, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
-from portico.models.booking import Booking, match_confirmed_overlap
+from portico.models.booking import DAY_END, DAY_START, Booking, match_confirmed_overlap
 from portico.models.guest import Guest, GuestStatus
 from portico.models.invoice import IS_OVERPAID, Invoice, InvoiceStatus
 from portico.models.mail_notice import HAS_OPEN_REQUEST, IS_FLAGGED, IS_WAITING, MailNotice
@@ -13,8 +11,6 @@ from portico.schemas.desk_summary import DeskSummary
 from portico.services import booking_queries, guests, reports
 from portico.services.actor import Actor
 
-DAY_START: Any = bindparam("day_start", type_=Booking.start.type)
-DAY_END: Any = bindparam("day_end", type_=Booking.start.type)
 IS_BOOKED_TODAY = match_confirmed_overlap(DAY_START, DAY_END)
 
 WAITING_MAIL = (

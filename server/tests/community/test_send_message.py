@@ -8,10 +8,9 @@ from portico.models.member import Member
 from portico.services.account_deletion import delete_account
 from portico.services.members import MemberNotFoundError
 from tests.support.chat import build_message_request, create_chat_message, fetch_messages
+from tests.support.locks import SELECT_IS_BLOCKING
 from tests.support.processes import wait_until
 from tests.support.push import create_push_token
-
-SELECT_IS_BLOCKING = "SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 
 
 def send_message(socket, recipient, **overrides):

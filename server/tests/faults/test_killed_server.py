@@ -8,12 +8,9 @@ from portico.models.invoice import Invoice
 from portico.models.payment import Payment
 from portico.services.billing_runs import BATCH_SIZE
 from tests.faults.ledger_gateway import UNANSWERED_TOKEN
+from tests.support.locks import SELECT_IS_BLOCKING
 from tests.support.processes import wait_until
 from tests.support.requests import build_payment_request
-
-SELECT_IS_BLOCKING = (
-    "SELECT true FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
 
 
 async def wait_for_record(factory, model, is_ready):

@@ -7,19 +7,17 @@ from portico.models.guest import Guest
 from portico.models.invoice import Invoice
 from portico.models.member import Member
 from portico.services import account_deletion, guests
+from tests.support.locks import SELECT_IS_BLOCKING
 from tests.support.requests import build_call_request
 
 BLOCKED_TIMEOUT_SECONDS = 30
-SELECT_IS_BLOCKING = text(
-    "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
-)
 
 
 async def start_blocked_request(db, request):
     """Start `request`, and return its task once it waits for a lock that `db` holds."""
     task = asyncio.create_task(request)
     async with asyncio.timeout(BLOCKED_TIMEOUT_SECONDS):
-        while not await db.scalar(SELECT_IS_BLOCKING):
+        while not await db.scalar(text(SELECT_IS_BLOCKING)):
             assert not task.done()
     return task
 

@@ -48,7 +48,7 @@ export default function ImportSummary({ fileName, preview, onChooseFile }) {
       {errorCount > 0 && (
         <Callout
           tone="error"
-          title={`${formatCount(errorCount, 'thing')} to fix`}
+          title={`${formatCount(errorCount, 'problem')} to fix`}
           message={describeErrors(preview)}
         />
       )}

@@ -100,7 +100,7 @@ export default function ExportScreen() {
               onChange={selectPeriod}
             />
           </Field>
-          <CellRow>
+          <CellRow minWidth="minDateCell">
             <DateField name="periodStart" label="From" />
             <DateField name="periodEnd" label="To" />
           </CellRow>

@@ -51,7 +51,7 @@ export default function NewInvoiceScreen({ navigation, route }) {
   return (
     <FormScreen form={form} submitTitle="Issue invoice">
       <MemberField />
-      <CellRow>
+      <CellRow minWidth="minDateCell">
         <DateField name="periodStart" label="Period start" />
         <DateField name="periodEnd" label="Period end" />
       </CellRow>
