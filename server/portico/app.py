@@ -19,6 +19,12 @@ from portico.realtime.stale_sockets import CHECK_INTERVAL_SECONDS, disconnect_st
 from portico.schemas.errors import ErrorResponse
 from portico.services.runtime import Runtime
 
+# Without `content`, FastAPI documents the errors of a file route with the media type of the file.
+ERROR_RESPONSE = {
+    "model": ErrorResponse,
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
+}
+
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -47,7 +53,7 @@ def create_http_app() -> FastAPI:
         # The interactive pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
-        responses={"4XX": {"model": ErrorResponse}, "503": {"model": ErrorResponse}},
+        responses={"4XX": ERROR_RESPONSE, "503": ERROR_RESPONSE},
         generate_unique_id_function=lambda route: route.name,
     )
     app.add_middleware(BodyLimitMiddleware)

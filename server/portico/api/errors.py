@@ -12,6 +12,7 @@ from portico.api.idempotency import DuplicateRequestError, replay_response
 from portico.core import errors
 from portico.schemas.errors import ErrorResponse, FieldError
 
+MAX_FIELD_ERROR_COUNT = 100
 STATUS_BY_CATEGORY = {
     errors.AuthenticationError: HTTPStatus.UNAUTHORIZED,
     errors.ForbiddenError: HTTPStatus.FORBIDDEN,
@@ -41,7 +42,7 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
     # The rejected input is left out: it can be a code or a token.
     field_errors = [
         FieldError(field=".".join(map(str, detail["loc"][1:])), code=detail["type"], message=detail["msg"])
-        for detail in error.errors()
+        for detail in error.errors()[:MAX_FIELD_ERROR_COUNT]
     ]
     message = f"{field_errors[0].field or 'body'}: {field_errors[0].message}"
     return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "validation_failed", message, field_errors)
