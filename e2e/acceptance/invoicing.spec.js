@@ -16,3 +16,28 @@ test('Check 3: Invoice totals', async ({ openPhone }) => {
     await expect(memberPhone.getText(amount)).toBeVisible();
   }
 });
+
+for (const { unitPrices, expectedAmounts } of [
+  {
+    unitPrices: ['10,03', '10,03'],
+    expectedAmounts: ['$30.10', '$4.82', '$34.92'],
+  },
+  { unitPrices: ['14,99'], expectedAmounts: ['$22.49', '$3.60', '$26.09'] },
+]) {
+  test(`the form rounds lines of 1,5 × ${unitPrices[0]} as the invoice does`, async ({
+    openPhone,
+  }) => {
+    const phone = await openPhone(STAFF);
+    await phone.openTab('Desk');
+    await phone.tapButton('New invoice');
+
+    for (const unitPrice of unitPrices) {
+      await phone.fillFields({ Quantity: '1,5', 'Unit price': unitPrice });
+      await phone.tapButton('Add a line');
+    }
+
+    for (const amount of expectedAmounts) {
+      await expect(phone.getText(amount)).toBeVisible();
+    }
+  });
+}

@@ -16,6 +16,7 @@ const PRIORITY_KEYS = [
   ['phone-messages', 'inbox'],
   ['mail-notices', 'inbox'],
   ['directory', 'list'],
+  ['availability'],
 ];
 
 /** Serializes a persisted client, leaving out the pages and queries that exceed the limits. */

@@ -14,6 +14,8 @@ import { sendRequest } from './client';
 /** @template T @typedef {import('@tanstack/react-query').UseInfiniteQueryResult<T>} PagedQuery */
 /** @template T, V @typedef {import('@tanstack/react-query').UseMutationResult<T, Error, V>} Mutation */
 
+export const ALL_QUERIES_KEY = [];
+
 /** Options of a query that is never reused or persisted, such as a preview or a search. */
 export const TRANSIENT_QUERY = {
   staleTime: 0,

@@ -1,12 +1,10 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { invalidateKeys } from '../api/requestHooks';
+import { ALL_QUERIES_KEY, invalidateKeys } from '../api/requestHooks';
 import { openSocket } from '../api/socket';
 import { dropOlderPages, THREADS_KEY } from '../api/threadCache';
 import { CHANGE_EVENTS } from './changeEvents';
 import { addMessageListeners } from './messageEvents';
-
-const ALL_QUERIES_KEY = [];
 
 /** Holds the session's one socket, and refetches the queries that its events make outdated. */
 export default function SocketListener({ token }) {

@@ -17,6 +17,7 @@ from portico.models.usage import UsageEntry
 from portico.services import (
     bookings,
     chat_erasure,
+    chat_sending,
     events,
     inbox_erasure,
     invoicing,
@@ -98,7 +99,7 @@ async def erase_records(db: AsyncSession, *, member: Member) -> None:
     parameters = {
         "erased_member_id": member.id,
         "erased_email": member.email,
-        "chat_link": f"chats/{member.id}",
+        "chat_link": chat_sending.build_chat_link(member.id),
     }
     await db.execute(ERASE_RECORDS, parameters)
     events.publish_change(db, "guest", member_id=member.id)

@@ -82,7 +82,7 @@ async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRe
     push = notifications.PushContent(
         title=actor.member.name,
         body=request.text[:MAX_PUSH_BODY_LENGTH],
-        deep_link=f"chats/{actor.member.id}",
+        deep_link=build_chat_link(actor.member.id),
     )
     notifications.queue_push(db, member=recipient, push=push, now=actor.now)
     return message
@@ -117,3 +117,7 @@ async def get_recipient(db: AsyncSession, *, actor: Actor, member_id: UUID) -> M
     if has_blocked_sender or not recipient.active:
         raise RecipientUnavailableError(f"member_id={member_id} cannot receive messages")
     return recipient
+
+
+def build_chat_link(member_id: UUID) -> str:
+    return f"chats/{member_id}"

@@ -11,7 +11,8 @@ async def test_cancelled_slot_can_be_booked_again(member_client, member, factory
     response = await member_client.post("/bookings", json=build_booking_request(room, end="12:00"))
 
     assert response.status_code == 201
-    assert (await fetch_service_usage(member_client, "room_hours"))["remaining"] == 8
+    service = await fetch_service_usage(member_client, "room_hours")
+    assert (service["used"], service["remaining"]) == (2, 8)
 
 
 @pytest.mark.parametrize(

@@ -16,7 +16,8 @@ const MESSAGES_BY_CODE = {
   not_found: 'This is no longer available.',
   forbidden: 'Only reception staff can do this.',
   validation_failed: "Some details aren't valid. Check them and try again.",
-  body_too_large: "That's too large to send.",
+  body_too_large:
+    "That's too large to send: 1 MB at most, or 2 MB for an import.",
   camera_denied:
     "Portico can't use the camera. Allow it in your phone's settings, or go on without a photo.",
   invalid_photo: "That file isn't a photo we can read.",

@@ -1,7 +1,6 @@
 import { useReversePayment } from '../../api/deskInvoices';
 import { formatMoney } from '../../lib/money';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import { showSuccessToast } from '../ui/Toast';
+import MutationDialog from '../ui/MutationDialog';
 
 function describeReversal(payment, invoice) {
   const consequence = `${formatMoney(payment.amount, payment.currency)} stops counting toward ${invoice.number}, and ${invoice.member.name} is told.`;
@@ -13,25 +12,16 @@ function describeReversal(payment, invoice) {
 export default function ReversePaymentDialog({ payment, invoice, onClose }) {
   const reversePayment = useReversePayment(invoice.id);
 
-  function handleReversed() {
-    showSuccessToast('Payment reversed');
-    onClose();
-  }
-
   return (
-    <ConfirmDialog
+    <MutationDialog
       title="Reverse this payment?"
       message={describeReversal(payment, invoice)}
-      error={reversePayment.error}
-      confirmButton={{
-        title: 'Reverse payment',
-        requiresConnection: true,
-        loading: reversePayment.isPending,
-        onPress: () =>
-          reversePayment.mutate(payment.id, { onSuccess: handleReversed }),
-      }}
+      mutation={reversePayment}
+      variables={payment.id}
+      confirmTitle="Reverse payment"
+      successMessage="Payment reversed"
       dismissTitle="Keep payment"
-      onDismiss={onClose}
+      onClose={onClose}
     />
   );
 }

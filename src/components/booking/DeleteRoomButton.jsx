@@ -1,22 +1,11 @@
 import { useState } from 'react';
 import { useDeleteRoom } from '../../api/rooms';
 import Button from '../ui/Button';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import { showSuccessToast } from '../ui/Toast';
+import MutationDialog from '../ui/MutationDialog';
 
 export default function DeleteRoomButton({ room, onDeleted }) {
   const deleteRoom = useDeleteRoom();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  function handleDeleted() {
-    showSuccessToast(`${room.name} deleted`);
-    onDeleted();
-  }
-
-  function dismissDialog() {
-    setIsDialogOpen(false);
-    if (deleteRoom.isError) deleteRoom.reset();
-  }
 
   return (
     <>
@@ -27,19 +16,16 @@ export default function DeleteRoomButton({ room, onDeleted }) {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <ConfirmDialog
+        <MutationDialog
           title={`Delete ${room.name}?`}
           message="It leaves every list, and this can't be undone. Past bookings keep its name."
-          error={deleteRoom.error}
-          confirmButton={{
-            title: 'Delete for good',
-            requiresConnection: true,
-            loading: deleteRoom.isPending,
-            onPress: () =>
-              deleteRoom.mutate(room.id, { onSuccess: handleDeleted }),
-          }}
+          mutation={deleteRoom}
+          variables={room.id}
+          confirmTitle="Delete for good"
+          successMessage={`${room.name} deleted`}
           dismissTitle="Keep room"
-          onDismiss={dismissDialog}
+          onSuccess={onDeleted}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </>

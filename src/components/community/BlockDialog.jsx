@@ -1,30 +1,20 @@
 import { useBlockMember } from '../../api/blocks';
 import { getFirstName } from '../../lib/text';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import { showSuccessToast } from '../ui/Toast';
+import MutationDialog from '../ui/MutationDialog';
 
 export default function BlockDialog({ member, onClose }) {
   const blockMember = useBlockMember();
 
-  function handleSuccess() {
-    showSuccessToast(`${getFirstName(member.name)} blocked`);
-    onClose();
-  }
-
   return (
-    <ConfirmDialog
+    <MutationDialog
       title={`Block ${member.name}?`}
       message="Neither of you can message the other until you unblock them. They won't be notified."
-      error={blockMember.error}
-      confirmButton={{
-        title: 'Block member',
-        loading: blockMember.isPending,
-        requiresConnection: true,
-        onPress: () =>
-          blockMember.mutate(member.id, { onSuccess: handleSuccess }),
-      }}
+      mutation={blockMember}
+      variables={member.id}
+      confirmTitle="Block member"
+      successMessage={`${getFirstName(member.name)} blocked`}
       dismissTitle="Cancel"
-      onDismiss={onClose}
+      onClose={onClose}
     />
   );
 }

@@ -1,30 +1,20 @@
 import { useCancelGuest } from '../../api/guests';
 import { formatDate, formatTime } from '../../lib/dates';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import { showSuccessToast } from '../ui/Toast';
+import MutationDialog from '../ui/MutationDialog';
 
 export default function CancelGuestDialog({ guest, onClose }) {
   const cancelGuest = useCancelGuest();
 
-  function handleCancelled() {
-    showSuccessToast('Visit cancelled');
-    onClose();
-  }
-
   return (
-    <ConfirmDialog
+    <MutationDialog
       title="Cancel this visit?"
       message={`Reception will no longer expect ${guest.name} on ${formatDate(guest.expectedAt)} at ${formatTime(guest.expectedAt)}.`}
-      error={cancelGuest.error}
-      confirmButton={{
-        title: 'Cancel visit',
-        requiresConnection: true,
-        loading: cancelGuest.isPending,
-        onPress: () =>
-          cancelGuest.mutate(guest.id, { onSuccess: handleCancelled }),
-      }}
+      mutation={cancelGuest}
+      variables={guest.id}
+      confirmTitle="Cancel visit"
+      successMessage="Visit cancelled"
       dismissTitle="Keep visit"
-      onDismiss={onClose}
+      onClose={onClose}
     />
   );
 }

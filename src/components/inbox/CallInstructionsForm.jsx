@@ -12,9 +12,9 @@ import { buildRequiredText, MAX_TEXT_LENGTH } from '../../lib/validation';
 import FormScreen from '../layout/FormScreen';
 import Button from '../ui/Button';
 import DateField from '../ui/DateField';
+import MutationDialog from '../ui/MutationDialog';
 import TextField from '../ui/TextField';
 import { showSuccessToast } from '../ui/Toast';
-import MutationDialog from './MutationDialog';
 import TextSuggestions from './TextSuggestions';
 
 const SUGGESTIONS = [

@@ -2,11 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import { useMarkReplyDone } from '../../api/phoneMessages';
 import { hasOpenReply } from '../../lib/calls';
 import { buildDialUrl } from '../../lib/phoneNumbers';
+import MutationButton from '../ui/MutationButton';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import CallBackButton from './CallBackButton';
 import DeskLogRow from './DeskLogRow';
-import MutationButton from './MutationButton';
 import ReadBadge from './ReadBadge';
 import ReplyNote from './ReplyNote';
 

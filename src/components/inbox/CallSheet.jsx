@@ -4,7 +4,7 @@ import { useDeletePhoneMessage } from '../../api/phoneMessages';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
 import DetailRow from '../ui/DetailRow';
-import MutationDialog from './MutationDialog';
+import MutationDialog from '../ui/MutationDialog';
 import PhoneMessageCard from './PhoneMessageCard';
 import ReplyNote from './ReplyNote';
 

@@ -5,9 +5,9 @@ import {
   useUndoMailCollection,
 } from '../../api/deskMailNotices';
 import Button from '../ui/Button';
+import MutationButton from '../ui/MutationButton';
+import MutationDialog from '../ui/MutationDialog';
 import MarkCollectedButton from './MarkCollectedButton';
-import MutationButton from './MutationButton';
-import MutationDialog from './MutationDialog';
 
 export default function DeskMailCorrections({ notice }) {
   const navigation = useNavigation();

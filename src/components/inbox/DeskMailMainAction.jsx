@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useCompleteMailRequest } from '../../api/deskMailNotices';
 import { getFirstName } from '../../lib/text';
 import Button from '../ui/Button';
+import MutationButton from '../ui/MutationButton';
+import MutationDialog from '../ui/MutationDialog';
 import MarkCollectedButton from './MarkCollectedButton';
-import MutationButton from './MutationButton';
-import MutationDialog from './MutationDialog';
 
 const SCAN_COMPLETION = { action: 'scan' };
 

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useCreateMailRequest, useMailNotices } from '../../api/mailNotices';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
+import { runMutation } from '../ui/MutationButton';
+import MutationDialog from '../ui/MutationDialog';
 import RowGroup from '../ui/RowGroup';
 import SectionLabel from '../ui/SectionLabel';
 import { MAIL_ACTIONS } from './mailLabels';
-import { runMutation } from './MutationButton';
-import MutationDialog from './MutationDialog';
 
 export default function MailRequestOptions({ notice }) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import { useMarkMailCollected } from '../../api/deskMailNotices';
-import MutationButton from './MutationButton';
+import MutationButton from '../ui/MutationButton';
 
 export default function MarkCollectedButton({ notice, ...buttonProps }) {
   const markCollected = useMarkMailCollected();

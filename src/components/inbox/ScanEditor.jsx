@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useDeleteMailPhoto } from '../../api/deskMailNotices';
 import Field from '../ui/Field';
+import MutationDialog from '../ui/MutationDialog';
 import PhotoSourceButtons from '../ui/PhotoSourceButtons';
 import SectionLabel from '../ui/SectionLabel';
-import MutationDialog from './MutationDialog';
 import PhotoUploadError from './PhotoUploadError';
 import ScanPageGrid from './ScanPageGrid';
 

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useUpdateMember } from '../../api/deskMembers';
 import { formatCount } from '../../lib/text';
 import Button from '../ui/Button';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import { showSuccessToast } from '../ui/Toast';
+import MutationDialog from '../ui/MutationDialog';
 
 function describeAction({ active, futureBookingCount }) {
   if (!active) {
@@ -54,26 +53,17 @@ function ActivationDialog({ member, action, onClose }) {
   const updateMember = useUpdateMember(member.id);
   const { title, variant, message, active } = action;
 
-  function handleSuccess() {
-    showSuccessToast(`${member.name} is ${active ? 'active' : 'deactivated'}`);
-    onClose();
-  }
-
   return (
-    <ConfirmDialog
+    <MutationDialog
       title={`${title} ${member.name}?`}
       message={message}
-      error={updateMember.error}
-      confirmButton={{
-        title,
-        variant,
-        loading: updateMember.isPending,
-        requiresConnection: true,
-        onPress: () =>
-          updateMember.mutate({ active }, { onSuccess: handleSuccess }),
-      }}
+      mutation={updateMember}
+      variables={{ active }}
+      confirmTitle={title}
+      confirmVariant={variant}
+      successMessage={`${member.name} is ${active ? 'active' : 'deactivated'}`}
       dismissTitle="Not now"
-      onDismiss={onClose}
+      onClose={onClose}
     />
   );
 }

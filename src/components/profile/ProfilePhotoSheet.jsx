@@ -1,23 +1,39 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useSetProfilePhoto } from '../../api/profile';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
 import ErrorCallout from '../ui/ErrorCallout';
+import MutationDialog from '../ui/MutationDialog';
 import PhotoSourceButtons from '../ui/PhotoSourceButtons';
 import { showSuccessToast } from '../ui/Toast';
 
 export default function ProfilePhotoSheet({ hasPhoto, onClose }) {
   const setPhoto = useSetProfilePhoto();
+  const [isRemoving, setIsRemoving] = useState(false);
 
   function savePhoto(photo) {
     setPhoto.mutate(photo, {
       onSuccess: () => {
-        showSuccessToast(photo ? 'Photo updated' : 'Photo removed');
+        showSuccessToast('Photo updated');
         onClose();
       },
     });
   }
 
+  if (isRemoving) {
+    return (
+      <MutationDialog
+        title="Remove your photo?"
+        message="Others will see your initials instead."
+        mutation={setPhoto}
+        variables={null}
+        confirmTitle="Remove it"
+        successMessage="Photo removed"
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <BottomSheet title="Profile photo" visible onClose={onClose}>
       <ErrorCallout error={setPhoto.error}>
@@ -39,7 +55,7 @@ export default function ProfilePhotoSheet({ hasPhoto, onClose }) {
           variant="danger"
           icon={Trash}
           disabled={setPhoto.isPending}
-          onPress={() => savePhoto(null)}
+          onPress={() => setIsRemoving(true)}
         />
       )}
     </BottomSheet>

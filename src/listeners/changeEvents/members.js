@@ -1,7 +1,8 @@
 import { MEMBER_AFFECTED_KEYS } from '../../api/deskMembers';
-import { HOME_KEY } from '../../api/home';
+import { ALL_QUERIES_KEY } from '../../api/requestHooks';
 
 export const MEMBER_EVENTS = {
   'member:changed': () => MEMBER_AFFECTED_KEYS,
-  'center:changed': () => [HOME_KEY],
+  // The tax percent and the time zone affect most responses.
+  'center:changed': () => [ALL_QUERIES_KEY],
 };

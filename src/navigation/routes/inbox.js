@@ -13,7 +13,7 @@ import MailPhotosScreen from '../../screens/inbox/MailPhotosScreen';
 import PhoneMessageReplyScreen from '../../screens/inbox/PhoneMessageReplyScreen';
 import PhoneMessageScreen from '../../screens/inbox/PhoneMessageScreen';
 
-const MEMBER_ROUTES = [
+const NOTICE_ROUTES = [
   {
     name: 'PhoneMessage',
     component: PhoneMessageScreen,
@@ -59,6 +59,6 @@ const DESK_ROUTES = [
 ];
 
 export const INBOX_ROUTES = [
-  ...MEMBER_ROUTES,
+  ...NOTICE_ROUTES,
   ...DESK_ROUTES.map(route => ({ ...route, staffOnly: true })),
 ];

@@ -6,11 +6,11 @@ import {
 import MailDetailsCard from '../../components/inbox/MailDetailsCard';
 import MailRequestNote from '../../components/inbox/MailRequestNote';
 import MailRequestOptions from '../../components/inbox/MailRequestOptions';
-import MutationButton from '../../components/inbox/MutationButton';
 import ScanPageGrid from '../../components/inbox/ScanPageGrid';
 import { useMarkReadOnOpen } from '../../components/inbox/useMarkReadOnOpen';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
+import MutationButton from '../../components/ui/MutationButton';
 import SectionLabel from '../../components/ui/SectionLabel';
 
 export default function MailNoticeScreen({ route }) {

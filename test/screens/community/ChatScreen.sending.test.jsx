@@ -14,7 +14,7 @@ function buildStoredMessage({ clientMessageId, text }) {
 }
 
 /** Returns the payload of the send. */
-async function failToSend() {
+async function sendFailingMessage() {
   socket.emitWithAck.mockRejectedValueOnce(
     new Error('operation has timed out'),
   );
@@ -47,7 +47,7 @@ it('sends the trimmed text and clears the composer', async () => {
 });
 
 it('retries a failed send with the same clientMessageId', async () => {
-  const payload = await failToSend();
+  const payload = await sendFailingMessage();
 
   await pressButton('Retry');
 
@@ -60,7 +60,7 @@ it('retries a failed send with the same clientMessageId', async () => {
 });
 
 it('shows a message once when only its acknowledgement was lost', async () => {
-  const payload = await failToSend();
+  const payload = await sendFailingMessage();
 
   await receiveEvent('message:new', buildStoredMessage(payload));
 
@@ -69,7 +69,7 @@ it('shows a message once when only its acknowledgement was lost', async () => {
 });
 
 it('discards a failed send', async () => {
-  await failToSend();
+  await sendFailingMessage();
 
   await pressButton('Discard');
 

@@ -89,6 +89,19 @@ describe('editing', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps the edit when saving fails', async () => {
+    mockError('PUT /desk/phone-messages/{phoneMessageId}', 500, 'server_error');
+    renderScreen(EditCallScreen, { params: { message } });
+    fillFields({ Message: 'Call before noon.' });
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Something went wrong. Try again.');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+      'Call before noon.',
+    );
+  });
+
   it('reassigns the message to another member', async () => {
     const requests = mockResponse(
       'PUT /desk/phone-messages/{phoneMessageId}',

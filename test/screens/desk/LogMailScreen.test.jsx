@@ -125,3 +125,16 @@ it('deletes the stored photo that an edit removes', async () => {
   await screen.findByText('Mail saved for Ana Díaz');
   expect(deletions[0].params.photoId).toBe('photo-1');
 });
+
+it('stays open when an edit is not saved', async () => {
+  mockError('PUT /desk/mail-notices/{mailNoticeId}', 500, 'server_error');
+  const { isScreenOpen } = renderScreen(EditMailScreen, {
+    params: { notice },
+    deviceServices,
+  });
+
+  await pressButton('Save changes');
+
+  await screen.findByText('Something went wrong. Try again.');
+  expect(isScreenOpen()).toBe(true);
+});

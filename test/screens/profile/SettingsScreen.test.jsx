@@ -116,8 +116,9 @@ it('removes the photo', async () => {
   mockResponse('DELETE /me/photo', buildProfile());
   renderSettings({ member: buildProfile({ photoUrl: '/members/1/photos/1' }) });
   await pressButton('Change photo');
-
   await pressButton('Remove photo');
+
+  await pressButton('Remove it');
 
   expect(await screen.findByLabelText('Add a photo')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
-import ConfirmDialog from '../ui/ConfirmDialog';
-import { showSuccessToast } from '../ui/Toast';
+import ConfirmDialog from './ConfirmDialog';
+import { showSuccessToast } from './Toast';
 
 /** A ConfirmDialog that runs `mutation` with `variables`, and stays open with its error if it fails. */
 export default function MutationDialog({
   mutation,
   variables,
   confirmTitle,
+  confirmVariant = 'danger',
   successMessage,
   onClose,
   onSuccess = onClose,
@@ -26,6 +27,7 @@ export default function MutationDialog({
       error={mutation.error}
       confirmButton={{
         title: confirmTitle,
+        variant: confirmVariant,
         requiresConnection: true,
         loading: mutation.isPending,
         onPress: () => mutation.mutate(variables, { onSuccess: handleSuccess }),
