@@ -6,7 +6,7 @@ import App from '../App';
 import { phoneServices } from '../src/device/phoneServices';
 import { browserServices } from './fakes/browserServices';
 import {
-  FakeGoogleAccountSheet,
+  FakeGoogleAccountDialog,
   fakeGoogleSignIn,
 } from './fakes/fakeGoogleSignIn';
 
@@ -28,7 +28,7 @@ function DevApp() {
   return (
     <SafeAreaProvider>
       <App apiUrl={apiUrl} deviceServices={deviceServices} />
-      <FakeGoogleAccountSheet />
+      <FakeGoogleAccountDialog />
     </SafeAreaProvider>
   );
 }

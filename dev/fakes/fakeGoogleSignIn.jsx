@@ -1,8 +1,11 @@
+import { Modal, View } from 'react-native';
 import { create } from 'zustand';
 import Avatar from '../../src/components/ui/Avatar';
-import BottomSheet from '../../src/components/ui/BottomSheet';
+import Button from '../../src/components/ui/Button';
 import ListRow from '../../src/components/ui/ListRow';
 import RowGroup from '../../src/components/ui/RowGroup';
+import { createStyleHook } from '../../src/theme';
+import { spacing } from '../../src/theme/metrics';
 import demoLogins from '../demoLogins.json';
 
 const usePendingRequestStore = create(() => ({ resolve: null }));
@@ -13,7 +16,8 @@ export const fakeGoogleSignIn = {
     new Promise(resolve => usePendingRequestStore.setState({ resolve })),
 };
 
-export function FakeGoogleAccountSheet() {
+export function FakeGoogleAccountDialog() {
+  const styles = useStyles();
   const { resolve } = usePendingRequestStore();
 
   function finishRequest(idToken) {
@@ -22,22 +26,39 @@ export function FakeGoogleAccountSheet() {
   }
 
   return (
-    <BottomSheet
-      title="Choose a demo account"
+    <Modal
+      transparent
       visible={Boolean(resolve)}
-      onClose={() => finishRequest(null)}
+      onRequestClose={() => finishRequest(null)}
     >
-      <RowGroup>
-        {demoLogins.map(({ email, name, description }) => (
-          <ListRow
-            key={email}
-            leading={<Avatar member={{ id: email, name }} />}
-            title={name}
-            subtitle={description}
-            onPress={() => finishRequest(email)}
-          />
-        ))}
-      </RowGroup>
-    </BottomSheet>
+      <View style={styles.backdrop}>
+        <RowGroup>
+          {demoLogins.map(({ email, name, description }) => (
+            <ListRow
+              key={email}
+              leading={<Avatar member={{ id: email, name }} />}
+              title={name}
+              subtitle={description}
+              onPress={() => finishRequest(email)}
+            />
+          ))}
+        </RowGroup>
+        <Button
+          title="Cancel"
+          variant="outline"
+          onPress={() => finishRequest(null)}
+        />
+      </View>
+    </Modal>
   );
 }
+
+const useStyles = createStyleHook(({ colors }) => ({
+  backdrop: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    backgroundColor: colors.backdrop,
+  },
+}));

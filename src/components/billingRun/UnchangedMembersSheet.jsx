@@ -5,6 +5,7 @@ import { useCenter } from '../../api/home';
 import { formatMoney } from '../../lib/money';
 import { joinDetails } from '../../lib/text';
 import { spacing } from '../../theme/metrics';
+import FlashListCell from '../layout/FlashListCell';
 import ListCell from '../layout/ListCell';
 import Avatar from '../ui/Avatar';
 import BottomSheet from '../ui/BottomSheet';
@@ -56,6 +57,7 @@ export default function UnchangedMembersSheet({ items, exclusions, onClose }) {
       <Column fill gap="md" style={styles.content}>
         <SearchField placeholder="Name or company" onSearch={setSearchText} />
         <FlashList
+          CellRendererComponent={FlashListCell}
           data={matches}
           keyExtractor={item => item.member.id}
           renderItem={renderItem}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import FlashListCell from '../layout/FlashListCell';
 import ListCell from '../layout/ListCell';
 import { useContentPadding } from '../layout/ScrollContent';
 import BottomSheet from '../ui/BottomSheet';
@@ -73,6 +74,7 @@ function OptionSearch({ placeholder, options, selectedValue, onSelect }) {
         />
       </View>
       <FlashList
+        CellRendererComponent={FlashListCell}
         // Another search starts at the top.
         key={searchText}
         data={matches}

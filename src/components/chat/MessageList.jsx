@@ -8,6 +8,7 @@ import { getFirstName } from '../../lib/text';
 import { buildThreadRows } from '../../lib/threadRows';
 import { useTheme } from '../../theme';
 import { spacing } from '../../theme/metrics';
+import FlashListCell from '../layout/FlashListCell';
 import RefreshError from '../layout/RefreshError';
 import ScrollContent from '../layout/ScrollContent';
 import EmptyState from '../ui/EmptyState';
@@ -62,6 +63,7 @@ export default function MessageList({ partner, threadQuery }) {
         </View>
       )}
       <FlashList
+        CellRendererComponent={FlashListCell}
         ref={listRef}
         data={buildThreadRows(messages, { partnerId: partner.id, today })}
         keyExtractor={getRowKey}

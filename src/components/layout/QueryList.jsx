@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTheme } from '../../theme';
 import { spacing } from '../../theme/metrics';
+import FlashListCell from './FlashListCell';
 import ListCell from './ListCell';
 import QueryContent from './QueryContent';
 import RefreshError from './RefreshError';
@@ -47,6 +48,7 @@ export default function QueryList({
 
   return (
     <FlashList
+      CellRendererComponent={FlashListCell}
       data={buildCells(query.data.items, getSectionTitle)}
       keyExtractor={cell => cell.item.id}
       renderItem={({ item: cell }) => (
