@@ -52,7 +52,7 @@ export default function RecordPaymentScreen({ navigation, route }) {
     <FormScreen form={form} submitTitle="Save and send receipt">
       <InvoiceBalanceCard invoice={invoice} />
       <ChoiceField name="method" label="Method" options={METHOD_OPTIONS} />
-      <CellRow>
+      <CellRow minWidth="minDateCell">
         <TextField
           name="amount"
           label="Amount"

@@ -72,7 +72,7 @@ export default function RecordUsageScreen({ navigation, route }) {
         label="Service"
         options={SERVICE_OPTIONS}
       />
-      <CellRow>
+      <CellRow minWidth="minDateCell">
         <TextField
           name="quantity"
           label="Quantity"
