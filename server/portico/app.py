@@ -8,16 +8,16 @@ from fastapi import FastAPI
 
 from portico.adapters import Adapters
 from portico.adapters.events import SocketEventPublisher
-from portico.api.body_limit import BodyLimitMiddleware
-from portico.api.errors import register_error_handlers
+from portico.api.common.body_limit import BodyLimitMiddleware
+from portico.api.common.errors import register_error_handlers
 from portico.api.routes import register_routes
 from portico.core.settings import Settings
 from portico.jobs import run_scheduler
 from portico.realtime import register_socket_handlers
 from portico.realtime.connections import create_socket_server
 from portico.realtime.stale_sockets import CHECK_INTERVAL_SECONDS, disconnect_stale_sockets
-from portico.schemas.errors import ErrorResponse
-from portico.services.runtime import Runtime
+from portico.schemas.common.errors import ErrorResponse
+from portico.services.common.runtime import Runtime
 
 # Without `content`, FastAPI documents the errors of a file route with the media type of the file.
 ERROR_RESPONSE = {

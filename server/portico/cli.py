@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from portico import installation
 from portico.core.errors import StartupError
 from portico.core.settings import DatabaseSettings, ProductionSettings, load_settings
-from portico.schemas.center import CenterSetup
+from portico.schemas.accounts.center import CenterSetup
 
 SHUTDOWN_TIMEOUT_SECONDS = 15
 # Uvicorn's default of 5 seconds kills a worker that is still importing on a busy machine.

@@ -11,8 +11,8 @@ from portico.adapters.payment_gateway import PaymentGateway
 from portico.core import database
 from portico.core.clock import get_system_time
 from portico.core.errors import StartupError
-from portico.schemas.center import CenterSetup
-from portico.services import center_settings
+from portico.schemas.accounts.center import CenterSetup
+from portico.services.accounts import center_settings
 
 GATEWAY_METHOD_NAMES = ("render_card_form", "create_charge", "get_charge")
 

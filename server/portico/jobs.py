@@ -4,18 +4,15 @@ from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from portico import notification_delivery, retention
 from portico.core.clock import get_system_time
 from portico.core.job_lock import JobLock
-from portico.services import (
-    billing_runs,
-    booking_reminders,
-    mail_reminders,
-    notification_delivery,
-    overdue,
-    reconciliation,
-    retention,
-)
-from portico.services.runtime import Runtime
+from portico.services.billing.invoices import overdue
+from portico.services.billing.payments import reconciliation
+from portico.services.billing.runs import billing_runs
+from portico.services.bookings import booking_reminders
+from portico.services.common.runtime import Runtime
+from portico.services.inbox import mail_reminders
 
 # Every job is idempotent, and also runs at start-up.
 SCHEDULE = (

@@ -5,12 +5,14 @@ from collections.abc import Awaitable, Mapping, Sequence
 from datetime import timedelta
 from functools import partial
 
+from portico import outbox_consumer
 from portico.adapters.email import Attachment, Email
 from portico.adapters.push import PushStatus, PushTicket
 from portico.models.notification import Medium
-from portico.services import invoice_documents, outbox, push_tokens
-from portico.services.outbox import Delivery, Outcome, Requeue
-from portico.services.runtime import Runtime
+from portico.outbox_consumer import Delivery, Outcome, Requeue
+from portico.services.billing.invoices import invoice_documents
+from portico.services.common.runtime import Runtime
+from portico.services.notifications import push_tokens
 
 RECEIPT_DELAY = timedelta(minutes=15)
 # Each push is its own request, because one token of another project fails a whole request.
@@ -23,11 +25,11 @@ EMAIL_BATCH_SIZE = 3
 async def deliver_due_notifications(runtime: Runtime) -> None:
     """Start every consumer in the background."""
     for medium in Medium:
-        runtime.tasks.start_task(outbox.drain_queue(runtime, medium=medium))
+        runtime.tasks.start_task(outbox_consumer.drain_queue(runtime, medium=medium))
 
 
 async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
-    await outbox.process_batch(runtime, deliveries, partial(send_email, runtime))
+    await outbox_consumer.process_batch(runtime, deliveries, partial(send_email, runtime))
 
 
 async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
@@ -41,7 +43,7 @@ async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
 
 
 async def send_pushes(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
-    await outbox.process_batch(runtime, deliveries, partial(send_push, runtime))
+    await outbox_consumer.process_batch(runtime, deliveries, partial(send_push, runtime))
 
 
 async def send_push(runtime: Runtime, delivery: Delivery) -> Outcome:
@@ -57,7 +59,7 @@ async def check_receipts(runtime: Runtime, deliveries: Sequence[Delivery]) -> No
     ticket_ids = [ticket_id for delivery in deliveries for ticket_id in delivery.tokens_by_ticket_id]
     # Each row awaits the one request, so that its failure counts as an attempt of each.
     receipts = asyncio.create_task(runtime.adapters.push_sender.fetch_receipts(ticket_ids))
-    await outbox.process_batch(runtime, deliveries, partial(check_receipt, runtime, receipts))
+    await outbox_consumer.process_batch(runtime, deliveries, partial(check_receipt, runtime, receipts))
 
 
 async def check_receipt(
@@ -91,6 +93,6 @@ def choose_fallback(delivery: Delivery) -> Outcome:
     return Requeue(Medium.EMAIL) if delivery.email_body else "finished"
 
 
-outbox.register_consumer(Medium.PUSH, PUSH_BATCH_SIZE, send_pushes)
-outbox.register_consumer(Medium.PUSH_RECEIPT, RECEIPT_BATCH_SIZE, check_receipts)
-outbox.register_consumer(Medium.EMAIL, EMAIL_BATCH_SIZE, send_emails)
+outbox_consumer.register_consumer(Medium.PUSH, PUSH_BATCH_SIZE, send_pushes)
+outbox_consumer.register_consumer(Medium.PUSH_RECEIPT, RECEIPT_BATCH_SIZE, check_receipts)
+outbox_consumer.register_consumer(Medium.EMAIL, EMAIL_BATCH_SIZE, send_emails)

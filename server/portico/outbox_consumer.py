@@ -14,7 +14,7 @@ from sqlalchemy import CursorResult, Executable, any_, bindparam, case, delete, 
 from portico.models.member import Member
 from portico.models.notification import Medium, Notification, PushToken
 from portico.models.session import MemberSession
-from portico.services.runtime import Runtime
+from portico.services.common.runtime import Runtime
 
 # The last delay repeats. The first exceeds the send timeouts, so no second worker claims a row in flight.
 RETRY_DELAYS = [timedelta(minutes=minutes) for minutes in (1, 2, 4, 8, 15)]

@@ -1,5 +1,6 @@
-from portico.services import idempotency, sessions, sign_in_codes
-from portico.services.runtime import Runtime
+from portico.services.auth import sessions, sign_in_codes
+from portico.services.common import idempotency
+from portico.services.common.runtime import Runtime
 
 
 async def delete_expired_records(runtime: Runtime) -> None:

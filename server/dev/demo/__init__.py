@@ -13,7 +13,7 @@ from dev.demo.members import seed_members
 from dev.demo.usage import seed_usage
 from portico.models.center import CENTER_ID, Center
 from portico.models.notification import Notification
-from portico.services.runtime import Runtime
+from portico.services.common.runtime import Runtime
 
 SEED_STEPS = (seed_members, seed_bookings, seed_inbox, seed_guests, seed_invoices, seed_usage, seed_chats)
 

@@ -6,9 +6,9 @@ from dev.demo.usage import record_last_month_overage
 from portico.core.dates import add_months, get_month_end
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.member import Member
-from portico.schemas.invoice_lines import InvoiceLineRequest
-from portico.schemas.invoicing import InvoiceRequest
-from portico.services import invoicing
+from portico.schemas.billing.invoice_lines import InvoiceLineRequest
+from portico.schemas.billing.issuing import InvoiceRequest
+from portico.services.billing.invoices import issuing
 
 PARKING_LINE = InvoiceLineRequest(description="Parking", quantity=1, unit_price=30)
 LATE_PAYER_EMAILS = ("farid@tidewater.example", "omar@brightpath.example")
@@ -43,4 +43,4 @@ async def issue_monthly_invoice(context: DemoContext, member: Member, month: dat
         include_plan_fee=True,
     )
     now = context.get_instant(issue_date, "00:00")
-    return await invoicing.issue_invoice(context.db, request=request, center=context.center, now=now)
+    return await issuing.issue_invoice(context.db, request=request, center=context.center, now=now)

@@ -4,8 +4,9 @@ from pathlib import Path
 from dev.demo.context import DemoContext
 from portico.models.member import Member
 from portico.models.room import Room
-from portico.schemas.bookings import BookingRequest, RoomBlockRequest, SeriesRequest
-from portico.services import bookings, photos, room_blocks
+from portico.schemas.bookings.bookings import BookingRequest, RoomBlockRequest, SeriesRequest
+from portico.services.bookings import booking_changes, room_blocks
+from portico.services.common import photos
 
 PHOTO_DIRECTORY = Path(__file__).parent / "photos"
 ROOMS = (
@@ -61,7 +62,7 @@ async def create_weekly_series(context: DemoContext, room: Room) -> None:
         end=context.get_instant(first_date, "15:00"),
         last_date=first_date + timedelta(weeks=3),
     )
-    await bookings.create_series(
+    await booking_changes.create_series(
         context.db, actor=context.build_actor(context.busy_member, context.now), request=request
     )
 
@@ -107,4 +108,4 @@ async def create_booking(
     start, end = (context.get_instant(day, wall_time) for wall_time in time_range.split("-"))
     actor = context.build_actor(member, min(context.now, start - timedelta(days=1)))
     request = BookingRequest(room_id=room.id, start=start, end=end, title=title)
-    await bookings.create_booking(context.db, actor=actor, request=request)
+    await booking_changes.create_booking(context.db, actor=actor, request=request)

@@ -3,9 +3,9 @@ from uuid import uuid4
 
 from dev.demo.context import BUSY_MEMBER_EMAIL, STAFF_EMAIL, DemoContext
 from portico.models.report import ReportReason
-from portico.schemas.chat import ChatMessageRequest, ChatMessageResponse, ReadMarkRequest
-from portico.schemas.fields import response_time_zone
-from portico.services import chat_messages, chat_sending, reports
+from portico.schemas.common.fields import response_time_zone
+from portico.schemas.community.chat import ChatMessageRequest, ChatMessageResponse, ReadMarkRequest
+from portico.services.community import chat_messages, chat_sending, reports
 
 ANA = BUSY_MEMBER_EMAIL
 BEN = "ben@tallybooks.example"

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.center import Center
 from portico.models.member import Member
-from portico.services.actor import Actor
+from portico.services.common.actor import Actor
 
 BUSY_MEMBER_EMAIL = "ana@northlight.example"
 NEW_MEMBER_EMAIL = "noah@brightwell.example"

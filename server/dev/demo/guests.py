@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from dev.demo.context import DemoContext
 from portico.models.member import Member
-from portico.schemas.guests import GuestRequest
-from portico.services import guests
+from portico.schemas.guests.guests import GuestRequest
+from portico.services.guests import guests
 
 # Each row is a name, a day offset from today and a time.
 BUSY_MEMBER_GUESTS = (

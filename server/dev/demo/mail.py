@@ -4,8 +4,8 @@ from dev.demo.bookings import read_photo
 from dev.demo.context import DemoContext
 from portico.models.mail_notice import MailAction, MailNotice, MailType
 from portico.models.member import Member
-from portico.schemas.mail_notices import MailActionRequest, MailCompletionRequest, MailNoticeRequest
-from portico.services import mail_notices, mail_photos, mail_reminders, mail_requests
+from portico.schemas.inbox.mail_notices import MailActionRequest, MailCompletionRequest, MailNoticeRequest
+from portico.services.inbox import mail_actions, mail_notices, mail_photos, mail_reminders
 
 SCAN_PAGES = ("mail-scan-1.png", "mail-scan-2.png")
 UNREAD_AGE = timedelta(hours=2)
@@ -76,13 +76,13 @@ async def create_mail(
         await mail_photos.set_photo(context.db, notice=notice, content=read_photo(file_name))
     if action_request:
         member_actor = context.build_actor(member, staff_actor.now + REQUEST_DELAY)
-        mail_requests.create_request(context.db, actor=member_actor, notice=notice, request=action_request)
+        mail_actions.create_request(context.db, actor=member_actor, notice=notice, request=action_request)
     return notice
 
 
 async def complete_request(context: DemoContext, notice: MailNotice, request: MailCompletionRequest) -> None:
     actor = context.build_actor(context.staff_member, notice.received_at + HANDLING_DELAY)
-    await mail_requests.complete_request(context.db, actor=actor, notice=notice, request=request)
+    await mail_actions.complete_request(context.db, actor=actor, notice=notice, request=request)
 
 
 async def collect_mail(context: DemoContext, notice: MailNotice) -> None:

@@ -7,8 +7,9 @@ from dev.demo.context import HISTORY_MONTH_COUNT, NEW_MEMBER_EMAIL, DemoContext
 from portico.core.dates import add_months
 from portico.models.member import Member, Role
 from portico.models.session import SignInCode
-from portico.services import members, plan_terms
-from portico.services.sign_in_codes import MAX_FAILED_ATTEMPTS_PER_DAY
+from portico.services.auth.sign_in_codes import MAX_FAILED_ATTEMPTS_PER_DAY
+from portico.services.common import members
+from portico.services.usage import plan_terms
 
 MEMBERS_CSV = (Path(__file__).parent / "members.csv").read_text(encoding="utf-8")
 LOCKED_MEMBER_EMAIL = "tomas@meridian.example"

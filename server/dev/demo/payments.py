@@ -3,7 +3,7 @@ from datetime import timedelta
 from dev.demo.context import DemoContext
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.payment import Payment, PaymentMethod, PaymentStatus
-from portico.services import voiding
+from portico.services.billing.invoices import voiding
 
 METHOD_WEIGHTS = {PaymentMethod.CARD: 6, PaymentMethod.TRANSFER: 3, PaymentMethod.CHECK: 1}
 REFERENCE_FORMATS = {

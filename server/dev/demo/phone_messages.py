@@ -2,9 +2,9 @@ from datetime import timedelta
 
 from dev.demo.context import DemoContext
 from portico.models.member import Member
-from portico.schemas.call_instructions import CallInstructionsRequest
-from portico.schemas.phone_messages import PhoneMessageRequest
-from portico.services import call_instructions, phone_messages
+from portico.schemas.inbox.call_instructions import CallInstructionsRequest
+from portico.schemas.inbox.phone_messages import PhoneMessageRequest
+from portico.services.inbox import call_instructions, phone_messages
 
 # Each row starts with its age in minutes.
 BUSY_MEMBER_CALLS = (

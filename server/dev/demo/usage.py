@@ -6,8 +6,9 @@ from dev.demo.context import BUSY_MEMBER_EMAIL, DemoContext
 from portico.core.dates import add_months
 from portico.models.member import Member, Role
 from portico.models.plan import Plan, ServiceCode
-from portico.schemas.usage import UsageEntryRequest
-from portico.services import members, plan_terms, usage_entries
+from portico.schemas.usage.usage import UsageEntryRequest
+from portico.services.common import members
+from portico.services.usage import plan_terms, usage_entries
 
 NO_PLAN_MEMBER_EMAIL = "priya@tidalworks.example"
 UPGRADED_MEMBER_EMAIL = "soren@lundpartners.example"

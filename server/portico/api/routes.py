@@ -1,30 +1,29 @@
 from fastapi import Depends, FastAPI
 
-from portico.api import (
-    auth,
-    bookings,
-    center,
-    chat,
-    directory,
-    guests,
-    health,
-    home,
+from portico.api.accounts import center, desk_center, desk_member_import, desk_members, profile
+from portico.api.auth import sessions
+from portico.api.billing import (
+    desk_billing_runs,
+    desk_exports,
+    desk_invoices,
+    desk_invoicing,
     invoices,
-    mail_notices,
     payments,
-    phone_messages,
-    profile,
-    push_tokens,
-    rooms,
-    usage,
 )
-from portico.api.dependencies import require_staff
-from portico.api.desk.routes import DESK_ROUTERS
+from portico.api.bookings import bookings, desk_bookings, desk_rooms, rooms
+from portico.api.common import health
+from portico.api.common.dependencies import require_staff
+from portico.api.community import chat, desk_reports, directory
+from portico.api.dashboards import desk_summary, home
+from portico.api.guests import desk_guests, guests
+from portico.api.inbox import desk_mail_notices, desk_phone_messages, mail_notices, phone_messages
+from portico.api.notifications import push_tokens
+from portico.api.usage import desk_plans, desk_usage, usage
 
 MEMBER_ROUTERS = (
     home.router,
     profile.router,
-    auth.router,
+    sessions.router,
     center.router,
     health.router,
     invoices.router,
@@ -38,6 +37,24 @@ MEMBER_ROUTERS = (
     chat.router,
     guests.router,
     push_tokens.router,
+)
+DESK_ROUTERS = (
+    desk_summary.router,
+    desk_phone_messages.router,
+    desk_mail_notices.router,
+    desk_member_import.router,
+    desk_members.router,
+    desk_plans.router,
+    desk_usage.router,
+    desk_invoicing.router,
+    desk_invoices.router,
+    desk_billing_runs.router,
+    desk_exports.router,
+    desk_rooms.router,
+    desk_bookings.router,
+    desk_guests.router,
+    desk_reports.router,
+    desk_center.router,
 )
 
 

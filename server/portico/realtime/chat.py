@@ -1,9 +1,9 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.realtime.dispatch import Acknowledgement, EventHandler
-from portico.schemas.chat import ChatMessageRequest, ReadMarkRequest
-from portico.services import chat_messages, chat_sending
-from portico.services.actor import Actor
+from portico.schemas.community.chat import ChatMessageRequest, ReadMarkRequest
+from portico.services.common.actor import Actor
+from portico.services.community import chat_messages, chat_sending
 
 
 async def handle_message_send(db: AsyncSession, actor: Actor, payload: object) -> Acknowledgement:

@@ -6,8 +6,9 @@ import socketio
 from portico.adapters.events import create_client_manager
 from portico.core.errors import AuthenticationError, PorticoError
 from portico.core.settings import Settings
-from portico.services import events, sessions
-from portico.services.runtime import Runtime
+from portico.services.auth import sessions
+from portico.services.common import events
+from portico.services.common.runtime import Runtime
 
 SERVER_ERROR_CODE = "server_error"
 SESSION_CHANGED_CODE = "session_changed"

@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError, PorticoError
 from portico.realtime.connections import SERVER_ERROR_CODE
-from portico.services import sessions
-from portico.services.actor import Actor
-from portico.services.runtime import Runtime
+from portico.services.auth import sessions
+from portico.services.common.actor import Actor
+from portico.services.common.runtime import Runtime
 
 # A failure is `{code, message}`.
 Acknowledgement = dict[str, object]

@@ -3,9 +3,9 @@
 import socketio
 
 from portico.realtime.connections import list_socket_ids
-from portico.services import events
-from portico.services.runtime import Runtime
-from portico.services.session_roles import fetch_session_roles
+from portico.services.auth.session_roles import fetch_session_roles
+from portico.services.common import events
+from portico.services.common.runtime import Runtime
 
 CHECK_INTERVAL_SECONDS = 30
 

@@ -6,7 +6,8 @@ from sqlalchemy import select, text
 from portico.models.guest import Guest
 from portico.models.invoice import Invoice
 from portico.models.member import Member
-from portico.services import account_deletion, guests
+from portico.services.accounts import account_deletion
+from portico.services.guests import guests
 from tests.support.locks import SELECT_IS_BLOCKING
 from tests.support.requests import build_call_request
 

@@ -5,9 +5,9 @@ from babel.numbers import format_decimal
 from hypothesis import given, strategies
 
 from portico.models.plan import Plan
-from portico.services.member_import.amounts import parse_amount
-from portico.services.member_import.errors import InvalidCellError
-from portico.services.member_import.rows import parse_file
+from portico.services.accounts.member_import.amounts import parse_amount
+from portico.services.accounts.member_import.errors import InvalidCellError
+from portico.services.accounts.member_import.rows import parse_file
 from tests.support.member_import import HEADER, build_csv
 
 PLANS = [Plan(name="Private Office"), Plan(name="Flex"), Plan(name="FLEX")]

@@ -1,7 +1,7 @@
 import pytest
 
 from portico.models.member import Member
-from portico.services.notification_delivery import deliver_due_notifications
+from portico.notification_delivery import deliver_due_notifications
 
 
 def build_invitation(**overrides):

@@ -5,8 +5,9 @@ import socketio
 from jwt.utils import base64url_encode
 from pydantic import SecretStr
 
+from portico import retention
 from portico.models.session import MemberSession
-from portico.services import retention, sessions
+from portico.services.auth import sessions
 
 
 @pytest.mark.parametrize(

@@ -7,8 +7,9 @@ from hypothesis import strategies as st
 from PIL import Image
 
 from dev.demo.bookings import read_photo
-from portico.services import photos, slots
-from tests.bookings.support import fetch_availability
+from portico.services.bookings import slots
+from portico.services.common import photos
+from tests.support.bookings import fetch_availability
 from tests.support.times import TOMORROW
 
 

@@ -5,7 +5,7 @@ import pytest
 
 from portico.models.booking import Booking
 from portico.models.usage import UsageEntry
-from tests.bookings.support import build_room_range, create_series, move_booking
+from tests.support.bookings import build_room_range, create_series, move_booking
 from tests.support.requests import build_booking_request
 
 SERIES_DATES = ("2027-01-21", "2027-01-28", "2027-02-04")

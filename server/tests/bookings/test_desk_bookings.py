@@ -1,5 +1,5 @@
 from portico.core.pagination import PAGE_SIZE
-from tests.bookings.support import create_block, create_series, fetch_items, fetch_used_hours, get_error
+from tests.support.bookings import create_block, create_series, fetch_items, fetch_used_hours, get_error
 from tests.support.push import create_push_token
 from tests.support.requests import build_booking_request, build_range
 from tests.support.times import TOMORROW

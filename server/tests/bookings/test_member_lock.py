@@ -4,10 +4,11 @@ import pytest
 from sqlalchemy import text
 
 from portico.models.booking import Booking
-from portico.schemas.bookings import BookingRequest
-from portico.schemas.members import MemberUpdate
-from portico.services import bookings, member_updates
-from tests.bookings.support import get_error
+from portico.schemas.accounts.members import MemberUpdate
+from portico.schemas.bookings.bookings import BookingRequest
+from portico.services.accounts import member_updates
+from portico.services.bookings import booking_changes
+from tests.support.bookings import get_error
 from tests.support.processes import wait_until
 from tests.support.requests import build_booking_request
 
@@ -55,7 +56,7 @@ async def test_deactivation_or_deletion_cancels_uncommitted_booking(
 ):
     async with runtime.begin_transaction() as db:
         request = BookingRequest(**build_booking_request(room))
-        await bookings.create_booking(db, actor=factory.build_actor(member), request=request)
+        await booking_changes.create_booking(db, actor=factory.build_actor(member), request=request)
         account_task = await start_blocked_request(
             runtime,
             member_client.delete("/me")

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.bookings.support import (
+from tests.support.bookings import (
     build_room_range,
     fetch_upcoming_starts,
     fetch_used_hours,

@@ -2,8 +2,8 @@ import asyncio
 
 import pytest
 
-from portico.services.booking_reminders import send_booking_reminders
-from tests.bookings.support import move_booking
+from portico.services.bookings.booking_reminders import send_booking_reminders
+from tests.support.bookings import move_booking
 from tests.support.push import create_push_token
 
 

@@ -2,7 +2,7 @@ import pytest
 
 from portico.models.booking import Booking
 from portico.models.usage import UsageEntry
-from tests.bookings.support import create_block, fetch_availability, fetch_items, get_error
+from tests.support.bookings import create_block, fetch_availability, fetch_items, get_error
 from tests.support.requests import build_booking_request
 
 TODAY = {"startDate": "2027-01-20", "endDate": "2027-01-20"}

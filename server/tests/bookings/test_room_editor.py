@@ -2,7 +2,7 @@ import pytest
 
 from dev.demo.bookings import read_photo
 from portico.models.photo import Photo
-from tests.bookings.support import create_block, fetch_items, fetch_used_hours, get_error
+from tests.support.bookings import create_block, fetch_items, fetch_used_hours, get_error
 from tests.support.requests import build_booking_request
 from tests.support.times import TOMORROW
 

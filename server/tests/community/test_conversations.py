@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from portico.core.pagination import PAGE_SIZE
-from portico.services.unread_chats import UNREAD_CHAT_MESSAGE_COUNT
+from portico.services.community.unread_chats import UNREAD_CHAT_MESSAGE_COUNT
 from tests.support.chat import create_chat_message, fetch_messages
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from portico.models.chat import Block, ChatMessage
-from portico.services.chat_erasure import erase_member_chats
+from portico.services.community.chat_erasure import erase_member_chats
 from tests.support.chat import create_chat_message
 
 

@@ -5,8 +5,8 @@ import sqlalchemy
 
 from portico.models.chat import ChatMessage
 from portico.models.member import Member
-from portico.services.account_deletion import delete_account
-from portico.services.members import MemberNotFoundError
+from portico.services.accounts.account_deletion import delete_account
+from portico.services.common.members import MemberNotFoundError
 from tests.support.chat import build_message_request, create_chat_message, fetch_messages
 from tests.support.locks import SELECT_IS_BLOCKING
 from tests.support.processes import wait_until

@@ -1,7 +1,7 @@
 import pytest
 
 from portico.models.invoice import InvoiceStatus
-from portico.services.mail_reminders import send_mail_reminders
+from portico.services.inbox.mail_reminders import send_mail_reminders
 from tests.support.chat import create_chat_message
 from tests.support.requests import build_call_request, build_mail_request
 

@@ -5,7 +5,7 @@ from portico.models.mail_notice import MailNotice
 from portico.models.phone_message import PhoneMessage
 from portico.models.photo import Photo
 from portico.models.usage import UsageEntry
-from portico.services.inbox_erasure import erase_member_notices
+from portico.services.inbox.inbox_erasure import erase_member_notices
 from tests.support.images import build_photo_upload
 
 ERASED_MODELS = (PhoneMessage, MailNotice, CallInstructions, Photo)

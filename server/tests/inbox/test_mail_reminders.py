@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from portico.services.mail_reminders import send_mail_reminders
+from portico.services.inbox.mail_reminders import send_mail_reminders
 from tests.support.push import create_push_token
 
 ESCALATION_SUBJECT = "Certified mail from Fenwick Print is waiting for you"

@@ -1,7 +1,7 @@
 import pytest
 
 from portico.models.photo import Photo
-from portico.services.mail_photos import MAX_SCAN_PAGE_COUNT
+from portico.services.inbox.mail_photos import MAX_SCAN_PAGE_COUNT
 from tests.support.images import build_image, build_photo_upload, fetch_image
 from tests.support.push import create_push_token
 from tests.support.requests import build_mail_request

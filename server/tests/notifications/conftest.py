@@ -1,8 +1,8 @@
 import pytest
 
-from portico.services import notifications
-from portico.services.notification_delivery import deliver_due_notifications
-from portico.services.notifications import EmailContent, PushContent
+from portico.notification_delivery import deliver_due_notifications
+from portico.services.notifications import outbox
+from portico.services.notifications.outbox import EmailContent, PushContent
 from tests.support.expo import FakeExpoService
 from tests.support.push import create_push_token
 
@@ -26,7 +26,7 @@ async def push_token(factory, member):
 def queue_notice(runtime, clock, member):
     async def queue_notice(fallback_email=FALLBACK_EMAIL):
         async with runtime.begin_transaction() as db:
-            notifications.queue_push(db, member=member, push=PUSH, fallback_email=fallback_email, now=clock())
+            outbox.queue_push(db, member=member, push=PUSH, fallback_email=fallback_email, now=clock())
 
     return queue_notice
 
@@ -45,7 +45,7 @@ def queue_emails(runtime, clock, member):
     async def queue_emails(subjects):
         async with runtime.begin_transaction() as db:
             for subject in subjects:
-                notifications.queue_email(db, member=member, email=EmailContent(subject, "Text"), now=clock())
+                outbox.queue_email(db, member=member, email=EmailContent(subject, "Text"), now=clock())
 
     return queue_emails
 

@@ -6,8 +6,8 @@ import socket
 import pytest
 
 from portico.models.notification import Notification
-from portico.services.notification_delivery import deliver_due_notifications
-from portico.services.runtime import Runtime
+from portico.notification_delivery import deliver_due_notifications
+from portico.services.common.runtime import Runtime
 from tests.support.requests import build_call_request
 from tests.support.smtp import build_smtp_sender, find_free_port, run_smtp_server
 

@@ -4,9 +4,9 @@ from datetime import timedelta
 import pytest
 
 from portico.models.notification import Notification
-from portico.services.notification_delivery import EMAIL_BATCH_SIZE, deliver_due_notifications
-from portico.services.outbox import MAX_ATTEMPT_COUNT
-from portico.services.runtime import Runtime
+from portico.notification_delivery import EMAIL_BATCH_SIZE, deliver_due_notifications
+from portico.outbox_consumer import MAX_ATTEMPT_COUNT
+from portico.services.common.runtime import Runtime
 from tests.support.fakes import FakeEmailSender
 
 POLL_INTERVAL_SECONDS = 0.01

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from portico import installation
 from portico.core import database
 from portico.core.clock import get_system_time
-from portico.services import sessions
+from portico.services.auth import sessions
 from tests.support import processes
 from tests.support.smtp import find_free_port
 

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
-from portico.schemas.chat import ChatMessageRequest
-from portico.services import chat_sending
+from portico.schemas.community.chat import ChatMessageRequest
+from portico.services.community import chat_sending
 
 
 def build_message_request(recipient, **overrides):

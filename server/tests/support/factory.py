@@ -7,10 +7,14 @@ from dev.demo.center import build_allowances
 from portico.models.member import Member, Role
 from portico.models.plan import Plan, ServiceCode
 from portico.models.room import Room
-from portico.schemas.bookings import BookingRequest
-from portico.schemas.invoicing import InvoiceRequest
-from portico.services import bookings, invoicing, members, plan_terms, sessions, usage
-from portico.services.actor import Actor
+from portico.schemas.billing.issuing import InvoiceRequest
+from portico.schemas.bookings.bookings import BookingRequest
+from portico.services.auth import sessions
+from portico.services.billing.invoices import issuing
+from portico.services.bookings import booking_changes
+from portico.services.common import members
+from portico.services.common.actor import Actor
+from portico.services.usage import monthly_usage, plan_terms
 from tests.support.requests import build_booking_request, build_invoice_request
 
 
@@ -85,16 +89,16 @@ class Factory:
         request = BookingRequest(**build_booking_request(room or await self.create_room(), **time_range))
         actor = self.build_actor(member or await self.create_member())
         async with self.runtime.begin_transaction() as db:
-            return await bookings.create_booking(db, actor=actor, request=request)
+            return await booking_changes.create_booking(db, actor=actor, request=request)
 
     async def create_invoice(self, member, **overrides):
         request = InvoiceRequest(**build_invoice_request(member, **overrides))
         async with self.runtime.begin_transaction() as db:
-            return await invoicing.issue_invoice(db, request=request, center=self.center, now=self.now)
+            return await issuing.issue_invoice(db, request=request, center=self.center, now=self.now)
 
     async def create_usage_entry(self, member, service_code, quantity):
         async with self.runtime.begin_transaction() as db:
-            return usage.add_entry(
+            return monthly_usage.add_entry(
                 db,
                 center=self.center,
                 member_id=member.id,

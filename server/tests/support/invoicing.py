@@ -2,7 +2,7 @@
 
 from portico.models.invoice import InvoiceStatus
 from portico.models.member import Member
-from portico.services import plan_terms
+from portico.services.usage import plan_terms
 from tests.support.requests import build_invoice_request
 
 

@@ -4,7 +4,7 @@ from decimal import Decimal
 import pytest
 
 from portico.models.invoice import Invoice
-from portico.services import invoicing
+from portico.services.billing.invoices import issuing
 from tests.support.invoicing import change_plan, edit_plan, list_usage_lines, post_invoice, void_invoice
 from tests.support.usage import fetch_service_usage
 
@@ -124,7 +124,7 @@ async def test_next_invoice_has_plan_fee_overage_and_tax(member_client):
 
 async def test_opening_balance_has_no_tax_and_no_overage(runtime, factory, member):
     async with runtime.begin_transaction() as db:
-        await invoicing.issue_opening_balances(
+        await issuing.issue_opening_balances(
             db, balances=[(member, Decimal("99.50"))], center=factory.center, now=factory.now
         )
 
@@ -135,9 +135,7 @@ async def test_opening_balance_has_no_tax_and_no_overage(runtime, factory, membe
 async def test_overage_invoice_is_issued_only_while_overage_is_unbilled(runtime, factory, member):
     async with runtime.begin_transaction() as db:
         first, second = [
-            await invoicing.invoice_unbilled_overage(
-                db, member=member, center=factory.center, now=factory.now
-            )
+            await issuing.invoice_unbilled_overage(db, member=member, center=factory.center, now=factory.now)
             for _ in range(2)
         ]
 

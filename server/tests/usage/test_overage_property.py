@@ -7,8 +7,8 @@ from sqlalchemy import select
 
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import InvoiceLine
-from portico.schemas.plans import PlanRequest
-from portico.services import plans, usage_entries
+from portico.schemas.usage.plans import PlanRequest
+from portico.services.usage import plans, usage_entries
 from tests.support.invoicing import void_invoice
 from tests.support.times import START_TIME
 

@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
-from portico.services import members, plan_terms
+from portico.services.common import members
+from portico.services.usage import plan_terms
 from tests.support.invoicing import build_plan_request, edit_plan
 from tests.support.processes import wait_until
 from tests.support.usage import fetch_service_usage

@@ -1,9 +1,10 @@
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
-from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
-from portico.schemas.center import CenterResponse
-from portico.services import center, welcome_page
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.schemas.accounts.center import CenterResponse
+from portico.services.accounts import welcome_page
+from portico.services.common import center
 
 router = APIRouter(tags=["Center"])
 

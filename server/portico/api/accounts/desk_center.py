@@ -1,8 +1,9 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
-from portico.schemas.center import CenterChoices, CenterResponse, CenterUpdate
-from portico.services import center, center_settings
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.schemas.accounts.center import CenterChoices, CenterResponse, CenterUpdate
+from portico.services.accounts import center_settings
+from portico.services.common import center
 
 router = APIRouter(prefix="/center")
 

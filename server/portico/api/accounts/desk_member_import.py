@@ -2,10 +2,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, File
 
-from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
-from portico.schemas.member_import import ImportPreview, ImportSummary
-from portico.services import member_import
-from portico.services.member_import.table import MAX_FILE_BYTES
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.schemas.accounts.member_import import ImportPreview, ImportSummary
+from portico.services.accounts import member_import
+from portico.services.accounts.member_import.table import MAX_FILE_BYTES
 
 MULTIPART_OVERHEAD_BYTES = 4096
 MAX_BODY_BYTES = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES

@@ -3,9 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, CurrentRuntime, Cursor, Database, SearchQuery
-from portico.api.idempotency import Idempotency
-from portico.schemas.members import (
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Cursor, Database, SearchQuery
+from portico.api.common.idempotency import Idempotency
+from portico.schemas.accounts.members import (
     DeskMemberOverview,
     DeskMemberPage,
     DeskMemberResponse,
@@ -13,15 +13,10 @@ from portico.schemas.members import (
     MemberGroup,
     MemberUpdate,
 )
-from portico.schemas.profile import ProfileResponse
-from portico.services import (
-    desk_members,
-    invitations,
-    member_overview,
-    member_updates,
-    members,
-    sign_in_codes,
-)
+from portico.schemas.accounts.profile import ProfileResponse
+from portico.services.accounts import invitations, member_overview, member_search, member_updates
+from portico.services.auth import sign_in_codes
+from portico.services.common import members
 
 router = APIRouter(prefix="/members")
 
@@ -32,7 +27,7 @@ MemberId = Annotated[UUID, Path(alias="memberId")]
 async def list_desk_members(
     db: Database, group: MemberGroup = "active", query: SearchQuery = "", cursor: Cursor = None
 ) -> DeskMemberPage:
-    return await desk_members.list_members(db, group=group, query=query, cursor=cursor)
+    return await member_search.list_members(db, group=group, query=query, cursor=cursor)
 
 
 @router.post("", status_code=201)

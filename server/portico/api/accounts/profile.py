@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentActor, Database
-from portico.api.photos import MAX_PHOTO_BYTES, PhotoUpload
-from portico.schemas.profile import ProfileResponse, ProfileUpdate
-from portico.services import account_deletion, profile
+from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.photos import MAX_PHOTO_BYTES, PhotoUpload
+from portico.schemas.accounts.profile import ProfileResponse, ProfileUpdate
+from portico.services.accounts import account_deletion, profile
 
 router = APIRouter(prefix="/me", tags=["Profile"])
 

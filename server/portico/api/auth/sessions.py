@@ -1,14 +1,14 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
-from portico.schemas.auth import (
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.schemas.auth.sessions import (
     CodeRequest,
     CodeResponse,
     GoogleSignInRequest,
     SessionResponse,
     VerifyRequest,
 )
-from portico.services import google_sign_in, sessions, sign_in_codes
+from portico.services.auth import google_sign_in, sessions, sign_in_codes
 
 router = APIRouter(prefix="/auth", tags=["Session"])
 

@@ -3,17 +3,17 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, Database
-from portico.api.idempotency import Idempotency
-from portico.schemas.billing_runs import BillingPreview, BillingRunRequest, BillingRunResponse
-from portico.services import billing_previews, billing_runs
+from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.schemas.billing.billing_runs import BillingPreview, BillingRunRequest, BillingRunResponse
+from portico.services.billing.runs import billing_runs, run_previews
 
 router = APIRouter(prefix="/billing-runs")
 
 
 @router.post("/preview")
 async def preview_billing_run(body: BillingRunRequest, db: Database, actor: CurrentActor) -> BillingPreview:
-    return await billing_previews.preview_run(db, actor=actor, request=body)
+    return await run_previews.preview_run(db, actor=actor, request=body)
 
 
 @router.post("", status_code=202)

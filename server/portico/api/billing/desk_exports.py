@@ -2,11 +2,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from portico.api.dependencies import CurrentActor, Database
-from portico.api.downloads import CsvResponse, build_download_headers
-from portico.schemas.fields import DateInput
-from portico.services import exports
-from portico.services.exports import ExportPeriod
+from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.downloads import CsvResponse, build_download_headers
+from portico.schemas.common.fields import DateInput
+from portico.services.billing import exports
+from portico.services.billing.exports import ExportPeriod
 
 router = APIRouter(prefix="/exports", default_response_class=CsvResponse)
 

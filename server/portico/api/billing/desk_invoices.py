@@ -3,19 +3,20 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from portico.api.dependencies import CurrentActor, Cursor, Database, SearchQuery
-from portico.api.idempotency import Idempotency
-from portico.api.invoices import InvoiceId
-from portico.api.payments import PaymentId
-from portico.schemas.desk_invoices import (
+from portico.api.billing.invoices import InvoiceId
+from portico.api.billing.payments import PaymentId
+from portico.api.common.dependencies import CurrentActor, Cursor, Database, SearchQuery
+from portico.api.common.idempotency import Idempotency
+from portico.schemas.billing.desk_invoices import (
     DeskInvoicePage,
     DeskInvoiceResponse,
     InvoiceFilter,
     VoidInvoiceRequest,
 )
-from portico.schemas.invoices import InvoiceHeader
-from portico.schemas.payments import ManualPaymentRequest, PaymentResponse
-from portico.services import desk_invoices, manual_payments, voiding
+from portico.schemas.billing.invoices import InvoiceHeader
+from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
+from portico.services.billing.invoices import desk_invoice_queries, voiding
+from portico.services.billing.payments import manual_payments
 
 router = APIRouter(prefix="/invoices")
 
@@ -28,14 +29,14 @@ async def list_desk_invoices(
     query: SearchQuery = "",
     cursor: Cursor = None,
 ) -> DeskInvoicePage:
-    return await desk_invoices.list_invoices(
+    return await desk_invoice_queries.list_invoices(
         db, status=status, member_id=member_id, query=query, cursor=cursor
     )
 
 
 @router.get("/{invoiceId}")
 async def get_desk_invoice(invoice_id: InvoiceId, db: Database) -> DeskInvoiceResponse:
-    return await desk_invoices.get_invoice(db, invoice_id=invoice_id)
+    return await desk_invoice_queries.get_invoice(db, invoice_id=invoice_id)
 
 
 @router.post("/{invoiceId}/void", status_code=200)

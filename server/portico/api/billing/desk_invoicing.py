@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentActor, Database
-from portico.api.idempotency import Idempotency
-from portico.schemas.invoices import InvoiceResponse
-from portico.schemas.invoicing import InvoicePreview, InvoicePreviewRequest, InvoiceRequest
-from portico.services import invoice_previews, invoices, invoicing
+from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.schemas.billing.invoices import InvoiceResponse
+from portico.schemas.billing.issuing import InvoicePreview, InvoicePreviewRequest, InvoiceRequest
+from portico.services.billing.invoices import invoice_previews, invoice_queries, issuing
 
 router = APIRouter(prefix="/invoices")
 
@@ -18,5 +18,7 @@ async def preview_invoice(body: InvoicePreviewRequest, db: Database, actor: Curr
 async def issue_invoice(
     body: InvoiceRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> InvoiceResponse:
-    invoice = await invoicing.issue_invoice(db, request=body, center=actor.center, now=actor.now)
-    return idempotency.store_response(invoices.build_response(invoice, invoice.lines, invoice_payments=[]))
+    invoice = await issuing.issue_invoice(db, request=body, center=actor.center, now=actor.now)
+    return idempotency.store_response(
+        invoice_queries.build_response(invoice, invoice.lines, invoice_payments=[])
+    )

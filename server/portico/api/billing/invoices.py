@@ -3,11 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.api.downloads import PdfResponse, build_download_headers
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.downloads import PdfResponse, build_download_headers
 from portico.documents import pdf_worker
-from portico.schemas.invoices import InvoiceResponse, StatementPage
-from portico.services import invoice_documents, invoices
+from portico.schemas.billing.invoices import InvoiceResponse, StatementPage
+from portico.services.billing.invoices import invoice_documents, invoice_queries
 
 router = APIRouter(prefix="/invoices", tags=["Billing"])
 
@@ -16,18 +16,18 @@ InvoiceId = Annotated[UUID, Path(alias="invoiceId")]
 
 @router.get("")
 async def get_statement(db: Database, actor: CurrentActor, cursor: Cursor = None) -> StatementPage:
-    return await invoices.get_statement(db, member_id=actor.member.id, cursor=cursor)
+    return await invoice_queries.get_statement(db, member_id=actor.member.id, cursor=cursor)
 
 
 @router.get("/{invoiceId}")
 async def get_invoice(invoice_id: InvoiceId, db: Database, actor: CurrentActor) -> InvoiceResponse:
-    invoice = await invoices.get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
-    return await invoices.describe_invoice(db, invoice=invoice)
+    invoice = await invoice_queries.get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
+    return await invoice_queries.describe_invoice(db, invoice=invoice)
 
 
 @router.get("/{invoiceId}/pdf", response_class=PdfResponse)
 async def get_invoice_pdf(invoice_id: InvoiceId, db: Database, actor: CurrentActor) -> PdfResponse:
-    invoice = await invoices.get_visible_invoice(db, actor=actor, invoice_id=invoice_id)
+    invoice = await invoice_queries.get_visible_invoice(db, actor=actor, invoice_id=invoice_id)
     document = await invoice_documents.load_document(db, invoice=invoice, center=actor.center)
     # Returns the connection to the pool before the rendering starts.
     await db.commit()

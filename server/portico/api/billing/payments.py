@@ -3,11 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
-from portico.api.idempotency import Idempotency
-from portico.api.invoices import InvoiceId
-from portico.schemas.payments import CardFormResponse, CardPaymentRequest, PaymentResponse
-from portico.services import card_payments, payments
+from portico.api.billing.invoices import InvoiceId
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.api.common.idempotency import Idempotency
+from portico.schemas.billing.payments import CardFormResponse, CardPaymentRequest, PaymentResponse
+from portico.services.billing.payments import card_payments, payment_records
 
 router = APIRouter(tags=["Billing"])
 
@@ -44,5 +44,5 @@ async def start_payment(
 
 @router.get("/payments/{paymentId}")
 async def get_payment(payment_id: PaymentId, db: Database, actor: CurrentActor) -> PaymentResponse:
-    payment = await payments.get_own_payment(db, member_id=actor.member.id, payment_id=payment_id)
+    payment = await payment_records.get_own_payment(db, member_id=actor.member.id, payment_id=payment_id)
     return PaymentResponse.model_validate(payment)

@@ -3,9 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Response
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.api.idempotency import Idempotency
-from portico.schemas.bookings import (
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.schemas.bookings.bookings import (
     BookingPage,
     BookingPeriod,
     BookingPreview,
@@ -19,7 +19,7 @@ from portico.schemas.bookings import (
     SeriesRangeRequest,
     SeriesRequest,
 )
-from portico.services import booking_calendar, booking_previews, booking_queries, bookings
+from portico.services.bookings import booking_calendar, booking_changes, booking_previews, booking_queries
 
 router = APIRouter(prefix="/bookings", tags=["Bookings"])
 
@@ -48,7 +48,7 @@ async def preview_booking(body: BookingRangeRequest, db: Database, actor: Curren
 async def create_booking(
     body: BookingRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BookingResponse:
-    booking = await bookings.create_booking(db, actor=actor, request=body)
+    booking = await booking_changes.create_booking(db, actor=actor, request=body)
     return idempotency.store_response(BookingResponse.model_validate(booking))
 
 
@@ -63,7 +63,7 @@ async def preview_booking_series(
 async def create_booking_series(
     body: SeriesRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BookingPage:
-    series = await bookings.create_series(db, actor=actor, request=body)
+    series = await booking_changes.create_series(db, actor=actor, request=body)
     return idempotency.store_response(BookingPage(items=series))
 
 
@@ -78,7 +78,7 @@ async def preview_booking_move(
 async def move_booking(
     booking_id: BookingId, body: RoomRangeRequest, db: Database, actor: CurrentActor
 ) -> BookingResponse:
-    booking = await bookings.move_booking(db, actor=actor, booking_id=booking_id, request=body)
+    booking = await booking_changes.move_booking(db, actor=actor, booking_id=booking_id, request=body)
     return BookingResponse.model_validate(booking)
 
 
@@ -86,7 +86,7 @@ async def move_booking(
 async def cancel_booking(
     booking_id: BookingId, db: Database, actor: CurrentActor, scope: CancellationScope = "single"
 ) -> BookingResponse:
-    await bookings.cancel_own_booking(db, actor=actor, booking_id=booking_id, scope=scope)
+    await booking_changes.cancel_own_booking(db, actor=actor, booking_id=booking_id, scope=scope)
     return await booking_queries.get_booking(db, booking_id=booking_id)
 
 

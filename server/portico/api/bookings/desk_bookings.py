@@ -3,11 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.bookings import BookingId
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.api.desk.members import MemberId
-from portico.api.idempotency import Idempotency
-from portico.schemas.bookings import (
+from portico.api.accounts.desk_members import MemberId
+from portico.api.bookings.bookings import BookingId
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.schemas.bookings.bookings import (
     BookingPage,
     BookingPeriod,
     BookingPreview,
@@ -19,8 +19,8 @@ from portico.schemas.bookings import (
     RoomBlockRequest,
     UnblockScope,
 )
-from portico.schemas.fields import DateInput
-from portico.services import booking_previews, booking_queries, desk_bookings, room_blocks
+from portico.schemas.common.fields import DateInput
+from portico.services.bookings import booking_previews, booking_queries, desk_bookings, room_blocks
 
 router = APIRouter()
 

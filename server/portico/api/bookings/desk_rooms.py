@@ -1,11 +1,11 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentActor, Database
-from portico.api.idempotency import Idempotency
-from portico.api.photos import MAX_PHOTO_BYTES, PhotoUpload
-from portico.api.rooms import RoomId
-from portico.schemas.rooms import RoomPage, RoomRequest, RoomResponse
-from portico.services import rooms
+from portico.api.bookings.rooms import RoomId
+from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.api.common.photos import MAX_PHOTO_BYTES, PhotoUpload
+from portico.schemas.bookings.rooms import RoomPage, RoomRequest, RoomResponse
+from portico.services.bookings import rooms
 
 router = APIRouter(prefix="/rooms")
 

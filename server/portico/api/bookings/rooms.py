@@ -3,13 +3,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, Database
-from portico.api.photos import PhotoId, PhotoResponse
-from portico.schemas.availability import AvailabilityResponse
-from portico.schemas.fields import DateInput
-from portico.schemas.rooms import RoomPage
-from portico.services import availability, rooms
-from portico.services.photos import PhotoSize
+from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.photos import PhotoId, PhotoResponse
+from portico.schemas.bookings.availability import AvailabilityResponse
+from portico.schemas.bookings.rooms import RoomPage
+from portico.schemas.common.fields import DateInput
+from portico.services.bookings import availability, rooms
+from portico.services.common.photos import PhotoSize
 
 router = APIRouter(tags=["Rooms"])
 

@@ -3,8 +3,8 @@ from http import HTTPStatus
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from portico.api.errors import build_error_response
-from portico.api.photos import MAX_PHOTO_BYTES
+from portico.api.common.errors import build_error_response
+from portico.api.common.photos import MAX_PHOTO_BYTES
 
 BYTES_PER_MEGABYTE = 1024 * 1024
 MAX_JSON_BODY_BYTES = BYTES_PER_MEGABYTE

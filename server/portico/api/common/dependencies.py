@@ -6,10 +6,10 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import AuthenticationError, ForbiddenError
-from portico.schemas.fields import ShortText
-from portico.services import sessions
-from portico.services.actor import Actor
-from portico.services.runtime import Runtime
+from portico.schemas.common.fields import ShortText
+from portico.services.auth import sessions
+from portico.services.common.actor import Actor
+from portico.services.common.runtime import Runtime
 
 
 async def get_runtime(request: Request) -> Runtime:

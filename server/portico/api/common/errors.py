@@ -8,9 +8,9 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from portico.api.idempotency import DuplicateRequestError, replay_response
+from portico.api.common.idempotency import DuplicateRequestError, replay_response
 from portico.core import errors
-from portico.schemas.errors import ErrorResponse, FieldError
+from portico.schemas.common.errors import ErrorResponse, FieldError
 
 MAX_FIELD_ERROR_COUNT = 100
 STATUS_BY_CATEGORY = {

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import Database
-from portico.services import health
+from portico.api.common.dependencies import Database
+from portico.services.common import health
 
 router = APIRouter(tags=["Center"])
 

@@ -6,11 +6,11 @@ from urllib.parse import quote
 
 from fastapi import Depends, Header, Request, Response
 
-from portico.api.dependencies import CurrentActor, Database
+from portico.api.common.dependencies import CurrentActor, Database
 from portico.models.idempotency import IdempotencyRecord
-from portico.schemas.base import ResponseSchema
-from portico.schemas.fields import MAX_NAME_LENGTH, Name
-from portico.services import idempotency
+from portico.schemas.common.base import ResponseSchema
+from portico.schemas.common.fields import MAX_NAME_LENGTH, Name
+from portico.services.common import idempotency
 
 ResponseT = TypeVar("ResponseT", bound=ResponseSchema)
 

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from fastapi import Depends, File, Path, Response
 
-from portico.api.dependencies import CurrentActor, Database
+from portico.api.common.dependencies import CurrentActor, Database
 
 # An upload route passes this as its `max_body_size`.
 MAX_PHOTO_BYTES = 15 * 1024 * 1024

@@ -5,12 +5,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.api.directory import MemberId
-from portico.schemas.chat import ChatMessagePage, ChatMessageResponse, ConversationPage
-from portico.schemas.directory import BlockedMemberPage
-from portico.schemas.reports import ReportRequest, ReportResponse
-from portico.services import blocks, chat_messages, conversations, reports
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.community.directory import MemberId
+from portico.schemas.community.chat import ChatMessagePage, ChatMessageResponse, ConversationPage
+from portico.schemas.community.directory import BlockedMemberPage
+from portico.schemas.community.reports import ReportRequest, ReportResponse
+from portico.services.community import chat_messages, conversations, member_blocks, reports
 
 router = APIRouter(tags=["Chat"])
 
@@ -48,14 +48,14 @@ async def report_chat_message(
 
 @router.get("/blocks")
 async def list_blocked_members(db: Database, actor: CurrentActor, cursor: Cursor = None) -> BlockedMemberPage:
-    return await blocks.list_blocked_members(db, blocker_id=actor.member.id, cursor=cursor)
+    return await member_blocks.list_blocked_members(db, blocker_id=actor.member.id, cursor=cursor)
 
 
 @router.put("/blocks/{memberId}", status_code=204)
 async def block_member(member_id: MemberId, db: Database, actor: CurrentActor) -> None:
-    await blocks.block_member(db, actor=actor, member_id=member_id)
+    await member_blocks.block_member(db, actor=actor, member_id=member_id)
 
 
 @router.delete("/blocks/{memberId}", status_code=204)
 async def unblock_member(member_id: MemberId, db: Database, actor: CurrentActor) -> None:
-    await blocks.unblock_member(db, actor=actor, member_id=member_id)
+    await member_blocks.unblock_member(db, actor=actor, member_id=member_id)

@@ -3,9 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.schemas.reports import DeskReportPage, ReportResponse, ReportStatus
-from portico.services import reports
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.schemas.community.reports import DeskReportPage, ReportResponse, ReportStatus
+from portico.services.community import reports
 
 router = APIRouter(prefix="/reports")
 

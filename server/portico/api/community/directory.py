@@ -3,11 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, Cursor, Database, SearchQuery
-from portico.api.photos import PhotoId, PhotoResponse
-from portico.schemas.directory import DirectoryPage, PublicProfileResponse
-from portico.services import directory
-from portico.services.photos import PhotoSize
+from portico.api.common.dependencies import CurrentActor, Cursor, Database, SearchQuery
+from portico.api.common.photos import PhotoId, PhotoResponse
+from portico.schemas.community.directory import DirectoryPage, PublicProfileResponse
+from portico.services.common.photos import PhotoSize
+from portico.services.community import directory
 
 router = APIRouter(prefix="/members", tags=["Directory"])
 

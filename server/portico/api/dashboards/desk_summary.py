@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentActor, Database
-from portico.schemas.desk_summary import DeskSummary
-from portico.services import desk_summary
+from portico.api.common.dependencies import CurrentActor, Database
+from portico.schemas.dashboards.desk_summary import DeskSummary
+from portico.services.dashboards import desk_summary
 
 router = APIRouter()
 

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentActor, CurrentRuntime, Database
-from portico.schemas.home import HomeResponse
-from portico.services import home
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.schemas.dashboards.home import HomeResponse
+from portico.services.dashboards import home
 
 router = APIRouter(tags=["Home"])
 

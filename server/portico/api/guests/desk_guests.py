@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.api.guests import GuestId
-from portico.schemas.guests import DeskGuestPage, GuestResponse
-from portico.services import guests
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.guests.guests import GuestId
+from portico.schemas.guests.guests import DeskGuestPage, GuestResponse
+from portico.services.guests import guests
 
 router = APIRouter(prefix="/guests")
 

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.api.idempotency import Idempotency
-from portico.schemas.guests import GuestPage, GuestPeriod, GuestRequest, GuestResponse
-from portico.services import guests
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.schemas.guests.guests import GuestPage, GuestPeriod, GuestRequest, GuestResponse
+from portico.services.guests import guests
 
 router = APIRouter(prefix="/guests", tags=["Guests"])
 

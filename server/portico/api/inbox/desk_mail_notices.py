@@ -3,20 +3,20 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from portico.api.dependencies import CurrentActor, Cursor, Database, SearchQuery
-from portico.api.idempotency import Idempotency
-from portico.api.mail_notices import MailNoticeId
-from portico.api.photos import MAX_PHOTO_BYTES, PhotoId, PhotoUpload
+from portico.api.common.dependencies import CurrentActor, Cursor, Database, SearchQuery
+from portico.api.common.idempotency import Idempotency
+from portico.api.common.photos import MAX_PHOTO_BYTES, PhotoId, PhotoUpload
+from portico.api.inbox.mail_notices import MailNoticeId
 from portico.models.mail_notice import MailNotice, MailStatus
-from portico.schemas.mail_notices import (
+from portico.schemas.inbox.mail_notices import (
     DeskMailNotice,
     DeskMailNoticePage,
     MailCompletionRequest,
     MailNoticeRequest,
     MailNoticeResponse,
 )
-from portico.services import mail_notices, mail_photos, mail_queries, mail_requests
-from portico.services.mail_queries import MailFilter
+from portico.services.inbox import mail_actions, mail_notices, mail_photos, mail_queries
+from portico.services.inbox.mail_queries import MailFilter
 
 router = APIRouter(prefix="/mail-notices")
 
@@ -87,7 +87,7 @@ async def complete_mail_request(
     actor: CurrentActor,
     idempotency: Idempotency,
 ) -> MailNoticeResponse:
-    await mail_requests.complete_request(db, actor=actor, notice=notice, request=body)
+    await mail_actions.complete_request(db, actor=actor, notice=notice, request=body)
     return idempotency.store_response(MailNoticeResponse.model_validate(notice))
 
 

@@ -3,19 +3,19 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Query
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.api.idempotency import Idempotency
-from portico.api.phone_messages import PhoneMessageId
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.api.inbox.phone_messages import PhoneMessageId
 from portico.models.phone_message import PhoneMessage
-from portico.schemas.call_instructions import CallContext
-from portico.schemas.phone_messages import (
+from portico.schemas.inbox.call_instructions import CallContext
+from portico.schemas.inbox.phone_messages import (
     DeskPhoneMessagePage,
     PhoneMessageRequest,
     PhoneMessageResponse,
     ReplyRequest,
 )
-from portico.services import call_instructions, phone_messages
-from portico.services.phone_messages import CallFilter
+from portico.services.inbox import call_instructions, phone_messages
+from portico.services.inbox.phone_messages import CallFilter
 
 router = APIRouter()
 

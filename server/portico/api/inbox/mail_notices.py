@@ -3,13 +3,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.api.idempotency import Idempotency
-from portico.api.photos import PhotoId, PhotoResponse
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.api.common.photos import PhotoId, PhotoResponse
 from portico.models.mail_notice import MailNotice
-from portico.schemas.mail_notices import MailActionRequest, MailNoticePage, MailNoticeResponse
-from portico.services import mail_notices, mail_photos, mail_queries, mail_requests
-from portico.services.photos import PhotoSize
+from portico.schemas.inbox.mail_notices import MailActionRequest, MailNoticePage, MailNoticeResponse
+from portico.services.common.photos import PhotoSize
+from portico.services.inbox import mail_actions, mail_notices, mail_photos, mail_queries
 
 router = APIRouter(prefix="/mail-notices", tags=["Inbox"])
 
@@ -56,11 +56,11 @@ async def create_mail_request(
     actor: CurrentActor,
     idempotency: Idempotency,
 ) -> MailNoticeResponse:
-    mail_requests.create_request(db, actor=actor, notice=notice, request=body)
+    mail_actions.create_request(db, actor=actor, notice=notice, request=body)
     return idempotency.store_response(MailNoticeResponse.model_validate(notice))
 
 
 @router.delete("/{mailNoticeId}/request")
 async def withdraw_mail_request(notice: LockedOwnNotice, db: Database) -> MailNoticeResponse:
-    await mail_requests.withdraw_request(db, notice=notice)
+    await mail_actions.withdraw_request(db, notice=notice)
     return MailNoticeResponse.model_validate(notice)

@@ -3,11 +3,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
 from portico.models.phone_message import PhoneMessage
-from portico.schemas.call_instructions import CallInstructionsRequest, CallInstructionsResponse
-from portico.schemas.phone_messages import PhoneMessagePage, PhoneMessageResponse, ReplyRequest
-from portico.services import call_instructions, phone_messages
+from portico.schemas.inbox.call_instructions import CallInstructionsRequest, CallInstructionsResponse
+from portico.schemas.inbox.phone_messages import PhoneMessagePage, PhoneMessageResponse, ReplyRequest
+from portico.services.inbox import call_instructions, phone_messages
 
 router = APIRouter(tags=["Inbox"])
 

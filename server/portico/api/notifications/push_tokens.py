@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
-from portico.api.dependencies import CurrentActor, Database
-from portico.schemas.profile import PushTokenRequest
-from portico.services import push_tokens
+from portico.api.common.dependencies import CurrentActor, Database
+from portico.schemas.accounts.profile import PushTokenRequest
+from portico.services.notifications import push_tokens
 
 router = APIRouter(prefix="/me/push-token", tags=["Profile"])
 

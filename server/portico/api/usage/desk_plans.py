@@ -3,10 +3,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.dependencies import CurrentActor, Database
-from portico.api.idempotency import Idempotency
-from portico.schemas.plans import PlanPage, PlanRequest, PlanResponse
-from portico.services import plans
+from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.schemas.usage.plans import PlanPage, PlanRequest, PlanResponse
+from portico.services.usage import plans
 
 router = APIRouter(prefix="/plans")
 

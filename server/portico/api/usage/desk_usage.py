@@ -3,13 +3,15 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
-from portico.api.idempotency import Idempotency
-from portico.api.usage import RequestedMonth, ServiceCodeQuery
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.idempotency import Idempotency
+from portico.api.usage.usage import RequestedMonth, ServiceCodeQuery
 from portico.models.member import Member
-from portico.schemas.invoicing import InvoiceCharges
-from portico.schemas.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse, UsageResponse
-from portico.services import invoice_previews, members, usage, usage_entries
+from portico.schemas.billing.issuing import InvoiceCharges
+from portico.schemas.usage.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse, UsageResponse
+from portico.services.billing.invoices import invoice_previews
+from portico.services.common import members
+from portico.services.usage import monthly_usage, usage_entries
 
 router = APIRouter()
 
@@ -27,7 +29,7 @@ PathMember = Annotated[Member, Depends(get_path_member)]
 
 @router.get("/members/{memberId}/usage")
 async def get_member_usage(db: Database, member: PathMember, month: RequestedMonth) -> UsageResponse:
-    return await usage.get_usage(db, member_id=member.id, month=month)
+    return await monthly_usage.get_usage(db, member_id=member.id, month=month)
 
 
 @router.get("/members/{memberId}/usage/entries")

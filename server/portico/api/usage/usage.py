@@ -3,12 +3,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from portico.api.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.dependencies import CurrentActor, Cursor, Database
 from portico.models.plan import ServiceCode
-from portico.schemas.fields import MonthInput
-from portico.schemas.invoicing import InvoiceCharges
-from portico.schemas.usage import UsageEntryPage, UsageResponse
-from portico.services import invoice_previews, usage, usage_entries
+from portico.schemas.billing.issuing import InvoiceCharges
+from portico.schemas.common.fields import MonthInput
+from portico.schemas.usage.usage import UsageEntryPage, UsageResponse
+from portico.services.billing.invoices import invoice_previews
+from portico.services.usage import monthly_usage, usage_entries
 
 router = APIRouter(prefix="/usage", tags=["Usage"])
 
@@ -23,7 +24,7 @@ ServiceCodeQuery = Annotated[ServiceCode, Query(alias="serviceCode")]
 
 @router.get("")
 async def get_usage(db: Database, actor: CurrentActor, month: RequestedMonth) -> UsageResponse:
-    return await usage.get_usage(db, member_id=actor.member.id, month=month)
+    return await monthly_usage.get_usage(db, member_id=actor.member.id, month=month)
 
 
 @router.get("/entries")

@@ -5,8 +5,8 @@ from pydantic import AfterValidator, BaseModel, Field
 from pydantic_core import PydanticCustomError
 
 from portico.core import regions
-from portico.schemas.base import RequestSchema, ResponseSchema
-from portico.schemas.fields import EmailAddress, Name, OptionalName, OptionalText, Quantity
+from portico.schemas.common.base import RequestSchema, ResponseSchema
+from portico.schemas.common.fields import EmailAddress, Name, OptionalName, OptionalText, Quantity
 
 MAX_PAYMENT_TERMS_DAYS = 365
 

@@ -1,7 +1,7 @@
 from typing import Literal
 
-from portico.schemas.base import ResponseSchema
-from portico.schemas.fields import Money
+from portico.schemas.common.base import ResponseSchema
+from portico.schemas.common.fields import Money
 
 ImportColumn = Literal["email", "name", "company", "plan", "openingBalance"]
 ImportErrorCode = Literal[

@@ -2,11 +2,11 @@ from typing import Literal
 from uuid import UUID
 
 from portico.models.member import Role
-from portico.schemas.base import Page, RequestSchema
-from portico.schemas.fields import EmailAddress, Instant, Money, Name
-from portico.schemas.member_summary import MemberSummary
-from portico.schemas.profile import ProfileResponse
-from portico.schemas.usage import ServiceUsage
+from portico.schemas.accounts.profile import ProfileResponse
+from portico.schemas.common.base import Page, RequestSchema
+from portico.schemas.common.fields import EmailAddress, Instant, Money, Name
+from portico.schemas.common.member_summary import MemberSummary
+from portico.schemas.usage.usage import ServiceUsage
 
 MemberGroup = Literal["active", "inactive", "staff", "all"]
 

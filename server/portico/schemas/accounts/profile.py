@@ -3,9 +3,9 @@ from uuid import UUID
 from pydantic import Field
 
 from portico.models.member import Role
-from portico.schemas.base import RequestSchema
-from portico.schemas.fields import Instant, Name, OptionalName, OptionalText
-from portico.schemas.member_summary import MemberSummary
+from portico.schemas.common.base import RequestSchema
+from portico.schemas.common.fields import Instant, Name, OptionalName, OptionalText
+from portico.schemas.common.member_summary import MemberSummary
 
 MAX_SKILL_COUNT = 20
 

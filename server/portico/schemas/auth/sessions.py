@@ -1,8 +1,8 @@
 from pydantic import Field
 
-from portico.schemas.base import RequestSchema, ResponseSchema
-from portico.schemas.fields import EmailAddress, Text
-from portico.schemas.profile import ProfileResponse
+from portico.schemas.accounts.profile import ProfileResponse
+from portico.schemas.common.base import RequestSchema, ResponseSchema
+from portico.schemas.common.fields import EmailAddress, Text
 
 
 class CodeRequest(RequestSchema):

@@ -2,9 +2,9 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from portico.schemas.base import RequestSchema, ResponseSchema
-from portico.schemas.fields import Instant, Money, Month, MonthInput
-from portico.schemas.member_summary import MemberSummary
+from portico.schemas.common.base import RequestSchema, ResponseSchema
+from portico.schemas.common.fields import Instant, Money, Month, MonthInput
+from portico.schemas.common.member_summary import MemberSummary
 
 
 class ReviewReason(StrEnum):

@@ -1,10 +1,10 @@
 from typing import Literal
 from uuid import UUID
 
-from portico.schemas.base import Page, RequestSchema
-from portico.schemas.fields import Name
-from portico.schemas.invoices import InvoiceResponse, InvoiceSummary
-from portico.schemas.member_summary import MemberSummary
+from portico.schemas.billing.invoices import InvoiceResponse, InvoiceSummary
+from portico.schemas.common.base import Page, RequestSchema
+from portico.schemas.common.fields import Name
+from portico.schemas.common.member_summary import MemberSummary
 
 InvoiceFilter = Literal["unpaid", "overdue", "paid", "void", "overpaid"]
 

@@ -1,6 +1,6 @@
 from portico.models.plan import ServiceCode
-from portico.schemas.base import RequestSchema, ResponseSchema
-from portico.schemas.fields import Money, MoneyInput, Month, Name, Quantity, QuantityInput
+from portico.schemas.common.base import RequestSchema, ResponseSchema
+from portico.schemas.common.fields import Money, MoneyInput, Month, Name, Quantity, QuantityInput
 
 
 class InvoiceLineRequest(RequestSchema):

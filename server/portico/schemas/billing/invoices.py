@@ -4,10 +4,10 @@ from uuid import UUID
 from pydantic import computed_field
 
 from portico.models.invoice import InvoiceStatus
-from portico.schemas.base import Page, ResponseSchema
-from portico.schemas.fields import Instant, Money, Quantity
-from portico.schemas.invoice_lines import InvoiceLineResponse
-from portico.schemas.payments import PaymentResponse
+from portico.schemas.billing.invoice_lines import InvoiceLineResponse
+from portico.schemas.billing.payments import PaymentResponse
+from portico.schemas.common.base import Page, ResponseSchema
+from portico.schemas.common.fields import Instant, Money, Quantity
 
 
 class InvoiceSummary(ResponseSchema):

@@ -3,9 +3,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from portico.schemas.base import RequestSchema, ResponseSchema
-from portico.schemas.fields import DateInput, Money, Quantity
-from portico.schemas.invoice_lines import InvoiceLineRequest, InvoiceLineResponse
+from portico.schemas.billing.invoice_lines import InvoiceLineRequest, InvoiceLineResponse
+from portico.schemas.common.base import RequestSchema, ResponseSchema
+from portico.schemas.common.fields import DateInput, Money, Quantity
 
 MAX_LINE_COUNT = 500
 

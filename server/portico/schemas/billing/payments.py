@@ -5,8 +5,8 @@ from uuid import UUID
 from pydantic import Field
 
 from portico.models.payment import PaymentMethod, PaymentStatus
-from portico.schemas.base import RequestSchema, ResponseSchema
-from portico.schemas.fields import DateInput, Instant, Money, OptionalName, Text
+from portico.schemas.common.base import RequestSchema, ResponseSchema
+from portico.schemas.common.fields import DateInput, Instant, Money, OptionalName, Text
 
 PaymentAmount = Annotated[Decimal, Field(gt=0, max_digits=18, decimal_places=2)]
 

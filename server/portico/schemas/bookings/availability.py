@@ -1,8 +1,8 @@
 import datetime
 from uuid import UUID
 
-from portico.schemas.base import ResponseSchema
-from portico.schemas.fields import Instant
+from portico.schemas.common.base import ResponseSchema
+from portico.schemas.common.fields import Instant
 
 
 class Slot(ResponseSchema):

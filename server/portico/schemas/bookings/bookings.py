@@ -3,9 +3,10 @@ from typing import Literal
 from uuid import UUID
 
 from portico.models.booking import BookingStatus
-from portico.schemas.availability import Slot
-from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import (
+from portico.schemas.bookings.availability import Slot
+from portico.schemas.bookings.rooms import RoomSummary
+from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.fields import (
     DateInput,
     Instant,
     InstantInput,
@@ -15,8 +16,7 @@ from portico.schemas.fields import (
     OptionalName,
     Quantity,
 )
-from portico.schemas.member_summary import MemberSummary
-from portico.schemas.rooms import RoomSummary
+from portico.schemas.common.member_summary import MemberSummary
 
 BookingPeriod = Literal["upcoming", "past"]
 # "following" adds the later bookings of the same weekly series.

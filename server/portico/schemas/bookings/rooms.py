@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
-from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import Name
+from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.fields import Name
 
 MAX_CAPACITY = 999
 MAX_AMENITY_COUNT = 20

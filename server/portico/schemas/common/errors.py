@@ -1,4 +1,4 @@
-from portico.schemas.base import ResponseSchema
+from portico.schemas.common.base import ResponseSchema
 
 
 class FieldError(ResponseSchema):

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
-from portico.schemas.base import ResponseSchema
+from portico.schemas.common.base import ResponseSchema
 
 
 class MemberSummary(ResponseSchema):

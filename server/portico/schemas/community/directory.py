@@ -1,6 +1,6 @@
 from portico.models.member import Role
-from portico.schemas.base import Page
-from portico.schemas.member_summary import MemberSummary
+from portico.schemas.common.base import Page
+from portico.schemas.common.member_summary import MemberSummary
 
 
 class PublicMember(MemberSummary):

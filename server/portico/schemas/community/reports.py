@@ -2,9 +2,9 @@ from typing import Literal
 from uuid import UUID
 
 from portico.models.report import ReportReason
-from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import Instant
-from portico.schemas.member_summary import MemberSummary
+from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.fields import Instant
+from portico.schemas.common.member_summary import MemberSummary
 
 ReportStatus = Literal["open", "resolved"]
 

@@ -1,6 +1,6 @@
-from portico.schemas.base import ResponseSchema
-from portico.schemas.bookings import BookingResponse
-from portico.schemas.fields import Instant, Money
+from portico.schemas.bookings.bookings import BookingResponse
+from portico.schemas.common.base import ResponseSchema
+from portico.schemas.common.fields import Instant, Money
 
 
 class DeskSummary(ResponseSchema):

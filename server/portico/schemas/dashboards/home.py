@@ -1,9 +1,9 @@
-from portico.schemas.bookings import BookingResponse
-from portico.schemas.center import CenterResponse
-from portico.schemas.fields import Month
-from portico.schemas.invoices import BalanceSummary
-from portico.schemas.profile import ProfileResponse
-from portico.schemas.usage import ServiceUsage
+from portico.schemas.accounts.center import CenterResponse
+from portico.schemas.accounts.profile import ProfileResponse
+from portico.schemas.billing.invoices import BalanceSummary
+from portico.schemas.bookings.bookings import BookingResponse
+from portico.schemas.common.fields import Month
+from portico.schemas.usage.usage import ServiceUsage
 
 
 class HomeResponse(BalanceSummary):

@@ -5,9 +5,9 @@ from uuid import UUID
 from pydantic import Field
 
 from portico.models.guest import GuestStatus
-from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import Instant, Name
-from portico.schemas.member_summary import MemberSummary
+from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.fields import Instant, Name
+from portico.schemas.common.member_summary import MemberSummary
 
 GuestPeriod = Literal["upcoming", "past"]
 

@@ -1,7 +1,7 @@
 from datetime import date
 
-from portico.schemas.base import RequestSchema, ResponseSchema
-from portico.schemas.fields import DateInput, Instant, Text
+from portico.schemas.common.base import RequestSchema, ResponseSchema
+from portico.schemas.common.fields import DateInput, Instant, Text
 
 
 class CallInstructionsRequest(RequestSchema):

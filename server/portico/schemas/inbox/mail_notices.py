@@ -3,9 +3,9 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from portico.models.mail_notice import MailAction, MailStatus, MailType
-from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import Instant, OptionalName, OptionalText
-from portico.schemas.member_summary import MemberSummary
+from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.fields import Instant, OptionalName, OptionalText
+from portico.schemas.common.member_summary import MemberSummary
 
 
 class MailNoticeRequest(RequestSchema):

@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import Instant, Name, OptionalName, Text
-from portico.schemas.member_summary import MemberSummary
+from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.fields import Instant, Name, OptionalName, Text
+from portico.schemas.common.member_summary import MemberSummary
 
 
 class PhoneMessageRequest(RequestSchema):

@@ -5,8 +5,8 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from portico.models.plan import ServiceCode
-from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import MAX_AMOUNT, MAX_QUANTITY, Money, Name, Quantity
+from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.fields import MAX_AMOUNT, MAX_QUANTITY, Money, Name, Quantity
 
 PriceInput = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT, decimal_places=2)]
 

@@ -5,8 +5,16 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from portico.models.plan import ServiceCode
-from portico.schemas.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.fields import MAX_QUANTITY, DateInput, Instant, Money, Month, OptionalName, Quantity
+from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.fields import (
+    MAX_QUANTITY,
+    DateInput,
+    Instant,
+    Money,
+    Month,
+    OptionalName,
+    Quantity,
+)
 
 
 class ServiceUsage(ResponseSchema):

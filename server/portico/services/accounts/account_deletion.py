@@ -14,20 +14,15 @@ from portico.models.member import Member, Role
 from portico.models.notification import Notification
 from portico.models.session import SignInCode
 from portico.models.usage import UsageEntry
-from portico.services import (
-    bookings,
-    chat_erasure,
-    chat_sending,
-    events,
-    inbox_erasure,
-    invoicing,
-    members,
-    photos,
-    sessions,
-    staff_accounts,
-)
-from portico.services.actor import Actor
-from portico.services.runtime import Runtime, start_after_commit
+from portico.services.accounts import staff_accounts
+from portico.services.auth import sessions
+from portico.services.billing.invoices import issuing
+from portico.services.bookings import booking_changes
+from portico.services.common import events, members, photos
+from portico.services.common.actor import Actor
+from portico.services.common.runtime import Runtime, start_after_commit
+from portico.services.community import chat_erasure, chat_sending
+from portico.services.inbox import inbox_erasure
 
 DELETED_MEMBER_NAME = "Former member"
 # Well below PostgreSQL's default deadlock_timeout of one second.
@@ -86,8 +81,8 @@ async def erase_account(db: AsyncSession, *, actor: Actor) -> None:
     if member.deleted_at:
         return
     await staff_accounts.check_not_last_staff(db, member=member)
-    await bookings.cancel_future_bookings(db, actor=actor, member_id=member.id)
-    await invoicing.invoice_unbilled_overage(db, member=member, center=actor.center, now=actor.now)
+    await booking_changes.cancel_future_bookings(db, actor=actor, member_id=member.id)
+    await issuing.invoice_unbilled_overage(db, member=member, center=actor.center, now=actor.now)
     await inbox_erasure.erase_member_notices(db, member_id=member.id)
     await chat_erasure.erase_member_chats(db, member_id=member.id)
     await erase_records(db, member=member)

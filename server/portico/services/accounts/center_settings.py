@@ -7,8 +7,8 @@ from portico.core.database import translate_violation
 from portico.core.errors import ConflictError
 from portico.models.center import Center
 from portico.models.member import Role
-from portico.schemas.center import CenterChoices, CenterSetup, CenterUpdate
-from portico.services import events, members
+from portico.schemas.accounts.center import CenterChoices, CenterSetup, CenterUpdate
+from portico.services.common import events, members
 
 
 class CenterExistsError(ConflictError):

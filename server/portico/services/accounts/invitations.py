@@ -4,9 +4,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.member import Member, Role
 from portico.models.plan import Plan
-from portico.schemas.members import InvitationRequest
-from portico.services import events, members, notifications, plan_terms, plans
-from portico.services.actor import Actor
+from portico.schemas.accounts.members import InvitationRequest
+from portico.services.common import events, members
+from portico.services.common.actor import Actor
+from portico.services.notifications import outbox
+from portico.services.usage import plan_terms, plans
 
 FEATURES_BY_ROLE = {
     Role.MEMBER: "pay invoices, book rooms and see the calls and mail that reception takes for you",
@@ -48,5 +50,5 @@ def queue_invitation(db: AsyncSession, *, actor: Actor, member: Member, public_u
         f"Open this link on your phone to get started:\n{public_url}\n\n"
         f"Sign in to the app with {member.email}. There is no password: we e-mail you a code."
     )
-    email = notifications.EmailContent(f"Welcome to {center_name}", body)
-    notifications.queue_email(db, member=member, email=email, now=actor.now)
+    email = outbox.EmailContent(f"Welcome to {center_name}", body)
+    outbox.queue_email(db, member=member, email=email, now=actor.now)

@@ -10,10 +10,11 @@ from portico.models.invoice import IS_OPEN, Invoice, InvoiceStatus
 from portico.models.mail_notice import MailNotice, MailStatus
 from portico.models.member import Member
 from portico.models.phone_message import PhoneMessage
-from portico.schemas.members import DeskMemberOverview
-from portico.services import sign_in_codes, usage
-from portico.services.actor import Actor
-from portico.services.members import MemberNotFoundError
+from portico.schemas.accounts.members import DeskMemberOverview
+from portico.services.auth import sign_in_codes
+from portico.services.common.actor import Actor
+from portico.services.common.members import MemberNotFoundError
+from portico.services.usage import monthly_usage
 
 MEMBER_ID = bindparam("member_id", type_=Member.id.type)
 NOW = bindparam("now", type_=Booking.start.type)
@@ -56,9 +57,9 @@ async def get_overview(db: AsyncSession, *, actor: Actor, member_id: UUID) -> De
     row = (await db.execute(SELECT_OVERVIEW, {"member_id": member_id, "now": actor.now})).first()
     if row is None:
         raise MemberNotFoundError(f"member_id={member_id} does not exist")
-    month_usage = await usage.get_usage(db, member_id=member_id, month=actor.current_month)
+    month_usage = await monthly_usage.get_usage(db, member_id=member_id, month=actor.current_month)
     return DeskMemberOverview(
         **row._asdict(),
         plan_name=month_usage.plan_name,
-        top_services=usage.select_top_services(month_usage.services),
+        top_services=monthly_usage.select_top_services(month_usage.services),
     )

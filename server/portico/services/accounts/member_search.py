@@ -4,8 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.pagination import fetch_page
 from portico.core.search import match_all_words, normalize_search_text
 from portico.models.member import IS_ACTIVE_STAFF, IS_DEACTIVATED, Member
-from portico.schemas.members import DeskMemberPage, MemberGroup
-from portico.services.members import SUMMARY_COLUMNS
+from portico.schemas.accounts.members import DeskMemberPage, MemberGroup
+from portico.services.common.members import SUMMARY_COLUMNS
 
 TRIGRAM_LENGTH = 3
 WORD_SEPARATORS = " -"

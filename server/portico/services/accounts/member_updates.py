@@ -6,18 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import RuleError
 from portico.models.member import Member, Role
-from portico.schemas.members import MemberUpdate
-from portico.services import (
-    bookings,
-    events,
-    invitations,
-    members,
-    plan_terms,
-    plans,
-    sessions,
-    staff_accounts,
-)
-from portico.services.actor import Actor
+from portico.schemas.accounts.members import MemberUpdate
+from portico.services.accounts import invitations, staff_accounts
+from portico.services.auth import sessions
+from portico.services.bookings import booking_changes
+from portico.services.common import events, members
+from portico.services.common.actor import Actor
+from portico.services.usage import plan_terms, plans
 
 
 class PlanRequiredError(RuleError):
@@ -61,7 +56,7 @@ async def change_plan(db: AsyncSession, *, actor: Actor, member: Member, plan_id
 async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: bool) -> None:
     if not active:
         await sessions.revoke_member_sessions(db, member_id=member.id)
-        await bookings.cancel_future_bookings(db, actor=actor, member_id=member.id)
+        await booking_changes.cancel_future_bookings(db, actor=actor, member_id=member.id)
     member.active = active
     # Desk lists only the guests of active hosts.
     events.publish_change(db, "guest", member_id=member.id)

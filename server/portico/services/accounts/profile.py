@@ -1,8 +1,8 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.member import Member
-from portico.schemas.profile import ProfileUpdate
-from portico.services import events, members, photos
+from portico.schemas.accounts.profile import ProfileUpdate
+from portico.services.common import events, members, photos
 
 
 async def update_profile(db: AsyncSession, *, member: Member, update: ProfileUpdate) -> None:

@@ -10,11 +10,11 @@ from portico.core.errors import AuthenticationError, ForbiddenError
 from portico.models.center import Center
 from portico.models.member import Member
 from portico.models.session import MemberSession
-from portico.schemas.auth import SessionResponse
-from portico.schemas.fields import response_time_zone
-from portico.schemas.profile import ProfileResponse
-from portico.services import center, events
-from portico.services.actor import Actor
+from portico.schemas.accounts.profile import ProfileResponse
+from portico.schemas.auth.sessions import SessionResponse
+from portico.schemas.common.fields import response_time_zone
+from portico.services.common import center, events
+from portico.services.common.actor import Actor
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"

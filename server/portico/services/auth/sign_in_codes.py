@@ -12,8 +12,8 @@ from portico.core.database import acquire_advisory_lock
 from portico.core.errors import RateLimitError, RuleError
 from portico.models.member import Member
 from portico.models.session import SignInCode
-from portico.services import events
-from portico.services.runtime import start_after_commit
+from portico.services.common import events
+from portico.services.common.runtime import start_after_commit
 
 CODE_LIFETIME_MINUTES = 10
 RESEND_DELAY_SECONDS = 30

@@ -9,8 +9,8 @@ from portico.documents.formatting import format_date, format_period
 from portico.models.invoice import Invoice
 from portico.models.member import Member
 from portico.models.payment import Payment
-from portico.services import notifications
-from portico.services.notifications import EmailContent, PushContent
+from portico.services.notifications import outbox
+from portico.services.notifications.outbox import EmailContent, PushContent
 
 
 def notify_invoice_issued(db: AsyncSession, *, invoice: Invoice, member: Member, now: datetime) -> None:
@@ -79,8 +79,8 @@ def queue_messages(
         return
     paragraphs = [f"Hello {invoice.bill_to_name},", details, describe_balance(invoice), invoice.issuer_name]
     email = EmailContent(push.body, "\n\n".join(paragraphs), invoice.id if attach_pdf else None)
-    notifications.queue_push(db, member=member, push=push, now=now)
-    notifications.queue_email(db, member=member, email=email, now=now)
+    outbox.queue_push(db, member=member, push=push, now=now)
+    outbox.queue_email(db, member=member, email=email, now=now)
 
 
 def describe_payment(payment: Payment, invoice: Invoice) -> str:

@@ -17,7 +17,7 @@ from portico.models.center import Center
 from portico.models.invoice import IS_OPEN, Invoice
 from portico.models.member import Member
 from portico.models.payment import Payment, PaymentStatus
-from portico.services.invoicing import InvalidPeriodError
+from portico.services.billing.invoices.issuing import InvalidPeriodError
 
 # Other requests run between batches, so this bounds how long an export holds the event loop.
 BATCH_ROW_COUNT = 200

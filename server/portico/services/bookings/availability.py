@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
 from portico.models.booking import IS_BLOCK, IS_CONFIRMED, OVERLAPS_DAY, Booking
-from portico.schemas.availability import AvailabilityResponse, RoomAvailability
-from portico.services import slots
-from portico.services.actor import Actor
+from portico.schemas.bookings.availability import AvailabilityResponse, RoomAvailability
+from portico.services.bookings import slots
+from portico.services.common.actor import Actor
 
 IS_OWN = IS_CONFIRMED & (Booking.member_id == bindparam("member_id"))
 SELECT_BOOKED_RANGES = (

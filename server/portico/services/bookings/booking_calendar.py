@@ -4,8 +4,8 @@ from uuid import UUID
 from icalendar import Calendar, Event
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.services import booking_queries
-from portico.services.actor import Actor
+from portico.services.bookings import booking_queries
+from portico.services.common.actor import Actor
 
 
 async def render_calendar_file(db: AsyncSession, *, actor: Actor, booking_id: UUID) -> bytes:

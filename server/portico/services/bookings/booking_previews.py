@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.booking import Booking, match_overlap
 from portico.models.plan import ServiceCode
-from portico.schemas.bookings import (
+from portico.schemas.bookings.bookings import (
     BookingPreview,
     BookingRangeRequest,
     MonthOverage,
@@ -19,8 +19,9 @@ from portico.schemas.bookings import (
     SeriesPreview,
     SeriesRangeRequest,
 )
-from portico.services import booking_queries, bookings, slots, usage
-from portico.services.actor import Actor
+from portico.services.bookings import booking_changes, booking_queries, slots
+from portico.services.common.actor import Actor
+from portico.services.usage import monthly_usage
 
 
 async def preview_booking(
@@ -38,7 +39,7 @@ async def preview_move(
     db: AsyncSession, *, actor: Actor, booking_id: UUID, request: RoomRangeRequest
 ) -> MonthOverage:
     booking = await booking_queries.get_own_confirmed_booking(db, actor=actor, booking_id=booking_id)
-    bookings.validate_move(booking, request, actor=actor)
+    booking_changes.validate_move(booking, request, actor=actor)
     month = actor.center.get_month(request.start)
     added_hours = slots.calculate_hours(request.start, request.end)
     if actor.center.get_month(booking.start) == month:
@@ -79,7 +80,7 @@ async def list_occurrences(
 async def preview_month(
     db: AsyncSession, *, member_id: UUID, month: date, added_hours: Decimal
 ) -> MonthOverage:
-    overage_hours, overage_amount = await usage.preview_overage(
+    overage_hours, overage_amount = await monthly_usage.preview_overage(
         db, member_id=member_id, month=month, service_code=ServiceCode.ROOM_HOURS, added_quantity=added_hours
     )
     return MonthOverage(month=month, overage_hours=overage_hours, overage_amount=overage_amount)

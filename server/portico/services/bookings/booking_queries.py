@@ -10,11 +10,11 @@ from portico.core.pagination import fetch_page
 from portico.models.booking import IS_BLOCK, IS_CONFIRMED, OVERLAPS_DAY, Booking
 from portico.models.member import Member
 from portico.models.room import Room
-from portico.schemas.bookings import BookingPage, BookingPeriod, BookingResponse, DeskBookingPage
-from portico.services.actor import Actor
-from portico.services.members import MEMBER_SUMMARY
-from portico.services.rooms import ROOM_SUMMARY
-from portico.services.slots import MAX_DURATION
+from portico.schemas.bookings.bookings import BookingPage, BookingPeriod, BookingResponse, DeskBookingPage
+from portico.services.bookings.rooms import ROOM_SUMMARY
+from portico.services.bookings.slots import MAX_DURATION
+from portico.services.common.actor import Actor
+from portico.services.common.members import MEMBER_SUMMARY
 
 SELECT_BOOKINGS = select(Booking.__table__, ROOM_SUMMARY).join_from(Booking, Room)
 SELECT_BOOKING = SELECT_BOOKINGS.where(Booking.id == bindparam("booking_id"))

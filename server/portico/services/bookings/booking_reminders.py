@@ -7,9 +7,11 @@ from portico.core.pagination import AnySelect
 from portico.models.booking import Booking, BookingReminder, match_confirmed_overlap
 from portico.models.member import Member
 from portico.models.room import Room
-from portico.services import bookings, center, notifications, slots
-from portico.services.notifications import PushContent
-from portico.services.runtime import Runtime
+from portico.services.bookings import booking_changes, slots
+from portico.services.common import center
+from portico.services.common.runtime import Runtime
+from portico.services.notifications import outbox
+from portico.services.notifications.outbox import PushContent
 
 LEAD_TIME = timedelta(minutes=15)
 
@@ -21,8 +23,8 @@ async def send_booking_reminders(runtime: Runtime) -> None:
         for member, title, start, room_name in await db.execute(build_claim_statement(now)):
             zone = (await center.get_center(db)).zone
             body = f"Starts at {start.astimezone(zone):%H:%M} in {room_name}"
-            push = PushContent(title=title, body=body, deep_link=bookings.DEEP_LINK)
-            notifications.queue_push(db, member=member, push=push, now=now)
+            push = PushContent(title=title, body=body, deep_link=booking_changes.DEEP_LINK)
+            outbox.queue_push(db, member=member, push=push, now=now)
 
 
 def build_claim_statement(now: datetime) -> AnySelect:

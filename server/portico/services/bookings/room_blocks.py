@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.database import translate_violation
 from portico.core.errors import ConflictError, NotFoundError, RuleError
 from portico.models.booking import IS_BLOCK, NO_OVERLAP_CONSTRAINT, Booking, BookingStatus, match_overlap
-from portico.schemas.bookings import RoomBlockRequest, UnblockScope
-from portico.services import rooms, slots
-from portico.services.actor import Actor
+from portico.schemas.bookings.bookings import RoomBlockRequest, UnblockScope
+from portico.services.bookings import rooms, slots
+from portico.services.common.actor import Actor
 
 
 class RoomBlockConflictError(ConflictError):

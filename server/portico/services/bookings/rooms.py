@@ -10,8 +10,8 @@ from sqlalchemy.orm import Bundle
 from portico.core.errors import ConflictError, NotFoundError
 from portico.models.booking import IS_BLOCK, Booking, match_confirmed_overlap, match_overlap
 from portico.models.room import Room
-from portico.schemas.rooms import RoomPage, RoomRequest
-from portico.services import events, photos
+from portico.schemas.bookings.rooms import RoomPage, RoomRequest
+from portico.services.common import events, photos
 
 # Selects a nested `room` that validates as RoomSummary.
 ROOM_SUMMARY: Bundle[Any] = Bundle("room", Room.id, Room.name, Room.photo_id)

@@ -5,8 +5,8 @@ from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 from portico.core.errors import RuleError
-from portico.schemas.availability import Slot
-from portico.schemas.bookings import SeriesRangeRequest
+from portico.schemas.bookings.availability import Slot
+from portico.schemas.bookings.bookings import SeriesRangeRequest
 
 OPENING_TIME = time(8)
 CLOSING_TIME = time(20)

@@ -4,8 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters import Adapters
 from portico.models.center import CENTER_ID, Center
-from portico.schemas.center import CenterDetails, CenterResponse
-from portico.services.actor import Actor
+from portico.schemas.accounts.center import CenterDetails, CenterResponse
+from portico.services.common.actor import Actor
 
 
 async def get_center(db: AsyncSession) -> Center:

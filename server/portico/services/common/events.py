@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.services.runtime import start_after_commit
+from portico.services.common.runtime import start_after_commit
 
 CENTER_CHANNEL = "center"
 STAFF_CHANNEL = "staff"

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import ConflictError
 from portico.models.idempotency import IdempotencyRecord
-from portico.services.actor import Actor
+from portico.services.common.actor import Actor
 
 RETENTION = timedelta(days=1)
 

@@ -14,8 +14,8 @@ from sqlalchemy.orm import aliased
 from portico.core.errors import NotFoundError
 from portico.models.booking import IS_BLOCK, IS_CONFIRMED, Booking
 from portico.models.member import Member
-from portico.schemas.bookings import CancellationScope
-from portico.services.members import MemberNotFoundError
+from portico.schemas.bookings.bookings import CancellationScope
+from portico.services.common.members import MemberNotFoundError
 
 FirstBooking = aliased(Booking)
 LOCK_ACTIVE_MEMBER = (

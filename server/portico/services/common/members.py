@@ -11,7 +11,7 @@ from portico.core.database import translate_violation
 from portico.core.errors import ConflictError, NotFoundError
 from portico.core.search import normalize_search_text
 from portico.models.member import UNIQUE_EMAIL_CONSTRAINT, Member, Role
-from portico.schemas.fields import MAX_NAME_LENGTH
+from portico.schemas.common.fields import MAX_NAME_LENGTH
 
 SUMMARY_COLUMNS = (Member.id, Member.name, Member.company, Member.photo_id)
 # Selects a nested `member` that validates as MemberSummary.

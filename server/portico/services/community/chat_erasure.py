@@ -4,7 +4,7 @@ from sqlalchemy import delete, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.chat import Block, Conversation
-from portico.services import events
+from portico.services.common import events
 
 
 async def erase_member_chats(db: AsyncSession, *, member_id: UUID) -> None:

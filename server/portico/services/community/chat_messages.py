@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
 from portico.models.chat import ChatMessage
-from portico.schemas.chat import ChatMessageResponse, ReadMarkRequest, ReadMarkResponse
-from portico.services import events
-from portico.services.unread_chats import IS_UNREAD
+from portico.schemas.community.chat import ChatMessageResponse, ReadMarkRequest, ReadMarkResponse
+from portico.services.common import events
+from portico.services.community.unread_chats import IS_UNREAD
 
 MARK_MESSAGES_READ = (
     update(ChatMessage)

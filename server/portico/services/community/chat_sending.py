@@ -8,12 +8,13 @@ from sqlalchemy.orm import aliased
 from portico.core.errors import ConflictError, RuleError
 from portico.models.chat import Block, ChatMessage, Conversation
 from portico.models.member import Member
-from portico.schemas.chat import ChatMessageRequest, ChatMessageResponse
-from portico.services import directory, notifications
-from portico.services.actor import Actor
-from portico.services.chat_messages import publish_to_both_sides
-from portico.services.conversations import build_conversation_key
-from portico.services.members import MemberNotFoundError
+from portico.schemas.community.chat import ChatMessageRequest, ChatMessageResponse
+from portico.services.common.actor import Actor
+from portico.services.common.members import MemberNotFoundError
+from portico.services.community import directory
+from portico.services.community.chat_messages import publish_to_both_sides
+from portico.services.community.conversations import build_conversation_key
+from portico.services.notifications import outbox
 
 MAX_PUSH_BODY_LENGTH = 200
 
@@ -79,12 +80,12 @@ async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRe
         raise DuplicateMessageError(f"client_message_id={request.client_message_id} is already stored")
     message = ChatMessageResponse.model_validate(row)
     publish_to_both_sides(db, "message:new", message)
-    push = notifications.PushContent(
+    push = outbox.PushContent(
         title=actor.member.name,
         body=request.text[:MAX_PUSH_BODY_LENGTH],
         deep_link=build_chat_link(actor.member.id),
     )
-    notifications.queue_push(db, member=recipient, push=push, now=actor.now)
+    outbox.queue_push(db, member=recipient, push=push, now=actor.now)
     return message
 
 

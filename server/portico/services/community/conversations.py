@@ -7,9 +7,9 @@ from sqlalchemy.orm import Bundle, aliased
 from portico.core.pagination import AnySelect, fetch_page
 from portico.models.chat import ChatMessage, Conversation
 from portico.models.member import Member
-from portico.schemas.chat import ChatMessagePage, ConversationPage
-from portico.services.members import MEMBER_SUMMARY
-from portico.services.unread_chats import SELECT_UNREAD_COUNT
+from portico.schemas.community.chat import ChatMessagePage, ConversationPage
+from portico.services.common.members import MEMBER_SUMMARY
+from portico.services.community.unread_chats import SELECT_UNREAD_COUNT
 
 LAST_MESSAGE = aliased(ChatMessage.__table__)
 IS_FIRST_MEMBER = Conversation.first_member_id == bindparam("member_id")

@@ -8,10 +8,10 @@ from portico.core.pagination import fetch_page
 from portico.core.search import match_all_words, normalize_search_text
 from portico.models.chat import Block, Conversation
 from portico.models.member import Member, Role
-from portico.schemas.directory import DirectoryEntry, DirectoryPage, PublicProfileResponse
-from portico.services import photos
-from portico.services.actor import Actor
-from portico.services.members import SUMMARY_COLUMNS, MemberNotFoundError
+from portico.schemas.community.directory import DirectoryEntry, DirectoryPage, PublicProfileResponse
+from portico.services.common import photos
+from portico.services.common.actor import Actor
+from portico.services.common.members import SUMMARY_COLUMNS, MemberNotFoundError
 
 MIN_QUERY_LENGTH = 2
 NAME_SORT_KEY = (Member.sort_name, Member.id)

@@ -8,10 +8,11 @@ from portico.core.errors import RuleError
 from portico.core.pagination import fetch_page
 from portico.models.chat import Block
 from portico.models.member import Member
-from portico.schemas.directory import BlockedMemberPage
-from portico.services import directory, events
-from portico.services.actor import Actor
-from portico.services.members import SUMMARY_COLUMNS
+from portico.schemas.community.directory import BlockedMemberPage
+from portico.services.common import events
+from portico.services.common.actor import Actor
+from portico.services.common.members import SUMMARY_COLUMNS
+from portico.services.community import directory
 
 INSERT_BLOCK = insert(Block).on_conflict_do_nothing()
 

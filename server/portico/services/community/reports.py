@@ -12,10 +12,10 @@ from portico.core.pagination import fetch_page
 from portico.models.chat import ChatMessage
 from portico.models.member import Member
 from portico.models.report import Report, ReportReason
-from portico.schemas.reports import DeskReportPage, ReportStatus
-from portico.services import events
-from portico.services.actor import Actor
-from portico.services.members import SUMMARY_COLUMNS
+from portico.schemas.community.reports import DeskReportPage, ReportStatus
+from portico.services.common import events
+from portico.services.common.actor import Actor
+from portico.services.common.members import SUMMARY_COLUMNS
 
 # Matches the partial index ix_reports_open.
 IS_REPORT_OPEN = Report.resolved_at.is_(None)

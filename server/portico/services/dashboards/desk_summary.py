@@ -7,9 +7,11 @@ from portico.models.guest import Guest, GuestStatus
 from portico.models.invoice import IS_OVERPAID, Invoice, InvoiceStatus
 from portico.models.mail_notice import HAS_OPEN_REQUEST, IS_FLAGGED, IS_WAITING, MailNotice
 from portico.models.phone_message import HAS_OPEN_REPLY, PhoneMessage
-from portico.schemas.desk_summary import DeskSummary
-from portico.services import booking_queries, guests, reports
-from portico.services.actor import Actor
+from portico.schemas.dashboards.desk_summary import DeskSummary
+from portico.services.bookings import booking_queries
+from portico.services.common.actor import Actor
+from portico.services.community import reports
+from portico.services.guests import guests
 
 IS_BOOKED_TODAY = match_confirmed_overlap(DAY_START, DAY_END)
 

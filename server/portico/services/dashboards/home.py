@@ -7,9 +7,13 @@ from portico.models.guest import Guest, GuestStatus
 from portico.models.mail_notice import MailNotice
 from portico.models.notification import PushToken
 from portico.models.phone_message import PhoneMessage
-from portico.schemas.home import HomeResponse
-from portico.services import booking_queries, center, invoices, unread_chats, usage
-from portico.services.actor import Actor
+from portico.schemas.dashboards.home import HomeResponse
+from portico.services.billing.invoices import invoice_queries
+from portico.services.bookings import booking_queries
+from portico.services.common import center
+from portico.services.common.actor import Actor
+from portico.services.community import unread_chats
+from portico.services.usage import monthly_usage
 
 SELECT_COUNTS = select(
     select(func.count())
@@ -40,8 +44,8 @@ async def get_home(db: AsyncSession, *, actor: Actor, adapters: Adapters) -> Hom
     day_start, _ = get_day_bounds(actor.today, actor.center.zone)
     parameters = {"member_id": member_id, "session_id": actor.session_id, "day_start": day_start}
     counts_and_token = (await db.execute(SELECT_COUNTS_AND_PUSH_TOKEN, parameters)).one()
-    balance = await invoices.get_balance(db, member_id=member_id)
-    month_usage = await usage.get_usage(db, member_id=member_id, month=actor.current_month)
+    balance = await invoice_queries.get_balance(db, member_id=member_id)
+    month_usage = await monthly_usage.get_usage(db, member_id=member_id, month=actor.current_month)
     return HomeResponse(
         **dict(balance),
         **counts_and_token._asdict(),
@@ -49,5 +53,5 @@ async def get_home(db: AsyncSession, *, actor: Actor, adapters: Adapters) -> Hom
         center=center.describe_center(actor, adapters),
         next_booking=await booking_queries.find_next_booking(db, actor=actor),
         month=month_usage.month,
-        top_services=usage.select_top_services(month_usage.services),
+        top_services=monthly_usage.select_top_services(month_usage.services),
     )

@@ -11,10 +11,12 @@ from portico.core.pagination import fetch_page
 from portico.models.guest import Guest, GuestStatus
 from portico.models.member import IS_DEACTIVATED, Member
 from portico.models.plan import ServiceCode
-from portico.schemas.guests import DeskGuestPage, GuestPage, GuestPeriod, GuestRequest
-from portico.services import events, members, notifications, usage
-from portico.services.actor import Actor
-from portico.services.notifications import EmailContent, PushContent
+from portico.schemas.guests.guests import DeskGuestPage, GuestPage, GuestPeriod, GuestRequest
+from portico.services.common import events, members
+from portico.services.common.actor import Actor
+from portico.services.notifications import outbox
+from portico.services.notifications.outbox import EmailContent, PushContent
+from portico.services.usage import monthly_usage
 
 MAX_DAYS_AHEAD = 365
 # Lets a member announce a guest who is due about now.
@@ -114,7 +116,7 @@ async def check_in_guest(db: AsyncSession, *, actor: Actor, guest_id: UUID) -> G
     host = await members.get_active_member(db, member_id=guest.member_id)
     guest.status = GuestStatus.ARRIVED
     guest.checked_in_at = actor.now
-    usage.add_entry(
+    monthly_usage.add_entry(
         db,
         center=actor.center,
         member_id=host.id,
@@ -131,7 +133,7 @@ async def check_in_guest(db: AsyncSession, *, actor: Actor, guest_id: UUID) -> G
 
 def notify_host(db: AsyncSession, *, actor: Actor, host: Member, guest: Guest) -> None:
     body = f"Your guest {guest.name} has arrived"
-    notifications.queue_push(
+    outbox.queue_push(
         db,
         member=host,
         push=PushContent(title=actor.center.name, body=body, deep_link="guests"),

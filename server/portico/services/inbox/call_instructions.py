@@ -10,14 +10,14 @@ from portico.core.errors import RuleError
 from portico.models.booking import IS_CONFIRMED, Booking
 from portico.models.call_instructions import CallInstructions
 from portico.models.room import Room
-from portico.schemas.call_instructions import (
+from portico.schemas.inbox.call_instructions import (
     CallContext,
     CallInstructionsRequest,
     CallInstructionsResponse,
     MemberLocation,
 )
-from portico.services import events
-from portico.services.actor import Actor
+from portico.services.common import events
+from portico.services.common.actor import Actor
 
 
 class UntilDateInPastError(RuleError):

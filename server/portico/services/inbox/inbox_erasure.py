@@ -5,7 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.mail_notice import MailNotice
 from portico.models.phone_message import PhoneMessage
-from portico.services import call_instructions, events, photos
+from portico.services.common import events, photos
+from portico.services.inbox import call_instructions
 
 
 async def erase_member_notices(db: AsyncSession, *, member_id: UUID) -> None:

@@ -10,9 +10,9 @@ from portico.models.mail_notice import MailAction, MailNotice
 from portico.models.member import Member
 from portico.models.notification import Notification
 from portico.models.phone_message import PhoneMessage
-from portico.services import notifications
-from portico.services.actor import Actor
-from portico.services.notifications import EmailContent, PushContent
+from portico.services.common.actor import Actor
+from portico.services.notifications import outbox
+from portico.services.notifications.outbox import EmailContent, PushContent
 
 COMPLETION_HEADLINES = {
     MailAction.SCAN: "Scan ready",
@@ -25,12 +25,12 @@ def notify_call(db: AsyncSession, *, actor: Actor, member: Member, message: Phon
     headline = f"New phone message from {message.caller_name}"
     details = {"Caller": message.caller_name, "Number": message.caller_number, "Message": message.text}
     push, email = build_contents(actor.center, message, headline, details)
-    notifications.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
+    outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
 
 
 def notify_mail(db: AsyncSession, *, actor: Actor, member: Member, notice: MailNotice) -> None:
     push, email = build_mail_contents(actor.center, notice, f"Mail received: {notice.type}")
-    notifications.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
+    outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
 
 
 def notify_completion(
@@ -38,22 +38,22 @@ def notify_completion(
 ) -> None:
     headline = f"{COMPLETION_HEADLINES[action]}: {notice.description}"
     push, email = build_mail_contents(actor.center, notice, headline)
-    notifications.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
+    outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
 
 
 def notify_unread_certified_mail(
     db: AsyncSession, *, center: Center, member: Member, notice: MailNotice, now: datetime
 ) -> None:
     push, email = build_mail_contents(center, notice, f"{notice.description} is waiting for you")
-    notifications.queue_push(db, member=member, push=push, now=now)
-    notifications.queue_email(db, member=member, email=email, now=now)
+    outbox.queue_push(db, member=member, push=push, now=now)
+    outbox.queue_email(db, member=member, email=email, now=now)
 
 
 def notify_waiting_mail(
     db: AsyncSession, *, center: Center, member: Member, notice: MailNotice, now: datetime
 ) -> None:
     push, email = build_mail_contents(center, notice, f"Still waiting at reception: {notice.description}")
-    notifications.queue_push(db, member=member, push=push, fallback_email=email, now=now)
+    outbox.queue_push(db, member=member, push=push, fallback_email=email, now=now)
 
 
 async def cancel_notifications(db: AsyncSession, *, notice: PhoneMessage | MailNotice) -> None:

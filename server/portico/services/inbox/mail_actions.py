@@ -5,9 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.errors import ConflictError, RuleError
 from portico.models.mail_notice import MailAction, MailNotice, MailStatus
 from portico.models.member import Member
-from portico.schemas.mail_notices import MailActionRequest, MailCompletionRequest
-from portico.services import inbox_notifications, mail_notices
-from portico.services.actor import Actor
+from portico.schemas.inbox.mail_notices import MailActionRequest, MailCompletionRequest
+from portico.services.common.actor import Actor
+from portico.services.inbox import inbox_notifications, mail_notices
 
 
 class AddressRequiredError(RuleError):

@@ -10,9 +10,11 @@ from portico.core.search import normalize_search_text
 from portico.models.center import Center
 from portico.models.mail_notice import MailNotice, MailStatus, MailType
 from portico.models.plan import ServiceCode
-from portico.schemas.mail_notices import MailNoticeRequest
-from portico.services import events, inbox_notifications, members, photos, usage
-from portico.services.actor import Actor
+from portico.schemas.inbox.mail_notices import MailNoticeRequest
+from portico.services.common import events, members, photos
+from portico.services.common.actor import Actor
+from portico.services.inbox import inbox_notifications
+from portico.services.usage import monthly_usage
 
 
 class MailClosedError(ConflictError):
@@ -38,7 +40,7 @@ async def log_mail(db: AsyncSession, *, actor: Actor, request: MailNoticeRequest
 async def update_notice(
     db: AsyncSession, *, actor: Actor, notice: MailNotice, request: MailNoticeRequest
 ) -> None:
-    await usage.delete_entries(db, source_id=notice.id)
+    await monthly_usage.delete_entries(db, source_id=notice.id)
     set_details(notice, request)
     publish_change(db, notice)
     if request.member_id != notice.member_id:
@@ -62,7 +64,7 @@ async def reassign_notice(db: AsyncSession, *, actor: Actor, notice: MailNotice,
 
 async def delete_notice(db: AsyncSession, *, notice: MailNotice) -> None:
     await inbox_notifications.cancel_notifications(db, notice=notice)
-    await usage.delete_entries(db, source_id=notice.id)
+    await monthly_usage.delete_entries(db, source_id=notice.id)
     await db.delete(notice)
     await photos.delete_photos(db, photo_ids=[notice.photo_id, *notice.scan_photo_ids])
     publish_change(db, notice)
@@ -116,7 +118,7 @@ def set_details(notice: MailNotice, request: MailNoticeRequest) -> None:
 
 
 def add_usage_entry(db: AsyncSession, *, notice: MailNotice, center: Center) -> None:
-    usage.add_entry(
+    monthly_usage.add_entry(
         db,
         center=center,
         member_id=notice.member_id,

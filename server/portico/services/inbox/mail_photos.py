@@ -7,10 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError, RuleError
 from portico.models.mail_notice import MailAction, MailNotice
-from portico.services import mail_notices, photos
-from portico.services.actor import Actor
-from portico.services.mail_requests import RequestChangedError
-from portico.services.photos import PhotoSize
+from portico.services.common import photos
+from portico.services.common.actor import Actor
+from portico.services.common.photos import PhotoSize
+from portico.services.inbox import mail_notices
+from portico.services.inbox.mail_actions import RequestChangedError
 
 MAX_SCAN_PAGE_COUNT = 30
 

@@ -11,8 +11,13 @@ from portico.core.pagination import fetch_page
 from portico.core.search import normalize_search_text
 from portico.models.mail_notice import HAS_OPEN_REQUEST, IS_FLAGGED, IS_WAITING, MailNotice, MailStatus
 from portico.models.member import Member
-from portico.schemas.mail_notices import DeskMailNotice, DeskMailNoticePage, MailNoticePage, MailNoticeSummary
-from portico.services import members
+from portico.schemas.inbox.mail_notices import (
+    DeskMailNotice,
+    DeskMailNoticePage,
+    MailNoticePage,
+    MailNoticeSummary,
+)
+from portico.services.common import members
 
 MailFilter = MailStatus | Literal["requested", "flagged", "closed"]
 

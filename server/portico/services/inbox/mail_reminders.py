@@ -6,9 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.mail_notice import HAS_OPEN_REQUEST, IS_WAITING, MailNotice, MailType
 from portico.models.member import Member
-from portico.services import inbox_notifications, mail_notices
-from portico.services.center import get_center
-from portico.services.runtime import Runtime
+from portico.services.common.center import get_center
+from portico.services.common.runtime import Runtime
+from portico.services.inbox import inbox_notifications, mail_notices
 
 ESCALATION_DELAY = timedelta(hours=4)
 REMINDER_DELAY = timedelta(days=7)

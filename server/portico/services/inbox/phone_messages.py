@@ -8,9 +8,10 @@ from portico.core.errors import ConflictError, NotFoundError
 from portico.core.pagination import fetch_page
 from portico.models.member import Member
 from portico.models.phone_message import HAS_OPEN_REPLY, PhoneMessage
-from portico.schemas.phone_messages import DeskPhoneMessagePage, PhoneMessagePage, PhoneMessageRequest
-from portico.services import events, inbox_notifications, members
-from portico.services.actor import Actor
+from portico.schemas.inbox.phone_messages import DeskPhoneMessagePage, PhoneMessagePage, PhoneMessageRequest
+from portico.services.common import events, members
+from portico.services.common.actor import Actor
+from portico.services.inbox import inbox_notifications
 
 CallFilter = Literal["all", "unread", "replied"]
 

@@ -7,10 +7,10 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico import outbox_consumer
 from portico.models.member import Member
 from portico.models.notification import Medium, Notification
-from portico.services import outbox
-from portico.services.runtime import start_after_commit
+from portico.services.common.runtime import start_after_commit
 
 SCHEDULED_MEDIA_KEY = "scheduled_media"
 
@@ -72,4 +72,4 @@ def add_notification(db: AsyncSession, notification: Notification) -> None:
     scheduled_media = db.info.setdefault(SCHEDULED_MEDIA_KEY, set())
     if notification.medium not in scheduled_media:
         scheduled_media.add(notification.medium)
-        start_after_commit(db, partial(outbox.drain_queue, medium=notification.medium))
+        start_after_commit(db, partial(outbox_consumer.drain_queue, medium=notification.medium))

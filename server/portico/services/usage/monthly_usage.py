@@ -12,8 +12,9 @@ from portico.core.pagination import AnySelect
 from portico.models.center import Center
 from portico.models.plan import Allowance, ServiceCode
 from portico.models.usage import UsageEntry
-from portico.schemas.usage import ServiceUsage, UsageResponse
-from portico.services import events, overage, plan_terms
+from portico.schemas.usage.usage import ServiceUsage, UsageResponse
+from portico.services.common import events
+from portico.services.usage import overage, plan_terms
 
 TOP_SERVICE_COUNT = 3
 

@@ -16,7 +16,7 @@ from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import IS_OVERAGE, InvoiceLine
 from portico.models.plan import PlanTerms, ServiceCode
 from portico.models.usage import UsageEntry
-from portico.services.invoice_drafts import LineDraft, sum_amounts
+from portico.services.usage.invoice_drafts import LineDraft, sum_amounts
 
 SERVICE_NAMES = {
     ServiceCode.ROOM_HOURS: "room hours",

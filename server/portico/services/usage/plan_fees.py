@@ -13,8 +13,8 @@ from portico.core.pagination import AnySelect
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import IS_PLAN_FEE, InvoiceLine
 from portico.models.member import Member
-from portico.services import plan_terms
-from portico.services.invoice_drafts import LineDraft
+from portico.services.usage import plan_terms
+from portico.services.usage.invoice_drafts import LineDraft
 
 
 @dataclass(frozen=True)

@@ -7,9 +7,10 @@ from portico.core.database import acquire_advisory_lock
 from portico.core.errors import ConflictError, NotFoundError
 from portico.core.money import ZERO
 from portico.models.plan import Allowance, Plan, ServiceCode
-from portico.schemas.plans import PlanPage, PlanRequest
-from portico.services import events, plan_terms
-from portico.services.actor import Actor
+from portico.schemas.usage.plans import PlanPage, PlanRequest
+from portico.services.common import events
+from portico.services.common.actor import Actor
+from portico.services.usage import plan_terms
 
 
 class PlanNameTakenError(ConflictError):

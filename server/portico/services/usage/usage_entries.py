@@ -12,9 +12,10 @@ from portico.core.pagination import fetch_page
 from portico.models.member import Member
 from portico.models.plan import ServiceCode
 from portico.models.usage import UsageEntry
-from portico.schemas.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse
-from portico.services import events, members, usage
-from portico.services.actor import Actor
+from portico.schemas.usage.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse
+from portico.services.common import events, members
+from portico.services.common.actor import Actor
+from portico.services.usage import monthly_usage
 
 SELECT_ENTRIES = select(UsageEntry.__table__, Member.name.label("recorded_by_name")).outerjoin(
     Member, Member.id == UsageEntry.recorded_by
@@ -46,7 +47,7 @@ async def record_entry(db: AsyncSession, *, actor: Actor, request: UsageEntryReq
     if occurred_on > actor.today:
         raise FutureUsageError(f"occurredOn={occurred_on} is after today, {actor.today}")
     member = await members.get_active_member(db, member_id=request.member_id)
-    entry = usage.add_entry(
+    entry = monthly_usage.add_entry(
         db,
         center=actor.center,
         member_id=member.id,

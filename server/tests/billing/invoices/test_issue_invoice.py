@@ -4,7 +4,7 @@ from decimal import Decimal
 import pytest
 
 from portico.models.invoice import Invoice
-from portico.services import invoicing
+from portico.services.billing.invoices import issuing
 from tests.support.requests import build_invoice_request, build_lines
 
 TOTAL_CASES = [
@@ -71,7 +71,7 @@ async def test_invalid_invoice_is_refused(staff_client, member, overrides, expec
 async def test_numbers_have_no_gap_or_duplicate(runtime, factory, member):
     await asyncio.gather(*(factory.create_invoice(member) for _ in range(20)))
     async with runtime.begin_transaction() as db:
-        await invoicing.allocate_sequences(db, 1)
+        await issuing.allocate_sequences(db, 1)
         await db.rollback()
 
     await factory.create_invoice(member)

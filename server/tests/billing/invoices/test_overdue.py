@@ -4,7 +4,7 @@ from datetime import date
 import pytest
 
 from portico.models.invoice import InvoiceStatus
-from portico.services.overdue import mark_overdue_invoices
+from portico.services.billing.invoices.overdue import mark_overdue_invoices
 
 
 @pytest.mark.parametrize(

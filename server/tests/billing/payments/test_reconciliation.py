@@ -3,8 +3,8 @@ import asyncio
 import pytest
 
 from dev.fake_gateway import DECLINED_TOKEN
-from portico.services.card_payments import run_charge
-from portico.services.reconciliation import reconcile_payments
+from portico.services.billing.payments.card_payments import run_charge
+from portico.services.billing.payments.reconciliation import reconcile_payments
 
 
 @pytest.fixture

@@ -6,7 +6,7 @@ import pytest
 
 from portico.models.billing_run import BillingRun
 from portico.models.invoice import Invoice
-from portico.services import billing_runs
+from portico.services.billing.runs import billing_runs
 
 MEMBER_COUNT = 5
 

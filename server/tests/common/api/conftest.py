@@ -2,8 +2,8 @@ import logging
 
 import pytest
 
-from tests.api.examples import create_example_request
-from tests.api.records import RecordContext
+from tests.common.api.examples import create_example_request
+from tests.common.api.records import RecordContext
 
 
 @pytest.fixture

@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 
 from dev.fake_gateway import APPROVED_TOKEN
-from tests.api.operations import OPENAPI_DOCUMENT, Operation
-from tests.api.records import RECORD_BUILDERS, REPLY_TEXT
+from tests.common.api.operations import OPENAPI_DOCUMENT, Operation
+from tests.common.api.records import RECORD_BUILDERS, REPLY_TEXT
 from tests.support.images import build_photo_upload
 from tests.support.invoicing import build_plan_request
 from tests.support.member_import import build_csv, build_upload

@@ -8,7 +8,7 @@ from portico.models.mail_notice import MailNotice
 from portico.models.member import Member
 from portico.models.photo import Photo
 from portico.models.room import Room
-from tests.api.operations import Operation
+from tests.common.api.operations import Operation
 from tests.support.chat import create_chat_message
 from tests.support.factory import Factory
 from tests.support.images import build_image

@@ -7,7 +7,7 @@ import pytest
 from fastapi.routing import iter_route_contexts
 
 from portico.app import create_http_app
-from tests.api.operations import OPENAPI_DOCUMENT, OPERATIONS, PRIVATE_OPERATIONS, PUBLIC_LABELS
+from tests.common.api.operations import OPENAPI_DOCUMENT, OPERATIONS, PRIVATE_OPERATIONS, PUBLIC_LABELS
 
 UNDOCUMENTED_PATHS = {"/", "/openapi.json"}
 # Their ids name a record of the center, or select among the caller's own records.

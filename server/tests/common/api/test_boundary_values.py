@@ -6,7 +6,7 @@ from urllib.parse import urlencode
 
 import pytest
 
-from tests.api.operations import OPERATIONS
+from tests.common.api.operations import OPERATIONS
 
 TEXT_VALUES = ["a\x00b", "\ud800", "<b>&%_\\'\"\r\n\u202e", "\ufdfa" * 200]
 # The first pattern that matches the valid value selects its replacements.

@@ -13,8 +13,8 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from tests.api.fuzzing import build_fuzz_settings
-from tests.api.operations import OPENAPI_DOCUMENT, OPERATIONS
+from tests.common.api.fuzzing import build_fuzz_settings
+from tests.common.api.operations import OPENAPI_DOCUMENT, OPERATIONS
 
 SCHEMA = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
 SCHEMA.config.generation.update(with_security_parameters=False)

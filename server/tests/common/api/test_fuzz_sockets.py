@@ -4,7 +4,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from portico.realtime.chat import CHAT_HANDLERS
-from tests.api.fuzzing import build_fuzz_settings
+from tests.common.api.fuzzing import build_fuzz_settings
 from tests.support.chat import build_message_request, create_chat_message
 from tests.support.sockets import EVENT_TIMEOUT_SECONDS
 

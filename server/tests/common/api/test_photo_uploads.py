@@ -5,9 +5,9 @@ from contextlib import contextmanager
 import pytest
 from sqlalchemy import event
 
-from portico.api.photos import MAX_PHOTO_BYTES
+from portico.api.common.photos import MAX_PHOTO_BYTES
 from portico.core.database import POOL_SIZE
-from portico.services.photos import DECODER
+from portico.services.common.photos import DECODER
 from tests.support.images import build_photo_upload
 from tests.support.requests import build_mail_request
 

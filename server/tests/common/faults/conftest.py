@@ -1,9 +1,9 @@
 import pytest
 
-from tests.faults.ledger_gateway import LEDGER_VARIABLE
+from tests.common.faults.ledger_gateway import LEDGER_VARIABLE
 from tests.support.deployment import create_deployment
 
-GATEWAY_PATH = "tests.faults.ledger_gateway:FakeLedgerGateway"
+GATEWAY_PATH = "tests.common.faults.ledger_gateway:FakeLedgerGateway"
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ from dev.app import build_dev_settings
 from portico.app import create_app
 from portico.core import database
 from portico.models.invoice import Invoice
-from portico.services.sessions import encode_token
+from portico.services.auth.sessions import encode_token
 from tests.support.deployment import post_until_answered
 from tests.support.requests import build_invoice_request
 

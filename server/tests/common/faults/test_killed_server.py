@@ -6,8 +6,8 @@ from portico.core.database import open_connection
 from portico.models.billing_run import BillingRun
 from portico.models.invoice import Invoice
 from portico.models.payment import Payment
-from portico.services.billing_runs import BATCH_SIZE
-from tests.faults.ledger_gateway import UNANSWERED_TOKEN
+from portico.services.billing.runs.billing_runs import BATCH_SIZE
+from tests.common.faults.ledger_gateway import UNANSWERED_TOKEN
 from tests.support.locks import SELECT_IS_BLOCKING
 from tests.support.processes import wait_until
 from tests.support.requests import build_payment_request

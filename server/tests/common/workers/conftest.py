@@ -2,8 +2,8 @@ import asyncio
 
 import pytest
 
+from tests.common.workers.redis_server import RedisServer
 from tests.support.deployment import create_deployment
-from tests.workers.redis_server import RedisServer
 
 
 @pytest.fixture

@@ -4,7 +4,8 @@ import socketio
 from portico.models.member import Role
 from portico.models.session import MemberSession
 from portico.realtime.stale_sockets import disconnect_stale_sockets
-from portico.services import events, sessions
+from portico.services.auth import sessions
+from portico.services.common import events
 
 
 @pytest.fixture

@@ -10,11 +10,13 @@ from portico.core.database import acquire_advisory_lock
 from portico.core.money import ZERO
 from portico.models.member import Member, Role
 from portico.models.plan import Plan
-from portico.schemas.member_import import ImportPreview, ImportSummary
-from portico.services import invitations, invoicing, members
-from portico.services.actor import Actor
-from portico.services.member_import.errors import InvalidRowsError
-from portico.services.member_import.rows import ParsedFile, parse_file
+from portico.schemas.accounts.member_import import ImportPreview, ImportSummary
+from portico.services.accounts import invitations
+from portico.services.accounts.member_import.errors import InvalidRowsError
+from portico.services.accounts.member_import.rows import ParsedFile, parse_file
+from portico.services.billing.invoices import issuing
+from portico.services.common import members
+from portico.services.common.actor import Actor
 
 MAX_LISTED_ERRORS = 200
 
@@ -48,7 +50,7 @@ async def import_members(db: AsyncSession, *, actor: Actor, content: bytes, publ
         (member, row.opening_balance) for member, row in rows_by_member.items() if row.opening_balance
     ]
     if balances:
-        await invoicing.issue_opening_balances(db, balances=balances, center=actor.center, now=actor.now)
+        await issuing.issue_opening_balances(db, balances=balances, center=actor.center, now=actor.now)
     return summarize_file(parsed_file)
 
 

@@ -8,8 +8,8 @@ from string import ascii_uppercase
 from babel.numbers import get_currency_symbol
 
 from portico.core.money import ZERO, round_money
-from portico.schemas.fields import MAX_AMOUNT
-from portico.services.member_import.errors import InvalidCellError
+from portico.schemas.common.fields import MAX_AMOUNT
+from portico.services.accounts.member_import.errors import InvalidCellError
 
 # Accounting formats write zero as a dash.
 ZERO_SPELLINGS = ("", "-", "–", "—")

@@ -1,6 +1,6 @@
 from portico.core.errors import RuleError
-from portico.schemas.fields import MAX_AMOUNT, MAX_NAME_LENGTH
-from portico.schemas.member_import import ImportColumn, ImportErrorCode, ImportRowError
+from portico.schemas.accounts.member_import import ImportColumn, ImportErrorCode, ImportRowError
+from portico.schemas.common.fields import MAX_AMOUNT, MAX_NAME_LENGTH
 
 MAX_QUOTED_VALUE_LENGTH = 80
 

@@ -8,11 +8,11 @@ from typing import Any
 from pydantic import TypeAdapter, ValidationError
 
 from portico.models.plan import Plan
-from portico.schemas.fields import EmailAddress, Name
-from portico.schemas.member_import import ImportColumn, ImportErrorCode, ImportRowError
-from portico.services.member_import.amounts import parse_amount
-from portico.services.member_import.errors import InvalidCellError, build_row_error
-from portico.services.member_import.table import read_table
+from portico.schemas.accounts.member_import import ImportColumn, ImportErrorCode, ImportRowError
+from portico.schemas.common.fields import EmailAddress, Name
+from portico.services.accounts.member_import.amounts import parse_amount
+from portico.services.accounts.member_import.errors import InvalidCellError, build_row_error
+from portico.services.accounts.member_import.table import read_table
 
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(EmailAddress)
 NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(Name)

@@ -11,8 +11,8 @@ from itertools import islice
 
 from charset_normalizer import from_bytes
 
-from portico.schemas.member_import import ImportColumn, ImportRowError
-from portico.services.member_import import errors
+from portico.schemas.accounts.member_import import ImportColumn, ImportRowError
+from portico.services.accounts.member_import import errors
 
 MAX_FILE_BYTES = 2 * 1024 * 1024
 MAX_ROW_COUNT = 5000

@@ -13,8 +13,9 @@ from portico.core.pagination import fetch_page
 from portico.core.search import match_all_words
 from portico.models.invoice import IS_OVERPAID, Invoice
 from portico.models.member import Member
-from portico.schemas.desk_invoices import DeskInvoicePage, DeskInvoiceResponse, InvoiceFilter
-from portico.services import invoices, manual_payments, payments, voiding
+from portico.schemas.billing.desk_invoices import DeskInvoicePage, DeskInvoiceResponse, InvoiceFilter
+from portico.services.billing.invoices import invoice_queries, voiding
+from portico.services.billing.payments import manual_payments, payment_records
 
 INVOICE_NUMBER_PATTERN = re.compile(r"(?:inv)?[ #-]*([0-9]{1,9})", re.IGNORECASE)
 # The name and company are the invoice's, which outlive a deleted account.
@@ -26,7 +27,7 @@ BILLED_MEMBER: Bundle[Any] = Bundle(
     Invoice.bill_to_company.label("company"),
 )
 SELECT_SUMMARIES = select(
-    *invoices.SUMMARY_COLUMNS, IS_OVERPAID.label("is_overpaid"), BILLED_MEMBER
+    *invoice_queries.SUMMARY_COLUMNS, IS_OVERPAID.label("is_overpaid"), BILLED_MEMBER
 ).join_from(Invoice, Member)
 SELECT_INVOICE = (
     select(Invoice, BILLED_MEMBER).join_from(Invoice, Member).where(Invoice.id == bindparam("invoice_id"))
@@ -63,10 +64,10 @@ async def get_invoice(db: AsyncSession, *, invoice_id: UUID) -> DeskInvoiceRespo
     if row is None:
         raise NotFoundError(f"invoice_id={invoice_id} does not exist")
     invoice, member = row
-    lines = await invoices.list_lines(db, invoice_id=invoice_id)
-    invoice_payments = await payments.list_payments(db, invoice_id=invoice_id)
+    lines = await invoice_queries.list_lines(db, invoice_id=invoice_id)
+    invoice_payments = await payment_records.list_payments(db, invoice_id=invoice_id)
     return DeskInvoiceResponse(
-        **dict(invoices.build_response(invoice, lines, invoice_payments)),
+        **dict(invoice_queries.build_response(invoice, lines, invoice_payments)),
         member=member,
         is_voidable=voiding.is_voidable(invoice),
         reversible_payment_ids=[

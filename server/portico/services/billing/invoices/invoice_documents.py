@@ -7,8 +7,9 @@ from portico.documents import pdf_worker
 from portico.documents.invoice_sections import InvoiceDocument
 from portico.models.center import Center
 from portico.models.invoice import Invoice
-from portico.services import invoices, payments
-from portico.services.runtime import Runtime
+from portico.services.billing.invoices import invoice_queries
+from portico.services.billing.payments import payment_records
+from portico.services.common.runtime import Runtime
 
 SELECT_INVOICE_AND_CENTER = (
     select(Invoice, Center).join_from(Invoice, Center, true()).where(Invoice.id == bindparam("invoice_id"))
@@ -18,9 +19,11 @@ SELECT_INVOICE_AND_CENTER = (
 async def load_document(db: AsyncSession, *, invoice: Invoice, center: Center) -> InvoiceDocument:
     return InvoiceDocument(
         invoice=invoice,
-        lines=await invoices.list_lines(db, invoice_id=invoice.id),
+        lines=await invoice_queries.list_lines(db, invoice_id=invoice.id),
         # The PDF lists only the payments that count toward `paid_amount`.
-        payments=await payments.list_payments(db, invoice_id=invoice.id) if invoice.paid_amount else [],
+        payments=await payment_records.list_payments(db, invoice_id=invoice.id)
+        if invoice.paid_amount
+        else [],
         center=center,
     )
 

@@ -5,10 +5,10 @@ from collections.abc import Sequence
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.member import Member
-from portico.schemas.invoicing import InvoiceCharges, InvoicePreview, InvoicePreviewRequest
-from portico.services import overage, plan_fees, plan_terms
-from portico.services.actor import Actor
-from portico.services.invoice_drafts import LineDraft, calculate_due_date, calculate_line_totals
+from portico.schemas.billing.issuing import InvoiceCharges, InvoicePreview, InvoicePreviewRequest
+from portico.services.common.actor import Actor
+from portico.services.usage import overage, plan_fees, plan_terms
+from portico.services.usage.invoice_drafts import LineDraft, calculate_due_date, calculate_line_totals
 
 
 async def preview_invoice(

@@ -12,9 +12,9 @@ from portico.core.pagination import fetch_page
 from portico.models.invoice import IS_OPEN, Invoice
 from portico.models.invoice_line import InvoiceLine
 from portico.models.payment import Payment, PaymentStatus
-from portico.schemas.invoices import BalanceSummary, InvoiceHeader, InvoiceResponse, StatementPage
-from portico.services import payments
-from portico.services.actor import Actor
+from portico.schemas.billing.invoices import BalanceSummary, InvoiceHeader, InvoiceResponse, StatementPage
+from portico.services.billing.payments import payment_records
+from portico.services.common.actor import Actor
 
 SUMMARY_COLUMNS = (
     Invoice.id,
@@ -87,7 +87,7 @@ async def list_lines(db: AsyncSession, *, invoice_id: UUID) -> Sequence[InvoiceL
 
 async def describe_invoice(db: AsyncSession, *, invoice: Invoice) -> InvoiceResponse:
     lines = await list_lines(db, invoice_id=invoice.id)
-    return build_response(invoice, lines, await payments.list_payments(db, invoice_id=invoice.id))
+    return build_response(invoice, lines, await payment_records.list_payments(db, invoice_id=invoice.id))
 
 
 def build_response(

@@ -13,9 +13,16 @@ from portico.models.center import Center
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import InvoiceLine
 from portico.models.member import Member
-from portico.schemas.invoicing import InvoiceRequest
-from portico.services import events, invoice_notifications, members, overage, plan_fees
-from portico.services.invoice_drafts import InvoiceDraft, LineDraft, calculate_due_date, calculate_line_totals
+from portico.schemas.billing.issuing import InvoiceRequest
+from portico.services.billing import billing_notifications
+from portico.services.common import events, members
+from portico.services.usage import overage, plan_fees
+from portico.services.usage.invoice_drafts import (
+    InvoiceDraft,
+    LineDraft,
+    calculate_due_date,
+    calculate_line_totals,
+)
 
 # FOR NO KEY UPDATE serializes a member's invoices without blocking inserts that reference the member.
 LOCK_MEMBERS = select(Member).order_by(Member.id).with_for_update(key_share=True)
@@ -121,7 +128,7 @@ async def issue_invoices(
     db.add_all(invoices)
     await db.flush()
     for draft, invoice in zip(drafts, invoices, strict=True):
-        invoice_notifications.notify_invoice_issued(db, invoice=invoice, member=draft.member, now=now)
+        billing_notifications.notify_invoice_issued(db, invoice=invoice, member=draft.member, now=now)
     # One event for the batch, so that the phones of staff refetch once.
     member_channels = [events.get_member_channel(draft.member.id) for draft in drafts]
     events.publish_event(db, "invoice:changed", {}, channels=[*member_channels, events.STAFF_CHANNEL])

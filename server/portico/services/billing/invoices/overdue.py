@@ -3,9 +3,10 @@ from sqlalchemy.orm import aliased
 
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.member import Member
-from portico.services import events, invoice_notifications
-from portico.services.center import get_center
-from portico.services.runtime import Runtime
+from portico.services.billing import billing_notifications
+from portico.services.common import events
+from portico.services.common.center import get_center
+from portico.services.common.runtime import Runtime
 
 
 async def mark_overdue_invoices(runtime: Runtime) -> None:
@@ -23,5 +24,5 @@ async def mark_overdue_invoices(runtime: Runtime) -> None:
         overdue_invoice = aliased(Invoice, updated_rows)
         statement = select(overdue_invoice, Member).join(Member, Member.id == overdue_invoice.member_id)
         for invoice, member in await db.execute(statement):
-            invoice_notifications.notify_invoice_overdue(db, invoice=invoice, member=member, now=now)
+            billing_notifications.notify_invoice_overdue(db, invoice=invoice, member=member, now=now)
             events.publish_change(db, "invoice", member_id=member.id)

@@ -16,11 +16,13 @@ from portico.adapters.payment_gateway import (
 from portico.core.database import translate_violation
 from portico.core.errors import ConflictError, UnavailableError
 from portico.models.payment import ONE_PENDING_CONSTRAINT, Payment, PaymentStatus
-from portico.schemas.payments import CardPaymentRequest
-from portico.services import events, invoices, settlement
-from portico.services.actor import Actor
-from portico.services.payments import PaymentPendingError, check_payable
-from portico.services.runtime import Runtime, start_after_commit
+from portico.schemas.billing.payments import CardPaymentRequest
+from portico.services.billing.invoices import invoice_queries
+from portico.services.billing.payments import settlement
+from portico.services.billing.payments.payment_records import PaymentPendingError, check_payable
+from portico.services.common import events
+from portico.services.common.actor import Actor
+from portico.services.common.runtime import Runtime, start_after_commit
 
 logger = logging.getLogger(__name__)
 
@@ -46,7 +48,7 @@ def get_gateway(runtime: Runtime) -> PaymentGateway:
 async def render_card_form(
     db: AsyncSession, *, gateway: PaymentGateway, actor: Actor, invoice_id: UUID
 ) -> str:
-    invoice = await invoices.get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
+    invoice = await invoice_queries.get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
     check_payable(invoice)
     request = CardFormRequest(
         amount=invoice.balance,
@@ -65,7 +67,7 @@ async def render_card_form(
 async def start_payment(
     db: AsyncSession, *, gateway: PaymentGateway, actor: Actor, invoice_id: UUID, request: CardPaymentRequest
 ) -> Payment:
-    invoice = await invoices.get_own_invoice(
+    invoice = await invoice_queries.get_own_invoice(
         db, member_id=actor.member.id, invoice_id=invoice_id, for_update=True
     )
     check_payable(invoice)

@@ -8,9 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.errors import ConflictError, NotFoundError, RuleError
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.payment import Payment, PaymentMethod, PaymentStatus
-from portico.schemas.payments import ManualPaymentRequest
-from portico.services import events, invoice_notifications, payments
-from portico.services.actor import Actor
+from portico.schemas.billing.payments import ManualPaymentRequest
+from portico.services.billing import billing_notifications
+from portico.services.billing.payments import payment_records
+from portico.services.common import events
+from portico.services.common.actor import Actor
 
 BACKDATED_PAYMENT_TIME = time(12)
 
@@ -32,9 +34,9 @@ class PaymentNotReversibleError(ConflictError):
 async def record_payment(
     db: AsyncSession, *, actor: Actor, invoice_id: UUID, request: ManualPaymentRequest
 ) -> Payment:
-    invoice, member = await payments.lock_invoice(db, invoice_id=invoice_id)
-    payments.check_payable(invoice)
-    await payments.check_no_pending_payment(db, invoice_id=invoice_id)
+    invoice, member = await payment_records.lock_invoice(db, invoice_id=invoice_id)
+    payment_records.check_payable(invoice)
+    await payment_records.check_no_pending_payment(db, invoice_id=invoice_id)
     if request.amount > invoice.balance:
         raise AmountExceedsBalanceError(f"amount={request.amount} exceeds balance={invoice.balance}")
     payment = Payment(
@@ -50,7 +52,7 @@ async def record_payment(
         recorded_by=actor.member.id,
     )
     db.add(payment)
-    payments.credit_payment(db, payment=payment, invoice=invoice, member=member, now=actor.now)
+    payment_records.credit_payment(db, payment=payment, invoice=invoice, member=member, now=actor.now)
     events.publish_change(db, "invoice", member_id=member.id)
     return payment
 
@@ -71,7 +73,7 @@ def is_reversible(payment: Payment, invoice: Invoice) -> bool:
 
 
 async def reverse_payment(db: AsyncSession, *, actor: Actor, invoice_id: UUID, payment_id: UUID) -> Payment:
-    invoice, member = await payments.lock_invoice(db, invoice_id=invoice_id)
+    invoice, member = await payment_records.lock_invoice(db, invoice_id=invoice_id)
     payment = await db.get(Payment, payment_id)
     if payment is None or payment.invoice_id != invoice_id:
         raise NotFoundError(f"payment_id={payment_id} does not exist on invoice_id={invoice_id}")
@@ -80,13 +82,13 @@ async def reverse_payment(db: AsyncSession, *, actor: Actor, invoice_id: UUID, p
             f"payment_id={payment_id} has method={payment.method}, status={payment.status} "
             f"and reversed_at={payment.reversed_at}"
         )
-    await payments.check_no_pending_payment(db, invoice_id=invoice_id)
+    await payment_records.check_no_pending_payment(db, invoice_id=invoice_id)
     payment.reversed_at = actor.now
     payment.reversed_by = actor.member.id
     invoice.paid_amount -= payment.amount
     if invoice.status == InvoiceStatus.PAID and invoice.paid_amount < invoice.total:
         invoice.status = InvoiceStatus.OVERDUE if actor.today > invoice.due_date else InvoiceStatus.UNPAID
-    invoice_notifications.notify_payment_reversed(
+    billing_notifications.notify_payment_reversed(
         db, payment=payment, invoice=invoice, member=member, now=actor.now
     )
     events.publish_change(db, "invoice", member_id=member.id)

@@ -11,7 +11,7 @@ from portico.core.errors import ConflictError, NotFoundError
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.member import Member
 from portico.models.payment import IS_PENDING, Payment
-from portico.services import invoice_notifications
+from portico.services.billing import billing_notifications
 
 SELECT_PAYMENTS = (
     select(Payment)
@@ -72,6 +72,6 @@ def credit_payment(
     invoice.paid_amount += payment.amount
     if invoice.is_open and invoice.paid_amount >= invoice.total:
         invoice.status = InvoiceStatus.PAID
-    invoice_notifications.notify_payment_received(
+    billing_notifications.notify_payment_received(
         db, payment=payment, invoice=invoice, member=member, now=now
     )

@@ -8,8 +8,8 @@ from sqlalchemy import select
 
 from portico.adapters.payment_gateway import CHARGE_TIMEOUT_SECONDS, PaymentGateway
 from portico.models.payment import IS_PENDING, Payment
-from portico.services import settlement
-from portico.services.runtime import Runtime
+from portico.services.billing.payments import settlement
+from portico.services.common.runtime import Runtime
 
 MISSING_CHARGE_TIMEOUT = timedelta(minutes=5)
 

@@ -3,8 +3,10 @@ from uuid import UUID
 
 from portico.adapters.payment_gateway import CHARGE_TIMEOUT_SECONDS, Charge
 from portico.models.payment import Payment, PaymentStatus
-from portico.services import events, invoice_notifications, payments
-from portico.services.runtime import Runtime
+from portico.services.billing import billing_notifications
+from portico.services.billing.payments import payment_records
+from portico.services.common import events
+from portico.services.common.runtime import Runtime
 
 RECHECK_DURATION = timedelta(hours=24)
 MISSING_CHARGE = Charge(status="failed", failure_reason="The payment didn't reach the card provider")
@@ -15,7 +17,7 @@ async def settle_payment(runtime: Runtime, *, invoice_id: UUID, payment_id: UUID
     if charge.status == "pending":
         return
     async with runtime.begin_transaction() as db:
-        invoice, member = await payments.lock_invoice(db, invoice_id=invoice_id)
+        invoice, member = await payment_records.lock_invoice(db, invoice_id=invoice_id)
         payment = await db.get_one(Payment, payment_id)
         if not can_settle_payment(payment, charge):
             return
@@ -31,9 +33,9 @@ async def settle_payment(runtime: Runtime, *, invoice_id: UUID, payment_id: UUID
         payment.settled_at = now
         payment.recheck_until = now + RECHECK_DURATION if charge is MISSING_CHARGE else None
         if payment.status == PaymentStatus.SUCCEEDED:
-            payments.credit_payment(db, payment=payment, invoice=invoice, member=member, now=now)
+            payment_records.credit_payment(db, payment=payment, invoice=invoice, member=member, now=now)
         elif has_timed_out:
-            invoice_notifications.notify_payment_failed(
+            billing_notifications.notify_payment_failed(
                 db, payment=payment, invoice=invoice, member=member, now=now
             )
         events.publish_change(db, "invoice", member_id=invoice.member_id)

@@ -14,13 +14,13 @@ from portico.core.dates import add_months, get_month_end
 from portico.core.errors import NotFoundError, RuleError
 from portico.models.billing_run import IS_RUNNING, BillingRun
 from portico.models.member import Member
-from portico.schemas.billing_runs import BillingRunRequest
-from portico.services import invoicing
-from portico.services.actor import Actor
-from portico.services.center import get_center
-from portico.services.invoice_drafts import InvoiceDraft
-from portico.services.monthly_charges import IS_BILLABLE, fetch_monthly_charges
-from portico.services.runtime import Runtime, start_after_commit
+from portico.schemas.billing.billing_runs import BillingRunRequest
+from portico.services.billing.invoices import issuing
+from portico.services.billing.runs.monthly_charges import IS_BILLABLE, fetch_monthly_charges
+from portico.services.common.actor import Actor
+from portico.services.common.center import get_center
+from portico.services.common.runtime import Runtime, start_after_commit
+from portico.services.usage.invoice_drafts import InvoiceDraft
 
 # Bounds the time for which a batch holds the event loop, its members' locks and the invoice counter.
 BATCH_SIZE = 100
@@ -75,7 +75,7 @@ async def process_run(runtime: Runtime, run_id: UUID) -> None:
 
 
 async def process_next_batch(db: AsyncSession, *, run: BillingRun, now: datetime) -> None:
-    statement = invoicing.LOCK_MEMBERS.where(IS_BILLABLE).limit(BATCH_SIZE)
+    statement = issuing.LOCK_MEMBERS.where(IS_BILLABLE).limit(BATCH_SIZE)
     if run.last_member_id:
         statement = statement.where(Member.id > run.last_member_id)
     members = (await db.scalars(statement)).all()
@@ -101,6 +101,6 @@ async def bill_members(
         InvoiceDraft(charges.member, run.month, get_month_end(run.month), charges.lines, center.tax_percent)
         for charges in batch
     ]
-    invoices = await invoicing.issue_invoices(db, drafts=drafts, center=center, now=now)
+    invoices = await issuing.issue_invoices(db, drafts=drafts, center=center, now=now)
     run.invoice_count += len(invoices)
     run.total += sum(invoice.total for invoice in invoices)

@@ -7,9 +7,9 @@ from datetime import date
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.member import Member
-from portico.services import overage, plan_fees
-from portico.services.invoice_drafts import LineDraft
-from portico.services.plan_fees import MissingFee
+from portico.services.usage import overage, plan_fees
+from portico.services.usage.invoice_drafts import LineDraft
+from portico.services.usage.plan_fees import MissingFee
 
 # A plan cannot be removed, and deleting an account invoices its overage, so no other member owes anything.
 IS_BILLABLE = Member.plan_id.is_not(None) & Member.deleted_at.is_(None)

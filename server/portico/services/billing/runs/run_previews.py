@@ -14,12 +14,17 @@ from portico.core.money import ZERO
 from portico.models.billing_run import IS_RUNNING, BillingRun
 from portico.models.member import Member, Role
 from portico.models.usage import UsageEntry
-from portico.schemas.billing_runs import BillingPreview, BillingPreviewItem, BillingRunRequest, ReviewReason
-from portico.services.actor import Actor
-from portico.services.invoice_drafts import calculate_due_date, calculate_line_totals, sum_amounts
-from portico.services.members import SUMMARY_COLUMNS
-from portico.services.monthly_charges import IS_BILLABLE, MonthlyCharges, fetch_monthly_charges
-from portico.services.plan_fees import MissingFee
+from portico.schemas.billing.billing_runs import (
+    BillingPreview,
+    BillingPreviewItem,
+    BillingRunRequest,
+    ReviewReason,
+)
+from portico.services.billing.runs.monthly_charges import IS_BILLABLE, MonthlyCharges, fetch_monthly_charges
+from portico.services.common.actor import Actor
+from portico.services.common.members import SUMMARY_COLUMNS
+from portico.services.usage.invoice_drafts import calculate_due_date, calculate_line_totals, sum_amounts
+from portico.services.usage.plan_fees import MissingFee
 
 # Bounds the time for which one batch holds the event loop.
 BATCH_SIZE = 200
