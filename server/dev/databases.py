@@ -49,7 +49,7 @@ async def create_database(database_url: str) -> None:
 
 
 async def claim_database(database_url: str) -> None:
-    """Mark an empty database as disposable. Raises StartupError for one that has tables and no marker."""
+    """Mark an empty database as disposable. Raise StartupError for one that has tables and no marker."""
     async with open_connection(database_url) as connection:
         is_marked = await connection.fetchval(
             "SELECT true FROM pg_namespace WHERE nspname = $1", MARKER_SCHEMA

@@ -2,17 +2,22 @@ import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
+from typing import Any
 
 import socketio
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
+from pydantic import TypeAdapter
 
 from portico.adapters import Adapters
 from portico.adapters.events import SocketEventPublisher
 from portico.api.common.body_limit import BodyLimitMiddleware
+from portico.api.common.dependencies import forbid_caching
 from portico.api.common.errors import register_error_handlers
 from portico.api.routes import register_routes
+from portico.core.contract import ChangeEvent, DeepLink
 from portico.core.settings import Settings
 from portico.jobs import run_scheduler
+from portico.notification_delivery import create_outbox_consumers
 from portico.realtime import register_socket_handlers
 from portico.realtime.connections import create_socket_server
 from portico.realtime.stale_sockets import CHECK_INTERVAL_SECONDS, disconnect_stale_sockets
@@ -44,12 +49,22 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     await runtime.close()
 
 
+class PorticoApi(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        """Add the enums that travel in socket events and pushes, to which no route refers."""
+        document = super().openapi()
+        for enum_class in (ChangeEvent, DeepLink):
+            document["components"]["schemas"][enum_class.__name__] = TypeAdapter(enum_class).json_schema()
+        return document
+
+
 def create_http_app() -> FastAPI:
     """Create the HTTP routes without a runtime, which is enough to generate the OpenAPI document."""
-    app = FastAPI(
+    app = PorticoApi(
         title="Portico",
         version=version("portico"),
         lifespan=lifespan,
+        dependencies=[Depends(forbid_caching)],
         # The interactive pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
@@ -64,7 +79,7 @@ def create_http_app() -> FastAPI:
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     socket_server = create_socket_server(settings)
-    runtime = Runtime(settings, adapters, SocketEventPublisher(socket_server))
+    runtime = Runtime(settings, adapters, SocketEventPublisher(socket_server), create_outbox_consumers())
     register_socket_handlers(socket_server, runtime)
     app = create_http_app()
     app.state.runtime = runtime

@@ -52,7 +52,7 @@ async def check_database_migrated(database_url: str) -> None:
 
 
 async def fetch_revision(database_url: str) -> str | None:
-    """Return None before the first migration. Raises for a database that this version cannot use."""
+    """Return None before the first migration. Raise for a database that this version cannot use."""
     async with database.open_connection(database_url) as connection:
         encoding = await connection.fetchval("SHOW server_encoding")
         if encoding != "UTF8":

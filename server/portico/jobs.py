@@ -33,7 +33,7 @@ async def run_job(job: Callable[[Runtime], Awaitable[None]], runtime: Runtime, j
 
 @asynccontextmanager
 async def run_scheduler(runtime: Runtime) -> AsyncIterator[AsyncIOScheduler]:
-    """Every worker keeps the schedule, and the one that holds the job lock runs the jobs."""
+    """Schedule the jobs on every worker, and run them on the one that holds the job lock."""
     job_lock = JobLock(runtime.settings.database_url)
     # APScheduler's default skips a run that is more than one second late.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})

@@ -1,15 +1,14 @@
 """Sends outbox rows. Each medium has its own consumer, so an outage of one never delays another."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Mapping, Sequence
 from datetime import timedelta
-from functools import partial
 
-from portico import outbox_consumer
-from portico.adapters.email import Attachment, Email
-from portico.adapters.push import PushStatus, PushTicket
-from portico.models.notification import Medium
-from portico.outbox_consumer import Delivery, Outcome, Requeue
+from portico.adapters.email import Email
+from portico.adapters.push import PushDeliveryError, PushStatus, PushTicket
+from portico.models.notification import Medium, Notification
+from portico.outbox_consumer import BatchConsumer, Delivery, Outcome, Requeue
 from portico.services.billing.invoices import invoice_documents
 from portico.services.common.runtime import Runtime
 from portico.services.notifications import push_tokens
@@ -21,61 +20,97 @@ RECEIPT_BATCH_SIZE = 300
 # Some mail providers refuse a fourth concurrent connection.
 EMAIL_BATCH_SIZE = 3
 
+logger = logging.getLogger(__name__)
+
+
+def create_outbox_consumers() -> dict[Medium, BatchConsumer]:
+    return {
+        Medium.PUSH: BatchConsumer(Medium.PUSH, PUSH_BATCH_SIZE, send_pushes),
+        Medium.PUSH_RECEIPT: BatchConsumer(Medium.PUSH_RECEIPT, RECEIPT_BATCH_SIZE, check_receipts),
+        Medium.EMAIL: BatchConsumer(Medium.EMAIL, EMAIL_BATCH_SIZE, send_emails),
+    }
+
 
 async def deliver_due_notifications(runtime: Runtime) -> None:
-    """Start every consumer in the background."""
     for medium in Medium:
-        runtime.tasks.start_task(outbox_consumer.drain_queue(runtime, medium=medium))
+        runtime.start_delivery(medium)
 
 
-async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
-    await outbox_consumer.process_batch(runtime, deliveries, partial(send_email, runtime))
+async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[Outcome]:
+    return await asyncio.gather(
+        *(retry_on_error(delivery, send_email(runtime, delivery)) for delivery in deliveries)
+    )
+
+
+async def send_pushes(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[Outcome]:
+    return await asyncio.gather(
+        *(retry_on_error(delivery, send_push(runtime, delivery)) for delivery in deliveries)
+    )
+
+
+async def retry_on_error(delivery: Delivery, attempt: Awaitable[Outcome]) -> Outcome:
+    """Keep the failure of one row from affecting the others in its batch."""
+    try:
+        return await attempt
+    except Exception as error:
+        logger.warning("notification_id=%s was not delivered: %r", delivery.notification.id, error)
+        return "retry"
 
 
 async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
+    notification = delivery.notification
     attachment = None
-    if invoice_id := delivery.attached_invoice_id:
-        attachment = Attachment(*await invoice_documents.render_invoice_attachment(runtime, invoice_id))
-    await runtime.adapters.email_sender.send(
-        Email(delivery.email_address, delivery.email_subject, delivery.email_body, attachment)
+    if notification.attached_invoice_id:
+        attachment = await invoice_documents.render_attachment(
+            runtime, invoice_id=notification.attached_invoice_id
+        )
+    email = Email(
+        recipient=notification.email_address or delivery.member_email,
+        subject=notification.email_subject or "",
+        body=notification.email_body or "",
+        attachment=attachment,
     )
+    await runtime.adapters.email_sender.send(email)
     return "finished"
 
 
-async def send_pushes(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
-    await outbox_consumer.process_batch(runtime, deliveries, partial(send_push, runtime))
-
-
 async def send_push(runtime: Runtime, delivery: Delivery) -> Outcome:
+    notification = delivery.notification
     if not delivery.push_tokens:
-        return choose_fallback(delivery)
+        return get_fallback_outcome(notification)
     tickets = await runtime.adapters.push_sender.send(
-        delivery.push_tokens, delivery.push_title, delivery.push_body, delivery.deep_link
+        delivery.push_tokens,
+        notification.push_title or "",
+        notification.push_body or "",
+        notification.deep_link,
     )
-    return await resolve_tickets(runtime, delivery, tickets, retry_outcome="retry")
+    return await resolve_tickets(runtime, notification, tickets, retry_outcome="retry")
 
 
-async def check_receipts(runtime: Runtime, deliveries: Sequence[Delivery]) -> None:
-    ticket_ids = [ticket_id for delivery in deliveries for ticket_id in delivery.tokens_by_ticket_id]
-    # Each row awaits the one request, so that its failure counts as an attempt of each.
-    receipts = asyncio.create_task(runtime.adapters.push_sender.fetch_receipts(ticket_ids))
-    await outbox_consumer.process_batch(runtime, deliveries, partial(check_receipt, runtime, receipts))
+async def check_receipts(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[Outcome]:
+    notifications = [delivery.notification for delivery in deliveries]
+    ticket_ids = [ticket_id for row in notifications for ticket_id in row.tokens_by_ticket_id or {}]
+    try:
+        statuses = await runtime.adapters.push_sender.fetch_receipts(ticket_ids)
+    except PushDeliveryError as error:
+        logger.warning("Push receipts were not fetched: %r", error)
+        return ["retry"] * len(deliveries)
+    return [await resolve_receipts(runtime, notification, statuses) for notification in notifications]
 
 
-async def check_receipt(
-    runtime: Runtime, receipts: Awaitable[Mapping[str, PushStatus]], delivery: Delivery
+async def resolve_receipts(
+    runtime: Runtime, notification: Notification, statuses_by_ticket_id: Mapping[str, PushStatus]
 ) -> Outcome:
-    statuses = await receipts
-    # Without a receipt, the ticket's status stands.
+    # A ticket without a receipt stays accepted.
     tickets = [
-        PushTicket(token, statuses.get(ticket_id, "accepted"))
-        for ticket_id, token in delivery.tokens_by_ticket_id.items()
+        PushTicket(token, statuses_by_ticket_id.get(ticket_id, "accepted"))
+        for ticket_id, token in (notification.tokens_by_ticket_id or {}).items()
     ]
-    return await resolve_tickets(runtime, delivery, tickets, retry_outcome=Requeue(Medium.PUSH))
+    return await resolve_tickets(runtime, notification, tickets, retry_outcome=Requeue(Medium.PUSH))
 
 
 async def resolve_tickets(
-    runtime: Runtime, delivery: Delivery, tickets: Sequence[PushTicket], *, retry_outcome: Outcome
+    runtime: Runtime, notification: Notification, tickets: Sequence[PushTicket], *, retry_outcome: Outcome
 ) -> Outcome:
     """Delete the unregistered tokens. A push that reaches one of the member's phones is delivered."""
     if unregistered_tokens := [ticket.token for ticket in tickets if ticket.status == "unregistered"]:
@@ -86,13 +121,8 @@ async def resolve_tickets(
     statuses = {ticket.status for ticket in tickets}
     if "accepted" in statuses:
         return "finished"
-    return retry_outcome if "retryable" in statuses else choose_fallback(delivery)
+    return retry_outcome if "retryable" in statuses else get_fallback_outcome(notification)
 
 
-def choose_fallback(delivery: Delivery) -> Outcome:
-    return Requeue(Medium.EMAIL) if delivery.email_body else "finished"
-
-
-outbox_consumer.register_consumer(Medium.PUSH, PUSH_BATCH_SIZE, send_pushes)
-outbox_consumer.register_consumer(Medium.PUSH_RECEIPT, RECEIPT_BATCH_SIZE, check_receipts)
-outbox_consumer.register_consumer(Medium.EMAIL, EMAIL_BATCH_SIZE, send_emails)
+def get_fallback_outcome(notification: Notification) -> Outcome:
+    return Requeue(Medium.EMAIL) if notification.email_body else "finished"

@@ -4,7 +4,6 @@ import asyncio
 import socket
 from uuid import uuid4
 
-import httpx
 import pytest
 import uvicorn
 from hypothesis import settings as hypothesis_settings
@@ -21,7 +20,7 @@ from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, FakeEmailSender
 from tests.support.gateway import FakeUnreliableGateway
 from tests.support.push import FakePushSender
-from tests.support.sockets import SocketClient
+from tests.support.sockets import SocketPool
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -99,44 +98,16 @@ def gateway(runtime):
 
 
 @pytest.fixture
-async def factory(runtime):
+async def factory(app, runtime):
     async with runtime.begin_transaction() as db:
-        return Factory(runtime, await create_center(db))
+        return Factory(app, await create_center(db))
 
 
 @pytest.fixture
-def create_client(app, runtime, factory):
-    """Create a client whose requests return once their after-commit tasks have finished."""
-
-    async def wait_for_tasks(_response):
-        await runtime.tasks.wait_until_idle()
-
-    async def create_client(member=None):
-        return httpx.AsyncClient(
-            transport=httpx.ASGITransport(app),
-            base_url="http://portico.test",
-            headers={"Authorization": f"Bearer {await factory.create_token(member)}"} if member else {},
-            event_hooks={"response": [wait_for_tasks]},
-        )
-
-    return create_client
-
-
-@pytest.fixture
-async def connect_socket(server_url, runtime):
-    sockets = []
-
-    async def connect_socket(token):
-        socket_client = SocketClient()
-        sockets.append(socket_client)
-        await socket_client.client.connect(
-            server_url, auth={"token": token}, transports=["websocket"], wait_timeout=10
-        )
-        return socket_client
-
-    yield connect_socket
-    for socket_client in sockets:
-        await socket_client.client.disconnect()
+async def sockets(server_url, factory):
+    pool = SocketPool(server_url, factory)
+    yield pool
+    await pool.disconnect_all()
 
 
 @pytest.fixture
@@ -153,15 +124,28 @@ async def staff(factory):
 
 
 @pytest.fixture
-async def anonymous_client(create_client):
-    return await create_client()
+async def anonymous_client(factory):
+    return await factory.create_client()
 
 
 @pytest.fixture
-async def member_client(create_client, member):
-    return await create_client(member)
+async def member_client(factory, member):
+    return await factory.create_client(member)
 
 
 @pytest.fixture
-async def staff_client(create_client, staff):
-    return await create_client(staff)
+async def staff_client(factory, staff):
+    return await factory.create_client(staff)
+
+
+@pytest.fixture
+async def overage_entry(factory, member):
+    """12.5 room hours in January: 2.5 above the allowance, which cost 50.00."""
+    return await factory.create_usage_entry(member, "room_hours", "12.5")
+
+
+@pytest.fixture
+async def credit(factory, member, staff_client, overage_entry):
+    """A credit of 50.00, for overage that was invoiced and then deleted."""
+    await factory.create_invoice(member)
+    await staff_client.delete(f"/desk/usage-entries/{overage_entry.id}")

@@ -8,14 +8,24 @@ from dev.demo.center import create_center
 from dev.demo.chats import seed_chats
 from dev.demo.context import DemoContext
 from dev.demo.guests import seed_guests
-from dev.demo.inbox import seed_inbox
+from dev.demo.mail import seed_mail
 from dev.demo.members import seed_members
+from dev.demo.phone_messages import seed_phone_messages
 from dev.demo.usage import seed_usage
 from portico.models.center import CENTER_ID, Center
 from portico.models.notification import Notification
 from portico.services.common.runtime import Runtime
 
-SEED_STEPS = (seed_members, seed_bookings, seed_inbox, seed_guests, seed_invoices, seed_usage, seed_chats)
+SEED_STEPS = (
+    seed_members,
+    seed_bookings,
+    seed_phone_messages,
+    seed_mail,
+    seed_guests,
+    seed_invoices,
+    seed_usage,
+    seed_chats,
+)
 
 
 async def seed_demo_center(runtime: Runtime) -> None:

@@ -20,10 +20,10 @@ async def seed_invoices(context: DemoContext) -> None:
     for month_offset in range(1 - HISTORY_MONTH_COUNT, 1):
         month = add_months(context.current_month, month_offset)
         if month_offset == -2:
-            await void_invoice(context, await issue_monthly_invoice(context, context.busy_member, month))
+            await void_invoice(context, await issue_monthly_invoice(context, context.main_member, month))
         if month_offset == 0:
             await record_last_month_overage(context)
-        for member in (context.busy_member, *context.other_members):
+        for member in (context.main_member, *context.other_members):
             invoice = await issue_monthly_invoice(context, member, month)
             if month_offset == -1 and member.email in LATE_PAYER_EMAILS:
                 invoice.status = InvoiceStatus.OVERDUE
@@ -39,8 +39,9 @@ async def issue_monthly_invoice(context: DemoContext, member: Member, month: dat
         member_id=member.id,
         period_start=month,
         period_end=get_month_end(month),
-        lines=[PARKING_LINE] if member is context.busy_member else [],
+        lines=[PARKING_LINE] if member is context.main_member else [],
         include_plan_fee=True,
     )
-    now = context.get_instant(issue_date, "00:00")
-    return await issuing.issue_invoice(context.db, request=request, center=context.center, now=now)
+    actor = context.build_actor(context.staff_member, context.get_instant(issue_date, "00:00"))
+    response = await issuing.issue_invoice(context.db, actor=actor, request=request)
+    return await context.db.get_one(Invoice, response.id)

@@ -2,6 +2,7 @@ from datetime import time, timedelta
 from pathlib import Path
 
 from dev.demo.context import DemoContext
+from portico.core.images import Renditions
 from portico.models.member import Member
 from portico.models.room import Room
 from portico.schemas.bookings.bookings import BookingRequest, RoomBlockRequest, SeriesRequest
@@ -16,7 +17,7 @@ ROOMS = (
     ("Lounge", 8, ["Sofas", "Coffee"]),
 )
 # Days from today, room, time range and title. The ranges do not overlap OTHER_RANGES.
-BUSY_MEMBER_BOOKINGS = (
+MAIN_MEMBER_BOOKINGS = (
     (-34, "Boardroom", "14:00-16:00", "Board meeting"),
     (-27, "Studio", "11:00-12:30", "Pricing workshop"),
     (-20, "Boardroom", "14:00-16:00", "Investor update"),
@@ -38,9 +39,9 @@ OCCUPANCY = 0.6
 
 async def seed_bookings(context: DemoContext) -> None:
     rooms_by_name = await create_rooms(context)
-    for day_offset, room_name, time_range, title in BUSY_MEMBER_BOOKINGS:
+    for day_offset, room_name, time_range, title in MAIN_MEMBER_BOOKINGS:
         await create_booking(
-            context, context.busy_member, rooms_by_name[room_name], day_offset, time_range, title
+            context, context.main_member, rooms_by_name[room_name], day_offset, time_range, title
         )
     for day_offset in OTHER_DAY_OFFSETS:
         for room in rooms_by_name.values():
@@ -50,7 +51,7 @@ async def seed_bookings(context: DemoContext) -> None:
         context, context.other_members[0], rooms_by_name["Boardroom"], 7, "14:30-15:30", "Pitch"
     )
     await create_weekly_series(context, rooms_by_name["Lounge"])
-    await create_block(context, rooms_by_name["Huddle"])
+    await create_room_block(context, rooms_by_name["Huddle"])
 
 
 async def create_weekly_series(context: DemoContext, room: Room) -> None:
@@ -63,11 +64,11 @@ async def create_weekly_series(context: DemoContext, room: Room) -> None:
         last_date=first_date + timedelta(weeks=3),
     )
     await booking_changes.create_series(
-        context.db, actor=context.build_actor(context.busy_member, context.now), request=request
+        context.db, actor=context.build_actor(context.main_member, context.now), request=request
     )
 
 
-async def create_block(context: DemoContext, room: Room) -> None:
+async def create_room_block(context: DemoContext, room: Room) -> None:
     request = RoomBlockRequest(
         room_id=room.id,
         reason="Screen repair",
@@ -77,13 +78,15 @@ async def create_block(context: DemoContext, room: Room) -> None:
         end_time=time(16, 30),
     )
     actor = context.build_actor(context.staff_member, context.now - timedelta(days=1))
-    await room_blocks.create_blocks(context.db, actor=actor, request=request)
+    await room_blocks.create_room_blocks(context.db, actor=actor, request=request)
 
 
 async def create_rooms(context: DemoContext) -> dict[str, Room]:
     rooms_by_name = {}
     for name, capacity, amenities in ROOMS:
-        photo_id = await photos.create_photo(context.db, content=read_photo(f"room-{name.lower()}.jpg"))
+        photo_id = await photos.create_photo(
+            context.db, renditions=await load_photo(f"room-{name.lower()}.jpg")
+        )
         rooms_by_name[name] = Room(name=name, capacity=capacity, amenities=amenities, photo_id=photo_id)
     context.db.add_all(rooms_by_name.values())
     await context.db.flush()
@@ -92,6 +95,10 @@ async def create_rooms(context: DemoContext) -> dict[str, Room]:
 
 def read_photo(file_name: str) -> bytes:
     return (PHOTO_DIRECTORY / file_name).read_bytes()
+
+
+async def load_photo(file_name: str) -> Renditions:
+    return await photos.decode_photo(read_photo(file_name))
 
 
 async def create_other_bookings(context: DemoContext, room: Room, day_offset: int) -> None:
@@ -108,4 +115,4 @@ async def create_booking(
     start, end = (context.get_instant(day, wall_time) for wall_time in time_range.split("-"))
     actor = context.build_actor(member, min(context.now, start - timedelta(days=1)))
     request = BookingRequest(room_id=room.id, start=start, end=end, title=title)
-    await booking_changes.create_booking(context.db, actor=actor, request=request)
+    await booking_changes.create_booking(context.db, actor=actor, member_id=member.id, request=request)

@@ -1,13 +1,14 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from dev.demo.context import BUSY_MEMBER_EMAIL, STAFF_EMAIL, DemoContext
+from dev.demo.context import MAIN_MEMBER_EMAIL, STAFF_EMAIL, DemoContext
 from portico.models.report import ReportReason
 from portico.schemas.common.fields import response_time_zone
 from portico.schemas.community.chat import ChatMessageRequest, ChatMessageResponse, ReadMarkRequest
+from portico.schemas.community.reports import ReportRequest
 from portico.services.community import chat_messages, chat_sending, reports
 
-ANA = BUSY_MEMBER_EMAIL
+ANA = MAIN_MEMBER_EMAIL
 BEN = "ben@tallybooks.example"
 GRACE = "grace@evergreenhr.example"
 JOSE = "jose@farostudio.example"
@@ -33,16 +34,17 @@ REPORTED_MESSAGE = (190, QUINN, GRACE, "LAST CHANCE: 50% off podcast ads! Forwar
 async def seed_chats(context: DemoContext) -> None:
     # Sending serializes the message for its socket event.
     response_time_zone.set(context.center.zone)
-    for row in READ_MESSAGES:
-        message = await create_message(context, *row)
+    for age_minutes, sender_email, recipient_email, text in READ_MESSAGES:
+        message = await create_message(context, age_minutes, sender_email, recipient_email, text)
+        reader = context.build_actor(context.members_by_email[recipient_email], context.now)
         read_mark = ReadMarkRequest(sender_id=message.sender_id, sequence=message.sequence)
-        await chat_messages.mark_messages_read(
-            context.db, recipient_id=message.recipient_id, request=read_mark
-        )
+        await chat_messages.mark_messages_read(context.db, actor=reader, request=read_mark)
     await create_message(context, *UNREAD_MESSAGE)
     message = await create_message(context, *REPORTED_MESSAGE)
     reporter = context.build_actor(context.members_by_email[GRACE], message.sent_at + timedelta(hours=2))
-    await reports.report_message(context.db, actor=reporter, message_id=message.id, reason=ReportReason.SPAM)
+    await reports.report_message(
+        context.db, actor=reporter, message_id=message.id, request=ReportRequest(reason=ReportReason.SPAM)
+    )
 
 
 async def create_message(

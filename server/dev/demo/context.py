@@ -9,7 +9,7 @@ from portico.models.center import Center
 from portico.models.member import Member
 from portico.services.common.actor import Actor
 
-BUSY_MEMBER_EMAIL = "ana@northlight.example"
+MAIN_MEMBER_EMAIL = "ana@northlight.example"
 NEW_MEMBER_EMAIL = "noah@brightwell.example"
 STAFF_EMAIL = "rosa@harborpoint.example"
 HISTORY_MONTH_COUNT = 6
@@ -32,8 +32,8 @@ class DemoContext:
         return self.center.get_month(self.now)
 
     @property
-    def busy_member(self) -> Member:
-        return self.members_by_email[BUSY_MEMBER_EMAIL]
+    def main_member(self) -> Member:
+        return self.members_by_email[MAIN_MEMBER_EMAIL]
 
     @property
     def staff_member(self) -> Member:
@@ -41,8 +41,8 @@ class DemoContext:
 
     @property
     def other_members(self) -> list[Member]:
-        """The members on a plan who are not demo logins."""
-        logins = (BUSY_MEMBER_EMAIL, NEW_MEMBER_EMAIL)
+        """Return the members on a plan who are not demo logins."""
+        logins = (MAIN_MEMBER_EMAIL, NEW_MEMBER_EMAIL)
         return [
             member
             for member in self.members_by_email.values()

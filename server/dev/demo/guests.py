@@ -6,7 +6,7 @@ from portico.schemas.guests.guests import GuestRequest
 from portico.services.guests import guests
 
 # Each row is a name, a day offset from today and a time.
-BUSY_MEMBER_GUESTS = (
+MAIN_MEMBER_GUESTS = (
     ("Dana Whitfield", -6, "11:00"),
     ("Marcus Webb", 0, "14:30"),
     ("Priya Raman", 2, "10:00"),
@@ -16,8 +16,8 @@ CHECKED_IN_GUEST_NAMES = ("Dana Whitfield", "Helen Park")
 
 
 async def seed_guests(context: DemoContext) -> None:
-    for visit in BUSY_MEMBER_GUESTS:
-        await create_guest(context, context.busy_member, *visit)
+    for visit in MAIN_MEMBER_GUESTS:
+        await create_guest(context, context.main_member, *visit)
     for host, visit in zip(context.other_members, OTHER_GUESTS, strict=False):
         await create_guest(context, host, *visit)
 

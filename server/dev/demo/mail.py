@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from dev.demo.bookings import read_photo
+from dev.demo.bookings import load_photo
 from dev.demo.context import DemoContext
 from portico.models.mail_notice import MailAction, MailNotice, MailType
 from portico.models.member import Member
@@ -21,21 +21,23 @@ TRACKING_NUMBER = "9400 1000 0000 0000 0142 07"
 
 
 async def seed_mail(context: DemoContext) -> None:
-    await create_busy_member_mail(context)
+    await create_main_member_mail(context)
     await create_other_mail(context)
-    await mail_reminders.escalate_certified_mail(context.db, now=context.now)
+    await mail_reminders.flag_unread_certified_mail(context.db, now=context.now)
     await mail_reminders.remind_of_waiting_mail(context.db, now=context.now)
 
 
-async def create_busy_member_mail(context: DemoContext) -> None:
-    member = context.busy_member
+async def create_main_member_mail(context: DemoContext) -> None:
+    member = context.main_member
     await create_mail(context, member, 35, MailType.PACKAGE, "Fenwick Print")
     scanned = await create_mail(context, member, 1380, MailType.CERTIFIED, "County Clerk's Office", SCAN)
     for file_name in SCAN_PAGES:
-        await mail_photos.add_scan_page(context.db, notice=scanned, content=read_photo(file_name))
-    await complete_request(context, scanned, MailCompletionRequest(**dict(SCAN)))
+        await mail_photos.add_scan_page(
+            context.db, notice_id=scanned.id, renditions=await load_photo(file_name)
+        )
+    await complete_action(context, scanned, MailCompletionRequest(**dict(SCAN)))
     forwarded = await create_mail(context, member, 8600, MailType.LETTER, "Alder Street Bank", FORWARD)
-    await complete_request(
+    await complete_action(
         context, forwarded, MailCompletionRequest(**dict(FORWARD), tracking_number=TRACKING_NUMBER)
     )
     await collect_mail(context, await create_mail(context, member, 17100, MailType.LETTER, None))
@@ -69,22 +71,25 @@ async def create_mail(
     age = timedelta(minutes=age_minutes)
     staff_actor = context.build_actor(context.staff_member, context.now - age)
     request = MailNoticeRequest(member_id=member.id, type=mail_type, sender=sender)
-    notice = await mail_notices.log_mail(context.db, actor=staff_actor, request=request)
+    response = await mail_notices.create_notice(context.db, actor=staff_actor, request=request)
+    notice = await context.db.get_one(MailNotice, response.id)
     notice.read = age > UNREAD_AGE
     if age < PHOTO_AGE:
         file_name = "mail-package.jpg" if mail_type == MailType.PACKAGE else "mail-letter.jpg"
-        await mail_photos.set_photo(context.db, notice=notice, content=read_photo(file_name))
+        await mail_photos.set_photo(context.db, notice_id=notice.id, renditions=await load_photo(file_name))
     if action_request:
         member_actor = context.build_actor(member, staff_actor.now + REQUEST_DELAY)
-        mail_actions.create_request(context.db, actor=member_actor, notice=notice, request=action_request)
+        await mail_actions.request_action(
+            context.db, actor=member_actor, notice_id=notice.id, request=action_request
+        )
     return notice
 
 
-async def complete_request(context: DemoContext, notice: MailNotice, request: MailCompletionRequest) -> None:
+async def complete_action(context: DemoContext, notice: MailNotice, request: MailCompletionRequest) -> None:
     actor = context.build_actor(context.staff_member, notice.received_at + HANDLING_DELAY)
-    await mail_actions.complete_request(context.db, actor=actor, notice=notice, request=request)
+    await mail_actions.complete_action(context.db, actor=actor, notice_id=notice.id, request=request)
 
 
 async def collect_mail(context: DemoContext, notice: MailNotice) -> None:
     actor = context.build_actor(context.staff_member, notice.received_at + HANDLING_DELAY)
-    await mail_notices.mark_collected(context.db, actor=actor, notice=notice)
+    await mail_notices.mark_collected(context.db, actor=actor, notice_id=notice.id)

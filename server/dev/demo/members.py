@@ -39,10 +39,10 @@ async def seed_members(context: DemoContext) -> None:
                 context.db, member=member, plan=plans_by_name[row["plan"]], start_month=start_month
             )
         context.members_by_email[member.email] = member
-    context.db.add_all([build_deactivated_member(opened_at), build_sign_in_lock(context.now)])
+    context.db.add_all([build_inactive_member(opened_at), build_sign_in_lock(context.now)])
 
 
-def build_deactivated_member(created_at: datetime) -> Member:
+def build_inactive_member(created_at: datetime) -> Member:
     member = members.build_member(
         email="iris@calloway.example",
         name="Iris Calloway",

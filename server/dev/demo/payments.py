@@ -3,6 +3,7 @@ from datetime import timedelta
 from dev.demo.context import DemoContext
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.payment import Payment, PaymentMethod, PaymentStatus
+from portico.schemas.billing.desk_invoices import VoidInvoiceRequest
 from portico.services.billing.invoices import voiding
 
 METHOD_WEIGHTS = {PaymentMethod.CARD: 6, PaymentMethod.TRANSFER: 3, PaymentMethod.CHECK: 1}
@@ -36,6 +37,6 @@ async def pay_invoice(context: DemoContext, invoice: Invoice) -> None:
 
 
 async def void_invoice(context: DemoContext, invoice: Invoice) -> None:
-    voided_at = context.get_instant(invoice.issued_at, "09:30")
-    await voiding.void_invoice(context.db, invoice_id=invoice.id, reason="Issued by mistake", now=voided_at)
-    await context.db.flush()
+    actor = context.build_actor(context.staff_member, context.get_instant(invoice.issued_at, "09:30"))
+    request = VoidInvoiceRequest(reason="Issued by mistake")
+    await voiding.void_invoice(context.db, actor=actor, invoice_id=invoice.id, request=request)

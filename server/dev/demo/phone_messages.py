@@ -2,19 +2,20 @@ from datetime import timedelta
 
 from dev.demo.context import DemoContext
 from portico.models.member import Member
+from portico.models.phone_message import PhoneMessage
 from portico.schemas.inbox.call_instructions import CallInstructionsRequest
-from portico.schemas.inbox.phone_messages import PhoneMessageRequest
+from portico.schemas.inbox.phone_messages import PhoneMessageRequest, ReplyRequest
 from portico.services.inbox import call_instructions, phone_messages
 
 # Each row starts with its age in minutes.
-BUSY_MEMBER_CALLS = (
+MAIN_MEMBER_PHONE_MESSAGES = (
     (9, "Marcus Webb", "0147", "The contract is signed. Please call before 15:00 to agree on a start date."),
     (54, "Alder Street Bank", "0119", "Your new cards are ready at the branch."),
     (1056, "Priya Raman", "0163", "Asks to move the workshop to next week."),
     (1341, "Fenwick Print", "0182", "The brochure proofs arrive on Thursday."),
     (7080, "Dana Whitfield", "0125", "Would like a quote for a two-day strategy retreat."),
 )
-OTHER_CALLS = (
+OTHER_PHONE_MESSAGES = (
     (21, "Olive & Rye Bakery", "0134", "Loves the second label design and asks about printing costs."),
     (68, "Dr. Helen Marsh", "0171", "Has questions about the pilot. In her office until noon."),
     (83, "City Permits Office", "0108", "The inspection on Water Street is confirmed for Friday."),
@@ -32,19 +33,19 @@ REPLY_DELAY = timedelta(minutes=25)
 OPEN_REPLY_AGE = timedelta(hours=18)
 
 
-async def seed_calls(context: DemoContext) -> None:
-    for call in BUSY_MEMBER_CALLS:
-        await create_call(context, context.busy_member, *call)
-    for member, call in zip(context.other_members, OTHER_CALLS, strict=False):
-        await create_call(context, member, *call)
+async def seed_phone_messages(context: DemoContext) -> None:
+    for call in MAIN_MEMBER_PHONE_MESSAGES:
+        await create_phone_message(context, context.main_member, *call)
+    for member, call in zip(context.other_members, OTHER_PHONE_MESSAGES, strict=False):
+        await create_phone_message(context, member, *call)
     instructions = CallInstructionsRequest(
         text="Take a message; put the bank through.", until_date=context.today + timedelta(days=9)
     )
-    actor = context.build_actor(context.busy_member, context.now)
+    actor = context.build_actor(context.main_member, context.now)
     await call_instructions.set_instructions(context.db, actor=actor, request=instructions)
 
 
-async def create_call(
+async def create_phone_message(
     context: DemoContext, member: Member, age_minutes: int, caller_name: str, line_number: str, text: str
 ) -> None:
     age = timedelta(minutes=age_minutes)
@@ -52,12 +53,15 @@ async def create_call(
     request = PhoneMessageRequest(
         member_id=member.id, caller_name=caller_name, caller_number=f"+1 202 555 {line_number}", text=text
     )
-    message = await phone_messages.log_call(context.db, actor=staff_actor, request=request)
+    response = await phone_messages.create_message(context.db, actor=staff_actor, request=request)
+    message = await context.db.get_one(PhoneMessage, response.id)
     message.read = age > UNREAD_AGE
     reply_text = REPLIES_BY_CALLER.get(caller_name)
     if reply_text is None:
         return
     member_actor = context.build_actor(member, staff_actor.now + REPLY_DELAY)
-    phone_messages.set_reply(context.db, actor=member_actor, message=message, text=reply_text)
+    await phone_messages.set_reply(
+        context.db, actor=member_actor, message_id=message.id, request=ReplyRequest(text=reply_text)
+    )
     if age > OPEN_REPLY_AGE:
         message.reply_done_at = member_actor.now + REPLY_DELAY

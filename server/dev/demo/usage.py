@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select
 
-from dev.demo.context import BUSY_MEMBER_EMAIL, DemoContext
+from dev.demo.context import MAIN_MEMBER_EMAIL, DemoContext
 from portico.core.dates import add_months
 from portico.models.member import Member, Role
 from portico.models.plan import Plan, ServiceCode
@@ -12,12 +12,12 @@ from portico.services.usage import plan_terms, usage_entries
 
 NO_PLAN_MEMBER_EMAIL = "priya@tidalworks.example"
 UPGRADED_MEMBER_EMAIL = "soren@lundpartners.example"
-# Day of the month, copy count and description. They exceed the busy member's allowance by 120.
+# Day of the month, copy count and description. They exceed the main member's allowance by 120.
 LAST_MONTH_COPIES = ((8, 180, "Annual report drafts"), (21, 140, "Workshop handouts"))
-# Member, age in days, copy count and description. They exceed the busy member's allowance by 40.
+# Member, age in days, copy count and description. They exceed the main member's allowance by 40.
 CURRENT_MONTH_COPIES = (
-    (BUSY_MEMBER_EMAIL, 7, 150, "Board packs"),
-    (BUSY_MEMBER_EMAIL, 2, 90, "Client proposals"),
+    (MAIN_MEMBER_EMAIL, 7, 150, "Board packs"),
+    (MAIN_MEMBER_EMAIL, 2, 90, "Client proposals"),
     ("amara@osei-law.example", 4, 420, "Court bundles"),
     (NO_PLAN_MEMBER_EMAIL, 3, 35, "Flyers"),
 )
@@ -27,7 +27,7 @@ async def record_last_month_overage(context: DemoContext) -> None:
     last_month = add_months(context.current_month, -1)
     for day, copy_count, description in LAST_MONTH_COPIES:
         recorded_at = context.get_instant(last_month.replace(day=day), "11:20")
-        await record_copies(context, context.busy_member, copy_count, description, recorded_at)
+        await record_copies(context, context.main_member, copy_count, description, recorded_at)
 
 
 async def seed_usage(context: DemoContext) -> None:

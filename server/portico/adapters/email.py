@@ -33,7 +33,7 @@ class EmailDeliveryError(Exception):
 
 class EmailSender(Protocol):
     async def send(self, email: Email) -> None:
-        """Raises EmailDeliveryError."""
+        """Raise EmailDeliveryError if the message is not accepted."""
 
 
 class SmtpEmailSender:

@@ -72,7 +72,7 @@ def split_batches(items: Sequence[str], batch_size: int) -> list[Sequence[str]]:
 
 
 def truncate_text(text: str, max_bytes: int) -> str:
-    """Sizes are measured in ASCII-escaped JSON, the longest form in which the service can forward text."""
+    """Measure `text` as ASCII-escaped JSON, the longest form in which the service can forward text."""
     byte_count = 0
     for index, character in enumerate(text):
         byte_count += len(json.dumps(character)) - len('""')

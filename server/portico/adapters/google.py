@@ -7,6 +7,7 @@ import httpx
 from google.auth import jwt
 from google.auth.exceptions import GoogleAuthError
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import AuthenticationError, UnavailableError
 
 CERTIFICATES_URL = "https://www.googleapis.com/oauth2/v1/certs"
@@ -15,11 +16,11 @@ CLOCK_SKEW_SECONDS = 30
 
 
 class InvalidGoogleTokenError(AuthenticationError):
-    code = "invalid_google_token"
+    code = ErrorCode.INVALID_GOOGLE_TOKEN
 
 
 class GoogleUnavailableError(UnavailableError):
-    code = "google_unavailable"
+    code = ErrorCode.GOOGLE_UNAVAILABLE
 
 
 @dataclass(frozen=True)
@@ -31,7 +32,7 @@ class GoogleIdentity:
 
 class GoogleVerifier(Protocol):
     async def verify_token(self, id_token: str) -> GoogleIdentity:
-        """Raises InvalidGoogleTokenError or GoogleUnavailableError."""
+        """Raise InvalidGoogleTokenError or GoogleUnavailableError."""
 
 
 class GoogleCertificateVerifier:

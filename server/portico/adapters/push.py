@@ -11,7 +11,7 @@ class PushDeliveryError(Exception):
 
 @dataclass(frozen=True)
 class PushTicket:
-    """The push service's answer for one token. With a `ticket_id`, the final status comes in a receipt."""
+    """The push service's response for one token. With a `ticket_id`, the final status comes in a receipt."""
 
     token: str
     status: PushStatus
@@ -22,7 +22,7 @@ class PushSender(Protocol):
     async def send(
         self, tokens: Sequence[str], title: str, body: str, deep_link: str | None = None
     ) -> list[PushTicket]:
-        """Return one ticket per token. Raises PushDeliveryError."""
+        """Return one ticket per token. Raise PushDeliveryError."""
 
     async def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushStatus]:
-        """Return the status of each ticket whose receipt is ready. Raises PushDeliveryError."""
+        """Return the status of each ticket whose receipt is ready. Raise PushDeliveryError."""

@@ -2,17 +2,10 @@ from fastapi import Depends, FastAPI
 
 from portico.api.accounts import center, desk_center, desk_member_import, desk_members, profile
 from portico.api.auth import sessions
-from portico.api.billing import (
-    desk_billing_runs,
-    desk_exports,
-    desk_invoices,
-    desk_invoicing,
-    invoices,
-    payments,
-)
+from portico.api.billing import desk_billing_runs, desk_exports, desk_invoices, invoices, payments
 from portico.api.bookings import bookings, desk_bookings, desk_rooms, rooms
 from portico.api.common import health
-from portico.api.common.dependencies import require_staff
+from portico.api.common.dependencies import require_detached_staff, require_staff
 from portico.api.community import chat, desk_reports, directory
 from portico.api.dashboards import desk_summary, home
 from portico.api.guests import desk_guests, guests
@@ -37,6 +30,7 @@ MEMBER_ROUTERS = (
     chat.router,
     guests.router,
     push_tokens.router,
+    profile.upload_router,
 )
 DESK_ROUTERS = (
     desk_summary.router,
@@ -46,7 +40,6 @@ DESK_ROUTERS = (
     desk_members.router,
     desk_plans.router,
     desk_usage.router,
-    desk_invoicing.router,
     desk_invoices.router,
     desk_billing_runs.router,
     desk_exports.router,
@@ -56,6 +49,7 @@ DESK_ROUTERS = (
     desk_reports.router,
     desk_center.router,
 )
+DESK_UPLOAD_ROUTERS = (desk_mail_notices.upload_router, desk_rooms.upload_router)
 
 
 def register_routes(app: FastAPI) -> None:
@@ -63,3 +57,7 @@ def register_routes(app: FastAPI) -> None:
         app.include_router(router)
     for router in DESK_ROUTERS:
         app.include_router(router, prefix="/desk", tags=["Desk"], dependencies=[Depends(require_staff)])
+    for router in DESK_UPLOAD_ROUTERS:
+        app.include_router(
+            router, prefix="/desk", tags=["Desk"], dependencies=[Depends(require_detached_staff)]
+        )

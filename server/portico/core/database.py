@@ -1,13 +1,15 @@
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager
 
 import asyncpg
-from sqlalchemy import func, make_url, select
+from sqlalchemy import Select, SQLColumnExpression, func, make_url, select
 from sqlalchemy.exc import ArgumentError, DBAPIError, IntegrityError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import PorticoError, StartupError, UnavailableError
 
 POOL_SIZE = 10
@@ -23,7 +25,7 @@ logger = logging.getLogger(__name__)
 
 
 class DatabaseUnavailableError(UnavailableError):
-    code = "database_unavailable"
+    code = ErrorCode.DATABASE_UNAVAILABLE
 
 
 def report_unavailable(error: BaseException) -> DatabaseUnavailableError:
@@ -56,7 +58,7 @@ def create_engine(database_url: str) -> AsyncEngine:
 async def open_connection(
     database_url: str, database_name: str | None = None
 ) -> AsyncIterator[asyncpg.Connection]:
-    """Connect for a command, to `database_name` if given. Raises StartupError, without the password."""
+    """Connect for a command, to `database_name` if given. Raise StartupError, without the password."""
     try:
         address = make_url(database_url).set(query={}).render_as_string(hide_password=True)
     except (ArgumentError, ValueError):
@@ -91,11 +93,15 @@ def translate_connection_error() -> Iterator[None]:
 
 @asynccontextmanager
 async def begin_transaction(session_factory: async_sessionmaker[AsyncSession]) -> AsyncIterator[AsyncSession]:
-    """Commit on exit, then call the after-commit callbacks. An exception rolls back and drops them."""
+    """Commit on exit, then call the after-commit callbacks. An exception rolls back and drops them.
+
+    The block must not commit or roll back itself; work that needs two transactions opens two.
+    """
     with translate_connection_error():
-        async with session_factory() as db:
+        async with session_factory.begin() as db:
             yield db
-            await db.commit()
+            if not db.in_transaction():
+                raise RuntimeError("the transaction was ended inside begin_transaction")
     for callback in db.info.get(AFTER_COMMIT_KEY, []):
         callback()
 
@@ -104,9 +110,16 @@ def call_after_commit(db: AsyncSession, callback: Callable[[], None]) -> None:
     db.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
 
 
-async def acquire_advisory_lock(db: AsyncSession, lock_name: str) -> None:
-    """Serialize transactions on a name that has no row to lock. Released when the transaction ends."""
-    await db.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+async def check_connection(db: AsyncSession) -> None:
+    try:
+        async with asyncio.timeout(CONNECT_TIMEOUT_SECONDS):
+            await db.execute(select(1))
+    except TimeoutError as error:
+        raise report_unavailable(error) from error
+
+
+def select_count(*conditions: SQLColumnExpression[bool]) -> Select[int]:
+    return select(func.count()).where(*conditions)
 
 
 @contextmanager

@@ -1,22 +1,24 @@
 """Error categories. Each service declares its named errors as subclasses with a stable `code`."""
 
+from portico.core.contract import ErrorCode
+
 
 class PorticoError(Exception):
-    code: str
+    code: ErrorCode
     # The request field at fault, in camelCase, for an error that a form shows beside its input.
     field: str | None = None
 
 
 class AuthenticationError(PorticoError):
-    code = "unauthenticated"
+    code = ErrorCode.UNAUTHENTICATED
 
 
 class ForbiddenError(PorticoError):
-    code = "forbidden"
+    code = ErrorCode.FORBIDDEN
 
 
 class NotFoundError(PorticoError):
-    code = "not_found"
+    code = ErrorCode.NOT_FOUND
 
 
 class ConflictError(PorticoError):

@@ -1,10 +1,12 @@
 """Decodes uploaded images. These functions block, so callers run them in a thread."""
 
+from dataclasses import dataclass
 from io import BytesIO
 
 from pi_heif import register_heif_opener
 from PIL import Image, ImageOps
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import RuleError
 
 FULL_SIZE_PIXELS = 1600
@@ -19,15 +21,22 @@ register_heif_opener()
 
 
 class InvalidPhotoError(RuleError):
-    code = "invalid_photo"
+    code = ErrorCode.INVALID_PHOTO
 
 
 class PhotoTooLargeError(RuleError):
-    code = "photo_too_large"
+    code = ErrorCode.PHOTO_TOO_LARGE
 
 
-def build_renditions(content: bytes) -> tuple[bytes, bytes]:
-    """Return a full-size JPEG and a thumbnail, upright and without metadata."""
+@dataclass(frozen=True)
+class Renditions:
+    """Two JPEG files, upright and without metadata."""
+
+    full_size: bytes
+    thumbnail: bytes
+
+
+def build_renditions(content: bytes) -> Renditions:
     try:
         image = decode_image(content)
     except Image.DecompressionBombError:
@@ -36,7 +45,7 @@ def build_renditions(content: bytes) -> tuple[bytes, bytes]:
         raise InvalidPhotoError(f"file is not an intact image in one of {ACCEPTED_FORMATS}") from None
     full_size = encode_jpeg(image)
     image.thumbnail((THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS))
-    return full_size, encode_jpeg(image)
+    return Renditions(full_size=full_size, thumbnail=encode_jpeg(image))
 
 
 def decode_image(content: bytes) -> Image.Image:

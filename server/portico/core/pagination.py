@@ -12,6 +12,7 @@ from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import RuleError
 
 PAGE_SIZE = 25
@@ -36,7 +37,7 @@ VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
 
 
 class InvalidCursorError(RuleError):
-    code = "invalid_cursor"
+    code = ErrorCode.INVALID_CURSOR
 
 
 @dataclass(frozen=True)

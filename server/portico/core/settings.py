@@ -78,14 +78,14 @@ SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:
-    """Read the environment. Raises StartupError, which names each invalid variable and no value."""
+    """Read the environment. Raise StartupError, which names each invalid variable and no value."""
     try:
         return settings_class()
     except ValidationError as error:
-        raise StartupError("; ".join(map(describe_setting_error, error.errors()))) from None
+        raise StartupError("; ".join(map(format_setting_error, error.errors()))) from None
 
 
-def describe_setting_error(detail: ErrorDetails) -> str:
+def format_setting_error(detail: ErrorDetails) -> str:
     reason = detail["msg"].removeprefix("Value error, ")
     if not detail["loc"]:
         return reason

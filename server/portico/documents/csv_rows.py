@@ -14,5 +14,5 @@ def encode_rows(rows: Iterable[Iterable[object]]) -> bytes:
 
 
 def escape_formula(value: object) -> object:
-    """An apostrophe makes a spreadsheet read text as text. Numbers keep their minus sign."""
+    """Put an apostrophe before text that a spreadsheet would evaluate. Leave numbers unchanged."""
     return FORMULA_START_PATTERN.sub(r"\1'", value) if isinstance(value, str) else value

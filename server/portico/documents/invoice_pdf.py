@@ -35,7 +35,7 @@ class NumberedCanvas(Canvas):
 
 
 def render_invoice_pdf(document: InvoiceDocument) -> bytes:
-    """Blocks, and is not thread-safe."""
+    """Call this from one thread at a time. It blocks."""
     output = BytesIO()
     frame = Frame(0, 0, PAGE_WIDTH, PAGE_HEIGHT, MARGIN, MARGIN, MARGIN, MARGIN)
     template = BaseDocTemplate(

@@ -65,7 +65,7 @@ def build_panel(content: Sequence[Flowable], trailing: Flowable) -> Table:
 
 
 def build_item_table(headers: Sequence[str], rows: Sequence[Sequence[str]]) -> Table:
-    """The first column wraps, and the others fit their numbers. The header repeats on every page."""
+    """Wrap the first column, fit the others to their numbers, and repeat the header on every page."""
     _, *number_columns = zip(headers, *rows, strict=True)
     number_widths = [measure_column(column) + COLUMN_GAP for column in number_columns]
     return LongTable(

@@ -60,7 +60,7 @@ def select_font_name(character: str) -> str | None:
 
 
 def build_markup(text: str, font_name: str | None) -> str:
-    """Text that no font covers is transliterated."""
+    """Transliterate the text that no font covers."""
     if font_name is None:
         return escape(anyascii("".join(filter(str.isprintable, text))))
     if font_name == BODY.fontName:

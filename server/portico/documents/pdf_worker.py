@@ -8,40 +8,44 @@ import multiprocessing
 import signal
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
-from functools import cache
 from multiprocessing.connection import Connection
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import UnavailableError
 from portico.documents.invoice_pdf import render_invoice_pdf
 from portico.documents.invoice_sections import InvoiceDocument
 
 PROCESS_NAME = "pdf_worker"
-# One thread uses the pipe, so each response belongs to the preceding request.
-PIPE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix=PROCESS_NAME)
 
 
 class PdfUnavailableError(UnavailableError):
-    code = "pdf_unavailable"
+    code = ErrorCode.PDF_UNAVAILABLE
 
 
-async def render_document(document: InvoiceDocument) -> bytes:
-    """Raises PdfUnavailableError if the worker exits. The next call starts another."""
-    return await asyncio.get_running_loop().run_in_executor(PIPE_EXECUTOR, send_render_request, document)
+class PdfWorker:
+    """The server's end of the child process, which starts with the first document."""
+
+    def __init__(self) -> None:
+        # One thread uses the pipe, so each response belongs to the preceding request.
+        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix=PROCESS_NAME)
+        self._connection: Connection | None = None
+
+    async def render_document(self, document: InvoiceDocument) -> bytes:
+        """Raise PdfUnavailableError if the process exits. The next call starts another."""
+        return await asyncio.get_running_loop().run_in_executor(self._executor, self._send_request, document)
+
+    def _send_request(self, document: InvoiceDocument) -> bytes:
+        if self._connection is None:
+            self._connection = start_process()
+        try:
+            self._connection.send(document)
+            return self._connection.recv_bytes()
+        except (EOFError, OSError) as error:
+            self._connection = None
+            raise PdfUnavailableError(f"the worker exited before it rendered {document.file_name}") from error
 
 
-def send_render_request(document: InvoiceDocument) -> bytes:
-    connection = connect_worker()
-    try:
-        connection.send(document)
-        return connection.recv_bytes()
-    except (EOFError, OSError) as error:
-        connect_worker.cache_clear()
-        raise PdfUnavailableError(f"the worker exited before it rendered {document.file_name}") from error
-
-
-@cache
-def connect_worker() -> Connection:
-    """Start the worker on the first call."""
+def start_process() -> Connection:
     context = multiprocessing.get_context("spawn")
     connection, worker_connection = context.Pipe()
     with worker_connection:
@@ -52,7 +56,7 @@ def connect_worker() -> Connection:
 
 
 def serve_requests(connection: Connection) -> None:
-    """Runs in the worker until the server's end of `connection` closes."""
+    """Run in the worker until the server's end of `connection` closes."""
     # A terminal sends SIGINT to the whole process group, while the server is still finishing its tasks.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     with suppress(EOFError, ConnectionError):

@@ -1,7 +1,6 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -9,7 +8,6 @@ from sqlalchemy import (
     ColumnElement,
     ForeignKey,
     Index,
-    bindparam,
     column,
     func,
     literal_column,
@@ -73,7 +71,7 @@ class BookingReminder(Base):
 
 # Literals, because a prepared statement cannot match a bound parameter to a partial index.
 IS_CONFIRMED = Booking.status == literal_column("'confirmed'")
-IS_BLOCK = Booking.status == literal_column("'blocked'")
+IS_ROOM_BLOCK = Booking.status == literal_column("'blocked'")
 OCCUPIES_ROOM = Booking.status != literal_column("'cancelled'")
 
 
@@ -86,8 +84,3 @@ def match_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:
 
 def match_confirmed_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:
     return IS_CONFIRMED & match_overlap(start, end)
-
-
-DAY_START: Any = bindparam("day_start", type_=Booking.start.type)
-DAY_END: Any = bindparam("day_end", type_=Booking.start.type)
-OVERLAPS_DAY = match_overlap(DAY_START, DAY_END)

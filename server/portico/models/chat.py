@@ -47,8 +47,11 @@ class ChatMessage(Record):
     read: Mapped[bool] = mapped_column(default=False)
 
 
-class Block(Base):
+class MemberBlock(Base):
     __tablename__ = "blocks"
 
     blocker_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), primary_key=True)
     blocked_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), primary_key=True, index=True)
+
+
+IS_UNREAD = ~ChatMessage.read & ChatMessage.text.is_not(None)

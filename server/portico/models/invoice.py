@@ -3,7 +3,8 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, literal_column, text
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, Numeric, case, literal_column, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from portico.core.money import ZERO
@@ -65,9 +66,14 @@ class Invoice(Record):
     def is_open(self) -> bool:
         return self.status in (InvoiceStatus.UNPAID, InvoiceStatus.OVERDUE)
 
-    @property
+    @hybrid_property
     def balance(self) -> Decimal:
         return self.total - self.paid_amount if self.is_open else ZERO
+
+    @balance.inplace.expression
+    @classmethod
+    def _select_balance(cls) -> ColumnElement[Decimal]:
+        return case((IS_OPEN, cls.total - cls.paid_amount), else_=ZERO)
 
     @property
     def overpaid_amount(self) -> Decimal:
@@ -80,3 +86,4 @@ IS_OPEN = (Invoice.status == InvoiceStatus.UNPAID) | (Invoice.status == InvoiceS
 IS_OVERPAID = (Invoice.paid_amount > Invoice.total) | (
     (Invoice.status == literal_column("'void'")) & (Invoice.paid_amount > literal_column("0"))
 )
+IS_OVERDUE = Invoice.status == literal_column("'overdue'")

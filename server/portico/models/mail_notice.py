@@ -49,7 +49,7 @@ class MailNotice(Record):
             "ix_mail_notices_flagged",
             "received_at",
             "id",
-            postgresql_where=text("escalated_at IS NOT NULL AND NOT read AND status = 'waiting'"),
+            postgresql_where=text("flagged_at IS NOT NULL AND NOT read AND status = 'waiting'"),
         ),
         Index(
             "ix_mail_notices_search_text_trigram",
@@ -81,8 +81,8 @@ class MailNotice(Record):
     scan_photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
     scanned_at: Mapped[datetime | None]
 
-    # When unread certified mail was e-mailed.
-    escalated_at: Mapped[datetime | None]
+    # When unread certified mail was e-mailed to its member and flagged on Desk.
+    flagged_at: Mapped[datetime | None]
     reminded_at: Mapped[datetime | None]
 
     @property
@@ -92,5 +92,5 @@ class MailNotice(Record):
 
 # A literal, because a prepared statement cannot match a bound parameter to a partial index.
 IS_WAITING = MailNotice.status == literal_column("'waiting'")
-HAS_OPEN_REQUEST = MailNotice.requested_action.is_not(None)
-IS_FLAGGED = MailNotice.escalated_at.is_not(None) & ~MailNotice.read & IS_WAITING
+HAS_REQUESTED_ACTION = MailNotice.requested_action.is_not(None)
+IS_FLAGGED = MailNotice.flagged_at.is_not(None) & ~MailNotice.read & IS_WAITING

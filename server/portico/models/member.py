@@ -51,7 +51,7 @@ class Member(Record):
 
 # The role is a literal, because a bound parameter cannot match the partial index in a generic plan.
 IS_ACTIVE_STAFF = Member.active & (Member.role == literal_column(f"'{Role.STAFF}'"))
-IS_DEACTIVATED = ~Member.active & Member.deleted_at.is_(None)
+IS_INACTIVE = ~Member.active & Member.deleted_at.is_(None)
 
 Index("ix_members_active_staff", Member.id, postgresql_where=IS_ACTIVE_STAFF)
-Index("ix_members_deactivated", Member.sort_name, Member.id, postgresql_where=IS_DEACTIVATED)
+Index("ix_members_deactivated", Member.sort_name, Member.id, postgresql_where=IS_INACTIVE)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -26,10 +26,14 @@ class Notification(Record):
     __table_args__ = (Index(None, "medium", "next_attempt_at"),)
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
+    # The id of what the notification is about, by which it is withdrawn: a record, or a chat's sender.
+    source_id: Mapped[UUID | None] = mapped_column(index=True)
     medium: Mapped[Medium]
+    # Urgent rows are delivered first. A push is urgent, and stays so when it becomes an e-mail.
+    is_urgent: Mapped[bool] = mapped_column(server_default=false())
     push_title: Mapped[str | None]
     push_body: Mapped[str | None]
-    deep_link: Mapped[str | None] = mapped_column(index=True)
+    deep_link: Mapped[str | None]
     tokens_by_ticket_id: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
     # Overrides the member's address, for the last invoices of a deleted account.
     email_address: Mapped[str | None]

@@ -32,3 +32,6 @@ class Report(Record):
     reason: Mapped[ReportReason]
     created_at: Mapped[datetime]
     resolved_at: Mapped[datetime | None]
+
+
+IS_REPORT_OPEN = Report.resolved_at.is_(None)

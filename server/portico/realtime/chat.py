@@ -8,19 +8,13 @@ from portico.services.community import chat_messages, chat_sending
 
 async def handle_message_send(db: AsyncSession, actor: Actor, payload: object) -> Acknowledgement:
     request = ChatMessageRequest.model_validate(payload)
-    # Read now, because a rollback expires the member.
-    sender_id = actor.member.id
-    try:
-        message = await chat_sending.send_message(db, actor=actor, request=request)
-    except chat_sending.DuplicateMessageError:
-        await db.rollback()
-        message = await chat_sending.get_resent_message(db, sender_id=sender_id, request=request)
+    message = await chat_sending.send_message(db, actor=actor, request=request)
     return message.model_dump(mode="json")
 
 
 async def handle_message_read(db: AsyncSession, actor: Actor, payload: object) -> Acknowledgement:
     request = ReadMarkRequest.model_validate(payload)
-    await chat_messages.mark_messages_read(db, recipient_id=actor.member.id, request=request)
+    await chat_messages.mark_messages_read(db, actor=actor, request=request)
     return {}
 
 

@@ -4,14 +4,13 @@ import logging
 import socketio
 
 from portico.adapters.events import create_client_manager
+from portico.core.contract import ErrorCode
 from portico.core.errors import AuthenticationError, PorticoError
 from portico.core.settings import Settings
 from portico.services.auth import sessions
 from portico.services.common import events
 from portico.services.common.runtime import Runtime
 
-SERVER_ERROR_CODE = "server_error"
-SESSION_CHANGED_CODE = "session_changed"
 # Every phone reconnects after a restart. The limit leaves the rest of the database pool to requests.
 MAX_CONCURRENT_HANDSHAKES = 4
 
@@ -46,15 +45,15 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
         except PorticoError as error:
             raise socketio.exceptions.ConnectionRefusedError(str(error), {"code": error.code}) from None
         except Exception:
-            # Any other exception would leave the handshake unanswered, and the app would never retry.
+            # Any other exception would send no response to the handshake, and the app would never retry.
             logger.exception("Socket handshake failed")
             raise socketio.exceptions.ConnectionRefusedError(
-                "handshake failed with an internal error", {"code": SERVER_ERROR_CODE}
+                "handshake failed with an internal error", {"code": ErrorCode.SERVER_ERROR}
             ) from None
         # Socket.IO ignores a disconnect during the handshake, so only the closed channel shows it.
         if socket_id not in list_socket_ids(socket_server, session_channel):
             raise socketio.exceptions.ConnectionRefusedError(
-                "session changed during the handshake", {"code": SESSION_CHANGED_CODE}
+                "session changed during the handshake", {"code": ErrorCode.SESSION_CHANGED}
             )
         await socket_server.save_session(socket_id, {"session_id": session_id, "role": actor.member.role})
         await socket_server.enter_room(socket_id, events.CENTER_CHANNEL)

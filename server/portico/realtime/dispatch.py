@@ -7,8 +7,9 @@ import socketio
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import NotFoundError, PorticoError
-from portico.realtime.connections import SERVER_ERROR_CODE
+from portico.schemas.common.fields import response_time_zone
 from portico.services.auth import sessions
 from portico.services.common.actor import Actor
 from portico.services.common.runtime import Runtime
@@ -32,20 +33,21 @@ def register_event_handlers(
                 actor = await sessions.authenticate_session(
                     db, session_id=session_id, now=runtime.adapters.clock()
                 )
+                response_time_zone.set(actor.center.zone)
                 if event_name not in handlers:
                     raise NotFoundError(f"event name must be one of {', '.join(handlers)}")
                 return await handlers[event_name](db, actor, payload)
         except PorticoError as error:
             return {"code": error.code, "message": str(error)}
         except ValidationError as error:
-            return {"code": "validation_failed", "message": describe_first_error(error)}
+            return {"code": ErrorCode.VALIDATION_FAILED, "message": format_first_error(error)}
         except Exception:
             logger.exception("Socket event failed")
-            return {"code": SERVER_ERROR_CODE, "message": "event failed with an internal error"}
+            return {"code": ErrorCode.SERVER_ERROR, "message": "event failed with an internal error"}
 
     socket_server.on("*", dispatch_event)
 
 
-def describe_first_error(error: ValidationError) -> str:
+def format_first_error(error: ValidationError) -> str:
     detail = error.errors()[0]
     return f"{'.'.join(map(str, detail['loc'])) or 'payload'}: {detail['msg']}"

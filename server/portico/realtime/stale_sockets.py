@@ -3,7 +3,7 @@
 import socketio
 
 from portico.realtime.connections import list_socket_ids
-from portico.services.auth.session_roles import fetch_session_roles
+from portico.services.auth.sessions import fetch_session_roles
 from portico.services.common import events
 from portico.services.common.runtime import Runtime
 

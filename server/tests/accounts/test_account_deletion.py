@@ -6,7 +6,10 @@ from portico.migrations import load_metadata
 from portico.models.booking import Booking
 from portico.models.invoice import Invoice
 from portico.models.photo import Photo
-from tests.support.requests import build_call_request, build_mail_request
+from tests.support.guests import announce_guest, check_in_guest
+from tests.support.images import upload_photo
+from tests.support.requests import build_mail_request, build_phone_message_request
+from tests.support.responses import get_error
 
 
 async def dump_database(runtime):
@@ -20,15 +23,15 @@ async def dump_database(runtime):
 
 
 async def test_personal_data_is_erased_from_every_table(
-    member_client, staff_client, member, runtime, email_sender, announce_guest, check_in_guest
+    member_client, staff_client, member, runtime, email_sender
 ):
     email_sender.is_reachable = False
     staff_client.headers["Idempotency-Key"] = "key-1"
     await member_client.patch("/me", json={"title": "Founder", "bio": "Sails", "skills": ["Strategy"]})
     await member_client.post("/auth/code", json={"email": member.email})
-    await staff_client.post("/desk/phone-messages", json=build_call_request(member))
+    await staff_client.post("/desk/phone-messages", json=build_phone_message_request(member))
     await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
-    await check_in_guest(await announce_guest(name="Priya Raman"))
+    await check_in_guest(staff_client, await announce_guest(member_client, name="Priya Raman"))
     values = [
         member.email,
         member.name,
@@ -47,16 +50,16 @@ async def test_personal_data_is_erased_from_every_table(
     assert [value for value in values if value in content] == []
 
 
-async def test_photo_is_erased(member_client, upload_photo, factory):
-    await upload_photo()
+async def test_photo_is_erased(member_client, factory):
+    await upload_photo(member_client)
 
     await member_client.delete("/me")
 
     assert await factory.list_records(Photo) == []
 
 
-async def test_every_session_is_revoked(member_client, create_client, member):
-    other_client = await create_client(member)
+async def test_every_session_is_revoked(member_client, factory, member):
+    other_client = await factory.create_client(member)
 
     await member_client.delete("/me")
 
@@ -96,4 +99,4 @@ async def test_address_can_be_invited_again(member_client, staff_client, member)
 async def test_last_staff_account_cannot_be_deleted(staff_client):
     response = await staff_client.delete("/me")
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_staff")
+    assert get_error(response) == (409, "last_staff")

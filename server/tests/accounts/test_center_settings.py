@@ -60,8 +60,8 @@ async def test_invalid_field_is_named(staff_client, field, value):
     assert [error["field"] for error in response.json()["fieldErrors"]] == [field]
 
 
-async def test_update_is_published_to_members(staff_client, factory, member, connect_socket):
-    socket = await connect_socket(await factory.create_token(member))
+async def test_update_is_published_to_members(staff_client, factory, member, sockets):
+    socket = await sockets.connect_member(member)
 
     await staff_client.patch("/desk/center", json={"name": "Faro"})
 

@@ -5,6 +5,7 @@ import pytest
 from portico.models.invoice import Invoice
 from portico.models.member import Member
 from tests.support.member_import import build_csv, build_upload
+from tests.support.responses import get_error
 
 JOSE_ROW = "jose@example.com,José Núñez,Faro,Private Office,120.50"
 SOREN_ROW = "soren@example.com,Søren Lund,Lund,,"
@@ -36,10 +37,10 @@ async def test_preview_describes_rows_and_saves_nothing(staff_client, factory):
     assert len(await factory.list_records(Member)) == 2
 
 
-async def test_imported_member_has_plan_allowances(staff_client, create_client):
+async def test_imported_member_has_plan_allowances(staff_client, factory):
     await upload_rows(staff_client, IMPORT_PATH, JOSE_ROW)
 
-    imported_client = await create_client(Member(email="jose@example.com"))
+    imported_client = await factory.create_client(Member(email="jose@example.com"))
 
     assert (await imported_client.get("/usage?month=2027-01")).json()["planName"] == "Private Office"
 
@@ -61,7 +62,7 @@ async def test_imported_members_are_invited(staff_client, email_sender):
 async def test_one_invalid_row_imports_nobody(staff_client, factory):
     response = await upload_rows(staff_client, IMPORT_PATH, JOSE_ROW, "soren@example.com,Søren,Lund,,1.234")
 
-    assert (response.status_code, response.json()["code"]) == (422, "import_invalid_rows")
+    assert get_error(response) == (422, "import_invalid_rows")
     assert "row 3: openingBalance '1.234'" in response.json()["message"]
     assert len(await factory.list_records(Member)) == 2
 

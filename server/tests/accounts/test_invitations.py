@@ -2,6 +2,7 @@ import pytest
 
 from portico.models.member import Member
 from portico.notification_delivery import deliver_due_notifications
+from tests.support.responses import get_error
 
 
 def build_invitation(**overrides):
@@ -21,7 +22,7 @@ async def test_second_invitation_in_capitals_conflicts(staff_client):
 
     response = await staff_client.post("/desk/members", json=build_invitation(email="ANA.DIAZ@EXAMPLE.COM"))
 
-    assert (response.status_code, response.json()["code"]) == (409, "email_taken")
+    assert get_error(response) == (409, "email_taken")
 
 
 async def test_invitation_assigns_plan(staff_client, factory):
@@ -59,10 +60,10 @@ async def test_invalid_field_is_named(staff_client, field, value):
     assert [error["field"] for error in response.json()["fieldErrors"]] == [field]
 
 
-async def test_invited_staff_can_open_desk(staff_client, create_client):
+async def test_invited_staff_can_open_desk(staff_client, factory):
     await staff_client.post("/desk/members", json=build_invitation(role="staff"))
 
-    invited_client = await create_client(Member(email="ana.diaz@example.com"))
+    invited_client = await factory.create_client(Member(email="ana.diaz@example.com"))
 
     assert (await invited_client.get("/desk/members")).status_code == 200
 

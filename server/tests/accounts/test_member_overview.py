@@ -3,13 +3,13 @@ from uuid import uuid4
 import pytest
 
 from portico.models.session import SignInCode
-from tests.support.requests import build_call_request, build_mail_request
+from tests.support.requests import build_mail_request, build_phone_message_request
 
 
 async def create_activity(staff_client, factory, member):
     await factory.create_invoice(member)
     await factory.create_booking(member=member)
-    await staff_client.post("/desk/phone-messages", json=build_call_request(member))
+    await staff_client.post("/desk/phone-messages", json=build_phone_message_request(member))
     await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
 
 

@@ -4,6 +4,7 @@ import pytest
 
 from portico.models.booking import Booking
 from portico.models.member import Member, Role
+from tests.support.responses import get_error
 
 
 def update_member(client, member, **changes):
@@ -40,7 +41,7 @@ async def test_email_change_invites_new_address(staff_client, member, email_send
 async def test_taken_email_changes_nothing(staff_client, member_client, member, staff):
     response = await update_member(staff_client, member, name="Ana Núñez", email=staff.email)
 
-    assert (response.status_code, response.json()["code"]) == (409, "email_taken")
+    assert get_error(response) == (409, "email_taken")
     assert (await member_client.get("/me")).json()["name"] == "Ana Díaz"
 
 
@@ -59,11 +60,11 @@ async def test_plan_change_keeps_finished_months(staff_client, member_client, me
 async def test_plan_cannot_be_removed(staff_client, member):
     response = await update_member(staff_client, member, planId=None)
 
-    assert (response.status_code, response.json()["code"]) == (422, "plan_required")
+    assert get_error(response) == (422, "plan_required")
 
 
-async def test_deactivation_closes_sockets(staff_client, factory, member, connect_socket):
-    socket = await connect_socket(await factory.create_token(member))
+async def test_deactivation_closes_sockets(staff_client, factory, member, sockets):
+    socket = await sockets.connect_member(member)
 
     await update_member(staff_client, member, active=False)
 
@@ -91,13 +92,13 @@ async def test_deactivation_keeps_invoices(staff_client, factory, member):
     assert (overview["active"], overview["balance"]) == (False, "150.80")
 
 
-async def test_reactivation_requires_new_sign_in(staff_client, member_client, create_client, member):
+async def test_reactivation_requires_new_sign_in(staff_client, member_client, factory, member):
     await update_member(staff_client, member, active=False)
 
     await update_member(staff_client, member, active=True)
 
     assert (await member_client.get("/me")).status_code == 401
-    assert (await (await create_client(member)).get("/me")).status_code == 200
+    assert (await (await factory.create_client(member)).get("/me")).status_code == 200
 
 
 async def test_deleted_account_cannot_be_reactivated(staff_client, factory):
@@ -114,16 +115,16 @@ async def test_deleted_account_cannot_be_reactivated(staff_client, factory):
     ],
 )
 async def test_role_change_reconnects_socket_to_channels_of_new_role(
-    staff_client, staff, factory, connect_socket, previous_role, role, expected_events
+    staff_client, staff, factory, sockets, previous_role, role, expected_events
 ):
     colleague = await factory.create_member(role=previous_role)
     token = await factory.create_token(colleague)
-    previous_socket = await connect_socket(token)
+    previous_socket = await sockets.connect_with_token(token)
 
     await update_member(staff_client, colleague, role=role)
 
     await previous_socket.wait_for_event("disconnect")
-    socket = await connect_socket(token)
+    socket = await sockets.connect_with_token(token)
     await update_member(staff_client, staff, name="Rosa Vega")
     await staff_client.patch("/desk/center", json={"name": "Faro"})
     await socket.wait_for_event("center:changed")
@@ -136,13 +137,15 @@ async def test_last_active_staff_account_is_protected(staff_client, staff, facto
 
     response = await update_member(staff_client, staff, **changes)
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_staff")
+    assert get_error(response) == (409, "last_staff")
 
 
 @pytest.mark.parametrize("changes", [{"active": False}, {"role": "member"}])
-async def test_concurrent_removals_leave_one_staff_account(create_client, factory, changes):
+async def test_concurrent_removals_leave_one_staff_account(factory, changes):
     accounts = [await factory.create_member(role=Role.STAFF) for _ in range(6)]
-    requests = [update_member(await create_client(account), account, **changes) for account in accounts]
+    requests = [
+        update_member(await factory.create_client(account), account, **changes) for account in accounts
+    ]
 
     responses = await asyncio.gather(*requests)
 

@@ -4,6 +4,7 @@ import pytest
 
 from portico.models.member import Member
 from portico.models.photo import Photo
+from tests.support.images import upload_photo
 
 
 async def test_update_keeps_omitted_fields(member_client):
@@ -43,28 +44,28 @@ async def test_invalid_update_is_refused(member_client, body):
     assert (await member_client.patch("/me", json=body)).status_code == 422
 
 
-async def test_uploaded_photo_is_served(member_client, upload_photo):
-    photo_url = (await upload_photo()).json()["photoUrl"]
+async def test_uploaded_photo_is_served(member_client):
+    photo_url = (await upload_photo(member_client)).json()["photoUrl"]
 
     assert (await member_client.get(photo_url)).headers["Content-Type"] == "image/jpeg"
 
 
-async def test_concurrent_uploads_leave_one_photo(upload_photo, factory):
-    await asyncio.gather(*(upload_photo() for _ in range(4)))
+async def test_concurrent_uploads_leave_one_photo(member_client, factory):
+    await asyncio.gather(*(upload_photo(member_client) for _ in range(4)))
 
     assert len(await factory.list_records(Photo)) == 1
 
 
-async def test_removed_photo_is_deleted(member_client, upload_photo, factory):
-    await upload_photo()
+async def test_removed_photo_is_deleted(member_client, factory):
+    await upload_photo(member_client)
 
     response = await member_client.delete("/me/photo")
 
     assert (response.json()["photoUrl"], await factory.list_records(Photo)) == (None, [])
 
 
-async def test_unreadable_file_keeps_current_photo(member_client, upload_photo):
-    photo_url = (await upload_photo()).json()["photoUrl"]
+async def test_unreadable_file_keeps_current_photo(member_client):
+    photo_url = (await upload_photo(member_client)).json()["photoUrl"]
 
     response = await member_client.put("/me/photo", files={"file": b"not an image"})
 

@@ -8,6 +8,7 @@ from cryptography.hazmat.primitives.serialization import Encoding, PublicFormat
 from jwt.utils import base64url_encode
 
 from portico.adapters.google import GoogleCertificateVerifier
+from tests.support.responses import get_error
 
 CLIENT_ID = "portico.apps.googleusercontent.com"
 PRIVATE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
@@ -100,7 +101,7 @@ async def test_google_outage_is_reported_as_unavailable(anonymous_client, runtim
 
     response = await anonymous_client.post("/auth/google", json=build_sign_in_request())
 
-    assert (response.status_code, response.json()["code"]) == (503, "google_unavailable")
+    assert get_error(response) == (503, "google_unavailable")
 
 
 async def test_google_sign_in_is_off_without_client_ids(anonymous_client, runtime):

@@ -16,11 +16,11 @@ def capture_statements(caplog):
     caplog.set_level(logging.INFO)
 
 
-async def test_sign_in_logs_no_code_or_token(anonymous_client, connect_socket, member, email_sender, caplog):
+async def test_sign_in_logs_no_code_or_token(anonymous_client, sockets, member, email_sender, caplog):
     await anonymous_client.post("/auth/code", json={"email": member.email})
     code = re.search(r"\d{6}", email_sender.emails[0].body)[0]
     session = await anonymous_client.post("/auth/verify", json={"email": member.email, "code": code})
-    await connect_socket(session.json()["token"])
+    await sockets.connect_with_token(session.json()["token"])
 
     # The log has durations, whose decimals can equal the code.
     assert not re.search(rf"(?<![\d.]){code}", caplog.text)

@@ -8,6 +8,7 @@ from pydantic import SecretStr
 from portico import retention
 from portico.models.session import MemberSession
 from portico.services.auth import sessions
+from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize(
@@ -18,7 +19,7 @@ from portico.services.auth import sessions
 async def test_malformed_token_is_refused(anonymous_client, token):
     response = await anonymous_client.get("/me", headers={"Authorization": b"Bearer " + token})
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+    assert get_error(response) == (401, "unauthenticated")
 
 
 async def test_token_signed_with_another_key_is_refused(member_client, factory):
@@ -36,8 +37,8 @@ async def test_sign_out_revokes_token(member_client):
     assert (await member_client.get("/me")).status_code == 401
 
 
-async def test_sign_out_keeps_other_sessions(member_client, create_client, member):
-    second_client = await create_client(member)
+async def test_sign_out_keeps_other_sessions(member_client, factory, member):
+    second_client = await factory.create_client(member)
 
     await member_client.delete("/auth/session")
 
@@ -68,14 +69,14 @@ async def test_retention_job_deletes_only_expired_sessions(runtime, factory, mem
 
 
 @pytest.mark.parametrize("token", [None, 7, "malformed"])
-async def test_socket_handshake_without_valid_token_is_refused(connect_socket, token):
+async def test_socket_handshake_without_valid_token_is_refused(sockets, token):
     with pytest.raises(socketio.exceptions.ConnectionError):
-        await connect_socket(token)
+        await sockets.connect_with_token(token)
 
 
-async def test_sign_out_closes_socket(anonymous_client, connect_socket, factory, member):
+async def test_sign_out_closes_socket(anonymous_client, sockets, factory, member):
     token = await factory.create_token(member)
-    socket = await connect_socket(token)
+    socket = await sockets.connect_with_token(token)
 
     await anonymous_client.delete("/auth/session", headers={"Authorization": f"Bearer {token}"})
 

@@ -6,23 +6,21 @@ import pytest
 
 from dev.fake_gateway import DECLINED_TOKEN
 from portico.documents.csv_rows import escape_formula
+from tests.support.billing import pay_invoice, record_payment, reverse_payment, void_invoice
+from tests.support.responses import get_error
 
 JANUARY = {"periodStart": "2027-01-01", "periodEnd": "2027-01-31"}
 
 
-@pytest.fixture
-def export_rows(staff_client):
-    async def export_rows(resource, **period):
-        response = await staff_client.get(f"/desk/exports/{resource}", params=JANUARY | period)
-        return list(csv.DictReader(StringIO(response.raise_for_status().content.decode("utf-8-sig"))))
-
-    return export_rows
+async def export_rows(staff_client, resource, **period):
+    response = await staff_client.get(f"/desk/exports/{resource}", params=JANUARY | period)
+    return list(csv.DictReader(StringIO(response.raise_for_status().content.decode("utf-8-sig"))))
 
 
-async def test_invoice_row_has_dates_and_amounts(record_payment, export_rows):
-    await record_payment("50")
+async def test_invoice_row_has_dates_and_amounts(staff_client, invoice):
+    await record_payment(staff_client, invoice, "50")
 
-    assert await export_rows("invoices") == [
+    assert await export_rows(staff_client, "invoices") == [
         {
             "Invoice": "INV-00001",
             "Issue date": "2027-01-20",
@@ -45,27 +43,27 @@ async def test_invoice_row_has_dates_and_amounts(record_payment, export_rows):
     ]
 
 
-async def test_void_invoice_is_listed_without_balance(void_invoice, export_rows):
-    await void_invoice("Wrong period")
+async def test_void_invoice_is_listed_without_balance(staff_client, invoice):
+    await void_invoice(staff_client, invoice, "Wrong period")
 
-    [row] = await export_rows("invoices")
+    [row] = await export_rows(staff_client, "invoices")
 
     assert (row["Status"], row["Balance"], row["Void reason"]) == ("void", "0.00", "Wrong period")
 
 
-async def test_void_after_period_has_its_center_date(void_invoice, export_rows, clock):
+async def test_void_after_period_has_its_center_date(staff_client, invoice, clock):
     clock.set_time("2027-02-10T23:30:00-05:00")
-    await void_invoice("Wrong period")
+    await void_invoice(staff_client, invoice, "Wrong period")
 
-    [row] = await export_rows("invoices")
+    [row] = await export_rows(staff_client, "invoices")
 
     assert row["Void date"] == "2027-02-10"
 
 
-async def test_payment_row_has_method_and_staff_name(record_payment, export_rows):
-    await record_payment("50", method="check", reference="1042")
+async def test_payment_row_has_method_and_staff_name(staff_client, invoice):
+    await record_payment(staff_client, invoice, "50", method="check", reference="1042")
 
-    assert await export_rows("payments") == [
+    assert await export_rows(staff_client, "payments") == [
         {
             "Date": "2027-01-20",
             "Type": "payment",
@@ -81,12 +79,12 @@ async def test_payment_row_has_method_and_staff_name(record_payment, export_rows
     ]
 
 
-async def test_reversal_is_negative_row_on_its_own_date(record_payment, reverse_payment, export_rows, clock):
-    payment = (await record_payment("50")).json()
+async def test_reversal_is_negative_row_on_its_own_date(staff_client, invoice, clock):
+    payment = (await record_payment(staff_client, invoice, "50")).json()
     clock.advance_time(days=1)
-    await reverse_payment(payment)
+    await reverse_payment(staff_client, payment)
 
-    rows = await export_rows("payments")
+    rows = await export_rows(staff_client, "payments")
 
     assert [(row["Date"], row["Amount"]) for row in rows] == [
         ("2027-01-20", "50.00"),
@@ -94,19 +92,19 @@ async def test_reversal_is_negative_row_on_its_own_date(record_payment, reverse_
     ]
 
 
-async def test_declined_payment_is_omitted(pay_invoice, export_rows):
-    await pay_invoice(DECLINED_TOKEN)
+async def test_declined_payment_is_omitted(member_client, invoice, staff_client):
+    await pay_invoice(member_client, invoice, DECLINED_TOKEN)
 
-    assert await export_rows("payments") == []
+    assert await export_rows(staff_client, "payments") == []
 
 
 @pytest.mark.parametrize("resource", ["invoices", "payments"])
 @pytest.mark.parametrize(("day", "expected_count"), [("2027-01-19", 0), ("2027-01-20", 1), ("2027-01-21", 0)])
-async def test_period_covers_center_days(record_payment, export_rows, clock, resource, day, expected_count):
+async def test_period_covers_center_days(staff_client, invoice, clock, resource, day, expected_count):
     clock.set_time("2027-01-21T04:59:59Z")
-    await record_payment()
+    await record_payment(staff_client, invoice)
 
-    assert len(await export_rows(resource, periodStart=day, periodEnd=day)) == expected_count
+    assert len(await export_rows(staff_client, resource, periodStart=day, periodEnd=day)) == expected_count
 
 
 async def test_names_open_in_excel_as_text(staff_client, factory):
@@ -132,4 +130,4 @@ def test_formula_start_is_escaped(text, expected_text):
 async def test_invalid_period_is_refused(staff_client, period_end, expected_code):
     response = await staff_client.get("/desk/exports/payments", params=JANUARY | {"periodEnd": period_end})
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)

@@ -1,4 +1,5 @@
 from dev.fake_gateway import DECLINED_TOKEN
+from tests.support.billing import pay_invoice, record_payment, reverse_payment, void_invoice
 from tests.support.push import create_push_token
 from tests.support.requests import build_invoice_request
 
@@ -11,10 +12,12 @@ async def test_new_invoice_is_emailed_with_pdf(staff_client, member, email_sende
     assert (email.attachment.file_name, email.attachment.content[:5]) == ("INV-00001.pdf", b"%PDF-")
 
 
-async def test_receipt_is_emailed_with_notifications_off(pay_invoice, member, factory, email_sender):
+async def test_receipt_is_emailed_with_notifications_off(
+    member_client, invoice, member, factory, email_sender
+):
     await factory.update_record(member, notifications_enabled=False)
 
-    await pay_invoice()
+    await pay_invoice(member_client, invoice)
 
     [email] = email_sender.emails
     assert (email.recipient, email.subject) == (
@@ -23,41 +26,41 @@ async def test_receipt_is_emailed_with_notifications_off(pay_invoice, member, fa
     )
 
 
-async def test_receipt_push_opens_payment(pay_invoice, member, factory, push_sender):
+async def test_receipt_push_opens_payment(member_client, invoice, member, factory, push_sender):
     await create_push_token(factory, member)
 
-    payment = (await pay_invoice()).json()
+    payment = (await pay_invoice(member_client, invoice)).json()
 
     assert [push.deep_link for push in push_sender.pushes] == [f"payments/{payment['id']}"]
 
 
-async def test_receipt_of_partial_payment_states_balance(record_payment, email_sender):
-    await record_payment("50")
+async def test_receipt_of_partial_payment_states_balance(staff_client, invoice, email_sender):
+    await record_payment(staff_client, invoice, "50")
 
     assert "Amount due: $100.80" in email_sender.emails[0].body
 
 
-async def test_immediate_decline_sends_no_email(pay_invoice, email_sender):
-    await pay_invoice(DECLINED_TOKEN)
+async def test_immediate_decline_sends_no_email(member_client, invoice, email_sender):
+    await pay_invoice(member_client, invoice, DECLINED_TOKEN)
 
     assert email_sender.emails == []
 
 
-async def test_void_email_states_reason(void_invoice, email_sender):
-    await void_invoice("Wrong period")
+async def test_void_email_states_reason(staff_client, invoice, email_sender):
+    await void_invoice(staff_client, invoice, "Wrong period")
 
     assert "Reason: Wrong period" in email_sender.emails[0].body
 
 
-async def test_reversal_is_emailed(record_payment, reverse_payment, email_sender):
-    await reverse_payment((await record_payment()).json())
+async def test_reversal_is_emailed(staff_client, invoice, email_sender):
+    await reverse_payment(staff_client, (await record_payment(staff_client, invoice)).json())
 
     assert email_sender.emails[-1].subject == "Your $150.80 cash payment on INV-00001 was reversed"
 
 
-async def test_deleted_account_gets_no_email(record_payment, member, factory, email_sender):
+async def test_deleted_account_gets_no_email(staff_client, invoice, member, factory, email_sender):
     await factory.update_record(member, active=False, deleted_at=factory.now)
 
-    (await record_payment()).raise_for_status()
+    (await record_payment(staff_client, invoice)).raise_for_status()
 
     assert email_sender.emails == []

@@ -6,7 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 from PIL import Image
 
-from dev.demo.bookings import read_photo
+from dev.demo.bookings import load_photo
 from portico.services.bookings import slots
 from portico.services.common import photos
 from tests.support.bookings import fetch_availability
@@ -37,8 +37,8 @@ async def test_only_own_booking_shows_title(member_client, member, factory, room
     assert [booked_range["ownTitle"] for booked_range in availability["bookedRanges"]] == [None, "Planning"]
 
 
-async def test_booking_reaches_other_members_socket(member, factory, connect_socket):
-    socket = await connect_socket(await factory.create_token(member))
+async def test_booking_reaches_other_members_socket(member, factory, sockets):
+    socket = await sockets.connect_member(member)
 
     await factory.create_booking()
 
@@ -53,7 +53,7 @@ async def test_room_list_omits_inactive_room(member_client, factory, room):
 
 async def test_room_photo_url_serves_thumbnail(member_client, factory, runtime):
     async with runtime.begin_transaction() as db:
-        photo_id = await photos.create_photo(db, content=read_photo("room-studio.jpg"))
+        photo_id = await photos.create_photo(db, renditions=await load_photo("room-studio.jpg"))
     await factory.create_room(photo_id=photo_id)
     [room] = (await member_client.get("/rooms")).json()["items"]
 

@@ -1,12 +1,7 @@
 import pytest
 
-from tests.support.bookings import (
-    build_room_range,
-    create_series,
-    fetch_upcoming_starts,
-    fetch_used_hours,
-    get_error,
-)
+from tests.support.bookings import build_room_range, create_series, fetch_upcoming_starts, fetch_used_hours
+from tests.support.responses import get_error
 
 
 async def fetch_preview(client, room):

@@ -5,6 +5,7 @@ import pytest
 from portico.models.booking import Booking
 from portico.models.usage import UsageEntry
 from tests.support.requests import build_booking_request, build_range
+from tests.support.responses import get_error
 from tests.support.usage import fetch_service_usage
 
 
@@ -36,8 +37,8 @@ async def test_only_overlapping_range_conflicts(member_client, factory, room, st
 
 
 @pytest.mark.parametrize("day", ["2027-01-21", "2027-01-22", "2027-01-23"])
-async def test_concurrent_requests_for_one_slot_book_it_once(create_client, factory, room, day):
-    clients = [await create_client(await factory.create_member()) for _ in range(20)]
+async def test_concurrent_requests_for_one_slot_book_it_once(factory, room, day):
+    clients = [await factory.create_client(await factory.create_member()) for _ in range(20)]
     body = build_booking_request(room, day=day)
 
     responses = await asyncio.gather(*(client.post("/bookings", json=body) for client in clients))
@@ -61,7 +62,7 @@ async def test_concurrent_requests_for_one_slot_book_it_once(create_client, fact
 async def test_range_that_breaks_rule_is_refused(member_client, room, time_range, expected_code):
     response = await member_client.post("/bookings", json=build_booking_request(room, **time_range))
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_last_eight_hours_of_day_sixty_are_bookable(member_client, room):

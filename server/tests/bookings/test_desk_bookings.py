@@ -1,7 +1,8 @@
 from portico.core.pagination import PAGE_SIZE
-from tests.support.bookings import create_block, create_series, fetch_items, fetch_used_hours, get_error
+from tests.support.bookings import create_room_block, create_series, fetch_used_hours
 from tests.support.push import create_push_token
 from tests.support.requests import build_booking_request, build_range
+from tests.support.responses import fetch_items, get_error
 from tests.support.times import TOMORROW
 
 
@@ -22,7 +23,7 @@ async def test_day_list_names_who_booked_each_room(staff_client, member, factory
 
 async def test_day_list_continues_after_cursor(staff_client, factory):
     rooms = [await factory.create_room() for _ in range(PAGE_SIZE + 1)]
-    await create_block(staff_client, None)
+    await create_room_block(staff_client, None)
     first_page = (await staff_client.get("/desk/bookings", params={"date": TOMORROW})).json()
 
     response = await staff_client.get(

@@ -1,12 +1,7 @@
 import pytest
 
-from tests.support.bookings import (
-    build_room_range,
-    fetch_upcoming_starts,
-    fetch_used_hours,
-    get_error,
-    move_booking,
-)
+from tests.support.bookings import build_room_range, fetch_upcoming_starts, fetch_used_hours, move_booking
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -44,8 +39,8 @@ async def test_conflict_keeps_original_booking_and_usage(member_client, booking,
     assert await fetch_used_hours(member_client) == 1
 
 
-async def test_move_refreshes_both_dates(member_client, member, booking, factory, room, connect_socket):
-    socket = await connect_socket(await factory.create_token(member))
+async def test_move_refreshes_both_dates(member_client, member, booking, factory, room, sockets):
+    socket = await sockets.connect_member(member)
 
     await move_booking(member_client, booking, room, day="2027-01-22")
 

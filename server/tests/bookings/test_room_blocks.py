@@ -2,8 +2,9 @@ import pytest
 
 from portico.models.booking import Booking
 from portico.models.usage import UsageEntry
-from tests.support.bookings import create_block, fetch_availability, fetch_items, get_error
+from tests.support.bookings import create_room_block, fetch_availability
 from tests.support.requests import build_booking_request
+from tests.support.responses import fetch_items, get_error
 
 TODAY = {"startDate": "2027-01-20", "endDate": "2027-01-20"}
 
@@ -12,7 +13,7 @@ TODAY = {"startDate": "2027-01-20", "endDate": "2027-01-20"}
     ("day", "expected_status"), [("2027-01-22", 409), ("2027-01-23", 409), ("2027-01-24", 201)]
 )
 async def test_block_covers_whole_days(staff_client, member_client, room, day, expected_status):
-    await create_block(staff_client, room, endDate="2027-01-23")
+    await create_room_block(staff_client, room, endDate="2027-01-23")
 
     response = await member_client.post(
         "/bookings", json=build_booking_request(room, day=day, start="19:30", end="20:00")
@@ -22,7 +23,7 @@ async def test_block_covers_whole_days(staff_client, member_client, room, day, e
 
 
 async def test_availability_shows_reason_of_block(staff_client, room):
-    await create_block(staff_client, room, startTime="09:00", endTime="10:30")
+    await create_room_block(staff_client, room, startTime="09:00", endTime="10:30")
 
     [availability] = (await fetch_availability(staff_client))["rooms"]
 
@@ -38,13 +39,13 @@ async def test_availability_shows_reason_of_block(staff_client, room):
 
 
 async def test_block_uses_no_allowance(staff_client, factory, room):
-    response = await create_block(staff_client, room)
+    response = await create_room_block(staff_client, room)
 
     assert (response.status_code, await factory.list_records(UsageEntry)) == (201, [])
 
 
 async def test_block_is_not_listed_as_booking(staff_client, room):
-    assert (await create_block(staff_client, room, **TODAY, startTime="15:00")).status_code == 201
+    assert (await create_room_block(staff_client, room, **TODAY, startTime="15:00")).status_code == 201
 
     summary = (await staff_client.get("/desk/summary")).json()
 
@@ -57,7 +58,7 @@ async def test_block_without_room_covers_every_active_room(staff_client, factory
     await factory.create_room(name="Lounge")
     await factory.create_room(name="Annex", active=False)
 
-    response = await create_block(staff_client, None)
+    response = await create_room_block(staff_client, None)
 
     assert {block["room"]["name"] for block in response.json()["items"]} == {"Lounge", "Studio"}
 
@@ -65,7 +66,7 @@ async def test_block_without_room_covers_every_active_room(staff_client, factory
 async def test_booking_in_one_room_refuses_all_blocks(staff_client, factory, room):
     await factory.create_booking()
 
-    response = await create_block(staff_client, None)
+    response = await create_room_block(staff_client, None)
 
     assert get_error(response) == (409, "room_block_conflict")
     assert len(await factory.list_records(Booking)) == 1
@@ -74,7 +75,7 @@ async def test_booking_in_one_room_refuses_all_blocks(staff_client, factory, roo
 async def test_block_of_today_starts_at_current_slot(staff_client, room, clock):
     clock.advance_time(minutes=40)
 
-    [block] = (await create_block(staff_client, room, **TODAY)).json()["items"]
+    [block] = (await create_room_block(staff_client, room, **TODAY)).json()["items"]
 
     assert block["start"] == "2027-01-20T12:30:00-05:00"
 
@@ -89,11 +90,11 @@ async def test_block_of_today_starts_at_current_slot(staff_client, room, clock):
     ],
 )
 async def test_block_that_breaks_rule_is_refused(staff_client, room, overrides, expected_code):
-    assert get_error(await create_block(staff_client, room, **overrides)) == (422, expected_code)
+    assert get_error(await create_room_block(staff_client, room, **overrides)) == (422, expected_code)
 
 
 async def test_deleted_block_frees_room(staff_client, room):
-    [block] = (await create_block(staff_client, room)).json()["items"]
+    [block] = (await create_room_block(staff_client, room)).json()["items"]
 
     await staff_client.delete(f"/desk/room-blocks/{block['id']}")
 
@@ -107,8 +108,8 @@ async def test_deletion_of_all_rooms_block_covers_its_scope(
     staff_client, factory, room, scope, expected_reasons
 ):
     await factory.create_room(name="Lounge")
-    await create_block(staff_client, await factory.create_room(name="Annex", active=False))
-    [block, _] = (await create_block(staff_client, None, reason="Holiday")).json()["items"]
+    await create_room_block(staff_client, await factory.create_room(name="Annex", active=False))
+    [block, _] = (await create_room_block(staff_client, None, reason="Holiday")).json()["items"]
 
     await staff_client.delete(f"/desk/room-blocks/{block['id']}", params={"scope": scope})
 
@@ -117,7 +118,7 @@ async def test_deletion_of_all_rooms_block_covers_its_scope(
 
 async def test_all_scope_on_block_of_one_room_keeps_other_bookings(staff_client, factory, room):
     booking = await factory.create_booking()
-    [block] = (await create_block(staff_client, room)).json()["items"]
+    [block] = (await create_room_block(staff_client, room)).json()["items"]
 
     await staff_client.delete(f"/desk/room-blocks/{block['id']}?scope=all")
 

@@ -2,8 +2,9 @@ import pytest
 
 from dev.demo.bookings import read_photo
 from portico.models.photo import Photo
-from tests.support.bookings import create_block, fetch_items, fetch_used_hours, get_error
+from tests.support.bookings import create_room_block, fetch_used_hours
 from tests.support.requests import build_booking_request
+from tests.support.responses import fetch_items, get_error
 from tests.support.times import TOMORROW
 
 ROOM_REQUEST = {"name": "Library", "capacity": 4, "amenities": ["Quiet"]}
@@ -86,7 +87,7 @@ async def test_deleted_room_takes_no_booking(staff_client, room):
 
 
 async def test_deleting_room_deletes_its_blocks(staff_client, room):
-    await create_block(staff_client, room)
+    await create_room_block(staff_client, room)
 
     await staff_client.delete(f"/desk/rooms/{room.id}")
 

@@ -9,23 +9,15 @@ async def partner(factory):
 
 
 @pytest.fixture
-async def partner_client(create_client, partner):
-    return await create_client(partner)
+async def partner_client(factory, partner):
+    return await factory.create_client(partner)
 
 
 @pytest.fixture
-def open_socket(connect_socket, factory):
-    async def open_socket(member):
-        return await connect_socket(await factory.create_token(member))
-
-    return open_socket
+async def member_socket(sockets, member):
+    return await sockets.connect_member(member)
 
 
 @pytest.fixture
-async def member_socket(open_socket, member):
-    return await open_socket(member)
-
-
-@pytest.fixture
-async def partner_socket(open_socket, partner):
-    return await open_socket(partner)
+async def partner_socket(sockets, partner):
+    return await sockets.connect_member(partner)

@@ -1,13 +1,10 @@
-from sqlalchemy import select
-
 from portico.core.pagination import PAGE_SIZE
-from portico.services.community.unread_chats import UNREAD_CHAT_MESSAGE_COUNT
 from tests.support.chat import create_chat_message, fetch_messages
 
 
-async def count_unread_messages(runtime, member):
-    async with runtime.begin_transaction() as db:
-        return await db.scalar(select(UNREAD_CHAT_MESSAGE_COUNT), {"member_id": member.id})
+async def count_unread_messages(factory, member):
+    client = await factory.create_client(member)
+    return (await client.get("/home")).json()["unreadChatMessageCount"]
 
 
 async def test_conversations_are_listed_newest_first(member_client, factory, clock, member, partner, staff):
@@ -89,4 +86,4 @@ async def test_deleted_message_is_not_unread(member_client, runtime, factory, me
 
     await member_client.delete(f"/chat-messages/{message.id}")
 
-    assert await count_unread_messages(runtime, partner) == 1
+    assert await count_unread_messages(factory, partner) == 1

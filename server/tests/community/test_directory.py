@@ -2,6 +2,7 @@ import pytest
 
 from portico.models.photo import Photo
 from tests.support.chat import create_chat_message
+from tests.support.responses import get_error
 
 
 async def search_names(client, query=""):
@@ -46,7 +47,7 @@ async def test_search_matches_every_word(member_client, factory, partner, query,
 async def test_search_refuses_one_character(member_client):
     response = await member_client.get("/members", params={"query": " a "})
 
-    assert (response.status_code, response.json()["code"]) == (422, "query_too_short")
+    assert get_error(response) == (422, "query_too_short")
 
 
 async def test_search_names_matching_skills(member_client, partner):

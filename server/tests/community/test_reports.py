@@ -1,7 +1,6 @@
 import pytest
 
-from portico.models.chat import Block, ChatMessage
-from portico.services.community.chat_erasure import erase_member_chats
+from portico.models.chat import ChatMessage, MemberBlock
 from tests.support.chat import create_chat_message
 
 
@@ -29,8 +28,8 @@ async def test_staff_see_only_reported_message(member_client, staff_client, mess
     assert (report["sender"]["name"], report["reporter"]["name"]) == ("José Núñez", "Ana Díaz")
 
 
-async def test_report_is_announced_to_staff(member_client, open_socket, staff, message):
-    staff_socket = await open_socket(staff)
+async def test_report_is_announced_to_staff(member_client, sockets, staff, message):
+    staff_socket = await sockets.connect_member(staff)
 
     await report_message(member_client, message)
 
@@ -72,15 +71,14 @@ async def test_resolved_report_leaves_open_list(member_client, staff_client, mes
 
 
 async def test_erasure_keeps_only_reports_and_chats_of_others(
-    member_client, staff_client, factory, member, partner, staff, message
+    member_client, staff_client, partner_client, factory, member, partner, staff, message
 ):
     other_message = await create_chat_message(factory, member, staff)
     await report_message(member_client, message)
     await member_client.put(f"/blocks/{partner.id}")
 
-    async with factory.runtime.begin_transaction() as db:
-        await erase_member_chats(db, member_id=partner.id)
+    await partner_client.delete("/me")
 
     assert [record.id for record in await factory.list_records(ChatMessage)] == [other_message.id]
-    assert await factory.list_records(Block) == []
+    assert await factory.list_records(MemberBlock) == []
     assert await fetch_reported_texts(staff_client) == ["Buy now!"]

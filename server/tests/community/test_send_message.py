@@ -1,16 +1,14 @@
 import asyncio
 
 import pytest
-import sqlalchemy
 
 from portico.models.chat import ChatMessage
 from portico.models.member import Member
 from portico.services.accounts.account_deletion import delete_account
 from portico.services.common.members import MemberNotFoundError
 from tests.support.chat import build_message_request, create_chat_message, fetch_messages
-from tests.support.locks import SELECT_IS_BLOCKING
-from tests.support.processes import wait_until
 from tests.support.push import create_push_token
+from tests.support.waiting import start_blocked_request
 
 
 def send_message(socket, recipient, **overrides):
@@ -25,8 +23,8 @@ async def test_message_reaches_both_sides(member_socket, partner_socket, member,
     assert await member_socket.wait_for_event("message:new") == message
 
 
-async def test_message_does_not_reach_staff(member_socket, open_socket, partner, staff):
-    staff_socket = await open_socket(staff)
+async def test_message_does_not_reach_staff(member_socket, sockets, partner, staff):
+    staff_socket = await sockets.connect_member(staff)
 
     await send_message(member_socket, partner, text="Private")
     await send_message(member_socket, staff, text="For reception")
@@ -43,8 +41,8 @@ async def test_resend_after_lost_acknowledgement_stores_one_message(member_socke
     assert (await member_client.get("/conversations")).json()["items"][0]["lastMessage"] == first
 
 
-async def test_concurrent_resends_store_one_message(open_socket, factory, member, partner):
-    sockets = [await open_socket(member) for _ in range(4)]
+async def test_concurrent_resends_store_one_message(sockets, factory, member, partner):
+    sockets = [await sockets.connect_member(member) for _ in range(4)]
 
     messages = await asyncio.gather(*(send_message(each, partner, clientMessageId="1") for each in sockets))
 
@@ -85,10 +83,12 @@ async def test_unacknowledged_messages_keep_their_order(member_socket, partner_s
 
 
 async def test_reconnected_recipient_gets_each_message_once_in_order(
-    member_socket, open_socket, partner_client, member, partner
+    member_socket, sockets, partner_client, member, partner
 ):
     await send_message(member_socket, partner, text="Offline")
-    await asyncio.gather(open_socket(partner), send_message(member_socket, partner, text="Reconnecting"))
+    await asyncio.gather(
+        sockets.connect_member(partner), send_message(member_socket, partner, text="Reconnecting")
+    )
     await send_message(member_socket, partner, text="Back")
 
     messages = await fetch_messages(partner_client, member)
@@ -129,8 +129,7 @@ async def test_message_during_account_deletion_is_refused(
 
     async with runtime.begin_transaction() as db:
         await delete_account(db, actor=factory.build_actor(await db.get_one(Member, partner.id)))
-        send_task = asyncio.create_task(create_chat_message(factory, sender, recipient))
-        await wait_until(lambda: db.scalar(sqlalchemy.text(SELECT_IS_BLOCKING)))
+        send_task = await start_blocked_request(db, create_chat_message(factory, sender, recipient))
 
     with pytest.raises(MemberNotFoundError):
         await send_task

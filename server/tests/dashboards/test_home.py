@@ -1,4 +1,4 @@
-from tests.support.requests import build_call_request, build_mail_request
+from tests.support.requests import build_mail_request, build_phone_message_request
 
 
 async def test_home_of_new_member_is_empty(member_client):
@@ -15,7 +15,7 @@ async def test_home_shows_earliest_upcoming_booking(member_client, member, facto
 
 
 async def test_home_counts_unread_notices(member_client, staff_client, member):
-    await staff_client.post("/desk/phone-messages", json=build_call_request(member))
+    await staff_client.post("/desk/phone-messages", json=build_phone_message_request(member))
     for _ in range(2):
         await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
 

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.support.guests import announce_guest, check_in_guest
 from tests.support.push import create_push_token
 from tests.support.usage import fetch_service_usage
 
@@ -15,8 +16,8 @@ async def cancel_guest(client, guest):
 
 
 @pytest.mark.parametrize(("day", "offset"), [("2027-03-13", "-05:00"), ("2027-03-15", "-04:00")])
-async def test_time_without_offset_is_center_time(announce_guest, day, offset):
-    assert (await announce_guest(f"{day}T10:00"))["expectedAt"] == f"{day}T10:00:00{offset}"
+async def test_time_without_offset_is_center_time(member_client, day, offset):
+    assert (await announce_guest(member_client, f"{day}T10:00"))["expectedAt"] == f"{day}T10:00:00{offset}"
 
 
 @pytest.mark.parametrize(
@@ -28,14 +29,14 @@ async def test_time_without_offset_is_center_time(announce_guest, day, offset):
         ("9999-12-31T23:59", "guest_too_far_ahead"),
     ],
 )
-async def test_time_outside_window_is_refused(announce_guest, expected_at, expected_code):
-    assert (await announce_guest(expected_at))["code"] == expected_code
+async def test_time_outside_window_is_refused(member_client, expected_at, expected_code):
+    assert (await announce_guest(member_client, expected_at))["code"] == expected_code
 
 
-async def test_earlier_and_cancelled_guests_are_past(announce_guest, member_client, clock):
-    await announce_guest(name="Yesterday")
-    await announce_guest("2027-01-21T08:00", "This morning")
-    await cancel_guest(member_client, await announce_guest("2027-01-22T10:00", "Cancelled"))
+async def test_earlier_and_cancelled_guests_are_past(member_client, clock):
+    await announce_guest(member_client, name="Yesterday")
+    await announce_guest(member_client, "2027-01-21T08:00", "This morning")
+    await cancel_guest(member_client, await announce_guest(member_client, "2027-01-22T10:00", "Cancelled"))
 
     clock.advance_time(days=1)
 
@@ -43,78 +44,76 @@ async def test_earlier_and_cancelled_guests_are_past(announce_guest, member_clie
     assert await list_names(member_client, "/guests?period=past") == ["Cancelled", "Yesterday"]
 
 
-async def test_guest_is_private_to_host(announce_guest, create_client, factory):
-    guest = await announce_guest()
-    other_client = await create_client(await factory.create_member())
+async def test_guest_is_private_to_host(member_client, factory):
+    guest = await announce_guest(member_client)
+    other_client = await factory.create_client(await factory.create_member())
 
     assert await list_names(other_client, "/guests") == []
     assert (await cancel_guest(other_client, guest)).status_code == 404
 
 
-async def test_desk_lists_todays_guests_in_order(announce_guest, member_client, staff_client):
-    await announce_guest("2027-01-20T23:59", "Late")
-    await announce_guest("2027-01-20T12:00", "Noon")
-    await announce_guest("2027-01-21T00:00", "Tomorrow")
-    await cancel_guest(member_client, await announce_guest())
+async def test_desk_lists_todays_guests_in_order(member_client, staff_client):
+    await announce_guest(member_client, "2027-01-20T23:59", "Late")
+    await announce_guest(member_client, "2027-01-20T12:00", "Noon")
+    await announce_guest(member_client, "2027-01-21T00:00", "Tomorrow")
+    await cancel_guest(member_client, await announce_guest(member_client))
 
     assert await list_names(staff_client, "/desk/guests") == ["Noon", "Late"]
 
 
-async def test_desk_omits_guests_of_inactive_host(announce_guest, staff_client, factory, member):
-    await announce_guest()
+async def test_desk_omits_guests_of_inactive_host(member_client, staff_client, factory, member):
+    await announce_guest(member_client)
 
     await factory.update_record(member, active=False)
 
     assert await list_names(staff_client, "/desk/guests") == []
 
 
-async def test_concurrent_check_ins_use_one_pass(announce_guest, check_in_guest, member_client):
-    guest = await announce_guest()
+async def test_concurrent_check_ins_use_one_pass(member_client, staff_client):
+    guest = await announce_guest(member_client)
 
-    responses = await asyncio.gather(*(check_in_guest(guest) for _ in range(5)))
+    responses = await asyncio.gather(*(check_in_guest(staff_client, guest) for _ in range(5)))
 
     assert {response.json()["status"] for response in responses} == {"arrived"}
     assert (await fetch_service_usage(member_client, "guest_passes"))["used"] == 1
 
 
-async def test_check_in_notifies_host_once(announce_guest, check_in_guest, factory, member, push_sender):
+async def test_check_in_notifies_host_once(member_client, staff_client, factory, member, push_sender):
     await create_push_token(factory, member)
-    guest = await announce_guest()
+    guest = await announce_guest(member_client)
 
-    await check_in_guest(guest)
-    await check_in_guest(guest)
+    await check_in_guest(staff_client, guest)
+    await check_in_guest(staff_client, guest)
 
     assert [(push.body, push.deep_link) for push in push_sender.pushes] == [
         ("Your guest Marcus Webb has arrived", "guests")
     ]
 
 
-async def test_cancelled_guest_cannot_check_in(announce_guest, check_in_guest, member_client):
-    guest = await announce_guest()
+async def test_cancelled_guest_cannot_check_in(member_client, staff_client):
+    guest = await announce_guest(member_client)
     await cancel_guest(member_client, guest)
 
-    assert (await check_in_guest(guest)).json()["code"] == "guest_not_expected"
+    assert (await check_in_guest(staff_client, guest)).json()["code"] == "guest_not_expected"
 
 
-async def test_tomorrows_guest_cannot_check_in(announce_guest, check_in_guest):
-    guest = await announce_guest("2027-01-21T10:00")
+async def test_tomorrows_guest_cannot_check_in(member_client, staff_client):
+    guest = await announce_guest(member_client, "2027-01-21T10:00")
 
-    assert (await check_in_guest(guest)).json()["code"] == "guest_not_expected"
+    assert (await check_in_guest(staff_client, guest)).json()["code"] == "guest_not_expected"
 
 
-async def test_arrived_guest_cannot_be_cancelled(announce_guest, check_in_guest, member_client):
-    guest = await announce_guest()
-    await check_in_guest(guest)
+async def test_arrived_guest_cannot_be_cancelled(member_client, staff_client):
+    guest = await announce_guest(member_client)
+    await check_in_guest(staff_client, guest)
 
     assert (await cancel_guest(member_client, guest)).json()["code"] == "guest_arrived"
 
 
-async def test_summaries_count_guests_still_expected(
-    announce_guest, check_in_guest, member_client, staff_client
-):
-    await check_in_guest(await announce_guest())
-    await announce_guest()
-    await announce_guest("2027-01-21T10:00")
+async def test_summaries_count_guests_still_expected(member_client, staff_client):
+    await check_in_guest(staff_client, await announce_guest(member_client))
+    await announce_guest(member_client)
+    await announce_guest(member_client, "2027-01-21T10:00")
 
     summary = (await staff_client.get("/desk/summary")).json()
 

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_error
+
 INSTRUCTIONS = {"text": "Take a message; put the bank through", "untilDate": "2027-01-22"}
 NO_INSTRUCTIONS = {"text": None, "untilDate": None}
 
@@ -41,7 +43,7 @@ async def test_member_deletes_instructions(member_client):
 async def test_past_until_date_is_refused(member_client):
     response = await member_client.put("/call-instructions", json=INSTRUCTIONS | {"untilDate": "2027-01-19"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "until_date_in_past")
+    assert get_error(response) == (422, "until_date_in_past")
 
 
 @pytest.mark.parametrize(

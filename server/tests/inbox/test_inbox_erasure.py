@@ -5,7 +5,6 @@ from portico.models.mail_notice import MailNotice
 from portico.models.phone_message import PhoneMessage
 from portico.models.photo import Photo
 from portico.models.usage import UsageEntry
-from portico.services.inbox.inbox_erasure import erase_member_notices
 from tests.support.images import build_photo_upload
 
 ERASED_MODELS = (PhoneMessage, MailNotice, CallInstructions, Photo)
@@ -19,23 +18,18 @@ async def create_inbox_records(member_client, staff_client, message_path, mail_p
     await staff_client.post(f"/desk{mail_path}/scan-pages", files=build_photo_upload())
 
 
-async def erase_notices(runtime, member):
-    async with runtime.begin_transaction() as db:
-        await erase_member_notices(db, member_id=member.id)
-
-
 async def count_records(factory, models):
     return [len(await factory.list_records(model)) for model in models]
 
 
-async def test_erasure_keeps_only_usage(runtime, factory, member):
-    await erase_notices(runtime, member)
+async def test_erasure_keeps_only_usage(member_client, factory):
+    await member_client.delete("/me")
 
     assert await count_records(factory, ERASED_MODELS) == [0, 0, 0, 0]
     assert await count_records(factory, [UsageEntry]) == [1]
 
 
-async def test_erasure_keeps_records_of_other_members(runtime, factory, other_member):
-    await erase_notices(runtime, other_member)
+async def test_erasure_keeps_records_of_other_members(other_client, factory):
+    await other_client.delete("/me")
 
     assert await count_records(factory, ERASED_MODELS) == [1, 1, 1, 2]

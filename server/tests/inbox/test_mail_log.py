@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.inbox import log_mail
 from tests.support.requests import build_mail_request
 from tests.support.usage import fetch_service_usage
 
@@ -13,8 +14,8 @@ async def fetch_senders(staff_client, **params):
     return [notice["sender"] for notice in response.json()["items"]]
 
 
-async def test_logged_mail_uses_one_mail_item(member_client, log_mail, member):
-    await log_mail(member)
+async def test_logged_mail_uses_one_mail_item(member_client, staff_client, member):
+    await log_mail(staff_client, member)
 
     assert await fetch_used_mail_items(member_client) == 1
 
@@ -64,8 +65,8 @@ async def test_staff_undo_collection(staff_client, mail_path):
         ("requested", []),
     ],
 )
-async def test_desk_lists_mail_by_status(staff_client, log_mail, member, mail_path, status, expected_senders):
-    await log_mail(member, sender="Bank")
+async def test_desk_lists_mail_by_status(staff_client, member, mail_path, status, expected_senders):
+    await log_mail(staff_client, member, sender="Bank")
     await staff_client.post(f"/desk{mail_path}/collect")
 
     assert await fetch_senders(staff_client, status=status) == expected_senders
@@ -85,10 +86,10 @@ async def test_desk_lists_mail_by_status(staff_client, log_mail, member, mail_pa
     ],
 )
 async def test_search_matches_member_company_and_sender(
-    staff_client, log_mail, member, other_member, query, expected_senders
+    staff_client, member, other_member, query, expected_senders
 ):
-    await log_mail(member, sender="Crédit Union")
-    await log_mail(other_member)
+    await log_mail(staff_client, member, sender="Crédit Union")
+    await log_mail(staff_client, other_member)
 
     assert await fetch_senders(staff_client, query=query) == expected_senders
 

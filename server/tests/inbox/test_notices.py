@@ -6,11 +6,12 @@ import pytest
 
 from portico.models.notification import Notification
 from tests.support.push import create_push_token
-from tests.support.requests import build_call_request, build_mail_request
+from tests.support.requests import build_mail_request, build_phone_message_request
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.parametrize(
     ("path", "build_request"),
-    [("/phone-messages", build_call_request), ("/mail-notices", build_mail_request)],
+    [("/phone-messages", build_phone_message_request), ("/mail-notices", build_mail_request)],
 )
 
 EXPECTED_TEXTS = {
@@ -19,18 +20,14 @@ EXPECTED_TEXTS = {
 }
 
 
-@pytest.fixture
-def log_notice(staff_client, path, build_request):
-    async def log_notice(member):
-        response = await staff_client.post(f"/desk{path}", json=build_request(member))
-        return f"{path}/{response.json()['id']}"
-
-    return log_notice
+async def log_notice(staff_client, path, build_request, member):
+    response = await staff_client.post(f"/desk{path}", json=build_request(member))
+    return f"{path}/{response.json()['id']}"
 
 
 @pytest.fixture
-async def notice_path(log_notice, member):
-    return await log_notice(member)
+async def notice_path(staff_client, path, build_request, member):
+    return await log_notice(staff_client, path, build_request, member)
 
 
 async def test_logged_notice_is_listed_as_unread(member_client, path, notice_path):
@@ -47,9 +44,9 @@ async def test_desk_shows_that_notice_was_read(staff_client, member_client, memb
     assert (notice["member"]["name"], notice["read"]) == (member.name, True)
 
 
-async def test_desk_list_filters_by_member(staff_client, log_notice, member, other_member, path):
-    await log_notice(member)
-    await log_notice(other_member)
+async def test_desk_list_filters_by_member(staff_client, path, build_request, member, other_member):
+    await log_notice(staff_client, path, build_request, member)
+    await log_notice(staff_client, path, build_request, other_member)
 
     response = await staff_client.get(f"/desk{path}", params={"memberId": str(member.id)})
 
@@ -61,27 +58,31 @@ async def test_notice_of_another_member_is_not_found(other_client, notice_path, 
     assert (await other_client.request(method, notice_path + suffix)).status_code == 404
 
 
-async def test_member_with_token_gets_only_push(log_notice, member, factory, push_sender, email_sender, path):
+async def test_member_with_token_gets_only_push(
+    staff_client, path, build_request, member, factory, push_sender, email_sender
+):
     await create_push_token(factory, member)
 
-    notice_path = await log_notice(member)
+    notice_path = await log_notice(staff_client, path, build_request, member)
 
     [push] = push_sender.pushes
     assert (push.body, f"/{push.deep_link}") == (EXPECTED_TEXTS[path], notice_path)
     assert email_sender.emails == []
 
 
-async def test_member_without_token_gets_email(log_notice, member, email_sender, path):
-    await log_notice(member)
+async def test_member_without_token_gets_email(staff_client, path, build_request, member, email_sender):
+    await log_notice(staff_client, path, build_request, member)
 
     [email] = email_sender.emails
     assert (email.recipient, email.subject) == (member.email, EXPECTED_TEXTS[path])
 
 
-async def test_member_with_notifications_off_gets_no_email(log_notice, member, factory, email_sender):
+async def test_member_with_notifications_off_gets_no_email(
+    staff_client, path, build_request, member, factory, email_sender
+):
     await factory.update_record(member, notifications_enabled=False)
 
-    await log_notice(member)
+    await log_notice(staff_client, path, build_request, member)
 
     assert email_sender.emails == []
 
@@ -109,10 +110,10 @@ async def test_reassigned_notice_moves_as_unread(
 
 
 async def test_reassignment_replaces_undelivered_notification(
-    staff_client, log_notice, member, other_member, build_request, factory, email_sender
+    staff_client, path, build_request, member, other_member, factory, email_sender
 ):
     email_sender.is_reachable = False
-    notice_path = await log_notice(member)
+    notice_path = await log_notice(staff_client, path, build_request, member)
 
     await staff_client.put(f"/desk{notice_path}", json=build_request(other_member))
 
@@ -124,7 +125,7 @@ async def test_reassignment_to_unknown_member_is_refused(staff_client, member, n
         f"/desk{notice_path}", json=build_request(member, memberId=str(uuid4()))
     )
 
-    assert (response.status_code, response.json()["code"]) == (404, "member_not_found")
+    assert get_error(response) == (404, "member_not_found")
 
 
 async def test_deleted_notice_leaves_inbox(staff_client, member_client, path, notice_path):
@@ -134,10 +135,10 @@ async def test_deleted_notice_leaves_inbox(staff_client, member_client, path, no
 
 
 async def test_deletion_drops_undelivered_notification(
-    staff_client, log_notice, member, factory, email_sender
+    staff_client, path, build_request, member, factory, email_sender
 ):
     email_sender.is_reachable = False
-    notice_path = await log_notice(member)
+    notice_path = await log_notice(staff_client, path, build_request, member)
 
     await staff_client.delete(f"/desk{notice_path}")
 

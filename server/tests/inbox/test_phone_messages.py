@@ -1,4 +1,6 @@
-from tests.support.requests import build_call_request
+from tests.support.inbox import log_call, log_mail
+from tests.support.requests import build_phone_message_request
+from tests.support.responses import get_error
 
 REPLY = {"text": "Tell them I'll call at 15:00"}
 CHANGED_REPLY = {"text": "Make that 16:00"}
@@ -9,24 +11,24 @@ async def fetch_open_replies(staff_client):
     return [message["replyText"] for message in response.json()["items"]]
 
 
-async def test_socket_gets_only_own_notice_events(log_call, log_mail, member, staff, factory, connect_socket):
-    socket = await connect_socket(await factory.create_token(member))
+async def test_socket_gets_only_own_notice_events(staff_client, member, staff, factory, sockets):
+    socket = await sockets.connect_member(member)
 
-    await log_mail(staff)
-    await log_call(member)
+    await log_mail(staff_client, staff)
+    await log_call(staff_client, member)
 
     await socket.wait_for_event("phone-message:changed")
     assert socket.event_names == ["phone-message:changed"]
 
 
-async def test_blank_caller_number_is_stored_as_null(log_call, member_client, member):
-    message_path = await log_call(member, callerNumber=" ")
+async def test_blank_caller_number_is_stored_as_null(staff_client, member_client, member):
+    message_path = await log_call(staff_client, member, callerNumber=" ")
 
     assert (await member_client.get(message_path)).json()["callerNumber"] is None
 
 
-async def test_email_holds_whole_message_in_center_time(log_call, member, email_sender):
-    await log_call(member, callerNumber="555 0147")
+async def test_email_holds_whole_message_in_center_time(staff_client, member, email_sender):
+    await log_call(staff_client, member, callerNumber="555 0147")
 
     assert email_sender.emails[0].body.startswith(
         "Caller: Marcus Webb\nNumber: 555 0147\nMessage: Please call back.\nReceived: Jan 20, 12:00\n"
@@ -41,8 +43,8 @@ async def test_member_sees_edited_message(staff_client, member_client, member, m
     assert (await member_client.get(message_path)).json().items() >= changes.items()
 
 
-async def test_unread_filter_omits_read_messages(staff_client, member_client, log_call, member, message_path):
-    await log_call(member, callerName="Priya Raman")
+async def test_unread_filter_omits_read_messages(staff_client, member_client, member, message_path):
+    await log_call(staff_client, member, callerName="Priya Raman")
     await member_client.post(f"{message_path}/read")
 
     response = await staff_client.get("/desk/phone-messages", params={"status": "unread"})
@@ -79,7 +81,7 @@ async def test_outdated_reply_cannot_be_marked_done(staff_client, member_client,
 
     response = await staff_client.post(f"/desk{message_path}/reply/done", json=REPLY)
 
-    assert (response.status_code, response.json()["code"]) == (409, "reply_changed")
+    assert get_error(response) == (409, "reply_changed")
 
 
 async def test_reply_to_message_of_another_member_is_not_found(other_client, message_path):
@@ -91,6 +93,6 @@ async def test_reassignment_removes_reply(
 ):
     await member_client.put(f"{message_path}/reply", json=REPLY)
 
-    await staff_client.put(f"/desk{message_path}", json=build_call_request(other_member))
+    await staff_client.put(f"/desk{message_path}", json=build_phone_message_request(other_member))
 
     assert (await other_client.get(message_path)).json()["replyText"] is None

@@ -6,9 +6,9 @@ import socket
 import pytest
 
 from portico.models.notification import Notification
-from portico.notification_delivery import deliver_due_notifications
+from portico.notification_delivery import create_outbox_consumers, deliver_due_notifications
 from portico.services.common.runtime import Runtime
-from tests.support.requests import build_call_request
+from tests.support.requests import build_phone_message_request
 from tests.support.smtp import build_smtp_sender, find_free_port, run_smtp_server
 
 # Shorter than the SMTP timeout.
@@ -25,27 +25,26 @@ def smtp_port(runtime):
 
 
 @pytest.fixture
-async def log_calls(staff_client, member, factory):
-    """Log a call for a member with a push token, and one for a member without."""
-    recipients = (await factory.create_member(email="maya@example.com"), member)
-
-    async def log_calls():
-        return [
-            await staff_client.post("/desk/phone-messages", json=build_call_request(recipient))
-            for recipient in recipients
-        ]
-
-    return log_calls
+async def recipients(member, factory):
+    """A member without a push token, and one with."""
+    return await factory.create_member(email="maya@example.com"), member
 
 
-async def test_logging_call_does_not_wait_for_delivery(log_calls, staff_client, expo, smtp_port, factory):
+async def log_calls(staff_client, recipients):
+    return [
+        await staff_client.post("/desk/phone-messages", json=build_phone_message_request(recipient))
+        for recipient in recipients
+    ]
+
+
+async def test_logging_call_does_not_wait_for_delivery(staff_client, recipients, expo, smtp_port, factory):
     # The client's hook would wait for the delivery.
     staff_client.event_hooks = {}
     expo.can_respond.clear()
 
     # This listener accepts connections and never sends the SMTP greeting.
     with socket.create_server(("127.0.0.1", smtp_port)):
-        responses = await asyncio.wait_for(log_calls(), RESPONSE_TIMEOUT_SECONDS)
+        responses = await asyncio.wait_for(log_calls(staff_client, recipients), RESPONSE_TIMEOUT_SECONDS)
         undelivered_rows = await factory.list_records(Notification)
     expo.can_respond.set()
 
@@ -53,10 +52,14 @@ async def test_logging_call_does_not_wait_for_delivery(log_calls, staff_client, 
     assert len(undelivered_rows) == 2
 
 
-async def test_notices_are_delivered_after_outage_and_restart(log_calls, runtime, clock, expo, smtp_port):
+async def test_notices_are_delivered_after_outage_and_restart(
+    staff_client, recipients, runtime, clock, expo, smtp_port
+):
     expo.is_available = False
-    await log_calls()
-    restarted_runtime = Runtime(runtime.settings, runtime.adapters, runtime.publisher)
+    await log_calls(staff_client, recipients)
+    restarted_runtime = Runtime(
+        runtime.settings, runtime.adapters, runtime.publisher, create_outbox_consumers()
+    )
     clock.advance_time(minutes=2)
     expo.is_available = True
 

@@ -4,13 +4,12 @@ from datetime import timedelta
 import pytest
 
 from portico.models.notification import Notification
-from portico.notification_delivery import EMAIL_BATCH_SIZE, deliver_due_notifications
+from portico.notification_delivery import EMAIL_BATCH_SIZE, create_outbox_consumers, deliver_due_notifications
 from portico.outbox_consumer import MAX_ATTEMPT_COUNT
 from portico.services.common.runtime import Runtime
 from tests.support.fakes import FakeEmailSender
-
-POLL_INTERVAL_SECONDS = 0.01
-TIMEOUT_SECONDS = 20
+from tests.support.outbox import deliver_push, queue_emails, queue_push, run_job_after
+from tests.support.waiting import wait_until
 
 
 class FakeHangingEmailSender(FakeEmailSender):
@@ -39,86 +38,76 @@ def hanging_sender(runtime):
     sender.can_respond.set()
 
 
-async def wait_until(condition):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not condition():  # noqa: ASYNC110 (the condition has no event to wait on)
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
-
-
-async def test_retry_delay_doubles_up_to_15_minutes(deliver_notice, run_job_after, email_sender, factory):
+async def test_retry_delay_doubles_up_to_15_minutes(runtime, member, email_sender, factory):
     email_sender.is_reachable = False
-    await deliver_notice()
+    await deliver_push(runtime, member)
     delays_minutes = []
 
     for _ in range(5):
         [row] = await factory.list_records(Notification)
         delays_minutes.append((row.next_attempt_at - factory.now) / timedelta(minutes=1))
-        await run_job_after(minutes=delays_minutes[-1])
+        await run_job_after(runtime, minutes=delays_minutes[-1])
 
     assert delays_minutes == [2, 4, 8, 15, 15]
 
 
-async def test_row_is_discarded_after_last_attempt(deliver_notice, run_job_after, email_sender, factory):
+async def test_row_is_discarded_after_last_attempt(runtime, member, email_sender, factory):
     email_sender.is_reachable = False
-    await deliver_notice()
+    await deliver_push(runtime, member)
     [row] = await factory.list_records(Notification)
     await factory.update_record(row, attempt_count=MAX_ATTEMPT_COUNT - 1)
 
-    await run_job_after(minutes=15)
+    await run_job_after(runtime, minutes=15)
 
     assert await factory.list_records(Notification) == []
 
 
-async def test_failing_rows_do_not_block_others(queue_emails, runtime):
+async def test_failing_rows_do_not_block_others(runtime, member):
     sender = runtime.adapters.email_sender = FakeCrashingEmailSender()
 
-    await queue_emails(["Malformed", "Invoice"] * 5)
+    await queue_emails(runtime, member, ["Malformed", "Invoice"] * 5)
     await runtime.tasks.wait_until_idle()
 
     assert [email.subject for email in sender.emails] == ["Invoice"] * 5
 
 
 @pytest.mark.usefixtures("push_token")
-async def test_hanging_mail_server_does_not_delay_push(
-    queue_emails, queue_notice, hanging_sender, push_sender
-):
-    await queue_emails(["Invoice"] * 30)
+async def test_hanging_mail_server_does_not_delay_push(runtime, member, hanging_sender, push_sender):
+    await queue_emails(runtime, member, ["Invoice"] * 30)
 
-    await queue_notice()
+    await queue_push(runtime, member)
 
     await wait_until(lambda: push_sender.pushes)
     assert hanging_sender.emails == []
 
 
-async def test_notice_precedes_queued_emails(
-    queue_emails, deliver_notice, run_job_after, email_sender, clock
-):
+async def test_notice_precedes_queued_emails(runtime, member, email_sender, clock):
     email_sender.is_reachable = False
-    await deliver_notice()
+    await deliver_push(runtime, member)
     clock.advance_time(seconds=90)
-    await queue_emails(["Invoice"] * 30)
-    await run_job_after(seconds=0)
+    await queue_emails(runtime, member, ["Invoice"] * 30)
+    await run_job_after(runtime, seconds=0)
     email_sender.is_reachable = True
 
-    await run_job_after(minutes=15)
+    await run_job_after(runtime, minutes=15)
 
     assert "Marcus called" in [email.subject for email in email_sender.emails[:EMAIL_BATCH_SIZE]]
 
 
-async def test_requests_share_one_consumer(queue_emails, hanging_sender, factory):
-    await queue_emails(["First"])
+async def test_requests_share_one_consumer(runtime, member, hanging_sender, factory):
+    await queue_emails(runtime, member, ["First"])
     await wait_until(lambda: hanging_sender.call_count)
 
     for _ in range(10):
-        await queue_emails(["Later"])
+        await queue_emails(runtime, member, ["Later"])
 
     assert sum(row.attempt_count for row in await factory.list_records(Notification)) == 1
 
 
-async def test_row_queued_during_drain_is_delivered(queue_emails, hanging_sender, runtime):
-    await queue_emails(["First"])
+async def test_row_queued_during_drain_is_delivered(runtime, member, hanging_sender):
+    await queue_emails(runtime, member, ["First"])
     await wait_until(lambda: hanging_sender.call_count)
-    await queue_emails(["Second"])
+    await queue_emails(runtime, member, ["Second"])
 
     hanging_sender.can_respond.set()
     await runtime.tasks.wait_until_idle()
@@ -126,11 +115,11 @@ async def test_row_queued_during_drain_is_delivered(queue_emails, hanging_sender
     assert [email.subject for email in hanging_sender.emails] == ["First", "Second"]
 
 
-async def test_two_workers_send_each_row_once(queue_emails, runtime, email_sender):
-    other_runtime = Runtime(runtime.settings, runtime.adapters, runtime.publisher)
+async def test_two_workers_send_each_row_once(runtime, member, email_sender):
+    other_runtime = Runtime(runtime.settings, runtime.adapters, runtime.publisher, create_outbox_consumers())
     subjects = [f"Invoice {number}" for number in range(10, 70)]
 
-    await queue_emails(subjects)
+    await queue_emails(runtime, member, subjects)
     await deliver_due_notifications(other_runtime)
     await asyncio.gather(runtime.tasks.wait_until_idle(), other_runtime.close())
 

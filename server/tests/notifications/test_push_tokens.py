@@ -1,7 +1,7 @@
 import pytest
 
 from portico.models.notification import PushToken
-from tests.support.requests import build_call_request
+from tests.support.requests import build_phone_message_request
 
 TOKEN = "ExponentPushToken[phone]"
 
@@ -10,8 +10,8 @@ async def register_token(client, token=TOKEN):
     return await client.put("/me/push-token", json={"token": token})
 
 
-async def test_home_reports_token_of_own_session_only(member_client, create_client, member):
-    other_client = await create_client(member)
+async def test_home_reports_token_of_own_session_only(member_client, factory, member):
+    other_client = await factory.create_client(member)
 
     await register_token(member_client)
 
@@ -37,15 +37,15 @@ async def test_token_is_deleted(member_client, factory, path):
 
 
 async def test_phone_gets_only_new_members_push_after_offline_sign_out(
-    member_client, member, create_client, staff_client, factory, push_sender
+    member_client, member, factory, staff_client, push_sender
 ):
     next_member = await factory.create_member()
     await register_token(member_client)
-    await register_token(await create_client(next_member))
+    await register_token(await factory.create_client(next_member))
 
     for recipient, caller_name in ((member, "First caller"), (next_member, "Second caller")):
         await staff_client.post(
-            "/desk/phone-messages", json=build_call_request(recipient, callerName=caller_name)
+            "/desk/phone-messages", json=build_phone_message_request(recipient, callerName=caller_name)
         )
 
     assert [(push.tokens, push.body) for push in push_sender.pushes] == [

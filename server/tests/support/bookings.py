@@ -1,4 +1,5 @@
 from tests.support.requests import build_booking_request, build_range
+from tests.support.responses import fetch_items
 from tests.support.times import TOMORROW
 from tests.support.usage import fetch_service_usage
 
@@ -18,14 +19,10 @@ def create_series(client, room, **overrides):
     )
 
 
-def create_block(client, room, **overrides):
+def create_room_block(client, room, **overrides):
     """The default block covers all of tomorrow. A `room` of None means every room."""
     body = {"roomId": room and str(room.id), "reason": "Painting", "startDate": TOMORROW, "endDate": TOMORROW}
     return client.post("/desk/room-blocks", json=body | overrides)
-
-
-async def fetch_items(client, path):
-    return (await client.get(path)).json()["items"]
 
 
 async def fetch_upcoming_starts(client):
@@ -38,7 +35,3 @@ async def fetch_used_hours(client, month="2027-01"):
 
 async def fetch_availability(client, day=TOMORROW):
     return (await client.get("/availability", params={"date": day})).json()
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from portico.schemas.common.fields import response_time_zone
 from portico.schemas.community.chat import ChatMessageRequest
 from portico.services.community import chat_sending
 
@@ -10,6 +11,7 @@ def build_message_request(recipient, **overrides):
 
 async def create_chat_message(factory, sender, recipient, **overrides):
     request = ChatMessageRequest(**build_message_request(recipient, **overrides))
+    response_time_zone.set(factory.center.zone)
     async with factory.runtime.begin_transaction() as db:
         return await chat_sending.send_message(db, actor=factory.build_actor(sender), request=request)
 

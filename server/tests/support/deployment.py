@@ -68,7 +68,7 @@ async def create_deployment(factory, **variables):
         yield Deployment(factory, environment | {"SECRET_KEY": DEV_SECRET_KEY} | variables, exit_stack)
 
 
-async def post_until_answered(client, path, body):
+async def post_with_retries(client, path, body):
     """Resend after each 503 with the same Idempotency-Key, as the app does. Return every response."""
     headers = {"Idempotency-Key": str(uuid4())}
     responses = []

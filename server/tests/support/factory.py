@@ -1,9 +1,12 @@
 from decimal import Decimal
 from uuid import uuid4
 
+import httpx
 from sqlalchemy import select, update
 
 from dev.demo.center import build_allowances
+from portico.models.booking import Booking
+from portico.models.invoice import Invoice
 from portico.models.member import Member, Role
 from portico.models.plan import Plan, ServiceCode
 from portico.models.room import Room
@@ -14,15 +17,16 @@ from portico.services.billing.invoices import issuing
 from portico.services.bookings import booking_changes
 from portico.services.common import members
 from portico.services.common.actor import Actor
-from portico.services.usage import monthly_usage, plan_terms
+from portico.services.usage import plan_terms, usage_entries
 from tests.support.requests import build_booking_request, build_invoice_request
 
 
 class Factory:
     """Creates committed records, through the services where a rule applies."""
 
-    def __init__(self, runtime, center):
-        self.runtime = runtime
+    def __init__(self, app, center):
+        self.app = app
+        self.runtime = app.state.runtime
         self.center = center
 
     @property
@@ -80,6 +84,15 @@ class Factory:
             )
         return session.token
 
+    async def create_client(self, member=None):
+        """Create a client whose requests return once their after-commit tasks have finished."""
+        return httpx.AsyncClient(
+            transport=httpx.ASGITransport(self.app),
+            base_url="http://portico.test",
+            headers={"Authorization": f"Bearer {await self.create_token(member)}"} if member else {},
+            event_hooks={"response": [lambda _response: self.runtime.tasks.wait_until_idle()]},
+        )
+
     async def create_room(self, **overrides):
         return await self.insert_record(
             Room(**{"name": "Studio", "capacity": 6, "amenities": ["Screen"]} | overrides)
@@ -89,21 +102,26 @@ class Factory:
         request = BookingRequest(**build_booking_request(room or await self.create_room(), **time_range))
         actor = self.build_actor(member or await self.create_member())
         async with self.runtime.begin_transaction() as db:
-            return await booking_changes.create_booking(db, actor=actor, request=request)
+            response = await booking_changes.create_booking(
+                db, actor=actor, member_id=actor.member.id, request=request
+            )
+            return await db.get_one(Booking, response.id)
 
     async def create_invoice(self, member, **overrides):
         request = InvoiceRequest(**build_invoice_request(member, **overrides))
         async with self.runtime.begin_transaction() as db:
-            return await issuing.issue_invoice(db, request=request, center=self.center, now=self.now)
+            response = await issuing.issue_invoice(db, actor=self.build_actor(member), request=request)
+            return await db.get_one(Invoice, response.id)
 
     async def create_usage_entry(self, member, service_code, quantity):
         async with self.runtime.begin_transaction() as db:
-            return monthly_usage.add_entry(
+            return usage_entries.add_entry(
                 db,
-                center=self.center,
+                actor=self.build_actor(member),
                 member_id=member.id,
                 service_code=ServiceCode(service_code),
                 quantity=Decimal(quantity),
                 occurred_at=self.now,
                 source_id=None,
+                description=None,
             )

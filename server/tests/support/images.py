@@ -16,3 +16,7 @@ def build_photo_upload(content=None):
 
 async def fetch_image(client, photo_url, **params):
     return Image.open(BytesIO((await client.get(photo_url, params=params)).content))
+
+
+def upload_photo(member_client):
+    return member_client.put("/me/photo", files=build_photo_upload())

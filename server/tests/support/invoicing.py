@@ -1,8 +1,5 @@
 """Steps that the usage, plan and invoicing tests share."""
 
-from portico.models.invoice import InvoiceStatus
-from portico.models.member import Member
-from portico.services.usage import plan_terms
 from tests.support.requests import build_invoice_request
 
 
@@ -15,19 +12,9 @@ async def edit_plan(staff_client, member, **overrides):
     return await staff_client.put(f"/desk/plans/{member.plan_id}", json=build_plan_request(**overrides))
 
 
-async def change_plan(factory, member, **plan_values):
-    plan = await factory.create_plan(**plan_values)
-    async with factory.runtime.begin_transaction() as db:
-        await plan_terms.assign_plan(
-            db,
-            member=await db.get(Member, member.id),
-            plan=plan,
-            start_month=factory.center.get_month(factory.now),
-        )
-
-
-async def void_invoice(factory, invoice):
-    await factory.update_record(invoice, status=InvoiceStatus.VOID)
+async def change_plan(staff_client, member, plan):
+    response = await staff_client.patch(f"/desk/members/{member.id}", json={"planId": str(plan.id)})
+    response.raise_for_status()
 
 
 async def post_invoice(staff_client, member, lines=(("1", "500.00"),), **overrides):

@@ -14,10 +14,10 @@ import httpx
 from dev import databases
 from portico.core.settings import ProductionSettings
 from tests.support.smtp import find_free_port
+from tests.support.waiting import wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 PROCESS_TIMEOUT_SECONDS = 90
-POLL_INTERVAL_SECONDS = 0.1
 STAFF_EMAIL = "rosa@example.com"
 INIT_OPTIONS = {
     "--name": "Harbor Point",
@@ -66,15 +66,6 @@ async def create_empty_database():
         yield database_url
     finally:
         await databases.drop_database(database_url)
-
-
-async def wait_until(fetch_result):
-    """Await `fetch_result()` repeatedly, and return its first truthy result."""
-    async with asyncio.timeout(PROCESS_TIMEOUT_SECONDS):
-        while True:
-            if result := await fetch_result():
-                return result
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 @asynccontextmanager

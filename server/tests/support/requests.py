@@ -33,7 +33,7 @@ def build_payment_request(invoice, card_token=APPROVED_TOKEN):
     return {"amount": str(invoice.balance), "cardToken": card_token}
 
 
-def build_call_request(member, **overrides):
+def build_phone_message_request(member, **overrides):
     return {"memberId": str(member.id), "callerName": "Marcus Webb", "text": "Please call back.", **overrides}
 
 

@@ -22,3 +22,30 @@ class SocketClient:
 
     async def wait_for_event(self, name):
         return await asyncio.wait_for(self._queues[name].get(), EVENT_TIMEOUT_SECONDS)
+
+
+class SocketPool:
+    """Opens the sockets of one test, and closes them after it."""
+
+    def __init__(self, server_url, factory):
+        self._server_url = server_url
+        self._factory = factory
+        self._sockets = []
+
+    async def connect_with_token(self, token):
+        socket = SocketClient()
+        self._sockets.append(socket)
+        await socket.client.connect(
+            self._server_url,
+            auth={"token": token},
+            transports=["websocket"],
+            wait_timeout=EVENT_TIMEOUT_SECONDS,
+        )
+        return socket
+
+    async def connect_member(self, member):
+        return await self.connect_with_token(await self._factory.create_token(member))
+
+    async def disconnect_all(self):
+        for socket in self._sockets:
+            await socket.client.disconnect()

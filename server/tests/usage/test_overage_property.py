@@ -7,9 +7,10 @@ from sqlalchemy import select
 
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import InvoiceLine
+from portico.schemas.billing.desk_invoices import VoidInvoiceRequest
 from portico.schemas.usage.plans import PlanRequest
+from portico.services.billing.invoices import voiding
 from portico.services.usage import plans, usage_entries
-from tests.support.invoicing import void_invoice
 from tests.support.times import START_TIME
 
 SERVICE_CODES = ("room_hours", "copies")
@@ -49,7 +50,10 @@ class AccountModel:
 
     async def void_invoice(self, index):
         if self.invoices:
-            await void_invoice(self.factory, self.invoices.pop(index % len(self.invoices)))
+            invoice = self.invoices.pop(index % len(self.invoices))
+            actor, request = self.factory.build_actor(self.member), VoidInvoiceRequest(reason="Issued twice")
+            async with self.factory.runtime.begin_transaction() as db:
+                await voiding.void_invoice(db, actor=actor, invoice_id=invoice.id, request=request)
 
     async def edit_plan(self, included, unit_price):
         allowances = [

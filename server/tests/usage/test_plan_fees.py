@@ -1,6 +1,7 @@
 import asyncio
 
-from tests.support.invoicing import post_invoice, void_invoice
+from tests.support.billing import void_invoice
+from tests.support.invoicing import post_invoice
 
 
 async def fetch_missing_fee(staff_client, member, period_start="2027-01-15"):
@@ -25,7 +26,7 @@ async def test_invoiced_fee_is_not_offered_again(staff_client, member, factory):
 
 
 async def test_void_releases_plan_fee(staff_client, member, factory):
-    await void_invoice(factory, await factory.create_invoice(member, includePlanFee=True))
+    await void_invoice(staff_client, await factory.create_invoice(member, includePlanFee=True))
 
     assert (await fetch_missing_fee(staff_client, member))["month"] == "2027-01"
 

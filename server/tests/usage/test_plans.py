@@ -1,23 +1,18 @@
-import asyncio
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
 
-from portico.services.common import members
-from portico.services.usage import plan_terms
+from portico.services.accounts import member_updates
+from portico.services.common import locks
 from tests.support.invoicing import build_plan_request, edit_plan
-from tests.support.processes import wait_until
+from tests.support.responses import get_error
 from tests.support.usage import fetch_service_usage
+from tests.support.waiting import start_blocked_request
 
 COUNT_LOCK_WAITS = text(
     "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
 )
-
-
-async def count_lock_waits(runtime):
-    async with runtime.begin_transaction() as db:
-        return await db.scalar(COUNT_LOCK_WAITS)
 
 
 async def test_created_plan_is_listed(staff_client):
@@ -72,12 +67,11 @@ async def test_edit_keeps_terms_of_concurrent_plan_change(
     new_plan = await factory.create_plan(name="Flex", room_hours=20)
 
     async with runtime.begin_transaction() as db:
-        locked_member = await members.get_member(db, member_id=member.id, for_update=True)
-        month = factory.center.get_month(factory.now)
-        await plan_terms.assign_plan(db, member=locked_member, plan=new_plan, start_month=month)
-        await db.flush()
-        edit_task = asyncio.create_task(edit_plan(staff_client, member, included=15))
-        await wait_until(lambda: count_lock_waits(runtime))
+        locked_member = await locks.lock_member(db, member_id=member.id)
+        await member_updates.change_plan(
+            db, actor=factory.build_actor(member), member=locked_member, plan_id=new_plan.id
+        )
+        edit_task = await start_blocked_request(db, edit_plan(staff_client, member, included=15))
     (await edit_task).raise_for_status()
 
     assert (await fetch_service_usage(member_client, "room_hours"))["included"] == 20
@@ -92,4 +86,4 @@ async def test_name_of_another_plan_is_refused(staff_client, factory):
 
     response = await staff_client.post("/desk/plans", json=build_plan_request(name="FLEX"))
 
-    assert (response.status_code, response.json()["code"]) == (409, "plan_name_taken")
+    assert get_error(response) == (409, "plan_name_taken")

@@ -19,11 +19,11 @@ async def test_usage_above_allowance_is_priced(member_client, member, factory):
     assert (service["remaining"], service["overageQuantity"], service["overageAmount"]) == (0, 2.5, "50.00")
 
 
-async def test_usage_without_plan_is_counted_and_not_charged(create_client, factory):
+async def test_usage_without_plan_is_counted_and_not_charged(factory):
     member = await factory.create_member()
     await factory.create_usage_entry(member, "copies", 30)
 
-    service = await fetch_service_usage(await create_client(member), "copies")
+    service = await fetch_service_usage(await factory.create_client(member), "copies")
 
     assert (service["used"], service["overageAmount"]) == (30, "0.00")
 

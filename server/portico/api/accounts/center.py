@@ -11,7 +11,7 @@ router = APIRouter(tags=["Center"])
 
 @router.get("/center")
 async def get_center(actor: CurrentActor, runtime: CurrentRuntime) -> CenterResponse:
-    return center.describe_center(actor, runtime.adapters)
+    return center.build_center_response(actor=actor, adapters=runtime.adapters)
 
 
 @router.get("/", include_in_schema=False)

@@ -3,19 +3,17 @@ from fastapi import APIRouter
 from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
 from portico.schemas.accounts.center import CenterChoices, CenterResponse, CenterUpdate
 from portico.services.accounts import center_settings
-from portico.services.common import center
 
 router = APIRouter(prefix="/center")
 
 
 @router.get("/choices")
 async def list_center_choices(actor: CurrentActor) -> CenterChoices:
-    return center_settings.list_choices(actor.center)
+    return center_settings.list_choices(actor=actor)
 
 
 @router.patch("")
 async def update_center(
     body: CenterUpdate, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> CenterResponse:
-    await center_settings.update_center(db, center=actor.center, request=body)
-    return center.describe_center(actor, runtime.adapters)
+    return await center_settings.update_center(db, actor=actor, request=body, adapters=runtime.adapters)

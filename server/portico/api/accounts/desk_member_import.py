@@ -19,7 +19,7 @@ CsvUpload = Annotated[
 
 @router.post("/preview", max_body_size=MAX_BODY_BYTES)
 async def preview_member_import(file: CsvUpload, db: Database, actor: CurrentActor) -> ImportPreview:
-    return await member_import.preview_import(db, content=file, currency=actor.center.currency)
+    return await member_import.preview_import(db, actor=actor, content=file)
 
 
 @router.post("", status_code=201, max_body_size=MAX_BODY_BYTES)

@@ -1,9 +1,13 @@
-from typing import Annotated
-from uuid import UUID
+from fastapi import APIRouter
 
-from fastapi import APIRouter, Path
-
-from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Cursor, Database, SearchQuery
+from portico.api.common.dependencies import (
+    CurrentActor,
+    CurrentRuntime,
+    Cursor,
+    Database,
+    MemberId,
+    SearchQuery,
+)
 from portico.api.common.idempotency import Idempotency
 from portico.schemas.accounts.members import (
     DeskMemberOverview,
@@ -16,11 +20,8 @@ from portico.schemas.accounts.members import (
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.services.accounts import invitations, member_overview, member_search, member_updates
 from portico.services.auth import sign_in_codes
-from portico.services.common import members
 
 router = APIRouter(prefix="/members")
-
-MemberId = Annotated[UUID, Path(alias="memberId")]
 
 
 @router.get("")
@@ -41,7 +42,7 @@ async def invite_member(
     member = await invitations.invite_member(
         db, actor=actor, request=body, public_url=str(runtime.settings.public_url)
     )
-    return idempotency.store_response(ProfileResponse.model_validate(member))
+    return idempotency.store_response(member, subject_member_id=member.id)
 
 
 @router.get("/{memberId}")
@@ -53,20 +54,20 @@ async def get_desk_member(member_id: MemberId, db: Database, actor: CurrentActor
 async def update_member(
     member_id: MemberId, body: MemberUpdate, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> DeskMemberResponse:
-    member = await member_updates.update_member(
+    return await member_updates.update_member(
         db, actor=actor, member_id=member_id, request=body, public_url=str(runtime.settings.public_url)
     )
-    return DeskMemberResponse.model_validate(member)
 
 
 @router.post("/{memberId}/invitation", status_code=204)
 async def resend_invitation(
     member_id: MemberId, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> None:
-    member = await members.get_active_member(db, member_id=member_id)
-    invitations.queue_invitation(db, actor=actor, member=member, public_url=str(runtime.settings.public_url))
+    await invitations.resend_invitation(
+        db, actor=actor, member_id=member_id, public_url=str(runtime.settings.public_url)
+    )
 
 
 @router.delete("/{memberId}/sign-in-lock", status_code=204)
 async def clear_sign_in_lock(member_id: MemberId, db: Database) -> None:
-    await sign_in_codes.clear_lock(db, member=await members.get_member(db, member_id=member_id))
+    await sign_in_codes.clear_lockout(db, member_id=member_id)

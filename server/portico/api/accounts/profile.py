@@ -1,11 +1,13 @@
 from fastapi import APIRouter
 
-from portico.api.common.dependencies import CurrentActor, Database
-from portico.api.common.photos import MAX_PHOTO_BYTES, PhotoUpload
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database, DetachedActor
+from portico.api.common.photos import PhotoFile, create_photo_upload_router
 from portico.schemas.accounts.profile import ProfileResponse, ProfileUpdate
 from portico.services.accounts import account_deletion, profile
+from portico.services.common import photos
 
 router = APIRouter(prefix="/me", tags=["Profile"])
+upload_router = create_photo_upload_router("/me")
 
 
 @router.get("")
@@ -15,8 +17,7 @@ async def get_profile(actor: CurrentActor) -> ProfileResponse:
 
 @router.patch("")
 async def update_profile(body: ProfileUpdate, db: Database, actor: CurrentActor) -> ProfileResponse:
-    await profile.update_profile(db, member=actor.member, update=body)
-    return ProfileResponse.model_validate(actor.member)
+    return await profile.update_profile(db, actor=actor, request=body)
 
 
 @router.delete("", status_code=204)
@@ -24,13 +25,15 @@ async def delete_account(db: Database, actor: CurrentActor) -> None:
     await account_deletion.delete_account(db, actor=actor)
 
 
-@router.put("/photo", max_body_size=MAX_PHOTO_BYTES)
-async def set_profile_photo(file: PhotoUpload, db: Database, actor: CurrentActor) -> ProfileResponse:
-    await profile.replace_photo(db, member=actor.member, content=file)
-    return ProfileResponse.model_validate(actor.member)
+@upload_router.put("/photo", tags=["Profile"])
+async def set_profile_photo(
+    file: PhotoFile, runtime: CurrentRuntime, actor: DetachedActor
+) -> ProfileResponse:
+    renditions = await photos.decode_photo(file)
+    async with runtime.begin_transaction() as db:
+        return await profile.set_profile_photo(db, actor=actor, renditions=renditions)
 
 
 @router.delete("/photo")
 async def remove_profile_photo(db: Database, actor: CurrentActor) -> ProfileResponse:
-    await profile.replace_photo(db, member=actor.member, content=None)
-    return ProfileResponse.model_validate(actor.member)
+    return await profile.set_profile_photo(db, actor=actor, renditions=None)

@@ -20,12 +20,11 @@ async def preview_billing_run(body: BillingRunRequest, db: Database, actor: Curr
 async def start_billing_run(
     body: BillingRunRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BillingRunResponse:
-    run = await billing_runs.start_run(db, actor=actor, request=body)
-    return idempotency.store_response(BillingRunResponse.model_validate(run))
+    return idempotency.store_response(await billing_runs.start_run(db, actor=actor, request=body))
 
 
 @router.get("/{billingRunId}")
 async def get_billing_run(
     run_id: Annotated[UUID, Path(alias="billingRunId")], db: Database
 ) -> BillingRunResponse:
-    return BillingRunResponse.model_validate(await billing_runs.get_run(db, run_id=run_id))
+    return await billing_runs.get_run(db, run_id=run_id)

@@ -23,11 +23,11 @@ Period = Annotated[ExportPeriod, Depends(get_period)]
 
 @router.get("/invoices")
 async def export_invoices(period: Period, db: Database, actor: CurrentActor) -> CsvResponse:
-    content = await exports.export_invoices(db, center=actor.center, period=period)
+    content = await exports.export_invoices(db, actor=actor, period=period)
     return CsvResponse(content, headers=build_download_headers(f"invoices_{period.start}_{period.end}.csv"))
 
 
 @router.get("/payments")
 async def export_payments(period: Period, db: Database, actor: CurrentActor) -> CsvResponse:
-    content = await exports.export_payments(db, center=actor.center, period=period)
+    content = await exports.export_payments(db, actor=actor, period=period)
     return CsvResponse(content, headers=build_download_headers(f"payments_{period.start}_{period.end}.csv"))

@@ -1,11 +1,8 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from portico.api.billing.invoices import InvoiceId
 from portico.api.billing.payments import PaymentId
-from portico.api.common.dependencies import CurrentActor, Cursor, Database, SearchQuery
+from portico.api.common.dependencies import CurrentActor, Cursor, Database, MemberIdQuery, SearchQuery
 from portico.api.common.idempotency import Idempotency
 from portico.schemas.billing.desk_invoices import (
     DeskInvoicePage,
@@ -13,19 +10,33 @@ from portico.schemas.billing.desk_invoices import (
     InvoiceFilter,
     VoidInvoiceRequest,
 )
-from portico.schemas.billing.invoices import InvoiceHeader
+from portico.schemas.billing.invoices import InvoiceHeader, InvoiceResponse
+from portico.schemas.billing.issuing import InvoicePreview, InvoicePreviewRequest, InvoiceRequest
 from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
-from portico.services.billing.invoices import desk_invoice_queries, voiding
+from portico.services.billing.invoices import desk_invoice_queries, invoice_previews, issuing, voiding
 from portico.services.billing.payments import manual_payments
 
 router = APIRouter(prefix="/invoices")
+
+
+@router.post("/preview")
+async def preview_invoice(body: InvoicePreviewRequest, db: Database, actor: CurrentActor) -> InvoicePreview:
+    return await invoice_previews.preview_invoice(db, actor=actor, request=body)
+
+
+@router.post("", status_code=201)
+async def issue_invoice(
+    body: InvoiceRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> InvoiceResponse:
+    invoice = await issuing.issue_invoice(db, actor=actor, request=body)
+    return idempotency.store_response(invoice, subject_member_id=invoice.member_id)
 
 
 @router.get("")
 async def list_desk_invoices(
     db: Database,
     status: InvoiceFilter | None = None,
-    member_id: Annotated[UUID | None, Query(alias="memberId")] = None,
+    member_id: MemberIdQuery = None,
     query: SearchQuery = "",
     cursor: Cursor = None,
 ) -> DeskInvoicePage:
@@ -47,8 +58,8 @@ async def void_invoice(
     actor: CurrentActor,
     idempotency: Idempotency,
 ) -> InvoiceHeader:
-    invoice = await voiding.void_invoice(db, invoice_id=invoice_id, reason=body.reason, now=actor.now)
-    return idempotency.store_response(InvoiceHeader.model_validate(invoice))
+    invoice = await voiding.void_invoice(db, actor=actor, invoice_id=invoice_id, request=body)
+    return idempotency.store_response(invoice, subject_member_id=invoice.member_id)
 
 
 @router.post("/{invoiceId}/payments", status_code=201)
@@ -60,14 +71,13 @@ async def record_payment(
     idempotency: Idempotency,
 ) -> PaymentResponse:
     payment = await manual_payments.record_payment(db, actor=actor, invoice_id=invoice_id, request=body)
-    return idempotency.store_response(PaymentResponse.model_validate(payment))
+    return idempotency.store_response(payment)
 
 
 @router.post("/{invoiceId}/payments/{paymentId}/reverse")
 async def reverse_payment(
     invoice_id: InvoiceId, payment_id: PaymentId, db: Database, actor: CurrentActor
 ) -> PaymentResponse:
-    payment = await manual_payments.reverse_payment(
+    return await manual_payments.reverse_payment(
         db, actor=actor, invoice_id=invoice_id, payment_id=payment_id
     )
-    return PaymentResponse.model_validate(payment)

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from portico.api.billing.invoices import InvoiceId
-from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database, DetachedActor
 from portico.api.common.idempotency import Idempotency
 from portico.schemas.billing.payments import CardFormResponse, CardPaymentRequest, PaymentResponse
 from portico.services.billing.payments import card_payments, payment_records
@@ -16,14 +16,9 @@ PaymentId = Annotated[UUID, Path(alias="paymentId")]
 
 @router.get("/invoices/{invoiceId}/card-form")
 async def get_card_form(
-    invoice_id: InvoiceId,
-    db: Database,
-    actor: CurrentActor,
-    runtime: CurrentRuntime,
+    invoice_id: InvoiceId, runtime: CurrentRuntime, actor: DetachedActor
 ) -> CardFormResponse:
-    gateway = card_payments.get_gateway(runtime)
-    html = await card_payments.render_card_form(db, gateway=gateway, actor=actor, invoice_id=invoice_id)
-    return CardFormResponse(html=html)
+    return await card_payments.render_card_form(runtime, actor=actor, invoice_id=invoice_id)
 
 
 @router.post("/invoices/{invoiceId}/payments", status_code=202)
@@ -39,10 +34,9 @@ async def start_payment(
     payment = await card_payments.start_payment(
         db, gateway=gateway, actor=actor, invoice_id=invoice_id, request=body
     )
-    return idempotency.store_response(PaymentResponse.model_validate(payment))
+    return idempotency.store_response(payment)
 
 
 @router.get("/payments/{paymentId}")
 async def get_payment(payment_id: PaymentId, db: Database, actor: CurrentActor) -> PaymentResponse:
-    payment = await payment_records.get_own_payment(db, member_id=actor.member.id, payment_id=payment_id)
-    return PaymentResponse.model_validate(payment)
+    return await payment_records.get_own_payment(db, actor=actor, payment_id=payment_id)

@@ -48,8 +48,8 @@ async def preview_booking(body: BookingRangeRequest, db: Database, actor: Curren
 async def create_booking(
     body: BookingRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BookingResponse:
-    booking = await booking_changes.create_booking(db, actor=actor, request=body)
-    return idempotency.store_response(BookingResponse.model_validate(booking))
+    booking = await booking_changes.create_booking(db, actor=actor, member_id=actor.member.id, request=body)
+    return idempotency.store_response(booking)
 
 
 @router.post("/series/preview")
@@ -63,8 +63,12 @@ async def preview_booking_series(
 async def create_booking_series(
     body: SeriesRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BookingPage:
-    series = await booking_changes.create_series(db, actor=actor, request=body)
-    return idempotency.store_response(BookingPage(items=series))
+    return idempotency.store_response(await booking_changes.create_series(db, actor=actor, request=body))
+
+
+@router.get("/{bookingId}")
+async def get_booking(booking_id: BookingId, db: Database, actor: CurrentActor) -> BookingResponse:
+    return await booking_queries.get_own_confirmed_booking(db, actor=actor, booking_id=booking_id)
 
 
 @router.post("/{bookingId}/move/preview")
@@ -78,16 +82,14 @@ async def preview_booking_move(
 async def move_booking(
     booking_id: BookingId, body: RoomRangeRequest, db: Database, actor: CurrentActor
 ) -> BookingResponse:
-    booking = await booking_changes.move_booking(db, actor=actor, booking_id=booking_id, request=body)
-    return BookingResponse.model_validate(booking)
+    return await booking_changes.move_booking(db, actor=actor, booking_id=booking_id, request=body)
 
 
 @router.post("/{bookingId}/cancel")
 async def cancel_booking(
     booking_id: BookingId, db: Database, actor: CurrentActor, scope: CancellationScope = "single"
 ) -> BookingResponse:
-    await booking_changes.cancel_own_booking(db, actor=actor, booking_id=booking_id, scope=scope)
-    return await booking_queries.get_booking(db, booking_id=booking_id)
+    return await booking_changes.cancel_own_booking(db, actor=actor, booking_id=booking_id, scope=scope)
 
 
 @router.get("/{bookingId}/calendar", response_class=CalendarResponse)

@@ -3,9 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from portico.api.accounts.desk_members import MemberId
 from portico.api.bookings.bookings import BookingId
-from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.dependencies import CurrentActor, Cursor, Database, MemberId
 from portico.api.common.idempotency import Idempotency
 from portico.schemas.bookings.bookings import (
     BookingPage,
@@ -24,7 +23,7 @@ from portico.services.bookings import booking_previews, booking_queries, desk_bo
 
 router = APIRouter()
 
-BlockId = Annotated[UUID, Path(alias="blockId")]
+RoomBlockId = Annotated[UUID, Path(alias="blockId")]
 
 
 @router.get("/bookings")
@@ -65,17 +64,17 @@ async def preview_member_booking(
 async def create_member_booking(
     body: DeskBookingRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BookingResponse:
-    return idempotency.store_response(await desk_bookings.book_for_member(db, actor=actor, request=body))
+    booking = await desk_bookings.book_for_member(db, actor=actor, request=body)
+    return idempotency.store_response(booking, subject_member_id=booking.member_id)
 
 
 @router.post("/room-blocks", status_code=201)
 async def create_room_blocks(
     body: RoomBlockRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> BookingPage:
-    blocks = await room_blocks.create_blocks(db, actor=actor, request=body)
-    return idempotency.store_response(BookingPage(items=blocks))
+    return idempotency.store_response(await room_blocks.create_room_blocks(db, actor=actor, request=body))
 
 
 @router.delete("/room-blocks/{blockId}", status_code=204)
-async def delete_room_block(block_id: BlockId, db: Database, scope: UnblockScope = "single") -> None:
-    await room_blocks.delete_block(db, block_id=block_id, scope=scope)
+async def delete_room_block(block_id: RoomBlockId, db: Database, scope: UnblockScope = "single") -> None:
+    await room_blocks.delete_room_block(db, block_id=block_id, scope=scope)

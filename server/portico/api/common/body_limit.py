@@ -1,10 +1,12 @@
 from http import HTTPStatus
 
+from fastapi import Response
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from portico.api.common.errors import build_error_response
-from portico.api.common.photos import MAX_PHOTO_BYTES
+from portico.api.common.photos import PhotoUploadRoute
+from portico.core.contract import ErrorCode
 
 BYTES_PER_MEGABYTE = 1024 * 1024
 MAX_JSON_BODY_BYTES = BYTES_PER_MEGABYTE
@@ -26,15 +28,18 @@ class BodyLimitMiddleware:
             nonlocal is_replaced
             if message.get("status") == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
                 is_replaced = True
-                limit_bytes = scope[MAX_BODY_SIZE_SCOPE_KEY]
-                code = "photo_file_too_large" if limit_bytes == MAX_PHOTO_BYTES else "body_too_large"
-                description = describe_limit(limit_bytes)
-                await build_error_response(message["status"], code, description)(scope, receive, send)
+                await build_too_large_response(scope)(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 
         await self._app(scope, receive, send_message)
 
 
-def describe_limit(limit_bytes: int) -> str:
-    return f"request body exceeds the limit of {limit_bytes} bytes ({limit_bytes // BYTES_PER_MEGABYTE} MB)"
+def build_too_large_response(scope: Scope) -> Response:
+    is_photo_upload = isinstance(scope.get("route"), PhotoUploadRoute)
+    limit_bytes = scope[MAX_BODY_SIZE_SCOPE_KEY]
+    return build_error_response(
+        HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+        ErrorCode.PHOTO_FILE_TOO_LARGE if is_photo_upload else ErrorCode.BODY_TOO_LARGE,
+        f"request body exceeds the limit of {limit_bytes} bytes ({limit_bytes // BYTES_PER_MEGABYTE} MB)",
+    )

@@ -1,15 +1,21 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import Depends, Query, Request, Response
+from fastapi import Depends, Path, Query, Request, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import AuthenticationError, ForbiddenError
-from portico.schemas.common.fields import ShortText
+from portico.schemas.common.fields import TrimmedShortText, response_time_zone
 from portico.services.auth import sessions
 from portico.services.common.actor import Actor
 from portico.services.common.runtime import Runtime
+
+
+async def forbid_caching(response: Response) -> None:
+    """Keep responses out of a phone's HTTP cache, which sign-out does not erase."""
+    response.headers["Cache-Control"] = "no-store"
 
 
 async def get_runtime(request: Request) -> Runtime:
@@ -20,11 +26,7 @@ async def get_runtime(request: Request) -> Runtime:
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def begin_request_transaction(
-    runtime: CurrentRuntime, response: Response
-) -> AsyncIterator[AsyncSession]:
-    # Sign-out does not erase the HTTP cache of a phone, so data from the database must stay out of it.
-    response.headers["Cache-Control"] = "no-store"
+async def begin_request_transaction(runtime: CurrentRuntime) -> AsyncIterator[AsyncSession]:
     async with runtime.begin_transaction() as db:
         yield db
 
@@ -34,14 +36,24 @@ Database = Annotated[AsyncSession, Depends(begin_request_transaction, scope="fun
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_actor(runtime: CurrentRuntime, db: Database, credentials: Credentials) -> Actor:
+async def authenticate_request(runtime: CurrentRuntime, db: Database, credentials: Credentials) -> Actor:
     if credentials is None:
         raise AuthenticationError("Authorization header has no Bearer token")
     session_id = sessions.decode_token(credentials.credentials, runtime.settings.secret_key)
-    return await sessions.authenticate_session(db, session_id=session_id, now=runtime.adapters.clock())
+    actor = await sessions.authenticate_session(db, session_id=session_id, now=runtime.adapters.clock())
+    response_time_zone.set(actor.center.zone)
+    return actor
 
 
-CurrentActor = Annotated[Actor, Depends(get_actor)]
+async def authenticate_in_own_transaction(runtime: CurrentRuntime, credentials: Credentials) -> Actor:
+    async with runtime.begin_transaction() as db:
+        return await authenticate_request(runtime, db, credentials)
+
+
+CurrentActor = Annotated[Actor, Depends(authenticate_request)]
+# For a route that does slow work without a database connection. It takes this and CurrentRuntime in
+# place of CurrentActor and Database, and opens its own transaction.
+DetachedActor = Annotated[Actor, Depends(authenticate_in_own_transaction)]
 
 
 async def require_staff(actor: CurrentActor) -> None:
@@ -49,5 +61,14 @@ async def require_staff(actor: CurrentActor) -> None:
         raise ForbiddenError(f"member_id={actor.member.id} has role={actor.member.role}, expected staff")
 
 
+async def require_detached_staff(actor: DetachedActor) -> None:
+    await require_staff(actor)
+
+
 Cursor = Annotated[str | None, Query(description="The nextCursor of the previous page.")]
-SearchQuery = Annotated[ShortText, Query(description="Every word must match; case and accents are ignored.")]
+SearchQuery = Annotated[
+    TrimmedShortText, Query(description="Every word must match; case and accents are ignored.")
+]
+
+MemberId = Annotated[UUID, Path(alias="memberId")]
+MemberIdQuery = Annotated[UUID | None, Query(alias="memberId")]

@@ -12,5 +12,5 @@ class CsvResponse(Response):
 
 
 def build_download_headers(file_name: str) -> dict[str, str]:
-    """`file_name` is not escaped, so it must hold no user input."""
+    """Pass no user input in `file_name`, which is not escaped."""
     return {"Content-Disposition": f'attachment; filename="{file_name}"', "Cache-Control": "no-store"}

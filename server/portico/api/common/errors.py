@@ -10,6 +10,7 @@ from starlette.exceptions import HTTPException
 
 from portico.api.common.idempotency import DuplicateRequestError, replay_response
 from portico.core import errors
+from portico.core.contract import ErrorCode
 from portico.schemas.common.errors import ErrorResponse, FieldError
 
 MAX_FIELD_ERROR_COUNT = 100
@@ -22,10 +23,15 @@ STATUS_BY_CATEGORY = {
     errors.RateLimitError: HTTPStatus.TOO_MANY_REQUESTS,
     errors.UnavailableError: HTTPStatus.SERVICE_UNAVAILABLE,
 }
+# For the errors that the framework raises before a route runs.
+CODES_BY_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
+}
 
 
 def build_error_response(
-    status: int, code: str, message: str, field_errors: Sequence[FieldError] = ()
+    status: int, code: ErrorCode, message: str, field_errors: Sequence[FieldError] = ()
 ) -> Response:
     return JSONResponse(
         ErrorResponse(code=code, message=message, field_errors=field_errors).model_dump(), status
@@ -45,13 +51,14 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
         for detail in error.errors()[:MAX_FIELD_ERROR_COUNT]
     ]
     message = f"{field_errors[0].field or 'body'}: {field_errors[0].message}"
-    return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "validation_failed", message, field_errors)
+    return build_error_response(
+        HTTPStatus.UNPROCESSABLE_ENTITY, ErrorCode.VALIDATION_FAILED, message, field_errors
+    )
 
 
 async def handle_http_error(_request: Request, error: HTTPException) -> Response:
-    response = build_error_response(
-        error.status_code, HTTPStatus(error.status_code).name.lower(), error.detail
-    )
+    code = CODES_BY_STATUS.get(error.status_code, ErrorCode.BAD_REQUEST)
+    response = build_error_response(error.status_code, code, error.detail)
     response.headers.update(error.headers or {})
     return response
 

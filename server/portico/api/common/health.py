@@ -1,12 +1,12 @@
 from fastapi import APIRouter
 
 from portico.api.common.dependencies import Database
-from portico.services.common import health
+from portico.core.database import check_connection
 
 router = APIRouter(tags=["Center"])
 
 
 @router.get("/health")
 async def check_health(db: Database) -> dict[str, str]:
-    await health.check_database(db)
+    await check_connection(db)
     return {"status": "ok"}

@@ -3,13 +3,14 @@
 from dataclasses import dataclass
 from typing import Annotated, TypeVar
 from urllib.parse import quote
+from uuid import UUID
 
 from fastapi import Depends, Header, Request, Response
 
 from portico.api.common.dependencies import CurrentActor, Database
 from portico.models.idempotency import IdempotencyRecord
 from portico.schemas.common.base import ResponseSchema
-from portico.schemas.common.fields import MAX_NAME_LENGTH, Name
+from portico.schemas.common.fields import MAX_SHORT_TEXT_LENGTH, ShortText
 from portico.services.common import idempotency
 
 ResponseT = TypeVar("ResponseT", bound=ResponseSchema)
@@ -26,8 +27,10 @@ class DuplicateRequestError(Exception):
 class IdempotencyClaim:
     record: IdempotencyRecord | None
 
-    def store_response(self, response: ResponseT) -> ResponseT:
+    def store_response(self, response: ResponseT, *, subject_member_id: UUID | None = None) -> ResponseT:
+        """Pass `subject_member_id` if `response` holds the data of a member other than the actor."""
         if self.record:
+            self.record.subject_member_id = subject_member_id
             self.record.response_body = response.model_dump_json()
         return response
 
@@ -36,12 +39,12 @@ async def claim_idempotency_key(
     request: Request,
     db: Database,
     actor: CurrentActor,
-    key: Annotated[Name | None, Header(alias="Idempotency-Key")] = None,
+    key: Annotated[ShortText | None, Header(alias="Idempotency-Key")] = None,
 ) -> IdempotencyClaim:
     if key is None:
         return IdempotencyClaim(None)
     # Path parameters are not validated yet, so the path can hold any character and have any length.
-    path = quote(request.url.path)[:MAX_NAME_LENGTH]
+    path = quote(request.url.path)[:MAX_SHORT_TEXT_LENGTH]
     record = await idempotency.claim_key(
         db, actor=actor, path=path, key=key, request_body=await request.body()
     )

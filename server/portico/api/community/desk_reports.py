@@ -19,4 +19,4 @@ async def list_reports(db: Database, status: ReportStatus = "open", cursor: Curs
 
 @router.post("/{reportId}/resolve")
 async def resolve_report(report_id: ReportId, db: Database, actor: CurrentActor) -> ReportResponse:
-    return ReportResponse.model_validate(await reports.resolve_report(db, report_id=report_id, now=actor.now))
+    return await reports.resolve_report(db, actor=actor, report_id=report_id)

@@ -1,17 +1,12 @@
-from typing import Annotated
-from uuid import UUID
+from fastapi import APIRouter
 
-from fastapi import APIRouter, Path
-
-from portico.api.common.dependencies import CurrentActor, Cursor, Database, SearchQuery
+from portico.api.common.dependencies import CurrentActor, Cursor, Database, MemberId, SearchQuery
 from portico.api.common.photos import PhotoId, PhotoResponse
 from portico.schemas.community.directory import DirectoryPage, PublicProfileResponse
 from portico.services.common.photos import PhotoSize
 from portico.services.community import directory
 
 router = APIRouter(prefix="/members", tags=["Directory"])
-
-MemberId = Annotated[UUID, Path(alias="memberId")]
 
 
 @router.get("")

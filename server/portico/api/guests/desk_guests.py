@@ -15,4 +15,4 @@ async def list_todays_guests(db: Database, actor: CurrentActor, cursor: Cursor =
 
 @router.post("/{guestId}/check-in")
 async def check_in_guest(guest_id: GuestId, db: Database, actor: CurrentActor) -> GuestResponse:
-    return GuestResponse.model_validate(await guests.check_in_guest(db, actor=actor, guest_id=guest_id))
+    return await guests.check_in_guest(db, actor=actor, guest_id=guest_id)

@@ -24,10 +24,9 @@ async def list_guests(
 async def announce_guest(
     body: GuestRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> GuestResponse:
-    guest = await guests.announce_guest(db, actor=actor, request=body)
-    return idempotency.store_response(GuestResponse.model_validate(guest))
+    return idempotency.store_response(await guests.announce_guest(db, actor=actor, request=body))
 
 
 @router.post("/{guestId}/cancel")
 async def cancel_guest(guest_id: GuestId, db: Database, actor: CurrentActor) -> GuestResponse:
-    return GuestResponse.model_validate(await guests.cancel_guest(db, actor=actor, guest_id=guest_id))
+    return await guests.cancel_guest(db, actor=actor, guest_id=guest_id)

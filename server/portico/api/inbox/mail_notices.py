@@ -1,12 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path
+from fastapi import APIRouter, Path
 
 from portico.api.common.dependencies import CurrentActor, Cursor, Database
 from portico.api.common.idempotency import Idempotency
 from portico.api.common.photos import PhotoId, PhotoResponse
-from portico.models.mail_notice import MailNotice
 from portico.schemas.inbox.mail_notices import MailActionRequest, MailNoticePage, MailNoticeResponse
 from portico.services.common.photos import PhotoSize
 from portico.services.inbox import mail_actions, mail_notices, mail_photos, mail_queries
@@ -16,28 +15,21 @@ router = APIRouter(prefix="/mail-notices", tags=["Inbox"])
 MailNoticeId = Annotated[UUID, Path(alias="mailNoticeId")]
 
 
-async def lock_own_notice(notice_id: MailNoticeId, db: Database, actor: CurrentActor) -> MailNotice:
-    return await mail_queries.get_notice(db, notice_id=notice_id, owner_id=actor.member.id, for_update=True)
-
-
-LockedOwnNotice = Annotated[MailNotice, Depends(lock_own_notice)]
-
-
 @router.get("")
 async def list_mail_notices(db: Database, actor: CurrentActor, cursor: Cursor = None) -> MailNoticePage:
-    return await mail_queries.list_own_notices(db, member_id=actor.member.id, cursor=cursor)
+    return await mail_queries.list_own_notices(db, actor=actor, cursor=cursor)
 
 
 @router.get("/{mailNoticeId}")
 async def get_mail_notice(notice_id: MailNoticeId, db: Database, actor: CurrentActor) -> MailNoticeResponse:
-    notice = await mail_queries.get_notice(db, notice_id=notice_id, owner_id=actor.member.id)
-    return MailNoticeResponse.model_validate(notice)
+    return await mail_queries.get_own_notice(db, actor=actor, notice_id=notice_id)
 
 
 @router.post("/{mailNoticeId}/read")
-async def mark_mail_notice_read(notice: LockedOwnNotice, db: Database) -> MailNoticeResponse:
-    mail_notices.mark_read(db, notice=notice)
-    return MailNoticeResponse.model_validate(notice)
+async def mark_mail_notice_read(
+    notice_id: MailNoticeId, db: Database, actor: CurrentActor
+) -> MailNoticeResponse:
+    return await mail_notices.mark_read(db, actor=actor, notice_id=notice_id)
 
 
 @router.get("/{mailNoticeId}/photos/{photoId}", response_class=PhotoResponse)
@@ -50,17 +42,18 @@ async def get_mail_photo(
 
 @router.post("/{mailNoticeId}/request", status_code=201)
 async def create_mail_request(
-    notice: LockedOwnNotice,
+    notice_id: MailNoticeId,
     body: MailActionRequest,
     db: Database,
     actor: CurrentActor,
     idempotency: Idempotency,
 ) -> MailNoticeResponse:
-    mail_actions.create_request(db, actor=actor, notice=notice, request=body)
-    return idempotency.store_response(MailNoticeResponse.model_validate(notice))
+    notice = await mail_actions.request_action(db, actor=actor, notice_id=notice_id, request=body)
+    return idempotency.store_response(notice)
 
 
 @router.delete("/{mailNoticeId}/request")
-async def withdraw_mail_request(notice: LockedOwnNotice, db: Database) -> MailNoticeResponse:
-    await mail_actions.withdraw_request(db, notice=notice)
-    return MailNoticeResponse.model_validate(notice)
+async def withdraw_mail_request(
+    notice_id: MailNoticeId, db: Database, actor: CurrentActor
+) -> MailNoticeResponse:
+    return await mail_actions.withdraw_action(db, actor=actor, notice_id=notice_id)

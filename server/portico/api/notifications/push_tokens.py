@@ -9,9 +9,9 @@ router = APIRouter(prefix="/me/push-token", tags=["Profile"])
 
 @router.put("", status_code=204)
 async def register_push_token(body: PushTokenRequest, db: Database, actor: CurrentActor) -> None:
-    await push_tokens.register_token(db, session_id=actor.session_id, token=body.token)
+    await push_tokens.register_token(db, actor=actor, token=body.token)
 
 
 @router.delete("", status_code=204)
 async def unregister_push_token(db: Database, actor: CurrentActor) -> None:
-    await push_tokens.unregister_token(db, session_id=actor.session_id)
+    await push_tokens.unregister_token(db, actor=actor)

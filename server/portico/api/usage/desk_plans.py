@@ -18,13 +18,11 @@ async def list_plans(db: Database) -> PlanPage:
 
 @router.post("", status_code=201)
 async def create_plan(body: PlanRequest, db: Database, idempotency: Idempotency) -> PlanResponse:
-    return idempotency.store_response(PlanResponse.model_validate(await plans.create_plan(db, request=body)))
+    return idempotency.store_response(await plans.create_plan(db, request=body))
 
 
 @router.put("/{planId}")
 async def update_plan(
     plan_id: Annotated[UUID, Path(alias="planId")], body: PlanRequest, db: Database, actor: CurrentActor
 ) -> PlanResponse:
-    return PlanResponse.model_validate(
-        await plans.update_plan(db, actor=actor, plan_id=plan_id, request=body)
-    )
+    return await plans.update_plan(db, actor=actor, plan_id=plan_id, request=body)

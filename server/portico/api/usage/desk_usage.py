@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path
 
-from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.dependencies import CurrentActor, Cursor, Database, MemberId
 from portico.api.common.idempotency import Idempotency
 from portico.api.usage.usage import RequestedMonth, ServiceCodeQuery
 from portico.models.member import Member
@@ -16,12 +16,8 @@ from portico.services.usage import monthly_usage, usage_entries
 router = APIRouter()
 
 
-async def get_path_member(db: Database, member_id: Annotated[UUID, Path(alias="memberId")]) -> Member:
-    """Also finds a deleted account, whose invoices still open the usage behind them."""
-    member = await db.get(Member, member_id)
-    if member is None:
-        raise members.MemberNotFoundError(f"member_id={member_id} does not exist")
-    return member
+async def get_path_member(db: Database, member_id: MemberId) -> Member:
+    return await members.get_member(db, member_id=member_id)
 
 
 PathMember = Annotated[Member, Depends(get_path_member)]
@@ -47,14 +43,15 @@ async def list_member_usage_entries(
 
 @router.get("/members/{memberId}/usage/next-invoice")
 async def get_member_next_invoice(db: Database, actor: CurrentActor, member: PathMember) -> InvoiceCharges:
-    return await invoice_previews.preview_next_invoice(db, actor=actor, member=member)
+    return await invoice_previews.preview_next_invoice(db, actor=actor, member_id=member.id)
 
 
 @router.post("/usage-entries", status_code=201)
 async def record_usage(
     body: UsageEntryRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> UsageEntryResponse:
-    return idempotency.store_response(await usage_entries.record_entry(db, actor=actor, request=body))
+    entry = await usage_entries.record_entry(db, actor=actor, request=body)
+    return idempotency.store_response(entry, subject_member_id=body.member_id)
 
 
 @router.delete("/usage-entries/{usageEntryId}", status_code=204)

@@ -42,4 +42,4 @@ async def list_usage_entries(
 
 @router.get("/next-invoice")
 async def get_next_invoice(db: Database, actor: CurrentActor) -> InvoiceCharges:
-    return await invoice_previews.preview_next_invoice(db, actor=actor, member=actor.member)
+    return await invoice_previews.preview_next_invoice(db, actor=actor, member_id=actor.member.id)

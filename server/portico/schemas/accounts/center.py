@@ -1,12 +1,18 @@
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, Field
+from pydantic import MISSING, AfterValidator, BaseModel, Field
 from pydantic_core import PydanticCustomError
 
 from portico.core import regions
 from portico.schemas.common.base import RequestSchema, ResponseSchema
-from portico.schemas.common.fields import EmailAddress, Name, OptionalName, OptionalText, Quantity
+from portico.schemas.common.fields import (
+    EmailAddress,
+    OptionalLongText,
+    OptionalShortText,
+    Quantity,
+    ShortText,
+)
 
 MAX_PAYMENT_TERMS_DAYS = 365
 
@@ -32,27 +38,27 @@ PaymentTermsDays = Annotated[int, Field(ge=0, le=MAX_PAYMENT_TERMS_DAYS)]
 class CenterSetup(BaseModel):
     """The options of `portico init`."""
 
-    name: Name
+    name: ShortText
     time_zone: TimeZoneName
     currency: CurrencyCode
     tax_percent: TaxPercent
     staff_email: EmailAddress
-    staff_name: Name
+    staff_name: ShortText
 
 
 class CenterUpdate(RequestSchema):
     """An omitted field keeps its value."""
 
-    name: Name = Field(default_factory=str)
-    legal_address: OptionalText = None
-    tax_id: OptionalName = None
-    contact_email: EmailAddress | None = None
-    contact_phone: OptionalName = None
-    time_zone: TimeZoneName = Field(default_factory=str)
-    currency: CurrencyCode = Field(default_factory=str)
-    tax_percent: TaxPercent = Field(default_factory=Decimal)
-    payment_terms_days: PaymentTermsDays = Field(default_factory=int)
-    transfer_instructions: OptionalText = None
+    name: ShortText | MISSING = MISSING
+    legal_address: OptionalLongText | MISSING = MISSING
+    tax_id: OptionalShortText | MISSING = MISSING
+    contact_email: EmailAddress | MISSING | None = MISSING
+    contact_phone: OptionalShortText | MISSING = MISSING
+    time_zone: TimeZoneName | MISSING = MISSING
+    currency: CurrencyCode | MISSING = MISSING
+    tax_percent: TaxPercent | MISSING = MISSING
+    payment_terms_days: PaymentTermsDays | MISSING = MISSING
+    transfer_instructions: OptionalLongText | MISSING = MISSING
 
 
 class CenterDetails(ResponseSchema):

@@ -1,10 +1,12 @@
 from typing import Literal
 from uuid import UUID
 
+from pydantic import MISSING
+
 from portico.models.member import Role
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import Page, RequestSchema
-from portico.schemas.common.fields import EmailAddress, Instant, Money, Name
+from portico.schemas.common.fields import EmailAddress, Instant, Money, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 from portico.schemas.usage.usage import ServiceUsage
 
@@ -13,8 +15,8 @@ MemberGroup = Literal["active", "inactive", "staff", "all"]
 
 class InvitationRequest(RequestSchema):
     email: EmailAddress
-    name: Name
-    company: Name
+    name: ShortText
+    company: ShortText
     plan_id: UUID | None = None
     role: Role = Role.MEMBER
 
@@ -22,12 +24,12 @@ class InvitationRequest(RequestSchema):
 class MemberUpdate(RequestSchema):
     """A field that is omitted or null keeps its value."""
 
-    email: EmailAddress | None = None
-    name: Name | None = None
-    company: Name | None = None
-    plan_id: UUID | None = None
-    role: Role | None = None
-    active: bool | None = None
+    email: EmailAddress | MISSING | None = MISSING
+    name: ShortText | MISSING | None = MISSING
+    company: ShortText | MISSING | None = MISSING
+    plan_id: UUID | MISSING | None = MISSING
+    role: Role | MISSING | None = MISSING
+    active: bool | MISSING | None = MISSING
 
 
 class DeskMemberSummary(MemberSummary):

@@ -1,10 +1,11 @@
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
 from portico.models.member import Role
 from portico.schemas.common.base import RequestSchema
-from portico.schemas.common.fields import Instant, Name, OptionalName, OptionalText
+from portico.schemas.common.fields import Instant, OptionalLongText, OptionalShortText, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 MAX_SKILL_COUNT = 20
@@ -13,15 +14,15 @@ MAX_SKILL_COUNT = 20
 class ProfileUpdate(RequestSchema):
     """An omitted field keeps its value."""
 
-    title: OptionalName = None
-    bio: OptionalText = None
-    skills: list[Name] = Field(default_factory=list, max_length=MAX_SKILL_COUNT)
-    listed: bool = Field(default_factory=bool)
-    notifications_enabled: bool = Field(default_factory=bool)
+    title: OptionalShortText | MISSING = MISSING
+    bio: OptionalLongText | MISSING = MISSING
+    skills: Annotated[list[ShortText], Field(max_length=MAX_SKILL_COUNT)] | MISSING = MISSING
+    listed: bool | MISSING = MISSING
+    notifications_enabled: bool | MISSING = MISSING
 
 
 class PushTokenRequest(RequestSchema):
-    token: Name
+    token: ShortText
 
 
 class ProfileResponse(MemberSummary):

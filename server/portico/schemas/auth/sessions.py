@@ -2,7 +2,7 @@ from pydantic import Field
 
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import RequestSchema, ResponseSchema
-from portico.schemas.common.fields import EmailAddress, Text
+from portico.schemas.common.fields import EmailAddress, LongText
 
 
 class CodeRequest(RequestSchema):
@@ -19,7 +19,7 @@ class VerifyRequest(RequestSchema):
 
 
 class GoogleSignInRequest(RequestSchema):
-    id_token: Text
+    id_token: LongText
 
 
 class SessionResponse(ResponseSchema):

@@ -3,14 +3,14 @@ from uuid import UUID
 
 from portico.schemas.billing.invoices import InvoiceResponse, InvoiceSummary
 from portico.schemas.common.base import Page, RequestSchema
-from portico.schemas.common.fields import Name
+from portico.schemas.common.fields import ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 InvoiceFilter = Literal["unpaid", "overdue", "paid", "void", "overpaid"]
 
 
 class VoidInvoiceRequest(RequestSchema):
-    reason: Name
+    reason: ShortText
 
 
 class DeskInvoiceSummary(InvoiceSummary):

@@ -1,10 +1,10 @@
 from portico.models.plan import ServiceCode
 from portico.schemas.common.base import RequestSchema, ResponseSchema
-from portico.schemas.common.fields import Money, MoneyInput, Month, Name, Quantity, QuantityInput
+from portico.schemas.common.fields import Money, MoneyInput, Month, Quantity, QuantityInput, ShortText
 
 
 class InvoiceLineRequest(RequestSchema):
-    description: Name
+    description: ShortText
     quantity: QuantityInput
     unit_price: MoneyInput
 

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from portico.models.payment import PaymentMethod, PaymentStatus
 from portico.schemas.common.base import RequestSchema, ResponseSchema
-from portico.schemas.common.fields import DateInput, Instant, Money, OptionalName, Text
+from portico.schemas.common.fields import DateInput, Instant, LongText, Money, OptionalShortText
 
 PaymentAmount = Annotated[Decimal, Field(gt=0, max_digits=18, decimal_places=2)]
 
@@ -18,13 +18,13 @@ class CardFormResponse(ResponseSchema):
 class CardPaymentRequest(RequestSchema):
     # The balance that the app showed; the request is refused if it has changed.
     amount: PaymentAmount
-    card_token: Text = Field(repr=False)
+    card_token: LongText = Field(repr=False)
 
 
 class ManualPaymentRequest(RequestSchema):
     amount: PaymentAmount
     method: Literal["cash", "transfer", "check"]
-    reference: OptionalName = None
+    reference: OptionalShortText = None
     # Today by default.
     received_on: DateInput | None = None
 

@@ -12,9 +12,9 @@ from portico.schemas.common.fields import (
     InstantInput,
     Money,
     Month,
-    Name,
-    OptionalName,
+    OptionalShortText,
     Quantity,
+    ShortText,
 )
 from portico.schemas.common.member_summary import MemberSummary
 
@@ -35,7 +35,7 @@ class RoomRangeRequest(BookingRangeRequest):
 
 
 class BookingRequest(RoomRangeRequest):
-    title: OptionalName = None
+    title: OptionalShortText = None
 
 
 class DeskBookingRequest(BookingRequest):
@@ -49,7 +49,7 @@ class SeriesRangeRequest(RoomRangeRequest):
 
 
 class SeriesRequest(SeriesRangeRequest):
-    title: OptionalName = None
+    title: OptionalShortText = None
     # The dates that the preview showed as taken. A conflict on any other date refuses the whole series.
     skipped_dates: frozenset[DateInput] = frozenset()
 
@@ -58,7 +58,7 @@ class RoomBlockRequest(RequestSchema):
     """One continuous range. A null room means every active room; a null time means opening or closing."""
 
     room_id: UUID | None
-    reason: Name
+    reason: ShortText
     start_date: DateInput
     end_date: DateInput
     start_time: time | None = None

@@ -4,16 +4,16 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.common.fields import Name
+from portico.schemas.common.fields import ShortText
 
 MAX_CAPACITY = 999
 MAX_AMENITY_COUNT = 20
 
 
 class RoomRequest(RequestSchema):
-    name: Name
+    name: ShortText
     capacity: Annotated[int, Field(ge=1, le=MAX_CAPACITY)]
-    amenities: list[Name] = Field(default=[], max_length=MAX_AMENITY_COUNT)
+    amenities: list[ShortText] = Field(default=[], max_length=MAX_AMENITY_COUNT)
     active: bool = True
 
 

@@ -16,7 +16,7 @@ class RequestSchema(BaseModel):
     @model_validator(mode="before")
     @classmethod
     def check_value_count(cls, body: object) -> object:
-        """Validation builds an error for each invalid value, which takes over 1 GB for 1 MB of them."""
+        """Bound the memory of validation, whose errors take over 1 GB for 1 MB of invalid values."""
         values = [body]
         for value in values:
             if isinstance(value, dict):
@@ -30,7 +30,7 @@ class RequestSchema(BaseModel):
     @field_validator("*")
     @classmethod
     def check_decimal_exponent(cls, value: object) -> object:
-        """A value such as 0e999999 passes the range and precision checks, but PostgreSQL cannot take it."""
+        """Refuse a value such as 0e999999, which passes the range checks and overflows in PostgreSQL."""
         if isinstance(value, Decimal) and abs(int(value.as_tuple().exponent)) > MAX_DECIMAL_EXPONENT:
             raise ValueError(f"expected an exponent from -{MAX_DECIMAL_EXPONENT} to {MAX_DECIMAL_EXPONENT}")
         return value

@@ -1,3 +1,4 @@
+from portico.core.contract import ErrorCode
 from portico.schemas.common.base import ResponseSchema
 
 
@@ -9,6 +10,6 @@ class FieldError(ResponseSchema):
 
 
 class ErrorResponse(ResponseSchema):
-    code: str
+    code: ErrorCode
     message: str
     field_errors: list[FieldError]

@@ -17,8 +17,8 @@ from pydantic import (
     WithJsonSchema,
 )
 
-MAX_NAME_LENGTH = 200
-MAX_TEXT_LENGTH = 4000
+MAX_SHORT_TEXT_LENGTH = 200
+MAX_LONG_TEXT_LENGTH = 4000
 MAX_QUANTITY = Decimal("99999.99")
 MAX_AMOUNT = Decimal("9999999.99")
 MIN_INSTANT = datetime(2000, 1, 1, tzinfo=UTC)
@@ -26,7 +26,7 @@ MAX_INSTANT = datetime(2100, 1, 1, tzinfo=UTC)
 # PostgreSQL cannot store a NUL character.
 NO_NUL_PATTERN = r"^[^\x00]*$"
 
-# The center's time zone, set when a request or socket event is authenticated.
+# The center's time zone. The transport layer sets it for each request and socket event.
 response_time_zone: ContextVar[ZoneInfo] = ContextVar("response_time_zone")
 
 
@@ -40,16 +40,13 @@ def convert_to_response_zone(instant: datetime) -> datetime:
 
 # Request fields
 
-ShortText = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH, pattern=NO_NUL_PATTERN)
-]
-LongText = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=MAX_TEXT_LENGTH, pattern=NO_NUL_PATTERN)
-]
-Name = Annotated[ShortText, StringConstraints(min_length=1)]
-Text = Annotated[LongText, StringConstraints(min_length=1)]
-OptionalName = Annotated[ShortText | None, AfterValidator(convert_blank_to_none)]
-OptionalText = Annotated[LongText | None, AfterValidator(convert_blank_to_none)]
+TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
+TrimmedShortText = Annotated[TrimmedText, StringConstraints(max_length=MAX_SHORT_TEXT_LENGTH)]
+TrimmedLongText = Annotated[TrimmedText, StringConstraints(max_length=MAX_LONG_TEXT_LENGTH)]
+ShortText = Annotated[TrimmedShortText, StringConstraints(min_length=1)]
+LongText = Annotated[TrimmedLongText, StringConstraints(min_length=1)]
+OptionalShortText = Annotated[TrimmedShortText | None, AfterValidator(convert_blank_to_none)]
+OptionalLongText = Annotated[TrimmedLongText | None, AfterValidator(convert_blank_to_none)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 QuantityInput = Annotated[Decimal, Field(gt=0, le=MAX_QUANTITY, decimal_places=2)]
 MoneyInput = Annotated[Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT, decimal_places=2)]

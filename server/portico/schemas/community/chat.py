@@ -4,14 +4,14 @@ from uuid import UUID
 from pydantic import Field
 
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.common.fields import Instant, Name, Text
+from portico.schemas.common.fields import Instant, LongText, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 
 class ChatMessageRequest(RequestSchema):
     to_id: UUID
-    text: Text
-    client_message_id: Name
+    text: LongText
+    client_message_id: ShortText
 
 
 class ReadMarkRequest(RequestSchema):

@@ -6,14 +6,14 @@ from pydantic import Field
 
 from portico.models.guest import GuestStatus
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.common.fields import Instant, Name
+from portico.schemas.common.fields import Instant, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 GuestPeriod = Literal["upcoming", "past"]
 
 
 class GuestRequest(RequestSchema):
-    name: Name
+    name: ShortText
     expected_at: datetime = Field(description="Without a UTC offset, a wall-clock time at the center.")
 
 

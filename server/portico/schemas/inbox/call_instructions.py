@@ -1,11 +1,11 @@
 from datetime import date
 
 from portico.schemas.common.base import RequestSchema, ResponseSchema
-from portico.schemas.common.fields import DateInput, Instant, Text
+from portico.schemas.common.fields import DateInput, Instant, LongText
 
 
 class CallInstructionsRequest(RequestSchema):
-    text: Text
+    text: LongText
     until_date: DateInput | None = None
 
 

@@ -4,25 +4,25 @@ from pydantic import Field, computed_field
 
 from portico.models.mail_notice import MailAction, MailStatus, MailType
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.common.fields import Instant, OptionalName, OptionalText
+from portico.schemas.common.fields import Instant, OptionalLongText, OptionalShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 
 class MailNoticeRequest(RequestSchema):
     member_id: UUID
     type: MailType
-    sender: OptionalName = None
+    sender: OptionalShortText = None
 
 
 class MailActionRequest(RequestSchema):
     action: MailAction
-    forward_address: OptionalText = Field(default=None, description="Required to forward.")
+    forward_address: OptionalLongText = Field(default=None, description="Required to forward.")
 
 
 class MailCompletionRequest(MailActionRequest):
     """Repeats the request that staff fulfilled, so that one changed in the meantime stays open."""
 
-    tracking_number: OptionalName = None
+    tracking_number: OptionalShortText = None
 
 
 class MailNoticeSummary(ResponseSchema):

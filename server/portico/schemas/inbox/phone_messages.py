@@ -1,19 +1,19 @@
 from uuid import UUID
 
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.common.fields import Instant, Name, OptionalName, Text
+from portico.schemas.common.fields import Instant, LongText, OptionalShortText, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 
 class PhoneMessageRequest(RequestSchema):
     member_id: UUID
-    caller_name: Name
-    caller_number: OptionalName = None
-    text: Text
+    caller_name: ShortText
+    caller_number: OptionalShortText = None
+    text: LongText
 
 
 class ReplyRequest(RequestSchema):
-    text: Text
+    text: LongText
 
 
 class PhoneMessageResponse(ResponseSchema):

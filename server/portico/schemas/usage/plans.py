@@ -6,7 +6,7 @@ from pydantic import Field, field_validator
 
 from portico.models.plan import ServiceCode
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.common.fields import MAX_AMOUNT, MAX_QUANTITY, Money, Name, Quantity
+from portico.schemas.common.fields import MAX_AMOUNT, MAX_QUANTITY, Money, Quantity, ShortText
 
 PriceInput = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT, decimal_places=2)]
 
@@ -18,7 +18,7 @@ class AllowanceRequest(RequestSchema):
 
 
 class PlanRequest(RequestSchema):
-    name: Name
+    name: ShortText
     monthly_fee: PriceInput
     allowances: list[AllowanceRequest]
 

@@ -12,7 +12,7 @@ from portico.schemas.common.fields import (
     Instant,
     Money,
     Month,
-    OptionalName,
+    OptionalShortText,
     Quantity,
 )
 
@@ -43,7 +43,7 @@ class UsageEntryRequest(RequestSchema):
     # Bookings and mail notices write the other services' entries.
     service_code: Literal[ServiceCode.COPIES, ServiceCode.GUEST_PASSES]
     quantity: int = Field(gt=0, le=int(MAX_QUANTITY))
-    description: OptionalName = None
+    description: OptionalShortText = None
     occurred_on: DateInput | None = Field(default=None, description="Defaults to today.")
 
 

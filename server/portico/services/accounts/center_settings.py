@@ -2,21 +2,25 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.adapters import Adapters
 from portico.core import regions
+from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.database import translate_violation
 from portico.core.errors import ConflictError
 from portico.models.center import Center
 from portico.models.member import Role
-from portico.schemas.accounts.center import CenterChoices, CenterSetup, CenterUpdate
-from portico.services.common import events, members
+from portico.schemas.accounts.center import CenterChoices, CenterResponse, CenterSetup, CenterUpdate
+from portico.services.common import events, locks, members
+from portico.services.common.actor import Actor
+from portico.services.common.center import build_center_response
 
 
 class CenterExistsError(ConflictError):
-    code = "center_exists"
+    code = ErrorCode.CENTER_EXISTS
 
 
 class CurrencyFixedError(ConflictError):
-    code = "currency_fixed"
+    code = ErrorCode.CURRENCY_FIXED
     field = "currency"
 
 
@@ -34,20 +38,22 @@ async def create_center(db: AsyncSession, *, setup: CenterSetup, now: datetime) 
     db.add(staff)
 
 
-def list_choices(center: Center) -> CenterChoices:
+def list_choices(*, actor: Actor) -> CenterChoices:
     return CenterChoices(
-        is_currency_fixed=center.has_invoices,
+        is_currency_fixed=actor.center.has_invoices,
         time_zones=regions.list_time_zones(),
         currency_names=regions.get_currency_names(),
     )
 
 
-async def update_center(db: AsyncSession, *, center: Center, request: CenterUpdate) -> None:
-    """Locks the center's row, which issuing an invoice also locks."""
-    await db.refresh(center, with_for_update=True)
-    changes = request.model_dump(exclude_unset=True)
+async def update_center(
+    db: AsyncSession, *, actor: Actor, request: CenterUpdate, adapters: Adapters
+) -> CenterResponse:
+    center = await locks.lock_center(db)
+    changes = request.model_dump()
     if center.has_invoices and changes.get("currency", center.currency) != center.currency:
         raise CurrencyFixedError(f"currency={center.currency} cannot change once an invoice exists")
     for field_name, value in changes.items():
         setattr(center, field_name, value)
-    events.publish_event(db, "center:changed", {}, channels=[events.CENTER_CHANNEL])
+    events.publish_event(db, ChangeEvent.CENTER, channels=[events.CENTER_CHANNEL])
+    return build_center_response(actor=actor, adapters=adapters)

@@ -1,14 +1,17 @@
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ChangeEvent
 from portico.models.member import Member, Role
 from portico.models.plan import Plan
 from portico.schemas.accounts.members import InvitationRequest
-from portico.services.common import events, members
+from portico.schemas.accounts.profile import ProfileResponse
+from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.notifications import outbox
-from portico.services.usage import plan_terms, plans
+from portico.services.usage import plan_terms
 
 FEATURES_BY_ROLE = {
     Role.MEMBER: "pay invoices, book rooms and see the calls and mail that reception takes for you",
@@ -18,13 +21,19 @@ FEATURES_BY_ROLE = {
 
 async def invite_member(
     db: AsyncSession, *, actor: Actor, request: InvitationRequest, public_url: str
-) -> Member:
-    plan = await plans.get_plan(db, plan_id=request.plan_id) if request.plan_id else None
+) -> ProfileResponse:
+    await locks.lock_plans(db)
+    plan = await records.get_record(db, Plan, request.plan_id) if request.plan_id else None
     member = members.build_member(
         email=request.email, name=request.name, company=request.company, role=request.role, now=actor.now
     )
     await add_members(db, actor=actor, new_members=[(member, plan)], public_url=public_url)
-    return member
+    return ProfileResponse.model_validate(member)
+
+
+async def resend_invitation(db: AsyncSession, *, actor: Actor, member_id: UUID, public_url: str) -> None:
+    member = await locks.lock_active_member(db, member_id=member_id)
+    queue_invitation(db, actor=actor, member=member, public_url=public_url)
 
 
 async def add_members(
@@ -39,7 +48,7 @@ async def add_members(
         if plan:
             db.add(plan_terms.build_terms(member_id=member.id, plan=plan, start_month=actor.current_month))
         queue_invitation(db, actor=actor, member=member, public_url=public_url)
-    events.publish_event(db, "member:changed", {}, channels=[events.STAFF_CHANNEL])
+    events.publish_event(db, ChangeEvent.MEMBER, channels=[events.STAFF_CHANNEL])
 
 
 def queue_invitation(db: AsyncSession, *, actor: Actor, member: Member, public_url: str) -> None:

@@ -2,64 +2,43 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.database import select_count
 from portico.models.booking import IS_CONFIRMED, Booking
-from portico.models.invoice import IS_OPEN, Invoice, InvoiceStatus
-from portico.models.mail_notice import MailNotice, MailStatus
+from portico.models.invoice import IS_OVERDUE, Invoice
+from portico.models.mail_notice import IS_WAITING, MailNotice
 from portico.models.member import Member
 from portico.models.phone_message import PhoneMessage
 from portico.schemas.accounts.members import DeskMemberOverview
 from portico.services.auth import sign_in_codes
+from portico.services.billing.invoices import invoice_queries
 from portico.services.common.actor import Actor
 from portico.services.common.members import MemberNotFoundError
 from portico.services.usage import monthly_usage
 
-MEMBER_ID = bindparam("member_id", type_=Member.id.type)
-NOW = bindparam("now", type_=Booking.start.type)
-
-OPEN_INVOICES = (
-    select(
-        func.coalesce(func.sum(Invoice.total - Invoice.paid_amount), 0).label("balance"),
-        func.count().label("open_invoice_count"),
-        func.count().filter(Invoice.status == InvoiceStatus.OVERDUE).label("overdue_invoice_count"),
-    )
-    .where(Invoice.member_id == MEMBER_ID, IS_OPEN)
-    .subquery()
-)
-FUTURE_BOOKINGS = (
-    select(func.count().label("future_booking_count"), func.min(Booking.start).label("next_booking_start"))
-    .where(Booking.member_id == MEMBER_ID, IS_CONFIRMED, Booking.start > NOW)
-    .subquery()
-)
-# Each subquery yields one row, so the cross joins do too.
-SELECT_OVERVIEW = (
-    select(
-        Member.__table__,
-        OPEN_INVOICES,
-        FUTURE_BOOKINGS,
-        select(func.count())
-        .where(PhoneMessage.member_id == MEMBER_ID, ~PhoneMessage.read)
-        .label("unread_call_count"),
-        select(func.count())
-        .where(MailNotice.member_id == MEMBER_ID, MailNotice.status == MailStatus.WAITING)
-        .label("waiting_mail_count"),
-        sign_in_codes.match_locked_email(Member.email, now=NOW).label("is_sign_in_locked"),
-    )
-    .join_from(Member, OPEN_INVOICES, true())
-    .join(FUTURE_BOOKINGS, true())
-    .where(Member.id == MEMBER_ID, Member.deleted_at.is_(None))
-)
-
 
 async def get_overview(db: AsyncSession, *, actor: Actor, member_id: UUID) -> DeskMemberOverview:
-    row = (await db.execute(SELECT_OVERVIEW, {"member_id": member_id, "now": actor.now})).first()
+    is_unstarted_booking = (Booking.member_id == member_id) & IS_CONFIRMED & (Booking.start > actor.now)
+    statement = select(
+        Member.__table__,
+        select_count(Invoice.member_id == member_id, IS_OVERDUE).label("overdue_invoice_count"),
+        select_count(is_unstarted_booking).label("future_booking_count"),
+        select(func.min(Booking.start)).where(is_unstarted_booking).label("next_booking_start"),
+        select_count(PhoneMessage.member_id == member_id, ~PhoneMessage.read).label("unread_call_count"),
+        select_count(MailNotice.member_id == member_id, IS_WAITING).label("waiting_mail_count"),
+    ).where(Member.id == member_id, Member.deleted_at.is_(None))
+    row = (await db.execute(statement)).first()
     if row is None:
         raise MemberNotFoundError(f"member_id={member_id} does not exist")
-    month_usage = await monthly_usage.get_usage(db, member_id=member_id, month=actor.current_month)
+    balance = await invoice_queries.get_balance(db, member_id=member_id)
+    usage = await monthly_usage.get_usage(db, member_id=member_id, month=actor.current_month)
     return DeskMemberOverview(
         **row._asdict(),
-        plan_name=month_usage.plan_name,
-        top_services=monthly_usage.select_top_services(month_usage.services),
+        is_sign_in_locked=await sign_in_codes.is_locked_out(db, email=row.email, now=actor.now),
+        balance=balance.balance,
+        open_invoice_count=balance.open_invoice_count,
+        plan_name=usage.plan_name,
+        top_services=monthly_usage.get_top_services(usage.services),
     )

@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.pagination import fetch_page
 from portico.core.search import match_all_words, normalize_search_text
-from portico.models.member import IS_ACTIVE_STAFF, IS_DEACTIVATED, Member
+from portico.models.member import IS_ACTIVE_STAFF, IS_INACTIVE, Member
 from portico.schemas.accounts.members import DeskMemberPage, MemberGroup
 from portico.services.common.members import SUMMARY_COLUMNS
 
@@ -13,7 +13,7 @@ WORD_SEPARATORS = " -"
 SELECT_MEMBERS = select(*SUMMARY_COLUMNS, Member.role, Member.active)
 STATEMENTS_BY_GROUP = {
     "active": SELECT_MEMBERS.where(Member.active),
-    "inactive": SELECT_MEMBERS.where(IS_DEACTIVATED),
+    "inactive": SELECT_MEMBERS.where(IS_INACTIVE),
     "staff": SELECT_MEMBERS.where(IS_ACTIVE_STAFF),
     "all": SELECT_MEMBERS.where(Member.deleted_at.is_(None)),
 }

@@ -4,62 +4,67 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import RuleError
 from portico.models.member import Member, Role
-from portico.schemas.accounts.members import MemberUpdate
+from portico.models.plan import Plan
+from portico.schemas.accounts.members import DeskMemberResponse, MemberUpdate
 from portico.services.accounts import invitations, staff_accounts
 from portico.services.auth import sessions
 from portico.services.bookings import booking_changes
-from portico.services.common import events, members
+from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
-from portico.services.usage import plan_terms, plans
+from portico.services.usage import plan_terms
 
 
 class PlanRequiredError(RuleError):
-    code = "plan_required"
+    code = ErrorCode.PLAN_REQUIRED
     field = "planId"
 
 
 async def update_member(
     db: AsyncSession, *, actor: Actor, member_id: UUID, request: MemberUpdate, public_url: str
-) -> Member:
-    member = await members.get_member(db, member_id=member_id, for_update=True)
+) -> DeskMemberResponse:
+    member = await locks.lock_member(db, member_id=member_id)
     if request.active is False or request.role == Role.MEMBER:
-        await staff_accounts.check_not_last_staff(db, member=member)
-    if "plan_id" in request.model_fields_set and request.plan_id != member.plan_id:
-        await change_plan(db, actor=actor, member=member, plan_id=request.plan_id)
-    if request.role and request.role != member.role:
+        await staff_accounts.lock_and_check_not_last(db, member=member)
+    if request.plan_id is None and member.plan_id:
+        raise PlanRequiredError(f"planId of member_id={member.id} can be changed, not removed")
+    values = request.model_dump(exclude_none=True)
+    changes = {name: value for name, value in values.items() if value != getattr(member, name)}
+    if "plan_id" in changes:
+        await change_plan(db, actor=actor, member=member, plan_id=changes["plan_id"])
+    if "role" in changes:
         # A client reconnects at once, and the handshake picks the channels of its new role.
         await sessions.disconnect_member_sockets(db, member_id=member.id)
-        member.role = request.role
-    if request.active is not None and request.active != member.active:
-        await set_active(db, actor=actor, member=member, active=request.active)
-    member.name = request.name or member.name
-    member.company = request.company or member.company
+        member.role = changes["role"]
+    if "active" in changes:
+        await set_active(db, actor=actor, member=member, active=changes["active"])
+    member.name = changes.get("name", member.name)
+    member.company = changes.get("company", member.company)
     members.update_search_columns(member)
-    if request.email and request.email != member.email:
-        await change_email(db, member=member, email=request.email)
+    if "email" in changes:
+        await change_email(db, member=member, email=changes["email"])
         if member.active:
             invitations.queue_invitation(db, actor=actor, member=member, public_url=public_url)
-    events.publish_change(db, "member", member_id=member.id)
-    return member
+    events.publish_change(db, ChangeEvent.MEMBER, member_id=member.id)
+    return DeskMemberResponse.model_validate(member)
 
 
-async def change_plan(db: AsyncSession, *, actor: Actor, member: Member, plan_id: UUID | None) -> None:
-    if plan_id is None:
-        raise PlanRequiredError(f"planId of member_id={member.id} can be changed, not removed")
-    plan = await plans.get_plan(db, plan_id=plan_id)
+async def change_plan(db: AsyncSession, *, actor: Actor, member: Member, plan_id: UUID) -> None:
+    await locks.lock_plans(db)
+    plan = await records.get_record(db, Plan, plan_id)
     await plan_terms.assign_plan(db, member=member, plan=plan, start_month=actor.current_month)
-    events.publish_change(db, "usage", member_id=member.id)
+    events.publish_change(db, ChangeEvent.USAGE, member_id=member.id)
 
 
 async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: bool) -> None:
     if not active:
         await sessions.revoke_member_sessions(db, member_id=member.id)
-        await booking_changes.cancel_future_bookings(db, actor=actor, member_id=member.id)
+        await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
     member.active = active
     # Desk lists only the guests of active hosts.
-    events.publish_change(db, "guest", member_id=member.id)
+    events.publish_change(db, ChangeEvent.GUEST, member_id=member.id)
 
 
 async def change_email(db: AsyncSession, *, member: Member, email: str) -> None:

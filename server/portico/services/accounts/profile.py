@@ -1,27 +1,30 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ChangeEvent
+from portico.core.images import Renditions
 from portico.models.member import Member
-from portico.schemas.accounts.profile import ProfileUpdate
-from portico.services.common import events, members, photos
+from portico.schemas.accounts.profile import ProfileResponse, ProfileUpdate
+from portico.services.common import events, locks, members, photos
+from portico.services.common.actor import Actor
 
 
-async def update_profile(db: AsyncSession, *, member: Member, update: ProfileUpdate) -> None:
-    """Locks and reloads the member, so that a concurrent rename or deletion is not overwritten."""
-    await members.get_member(db, member_id=member.id, for_update=True)
-    for field_name, value in update.model_dump(exclude_unset=True).items():
+async def update_profile(db: AsyncSession, *, actor: Actor, request: ProfileUpdate) -> ProfileResponse:
+    member = await locks.lock_member(db, member_id=actor.member.id)
+    for field_name, value in request.model_dump().items():
         setattr(member, field_name, value)
     members.update_search_columns(member)
     publish_profile_change(db, member=member)
+    return ProfileResponse.model_validate(member)
 
 
-async def replace_photo(db: AsyncSession, *, member: Member, content: bytes | None) -> None:
-    """None removes the photo. Locks the member, so that concurrent uploads leave no unreferenced photo."""
-    photo_id = None if content is None else await photos.create_photo(db, content=content)
-    await members.get_member(db, member_id=member.id, for_update=True)
-    await photos.delete_photo(db, photo_id=member.photo_id)
-    member.photo_id = photo_id
+async def set_profile_photo(
+    db: AsyncSession, *, actor: Actor, renditions: Renditions | None
+) -> ProfileResponse:
+    member = await locks.lock_member(db, member_id=actor.member.id)
+    await photos.replace_photo(db, owner=member, renditions=renditions)
     publish_profile_change(db, member=member)
+    return ProfileResponse.model_validate(member)
 
 
 def publish_profile_change(db: AsyncSession, *, member: Member) -> None:
-    events.publish_event(db, "profile:changed", {}, channels=[events.get_member_channel(member.id)])
+    events.publish_event(db, ChangeEvent.PROFILE, channels=[events.get_member_channel(member.id)])

@@ -1,24 +1,21 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.database import acquire_advisory_lock
+from portico.core.contract import ErrorCode
 from portico.core.errors import ConflictError
 from portico.models.member import IS_ACTIVE_STAFF, Member, Role
+from portico.services.common import locks
 
 
 class LastStaffError(ConflictError):
-    code = "last_staff"
+    code = ErrorCode.LAST_STAFF
 
 
-async def check_not_last_staff(db: AsyncSession, *, member: Member) -> None:
-    """Raise LastStaffError if `member` is the only active staff account.
-
-    Serializes deactivations, demotions and deletions of staff until the transaction ends. Call it after
-    locking the member's row and before changing it.
-    """
+async def lock_and_check_not_last(db: AsyncSession, *, member: Member) -> None:
+    """Raise LastStaffError if the locked `member` is the only active staff account."""
     if member.role != Role.STAFF:
         return
-    await acquire_advisory_lock(db, "staff_accounts")
+    await locks.lock_staff_accounts(db)
     staff_ids = await db.scalars(select(Member.id).where(IS_ACTIVE_STAFF).limit(2))
     if staff_ids.all() == [member.id]:
         raise LastStaffError(f"member_id={member.id} is the last active staff account")

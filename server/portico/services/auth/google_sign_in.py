@@ -1,13 +1,14 @@
 from portico.adapters.google import GoogleVerifier
+from portico.core.contract import ErrorCode
 from portico.core.errors import ForbiddenError
 
 
 class GoogleSignInDisabledError(ForbiddenError):
-    code = "google_sign_in_disabled"
+    code = ErrorCode.GOOGLE_SIGN_IN_DISABLED
 
 
 class GoogleAccountUnsupportedError(ForbiddenError):
-    code = "google_account_unsupported"
+    code = ErrorCode.GOOGLE_ACCOUNT_UNSUPPORTED
 
 
 async def get_verified_email(verifier: GoogleVerifier | None, *, id_token: str) -> str:

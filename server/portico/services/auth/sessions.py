@@ -1,29 +1,30 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, bindparam, delete, select, true, update
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import AuthenticationError, ForbiddenError
-from portico.models.center import Center
-from portico.models.member import Member
+from portico.models.center import CENTER_ID, Center
+from portico.models.member import Member, Role
 from portico.models.session import MemberSession
-from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.auth.sessions import SessionResponse
-from portico.schemas.common.fields import response_time_zone
-from portico.services.common import center, events
+from portico.services.common import events, locks
 from portico.services.common.actor import Actor
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 
+# Built once, because every request runs it; see "Prebuilt statements" in docs/performance.md.
 SELECT_ACTOR = (
     select(Member, Center)
     .select_from(MemberSession)
     .join(Member)
-    .join(Center, true())
+    .join(Center, Center.id == CENTER_ID)
     .where(
         MemberSession.id == bindparam("session_id"),
         MemberSession.expires_at > bindparam("now"),
@@ -33,7 +34,7 @@ SELECT_ACTOR = (
 
 
 class NotRegisteredError(ForbiddenError):
-    code = "not_registered"
+    code = ErrorCode.NOT_REGISTERED
 
 
 def load_key(secret_key: SecretStr) -> jwt.Key:
@@ -41,7 +42,7 @@ def load_key(secret_key: SecretStr) -> jwt.Key:
 
 
 def encode_token(session_id: UUID, secret_key: SecretStr) -> str:
-    """The token has no expiry claim: the session row decides whether it is valid."""
+    """Omit the expiry claim, because the session row decides whether the token is valid."""
     return jwt.encode({"sid": str(session_id)}, load_key(secret_key), TOKEN_ALGORITHM)
 
 
@@ -57,31 +58,38 @@ async def create_session(
     db: AsyncSession, *, email: str, secret_key: SecretStr, now: datetime
 ) -> SessionResponse:
     """Sign in the owner of `email`, which the caller has verified."""
-    # The update's row lock orders this sign-in with a concurrent deactivation or e-mail change.
-    statement = update(Member).where(Member.email == email, Member.active).values(last_signed_in_at=now)
-    member = await db.scalar(statement.returning(Member))
-    if member is None:
+    matching_members = await locks.lock_members(db, Member.email == email, Member.active)
+    if not matching_members:
         raise NotRegisteredError("email matches no active member")
+    [member] = matching_members
+    member.last_signed_in_at = now
     session = MemberSession(member_id=member.id, expires_at=now + SESSION_LIFETIME)
     db.add(session)
     await db.flush()
-    response_time_zone.set((await center.get_center(db)).zone)
-    return SessionResponse(
-        token=encode_token(session.id, secret_key), member=ProfileResponse.model_validate(member)
-    )
+    return SessionResponse(token=encode_token(session.id, secret_key), member=member)
 
 
 async def authenticate_session(db: AsyncSession, *, session_id: UUID, now: datetime) -> Actor:
-    """Load the actor in one statement, and set the time zone in which responses are serialized."""
     row = (await db.execute(SELECT_ACTOR, {"session_id": session_id, "now": now})).first()
     if row is None:
         raise AuthenticationError("session is expired or revoked")
-    response_time_zone.set(row.Center.zone)
     return Actor(member=row.Member, session_id=session_id, center=row.Center, now=now)
 
 
-async def revoke_session(db: AsyncSession, *, session_id: UUID) -> None:
-    await delete_sessions(db, MemberSession.id == session_id)
+async def fetch_session_roles(
+    db: AsyncSession, *, session_ids: Sequence[UUID], now: datetime
+) -> dict[UUID, Role]:
+    """Return the member's role by session id, without the expired and revoked sessions."""
+    statement = (
+        select(MemberSession.id, Member.role)
+        .join(Member)
+        .where(MemberSession.id.in_(session_ids), MemberSession.expires_at > now, Member.active)
+    )
+    return {row.id: row.role for row in await db.execute(statement)}
+
+
+async def revoke_session(db: AsyncSession, *, actor: Actor) -> None:
+    await delete_sessions(db, MemberSession.id == actor.session_id)
 
 
 async def revoke_member_sessions(db: AsyncSession, *, member_id: UUID) -> None:

@@ -2,18 +2,21 @@ import hmac
 import secrets
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, func, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters.email import Email
-from portico.core.database import acquire_advisory_lock
+from portico.core.contract import ChangeEvent, ErrorCode
+from portico.core.database import select_count
 from portico.core.errors import RateLimitError, RuleError
 from portico.models.member import Member
 from portico.models.session import SignInCode
-from portico.services.common import events
-from portico.services.common.runtime import start_after_commit
+from portico.schemas.auth.sessions import CodeResponse
+from portico.services.common import events, locks
+from portico.services.common.runtime import Runtime, start_after_commit
 
 CODE_LIFETIME_MINUTES = 10
 RESEND_DELAY_SECONDS = 30
@@ -27,31 +30,32 @@ RETENTION = timedelta(days=1, minutes=CODE_LIFETIME_MINUTES)
 
 
 class CodeRecentlySentError(RateLimitError):
-    code = "code_recently_sent"
+    code = ErrorCode.CODE_RECENTLY_SENT
 
 
 class TooManyCodesError(RateLimitError):
-    code = "too_many_codes"
+    code = ErrorCode.TOO_MANY_CODES
 
 
 class SignInLockedError(RateLimitError):
-    code = "sign_in_locked"
+    code = ErrorCode.SIGN_IN_LOCKED
 
 
 class IncorrectCodeError(RuleError):
-    code = "incorrect_code"
+    code = ErrorCode.INCORRECT_CODE
     field = "code"
 
 
 class ExpiredCodeError(RuleError):
-    code = "expired_code"
+    code = ErrorCode.EXPIRED_CODE
     field = "code"
 
 
-async def send_code(db: AsyncSession, *, email: str, secret_key: SecretStr, now: datetime) -> None:
+async def send_code(db: AsyncSession, *, email: str, secret_key: SecretStr, now: datetime) -> CodeResponse:
     """Store a code and mail it after the commit, so that the response is alike for every address."""
     check_request_limits(await lock_recent_codes(db, email=email, now=now), now=now)
     is_registered = await db.scalar(select(exists().where(Member.email == email, Member.active)))
+    await locks.lock_unregistered_email_quota(db)
     has_quota = await has_unregistered_quota(db, now=now)
     code = f"{secrets.randbelow(1_000_000):06d}"
     db.add(
@@ -67,44 +71,39 @@ async def send_code(db: AsyncSession, *, email: str, secret_key: SecretStr, now:
         start_after_commit(
             db, lambda runtime: runtime.adapters.email_sender.send(build_code_email(email, code))
         )
+    return CodeResponse(resend_delay_seconds=RESEND_DELAY_SECONDS)
 
 
-async def redeem_code(
-    db: AsyncSession, *, email: str, code: str, secret_key: SecretStr, now: datetime
-) -> None:
-    """Check `code` against the address's latest code. Commits, so that no error undoes the attempt."""
-    recent_codes = await lock_recent_codes(db, email=email, now=now)
-    if not recent_codes or not is_redeemable(recent_codes[0], now=now):
-        raise ExpiredCodeError("email has no code that is unused, unexpired and within its attempt limit")
-    latest_code = recent_codes[0]
-    is_correct = hmac.compare_digest(latest_code.code_hash, hash_code(email, code, secret_key))
-    if is_correct:
-        latest_code.is_used = True
-    else:
+async def redeem_code(runtime: Runtime, *, email: str, code: str) -> None:
+    """Check `code` against the latest code of `email`, in a transaction that a failed attempt commits too."""
+    now = runtime.adapters.clock()
+    async with runtime.begin_transaction() as db:
+        recent_codes = await lock_recent_codes(db, email=email, now=now)
+        if not recent_codes or not is_redeemable(recent_codes[0], now=now):
+            raise ExpiredCodeError("email has no code that is unused, unexpired and within its attempt limit")
+        latest_code = recent_codes[0]
+        if hmac.compare_digest(latest_code.code_hash, hash_code(email, code, runtime.settings.secret_key)):
+            latest_code.is_used = True
+            return
         latest_code.failed_attempt_count += 1
-    await db.commit()
-    if not is_correct:
-        raise IncorrectCodeError("code does not match the latest code sent to email")
+    raise IncorrectCodeError("code does not match the latest code sent to email")
 
 
-def match_locked_email(
-    email: SQLColumnExpression[str], *, now: ColumnElement[datetime]
-) -> ColumnElement[bool]:
-    """Build the condition that `email` has reached the daily attempt limit or the hourly code limit."""
-    failed_attempt_count = func.coalesce(func.sum(SignInCode.failed_attempt_count), 0)
-    hourly_code_count = func.count().filter(SignInCode.created_at > now - HOUR)
-    is_locked = (failed_attempt_count >= MAX_FAILED_ATTEMPTS_PER_DAY) | (
-        hourly_code_count >= MAX_CODES_PER_HOUR
-    )
-    statement = select(is_locked).where(SignInCode.email == email, SignInCode.created_at > now - RETENTION)
-    return statement.scalar_subquery()
+async def is_locked_out(db: AsyncSession, *, email: str, now: datetime) -> bool:
+    recent_codes = await list_recent_codes(db, email=email, now=now)
+    return has_reached_attempt_limit(recent_codes) or has_reached_code_limit(recent_codes, now=now)
 
 
-async def clear_lock(db: AsyncSession, *, member: Member) -> None:
+async def clear_lockout(db: AsyncSession, *, member_id: UUID) -> None:
     """Delete the codes that the limits count. The member then requests a new one."""
-    await acquire_advisory_lock(db, f"sign_in:{member.email}")
-    await db.execute(delete(SignInCode).where(SignInCode.email == member.email))
-    events.publish_change(db, "member", member_id=member.id)
+    member = await locks.lock_member(db, member_id=member_id)
+    await delete_codes(db, email=member.email)
+    events.publish_change(db, ChangeEvent.MEMBER, member_id=member.id)
+
+
+async def delete_codes(db: AsyncSession, *, email: str) -> None:
+    await locks.lock_sign_in_codes(db, email=email)
+    await db.execute(delete(SignInCode).where(SignInCode.email == email))
 
 
 async def delete_old_codes(db: AsyncSession, *, now: datetime) -> None:
@@ -112,32 +111,40 @@ async def delete_old_codes(db: AsyncSession, *, now: datetime) -> None:
 
 
 async def lock_recent_codes(db: AsyncSession, *, email: str, now: datetime) -> Sequence[SignInCode]:
-    """Lock the address and return its codes, newest first. Raises SignInLockedError."""
-    await acquire_advisory_lock(db, f"sign_in:{email}")
+    """Raise SignInLockedError if `email` has reached the daily attempt limit."""
+    await locks.lock_sign_in_codes(db, email=email)
+    recent_codes = await list_recent_codes(db, email=email, now=now)
+    if has_reached_attempt_limit(recent_codes):
+        raise SignInLockedError(f"email reached {MAX_FAILED_ATTEMPTS_PER_DAY} failed attempts in a day")
+    return recent_codes
+
+
+async def list_recent_codes(db: AsyncSession, *, email: str, now: datetime) -> Sequence[SignInCode]:
     statement = (
         select(SignInCode)
         .where(SignInCode.email == email, SignInCode.created_at > now - RETENTION)
         .order_by(SignInCode.created_at.desc())
     )
-    recent_codes = (await db.scalars(statement)).all()
-    if sum(code.failed_attempt_count for code in recent_codes) >= MAX_FAILED_ATTEMPTS_PER_DAY:
-        raise SignInLockedError(f"email reached {MAX_FAILED_ATTEMPTS_PER_DAY} failed attempts in a day")
-    return recent_codes
+    return (await db.scalars(statement)).all()
+
+
+def has_reached_attempt_limit(recent_codes: Sequence[SignInCode]) -> bool:
+    return sum(code.failed_attempt_count for code in recent_codes) >= MAX_FAILED_ATTEMPTS_PER_DAY
+
+
+def has_reached_code_limit(recent_codes: Sequence[SignInCode], *, now: datetime) -> bool:
+    return sum(code.created_at > now - HOUR for code in recent_codes) >= MAX_CODES_PER_HOUR
 
 
 def check_request_limits(recent_codes: Sequence[SignInCode], *, now: datetime) -> None:
-    ages = [now - code.created_at for code in recent_codes]
-    if any(age < timedelta(seconds=RESEND_DELAY_SECONDS) for age in ages):
+    if any(code.created_at > now - timedelta(seconds=RESEND_DELAY_SECONDS) for code in recent_codes):
         raise CodeRecentlySentError(f"email received a code less than {RESEND_DELAY_SECONDS} s ago")
-    if sum(age < HOUR for age in ages) >= MAX_CODES_PER_HOUR:
+    if has_reached_code_limit(recent_codes, now=now):
         raise TooManyCodesError(f"email reached {MAX_CODES_PER_HOUR} codes in an hour")
 
 
 async def has_unregistered_quota(db: AsyncSession, *, now: datetime) -> bool:
-    await acquire_advisory_lock(db, "unregistered_sign_in_quota")
-    statement = select(func.count()).where(
-        SignInCode.is_mailed_to_unregistered, SignInCode.created_at > now - HOUR
-    )
+    statement = select_count(SignInCode.is_mailed_to_unregistered, SignInCode.created_at > now - HOUR)
     return (await db.execute(statement)).scalar_one() < MAX_UNREGISTERED_EMAILS_PER_HOUR
 
 

@@ -4,6 +4,7 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import DeepLink
 from portico.core.money import format_money
 from portico.documents.formatting import format_date, format_period
 from portico.models.invoice import Invoice
@@ -15,55 +16,59 @@ from portico.services.notifications.outbox import EmailContent, PushContent
 
 def notify_invoice_issued(db: AsyncSession, *, invoice: Invoice, member: Member, now: datetime) -> None:
     summary = f"Invoice {invoice.number} for {format_money(invoice.total, invoice.currency)}"
-    push = PushContent("New invoice", summary, f"invoices/{invoice.id}")
+    push = PushContent("New invoice", summary, DeepLink.INVOICE, invoice.id)
     details = f"Your invoice for {format_period(invoice.period_start, invoice.period_end)} is attached."
-    queue_messages(db, push=push, details=details, invoice=invoice, member=member, now=now, attach_pdf=True)
+    queue_push_and_email(
+        db, push=push, details=details, invoice=invoice, member=member, now=now, attach_pdf=True
+    )
 
 
 def notify_invoice_overdue(db: AsyncSession, *, invoice: Invoice, member: Member, now: datetime) -> None:
     summary = f"Invoice {invoice.number} was due on {format_date(invoice.due_date)}"
-    push = PushContent("Invoice overdue", summary, f"invoices/{invoice.id}")
+    push = PushContent("Invoice overdue", summary, DeepLink.INVOICE, invoice.id)
     details = f"{summary}. If you have already paid it, let reception know."
-    queue_messages(db, push=push, details=details, invoice=invoice, member=member, now=now, attach_pdf=True)
+    queue_push_and_email(
+        db, push=push, details=details, invoice=invoice, member=member, now=now, attach_pdf=True
+    )
 
 
 def notify_invoice_voided(db: AsyncSession, *, invoice: Invoice, member: Member, now: datetime) -> None:
     summary = f"Invoice {invoice.number} was voided"
-    push = PushContent("Invoice voided", summary, f"invoices/{invoice.id}")
+    push = PushContent("Invoice voided", summary, DeepLink.INVOICE, invoice.id)
     details = f"{summary}.\nReason: {invoice.void_reason}"
-    queue_messages(db, push=push, details=details, invoice=invoice, member=member, now=now)
+    queue_push_and_email(db, push=push, details=details, invoice=invoice, member=member, now=now)
 
 
 def notify_payment_received(
     db: AsyncSession, *, payment: Payment, invoice: Invoice, member: Member, now: datetime
 ) -> None:
-    description = describe_payment(payment, invoice)
-    push = PushContent("Payment received", f"Receipt for your {description}", f"payments/{payment.id}")
+    description = format_payment(payment, invoice)
+    push = PushContent("Payment received", f"Receipt for your {description}", DeepLink.PAYMENT, payment.id)
     details = f"We received your {description}. Thank you."
     if payment.provider_payment_id:
         details += f"\nReference: {payment.provider_payment_id}"
-    queue_messages(db, push=push, details=details, invoice=invoice, member=member, now=now)
+    queue_push_and_email(db, push=push, details=details, invoice=invoice, member=member, now=now)
 
 
 def notify_payment_failed(
     db: AsyncSession, *, payment: Payment, invoice: Invoice, member: Member, now: datetime
 ) -> None:
-    summary = f"Your {describe_payment(payment, invoice)} didn't go through"
-    push = PushContent("Payment failed", summary, f"invoices/{invoice.id}")
+    summary = f"Your {format_payment(payment, invoice)} didn't go through"
+    push = PushContent("Payment failed", summary, DeepLink.INVOICE, invoice.id)
     details = f"{summary}.\nReason: {payment.failure_reason or 'The bank gave no reason'}"
-    queue_messages(db, push=push, details=details, invoice=invoice, member=member, now=now)
+    queue_push_and_email(db, push=push, details=details, invoice=invoice, member=member, now=now)
 
 
 def notify_payment_reversed(
     db: AsyncSession, *, payment: Payment, invoice: Invoice, member: Member, now: datetime
 ) -> None:
-    summary = f"Your {describe_payment(payment, invoice)} was reversed"
-    push = PushContent("Payment reversed", summary, f"invoices/{invoice.id}")
+    summary = f"Your {format_payment(payment, invoice)} was reversed"
+    push = PushContent("Payment reversed", summary, DeepLink.INVOICE, invoice.id)
     details = f"{summary} by reception, so its receipt no longer applies."
-    queue_messages(db, push=push, details=details, invoice=invoice, member=member, now=now)
+    queue_push_and_email(db, push=push, details=details, invoice=invoice, member=member, now=now)
 
 
-def queue_messages(
+def queue_push_and_email(
     db: AsyncSession,
     *,
     push: PushContent,
@@ -77,17 +82,17 @@ def queue_messages(
     # A deleted account keeps its invoices but has no address.
     if member.deleted_at:
         return
-    paragraphs = [f"Hello {invoice.bill_to_name},", details, describe_balance(invoice), invoice.issuer_name]
+    paragraphs = [f"Hello {invoice.bill_to_name},", details, format_balance(invoice), invoice.issuer_name]
     email = EmailContent(push.body, "\n\n".join(paragraphs), invoice.id if attach_pdf else None)
     outbox.queue_push(db, member=member, push=push, now=now)
     outbox.queue_email(db, member=member, email=email, now=now)
 
 
-def describe_payment(payment: Payment, invoice: Invoice) -> str:
+def format_payment(payment: Payment, invoice: Invoice) -> str:
     return f"{format_money(payment.amount, payment.currency)} {payment.method} payment on {invoice.number}"
 
 
-def describe_balance(invoice: Invoice) -> str:
+def format_balance(invoice: Invoice) -> str:
     if invoice.overpaid_amount:
         overpaid_amount = format_money(invoice.overpaid_amount, invoice.currency)
         return f"This invoice is overpaid by {overpaid_amount}. Ask reception about a refund."

@@ -6,18 +6,18 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, Text, case, func, literal, select, union_all
+from sqlalchemy import SQLColumnExpression, Text, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
-from portico.core.money import ZERO
 from portico.core.pagination import AnyRow, AnySelect
 from portico.documents.csv_rows import encode_rows
 from portico.models.center import Center
-from portico.models.invoice import IS_OPEN, Invoice
+from portico.models.invoice import Invoice
 from portico.models.member import Member
 from portico.models.payment import Payment, PaymentStatus
 from portico.services.billing.invoices.issuing import InvalidPeriodError
+from portico.services.common.actor import Actor
 
 # Other requests run between batches, so this bounds how long an export holds the event loop.
 BATCH_ROW_COUNT = 200
@@ -35,7 +35,7 @@ class ExportPeriod:
             raise InvalidPeriodError(f"periodEnd={self.end} is before periodStart={self.start}")
 
 
-async def export_invoices(db: AsyncSession, *, center: Center, period: ExportPeriod) -> bytes:
+async def export_invoices(db: AsyncSession, *, actor: Actor, period: ExportPeriod) -> bytes:
     statement = (
         select(
             Invoice.number.label("Invoice"),
@@ -52,20 +52,20 @@ async def export_invoices(db: AsyncSession, *, center: Center, period: ExportPer
             Invoice.tax.label("Tax"),
             Invoice.total.label("Total"),
             Invoice.paid_amount.label("Paid"),
-            case((IS_OPEN, Invoice.total - Invoice.paid_amount), else_=ZERO).label("Balance"),
+            Invoice.balance.label("Balance"),
             Invoice.voided_at.label("Void date"),
             Invoice.void_reason.label("Void reason"),
         )
         .where(Invoice.issued_at.between(period.start, period.end))
         .order_by(Invoice.issued_at, Invoice.sequence)
     )
-    return await build_csv(db, statement, center)
+    return await build_csv(db, statement, actor.center)
 
 
-async def export_payments(db: AsyncSession, *, center: Center, period: ExportPeriod) -> bytes:
-    """A reversal is a negative row on its own date, so it does not change an earlier period."""
-    start, _ = get_day_bounds(period.start, center.zone)
-    _, end = get_day_bounds(period.end, center.zone)
+async def export_payments(db: AsyncSession, *, actor: Actor, period: ExportPeriod) -> bytes:
+    """Write a reversal as a negative row on its own date, so that it does not change an earlier period."""
+    start, _ = get_day_bounds(period.start, actor.center.zone)
+    _, end = get_day_bounds(period.end, actor.center.zone)
     entries = union_all(
         select_entries("payment", Payment.settled_at, Payment.amount, Payment.recorded_by),
         select_entries("reversal", Payment.reversed_at, -Payment.amount, Payment.reversed_by),
@@ -75,7 +75,7 @@ async def export_payments(db: AsyncSession, *, center: Center, period: ExportPer
         .where(entries.c.Date >= start, entries.c.Date < end)
         .order_by(entries.c.Date, entries.c.Type, entries.c.Invoice)
     )
-    return await build_csv(db, statement, center)
+    return await build_csv(db, statement, actor.center)
 
 
 def select_entries(

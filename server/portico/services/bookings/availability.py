@@ -1,47 +1,33 @@
 from collections import defaultdict
 from datetime import date
-from uuid import UUID
 
-from sqlalchemy import bindparam, case, select
+from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
-from portico.models.booking import IS_BLOCK, IS_CONFIRMED, OVERLAPS_DAY, Booking
+from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking, match_overlap
 from portico.schemas.bookings.availability import AvailabilityResponse, RoomAvailability
 from portico.services.bookings import slots
 from portico.services.common.actor import Actor
 
-IS_OWN = IS_CONFIRMED & (Booking.member_id == bindparam("member_id"))
-SELECT_BOOKED_RANGES = (
-    select(
-        Booking.room_id,
-        Booking.start,
-        Booking.end,
-        case((IS_OWN, Booking.id)),
-        case((IS_OWN, Booking.title)),
-        case((IS_BLOCK, Booking.title)),
-    )
-    .where(OVERLAPS_DAY)
-    .order_by(Booking.start)
-)
-
 
 async def get_availability(db: AsyncSession, *, actor: Actor, day: date) -> AvailabilityResponse:
-    day_start, day_end = get_day_bounds(day, actor.center.zone)
-    parameters = {"member_id": actor.member.id, "day_start": day_start, "day_end": day_end}
-    rows = (await db.execute(SELECT_BOOKED_RANGES, parameters)).all()
-    # Pydantic validates a dict about four times faster than a result row.
-    ranges_by_room: dict[UUID, list[dict[str, object]]] = defaultdict(list)
-    for room_id, start, end, own_booking_id, own_title, block_reason in rows:
-        ranges_by_room[room_id].append(
-            {
-                "start": start,
-                "end": end,
-                "own_booking_id": own_booking_id,
-                "own_title": own_title,
-                "block_reason": block_reason,
-            }
+    is_own = IS_CONFIRMED & (Booking.member_id == actor.member.id)
+    statement = (
+        select(
+            Booking.room_id,
+            Booking.start,
+            Booking.end,
+            case((is_own, Booking.id)).label("own_booking_id"),
+            case((is_own, Booking.title)).label("own_title"),
+            case((IS_ROOM_BLOCK, Booking.title)).label("block_reason"),
         )
+        .where(match_overlap(*get_day_bounds(day, actor.center.zone)))
+        .order_by(Booking.start)
+    )
+    ranges_by_room_id = defaultdict(list)
+    for booked_range in (await db.execute(statement)).mappings():
+        ranges_by_room_id[booked_range["room_id"]].append(booked_range)
     return AvailabilityResponse(
         date=day,
         last_bookable_date=actor.today + slots.BOOKING_WINDOW,
@@ -49,6 +35,6 @@ async def get_availability(db: AsyncSession, *, actor: Actor, day: date) -> Avai
         slots=slots.list_slots(day, actor.center.zone),
         rooms=[
             RoomAvailability(room_id=room_id, booked_ranges=ranges)
-            for room_id, ranges in ranges_by_room.items()
+            for room_id, ranges in ranges_by_room_id.items()
         ],
     )

@@ -1,13 +1,13 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
 from portico.core.errors import NotFoundError
 from portico.core.pagination import fetch_page
-from portico.models.booking import IS_BLOCK, IS_CONFIRMED, OVERLAPS_DAY, Booking
+from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking, match_overlap
 from portico.models.member import Member
 from portico.models.room import Room
 from portico.schemas.bookings.bookings import BookingPage, BookingPeriod, BookingResponse, DeskBookingPage
@@ -16,24 +16,17 @@ from portico.services.bookings.slots import MAX_DURATION
 from portico.services.common.actor import Actor
 from portico.services.common.members import MEMBER_SUMMARY
 
+SORT_KEY = (Booking.start, Booking.id)
 SELECT_BOOKINGS = select(Booking.__table__, ROOM_SUMMARY).join_from(Booking, Room)
-SELECT_BOOKING = SELECT_BOOKINGS.where(Booking.id == bindparam("booking_id"))
-# Sorted before the joins, so that only the rows of one page are joined to their members.
-DAY_BOOKINGS = select(Booking.__table__).where(OVERLAPS_DAY).order_by(Booking.start, Booking.id).subquery()
-SELECT_DAY_BOOKINGS = (
-    select(DAY_BOOKINGS, ROOM_SUMMARY, MEMBER_SUMMARY)
-    .join_from(DAY_BOOKINGS, Room)
-    .join_from(DAY_BOOKINGS, Member)
-)
 
 
 def match_upcoming(actor: Actor) -> ColumnElement[bool]:
-    """A running booking counts as upcoming. The bound on `start` lets the index skip the history."""
+    """Match the bookings that have not ended. The bound on `start` lets the index skip the history."""
     return IS_CONFIRMED & (Booking.end > actor.now) & (Booking.start > actor.now - MAX_DURATION)
 
 
 async def get_booking(db: AsyncSession, *, booking_id: UUID) -> BookingResponse:
-    result = await db.execute(SELECT_BOOKING, {"booking_id": booking_id})
+    result = await db.execute(SELECT_BOOKINGS.where(Booking.id == booking_id))
     return BookingResponse.model_validate(result.one())
 
 
@@ -59,23 +52,22 @@ async def get_own_confirmed_booking(db: AsyncSession, *, actor: Actor, booking_i
 async def list_member_bookings(
     db: AsyncSession, *, actor: Actor, member_id: UUID, period: BookingPeriod, cursor: str | None
 ) -> BookingPage:
-    """Upcoming bookings come soonest first; past and cancelled ones, latest first."""
+    """List upcoming bookings soonest first, or past and cancelled ones latest first."""
     is_past = period == "past"
-    is_in_period = ~IS_BLOCK & ~match_upcoming(actor) if is_past else match_upcoming(actor)
+    is_in_period = ~IS_ROOM_BLOCK & ~match_upcoming(actor) if is_past else match_upcoming(actor)
     statement = SELECT_BOOKINGS.where(Booking.member_id == member_id, is_in_period)
-    page = await fetch_page(
-        db, statement, sort_key=[Booking.start, Booking.id], cursor=cursor, descending=is_past
-    )
+    page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=is_past)
     return BookingPage.model_validate(page)
 
 
 async def list_day_bookings(
     db: AsyncSession, *, actor: Actor, day: date, cursor: str | None
 ) -> DeskBookingPage:
-    """List the confirmed bookings and the blocks of every room, earliest first."""
-    day_start, day_end = get_day_bounds(day, actor.center.zone)
-    statement = SELECT_DAY_BOOKINGS.params(day_start=day_start, day_end=day_end)
-    page = await fetch_page(
-        db, statement, sort_key=[DAY_BOOKINGS.c.start, DAY_BOOKINGS.c.id], cursor=cursor, descending=False
+    """List the confirmed bookings and the room blocks, earliest first."""
+    statement = (
+        SELECT_BOOKINGS.add_columns(MEMBER_SUMMARY)
+        .join_from(Booking, Member)
+        .where(match_overlap(*get_day_bounds(day, actor.center.zone)))
     )
+    page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=False)
     return DeskBookingPage.model_validate(page)

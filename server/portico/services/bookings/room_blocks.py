@@ -7,29 +7,33 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ErrorCode
 from portico.core.database import translate_violation
 from portico.core.errors import ConflictError, NotFoundError, RuleError
-from portico.models.booking import IS_BLOCK, NO_OVERLAP_CONSTRAINT, Booking, BookingStatus, match_overlap
-from portico.schemas.bookings.bookings import RoomBlockRequest, UnblockScope
+from portico.models.booking import IS_ROOM_BLOCK, NO_OVERLAP_CONSTRAINT, Booking, BookingStatus, match_overlap
+from portico.models.room import Room
+from portico.schemas.bookings.bookings import BookingPage, RoomBlockRequest, UnblockScope
 from portico.services.bookings import rooms, slots
+from portico.services.common import locks
 from portico.services.common.actor import Actor
 
 
 class RoomBlockConflictError(ConflictError):
-    code = "room_block_conflict"
+    code = ErrorCode.ROOM_BLOCK_CONFLICT
 
 
 class RoomBlockOrderError(RuleError):
-    code = "room_block_order"
+    code = ErrorCode.ROOM_BLOCK_ORDER
 
 
-async def create_blocks(db: AsyncSession, *, actor: Actor, request: RoomBlockRequest) -> list[Booking]:
+async def create_room_blocks(db: AsyncSession, *, actor: Actor, request: RoomBlockRequest) -> BookingPage:
     """Create one block per room, or none if any of the rooms is booked or blocked in the range."""
     start, end = resolve_range(request, actor=actor)
+    await locks.lock_member(db, member_id=actor.member.id)
     locked_rooms = (
-        [await rooms.lock_room(db, room_id=request.room_id)]
+        [await locks.lock_room(db, room_id=request.room_id)]
         if request.room_id
-        else await rooms.lock_active_rooms(db)
+        else await locks.lock_rooms(db, Room.active)
     )
     series_id = uuid4() if len(locked_rooms) > 1 else None
     blocks = [
@@ -50,11 +54,11 @@ async def create_blocks(db: AsyncSession, *, actor: Actor, request: RoomBlockReq
     with translate_violation(NO_OVERLAP_CONSTRAINT, conflict):
         await db.flush()
     rooms.publish_room_change(db)
-    return blocks
+    return BookingPage(items=blocks)
 
 
 def resolve_range(request: RoomBlockRequest, *, actor: Actor) -> tuple[datetime, datetime]:
-    """A start in the past becomes the current slot's start, so that finished bookings do not conflict."""
+    """Move a past start to the current slot's start, so that finished bookings do not conflict."""
     zone = actor.center.zone
     start = datetime.combine(request.start_date, request.start_time or slots.OPENING_TIME, zone)
     end = datetime.combine(request.end_date, request.end_time or slots.CLOSING_TIME, zone)
@@ -68,8 +72,8 @@ def resolve_range(request: RoomBlockRequest, *, actor: Actor) -> tuple[datetime,
     return max(start, slots.get_slot_start(actor.now, zone)), end
 
 
-async def delete_block(db: AsyncSession, *, block_id: UUID, scope: UnblockScope) -> None:
-    block = await db.scalar(select(Booking).where(Booking.id == block_id, IS_BLOCK))
+async def delete_room_block(db: AsyncSession, *, block_id: UUID, scope: UnblockScope) -> None:
+    block = await db.scalar(select(Booking).where(Booking.id == block_id, IS_ROOM_BLOCK))
     if block is None:
         raise NotFoundError(f"block_id={block_id} does not exist")
     is_in_scope = Booking.id == block_id

@@ -4,6 +4,7 @@ from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import RuleError
 from portico.schemas.bookings.availability import Slot
 from portico.schemas.bookings.bookings import SeriesRangeRequest
@@ -17,27 +18,27 @@ WEEK = timedelta(weeks=1)
 
 
 class BookingMisalignedError(RuleError):
-    code = "booking_misaligned"
+    code = ErrorCode.BOOKING_MISALIGNED
 
 
 class BookingDurationError(RuleError):
-    code = "booking_duration"
+    code = ErrorCode.BOOKING_DURATION
 
 
 class BookingOutsideHoursError(RuleError):
-    code = "booking_outside_hours"
+    code = ErrorCode.BOOKING_OUTSIDE_HOURS
 
 
 class BookingInPastError(RuleError):
-    code = "booking_in_past"
+    code = ErrorCode.BOOKING_IN_PAST
 
 
 class BookingTooFarAheadError(RuleError):
-    code = "booking_too_far_ahead"
+    code = ErrorCode.BOOKING_TOO_FAR_AHEAD
 
 
 class EmptySeriesError(RuleError):
-    code = "booking_series_empty"
+    code = ErrorCode.BOOKING_SERIES_EMPTY
 
 
 def get_opening_hours(day: date, zone: ZoneInfo) -> tuple[datetime, datetime]:

@@ -12,7 +12,7 @@ async def get_center(db: AsyncSession) -> Center:
     return await db.get_one(Center, CENTER_ID)
 
 
-def describe_center(actor: Actor, adapters: Adapters) -> CenterResponse:
+def build_center_response(*, actor: Actor, adapters: Adapters) -> CenterResponse:
     utc_offset = actor.now.astimezone(actor.center.zone).utcoffset() or timedelta()
     return CenterResponse(
         **dict(CenterDetails.model_validate(actor.center)),

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ChangeEvent
 from portico.services.common.runtime import start_after_commit
 
 CENTER_CHANNEL = "center"
@@ -20,14 +21,14 @@ def get_session_channel(session_id: UUID) -> str:
 
 
 def publish_event(
-    db: AsyncSession, name: str, payload: Mapping[str, object], *, channels: Sequence[str]
+    db: AsyncSession, name: str, *, channels: Sequence[str], payload: Mapping[str, object] | None = None
 ) -> None:
-    start_after_commit(db, lambda runtime: runtime.publisher.publish_event(name, payload, channels))
+    start_after_commit(db, lambda runtime: runtime.publisher.publish_event(name, payload or {}, channels))
 
 
-def publish_change(db: AsyncSession, resource: str, *, member_id: UUID) -> None:
-    """Send `<resource>:changed` to the member and to staff. It carries no data: the app refetches."""
-    publish_event(db, f"{resource}:changed", {}, channels=[get_member_channel(member_id), STAFF_CHANNEL])
+def publish_change(db: AsyncSession, event: ChangeEvent, *, member_id: UUID) -> None:
+    """Send `event` to the member and to staff."""
+    publish_event(db, event, channels=[get_member_channel(member_id), STAFF_CHANNEL])
 
 
 def disconnect_channel(db: AsyncSession, channel: str) -> None:

@@ -1,57 +1,147 @@
-"""Row locks for creating and changing bookings.
+"""Every lock that a service takes. Each is exclusive, and lasts until the transaction ends.
 
-A transaction locks the member, then bookings, then rooms, each in id order, and writes only afterwards.
-A writer that waits on the exclusion constraint thus waits on a transaction that needs no further lock.
+Transactions cannot deadlock as long as each takes its locks in this order:
+
+1. A whole operation: an import or a billing run
+2. Members, in one call
+3. The set of staff accounts
+4. The set of plans
+5. The records of those members, and the sign-in codes of their addresses
+6. Rooms, in one call
+7. A counter: the center's invoice sequence, or the quota of e-mails to unregistered addresses
+
+A transaction that writes a member's records locks that member, so one member's writes run one at a time.
 """
 
 from collections.abc import Sequence
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import Select, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
-from portico.core.errors import NotFoundError
-from portico.models.booking import IS_BLOCK, IS_CONFIRMED, Booking
+from portico.models.base import Base
+from portico.models.billing_run import IS_RUNNING, BillingRun
+from portico.models.center import Center
+from portico.models.chat import ChatMessage
 from portico.models.member import Member
-from portico.schemas.bookings.bookings import CancellationScope
+from portico.models.room import Room
+from portico.services.common.actor import Actor
 from portico.services.common.members import MemberNotFoundError
+from portico.services.common.records import OwnedRecordT, build_not_found_error, get_record
 
-FirstBooking = aliased(Booking)
-LOCK_ACTIVE_MEMBER = (
-    select(Member).where(Member.id == bindparam("member_id"), Member.active).with_for_update(read=True)
-)
+ModelT = TypeVar("ModelT", bound=Base)
+
+
+async def lock_member_import(db: AsyncSession) -> None:
+    await lock_name(db, "member_import")
+
+
+async def try_lock_running_billing_run(db: AsyncSession, *, run_id: UUID) -> BillingRun | None:
+    """Return None if the run has finished, or if another worker holds it."""
+    statement = select(BillingRun).where(BillingRun.id == run_id, IS_RUNNING)
+    return (await db.scalars(statement.with_for_update(skip_locked=True))).first()
+
+
+async def lock_sign_in_codes(db: AsyncSession, *, email: str) -> None:
+    await lock_name(db, f"sign_in:{email}")
+
+
+async def lock_unregistered_email_quota(db: AsyncSession) -> None:
+    await lock_name(db, "unregistered_sign_in_quota")
+
+
+async def lock_members(
+    db: AsyncSession, *conditions: SQLColumnExpression[bool], limit: int | None = None
+) -> Sequence[Member]:
+    return await lock_rows(db, select(Member).where(*conditions).order_by(Member.id).limit(limit))
+
+
+async def lock_member(db: AsyncSession, *, member_id: UUID) -> Member:
+    """Raise MemberNotFoundError for a deleted account."""
+    locked_members = await lock_members(db, Member.id == member_id, Member.deleted_at.is_(None))
+    if not locked_members:
+        raise MemberNotFoundError(f"member_id={member_id} does not exist")
+    return locked_members[0]
 
 
 async def lock_active_member(db: AsyncSession, *, member_id: UUID) -> Member:
-    """Take FOR SHARE, so that a concurrent deactivation or deletion waits, then cancels the new booking."""
-    member = await db.scalar(LOCK_ACTIVE_MEMBER, {"member_id": member_id})
-    if member is None:
+    member = await lock_member(db, member_id=member_id)
+    if not member.active:
         raise MemberNotFoundError(f"member_id={member_id} is not an active member")
     return member
 
 
-async def lock_owner(db: AsyncSession, *, booking_id: UUID, member_id: UUID | None) -> Member:
-    """Take FOR KEY SHARE on the booking's member, who must be `member_id` unless that is None."""
-    statement = select(Member).join(Booking).where(Booking.id == booking_id, ~IS_BLOCK)
-    owner = await db.scalar(statement.with_for_update(read=True, key_share=True, of=Member))
-    if owner is None or member_id not in (None, owner.id):
-        raise NotFoundError(f"booking_id={booking_id} does not exist")
-    return owner
+async def lock_actor_and_partner(db: AsyncSession, *, actor: Actor, partner_id: UUID) -> None:
+    """Raise MemberNotFoundError if the actor's account was deleted during the wait."""
+    for member in await lock_members(db, Member.id.in_([actor.member.id, partner_id])):
+        if member.id == actor.member.id and member.deleted_at:
+            raise MemberNotFoundError(f"member_id={member.id} does not exist")
 
 
-async def lock_confirmed_bookings(db: AsyncSession, condition: ColumnElement[bool]) -> Sequence[Booking]:
-    """Take FOR NO KEY UPDATE."""
-    statement = select(Booking).where(IS_CONFIRMED, condition).order_by(Booking.id)
-    return (await db.scalars(statement.with_for_update(key_share=True, of=Booking))).all()
+async def lock_staff_accounts(db: AsyncSession) -> None:
+    await lock_name(db, "staff_accounts")
 
 
-def match_scope(booking_id: UUID, scope: CancellationScope) -> ColumnElement[bool]:
-    if scope == "single":
-        return Booking.id == booking_id
-    return (
-        (FirstBooking.id == booking_id)
-        & (Booking.member_id == FirstBooking.member_id)
-        & (Booking.start >= FirstBooking.start)
-        & ((Booking.id == booking_id) | (Booking.series_id == FirstBooking.series_id))
-    )
+async def lock_plans(db: AsyncSession) -> None:
+    """Keep plan names unique, and keep a member from being assigned terms that an edit is replacing."""
+    await lock_name(db, "plans")
+
+
+async def lock_record(
+    db: AsyncSession, model: type[OwnedRecordT], record_id: UUID, *, new_owner_id: UUID | None = None
+) -> OwnedRecordT:
+    """Lock the record's member, together with `new_owner_id` if it may be reassigned, then the record."""
+    owner_id = select(model.member_id).where(model.id == record_id).scalar_subquery()
+    await lock_members(db, Member.id.in_([owner_id, new_owner_id]))
+    records = await lock_rows(db, select(model).where(model.id == record_id))
+    if not records:
+        raise build_not_found_error(model, record_id)
+    return records[0]
+
+
+async def lock_own_record(
+    db: AsyncSession, model: type[OwnedRecordT], record_id: UUID, *, actor: Actor
+) -> OwnedRecordT:
+    """Raise NotFoundError for another member's record."""
+    record = await lock_record(db, model, record_id)
+    if record.member_id != actor.member.id:
+        raise build_not_found_error(model, record_id)
+    return record
+
+
+async def lock_chat_message(db: AsyncSession, *, message_id: UUID) -> ChatMessage:
+    """Lock the sender and the recipient, then the message."""
+    message = await get_record(db, ChatMessage, message_id)
+    await lock_members(db, Member.id.in_([message.sender_id, message.recipient_id]))
+    if not await lock_rows(db, select(ChatMessage).where(ChatMessage.id == message_id)):
+        raise build_not_found_error(ChatMessage, message_id)
+    return message
+
+
+async def lock_rooms(db: AsyncSession, condition: SQLColumnExpression[bool]) -> Sequence[Room]:
+    """Serialize the bookings of each room, which would otherwise deadlock on the exclusion constraint."""
+    return await lock_rows(db, select(Room).where(~Room.deleted, condition).order_by(Room.id))
+
+
+async def lock_room(db: AsyncSession, *, room_id: UUID) -> Room:
+    locked_rooms = await lock_rooms(db, Room.id == room_id)
+    if not locked_rooms:
+        raise build_not_found_error(Room, room_id)
+    return locked_rooms[0]
+
+
+async def lock_center(db: AsyncSession) -> Center:
+    [center] = await lock_rows(db, select(Center))
+    return center
+
+
+async def lock_rows(db: AsyncSession, statement: Select[ModelT]) -> Sequence[ModelT]:
+    """Take FOR NO KEY UPDATE, which blocks no foreign key check, and reload the entities."""
+    locking_statement = statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+    return (await db.scalars(locking_statement)).all()
+
+
+async def lock_name(db: AsyncSession, name: str) -> None:
+    """Take an advisory lock, for a resource that has no row."""
+    await db.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))

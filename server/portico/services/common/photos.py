@@ -4,12 +4,15 @@ from concurrent.futures import ThreadPoolExecutor
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
-from portico.core.images import build_renditions
+from portico.core.images import Renditions, build_renditions
+from portico.models.mail_notice import MailNotice
+from portico.models.member import Member
 from portico.models.photo import Photo
+from portico.models.room import Room
 
 # One thread, so that a worker never holds more than one decoded photo in memory.
 DECODER = ThreadPoolExecutor(max_workers=1)
@@ -17,23 +20,29 @@ DECODER = ThreadPoolExecutor(max_workers=1)
 PhotoSize = Literal["full", "thumbnail"]
 
 
-async def create_photo(db: AsyncSession, *, content: bytes) -> UUID:
-    full_size, thumbnail = await asyncio.get_running_loop().run_in_executor(
-        DECODER, build_renditions, content
-    )
-    photo = Photo(content=full_size, thumbnail=thumbnail)
+async def decode_photo(content: bytes) -> Renditions:
+    """Wait for the decoder. Call this outside a transaction, so that the wait holds no connection."""
+    return await asyncio.get_running_loop().run_in_executor(DECODER, build_renditions, content)
+
+
+async def create_photo(db: AsyncSession, *, renditions: Renditions) -> UUID:
+    photo = Photo(content=renditions.full_size, thumbnail=renditions.thumbnail)
     db.add(photo)
     await db.flush()
     return photo.id
 
 
-async def is_duplicate(db: AsyncSession, *, photo_id: UUID, other_ids: Iterable[UUID]) -> bool:
-    content = select(Photo.content).where(Photo.id == photo_id).correlate(None).scalar_subquery()
-    return bool(await db.scalar(select(exists().where(Photo.id.in_(other_ids), Photo.content == content))))
+async def replace_photo(
+    db: AsyncSession, *, owner: Member | Room | MailNotice, renditions: Renditions | None
+) -> None:
+    """Replace the photo of the locked `owner`, or remove it if `renditions` is None."""
+    previous_photo_id = owner.photo_id
+    owner.photo_id = await create_photo(db, renditions=renditions) if renditions else None
+    await delete_photos(db, photo_ids=[previous_photo_id])
 
 
-async def delete_photo(db: AsyncSession, *, photo_id: UUID | None) -> None:
-    await delete_photos(db, photo_ids=[photo_id])
+async def has_same_content(db: AsyncSession, *, photo_id: UUID, renditions: Renditions) -> bool:
+    return await db.scalar(select(Photo.content).where(Photo.id == photo_id)) == renditions.full_size
 
 
 async def delete_photos(db: AsyncSession, *, photo_ids: Iterable[UUID | None]) -> None:

@@ -1,124 +1,96 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
+from portico.core.contract import DeepLink, ErrorCode
 from portico.core.errors import ConflictError, RuleError
-from portico.models.chat import Block, ChatMessage, Conversation
+from portico.models.chat import ChatMessage
 from portico.models.member import Member
 from portico.schemas.community.chat import ChatMessageRequest, ChatMessageResponse
+from portico.services.common import locks
 from portico.services.common.actor import Actor
 from portico.services.common.members import MemberNotFoundError
-from portico.services.community import directory
+from portico.services.community import conversations, directory
 from portico.services.community.chat_messages import publish_to_both_sides
-from portico.services.community.conversations import build_conversation_key
 from portico.services.notifications import outbox
+from portico.services.notifications.outbox import PushContent
 
 MAX_PUSH_BODY_LENGTH = 200
 
-HAS_BLOCKED_VIEWER = exists().where(Block.blocker_id == Member.id, Block.blocked_id == directory.VIEWER_ID)
-SENDER = aliased(Member)
-# Locks both members before the conversation, in the order of an account deletion.
-SELECT_RECIPIENT = (
-    select(Member, directory.IS_BLOCKED_BY_VIEWER, HAS_BLOCKED_VIEWER)
-    .join_from(Member, SENDER, SENDER.id == directory.VIEWER_ID)
-    .where(Member.id == bindparam("member_id"), directory.IS_VISIBLE, SENDER.deleted_at.is_(None))
-    .with_for_update(read=True, key_share=True)
-)
-# The row lock that this takes makes a conversation's messages commit in the order of their sequence.
-ADVANCE_CONVERSATION = (
-    insert(Conversation)
-    .values(last_sequence=1, last_message_at=bindparam("now"))
-    .on_conflict_do_update(
-        index_elements=[Conversation.first_member_id, Conversation.second_member_id],
-        set_={"last_sequence": Conversation.last_sequence + 1, "last_message_at": bindparam("now")},
-    )
-    .returning(Conversation.id.label("conversation_id"), Conversation.last_sequence.label("sequence"))
-    .execution_options(dml_strategy="raw")
-)
-INSERT_MESSAGE = (
-    insert(ChatMessage)
-    .on_conflict_do_nothing(index_elements=[ChatMessage.sender_id, ChatMessage.client_message_id])
-    .returning(*ChatMessage.__table__.c)
-    .execution_options(dml_strategy="raw")
-)
-
 
 class SelfMessageError(RuleError):
-    code = "self_message"
+    code = ErrorCode.SELF_MESSAGE
 
 
 class RecipientBlockedError(ConflictError):
-    code = "recipient_blocked"
+    code = ErrorCode.RECIPIENT_BLOCKED
 
 
 class RecipientUnavailableError(ConflictError):
-    code = "recipient_unavailable"
+    code = ErrorCode.RECIPIENT_UNAVAILABLE
 
 
-class DuplicateMessageError(ConflictError):
-    code = "client_message_id_reused"
+class ClientMessageIdReusedError(ConflictError):
+    code = ErrorCode.CLIENT_MESSAGE_ID_REUSED
 
 
 async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRequest) -> ChatMessageResponse:
-    """Raises DuplicateMessageError for a resend: roll back, then call `get_resent_message`."""
-    recipient = await get_recipient(db, actor=actor, member_id=request.to_id)
-    conversation_key = build_conversation_key(actor.member.id, recipient.id)
-    position = (await db.execute(ADVANCE_CONVERSATION, {**conversation_key, "now": actor.now})).one()
-    values = {
-        **position._asdict(),
-        "sender_id": actor.member.id,
-        "recipient_id": recipient.id,
-        "client_message_id": request.client_message_id,
-        "text": request.text,
-        "sent_at": actor.now,
-    }
-    row = (await db.execute(INSERT_MESSAGE, values)).first()
-    if row is None:
-        raise DuplicateMessageError(f"client_message_id={request.client_message_id} is already stored")
-    message = ChatMessageResponse.model_validate(row)
-    publish_to_both_sides(db, "message:new", message)
-    push = outbox.PushContent(
-        title=actor.member.name,
-        body=request.text[:MAX_PUSH_BODY_LENGTH],
-        deep_link=build_chat_link(actor.member.id),
+    """Store and deliver the message. For a resend, return the stored one."""
+    if request.to_id == actor.member.id:
+        raise SelfMessageError(f"toId={request.to_id} is the sender")
+    await locks.lock_actor_and_partner(db, actor=actor, partner_id=request.to_id)
+    if stored_message := await find_stored_message(db, actor=actor, request=request):
+        return ChatMessageResponse.model_validate(stored_message)
+    recipient = await get_reachable_member(db, actor=actor, member_id=request.to_id)
+    conversation = await conversations.advance_conversation(db, actor=actor, partner_id=recipient.id)
+    message = ChatMessage(
+        conversation_id=conversation.id,
+        sequence=conversation.last_sequence,
+        sender_id=actor.member.id,
+        recipient_id=recipient.id,
+        client_message_id=request.client_message_id,
+        text=request.text,
+        sent_at=actor.now,
     )
+    db.add(message)
+    push = PushContent(actor.member.name, request.text[:MAX_PUSH_BODY_LENGTH], DeepLink.CHAT, actor.member.id)
     outbox.queue_push(db, member=recipient, push=push, now=actor.now)
+    await db.flush()
+    response = ChatMessageResponse.model_validate(message)
+    publish_to_both_sides(db, "message:new", response)
+    return response
+
+
+async def find_stored_message(
+    db: AsyncSession, *, actor: Actor, request: ChatMessageRequest
+) -> ChatMessage | None:
+    message = await db.scalar(
+        select(ChatMessage).filter_by(sender_id=actor.member.id, client_message_id=request.client_message_id)
+    )
+    if message is None:
+        return None
+    has_other_text = message.text is not None and message.text != request.text
+    if has_other_text or message.recipient_id != request.to_id:
+        raise ClientMessageIdReusedError(
+            f"clientMessageId={request.client_message_id} was used with another toId or text"
+        )
     return message
 
 
-async def get_resent_message(
-    db: AsyncSession, *, sender_id: UUID, request: ChatMessageRequest
-) -> ChatMessageResponse:
-    message = await db.scalar(
-        select(ChatMessage).filter_by(
-            sender_id=sender_id, client_message_id=request.client_message_id, recipient_id=request.to_id
-        )
-    )
-    if message is None or message.text not in (request.text, None):
-        raise DuplicateMessageError(
-            f"client_message_id={request.client_message_id} was used with another toId or text"
-        )
-    return ChatMessageResponse.model_validate(message)
-
-
-async def get_recipient(db: AsyncSession, *, actor: Actor, member_id: UUID) -> Member:
-    if member_id == actor.member.id:
-        raise SelfMessageError(f"member_id={member_id} is the sender")
-    parameters = {"member_id": member_id, **directory.build_viewer_parameters(actor)}
-    row = (await db.execute(SELECT_RECIPIENT, parameters)).first()
+async def get_reachable_member(db: AsyncSession, *, actor: Actor, member_id: UUID) -> Member:
+    statement = select(
+        Member,
+        directory.select_has_blocked(blocker_id=actor.member.id, blocked_id=member_id),
+        directory.select_has_blocked(blocker_id=member_id, blocked_id=actor.member.id),
+    ).where(directory.match_visible_member(actor, member_id))
+    row = (await db.execute(statement)).first()
     if row is None:
         raise MemberNotFoundError(f"member_id={member_id} does not exist")
-    recipient, is_blocked_by_sender, has_blocked_sender = row
-    if is_blocked_by_sender:
+    member, is_blocked_by_actor, has_blocked_actor = row
+    if is_blocked_by_actor:
         raise RecipientBlockedError(f"member_id={member_id} is blocked by the sender")
     # One error for both, so that it does not disclose a block.
-    if has_blocked_sender or not recipient.active:
+    if has_blocked_actor or not member.active:
         raise RecipientUnavailableError(f"member_id={member_id} cannot receive messages")
-    return recipient
-
-
-def build_chat_link(member_id: UUID) -> str:
-    return f"chats/{member_id}"
+    return member

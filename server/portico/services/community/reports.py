@@ -1,24 +1,21 @@
 """Reported chat messages: the only chat text that staff can read."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased
 
-from portico.core.errors import ConflictError, NotFoundError
+from portico.core.contract import ChangeEvent, ErrorCode
+from portico.core.errors import ConflictError
 from portico.core.pagination import fetch_page
 from portico.models.chat import ChatMessage
 from portico.models.member import Member
-from portico.models.report import Report, ReportReason
-from portico.schemas.community.reports import DeskReportPage, ReportStatus
-from portico.services.common import events
+from portico.models.report import IS_REPORT_OPEN, Report
+from portico.schemas.community.reports import DeskReportPage, ReportRequest, ReportResponse, ReportStatus
+from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
 from portico.services.common.members import SUMMARY_COLUMNS
-
-# Matches the partial index ix_reports_open.
-IS_REPORT_OPEN = Report.resolved_at.is_(None)
 
 REPORTER = aliased(Member)
 SELECT_REPORTS = (
@@ -33,16 +30,18 @@ SELECT_REPORTS = (
 
 
 class MessageDeletedError(ConflictError):
-    code = "message_deleted"
+    code = ErrorCode.MESSAGE_DELETED
 
 
-async def report_message(db: AsyncSession, *, actor: Actor, message_id: UUID, reason: ReportReason) -> Report:
-    """Only the recipient can report. Locks the message; reporting it again returns the first report."""
-    message = await db.get(ChatMessage, message_id, with_for_update=True)
-    if message is None or message.recipient_id != actor.member.id:
-        raise NotFoundError(f"chat_message_id={message_id} does not exist")
+async def report_message(
+    db: AsyncSession, *, actor: Actor, message_id: UUID, request: ReportRequest
+) -> ReportResponse:
+    """Report a message that the actor received. For a repeat, return the first report."""
+    message = await locks.lock_chat_message(db, message_id=message_id)
+    if message.recipient_id != actor.member.id:
+        raise records.build_not_found_error(ChatMessage, message_id)
     if existing_report := await db.scalar(select(Report).where(Report.message_id == message_id)):
-        return existing_report
+        return ReportResponse.model_validate(existing_report)
     if message.text is None:
         raise MessageDeletedError(f"chat_message_id={message_id} was deleted by its sender")
     report = Report(
@@ -51,13 +50,13 @@ async def report_message(db: AsyncSession, *, actor: Actor, message_id: UUID, re
         reporter_id=actor.member.id,
         text=message.text,
         sent_at=message.sent_at,
-        reason=reason,
+        reason=request.reason,
         created_at=actor.now,
     )
     db.add(report)
     await db.flush()
     publish_report_change(db)
-    return report
+    return ReportResponse.model_validate(report)
 
 
 async def list_reports(db: AsyncSession, *, status: ReportStatus, cursor: str | None) -> DeskReportPage:
@@ -67,14 +66,12 @@ async def list_reports(db: AsyncSession, *, status: ReportStatus, cursor: str | 
     return DeskReportPage.model_validate(page)
 
 
-async def resolve_report(db: AsyncSession, *, report_id: UUID, now: datetime) -> Report:
-    report = await db.get(Report, report_id)
-    if report is None:
-        raise NotFoundError(f"report_id={report_id} does not exist")
-    report.resolved_at = report.resolved_at or now
+async def resolve_report(db: AsyncSession, *, actor: Actor, report_id: UUID) -> ReportResponse:
+    report = await records.get_record(db, Report, report_id)
+    report.resolved_at = report.resolved_at or actor.now
     publish_report_change(db)
-    return report
+    return ReportResponse.model_validate(report)
 
 
 def publish_report_change(db: AsyncSession) -> None:
-    events.publish_event(db, "report:changed", {}, channels=[events.STAFF_CHANNEL])
+    events.publish_event(db, ChangeEvent.REPORT, channels=[events.STAFF_CHANNEL])

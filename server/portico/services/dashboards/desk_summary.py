@@ -1,73 +1,42 @@
-from sqlalchemy import bindparam, func, literal_column, select, true
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.database import select_count
 from portico.core.dates import get_day_bounds
-from portico.models.booking import DAY_END, DAY_START, Booking, match_confirmed_overlap
+from portico.models.booking import Booking, match_confirmed_overlap
 from portico.models.guest import Guest, GuestStatus
-from portico.models.invoice import IS_OVERPAID, Invoice, InvoiceStatus
-from portico.models.mail_notice import HAS_OPEN_REQUEST, IS_FLAGGED, IS_WAITING, MailNotice
+from portico.models.invoice import IS_OVERDUE, IS_OVERPAID, Invoice
+from portico.models.mail_notice import HAS_REQUESTED_ACTION, IS_FLAGGED, IS_WAITING, MailNotice
+from portico.models.member import Member
 from portico.models.phone_message import HAS_OPEN_REPLY, PhoneMessage
+from portico.models.report import IS_REPORT_OPEN
 from portico.schemas.dashboards.desk_summary import DeskSummary
 from portico.services.bookings import booking_queries
 from portico.services.common.actor import Actor
-from portico.services.community import reports
 from portico.services.guests import guests
-
-IS_BOOKED_TODAY = match_confirmed_overlap(DAY_START, DAY_END)
-
-WAITING_MAIL = (
-    select(
-        func.count().label("waiting_mail_count"),
-        func.min(MailNotice.received_at).label("oldest_waiting_mail_at"),
-    )
-    .where(IS_WAITING)
-    .subquery()
-)
-CALLS = (
-    select(
-        func.count().label("call_count"), func.count().filter(~PhoneMessage.read).label("unread_call_count")
-    )
-    .where(PhoneMessage.received_at >= DAY_START, PhoneMessage.received_at < DAY_END)
-    .subquery()
-)
-GUESTS = (
-    select(
-        func.count().label("guest_count"),
-        func.count().filter(Guest.status == GuestStatus.EXPECTED).label("expected_guest_count"),
-    )
-    .where(guests.IS_ON_DESK_LIST)
-    .subquery()
-)
-OVERDUE_INVOICES = (
-    select(
-        func.count().label("overdue_invoice_count"),
-        func.coalesce(func.sum(Invoice.total - Invoice.paid_amount), 0).label("overdue_amount"),
-    )
-    # A literal, so that the statement's generic plan uses the index.
-    .where(Invoice.status == literal_column(f"'{InvoiceStatus.OVERDUE}'"))
-    .subquery()
-)
-# Each subquery yields one row, so the cross join does too.
-AGGREGATES = WAITING_MAIL.join(CALLS, true()).join(GUESTS, true()).join(OVERDUE_INVOICES, true())
-SELECT_COUNTS = select(
-    AGGREGATES,
-    select(func.count()).where(IS_BOOKED_TODAY).label("booking_count"),
-    select(func.count()).where(HAS_OPEN_REPLY).label("open_reply_count"),
-    select(func.count()).where(HAS_OPEN_REQUEST).label("mail_request_count"),
-    select(func.count()).where(IS_FLAGGED).label("flagged_mail_count"),
-    select(func.count()).where(reports.IS_REPORT_OPEN).label("open_report_count"),
-    select(func.count()).where(IS_OVERPAID).label("overpaid_invoice_count"),
-).select_from(AGGREGATES)
-SELECT_NEXT_BOOKING = (
-    booking_queries.SELECT_BOOKINGS.where(IS_BOOKED_TODAY, Booking.start > bindparam("now"))
-    .order_by(Booking.start)
-    .limit(1)
-)
 
 
 async def get_desk_summary(db: AsyncSession, *, actor: Actor) -> DeskSummary:
     day_start, day_end = get_day_bounds(actor.today, actor.center.zone)
-    parameters = {"day_start": day_start, "day_end": day_end, "now": actor.now}
-    counts = (await db.execute(SELECT_COUNTS, parameters)).one()
-    next_booking = (await db.execute(SELECT_NEXT_BOOKING, parameters)).first()
-    return DeskSummary(**counts._asdict(), next_booking=next_booking)
+    is_booked_today = match_confirmed_overlap(day_start, day_end)
+    is_received_today = (PhoneMessage.received_at >= day_start) & (PhoneMessage.received_at < day_end)
+    guest_count = select_count(guests.match_todays_guests(actor)).join_from(Guest, Member)
+    statement = select(
+        select_count(IS_WAITING).label("waiting_mail_count"),
+        select(func.min(MailNotice.received_at)).where(IS_WAITING).label("oldest_waiting_mail_at"),
+        select_count(HAS_REQUESTED_ACTION).label("mail_request_count"),
+        select_count(IS_FLAGGED).label("flagged_mail_count"),
+        select_count(is_received_today).label("call_count"),
+        select_count(is_received_today, ~PhoneMessage.read).label("unread_call_count"),
+        select_count(HAS_OPEN_REPLY).label("open_reply_count"),
+        guest_count.label("guest_count"),
+        guest_count.where(Guest.status == GuestStatus.EXPECTED).label("expected_guest_count"),
+        select_count(is_booked_today).label("booking_count"),
+        select_count(IS_OVERDUE).label("overdue_invoice_count"),
+        select(func.coalesce(func.sum(Invoice.balance), 0)).where(IS_OVERDUE).label("overdue_amount"),
+        select_count(IS_OVERPAID).label("overpaid_invoice_count"),
+        select_count(IS_REPORT_OPEN).label("open_report_count"),
+    )
+    figures = (await db.execute(statement)).one()
+    next_booking = await booking_queries.find_first_booking(db, is_booked_today & (Booking.start > actor.now))
+    return DeskSummary(**figures._asdict(), next_booking=next_booking)

@@ -1,8 +1,11 @@
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters import Adapters
+from portico.core.database import select_count
 from portico.core.dates import get_day_bounds
+from portico.core.pagination import AnySelect
+from portico.models.chat import IS_UNREAD, ChatMessage
 from portico.models.guest import Guest, GuestStatus
 from portico.models.mail_notice import MailNotice
 from portico.models.notification import PushToken
@@ -12,46 +15,34 @@ from portico.services.billing.invoices import invoice_queries
 from portico.services.bookings import booking_queries
 from portico.services.common import center
 from portico.services.common.actor import Actor
-from portico.services.community import unread_chats
 from portico.services.usage import monthly_usage
-
-SELECT_COUNTS = select(
-    select(func.count())
-    .where(PhoneMessage.member_id == bindparam("member_id"), ~PhoneMessage.read)
-    .label("unread_phone_message_count"),
-    select(func.count())
-    .where(MailNotice.member_id == bindparam("member_id"), ~MailNotice.read)
-    .label("unread_mail_notice_count"),
-    unread_chats.UNREAD_CHAT_MESSAGE_COUNT,
-    select(func.count())
-    .where(
-        Guest.member_id == bindparam("member_id"),
-        Guest.expected_at >= bindparam("day_start"),
-        Guest.status == GuestStatus.EXPECTED,
-    )
-    .label("expected_guest_count"),
-)
-SELECT_COUNTS_AND_PUSH_TOKEN = SELECT_COUNTS.add_columns(
-    select(PushToken.token)
-    .where(PushToken.session_id == bindparam("session_id"))
-    .limit(1)
-    .label("push_token")
-)
 
 
 async def get_home(db: AsyncSession, *, actor: Actor, adapters: Adapters) -> HomeResponse:
-    member_id = actor.member.id
-    day_start, _ = get_day_bounds(actor.today, actor.center.zone)
-    parameters = {"member_id": member_id, "session_id": actor.session_id, "day_start": day_start}
-    counts_and_token = (await db.execute(SELECT_COUNTS_AND_PUSH_TOKEN, parameters)).one()
-    balance = await invoice_queries.get_balance(db, member_id=member_id)
-    month_usage = await monthly_usage.get_usage(db, member_id=member_id, month=actor.current_month)
+    counts_and_token = (await db.execute(select_counts_and_push_token(actor))).one()
+    balance = await invoice_queries.get_balance(db, member_id=actor.member.id)
+    usage = await monthly_usage.get_usage(db, member_id=actor.member.id, month=actor.current_month)
     return HomeResponse(
         **dict(balance),
         **counts_and_token._asdict(),
         member=actor.member,
-        center=center.describe_center(actor, adapters),
+        center=center.build_center_response(actor=actor, adapters=adapters),
         next_booking=await booking_queries.find_next_booking(db, actor=actor),
-        month=month_usage.month,
-        top_services=monthly_usage.select_top_services(month_usage.services),
+        month=usage.month,
+        top_services=monthly_usage.get_top_services(usage.services),
+    )
+
+
+def select_counts_and_push_token(actor: Actor) -> AnySelect:
+    member_id = actor.member.id
+    day_start, _ = get_day_bounds(actor.today, actor.center.zone)
+    is_expected = (Guest.status == GuestStatus.EXPECTED) & (Guest.expected_at >= day_start)
+    return select(
+        select_count(PhoneMessage.member_id == member_id, ~PhoneMessage.read).label(
+            "unread_phone_message_count"
+        ),
+        select_count(MailNotice.member_id == member_id, ~MailNotice.read).label("unread_mail_notice_count"),
+        select_count(ChatMessage.recipient_id == member_id, IS_UNREAD).label("unread_chat_message_count"),
+        select_count(Guest.member_id == member_id, is_expected).label("expected_guest_count"),
+        select(PushToken.token).where(PushToken.session_id == actor.session_id).limit(1).label("push_token"),
     )

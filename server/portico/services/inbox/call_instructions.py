@@ -1,10 +1,10 @@
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.dates import get_day_bounds
 from portico.core.errors import RuleError
 from portico.models.booking import IS_CONFIRMED, Booking
@@ -16,18 +16,18 @@ from portico.schemas.inbox.call_instructions import (
     CallInstructionsResponse,
     MemberLocation,
 )
-from portico.services.common import events
+from portico.services.common import events, locks
 from portico.services.common.actor import Actor
 
 
 class UntilDateInPastError(RuleError):
-    code = "until_date_in_past"
+    code = ErrorCode.UNTIL_DATE_IN_PAST
     field = "untilDate"
 
 
-async def get_instructions(db: AsyncSession, *, member_id: UUID, today: date) -> CallInstructionsResponse:
+async def get_instructions(db: AsyncSession, *, actor: Actor, member_id: UUID) -> CallInstructionsResponse:
     instructions = await db.get(CallInstructions, member_id)
-    if instructions is None or (instructions.until_date and instructions.until_date < today):
+    if instructions is None or (instructions.until_date and instructions.until_date < actor.today):
         return CallInstructionsResponse()
     return CallInstructionsResponse.model_validate(instructions)
 
@@ -37,23 +37,25 @@ async def set_instructions(
 ) -> CallInstructionsResponse:
     if request.until_date and request.until_date < actor.today:
         raise UntilDateInPastError(f"until_date={request.until_date} is before today={actor.today}")
+    await locks.lock_member(db, member_id=actor.member.id)
     await db.execute(
         insert(CallInstructions)
         .values(member_id=actor.member.id, **dict(request))
         .on_conflict_do_update(index_elements=["member_id"], set_=dict(request))
     )
-    events.publish_change(db, "call-instructions", member_id=actor.member.id)
+    events.publish_change(db, ChangeEvent.CALL_INSTRUCTIONS, member_id=actor.member.id)
     return CallInstructionsResponse.model_validate(request)
 
 
-async def delete_instructions(db: AsyncSession, *, member_id: UUID) -> None:
-    await db.execute(delete(CallInstructions).where(CallInstructions.member_id == member_id))
-    events.publish_change(db, "call-instructions", member_id=member_id)
+async def delete_instructions(db: AsyncSession, *, actor: Actor) -> None:
+    member = await locks.lock_member(db, member_id=actor.member.id)
+    await db.execute(delete(CallInstructions).where(CallInstructions.member_id == member.id))
+    events.publish_change(db, ChangeEvent.CALL_INSTRUCTIONS, member_id=member.id)
 
 
 async def get_call_context(db: AsyncSession, *, actor: Actor, member_id: UUID) -> CallContext:
     return CallContext(
-        instructions=await get_instructions(db, member_id=member_id, today=actor.today),
+        instructions=await get_instructions(db, actor=actor, member_id=member_id),
         location=await find_location(db, actor=actor, member_id=member_id),
     )
 

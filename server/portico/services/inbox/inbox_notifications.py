@@ -1,14 +1,13 @@
-"""The pushes and e-mails about calls and mail."""
+"""The pushes and e-mails about phone messages and mail notices."""
 
 from datetime import datetime
 
-from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import DeepLink
 from portico.models.center import Center
 from portico.models.mail_notice import MailAction, MailNotice
 from portico.models.member import Member
-from portico.models.notification import Notification
 from portico.models.phone_message import PhoneMessage
 from portico.services.common.actor import Actor
 from portico.services.notifications import outbox
@@ -21,10 +20,10 @@ COMPLETION_HEADLINES = {
 }
 
 
-def notify_call(db: AsyncSession, *, actor: Actor, member: Member, message: PhoneMessage) -> None:
+def notify_phone_message(db: AsyncSession, *, actor: Actor, member: Member, message: PhoneMessage) -> None:
     headline = f"New phone message from {message.caller_name}"
     details = {"Caller": message.caller_name, "Number": message.caller_number, "Message": message.text}
-    push, email = build_contents(actor.center, message, headline, details)
+    push, email = build_contents(actor.center, message, DeepLink.PHONE_MESSAGE, headline, details)
     outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
 
 
@@ -56,19 +55,6 @@ def notify_waiting_mail(
     outbox.queue_push(db, member=member, push=push, fallback_email=email, now=now)
 
 
-async def cancel_notifications(db: AsyncSession, *, notice: PhoneMessage | MailNotice) -> None:
-    """Drop what the outbox has not yet delivered about a notice that its member is about to lose."""
-    await db.execute(
-        delete(Notification).where(
-            Notification.member_id == notice.member_id, Notification.deep_link == build_deep_link(notice)
-        )
-    )
-
-
-def build_deep_link(notice: PhoneMessage | MailNotice) -> str:
-    return f"phone-messages/{notice.id}" if isinstance(notice, PhoneMessage) else f"mail-notices/{notice.id}"
-
-
 def build_mail_contents(
     center: Center, notice: MailNotice, headline: str
 ) -> tuple[PushContent, EmailContent]:
@@ -77,14 +63,18 @@ def build_mail_contents(
         "Forwarding address": notice.forward_address,
         "Tracking number": notice.tracking_number,
     }
-    return build_contents(center, notice, headline, details)
+    return build_contents(center, notice, DeepLink.MAIL_NOTICE, headline, details)
 
 
 def build_contents(
-    center: Center, notice: PhoneMessage | MailNotice, headline: str, details: dict[str, str | None]
+    center: Center,
+    item: PhoneMessage | MailNotice,
+    deep_link: DeepLink,
+    headline: str,
+    details: dict[str, str | None],
 ) -> tuple[PushContent, EmailContent]:
-    """`headline` is the push's body and the e-mail's subject. The e-mail lists the non-null `details`."""
-    received_at = notice.received_at.astimezone(center.zone)
+    """Use `headline` as the push's body and the e-mail's subject, and list the non-null `details`."""
+    received_at = item.received_at.astimezone(center.zone)
     lines = [
         *(f"{label}: {value}" for label, value in details.items() if value),
         f"Received: {received_at:%b} {received_at.day}, {received_at:%H:%M}",
@@ -94,6 +84,6 @@ def build_contents(
         center.name,
     ]
     return (
-        PushContent(title=center.name, body=headline, deep_link=build_deep_link(notice)),
+        PushContent(center.name, headline, deep_link, item.id),
         EmailContent(subject=headline, body="\n".join(lines)),
     )

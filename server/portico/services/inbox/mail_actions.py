@@ -1,57 +1,68 @@
-"""A member's request to scan, forward or discard waiting mail. The row of `notice` must be locked."""
+"""A member requests an action on waiting mail (scan, forward or discard), and staff complete it."""
+
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import ConflictError, RuleError
 from portico.models.mail_notice import MailAction, MailNotice, MailStatus
-from portico.models.member import Member
-from portico.schemas.inbox.mail_notices import MailActionRequest, MailCompletionRequest
+from portico.schemas.inbox.mail_notices import MailActionRequest, MailCompletionRequest, MailNoticeResponse
+from portico.services.common import locks, members
 from portico.services.common.actor import Actor
 from portico.services.inbox import inbox_notifications, mail_notices
 
 
 class AddressRequiredError(RuleError):
-    code = "forward_address_required"
+    code = ErrorCode.FORWARD_ADDRESS_REQUIRED
     field = "forwardAddress"
 
 
 class EmptyScanError(RuleError):
-    code = "scan_empty"
+    code = ErrorCode.SCAN_EMPTY
 
 
-class RequestExistsError(ConflictError):
-    code = "mail_request_exists"
+class ActionExistsError(ConflictError):
+    code = ErrorCode.MAIL_REQUEST_EXISTS
 
 
-class RequestChangedError(ConflictError):
-    code = "mail_request_changed"
+class ActionChangedError(ConflictError):
+    code = ErrorCode.MAIL_REQUEST_CHANGED
 
 
-def create_request(db: AsyncSession, *, actor: Actor, notice: MailNotice, request: MailActionRequest) -> None:
-    mail_notices.require_status(notice, MailStatus.WAITING)
+async def request_action(
+    db: AsyncSession, *, actor: Actor, notice_id: UUID, request: MailActionRequest
+) -> MailNoticeResponse:
+    notice = await locks.lock_own_record(db, MailNotice, notice_id, actor=actor)
+    mail_notices.check_status(notice, MailStatus.WAITING)
     if notice.requested_action:
-        raise RequestExistsError(f"mail_notice_id={notice.id} has requested_action={notice.requested_action}")
+        raise ActionExistsError(f"mail_notice_id={notice.id} has requested_action={notice.requested_action}")
     if request.action == MailAction.FORWARD:
         if request.forward_address is None:
             raise AddressRequiredError("forward_address is required for action=forward")
         notice.forward_address = request.forward_address
     notice.requested_action = request.action
     notice.requested_at = actor.now
-    mail_notices.mark_read(db, notice=notice)
-
-
-async def withdraw_request(db: AsyncSession, *, notice: MailNotice) -> None:
-    mail_notices.require_status(notice, MailStatus.WAITING)
-    await mail_notices.cancel_request(db, notice=notice)
+    notice.read = True
     mail_notices.publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)
 
 
-async def complete_request(
-    db: AsyncSession, *, actor: Actor, notice: MailNotice, request: MailCompletionRequest
-) -> None:
+async def withdraw_action(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> MailNoticeResponse:
+    notice = await locks.lock_own_record(db, MailNotice, notice_id, actor=actor)
+    mail_notices.check_status(notice, MailStatus.WAITING)
+    await mail_notices.clear_requested_action(db, notice=notice)
+    mail_notices.publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)
+
+
+async def complete_action(
+    db: AsyncSession, *, actor: Actor, notice_id: UUID, request: MailCompletionRequest
+) -> MailNoticeResponse:
+    notice = await locks.lock_record(db, MailNotice, notice_id)
     if (notice.requested_action, notice.forward_address) != (request.action, request.forward_address):
-        raise RequestChangedError(
-            f"mail_notice_id={notice.id} has no open request with action={request.action} and that address"
+        raise ActionChangedError(
+            f"mail_notice_id={notice.id} has no requested_action={request.action} with that address"
         )
     match request.action:
         case MailAction.SCAN:
@@ -66,8 +77,9 @@ async def complete_request(
             notice.status = MailStatus.DISCARDED
             notice.closed_at = actor.now
     notice.requested_action = notice.requested_at = None
-    member = await db.get_one(Member, notice.member_id)
+    member = await members.get_member(db, member_id=notice.member_id)
     inbox_notifications.notify_completion(
         db, actor=actor, member=member, notice=notice, action=request.action
     )
     mail_notices.publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)

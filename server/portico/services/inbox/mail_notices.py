@@ -1,108 +1,129 @@
-"""Logging and correcting mail. A function that takes a `notice` expects its row to be locked."""
+"""Logs, corrects and hands over mail."""
 
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.core.search import normalize_search_text
-from portico.models.center import Center
 from portico.models.mail_notice import MailNotice, MailStatus, MailType
 from portico.models.plan import ServiceCode
-from portico.schemas.inbox.mail_notices import MailNoticeRequest
-from portico.services.common import events, members, photos
+from portico.schemas.inbox.mail_notices import MailNoticeRequest, MailNoticeResponse
+from portico.services.common import events, locks, photos
 from portico.services.common.actor import Actor
 from portico.services.inbox import inbox_notifications
-from portico.services.usage import monthly_usage
+from portico.services.notifications import outbox
+from portico.services.usage import usage_entries
 
 
 class MailClosedError(ConflictError):
-    code = "mail_closed"
+    code = ErrorCode.MAIL_CLOSED
 
 
 class ForwardedMailReassignedError(ConflictError):
-    code = "forwarded_mail_reassigned"
+    code = ErrorCode.FORWARDED_MAIL_REASSIGNED
 
 
-async def log_mail(db: AsyncSession, *, actor: Actor, request: MailNoticeRequest) -> MailNotice:
-    member = await members.get_active_member(db, member_id=request.member_id)
+async def create_notice(db: AsyncSession, *, actor: Actor, request: MailNoticeRequest) -> MailNoticeResponse:
+    member = await locks.lock_active_member(db, member_id=request.member_id)
     notice = MailNotice(member_id=member.id, received_at=actor.now, logged_by=actor.member.id)
     set_details(notice, request)
     db.add(notice)
     await db.flush()
-    add_usage_entry(db, notice=notice, center=actor.center)
+    add_usage_entry(db, actor=actor, notice=notice)
     inbox_notifications.notify_mail(db, actor=actor, member=member, notice=notice)
     publish_change(db, notice)
-    return notice
+    return MailNoticeResponse.model_validate(notice)
 
 
 async def update_notice(
-    db: AsyncSession, *, actor: Actor, notice: MailNotice, request: MailNoticeRequest
-) -> None:
-    await monthly_usage.delete_entries(db, source_id=notice.id)
+    db: AsyncSession, *, actor: Actor, notice_id: UUID, request: MailNoticeRequest
+) -> MailNoticeResponse:
+    notice = await locks.lock_record(db, MailNotice, notice_id, new_owner_id=request.member_id)
+    await usage_entries.delete_entries(db, source_id=notice.id)
     set_details(notice, request)
     publish_change(db, notice)
     if request.member_id != notice.member_id:
         await reassign_notice(db, actor=actor, notice=notice, member_id=request.member_id)
-    add_usage_entry(db, notice=notice, center=actor.center)
+    add_usage_entry(db, actor=actor, notice=notice)
+    return MailNoticeResponse.model_validate(notice)
 
 
 async def reassign_notice(db: AsyncSession, *, actor: Actor, notice: MailNotice, member_id: UUID) -> None:
     # A forwarded notice holds its member's address, which another member must not see.
     if notice.status == MailStatus.FORWARDED:
         raise ForwardedMailReassignedError(f"mail_notice_id={notice.id} has status=forwarded")
-    member = await members.get_active_member(db, member_id=member_id)
-    await inbox_notifications.cancel_notifications(db, notice=notice)
-    await cancel_request(db, notice=notice)
+    member = await locks.lock_active_member(db, member_id=member_id)
+    await outbox.withdraw_notifications(db, source_id=notice.id)
+    await clear_requested_action(db, notice=notice)
     notice.member_id = member.id
     notice.read = False
-    notice.escalated_at = notice.reminded_at = None
+    notice.flagged_at = notice.reminded_at = None
     inbox_notifications.notify_mail(db, actor=actor, member=member, notice=notice)
     publish_change(db, notice)
 
 
-async def delete_notice(db: AsyncSession, *, notice: MailNotice) -> None:
-    await inbox_notifications.cancel_notifications(db, notice=notice)
-    await monthly_usage.delete_entries(db, source_id=notice.id)
+async def delete_notice(db: AsyncSession, *, notice_id: UUID) -> None:
+    notice = await locks.lock_record(db, MailNotice, notice_id)
+    await outbox.withdraw_notifications(db, source_id=notice.id)
+    await usage_entries.delete_entries(db, source_id=notice.id)
     await db.delete(notice)
     await photos.delete_photos(db, photo_ids=[notice.photo_id, *notice.scan_photo_ids])
     publish_change(db, notice)
 
 
-def mark_read(db: AsyncSession, *, notice: MailNotice) -> None:
+async def erase_member_notices(db: AsyncSession, *, member_id: UUID) -> None:
+    """Delete the member's notices and their photos. Usage entries stay for billing."""
+    notices = await db.execute(
+        delete(MailNotice)
+        .where(MailNotice.member_id == member_id)
+        .returning(MailNotice.photo_id, MailNotice.scan_photo_ids)
+    )
+    photo_ids = [photo_id for notice in notices for photo_id in (notice.photo_id, *notice.scan_photo_ids)]
+    await photos.delete_photos(db, photo_ids=photo_ids)
+    events.publish_change(db, ChangeEvent.MAIL_NOTICE, member_id=member_id)
+
+
+async def mark_read(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> MailNoticeResponse:
+    notice = await locks.lock_own_record(db, MailNotice, notice_id, actor=actor)
     notice.read = True
     publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)
 
 
-async def mark_collected(db: AsyncSession, *, actor: Actor, notice: MailNotice) -> None:
-    if notice.status == MailStatus.COLLECTED:
-        return
-    require_status(notice, MailStatus.WAITING)
-    await cancel_request(db, notice=notice)
-    notice.status = MailStatus.COLLECTED
-    notice.closed_at = actor.now
-    publish_change(db, notice)
+async def mark_collected(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> MailNoticeResponse:
+    notice = await locks.lock_record(db, MailNotice, notice_id)
+    if notice.status != MailStatus.COLLECTED:
+        check_status(notice, MailStatus.WAITING)
+        await clear_requested_action(db, notice=notice)
+        notice.status = MailStatus.COLLECTED
+        notice.closed_at = actor.now
+        publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)
 
 
-def undo_collection(db: AsyncSession, *, notice: MailNotice) -> None:
-    if notice.status == MailStatus.WAITING:
-        return
-    require_status(notice, MailStatus.COLLECTED)
-    notice.status = MailStatus.WAITING
-    notice.closed_at = None
-    publish_change(db, notice)
+async def undo_collection(db: AsyncSession, *, notice_id: UUID) -> MailNoticeResponse:
+    notice = await locks.lock_record(db, MailNotice, notice_id)
+    if notice.status != MailStatus.WAITING:
+        check_status(notice, MailStatus.COLLECTED)
+        notice.status = MailStatus.WAITING
+        notice.closed_at = None
+        publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)
 
 
-async def cancel_request(db: AsyncSession, *, notice: MailNotice) -> None:
-    """Remove the open request, if any, with its address and the pages of an unfinished scan."""
+async def clear_requested_action(db: AsyncSession, *, notice: MailNotice) -> None:
+    """Remove the requested action, if any, with its address and the pages of an unfinished scan."""
     if notice.scanned_at is None:
         await photos.delete_photos(db, photo_ids=notice.scan_photo_ids)
         notice.scan_photo_ids = []
     notice.requested_action = notice.requested_at = notice.forward_address = None
 
 
-def require_status(notice: MailNotice, expected_status: MailStatus) -> None:
+def check_status(notice: MailNotice, expected_status: MailStatus) -> None:
     if notice.status != expected_status:
         raise MailClosedError(
             f"mail_notice_id={notice.id} has status={notice.status}, expected {expected_status}"
@@ -114,13 +135,13 @@ def set_details(notice: MailNotice, request: MailNoticeRequest) -> None:
     notice.sender = request.sender
     notice.search_text = normalize_search_text(request.sender or "")
     if request.type != MailType.CERTIFIED:
-        notice.escalated_at = None
+        notice.flagged_at = None
 
 
-def add_usage_entry(db: AsyncSession, *, notice: MailNotice, center: Center) -> None:
-    monthly_usage.add_entry(
+def add_usage_entry(db: AsyncSession, *, actor: Actor, notice: MailNotice) -> None:
+    usage_entries.add_entry(
         db,
-        center=center,
+        actor=actor,
         member_id=notice.member_id,
         service_code=ServiceCode.MAIL_ITEMS,
         quantity=Decimal(1),
@@ -131,4 +152,4 @@ def add_usage_entry(db: AsyncSession, *, notice: MailNotice, center: Center) -> 
 
 
 def publish_change(db: AsyncSession, notice: MailNotice) -> None:
-    events.publish_change(db, "mail-notice", member_id=notice.member_id)
+    events.publish_change(db, ChangeEvent.MAIL_NOTICE, member_id=notice.member_id)

@@ -1,50 +1,55 @@
-"""A notice's photo and its scan pages. The row of `notice` must be locked."""
+"""A notice's photo and its scan pages."""
 
 from uuid import UUID
 
 from sqlalchemy import exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ErrorCode
 from portico.core.errors import NotFoundError, RuleError
+from portico.core.images import Renditions
 from portico.models.mail_notice import MailAction, MailNotice
-from portico.services.common import photos
+from portico.schemas.inbox.mail_notices import MailNoticeResponse
+from portico.services.common import locks, photos
 from portico.services.common.actor import Actor
 from portico.services.common.photos import PhotoSize
 from portico.services.inbox import mail_notices
-from portico.services.inbox.mail_actions import RequestChangedError
+from portico.services.inbox.mail_actions import ActionChangedError
 
 MAX_SCAN_PAGE_COUNT = 30
 
 
 class TooManyScanPagesError(RuleError):
-    code = "too_many_scan_pages"
+    code = ErrorCode.TOO_MANY_SCAN_PAGES
 
 
-async def set_photo(db: AsyncSession, *, notice: MailNotice, content: bytes) -> None:
-    previous_photo_id = notice.photo_id
-    notice.photo_id = await photos.create_photo(db, content=content)
-    await photos.delete_photo(db, photo_id=previous_photo_id)
+async def set_photo(db: AsyncSession, *, notice_id: UUID, renditions: Renditions) -> MailNoticeResponse:
+    notice = await locks.lock_record(db, MailNotice, notice_id)
+    await photos.replace_photo(db, owner=notice, renditions=renditions)
     mail_notices.publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)
 
 
-async def add_scan_page(db: AsyncSession, *, notice: MailNotice, content: bytes) -> None:
+async def add_scan_page(db: AsyncSession, *, notice_id: UUID, renditions: Renditions) -> MailNoticeResponse:
+    notice = await locks.lock_record(db, MailNotice, notice_id)
+    page_ids = notice.scan_photo_ids
     if notice.requested_action != MailAction.SCAN and notice.scanned_at is None:
-        raise RequestChangedError(f"mail_notice_id={notice.id} has no requested or completed scan")
-    if len(notice.scan_photo_ids) >= MAX_SCAN_PAGE_COUNT:
+        raise ActionChangedError(f"mail_notice_id={notice.id} has no requested or completed scan")
+    if len(page_ids) >= MAX_SCAN_PAGE_COUNT:
         raise TooManyScanPagesError(
             f"mail_notice_id={notice.id} is at the limit of {MAX_SCAN_PAGE_COUNT} pages"
         )
-    page_id = await photos.create_photo(db, content=content)
     # A retry after a lost response repeats the last page.
-    if await photos.is_duplicate(db, photo_id=page_id, other_ids=notice.scan_photo_ids[-1:]):
-        await photos.delete_photo(db, photo_id=page_id)
-        return
-    notice.scan_photo_ids = [*notice.scan_photo_ids, page_id]
-    mail_notices.publish_change(db, notice)
+    is_repeated = page_ids and await photos.has_same_content(db, photo_id=page_ids[-1], renditions=renditions)
+    if not is_repeated:
+        notice.scan_photo_ids = [*page_ids, await photos.create_photo(db, renditions=renditions)]
+        mail_notices.publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)
 
 
-async def delete_photo(db: AsyncSession, *, notice: MailNotice, photo_id: UUID) -> None:
+async def delete_photo(db: AsyncSession, *, notice_id: UUID, photo_id: UUID) -> MailNoticeResponse:
     """Delete the notice's photo or a scan page. Without its last page, the mail counts as not scanned."""
+    notice = await locks.lock_record(db, MailNotice, notice_id)
     if photo_id == notice.photo_id:
         notice.photo_id = None
     elif photo_id in notice.scan_photo_ids:
@@ -53,8 +58,9 @@ async def delete_photo(db: AsyncSession, *, notice: MailNotice, photo_id: UUID) 
             notice.scanned_at = None
     else:
         raise NotFoundError(f"mail_notice_id={notice.id} has no photo_id={photo_id}")
-    await photos.delete_photo(db, photo_id=photo_id)
+    await photos.delete_photos(db, photo_ids=[photo_id])
     mail_notices.publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)
 
 
 async def get_photo(

@@ -1,26 +1,25 @@
-"""Writes outbox rows. These functions run no statement: the rows are inserted with the next flush."""
+"""Writes outbox rows in the transaction of their event. portico.notification_delivery sends them."""
 
 from dataclasses import dataclass
 from datetime import datetime
-from functools import partial
 from uuid import UUID
 
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico import outbox_consumer
+from portico.core.contract import DeepLink
 from portico.models.member import Member
 from portico.models.notification import Medium, Notification
-from portico.services.common.runtime import start_after_commit
-
-SCHEDULED_MEDIA_KEY = "scheduled_media"
+from portico.services.common.runtime import start_delivery_after_commit
 
 
 @dataclass(frozen=True)
 class PushContent:
     title: str
     body: str
-    # A path of the app, such as "invoices/<id>".
-    deep_link: str
+    deep_link: DeepLink
+    # The id of what the push is about. It fills the `{id}` of `deep_link`.
+    source_id: UUID
 
 
 @dataclass(frozen=True)
@@ -38,24 +37,27 @@ def queue_push(
     now: datetime,
     fallback_email: EmailContent | None = None,
 ) -> None:
-    """Respects the member's notifications toggle. `fallback_email` is sent if they have no push token."""
+    """Do nothing if the member's notifications are off. `fallback_email` is sent if no phone is reached."""
     if not (member.active and member.notifications_enabled):
         return
     notification = Notification(
         member_id=member.id,
+        source_id=push.source_id,
         medium=Medium.PUSH,
+        is_urgent=True,
         push_title=push.title,
         push_body=push.body,
-        deep_link=push.deep_link,
+        deep_link=push.deep_link.format(id=push.source_id),
         email_subject=fallback_email.subject if fallback_email else None,
         email_body=fallback_email.body if fallback_email else None,
         next_attempt_at=now,
     )
-    add_notification(db, notification)
+    db.add(notification)
+    start_delivery_after_commit(db, notification.medium)
 
 
 def queue_email(db: AsyncSession, *, member: Member, email: EmailContent, now: datetime) -> None:
-    """Ignores the member's notifications toggle."""
+    """Queue `email` even if the member's notifications are off."""
     notification = Notification(
         member_id=member.id,
         medium=Medium.EMAIL,
@@ -64,12 +66,17 @@ def queue_email(db: AsyncSession, *, member: Member, email: EmailContent, now: d
         attached_invoice_id=email.attached_invoice_id,
         next_attempt_at=now,
     )
-    add_notification(db, notification)
-
-
-def add_notification(db: AsyncSession, notification: Notification) -> None:
     db.add(notification)
-    scheduled_media = db.info.setdefault(SCHEDULED_MEDIA_KEY, set())
-    if notification.medium not in scheduled_media:
-        scheduled_media.add(notification.medium)
-        start_after_commit(db, partial(outbox_consumer.drain_queue, medium=notification.medium))
+    start_delivery_after_commit(db, notification.medium)
+
+
+async def withdraw_notifications(db: AsyncSession, *, source_id: UUID) -> None:
+    """Delete the undelivered notifications about `source_id`."""
+    await db.execute(delete(Notification).where(Notification.source_id == source_id))
+
+
+async def erase_member_notifications(db: AsyncSession, *, member: Member) -> None:
+    """Delete all but the e-mails with an invoice, which keep the member's address until they are sent."""
+    is_own = Notification.member_id == member.id
+    await db.execute(delete(Notification).where(is_own, Notification.attached_invoice_id.is_(None)))
+    await db.execute(update(Notification).where(is_own).values(email_address=member.email))

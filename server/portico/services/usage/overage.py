@@ -108,6 +108,13 @@ def select_unbilled_overage() -> AnySelect:
 
 
 SELECT_UNBILLED_OVERAGE = select_unbilled_overage()
+SERVICE_TOTALS = select_service_totals().subquery()
+SELECT_MONTH_TOTALS = select(SERVICE_TOTALS).where(SERVICE_TOTALS.c.month == bindparam("month"))
+
+
+async def fetch_month_totals(db: AsyncSession, *, member_id: UUID, month: date) -> Sequence[AnyRow]:
+    """Return `service_code`, `used` and `billed_amount` for each service that is used or billed."""
+    return (await db.execute(SELECT_MONTH_TOTALS, {"member_ids": [member_id], "month": month})).all()
 
 
 async def fetch_unbilled_lines(

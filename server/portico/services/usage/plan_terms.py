@@ -20,8 +20,7 @@ def build_terms(*, member_id: UUID, plan: Plan, start_month: date) -> PlanTerms:
 
 
 async def assign_plan(db: AsyncSession, *, member: Member, plan: Plan, start_month: date) -> None:
-    """Share-locks the previous plan, because a concurrent edit of it would overwrite the new terms."""
-    await db.execute(select(Plan.id).where(Plan.id == member.plan_id).with_for_update(read=True))
+    """Give `member` the terms of `plan`. The caller holds locks.lock_plans."""
     member.plan_id = plan.id
     await db.merge(build_terms(member_id=member.id, plan=plan, start_month=start_month))
 

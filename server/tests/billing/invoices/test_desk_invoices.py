@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from portico.models.invoice import InvoiceStatus
+from tests.support.billing import list_desk_numbers, record_payment
 
 
 @pytest.fixture
@@ -10,8 +11,8 @@ async def other_invoice(invoice, factory):
     return await factory.create_invoice(await factory.create_member(name="José Núñez", company="Studio 54"))
 
 
-async def test_list_starts_with_newest_invoice(other_invoice, list_desk_numbers):
-    assert await list_desk_numbers() == ["INV-00002", "INV-00001"]
+async def test_list_starts_with_newest_invoice(other_invoice, staff_client):
+    assert await list_desk_numbers(staff_client) == ["INV-00002", "INV-00001"]
 
 
 async def test_list_row_identifies_invoice_and_member(staff_client, invoice, member):
@@ -26,37 +27,35 @@ async def test_list_row_identifies_invoice_and_member(staff_client, invoice, mem
     }
 
 
-async def test_list_filters_by_status(other_invoice, factory, list_desk_numbers):
+async def test_list_filters_by_status(other_invoice, factory, staff_client):
     await factory.update_record(other_invoice, status=InvoiceStatus.OVERDUE)
 
-    assert await list_desk_numbers(status="overdue") == ["INV-00002"]
+    assert await list_desk_numbers(staff_client, status="overdue") == ["INV-00002"]
 
 
-async def test_list_filters_by_member(other_invoice, member, list_desk_numbers):
-    assert await list_desk_numbers(memberId=str(member.id)) == ["INV-00001"]
+async def test_list_filters_by_member(other_invoice, member, staff_client):
+    assert await list_desk_numbers(staff_client, memberId=str(member.id)) == ["INV-00001"]
 
 
 @pytest.mark.parametrize("query", ["nunez", "JOSE studio", "54", "INV-00002", "inv 2", "2"])
-async def test_search_matches_member_or_number(other_invoice, list_desk_numbers, query):
-    assert await list_desk_numbers(query=query) == ["INV-00002"]
+async def test_search_matches_member_or_number(other_invoice, staff_client, query):
+    assert await list_desk_numbers(staff_client, query=query) == ["INV-00002"]
 
 
 @pytest.mark.parametrize("query", ["%%", "9" * 30, "INV-00003"])
-async def test_search_without_match_is_empty(other_invoice, list_desk_numbers, query):
-    assert await list_desk_numbers(query=query) == []
+async def test_search_without_match_is_empty(other_invoice, staff_client, query):
+    assert await list_desk_numbers(staff_client, query=query) == []
 
 
-async def test_invoice_of_deactivated_member_stays_visible(
-    invoice, member, factory, staff_client, list_desk_numbers
-):
+async def test_invoice_of_deactivated_member_stays_visible(invoice, member, factory, staff_client):
     await factory.update_record(member, active=False)
 
-    assert await list_desk_numbers(query="ana") == ["INV-00001"]
+    assert await list_desk_numbers(staff_client, query="ana") == ["INV-00001"]
     assert (await staff_client.get(f"/desk/invoices/{invoice.id}")).json()["member"]["name"] == "Ana Díaz"
 
 
-async def test_detail_lists_allowed_actions(staff_client, invoice, record_payment):
-    payment = (await record_payment("50")).json()
+async def test_detail_lists_allowed_actions(staff_client, invoice):
+    payment = (await record_payment(staff_client, invoice, "50")).json()
 
     detail = (await staff_client.get(f"/desk/invoices/{invoice.id}")).json()
 

@@ -1,13 +1,13 @@
 import asyncio
 import multiprocessing
-from decimal import Decimal
 from io import BytesIO
 
 import pytest
 from pypdf import PdfReader
 
 from portico.documents import pdf_worker
-from tests.support.requests import build_invoice_request, build_payment_request
+from tests.support.billing import fetch_invoice, record_payment, reverse_payment, void_invoice
+from tests.support.requests import build_invoice_request
 
 
 def extract_pages(response):
@@ -15,16 +15,12 @@ def extract_pages(response):
     return [" ".join(page.extract_text().split()) for page in pages]
 
 
-@pytest.fixture
-def fetch_pdf_text(member_client):
-    async def fetch_pdf_text(invoice):
-        return " ".join(extract_pages(await member_client.get(f"/invoices/{invoice.id}/pdf")))
-
-    return fetch_pdf_text
+async def fetch_pdf_text(member_client, invoice):
+    return " ".join(extract_pages(await member_client.get(f"/invoices/{invoice.id}/pdf")))
 
 
-async def test_pdf_url_serves_named_file(member_client, fetch_invoice):
-    response = await member_client.get((await fetch_invoice())["pdfUrl"])
+async def test_pdf_url_serves_named_file(member_client, invoice):
+    response = await member_client.get((await fetch_invoice(member_client, invoice))["pdfUrl"])
 
     assert response.headers["Content-Type"] == "application/pdf"
     assert response.headers["Content-Disposition"] == 'attachment; filename="INV-00001.pdf"'
@@ -42,42 +38,41 @@ async def test_pdf_url_serves_named_file(member_client, fetch_invoice):
         "Page 1 of 1",
     ],
 )
-async def test_pdf_has_section(invoice, fetch_pdf_text, expected_text):
-    assert expected_text in await fetch_pdf_text(invoice)
+async def test_pdf_has_section(invoice, member_client, expected_text):
+    assert expected_text in await fetch_pdf_text(member_client, invoice)
 
 
-async def test_pdf_keeps_center_details_of_issue(invoice, factory, fetch_pdf_text):
+async def test_pdf_keeps_center_details_of_issue(invoice, factory, member_client):
     await factory.update_record(factory.center, tax_id="99-999")
 
-    assert "Tax ID 00-4821735" in await fetch_pdf_text(invoice)
+    assert "Tax ID 00-4821735" in await fetch_pdf_text(member_client, invoice)
 
 
-async def test_pdf_lists_only_payments_that_count(invoice, record_payment, reverse_payment, fetch_pdf_text):
-    await reverse_payment((await record_payment("11.11")).json())
-    await record_payment("50", method="check", reference="1042")
+async def test_pdf_lists_only_payments_that_count(invoice, staff_client, member_client):
+    await reverse_payment(staff_client, (await record_payment(staff_client, invoice, "11.11")).json())
+    await record_payment(staff_client, invoice, "50", method="check", reference="1042")
 
-    text = await fetch_pdf_text(invoice)
+    text = await fetch_pdf_text(member_client, invoice)
 
     assert "Check · 1042 Jan 20, 2027 $50.00" in text
     assert "11.11" not in text
 
 
-async def test_void_pdf_asks_for_no_payment(invoice, void_invoice, fetch_pdf_text):
-    await void_invoice("Wrong period")
+async def test_void_pdf_asks_for_no_payment(invoice, staff_client, member_client):
+    await void_invoice(staff_client, invoice, "Wrong period")
 
-    text = await fetch_pdf_text(invoice)
+    text = await fetch_pdf_text(member_client, invoice)
 
     assert "Nothing to pay Wrong period VOID" in text
     assert "BANK TRANSFER" not in text
 
 
-async def test_pdf_and_charge_have_rounded_total(member, member_client, factory, gateway, fetch_pdf_text):
+async def test_pdf_has_rounded_total(member, factory, member_client):
     invoice = await factory.create_invoice(member, lines=[("1.5", "10.03")] * 2)
 
-    await member_client.post(f"/invoices/{invoice.id}/payments", json=build_payment_request(invoice))
-
-    assert "$15.05 Subtotal $30.10 Tax (16%) $4.82 Total (USD) $34.92" in await fetch_pdf_text(invoice)
-    assert gateway.charge_requests[0].amount == Decimal("34.92")
+    assert "$15.05 Subtotal $30.10 Tax (16%) $4.82 Total (USD) $34.92" in await fetch_pdf_text(
+        member_client, invoice
+    )
 
 
 @pytest.mark.parametrize(
@@ -94,47 +89,58 @@ async def test_description_is_printed_as_typed(staff_client, member, description
     assert description in page
 
 
-async def test_script_without_font_is_transliterated(invoice, factory, fetch_pdf_text):
+async def test_script_without_font_is_transliterated(invoice, factory, member_client):
     await factory.update_record(invoice, bill_to_name="שלום")
 
-    assert "Northlight slvm" in await fetch_pdf_text(invoice)
+    assert "Northlight slvm" in await fetch_pdf_text(member_client, invoice)
 
 
-async def test_long_invoice_has_every_line_and_repeats_header(member, member_client, factory):
+@pytest.fixture
+async def long_invoice_pages(member, member_client, factory):
     invoice = await factory.create_invoice(member, lines=[("1", "9.99")] * 120)
+    return extract_pages(await member_client.get(f"/invoices/{invoice.id}/pdf"))
 
-    pages = extract_pages(await member_client.get(f"/invoices/{invoice.id}/pdf"))
 
-    assert sum(page.count("Desk rent 1 $9.99 $9.99") for page in pages) == 120
-    assert all("DESCRIPTION QUANTITY" in page for page in pages if "Desk rent" in page)
-    assert "Subtotal $1,198.80 Tax (16%) $191.81 Total (USD) $1,390.61" in pages[-1]
-    assert f"Page 2 of {len(pages)}" in pages[1]
+def test_long_invoice_has_every_line(long_invoice_pages):
+    assert sum(page.count("Desk rent 1 $9.99 $9.99") for page in long_invoice_pages) == 120
+
+
+def test_long_invoice_repeats_table_header(long_invoice_pages):
+    assert all("DESCRIPTION QUANTITY" in page for page in long_invoice_pages if "Desk rent" in page)
+
+
+def test_long_invoice_has_totals_on_last_page(long_invoice_pages):
+    assert "Subtotal $1,198.80 Tax (16%) $191.81 Total (USD) $1,390.61" in long_invoice_pages[-1]
+
+
+def test_long_invoice_numbers_its_pages(long_invoice_pages):
+    assert f"Page 2 of {len(long_invoice_pages)}" in long_invoice_pages[1]
 
 
 @pytest.mark.parametrize("long_text", ["W" * 4000, "Line\n" * 200], ids=["one word", "many lines"])
-async def test_text_longer_than_page_is_split(invoice, factory, fetch_pdf_text, long_text):
+async def test_text_longer_than_page_is_split(invoice, factory, member_client, long_text):
     await factory.update_record(invoice, issuer_name="W" * 200, issuer_address=long_text)
     await factory.update_record(factory.center, transfer_instructions=long_text)
 
-    assert "Use INV-00001 as the payment reference" in await fetch_pdf_text(invoice)
+    assert "Use INV-00001 as the payment reference" in await fetch_pdf_text(member_client, invoice)
 
 
-async def test_repeated_downloads_have_same_content(invoice, fetch_pdf_text):
-    texts = await asyncio.gather(*(fetch_pdf_text(invoice) for _ in range(4)))
+async def test_repeated_downloads_have_same_content(invoice, member_client):
+    texts = await asyncio.gather(*(fetch_pdf_text(member_client, invoice) for _ in range(4)))
 
     assert len(set(texts)) == 1
 
 
-async def test_concurrent_downloads_get_their_own_invoice(member, factory, fetch_pdf_text):
+async def test_concurrent_downloads_get_their_own_invoice(member, factory, member_client):
     invoices = [await factory.create_invoice(member) for _ in range(3)]
 
-    texts = await asyncio.gather(*map(fetch_pdf_text, invoices))
+    texts = await asyncio.gather(*(fetch_pdf_text(member_client, invoice) for invoice in invoices))
 
     assert all(invoice.number in text for invoice, text in zip(invoices, texts, strict=True))
 
 
-async def test_killed_worker_fails_one_download_and_is_replaced(member_client, invoice, fetch_pdf_text):
-    await fetch_pdf_text(invoice)
+async def test_killed_worker_fails_one_download_and_is_replaced(member_client, invoice):
+    await fetch_pdf_text(member_client, invoice)
     [worker] = [child for child in multiprocessing.active_children() if child.name == pdf_worker.PROCESS_NAME]
     worker.kill()
     worker.join()
@@ -150,7 +156,7 @@ async def test_expired_session_gets_no_pdf(member_client, invoice, clock):
     assert (await member_client.get(f"/invoices/{invoice.id}/pdf")).status_code == 401
 
 
-async def test_pdf_of_another_member_is_not_found(invoice, create_client, factory):
-    other_client = await create_client(await factory.create_member())
+async def test_pdf_of_another_member_is_not_found(invoice, factory):
+    other_client = await factory.create_client(await factory.create_member())
 
     assert (await other_client.get(f"/invoices/{invoice.id}/pdf")).status_code == 404

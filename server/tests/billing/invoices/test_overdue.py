@@ -5,6 +5,7 @@ import pytest
 
 from portico.models.invoice import InvoiceStatus
 from portico.services.billing.invoices.overdue import mark_overdue_invoices
+from tests.support.billing import fetch_invoice
 
 
 @pytest.mark.parametrize(
@@ -17,14 +18,14 @@ from portico.services.billing.invoices.overdue import mark_overdue_invoices
     ],
 )
 async def test_only_unpaid_invoice_turns_overdue_at_center_midnight(
-    invoice, fetch_invoice, factory, runtime, clock, status, instant, expected_status
+    invoice, member_client, factory, runtime, clock, status, instant, expected_status
 ):
     await factory.update_record(invoice, due_date=date(2027, 1, 31), status=status)
     clock.set_time(instant)
 
     await mark_overdue_invoices(runtime)
 
-    assert (await fetch_invoice())["status"] == expected_status
+    assert (await fetch_invoice(member_client, invoice))["status"] == expected_status
 
 
 async def test_concurrent_and_repeated_runs_send_one_reminder(invoice, runtime, clock, email_sender):

@@ -35,7 +35,7 @@ async def test_first_plan_fee_is_exception(staff_client):
 
 
 async def test_changed_plan_is_exception(staff_client, factory, billed_member):
-    await change_plan(factory, billed_member, name="Dedicated Desk", monthly_fee="280.00")
+    await change_plan(staff_client, billed_member, await factory.create_plan(name="Dedicated Desk"))
 
     assert (await fetch_only_exception(staff_client))["reasons"] == ["changed_plan"]
 

@@ -7,6 +7,7 @@ import pytest
 from portico.models.billing_run import BillingRun
 from portico.models.invoice import Invoice
 from portico.services.billing.runs import billing_runs
+from tests.support.responses import get_error
 
 MEMBER_COUNT = 5
 
@@ -21,7 +22,7 @@ async def member_ids(factory, monkeypatch):
 
 @pytest.fixture
 async def interrupted_run(runtime, factory, staff, member_ids):
-    """A run whose worker committed the first batch and stopped during the second."""
+    """A run whose worker committed the first batch and then stopped."""
     run = BillingRun(
         month=date(2027, 2, 1),
         excluded_member_ids=[],
@@ -33,9 +34,6 @@ async def interrupted_run(runtime, factory, staff, member_ids):
     async with runtime.begin_transaction() as db:
         claimed_run = await db.get(BillingRun, run.id)
         await billing_runs.process_next_batch(db, run=claimed_run, now=factory.now)
-        await db.commit()
-        await billing_runs.process_next_batch(db, run=claimed_run, now=factory.now)
-        await db.rollback()
     return run
 
 
@@ -150,7 +148,7 @@ async def test_preview_names_unfinished_run(staff_client, interrupted_run):
 async def test_invalid_month_is_refused(staff_client, month, expected_code):
     response = await start_run(staff_client, month=month)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_unknown_run_is_not_found(staff_client):

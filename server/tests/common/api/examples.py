@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 
 from dev.fake_gateway import APPROVED_TOKEN
-from tests.common.api.operations import OPENAPI_DOCUMENT, Operation
-from tests.common.api.records import RECORD_BUILDERS, REPLY_TEXT
+from tests.common.api.operations import Operation
+from tests.common.api.records import RECORD_BUILDERS, REPLY_TEXT, RecordContext
 from tests.support.images import build_photo_upload
 from tests.support.invoicing import build_plan_request
 from tests.support.member_import import build_csv, build_upload
@@ -67,19 +67,25 @@ class ExampleRequest:
         )
 
 
-async def create_example_request(context):
-    operation = context.operation
-    return ExampleRequest(
-        operation,
-        path_parameters={name: await context.get_record_id(name) for name in operation.path_parameter_names},
-        query=await create_values(context, [parameter["name"] for parameter in operation.query_parameters]),
-        body=await create_body(context),
-        files=build_files(operation),
-    )
+class ExampleFactory:
+    """Creates valid requests whose records belong to `owner`."""
+
+    def __init__(self, factory, owner, owner_client, staff_client):
+        self._arguments = (factory, owner, owner_client, staff_client)
+
+    async def create_request(self, operation):
+        context = RecordContext(operation, *self._arguments)
+        return ExampleRequest(
+            operation,
+            path_parameters=await create_values(context, operation.path_parameter_names),
+            query=await create_values(context, operation.query_parameter_names),
+            body=await create_body(context),
+            files=build_files(operation),
+        )
 
 
 async def create_values(context, names):
-    ids = {name: await context.get_record_id(name) for name in names if name in RECORD_BUILDERS}
+    ids = {name: await context.get_or_create_record_id(name) for name in names if name in RECORD_BUILDERS}
     return ids | {name: EXAMPLE_VALUES[name] for name in names if name in EXAMPLE_VALUES}
 
 
@@ -87,8 +93,9 @@ async def create_body(context):
     schema_name = context.operation.get_body_schema_name("application/json")
     if schema_name is None:
         return None
-    field_names = OPENAPI_DOCUMENT["components"]["schemas"][schema_name]["properties"]
-    return await create_values(context, field_names) | OVERRIDES_BY_SCHEMA.get(schema_name, {})
+    return await create_values(context, context.operation.body_field_names) | OVERRIDES_BY_SCHEMA.get(
+        schema_name, {}
+    )
 
 
 def build_files(operation):

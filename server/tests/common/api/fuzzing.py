@@ -4,6 +4,9 @@ import os
 
 from hypothesis import HealthCheck, Phase, settings
 
+# The request did not get past the session check, the validation or the record look-up.
+EARLY_ERROR_CODES = {"unauthenticated", "forbidden", "validation_failed", "not_found"}
+
 
 def build_fuzz_settings(*, seeded_example_count):
     example_count = os.environ.get("FUZZ_EXAMPLES")

@@ -30,13 +30,24 @@ class Operation:
         return OPENAPI_DOCUMENT["paths"][self.path][self.method.lower()]
 
     @property
+    def success_status(self):
+        return int(min(self.definition["responses"]))
+
+    @property
     def path_parameter_names(self):
         return re.findall(r"{(\w+)}", self.path)
 
     @property
-    def query_parameters(self):
+    def query_parameter_names(self):
         parameters = self.definition.get("parameters", [])
-        return [parameter for parameter in parameters if parameter["in"] == "query"]
+        return [parameter["name"] for parameter in parameters if parameter["in"] == "query"]
+
+    @property
+    def body_field_names(self):
+        schema_name = self.get_body_schema_name("application/json")
+        return (
+            list(OPENAPI_DOCUMENT["components"]["schemas"][schema_name]["properties"]) if schema_name else []
+        )
 
     def get_body_schema_name(self, media_type):
         content = self.definition.get("requestBody", {}).get("content", {})

@@ -11,8 +11,8 @@ from portico.models.room import Room
 from tests.common.api.operations import Operation
 from tests.support.chat import create_chat_message
 from tests.support.factory import Factory
-from tests.support.images import build_image
-from tests.support.requests import build_call_request, build_mail_request
+from tests.support.images import build_image, build_photo_upload
+from tests.support.requests import build_mail_request, build_phone_message_request
 from tests.support.times import TOMORROW
 
 REPLY_TEXT = "I will call back."
@@ -28,8 +28,7 @@ class RecordContext:
     staff_client: httpx.AsyncClient
     ids: dict = field(default_factory=dict)
 
-    async def get_record_id(self, name):
-        """Create the record on first use."""
+    async def get_or_create_record_id(self, name):
         if name not in self.ids:
             assert name in RECORD_BUILDERS, f"RECORD_BUILDERS has no entry for {name} of {self.operation}"
             self.ids[name] = str(await RECORD_BUILDERS[name](self))
@@ -41,7 +40,7 @@ async def post_record(client, path, body):
 
 
 async def create_partner(context):
-    """An unlisted member, whom the owner can see because they have a conversation."""
+    """Create an unlisted member, whom the owner can see because they have a conversation."""
     partner = await context.factory.create_member(listed=False, plan=await context.factory.create_plan())
     await create_chat_message(context.factory, partner, context.owner)
     return partner.id
@@ -56,7 +55,7 @@ async def create_message(context):
 
 
 async def create_report(context):
-    path = f"/chat-messages/{await context.get_record_id('chatMessageId')}/reports"
+    path = f"/chat-messages/{await context.get_or_create_record_id('chatMessageId')}/reports"
     return await post_record(context.owner_client, path, {"reason": "spam"})
 
 
@@ -69,7 +68,7 @@ async def create_invoice(context):
 
 
 async def create_payment(context):
-    path = f"/desk/invoices/{await context.get_record_id('invoiceId')}/payments"
+    path = f"/desk/invoices/{await context.get_or_create_record_id('invoiceId')}/payments"
     return await post_record(context.staff_client, path, {"amount": "10.00", "method": "cash"})
 
 
@@ -90,7 +89,7 @@ async def create_booking(context):
 
 
 async def create_room_block(context):
-    room_id = await context.get_record_id("roomId")
+    room_id = await context.get_or_create_record_id("roomId")
     body = {"roomId": room_id, "reason": "Painting", "startDate": TOMORROW, "endDate": TOMORROW}
     response = await context.staff_client.post("/desk/room-blocks", json=body)
     return response.raise_for_status().json()["items"][0]["id"]
@@ -102,24 +101,31 @@ async def create_guest(context):
 
 
 async def create_phone_message(context):
-    """A message with a reply."""
-    body = build_call_request(context.owner)
+    """Create a message with a reply."""
+    body = build_phone_message_request(context.owner)
     message_id = await post_record(context.staff_client, "/desk/phone-messages", body)
     await context.owner_client.put(f"/phone-messages/{message_id}/reply", json={"text": REPLY_TEXT})
     return message_id
 
 
 async def create_mail_notice(context):
-    """A letter with an open scan request."""
+    """Create a letter, with a scan request unless the operation is the one that makes it."""
     body = build_mail_request(context.owner, type="letter")
     notice_id = await post_record(context.staff_client, "/desk/mail-notices", body)
-    return await post_record(context.owner_client, f"/mail-notices/{notice_id}/request", {"action": "scan"})
+    if context.operation.label == "POST /mail-notices/{mailNoticeId}/request":
+        return notice_id
+    await post_record(context.owner_client, f"/mail-notices/{notice_id}/request", {"action": "scan"})
+    if context.operation.path.endswith("/complete"):
+        await context.staff_client.post(
+            f"/desk/mail-notices/{notice_id}/scan-pages", files=build_photo_upload()
+        )
+    return notice_id
 
 
 async def create_photo(context):
-    """The photo of the record that the path names first."""
+    """Create the photo of the record that the path names first."""
     parent_name = context.operation.path_parameter_names[0]
-    parent = PHOTO_PARENT_MODELS[parent_name](id=await context.get_record_id(parent_name))
+    parent = PHOTO_PARENT_MODELS[parent_name](id=await context.get_or_create_record_id(parent_name))
     photo = await context.factory.insert_record(Photo(content=build_image(), thumbnail=build_image()))
     await context.factory.update_record(parent, photo_id=photo.id)
     return photo.id

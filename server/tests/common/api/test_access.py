@@ -33,11 +33,11 @@ NESTED_OPERATIONS = [operation for operation in OPERATIONS if len(operation.path
 
 
 @pytest.fixture
-async def other_client(create_client, factory):
-    return await create_client(await factory.create_member())
+async def other_client(factory):
+    return await factory.create_client(await factory.create_member())
 
 
-async def find_unrefused_labels(client, operations, *, refusal_status):
+async def list_accessible_labels(client, operations, *, refusal_status):
     labels = set()
     for operation in operations:
         url = operation.path.format(**dict.fromkeys(operation.path_parameter_names, uuid4()))
@@ -53,17 +53,17 @@ def test_only_listed_paths_are_missing_from_document():
 
 
 async def test_missing_token_reaches_only_public_routes(anonymous_client):
-    assert await find_unrefused_labels(anonymous_client, OPERATIONS, refusal_status=401) == PUBLIC_LABELS
+    assert await list_accessible_labels(anonymous_client, OPERATIONS, refusal_status=401) == PUBLIC_LABELS
 
 
 async def test_revoked_token_reaches_only_public_routes(staff_client):
     await staff_client.delete("/auth/session")
 
-    assert await find_unrefused_labels(staff_client, OPERATIONS, refusal_status=401) == PUBLIC_LABELS
+    assert await list_accessible_labels(staff_client, OPERATIONS, refusal_status=401) == PUBLIC_LABELS
 
 
 async def test_member_reaches_no_desk_route(member_client):
-    assert await find_unrefused_labels(member_client, DESK_OPERATIONS, refusal_status=403) == set()
+    assert await list_accessible_labels(member_client, DESK_OPERATIONS, refusal_status=403) == set()
 
 
 @pytest.mark.parametrize("operation", OWNER_OPERATIONS, ids=str)
@@ -72,26 +72,24 @@ async def test_record_is_found_only_by_its_owner(example, other_client, member_c
     owner_response = await example.send(member_client)
 
     assert other_response.status_code == 404
-    assert owner_response.is_success or owner_response.status_code == 409, owner_response.text
+    assert owner_response.status_code == example.operation.success_status, owner_response.text
 
 
 @pytest.mark.parametrize("operation", NESTED_OPERATIONS, ids=str)
-async def test_record_is_not_found_under_another_parent(
-    operation, example, create_example, authorized_client
-):
+async def test_record_is_not_found_under_another_parent(operation, example, examples, authorized_client):
     parent_name = operation.path_parameter_names[0]
-    other_parent_id = (await create_example(operation)).path_parameters[parent_name]
+    other_parent_id = (await examples.create_request(operation)).path_parameters[parent_name]
     request = replace(example, path_parameters=example.path_parameters | {parent_name: other_parent_id})
 
     assert (await request.send(authorized_client)).status_code == 404
 
 
-async def test_no_list_holds_record_of_another_member(create_example, other_client):
-    examples = [await create_example(operation) for operation in OWNER_OPERATIONS]
-    owned_ids = [record_id for example in examples for record_id in example.path_parameters.values()]
+async def test_no_list_holds_record_of_another_member(examples, other_client):
+    owner_requests = [await examples.create_request(operation) for operation in OWNER_OPERATIONS]
+    owned_ids = [record_id for request in owner_requests for record_id in request.path_parameters.values()]
 
     for operation in LIST_OPERATIONS:
-        response = await (await create_example(operation)).send(other_client)
+        response = await (await examples.create_request(operation)).send(other_client)
 
         assert response.is_success, operation.label
         assert [record_id for record_id in owned_ids if record_id in response.text] == [], operation.label

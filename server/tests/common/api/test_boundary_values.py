@@ -3,10 +3,13 @@
 import json
 import re
 from urllib.parse import urlencode
+from uuid import uuid4
 
 import pytest
 
+from tests.common.api.fuzzing import EARLY_ERROR_CODES
 from tests.common.api.operations import OPERATIONS
+from tests.support.responses import list_logged_errors
 
 TEXT_VALUES = ["a\x00b", "\ud800", "<b>&%_\\'\"\r\n\u202e", "\ufdfa" * 200]
 # The first pattern that matches the valid value selects its replacements.
@@ -18,13 +21,27 @@ VALUES_BY_PATTERN = {
     r"\d\d:\d\d": ["00:00", "23:59:59.999999", "16:30+23:59"],
     r"\d+\.\d+": ["NaN", "1e999999999", "1e-999999999", "0e999999", "1." + "0" * 20_000, "9999999.99"],
     r"\d+": [-1, 2**31, 2**63, float("inf")],
+    r"spam": ["other", *TEXT_VALUES],
+    r"True|False": [True, False, 2],
     r".*@.*": ["\ud800@example.com", "a\x00@example.com", "é@exämple.com"],
     r".*": TEXT_VALUES,
 }
+# A valid value for each optional input that the example requests omit.
+OPTIONAL_VALUES = {
+    **dict.fromkeys(["active", "includePlanFee", "listed", "notificationsEnabled"], True),
+    **dict.fromkeys(["callerNumber", "contactPhone", "cursor", "forwardAddress", "legalAddress"], "Faro"),
+    **dict.fromkeys(["reference", "taxId", "trackingNumber", "transferInstructions"], "Faro"),
+    "contactEmail": "desk@example.com",
+    "excludedMemberIds": [str(uuid4())],
+    "group": "all",
+    "period": "past",
+    "role": "staff",
+    "scope": "single",
+    "size": "thumbnail",
+    "status": "resolved",
+}
 INPUT_OPERATIONS = [
-    operation
-    for operation in OPERATIONS
-    if operation.get_body_schema_name("application/json") or operation.query_parameters
+    operation for operation in OPERATIONS if operation.body_field_names or operation.query_parameter_names
 ]
 
 
@@ -37,20 +54,43 @@ def build_variants(value):
     return next(values for pattern, values in VALUES_BY_PATTERN.items() if re.fullmatch(pattern, str(value)))
 
 
-def build_request(client, example, *, query, body):
+def list_overrides(values, names):
+    """Return one-entry dicts that together give each input in `names` each of its boundary values."""
+    overrides = []
+    for name in names:
+        if name in values:
+            variants = build_variants(values[name])
+        else:
+            variants = [OPTIONAL_VALUES[name], *build_variants(OPTIONAL_VALUES[name])]
+        overrides += [{name: variant} for variant in variants]
+    return overrides
+
+
+def send_variant(client, example, *, query_override, body_override):
     # httpx's own encoders refuse a lone surrogate and an infinite number.
-    return client.build_request(
+    return client.request(
         example.operation.method,
-        f"{example.url}?{urlencode(query, errors='surrogatepass')}",
-        content=json.dumps(body),
+        f"{example.url}?{urlencode(example.query | query_override, errors='surrogatepass')}",
+        content=json.dumps((example.body or {}) | body_override),
         headers={"Content-Type": "application/json"},
     )
 
 
 @pytest.mark.parametrize("operation", INPUT_OPERATIONS, ids=str)
-async def test_boundary_value_causes_no_server_error(example, authorized_client, list_logged_errors):
-    for variant in build_variants({"query": example.query, "body": example.body or {}}):
-        response = await authorized_client.send(build_request(authorized_client, example, **variant))
+async def test_boundary_value_causes_no_server_error(operation, example, examples, authorized_client, caplog):
+    variants = [(override, {}) for override in list_overrides(example.query, operation.query_parameter_names)]
+    variants += [({}, override) for override in list_overrides(example.body, operation.body_field_names)]
+    outcomes = set()
 
-        assert not response.is_server_error, variant
-    assert list_logged_errors() == []
+    for query_override, body_override in variants:
+        response = await send_variant(
+            authorized_client, example, query_override=query_override, body_override=body_override
+        )
+        assert not response.is_server_error, query_override | body_override
+        outcomes.add("success" if response.is_success else response.json()["code"])
+        if response.is_success and operation.method != "GET":
+            # The write may have changed its records so that the service refuses any later variant.
+            example = await examples.create_request(operation)
+
+    assert list_logged_errors(caplog) == []
+    assert outcomes - EARLY_ERROR_CODES, "no variant reached the service"

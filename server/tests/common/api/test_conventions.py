@@ -5,6 +5,7 @@ import pytest
 from portico.core.pagination import encode_cursor
 from portico.models.invoice import Invoice
 from tests.support.requests import build_invoice_request
+from tests.support.responses import get_error
 
 KEY_HEADER = {"Idempotency-Key": "key-1"}
 
@@ -59,7 +60,7 @@ async def test_key_with_another_body_conflicts(staff_client, member):
 
     response = await staff_client.post("/desk/invoices", json=other_body, headers=KEY_HEADER)
 
-    assert (response.status_code, response.json()["code"]) == (409, "idempotency_key_reused")
+    assert get_error(response) == (409, "idempotency_key_reused")
 
 
 async def test_refused_request_does_not_consume_key(staff_client, member):

@@ -13,14 +13,13 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from tests.common.api.fuzzing import build_fuzz_settings
+from tests.common.api.fuzzing import EARLY_ERROR_CODES, build_fuzz_settings
 from tests.common.api.operations import OPENAPI_DOCUMENT, OPERATIONS
+from tests.support.responses import list_logged_errors
 
 SCHEMA = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
 SCHEMA.config.generation.update(with_security_parameters=False)
 CHECKS = [content_type_conformance, not_a_server_error, status_code_conformance, response_schema_conformance]
-# The request did not get past the session check, the validation or the record look-up.
-EARLY_ERROR_CODES = {"unauthenticated", "forbidden", "validation_failed", "not_found"}
 
 
 @st.composite
@@ -49,7 +48,7 @@ def build_case_strategy(schema_operation, example):
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)
 async def test_responses_conform_to_schema(
-    operation, example, authorized_client, server_url, runtime, list_logged_errors
+    operation, example, authorized_client, server_url, runtime, caplog
 ):
     schema_operation = SCHEMA[operation.path][operation.method]
     headers = {"Authorization": authorized_client.headers["Authorization"]}
@@ -68,5 +67,5 @@ async def test_responses_conform_to_schema(
     await asyncio.to_thread(check_case)
     await runtime.tasks.wait_until_idle()
 
-    assert list_logged_errors() == []
+    assert list_logged_errors(caplog) == []
     assert outcomes - EARLY_ERROR_CODES, "no request reached the service; check EXAMPLE_VALUES"

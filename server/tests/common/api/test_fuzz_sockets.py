@@ -6,6 +6,7 @@ from hypothesis import strategies as st
 from portico.realtime.chat import CHAT_HANDLERS
 from tests.common.api.fuzzing import build_fuzz_settings
 from tests.support.chat import build_message_request, create_chat_message
+from tests.support.responses import list_logged_errors
 from tests.support.sockets import EVENT_TIMEOUT_SECONDS
 
 # Unlike the default alphabet, this one has lone surrogates.
@@ -23,11 +24,11 @@ PAYLOAD_BUILDERS = {
 
 
 @pytest.fixture
-async def member_socket(connect_socket, factory, member, staff):
+async def member_socket(sockets, factory, member, staff):
     """The socket of a member who has a conversation with `staff`."""
     token = await factory.create_token(member)
     await create_chat_message(factory, staff, member)
-    return await connect_socket(token)
+    return await sockets.connect_with_token(token)
 
 
 def build_payload_strategy(valid_payload):
@@ -41,15 +42,13 @@ def build_payload_strategy(valid_payload):
 @pytest.mark.parametrize("event_name", CHAT_HANDLERS)
 @build_fuzz_settings(seeded_example_count=100)
 @given(data=st.data())
-async def test_event_is_acknowledged_without_server_error(
-    member_socket, staff, list_logged_errors, event_name, data
-):
+async def test_event_is_acknowledged_without_server_error(member_socket, staff, caplog, event_name, data):
     payload = data.draw(build_payload_strategy(PAYLOAD_BUILDERS[event_name](staff)))
 
     acknowledgement = await member_socket.client.call(event_name, payload, timeout=EVENT_TIMEOUT_SECONDS)
 
     assert acknowledgement.get("code") != "server_error", ascii(payload)
-    assert list_logged_errors() == []
+    assert list_logged_errors(caplog) == []
 
 
 @build_fuzz_settings(seeded_example_count=25)

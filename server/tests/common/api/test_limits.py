@@ -28,17 +28,18 @@ async def server():
 
 
 @pytest.fixture
-async def fetch_refusal_message(server):
+async def client(server):
     headers = {"Authorization": f"Bearer {server.staff_token}"}
-    client = httpx.AsyncClient(base_url=server.url, headers=headers, timeout=REFUSAL_TIMEOUT_SECONDS)
+    async with httpx.AsyncClient(
+        base_url=server.url, headers=headers, timeout=REFUSAL_TIMEOUT_SECONDS
+    ) as client:
+        yield client
 
-    async def fetch_refusal_message(label, **options):
-        response = await client.request(*label.split(), **options)
-        assert response.status_code in (413, 422)
-        return response.json()["message"]
 
-    async with client:
-        yield fetch_refusal_message
+async def fetch_refusal_message(client, label, **options):
+    response = await client.request(*label.split(), **options)
+    assert response.status_code in (413, 422)
+    return response.json()["message"]
 
 
 async def generate_chunks(megabyte_count):
@@ -52,33 +53,33 @@ async def generate_chunks(megabyte_count):
     [("POST /auth/code", 1), ("POST /desk/members/import", 2), ("PUT /me/photo", 15)],
 )
 class TestBodySize:
-    async def test_declared_length_is_refused(self, fetch_refusal_message, label, limit_megabytes):
+    async def test_declared_length_is_refused(self, client, label, limit_megabytes):
         content = MULTIPART_PREFIX + b"x" * (limit_megabytes * MEGABYTE + 5000)
 
-        message = await fetch_refusal_message(label, content=content, headers=MULTIPART_HEADERS)
+        message = await fetch_refusal_message(client, label, content=content, headers=MULTIPART_HEADERS)
 
         assert f"({limit_megabytes} MB)" in message
 
-    async def test_stream_larger_than_memory_cap_is_refused(
-        self, fetch_refusal_message, label, limit_megabytes
-    ):
-        message = await fetch_refusal_message(label, content=generate_chunks(150), headers=MULTIPART_HEADERS)
+    async def test_stream_larger_than_memory_cap_is_refused(self, client, label, limit_megabytes):
+        message = await fetch_refusal_message(
+            client, label, content=generate_chunks(150), headers=MULTIPART_HEADERS
+        )
 
         assert f"({limit_megabytes} MB)" in message
 
 
 @pytest.mark.parametrize("size", [(7072, 7072), (14_000, 14_000)], ids=str)
-async def test_photo_over_fifty_megapixels_is_refused(fetch_refusal_message, size):
+async def test_photo_over_fifty_megapixels_is_refused(client, size):
     files = build_photo_upload(build_image("PNG", size=size, mode="1"))
 
-    assert "50 megapixels" in await fetch_refusal_message("PUT /me/photo", files=files)
+    assert "50 megapixels" in await fetch_refusal_message(client, "PUT /me/photo", files=files)
 
 
 @pytest.mark.parametrize("row_count", [5001, 1_000_000])
-async def test_import_over_five_thousand_rows_is_refused(fetch_refusal_message, row_count):
+async def test_import_over_five_thousand_rows_is_refused(client, row_count):
     files = build_upload(build_csv(*["x"] * row_count))
 
-    assert "5000 rows" in await fetch_refusal_message("POST /desk/members/import", files=files)
+    assert "5000 rows" in await fetch_refusal_message(client, "POST /desk/members/import", files=files)
 
 
 @pytest.mark.parametrize(
@@ -99,14 +100,14 @@ async def test_import_over_five_thousand_rows_is_refused(fetch_refusal_message, 
         ("POST /desk/plans", build_plan_request(allowances=[{}] * 300_000), "10000 values"),
     ],
 )
-async def test_json_value_over_limit_is_refused(fetch_refusal_message, label, body, expected_limit):
-    assert expected_limit in await fetch_refusal_message(label, json=body)
+async def test_json_value_over_limit_is_refused(client, label, body, expected_limit):
+    assert expected_limit in await fetch_refusal_message(client, label, json=body)
 
 
-async def test_longest_list_of_invalid_items_is_refused(fetch_refusal_message):
+async def test_longest_list_of_invalid_items_is_refused(client):
     body = build_plan_request(allowances=[{}] * 9990)
 
-    assert "allowances.0" in await fetch_refusal_message("POST /desk/plans", json=body)
+    assert "allowances.0" in await fetch_refusal_message(client, "POST /desk/plans", json=body)
 
 
 async def test_chat_text_over_limit_is_refused(server):

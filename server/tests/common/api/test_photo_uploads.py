@@ -10,6 +10,7 @@ from portico.core.database import POOL_SIZE
 from portico.services.common.photos import DECODER
 from tests.support.images import build_photo_upload
 from tests.support.requests import build_mail_request
+from tests.support.responses import get_error
 
 UPLOAD_COUNT = POOL_SIZE + 2
 TIMEOUT_SECONDS = 60
@@ -65,5 +66,5 @@ async def test_queued_uploads_do_not_block_other_requests(runtime, staff_client,
 async def test_size_limit_is_named(staff_client, upload_path):
     response = await staff_client.put(upload_path, files=build_photo_upload(bytes(MAX_PHOTO_BYTES + 1)))
 
-    assert (response.status_code, response.json()["code"]) == (413, "photo_file_too_large")
+    assert get_error(response) == (413, "photo_file_too_large")
     assert f"limit of {MAX_PHOTO_BYTES} bytes" in response.json()["message"]

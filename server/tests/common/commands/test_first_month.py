@@ -5,8 +5,9 @@ import re
 import httpx
 
 from tests.support.member_import import build_csv, build_upload
-from tests.support.processes import STAFF_EMAIL, build_init_arguments, run_command, run_server, wait_until
+from tests.support.processes import STAFF_EMAIL, build_init_arguments, run_command, run_server
 from tests.support.smtp import run_smtp_server
+from tests.support.waiting import wait_until
 
 MEMBER_COUNT = 300
 PLAN_REQUEST = {"name": "Private Office", "monthlyFee": "470.00", "allowances": []}

@@ -14,14 +14,6 @@ def ledger_path(tmp_path):
 
 
 @pytest.fixture
-def list_charges(ledger_path):
-    async def list_charges():
-        return ledger_path.read_text().split()
-
-    return list_charges
-
-
-@pytest.fixture
 async def deployment(factory, ledger_path):
     variables = {"PAYMENT_GATEWAY": GATEWAY_PATH, LEDGER_VARIABLE: str(ledger_path)}
     async with create_deployment(factory, **variables) as deployment:

@@ -27,3 +27,7 @@ class FakeLedgerGateway:
     async def get_charge(self, payment_id):
         is_charged = str(payment_id) in self._ledger_path.read_text()
         return Charge("succeeded", f"ch_{payment_id.hex}") if is_charged else None
+
+
+async def list_charges(ledger_path):
+    return ledger_path.read_text().split()

@@ -6,13 +6,14 @@ from portico.models.booking import Booking
 from portico.models.invoice import Invoice
 from portico.models.payment import Payment
 from portico.models.usage import UsageEntry
-from tests.support.deployment import post_until_answered
-from tests.support.processes import wait_until
+from tests.common.faults.ledger_gateway import list_charges
+from tests.support.deployment import post_with_retries
 from tests.support.requests import build_booking_request, build_payment_request
+from tests.support.waiting import wait_until
 
 
 async def post_concurrently(clients, path, body):
-    attempts = await asyncio.gather(*(post_until_answered(client, path, body) for client in clients))
+    attempts = await asyncio.gather(*(post_with_retries(client, path, body) for client in clients))
     return [responses[-1] for responses in attempts]
 
 
@@ -28,7 +29,7 @@ async def test_200_requests_for_one_slot_create_one_booking(deployment, server, 
     assert [entry.source_id for entry in await factory.list_records(UsageEntry)] == [booking.id]
 
 
-async def test_50_requests_to_pay_one_invoice_charge_once(deployment, server, factory, member, list_charges):
+async def test_50_requests_to_pay_one_invoice_charge_once(deployment, server, factory, member, ledger_path):
     invoice = await factory.create_invoice(member)
     client = await deployment.create_client(server, member)
 
@@ -42,4 +43,4 @@ async def test_50_requests_to_pay_one_invoice_charge_once(deployment, server, fa
     assert Counter(response.status_code for response in responses) == {202: 1, 409: 49}
     assert await wait_until(fetch_paid_amount) == invoice.total
     [payment] = await factory.list_records(Payment)
-    assert await list_charges() == [str(payment.id)]
+    assert await list_charges(ledger_path) == [str(payment.id)]

@@ -11,8 +11,9 @@ from portico.app import create_app
 from portico.core import database
 from portico.models.invoice import Invoice
 from portico.services.auth.sessions import encode_token
-from tests.support.deployment import post_until_answered
+from tests.support.deployment import post_with_retries
 from tests.support.requests import build_invoice_request
+from tests.support.responses import get_error
 
 INVOICE_COUNT = 60
 CONCURRENT_REQUEST_COUNT = 12
@@ -50,7 +51,7 @@ async def test_connections_terminated_under_load_lose_and_repeat_no_invoice(
         async with semaphore:
             if index % INVOICES_PER_TERMINATION == 0:
                 await deployment.terminate_database_connections()
-            return await post_until_answered(client, "/desk/invoices", build_invoice_request(member))
+            return await post_with_retries(client, "/desk/invoices", build_invoice_request(member))
 
     attempts = await asyncio.gather(*(issue_invoice(index, member) for index, member in enumerate(members)))
 
@@ -70,7 +71,7 @@ async def test_every_route_answers_503_without_database(runtime):
                 response = await client.request(
                     method, re.sub(r"{\w+}", str(uuid4()), path), json=PUBLIC_BODIES.get(path)
                 )
-                outcomes[method, path] = (response.status_code, response.json()["code"])
+                outcomes[method, path] = get_error(response)
 
     assert outcomes == dict.fromkeys(outcomes, (503, "database_unavailable"))
 
@@ -82,4 +83,4 @@ async def test_pool_timeout_answers_503(runtime, database_url, monkeypatch):
     async with open_app(database_url, runtime.adapters) as (app, client), app.state.runtime.engine.connect():
         response = await client.get("/me")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")

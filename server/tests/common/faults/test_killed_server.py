@@ -7,10 +7,9 @@ from portico.models.billing_run import BillingRun
 from portico.models.invoice import Invoice
 from portico.models.payment import Payment
 from portico.services.billing.runs.billing_runs import BATCH_SIZE
-from tests.common.faults.ledger_gateway import UNANSWERED_TOKEN
-from tests.support.locks import SELECT_IS_BLOCKING
-from tests.support.processes import wait_until
+from tests.common.faults.ledger_gateway import UNANSWERED_TOKEN, list_charges
 from tests.support.requests import build_payment_request
+from tests.support.waiting import SELECT_IS_BLOCKING, wait_until
 
 
 async def wait_for_record(factory, model, is_ready):
@@ -34,13 +33,13 @@ async def kill_during_second_batch(server, client, *, database_url, month, last_
         await server.kill()
 
 
-async def test_charge_interrupted_by_kill_is_settled_once(deployment, server, factory, member, list_charges):
+async def test_charge_interrupted_by_kill_is_settled_once(deployment, server, factory, member, ledger_path):
     invoice = await factory.create_invoice(member)
     client = await deployment.create_client(server, member)
     await client.post(
         f"/invoices/{invoice.id}/payments", json=build_payment_request(invoice, UNANSWERED_TOKEN)
     )
-    await wait_until(list_charges)
+    await wait_until(lambda: list_charges(ledger_path))
 
     await server.kill()
     [payment] = await factory.list_records(Payment)
@@ -52,7 +51,7 @@ async def test_charge_interrupted_by_kill_is_settled_once(deployment, server, fa
     paid_invoice = await wait_for_record(factory, Invoice, lambda record: record.status == "paid")
     assert payment.status == "pending"
     assert paid_invoice.paid_amount == invoice.total
-    assert await list_charges() == [str(payment.id)]
+    assert await list_charges(ledger_path) == [str(payment.id)]
 
 
 async def test_billing_run_interrupted_by_kill_bills_each_member_once(

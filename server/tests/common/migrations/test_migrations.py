@@ -1,4 +1,5 @@
 import asyncio
+import json
 from datetime import UTC, datetime
 from pathlib import Path
 from string import Template
@@ -15,7 +16,7 @@ from tests.support.processes import create_empty_database
 FIRST_REVISION_ROWS = Template(
     (Path(__file__).parent / "first_revision_rows.sql").read_text(encoding="utf-8")
 )
-RENAMED_COLUMNS = {"collected_at": "closed_at"}
+RENAMED_COLUMNS = {"collected_at": "closed_at", "escalated_at": "flagged_at"}
 # Alembic's own comparison skips check constraints, exclusion constraints and index predicates.
 SELECT_DEFINITIONS = """
     SELECT * FROM (
@@ -94,3 +95,39 @@ def test_upgrade_fills_new_column(upgrade_snapshots, table_name, column_name, ex
     _, new_rows = upgrade_snapshots
 
     assert [row[column_name] for row in new_rows[table_name]] == [expected]
+
+
+async def fetch_after_upgrade_from_release(setup_statement, query):
+    """Run `setup_statement` on the schema of 1.0.0, upgrade to head, and return the row of `query`."""
+    async with create_empty_database() as database_url, open_connection(database_url) as connection:
+        config = migrations.build_alembic_config(database_url)
+        await asyncio.to_thread(command.upgrade, config, "0001")
+        await connection.execute(FIRST_REVISION_ROWS.substitute(id=uuid4()))
+        await asyncio.to_thread(command.upgrade, config, "0010")
+        await connection.execute(setup_statement)
+        await asyncio.to_thread(migrations.upgrade_database, database_url)
+        return tuple(await connection.fetchrow(query))
+
+
+async def test_queued_push_gets_source_and_priority():
+    source_id = uuid4()
+
+    row = await fetch_after_upgrade_from_release(
+        f"UPDATE notifications SET push_title = 'Harbor Point', deep_link = 'mail-notices/{source_id}'",
+        "SELECT source_id, is_urgent FROM notifications",
+    )
+
+    assert row == (source_id, True)
+
+
+@pytest.mark.parametrize(("path", "field_name"), [("/desk/members", "id"), ("/desk/invoices", "memberId")])
+async def test_stored_response_gets_subject(path, field_name):
+    member_id = uuid4()
+    body = json.dumps({field_name: str(member_id)})
+
+    row = await fetch_after_upgrade_from_release(
+        f"UPDATE idempotency_records SET path = '{path}', response_body = '{body}'",
+        "SELECT subject_member_id FROM idempotency_records",
+    )
+
+    assert row == (member_id,)

@@ -2,8 +2,8 @@ import asyncio
 
 import redis.asyncio as redis
 
-from tests.support.processes import wait_until
 from tests.support.smtp import find_free_port
+from tests.support.waiting import wait_until
 
 
 class RedisServer:

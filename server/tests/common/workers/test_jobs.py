@@ -6,7 +6,7 @@ from portico.core.database import open_connection
 from portico.core.job_lock import JobLock
 from portico.jobs import run_job
 from portico.models.billing_run import BillingRun
-from tests.support.processes import wait_until
+from tests.support.waiting import wait_until
 
 SELECT_LOCK_HOLDER = (
     "SELECT pid FROM pg_locks JOIN pg_database ON pg_database.oid = database "

@@ -9,8 +9,8 @@ from portico.services.common import events
 
 
 @pytest.fixture
-async def socket(connect_socket, factory, member):
-    return await connect_socket(await factory.create_token(member))
+async def socket(sockets, factory, member):
+    return await sockets.connect_member(member)
 
 
 @pytest.mark.parametrize("values", [{"active": False}, {"role": Role.STAFF}], ids=["deactivation", "role"])
@@ -38,19 +38,17 @@ async def test_check_keeps_socket_of_valid_session(socket, app, runtime):
     assert await socket.wait_for_event("center:changed") == {}
 
 
-async def test_sign_out_during_handshake_refuses_socket(
-    connect_socket, runtime, factory, member, monkeypatch
-):
+async def test_sign_out_during_handshake_refuses_socket(sockets, runtime, factory, member, monkeypatch):
     authenticate_session = sessions.authenticate_session
 
     async def authenticate_then_sign_out(db, *, session_id, now):
         actor = await authenticate_session(db, session_id=session_id, now=now)
         async with runtime.begin_transaction() as other_db:
-            await sessions.revoke_session(other_db, session_id=session_id)
+            await sessions.revoke_session(other_db, actor=actor)
         await runtime.tasks.wait_until_idle()
         return actor
 
     monkeypatch.setattr(sessions, "authenticate_session", authenticate_then_sign_out)
 
     with pytest.raises(socketio.exceptions.ConnectionError):
-        await connect_socket(await factory.create_token(member))
+        await sockets.connect_member(member)

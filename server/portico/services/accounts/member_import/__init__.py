@@ -6,7 +6,6 @@ from sqlalchemy import Text, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.database import acquire_advisory_lock
 from portico.core.money import ZERO
 from portico.models.member import Member, Role
 from portico.models.plan import Plan
@@ -15,14 +14,14 @@ from portico.services.accounts import invitations
 from portico.services.accounts.member_import.errors import InvalidRowsError
 from portico.services.accounts.member_import.rows import ParsedFile, parse_file
 from portico.services.billing.invoices import issuing
-from portico.services.common import members
+from portico.services.common import locks, members
 from portico.services.common.actor import Actor
 
 MAX_LISTED_ERRORS = 200
 
 
-async def preview_import(db: AsyncSession, *, content: bytes, currency: str) -> ImportPreview:
-    parsed_file = await read_file(db, content=content, currency=currency)
+async def preview_import(db: AsyncSession, *, actor: Actor, content: bytes) -> ImportPreview:
+    parsed_file = await read_file(db, content=content, currency=actor.center.currency)
     return ImportPreview(
         **dict(summarize_file(parsed_file)),
         rows=parsed_file.rows,
@@ -34,7 +33,8 @@ async def preview_import(db: AsyncSession, *, content: bytes, currency: str) -> 
 
 async def import_members(db: AsyncSession, *, actor: Actor, content: bytes, public_url: str) -> ImportSummary:
     """Add every new member or none. Imports are serialized, so a concurrent repeat skips every row."""
-    await acquire_advisory_lock(db, "member_import")
+    await locks.lock_member_import(db)
+    await locks.lock_plans(db)
     parsed_file = await read_file(db, content=content, currency=actor.center.currency)
     if errors := parsed_file.errors:
         raise InvalidRowsError(f"{errors[0].message} (error 1 of {len(errors)})")
@@ -46,18 +46,14 @@ async def import_members(db: AsyncSession, *, actor: Actor, content: bytes, publ
     }
     new_members = [(member, row.plan) for member, row in rows_by_member.items()]
     await invitations.add_members(db, actor=actor, new_members=new_members, public_url=public_url)
-    balances = [
-        (member, row.opening_balance) for member, row in rows_by_member.items() if row.opening_balance
-    ]
-    if balances:
-        await issuing.issue_opening_balances(db, balances=balances, center=actor.center, now=actor.now)
+    balances = [(member, row.opening_balance) for member, row in rows_by_member.items()]
+    await issuing.issue_opening_balances(db, actor=actor, balances=balances)
     return summarize_file(parsed_file)
 
 
 async def read_file(db: AsyncSession, *, content: bytes, currency: str) -> ParsedFile:
     """Parse `content` in a thread, and mark the rows whose address already belongs to a member."""
-    # The share lock keeps a concurrent plan edit from missing the new members.
-    plans = (await db.scalars(select(Plan).with_for_update(read=True))).all()
+    plans = (await db.scalars(select(Plan))).all()
     parsed_file = await asyncio.to_thread(parse_file, content, plans=plans, currency=currency)
     emails = literal([row.email for row in parsed_file.rows], ARRAY(Text))
     existing_emails = set(await db.scalars(select(Member.email).where(Member.email == any_(emails))))

@@ -1,6 +1,7 @@
+from portico.core.contract import ErrorCode
 from portico.core.errors import RuleError
 from portico.schemas.accounts.member_import import ImportColumn, ImportErrorCode, ImportRowError
-from portico.schemas.common.fields import MAX_AMOUNT, MAX_NAME_LENGTH
+from portico.schemas.common.fields import MAX_AMOUNT, MAX_SHORT_TEXT_LENGTH
 
 MAX_QUOTED_VALUE_LENGTH = 80
 
@@ -10,7 +11,7 @@ REASONS_BY_CODE: dict[ImportErrorCode, str] = {
     "malformed_quotes": "has an unbalanced quotation mark; close or remove it",
     "extra_cells": "is beyond the last column; quote any value that contains the delimiter",
     "missing_value": "is empty; enter a value",
-    "invalid_text": f"must have at most {MAX_NAME_LENGTH} characters and no NUL",
+    "invalid_text": f"must have at most {MAX_SHORT_TEXT_LENGTH} characters and no NUL",
     "invalid_email": "is not an e-mail address; write it as name@example.com",
     "duplicate_email": "is also in an earlier row; remove one row",
     "unknown_plan": "matches no plan; create the plan or correct the name",
@@ -23,27 +24,27 @@ REASONS_BY_CODE: dict[ImportErrorCode, str] = {
 
 
 class FileTooLargeError(RuleError):
-    code = "import_too_large"
+    code = ErrorCode.IMPORT_TOO_LARGE
 
 
 class TooManyRowsError(RuleError):
-    code = "import_too_many_rows"
+    code = ErrorCode.IMPORT_TOO_MANY_ROWS
 
 
 class UnreadableFileError(RuleError):
-    code = "import_unreadable"
+    code = ErrorCode.IMPORT_UNREADABLE
 
 
 class HeaderNotFoundError(RuleError):
-    code = "import_header_not_found"
+    code = ErrorCode.IMPORT_HEADER_NOT_FOUND
 
 
 class NoRowsError(RuleError):
-    code = "import_no_rows"
+    code = ErrorCode.IMPORT_NO_ROWS
 
 
 class InvalidRowsError(RuleError):
-    code = "import_invalid_rows"
+    code = ErrorCode.IMPORT_INVALID_ROWS
 
 
 class InvalidCellError(Exception):

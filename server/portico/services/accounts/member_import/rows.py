@@ -9,13 +9,13 @@ from pydantic import TypeAdapter, ValidationError
 
 from portico.models.plan import Plan
 from portico.schemas.accounts.member_import import ImportColumn, ImportErrorCode, ImportRowError
-from portico.schemas.common.fields import EmailAddress, Name
+from portico.schemas.common.fields import EmailAddress, ShortText
 from portico.services.accounts.member_import.amounts import parse_amount
 from portico.services.accounts.member_import.errors import InvalidCellError, build_row_error
 from portico.services.accounts.member_import.table import read_table
 
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(EmailAddress)
-NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(Name)
+NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(ShortText)
 
 
 @dataclass
@@ -47,7 +47,6 @@ class ParsedFile:
 def parse_file(content: bytes, *, plans: Sequence[Plan], currency: str) -> ParsedFile:
     table = read_table(content)
     seen_emails: set[str] = set()
-    # In the order of ImportRow's fields.
     parsers_by_column: dict[ImportColumn, Callable[[str], Any]] = {
         "email": lambda cell: parse_email(cell, seen_emails),
         "name": parse_name,
@@ -57,22 +56,33 @@ def parse_file(content: bytes, *, plans: Sequence[Plan], currency: str) -> Parse
     }
     rows, errors = [], list(table.errors)
     for record in table.records:
-        values = []
+        values = {}
         for column, parse_cell in parsers_by_column.items():
             cell = table.get_cell(record, column)
             try:
-                values.append(parse_cell(cell))
+                values[column] = parse_cell(cell)
             except InvalidCellError as error:
                 errors.append(
                     build_row_error(error.code, row_number=record.row_number, column=column, value=cell)
                 )
-        if len(values) == len(parsers_by_column):
-            rows.append(ImportRow(record.row_number, *values))
+        if values.keys() == parsers_by_column.keys():
+            rows.append(build_row(record.row_number, values))
     return ParsedFile(rows, sorted(errors, key=lambda error: error.row_number), table.ignored_columns)
 
 
+def build_row(row_number: int, values: dict[ImportColumn, Any]) -> ImportRow:
+    return ImportRow(
+        row_number=row_number,
+        email=values["email"],
+        name=values["name"],
+        company=values["company"],
+        plan=values["plan"],
+        opening_balance=values["openingBalance"],
+    )
+
+
 def parse_email(cell: str, seen_emails: set[str]) -> str:
-    """Adds the address to `seen_emails`."""
+    """Add the address to `seen_emails`."""
     email = validate_cell(cell, EMAIL_ADAPTER, "invalid_email")
     if email in seen_emails:
         raise InvalidCellError("duplicate_email")

@@ -48,7 +48,7 @@ class Table:
 
 
 def read_table(content: bytes) -> Table:
-    """Raises for a file that is unusable as a whole; errors that have a row are in `Table.errors`."""
+    """Raise for a file that is unusable as a whole; errors that have a row are in `Table.errors`."""
     text = decode_content(content)
     delimiter, header = find_header(text)
     table = map_columns(header)
@@ -134,7 +134,7 @@ def map_columns(header: Record) -> Table:
 
 
 def add_record(table: Table, record: Record, header: Record) -> None:
-    """Skips an empty row and a repeated header."""
+    """Skip an empty row and a repeated header."""
     if not any(record.cells) or record.cells == header.cells:
         return
     if len(table.records) + len(table.errors) == MAX_ROW_COUNT:

@@ -1,11 +1,12 @@
 """Prices invoices without issuing them."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.models.member import Member
 from portico.schemas.billing.issuing import InvoiceCharges, InvoicePreview, InvoicePreviewRequest
+from portico.services.common import members
 from portico.services.common.actor import Actor
 from portico.services.usage import overage, plan_fees, plan_terms
 from portico.services.usage.invoice_drafts import LineDraft, calculate_due_date, calculate_line_totals
@@ -32,8 +33,9 @@ async def preview_invoice(
     )
 
 
-async def preview_next_invoice(db: AsyncSession, *, actor: Actor, member: Member) -> InvoiceCharges:
+async def preview_next_invoice(db: AsyncSession, *, actor: Actor, member_id: UUID) -> InvoiceCharges:
     """Price one plan fee at the current terms, plus the overage that is unbilled so far."""
+    member = await members.get_member(db, member_id=member_id)
     terms = await plan_terms.get_terms(db, member_id=member.id, month=actor.current_month)
     fee_lines = []
     if terms and member.active:

@@ -3,10 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.errors import NotFoundError
 from portico.core.money import ZERO
 from portico.core.pagination import fetch_page
 from portico.models.invoice import IS_OPEN, Invoice
@@ -14,6 +13,7 @@ from portico.models.invoice_line import InvoiceLine
 from portico.models.payment import Payment, PaymentStatus
 from portico.schemas.billing.invoices import BalanceSummary, InvoiceHeader, InvoiceResponse, StatementPage
 from portico.services.billing.payments import payment_records
+from portico.services.common import records
 from portico.services.common.actor import Actor
 
 SUMMARY_COLUMNS = (
@@ -27,16 +27,11 @@ SUMMARY_COLUMNS = (
     Invoice.paid_amount,
     Invoice.status,
 )
-SELECT_LINES = (
-    select(InvoiceLine)
-    .where(InvoiceLine.invoice_id == bindparam("invoice_id"))
-    .order_by(InvoiceLine.line_index)
-)
 
 
 async def get_balance(db: AsyncSession, *, member_id: UUID) -> BalanceSummary:
     statement = (
-        select(Invoice.id, Invoice.due_date, (Invoice.total - Invoice.paid_amount).label("balance"))
+        select(Invoice.id, Invoice.due_date, Invoice.balance)
         .where(Invoice.member_id == member_id, IS_OPEN)
         .order_by(Invoice.due_date, Invoice.sequence)
     )
@@ -49,53 +44,35 @@ async def get_balance(db: AsyncSession, *, member_id: UUID) -> BalanceSummary:
     )
 
 
-async def get_statement(db: AsyncSession, *, member_id: UUID, cursor: str | None) -> StatementPage:
+async def list_own_invoices(db: AsyncSession, *, actor: Actor, cursor: str | None) -> StatementPage:
     """List open invoices first, then the others, each group newest first."""
-    statement = select(*SUMMARY_COLUMNS).where(Invoice.member_id == member_id)
+    statement = select(*SUMMARY_COLUMNS).where(Invoice.member_id == actor.member.id)
     page = await fetch_page(
         db, statement, sort_key=[IS_OPEN, Invoice.sequence], cursor=cursor, descending=True
     )
-    balance = await get_balance(db, member_id=member_id)
+    balance = await get_balance(db, member_id=actor.member.id)
     return StatementPage(items=page.items, next_cursor=page.next_cursor, **dict(balance))
 
 
-async def get_invoice(db: AsyncSession, *, invoice_id: UUID, for_update: bool = False) -> Invoice:
-    invoice = await db.get(Invoice, invoice_id, with_for_update=for_update)
-    if invoice is None:
-        raise NotFoundError(f"invoice_id={invoice_id} does not exist")
-    return invoice
-
-
-async def get_own_invoice(
-    db: AsyncSession, *, member_id: UUID, invoice_id: UUID, for_update: bool = False
-) -> Invoice:
-    invoice = await get_invoice(db, invoice_id=invoice_id, for_update=for_update)
-    if invoice.member_id != member_id:
-        raise NotFoundError(f"invoice_id={invoice_id} does not exist")
-    return invoice
-
-
-async def get_visible_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) -> Invoice:
-    if actor.is_staff:
-        return await get_invoice(db, invoice_id=invoice_id)
-    return await get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
+async def get_own_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) -> InvoiceResponse:
+    invoice = await records.get_own_record(db, Invoice, invoice_id, actor=actor)
+    lines = await list_lines(db, invoice_id=invoice_id)
+    return build_invoice_response(
+        invoice, lines, await payment_records.list_payments(db, invoice_id=invoice_id)
+    )
 
 
 async def list_lines(db: AsyncSession, *, invoice_id: UUID) -> Sequence[InvoiceLine]:
-    return (await db.scalars(SELECT_LINES, {"invoice_id": invoice_id})).all()
+    statement = select(InvoiceLine).where(InvoiceLine.invoice_id == invoice_id)
+    return (await db.scalars(statement.order_by(InvoiceLine.line_index))).all()
 
 
-async def describe_invoice(db: AsyncSession, *, invoice: Invoice) -> InvoiceResponse:
-    lines = await list_lines(db, invoice_id=invoice.id)
-    return build_response(invoice, lines, await payment_records.list_payments(db, invoice_id=invoice.id))
-
-
-def build_response(
-    invoice: Invoice, lines: Sequence[InvoiceLine], invoice_payments: Sequence[Payment]
+def build_invoice_response(
+    invoice: Invoice, lines: Sequence[InvoiceLine], payments: Sequence[Payment]
 ) -> InvoiceResponse:
     return InvoiceResponse(
         **dict(InvoiceHeader.model_validate(invoice)),
         lines=lines,
-        payments=invoice_payments,
-        has_pending_payment=any(payment.status == PaymentStatus.PENDING for payment in invoice_payments),
+        payments=payments,
+        has_pending_payment=any(payment.status == PaymentStatus.PENDING for payment in payments),
     )

@@ -1,28 +1,34 @@
-from sqlalchemy import select, update
-from sqlalchemy.orm import aliased
+from datetime import datetime
+from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.contract import ChangeEvent
 from portico.models.invoice import Invoice, InvoiceStatus
-from portico.models.member import Member
 from portico.services.billing import billing_notifications
-from portico.services.common import events
+from portico.services.common import events, locks, members
 from portico.services.common.center import get_center
 from portico.services.common.runtime import Runtime
 
 
 async def mark_overdue_invoices(runtime: Runtime) -> None:
-    """Only the run whose conditional UPDATE changes an invoice queues its reminder, so there is one."""
     now = runtime.adapters.clock()
     async with runtime.begin_transaction() as db:
-        center = await get_center(db)
-        updated_rows = (
-            update(Invoice)
-            .where(Invoice.status == InvoiceStatus.UNPAID, Invoice.due_date < center.get_date(now))
-            .values(status=InvoiceStatus.OVERDUE)
-            .returning(Invoice)
-            .cte()
+        today = (await get_center(db)).get_date(now)
+        invoice_ids = await db.scalars(
+            select(Invoice.id).where(Invoice.status == InvoiceStatus.UNPAID, Invoice.due_date < today)
         )
-        overdue_invoice = aliased(Invoice, updated_rows)
-        statement = select(overdue_invoice, Member).join(Member, Member.id == overdue_invoice.member_id)
-        for invoice, member in await db.execute(statement):
-            billing_notifications.notify_invoice_overdue(db, invoice=invoice, member=member, now=now)
-            events.publish_change(db, "invoice", member_id=member.id)
+    for invoice_id in invoice_ids:
+        async with runtime.begin_transaction() as db:
+            await mark_overdue_if_unpaid(db, invoice_id=invoice_id, now=now)
+
+
+async def mark_overdue_if_unpaid(db: AsyncSession, *, invoice_id: UUID, now: datetime) -> None:
+    invoice = await locks.lock_record(db, Invoice, invoice_id)
+    if invoice.status != InvoiceStatus.UNPAID:
+        return
+    invoice.status = InvoiceStatus.OVERDUE
+    member = await members.get_member(db, member_id=invoice.member_id)
+    billing_notifications.notify_invoice_overdue(db, invoice=invoice, member=member, now=now)
+    events.publish_change(db, ChangeEvent.INVOICE, member_id=member.id)

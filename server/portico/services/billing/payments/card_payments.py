@@ -13,14 +13,15 @@ from portico.adapters.payment_gateway import (
     ChargeRequest,
     PaymentGateway,
 )
+from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.database import translate_violation
 from portico.core.errors import ConflictError, UnavailableError
+from portico.models.invoice import Invoice
 from portico.models.payment import ONE_PENDING_CONSTRAINT, Payment, PaymentStatus
-from portico.schemas.billing.payments import CardPaymentRequest
-from portico.services.billing.invoices import invoice_queries
+from portico.schemas.billing.payments import CardFormResponse, CardPaymentRequest, PaymentResponse
 from portico.services.billing.payments import settlement
 from portico.services.billing.payments.payment_records import PaymentPendingError, check_payable
-from portico.services.common import events
+from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
 from portico.services.common.runtime import Runtime, start_after_commit
 
@@ -28,15 +29,15 @@ logger = logging.getLogger(__name__)
 
 
 class CardsNotAcceptedError(ConflictError):
-    code = "cards_not_accepted"
+    code = ErrorCode.CARDS_NOT_ACCEPTED
 
 
 class CardFormUnavailableError(UnavailableError):
-    code = "card_form_unavailable"
+    code = ErrorCode.CARD_FORM_UNAVAILABLE
 
 
 class BalanceChangedError(ConflictError):
-    code = "balance_changed"
+    code = ErrorCode.BALANCE_CHANGED
 
 
 def get_gateway(runtime: Runtime) -> PaymentGateway:
@@ -45,31 +46,28 @@ def get_gateway(runtime: Runtime) -> PaymentGateway:
     return runtime.adapters.payment_gateway
 
 
-async def render_card_form(
-    db: AsyncSession, *, gateway: PaymentGateway, actor: Actor, invoice_id: UUID
-) -> str:
-    invoice = await invoice_queries.get_own_invoice(db, member_id=actor.member.id, invoice_id=invoice_id)
+async def render_card_form(runtime: Runtime, *, actor: Actor, invoice_id: UUID) -> CardFormResponse:
+    gateway = get_gateway(runtime)
+    async with runtime.begin_transaction() as db:
+        invoice = await records.get_own_record(db, Invoice, invoice_id, actor=actor)
     check_payable(invoice)
     request = CardFormRequest(
         amount=invoice.balance,
         currency=invoice.currency,
         cardholder_name=actor.member.name,
     )
-    # Returns the connection to the pool before the gateway is called.
-    await db.commit()
     try:
-        return await asyncio.wait_for(gateway.render_card_form(request), CARD_FORM_TIMEOUT_SECONDS)
+        html = await asyncio.wait_for(gateway.render_card_form(request), CARD_FORM_TIMEOUT_SECONDS)
     except Exception as error:
         logger.warning("render_card_form raised %s for invoice_id=%s", type(error).__name__, invoice.id)
         raise CardFormUnavailableError("the payment gateway returned no card form") from None
+    return CardFormResponse(html=html)
 
 
 async def start_payment(
     db: AsyncSession, *, gateway: PaymentGateway, actor: Actor, invoice_id: UUID, request: CardPaymentRequest
-) -> Payment:
-    invoice = await invoice_queries.get_own_invoice(
-        db, member_id=actor.member.id, invoice_id=invoice_id, for_update=True
-    )
+) -> PaymentResponse:
+    invoice = await locks.lock_own_record(db, Invoice, invoice_id, actor=actor)
     check_payable(invoice)
     if request.amount != invoice.balance:
         raise BalanceChangedError(f"amount={request.amount} differs from balance={invoice.balance}")
@@ -91,13 +89,13 @@ async def start_payment(
         currency=payment.currency,
         card_token=request.card_token,
     )
-    events.publish_change(db, "invoice", member_id=invoice.member_id)
+    events.publish_change(db, ChangeEvent.INVOICE, member_id=invoice.member_id)
     start_after_commit(db, lambda runtime: run_charge(runtime, gateway, charge_request))
-    return payment
+    return PaymentResponse.model_validate(payment)
 
 
 async def run_charge(runtime: Runtime, gateway: PaymentGateway, request: ChargeRequest) -> None:
-    """Without an answer from the gateway, the payment stays pending for the reconciler."""
+    """Charge the card. Without a response from the gateway, leave the payment pending for the reconciler."""
     try:
         charge = await asyncio.wait_for(gateway.create_charge(request), CHARGE_TIMEOUT_SECONDS)
     except Exception as error:

@@ -5,36 +5,37 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError, NotFoundError, RuleError
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.payment import Payment, PaymentMethod, PaymentStatus
-from portico.schemas.billing.payments import ManualPaymentRequest
+from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
 from portico.services.billing import billing_notifications
 from portico.services.billing.payments import payment_records
-from portico.services.common import events
+from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
 
 BACKDATED_PAYMENT_TIME = time(12)
 
 
 class AmountExceedsBalanceError(RuleError):
-    code = "amount_exceeds_balance"
+    code = ErrorCode.AMOUNT_EXCEEDS_BALANCE
     field = "amount"
 
 
 class FuturePaymentDateError(RuleError):
-    code = "future_payment_date"
+    code = ErrorCode.FUTURE_PAYMENT_DATE
     field = "receivedOn"
 
 
 class PaymentNotReversibleError(ConflictError):
-    code = "payment_not_reversible"
+    code = ErrorCode.PAYMENT_NOT_REVERSIBLE
 
 
 async def record_payment(
     db: AsyncSession, *, actor: Actor, invoice_id: UUID, request: ManualPaymentRequest
-) -> Payment:
-    invoice, member = await payment_records.lock_invoice(db, invoice_id=invoice_id)
+) -> PaymentResponse:
+    invoice = await locks.lock_record(db, Invoice, invoice_id)
     payment_records.check_payable(invoice)
     await payment_records.check_no_pending_payment(db, invoice_id=invoice_id)
     if request.amount > invoice.balance:
@@ -52,9 +53,9 @@ async def record_payment(
         recorded_by=actor.member.id,
     )
     db.add(payment)
-    payment_records.credit_payment(db, payment=payment, invoice=invoice, member=member, now=actor.now)
-    events.publish_change(db, "invoice", member_id=member.id)
-    return payment
+    await payment_records.apply_payment(db, payment=payment, invoice=invoice, now=actor.now)
+    events.publish_change(db, ChangeEvent.INVOICE, member_id=invoice.member_id)
+    return PaymentResponse.model_validate(payment)
 
 
 def get_settlement_time(actor: Actor, received_on: date) -> datetime:
@@ -66,14 +67,16 @@ def get_settlement_time(actor: Actor, received_on: date) -> datetime:
 
 
 def is_reversible(payment: Payment, invoice: Invoice) -> bool:
-    """A card payment is reversed only to record the refund of an overpayment."""
+    """Allow reversing a card payment only to record the refund of an overpayment."""
     if payment.status != PaymentStatus.SUCCEEDED or payment.reversed_at:
         return False
     return payment.method != PaymentMethod.CARD or invoice.overpaid_amount > 0
 
 
-async def reverse_payment(db: AsyncSession, *, actor: Actor, invoice_id: UUID, payment_id: UUID) -> Payment:
-    invoice, member = await payment_records.lock_invoice(db, invoice_id=invoice_id)
+async def reverse_payment(
+    db: AsyncSession, *, actor: Actor, invoice_id: UUID, payment_id: UUID
+) -> PaymentResponse:
+    invoice = await locks.lock_record(db, Invoice, invoice_id)
     payment = await db.get(Payment, payment_id)
     if payment is None or payment.invoice_id != invoice_id:
         raise NotFoundError(f"payment_id={payment_id} does not exist on invoice_id={invoice_id}")
@@ -88,8 +91,9 @@ async def reverse_payment(db: AsyncSession, *, actor: Actor, invoice_id: UUID, p
     invoice.paid_amount -= payment.amount
     if invoice.status == InvoiceStatus.PAID and invoice.paid_amount < invoice.total:
         invoice.status = InvoiceStatus.OVERDUE if actor.today > invoice.due_date else InvoiceStatus.UNPAID
+    member = await members.get_member(db, member_id=invoice.member_id)
     billing_notifications.notify_payment_reversed(
         db, payment=payment, invoice=invoice, member=member, now=actor.now
     )
-    events.publish_change(db, "invoice", member_id=member.id)
-    return payment
+    events.publish_change(db, ChangeEvent.INVOICE, member_id=invoice.member_id)
+    return PaymentResponse.model_validate(payment)

@@ -1,4 +1,4 @@
-"""Settles card payments whose charge gave no answer."""
+"""Settles card payments whose charge request got no response."""
 
 import asyncio
 import logging
@@ -40,11 +40,11 @@ async def reconcile_payment(runtime: Runtime, gateway: PaymentGateway, payment: 
     except Exception as error:
         logger.warning("get_charge raised %s for payment_id=%s", type(error).__name__, payment.id)
         return
-    if charge is None and runtime.adapters.clock() - payment.created_at < MISSING_CHARGE_TIMEOUT:
-        return
-    await settlement.settle_payment(
-        runtime,
-        invoice_id=payment.invoice_id,
-        payment_id=payment.id,
-        charge=charge or settlement.MISSING_CHARGE,
-    )
+    if charge:
+        await settlement.settle_payment(
+            runtime, invoice_id=payment.invoice_id, payment_id=payment.id, charge=charge
+        )
+    elif runtime.adapters.clock() - payment.created_at >= MISSING_CHARGE_TIMEOUT:
+        await settlement.fail_payment_provisionally(
+            runtime, invoice_id=payment.invoice_id, payment_id=payment.id
+        )

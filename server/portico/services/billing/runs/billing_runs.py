@@ -7,16 +7,18 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ErrorCode
 from portico.core.dates import add_months, get_month_end
-from portico.core.errors import NotFoundError, RuleError
+from portico.core.errors import RuleError
 from portico.models.billing_run import IS_RUNNING, BillingRun
 from portico.models.member import Member
-from portico.schemas.billing.billing_runs import BillingRunRequest
+from portico.schemas.billing.billing_runs import BillingRunRequest, BillingRunResponse
 from portico.services.billing.invoices import issuing
 from portico.services.billing.runs.monthly_charges import IS_BILLABLE, fetch_monthly_charges
+from portico.services.common import locks, records
 from portico.services.common.actor import Actor
 from portico.services.common.center import get_center
 from portico.services.common.runtime import Runtime, start_after_commit
@@ -28,11 +30,11 @@ MAX_MONTHS_AHEAD = 12
 
 
 class MonthTooFarAheadError(RuleError):
-    code = "month_too_far_ahead"
+    code = ErrorCode.MONTH_TOO_FAR_AHEAD
     field = "month"
 
 
-async def start_run(db: AsyncSession, *, actor: Actor, request: BillingRunRequest) -> BillingRun:
+async def start_run(db: AsyncSession, *, actor: Actor, request: BillingRunRequest) -> BillingRunResponse:
     if request.month > add_months(actor.current_month, MAX_MONTHS_AHEAD):
         raise MonthTooFarAheadError(f"month={request.month:%Y-%m} is over {MAX_MONTHS_AHEAD} months ahead")
     run = BillingRun(
@@ -45,14 +47,11 @@ async def start_run(db: AsyncSession, *, actor: Actor, request: BillingRunReques
     db.add(run)
     await db.flush()
     start_after_commit(db, lambda runtime: process_run(runtime, run.id))
-    return run
+    return BillingRunResponse.model_validate(run)
 
 
-async def get_run(db: AsyncSession, *, run_id: UUID) -> BillingRun:
-    run = await db.get(BillingRun, run_id)
-    if run is None:
-        raise NotFoundError(f"billing_run_id={run_id} does not exist")
-    return run
+async def get_run(db: AsyncSession, *, run_id: UUID) -> BillingRunResponse:
+    return BillingRunResponse.model_validate(await records.get_record(db, BillingRun, run_id))
 
 
 async def resume_runs(runtime: Runtime) -> None:
@@ -65,20 +64,17 @@ async def resume_runs(runtime: Runtime) -> None:
 
 async def process_run(runtime: Runtime, run_id: UUID) -> None:
     """Return when the run has finished, or when another worker holds it."""
-    claim = select(BillingRun).where(BillingRun.id == run_id, IS_RUNNING).with_for_update(skip_locked=True)
     while True:
         async with runtime.begin_transaction() as db:
-            run = await db.scalar(claim)
+            run = await locks.try_lock_running_billing_run(db, run_id=run_id)
             if run is None:
                 return
             await process_next_batch(db, run=run, now=runtime.adapters.clock())
 
 
 async def process_next_batch(db: AsyncSession, *, run: BillingRun, now: datetime) -> None:
-    statement = issuing.LOCK_MEMBERS.where(IS_BILLABLE).limit(BATCH_SIZE)
-    if run.last_member_id:
-        statement = statement.where(Member.id > run.last_member_id)
-    members = (await db.scalars(statement)).all()
+    is_unprocessed = Member.id > run.last_member_id if run.last_member_id else true()
+    members = await locks.lock_members(db, IS_BILLABLE, is_unprocessed, limit=BATCH_SIZE)
     if not members:
         run.finished_at = now
         return
@@ -101,6 +97,6 @@ async def bill_members(
         InvoiceDraft(charges.member, run.month, get_month_end(run.month), charges.lines, center.tax_percent)
         for charges in batch
     ]
-    invoices = await issuing.issue_invoices(db, drafts=drafts, center=center, now=now)
+    invoices = await issuing.issue_invoices(db, drafts=drafts, now=now)
     run.invoice_count += len(invoices)
     run.total += sum(invoice.total for invoice in invoices)

@@ -1,0 +1,146 @@
+"""The names that the server and the app share. Each enum is a schema of the OpenAPI document."""
+
+from enum import StrEnum, auto
+
+
+class ChangeEvent(StrEnum):
+    """A socket event that names what the app should refetch."""
+
+    AVAILABILITY = "availability:changed"
+    BOOKING = "booking:changed"
+    CALL_INSTRUCTIONS = "call-instructions:changed"
+    CENTER = "center:changed"
+    CONVERSATION = "conversation:changed"
+    GUEST = "guest:changed"
+    INVOICE = "invoice:changed"
+    MAIL_NOTICE = "mail-notice:changed"
+    MEMBER = "member:changed"
+    MEMBER_BLOCK = "block:changed"
+    PHONE_MESSAGE = "phone-message:changed"
+    PLAN = "plan:changed"
+    PROFILE = "profile:changed"
+    REPORT = "report:changed"
+    ROOM = "room:changed"
+    USAGE = "usage:changed"
+
+
+class DeepLink(StrEnum):
+    """A path of the app that a push opens."""
+
+    BOOKINGS = "bookings"
+    CHAT = "chats/{id}"
+    GUESTS = "guests"
+    INVOICE = "invoices/{id}"
+    MAIL_NOTICE = "mail-notices/{id}"
+    PAYMENT = "payments/{id}"
+    PHONE_MESSAGE = "phone-messages/{id}"
+
+
+class ErrorCode(StrEnum):
+    """The `code` of an error response, a failed acknowledgement or a refused handshake."""
+
+    # common
+    BAD_REQUEST = auto()
+    BODY_TOO_LARGE = auto()
+    DATABASE_UNAVAILABLE = auto()
+    FORBIDDEN = auto()
+    IDEMPOTENCY_KEY_REUSED = auto()
+    INVALID_CURSOR = auto()
+    INVALID_PHOTO = auto()
+    MEMBER_NOT_FOUND = auto()
+    METHOD_NOT_ALLOWED = auto()
+    NOT_FOUND = auto()
+    PHOTO_FILE_TOO_LARGE = auto()
+    PHOTO_TOO_LARGE = auto()
+    SERVER_ERROR = auto()
+    UNAUTHENTICATED = auto()
+    VALIDATION_FAILED = auto()
+
+    # accounts
+    CENTER_EXISTS = auto()
+    CURRENCY_FIXED = auto()
+    EMAIL_TAKEN = auto()
+    IMPORT_HEADER_NOT_FOUND = auto()
+    IMPORT_INVALID_ROWS = auto()
+    IMPORT_NO_ROWS = auto()
+    IMPORT_TOO_LARGE = auto()
+    IMPORT_TOO_MANY_ROWS = auto()
+    IMPORT_UNREADABLE = auto()
+    LAST_STAFF = auto()
+    PLAN_REQUIRED = auto()
+
+    # auth
+    CODE_RECENTLY_SENT = auto()
+    EXPIRED_CODE = auto()
+    GOOGLE_ACCOUNT_UNSUPPORTED = auto()
+    GOOGLE_SIGN_IN_DISABLED = auto()
+    GOOGLE_UNAVAILABLE = auto()
+    INCORRECT_CODE = auto()
+    INVALID_GOOGLE_TOKEN = auto()
+    NOT_REGISTERED = auto()
+    SESSION_CHANGED = auto()
+    SIGN_IN_LOCKED = auto()
+    TOO_MANY_CODES = auto()
+
+    # billing
+    AMOUNT_EXCEEDS_BALANCE = auto()
+    BALANCE_CHANGED = auto()
+    CARD_FORM_UNAVAILABLE = auto()
+    CARDS_NOT_ACCEPTED = auto()
+    EMPTY_INVOICE = auto()
+    FUTURE_PAYMENT_DATE = auto()
+    INVALID_PERIOD = auto()
+    INVOICE_NOT_PAYABLE = auto()
+    INVOICE_NOT_VOIDABLE = auto()
+    MONTH_TOO_FAR_AHEAD = auto()
+    NEGATIVE_TOTAL = auto()
+    PAYMENT_NOT_REVERSIBLE = auto()
+    PAYMENT_PENDING = auto()
+    PDF_UNAVAILABLE = auto()
+    PLAN_FEE_NOT_DUE = auto()
+
+    # bookings
+    BOOKING_CANCELLED = auto()
+    BOOKING_CONFLICT = auto()
+    BOOKING_DURATION = auto()
+    BOOKING_IN_PAST = auto()
+    BOOKING_MISALIGNED = auto()
+    BOOKING_OUTSIDE_HOURS = auto()
+    BOOKING_SERIES_EMPTY = auto()
+    BOOKING_STARTED = auto()
+    BOOKING_TOO_FAR_AHEAD = auto()
+    ROOM_BLOCK_CONFLICT = auto()
+    ROOM_BLOCK_ORDER = auto()
+    ROOM_HAS_BOOKINGS = auto()
+    ROOM_INACTIVE = auto()
+
+    # community
+    CLIENT_MESSAGE_ID_REUSED = auto()
+    MESSAGE_DELETED = auto()
+    QUERY_TOO_SHORT = auto()
+    RECIPIENT_BLOCKED = auto()
+    RECIPIENT_UNAVAILABLE = auto()
+    SELF_BLOCK = auto()
+    SELF_MESSAGE = auto()
+
+    # guests
+    GUEST_ARRIVED = auto()
+    GUEST_NOT_EXPECTED = auto()
+    GUEST_TIME_PASSED = auto()
+    GUEST_TOO_FAR_AHEAD = auto()
+
+    # inbox
+    FORWARD_ADDRESS_REQUIRED = auto()
+    FORWARDED_MAIL_REASSIGNED = auto()
+    MAIL_CLOSED = auto()
+    MAIL_REQUEST_CHANGED = auto()
+    MAIL_REQUEST_EXISTS = auto()
+    REPLY_CHANGED = auto()
+    SCAN_EMPTY = auto()
+    TOO_MANY_SCAN_PAGES = auto()
+    UNTIL_DATE_IN_PAST = auto()
+
+    # usage
+    AUTOMATIC_USAGE_ENTRY = auto()
+    FUTURE_USAGE = auto()
+    PLAN_NAME_TAKEN = auto()
