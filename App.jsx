@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
-import { setApiUrl } from './src/api/client';
-import QueryProvider from './src/api/QueryProvider';
+import { setApiUrl } from './src/api/client/httpClient';
+import QueryProvider from './src/api/client/QueryProvider';
 import AppErrorBoundary from './src/components/layout/AppErrorBoundary';
 import SplashGate from './src/components/layout/SplashGate';
 import UiProvider from './src/components/layout/UiProvider';

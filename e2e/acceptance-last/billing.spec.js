@@ -1,4 +1,4 @@
-const { BUSY_MEMBER, STAFF } = require('../support/api');
+const { MAIN_MEMBER, STAFF } = require('../support/api');
 const { test, expect } = require('../support/fixtures');
 const {
   confirmBillingRun,
@@ -22,7 +22,7 @@ test('Billing the month twice bills each member once and picks up one who was le
   await confirmBillingRun(staffPhone);
   await expect(staffPhone.getText('1 invoice issued')).toBeVisible();
 
-  const memberPhone = await openPhone(BUSY_MEMBER);
+  const memberPhone = await openPhone(MAIN_MEMBER);
   await memberPhone.openTab('Billing');
   await expect(
     memberPhone.page.getByRole('button', { name: /^March 2027/ }),

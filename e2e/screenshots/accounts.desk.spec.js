@@ -1,5 +1,5 @@
 const {
-  BUSY_MEMBER,
+  MAIN_MEMBER,
   STAFF,
   callApi,
   createInvoice,
@@ -31,7 +31,7 @@ test('member list and invitation', async ({ openPhone }) => {
 
 test('member page', async ({ openPhone }) => {
   const phone = await openMembers(openPhone);
-  await openMemberPage(phone, { ...BUSY_MEMBER, company: 'Northlight' });
+  await openMemberPage(phone, { ...MAIN_MEMBER, company: 'Northlight' });
   await phone.takeScreenshots('members-page');
   await phone.tapButton('Edit details');
   await phone.takeScreenshots('members-edit');
@@ -94,7 +94,7 @@ test('import', async ({ openPhone }) => {
     HEADER,
     'ines@atlas.example,Inés Roca,Atlas Legal,Private Office,1234.00,',
     'ben@kiln.example,Ben Ito,Kiln Ceramics,Virtual Office,,',
-    `${BUSY_MEMBER.email},Ana Díaz,Northlight,Private Office,,`,
+    `${MAIN_MEMBER.email},Ana Díaz,Northlight,Private Office,,`,
   ]);
   await phone.takeScreenshots('members-import-preview');
 });

@@ -1,5 +1,5 @@
 const {
-  BUSY_MEMBER,
+  MAIN_MEMBER,
   NEW_MEMBER,
   STAFF,
   createMember,
@@ -9,7 +9,7 @@ const { pickPhoto } = require('../support/inboxSteps');
 const { restartWithPushPermission } = require('../support/pushSteps');
 
 test('profile', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.tapButton('Profile and settings');
   await phone.takeScreenshots('profile');
   await phone.tapButton('Edit profile');
@@ -34,7 +34,7 @@ test('profile photo', async ({ openPhone }) => {
 });
 
 test('push permission', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await restartWithPushPermission(phone, 'requestable');
   await expect(phone.getButton('Turn on')).toBeVisible();
   await phone.takeScreenshots('home-push-prompt');
@@ -44,7 +44,7 @@ test('push permission', async ({ openPhone }) => {
 });
 
 test('guests', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.tapButton('Your guests');
   await phone.takeScreenshots('guests');
   await phone.tapButton('Cancel Marcus');

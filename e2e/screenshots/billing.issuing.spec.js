@@ -1,5 +1,5 @@
 const {
-  BUSY_MEMBER,
+  MAIN_MEMBER,
   NEW_MEMBER,
   STAFF,
   callApi,
@@ -34,7 +34,7 @@ function stubBillingRun(phone, progress) {
 }
 
 test('services', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Billing');
   await phone.tapButton('Services this month');
   await phone.takeScreenshots('invoicing-services');
@@ -60,7 +60,7 @@ test('services of a new member', async ({ openPhone }) => {
 
 test('record usage', async ({ openPhone }) => {
   const phone = await openDeskScreen(openPhone, 'Usage');
-  await phone.chooseMember(BUSY_MEMBER);
+  await phone.chooseMember(MAIN_MEMBER);
   await phone.fillFields({ Quantity: '24' });
   await phone.takeScreenshots('invoicing-record-usage');
   await phone.tapButton('Copies');

@@ -1,6 +1,6 @@
 const testCards = require('../../dev/testCards.json');
 const {
-  BUSY_MEMBER,
+  MAIN_MEMBER,
   NEW_MEMBER,
   createInvoice,
   createMember,
@@ -9,7 +9,7 @@ const { openInvoice, submitCard } = require('../support/billingSteps');
 const { test } = require('../support/fixtures');
 
 test('statement and invoice', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Billing');
   await phone.takeScreenshots('billing-statement');
   await openInvoice(phone);

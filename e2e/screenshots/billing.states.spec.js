@@ -1,5 +1,5 @@
 // These states are stubbed: they need a late charge, or would show in the other screenshots.
-const { BUSY_MEMBER, STAFF } = require('../support/api');
+const { MAIN_MEMBER, STAFF } = require('../support/api');
 const { openInvoice } = require('../support/billingSteps');
 const { test } = require('../support/fixtures');
 const { openNextMonthBilling } = require('../support/invoicingSteps');
@@ -87,7 +87,7 @@ async function patchExtremeInvoices(phone) {
 }
 
 test('overpaid invoice', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await patchResponses(phone, INVOICE_URL, buildOverpayment);
   await openInvoice(phone);
   await phone.takeScreenshots('billing-overpaid');
@@ -105,7 +105,7 @@ test('overpaid invoice on Desk', async ({ openPhone }) => {
 });
 
 test('seven-digit invoice', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await patchExtremeInvoices(phone);
   await phone.openTab('Billing');
   await phone.takeScreenshots('billing-extreme-statement');

@@ -1,4 +1,4 @@
-const { BUSY_MEMBER, NEW_MEMBER, STAFF, callApi } = require('../support/api');
+const { MAIN_MEMBER, NEW_MEMBER, STAFF, callApi } = require('../support/api');
 const { tapRange } = require('../support/bookingSteps');
 const { test } = require('../support/fixtures');
 const { openMemberPage, openMembers } = require('../support/memberSteps');
@@ -22,7 +22,7 @@ function rewriteItems(phone, urlPattern, overrides) {
 }
 
 test('booking a room', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Book');
   await phone.takeScreenshots('booking-rooms');
   await phone.tapButton('Choose a date');
@@ -37,7 +37,7 @@ test('booking a room', async ({ openPhone }) => {
 });
 
 test('repeating a booking', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Book');
   await phone.tapButton('Boardroom');
   await tapRange(phone, { start: '13:30', end: '16:30' });
@@ -48,7 +48,7 @@ test('repeating a booking', async ({ openPhone }) => {
 });
 
 test('my bookings', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.tapButton('Next booking');
   await phone.takeScreenshots('booking-upcoming');
   await phone.tapButton('Cancel Interview');
@@ -69,7 +69,7 @@ test('no bookings', async ({ openPhone }) => {
 });
 
 test('moving a booking', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.tapButton('Next booking');
   await phone.tapButton('Change Client kickoff');
   await phone.takeScreenshots('booking-move');
@@ -78,7 +78,7 @@ test('moving a booking', async ({ openPhone }) => {
 });
 
 test('extending a running booking', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.page.clock.setSystemTime('2027-02-10T12:10:00-05:00');
   await phone.page.reload();
   await phone.tapButton('Next booking');
@@ -171,7 +171,7 @@ test('editing rooms', async ({ openPhone }) => {
 
 test("a member's bookings on Desk", async ({ openPhone }) => {
   const phone = await openMembers(openPhone);
-  await openMemberPage(phone, { ...BUSY_MEMBER, company: 'Northlight' });
+  await openMemberPage(phone, { ...MAIN_MEMBER, company: 'Northlight' });
   await phone.tapButton('Bookings');
   await phone.takeScreenshots('booking-desk-member');
 });

@@ -1,5 +1,5 @@
 const {
-  BUSY_MEMBER,
+  MAIN_MEMBER,
   NEW_MEMBER,
   STAFF,
   callApi,
@@ -14,7 +14,7 @@ const {
 const { test } = require('../support/fixtures');
 
 test('directory', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Community');
   await phone.takeScreenshots('community-directory');
   await searchDirectory(phone, 'd');
@@ -28,7 +28,7 @@ test('directory', async ({ openPhone }) => {
 });
 
 test('chats', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Community');
   await phone.tapButton('Chats');
   await phone.takeScreenshots('chat-list');

@@ -1,9 +1,9 @@
-const { BUSY_MEMBER, NEW_MEMBER, STAFF } = require('../support/api');
+const { MAIN_MEMBER, NEW_MEMBER, STAFF } = require('../support/api');
 const { API_URL } = require('../support/environment');
 const { test } = require('../support/fixtures');
 
 test('home', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Home');
   await phone.takeScreenshots('home');
   await phone.page.context().setOffline(true);

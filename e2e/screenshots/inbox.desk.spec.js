@@ -1,4 +1,4 @@
-const { BUSY_MEMBER, STAFF, callApi, createMember } = require('../support/api');
+const { MAIN_MEMBER, STAFF, callApi, createMember } = require('../support/api');
 const { test } = require('../support/fixtures');
 const {
   createMailNotice,
@@ -29,7 +29,7 @@ test('log call', async () => {
   await phone.tapButton('Member:');
   await phone.takeScreenshots('inbox-desk-member-picker');
   await phone.tapButton('Close');
-  await phone.chooseMember(BUSY_MEMBER);
+  await phone.chooseMember(MAIN_MEMBER);
   await phone.takeScreenshots('inbox-desk-log-call');
   await phone.tapButton('Save and notify');
   await phone.takeScreenshots('inbox-desk-log-call-errors');

@@ -1,5 +1,5 @@
 const {
-  BUSY_MEMBER,
+  MAIN_MEMBER,
   NEW_MEMBER,
   STAFF,
   callApi,
@@ -9,7 +9,7 @@ const { test } = require('../support/fixtures');
 const { createMailNotice } = require('../support/inboxSteps');
 
 test('phone messages', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Inbox');
   await phone.takeScreenshots('inbox-calls');
   await phone.tapButton('Priya Raman');
@@ -26,7 +26,7 @@ test('phone messages', async ({ openPhone }) => {
 });
 
 test('mail', async ({ openPhone }) => {
-  const phone = await openPhone(BUSY_MEMBER);
+  const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Inbox');
   await phone.openTab('Mail');
   await phone.takeScreenshots('inbox-mail');

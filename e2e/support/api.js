@@ -3,7 +3,7 @@ const { randomUUID } = require('node:crypto');
 const demoLogins = require('../../dev/demoLogins.json');
 const { API_URL } = require('./environment');
 
-const [BUSY_MEMBER, NEW_MEMBER, STAFF, UNINVITED] = demoLogins;
+const [MAIN_MEMBER, NEW_MEMBER, STAFF, UNINVITED] = demoLogins;
 
 async function sendRequest(token, route, body) {
   const [method, path] = route.split(' ');
@@ -78,7 +78,7 @@ function readLastEmail({ email }) {
 }
 
 module.exports = {
-  BUSY_MEMBER,
+  MAIN_MEMBER,
   NEW_MEMBER,
   STAFF,
   UNINVITED,

@@ -1,10 +1,10 @@
-import { BILLING_EVENTS } from './billing';
-import { BOOKING_EVENTS } from './booking';
-import { COMMUNITY_EVENTS } from './community';
-import { INBOX_EVENTS } from './inbox';
-import { MEMBER_EVENTS } from './members';
-import { PROFILE_EVENTS } from './profile';
-import { USAGE_EVENTS } from './usage';
+import { MEMBER_EVENTS } from './accounts/queryKeys';
+import { BILLING_EVENTS } from './billing/queryKeys';
+import { BOOKING_EVENTS } from './bookings/queryKeys';
+import { COMMUNITY_EVENTS } from './community/queryKeys';
+import { PROFILE_EVENTS } from './guests/queryKeys';
+import { INBOX_EVENTS } from './inbox/queryKeys';
+import { USAGE_EVENTS } from './usage/queryKeys';
 
 /**
  * Pairs of a socket event's name and a function from its payload to the query keys that it outdates.

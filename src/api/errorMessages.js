@@ -1,11 +1,11 @@
-import { AUTH_MESSAGES } from './auth';
-import { BILLING_MESSAGES } from './billing';
-import { BOOKING_MESSAGES } from './booking';
-import { COMMUNITY_MESSAGES } from './community';
-import { INBOX_MESSAGES } from './inbox';
-import { INVOICING_MESSAGES } from './invoicing';
-import { MEMBER_MESSAGES } from './members';
-import { PROFILE_MESSAGES } from './profile';
+import { MEMBER_MESSAGES } from './accounts/errorMessages';
+import { AUTH_MESSAGES } from './auth/errorMessages';
+import { BILLING_MESSAGES } from './billing/errorMessages';
+import { BOOKING_MESSAGES } from './bookings/errorMessages';
+import { COMMUNITY_MESSAGES } from './community/errorMessages';
+import { PROFILE_MESSAGES } from './guests/errorMessages';
+import { INBOX_MESSAGES } from './inbox/errorMessages';
+import { INVOICING_MESSAGES } from './usage/errorMessages';
 
 const MESSAGES_BY_CODE = {
   unreachable:

@@ -1,4 +1,4 @@
-import { useCenter } from '../api/home';
+import { useCenter } from '../api/dashboards/home';
 import { getDatePart, getWallClockTime } from '../lib/dates';
 import { useClockStore } from '../stores/clockStore';
 

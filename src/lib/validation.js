@@ -1,12 +1,12 @@
 // Field schemas that forms share. Their messages are shown to the user.
 import { z } from 'zod/v3';
 
-export const MAX_NAME_LENGTH = 200;
-export const MAX_TEXT_LENGTH = 4000;
+export const MAX_SHORT_TEXT_LENGTH = 200;
+export const MAX_LONG_TEXT_LENGTH = 4000;
 const MAX_QUANTITY = 99_999.99;
 const MAX_AMOUNT = 9_999_999.99;
 
-export function buildOptionalText(maxLength = MAX_NAME_LENGTH) {
+export function buildOptionalText(maxLength = MAX_SHORT_TEXT_LENGTH) {
   return z
     .string()
     .trim()
@@ -16,7 +16,10 @@ export function buildOptionalText(maxLength = MAX_NAME_LENGTH) {
     );
 }
 
-export function buildRequiredText(emptyMessage, maxLength = MAX_NAME_LENGTH) {
+export function buildRequiredText(
+  emptyMessage,
+  maxLength = MAX_SHORT_TEXT_LENGTH,
+) {
   return buildOptionalText(maxLength).min(1, emptyMessage);
 }
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useBookings } from '../api/bookings';
-import { useDirectory } from '../api/directory';
-import { useStatement } from '../api/invoices';
-import { useMailNotices } from '../api/mailNotices';
-import { usePhoneMessages } from '../api/phoneMessages';
-import { QueryOptionsContext } from '../api/requestHooks';
-import { useAvailability, useRooms } from '../api/rooms';
+import { useStatement } from '../api/billing/invoices';
+import { useBookings } from '../api/bookings/bookings';
+import { useAvailability, useRooms } from '../api/bookings/rooms';
+import { QueryOptionsContext } from '../api/client/requestHooks';
+import { useDirectory } from '../api/community/directory';
+import { useMailNotices } from '../api/inbox/mailNotices';
+import { usePhoneMessages } from '../api/inbox/phoneMessages';
 import { useToday } from '../hooks/useCenterTime';
 import { useTimeout } from '../hooks/useTimeout';
 

@@ -1,10 +1,10 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { ALL_QUERIES_KEY, invalidateKeys } from '../api/requestHooks';
-import { openSocket } from '../api/socket';
-import { dropOlderPages, THREADS_KEY } from '../api/threadCache';
-import { CHANGE_EVENTS } from './changeEvents';
-import { addMessageListeners } from './messageEvents';
+import { CHANGE_EVENTS } from '../api/changeEvents';
+import { ALL_QUERIES_KEY, invalidateKeys } from '../api/client/requestHooks';
+import { openSocket } from '../api/client/socket';
+import { addMessageListeners } from '../api/community/messageEvents';
+import { THREADS_KEY, dropOlderPages } from '../api/community/threadCache';
 
 /** Holds the session's one socket, and refetches the queries that its events make outdated. */
 export default function SocketListener({ token }) {

@@ -2,7 +2,7 @@ import * as NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { sendRequest } from '../api/client';
+import { sendRequest } from '../api/client/httpClient';
 import { useConnectivityStore } from '../stores/connectivityStore';
 
 const HEALTH_POLL_INTERVAL_MS = 3000;

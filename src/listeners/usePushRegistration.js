@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
-import { useHome } from '../api/home';
-import { useDevicePushToken, useSetPushToken } from '../api/push';
+import { useHome } from '../api/dashboards/home';
+import {
+  useDevicePushToken,
+  useSetPushToken,
+} from '../api/notifications/pushTokens';
 import { useIsOnline } from '../stores/connectivityStore';
 
 /** Keeps the session's push token, which Home reports, equal to this phone's. */

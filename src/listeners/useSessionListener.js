@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
-import { deletePersistedCache } from '../api/queryCache';
+import { deletePersistedCache } from '../api/client/queryCache';
 import {
   endSession,
   startSession,

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCurrentMember } from '../api/home';
+import { useCurrentMember } from '../api/dashboards/home';
 import PushListener from '../listeners/PushListener';
-import StartupScreen from '../screens/home/StartupScreen';
+import StartupScreen from '../screens/dashboards/StartupScreen';
 import { useTheme } from '../theme';
 import { buildStackOptions } from '../theme/libraryThemes';
 import { STACK_ROUTES } from './routes';

@@ -5,12 +5,12 @@ import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useHome } from '../api/home';
+import { useHome } from '../api/dashboards/home';
 import StatementScreen from '../screens/billing/StatementScreen';
-import RoomsScreen from '../screens/booking/RoomsScreen';
+import RoomsScreen from '../screens/bookings/RoomsScreen';
 import CommunityScreen from '../screens/community/CommunityScreen';
-import DeskScreen from '../screens/desk/DeskScreen';
-import HomeScreen from '../screens/home/HomeScreen';
+import DeskScreen from '../screens/dashboards/desk/DeskScreen';
+import HomeScreen from '../screens/dashboards/HomeScreen';
 import InboxScreen from '../screens/inbox/InboxScreen';
 import TabBar from './TabBar';
 

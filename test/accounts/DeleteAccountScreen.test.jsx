@@ -1,14 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import DeleteAccountScreen from '../../../src/screens/profile/DeleteAccountScreen';
-import {
-  startSession,
-  useSessionStore,
-} from '../../../src/stores/sessionStore';
-import { buildHome } from '../../factories/home';
-import { createFakePush } from '../../fakes/createFakePush';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import DeleteAccountScreen from '../../src/screens/accounts/DeleteAccountScreen';
+import { startSession, useSessionStore } from '../../src/stores/sessionStore';
+import { buildHome } from '../factories/home';
+import { createFakePush } from '../fakes/createFakePush';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 async function confirmDeletion() {
   startSession({ token: 'token-1', memberId: 'member-1' });

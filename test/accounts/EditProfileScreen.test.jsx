@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import EditProfileScreen from '../../../src/screens/profile/EditProfileScreen';
-import { buildHome, buildProfile } from '../../factories/home';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { fillFields, pressButton } from '../../support/userActions';
+import EditProfileScreen from '../../src/screens/accounts/EditProfileScreen';
+import { buildHome, buildProfile } from '../factories/home';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { fillFields, pressButton } from '../support/userActions';
 
 function renderForm(skills = []) {
   return renderScreen(EditProfileScreen, {

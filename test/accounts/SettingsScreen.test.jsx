@@ -7,21 +7,18 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import SettingsScreen from '../../../src/screens/profile/SettingsScreen';
-import {
-  startSession,
-  useSessionStore,
-} from '../../../src/stores/sessionStore';
-import { buildCenter, buildHome, buildProfile } from '../../factories/home';
-import { createFakePush } from '../../fakes/createFakePush';
+import SettingsScreen from '../../src/screens/accounts/SettingsScreen';
+import { startSession, useSessionStore } from '../../src/stores/sessionStore';
+import { buildCenter, buildHome, buildProfile } from '../factories/home';
+import { createFakePush } from '../fakes/createFakePush';
 import {
   mockError,
   mockNetworkError,
   mockPendingResponse,
   mockResponse,
-} from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+} from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 function renderSettings({ permission, ...homeOverrides } = {}) {
   const push = createFakePush(permission);

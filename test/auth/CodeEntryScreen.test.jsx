@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import CodeEntryScreen from '../../../src/screens/auth/CodeEntryScreen';
-import { useSessionStore } from '../../../src/stores/sessionStore';
-import { buildProfile } from '../../factories/home';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { fillFields, pressButton } from '../../support/userActions';
+import CodeEntryScreen from '../../src/screens/auth/CodeEntryScreen';
+import { useSessionStore } from '../../src/stores/sessionStore';
+import { buildProfile } from '../factories/home';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { fillFields, pressButton } from '../support/userActions';
 
 const params = { email: 'ana@example.com', resendDelaySeconds: 30 };
 

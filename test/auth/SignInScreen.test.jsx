@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import SignInScreen from '../../../src/screens/auth/SignInScreen';
-import {
-  mockError,
-  mockNetworkError,
-  mockResponse,
-} from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { fillFields, pressButton } from '../../support/userActions';
+import SignInScreen from '../../src/screens/auth/SignInScreen';
+import { mockError, mockNetworkError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { fillFields, pressButton } from '../support/userActions';
 
 it('opens code entry for the normalized address', async () => {
   mockResponse('POST /auth/code', { resendDelaySeconds: 30 });

@@ -1,16 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import InvoiceDetailScreen from '../../../src/screens/billing/InvoiceDetailScreen';
-import {
-  startSession,
-  useSessionStore,
-} from '../../../src/stores/sessionStore';
-import { buildInvoice, buildPayment } from '../../factories/billing';
-import { buildCenter, buildHome } from '../../factories/home';
-import { createFakeFileSharing } from '../../fakes/fakeFileSharing';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { API_URL, mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import InvoiceDetailScreen from '../../src/screens/billing/InvoiceDetailScreen';
+import { startSession, useSessionStore } from '../../src/stores/sessionStore';
+import { buildInvoice, buildPayment } from '../factories/billing';
+import { buildCenter, buildHome } from '../factories/home';
+import { createFakeFileSharing } from '../fakes/fakeFileSharing';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { API_URL, mockError, mockResponse } from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const route = 'GET /invoices/{invoiceId}';
 const params = { invoiceId: 'invoice-1' };

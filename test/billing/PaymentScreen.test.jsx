@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import PaymentScreen from '../../../src/screens/billing/PaymentScreen';
-import { buildInvoice, buildPayment } from '../../factories/billing';
-import FakeCardFormView from '../../fakes/FakeCardFormView';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import PaymentScreen from '../../src/screens/billing/PaymentScreen';
+import { buildInvoice, buildPayment } from '../factories/billing';
+import FakeCardFormView from '../fakes/FakeCardFormView';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const pendingPayment = buildPayment({ status: 'pending', settledAt: null });
 const renderOptions = {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import ReceiptScreen from '../../../src/screens/billing/ReceiptScreen';
-import { buildInvoice, buildPayment } from '../../factories/billing';
-import { createFakeFileSharing } from '../../fakes/fakeFileSharing';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import ReceiptScreen from '../../src/screens/billing/ReceiptScreen';
+import { buildInvoice, buildPayment } from '../factories/billing';
+import { createFakeFileSharing } from '../fakes/fakeFileSharing';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const route = 'GET /payments/{paymentId}';
 const params = { paymentId: 'payment-1' };

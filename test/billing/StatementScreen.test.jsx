@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import StatementScreen from '../../../src/screens/billing/StatementScreen';
-import { buildInvoice, buildStatement } from '../../factories/billing';
-import { buildUsage } from '../../factories/usage';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import StatementScreen from '../../src/screens/billing/StatementScreen';
+import { buildInvoice, buildStatement } from '../factories/billing';
+import { buildUsage } from '../factories/usage';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
 
 beforeEach(() => {
   mockResponse('GET /usage', buildUsage());

@@ -1,23 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import BookingConfirmScreen from '../../../src/screens/booking/BookingConfirmScreen';
+import BookingConfirmScreen from '../../src/screens/bookings/BookingConfirmScreen';
 import {
   buildBookingPreview,
   buildRange,
   buildRoom,
   buildSeriesPreview,
-} from '../../factories/booking';
-import { buildPage } from '../../factories/page';
+} from '../factories/bookings';
+import { buildPage } from '../factories/page';
 import {
   mockError,
   mockPendingResponse,
   mockResponse,
-} from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import {
-  fillFields,
-  pressButton,
-  pressControl,
-} from '../../support/userActions';
+} from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 const params = { room: buildRoom(), range: buildRange('10:00', '12:00') };
 

@@ -6,16 +6,18 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import DayGrid from '../../../src/components/booking/DayGrid';
-import { buildRoomDay } from '../../../src/lib/slots';
-import { sizes } from '../../../src/theme/metrics';
-import { buildAvailability, buildRange } from '../../factories/booking';
-import { takeRenderedIds } from '../../support/profileRenders';
+import DayGrid from '../../src/components/bookings/grid/DayGrid';
+import { buildRoomDay } from '../../src/lib/slots';
+import { sizes } from '../../src/theme/metrics';
+import { buildAvailability, buildRange } from '../factories/bookings';
+import { takeRenderedIds } from '../support/profileRenders';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
-jest.mock('../../../src/components/booking/SlotRow', () => {
-  const { profileComponent } = require('../../support/profileRenders');
-  const slotRow = jest.requireActual('../../../src/components/booking/SlotRow');
+jest.mock('../../src/components/bookings/grid/SlotRow', () => {
+  const { profileComponent } = require('../support/profileRenders');
+  const slotRow = jest.requireActual(
+    '../../src/components/bookings/grid/SlotRow',
+  );
   return {
     ...slotRow,
     ...profileComponent(slotRow.default, ({ slot }) => slot.start),

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import MoveBookingScreen from '../../../src/screens/booking/MoveBookingScreen';
+import MoveBookingScreen from '../../src/screens/bookings/MoveBookingScreen';
 import {
   buildAvailability,
   buildBooking,
   buildRange,
   buildRoom,
-} from '../../factories/booking';
-import { buildPage } from '../../factories/page';
-import { buildUsage } from '../../factories/usage';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+} from '../factories/bookings';
+import { buildPage } from '../factories/page';
+import { buildUsage } from '../factories/usage';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const params = { booking: buildBooking() };
 const range = buildRange('10:00', '12:00');

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import MoveConfirmScreen from '../../../src/screens/booking/MoveConfirmScreen';
+import MoveConfirmScreen from '../../src/screens/bookings/MoveConfirmScreen';
 import {
   buildBooking,
   buildOverage,
   buildRange,
   buildRoom,
-} from '../../factories/booking';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+} from '../factories/bookings';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const MOVE_ROUTE = 'POST /bookings/{bookingId}/move';
 const range = buildRange('10:00', '13:00', '2027-03-01');

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import MyBookingsScreen from '../../../src/screens/booking/MyBookingsScreen';
+import MyBookingsScreen from '../../src/screens/bookings/MyBookingsScreen';
 import {
   buildAvailability,
   buildBooking,
   buildRange,
   TODAY,
-} from '../../factories/booking';
-import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { API_URL, mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+} from '../factories/bookings';
+import { buildPage } from '../factories/page';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { API_URL, mockError, mockResponse } from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const CANCEL_ROUTE = 'POST /bookings/{bookingId}/cancel';
 

@@ -4,18 +4,18 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import RoomDayScreen from '../../../src/screens/booking/RoomDayScreen';
+import RoomDayScreen from '../../src/screens/bookings/RoomDayScreen';
 import {
   buildAvailability,
   buildRange,
   buildRoom,
   TOMORROW,
-} from '../../factories/booking';
-import { buildUsage } from '../../factories/usage';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+} from '../factories/bookings';
+import { buildUsage } from '../factories/usage';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const params = { room: buildRoom(), date: TOMORROW };
 const availability = buildAvailability([buildRange('12:00', '13:30')]);

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import RoomsScreen from '../../../src/screens/booking/RoomsScreen';
+import RoomsScreen from '../../src/screens/bookings/RoomsScreen';
 import {
   buildAvailability,
   buildRange,
   buildRoom,
   TODAY,
-} from '../../factories/booking';
-import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+} from '../factories/bookings';
+import { buildPage } from '../factories/page';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
 
 const rooms = buildPage([buildRoom()]);
 

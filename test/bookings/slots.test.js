@@ -7,7 +7,7 @@ import {
   getFirstVisibleIndex,
   listLaterEnds,
 } from '../../src/lib/slots';
-import { buildAvailability, buildRange } from '../factories/booking';
+import { buildAvailability, buildRange } from '../factories/bookings';
 
 const freeDay = buildRoomDay(buildAvailability(), 'room-1', 0);
 // Slots 4 and 5 are booked.

@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
-import { GRID_TOP_PADDING } from '../../../src/components/booking/gridLayout';
-import { useGridScroll } from '../../../src/components/booking/useGridScroll';
+import { GRID_TOP_PADDING } from '../../src/components/bookings/grid/gridLayout';
+import { useGridScroll } from '../../src/components/bookings/grid/useGridScroll';
 
 const OFFSET = 200;
 

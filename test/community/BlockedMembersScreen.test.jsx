@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import BlockedMembersScreen from '../../../src/screens/community/BlockedMembersScreen';
-import { buildMemberSummary } from '../../factories/members';
-import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import BlockedMembersScreen from '../../src/screens/community/BlockedMembersScreen';
+import { buildMemberSummary } from '../factories/accounts';
+import { buildPage } from '../factories/page';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const BLOCKED_MEMBERS = buildPage([buildMemberSummary()]);
 

@@ -4,10 +4,10 @@ import {
   buildOwnMessage,
   buildPublicProfile,
   buildReport,
-} from '../../factories/community';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { mockThread, renderChat } from '../../support/renderChat';
-import { pressButton, pressControl } from '../../support/userActions';
+} from '../factories/community';
+import { mockError, mockResponse } from '../support/mockApi';
+import { mockThread, renderChat } from '../support/renderChat';
+import { pressButton, pressControl } from '../support/userActions';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildOwnMessage } from '../../factories/community';
-import { mockThread, renderChat } from '../../support/renderChat';
-import { setOffline } from '../../support/renderScreen';
-import { fillFields, pressButton } from '../../support/userActions';
+import { buildOwnMessage } from '../factories/community';
+import { mockThread, renderChat } from '../support/renderChat';
+import { setOffline } from '../support/renderScreen';
+import { fillFields, pressButton } from '../support/userActions';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 

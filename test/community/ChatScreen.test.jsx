@@ -2,16 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
-import ChatScreen from '../../../src/screens/community/ChatScreen';
+import ChatScreen from '../../src/screens/community/ChatScreen';
 import {
   buildChatMessage,
   buildOwnMessage,
   buildPublicProfile,
-} from '../../factories/community';
-import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse, mockRoute } from '../../support/mockApi';
-import { mockThread, renderChat, THREAD_ROUTE } from '../../support/renderChat';
+} from '../factories/community';
+import { buildPage } from '../factories/page';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse, mockRoute } from '../support/mockApi';
+import { mockThread, renderChat, THREAD_ROUTE } from '../support/renderChat';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 

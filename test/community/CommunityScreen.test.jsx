@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import CommunityScreen from '../../../src/screens/community/CommunityScreen';
-import { buildDirectoryEntry } from '../../factories/community';
-import { buildHome } from '../../factories/home';
-import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { fillFields, pressButton } from '../../support/userActions';
+import CommunityScreen from '../../src/screens/community/CommunityScreen';
+import { buildDirectoryEntry } from '../factories/community';
+import { buildHome } from '../factories/home';
+import { buildPage } from '../factories/page';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { fillFields, pressButton } from '../support/userActions';
 
 const DIRECTORY = buildPage([buildDirectoryEntry()]);
 

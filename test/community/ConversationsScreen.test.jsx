@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import ConversationsScreen from '../../../src/screens/community/ConversationsScreen';
-import { buildConversation, buildOwnMessage } from '../../factories/community';
-import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import ConversationsScreen from '../../src/screens/community/ConversationsScreen';
+import { buildConversation, buildOwnMessage } from '../factories/community';
+import { buildPage } from '../factories/page';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 describeQueryStates(ConversationsScreen, {
   route: 'GET /conversations',

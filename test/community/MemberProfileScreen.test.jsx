@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import MemberProfileScreen from '../../../src/screens/community/MemberProfileScreen';
-import { buildPublicProfile } from '../../factories/community';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import MemberProfileScreen from '../../src/screens/community/MemberProfileScreen';
+import { buildPublicProfile } from '../factories/community';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 async function renderProfile(overrides) {
   const profile = buildPublicProfile(overrides);

@@ -1,7 +1,7 @@
-import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, focusManager } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
-import { useDraft } from '../../src/api/chatOutbox';
-import { createQueryClient } from '../../src/api/queryCache';
+import { createQueryClient } from '../../src/api/client/queryCache';
+import { useDraft } from '../../src/api/community/chatOutbox';
 
 let queryClient;
 let openDraft;

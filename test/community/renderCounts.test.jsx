@@ -1,20 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import CommunityScreen from '../../../src/screens/community/CommunityScreen';
-import {
-  buildChatMessage,
-  buildDirectoryEntry,
-} from '../../factories/community';
-import { buildPage } from '../../factories/page';
-import { mockResponse } from '../../support/mockApi';
-import { takeRenderedIds } from '../../support/profileRenders';
-import { mockThread, renderChat } from '../../support/renderChat';
-import { renderScreen } from '../../support/renderScreen';
-import { fillFields } from '../../support/userActions';
+import CommunityScreen from '../../src/screens/community/CommunityScreen';
+import { buildChatMessage, buildDirectoryEntry } from '../factories/community';
+import { buildPage } from '../factories/page';
+import { mockResponse } from '../support/mockApi';
+import { takeRenderedIds } from '../support/profileRenders';
+import { mockThread, renderChat } from '../support/renderChat';
+import { renderScreen } from '../support/renderScreen';
+import { fillFields } from '../support/userActions';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-jest.mock('../../../src/components/ui/Text', () =>
-  require('../../support/profileRenders').profileComponent(
-    jest.requireActual('../../../src/components/ui/Text').default,
+jest.mock('../../src/components/ui/Text', () =>
+  require('../support/profileRenders').profileComponent(
+    jest.requireActual('../../src/components/ui/Text').default,
     props => String(props.children),
   ),
 );

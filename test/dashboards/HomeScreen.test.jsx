@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import HomeScreen from '../../../src/screens/home/HomeScreen';
-import { buildBooking } from '../../factories/booking';
-import { buildHome } from '../../factories/home';
-import { buildServiceUsage } from '../../factories/usage';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import HomeScreen from '../../src/screens/dashboards/HomeScreen';
+import { buildBooking } from '../factories/bookings';
+import { buildHome } from '../factories/home';
+import { buildServiceUsage } from '../factories/usage';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const home = buildHome({
   balance: '638.00',

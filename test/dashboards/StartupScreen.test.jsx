@@ -4,14 +4,14 @@ import {
   mockNetworkError,
   mockPendingResponse,
   mockResponse,
-} from '../../support/mockApi';
+} from '../support/mockApi';
 import {
   buildMemberHome,
   findGreeting,
   renderApp,
   setUpSignedInPhone,
-} from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+} from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 let deviceServices;
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import HomeScreen from '../../../src/screens/home/HomeScreen';
-import { createFakePush } from '../../fakes/createFakePush';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import HomeScreen from '../../src/screens/dashboards/HomeScreen';
+import { createFakePush } from '../fakes/createFakePush';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const PROMPT_TITLE = 'Hear from reception at once';
 

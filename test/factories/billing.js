@@ -1,6 +1,6 @@
+import { buildMemberSummary } from './accounts';
 import { ZERO_BALANCE } from './home';
 import { buildInvoiceTotals } from './invoicing';
-import { buildMemberSummary } from './members';
 import { buildPage } from './page';
 
 export function buildInvoice(overrides) {

@@ -1,4 +1,4 @@
-import { buildMemberSummary } from './members';
+import { buildMemberSummary } from './accounts';
 
 const NOTICE_FIELDS = {
   memberId: 'member-1',

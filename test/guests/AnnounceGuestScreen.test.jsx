@@ -1,14 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import AnnounceGuestScreen from '../../../src/screens/guests/AnnounceGuestScreen';
-import { useClockStore } from '../../../src/stores/clockStore';
-import { buildGuest } from '../../factories/guests';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import {
-  fillFields,
-  pressButton,
-  pressControl,
-} from '../../support/userActions';
+import AnnounceGuestScreen from '../../src/screens/guests/AnnounceGuestScreen';
+import { useClockStore } from '../../src/stores/clockStore';
+import { buildGuest } from '../factories/guests';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 it("sends the chosen time as the center's wall-clock time", async () => {
   const requests = mockResponse('POST /guests', buildGuest());

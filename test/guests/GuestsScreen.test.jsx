@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import GuestsScreen from '../../../src/screens/guests/GuestsScreen';
-import { buildGuest } from '../../factories/guests';
-import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import GuestsScreen from '../../src/screens/guests/GuestsScreen';
+import { buildGuest } from '../factories/guests';
+import { buildPage } from '../factories/page';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 function renderGuests(guests) {
   mockResponse('GET /guests', buildPage(guests));

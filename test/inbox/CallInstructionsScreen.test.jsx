@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import CallInstructionsScreen from '../../../src/screens/inbox/CallInstructionsScreen';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import CallInstructionsScreen from '../../src/screens/inbox/CallInstructionsScreen';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const instructions = { text: 'Put the bank through', untilDate: '2027-02-19' };
 

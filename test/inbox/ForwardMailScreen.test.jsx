@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import ForwardMailScreen from '../../../src/screens/inbox/ForwardMailScreen';
-import { buildMailNotice } from '../../factories/inbox';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import ForwardMailScreen from '../../src/screens/inbox/ForwardMailScreen';
+import { buildMailNotice } from '../factories/inbox';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const route = 'POST /mail-notices/{mailNoticeId}/request';
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import InboxScreen from '../../../src/screens/inbox/InboxScreen';
+import InboxScreen from '../../src/screens/inbox/InboxScreen';
 import {
   buildCallInstructions,
   buildMailNotice,
   buildPhoneMessage,
-} from '../../factories/inbox';
-import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+} from '../factories/inbox';
+import { buildPage } from '../factories/page';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
 
 beforeEach(() => {
   mockResponse('GET /call-instructions', buildCallInstructions());

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import MailNoticeScreen from '../../../src/screens/inbox/MailNoticeScreen';
-import { buildMailNotice, PHOTO_URL } from '../../factories/inbox';
-import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
+import MailNoticeScreen from '../../src/screens/inbox/MailNoticeScreen';
+import { buildMailNotice, PHOTO_URL } from '../factories/inbox';
+import { buildPage } from '../factories/page';
+import { describeQueryStates } from '../support/describeQueryStates';
 import {
   mockError,
   mockPendingResponse,
   mockResponse,
-} from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+} from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const route = 'GET /mail-notices/{mailNoticeId}';
 const requestRoute = 'POST /mail-notices/{mailNoticeId}/request';

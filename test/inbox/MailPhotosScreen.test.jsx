@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import MailPhotosScreen from '../../../src/screens/inbox/MailPhotosScreen';
-import { API_URL } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import MailPhotosScreen from '../../src/screens/inbox/MailPhotosScreen';
+import { API_URL } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const fileSharing = { shareRemoteFile: jest.fn(async () => {}) };
 

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import PhoneMessageReplyScreen from '../../../src/screens/inbox/PhoneMessageReplyScreen';
-import { buildPhoneMessage, OPEN_REPLY } from '../../factories/inbox';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { fillFields, pressButton } from '../../support/userActions';
+import PhoneMessageReplyScreen from '../../src/screens/inbox/PhoneMessageReplyScreen';
+import { buildPhoneMessage, OPEN_REPLY } from '../factories/inbox';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { fillFields, pressButton } from '../support/userActions';
 
 const route = 'PUT /phone-messages/{phoneMessageId}/reply';
 

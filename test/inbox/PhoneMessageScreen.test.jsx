@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import PhoneMessageScreen from '../../../src/screens/inbox/PhoneMessageScreen';
-import { buildPhoneMessage, OPEN_REPLY } from '../../factories/inbox';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockPendingResponse, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import PhoneMessageScreen from '../../src/screens/inbox/PhoneMessageScreen';
+import { buildPhoneMessage, OPEN_REPLY } from '../factories/inbox';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockPendingResponse, mockResponse } from '../support/mockApi';
+import { renderScreen, setOffline } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const route = 'GET /phone-messages/{phoneMessageId}';
 const params = { messageId: 'message-1' };

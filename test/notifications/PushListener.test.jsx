@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { createQueryClient } from '../../src/api/queryCache';
+import { createQueryClient } from '../../src/api/client/queryCache';
 import UiProvider from '../../src/components/layout/UiProvider';
 import { DeviceServicesContext } from '../../src/contexts/deviceServices';
 import RootNavigator from '../../src/navigation/RootNavigator';

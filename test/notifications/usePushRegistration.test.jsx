@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { HOME_KEY } from '../../src/api/home';
-import { useDevicePushToken } from '../../src/api/push';
+import { HOME_KEY } from '../../src/api/dashboards/home';
+import { useDevicePushToken } from '../../src/api/notifications/pushTokens';
 import { usePushRegistration } from '../../src/listeners/usePushRegistration';
 import { buildHome } from '../factories/home';
 import { createFakePush, DEVICE_TOKEN } from '../fakes/createFakePush';

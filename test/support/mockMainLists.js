@@ -1,5 +1,5 @@
 import { buildStatement } from '../factories/billing';
-import { buildAvailability } from '../factories/booking';
+import { buildAvailability } from '../factories/bookings';
 import { buildPage } from '../factories/page';
 import { mockResponse } from './mockApi';
 

@@ -1,13 +1,13 @@
 import {
-  createNavigationContainerRef,
   NavigationContainer,
+  createNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, onlineManager } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { HOME_KEY } from '../../src/api/home';
-import { createQueryClient } from '../../src/api/queryCache';
+import { createQueryClient } from '../../src/api/client/queryCache';
+import { HOME_KEY } from '../../src/api/dashboards/home';
 import UiProvider from '../../src/components/layout/UiProvider';
 import { DeviceServicesContext } from '../../src/contexts/deviceServices';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
-import { setApiUrl } from '../../src/api/client';
+import { setApiUrl } from '../../src/api/client/httpClient';
 import { useClockStore } from '../../src/stores/clockStore';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';
 import { useSessionStore } from '../../src/stores/sessionStore';

@@ -1,5 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { buildDeskMember } from '../factories/members';
+import { buildDeskMember } from '../factories/accounts';
 import { buildPage } from '../factories/page';
 import { mockResponse } from './mockApi';
 

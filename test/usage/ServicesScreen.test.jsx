@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import ServicesScreen from '../../../src/screens/billing/ServicesScreen';
-import {
-  buildInvoiceTotals,
-  buildOverageLine,
-} from '../../factories/invoicing';
-import { buildMemberSummary } from '../../factories/members';
-import { buildServiceUsage, buildUsage } from '../../factories/usage';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import ServicesScreen from '../../src/screens/usage/ServicesScreen';
+import { buildMemberSummary } from '../factories/accounts';
+import { buildInvoiceTotals, buildOverageLine } from '../factories/invoicing';
+import { buildServiceUsage, buildUsage } from '../factories/usage';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 function mockOverage(overageAmount, unbilledAmount) {
   const services = [buildServiceUsage({ overageAmount, unbilledAmount })];

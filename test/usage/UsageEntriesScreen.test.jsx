@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import UsageEntriesScreen from '../../../src/screens/billing/UsageEntriesScreen';
-import { buildMemberSummary } from '../../factories/members';
-import { buildPage } from '../../factories/page';
-import { buildUsage, buildUsageEntry } from '../../factories/usage';
-import { describeQueryStates } from '../../support/describeQueryStates';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import UsageEntriesScreen from '../../src/screens/usage/UsageEntriesScreen';
+import { buildMemberSummary } from '../factories/accounts';
+import { buildPage } from '../factories/page';
+import { buildUsage, buildUsageEntry } from '../factories/usage';
+import { describeQueryStates } from '../support/describeQueryStates';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
 
 const STAFF_ROUTE = 'GET /desk/members/{memberId}/usage/entries';
 const DELETE_ROUTE = 'DELETE /desk/usage-entries/{usageEntryId}';

@@ -1,8 +1,7 @@
-import { HOME_KEY } from './home';
-import { useApiMutation, useApiQuery } from './requestHooks';
-
-/** @import { Mutation, Query } from './requestHooks' */
-/** @import { CenterResponse, CenterChoices, CenterUpdate } from './schema' */
+/** @import { Mutation, Query } from '../client/requestHooks' */
+/** @import { CenterChoices, CenterResponse, CenterUpdate } from '../schema' */
+import { useApiMutation, useApiQuery } from '../client/requestHooks';
+import { HOME_KEY } from '../dashboards/home';
 
 /** @returns {Query<CenterChoices>} */
 export function useCenterChoices() {

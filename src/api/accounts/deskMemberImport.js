@@ -1,9 +1,12 @@
+/** @import { Mutation, Query } from '../client/requestHooks' */
+/** @import { ImportPreview, ImportSummary } from '../schema' */
+import { buildUploadRequest } from '../client/files';
+import {
+  TRANSIENT_QUERY,
+  useApiMutation,
+  useApiQuery,
+} from '../client/requestHooks';
 import { DESK_MEMBERS_KEY } from './deskMembers';
-import { buildUploadRequest } from './files';
-import { TRANSIENT_QUERY, useApiMutation, useApiQuery } from './requestHooks';
-
-/** @import { Mutation, Query } from './requestHooks' */
-/** @import { ImportPreview, ImportSummary } from './schema' */
 
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 

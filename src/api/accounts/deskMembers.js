@@ -1,15 +1,13 @@
-import { DESK_SUMMARY_KEY } from './deskSummary';
-import { HOME_KEY } from './home';
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { DeskMemberOverview, DeskMemberPage, DeskMemberResponse, InvitationRequest, MemberUpdate, ProfileResponse } from '../schema' */
 import {
   buildSearchOptions,
   useApiMutation,
   useApiQuery,
   usePagedQuery,
-} from './requestHooks';
-
-/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { DeskMemberOverview, DeskMemberPage, DeskMemberResponse } from './schema' */
-/** @import { InvitationRequest, MemberUpdate, ProfileResponse } from './schema' */
+} from '../client/requestHooks';
+import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
+import { HOME_KEY } from '../dashboards/home';
 
 export const DESK_MEMBERS_KEY = ['desk-members'];
 // Under the Desk summary, because the same invoice, booking, call and mail events outdate both.

@@ -1,11 +1,10 @@
+/** @import { Mutation } from '../client/requestHooks' */
+/** @import { ProfileResponse, ProfileUpdate } from '../schema' */
 import { useQueryClient } from '@tanstack/react-query';
-import { useEndSession } from './auth';
-import { buildUploadRequest } from './files';
-import { updateCachedHome } from './home';
-import { useApiMutation } from './requestHooks';
-
-/** @import { Mutation } from './requestHooks' */
-/** @import { ProfileResponse, ProfileUpdate } from './schema' */
+import { useEndSession } from '../auth/sessions';
+import { buildUploadRequest } from '../client/files';
+import { useApiMutation } from '../client/requestHooks';
+import { updateCachedHome } from '../dashboards/home';
 
 function useProfileMutation(buildRequest) {
   const queryClient = useQueryClient();

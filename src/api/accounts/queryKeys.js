@@ -1,5 +1,5 @@
-import { MEMBER_AFFECTED_KEYS } from '../../api/deskMembers';
-import { ALL_QUERIES_KEY } from '../../api/requestHooks';
+import { ALL_QUERIES_KEY } from '../client/requestHooks';
+import { MEMBER_AFFECTED_KEYS } from './deskMembers';
 
 export const MEMBER_EVENTS = {
   'member:changed': () => MEMBER_AFFECTED_KEYS,

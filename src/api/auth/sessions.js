@@ -1,15 +1,14 @@
+/** @import { Mutation } from '../client/requestHooks' */
+/** @import { CodeRequest, CodeResponse, SessionResponse, VerifyRequest } from '../schema' */
 import { onlineManager, useMutation } from '@tanstack/react-query';
-import { useDeviceServices } from '../contexts/deviceServices';
+import { useDeviceServices } from '../../contexts/deviceServices';
 import {
   endSession,
   startSession,
   useSessionStore,
-} from '../stores/sessionStore';
-import { sendRequest } from './client';
-import { useApiMutation } from './requestHooks';
-
-/** @import { Mutation } from './requestHooks' */
-/** @import { CodeRequest, CodeResponse, SessionResponse, VerifyRequest } from './schema' */
+} from '../../stores/sessionStore';
+import { sendRequest } from '../client/httpClient';
+import { useApiMutation } from '../client/requestHooks';
 
 /** @param {SessionResponse} session */
 function acceptSession({ token, member }) {

@@ -1,9 +1,12 @@
+/** @import { Mutation, Query } from '../client/requestHooks' */
+/** @import { BillingPreview, BillingRunRequest, BillingRunResponse } from '../schema' */
 import { keepPreviousData } from '@tanstack/react-query';
+import {
+  TRANSIENT_QUERY,
+  useApiMutation,
+  useApiQuery,
+} from '../client/requestHooks';
 import { INVOICES_KEY } from './invoices';
-import { TRANSIENT_QUERY, useApiMutation, useApiQuery } from './requestHooks';
-
-/** @import { Mutation, Query } from './requestHooks' */
-/** @import { BillingPreview, BillingRunRequest, BillingRunResponse } from './schema' */
 
 export const BILLING_PREVIEW_KEY = ['billing-preview'];
 const POLL_INTERVAL_MS = 700;

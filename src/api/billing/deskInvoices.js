@@ -1,16 +1,15 @@
-import { DESK_SUMMARY_KEY } from './deskSummary';
-import { HOME_KEY } from './home';
-import { INVOICES_KEY } from './invoices';
-import { PAYMENTS_KEY } from './payments';
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { DeskInvoicePage, DeskInvoiceResponse, InvoiceHeader, ManualPaymentRequest, PaymentResponse, VoidInvoiceRequest } from '../schema' */
 import {
   buildSearchOptions,
   useApiMutation,
   useApiQuery,
   usePagedQuery,
-} from './requestHooks';
-
-/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { DeskInvoicePage, DeskInvoiceResponse, InvoiceHeader, ManualPaymentRequest, PaymentResponse, VoidInvoiceRequest } from './schema' */
+} from '../client/requestHooks';
+import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
+import { HOME_KEY } from '../dashboards/home';
+import { INVOICES_KEY } from './invoices';
+import { PAYMENTS_KEY } from './payments';
 
 export const INVOICE_AFFECTED_KEYS = [
   INVOICES_KEY,

@@ -1,7 +1,6 @@
-import { useApiQuery, usePagedQuery } from './requestHooks';
-
-/** @import { PagedQuery, Query } from './requestHooks' */
-/** @import { InvoiceResponse, StatementPage } from './schema' */
+/** @import { PagedQuery, Query } from '../client/requestHooks' */
+/** @import { InvoiceResponse, StatementPage } from '../schema' */
+import { useApiQuery, usePagedQuery } from '../client/requestHooks';
 
 export const INVOICES_KEY = ['invoices'];
 

@@ -1,10 +1,13 @@
+/** @import { Mutation, Query } from '../client/requestHooks' */
+/** @import { InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse } from '../schema' */
 import { keepPreviousData } from '@tanstack/react-query';
+import {
+  TRANSIENT_QUERY,
+  useApiMutation,
+  useApiQuery,
+} from '../client/requestHooks';
+import { USAGE_KEY } from '../usage/usage';
 import { INVOICES_KEY } from './invoices';
-import { TRANSIENT_QUERY, useApiMutation, useApiQuery } from './requestHooks';
-import { USAGE_KEY } from './usage';
-
-/** @import { Mutation, Query } from './requestHooks' */
-/** @import { InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse } from './schema' */
 
 /**
  * @param {InvoicePreviewRequest} data

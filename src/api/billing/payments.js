@@ -1,16 +1,15 @@
+/** @import { Mutation, Query } from '../client/requestHooks' */
+/** @import { CardFormResponse, CardPaymentRequest, PaymentResponse } from '../schema' */
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { HOME_KEY } from './home';
-import { INVOICES_KEY } from './invoices';
 import {
-  invalidateKeys,
   TRANSIENT_QUERY,
+  invalidateKeys,
   useApiMutation,
   useApiQuery,
-} from './requestHooks';
-
-/** @import { Mutation, Query } from './requestHooks' */
-/** @import { CardFormResponse, CardPaymentRequest, PaymentResponse } from './schema' */
+} from '../client/requestHooks';
+import { HOME_KEY } from '../dashboards/home';
+import { INVOICES_KEY } from './invoices';
 
 export const PAYMENTS_KEY = ['payments'];
 const POLL_INTERVAL_MS = 1500;

@@ -1,4 +1,4 @@
-import { INVOICE_AFFECTED_KEYS } from '../../api/deskInvoices';
+import { INVOICE_AFFECTED_KEYS } from './deskInvoices';
 
 export const BILLING_EVENTS = {
   'invoice:changed': () => INVOICE_AFFECTED_KEYS,

@@ -1,16 +1,15 @@
-import { DESK_SUMMARY_KEY } from './deskSummary';
-import { HOME_KEY } from './home';
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, MonthOverage, RoomRangeRequest, SeriesPreview, SeriesRequest } from '../schema' */
 import {
   TRANSIENT_QUERY,
   useApiMutation,
   useApiQuery,
   usePagedQuery,
-} from './requestHooks';
+} from '../client/requestHooks';
+import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
+import { HOME_KEY } from '../dashboards/home';
+import { USAGE_KEY } from '../usage/usage';
 import { AVAILABILITY_KEY } from './rooms';
-import { USAGE_KEY } from './usage';
-
-/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, MonthOverage, RoomRangeRequest, SeriesPreview, SeriesRequest } from './schema' */
 
 export const BOOKINGS_KEY = ['bookings'];
 export const BOOKING_LIST_KEYS = [BOOKINGS_KEY, HOME_KEY, DESK_SUMMARY_KEY];

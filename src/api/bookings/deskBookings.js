@@ -1,8 +1,7 @@
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingPage, DeskBookingRequest, RoomBlockRequest } from '../schema' */
+import { usePagedQuery } from '../client/requestHooks';
 import { BOOKINGS_KEY, useBookingMutation, usePreviewQuery } from './bookings';
-import { usePagedQuery } from './requestHooks';
-
-/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingPage, DeskBookingRequest, RoomBlockRequest } from './schema' */
 
 /** @returns {PagedQuery<DeskBookingPage>} */
 export function useDeskBookings(date) {

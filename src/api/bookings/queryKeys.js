@@ -1,5 +1,5 @@
-import { BOOKING_LIST_KEYS } from '../../api/bookings';
-import { AVAILABILITY_KEY, ROOMS_KEY } from '../../api/rooms';
+import { BOOKING_LIST_KEYS } from './bookings';
+import { AVAILABILITY_KEY, ROOMS_KEY } from './rooms';
 
 export const BOOKING_EVENTS = {
   'booking:changed': () => BOOKING_LIST_KEYS,

@@ -1,8 +1,7 @@
-import { buildUploadRequest } from './files';
-import { useApiMutation, useApiQuery } from './requestHooks';
-
-/** @import { Mutation, Query } from './requestHooks' */
-/** @import { AvailabilityResponse, RoomPage, RoomRequest, RoomResponse } from './schema' */
+/** @import { Mutation, Query } from '../client/requestHooks' */
+/** @import { AvailabilityResponse, RoomPage, RoomRequest, RoomResponse } from '../schema' */
+import { buildUploadRequest } from '../client/files';
+import { useApiMutation, useApiQuery } from '../client/requestHooks';
 
 export const ROOMS_KEY = ['rooms'];
 export const AVAILABILITY_KEY = ['availability'];

@@ -1,6 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
-import { useSessionStore } from '../stores/sessionStore';
+import { useSessionStore } from '../../stores/sessionStore';
 import { createPersistOptions, createQueryClient } from './queryCache';
 
 /** Mounted once per session. A response that arrives after sign-out reaches a discarded client. */

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useDeviceServices } from '../contexts/deviceServices';
-import { buildFileSource } from './client';
-import { HOME_KEY } from './home';
+import { useDeviceServices } from '../../contexts/deviceServices';
+import { HOME_KEY } from '../dashboards/home';
+import { buildFileSource } from './httpClient';
 import { invalidateKeys } from './requestHooks';
 
 /** Builds the request that uploads a picked photo or document as the multipart field `file`. */

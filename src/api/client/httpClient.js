@@ -2,8 +2,8 @@ import { create as createAxios } from 'axios';
 import {
   requestHealthCheck,
   useConnectivityStore,
-} from '../stores/connectivityStore';
-import { endSession, useSessionStore } from '../stores/sessionStore';
+} from '../../stores/connectivityStore';
+import { endSession, useSessionStore } from '../../stores/sessionStore';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 // What a reverse proxy answers while the server is down.

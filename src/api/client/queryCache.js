@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { useSessionStore } from '../stores/sessionStore';
+import { useSessionStore } from '../../stores/sessionStore';
 import { serializeCache } from './cacheSerializer';
 
 const STORAGE_KEY = 'portico.queryCache';

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext, use, useRef } from 'react';
-import { sendRequest } from './client';
+import { sendRequest } from './httpClient';
 
 /** @template T @typedef {import('@tanstack/react-query').UseQueryResult<T>} Query */
 /** @template T @typedef {import('@tanstack/react-query').UseInfiniteQueryResult<T>} PagedQuery */

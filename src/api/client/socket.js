@@ -1,8 +1,8 @@
 import { io } from 'socket.io-client';
-import { requestHealthCheck } from '../stores/connectivityStore';
-import { endSession } from '../stores/sessionStore';
-import { useSocketStore } from '../stores/socketStore';
-import { getApiUrl, REQUEST_TIMEOUT_MS } from './client';
+import { requestHealthCheck } from '../../stores/connectivityStore';
+import { endSession } from '../../stores/sessionStore';
+import { useSocketStore } from '../../stores/socketStore';
+import { getApiUrl, REQUEST_TIMEOUT_MS } from './httpClient';
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;

@@ -1,15 +1,14 @@
+/** @import { Mutation, PagedQuery } from '../client/requestHooks' */
+/** @import { ChatMessagePage, ChatMessageResponse, ConversationPage } from '../schema' */
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useApiMutation, usePagedQuery } from './requestHooks';
-import { emitEvent } from './socket';
+import { useApiMutation, usePagedQuery } from '../client/requestHooks';
+import { emitEvent } from '../client/socket';
 import {
   deleteCachedMessage,
   dropOlderPages,
   getThreadKey,
 } from './threadCache';
-
-/** @import { Mutation, PagedQuery } from './requestHooks' */
-/** @import { ChatMessagePage, ChatMessageResponse, ConversationPage } from './schema' */
 
 export const CONVERSATIONS_KEY = ['conversations'];
 

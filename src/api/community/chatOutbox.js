@@ -1,4 +1,6 @@
 // Drafts and unacknowledged messages. They are in the query cache, which is persisted and erased on sign-out.
+/** @import { Mutation } from '../client/requestHooks' */
+/** @import { ChatMessageResponse } from '../schema' */
 import {
   focusManager,
   skipToken,
@@ -8,11 +10,8 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { emitEvent } from './socket';
+import { emitEvent } from '../client/socket';
 import { addCachedMessage } from './threadCache';
-
-/** @import { Mutation } from './requestHooks' */
-/** @import { ChatMessageResponse } from './schema' */
 
 const SEND_MUTATION_KEY = ['send-message'];
 

@@ -1,8 +1,7 @@
-import { DESK_SUMMARY_KEY } from './deskSummary';
-import { useApiMutation, usePagedQuery } from './requestHooks';
-
-/** @import { Mutation, PagedQuery } from './requestHooks' */
-/** @import { DeskReportPage, ReportRequest, ReportResponse } from './schema' */
+/** @import { Mutation, PagedQuery } from '../client/requestHooks' */
+/** @import { DeskReportPage, ReportRequest, ReportResponse } from '../schema' */
+import { useApiMutation, usePagedQuery } from '../client/requestHooks';
+import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
 
 const REPORTS_KEY = ['reports'];
 export const REPORT_AFFECTED_KEYS = [REPORTS_KEY, DESK_SUMMARY_KEY];

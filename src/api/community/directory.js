@@ -1,7 +1,10 @@
-import { buildSearchOptions, useApiQuery, usePagedQuery } from './requestHooks';
-
-/** @import { PagedQuery, Query } from './requestHooks' */
-/** @import { DirectoryPage, PublicProfileResponse } from './schema' */
+/** @import { PagedQuery, Query } from '../client/requestHooks' */
+/** @import { DirectoryPage, PublicProfileResponse } from '../schema' */
+import {
+  buildSearchOptions,
+  useApiQuery,
+  usePagedQuery,
+} from '../client/requestHooks';
 
 export const DIRECTORY_KEY = ['directory'];
 export const PUBLIC_PROFILES_KEY = [...DIRECTORY_KEY, 'profiles'];

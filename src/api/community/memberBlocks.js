@@ -1,8 +1,7 @@
+/** @import { Mutation, PagedQuery } from '../client/requestHooks' */
+/** @import { BlockedMemberPage } from '../schema' */
+import { useApiMutation, usePagedQuery } from '../client/requestHooks';
 import { PUBLIC_PROFILES_KEY } from './directory';
-import { useApiMutation, usePagedQuery } from './requestHooks';
-
-/** @import { Mutation, PagedQuery } from './requestHooks' */
-/** @import { BlockedMemberPage } from './schema' */
 
 const BLOCKS_KEY = ['blocks'];
 export const BLOCK_AFFECTED_KEYS = [BLOCKS_KEY, PUBLIC_PROFILES_KEY];

@@ -1,12 +1,12 @@
-import { CONVERSATIONS_KEY } from '../api/chat';
-import { HOME_KEY } from '../api/home';
-import { invalidateKeys } from '../api/requestHooks';
+import { useSessionStore } from '../../stores/sessionStore';
+import { invalidateKeys } from '../client/requestHooks';
+import { HOME_KEY } from '../dashboards/home';
+import { CONVERSATIONS_KEY } from './chat';
 import {
   addCachedMessage,
   applyReadMark,
   deleteCachedMessage,
-} from '../api/threadCache';
-import { useSessionStore } from '../stores/sessionStore';
+} from './threadCache';
 
 const THREAD_UPDATERS = {
   'message:new': addCachedMessage,

@@ -1,9 +1,9 @@
-import { BLOCK_AFFECTED_KEYS } from '../../api/blocks';
-import { CONVERSATIONS_KEY } from '../../api/chat';
-import { DIRECTORY_KEY } from '../../api/directory';
-import { HOME_KEY } from '../../api/home';
-import { REPORT_AFFECTED_KEYS } from '../../api/reports';
-import { THREADS_KEY } from '../../api/threadCache';
+import { HOME_KEY } from '../dashboards/home';
+import { CONVERSATIONS_KEY } from './chat';
+import { REPORT_AFFECTED_KEYS } from './deskReports';
+import { DIRECTORY_KEY } from './directory';
+import { BLOCK_AFFECTED_KEYS } from './memberBlocks';
+import { THREADS_KEY } from './threadCache';
 
 export const COMMUNITY_EVENTS = {
   'block:changed': () => BLOCK_AFFECTED_KEYS,

@@ -1,7 +1,6 @@
-import { useApiQuery } from './requestHooks';
-
-/** @import { Query } from './requestHooks' */
-/** @import { DeskSummary } from './schema' */
+/** @import { Query } from '../client/requestHooks' */
+/** @import { DeskSummary } from '../schema' */
+import { useApiQuery } from '../client/requestHooks';
 
 export const DESK_SUMMARY_KEY = ['desk-summary'];
 

@@ -1,7 +1,6 @@
-import { useApiQuery } from './requestHooks';
-
-/** @import { Query } from './requestHooks' */
-/** @import { CenterResponse, HomeResponse, ProfileResponse } from './schema' */
+/** @import { Query } from '../client/requestHooks' */
+/** @import { CenterResponse, HomeResponse, ProfileResponse } from '../schema' */
+import { useApiQuery } from '../client/requestHooks';
 
 export const HOME_KEY = ['home'];
 

@@ -1,9 +1,8 @@
-import { DESK_SUMMARY_KEY } from './deskSummary';
-import { HOME_KEY } from './home';
-import { useApiMutation, usePagedQuery } from './requestHooks';
-
-/** @import { Mutation, PagedQuery } from './requestHooks' */
-/** @import { DeskGuestPage, GuestPage, GuestRequest, GuestResponse } from './schema' */
+/** @import { Mutation, PagedQuery } from '../client/requestHooks' */
+/** @import { DeskGuestPage, GuestPage, GuestRequest, GuestResponse } from '../schema' */
+import { useApiMutation, usePagedQuery } from '../client/requestHooks';
+import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
+import { HOME_KEY } from '../dashboards/home';
 
 const GUESTS_KEY = ['guests'];
 export const GUEST_AFFECTED_KEYS = [GUESTS_KEY, HOME_KEY, DESK_SUMMARY_KEY];

@@ -1,5 +1,5 @@
-import { GUEST_AFFECTED_KEYS } from '../../api/guests';
-import { HOME_KEY } from '../../api/home';
+import { HOME_KEY } from '../dashboards/home';
+import { GUEST_AFFECTED_KEYS } from './guests';
 
 export const PROFILE_EVENTS = {
   'guest:changed': () => GUEST_AFFECTED_KEYS,

@@ -1,7 +1,10 @@
-import { TRANSIENT_QUERY, useApiMutation, useApiQuery } from './requestHooks';
-
-/** @import { Mutation, Query } from './requestHooks' */
-/** @import { CallContext, CallInstructionsRequest, CallInstructionsResponse } from './schema' */
+/** @import { Mutation, Query } from '../client/requestHooks' */
+/** @import { CallContext, CallInstructionsRequest, CallInstructionsResponse } from '../schema' */
+import {
+  TRANSIENT_QUERY,
+  useApiMutation,
+  useApiQuery,
+} from '../client/requestHooks';
 
 export const CALL_INSTRUCTIONS_KEY = ['call-instructions'];
 

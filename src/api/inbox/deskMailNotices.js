@@ -1,9 +1,12 @@
-import { buildUploadRequest } from './files';
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { DeskMailNotice, DeskMailNoticePage, MailCompletionRequest, MailNoticeRequest, MailNoticeResponse } from '../schema' */
+import { buildUploadRequest } from '../client/files';
+import {
+  buildSearchOptions,
+  useApiQuery,
+  usePagedQuery,
+} from '../client/requestHooks';
 import { MAIL_NOTICES_KEY, useMailMutation } from './mailNotices';
-import { buildSearchOptions, useApiQuery, usePagedQuery } from './requestHooks';
-
-/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { DeskMailNotice, DeskMailNoticePage, MailCompletionRequest, MailNoticeRequest, MailNoticeResponse } from './schema' */
 
 const BASE_URL = '/desk/mail-notices';
 

@@ -1,9 +1,12 @@
-import { DESK_SUMMARY_KEY } from './deskSummary';
-import { HOME_KEY } from './home';
-import { useApiMutation, useApiQuery, usePagedQuery } from './requestHooks';
-
-/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { MailActionRequest, MailNoticePage, MailNoticeResponse } from './schema' */
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { MailActionRequest, MailNoticePage, MailNoticeResponse } from '../schema' */
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from '../client/requestHooks';
+import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
+import { HOME_KEY } from '../dashboards/home';
 
 export const MAIL_NOTICES_KEY = ['mail-notices'];
 export const MAIL_NOTICE_AFFECTED_KEYS = [

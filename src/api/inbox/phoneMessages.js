@@ -1,9 +1,12 @@
-import { DESK_SUMMARY_KEY } from './deskSummary';
-import { HOME_KEY } from './home';
-import { useApiMutation, useApiQuery, usePagedQuery } from './requestHooks';
-
-/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { DeskPhoneMessage, DeskPhoneMessagePage, PhoneMessagePage, PhoneMessageRequest, PhoneMessageResponse, ReplyRequest } from './schema' */
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { DeskPhoneMessage, DeskPhoneMessagePage, PhoneMessagePage, PhoneMessageRequest, PhoneMessageResponse, ReplyRequest } from '../schema' */
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from '../client/requestHooks';
+import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
+import { HOME_KEY } from '../dashboards/home';
 
 const PHONE_MESSAGES_KEY = ['phone-messages'];
 export const PHONE_MESSAGE_AFFECTED_KEYS = [
@@ -62,7 +65,7 @@ export function useDeskPhoneMessages({ status, memberId }) {
 }
 
 /** @returns {Mutation<PhoneMessageResponse, PhoneMessageRequest>} */
-export function useLogCall() {
+export function useLogPhoneMessage() {
   return usePhoneMessageMutation(data => ({
     method: 'POST',
     url: '/desk/phone-messages',

@@ -1,6 +1,6 @@
-import { CALL_INSTRUCTIONS_KEY } from '../../api/callInstructions';
-import { MAIL_NOTICE_AFFECTED_KEYS } from '../../api/mailNotices';
-import { PHONE_MESSAGE_AFFECTED_KEYS } from '../../api/phoneMessages';
+import { CALL_INSTRUCTIONS_KEY } from './callInstructions';
+import { MAIL_NOTICE_AFFECTED_KEYS } from './mailNotices';
+import { PHONE_MESSAGE_AFFECTED_KEYS } from './phoneMessages';
 
 export const INBOX_EVENTS = {
   'phone-message:changed': () => PHONE_MESSAGE_AFFECTED_KEYS,

@@ -1,9 +1,8 @@
+/** @import { Mutation } from '../client/requestHooks' */
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useDeviceServices } from '../contexts/deviceServices';
-import { updateCachedHome } from './home';
-import { TRANSIENT_QUERY, useApiMutation } from './requestHooks';
-
-/** @import { Mutation } from './requestHooks' */
+import { useDeviceServices } from '../../contexts/deviceServices';
+import { TRANSIENT_QUERY, useApiMutation } from '../client/requestHooks';
+import { updateCachedHome } from '../dashboards/home';
 
 /** The permission is read again whenever the app returns to the foreground. */
 export function usePushPermission() {

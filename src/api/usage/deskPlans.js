@@ -1,7 +1,6 @@
-import { useApiMutation, useApiQuery } from './requestHooks';
-
-/** @import { Mutation, Query } from './requestHooks' */
-/** @import { PlanPage, PlanRequest, PlanResponse } from './schema' */
+/** @import { Mutation, Query } from '../client/requestHooks' */
+/** @import { PlanPage, PlanRequest, PlanResponse } from '../schema' */
+import { useApiMutation, useApiQuery } from '../client/requestHooks';
 
 export const PLANS_KEY = ['plans'];
 

@@ -1,6 +1,6 @@
-import { HOME_KEY } from '../../api/home';
-import { PLANS_KEY } from '../../api/plans';
-import { USAGE_KEY } from '../../api/usage';
+import { HOME_KEY } from '../dashboards/home';
+import { PLANS_KEY } from './deskPlans';
+import { USAGE_KEY } from './usage';
 
 export const USAGE_EVENTS = {
   'usage:changed': () => [USAGE_KEY, HOME_KEY],

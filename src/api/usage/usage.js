@@ -1,9 +1,12 @@
-import { BILLING_PREVIEW_KEY } from './billingRuns';
-import { INVOICES_KEY } from './invoices';
-import { useApiMutation, useApiQuery, usePagedQuery } from './requestHooks';
-
-/** @import { Mutation, PagedQuery, Query } from './requestHooks' */
-/** @import { InvoiceCharges, UsageEntryPage, UsageEntryRequest, UsageEntryResponse, UsageResponse } from './schema' */
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { InvoiceCharges, UsageEntryPage, UsageEntryRequest, UsageEntryResponse, UsageResponse } from '../schema' */
+import { BILLING_PREVIEW_KEY } from '../billing/deskBillingRuns';
+import { INVOICES_KEY } from '../billing/invoices';
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from '../client/requestHooks';
 
 // Usage says how much overage is billed, so whatever outdates the invoices outdates it too.
 export const USAGE_KEY = [...INVOICES_KEY, 'usage'];

@@ -1,6 +1,6 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState } from 'react';
-import { useSendCode } from '../../api/auth';
+import { useSendCode } from '../../api/auth/sessions';
 import Button from '../ui/Button';
 import Footnote from '../ui/Footnote';
 import { showErrorToast, showSuccessToast } from '../ui/Toast';

@@ -1,4 +1,4 @@
-import { useCenter } from '../../api/home';
+import { useCenter } from '../../api/dashboards/home';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatMonthName, getMonthPart } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';

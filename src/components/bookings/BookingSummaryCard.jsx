@@ -14,8 +14,8 @@ import { capitalizeText, formatCount } from '../../lib/text';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
-import { describeRoom } from './roomLabels';
-import RoomPhoto from './RoomPhoto';
+import { describeRoom } from './rooms/roomLabels';
+import RoomPhoto from './rooms/RoomPhoto';
 
 // In a shorter window, the photo would push the allowance warning out of view.
 const MIN_WINDOW_HEIGHT_FOR_PHOTO = 780;

@@ -1,4 +1,4 @@
-import { useCancelBooking } from '../../api/bookings';
+import { useCancelBooking } from '../../api/bookings/bookings';
 import { formatDate, formatTimeRange } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import ConfirmDialog from '../ui/ConfirmDialog';

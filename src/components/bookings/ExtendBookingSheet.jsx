@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { useAvailability } from '../../api/rooms';
+import { useAvailability } from '../../api/bookings/rooms';
 import { countHours, formatTime, getDatePart } from '../../lib/dates';
 import { buildRoomDay, listLaterEnds } from '../../lib/slots';
 import { formatCount } from '../../lib/text';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { buildCalendarFile } from '../../api/bookings';
-import { useShareFile } from '../../api/files';
+import { buildCalendarFile } from '../../api/bookings/bookings';
+import { useShareFile } from '../../api/client/files';
 import { getBookingPhase } from '../../lib/bookings';
 import { useNow } from '../../stores/clockStore';
 import { spacing } from '../../theme/metrics';
@@ -11,7 +11,7 @@ import RowGroup from '../ui/RowGroup';
 import { showErrorToast } from '../ui/Toast';
 import BookingBadge from './BookingBadge';
 import BookingRow from './BookingRow';
-import RoomPhoto from './RoomPhoto';
+import RoomPhoto from './rooms/RoomPhoto';
 
 export default function OwnBookingCard({ booking, onExtend, onCancel }) {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
-import { useBlockMember } from '../../api/blocks';
+import { useBlockMember } from '../../api/community/memberBlocks';
 import { getFirstName } from '../../lib/text';
 import MutationDialog from '../ui/MutationDialog';
 
-export default function BlockDialog({ member, onClose }) {
+export default function BlockMemberDialog({ member, onClose }) {
   const blockMember = useBlockMember();
 
   return (

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useDirectory } from '../../api/directory';
+import { useDirectory } from '../../api/community/directory';
 import { formatCount } from '../../lib/text';
 import QueryList from '../layout/QueryList';
 import ScrollContent from '../layout/ScrollContent';

@@ -1,8 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { useCurrentMember } from '../../api/home';
+import { useCurrentMember } from '../../api/dashboards/home';
 import { getFirstName } from '../../lib/text';
 import Footnote from '../ui/Footnote';
-import UnblockButton from './UnblockButton';
+import UnblockMemberButton from './UnblockMemberButton';
 
 /** Renders `children` if `member` can be messaged, and otherwise the reason. */
 export default function MessagingGuard({ member, children }) {
@@ -15,7 +15,7 @@ export default function MessagingGuard({ member, children }) {
   return (
     <>
       <Footnote icon={Ban}>You blocked {firstName}.</Footnote>
-      <UnblockButton member={member} />
+      <UnblockMemberButton member={member} />
     </>
   );
 }

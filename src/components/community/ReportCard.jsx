@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useResolveReport } from '../../api/reports';
+import { useResolveReport } from '../../api/community/deskReports';
 import { formatDate, formatDateTime } from '../../lib/dates';
-import MessageQuote from '../chat/MessageQuote';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
@@ -11,6 +10,7 @@ import Column from '../ui/Column';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import { showErrorToast, showSuccessToast } from '../ui/Toast';
+import MessageQuote from './chat/MessageQuote';
 import { REPORT_REASON_LABELS } from './reportReasons';
 
 export default function ReportCard({ report }) {

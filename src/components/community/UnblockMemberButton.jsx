@@ -1,8 +1,8 @@
-import { useUnblockMember } from '../../api/blocks';
+import { useUnblockMember } from '../../api/community/memberBlocks';
 import { getFirstName } from '../../lib/text';
 import MutationButton from '../ui/MutationButton';
 
-export default function UnblockButton({ member, compact }) {
+export default function UnblockMemberButton({ member, compact }) {
   const unblockMember = useUnblockMember();
 
   return (

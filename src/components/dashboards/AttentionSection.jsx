@@ -17,7 +17,7 @@ const QUEUES = [
     icon: Reply,
     singular: 'reply to pass on',
     plural: 'replies to pass on',
-    routeName: 'CallLog',
+    routeName: 'DeskPhoneMessages',
     params: { status: 'replied' },
   },
   {
@@ -25,14 +25,14 @@ const QUEUES = [
     icon: BadgeAlert,
     singular: 'certified item unread',
     plural: 'certified items unread',
-    routeName: 'MailLog',
+    routeName: 'DeskMailNotices',
     params: { status: 'flagged' },
   },
   {
     countField: 'mailRequestCount',
     icon: ScanText,
     singular: 'mail request',
-    routeName: 'MailLog',
+    routeName: 'DeskMailNotices',
     params: { status: 'requested' },
   },
   {

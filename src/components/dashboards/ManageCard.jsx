@@ -11,7 +11,7 @@ import Share from 'lucide-react-native/icons/share';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import ShortcutGrid from './ShortcutGrid';
+import ShortcutGrid from '../ui/ShortcutGrid';
 
 const SHORTCUTS = [
   { title: 'Members', icon: Users, routeName: 'DeskMembers' },

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatDayAndTimeRange } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
-import RoomPhoto from '../booking/RoomPhoto';
+import RoomPhoto from '../bookings/rooms/RoomPhoto';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';

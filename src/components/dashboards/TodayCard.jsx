@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useCenter } from '../../api/home';
+import { useCenter } from '../../api/dashboards/home';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatDayDistance, formatTime } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
@@ -34,7 +34,7 @@ export default function TodayCard({ summary }) {
             ? `Oldest arrived ${formatDayDistance(oldestWaitingMailAt, today)}`
             : 'Nothing to hand over'
         }
-        onPress={() => navigation.navigate('MailLog')}
+        onPress={() => navigation.navigate('DeskMailNotices')}
       />
       <ListRow
         leading={<IconTile icon={Phone} tone="info" />}
@@ -44,7 +44,7 @@ export default function TodayCard({ summary }) {
             ? `${unreadCallCount} not read yet`
             : 'None unread'
         }
-        onPress={() => navigation.navigate('CallLog')}
+        onPress={() => navigation.navigate('DeskPhoneMessages')}
       />
       <ListRow
         leading={<IconTile icon={Ticket} />}

@@ -1,4 +1,4 @@
-import { useCancelGuest } from '../../api/guests';
+import { useCancelGuest } from '../../api/guests/guests';
 import { formatDate, formatTime } from '../../lib/dates';
 import MutationDialog from '../ui/MutationDialog';
 

@@ -1,4 +1,4 @@
-import { useCheckInGuest } from '../../api/guests';
+import { useCheckInGuest } from '../../api/guests/guests';
 import Text from '../ui/Text';
 import { showErrorToast, showSuccessToast } from '../ui/Toast';
 import GuestRow from './GuestRow';

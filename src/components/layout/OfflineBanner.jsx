@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useHome } from '../../api/home';
+import { useHome } from '../../api/dashboards/home';
 import { useToday } from '../../hooks/useCenterTime';
 import {
   formatDate,

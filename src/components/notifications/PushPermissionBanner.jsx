@@ -1,4 +1,4 @@
-import { usePushPermission } from '../../api/push';
+import { usePushPermission } from '../../api/notifications/pushTokens';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 

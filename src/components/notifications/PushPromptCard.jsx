@@ -1,5 +1,4 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { usePushPromptDismissal } from '../../hooks/usePushPromptDismissal';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import CellRow from '../ui/CellRow';
@@ -7,6 +6,7 @@ import Column from '../ui/Column';
 import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import { usePushPromptDismissal } from './usePushPromptDismissal';
 
 /** Says why the app wants the permission. `onAccept` shows the system prompt and returns a promise. */
 export default function PushPromptCard({ onAccept }) {

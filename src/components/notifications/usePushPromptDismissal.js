@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
-import { useCurrentMember } from '../api/home';
+import { useCurrentMember } from '../../api/dashboards/home';
 
 const STORAGE_KEY = 'portico.pushPromptDismissedBy';
 

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../theme';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import Column from '../ui/Column';
-import Icon from '../ui/Icon';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import Column from './Column';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
 
 /** Someone's words under a label, on a tinted background. */
 export default function NoteBox({ icon, tone = 'primary', label, text }) {

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
-import { buildFileSource } from '../../api/client';
+import { buildFileSource } from '../../api/client/httpClient';
 
 /** Shows a record's `photoUrl`. `size` is 'full' or 'thumbnail'. */
 export default function Photo({ photoUrl, size = 'full', ...props }) {

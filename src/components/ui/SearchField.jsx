@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { MAX_NAME_LENGTH } from '../../lib/validation';
+import { MAX_SHORT_TEXT_LENGTH } from '../../lib/validation';
 import IconButton from './IconButton';
 import Input from './Input';
 
@@ -23,7 +23,7 @@ export default function SearchField({ placeholder, onSearch, ...inputProps }) {
       icon={Search}
       value={text}
       onChangeText={setText}
-      maxLength={MAX_NAME_LENGTH}
+      maxLength={MAX_SHORT_TEXT_LENGTH}
       returnKeyType="search"
       autoCapitalize="none"
       autoCorrect={false}

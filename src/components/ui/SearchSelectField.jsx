@@ -7,12 +7,12 @@ import { spacing } from '../../theme/metrics';
 import FlashListCell from '../layout/FlashListCell';
 import ListCell from '../layout/ListCell';
 import { useContentPadding } from '../layout/ScrollContent';
-import BottomSheet from '../ui/BottomSheet';
-import Footnote from '../ui/Footnote';
-import Icon from '../ui/Icon';
-import ListRow from '../ui/ListRow';
-import PickerField from '../ui/PickerField';
-import SearchField from '../ui/SearchField';
+import BottomSheet from './BottomSheet';
+import Footnote from './Footnote';
+import Icon from './Icon';
+import ListRow from './ListRow';
+import PickerField from './PickerField';
+import SearchField from './SearchField';
 
 /** A form's choice from a long list. `options` are `{ value, title, subtitle }`. */
 export default function SearchSelectField({

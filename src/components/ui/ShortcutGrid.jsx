@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme/metrics';
-import Card from '../ui/Card';
-import IconTile from '../ui/IconTile';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Card from './Card';
+import IconTile from './IconTile';
+import Text from './Text';
+import Touchable from './Touchable';
 
 /** `shortcuts` are `{ title, icon, routeName }`, four to a row. */
 export default function ShortcutGrid({ shortcuts, onOpenRoute }) {

@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import Button from '../ui/Button';
-import Row from '../ui/Row';
+import Button from './Button';
+import Row from './Row';
 
 /** One-tap values for a form's text field. Shown only while it is empty, so that none overwrites typed text. */
 export default function TextSuggestions({ name, suggestions }) {

@@ -1,4 +1,4 @@
-import { useDeleteUsageEntry } from '../../api/usage';
+import { useDeleteUsageEntry } from '../../api/usage/usage';
 import { formatDate } from '../../lib/dates';
 import MutationDialog from '../ui/MutationDialog';
 import { formatQuantityWithUnit } from './services';

@@ -1,4 +1,4 @@
-import { useUsage } from '../../api/usage';
+import { useUsage } from '../../api/usage/usage';
 import ServiceCard from './ServiceCard';
 
 /** Loads the card of one service. It supplements its screen, so it shows nothing until it has data. */

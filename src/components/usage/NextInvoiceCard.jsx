@@ -1,8 +1,8 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
-import { useNextInvoice } from '../../api/usage';
+import { useNextInvoice } from '../../api/usage/usage';
 import { formatMoney } from '../../lib/money';
-import InvoiceChargesCard from '../invoicing/InvoiceChargesCard';
+import InvoiceChargesCard from '../billing/invoices/InvoiceChargesCard';
 import RefreshError from '../layout/RefreshError';
 import BottomSheet from '../ui/BottomSheet';
 import Footnote from '../ui/Footnote';

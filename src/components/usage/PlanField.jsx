@@ -1,5 +1,5 @@
-import { useCenter } from '../../api/home';
-import { usePlans } from '../../api/plans';
+import { useCenter } from '../../api/dashboards/home';
+import { usePlans } from '../../api/usage/deskPlans';
 import { formatMoney } from '../../lib/money';
 import RefreshError from '../layout/RefreshError';
 import SelectField from '../ui/SelectField';

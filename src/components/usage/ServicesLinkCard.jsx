@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
-import { useCenter } from '../../api/home';
-import { useUsage } from '../../api/usage';
+import { useCenter } from '../../api/dashboards/home';
+import { useUsage } from '../../api/usage/usage';
 import { useToday } from '../../hooks/useCenterTime';
 import { getMonthPart } from '../../lib/dates';
 import { formatMoney, isPositiveAmount } from '../../lib/money';

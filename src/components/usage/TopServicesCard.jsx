@@ -2,8 +2,8 @@ import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
-import { formatQuantity, SERVICES } from '../usage/services';
-import UsageBar from '../usage/UsageBar';
+import { formatQuantity, SERVICES } from './services';
+import UsageBar from './UsageBar';
 
 function describeUsage({
   serviceCode,

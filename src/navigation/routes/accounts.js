@@ -1,10 +1,10 @@
-import CenterSettingsScreen from '../../screens/desk/CenterSettingsScreen';
-import ChangePlanScreen from '../../screens/desk/ChangePlanScreen';
-import DeskMemberScreen from '../../screens/desk/DeskMemberScreen';
-import DeskMembersScreen from '../../screens/desk/DeskMembersScreen';
-import EditMemberScreen from '../../screens/desk/EditMemberScreen';
-import ImportMembersScreen from '../../screens/desk/ImportMembersScreen';
-import InviteMemberScreen from '../../screens/desk/InviteMemberScreen';
+import CenterSettingsScreen from '../../screens/accounts/desk/CenterSettingsScreen';
+import ChangePlanScreen from '../../screens/accounts/desk/ChangePlanScreen';
+import DeskMemberScreen from '../../screens/accounts/desk/DeskMemberScreen';
+import DeskMembersScreen from '../../screens/accounts/desk/DeskMembersScreen';
+import EditMemberScreen from '../../screens/accounts/desk/EditMemberScreen';
+import ImportMembersScreen from '../../screens/accounts/desk/ImportMembersScreen';
+import InviteMemberScreen from '../../screens/accounts/desk/InviteMemberScreen';
 
 export const MEMBER_ROUTES = [
   { name: 'DeskMembers', component: DeskMembersScreen, title: 'Members' },

@@ -1,11 +1,11 @@
+import DeskInvoiceScreen from '../../screens/billing/desk/DeskInvoiceScreen';
+import DeskInvoicesScreen from '../../screens/billing/desk/DeskInvoicesScreen';
+import ExportScreen from '../../screens/billing/desk/ExportScreen';
+import RecordPaymentScreen from '../../screens/billing/desk/RecordPaymentScreen';
+import VoidInvoiceScreen from '../../screens/billing/desk/VoidInvoiceScreen';
 import InvoiceDetailScreen from '../../screens/billing/InvoiceDetailScreen';
 import PaymentScreen from '../../screens/billing/PaymentScreen';
 import ReceiptScreen from '../../screens/billing/ReceiptScreen';
-import DeskInvoiceScreen from '../../screens/desk/DeskInvoiceScreen';
-import DeskInvoicesScreen from '../../screens/desk/DeskInvoicesScreen';
-import ExportScreen from '../../screens/desk/ExportScreen';
-import RecordPaymentScreen from '../../screens/desk/RecordPaymentScreen';
-import VoidInvoiceScreen from '../../screens/desk/VoidInvoiceScreen';
 
 export const BILLING_ROUTES = [
   {

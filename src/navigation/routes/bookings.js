@@ -1,15 +1,15 @@
-import BookingConfirmScreen from '../../screens/booking/BookingConfirmScreen';
-import MoveBookingScreen from '../../screens/booking/MoveBookingScreen';
-import MoveConfirmScreen from '../../screens/booking/MoveConfirmScreen';
-import MyBookingsScreen from '../../screens/booking/MyBookingsScreen';
-import RoomDayScreen from '../../screens/booking/RoomDayScreen';
-import BlockRoomScreen from '../../screens/desk/BlockRoomScreen';
-import DeskBookingConfirmScreen from '../../screens/desk/DeskBookingConfirmScreen';
-import DeskBookingsScreen from '../../screens/desk/DeskBookingsScreen';
-import DeskMemberBookingsScreen from '../../screens/desk/DeskMemberBookingsScreen';
-import DeskRoomDayScreen from '../../screens/desk/DeskRoomDayScreen';
-import DeskRoomsScreen from '../../screens/desk/DeskRoomsScreen';
-import RoomEditorScreen from '../../screens/desk/RoomEditorScreen';
+import BookingConfirmScreen from '../../screens/bookings/BookingConfirmScreen';
+import BlockRoomScreen from '../../screens/bookings/desk/BlockRoomScreen';
+import DeskBookingConfirmScreen from '../../screens/bookings/desk/DeskBookingConfirmScreen';
+import DeskBookingsScreen from '../../screens/bookings/desk/DeskBookingsScreen';
+import DeskMemberBookingsScreen from '../../screens/bookings/desk/DeskMemberBookingsScreen';
+import DeskRoomDayScreen from '../../screens/bookings/desk/DeskRoomDayScreen';
+import DeskRoomsScreen from '../../screens/bookings/desk/DeskRoomsScreen';
+import RoomEditorScreen from '../../screens/bookings/desk/RoomEditorScreen';
+import MoveBookingScreen from '../../screens/bookings/MoveBookingScreen';
+import MoveConfirmScreen from '../../screens/bookings/MoveConfirmScreen';
+import MyBookingsScreen from '../../screens/bookings/MyBookingsScreen';
+import RoomDayScreen from '../../screens/bookings/RoomDayScreen';
 
 const DESK_ROUTES = [
   { name: 'DeskRooms', component: DeskRoomsScreen, title: 'Rooms' },

@@ -1,8 +1,8 @@
 import BlockedMembersScreen from '../../screens/community/BlockedMembersScreen';
 import ChatScreen from '../../screens/community/ChatScreen';
 import ConversationsScreen from '../../screens/community/ConversationsScreen';
+import DeskReportsScreen from '../../screens/community/desk/DeskReportsScreen';
 import MemberProfileScreen from '../../screens/community/MemberProfileScreen';
-import DeskReportsScreen from '../../screens/desk/DeskReportsScreen';
 
 export const COMMUNITY_ROUTES = [
   { name: 'MemberProfile', component: MemberProfileScreen, title: 'Profile' },

@@ -1,9 +1,9 @@
-import DeskGuestsScreen from '../../screens/desk/DeskGuestsScreen';
+import DeleteAccountScreen from '../../screens/accounts/DeleteAccountScreen';
+import EditProfileScreen from '../../screens/accounts/EditProfileScreen';
+import SettingsScreen from '../../screens/accounts/SettingsScreen';
 import AnnounceGuestScreen from '../../screens/guests/AnnounceGuestScreen';
+import DeskGuestsScreen from '../../screens/guests/desk/DeskGuestsScreen';
 import GuestsScreen from '../../screens/guests/GuestsScreen';
-import DeleteAccountScreen from '../../screens/profile/DeleteAccountScreen';
-import EditProfileScreen from '../../screens/profile/EditProfileScreen';
-import SettingsScreen from '../../screens/profile/SettingsScreen';
 
 export const PROFILE_ROUTES = [
   { name: 'Settings', component: SettingsScreen, title: 'Profile' },

@@ -1,12 +1,12 @@
-import CallLogScreen from '../../screens/desk/CallLogScreen';
-import DeskMailNoticeScreen from '../../screens/desk/DeskMailNoticeScreen';
-import EditCallScreen from '../../screens/desk/EditCallScreen';
-import EditMailScreen from '../../screens/desk/EditMailScreen';
-import LogCallScreen from '../../screens/desk/LogCallScreen';
-import LogMailScreen from '../../screens/desk/LogMailScreen';
-import MailLogScreen from '../../screens/desk/MailLogScreen';
-import MarkForwardedScreen from '../../screens/desk/MarkForwardedScreen';
 import CallInstructionsScreen from '../../screens/inbox/CallInstructionsScreen';
+import DeskMailNoticeScreen from '../../screens/inbox/desk/DeskMailNoticeScreen';
+import DeskMailNoticesScreen from '../../screens/inbox/desk/DeskMailNoticesScreen';
+import DeskPhoneMessagesScreen from '../../screens/inbox/desk/DeskPhoneMessagesScreen';
+import EditMailScreen from '../../screens/inbox/desk/EditMailScreen';
+import EditPhoneMessageScreen from '../../screens/inbox/desk/EditPhoneMessageScreen';
+import LogMailScreen from '../../screens/inbox/desk/LogMailScreen';
+import LogPhoneMessageScreen from '../../screens/inbox/desk/LogPhoneMessageScreen';
+import MarkForwardedScreen from '../../screens/inbox/desk/MarkForwardedScreen';
 import ForwardMailScreen from '../../screens/inbox/ForwardMailScreen';
 import MailNoticeScreen from '../../screens/inbox/MailNoticeScreen';
 import MailPhotosScreen from '../../screens/inbox/MailPhotosScreen';
@@ -40,10 +40,22 @@ const NOTICE_ROUTES = [
   { name: 'ForwardMail', component: ForwardMailScreen, title: 'Forward mail' },
 ];
 const DESK_ROUTES = [
-  { name: 'CallLog', component: CallLogScreen, title: 'Calls' },
-  { name: 'LogCall', component: LogCallScreen, title: 'Log call' },
-  { name: 'EditCall', component: EditCallScreen, title: 'Edit call' },
-  { name: 'MailLog', component: MailLogScreen, title: 'Mail' },
+  {
+    name: 'DeskPhoneMessages',
+    component: DeskPhoneMessagesScreen,
+    title: 'Calls',
+  },
+  {
+    name: 'LogPhoneMessage',
+    component: LogPhoneMessageScreen,
+    title: 'Log call',
+  },
+  {
+    name: 'EditPhoneMessage',
+    component: EditPhoneMessageScreen,
+    title: 'Edit call',
+  },
+  { name: 'DeskMailNotices', component: DeskMailNoticesScreen, title: 'Mail' },
   { name: 'LogMail', component: LogMailScreen, title: 'Log mail' },
   { name: 'EditMail', component: EditMailScreen, title: 'Edit mail' },
   {

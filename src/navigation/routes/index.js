@@ -1,10 +1,10 @@
+import { MEMBER_ROUTES } from './accounts';
 import { BILLING_ROUTES } from './billing';
-import { BOOKING_ROUTES } from './booking';
+import { BOOKING_ROUTES } from './bookings';
 import { COMMUNITY_ROUTES } from './community';
+import { PROFILE_ROUTES } from './guests';
 import { INBOX_ROUTES } from './inbox';
-import { INVOICING_ROUTES } from './invoicing';
-import { MEMBER_ROUTES } from './members';
-import { PROFILE_ROUTES } from './profile';
+import { INVOICING_ROUTES } from './usage';
 
 /** The screens that are pushed over the tabs. */
 export const STACK_ROUTES = [

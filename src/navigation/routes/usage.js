@@ -1,10 +1,10 @@
-import ServicesScreen from '../../screens/billing/ServicesScreen';
-import UsageEntriesScreen from '../../screens/billing/UsageEntriesScreen';
-import BillingRunScreen from '../../screens/desk/BillingRunScreen';
-import NewInvoiceScreen from '../../screens/desk/NewInvoiceScreen';
-import PlanEditorScreen from '../../screens/desk/PlanEditorScreen';
-import PlansScreen from '../../screens/desk/PlansScreen';
-import RecordUsageScreen from '../../screens/desk/RecordUsageScreen';
+import BillingRunScreen from '../../screens/billing/desk/BillingRunScreen';
+import NewInvoiceScreen from '../../screens/billing/desk/NewInvoiceScreen';
+import PlanEditorScreen from '../../screens/usage/desk/PlanEditorScreen';
+import PlansScreen from '../../screens/usage/desk/PlansScreen';
+import RecordUsageScreen from '../../screens/usage/desk/RecordUsageScreen';
+import ServicesScreen from '../../screens/usage/ServicesScreen';
+import UsageEntriesScreen from '../../screens/usage/UsageEntriesScreen';
 
 const STAFF_ROUTES = [
   { name: 'DeskMemberUsage', component: ServicesScreen, title: 'Services' },

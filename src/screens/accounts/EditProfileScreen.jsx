@@ -1,21 +1,21 @@
 import { z } from 'zod/v3';
-import { useCurrentMember } from '../../api/home';
-import { useUpdateProfile } from '../../api/profile';
+import { useUpdateProfile } from '../../api/accounts/profile';
+import { useCurrentMember } from '../../api/dashboards/home';
+import SkillsField from '../../components/accounts/profile/SkillsField';
 import FormScreen from '../../components/layout/FormScreen';
-import SkillsField from '../../components/profile/SkillsField';
 import Footnote from '../../components/ui/Footnote';
 import TextField from '../../components/ui/TextField';
 import { showSuccessToast } from '../../components/ui/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { addSkills } from '../../lib/skills';
-import { buildOptionalText, MAX_TEXT_LENGTH } from '../../lib/validation';
+import { MAX_LONG_TEXT_LENGTH, buildOptionalText } from '../../lib/validation';
 
 const MAX_SKILL_COUNT = 20;
 
 const schema = z
   .object({
     title: buildOptionalText(),
-    bio: buildOptionalText(MAX_TEXT_LENGTH),
+    bio: buildOptionalText(MAX_LONG_TEXT_LENGTH),
     skills: z.array(z.string()),
     newSkill: buildOptionalText(),
   })

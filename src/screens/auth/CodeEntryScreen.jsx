@@ -1,6 +1,6 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
-import { useVerifyCode } from '../../api/auth';
+import { useVerifyCode } from '../../api/auth/sessions';
 import CodeField, { CODE_LENGTH } from '../../components/auth/CodeField';
 import ResendCodeButton from '../../components/auth/ResendCodeButton';
 import ScrollContent from '../../components/layout/ScrollContent';

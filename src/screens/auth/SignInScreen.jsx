@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { FormProvider } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useGoogleSignIn, useSendCode } from '../../api/auth';
+import { useGoogleSignIn, useSendCode } from '../../api/auth/sessions';
 import SignInHero from '../../components/auth/SignInHero';
 import ScrollContent from '../../components/layout/ScrollContent';
 import Button from '../../components/ui/Button';

@@ -1,5 +1,5 @@
-import { useInvoice } from '../../api/invoices';
-import PaymentForm from '../../components/billing/PaymentForm';
+import { useInvoice } from '../../api/billing/invoices';
+import PaymentForm from '../../components/billing/payments/PaymentForm';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Skeleton from '../../components/ui/Skeleton';

@@ -1,12 +1,12 @@
-import { useHome } from '../../api/home';
-import { useInvoice } from '../../api/invoices';
-import { usePayment } from '../../api/payments';
-import DownloadPdfButton from '../../components/billing/DownloadPdfButton';
+import { useInvoice } from '../../api/billing/invoices';
+import { usePayment } from '../../api/billing/payments';
+import { useHome } from '../../api/dashboards/home';
+import DownloadPdfButton from '../../components/billing/invoices/DownloadPdfButton';
 import {
+  PAYMENT_METHODS,
   formatPaymentDate,
   getPaymentOutcome,
-  PAYMENT_METHODS,
-} from '../../components/billing/paymentLabels';
+} from '../../components/billing/payments/paymentLabels';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Amount from '../../components/ui/Amount';

@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useCenter } from '../../api/home';
-import { useStatement } from '../../api/invoices';
-import InvoiceRow from '../../components/billing/InvoiceRow';
+import { useStatement } from '../../api/billing/invoices';
+import { useCenter } from '../../api/dashboards/home';
+import InvoiceRow from '../../components/billing/invoices/InvoiceRow';
 import QueryList from '../../components/layout/QueryList';
 import TabScreen from '../../components/layout/TabScreen';
 import EmptyState from '../../components/ui/EmptyState';

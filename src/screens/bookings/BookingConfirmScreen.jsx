@@ -5,12 +5,12 @@ import {
   useCreateBooking,
   useCreateSeries,
   useSeriesPreview,
-} from '../../api/bookings';
-import AllowanceWarning from '../../components/booking/AllowanceWarning';
-import BookingSummaryCard from '../../components/booking/BookingSummaryCard';
-import RepeatField from '../../components/booking/RepeatField';
-import { reportReservation } from '../../components/booking/reservationFeedback';
-import SeriesWarnings from '../../components/booking/SeriesWarnings';
+} from '../../api/bookings/bookings';
+import AllowanceWarning from '../../components/bookings/AllowanceWarning';
+import BookingSummaryCard from '../../components/bookings/BookingSummaryCard';
+import RepeatField from '../../components/bookings/RepeatField';
+import { reportReservation } from '../../components/bookings/reservationFeedback';
+import SeriesWarnings from '../../components/bookings/SeriesWarnings';
 import FormScreen from '../../components/layout/FormScreen';
 import Footnote from '../../components/ui/Footnote';
 import TextField from '../../components/ui/TextField';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import RoomSchedule from '../../components/booking/RoomSchedule';
-import RoomSheet from '../../components/booking/RoomSheet';
+import RoomSchedule from '../../components/bookings/grid/RoomSchedule';
+import RoomSheet from '../../components/bookings/rooms/RoomSheet';
 import PickerField from '../../components/ui/PickerField';
 import { getDatePart } from '../../lib/dates';
 

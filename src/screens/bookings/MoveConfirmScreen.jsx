@@ -1,10 +1,10 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { z } from 'zod/v3';
-import { useMoveBooking, useMovePreview } from '../../api/bookings';
-import AllowanceWarning from '../../components/booking/AllowanceWarning';
-import { reportReservation } from '../../components/booking/reservationFeedback';
-import RoomPhoto from '../../components/booking/RoomPhoto';
+import { useMoveBooking, useMovePreview } from '../../api/bookings/bookings';
+import AllowanceWarning from '../../components/bookings/AllowanceWarning';
+import { reportReservation } from '../../components/bookings/reservationFeedback';
+import RoomPhoto from '../../components/bookings/rooms/RoomPhoto';
 import FormScreen from '../../components/layout/FormScreen';
 import Footnote from '../../components/ui/Footnote';
 import IconTile from '../../components/ui/IconTile';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useBookings } from '../../api/bookings';
-import BookingPeriodList from '../../components/booking/BookingPeriodList';
-import CancelBookingDialog from '../../components/booking/CancelBookingDialog';
-import ExtendBookingSheet from '../../components/booking/ExtendBookingSheet';
-import OwnBookingCard from '../../components/booking/OwnBookingCard';
+import { useBookings } from '../../api/bookings/bookings';
+import BookingPeriodList from '../../components/bookings/BookingPeriodList';
+import CancelBookingDialog from '../../components/bookings/CancelBookingDialog';
+import ExtendBookingSheet from '../../components/bookings/ExtendBookingSheet';
+import OwnBookingCard from '../../components/bookings/OwnBookingCard';
 
 export default function MyBookingsScreen({ navigation }) {
   const [period, setPeriod] = useState('upcoming');

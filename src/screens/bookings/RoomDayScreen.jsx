@@ -1,5 +1,5 @@
-import RoomSchedule from '../../components/booking/RoomSchedule';
-import { useRoomHeader } from '../../components/booking/useRoomHeader';
+import RoomSchedule from '../../components/bookings/grid/RoomSchedule';
+import { useRoomHeader } from '../../components/bookings/rooms/useRoomHeader';
 
 export default function RoomDayScreen({ navigation, route }) {
   const { room, date, title } = route.params;

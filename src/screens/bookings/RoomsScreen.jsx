@@ -1,8 +1,8 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { useAvailability, useRooms } from '../../api/rooms';
-import DateStrip from '../../components/booking/DateStrip';
-import RoomCard from '../../components/booking/RoomCard';
-import { useSelectedDate } from '../../components/booking/useSelectedDate';
+import { useAvailability, useRooms } from '../../api/bookings/rooms';
+import DateStrip from '../../components/bookings/DateStrip';
+import RoomCard from '../../components/bookings/rooms/RoomCard';
+import { useSelectedDate } from '../../components/bookings/useSelectedDate';
 import QueryList from '../../components/layout/QueryList';
 import RefreshError from '../../components/layout/RefreshError';
 import TabScreen from '../../components/layout/TabScreen';

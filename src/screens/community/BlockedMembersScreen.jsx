@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useBlockedMembers } from '../../api/blocks';
-import UnblockButton from '../../components/community/UnblockButton';
+import { useBlockedMembers } from '../../api/community/memberBlocks';
+import UnblockMemberButton from '../../components/community/UnblockMemberButton';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
 import Avatar from '../../components/ui/Avatar';
@@ -18,7 +18,7 @@ export default function BlockedMembersScreen() {
             leading={<Avatar member={member} />}
             title={member.name}
             subtitle={member.company}
-            trailing={<UnblockButton member={member} compact />}
+            trailing={<UnblockMemberButton member={member} compact />}
           />
         )}
         emptyState={

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useThread } from '../../api/chat';
-import { usePublicProfile } from '../../api/directory';
-import ChatHeader from '../../components/chat/ChatHeader';
-import Composer from '../../components/chat/Composer';
-import MessageList from '../../components/chat/MessageList';
+import { useThread } from '../../api/community/chat';
+import { usePublicProfile } from '../../api/community/directory';
+import ChatHeader from '../../components/community/chat/ChatHeader';
+import Composer from '../../components/community/chat/Composer';
+import MessageList from '../../components/community/chat/MessageList';
 import MessagingGuard from '../../components/community/MessagingGuard';
 import QueryFallback from '../../components/layout/QueryFallback';
 import Screen from '../../components/layout/Screen';

@@ -1,7 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { useState } from 'react';
-import { useHome } from '../../api/home';
+import { useHome } from '../../api/dashboards/home';
 import DirectoryList from '../../components/community/DirectoryList';
 import ScrollContent from '../../components/layout/ScrollContent';
 import TabScreen from '../../components/layout/TabScreen';

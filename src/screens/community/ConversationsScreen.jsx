@@ -1,6 +1,6 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useConversations } from '../../api/chat';
-import ConversationRow from '../../components/chat/ConversationRow';
+import { useConversations } from '../../api/community/chat';
+import ConversationRow from '../../components/community/chat/ConversationRow';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
 import EmptyState from '../../components/ui/EmptyState';

@@ -2,8 +2,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePublicProfile } from '../../api/directory';
-import BlockDialog from '../../components/community/BlockDialog';
+import { usePublicProfile } from '../../api/community/directory';
+import BlockMemberDialog from '../../components/community/BlockMemberDialog';
 import MessagingGuard from '../../components/community/MessagingGuard';
 import PublicProfile from '../../components/community/PublicProfile';
 import QueryContent from '../../components/layout/QueryContent';
@@ -55,7 +55,7 @@ export default function MemberProfileScreen({ navigation, route }) {
         {profile => <PublicProfile member={profile} />}
       </QueryContent>
       {isBlockDialogOpen && (
-        <BlockDialog
+        <BlockMemberDialog
           member={profileQuery.data}
           onClose={() => setIsBlockDialogOpen(false)}
         />

@@ -1,6 +1,6 @@
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useHome } from '../../api/home';
-import HomeSkeleton from '../../components/home/HomeSkeleton';
+import { useHome } from '../../api/dashboards/home';
+import HomeSkeleton from '../../components/dashboards/HomeSkeleton';
 import QueryFallback from '../../components/layout/QueryFallback';
 import ScrollContent from '../../components/layout/ScrollContent';
 import { createStyleHook } from '../../theme';

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
-import { useAnnounceGuest } from '../../api/guests';
-import { useCenter } from '../../api/home';
+import { useCenter } from '../../api/dashboards/home';
+import { useAnnounceGuest } from '../../api/guests/guests';
 import ArrivalTimeField from '../../components/guests/ArrivalTimeField';
 import FormScreen from '../../components/layout/FormScreen';
 import Callout from '../../components/ui/Callout';

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
-import { useGuests } from '../../api/guests';
+import { useGuests } from '../../api/guests/guests';
 import CancelGuestDialog from '../../components/guests/CancelGuestDialog';
 import GuestRow from '../../components/guests/GuestRow';
 import QueryList from '../../components/layout/QueryList';

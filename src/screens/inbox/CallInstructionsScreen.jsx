@@ -1,5 +1,5 @@
-import { useCallInstructions } from '../../api/callInstructions';
-import CallInstructionsForm from '../../components/inbox/CallInstructionsForm';
+import { useCallInstructions } from '../../api/inbox/callInstructions';
+import CallInstructionsForm from '../../components/inbox/phoneMessages/CallInstructionsForm';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 

@@ -1,15 +1,18 @@
 import { z } from 'zod/v3';
-import { useCreateMailRequest } from '../../api/mailNotices';
-import { describeSender, MAIL_TYPES } from '../../components/inbox/mailLabels';
-import NoteBox from '../../components/inbox/NoteBox';
+import { useCreateMailRequest } from '../../api/inbox/mailNotices';
+import {
+  MAIL_TYPES,
+  describeSender,
+} from '../../components/inbox/mail/mailLabels';
 import FormScreen from '../../components/layout/FormScreen';
+import NoteBox from '../../components/ui/NoteBox';
 import TextField from '../../components/ui/TextField';
 import { showSuccessToast } from '../../components/ui/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
-import { buildRequiredText, MAX_TEXT_LENGTH } from '../../lib/validation';
+import { MAX_LONG_TEXT_LENGTH, buildRequiredText } from '../../lib/validation';
 
 const schema = z.object({
-  forwardAddress: buildRequiredText('Enter the address', MAX_TEXT_LENGTH),
+  forwardAddress: buildRequiredText('Enter the address', MAX_LONG_TEXT_LENGTH),
 });
 
 export default function ForwardMailScreen({ navigation, route }) {

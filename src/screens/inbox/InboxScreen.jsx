@@ -1,8 +1,8 @@
 import Headset from 'lucide-react-native/icons/headset';
 import { StyleSheet } from 'react-native';
-import { useHome } from '../../api/home';
-import MailNoticeList from '../../components/inbox/MailNoticeList';
-import PhoneMessageList from '../../components/inbox/PhoneMessageList';
+import { useHome } from '../../api/dashboards/home';
+import MailNoticeList from '../../components/inbox/mail/MailNoticeList';
+import PhoneMessageList from '../../components/inbox/phoneMessages/PhoneMessageList';
 import TabScreen from '../../components/layout/TabScreen';
 import Button from '../../components/ui/Button';
 import SegmentedControl from '../../components/ui/SegmentedControl';

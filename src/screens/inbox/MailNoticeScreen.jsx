@@ -2,11 +2,11 @@ import {
   useMailNotice,
   useMarkMailNoticeRead,
   useWithdrawMailRequest,
-} from '../../api/mailNotices';
-import MailDetailsCard from '../../components/inbox/MailDetailsCard';
-import MailRequestNote from '../../components/inbox/MailRequestNote';
-import MailRequestOptions from '../../components/inbox/MailRequestOptions';
-import ScanPageGrid from '../../components/inbox/ScanPageGrid';
+} from '../../api/inbox/mailNotices';
+import MailDetailsCard from '../../components/inbox/mail/MailDetailsCard';
+import MailRequestNote from '../../components/inbox/mail/MailRequestNote';
+import MailRequestOptions from '../../components/inbox/mail/MailRequestOptions';
+import ScanPageGrid from '../../components/inbox/mail/ScanPageGrid';
 import { useMarkReadOnOpen } from '../../components/inbox/useMarkReadOnOpen';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';

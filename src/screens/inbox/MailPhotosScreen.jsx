@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Share from 'lucide-react-native/icons/share';
-import { useShareFile } from '../../api/files';
-import PhotoViewer from '../../components/inbox/PhotoViewer';
+import { useShareFile } from '../../api/client/files';
+import PhotoViewer from '../../components/inbox/mail/PhotoViewer';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';

@@ -1,14 +1,14 @@
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import { z } from 'zod/v3';
-import { useSendReply } from '../../api/phoneMessages';
-import NoteBox from '../../components/inbox/NoteBox';
-import TextSuggestions from '../../components/inbox/TextSuggestions';
+import { useSendReply } from '../../api/inbox/phoneMessages';
 import FormScreen from '../../components/layout/FormScreen';
+import NoteBox from '../../components/ui/NoteBox';
 import TextField from '../../components/ui/TextField';
+import TextSuggestions from '../../components/ui/TextSuggestions';
 import { showSuccessToast } from '../../components/ui/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
-import { hasOpenReply } from '../../lib/calls';
-import { buildRequiredText, MAX_TEXT_LENGTH } from '../../lib/validation';
+import { hasOpenReply } from '../../lib/phoneMessages';
+import { MAX_LONG_TEXT_LENGTH, buildRequiredText } from '../../lib/validation';
 
 const SUGGESTIONS = [
   "Tell them I'll call back today",
@@ -17,7 +17,7 @@ const SUGGESTIONS = [
 ];
 
 const schema = z.object({
-  text: buildRequiredText('Enter your reply', MAX_TEXT_LENGTH),
+  text: buildRequiredText('Enter your reply', MAX_LONG_TEXT_LENGTH),
 });
 
 export default function PhoneMessageReplyScreen({ navigation, route }) {

@@ -2,17 +2,17 @@ import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import {
   useMarkPhoneMessageRead,
   usePhoneMessage,
-} from '../../api/phoneMessages';
-import PhoneMessageActions from '../../components/inbox/PhoneMessageActions';
-import PhoneMessageCard from '../../components/inbox/PhoneMessageCard';
-import ReplyNote from '../../components/inbox/ReplyNote';
+} from '../../api/inbox/phoneMessages';
+import PhoneMessageActions from '../../components/inbox/phoneMessages/PhoneMessageActions';
+import PhoneMessageCard from '../../components/inbox/phoneMessages/PhoneMessageCard';
+import ReplyNote from '../../components/inbox/phoneMessages/ReplyNote';
 import { useMarkReadOnOpen } from '../../components/inbox/useMarkReadOnOpen';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Footnote from '../../components/ui/Footnote';
 import IconHeading from '../../components/ui/IconHeading';
 import SectionLabel from '../../components/ui/SectionLabel';
-import { hasOpenReply } from '../../lib/calls';
+import { hasOpenReply } from '../../lib/phoneMessages';
 
 export default function PhoneMessageScreen({ route }) {
   const messageQuery = usePhoneMessage(route.params.messageId);

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useUsage } from '../../api/usage';
+import { useUsage } from '../../api/usage/usage';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';

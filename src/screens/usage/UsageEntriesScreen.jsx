@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useUsageEntries } from '../../api/usage';
+import { useUsageEntries } from '../../api/usage/usage';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
 import EmptyState from '../../components/ui/EmptyState';

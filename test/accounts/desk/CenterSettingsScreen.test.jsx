@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import CenterSettingsScreen from '../../../src/screens/desk/CenterSettingsScreen';
+import CenterSettingsScreen from '../../../src/screens/accounts/desk/CenterSettingsScreen';
 import { buildCenter } from '../../factories/home';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import ChangePlanScreen from '../../../src/screens/desk/ChangePlanScreen';
-import { buildMemberOverview } from '../../factories/members';
+import ChangePlanScreen from '../../../src/screens/accounts/desk/ChangePlanScreen';
+import { buildMemberOverview } from '../../factories/accounts';
 import { buildPage } from '../../factories/page';
 import { buildPlan } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';

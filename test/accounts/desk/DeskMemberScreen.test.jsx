@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import DeskMemberScreen from '../../../src/screens/desk/DeskMemberScreen';
+import DeskMemberScreen from '../../../src/screens/accounts/desk/DeskMemberScreen';
 import {
   buildMemberOverview,
   buildMemberSummary,
-} from '../../factories/members';
+} from '../../factories/accounts';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
@@ -28,10 +28,10 @@ describeQueryStates(DeskMemberScreen, {
 it.each([
   [/^Invoices/, 'DeskInvoices'],
   [/^Bookings/, 'DeskMemberBookings'],
-  [/^Calls/, 'CallLog'],
-  [/^Mail$/, 'MailLog'],
+  [/^Calls/, 'DeskPhoneMessages'],
+  [/^Mail$/, 'DeskMailNotices'],
   ['See all', 'DeskMemberUsage'],
-  ['Log call', 'LogCall'],
+  ['Log call', 'LogPhoneMessage'],
   ['Log mail', 'LogMail'],
   ['New invoice', 'NewInvoice'],
   ['Add usage', 'RecordUsage'],

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import DeskMembersScreen from '../../../src/screens/desk/DeskMembersScreen';
-import { buildDeskMember } from '../../factories/members';
+import DeskMembersScreen from '../../../src/screens/accounts/desk/DeskMembersScreen';
+import { buildDeskMember } from '../../factories/accounts';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';

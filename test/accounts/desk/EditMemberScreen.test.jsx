@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import EditMemberScreen from '../../../src/screens/desk/EditMemberScreen';
-import { buildMemberOverview } from '../../factories/members';
+import EditMemberScreen from '../../../src/screens/accounts/desk/EditMemberScreen';
+import { buildMemberOverview } from '../../factories/accounts';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import ImportMembersScreen from '../../../src/screens/desk/ImportMembersScreen';
-import { buildImportPreview } from '../../factories/members';
+import ImportMembersScreen from '../../../src/screens/accounts/desk/ImportMembersScreen';
+import { buildImportPreview } from '../../factories/accounts';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import InviteMemberScreen from '../../../src/screens/desk/InviteMemberScreen';
+import InviteMemberScreen from '../../../src/screens/accounts/desk/InviteMemberScreen';
 import { buildProfile } from '../../factories/home';
 import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import BillingRunScreen from '../../../src/screens/desk/BillingRunScreen';
+import BillingRunScreen from '../../../src/screens/billing/desk/BillingRunScreen';
 import {
   buildBillingPreview,
   buildBillingRun,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import DeskInvoiceScreen from '../../../src/screens/desk/DeskInvoiceScreen';
+import DeskInvoiceScreen from '../../../src/screens/billing/desk/DeskInvoiceScreen';
 import { buildDeskInvoice, buildPayment } from '../../factories/billing';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import DeskInvoicesScreen from '../../../src/screens/desk/DeskInvoicesScreen';
+import DeskInvoicesScreen from '../../../src/screens/billing/desk/DeskInvoicesScreen';
+import { buildMemberSummary } from '../../factories/accounts';
 import { buildDeskInvoice } from '../../factories/billing';
-import { buildMemberSummary } from '../../factories/members';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import ExportScreen from '../../../src/screens/desk/ExportScreen';
+import ExportScreen from '../../../src/screens/billing/desk/ExportScreen';
 import { createFakeFileSharing } from '../../fakes/fakeFileSharing';
 import { API_URL } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';

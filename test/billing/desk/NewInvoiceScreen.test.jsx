@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import NewInvoiceScreen from '../../../src/screens/desk/NewInvoiceScreen';
+import NewInvoiceScreen from '../../../src/screens/billing/desk/NewInvoiceScreen';
 import { buildInvoice } from '../../factories/billing';
 import {
   buildInvoiceLine,

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import RecordPaymentScreen from '../../../src/screens/desk/RecordPaymentScreen';
+import RecordPaymentScreen from '../../../src/screens/billing/desk/RecordPaymentScreen';
 import { buildDeskInvoice, buildPayment } from '../../factories/billing';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import VoidInvoiceScreen from '../../../src/screens/desk/VoidInvoiceScreen';
+import VoidInvoiceScreen from '../../../src/screens/billing/desk/VoidInvoiceScreen';
 import { buildDeskInvoice } from '../../factories/billing';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';

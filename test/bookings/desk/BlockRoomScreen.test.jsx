@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import BlockRoomScreen from '../../../src/screens/desk/BlockRoomScreen';
+import BlockRoomScreen from '../../../src/screens/bookings/desk/BlockRoomScreen';
 import {
   buildAvailability,
   buildBooking,
   buildRoom,
   TOMORROW,
-} from '../../factories/booking';
+} from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import DeskBookingConfirmScreen from '../../../src/screens/desk/DeskBookingConfirmScreen';
+import DeskBookingConfirmScreen from '../../../src/screens/bookings/desk/DeskBookingConfirmScreen';
+import { buildMemberSummary } from '../../factories/accounts';
 import {
   buildBooking,
   buildBookingPreview,
   buildOverage,
   buildRange,
   buildRoom,
-} from '../../factories/booking';
-import { buildMemberSummary } from '../../factories/members';
+} from '../../factories/bookings';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';

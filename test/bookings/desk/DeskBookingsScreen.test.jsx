@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import DeskBookingsScreen from '../../../src/screens/desk/DeskBookingsScreen';
+import DeskBookingsScreen from '../../../src/screens/bookings/desk/DeskBookingsScreen';
+import { buildMemberSummary } from '../../factories/accounts';
 import {
+  TODAY,
   buildAvailability,
   buildBooking,
   buildRoom,
-  TODAY,
-} from '../../factories/booking';
-import { buildMemberSummary } from '../../factories/members';
+} from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';

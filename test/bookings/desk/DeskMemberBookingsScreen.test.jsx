@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import DeskMemberBookingsScreen from '../../../src/screens/desk/DeskMemberBookingsScreen';
-import { buildBooking, buildRoom } from '../../factories/booking';
-import { buildMemberSummary } from '../../factories/members';
+import DeskMemberBookingsScreen from '../../../src/screens/bookings/desk/DeskMemberBookingsScreen';
+import { buildMemberSummary } from '../../factories/accounts';
+import { buildBooking, buildRoom } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';

@@ -1,11 +1,11 @@
-import DeskRoomDayScreen from '../../../src/screens/desk/DeskRoomDayScreen';
+import DeskRoomDayScreen from '../../../src/screens/bookings/desk/DeskRoomDayScreen';
+import { buildMemberSummary } from '../../factories/accounts';
 import {
+  TOMORROW,
   buildAvailability,
   buildRange,
   buildRoom,
-  TOMORROW,
-} from '../../factories/booking';
-import { buildMemberSummary } from '../../factories/members';
+} from '../../factories/bookings';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import DeskRoomsScreen from '../../../src/screens/desk/DeskRoomsScreen';
-import { buildRoom } from '../../factories/booking';
+import DeskRoomsScreen from '../../../src/screens/bookings/desk/DeskRoomsScreen';
+import { buildRoom } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import RoomEditorScreen from '../../../src/screens/desk/RoomEditorScreen';
-import { buildRoom } from '../../factories/booking';
+import RoomEditorScreen from '../../../src/screens/bookings/desk/RoomEditorScreen';
+import { buildRoom } from '../../factories/bookings';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';

@@ -1,6 +1,6 @@
 import { dehydrate, QueryClient } from '@tanstack/react-query';
-import { serializeCache } from '../../src/api/cacheSerializer';
-import { buildPage } from '../factories/page';
+import { serializeCache } from '../../../src/api/client/cacheSerializer';
+import { buildPage } from '../../factories/page';
 
 // 300 kB in UTF-8, so three fit in the cache.
 const LARGE_TEXT = '語'.repeat(100_000);

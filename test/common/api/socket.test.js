@@ -1,7 +1,10 @@
 import { io } from 'socket.io-client';
-import { emitEvent, openSocket } from '../../src/api/socket';
-import { startSession, useSessionStore } from '../../src/stores/sessionStore';
-import { FakeSocket } from '../fakes/FakeSocket';
+import { emitEvent, openSocket } from '../../../src/api/client/socket';
+import {
+  startSession,
+  useSessionStore,
+} from '../../../src/stores/sessionStore';
+import { FakeSocket } from '../../fakes/FakeSocket';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 

@@ -1,10 +1,10 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { ROOMS_KEY } from '../../src/api/rooms';
-import OfflinePrefetcher from '../../src/listeners/OfflinePrefetcher';
-import { buildPage } from '../factories/page';
-import { mockResponse } from '../support/mockApi';
-import { mockMainLists } from '../support/mockMainLists';
-import { renderScreen } from '../support/renderScreen';
+import { ROOMS_KEY } from '../../../src/api/bookings/rooms';
+import OfflinePrefetcher from '../../../src/listeners/OfflinePrefetcher';
+import { buildPage } from '../../factories/page';
+import { mockResponse } from '../../support/mockApi';
+import { mockMainLists } from '../../support/mockMainLists';
+import { renderScreen } from '../../support/renderScreen';
 
 let roomRequests;
 

@@ -1,15 +1,15 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
-import { useThread } from '../../src/api/chat';
-import { useDirectory } from '../../src/api/directory';
-import { useHome } from '../../src/api/home';
-import { getThreadKey } from '../../src/api/threadCache';
-import SocketListener from '../../src/listeners/SocketListener';
-import { buildHome } from '../factories/home';
-import { buildPage } from '../factories/page';
-import { FakeSocket } from '../fakes/FakeSocket';
-import { mockResponse } from '../support/mockApi';
-import { renderScreen } from '../support/renderScreen';
+import { useThread } from '../../../src/api/community/chat';
+import { useDirectory } from '../../../src/api/community/directory';
+import { getThreadKey } from '../../../src/api/community/threadCache';
+import { useHome } from '../../../src/api/dashboards/home';
+import SocketListener from '../../../src/listeners/SocketListener';
+import { buildHome } from '../../factories/home';
+import { buildPage } from '../../factories/page';
+import { FakeSocket } from '../../fakes/FakeSocket';
+import { mockResponse } from '../../support/mockApi';
+import { renderScreen } from '../../support/renderScreen';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 

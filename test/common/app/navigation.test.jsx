@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { Linking } from 'react-native';
-import { mockRoute } from '../support/mockApi';
+import { mockRoute } from '../../support/mockApi';
 import {
   buildMemberHome,
   emitNativeEvent,
@@ -10,11 +10,11 @@ import {
   setUpPhone,
   setUpSignedInPhone,
   signInWithGoogle,
-} from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+} from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
-jest.mock('../../src/navigation/routes', () => ({
-  STACK_ROUTES: require('../fakes/fakeRoutes').FAKE_ROUTES,
+jest.mock('../../../src/navigation/routes', () => ({
+  STACK_ROUTES: require('../../fakes/fakeRoutes').FAKE_ROUTES,
 }));
 
 function openLink(url) {

@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { buildInvoice, buildStatement } from '../factories/billing';
+import { buildInvoice, buildStatement } from '../../factories/billing';
 import {
   mockNetworkError,
   mockPendingResponse,
   mockResponse,
-} from '../support/mockApi';
+} from '../../support/mockApi';
 import {
   buildMemberHome,
   emitNativeEvent,
@@ -18,8 +18,8 @@ import {
   restartApp,
   setUpSignedInPhone,
   waitUntilStored,
-} from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+} from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const BANNER = /^Offline · updated/;
 const STATEMENT = buildStatement([buildInvoice({ number: 'INV-00142' })]);

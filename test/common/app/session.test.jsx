@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { HttpResponse } from 'msw';
-import { endSession } from '../../src/stores/sessionStore';
-import { buildInvoice, buildStatement } from '../factories/billing';
-import { mockError, mockResponse, mockRoute } from '../support/mockApi';
+import { endSession } from '../../../src/stores/sessionStore';
+import { buildInvoice, buildStatement } from '../../factories/billing';
+import { mockError, mockResponse, mockRoute } from '../../support/mockApi';
 import {
   buildMemberHome,
   findGreeting,
@@ -15,7 +15,7 @@ import {
   setUpSignedInPhone,
   signInWithGoogle,
   waitUntilStored,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 
 it('restores the session after a restart', async () => {
   const deviceServices = setUpPhone();

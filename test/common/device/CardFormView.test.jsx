@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import CardFormView from '../../src/device/CardFormView';
+import CardFormView from '../../../src/device/CardFormView';
 
 const mockInjectJavaScript = jest.fn();
 

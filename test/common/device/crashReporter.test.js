@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/react-native';
-import { createCrashReporter } from '../../src/device/crashReporter';
+import { createCrashReporter } from '../../../src/device/crashReporter';
 
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),

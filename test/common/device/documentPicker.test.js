@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { documentPicker } from '../../src/device/documentPicker';
+import { documentPicker } from '../../../src/device/documentPicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 

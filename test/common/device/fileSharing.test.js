@@ -1,6 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
-import { fileSharing } from '../../src/device/fileSharing';
+import { fileSharing } from '../../../src/device/fileSharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {

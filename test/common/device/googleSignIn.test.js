@@ -1,5 +1,5 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { createGoogleSignIn } from '../../src/device/googleSignIn';
+import { createGoogleSignIn } from '../../../src/device/googleSignIn';
 
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: {

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { tokenStore } from '../../src/device/tokenStore';
+import { tokenStore } from '../../../src/device/tokenStore';
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { usePagedQuery } from '../../../src/api/requestHooks';
+import { usePagedQuery } from '../../../src/api/client/requestHooks';
 import QueryList from '../../../src/components/layout/QueryList';
 import ListRow from '../../../src/components/ui/ListRow';
 import { buildInvoice, buildStatement } from '../../factories/billing';

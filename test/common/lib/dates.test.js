@@ -4,7 +4,7 @@ import {
   formatPeriodName,
   formatRelativeDay,
   getWallClockTime,
-} from '../../src/lib/dates';
+} from '../../../src/lib/dates';
 
 it("prints an instant's wall-clock part, whatever its offset", () => {
   expect(formatDateTime('2027-02-10T23:30:00-11:00')).toBe(

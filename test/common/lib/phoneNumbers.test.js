@@ -1,4 +1,4 @@
-import { buildDialUrl } from '../../src/lib/phoneNumbers';
+import { buildDialUrl } from '../../../src/lib/phoneNumbers';
 
 it.each([
   ['+1 202 555 0147', 'tel:+12025550147'],

@@ -2,7 +2,7 @@ import {
   amountSchema,
   emailSchema,
   quantitySchema,
-} from '../../src/lib/validation';
+} from '../../../src/lib/validation';
 
 it.each([
   ['14,99', '14.99'],

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import DeskReportsScreen from '../../../src/screens/desk/DeskReportsScreen';
+import DeskReportsScreen from '../../../src/screens/community/desk/DeskReportsScreen';
 import { buildReport } from '../../factories/community';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import DeskScreen from '../../../src/screens/desk/DeskScreen';
+import DeskScreen from '../../../src/screens/dashboards/desk/DeskScreen';
 import { buildDeskSummary } from '../../factories/deskSummary';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
@@ -13,8 +13,8 @@ describeQueryStates(DeskScreen, {
 });
 
 it.each([
-  ['7 mail items waiting', { name: 'MailLog' }],
-  ['3 not read yet', { name: 'CallLog' }],
+  ['7 mail items waiting', { name: 'DeskMailNotices' }],
+  ['3 not read yet', { name: 'DeskPhoneMessages' }],
   ['2 still to arrive', { name: 'DeskGuests' }],
   ['9 bookings', { name: 'DeskBookings' }],
   [
@@ -31,14 +31,24 @@ it.each([
 });
 
 it.each([
-  ['openReplyCount', '2 replies to pass on', 'CallLog', { status: 'replied' }],
+  [
+    'openReplyCount',
+    '2 replies to pass on',
+    'DeskPhoneMessages',
+    { status: 'replied' },
+  ],
   [
     'flaggedMailCount',
     '2 certified items unread',
-    'MailLog',
+    'DeskMailNotices',
     { status: 'flagged' },
   ],
-  ['mailRequestCount', '2 mail requests', 'MailLog', { status: 'requested' }],
+  [
+    'mailRequestCount',
+    '2 mail requests',
+    'DeskMailNotices',
+    { status: 'requested' },
+  ],
   ['openReportCount', '2 reported messages', 'DeskReports', undefined],
   [
     'overpaidInvoiceCount',
@@ -74,7 +84,7 @@ it('keeps Log call usable when the summary fails', async () => {
 
   await pressButton('Log call');
 
-  expect(navigations).toEqual([{ name: 'LogCall' }]);
+  expect(navigations).toEqual([{ name: 'LogPhoneMessage' }]);
 });
 
 it.each(['Log call', 'New invoice'])('disables %s when offline', name => {

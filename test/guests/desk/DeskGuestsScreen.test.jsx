@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import DeskGuestsScreen from '../../../src/screens/desk/DeskGuestsScreen';
+import DeskGuestsScreen from '../../../src/screens/guests/desk/DeskGuestsScreen';
+import { buildMemberSummary } from '../../factories/accounts';
 import { buildGuest } from '../../factories/guests';
-import { buildMemberSummary } from '../../factories/members';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';

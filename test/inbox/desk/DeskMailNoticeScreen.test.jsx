@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import DeskMailNoticeScreen from '../../../src/screens/desk/DeskMailNoticeScreen';
-import MarkForwardedScreen from '../../../src/screens/desk/MarkForwardedScreen';
+import DeskMailNoticeScreen from '../../../src/screens/inbox/desk/DeskMailNoticeScreen';
+import MarkForwardedScreen from '../../../src/screens/inbox/desk/MarkForwardedScreen';
 import {
   buildDeskMailNotice,
   PHOTO_URL,

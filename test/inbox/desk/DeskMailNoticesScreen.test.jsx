@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import MailLogScreen from '../../../src/screens/desk/MailLogScreen';
+import DeskMailNoticesScreen from '../../../src/screens/inbox/desk/DeskMailNoticesScreen';
 import { buildDeskMailNotice } from '../../factories/inbox';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
@@ -11,11 +11,11 @@ const route = 'GET /desk/mail-notices';
 
 async function openLog(overrides) {
   mockResponse(route, buildPage([buildDeskMailNotice(overrides)]));
-  renderScreen(MailLogScreen);
+  renderScreen(DeskMailNoticesScreen);
   await screen.findByText('Ana Díaz');
 }
 
-describeQueryStates(MailLogScreen, {
+describeQueryStates(DeskMailNoticesScreen, {
   route,
   response: buildPage([buildDeskMailNotice()]),
   expectedText: 'Ana Díaz',
@@ -55,7 +55,7 @@ it.each([
 
 it('searches within the selected status', async () => {
   const requests = mockResponse(route, buildPage([buildDeskMailNotice()]));
-  renderScreen(MailLogScreen, { params: { status: 'closed' } });
+  renderScreen(DeskMailNoticesScreen, { params: { status: 'closed' } });
 
   fillFields({ 'Member, company or sender': 'bank' });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import CallLogScreen from '../../../src/screens/desk/CallLogScreen';
-import { buildDeskPhoneMessage, OPEN_REPLY } from '../../factories/inbox';
-import { buildMemberSummary } from '../../factories/members';
+import DeskPhoneMessagesScreen from '../../../src/screens/inbox/desk/DeskPhoneMessagesScreen';
+import { buildMemberSummary } from '../../factories/accounts';
+import { OPEN_REPLY, buildDeskPhoneMessage } from '../../factories/inbox';
 import { buildPage } from '../../factories/page';
 import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
@@ -13,10 +13,10 @@ const doneRoute = 'POST /desk/phone-messages/{phoneMessageId}/reply/done';
 
 function openLog(message) {
   mockResponse(route, buildPage([message]));
-  return renderScreen(CallLogScreen);
+  return renderScreen(DeskPhoneMessagesScreen);
 }
 
-describeQueryStates(CallLogScreen, {
+describeQueryStates(DeskPhoneMessagesScreen, {
   route,
   response: buildPage([buildDeskPhoneMessage()]),
   expectedText: 'Ana Díaz',
@@ -36,7 +36,7 @@ it.each([
 it("filters one member's calls by segment", async () => {
   const member = buildMemberSummary();
   const requests = mockResponse(route, buildPage([]));
-  renderScreen(CallLogScreen, { params: { member } });
+  renderScreen(DeskPhoneMessagesScreen, { params: { member } });
 
   await pressControl('tab', 'Replies');
 
@@ -73,7 +73,9 @@ it('opens a message for editing', async () => {
   await pressButton('Ana Díaz');
   await pressButton('Edit or reassign');
 
-  expect(navigations).toEqual([{ name: 'EditCall', params: { message } }]);
+  expect(navigations).toEqual([
+    { name: 'EditPhoneMessage', params: { message } },
+  ]);
 });
 
 it('deletes a message after asking', async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import EditMailScreen from '../../../src/screens/desk/EditMailScreen';
-import LogMailScreen from '../../../src/screens/desk/LogMailScreen';
+import EditMailScreen from '../../../src/screens/inbox/desk/EditMailScreen';
+import LogMailScreen from '../../../src/screens/inbox/desk/LogMailScreen';
 import {
   buildDeskMailNotice,
   PHOTO_URL,

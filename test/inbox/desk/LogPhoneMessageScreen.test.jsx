@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import EditCallScreen from '../../../src/screens/desk/EditCallScreen';
-import LogCallScreen from '../../../src/screens/desk/LogCallScreen';
+import EditPhoneMessageScreen from '../../../src/screens/inbox/desk/EditPhoneMessageScreen';
+import LogPhoneMessageScreen from '../../../src/screens/inbox/desk/LogPhoneMessageScreen';
 import {
   buildCallInstructions,
   buildDeskPhoneMessage,
@@ -17,7 +17,7 @@ const contextRoute = 'GET /desk/members/{memberId}/call-context';
 const message = buildDeskPhoneMessage();
 
 async function submitCall() {
-  const view = renderScreen(LogCallScreen, {
+  const view = renderScreen(LogPhoneMessageScreen, {
     params: { member: message.member },
   });
   fillFields({ Caller: 'Marcus Webb', Message: 'Please call back.' });
@@ -30,7 +30,7 @@ it("shows the chosen member's room and instructions", async () => {
     instructions: buildCallInstructions({ text: 'Put the bank through' }),
     location: { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' },
   });
-  renderScreen(LogCallScreen);
+  renderScreen(LogPhoneMessageScreen);
 
   await chooseMember();
 
@@ -71,7 +71,7 @@ it('keeps the message when saving fails', async () => {
 });
 
 it('cannot save when offline', async () => {
-  renderScreen(LogCallScreen);
+  renderScreen(LogPhoneMessageScreen);
 
   setOffline();
 
@@ -82,7 +82,7 @@ it('cannot save when offline', async () => {
 
 describe('editing', () => {
   it('does not promise a notification for the same member', async () => {
-    renderScreen(EditCallScreen, { params: { message } });
+    renderScreen(EditPhoneMessageScreen, { params: { message } });
 
     expect(
       await screen.findByRole('button', { name: 'Save changes' }),
@@ -91,7 +91,7 @@ describe('editing', () => {
 
   it('keeps the edit when saving fails', async () => {
     mockError('PUT /desk/phone-messages/{phoneMessageId}', 500, 'server_error');
-    renderScreen(EditCallScreen, { params: { message } });
+    renderScreen(EditPhoneMessageScreen, { params: { message } });
     fillFields({ Message: 'Call before noon.' });
 
     await pressButton('Save changes');
@@ -107,7 +107,7 @@ describe('editing', () => {
       'PUT /desk/phone-messages/{phoneMessageId}',
       message,
     );
-    renderScreen(EditCallScreen, { params: { message } });
+    renderScreen(EditPhoneMessageScreen, { params: { message } });
     const member = await chooseMember();
 
     await pressButton('Save and notify Maya');

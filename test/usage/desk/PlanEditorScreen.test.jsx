@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { SERVICES } from '../../../src/components/usage/services';
-import PlanEditorScreen from '../../../src/screens/desk/PlanEditorScreen';
+import PlanEditorScreen from '../../../src/screens/usage/desk/PlanEditorScreen';
 import { buildPlan } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';

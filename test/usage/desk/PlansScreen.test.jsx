@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import PlansScreen from '../../../src/screens/desk/PlansScreen';
+import PlansScreen from '../../../src/screens/usage/desk/PlansScreen';
 import { buildPage } from '../../factories/page';
 import { buildPlan } from '../../factories/usage';
 import { describeQueryStates } from '../../support/describeQueryStates';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import RecordUsageScreen from '../../../src/screens/desk/RecordUsageScreen';
-import { buildMemberSummary } from '../../factories/members';
+import RecordUsageScreen from '../../../src/screens/usage/desk/RecordUsageScreen';
+import { buildMemberSummary } from '../../factories/accounts';
 import { buildUsage, buildUsageEntry } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { useUpdateCenter } from '../../api/centerSettings';
-import { useCenter } from '../../api/home';
-import { useApiForm } from '../../hooks/useApiForm';
-import { pickDirtyValues } from '../../lib/dirtyValues';
-import FormScreen from '../layout/FormScreen';
-import CellRow from '../ui/CellRow';
-import SectionLabel from '../ui/SectionLabel';
-import TextField, { EMAIL_INPUT_PROPS } from '../ui/TextField';
-import { showSuccessToast } from '../ui/Toast';
+import { useUpdateCenter } from '../../../api/accounts/deskCenter';
+import { useCenter } from '../../../api/dashboards/home';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { pickDirtyValues } from '../../../lib/dirtyValues';
+import FormScreen from '../../layout/FormScreen';
+import CellRow from '../../ui/CellRow';
+import SearchSelectField from '../../ui/SearchSelectField';
+import SectionLabel from '../../ui/SectionLabel';
+import TextField, { EMAIL_INPUT_PROPS } from '../../ui/TextField';
+import { showSuccessToast } from '../../ui/Toast';
 import { buildCenterFormValues, centerSchema } from './centerFormValues';
-import SearchSelectField from './SearchSelectField';
 
 function buildTimeZoneOption(timeZone) {
   const parts = timeZone.replaceAll('_', ' ').split('/');

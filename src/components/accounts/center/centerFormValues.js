@@ -3,8 +3,8 @@ import {
   buildOptionalText,
   buildRequiredText,
   emailSchema,
-  MAX_TEXT_LENGTH,
-} from '../../lib/validation';
+  MAX_LONG_TEXT_LENGTH,
+} from '../../../lib/validation';
 
 const MAX_PAYMENT_TERMS_DAYS = 365;
 
@@ -16,7 +16,7 @@ export const centerSchema = z.object({
   ),
   contactPhone: buildOptionalText(),
   timeZone: z.string(),
-  legalAddress: buildOptionalText(MAX_TEXT_LENGTH),
+  legalAddress: buildOptionalText(MAX_LONG_TEXT_LENGTH),
   taxId: buildOptionalText(),
   currency: z.string(),
   taxPercent: z
@@ -35,7 +35,7 @@ export const centerSchema = z.object({
       `Enter 0 to ${MAX_PAYMENT_TERMS_DAYS} days`,
     )
     .transform(Number),
-  transferInstructions: buildOptionalText(MAX_TEXT_LENGTH),
+  transferInstructions: buildOptionalText(MAX_LONG_TEXT_LENGTH),
 });
 
 /** Converts each of the center's settings to the text of its field. */

@@ -1,5 +1,5 @@
-import { joinDetails } from '../../lib/text';
-import ListRow from '../ui/ListRow';
+import { joinDetails } from '../../../lib/text';
+import ListRow from '../../ui/ListRow';
 import { describeRowError, IMPORT_COLUMNS } from './importLabels';
 
 export default function ImportErrorRow({ error }) {

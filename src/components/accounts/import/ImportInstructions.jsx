@@ -1,13 +1,13 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Screen from '../layout/Screen';
-import ScrollContent from '../layout/ScrollContent';
-import Button from '../ui/Button';
-import ErrorCallout from '../ui/ErrorCallout';
-import Footnote from '../ui/Footnote';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
-import SectionLabel from '../ui/SectionLabel';
+import Screen from '../../layout/Screen';
+import ScrollContent from '../../layout/ScrollContent';
+import Button from '../../ui/Button';
+import ErrorCallout from '../../ui/ErrorCallout';
+import Footnote from '../../ui/Footnote';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import SectionLabel from '../../ui/SectionLabel';
 import { IMPORT_COLUMNS } from './importLabels';
 
 /** `error` is the reason why the file named `fileName` was refused as a whole. */

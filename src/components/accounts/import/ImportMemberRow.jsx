@@ -1,9 +1,9 @@
-import { useCenter } from '../../api/home';
-import { formatMoney, isPositiveAmount } from '../../lib/money';
-import { joinDetails } from '../../lib/text';
-import Badge from '../ui/Badge';
-import ListRow from '../ui/ListRow';
-import Text from '../ui/Text';
+import { useCenter } from '../../../api/dashboards/home';
+import { formatMoney, isPositiveAmount } from '../../../lib/money';
+import { joinDetails } from '../../../lib/text';
+import Badge from '../../ui/Badge';
+import ListRow from '../../ui/ListRow';
+import Text from '../../ui/Text';
 
 export default function ImportMemberRow({ row }) {
   const { currency } = useCenter();

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useImportMembers, useImportPreview } from '../../api/memberImport';
-import { formatCount } from '../../lib/text';
-import QueryList from '../layout/QueryList';
-import Screen from '../layout/Screen';
-import Button from '../ui/Button';
-import ErrorCallout from '../ui/ErrorCallout';
-import { showSuccessToast } from '../ui/Toast';
+import {
+  useImportMembers,
+  useImportPreview,
+} from '../../../api/accounts/deskMemberImport';
+import { formatCount } from '../../../lib/text';
+import QueryList from '../../layout/QueryList';
+import Screen from '../../layout/Screen';
+import Button from '../../ui/Button';
+import ErrorCallout from '../../ui/ErrorCallout';
+import { showSuccessToast } from '../../ui/Toast';
 import ImportErrorRow from './ImportErrorRow';
 import ImportInstructions from './ImportInstructions';
 import ImportMemberRow from './ImportMemberRow';

@@ -1,12 +1,12 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useCenter } from '../../api/home';
-import { formatCount, joinDetails } from '../../lib/text';
-import Button from '../ui/Button';
-import Callout from '../ui/Callout';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
-import SummaryCard from '../ui/SummaryCard';
+import { useCenter } from '../../../api/dashboards/home';
+import { formatCount, joinDetails } from '../../../lib/text';
+import Button from '../../ui/Button';
+import Callout from '../../ui/Callout';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import SummaryCard from '../../ui/SummaryCard';
 
 function describeCounts({ errorCount, newMemberCount, existingMemberCount }) {
   if (errorCount > 0) return 'Not ready to import';

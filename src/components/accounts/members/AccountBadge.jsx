@@ -1,4 +1,4 @@
-import Badge from '../ui/Badge';
+import Badge from '../../ui/Badge';
 
 /** Renders nothing for an active member who is not staff. */
 export default function AccountBadge({ member }) {

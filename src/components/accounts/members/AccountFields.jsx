@@ -2,10 +2,10 @@ import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import User from 'lucide-react-native/icons/user';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { buildRequiredText, emailSchema } from '../../lib/validation';
-import Callout from '../ui/Callout';
-import ChoiceField from '../ui/ChoiceField';
-import TextField, { EMAIL_INPUT_PROPS } from '../ui/TextField';
+import { buildRequiredText, emailSchema } from '../../../lib/validation';
+import Callout from '../../ui/Callout';
+import ChoiceField from '../../ui/ChoiceField';
+import TextField, { EMAIL_INPUT_PROPS } from '../../ui/TextField';
 
 const ROLE_OPTIONS = [
   { value: 'member', label: 'Member', icon: User },

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useUpdateMember } from '../../api/deskMembers';
-import { formatCount } from '../../lib/text';
-import Button from '../ui/Button';
-import MutationDialog from '../ui/MutationDialog';
+import { useUpdateMember } from '../../../api/accounts/deskMembers';
+import { formatCount } from '../../../lib/text';
+import Button from '../../ui/Button';
+import MutationDialog from '../../ui/MutationDialog';
 
 function describeAction({ active, futureBookingCount }) {
   if (!active) {

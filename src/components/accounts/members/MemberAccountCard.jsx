@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
-import { useResendInvitation } from '../../api/deskMembers';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatDate, formatDayDistance } from '../../lib/dates';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
-import { showErrorToast, showSuccessToast } from '../ui/Toast';
+import { useResendInvitation } from '../../../api/accounts/deskMembers';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatDate, formatDayDistance } from '../../../lib/dates';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import { showErrorToast, showSuccessToast } from '../../ui/Toast';
 
 export default function MemberAccountCard({ overview }) {
   const navigation = useNavigation();

@@ -3,20 +3,20 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useCenter } from '../../api/home';
-import { useToday } from '../../hooks/useCenterTime';
+import { useCenter } from '../../../api/dashboards/home';
+import { useToday } from '../../../hooks/useCenterTime';
 import {
   formatMonthName,
   formatRelativeDay,
   formatTime,
-} from '../../lib/dates';
-import { formatCount, joinDetails } from '../../lib/text';
-import TopServicesCard from '../home/TopServicesCard';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
-import SectionLabel from '../ui/SectionLabel';
-import SummaryCard from '../ui/SummaryCard';
+} from '../../../lib/dates';
+import { formatCount, joinDetails } from '../../../lib/text';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import SectionLabel from '../../ui/SectionLabel';
+import SummaryCard from '../../ui/SummaryCard';
+import TopServicesCard from '../../usage/TopServicesCard';
 import MemberShortcuts from './MemberShortcuts';
 
 function describeInvoices({ openInvoiceCount, overdueInvoiceCount }) {
@@ -77,13 +77,13 @@ export default function MemberActivity({ overview }) {
           leading={<IconTile icon={Phone} tone="info" />}
           title="Calls"
           subtitle={`${overview.unreadCallCount || 'None'} unread`}
-          onPress={() => openRoute('CallLog')}
+          onPress={() => openRoute('DeskPhoneMessages')}
         />
         <ListRow
           leading={<IconTile icon={Package} tone="warning" />}
           title="Mail"
           subtitle={`${overview.waitingMailCount || 'Nothing'} waiting`}
-          onPress={() => openRoute('MailLog')}
+          onPress={() => openRoute('DeskMailNotices')}
         />
       </RowGroup>
       <SectionLabel

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { buildRequiredChoice } from '../../lib/validation';
-import Avatar from '../ui/Avatar';
-import BottomSheet from '../ui/BottomSheet';
-import PickerField from '../ui/PickerField';
+import { buildRequiredChoice } from '../../../lib/validation';
+import Avatar from '../../ui/Avatar';
+import BottomSheet from '../../ui/BottomSheet';
+import PickerField from '../../ui/PickerField';
 import MemberSearch from './MemberSearch';
 
 export const memberSchema = buildRequiredChoice('Choose a member');

@@ -1,7 +1,7 @@
-import Avatar from '../ui/Avatar';
-import Column from '../ui/Column';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import Avatar from '../../ui/Avatar';
+import Column from '../../ui/Column';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
 import AccountBadge from './AccountBadge';
 
 export default function MemberHeader({ member }) {

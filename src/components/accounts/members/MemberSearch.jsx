@@ -1,13 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDeskMembers } from '../../api/deskMembers';
-import { spacing } from '../../theme/metrics';
-import QueryList from '../layout/QueryList';
-import Avatar from '../ui/Avatar';
-import EmptyState from '../ui/EmptyState';
-import ListRow from '../ui/ListRow';
-import SearchField from '../ui/SearchField';
+import { useDeskMembers } from '../../../api/accounts/deskMembers';
+import { spacing } from '../../../theme/metrics';
+import QueryList from '../../layout/QueryList';
+import Avatar from '../../ui/Avatar';
+import EmptyState from '../../ui/EmptyState';
+import ListRow from '../../ui/ListRow';
+import SearchField from '../../ui/SearchField';
 
 export default function MemberSearch({ onSelect }) {
   const [searchText, setSearchText] = useState('');

@@ -1,8 +1,8 @@
-import { useClearSignInLock } from '../../api/deskMembers';
-import { getFirstName } from '../../lib/text';
-import Button from '../ui/Button';
-import Callout from '../ui/Callout';
-import { showErrorToast, showSuccessToast } from '../ui/Toast';
+import { useClearSignInLock } from '../../../api/accounts/deskMembers';
+import { getFirstName } from '../../../lib/text';
+import Button from '../../ui/Button';
+import Callout from '../../ui/Callout';
+import { showErrorToast, showSuccessToast } from '../../ui/Toast';
 
 export default function SignInLockCallout({ member }) {
   const clearLock = useClearSignInLock(member.id);

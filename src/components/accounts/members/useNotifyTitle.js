@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { getFirstName } from '../../lib/text';
+import { getFirstName } from '../../../lib/text';
 
 /** Returns the submit title of a form that notifies its `member`. */
 export function useNotifyTitle({ control }) {

@@ -2,12 +2,12 @@ import Building from 'lucide-react-native/icons/building';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
-import { useCenter } from '../../api/home';
-import { buildDialUrl } from '../../lib/phoneNumbers';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
-import { showErrorToast } from '../ui/Toast';
+import { useCenter } from '../../../api/dashboards/home';
+import { buildDialUrl } from '../../../lib/phoneNumbers';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import { showErrorToast } from '../../ui/Toast';
 
 function openUrl(url) {
   Linking.openURL(url).catch(showErrorToast);

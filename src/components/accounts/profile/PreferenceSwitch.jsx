@@ -1,8 +1,8 @@
-import { useCurrentMember } from '../../api/home';
-import { useUpdateProfile } from '../../api/profile';
-import IconTile from '../ui/IconTile';
-import SwitchRow from '../ui/SwitchRow';
-import { showErrorToast } from '../ui/Toast';
+import { useUpdateProfile } from '../../../api/accounts/profile';
+import { useCurrentMember } from '../../../api/dashboards/home';
+import IconTile from '../../ui/IconTile';
+import SwitchRow from '../../ui/SwitchRow';
+import { showErrorToast } from '../../ui/Toast';
 
 /** Saves the boolean profile field `name`. The switch moves at once, and moves back if the save fails. */
 export default function PreferenceSwitch({ name, icon, ...switchProps }) {

@@ -3,17 +3,17 @@ import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { createStyleHook } from '../../theme';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import Avatar from '../ui/Avatar';
-import Button from '../ui/Button';
-import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Icon from '../ui/Icon';
-import Row from '../ui/Row';
-import RowActions from '../ui/RowActions';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import { createStyleHook } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme/metrics';
+import Avatar from '../../ui/Avatar';
+import Button from '../../ui/Button';
+import Card from '../../ui/Card';
+import Column from '../../ui/Column';
+import Icon from '../../ui/Icon';
+import Row from '../../ui/Row';
+import RowActions from '../../ui/RowActions';
+import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 import ProfilePhotoSheet from './ProfilePhotoSheet';
 
 export default function ProfileCard({ member }) {

@@ -1,16 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useController, useFormContext } from 'react-hook-form';
-import { addSkills } from '../../lib/skills';
-import { createStyleHook } from '../../theme';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import Column from '../ui/Column';
-import Icon from '../ui/Icon';
-import IconButton from '../ui/IconButton';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
-import TextField from '../ui/TextField';
-import Touchable from '../ui/Touchable';
+import { addSkills } from '../../../lib/skills';
+import { createStyleHook } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme/metrics';
+import Column from '../../ui/Column';
+import Icon from '../../ui/Icon';
+import IconButton from '../../ui/IconButton';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
+import TextField from '../../ui/TextField';
+import Touchable from '../../ui/Touchable';
 
 /** Edits the form's `skills` list. `newSkill` holds what is typed and not yet added. */
 export default function SkillsField() {

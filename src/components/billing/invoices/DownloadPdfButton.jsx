@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
-import { useShareFile } from '../../api/files';
-import Button from '../ui/Button';
-import { showErrorToast } from '../ui/Toast';
+import { useShareFile } from '../../../api/client/files';
+import Button from '../../ui/Button';
+import { showErrorToast } from '../../ui/Toast';
 
 export default function DownloadPdfButton({ invoice }) {
   const shareFile = useShareFile();

@@ -1,8 +1,8 @@
-import { formatMoney } from '../../lib/money';
-import { joinDetails } from '../../lib/text';
-import Avatar from '../ui/Avatar';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
+import { formatMoney } from '../../../lib/money';
+import { joinDetails } from '../../../lib/text';
+import Avatar from '../../ui/Avatar';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
 
 /** Identifies the invoice that a Desk form acts on. */
 export default function InvoiceBalanceCard({ invoice }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import RowGroup from '../ui/RowGroup';
+import RowGroup from '../../ui/RowGroup';
 import InvoiceLineRow from './InvoiceLineRow';
 import InvoiceTotals from './InvoiceTotals';
 

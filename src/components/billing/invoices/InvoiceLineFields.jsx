@@ -7,12 +7,12 @@ import {
   amountSchema,
   buildRequiredText,
   quantitySchema,
-} from '../../lib/validation';
-import Button from '../ui/Button';
-import Card from '../ui/Card';
-import CellRow from '../ui/CellRow';
-import IconButton from '../ui/IconButton';
-import TextField from '../ui/TextField';
+} from '../../../lib/validation';
+import Button from '../../ui/Button';
+import Card from '../../ui/Card';
+import CellRow from '../../ui/CellRow';
+import IconButton from '../../ui/IconButton';
+import TextField from '../../ui/TextField';
 
 const MAX_LINE_COUNT = 500;
 // A discount needs the minus sign, which the decimal keypad lacks.

@@ -1,6 +1,6 @@
-import { formatMoney } from '../../lib/money';
-import ListRow from '../ui/ListRow';
-import Text from '../ui/Text';
+import { formatMoney } from '../../../lib/money';
+import ListRow from '../../ui/ListRow';
+import Text from '../../ui/Text';
 
 export default function InvoiceLineRow({ line, currency, onOpenUsage }) {
   return (

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { formatDate } from '../../lib/dates';
-import RefreshError from '../layout/RefreshError';
-import Footnote from '../ui/Footnote';
-import SectionLabel from '../ui/SectionLabel';
+import { formatDate } from '../../../lib/dates';
+import RefreshError from '../../layout/RefreshError';
+import Footnote from '../../ui/Footnote';
+import SectionLabel from '../../ui/SectionLabel';
 import InvoiceChargesCard from './InvoiceChargesCard';
 import { useInvoiceFormPreview } from './useInvoiceFormPreview';
 

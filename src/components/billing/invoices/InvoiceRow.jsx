@@ -1,12 +1,12 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { formatDate, formatPeriodName } from '../../lib/dates';
-import { isInvoiceOpen, isInvoicePartlyPaid } from '../../lib/invoices';
-import { formatMoney } from '../../lib/money';
-import Avatar from '../ui/Avatar';
-import Column from '../ui/Column';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import Text from '../ui/Text';
+import { formatDate, formatPeriodName } from '../../../lib/dates';
+import { isInvoiceOpen, isInvoicePartlyPaid } from '../../../lib/invoices';
+import { formatMoney } from '../../../lib/money';
+import Avatar from '../../ui/Avatar';
+import Column from '../../ui/Column';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import Text from '../../ui/Text';
 import InvoiceStatusBadge from './InvoiceStatusBadge';
 import { useInvoiceDateFormat } from './useInvoiceDateFormat';
 

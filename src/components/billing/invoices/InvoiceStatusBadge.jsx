@@ -1,4 +1,4 @@
-import Badge from '../ui/Badge';
+import Badge from '../../ui/Badge';
 
 const BADGES_BY_STATUS = {
   unpaid: { label: 'Unpaid', tone: 'warning' },

@@ -1,14 +1,14 @@
-import { formatDate, formatPeriodDates } from '../../lib/dates';
-import { isInvoiceOpen, isInvoicePartlyPaid } from '../../lib/invoices';
-import { formatMoney } from '../../lib/money';
-import { createStyleHook } from '../../theme';
-import { sizes, spacing } from '../../theme/metrics';
-import Amount from '../ui/Amount';
-import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Divider from '../ui/Divider';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import { formatDate, formatPeriodDates } from '../../../lib/dates';
+import { isInvoiceOpen, isInvoicePartlyPaid } from '../../../lib/invoices';
+import { formatMoney } from '../../../lib/money';
+import { createStyleHook } from '../../../theme';
+import { sizes, spacing } from '../../../theme/metrics';
+import Amount from '../../ui/Amount';
+import Card from '../../ui/Card';
+import Column from '../../ui/Column';
+import Divider from '../../ui/Divider';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
 import InvoiceStatusBadge from './InvoiceStatusBadge';
 import { useInvoiceDateFormat } from './useInvoiceDateFormat';
 

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { formatMoney } from '../../lib/money';
-import { spacing } from '../../theme/metrics';
-import Column from '../ui/Column';
-import Divider from '../ui/Divider';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import { formatMoney } from '../../../lib/money';
+import { spacing } from '../../../theme/metrics';
+import Column from '../../ui/Column';
+import Divider from '../../ui/Divider';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
 
 /** `invoice` is an invoice or a preview of one. */
 export default function InvoiceTotals({

@@ -1,5 +1,5 @@
-import { formatMoney, isPositiveAmount } from '../../lib/money';
-import Callout from '../ui/Callout';
+import { formatMoney, isPositiveAmount } from '../../../lib/money';
+import Callout from '../../ui/Callout';
 
 /** Renders nothing unless the invoice is overpaid. */
 export default function OverpaidCallout({ invoice, message }) {

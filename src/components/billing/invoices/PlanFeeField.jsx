@@ -1,8 +1,8 @@
 import { useController, useFormContext } from 'react-hook-form';
-import { formatMonthName } from '../../lib/dates';
-import { formatMoney } from '../../lib/money';
-import RowGroup from '../ui/RowGroup';
-import SwitchRow from '../ui/SwitchRow';
+import { formatMonthName } from '../../../lib/dates';
+import { formatMoney } from '../../../lib/money';
+import RowGroup from '../../ui/RowGroup';
+import SwitchRow from '../../ui/SwitchRow';
 import { useInvoiceFormPreview } from './useInvoiceFormPreview';
 
 function describeFee({ missingPlanFee: fee, currency }) {

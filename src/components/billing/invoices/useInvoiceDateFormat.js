@@ -1,5 +1,5 @@
-import { useToday } from '../../hooks/useCenterTime';
-import { formatDate } from '../../lib/dates';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatDate } from '../../../lib/dates';
 
 /** Returns a formatter whose output never wraps, and has the year unless it is the current one. */
 export function useInvoiceDateFormat() {

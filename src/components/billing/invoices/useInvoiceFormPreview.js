@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import { useInvoicePreview } from '../../api/invoicing';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useInvoicePreview } from '../../../api/billing/invoicing';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { lineSchema } from './InvoiceLineFields';
 
 /** Returns the lines whose numbers are valid. The description is constant, so typing one sends no request. */

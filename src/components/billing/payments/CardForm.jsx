@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
-import { getApiUrl, REQUEST_TIMEOUT_MS } from '../../api/client';
-import { useCardForm } from '../../api/payments';
-import { useDeviceServices } from '../../contexts/deviceServices';
-import { useTimeout } from '../../hooks/useTimeout';
-import { sizes } from '../../theme/metrics';
-import QueryFallback from '../layout/QueryFallback';
-import Button from '../ui/Button';
-import Card from '../ui/Card';
-import Column from '../ui/Column';
-import ErrorCallout from '../ui/ErrorCallout';
-import Skeleton from '../ui/Skeleton';
+import { useCardForm } from '../../../api/billing/payments';
+import { REQUEST_TIMEOUT_MS, getApiUrl } from '../../../api/client/httpClient';
+import { useDeviceServices } from '../../../contexts/deviceServices';
+import { useTimeout } from '../../../hooks/useTimeout';
+import { sizes } from '../../../theme/metrics';
+import QueryFallback from '../../layout/QueryFallback';
+import Button from '../../ui/Button';
+import Card from '../../ui/Card';
+import Column from '../../ui/Column';
+import ErrorCallout from '../../ui/ErrorCallout';
+import Skeleton from '../../ui/Skeleton';
 
 /** The payment gateway's card fields under the app's own button. Calls `onToken` with the card token. */
 export default function CardForm({

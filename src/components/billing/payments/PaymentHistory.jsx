@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { formatMoney } from '../../lib/money';
-import { capitalizeText } from '../../lib/text';
-import { spacing } from '../../theme/metrics';
-import Badge from '../ui/Badge';
-import Button from '../ui/Button';
-import Column from '../ui/Column';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
-import SectionLabel from '../ui/SectionLabel';
-import Text from '../ui/Text';
+import { formatMoney } from '../../../lib/money';
+import { capitalizeText } from '../../../lib/text';
+import { spacing } from '../../../theme/metrics';
+import Badge from '../../ui/Badge';
+import Button from '../../ui/Button';
+import Column from '../../ui/Column';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import SectionLabel from '../../ui/SectionLabel';
+import Text from '../../ui/Text';
 import {
   formatPaymentDate,
   getPaymentOutcome,

@@ -1,4 +1,4 @@
-import Callout from '../ui/Callout';
+import Callout from '../../ui/Callout';
 
 export default function PendingPaymentCallout() {
   return (

@@ -1,6 +1,6 @@
-import { useReversePayment } from '../../api/deskInvoices';
-import { formatMoney } from '../../lib/money';
-import MutationDialog from '../ui/MutationDialog';
+import { useReversePayment } from '../../../api/billing/deskInvoices';
+import { formatMoney } from '../../../lib/money';
+import MutationDialog from '../../ui/MutationDialog';
 
 function describeReversal(payment, invoice) {
   const consequence = `${formatMoney(payment.amount, payment.currency)} stops counting toward ${invoice.number}, and ${invoice.member.name} is told.`;

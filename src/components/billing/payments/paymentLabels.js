@@ -6,7 +6,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Signature from 'lucide-react-native/icons/signature';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import { formatDate, formatDateTime } from '../../lib/dates';
+import { formatDate, formatDateTime } from '../../../lib/dates';
 
 export const PAYMENT_METHODS = {
   card: { label: 'Card', icon: CreditCard },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { usePayment, useStartPayment } from '../../api/payments';
-import { useTimeout } from '../../hooks/useTimeout';
+import { usePayment, useStartPayment } from '../../../api/billing/payments';
+import { useTimeout } from '../../../hooks/useTimeout';
 
 const SPINNER_TIMEOUT_MS = 30_000;
 

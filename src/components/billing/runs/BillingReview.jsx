@@ -1,11 +1,11 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
-import { useBillingPreview } from '../../api/billingRuns';
-import { sizes } from '../../theme/metrics';
-import QueryList from '../layout/QueryList';
-import Screen from '../layout/Screen';
-import EmptyState from '../ui/EmptyState';
-import Skeleton from '../ui/Skeleton';
+import { useBillingPreview } from '../../../api/billing/deskBillingRuns';
+import { sizes } from '../../../theme/metrics';
+import QueryList from '../../layout/QueryList';
+import Screen from '../../layout/Screen';
+import EmptyState from '../../ui/EmptyState';
+import Skeleton from '../../ui/Skeleton';
 import BillingSummary from './BillingSummary';
 import ExceptionRow from './ExceptionRow';
 import MemberChargesSheet from './MemberChargesSheet';

@@ -1,9 +1,9 @@
-import { useCenter } from '../../api/home';
-import { formatDate } from '../../lib/dates';
-import { formatCount } from '../../lib/text';
-import Button from '../ui/Button';
-import Callout from '../ui/Callout';
-import SummaryCard from '../ui/SummaryCard';
+import { useCenter } from '../../../api/dashboards/home';
+import { formatDate } from '../../../lib/dates';
+import { formatCount } from '../../../lib/text';
+import Button from '../../ui/Button';
+import Callout from '../../ui/Callout';
+import SummaryCard from '../../ui/SummaryCard';
 
 export default function BillingSummary({ preview, onOpenRun }) {
   const { currency } = useCenter();

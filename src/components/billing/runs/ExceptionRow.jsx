@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCenter } from '../../api/home';
-import { formatMoney } from '../../lib/money';
-import { joinDetails } from '../../lib/text';
-import Avatar from '../ui/Avatar';
-import Badge from '../ui/Badge';
-import ListRow from '../ui/ListRow';
-import Text from '../ui/Text';
+import { useCenter } from '../../../api/dashboards/home';
+import { formatMoney } from '../../../lib/money';
+import { joinDetails } from '../../../lib/text';
+import Avatar from '../../ui/Avatar';
+import Badge from '../../ui/Badge';
+import ListRow from '../../ui/ListRow';
+import Text from '../../ui/Text';
 
 function describeReasons({ reasons, overageAmount, creditAmount }, currency) {
   const labels = {

@@ -1,10 +1,10 @@
-import { useInvoicePreview } from '../../api/invoicing';
-import InvoiceChargesCard from '../invoicing/InvoiceChargesCard';
-import QueryFallback from '../layout/QueryFallback';
-import BottomSheet from '../ui/BottomSheet';
-import Button from '../ui/Button';
-import Footnote from '../ui/Footnote';
-import Skeleton from '../ui/Skeleton';
+import { useInvoicePreview } from '../../../api/billing/invoicing';
+import QueryFallback from '../../layout/QueryFallback';
+import BottomSheet from '../../ui/BottomSheet';
+import Button from '../../ui/Button';
+import Footnote from '../../ui/Footnote';
+import Skeleton from '../../ui/Skeleton';
+import InvoiceChargesCard from '../invoices/InvoiceChargesCard';
 
 /** The invoice that the run would issue to one member. Open while mounted. */
 export default function MemberChargesSheet({

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useStartBillingRun } from '../../api/billingRuns';
-import { useCenter } from '../../api/home';
-import { formatMoney } from '../../lib/money';
-import { formatMonthAndYear } from '../../lib/months';
-import { formatCount } from '../../lib/text';
-import Button from '../ui/Button';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import { useStartBillingRun } from '../../../api/billing/deskBillingRuns';
+import { useCenter } from '../../../api/dashboards/home';
+import { formatMoney } from '../../../lib/money';
+import { formatMonthAndYear } from '../../../lib/months';
+import { formatCount } from '../../../lib/text';
+import Button from '../../ui/Button';
+import ConfirmDialog from '../../ui/ConfirmDialog';
 
 /** Asks for confirmation, starts the run, and calls `onStart` with its id. */
 export default function StartRunButton({ previewQuery, request, onStart }) {

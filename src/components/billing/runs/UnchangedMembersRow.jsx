@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import { useCenter } from '../../api/home';
-import { formatMoney } from '../../lib/money';
-import { joinDetails } from '../../lib/text';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
+import { useCenter } from '../../../api/dashboards/home';
+import { formatMoney } from '../../../lib/money';
+import { joinDetails } from '../../../lib/text';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
 
 export default function UnchangedMembersRow({ preview, exclusions, onPress }) {
   const { currency } = useCenter();

@@ -1,18 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCenter } from '../../api/home';
-import { formatMoney } from '../../lib/money';
-import { joinDetails } from '../../lib/text';
-import { spacing } from '../../theme/metrics';
-import FlashListCell from '../layout/FlashListCell';
-import ListCell from '../layout/ListCell';
-import Avatar from '../ui/Avatar';
-import BottomSheet from '../ui/BottomSheet';
-import Column from '../ui/Column';
-import Footnote from '../ui/Footnote';
-import SearchField from '../ui/SearchField';
-import SwitchRow from '../ui/SwitchRow';
+import { useCenter } from '../../../api/dashboards/home';
+import { formatMoney } from '../../../lib/money';
+import { joinDetails } from '../../../lib/text';
+import { spacing } from '../../../theme/metrics';
+import FlashListCell from '../../layout/FlashListCell';
+import ListCell from '../../layout/ListCell';
+import Avatar from '../../ui/Avatar';
+import BottomSheet from '../../ui/BottomSheet';
+import Column from '../../ui/Column';
+import Footnote from '../../ui/Footnote';
+import SearchField from '../../ui/SearchField';
+import SwitchRow from '../../ui/SwitchRow';
 
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 

@@ -1,7 +1,7 @@
-import { getBookingPhase } from '../../lib/bookings';
-import { useNow } from '../../stores/clockStore';
-import Button from '../ui/Button';
-import BookingBadge from './BookingBadge';
+import { getBookingPhase } from '../../../lib/bookings';
+import { useNow } from '../../../stores/clockStore';
+import Button from '../../ui/Button';
+import BookingBadge from '../BookingBadge';
 
 /** The end of a booking's row on Desk: Cancel until it starts, and then its state. */
 export default function DeskBookingAction({ booking, member, onCancel }) {

@@ -1,8 +1,8 @@
-import { formatTimeRange } from '../../lib/dates';
-import { joinDetails } from '../../lib/text';
-import Avatar from '../ui/Avatar';
-import ListRow from '../ui/ListRow';
-import Text from '../ui/Text';
+import { formatTimeRange } from '../../../lib/dates';
+import { joinDetails } from '../../../lib/text';
+import Avatar from '../../ui/Avatar';
+import ListRow from '../../ui/ListRow';
+import Text from '../../ui/Text';
 import DeskBookingAction from './DeskBookingAction';
 
 export default function DeskBookingRow({ booking, onCancel }) {

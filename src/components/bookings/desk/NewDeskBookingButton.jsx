@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import Button from '../ui/Button';
-import RoomSheet from './RoomSheet';
+import Button from '../../ui/Button';
+import RoomSheet from '../rooms/RoomSheet';
 
 /** Starts a booking for a member with the choice of a room. `date` and `member` are optional defaults. */
 export default function NewDeskBookingButton({ date, member, style }) {

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { useAvailability, useRooms } from '../../api/rooms';
-import { buildRoomDay } from '../../lib/slots';
-import { useNow } from '../../stores/clockStore';
-import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
-import SlotStrip, { TimeAxis } from './SlotStrip';
+import { useAvailability, useRooms } from '../../../api/bookings/rooms';
+import { buildRoomDay } from '../../../lib/slots';
+import { useNow } from '../../../stores/clockStore';
+import Card from '../../ui/Card';
+import Column from '../../ui/Column';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
+import SlotStrip, { TimeAxis } from '../rooms/SlotStrip';
 
 /** The free slots of every active room on `date`. It repeats the list below it, so screen readers skip it. */
 export default function OccupancyCard({ date }) {

@@ -4,20 +4,23 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useCreateRoomBlocks } from '../../api/deskBookings';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatTime } from '../../lib/dates';
-import { formatCount } from '../../lib/text';
-import { buildRequiredChoice, buildRequiredText } from '../../lib/validation';
-import FormScreen from '../layout/FormScreen';
-import CellRow from '../ui/CellRow';
-import ChoiceField from '../ui/ChoiceField';
-import DateField from '../ui/DateField';
-import Footnote from '../ui/Footnote';
-import SelectField from '../ui/SelectField';
-import TextField from '../ui/TextField';
-import { showSuccessToast } from '../ui/Toast';
+import { useCreateRoomBlocks } from '../../../api/bookings/deskBookings';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatTime } from '../../../lib/dates';
+import { formatCount } from '../../../lib/text';
+import {
+  buildRequiredChoice,
+  buildRequiredText,
+} from '../../../lib/validation';
+import FormScreen from '../../layout/FormScreen';
+import CellRow from '../../ui/CellRow';
+import ChoiceField from '../../ui/ChoiceField';
+import DateField from '../../ui/DateField';
+import Footnote from '../../ui/Footnote';
+import SelectField from '../../ui/SelectField';
+import TextField from '../../ui/TextField';
+import { showSuccessToast } from '../../ui/Toast';
 
 const ALL_ROOMS = { value: 'all', title: 'All rooms' };
 const UNIT_OPTIONS = [

@@ -4,11 +4,11 @@ import {
   formatTime,
   formatTimeRange,
   getDatePart,
-} from '../../lib/dates';
-import Button from '../ui/Button';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import Text from '../ui/Text';
+} from '../../../lib/dates';
+import Button from '../../ui/Button';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import Text from '../../ui/Text';
 
 function formatBlockRange({ start, end }) {
   if (getDatePart(start) === getDatePart(end))

@@ -1,7 +1,7 @@
-import { useDeleteRoomBlock } from '../../api/deskBookings';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import { showSuccessToast } from '../ui/Toast';
-import ScopeSheet, { buildScopeButton } from './ScopeSheet';
+import { useDeleteRoomBlock } from '../../../api/bookings/deskBookings';
+import ConfirmDialog from '../../ui/ConfirmDialog';
+import { showSuccessToast } from '../../ui/Toast';
+import ScopeSheet, { buildScopeButton } from '../ScopeSheet';
 
 export default function UnblockRoomDialog({ block, onClose }) {
   const deleteBlock = useDeleteRoomBlock(block.id);

@@ -1,6 +1,6 @@
-import { useUsage } from '../../api/usage';
-import { formatMonthName, getMonthPart } from '../../lib/dates';
-import Text from '../ui/Text';
+import { useUsage } from '../../../api/usage/usage';
+import { formatMonthName, getMonthPart } from '../../../lib/dates';
+import Text from '../../ui/Text';
 
 /** The signed-in member's remaining room hours in the month of `date`. */
 export default function AllowanceCaption({ date }) {

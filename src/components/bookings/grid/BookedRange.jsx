@@ -1,19 +1,24 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, Pattern, Rect, Svg } from 'react-native-svg';
-import { formatTimeRange } from '../../lib/dates';
-import { joinDetails } from '../../lib/text';
-import { createStyleHook, useTheme } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
-import Text from '../ui/Text';
-import { getBlockStyle } from './gridLayout';
+import { formatTimeRange } from '../../../lib/dates';
+import { joinDetails } from '../../../lib/text';
+import { createStyleHook, useTheme } from '../../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../../theme/metrics';
+import Text from '../../ui/Text';
+import { getRangeStyle } from './gridLayout';
 
-export default function BookedBlock({ range }) {
+export default function BookedRange({ range }) {
   const styles = useStyles();
   const isOwn = range.ownTitle !== null;
   return (
     <View
-      style={[styles.block, isOwn && styles.ownBlock, getBlockStyle(range)]}
+      style={[styles.block, isOwn && styles.ownBlock, getRangeStyle(range)]}
     >
       {!isOwn && <Stripes />}
       <Text

@@ -1,8 +1,8 @@
 import * as Haptics from 'expo-haptics';
 import { StyleSheet } from 'react-native';
-import { applySlotTap, containsIndex, countSlots } from '../../lib/slots';
-import Card from '../ui/Card';
-import BookedBlock from './BookedBlock';
+import { applySlotTap, containsIndex, countSlots } from '../../../lib/slots';
+import Card from '../../ui/Card';
+import BookedRange from './BookedRange';
 import { GRID_TOP_PADDING } from './gridLayout';
 import SelectionLayer from './SelectionLayer';
 import SlotRow, { TimeLabel } from './SlotRow';
@@ -47,7 +47,7 @@ export default function DayGrid({
         ))}
         <TimeLabel instant={roomDay.slots.at(-1).end} />
         {roomDay.bookedRanges.map(range => (
-          <BookedBlock key={range.start} range={range} />
+          <BookedRange key={range.start} range={range} />
         ))}
       </SelectionLayer>
     </Card>

@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAvailability } from '../../api/rooms';
+import { useAvailability } from '../../../api/bookings/rooms';
 import {
   buildRoomDay,
   findFreeSelection,
   getFirstVisibleIndex,
   getSelectedRange,
-} from '../../lib/slots';
-import { useNow } from '../../stores/clockStore';
-import { spacing } from '../../theme/metrics';
-import QueryContent from '../layout/QueryContent';
-import Screen from '../layout/Screen';
-import Skeleton from '../ui/Skeleton';
+} from '../../../lib/slots';
+import { useNow } from '../../../stores/clockStore';
+import { spacing } from '../../../theme/metrics';
+import QueryContent from '../../layout/QueryContent';
+import Screen from '../../layout/Screen';
+import Skeleton from '../../ui/Skeleton';
+import DateStrip from '../DateStrip';
+import { useSelectedDate } from '../useSelectedDate';
 import AllowanceCaption from './AllowanceCaption';
-import DateStrip from './DateStrip';
 import DayGrid from './DayGrid';
 import SelectionFooter from './SelectionFooter';
 import { useGridScroll } from './useGridScroll';
-import { useSelectedDate } from './useSelectedDate';
 
 /**
  * A screen on which to select a range in `room`; `onContinue` receives it. The slots of `movedBooking`

@@ -1,14 +1,19 @@
 import { View } from 'react-native';
-import { countHours, formatTimeRange } from '../../lib/dates';
-import { formatCount } from '../../lib/text';
-import { createStyleHook } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
-import Text from '../ui/Text';
+import { countHours, formatTimeRange } from '../../../lib/dates';
+import { formatCount } from '../../../lib/text';
+import { createStyleHook } from '../../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../../theme/metrics';
+import Text from '../../ui/Text';
 
 const GRIP_HEIGHT = sizes.bar + spacing.xxs;
 
 /** The selected range and its two grips. Touches pass through it. */
-export default function SelectionBlock({ range, style }) {
+export default function SelectedRange({ range, style }) {
   const styles = useStyles();
   const hours = countHours(range);
   return (

@@ -1,9 +1,9 @@
-import { useToday } from '../../hooks/useCenterTime';
-import { formatDayAndTimeRange } from '../../lib/dates';
-import Button from '../ui/Button';
-import Column from '../ui/Column';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatDayAndTimeRange } from '../../../lib/dates';
+import Button from '../../ui/Button';
+import Column from '../../ui/Column';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
 
 /** `children` follow the text of a selected `range`. */
 export default function SelectionFooter({ range, onContinue, children }) {

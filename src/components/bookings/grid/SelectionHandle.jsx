@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { sizes, spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../../theme/metrics';
 import { GRID_TOP_PADDING } from './gridLayout';
 
 // Less than the distance at which the scroll view takes the touch.

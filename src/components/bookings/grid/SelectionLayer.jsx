@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { getSelectedRange, isSlotFree } from '../../lib/slots';
-import { sizes } from '../../theme/metrics';
-import { getBlockStyle } from './gridLayout';
-import SelectionBlock from './SelectionBlock';
+import { getSelectedRange, isSlotFree } from '../../../lib/slots';
+import { sizes } from '../../../theme/metrics';
+import { getRangeStyle } from './gridLayout';
+import SelectedRange from './SelectedRange';
 import SelectionHandle from './SelectionHandle';
 import { useSlotDrag } from './useSlotDrag';
 
@@ -54,9 +54,9 @@ export default function SelectionLayer({
         <View collapsable={false}>
           {children}
           {shownSelection && (
-            <SelectionBlock
+            <SelectedRange
               range={getSelectedRange(roomDay, shownSelection)}
-              style={getBlockStyle(shownSelection)}
+              style={getRangeStyle(shownSelection)}
             />
           )}
         </View>

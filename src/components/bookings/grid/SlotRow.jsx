@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { formatTime, formatTimeRange } from '../../lib/dates';
-import { createStyleHook } from '../../theme';
-import { COMPACT_FONT_SCALE, sizes } from '../../theme/metrics';
-import { typography } from '../../theme/typography';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import { formatTime, formatTimeRange } from '../../../lib/dates';
+import { createStyleHook } from '../../../theme';
+import { COMPACT_FONT_SCALE, sizes } from '../../../theme/metrics';
+import { typography } from '../../../theme/typography';
+import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 
 export default function SlotRow({ slot, isSelected, onPress }) {
   const styles = useStyles();

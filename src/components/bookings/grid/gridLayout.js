@@ -1,11 +1,11 @@
-import { countSlots } from '../../lib/slots';
-import { sizes, spacing } from '../../theme/metrics';
+import { countSlots } from '../../../lib/slots';
+import { sizes, spacing } from '../../../theme/metrics';
 
 // At least half a touch target, so that a handle at the first slot stays inside the card.
 export const GRID_TOP_PADDING = spacing.lg;
 
 /** Positions a block over the slots from `firstIndex` to `lastIndex`. */
-export function getBlockStyle(indexRange) {
+export function getRangeStyle(indexRange) {
   return {
     position: 'absolute',
     left: sizes.timeLabel,

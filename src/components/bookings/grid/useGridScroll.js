@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { sizes, spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../../theme/metrics';
 import { GRID_TOP_PADDING } from './gridLayout';
 
 const EDGE_MARGIN = spacing.xl;

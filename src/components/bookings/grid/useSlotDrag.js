@@ -1,8 +1,12 @@
 import * as Haptics from 'expo-haptics';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { extendSelection, isSameSelection, isSlotFree } from '../../lib/slots';
-import { sizes, spacing } from '../../theme/metrics';
+import {
+  extendSelection,
+  isSameSelection,
+  isSlotFree,
+} from '../../../lib/slots';
+import { sizes, spacing } from '../../../theme/metrics';
 
 const SCROLL_INTERVAL_MS = 16;
 // Holding a slot near an edge, without moving, does not scroll.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useDeleteRoom } from '../../api/rooms';
-import Button from '../ui/Button';
-import MutationDialog from '../ui/MutationDialog';
+import { useDeleteRoom } from '../../../api/bookings/rooms';
+import Button from '../../ui/Button';
+import MutationDialog from '../../ui/MutationDialog';
 
 export default function DeleteRoomButton({ room, onDeleted }) {
   const deleteRoom = useDeleteRoom();

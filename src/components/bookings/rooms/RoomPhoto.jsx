@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { createStyleHook } from '../../theme';
-import { gradients } from '../../theme/colors';
-import { radii, sizes } from '../../theme/metrics';
-import Icon from '../ui/Icon';
-import Photo from '../ui/Photo';
+import { createStyleHook } from '../../../theme';
+import { gradients } from '../../../theme/colors';
+import { radii, sizes } from '../../../theme/metrics';
+import Icon from '../../ui/Icon';
+import Photo from '../../ui/Photo';
 
 /** `variant` is 'thumbnail', or 'card' or 'hero' for the top of a card. */
 export default function RoomPhoto({ room, variant }) {

@@ -1,5 +1,5 @@
-import Badge from '../ui/Badge';
-import ListRow from '../ui/ListRow';
+import Badge from '../../ui/Badge';
+import ListRow from '../../ui/ListRow';
 import { describeRoom } from './roomLabels';
 import RoomPhoto from './RoomPhoto';
 

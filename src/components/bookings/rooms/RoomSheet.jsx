@@ -1,8 +1,8 @@
-import { useRooms } from '../../api/rooms';
-import QueryFallback from '../layout/QueryFallback';
-import BottomSheet from '../ui/BottomSheet';
-import Footnote from '../ui/Footnote';
-import RowGroup from '../ui/RowGroup';
+import { useRooms } from '../../../api/bookings/rooms';
+import QueryFallback from '../../layout/QueryFallback';
+import BottomSheet from '../../ui/BottomSheet';
+import Footnote from '../../ui/Footnote';
+import RowGroup from '../../ui/RowGroup';
 import RoomRow from './RoomRow';
 
 /** Lists the active rooms. Choosing one calls `onClose`, then `onSelect`. */

@@ -1,9 +1,14 @@
 import { View } from 'react-native';
-import { formatTime } from '../../lib/dates';
-import { createStyleHook } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import { formatTime } from '../../../lib/dates';
+import { createStyleHook } from '../../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../../theme/metrics';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
 
 const SLOTS_PER_LABEL = 8;
 

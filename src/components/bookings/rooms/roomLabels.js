@@ -1,4 +1,4 @@
-import { formatCount, joinDetails } from '../../lib/text';
+import { formatCount, joinDetails } from '../../../lib/text';
 
 export function formatCapacity(room) {
   return formatCount(room.capacity, 'person', 'people');

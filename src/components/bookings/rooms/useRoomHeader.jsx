@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useLayoutEffect } from 'react';
-import { createStyleHook } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
-import Icon from '../ui/Icon';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import { createStyleHook } from '../../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../../theme/metrics';
+import Icon from '../../ui/Icon';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
 import { formatCapacity } from './roomLabels';
 
 /** Puts the room's name and capacity in the stack's header. */

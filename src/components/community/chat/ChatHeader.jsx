@@ -5,18 +5,18 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useLayoutEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme/metrics';
-import BlockDialog from '../community/BlockDialog';
-import Avatar from '../ui/Avatar';
-import BottomSheet from '../ui/BottomSheet';
-import Column from '../ui/Column';
-import Footnote from '../ui/Footnote';
-import IconButton from '../ui/IconButton';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import Row from '../ui/Row';
-import RowGroup from '../ui/RowGroup';
-import Text from '../ui/Text';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '../../../theme/metrics';
+import Avatar from '../../ui/Avatar';
+import BottomSheet from '../../ui/BottomSheet';
+import Column from '../../ui/Column';
+import Footnote from '../../ui/Footnote';
+import IconButton from '../../ui/IconButton';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import Row from '../../ui/Row';
+import RowGroup from '../../ui/RowGroup';
+import Text from '../../ui/Text';
+import BlockMemberDialog from '../BlockMemberDialog';
 
 // The native header does not limit a custom title to the space between its two buttons.
 const HEADER_BUTTONS_WIDTH = 2 * (sizes.touchTarget + spacing.xl);
@@ -60,7 +60,7 @@ export default function ChatHeader({ partner }) {
   }
 
   if (overlay === 'block')
-    return <BlockDialog member={partner} onClose={closeOverlay} />;
+    return <BlockMemberDialog member={partner} onClose={closeOverlay} />;
   return (
     <BottomSheet
       title="Chat options"

@@ -1,17 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { TextInput } from 'react-native';
-import { useDraft, useSendMessage } from '../../api/chatOutbox';
-import { MAX_TEXT_LENGTH } from '../../lib/validation';
-import { useIsSocketConnected } from '../../stores/socketStore';
-import { createStyleHook, useTheme } from '../../theme';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import { typography } from '../../theme/typography';
-import Callout from '../ui/Callout';
-import Footnote from '../ui/Footnote';
-import IconButton from '../ui/IconButton';
-import Row from '../ui/Row';
-import { showErrorToast } from '../ui/Toast';
+import { useDraft, useSendMessage } from '../../../api/community/chatOutbox';
+import { MAX_LONG_TEXT_LENGTH } from '../../../lib/validation';
+import { useIsSocketConnected } from '../../../stores/socketStore';
+import { createStyleHook, useTheme } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme/metrics';
+import { typography } from '../../../theme/typography';
+import Callout from '../../ui/Callout';
+import Footnote from '../../ui/Footnote';
+import IconButton from '../../ui/IconButton';
+import Row from '../../ui/Row';
+import { showErrorToast } from '../../ui/Toast';
 
 /** Holds its own text, so a keystroke re-renders nothing else. */
 export default function Composer({ partnerId }) {
@@ -21,7 +21,7 @@ export default function Composer({ partnerId }) {
   const sendMessage = useSendMessage(partnerId);
   const [draft, setDraft] = useDraft(partnerId);
   const text = draft.trim();
-  const isTooLong = text.length > MAX_TEXT_LENGTH;
+  const isTooLong = text.length > MAX_LONG_TEXT_LENGTH;
 
   function sendDraft() {
     sendMessage
@@ -36,7 +36,7 @@ export default function Composer({ partnerId }) {
       {isTooLong && (
         <Callout
           tone="error"
-          message={`A message can have up to ${MAX_TEXT_LENGTH} characters.`}
+          message={`A message can have up to ${MAX_LONG_TEXT_LENGTH} characters.`}
         />
       )}
       <Row align="flex-end">

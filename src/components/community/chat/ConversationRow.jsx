@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatRelativeDay, formatTime, getDatePart } from '../../lib/dates';
-import { joinDetails } from '../../lib/text';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme/metrics';
-import Avatar from '../ui/Avatar';
-import Column from '../ui/Column';
-import CountBadge from '../ui/CountBadge';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatRelativeDay, formatTime, getDatePart } from '../../../lib/dates';
+import { joinDetails } from '../../../lib/text';
+import { COMPACT_FONT_SCALE, spacing } from '../../../theme/metrics';
+import Avatar from '../../ui/Avatar';
+import Column from '../../ui/Column';
+import CountBadge from '../../ui/CountBadge';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 import { DELETED_MESSAGE_LABEL } from './MessageBubble';
 
 export default function ConversationRow({ conversation }) {

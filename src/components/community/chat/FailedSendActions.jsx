@@ -1,10 +1,13 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useDiscardMessage, useSendMessage } from '../../api/chatOutbox';
-import { useIsSocketConnected } from '../../stores/socketStore';
-import Button from '../ui/Button';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
-import { showErrorToast } from '../ui/Toast';
+import {
+  useDiscardMessage,
+  useSendMessage,
+} from '../../../api/community/chatOutbox';
+import { useIsSocketConnected } from '../../../stores/socketStore';
+import Button from '../../ui/Button';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
+import { showErrorToast } from '../../ui/Toast';
 
 export default function FailedSendActions({ message }) {
   const { recipientId, clientMessageId, text } = message;

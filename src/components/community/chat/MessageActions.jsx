@@ -1,10 +1,10 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useDeleteMessage } from '../../api/chat';
-import BottomSheet from '../ui/BottomSheet';
-import Button from '../ui/Button';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import { useDeleteMessage } from '../../../api/community/chat';
+import BottomSheet from '../../ui/BottomSheet';
+import Button from '../../ui/Button';
+import ConfirmDialog from '../../ui/ConfirmDialog';
 import MessageQuote from './MessageQuote';
 import ReportForm from './ReportForm';
 

@@ -1,10 +1,10 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { createStyleHook } from '../../theme';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import Icon from '../ui/Icon';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import { createStyleHook } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme/metrics';
+import Icon from '../../ui/Icon';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 
 export const DELETED_MESSAGE_LABEL = 'Message deleted';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { createStyleHook } from '../../theme';
-import { radii, spacing } from '../../theme/metrics';
-import Text from '../ui/Text';
+import { createStyleHook } from '../../../theme';
+import { radii, spacing } from '../../../theme/metrics';
+import Text from '../../ui/Text';
 
 /** A message's text outside its thread. It is selectable, so that it can be copied. */
 export default function MessageQuote({ text }) {

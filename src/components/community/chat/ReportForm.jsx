@@ -1,15 +1,15 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { useReportMessage } from '../../api/reports';
-import { REPORT_REASON_LABELS } from '../community/reportReasons';
-import Button from '../ui/Button';
-import ErrorCallout from '../ui/ErrorCallout';
-import Footnote from '../ui/Footnote';
-import Icon from '../ui/Icon';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
-import { showSuccessToast } from '../ui/Toast';
+import { useReportMessage } from '../../../api/community/deskReports';
+import Button from '../../ui/Button';
+import ErrorCallout from '../../ui/ErrorCallout';
+import Footnote from '../../ui/Footnote';
+import Icon from '../../ui/Icon';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import { showSuccessToast } from '../../ui/Toast';
+import { REPORT_REASON_LABELS } from '../reportReasons';
 
 export default function ReportForm({ messageId, onReported }) {
   const [reason, setReason] = useState(null);

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { useMarkMessagesRead } from '../../api/chat';
-import { useIsSocketConnected } from '../../stores/socketStore';
+import { useMarkMessagesRead } from '../../../api/community/chat';
+import { useIsSocketConnected } from '../../../stores/socketStore';
 
 /** Marks the partner's `messages` (newest first) read, unless the thread is covered or in the background. */
 export function useMarkReadWhileVisible(partnerId, messages) {

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import {
   useDeleteMailNotice,
   useUndoMailCollection,
-} from '../../api/deskMailNotices';
-import Button from '../ui/Button';
-import MutationButton from '../ui/MutationButton';
-import MutationDialog from '../ui/MutationDialog';
+} from '../../../api/inbox/deskMailNotices';
+import Button from '../../ui/Button';
+import MutationButton from '../../ui/MutationButton';
+import MutationDialog from '../../ui/MutationDialog';
 import MarkCollectedButton from './MarkCollectedButton';
 
 export default function DeskMailCorrections({ notice }) {

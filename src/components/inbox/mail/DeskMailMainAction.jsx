@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCompleteMailRequest } from '../../api/deskMailNotices';
-import { getFirstName } from '../../lib/text';
-import Button from '../ui/Button';
-import MutationButton from '../ui/MutationButton';
-import MutationDialog from '../ui/MutationDialog';
+import { useCompleteMailRequest } from '../../../api/inbox/deskMailNotices';
+import { getFirstName } from '../../../lib/text';
+import Button from '../../ui/Button';
+import MutationButton from '../../ui/MutationButton';
+import MutationDialog from '../../ui/MutationDialog';
 import MarkCollectedButton from './MarkCollectedButton';
 
 const SCAN_COMPLETION = { action: 'scan' };

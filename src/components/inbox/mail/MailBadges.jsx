@@ -1,5 +1,5 @@
-import Badge from '../ui/Badge';
-import RowActions from '../ui/RowActions';
+import Badge from '../../ui/Badge';
+import RowActions from '../../ui/RowActions';
 import { describeRequest } from './mailLabels';
 
 const STATUS_BADGES = {

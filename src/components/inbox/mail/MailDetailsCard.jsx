@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { View } from 'react-native';
-import { formatDateTime } from '../../lib/dates';
-import { createStyleHook } from '../../theme';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import DetailRow from '../ui/DetailRow';
-import Icon from '../ui/Icon';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import Photo from '../ui/Photo';
-import RowGroup from '../ui/RowGroup';
-import Touchable from '../ui/Touchable';
+import { formatDateTime } from '../../../lib/dates';
+import { createStyleHook } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme/metrics';
+import DetailRow from '../../ui/DetailRow';
+import Icon from '../../ui/Icon';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import Photo from '../../ui/Photo';
+import RowGroup from '../../ui/RowGroup';
+import Touchable from '../../ui/Touchable';
 import { MailStatusBadge } from './MailBadges';
 import { MAIL_TYPES } from './mailLabels';
 

@@ -4,18 +4,18 @@ import { z } from 'zod/v3';
 import {
   useDeleteMailPhoto,
   useUploadMailPhoto,
-} from '../../api/deskMailNotices';
-import { useApiForm } from '../../hooks/useApiForm';
-import { buildOptionalText } from '../../lib/validation';
-import MemberField, { memberSchema } from '../desk/MemberField';
-import FormScreen from '../layout/FormScreen';
-import ChoiceField from '../ui/ChoiceField';
-import PhotoField from '../ui/PhotoField';
-import TextField from '../ui/TextField';
-import { showSuccessToast } from '../ui/Toast';
+} from '../../../api/inbox/deskMailNotices';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { buildOptionalText } from '../../../lib/validation';
+import MemberField, { memberSchema } from '../../accounts/members/MemberField';
+import FormScreen from '../../layout/FormScreen';
+import ChoiceField from '../../ui/ChoiceField';
+import PhotoField from '../../ui/PhotoField';
+import TextField from '../../ui/TextField';
+import { showSuccessToast } from '../../ui/Toast';
+import { useLogSubmitTitle } from '../useLogSubmitTitle';
 import { MAIL_TYPES } from './mailLabels';
 import MailPhotoRetry from './MailPhotoRetry';
-import { useNoticeSubmitTitle } from './useNoticeSubmitTitle';
 
 const TYPE_OPTIONS = Object.entries(MAIL_TYPES).map(([value, mailType]) => ({
   value,
@@ -49,7 +49,7 @@ export default function MailForm({
     },
     onSubmit: saveMail,
   });
-  const submitTitle = useNoticeSubmitTitle(form, notice);
+  const submitTitle = useLogSubmitTitle(form, notice);
 
   async function saveMail({ member, photo, ...mail }) {
     const { id: noticeId, photoUrl } = await saveMutation.mutateAsync({

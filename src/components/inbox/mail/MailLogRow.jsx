@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Row from '../ui/Row';
-import DeskLogRow from './DeskLogRow';
+import Row from '../../ui/Row';
+import DeskLogRow from '../DeskLogRow';
 import { MailProgressBadges, MailStatusBadge } from './MailBadges';
 import { MAIL_TYPES } from './mailLabels';
 import MarkCollectedButton from './MarkCollectedButton';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Mailbox from 'lucide-react-native/icons/mailbox';
-import { useMailNotices } from '../../api/mailNotices';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatRelativeDay } from '../../lib/dates';
-import QueryList from '../layout/QueryList';
-import EmptyState from '../ui/EmptyState';
-import Text from '../ui/Text';
-import InboxRow from './InboxRow';
+import { useMailNotices } from '../../../api/inbox/mailNotices';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatRelativeDay } from '../../../lib/dates';
+import QueryList from '../../layout/QueryList';
+import EmptyState from '../../ui/EmptyState';
+import Text from '../../ui/Text';
+import InboxRow from '../InboxRow';
 import { MailProgressBadges, MailStatusBadge } from './MailBadges';
 import { describeSender, MAIL_TYPES } from './mailLabels';
 

@@ -1,7 +1,7 @@
-import { useToday } from '../../hooks/useCenterTime';
-import { formatDayDistance, formatTime } from '../../lib/dates';
-import { describeRequest, MAIL_ACTIONS } from './mailLabels';
-import NoteBox from './NoteBox';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatDayDistance, formatTime } from '../../../lib/dates';
+import NoteBox from '../../ui/NoteBox';
+import { MAIL_ACTIONS, describeRequest } from './mailLabels';
 
 export default function MailRequestNote({ notice }) {
   const today = useToday();

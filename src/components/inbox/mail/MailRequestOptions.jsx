@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCreateMailRequest, useMailNotices } from '../../api/mailNotices';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import { runMutation } from '../ui/MutationButton';
-import MutationDialog from '../ui/MutationDialog';
-import RowGroup from '../ui/RowGroup';
-import SectionLabel from '../ui/SectionLabel';
+import {
+  useCreateMailRequest,
+  useMailNotices,
+} from '../../../api/inbox/mailNotices';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import { runMutation } from '../../ui/MutationButton';
+import MutationDialog from '../../ui/MutationDialog';
+import RowGroup from '../../ui/RowGroup';
+import SectionLabel from '../../ui/SectionLabel';
 import { MAIL_ACTIONS } from './mailLabels';
 
 export default function MailRequestOptions({ notice }) {

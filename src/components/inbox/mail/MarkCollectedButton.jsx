@@ -1,5 +1,5 @@
-import { useMarkMailCollected } from '../../api/deskMailNotices';
-import MutationButton from '../ui/MutationButton';
+import { useMarkMailCollected } from '../../../api/inbox/deskMailNotices';
+import MutationButton from '../../ui/MutationButton';
 
 export default function MarkCollectedButton({ notice, ...buttonProps }) {
   const markCollected = useMarkMailCollected();

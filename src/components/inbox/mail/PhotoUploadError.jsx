@@ -1,6 +1,6 @@
-import { getErrorMessage } from '../../api/errorMessages';
-import Button from '../ui/Button';
-import Callout from '../ui/Callout';
+import { getErrorMessage } from '../../../api/errorMessages';
+import Button from '../../ui/Button';
+import Callout from '../../ui/Callout';
 
 /** Reports a failed `upload` mutation. Offers to resend the photo unless the server refused it. */
 export default function PhotoUploadError({ upload, onSuccess }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useDeleteMailPhoto } from '../../api/deskMailNotices';
-import Field from '../ui/Field';
-import MutationDialog from '../ui/MutationDialog';
-import PhotoSourceButtons from '../ui/PhotoSourceButtons';
-import SectionLabel from '../ui/SectionLabel';
+import { useDeleteMailPhoto } from '../../../api/inbox/deskMailNotices';
+import Field from '../../ui/Field';
+import MutationDialog from '../../ui/MutationDialog';
+import PhotoSourceButtons from '../../ui/PhotoSourceButtons';
+import SectionLabel from '../../ui/SectionLabel';
 import PhotoUploadError from './PhotoUploadError';
 import ScanPageGrid from './ScanPageGrid';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
-import { createStyleHook } from '../../theme';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import IconButton from '../ui/IconButton';
-import Photo from '../ui/Photo';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import { createStyleHook } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme/metrics';
+import IconButton from '../../ui/IconButton';
+import Photo from '../../ui/Photo';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 
 /** Thumbnails that open at full size. With `onRemove`, each has a button that passes it the page's URL. */
 export default function ScanPageGrid({ pageUrls, onRemove }) {

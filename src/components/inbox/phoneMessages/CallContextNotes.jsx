@@ -1,11 +1,11 @@
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Headset from 'lucide-react-native/icons/headset';
-import { useCallContext } from '../../api/callInstructions';
-import { describeInstructions } from '../../lib/calls';
-import { formatTime } from '../../lib/dates';
-import RefreshError from '../layout/RefreshError';
-import Column from '../ui/Column';
-import NoteBox from './NoteBox';
+import { useCallContext } from '../../../api/inbox/callInstructions';
+import { formatTime } from '../../../lib/dates';
+import { describeInstructions } from '../../../lib/phoneMessages';
+import RefreshError from '../../layout/RefreshError';
+import Column from '../../ui/Column';
+import NoteBox from '../../ui/NoteBox';
 
 /** Where the member is and how they want their calls handled. Renders nothing if neither is known. */
 export default function CallContextNotes({ memberId }) {

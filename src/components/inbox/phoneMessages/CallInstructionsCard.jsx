@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Headset from 'lucide-react-native/icons/headset';
-import { describeInstructions } from '../../lib/calls';
-import Card from '../ui/Card';
-import IconTile from '../ui/IconTile';
-import ListRow from '../ui/ListRow';
-import Text from '../ui/Text';
+import { describeInstructions } from '../../../lib/phoneMessages';
+import Card from '../../ui/Card';
+import IconTile from '../../ui/IconTile';
+import ListRow from '../../ui/ListRow';
+import Text from '../../ui/Text';
 
 export default function CallInstructionsCard({ instructions }) {
   const navigation = useNavigation();

@@ -5,17 +5,20 @@ import { z } from 'zod/v3';
 import {
   useDeleteCallInstructions,
   useSetCallInstructions,
-} from '../../api/callInstructions';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useToday } from '../../hooks/useCenterTime';
-import { buildRequiredText, MAX_TEXT_LENGTH } from '../../lib/validation';
-import FormScreen from '../layout/FormScreen';
-import Button from '../ui/Button';
-import DateField from '../ui/DateField';
-import MutationDialog from '../ui/MutationDialog';
-import TextField from '../ui/TextField';
-import { showSuccessToast } from '../ui/Toast';
-import TextSuggestions from './TextSuggestions';
+} from '../../../api/inbox/callInstructions';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useToday } from '../../../hooks/useCenterTime';
+import {
+  MAX_LONG_TEXT_LENGTH,
+  buildRequiredText,
+} from '../../../lib/validation';
+import FormScreen from '../../layout/FormScreen';
+import Button from '../../ui/Button';
+import DateField from '../../ui/DateField';
+import MutationDialog from '../../ui/MutationDialog';
+import TextField from '../../ui/TextField';
+import TextSuggestions from '../../ui/TextSuggestions';
+import { showSuccessToast } from '../../ui/Toast';
 
 const SUGGESTIONS = [
   'Take a message',
@@ -24,7 +27,7 @@ const SUGGESTIONS = [
 ];
 
 const schema = z.object({
-  text: buildRequiredText('Enter your instructions', MAX_TEXT_LENGTH),
+  text: buildRequiredText('Enter your instructions', MAX_LONG_TEXT_LENGTH),
   untilDate: z.string().nullable(),
 });
 

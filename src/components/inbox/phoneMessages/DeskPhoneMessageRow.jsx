@@ -1,16 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
-import { useMarkReplyDone } from '../../api/phoneMessages';
-import { hasOpenReply } from '../../lib/calls';
-import { buildDialUrl } from '../../lib/phoneNumbers';
-import MutationButton from '../ui/MutationButton';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import { useMarkReplyDone } from '../../../api/inbox/phoneMessages';
+import { hasOpenReply } from '../../../lib/phoneMessages';
+import { buildDialUrl } from '../../../lib/phoneNumbers';
+import MutationButton from '../../ui/MutationButton';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
+import DeskLogRow from '../DeskLogRow';
+import ReadBadge from '../ReadBadge';
 import CallBackButton from './CallBackButton';
-import DeskLogRow from './DeskLogRow';
-import ReadBadge from './ReadBadge';
 import ReplyNote from './ReplyNote';
 
-export default function CallLogRow({ message, onPress }) {
+export default function DeskPhoneMessageRow({ message, onPress }) {
   return (
     <DeskLogRow
       notice={message}

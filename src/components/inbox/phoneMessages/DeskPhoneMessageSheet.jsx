@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDeletePhoneMessage } from '../../api/phoneMessages';
-import BottomSheet from '../ui/BottomSheet';
-import Button from '../ui/Button';
-import DetailRow from '../ui/DetailRow';
-import MutationDialog from '../ui/MutationDialog';
+import { useDeletePhoneMessage } from '../../../api/inbox/phoneMessages';
+import BottomSheet from '../../ui/BottomSheet';
+import Button from '../../ui/Button';
+import DetailRow from '../../ui/DetailRow';
+import MutationDialog from '../../ui/MutationDialog';
 import PhoneMessageCard from './PhoneMessageCard';
 import ReplyNote from './ReplyNote';
 
 /** A logged call in full, with the staff's corrections. Open while mounted. */
-export default function CallSheet({ message, onClose }) {
+export default function DeskPhoneMessageSheet({ message, onClose }) {
   const navigation = useNavigation();
   const deleteMessage = useDeletePhoneMessage();
   const [isDeleting, setIsDeleting] = useState(false);
 
   function openEditor() {
     onClose();
-    navigation.navigate('EditCall', { message });
+    navigation.navigate('EditPhoneMessage', { message });
   }
 
   if (isDeleting) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Reply from 'lucide-react-native/icons/reply';
-import { hasOpenReply } from '../../lib/calls';
-import { buildDialUrl } from '../../lib/phoneNumbers';
-import Button from '../ui/Button';
-import CellRow from '../ui/CellRow';
+import { hasOpenReply } from '../../../lib/phoneMessages';
+import { buildDialUrl } from '../../../lib/phoneNumbers';
+import Button from '../../ui/Button';
+import CellRow from '../../ui/CellRow';
 import CallBackButton from './CallBackButton';
 
 export default function PhoneMessageActions({ message }) {

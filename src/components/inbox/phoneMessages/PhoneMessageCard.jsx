@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { formatDateTime } from '../../lib/dates';
-import { spacing } from '../../theme/metrics';
-import DetailRow from '../ui/DetailRow';
-import RowGroup from '../ui/RowGroup';
-import Text from '../ui/Text';
+import { formatDateTime } from '../../../lib/dates';
+import { spacing } from '../../../theme/metrics';
+import DetailRow from '../../ui/DetailRow';
+import RowGroup from '../../ui/RowGroup';
+import Text from '../../ui/Text';
 
 /** `children` are further rows, shown below the text. */
 export default function PhoneMessageCard({ message, children }) {

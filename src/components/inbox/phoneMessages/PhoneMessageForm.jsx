@@ -1,28 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useApiForm } from '../../hooks/useApiForm';
+import { useApiForm } from '../../../hooks/useApiForm';
 import {
+  MAX_LONG_TEXT_LENGTH,
   buildOptionalText,
   buildRequiredText,
-  MAX_TEXT_LENGTH,
-} from '../../lib/validation';
-import MemberField, { memberSchema } from '../desk/MemberField';
-import FormScreen from '../layout/FormScreen';
-import TextField from '../ui/TextField';
-import { showSuccessToast } from '../ui/Toast';
+} from '../../../lib/validation';
+import MemberField, { memberSchema } from '../../accounts/members/MemberField';
+import FormScreen from '../../layout/FormScreen';
+import TextField from '../../ui/TextField';
+import { showSuccessToast } from '../../ui/Toast';
+import { useLogSubmitTitle } from '../useLogSubmitTitle';
 import CallContextNotes from './CallContextNotes';
-import { useNoticeSubmitTitle } from './useNoticeSubmitTitle';
 
 const schema = z.object({
   member: memberSchema,
   callerName: buildRequiredText('Enter who called'),
   callerNumber: buildOptionalText(),
-  text: buildRequiredText('Enter the message', MAX_TEXT_LENGTH),
+  text: buildRequiredText('Enter the message', MAX_LONG_TEXT_LENGTH),
 });
 
 /** Logs a call, or edits `message` if one is given. */
-export default function CallForm({
+export default function PhoneMessageForm({
   message,
   initialMember = null,
   saveMutation,
@@ -36,12 +36,12 @@ export default function CallForm({
       callerNumber: message?.callerNumber ?? '',
       text: message?.text ?? '',
     },
-    onSubmit: saveCall,
+    onSubmit: saveMessage,
   });
   const selectedMember = useWatch({ control: form.control, name: 'member' });
-  const submitTitle = useNoticeSubmitTitle(form, message);
+  const submitTitle = useLogSubmitTitle(form, message);
 
-  async function saveCall({ member, ...call }) {
+  async function saveMessage({ member, ...call }) {
     await saveMutation.mutateAsync({ memberId: member.id, ...call });
     showSuccessToast(`Call ${message ? 'saved' : 'logged'} for ${member.name}`);
     navigation.goBack();

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
-import { useCallInstructions } from '../../api/callInstructions';
-import { usePhoneMessages } from '../../api/phoneMessages';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatRelativeDay } from '../../lib/dates';
-import QueryList from '../layout/QueryList';
-import Badge from '../ui/Badge';
-import EmptyState from '../ui/EmptyState';
-import RowActions from '../ui/RowActions';
-import Text from '../ui/Text';
+import { useCallInstructions } from '../../../api/inbox/callInstructions';
+import { usePhoneMessages } from '../../../api/inbox/phoneMessages';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatRelativeDay } from '../../../lib/dates';
+import QueryList from '../../layout/QueryList';
+import Badge from '../../ui/Badge';
+import EmptyState from '../../ui/EmptyState';
+import RowActions from '../../ui/RowActions';
+import Text from '../../ui/Text';
+import InboxRow from '../InboxRow';
 import CallInstructionsCard from './CallInstructionsCard';
-import InboxRow from './InboxRow';
 
 export default function PhoneMessageList() {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Reply from 'lucide-react-native/icons/reply';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatDayDistance, formatTime } from '../../lib/dates';
-import NoteBox from './NoteBox';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatDayDistance, formatTime } from '../../../lib/dates';
+import NoteBox from '../../ui/NoteBox';
 
 /** A member's reply, with the time at which it was sent or, later, marked done. */
 export default function ReplyNote({ message }) {

@@ -1,8 +1,8 @@
-import { useCenterChoices } from '../../api/centerSettings';
-import CenterSettingsForm from '../../components/center/CenterSettingsForm';
-import QueryFallback from '../../components/layout/QueryFallback';
-import Screen from '../../components/layout/Screen';
-import ScrollContent from '../../components/layout/ScrollContent';
+import { useCenterChoices } from '../../../api/accounts/deskCenter';
+import CenterSettingsForm from '../../../components/accounts/center/CenterSettingsForm';
+import QueryFallback from '../../../components/layout/QueryFallback';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
 
 export default function CenterSettingsScreen() {
   const choicesQuery = useCenterChoices();

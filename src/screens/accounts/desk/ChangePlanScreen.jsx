@@ -1,14 +1,14 @@
 import { z } from 'zod/v3';
-import { useUpdateMember } from '../../api/deskMembers';
-import PlanField from '../../components/desk/PlanField';
-import FormScreen from '../../components/layout/FormScreen';
-import MemberHeader from '../../components/members/MemberHeader';
-import Callout from '../../components/ui/Callout';
-import { showSuccessToast } from '../../components/ui/Toast';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatMonthName } from '../../lib/dates';
-import { buildRequiredChoice } from '../../lib/validation';
+import { useUpdateMember } from '../../../api/accounts/deskMembers';
+import MemberHeader from '../../../components/accounts/members/MemberHeader';
+import FormScreen from '../../../components/layout/FormScreen';
+import Callout from '../../../components/ui/Callout';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import PlanField from '../../../components/usage/PlanField';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatMonthName } from '../../../lib/dates';
+import { buildRequiredChoice } from '../../../lib/validation';
 
 const schema = z.object({ planId: buildRequiredChoice('Choose a plan') });
 

@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemberOverview } from '../../api/deskMembers';
-import QueryContent from '../../components/layout/QueryContent';
-import Screen from '../../components/layout/Screen';
-import ActivationButton from '../../components/members/ActivationButton';
-import MemberAccountCard from '../../components/members/MemberAccountCard';
-import MemberActivity from '../../components/members/MemberActivity';
-import MemberHeader from '../../components/members/MemberHeader';
-import SignInLockCallout from '../../components/members/SignInLockCallout';
-import SectionLabel from '../../components/ui/SectionLabel';
-import Skeleton from '../../components/ui/Skeleton';
-import { sizes } from '../../theme/metrics';
+import { useMemberOverview } from '../../../api/accounts/deskMembers';
+import ActivationButton from '../../../components/accounts/members/ActivationButton';
+import MemberAccountCard from '../../../components/accounts/members/MemberAccountCard';
+import MemberActivity from '../../../components/accounts/members/MemberActivity';
+import MemberHeader from '../../../components/accounts/members/MemberHeader';
+import SignInLockCallout from '../../../components/accounts/members/SignInLockCallout';
+import QueryContent from '../../../components/layout/QueryContent';
+import Screen from '../../../components/layout/Screen';
+import SectionLabel from '../../../components/ui/SectionLabel';
+import Skeleton from '../../../components/ui/Skeleton';
+import { sizes } from '../../../theme/metrics';
 
 export default function DeskMemberScreen({ route }) {
   const isFocused = useIsFocused();

@@ -3,17 +3,17 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { useDeskMembers } from '../../api/deskMembers';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import AccountBadge from '../../components/members/AccountBadge';
-import Avatar from '../../components/ui/Avatar';
-import Button from '../../components/ui/Button';
-import CellRow from '../../components/ui/CellRow';
-import EmptyState from '../../components/ui/EmptyState';
-import ListRow from '../../components/ui/ListRow';
-import SearchField from '../../components/ui/SearchField';
-import SegmentedControl from '../../components/ui/SegmentedControl';
+import { useDeskMembers } from '../../../api/accounts/deskMembers';
+import AccountBadge from '../../../components/accounts/members/AccountBadge';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import Avatar from '../../../components/ui/Avatar';
+import Button from '../../../components/ui/Button';
+import CellRow from '../../../components/ui/CellRow';
+import EmptyState from '../../../components/ui/EmptyState';
+import ListRow from '../../../components/ui/ListRow';
+import SearchField from '../../../components/ui/SearchField';
+import SegmentedControl from '../../../components/ui/SegmentedControl';
 
 const GROUP_OPTIONS = [
   { value: 'all', label: 'All' },

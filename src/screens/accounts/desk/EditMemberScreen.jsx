@@ -1,11 +1,11 @@
-import { useUpdateMember } from '../../api/deskMembers';
-import FormScreen from '../../components/layout/FormScreen';
+import { useUpdateMember } from '../../../api/accounts/deskMembers';
 import AccountFields, {
   accountSchema,
-} from '../../components/members/AccountFields';
-import { showSuccessToast } from '../../components/ui/Toast';
-import { useApiForm } from '../../hooks/useApiForm';
-import { pickDirtyValues } from '../../lib/dirtyValues';
+} from '../../../components/accounts/members/AccountFields';
+import FormScreen from '../../../components/layout/FormScreen';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { pickDirtyValues } from '../../../lib/dirtyValues';
 
 export default function EditMemberScreen({ navigation, route }) {
   const { id, email, name, company, role } = route.params.member;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { MAX_IMPORT_BYTES } from '../../api/memberImport';
-import ImportInstructions from '../../components/members/ImportInstructions';
-import ImportPreview from '../../components/members/ImportPreview';
-import { showErrorToast } from '../../components/ui/Toast';
-import { useDeviceServices } from '../../contexts/deviceServices';
+import { MAX_IMPORT_BYTES } from '../../../api/accounts/deskMemberImport';
+import ImportInstructions from '../../../components/accounts/import/ImportInstructions';
+import ImportPreview from '../../../components/accounts/import/ImportPreview';
+import { showErrorToast } from '../../../components/ui/Toast';
+import { useDeviceServices } from '../../../contexts/deviceServices';
 
 export default function ImportMembersScreen() {
   const { documentPicker } = useDeviceServices();

@@ -1,13 +1,13 @@
 import { z } from 'zod/v3';
-import { useInviteMember } from '../../api/deskMembers';
-import { useCenter } from '../../api/home';
-import PlanField from '../../components/desk/PlanField';
-import FormScreen from '../../components/layout/FormScreen';
+import { useInviteMember } from '../../../api/accounts/deskMembers';
+import { useCenter } from '../../../api/dashboards/home';
 import AccountFields, {
   accountSchema,
-} from '../../components/members/AccountFields';
-import { showSuccessToast } from '../../components/ui/Toast';
-import { useApiForm } from '../../hooks/useApiForm';
+} from '../../../components/accounts/members/AccountFields';
+import FormScreen from '../../../components/layout/FormScreen';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import PlanField from '../../../components/usage/PlanField';
+import { useApiForm } from '../../../hooks/useApiForm';
 
 const schema = accountSchema.extend({ planId: z.string().nullable() });
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import BillingProgress from '../../components/billingRun/BillingProgress';
-import BillingReview from '../../components/billingRun/BillingReview';
-import MonthStepper from '../../components/ui/MonthStepper';
-import { useToday } from '../../hooks/useCenterTime';
-import { useScreenTitle } from '../../hooks/useScreenTitle';
-import { getMonthPart } from '../../lib/dates';
-import { formatMonthAndYear, shiftMonth } from '../../lib/months';
+import BillingProgress from '../../../components/billing/runs/BillingProgress';
+import BillingReview from '../../../components/billing/runs/BillingReview';
+import MonthStepper from '../../../components/ui/MonthStepper';
+import { useToday } from '../../../hooks/useCenterTime';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
+import { getMonthPart } from '../../../lib/dates';
+import { formatMonthAndYear, shiftMonth } from '../../../lib/months';
 
 export default function BillingRunScreen() {
   const currentMonth = getMonthPart(useToday());

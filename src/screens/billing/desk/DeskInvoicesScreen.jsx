@@ -2,16 +2,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useDeskInvoices } from '../../api/deskInvoices';
-import InvoiceRow from '../../components/billing/InvoiceRow';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import Button from '../../components/ui/Button';
-import EmptyState from '../../components/ui/EmptyState';
-import FilterChips from '../../components/ui/FilterChips';
-import SearchField from '../../components/ui/SearchField';
-import { useScreenTitle } from '../../hooks/useScreenTitle';
-import { getFirstName } from '../../lib/text';
+import { useDeskInvoices } from '../../../api/billing/deskInvoices';
+import InvoiceRow from '../../../components/billing/invoices/InvoiceRow';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import Button from '../../../components/ui/Button';
+import EmptyState from '../../../components/ui/EmptyState';
+import FilterChips from '../../../components/ui/FilterChips';
+import SearchField from '../../../components/ui/SearchField';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
+import { getFirstName } from '../../../lib/text';
 
 const STATUSES = [
   { value: null, label: 'All' },

@@ -3,20 +3,20 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useShareFile } from '../../api/files';
-import { listExportPeriods } from '../../components/billing/exportPeriods';
-import Screen from '../../components/layout/Screen';
-import ScrollContent from '../../components/layout/ScrollContent';
-import Button from '../../components/ui/Button';
-import Callout from '../../components/ui/Callout';
-import CellRow from '../../components/ui/CellRow';
-import ChoiceField from '../../components/ui/ChoiceField';
-import DateField from '../../components/ui/DateField';
-import ErrorCallout from '../../components/ui/ErrorCallout';
-import Field from '../../components/ui/Field';
-import FilterChips from '../../components/ui/FilterChips';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useToday } from '../../hooks/useCenterTime';
+import { useShareFile } from '../../../api/client/files';
+import { listExportPeriods } from '../../../components/billing/exportPeriods';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import Button from '../../../components/ui/Button';
+import Callout from '../../../components/ui/Callout';
+import CellRow from '../../../components/ui/CellRow';
+import ChoiceField from '../../../components/ui/ChoiceField';
+import DateField from '../../../components/ui/DateField';
+import ErrorCallout from '../../../components/ui/ErrorCallout';
+import Field from '../../../components/ui/Field';
+import FilterChips from '../../../components/ui/FilterChips';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useToday } from '../../../hooks/useCenterTime';
 
 const RESOURCE_OPTIONS = [
   { value: 'invoices', label: 'Invoices', icon: FileText },

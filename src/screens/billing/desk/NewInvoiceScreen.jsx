@@ -1,21 +1,23 @@
 import { z } from 'zod/v3';
-import { useIssueInvoice } from '../../api/invoicing';
-import MemberField, { memberSchema } from '../../components/desk/MemberField';
+import { useIssueInvoice } from '../../../api/billing/invoicing';
+import MemberField, {
+  memberSchema,
+} from '../../../components/accounts/members/MemberField';
 import InvoiceLineFields, {
   EMPTY_LINE,
   lineSchema,
-} from '../../components/invoicing/InvoiceLineFields';
-import InvoicePreviewCard from '../../components/invoicing/InvoicePreviewCard';
-import PlanFeeField from '../../components/invoicing/PlanFeeField';
-import FormScreen from '../../components/layout/FormScreen';
-import CellRow from '../../components/ui/CellRow';
-import Column from '../../components/ui/Column';
-import DateField from '../../components/ui/DateField';
-import SectionLabel from '../../components/ui/SectionLabel';
-import { showSuccessToast } from '../../components/ui/Toast';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useToday } from '../../hooks/useCenterTime';
-import { getMonthPeriod } from '../../lib/dates';
+} from '../../../components/billing/invoices/InvoiceLineFields';
+import InvoicePreviewCard from '../../../components/billing/invoices/InvoicePreviewCard';
+import PlanFeeField from '../../../components/billing/invoices/PlanFeeField';
+import FormScreen from '../../../components/layout/FormScreen';
+import CellRow from '../../../components/ui/CellRow';
+import Column from '../../../components/ui/Column';
+import DateField from '../../../components/ui/DateField';
+import SectionLabel from '../../../components/ui/SectionLabel';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useToday } from '../../../hooks/useCenterTime';
+import { getMonthPeriod } from '../../../lib/dates';
 
 const schema = z.object({
   member: memberSchema,

@@ -1,17 +1,17 @@
 import { z } from 'zod/v3';
-import { useRecordPayment } from '../../api/deskInvoices';
-import InvoiceBalanceCard from '../../components/billing/InvoiceBalanceCard';
-import { PAYMENT_METHODS } from '../../components/billing/paymentLabels';
-import FormScreen from '../../components/layout/FormScreen';
-import CellRow from '../../components/ui/CellRow';
-import ChoiceField from '../../components/ui/ChoiceField';
-import DateField from '../../components/ui/DateField';
-import TextField from '../../components/ui/TextField';
-import { showSuccessToast } from '../../components/ui/Toast';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatMoney, isPositiveAmount } from '../../lib/money';
-import { buildOptionalText, decimalSchema } from '../../lib/validation';
+import { useRecordPayment } from '../../../api/billing/deskInvoices';
+import InvoiceBalanceCard from '../../../components/billing/invoices/InvoiceBalanceCard';
+import { PAYMENT_METHODS } from '../../../components/billing/payments/paymentLabels';
+import FormScreen from '../../../components/layout/FormScreen';
+import CellRow from '../../../components/ui/CellRow';
+import ChoiceField from '../../../components/ui/ChoiceField';
+import DateField from '../../../components/ui/DateField';
+import TextField from '../../../components/ui/TextField';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatMoney, isPositiveAmount } from '../../../lib/money';
+import { buildOptionalText, decimalSchema } from '../../../lib/validation';
 
 const METHOD_OPTIONS = ['transfer', 'cash', 'check'].map(value => ({
   value,

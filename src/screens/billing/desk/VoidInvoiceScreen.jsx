@@ -1,13 +1,13 @@
 import { z } from 'zod/v3';
-import { useVoidInvoice } from '../../api/deskInvoices';
-import InvoiceBalanceCard from '../../components/billing/InvoiceBalanceCard';
-import FormScreen from '../../components/layout/FormScreen';
-import Callout from '../../components/ui/Callout';
-import TextField from '../../components/ui/TextField';
-import { showSuccessToast } from '../../components/ui/Toast';
-import { useApiForm } from '../../hooks/useApiForm';
-import { getFirstName } from '../../lib/text';
-import { buildRequiredText } from '../../lib/validation';
+import { useVoidInvoice } from '../../../api/billing/deskInvoices';
+import InvoiceBalanceCard from '../../../components/billing/invoices/InvoiceBalanceCard';
+import FormScreen from '../../../components/layout/FormScreen';
+import Callout from '../../../components/ui/Callout';
+import TextField from '../../../components/ui/TextField';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { getFirstName } from '../../../lib/text';
+import { buildRequiredText } from '../../../lib/validation';
 
 const schema = z.object({ reason: buildRequiredText('Enter a reason') });
 

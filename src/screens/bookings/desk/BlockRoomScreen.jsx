@@ -1,8 +1,8 @@
-import { useAvailability, useRooms } from '../../api/rooms';
-import RoomBlockForm from '../../components/booking/RoomBlockForm';
-import QueryFallback from '../../components/layout/QueryFallback';
-import Screen from '../../components/layout/Screen';
-import ScrollContent from '../../components/layout/ScrollContent';
+import { useAvailability, useRooms } from '../../../api/bookings/rooms';
+import RoomBlockForm from '../../../components/bookings/desk/RoomBlockForm';
+import QueryFallback from '../../../components/layout/QueryFallback';
+import Screen from '../../../components/layout/Screen';
+import ScrollContent from '../../../components/layout/ScrollContent';
 
 export default function BlockRoomScreen({ route }) {
   const { date } = route.params;

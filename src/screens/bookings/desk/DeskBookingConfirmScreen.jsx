@@ -3,16 +3,18 @@ import { z } from 'zod/v3';
 import {
   useCreateMemberBooking,
   useMemberBookingPreview,
-} from '../../api/deskBookings';
-import AllowanceWarning from '../../components/booking/AllowanceWarning';
-import BookingSummaryCard from '../../components/booking/BookingSummaryCard';
-import { reportReservation } from '../../components/booking/reservationFeedback';
-import MemberField, { memberSchema } from '../../components/desk/MemberField';
-import { useNotifyTitle } from '../../components/desk/useNotifyTitle';
-import FormScreen from '../../components/layout/FormScreen';
-import TextField from '../../components/ui/TextField';
-import { useApiForm } from '../../hooks/useApiForm';
-import { buildOptionalText } from '../../lib/validation';
+} from '../../../api/bookings/deskBookings';
+import MemberField, {
+  memberSchema,
+} from '../../../components/accounts/members/MemberField';
+import { useNotifyTitle } from '../../../components/accounts/members/useNotifyTitle';
+import AllowanceWarning from '../../../components/bookings/AllowanceWarning';
+import BookingSummaryCard from '../../../components/bookings/BookingSummaryCard';
+import { reportReservation } from '../../../components/bookings/reservationFeedback';
+import FormScreen from '../../../components/layout/FormScreen';
+import TextField from '../../../components/ui/TextField';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { buildOptionalText } from '../../../lib/validation';
 
 // This screen and the grid.
 const FLOW_SCREEN_COUNT = 2;

@@ -1,21 +1,21 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDeskBookings } from '../../api/deskBookings';
-import CancelBookingDialog from '../../components/booking/CancelBookingDialog';
-import DateStrip from '../../components/booking/DateStrip';
-import DeskBookingRow from '../../components/booking/DeskBookingRow';
-import NewDeskBookingButton from '../../components/booking/NewDeskBookingButton';
-import OccupancyCard from '../../components/booking/OccupancyCard';
-import RoomBlockRow from '../../components/booking/RoomBlockRow';
-import UnblockRoomDialog from '../../components/booking/UnblockRoomDialog';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import Button from '../../components/ui/Button';
-import CellRow from '../../components/ui/CellRow';
-import EmptyState from '../../components/ui/EmptyState';
-import { useToday } from '../../hooks/useCenterTime';
-import { spacing } from '../../theme/metrics';
+import { useDeskBookings } from '../../../api/bookings/deskBookings';
+import CancelBookingDialog from '../../../components/bookings/CancelBookingDialog';
+import DateStrip from '../../../components/bookings/DateStrip';
+import DeskBookingRow from '../../../components/bookings/desk/DeskBookingRow';
+import NewDeskBookingButton from '../../../components/bookings/desk/NewDeskBookingButton';
+import OccupancyCard from '../../../components/bookings/desk/OccupancyCard';
+import RoomBlockRow from '../../../components/bookings/desk/RoomBlockRow';
+import UnblockRoomDialog from '../../../components/bookings/desk/UnblockRoomDialog';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import Button from '../../../components/ui/Button';
+import CellRow from '../../../components/ui/CellRow';
+import EmptyState from '../../../components/ui/EmptyState';
+import { useToday } from '../../../hooks/useCenterTime';
+import { spacing } from '../../../theme/metrics';
 
 export default function DeskBookingsScreen({ navigation }) {
   const today = useToday();

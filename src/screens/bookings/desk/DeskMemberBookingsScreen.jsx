@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useMemberBookings } from '../../api/deskBookings';
-import BookingPeriodList from '../../components/booking/BookingPeriodList';
-import BookingRow from '../../components/booking/BookingRow';
-import CancelBookingDialog from '../../components/booking/CancelBookingDialog';
-import DeskBookingAction from '../../components/booking/DeskBookingAction';
-import NewDeskBookingButton from '../../components/booking/NewDeskBookingButton';
-import { useScreenTitle } from '../../hooks/useScreenTitle';
-import { getFirstName } from '../../lib/text';
+import { useMemberBookings } from '../../../api/bookings/deskBookings';
+import BookingPeriodList from '../../../components/bookings/BookingPeriodList';
+import BookingRow from '../../../components/bookings/BookingRow';
+import CancelBookingDialog from '../../../components/bookings/CancelBookingDialog';
+import DeskBookingAction from '../../../components/bookings/desk/DeskBookingAction';
+import NewDeskBookingButton from '../../../components/bookings/desk/NewDeskBookingButton';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
+import { getFirstName } from '../../../lib/text';
 
 export default function DeskMemberBookingsScreen({ route }) {
   const { member } = route.params;

@@ -1,11 +1,11 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeskRooms } from '../../api/rooms';
-import RoomRow from '../../components/booking/RoomRow';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import Button from '../../components/ui/Button';
-import EmptyState from '../../components/ui/EmptyState';
+import { useDeskRooms } from '../../../api/bookings/rooms';
+import RoomRow from '../../../components/bookings/rooms/RoomRow';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import Button from '../../../components/ui/Button';
+import EmptyState from '../../../components/ui/EmptyState';
 
 export default function DeskRoomsScreen({ navigation }) {
   const roomsQuery = useDeskRooms();

@@ -1,17 +1,20 @@
 import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useSaveRoom, useSaveRoomPhoto } from '../../api/rooms';
-import DeleteRoomButton from '../../components/booking/DeleteRoomButton';
-import FormScreen from '../../components/layout/FormScreen';
-import PhotoField from '../../components/ui/PhotoField';
-import RowGroup from '../../components/ui/RowGroup';
-import SwitchRow from '../../components/ui/SwitchRow';
-import TextField from '../../components/ui/TextField';
-import { showSuccessToast } from '../../components/ui/Toast';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useScreenTitle } from '../../hooks/useScreenTitle';
-import { buildRequiredText, MAX_NAME_LENGTH } from '../../lib/validation';
+import { useSaveRoom, useSaveRoomPhoto } from '../../../api/bookings/rooms';
+import DeleteRoomButton from '../../../components/bookings/rooms/DeleteRoomButton';
+import FormScreen from '../../../components/layout/FormScreen';
+import PhotoField from '../../../components/ui/PhotoField';
+import RowGroup from '../../../components/ui/RowGroup';
+import SwitchRow from '../../../components/ui/SwitchRow';
+import TextField from '../../../components/ui/TextField';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
+import {
+  buildRequiredText,
+  MAX_SHORT_TEXT_LENGTH,
+} from '../../../lib/validation';
 
 const MAX_AMENITY_COUNT = 20;
 
@@ -38,8 +41,8 @@ const schema = z.object({
         .max(MAX_AMENITY_COUNT, `List at most ${MAX_AMENITY_COUNT} amenities`)
         .refine(
           amenities =>
-            amenities.every(amenity => amenity.length <= MAX_NAME_LENGTH),
-          `Use at most ${MAX_NAME_LENGTH} characters for each`,
+            amenities.every(amenity => amenity.length <= MAX_SHORT_TEXT_LENGTH),
+          `Use at most ${MAX_SHORT_TEXT_LENGTH} characters for each`,
         ),
     ),
   photo: z.any(),

@@ -1,11 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { useDeskReports } from '../../api/reports';
-import ReportCard from '../../components/community/ReportCard';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import EmptyState from '../../components/ui/EmptyState';
-import SegmentedControl from '../../components/ui/SegmentedControl';
+import { useDeskReports } from '../../../api/community/deskReports';
+import ReportCard from '../../../components/community/ReportCard';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import EmptyState from '../../../components/ui/EmptyState';
+import SegmentedControl from '../../../components/ui/SegmentedControl';
 
 const STATUSES = [
   { value: 'open', label: 'Open' },

@@ -1,19 +1,19 @@
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Search from 'lucide-react-native/icons/search';
-import { useDeskSummary } from '../../api/deskSummary';
-import AttentionSection from '../../components/desk/AttentionSection';
-import ManageCard from '../../components/desk/ManageCard';
-import QuickActionCard from '../../components/desk/QuickActionCard';
-import TodayCard from '../../components/desk/TodayCard';
-import QueryFallback from '../../components/layout/QueryFallback';
-import RefreshError from '../../components/layout/RefreshError';
-import ScrollContent from '../../components/layout/ScrollContent';
-import TabScreen from '../../components/layout/TabScreen';
-import CellRow from '../../components/ui/CellRow';
-import IconButton from '../../components/ui/IconButton';
-import SectionLabel from '../../components/ui/SectionLabel';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useDeskSummary } from '../../../api/dashboards/deskSummary';
+import AttentionSection from '../../../components/dashboards/AttentionSection';
+import ManageCard from '../../../components/dashboards/ManageCard';
+import QuickActionCard from '../../../components/dashboards/QuickActionCard';
+import TodayCard from '../../../components/dashboards/TodayCard';
+import QueryFallback from '../../../components/layout/QueryFallback';
+import RefreshError from '../../../components/layout/RefreshError';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import TabScreen from '../../../components/layout/TabScreen';
+import CellRow from '../../../components/ui/CellRow';
+import IconButton from '../../../components/ui/IconButton';
+import SectionLabel from '../../../components/ui/SectionLabel';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 
 /** The actions stay usable while the summary loads or fails. */
 export default function DeskScreen({ navigation }) {
@@ -38,7 +38,7 @@ export default function DeskScreen({ navigation }) {
             title="Log call"
             icon={PhoneIncoming}
             gradient="violet"
-            onPress={() => navigation.navigate('LogCall')}
+            onPress={() => navigation.navigate('LogPhoneMessage')}
           />
           <QuickActionCard
             title="Log mail"

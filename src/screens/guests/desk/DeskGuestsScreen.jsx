@@ -1,11 +1,11 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useDeskGuests } from '../../api/guests';
-import DeskGuestRow from '../../components/guests/DeskGuestRow';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import EmptyState from '../../components/ui/EmptyState';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatDate } from '../../lib/dates';
+import { useDeskGuests } from '../../../api/guests/guests';
+import DeskGuestRow from '../../../components/guests/DeskGuestRow';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import EmptyState from '../../../components/ui/EmptyState';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatDate } from '../../../lib/dates';
 
 export default function DeskGuestsScreen() {
   const guestsQuery = useDeskGuests(useToday());

@@ -1,16 +1,19 @@
-import { useAddScanPage, useDeskMailNotice } from '../../api/deskMailNotices';
-import DeskMailCorrections from '../../components/inbox/DeskMailCorrections';
-import DeskMailMainAction from '../../components/inbox/DeskMailMainAction';
-import MailDetailsCard from '../../components/inbox/MailDetailsCard';
-import MailRequestNote from '../../components/inbox/MailRequestNote';
-import ReadBadge from '../../components/inbox/ReadBadge';
-import ScanEditor from '../../components/inbox/ScanEditor';
-import QueryContent from '../../components/layout/QueryContent';
-import Screen from '../../components/layout/Screen';
-import Avatar from '../../components/ui/Avatar';
-import Callout from '../../components/ui/Callout';
-import Card from '../../components/ui/Card';
-import ListRow from '../../components/ui/ListRow';
+import {
+  useAddScanPage,
+  useDeskMailNotice,
+} from '../../../api/inbox/deskMailNotices';
+import DeskMailCorrections from '../../../components/inbox/mail/DeskMailCorrections';
+import DeskMailMainAction from '../../../components/inbox/mail/DeskMailMainAction';
+import MailDetailsCard from '../../../components/inbox/mail/MailDetailsCard';
+import MailRequestNote from '../../../components/inbox/mail/MailRequestNote';
+import ScanEditor from '../../../components/inbox/mail/ScanEditor';
+import ReadBadge from '../../../components/inbox/ReadBadge';
+import QueryContent from '../../../components/layout/QueryContent';
+import Screen from '../../../components/layout/Screen';
+import Avatar from '../../../components/ui/Avatar';
+import Callout from '../../../components/ui/Callout';
+import Card from '../../../components/ui/Card';
+import ListRow from '../../../components/ui/ListRow';
 
 export default function DeskMailNoticeScreen({ route }) {
   const { noticeId } = route.params;

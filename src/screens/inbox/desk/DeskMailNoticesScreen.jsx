@@ -3,17 +3,17 @@ import Mailbox from 'lucide-react-native/icons/mailbox';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useDeskMailNotices } from '../../api/deskMailNotices';
-import MailLogRow from '../../components/inbox/MailLogRow';
-import { useDeskLogFilter } from '../../components/inbox/useDeskLogFilter';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import Button from '../../components/ui/Button';
-import EmptyState from '../../components/ui/EmptyState';
-import SearchField from '../../components/ui/SearchField';
-import SegmentedControl from '../../components/ui/SegmentedControl';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatRelativeDay } from '../../lib/dates';
+import { useDeskMailNotices } from '../../../api/inbox/deskMailNotices';
+import MailLogRow from '../../../components/inbox/mail/MailLogRow';
+import { useDeskLogFilter } from '../../../components/inbox/useDeskLogFilter';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import Button from '../../../components/ui/Button';
+import EmptyState from '../../../components/ui/EmptyState';
+import SearchField from '../../../components/ui/SearchField';
+import SegmentedControl from '../../../components/ui/SegmentedControl';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatRelativeDay } from '../../../lib/dates';
 
 const SEGMENTS = [
   { value: 'waiting', label: 'Waiting' },
@@ -49,7 +49,7 @@ const EMPTY_STATES = {
   },
 };
 
-export default function MailLogScreen({ navigation }) {
+export default function DeskMailNoticesScreen({ navigation }) {
   const { status, setStatus, member } = useDeskLogFilter({
     title: 'Mail',
     defaultStatus: 'waiting',

@@ -2,17 +2,17 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Phone from 'lucide-react-native/icons/phone';
 import Reply from 'lucide-react-native/icons/reply';
 import { useState } from 'react';
-import { useDeskPhoneMessages } from '../../api/phoneMessages';
-import CallLogRow from '../../components/inbox/CallLogRow';
-import CallSheet from '../../components/inbox/CallSheet';
-import { useDeskLogFilter } from '../../components/inbox/useDeskLogFilter';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import Button from '../../components/ui/Button';
-import EmptyState from '../../components/ui/EmptyState';
-import SegmentedControl from '../../components/ui/SegmentedControl';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatRelativeDay } from '../../lib/dates';
+import { useDeskPhoneMessages } from '../../../api/inbox/phoneMessages';
+import DeskPhoneMessageRow from '../../../components/inbox/phoneMessages/DeskPhoneMessageRow';
+import DeskPhoneMessageSheet from '../../../components/inbox/phoneMessages/DeskPhoneMessageSheet';
+import { useDeskLogFilter } from '../../../components/inbox/useDeskLogFilter';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import Button from '../../../components/ui/Button';
+import EmptyState from '../../../components/ui/EmptyState';
+import SegmentedControl from '../../../components/ui/SegmentedControl';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatRelativeDay } from '../../../lib/dates';
 
 const SEGMENTS = [
   { value: 'all', label: 'All' },
@@ -37,7 +37,7 @@ const EMPTY_STATES = {
   },
 };
 
-export default function CallLogScreen({ navigation }) {
+export default function DeskPhoneMessagesScreen({ navigation }) {
   const today = useToday();
   const { status, setStatus, member } = useDeskLogFilter({
     title: 'Calls',
@@ -58,7 +58,7 @@ export default function CallLogScreen({ navigation }) {
         <Button
           title="Log call"
           requiresConnection
-          onPress={() => navigation.navigate('LogCall', { member })}
+          onPress={() => navigation.navigate('LogPhoneMessage', { member })}
         />
       }
     >
@@ -69,7 +69,7 @@ export default function CallLogScreen({ navigation }) {
           formatRelativeDay(message.receivedAt, today)
         }
         renderItem={message => (
-          <CallLogRow
+          <DeskPhoneMessageRow
             message={message}
             onPress={() => setOpenMessage(message)}
           />
@@ -77,7 +77,10 @@ export default function CallLogScreen({ navigation }) {
         emptyState={<EmptyState {...EMPTY_STATES[status]} />}
       />
       {openMessage && (
-        <CallSheet message={openMessage} onClose={() => setOpenMessage(null)} />
+        <DeskPhoneMessageSheet
+          message={openMessage}
+          onClose={() => setOpenMessage(null)}
+        />
       )}
     </Screen>
   );

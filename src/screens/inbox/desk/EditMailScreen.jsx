@@ -1,5 +1,5 @@
-import { useUpdateMailNotice } from '../../api/deskMailNotices';
-import MailForm from '../../components/inbox/MailForm';
+import { useUpdateMailNotice } from '../../../api/inbox/deskMailNotices';
+import MailForm from '../../../components/inbox/mail/MailForm';
 
 export default function EditMailScreen({ route }) {
   const { notice } = route.params;

@@ -1,11 +1,11 @@
-import { useUpdatePhoneMessage } from '../../api/phoneMessages';
-import CallForm from '../../components/inbox/CallForm';
+import { useUpdatePhoneMessage } from '../../../api/inbox/phoneMessages';
+import PhoneMessageForm from '../../../components/inbox/phoneMessages/PhoneMessageForm';
 
-export default function EditCallScreen({ route }) {
+export default function EditPhoneMessageScreen({ route }) {
   const { message } = route.params;
   const updateMessage = useUpdatePhoneMessage(message.id);
   return (
-    <CallForm
+    <PhoneMessageForm
       message={message}
       initialMember={message.member}
       saveMutation={updateMessage}

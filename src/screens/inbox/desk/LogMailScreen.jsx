@@ -1,5 +1,5 @@
-import { useLogMail } from '../../api/deskMailNotices';
-import MailForm from '../../components/inbox/MailForm';
+import { useLogMail } from '../../../api/inbox/deskMailNotices';
+import MailForm from '../../../components/inbox/mail/MailForm';
 
 export default function LogMailScreen({ route }) {
   const logMail = useLogMail();

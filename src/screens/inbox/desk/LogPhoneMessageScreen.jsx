@@ -1,9 +1,12 @@
-import { useLogCall } from '../../api/phoneMessages';
-import CallForm from '../../components/inbox/CallForm';
+import { useLogPhoneMessage } from '../../../api/inbox/phoneMessages';
+import PhoneMessageForm from '../../../components/inbox/phoneMessages/PhoneMessageForm';
 
-export default function LogCallScreen({ route }) {
-  const logCall = useLogCall();
+export default function LogPhoneMessageScreen({ route }) {
+  const logCall = useLogPhoneMessage();
   return (
-    <CallForm initialMember={route.params?.member} saveMutation={logCall} />
+    <PhoneMessageForm
+      initialMember={route.params?.member}
+      saveMutation={logCall}
+    />
   );
 }

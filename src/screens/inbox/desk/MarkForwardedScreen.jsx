@@ -1,12 +1,12 @@
 import { z } from 'zod/v3';
-import { useCompleteMailRequest } from '../../api/deskMailNotices';
-import MailRequestNote from '../../components/inbox/MailRequestNote';
-import FormScreen from '../../components/layout/FormScreen';
-import TextField from '../../components/ui/TextField';
-import { showSuccessToast } from '../../components/ui/Toast';
-import { useApiForm } from '../../hooks/useApiForm';
-import { getFirstName } from '../../lib/text';
-import { buildOptionalText } from '../../lib/validation';
+import { useCompleteMailRequest } from '../../../api/inbox/deskMailNotices';
+import MailRequestNote from '../../../components/inbox/mail/MailRequestNote';
+import FormScreen from '../../../components/layout/FormScreen';
+import TextField from '../../../components/ui/TextField';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { getFirstName } from '../../../lib/text';
+import { buildOptionalText } from '../../../lib/validation';
 
 const schema = z.object({ trackingNumber: buildOptionalText() });
 

@@ -1,21 +1,21 @@
 import { z } from 'zod/v3';
-import { useCenter } from '../../api/home';
-import { useSavePlan } from '../../api/plans';
-import FormScreen from '../../components/layout/FormScreen';
-import Callout from '../../components/ui/Callout';
-import Column from '../../components/ui/Column';
-import SectionLabel from '../../components/ui/SectionLabel';
-import TextField from '../../components/ui/TextField';
-import { showSuccessToast } from '../../components/ui/Toast';
-import AllowanceFields from '../../components/usage/AllowanceFields';
-import { SERVICES } from '../../components/usage/services';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { useCenter } from '../../../api/dashboards/home';
+import { useSavePlan } from '../../../api/usage/deskPlans';
+import FormScreen from '../../../components/layout/FormScreen';
+import Callout from '../../../components/ui/Callout';
+import Column from '../../../components/ui/Column';
+import SectionLabel from '../../../components/ui/SectionLabel';
+import TextField from '../../../components/ui/TextField';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import AllowanceFields from '../../../components/usage/AllowanceFields';
+import { SERVICES } from '../../../components/usage/services';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import {
   amountSchema,
   buildRequiredText,
   decimalSchema,
-} from '../../lib/validation';
+} from '../../../lib/validation';
 
 const MAX_INCLUDED_QUANTITY = 99_999.99;
 const SERVICE_CODES = Object.keys(SERVICES);

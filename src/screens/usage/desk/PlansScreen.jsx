@@ -1,16 +1,16 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCenter } from '../../api/home';
-import { usePlans } from '../../api/plans';
-import QueryList from '../../components/layout/QueryList';
-import Screen from '../../components/layout/Screen';
-import Button from '../../components/ui/Button';
-import EmptyState from '../../components/ui/EmptyState';
-import IconTile from '../../components/ui/IconTile';
-import ListRow from '../../components/ui/ListRow';
-import Text from '../../components/ui/Text';
-import { formatQuantityWithUnit } from '../../components/usage/services';
-import { formatMoney } from '../../lib/money';
+import { useCenter } from '../../../api/dashboards/home';
+import { usePlans } from '../../../api/usage/deskPlans';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import Button from '../../../components/ui/Button';
+import EmptyState from '../../../components/ui/EmptyState';
+import IconTile from '../../../components/ui/IconTile';
+import ListRow from '../../../components/ui/ListRow';
+import Text from '../../../components/ui/Text';
+import { formatQuantityWithUnit } from '../../../components/usage/services';
+import { formatMoney } from '../../../lib/money';
 
 const NO_BREAK_SPACE = '\u00a0';
 

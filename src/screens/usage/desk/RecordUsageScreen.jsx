@@ -1,22 +1,24 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useRecordUsage } from '../../api/usage';
-import MemberField, { memberSchema } from '../../components/desk/MemberField';
-import FormScreen from '../../components/layout/FormScreen';
-import CellRow from '../../components/ui/CellRow';
-import ChoiceField from '../../components/ui/ChoiceField';
-import DateField from '../../components/ui/DateField';
-import TextField from '../../components/ui/TextField';
-import { showSuccessToast } from '../../components/ui/Toast';
-import MemberServiceCard from '../../components/usage/MemberServiceCard';
+import { useRecordUsage } from '../../../api/usage/usage';
+import MemberField, {
+  memberSchema,
+} from '../../../components/accounts/members/MemberField';
+import FormScreen from '../../../components/layout/FormScreen';
+import CellRow from '../../../components/ui/CellRow';
+import ChoiceField from '../../../components/ui/ChoiceField';
+import DateField from '../../../components/ui/DateField';
+import TextField from '../../../components/ui/TextField';
+import { showSuccessToast } from '../../../components/ui/Toast';
+import MemberServiceCard from '../../../components/usage/MemberServiceCard';
 import {
   formatQuantityWithUnit,
   SERVICES,
-} from '../../components/usage/services';
-import { useApiForm } from '../../hooks/useApiForm';
-import { useToday } from '../../hooks/useCenterTime';
-import { getMonthPart } from '../../lib/dates';
-import { buildOptionalText, quantitySchema } from '../../lib/validation';
+} from '../../../components/usage/services';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useToday } from '../../../hooks/useCenterTime';
+import { getMonthPart } from '../../../lib/dates';
+import { buildOptionalText, quantitySchema } from '../../../lib/validation';
 
 const SERVICE_OPTIONS = ['copies', 'guest_passes'].map(value => ({
   value,
