@@ -19,6 +19,16 @@ function buildProject(platform) {
       PRECOMPILED_FILE_PATTERN,
     ],
     clearMocks: true,
+    // Timers fire only while Testing Library advances them. msw needs the real task queues.
+    fakeTimers: {
+      enableGlobally: true,
+      doNotFake: [
+        'nextTick',
+        'queueMicrotask',
+        'setImmediate',
+        'clearImmediate',
+      ],
+    },
   };
 }
 

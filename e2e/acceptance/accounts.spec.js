@@ -1,64 +1,71 @@
-const { STAFF, callApi, createMember } = require('../support/api');
-const { signInByCode } = require('../support/authSteps');
-const { test, expect } = require('../support/fixtures');
+const { randomUUID } = require('node:crypto');
+const { createMember } = require('../support/api');
+const { expect, test } = require('../support/fixtures');
 const {
-  tapPush,
-  waitForPushRegistration,
-  waitForPushes,
-} = require('../support/pushSteps');
+  chooseCsvFile,
+  openMemberPage,
+  openDeskScreen,
+} = require('../support/memberSteps');
 
-test('checking a guest in notifies the host and uses a pass', async ({
+/** One new member with `balance`, and one who is already registered. */
+function buildCsvLines(email, balance) {
+  return [
+    'Members of Harbor Point',
+    'Name;E-mail;Company;Plan;Opening balance',
+    `Joaquín Peña;${email};Peña, Inc.;Private Office;${balance}`,
+    'Ana Díaz;ana@northlight.example;Northlight;Private Office;99',
+  ];
+}
+
+test('a corrected file replaces the errors of an import', async ({
   openPhone,
 }) => {
-  const member = await createMember();
-  const guestName = `Guest of ${member.company}`;
-  const memberPhone = await openPhone(member);
-  await memberPhone.tapButton('Your guests');
-  await memberPhone.tapButton('Announce a guest');
-  await memberPhone.fillFields({ "Guest's name": guestName });
-  await memberPhone.tapButton('Tell reception');
-  await expect(memberPhone.getText(guestName)).toBeVisible();
-  await memberPhone.goBack();
-  const staffPhone = await openPhone(STAFF);
-  await staffPhone.openTab('Desk');
-  await staffPhone.tapButton('Guests');
-
-  await staffPhone.tapButton(`Check in ${guestName}`);
-
-  const [push] = await waitForPushes(memberPhone);
-  expect(push.body).toBe(`Your guest ${guestName} has arrived`);
-  await tapPush(memberPhone, push);
-  await expect(memberPhone.getText('Arrived')).toBeVisible();
-  const { services } = await callApi(member, 'GET /usage?month=2027-02');
-  expect(services).toContainEqual(
-    expect.objectContaining({ serviceCode: 'guest_passes', used: 1 }),
+  const email = 'joaquin@example.com';
+  const phone = await openDeskScreen(openPhone, 'Members');
+  await phone.tapButton('Import');
+  await chooseCsvFile(
+    phone,
+    'Choose a CSV file',
+    buildCsvLines(email, '1.234'),
   );
+  await expect(phone.getText('Row 3 · Opening balance')).toBeVisible();
+
+  await chooseCsvFile(
+    phone,
+    'Choose another file',
+    buildCsvLines(email, '1234'),
+  );
+
+  await expect(phone.getText('1 new · 1 already here')).toBeVisible();
 });
 
-test("after an offline sign-out, the phone gets only the next member's push", async ({
-  openPhone,
-}) => {
-  const firstMember = await createMember();
-  const secondMember = await createMember();
-  const phone = await openPhone(firstMember);
-  await waitForPushRegistration(phone);
-  await phone.tapButton('Profile and settings');
-  await phone.page.context().setOffline(true);
-  await phone.tapButton('Sign out');
-  await phone.tapButton(/^Sign out$/);
-  await phone.page.context().setOffline(false);
-  await signInByCode(phone, secondMember);
-  await waitForPushRegistration(phone);
+test('an imported member sees the opening balance', async ({ openPhone }) => {
+  const email = `jose.${randomUUID().slice(0, 6)}@example.com`;
+  const deskPhone = await openDeskScreen(openPhone, 'Members');
+  await deskPhone.tapButton('Import');
+  await chooseCsvFile(
+    deskPhone,
+    'Choose a CSV file',
+    buildCsvLines(email, '1.234,50'),
+  );
 
-  for (const { id, company } of [firstMember, secondMember]) {
-    await callApi(STAFF, 'POST /desk/phone-messages', {
-      memberId: id,
-      callerName: company,
-      text: 'Please call back.',
-    });
-  }
+  await deskPhone.tapButton('Import and invite 1 member');
 
-  expect(await waitForPushes(phone)).toMatchObject([
-    { body: `New phone message from ${secondMember.company}` },
-  ]);
+  await expect(deskPhone.getText('1 member imported')).toBeVisible();
+  const memberPhone = await openPhone({ email });
+  await expect(memberPhone.getText('$1,234.50')).toBeVisible();
+});
+
+test('deactivating a member signs their phone out', async ({ openPhone }) => {
+  const member = await createMember();
+  const memberPhone = await openPhone(member);
+  await expect(memberPhone.getText('Balance due')).toBeVisible();
+  const deskPhone = await openDeskScreen(openPhone, 'Members');
+  await openMemberPage(deskPhone, member);
+
+  await deskPhone.tapButton('Deactivate account');
+  await deskPhone.tapButton(/^Deactivate$/);
+
+  await expect(deskPhone.getButton('Reactivate account')).toBeVisible();
+  await expect(memberPhone.getControl('textbox', 'E-mail')).toBeVisible();
 });

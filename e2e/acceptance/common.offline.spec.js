@@ -1,6 +1,4 @@
 const {
-  STAFF,
-  callApi,
   createBooking,
   createInvoice,
   createMember,
@@ -8,6 +6,7 @@ const {
 const { openInvoice } = require('../support/billingSteps');
 const { openRoomDay, tapRange } = require('../support/bookingSteps');
 const { test, expect } = require('../support/fixtures');
+const { createPhoneMessage } = require('../support/inboxSteps');
 const {
   enableAirplaneMode,
   waitUntilCached,
@@ -15,6 +14,13 @@ const {
 
 const BANNER = /^Offline · updated/;
 const ROOM_NAME = 'Boardroom';
+
+async function restartOffline(phone, cachedText) {
+  await waitUntilCached(phone, cachedText);
+  await enableAirplaneMode(phone);
+  await phone.page.reload();
+  await expect(phone.getText(BANNER)).toBeVisible();
+}
 
 test('Check 12: Offline mode', async ({ openPhone }) => {
   const phone = await openPhone(await createMember());
@@ -35,47 +41,57 @@ test('Check 12: Offline mode', async ({ openPhone }) => {
   await expect(phone.getButton('Reserve')).toBeEnabled();
 });
 
-test('a member who restarts in airplane mode still sees their data', async ({
-  openPhone,
-}) => {
-  const member = await createMember();
-  const invoice = await createInvoice(member);
-  await createBooking(member, {
-    roomName: ROOM_NAME,
-    date: '2027-02-27',
-    start: '19:00',
-    end: '20:00',
-  });
-  await callApi(STAFF, 'POST /desk/phone-messages', {
-    memberId: member.id,
-    callerName: 'Lena Fox',
-    text: 'Please call back',
-  });
-  const phone = await openPhone(member);
-  await openInvoice(phone, invoice.number);
-  await waitUntilCached(phone, [
-    'Day office',
-    'Lena Fox',
-    'upcoming',
-    'amenities',
-    'Ana Díaz',
-  ]);
+test.describe('after a restart in airplane mode', () => {
+  test('an opened invoice shows, with Pay disabled', async ({ openPhone }) => {
+    const member = await createMember();
+    const invoice = await createInvoice(member);
+    const phone = await openPhone(member);
+    await openInvoice(phone, invoice.number);
 
-  await enableAirplaneMode(phone);
-  await phone.page.reload();
+    await restartOffline(phone, 'Day office');
 
-  await expect(phone.getText('Good morning, Zoe')).toBeVisible();
-  await expect(phone.getText(BANNER)).toBeVisible();
-  await openInvoice(phone, invoice.number);
-  await expect(phone.getText('Day office')).toBeVisible();
-  await expect(phone.getButton('Pay')).toBeDisabled();
-  await phone.goBack();
-  await phone.openTab('Inbox');
-  await expect(phone.getText('Lena Fox')).toBeVisible();
-  await phone.openTab('Community');
-  await expect(phone.getButton(/Ana Díaz/)).toBeVisible();
-  await phone.openTab('Book');
-  await expect(phone.getButton(ROOM_NAME)).toBeVisible();
-  await phone.tapButton('My bookings');
-  await expect(phone.getText(/Planning/)).toBeVisible();
+    await openInvoice(phone, invoice.number);
+    await expect(phone.getText('Day office')).toBeVisible();
+    await expect(phone.getButton('Pay')).toBeDisabled();
+  });
+
+  test('Inbox shows though it was never opened', async ({ openPhone }) => {
+    const member = await createMember();
+    await createPhoneMessage(member, 'Lena Fox');
+    const phone = await openPhone(member);
+
+    await restartOffline(phone, 'Lena Fox');
+
+    await phone.openTab('Inbox');
+    await expect(phone.getText('Lena Fox')).toBeVisible();
+  });
+
+  test('the directory shows though it was never opened', async ({
+    openPhone,
+  }) => {
+    const phone = await openPhone(await createMember());
+
+    await restartOffline(phone, 'Ana Díaz');
+
+    await phone.openTab('Community');
+    await expect(phone.getButton(/Ana Díaz/)).toBeVisible();
+  });
+
+  test('My bookings shows though it was never opened', async ({
+    openPhone,
+  }) => {
+    const member = await createMember();
+    await createBooking(member, {
+      roomName: ROOM_NAME,
+      date: '2027-02-27',
+      start: '19:00',
+      end: '20:00',
+    });
+    const phone = await openPhone(member);
+
+    await restartOffline(phone, 'upcoming');
+
+    await phone.tapButton('Next booking');
+    await expect(phone.getText('19:00–20:00 · Boardroom')).toBeVisible();
+  });
 });

@@ -2,6 +2,7 @@ const { STAFF, createMember } = require('../support/api');
 const { test, expect } = require('../support/fixtures');
 const {
   createMailNotice,
+  createPhoneMessage,
   openCallLog,
   openMailLog,
   pickPhoto,
@@ -21,6 +22,16 @@ async function openPhones(openPhone, name) {
   await memberPhone.openTab('Inbox');
   await staffPhone.openTab('Desk');
   return { member, memberPhone, staffPhone };
+}
+/** Like openPhones, with a waiting letter open on the member's phone and the requests on the Desk. */
+async function openLetter(openPhone, name) {
+  const { member, memberPhone, staffPhone } = await openPhones(openPhone, name);
+  await createMailNotice(member, 'Tax Office');
+  await memberPhone.openTab('Mail');
+  await memberPhone.tapButton('Letter');
+  await openMailLog(staffPhone);
+  await staffPhone.openTab('Requests');
+  return { memberPhone, staffPhone };
 }
 
 test('Check 10: Mail notice', async ({ openPhone }) => {
@@ -51,12 +62,10 @@ test('Check 10: Mail notice', async ({ openPhone }) => {
   await expect(memberPhone.getButton('View photo')).toBeVisible();
 });
 
-test('reception follows call instructions and passes on a reply', async ({
-  openPhone,
-}) => {
+test("Log call shows the member's call instructions", async ({ openPhone }) => {
   const { member, memberPhone, staffPhone } = await openPhones(
     openPhone,
-    'Vera Cole',
+    'Una Cole',
   );
   await memberPhone.tapButton('Call instructions');
   await memberPhone.fillFields({
@@ -66,64 +75,87 @@ test('reception follows call instructions and passes on a reply', async ({
 
   await staffPhone.tapButton('Log call');
   await staffPhone.chooseMember(member);
+
   await expect(staffPhone.getText('Put the bank through')).toBeVisible();
-  await staffPhone.fillFields({
-    Caller: 'Marcus Webb',
-    Message: 'Please call back.',
-  });
-  await staffPhone.tapButton('Save and notify Vera');
-
-  await expect(memberPhone.getControl('tab', 'Inbox, 1 unread')).toBeVisible();
-  await memberPhone.tapButton('Marcus Webb');
-  await memberPhone.tapButton('Reply');
-  await memberPhone.fillFields({
-    'Your reply': "Tell them I'll call at 15:00",
-  });
-  await memberPhone.tapButton('Send to reception');
-
-  await openCallLog(staffPhone);
-  await staffPhone.openTab('Replies');
-  await expect(
-    staffPhone.getText("Tell them I'll call at 15:00"),
-  ).toBeVisible();
-  await staffPhone.tapButton('Mark done: Vera Cole');
-
-  await expect(staffPhone.getButton('Vera Cole')).toBeHidden();
-  await expect(memberPhone.getText(/^Done today at/)).toBeVisible();
-  await memberPhone.goBack();
-  await expect(memberPhone.getControl('tab', /^Inbox$/)).toBeVisible();
 });
 
-test('reception scans and then forwards mail on request', async ({
+test('a logged call is unread until the member opens it', async ({
   openPhone,
 }) => {
   const { member, memberPhone, staffPhone } = await openPhones(
     openPhone,
-    'Wren Adler',
+    'Tess Cole',
   );
-  await createMailNotice(member, 'Tax Office');
-  await memberPhone.openTab('Mail');
-  await memberPhone.tapButton('Letter');
+  await staffPhone.tapButton('Log call');
+  await staffPhone.chooseMember(member);
+  await staffPhone.fillFields({
+    Caller: 'Marcus Webb',
+    Message: 'Please call back.',
+  });
+
+  await staffPhone.tapButton('Save and notify Tess');
+
+  await expect(memberPhone.getControl('tab', 'Inbox, 1 unread')).toBeVisible();
+  await memberPhone.tapButton('Marcus Webb');
+  await memberPhone.goBack();
+  await expect(memberPhone.getControl('tab', /^Inbox$/)).toBeVisible();
+});
+
+test('the member sees when reception has passed on a reply', async ({
+  openPhone,
+}) => {
+  const { member, memberPhone, staffPhone } = await openPhones(
+    openPhone,
+    'Vera Cole',
+  );
+  await createPhoneMessage(member, 'Marcus Webb');
+  await memberPhone.tapButton('Marcus Webb');
+  await memberPhone.tapButton('Reply');
+  await memberPhone.fillFields({ 'Your reply': "I'll call at 15:00" });
+  await memberPhone.tapButton('Send to reception');
+  await openCallLog(staffPhone);
+  await staffPhone.openTab('Replies');
+  await expect(staffPhone.getText("I'll call at 15:00")).toBeVisible();
+
+  await staffPhone.tapButton('Mark done: Vera Cole');
+
+  await expect(staffPhone.getButton('Vera Cole')).toBeHidden();
+  await expect(memberPhone.getText(/^Done today at/)).toBeVisible();
+});
+
+test('a withdrawn request leaves the Desk', async ({ openPhone }) => {
+  const { memberPhone, staffPhone } = await openLetter(openPhone, 'Yara Adler');
   await memberPhone.tapButton('Discard');
   await memberPhone.tapButton('Ask to discard');
+  await expect(staffPhone.getButton('Yara Adler')).toBeVisible();
+
   await memberPhone.tapButton('Withdraw request');
+
+  await expect(staffPhone.getButton('Yara Adler')).toBeHidden();
+});
+
+test('reception scans mail on request', async ({ openPhone }) => {
+  const { memberPhone, staffPhone } = await openLetter(openPhone, 'Wren Adler');
   await memberPhone.tapButton('Scan');
 
-  await openMailLog(staffPhone);
-  await staffPhone.openTab('Requests');
   await staffPhone.tapButton(/^Wren Adler.*Scan requested/);
   await pickPhoto(staffPhone, 'mail-scan-1.png');
   await staffPhone.tapButton('Send scan to Wren');
-  await expect(memberPhone.getButton('Page 1')).toBeVisible();
 
+  await expect(memberPhone.getButton('Page 1')).toBeVisible();
+});
+
+test('reception forwards mail on request', async ({ openPhone }) => {
+  const { memberPhone, staffPhone } = await openLetter(openPhone, 'Xena Adler');
   await memberPhone.tapButton('Forward');
   await memberPhone.fillFields({ Address: '7 Elm Street, Dover' });
   await memberPhone.tapButton('Ask to forward');
 
+  await staffPhone.tapButton('Xena Adler');
   await staffPhone.tapButton('Mark forwarded');
   await expect(staffPhone.getText('7 Elm Street, Dover')).toBeVisible();
   await staffPhone.fillFields({ 'Tracking number': '1Z999' });
-  await staffPhone.tapButton('Save and notify Wren');
+  await staffPhone.tapButton('Save and notify Xena');
 
   await expect(memberPhone.getText('Forwarded')).toBeVisible();
   await expect(memberPhone.getText('1Z999')).toBeVisible();

@@ -9,13 +9,13 @@ const { test } = require('../support/fixtures');
 const {
   chooseCsvFile,
   openMemberPage,
-  openMembers,
+  openDeskScreen,
 } = require('../support/memberSteps');
 
 const HEADER = 'Email,Name,Company,Plan,Opening balance,Phone';
 
 test('member list and invitation', async ({ openPhone }) => {
-  const phone = await openMembers(openPhone);
+  const phone = await openDeskScreen(openPhone, 'Members');
   await phone.takeScreenshots('members-list');
   await phone.openTab('Inactive');
   await phone.tapButton(/Iris Calloway/);
@@ -30,7 +30,7 @@ test('member list and invitation', async ({ openPhone }) => {
 });
 
 test('member page', async ({ openPhone }) => {
-  const phone = await openMembers(openPhone);
+  const phone = await openDeskScreen(openPhone, 'Members');
   await openMemberPage(phone, { ...MAIN_MEMBER, company: 'Northlight' });
   await phone.takeScreenshots('members-page');
   await phone.tapButton('Edit details');
@@ -63,13 +63,13 @@ test('long names and a large balance', async ({ openPhone }) => {
   await phone.takeScreenshots('profile-long');
   await phone.tapButton('Edit profile');
   await phone.takeScreenshots('profile-edit-long');
-  const staffPhone = await openMembers(openPhone);
+  const staffPhone = await openDeskScreen(openPhone, 'Members');
   await openMemberPage(staffPhone, member);
   await staffPhone.takeScreenshots('members-page-long');
 });
 
 test('sign-in lock', async ({ openPhone }) => {
-  const phone = await openMembers(openPhone);
+  const phone = await openDeskScreen(openPhone, 'Members');
   await openMemberPage(phone, {
     email: 'tomas@meridian.example',
     company: 'Meridian',
@@ -78,7 +78,7 @@ test('sign-in lock', async ({ openPhone }) => {
 });
 
 test('import', async ({ openPhone }) => {
-  const phone = await openMembers(openPhone);
+  const phone = await openDeskScreen(openPhone, 'Members');
   await phone.tapButton('Import');
   await phone.takeScreenshots('members-import');
   await chooseCsvFile(phone, 'Choose a CSV file', [HEADER]);

@@ -1,7 +1,6 @@
 const {
   MAIN_MEMBER,
-  NEW_MEMBER,
-  STAFF,
+
   createMember,
 } = require('../support/api');
 const { test, expect } = require('../support/fixtures');
@@ -41,37 +40,4 @@ test('push permission', async ({ openPhone }) => {
   await restartWithPushPermission(phone, 'denied');
   await phone.tapButton('Profile and settings');
   await phone.takeScreenshots('profile-push-denied');
-});
-
-test('guests', async ({ openPhone }) => {
-  const phone = await openPhone(MAIN_MEMBER);
-  await phone.tapButton('Your guests');
-  await phone.takeScreenshots('guests');
-  await phone.tapButton('Cancel Marcus');
-  await phone.takeScreenshots('guests-cancel');
-  await phone.tapButton('Keep visit');
-  await phone.openTab('Past');
-  await phone.takeScreenshots('guests-past');
-});
-
-test('announcing a guest', async ({ openPhone }) => {
-  const phone = await openPhone(NEW_MEMBER);
-  await phone.tapButton('Your guests');
-  await phone.takeScreenshots('guests-empty');
-  await phone.tapButton('Announce a guest');
-  await phone.fillFields({ "Guest's name": 'Helen Park' });
-  await phone.takeScreenshots('guests-announce');
-  await phone.tapButton('Time:');
-  await phone.chooseOption('08');
-  await phone.takeScreenshots('guests-announce-time');
-  await phone.chooseOption('08:15');
-  await phone.tapButton('Tell reception');
-  await phone.takeScreenshots('guests-announce-error');
-});
-
-test("today's guests", async ({ openPhone }) => {
-  const phone = await openPhone(STAFF);
-  await phone.openTab('Desk');
-  await phone.tapButton('Guests');
-  await phone.takeScreenshots('desk-guests');
 });

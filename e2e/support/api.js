@@ -63,13 +63,15 @@ function createInvoice(member, overrides) {
   });
 }
 
-async function createBooking(member, { roomName, date, start, end }) {
+/** Books weekly through `until`, if it is given. */
+async function createBooking(member, { roomName, date, start, end, until }) {
   const room = await findByName('GET /rooms', roomName);
-  return callApi(member, 'POST /bookings', {
+  return callApi(member, until ? 'POST /bookings/series' : 'POST /bookings', {
     roomId: room.id,
     title: 'Planning',
     start: `${date}T${start}:00-05:00`,
     end: `${date}T${end}:00-05:00`,
+    until,
   });
 }
 

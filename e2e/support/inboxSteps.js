@@ -10,6 +10,13 @@ function createMailNotice(member, sender) {
     sender,
   });
 }
+function createPhoneMessage(member, callerName) {
+  return callApi(STAFF, 'POST /desk/phone-messages', {
+    memberId: member.id,
+    callerName,
+    text: 'Please call back.',
+  });
+}
 
 /** Picks one of the demo center's photos through the Gallery button. */
 async function pickPhoto(phone, fileName) {
@@ -32,6 +39,7 @@ function searchMailLog(phone, searchText) {
 
 module.exports = {
   createMailNotice,
+  createPhoneMessage,
   openCallLog,
   openMailLog,
   pickPhoto,

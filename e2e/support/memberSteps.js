@@ -1,10 +1,9 @@
 const { STAFF } = require('./api');
 
-/** Opens the Members screen on a new staff phone. */
-async function openMembers(openPhone) {
+async function openDeskScreen(openPhone, shortcutName) {
   const phone = await openPhone(STAFF);
   await phone.openTab('Desk');
-  await phone.tapButton('Members');
+  await phone.tapButton(shortcutName);
   return phone;
 }
 
@@ -28,4 +27,4 @@ async function chooseCsvFile(phone, buttonName, lines) {
   });
 }
 
-module.exports = { chooseCsvFile, openMemberPage, openMembers };
+module.exports = { chooseCsvFile, openMemberPage, openDeskScreen };

@@ -9,12 +9,10 @@ async function enableAirplaneMode({ page }) {
   await page.context().setOffline(true);
 }
 
-async function waitUntilCached({ page }, texts) {
-  for (const text of texts) {
-    await expect
-      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-      .toContain(text);
-  }
+function waitUntilCached({ page }, text) {
+  return expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain(text);
 }
 
 module.exports = { enableAirplaneMode, waitUntilCached };

@@ -1,21 +1,26 @@
-import { MEMBER_EVENTS } from './accounts/queryKeys';
-import { BILLING_EVENTS } from './billing/queryKeys';
-import { BOOKING_EVENTS } from './bookings/queryKeys';
-import { COMMUNITY_EVENTS } from './community/queryKeys';
-import { PROFILE_EVENTS } from './guests/queryKeys';
-import { INBOX_EVENTS } from './inbox/queryKeys';
-import { USAGE_EVENTS } from './usage/queryKeys';
+import { ACCOUNT_KEYS_BY_EVENT } from './accounts/queryKeys';
+import { BILLING_KEYS_BY_EVENT } from './billing/queryKeys';
+import { BOOKING_KEYS_BY_EVENT } from './bookings/queryKeys';
+import { COMMUNITY_KEYS_BY_EVENT } from './community/queryKeys';
+import { DASHBOARD_KEYS_BY_EVENT } from './dashboards/queryKeys';
+import { GUEST_KEYS_BY_EVENT } from './guests/queryKeys';
+import { INBOX_KEYS_BY_EVENT } from './inbox/queryKeys';
+import { USAGE_KEYS_BY_EVENT } from './usage/queryKeys';
 
-/**
- * Pairs of a socket event's name and a function from its payload to the query keys that it outdates.
- * Several areas can list the same event.
- */
-export const CHANGE_EVENTS = [
-  BILLING_EVENTS,
-  BOOKING_EVENTS,
-  INBOX_EVENTS,
-  COMMUNITY_EVENTS,
-  MEMBER_EVENTS,
-  PROFILE_EVENTS,
-  USAGE_EVENTS,
-].flatMap(Object.entries);
+// Each area lists which of its own query keys a change event outdates.
+const KEY_TABLES = [
+  ACCOUNT_KEYS_BY_EVENT,
+  BILLING_KEYS_BY_EVENT,
+  BOOKING_KEYS_BY_EVENT,
+  COMMUNITY_KEYS_BY_EVENT,
+  DASHBOARD_KEYS_BY_EVENT,
+  GUEST_KEYS_BY_EVENT,
+  INBOX_KEYS_BY_EVENT,
+  USAGE_KEYS_BY_EVENT,
+];
+
+/** A `date` in the event's payload narrows the keys to that day. */
+export function listOutdatedKeys(eventName, { date } = {}) {
+  const queryKeys = KEY_TABLES.flatMap(table => table[eventName] ?? []);
+  return date ? queryKeys.map(queryKey => [...queryKey, date]) : queryKeys;
+}

@@ -1,11 +1,11 @@
-import { MEMBER_MESSAGES } from './accounts/errorMessages';
+import { ACCOUNT_MESSAGES } from './accounts/errorMessages';
 import { AUTH_MESSAGES } from './auth/errorMessages';
 import { BILLING_MESSAGES } from './billing/errorMessages';
 import { BOOKING_MESSAGES } from './bookings/errorMessages';
 import { COMMUNITY_MESSAGES } from './community/errorMessages';
-import { PROFILE_MESSAGES } from './guests/errorMessages';
+import { GUEST_MESSAGES } from './guests/errorMessages';
 import { INBOX_MESSAGES } from './inbox/errorMessages';
-import { INVOICING_MESSAGES } from './usage/errorMessages';
+import { USAGE_MESSAGES } from './usage/errorMessages';
 
 const MESSAGES_BY_CODE = {
   unreachable:
@@ -23,12 +23,14 @@ const MESSAGES_BY_CODE = {
   invalid_photo: "That file isn't a photo we can read.",
   photo_file_too_large: 'That photo is larger than 15 MB.',
   photo_too_large: 'That photo is larger than 50 megapixels.',
+  invalid_cursor: 'This list has changed. Pull down to refresh it.',
+  idempotency_key_reused: 'This was already saved.',
   ...AUTH_MESSAGES,
   ...BILLING_MESSAGES,
   ...BOOKING_MESSAGES,
-  ...INVOICING_MESSAGES,
-  ...MEMBER_MESSAGES,
-  ...PROFILE_MESSAGES,
+  ...USAGE_MESSAGES,
+  ...ACCOUNT_MESSAGES,
+  ...GUEST_MESSAGES,
   ...COMMUNITY_MESSAGES,
   ...INBOX_MESSAGES,
 };

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage, getFieldErrorMessage } from '../api/errorMessages';
@@ -9,7 +10,9 @@ import { getErrorMessage, getFieldErrorMessage } from '../api/errorMessages';
  */
 export function useApiForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const navigation = useNavigation();
   const isSubmittingRef = useRef(false);
+  const isClosingRef = useRef(false);
 
   function showError(error) {
     const fieldErrors = (error.fieldErrors ?? []).filter(
@@ -34,5 +37,23 @@ export function useApiForm({ schema, defaultValues, onSubmit }) {
     isSubmittingRef.current = false;
   }
 
-  return { ...form, submitForm };
+  /** Goes back without the prompt about unsaved changes. */
+  function closeScreen() {
+    isClosingRef.current = true;
+    navigation.goBack();
+  }
+
+  return {
+    ...form,
+    submitForm,
+    closeScreen,
+    isClosing: () => isClosingRef.current,
+  };
+}
+
+/** Returns the `values` of the fields that the user edited, so that a save keeps another phone's edits. */
+export function pickDirtyValues(form, values) {
+  return Object.fromEntries(
+    Object.entries(values).filter(([name]) => form.getFieldState(name).isDirty),
+  );
 }

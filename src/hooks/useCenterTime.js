@@ -1,5 +1,5 @@
 import { useCenter } from '../api/dashboards/home';
-import { getDatePart, getWallClockTime } from '../lib/dates';
+import { getDatePart, getMonthPart, getWallClockTime } from '../lib/dates';
 import { useClockStore } from '../stores/clockStore';
 
 /** Returns the center's wall-clock time, as `YYYY-MM-DDTHH:mm`. */
@@ -14,4 +14,8 @@ export function useToday() {
   return useClockStore(({ now }) =>
     getDatePart(getWallClockTime(now, utcOffsetMinutes)),
   );
+}
+
+export function useCurrentMonth() {
+  return getMonthPart(useToday());
 }

@@ -1,6 +1,7 @@
 // The API's instants carry the center's UTC offset. These functions read only their wall-clock
 // part, so the phone's time zone never matters. A `date` parameter also accepts an instant.
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
@@ -106,4 +107,13 @@ export function formatPeriodName(period) {
     return formatDate(period.periodStart, 'MMMM yyyy');
   }
   return `${formatPeriodDates(period)}, ${formatDate(period.periodEnd, 'yyyy')}`;
+}
+
+/** `month` and the result are `YYYY-MM`. */
+export function shiftMonth(month, monthCount) {
+  return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+export function formatMonthAndYear(month) {
+  return formatDate(month, 'MMMM yyyy');
 }

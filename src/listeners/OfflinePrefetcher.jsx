@@ -1,47 +1,43 @@
-import { useState } from 'react';
-import { useStatement } from '../api/billing/invoices';
-import { useBookings } from '../api/bookings/bookings';
-import { useAvailability, useRooms } from '../api/bookings/rooms';
-import { QueryOptionsContext } from '../api/client/requestHooks';
-import { useDirectory } from '../api/community/directory';
-import { useMailNotices } from '../api/inbox/mailNotices';
-import { usePhoneMessages } from '../api/inbox/phoneMessages';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { STATEMENT_QUERY } from '../api/billing/invoices';
+import { buildBookingsQuery } from '../api/bookings/bookings';
+import { ROOMS_QUERY, buildAvailabilityQuery } from '../api/bookings/rooms';
+import {
+  buildPagedQueryOptions,
+  buildQueryOptions,
+} from '../api/client/requestHooks';
+import { buildDirectoryQuery } from '../api/community/directory';
+import { useHome } from '../api/dashboards/home';
+import { MAIL_NOTICES_QUERY } from '../api/inbox/mailNotices';
+import { PHONE_MESSAGES_QUERY } from '../api/inbox/phoneMessages';
 import { useToday } from '../hooks/useCenterTime';
-import { useTimeout } from '../hooks/useTimeout';
 
-// Leaves the launch to the first screen's own request.
-const PREFETCH_DELAY_MS = 5000;
-const MAX_LIST_AGE_MS = 60 * 60 * 1000;
-
-function isExpired(query) {
-  return Date.now() - query.state.dataUpdatedAt > MAX_LIST_AGE_MS;
-}
-
-// A missing list is always fetched, and an invalidation still refetches a recent one.
-const REFETCH_OPTIONS = {
-  refetchOnMount: isExpired,
-  refetchOnWindowFocus: isExpired,
-  refetchOnReconnect: isExpired,
-};
+const PAGED_QUERIES = [
+  STATEMENT_QUERY,
+  PHONE_MESSAGES_QUERY,
+  MAIL_NOTICES_QUERY,
+  buildBookingsQuery('upcoming'),
+  buildDirectoryQuery(''),
+];
+// A change event or a reconnection invalidates a list, so its age alone is no reason to refetch it.
+const staleTime = Infinity;
 
 /** Keeps the main lists cached, so that they are there offline even if their tabs were never opened. */
 export default function OfflinePrefetcher() {
-  const [isDue, setIsDue] = useState(false);
-  useTimeout(!isDue, PREFETCH_DELAY_MS, () => setIsDue(true));
-  return (
-    <QueryOptionsContext value={REFETCH_OPTIONS}>
-      {isDue && <MainListObserver />}
-    </QueryOptionsContext>
-  );
-}
+  const queryClient = useQueryClient();
+  const today = useToday();
+  // Whatever invalidates one of the lists also refetches Home.
+  const homeUpdatedAt = useHome().dataUpdatedAt;
 
-function MainListObserver() {
-  useStatement();
-  useBookings('upcoming');
-  useRooms();
-  useAvailability(useToday());
-  usePhoneMessages();
-  useMailNotices();
-  useDirectory('');
+  useEffect(() => {
+    for (const query of [ROOMS_QUERY, buildAvailabilityQuery(today)])
+      queryClient.prefetchQuery(buildQueryOptions({ ...query, staleTime }));
+    for (const query of PAGED_QUERIES)
+      queryClient.prefetchInfiniteQuery(
+        buildPagedQueryOptions({ ...query, staleTime }),
+      );
+  }, [homeUpdatedAt, queryClient, today]);
+
   return null;
 }

@@ -1,10 +1,11 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { CHANGE_EVENTS } from '../api/changeEvents';
+import { listOutdatedKeys } from '../api/changeEvents';
 import { ALL_QUERIES_KEY, invalidateKeys } from '../api/client/requestHooks';
 import { openSocket } from '../api/client/socket';
 import { addMessageListeners } from '../api/community/messageEvents';
-import { THREADS_KEY, dropOlderPages } from '../api/community/threadCache';
+import { THREADS_KEY } from '../api/community/queryKeys';
+import { dropOlderPages } from '../api/community/threadCache';
 
 /** Holds the session's one socket, and refetches the queries that its events make outdated. */
 export default function SocketListener({ token }) {
@@ -22,11 +23,9 @@ export default function SocketListener({ token }) {
     socket.on('connect', refetchAll);
     // A network that blocks WebSockets still gets the refetch at start-up.
     socket.once('connect_error', refetchAll);
-    for (const [eventName, getQueryKeys] of CHANGE_EVENTS) {
-      socket.on(eventName, payload =>
-        invalidateKeys(queryClient, getQueryKeys(payload)),
-      );
-    }
+    socket.onAny((eventName, payload) =>
+      invalidateKeys(queryClient, listOutdatedKeys(eventName, payload)),
+    );
     addMessageListeners(socket, queryClient);
     return closeSocket;
   }, [isRestoringCache, queryClient, token]);

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { deletePersistedCache } from '../api/client/queryCache';
+import { restoreChatOutbox } from '../api/community/chatOutbox';
+import { eraseChatOutbox } from '../stores/chatOutboxStore';
 import {
   endSession,
   startSession,
@@ -29,6 +31,7 @@ async function restoreSession({ tokenStore }) {
   const [token, memberId] = await Promise.all([
     tokenStore.readToken(),
     AsyncStorage.getItem(MEMBER_ID_KEY),
+    restoreChatOutbox(),
   ]);
   // The iOS keychain outlives an uninstall and AsyncStorage does not, so a lone token is discarded.
   if (token && memberId) startSession({ token, memberId });
@@ -45,6 +48,7 @@ function eraseSessionData({ tokenStore, fileSharing }) {
     tokenStore.deleteToken(),
     AsyncStorage.removeItem(MEMBER_ID_KEY),
     deletePersistedCache(),
+    eraseChatOutbox(),
     fileSharing.deleteSavedFiles(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),

@@ -4,7 +4,7 @@ import PushListener from '../listeners/PushListener';
 import StartupScreen from '../screens/dashboards/StartupScreen';
 import { useTheme } from '../theme';
 import { buildStackOptions } from '../theme/libraryThemes';
-import { STACK_ROUTES } from './routes';
+import { DESK_ROUTES, MEMBER_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -14,9 +14,10 @@ export default function MainNavigator() {
   const member = useCurrentMember();
   if (!member) return <StartupScreen />;
 
-  const routes = STACK_ROUTES.filter(
-    route => !route.staffOnly || member.role === 'staff',
-  );
+  const routes =
+    member.role === 'staff'
+      ? [...MEMBER_ROUTES, ...DESK_ROUTES]
+      : MEMBER_ROUTES;
   return (
     <>
       <Stack.Navigator screenOptions={buildStackOptions(theme)}>

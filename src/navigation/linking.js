@@ -1,5 +1,5 @@
-import { getActionFromState, StackActions } from '@react-navigation/native';
-import { STACK_ROUTES } from './routes';
+import { StackActions, getActionFromState } from '@react-navigation/native';
+import { MEMBER_ROUTES } from './routes';
 
 const TAB_PATHS = {
   Home: 'home',
@@ -11,7 +11,7 @@ const TAB_PATHS = {
 };
 
 const STACK_PATHS = Object.fromEntries(
-  STACK_ROUTES.filter(route => route.path).map(({ name, path }) => [
+  MEMBER_ROUTES.filter(route => route.path).map(({ name, path }) => [
     name,
     path,
   ]),

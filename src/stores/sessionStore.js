@@ -5,6 +5,8 @@ export const useSessionStore = create(() => ({
   status: 'restoring',
   token: null,
   memberId: null,
+  // Aborts the session's requests when it ends.
+  abortController: new AbortController(),
 }));
 
 export function startSession({ token, memberId }) {
@@ -12,9 +14,11 @@ export function startSession({ token, memberId }) {
 }
 
 export function endSession() {
+  useSessionStore.getState().abortController.abort();
   useSessionStore.setState({
     status: 'signedOut',
     token: null,
     memberId: null,
+    abortController: new AbortController(),
   });
 }

@@ -4,7 +4,6 @@ import { startSession, useSessionStore } from '../../src/stores/sessionStore';
 import { buildInvoice, buildPayment } from '../factories/billing';
 import { buildCenter, buildHome } from '../factories/home';
 import { createFakeFileSharing } from '../fakes/fakeFileSharing';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { API_URL, mockError, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
@@ -12,11 +11,12 @@ import { pressButton } from '../support/userActions';
 const route = 'GET /invoices/{invoiceId}';
 const params = { invoiceId: 'invoice-1' };
 
-describeQueryStates(InvoiceDetailScreen, {
-  route,
-  params,
-  response: buildInvoice(),
-  expectedText: '2 × $65.00',
+it('shows the loaded content', async () => {
+  mockResponse(route, buildInvoice());
+
+  renderScreen(InvoiceDetailScreen, { params });
+
+  expect(await screen.findByText('2 × $65.00')).toBeOnTheScreen();
 });
 
 it.each(['paid', 'void'])('hides Pay when the invoice is %s', async status => {

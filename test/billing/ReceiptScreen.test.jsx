@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import ReceiptScreen from '../../src/screens/billing/ReceiptScreen';
 import { buildInvoice, buildPayment } from '../factories/billing';
 import { createFakeFileSharing } from '../fakes/fakeFileSharing';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
@@ -14,11 +13,12 @@ beforeEach(() => {
   mockResponse('GET /invoices/{invoiceId}', buildInvoice({ status: 'paid' }));
 });
 
-describeQueryStates(ReceiptScreen, {
-  route,
-  params,
-  response: buildPayment(),
-  expectedText: 'ch_8F21C4',
+it('shows the loaded content', async () => {
+  mockResponse(route, buildPayment());
+
+  renderScreen(ReceiptScreen, { params });
+
+  expect(await screen.findByText('ch_8F21C4')).toBeOnTheScreen();
 });
 
 it.each([

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import StatementScreen from '../../src/screens/billing/StatementScreen';
 import { buildInvoice, buildStatement } from '../factories/billing';
 import { buildUsage } from '../factories/usage';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -10,10 +9,12 @@ beforeEach(() => {
   mockResponse('GET /usage', buildUsage());
 });
 
-describeQueryStates(StatementScreen, {
-  route: 'GET /invoices',
-  response: buildStatement([buildInvoice()]),
-  expectedText: 'INV-00142 · Due Feb 15',
+it('shows the loaded content', async () => {
+  mockResponse('GET /invoices', buildStatement([buildInvoice()]));
+
+  renderScreen(StatementScreen);
+
+  expect(await screen.findByText('INV-00142 · Due Feb 15')).toBeOnTheScreen();
 });
 
 it('shows the empty state without invoices', async () => {

@@ -3,7 +3,6 @@ import BookingConfirmScreen from '../../src/screens/bookings/BookingConfirmScree
 import {
   buildBookingPreview,
   buildRange,
-  buildRoom,
   buildSeriesPreview,
 } from '../factories/bookings';
 import { buildPage } from '../factories/page';
@@ -12,12 +11,14 @@ import {
   mockPendingResponse,
   mockResponse,
 } from '../support/mockApi';
-import { renderScreen, setOffline } from '../support/renderScreen';
+import { mockRoom } from '../support/mockRecords';
+import { renderLoadedScreen, setOffline } from '../support/renderScreen';
 import { fillFields, pressButton, pressControl } from '../support/userActions';
 
-const params = { room: buildRoom(), range: buildRange('10:00', '12:00') };
+const params = { roomId: 'room-1', range: buildRange('10:00', '12:00') };
 
 beforeEach(() => {
+  mockRoom();
   mockResponse('POST /bookings/preview', buildBookingPreview());
 });
 
@@ -27,7 +28,7 @@ it('warns when the booking exceeds the allowance', async () => {
     buildBookingPreview({ overageHours: 0.5, overageAmount: '10.00' }),
   );
 
-  renderScreen(BookingConfirmScreen, { params });
+  await renderLoadedScreen(BookingConfirmScreen, { params });
 
   expect(
     await screen.findByText('0.5 h over your February allowance'),
@@ -36,7 +37,9 @@ it('warns when the booking exceeds the allowance', async () => {
 
 it('returns to the grid with the title when the slot was taken', async () => {
   mockError('POST /bookings', 409, 'booking_conflict');
-  const { navigations } = renderScreen(BookingConfirmScreen, { params });
+  const { navigations } = await renderLoadedScreen(BookingConfirmScreen, {
+    params,
+  });
   fillFields({ Title: 'Review' });
 
   await pressButton('Reserve');
@@ -49,7 +52,7 @@ it('returns to the grid with the title when the slot was taken', async () => {
 
 it('ignores a second tap while reserving', async () => {
   const requests = mockPendingResponse('POST /bookings');
-  renderScreen(BookingConfirmScreen, { params });
+  await renderLoadedScreen(BookingConfirmScreen, { params });
 
   await pressButton('Reserve');
   await pressButton('Reserve');
@@ -57,10 +60,10 @@ it('ignores a second tap while reserving', async () => {
   expect(requests).toHaveLength(1);
 });
 
-it('disables Reserve when offline', () => {
-  setOffline();
+it('disables Reserve when offline', async () => {
+  await renderLoadedScreen(BookingConfirmScreen, { params });
 
-  renderScreen(BookingConfirmScreen, { params });
+  setOffline();
 
   expect(screen.getByRole('button', { name: 'Reserve' })).toBeDisabled();
 });
@@ -69,12 +72,12 @@ describe('weekly series', () => {
   const PREVIEW_ROUTE = 'POST /bookings/series/preview';
 
   async function chooseWeeklyRepeat() {
-    renderScreen(BookingConfirmScreen, { params });
+    await renderLoadedScreen(BookingConfirmScreen, { params });
     await pressButton(/^Repeat:/);
     await pressControl('radio', /^Weekly until Mar 4/);
   }
 
-  beforeEach(() => {
+  beforeEach(async () => {
     mockResponse(PREVIEW_ROUTE, buildSeriesPreview(['2027-02-18']));
   });
 

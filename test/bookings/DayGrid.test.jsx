@@ -118,7 +118,6 @@ it('gives one haptic per slot, and none past a booked slot', async () => {
 });
 
 it('extends a drag that rests at the edge, and stops scrolling at a booked slot', async () => {
-  jest.useFakeTimers();
   const gridScroll = buildFakeScroll(3 * sizes.slot);
   renderGrid(null, gridScroll);
   await dragOverSlots(4);

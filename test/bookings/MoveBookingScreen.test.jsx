@@ -8,12 +8,11 @@ import {
 } from '../factories/bookings';
 import { buildPage } from '../factories/page';
 import { buildUsage } from '../factories/usage';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
-const params = { booking: buildBooking() };
+const params = { bookingId: 'booking-1' };
 const range = buildRange('10:00', '12:00');
 const availability = buildAvailability([
   { ...range, ownBookingId: 'booking-1', ownTitle: 'Planning' },
@@ -21,16 +20,18 @@ const availability = buildAvailability([
 const otherRoom = buildRoom({ id: 'room-2', name: 'Lounge' });
 
 beforeEach(() => {
+  mockResponse('GET /bookings/{bookingId}', buildBooking());
   mockResponse('GET /rooms', buildPage([otherRoom]));
   mockResponse('GET /usage', buildUsage());
   mockResponse('GET /availability', availability);
 });
 
-describeQueryStates(MoveBookingScreen, {
-  route: 'GET /availability',
-  params,
-  response: availability,
-  expectedText: 'Tomorrow, 10:00–12:00',
+it('shows the loaded content', async () => {
+  mockResponse('GET /availability', availability);
+
+  renderScreen(MoveBookingScreen, { params });
+
+  expect(await screen.findByText('Tomorrow, 10:00–12:00')).toBeOnTheScreen();
 });
 
 it("treats the booking's own slots as free", async () => {
@@ -50,5 +51,5 @@ it('keeps the times when the room changes', async () => {
 
   await pressButton('Continue');
 
-  expect(navigations[0].params).toMatchObject({ room: otherRoom, range });
+  expect(navigations[0].params).toMatchObject({ roomId: otherRoom.id, range });
 });

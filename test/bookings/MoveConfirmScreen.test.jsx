@@ -1,25 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import MoveConfirmScreen from '../../src/screens/bookings/MoveConfirmScreen';
-import {
-  buildBooking,
-  buildOverage,
-  buildRange,
-  buildRoom,
-} from '../factories/bookings';
+import { buildBooking, buildOverage, buildRange } from '../factories/bookings';
 import { mockError, mockResponse } from '../support/mockApi';
-import { renderScreen, setOffline } from '../support/renderScreen';
+import { mockRoom } from '../support/mockRecords';
+import { renderLoadedScreen, setOffline } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 const MOVE_ROUTE = 'POST /bookings/{bookingId}/move';
 const range = buildRange('10:00', '13:00', '2027-03-01');
-const params = { booking: buildBooking(), room: buildRoom(), range };
+const params = { bookingId: 'booking-1', roomId: 'room-1', range };
 
 beforeEach(() => {
+  mockRoom();
+  mockResponse('GET /bookings/{bookingId}', buildBooking());
   mockResponse(`${MOVE_ROUTE}/preview`, buildOverage('2027-03'));
 });
 
 it('says when the overage of a later month is invoiced', async () => {
-  renderScreen(MoveConfirmScreen, { params });
+  await renderLoadedScreen(MoveConfirmScreen, { params });
 
   expect(
     await screen.findByText(
@@ -30,7 +28,9 @@ it('says when the overage of a later month is invoiced', async () => {
 
 it('sends the new range and returns to My bookings', async () => {
   const requests = mockResponse(MOVE_ROUTE, buildBooking(range));
-  const { navigations } = renderScreen(MoveConfirmScreen, { params });
+  const { navigations } = await renderLoadedScreen(MoveConfirmScreen, {
+    params,
+  });
 
   await pressButton('Save change');
 
@@ -41,7 +41,9 @@ it('sends the new range and returns to My bookings', async () => {
 
 it('goes back when the new range was taken', async () => {
   mockError(MOVE_ROUTE, 409, 'booking_conflict');
-  const { isScreenOpen } = renderScreen(MoveConfirmScreen, { params });
+  const { isScreenOpen } = await renderLoadedScreen(MoveConfirmScreen, {
+    params,
+  });
 
   await pressButton('Save change');
 
@@ -49,10 +51,10 @@ it('goes back when the new range was taken', async () => {
   expect(isScreenOpen()).toBe(false);
 });
 
-it('disables Save change when offline', () => {
-  setOffline();
+it('disables Save change when offline', async () => {
+  await renderLoadedScreen(MoveConfirmScreen, { params });
 
-  renderScreen(MoveConfirmScreen, { params });
+  setOffline();
 
   expect(screen.getByRole('button', { name: 'Save change' })).toBeDisabled();
 });

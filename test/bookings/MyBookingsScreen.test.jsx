@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import MyBookingsScreen from '../../src/screens/bookings/MyBookingsScreen';
 import {
+  TODAY,
   buildAvailability,
   buildBooking,
   buildRange,
-  TODAY,
 } from '../factories/bookings';
 import { buildPage } from '../factories/page';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { API_URL, mockError, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
@@ -28,10 +27,12 @@ function renderRunningBooking({ nextStart }) {
   return renderBookings([buildBooking(range)]);
 }
 
-describeQueryStates(MyBookingsScreen, {
-  route: 'GET /bookings',
-  response: buildPage([buildBooking()]),
-  expectedText: 'Planning',
+it('shows the loaded content', async () => {
+  mockResponse('GET /bookings', buildPage([buildBooking()]));
+
+  renderScreen(MyBookingsScreen);
+
+  expect(await screen.findByText('Planning')).toBeOnTheScreen();
 });
 
 it('explains an empty list', async () => {

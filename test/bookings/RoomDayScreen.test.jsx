@@ -5,31 +5,28 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import RoomDayScreen from '../../src/screens/bookings/RoomDayScreen';
-import {
-  buildAvailability,
-  buildRange,
-  buildRoom,
-  TOMORROW,
-} from '../factories/bookings';
+import { TOMORROW, buildAvailability, buildRange } from '../factories/bookings';
 import { buildUsage } from '../factories/usage';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse } from '../support/mockApi';
+import { mockRoom } from '../support/mockRecords';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
-const params = { room: buildRoom(), date: TOMORROW };
+const params = { roomId: 'room-1', date: TOMORROW };
 const availability = buildAvailability([buildRange('12:00', '13:30')]);
 
 beforeEach(() => {
+  mockRoom();
   mockResponse('GET /usage', buildUsage());
   mockResponse('GET /availability', availability);
 });
 
-describeQueryStates(RoomDayScreen, {
-  route: 'GET /availability',
-  params,
-  response: availability,
-  expectedText: 'Booked · 12:00–13:30',
+it('shows the loaded content', async () => {
+  mockResponse('GET /availability', availability);
+
+  renderScreen(RoomDayScreen, { params });
+
+  expect(await screen.findByText('Booked · 12:00–13:30')).toBeOnTheScreen();
 });
 
 it('opens Booking confirm after taps on a start and an end', async () => {

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import RoomsScreen from '../../src/screens/bookings/RoomsScreen';
 import {
+  TODAY,
   buildAvailability,
   buildRange,
   buildRoom,
-  TODAY,
 } from '../factories/bookings';
 import { buildPage } from '../factories/page';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -20,10 +19,12 @@ beforeEach(() => {
   );
 });
 
-describeQueryStates(RoomsScreen, {
-  route: 'GET /rooms',
-  response: rooms,
-  expectedText: 'Studio',
+it('shows the loaded content', async () => {
+  mockResponse('GET /rooms', rooms);
+
+  renderScreen(RoomsScreen);
+
+  expect(await screen.findByText('Studio')).toBeOnTheScreen();
 });
 
 it('shows the first time that is neither past nor booked', async () => {

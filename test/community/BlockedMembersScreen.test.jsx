@@ -2,17 +2,18 @@ import { screen } from '@testing-library/react-native';
 import BlockedMembersScreen from '../../src/screens/community/BlockedMembersScreen';
 import { buildMemberSummary } from '../factories/accounts';
 import { buildPage } from '../factories/page';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 const BLOCKED_MEMBERS = buildPage([buildMemberSummary()]);
 
-describeQueryStates(BlockedMembersScreen, {
-  route: 'GET /blocks',
-  response: BLOCKED_MEMBERS,
-  expectedText: 'Maya Okafor',
+it('shows the loaded content', async () => {
+  mockResponse('GET /blocks', BLOCKED_MEMBERS);
+
+  renderScreen(BlockedMembersScreen);
+
+  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
 
 it('shows the empty state after the last member is unblocked', async () => {

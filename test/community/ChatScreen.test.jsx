@@ -9,9 +9,9 @@ import {
   buildPublicProfile,
 } from '../factories/community';
 import { buildPage } from '../factories/page';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse, mockRoute } from '../support/mockApi';
-import { mockThread, renderChat, THREAD_ROUTE } from '../support/renderChat';
+import { THREAD_ROUTE, mockThread, renderChat } from '../support/renderChat';
+import { renderScreen } from '../support/renderScreen';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
@@ -31,11 +31,12 @@ beforeEach(() => {
   mockResponse('GET /members/{memberId}', buildPublicProfile());
 });
 
-describeQueryStates(ChatScreen, {
-  route: THREAD_ROUTE,
-  params: { memberId: 'member-2' },
-  response: buildPage([FIRST]),
-  expectedText: FIRST.text,
+it('shows the loaded content', async () => {
+  mockResponse(THREAD_ROUTE, buildPage([FIRST]));
+
+  renderScreen(ChatScreen, { params: { memberId: 'member-2' } });
+
+  expect(await screen.findByText(FIRST.text)).toBeOnTheScreen();
 });
 
 it('invites a first message in an empty thread', async () => {

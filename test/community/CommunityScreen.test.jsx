@@ -3,7 +3,6 @@ import CommunityScreen from '../../src/screens/community/CommunityScreen';
 import { buildDirectoryEntry } from '../factories/community';
 import { buildHome } from '../factories/home';
 import { buildPage } from '../factories/page';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
 import { fillFields, pressButton } from '../support/userActions';
@@ -21,10 +20,12 @@ async function renderDirectory(options) {
   return { ...result, requests };
 }
 
-describeQueryStates(CommunityScreen, {
-  route: 'GET /members',
-  response: DIRECTORY,
-  expectedText: 'Founder · Fieldnote',
+it('shows the loaded content', async () => {
+  mockResponse('GET /members', DIRECTORY);
+
+  renderScreen(CommunityScreen);
+
+  expect(await screen.findByText('Founder · Fieldnote')).toBeOnTheScreen();
 });
 
 it('shows a hint and sends no request for one character', async () => {

@@ -2,15 +2,19 @@ import { screen } from '@testing-library/react-native';
 import ConversationsScreen from '../../src/screens/community/ConversationsScreen';
 import { buildConversation, buildOwnMessage } from '../factories/community';
 import { buildPage } from '../factories/page';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
-describeQueryStates(ConversationsScreen, {
-  route: 'GET /conversations',
-  response: buildPage([buildConversation({ lastMessage: buildOwnMessage() })]),
-  expectedText: 'You: Message 1',
+it('shows the loaded content', async () => {
+  mockResponse(
+    'GET /conversations',
+    buildPage([buildConversation({ lastMessage: buildOwnMessage() })]),
+  );
+
+  renderScreen(ConversationsScreen);
+
+  expect(await screen.findByText('You: Message 1')).toBeOnTheScreen();
 });
 
 it('shows the empty state', async () => {

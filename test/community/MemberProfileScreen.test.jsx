@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import MemberProfileScreen from '../../src/screens/community/MemberProfileScreen';
 import { buildPublicProfile } from '../factories/community';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
@@ -16,11 +15,12 @@ async function renderProfile(overrides) {
   return result;
 }
 
-describeQueryStates(MemberProfileScreen, {
-  route: 'GET /members/{memberId}',
-  params: { memberId: 'member-2' },
-  response: buildPublicProfile(),
-  expectedText: 'Founder · Fieldnote',
+it('shows the loaded content', async () => {
+  mockResponse('GET /members/{memberId}', buildPublicProfile());
+
+  renderScreen(MemberProfileScreen, { params: { memberId: 'member-2' } });
+
+  expect(await screen.findByText('Founder · Fieldnote')).toBeOnTheScreen();
 });
 
 it('opens the chat on Message', async () => {

@@ -1,42 +1,52 @@
-import { QueryClientProvider, focusManager } from '@tanstack/react-query';
-import { act, renderHook } from '@testing-library/react-native';
-import { createQueryClient } from '../../src/api/client/queryCache';
-import { useDraft } from '../../src/api/community/chatOutbox';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { restoreChatOutbox } from '../../src/api/community/chatOutbox';
+import {
+  addUnsentMessage,
+  eraseChatOutbox,
+  setDraft,
+  useChatOutboxStore,
+} from '../../src/stores/chatOutboxStore';
 
-let queryClient;
-let openDraft;
+const UNSENT_ENTRY = { clientMessageId: 'client-1', text: 'On my way' };
 
-function renderDraft(partnerId) {
-  return renderHook(() => useDraft(partnerId), {
-    wrapper: props => <QueryClientProvider client={queryClient} {...props} />,
+/** Empties the store in memory, as a restart does, and restores it from storage. */
+async function restartStore() {
+  const storedEntries = await AsyncStorage.multiGet(
+    await AsyncStorage.getAllKeys(),
+  );
+  eraseChatOutbox();
+  await AsyncStorage.multiSet(storedEntries);
+  await restoreChatOutbox();
+  return useChatOutboxStore.getState();
+}
+
+it('keeps a draft for its partner across a restart', async () => {
+  setDraft('member-2', 'Coffee?');
+
+  expect((await restartStore()).draftsByPartnerId).toEqual({
+    'member-2': 'Coffee?',
   });
-}
-
-function readSavedDraft(partnerId) {
-  return renderDraft(partnerId).result.current[0];
-}
-
-beforeEach(() => {
-  queryClient = createQueryClient();
-  openDraft = renderDraft('member-2');
-  const [, setDraft] = openDraft.result.current;
-  act(() => setDraft('Coffee?'));
 });
 
-it.each([
-  ['member-2', 'Coffee?'],
-  ['member-3', ''],
-])(
-  'after leaving a draft for member-2, opens %s with "%s"',
-  (partnerId, expectedText) => {
-    openDraft.unmount();
+it('keeps an unsent message across a restart', async () => {
+  const message = { ...UNSENT_ENTRY, recipientId: 'member-2' };
+  addUnsentMessage(message);
 
-    expect(readSavedDraft(partnerId)).toBe(expectedText);
-  },
-);
+  expect((await restartStore()).unsentMessages).toEqual([message]);
+});
 
-it('saves an open draft when the app enters the background', () => {
-  focusManager.setFocused(false);
+it('takes over the text that 1.0.0 kept in the query cache', async () => {
+  const queries = [
+    { queryKey: ['chat-drafts', 'member-2'], state: { data: 'Coffee?' } },
+    { queryKey: ['chat-outbox', 'member-3'], state: { data: [UNSENT_ENTRY] } },
+  ];
+  await AsyncStorage.setItem(
+    'portico.queryCache',
+    JSON.stringify({ buster: '2:member-1', clientState: { queries } }),
+  );
 
-  expect(readSavedDraft('member-2')).toBe('Coffee?');
+  expect(await restartStore()).toEqual({
+    draftsByPartnerId: { 'member-2': 'Coffee?' },
+    unsentMessages: [{ ...UNSENT_ENTRY, recipientId: 'member-3' }],
+  });
 });

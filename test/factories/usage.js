@@ -18,7 +18,9 @@ export function buildUsage(overrides) {
     periodStart: '2027-02-01',
     periodEnd: '2027-02-28',
     planName: 'Private Office',
-    services: [buildServiceUsage()],
+    services: buildPlan().allowances.map(({ serviceCode }) =>
+      buildServiceUsage({ serviceCode }),
+    ),
     overageAmount: '0.00',
     ...overrides,
   };

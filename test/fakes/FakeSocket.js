@@ -6,6 +6,18 @@ export class FakeSocket extends EventEmitter {
   connect = jest.fn();
   emitWithAck = jest.fn(async () => ({}));
 
+  #anyListeners = [];
+
+  onAny(listener) {
+    this.#anyListeners.push(listener);
+  }
+
+  emit(eventName, payload) {
+    if (eventName.includes(':'))
+      this.#anyListeners.forEach(listener => listener(eventName, payload));
+    return super.emit(eventName, payload);
+  }
+
   timeout() {
     return this;
   }

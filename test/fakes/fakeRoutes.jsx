@@ -15,11 +15,5 @@ function FailingScreen() {
 
 export const FAKE_ROUTES = [
   { name: 'Note', component: NoteScreen, path: 'notes/:noteId' },
-  {
-    name: 'StaffNote',
-    component: NoteScreen,
-    path: 'staff-notes/:noteId',
-    staffOnly: true,
-  },
   { name: 'Failing', component: FailingScreen, path: 'failing' },
 ];

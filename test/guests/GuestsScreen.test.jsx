@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import GuestsScreen from '../../src/screens/guests/GuestsScreen';
 import { buildGuest } from '../factories/guests';
 import { buildPage } from '../factories/page';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
@@ -18,10 +17,12 @@ async function cancelVisit() {
   await pressButton('Cancel visit');
 }
 
-describeQueryStates(GuestsScreen, {
-  route: 'GET /guests',
-  response: buildPage([buildGuest()]),
-  expectedText: 'Expected at 14:30',
+it('shows the loaded content', async () => {
+  mockResponse('GET /guests', buildPage([buildGuest()]));
+
+  renderScreen(GuestsScreen);
+
+  expect(await screen.findByText('Expected at 14:30')).toBeOnTheScreen();
 });
 
 it('has an empty state', async () => {

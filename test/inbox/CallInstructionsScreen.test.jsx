@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import CallInstructionsScreen from '../../src/screens/inbox/CallInstructionsScreen';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
@@ -12,10 +11,12 @@ function openInstructions() {
   return renderScreen(CallInstructionsScreen);
 }
 
-describeQueryStates(CallInstructionsScreen, {
-  route: 'GET /call-instructions',
-  response: instructions,
-  expectedText: 'Feb 19, 2027',
+it('shows the loaded content', async () => {
+  mockResponse('GET /call-instructions', instructions);
+
+  renderScreen(CallInstructionsScreen);
+
+  expect(await screen.findByText('Feb 19, 2027')).toBeOnTheScreen();
 });
 
 it('saves the instructions without their end date', async () => {

@@ -1,15 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import ForwardMailScreen from '../../src/screens/inbox/ForwardMailScreen';
 import { buildMailNotice } from '../factories/inbox';
+import { buildPage } from '../factories/page';
 import { mockError, mockResponse } from '../support/mockApi';
-import { renderScreen } from '../support/renderScreen';
+import { renderLoadedScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 const route = 'POST /mail-notices/{mailNoticeId}/request';
 
-async function submitAddress(previousAddress) {
-  const view = renderScreen(ForwardMailScreen, {
-    params: { notice: buildMailNotice(), previousAddress },
+async function submitAddress(forwardAddress = null) {
+  mockResponse('GET /mail-notices/{mailNoticeId}', buildMailNotice());
+  mockResponse(
+    'GET /mail-notices',
+    buildPage([buildMailNotice({ forwardAddress })]),
+  );
+  const view = await renderLoadedScreen(ForwardMailScreen, {
+    params: { noticeId: 'notice-1' },
   });
   await pressButton('Ask to forward');
   return view;

@@ -6,7 +6,6 @@ import {
   buildPhoneMessage,
 } from '../factories/inbox';
 import { buildPage } from '../factories/page';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -14,17 +13,20 @@ beforeEach(() => {
   mockResponse('GET /call-instructions', buildCallInstructions());
 });
 
-describeQueryStates(InboxScreen, {
-  route: 'GET /phone-messages',
-  response: buildPage([buildPhoneMessage()]),
-  expectedText: 'Marcus Webb',
+it('shows the loaded content', async () => {
+  mockResponse('GET /phone-messages', buildPage([buildPhoneMessage()]));
+
+  renderScreen(InboxScreen);
+
+  expect(await screen.findByText('Marcus Webb')).toBeOnTheScreen();
 });
 
-describeQueryStates(InboxScreen, {
-  route: 'GET /mail-notices',
-  params: { segment: 'mail' },
-  response: buildPage([buildMailNotice()]),
-  expectedText: 'From Fenwick Print',
+it('shows the loaded content', async () => {
+  mockResponse('GET /mail-notices', buildPage([buildMailNotice()]));
+
+  renderScreen(InboxScreen, { params: { segment: 'mail' } });
+
+  expect(await screen.findByText('From Fenwick Print')).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import MailNoticeScreen from '../../src/screens/inbox/MailNoticeScreen';
-import { buildMailNotice, PHOTO_URL } from '../factories/inbox';
+import { PHOTO_URL, buildMailNotice } from '../factories/inbox';
 import { buildPage } from '../factories/page';
-import { describeQueryStates } from '../support/describeQueryStates';
 import {
   mockError,
   mockPendingResponse,
@@ -34,11 +33,12 @@ beforeEach(() => {
   );
 });
 
-describeQueryStates(MailNoticeScreen, {
-  route,
-  params,
-  response: buildMailNotice(),
-  expectedText: 'Fenwick Print',
+it('shows the loaded content', async () => {
+  mockResponse(route, buildMailNotice());
+
+  renderScreen(MailNoticeScreen, { params });
+
+  expect(await screen.findByText('Fenwick Print')).toBeOnTheScreen();
 });
 
 it('marks unread mail as read', async () => {
@@ -56,9 +56,7 @@ it('opens the photo at full size', async () => {
 
   await pressButton('View photo');
 
-  expect(navigations).toEqual([
-    { name: 'MailPhotos', params: { photoUrls: [PHOTO_URL] } },
-  ]);
+  expect(navigations).toEqual([{ name: 'MailPhotos', params }]);
 });
 
 it.each([
@@ -96,7 +94,7 @@ it('offers the previous forwarding address', async () => {
   expect(navigations).toEqual([
     {
       name: 'ForwardMail',
-      params: { notice: buildMailNotice(), previousAddress: '7 Elm Street' },
+      params,
     },
   ]);
 });

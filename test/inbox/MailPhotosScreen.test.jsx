@@ -1,14 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import MailPhotosScreen from '../../src/screens/inbox/MailPhotosScreen';
-import { API_URL } from '../support/mockApi';
-import { renderScreen } from '../support/renderScreen';
+import { buildMailNotice } from '../factories/inbox';
+import { API_URL, mockResponse } from '../support/mockApi';
+import { renderLoadedScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 const fileSharing = { shareRemoteFile: jest.fn(async () => {}) };
 
-beforeEach(() => {
-  renderScreen(MailPhotosScreen, {
-    params: { photoUrls: ['/page-1', '/page-2'] },
+beforeEach(async () => {
+  mockResponse(
+    'GET /mail-notices/{mailNoticeId}',
+    buildMailNotice({ scanPageUrls: ['/page-1', '/page-2'] }),
+  );
+  await renderLoadedScreen(MailPhotosScreen, {
+    params: { noticeId: 'notice-1', pageIndex: 0 },
     deviceServices: { fileSharing },
   });
 });

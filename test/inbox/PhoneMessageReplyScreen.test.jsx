@@ -1,21 +1,25 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import PhoneMessageReplyScreen from '../../src/screens/inbox/PhoneMessageReplyScreen';
-import { buildPhoneMessage, OPEN_REPLY } from '../factories/inbox';
+import { OPEN_REPLY, buildPhoneMessage } from '../factories/inbox';
 import { mockError, mockResponse } from '../support/mockApi';
-import { renderScreen } from '../support/renderScreen';
+import { renderLoadedScreen } from '../support/renderScreen';
 import { fillFields, pressButton } from '../support/userActions';
 
 const route = 'PUT /phone-messages/{phoneMessageId}/reply';
 
 function openReplyForm(overrides) {
-  return renderScreen(PhoneMessageReplyScreen, {
-    params: { message: buildPhoneMessage(overrides) },
+  mockResponse(
+    'GET /phone-messages/{phoneMessageId}',
+    buildPhoneMessage(overrides),
+  );
+  return renderLoadedScreen(PhoneMessageReplyScreen, {
+    params: { messageId: 'message-1' },
   });
 }
 
 it('sends a suggested reply and closes', async () => {
   const requests = mockResponse(route, buildPhoneMessage(OPEN_REPLY));
-  const { isScreenOpen } = openReplyForm();
+  const { isScreenOpen } = await openReplyForm();
 
   await pressButton('Ask them to e-mail me');
   await pressButton('Send to reception');
@@ -25,7 +29,7 @@ it('sends a suggested reply and closes', async () => {
 });
 
 it('starts from a reply that is not done yet', async () => {
-  openReplyForm(OPEN_REPLY);
+  await openReplyForm(OPEN_REPLY);
 
   expect(await screen.findByLabelText('Your reply')).toHaveDisplayValue(
     OPEN_REPLY.replyText,
@@ -34,7 +38,7 @@ it('starts from a reply that is not done yet', async () => {
 
 it('keeps the text when sending fails', async () => {
   mockError(route, 404, 'not_found');
-  openReplyForm();
+  await openReplyForm();
   fillFields({ 'Your reply': 'At 16:00' });
 
   await pressButton('Send to reception');

@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import PhoneMessageScreen from '../../src/screens/inbox/PhoneMessageScreen';
-import { buildPhoneMessage, OPEN_REPLY } from '../factories/inbox';
-import { describeQueryStates } from '../support/describeQueryStates';
+import { OPEN_REPLY, buildPhoneMessage } from '../factories/inbox';
 import { mockPendingResponse, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
@@ -16,11 +15,12 @@ async function openMessage(overrides) {
   await screen.findByText('Marcus Webb');
 }
 
-describeQueryStates(PhoneMessageScreen, {
-  route,
-  params,
-  response: buildPhoneMessage(),
-  expectedText: 'Please call back.',
+it('shows the loaded content', async () => {
+  mockResponse(route, buildPhoneMessage());
+
+  renderScreen(PhoneMessageScreen, { params });
+
+  expect(await screen.findByText('Please call back.')).toBeOnTheScreen();
 });
 
 it('marks an unread message as read', async () => {

@@ -8,14 +8,16 @@ import { startSession } from '../../src/stores/sessionStore';
 import { buildGuest } from '../factories/guests';
 import { buildHome } from '../factories/home';
 import { buildPage } from '../factories/page';
-import { createFakePush, DEVICE_TOKEN } from '../fakes/createFakePush';
+import { DEVICE_TOKEN, createFakePush } from '../fakes/createFakePush';
 import { mockPendingResponse, mockResponse } from '../support/mockApi';
+import { mockMainLists } from '../support/mockMainLists';
 
 /** Starts the app without a cache, as a tap on a push does. */
 function launchFromPush(deepLink) {
   const push = createFakePush();
   push.subscribeToPushes.mockImplementationOnce(({ onTap }) => onTap(deepLink));
   mockResponse('GET /home', buildHome({ pushToken: DEVICE_TOKEN }));
+  mockMainLists();
   startSession({ token: 'token-1', memberId: 'member-1' });
   render(
     <DeviceServicesContext value={{ push }}>

@@ -1,11 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { HOME_KEY } from '../../src/api/dashboards/home';
+import { HOME_KEY } from '../../src/api/dashboards/queryKeys';
 import { useDevicePushToken } from '../../src/api/notifications/pushTokens';
 import { usePushRegistration } from '../../src/listeners/usePushRegistration';
 import { buildHome } from '../factories/home';
-import { createFakePush, DEVICE_TOKEN } from '../fakes/createFakePush';
+import { DEVICE_TOKEN, createFakePush } from '../fakes/createFakePush';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 

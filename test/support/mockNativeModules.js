@@ -16,11 +16,15 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
 
-// Animated then sets each final value at once, instead of rendering frames from timers outside act().
+// Paper and the toast then set each final value at once, instead of rendering frames from timers outside act().
 Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
   value: true,
 });

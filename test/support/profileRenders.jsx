@@ -1,6 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
+const FRAME_MS = 16;
+
 const renderedIds = [];
 
 /** Builds a module for jest.mock whose component records each render under `getId(props)`. */
@@ -17,6 +19,6 @@ export function profileComponent(Component, getId) {
 
 /** Waits for the next frame, then returns the sorted ids of the renders since the last call. */
 export async function takeRenderedIds() {
-  await act(() => new Promise(requestAnimationFrame));
+  await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
   return renderedIds.splice(0).sort();
 }

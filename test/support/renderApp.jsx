@@ -10,13 +10,13 @@ import {
 import { Image } from 'expo-image';
 import { io } from 'socket.io-client';
 import App from '../../App';
-import { useSessionStore } from '../../src/stores/sessionStore';
 import { buildHome, buildProfile } from '../factories/home';
 import { buildUsage } from '../factories/usage';
 import { createFakePush } from '../fakes/createFakePush';
 import { FakeSocket } from '../fakes/FakeSocket';
 import { API_URL, mockResponse } from './mockApi';
 import { mockMainLists } from './mockMainLists';
+import { resetSessionState } from './resetSessionState';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 io.mockImplementation(() => new FakeSocket());
@@ -65,7 +65,7 @@ export function renderApp(deviceServices) {
 /** Keeps only what is in storage. */
 export function restartApp(deviceServices) {
   screen.unmount();
-  useSessionStore.setState(useSessionStore.getInitialState());
+  resetSessionState();
   renderApp(deviceServices);
 }
 

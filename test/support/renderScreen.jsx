@@ -4,10 +4,10 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider, onlineManager } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createQueryClient } from '../../src/api/client/queryCache';
-import { HOME_KEY } from '../../src/api/dashboards/home';
+import { HOME_KEY } from '../../src/api/dashboards/queryKeys';
 import UiProvider from '../../src/components/layout/UiProvider';
 import { DeviceServicesContext } from '../../src/contexts/deviceServices';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';
@@ -62,4 +62,19 @@ export function renderScreen(
 export function setOffline() {
   onlineManager.setOnline(false);
   act(() => useConnectivityStore.setState({ hasNetwork: false }));
+}
+
+/** Like renderScreen, for a screen that first loads its record. Resolves once the skeleton is gone. */
+export async function renderLoadedScreen(Component, options) {
+  const view = renderScreen(Component, options);
+  await waitUntilLoaded();
+  return view;
+}
+
+export function waitUntilLoaded() {
+  return waitFor(() =>
+    expect(
+      screen.queryByRole('progressbar', { name: 'Loading' }),
+    ).not.toBeOnTheScreen(),
+  );
 }

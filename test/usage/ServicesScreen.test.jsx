@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import DeskMemberUsageScreen from '../../src/screens/usage/desk/DeskMemberUsageScreen';
 import ServicesScreen from '../../src/screens/usage/ServicesScreen';
-import { buildMemberSummary } from '../factories/accounts';
 import { buildInvoiceTotals, buildOverageLine } from '../factories/invoicing';
 import { buildServiceUsage, buildUsage } from '../factories/usage';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockResponse } from '../support/mockApi';
+import { mockDeskMember } from '../support/mockRecords';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
-function mockOverage(overageAmount, unbilledAmount) {
+function mockOverage(overageAmount, unbilledAmount, month = '2027-02') {
   const services = [buildServiceUsage({ overageAmount, unbilledAmount })];
-  mockResponse('GET /usage', buildUsage({ services }));
+  mockResponse('GET /usage', buildUsage({ services, month }));
 }
 
 beforeEach(() => {
@@ -18,10 +18,12 @@ beforeEach(() => {
   mockResponse('GET /usage/next-invoice', buildInvoiceTotals());
 });
 
-describeQueryStates(ServicesScreen, {
-  route: 'GET /usage',
-  response: buildUsage(),
-  expectedText: '8 h remaining',
+it('shows the loaded content', async () => {
+  mockResponse('GET /usage', buildUsage());
+
+  renderScreen(ServicesScreen);
+
+  expect(await screen.findByText('8 h remaining')).toBeOnTheScreen();
 });
 
 it.each([
@@ -41,7 +43,7 @@ it.each([
 );
 
 it("says when a future month's overage is charged", async () => {
-  mockOverage('40.00', '40.00');
+  mockOverage('40.00', '40.00', '2027-03');
   renderScreen(ServicesScreen);
 
   await pressButton('Next month');
@@ -82,21 +84,27 @@ it('shows the next invoice so far', async () => {
 });
 
 it("opens the staff view from an overage line of a member's next invoice", async () => {
-  const member = buildMemberSummary();
+  mockDeskMember();
   mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
   mockResponse('GET /desk/members/{memberId}/usage/next-invoice', {
     ...buildInvoiceTotals(),
     lines: [buildOverageLine()],
   });
-  const { navigations } = renderScreen(ServicesScreen, { params: { member } });
+  const { navigations } = renderScreen(DeskMemberUsageScreen, {
+    params: { memberId: 'member-2' },
+  });
   await pressButton(/^Next invoice so far/);
 
   await pressButton(/See usage/);
 
   expect(navigations).toEqual([
     {
-      name: 'UsageEntries',
-      params: { serviceCode: 'room_hours', month: '2027-01', member },
+      name: 'DeskUsageEntries',
+      params: {
+        serviceCode: 'room_hours',
+        month: '2027-01',
+        memberId: 'member-2',
+      },
     },
   ]);
 });

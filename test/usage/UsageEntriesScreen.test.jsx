@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import DeskUsageEntriesScreen from '../../src/screens/usage/desk/DeskUsageEntriesScreen';
 import UsageEntriesScreen from '../../src/screens/usage/UsageEntriesScreen';
-import { buildMemberSummary } from '../factories/accounts';
 import { buildPage } from '../factories/page';
 import { buildUsage, buildUsageEntry } from '../factories/usage';
-import { describeQueryStates } from '../support/describeQueryStates';
 import { mockError, mockResponse } from '../support/mockApi';
+import { mockDeskMember } from '../support/mockRecords';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
@@ -15,20 +15,24 @@ const params = { serviceCode: 'copies', month: '2027-02' };
 function renderStaffView(entry = buildUsageEntry()) {
   mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
   mockResponse(STAFF_ROUTE, buildPage([entry]));
-  renderScreen(UsageEntriesScreen, {
-    params: { ...params, member: buildMemberSummary() },
+  renderScreen(DeskUsageEntriesScreen, {
+    params: { ...params, memberId: 'member-2' },
   });
 }
 
 beforeEach(() => {
+  mockDeskMember();
   mockResponse('GET /usage', buildUsage());
 });
 
-describeQueryStates(UsageEntriesScreen, {
-  route: 'GET /usage/entries',
-  response: buildPage([buildUsageEntry()]),
-  expectedText: 'Wed, Feb 3 · Recorded by Rosa Marín',
-  params,
+it('shows the loaded content', async () => {
+  mockResponse('GET /usage/entries', buildPage([buildUsageEntry()]));
+
+  renderScreen(UsageEntriesScreen, { params });
+
+  expect(
+    await screen.findByText('Wed, Feb 3 · Recorded by Rosa Marín'),
+  ).toBeOnTheScreen();
 });
 
 it('names the service and month when there are no entries', async () => {

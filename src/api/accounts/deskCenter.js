@@ -1,7 +1,6 @@
 /** @import { Mutation, Query } from '../client/requestHooks' */
 /** @import { CenterChoices, CenterResponse, CenterUpdate } from '../schema' */
 import { useApiMutation, useApiQuery } from '../client/requestHooks';
-import { HOME_KEY } from '../dashboards/home';
 
 /** @returns {Query<CenterChoices>} */
 export function useCenterChoices() {
@@ -17,6 +16,6 @@ export function useCenterChoices() {
 export function useUpdateCenter() {
   return useApiMutation({
     buildRequest: data => ({ method: 'PATCH', url: '/desk/center', data }),
-    invalidatedKeys: [HOME_KEY],
+    changeEvent: 'center:changed',
   });
 }

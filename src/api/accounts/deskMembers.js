@@ -6,13 +6,7 @@ import {
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
-import { HOME_KEY } from '../dashboards/home';
-
-export const DESK_MEMBERS_KEY = ['desk-members'];
-// Under the Desk summary, because the same invoice, booking, call and mail events outdate both.
-const OVERVIEW_KEY = [...DESK_SUMMARY_KEY, 'member'];
-export const MEMBER_AFFECTED_KEYS = [DESK_MEMBERS_KEY, OVERVIEW_KEY, HOME_KEY];
+import { DESK_MEMBERS_KEY, DESK_MEMBER_KEY } from './queryKeys';
 
 /**
  * @param {string} searchText
@@ -28,15 +22,16 @@ export function useDeskMembers(searchText, group = 'active') {
 }
 
 /**
- * Refetches each time `isFocused` becomes true.
+ * Disabled without a `memberId`.
  * @returns {Query<DeskMemberOverview>}
  */
-export function useMemberOverview(memberId, isFocused) {
+export function useDeskMember(memberId) {
   return useApiQuery({
-    queryKey: [...OVERVIEW_KEY, memberId],
+    queryKey: [...DESK_MEMBER_KEY, memberId],
     request: { url: `/desk/members/${memberId}` },
+    enabled: Boolean(memberId),
+    // No event announces a sign-in or a lockout.
     staleTime: 0,
-    subscribed: isFocused,
   });
 }
 
@@ -44,7 +39,7 @@ export function useMemberOverview(memberId, isFocused) {
 export function useInviteMember() {
   return useApiMutation({
     buildRequest: data => ({ method: 'POST', url: '/desk/members', data }),
-    invalidatedKeys: [DESK_MEMBERS_KEY],
+    changeEvent: 'member:changed',
   });
 }
 
@@ -56,7 +51,7 @@ export function useUpdateMember(memberId) {
       url: `/desk/members/${memberId}`,
       data,
     }),
-    invalidatedKeys: MEMBER_AFFECTED_KEYS,
+    changeEvent: 'member:changed',
   });
 }
 
@@ -77,6 +72,6 @@ export function useClearSignInLock(memberId) {
       method: 'DELETE',
       url: `/desk/members/${memberId}/sign-in-lock`,
     }),
-    invalidatedKeys: [OVERVIEW_KEY],
+    changeEvent: 'member:changed',
   });
 }

@@ -1,4 +1,5 @@
-export const MEMBER_MESSAGES = {
+export const ACCOUNT_MESSAGES = {
+  plan_required: 'Choose a plan',
   email_taken: 'Someone with this address is already invited',
   member_not_found: 'This member is no longer with the center.',
   last_staff:

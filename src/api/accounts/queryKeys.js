@@ -1,8 +1,16 @@
-import { ALL_QUERIES_KEY } from '../client/requestHooks';
-import { MEMBER_AFFECTED_KEYS } from './deskMembers';
+// The empty key is a prefix of every key.
+const ALL_QUERIES_KEY = [];
+export const DESK_MEMBERS_KEY = ['desk-members'];
+export const DESK_MEMBER_KEY = ['desk-member'];
 
-export const MEMBER_EVENTS = {
-  'member:changed': () => MEMBER_AFFECTED_KEYS,
+export const ACCOUNT_KEYS_BY_EVENT = {
+  'member:changed': [DESK_MEMBERS_KEY, DESK_MEMBER_KEY],
+  'booking:changed': [DESK_MEMBER_KEY],
+  'invoice:changed': [DESK_MEMBER_KEY],
+  'mail-notice:changed': [DESK_MEMBER_KEY],
+  'phone-message:changed': [DESK_MEMBER_KEY],
+  'plan:changed': [DESK_MEMBER_KEY],
+  'usage:changed': [DESK_MEMBER_KEY],
   // The tax percent and the time zone affect most responses.
-  'center:changed': () => [ALL_QUERIES_KEY],
+  'center:changed': [ALL_QUERIES_KEY],
 };

@@ -7,7 +7,7 @@ import {
   startSession,
   useSessionStore,
 } from '../../stores/sessionStore';
-import { sendRequest } from '../client/httpClient';
+import { fetchBody, sendRequest } from '../client/httpClient';
 import { useApiMutation } from '../client/requestHooks';
 
 /** @param {SessionResponse} session */
@@ -69,7 +69,7 @@ export function useSignOut() {
 async function revokeSession(token) {
   const headers = { Authorization: `Bearer ${token}` };
   try {
-    await sendRequest({ method: 'DELETE', url: '/auth/session', headers });
+    await fetchBody({ method: 'DELETE', url: '/auth/session', headers });
   } catch (error) {
     if (error.code === 'unauthenticated') return;
     const unsubscribe = onlineManager.subscribe(isOnline => {

@@ -6,30 +6,18 @@ import {
   useApiMutation,
   useApiQuery,
 } from '../client/requestHooks';
-import { INVOICES_KEY } from './invoices';
+import { BILLING_PREVIEWS_KEY } from './queryKeys';
 
-export const BILLING_PREVIEW_KEY = ['billing-preview'];
 const POLL_INTERVAL_MS = 700;
 
-function addListItems(preview) {
-  const items = preview.exceptions.map(item => ({
-    ...item,
-    id: item.member.id,
-  }));
-  if (preview.unchanged.length > 0) items.push({ id: 'unchanged' });
-  return { ...preview, items };
-}
-
 /**
- * The data's `items` are its exceptions, then one item without a `member` that stands for all the others.
  * @param {BillingRunRequest} data
  * @returns {Query<BillingPreview>}
  */
 export function useBillingPreview(data) {
   return useApiQuery({
-    queryKey: [...BILLING_PREVIEW_KEY, data],
+    queryKey: [...BILLING_PREVIEWS_KEY, 'run', data],
     request: { method: 'POST', url: '/desk/billing-runs/preview', data },
-    select: addListItems,
     placeholderData: keepPreviousData,
     ...TRANSIENT_QUERY,
   });
@@ -39,7 +27,7 @@ export function useBillingPreview(data) {
 export function useStartBillingRun() {
   return useApiMutation({
     buildRequest: data => ({ method: 'POST', url: '/desk/billing-runs', data }),
-    invalidatedKeys: [INVOICES_KEY],
+    changeEvent: 'invoice:changed',
   });
 }
 

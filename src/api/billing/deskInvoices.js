@@ -1,22 +1,14 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { DeskInvoicePage, DeskInvoiceResponse, InvoiceHeader, ManualPaymentRequest, PaymentResponse, VoidInvoiceRequest } from '../schema' */
+/** @import { DeskInvoicePage, DeskInvoiceResponse, InvoiceHeader, InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse, ManualPaymentRequest, PaymentResponse, VoidInvoiceRequest } from '../schema' */
+import { keepPreviousData } from '@tanstack/react-query';
 import {
+  TRANSIENT_QUERY,
   buildSearchOptions,
   useApiMutation,
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
-import { HOME_KEY } from '../dashboards/home';
-import { INVOICES_KEY } from './invoices';
-import { PAYMENTS_KEY } from './payments';
-
-export const INVOICE_AFFECTED_KEYS = [
-  INVOICES_KEY,
-  PAYMENTS_KEY,
-  HOME_KEY,
-  DESK_SUMMARY_KEY,
-];
+import { BILLING_PREVIEWS_KEY, INVOICES_KEY } from './queryKeys';
 
 /** @returns {PagedQuery<DeskInvoicePage>} */
 export function useDeskInvoices({ status, memberId, searchText }) {
@@ -44,7 +36,7 @@ export function useVoidInvoice(invoiceId) {
       url: `/desk/invoices/${invoiceId}/void`,
       data,
     }),
-    invalidatedKeys: INVOICE_AFFECTED_KEYS,
+    changeEvent: 'invoice:changed',
   });
 }
 
@@ -56,7 +48,7 @@ export function useRecordPayment(invoiceId) {
       url: `/desk/invoices/${invoiceId}/payments`,
       data,
     }),
-    invalidatedKeys: INVOICE_AFFECTED_KEYS,
+    changeEvent: 'invoice:changed',
   });
 }
 
@@ -67,6 +59,27 @@ export function useReversePayment(invoiceId) {
       method: 'POST',
       url: `/desk/invoices/${invoiceId}/payments/${paymentId}/reverse`,
     }),
-    invalidatedKeys: INVOICE_AFFECTED_KEYS,
+    changeEvent: 'invoice:changed',
+  });
+}
+
+/**
+ * @param {InvoicePreviewRequest} data
+ * @returns {Query<InvoicePreview>}
+ */
+export function useInvoicePreview(data) {
+  return useApiQuery({
+    queryKey: [...BILLING_PREVIEWS_KEY, 'invoice', data],
+    request: { method: 'POST', url: '/desk/invoices/preview', data },
+    placeholderData: keepPreviousData,
+    ...TRANSIENT_QUERY,
+  });
+}
+
+/** @returns {Mutation<InvoiceResponse, InvoiceRequest>} */
+export function useIssueInvoice() {
+  return useApiMutation({
+    buildRequest: data => ({ method: 'POST', url: '/desk/invoices', data }),
+    changeEvent: 'invoice:changed',
   });
 }

@@ -10,5 +10,13 @@ export const BILLING_MESSAGES = {
   payment_not_reversible:
     'This payment is already reversed, or no longer can be.',
   invoice_not_voidable: 'This invoice has a payment or is already void.',
+  negative_total:
+    "The discounts are larger than the charges. The total can't be negative.",
+  invalid_period: "Can't be before the start",
+  empty_invoice: 'There is nothing to invoice yet. Add a line.',
+  plan_fee_not_due:
+    'This member has no plan fee left to invoice for that month. Switch it off and try again.',
+  month_too_far_ahead: 'Choose a month within the next year.',
+  pdf_unavailable: "We couldn't make the PDF. Try again.",
   download_failed: "We couldn't download the file. Try again.",
 };

@@ -1,15 +1,17 @@
 /** @import { PagedQuery, Query } from '../client/requestHooks' */
 /** @import { InvoiceResponse, StatementPage } from '../schema' */
 import { useApiQuery, usePagedQuery } from '../client/requestHooks';
+import { INVOICES_KEY } from './queryKeys';
 
-export const INVOICES_KEY = ['invoices'];
+export const STATEMENT_QUERY = {
+  queryKey: [...INVOICES_KEY, 'statement'],
+  request: { url: '/invoices' },
+  meta: { isEssential: true },
+};
 
 /** @returns {PagedQuery<StatementPage>} */
 export function useStatement() {
-  return usePagedQuery({
-    queryKey: [...INVOICES_KEY, 'statement'],
-    request: { url: '/invoices' },
-  });
+  return usePagedQuery(STATEMENT_QUERY);
 }
 
 /** @returns {Query<InvoiceResponse>} */

@@ -8,10 +8,9 @@ import {
   useApiMutation,
   useApiQuery,
 } from '../client/requestHooks';
-import { HOME_KEY } from '../dashboards/home';
-import { INVOICES_KEY } from './invoices';
+import { HOME_KEY } from '../dashboards/queryKeys';
+import { INVOICES_KEY, PAYMENTS_KEY } from './queryKeys';
 
-export const PAYMENTS_KEY = ['payments'];
 const POLL_INTERVAL_MS = 1500;
 
 /** @returns {Query<CardFormResponse>} */
@@ -35,7 +34,7 @@ export function useStartPayment(invoiceId) {
       url: `/invoices/${invoiceId}/payments`,
       data,
     }),
-    invalidatedKeys: [INVOICES_KEY],
+    changeEvent: 'invoice:changed',
   });
 }
 

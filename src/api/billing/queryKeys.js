@@ -1,5 +1,9 @@
-import { INVOICE_AFFECTED_KEYS } from './deskInvoices';
+export const INVOICES_KEY = ['invoices'];
+export const PAYMENTS_KEY = ['payments'];
+export const BILLING_PREVIEWS_KEY = ['billing-previews'];
 
-export const BILLING_EVENTS = {
-  'invoice:changed': () => INVOICE_AFFECTED_KEYS,
+export const BILLING_KEYS_BY_EVENT = {
+  'invoice:changed': [INVOICES_KEY, PAYMENTS_KEY, BILLING_PREVIEWS_KEY],
+  'plan:changed': [BILLING_PREVIEWS_KEY],
+  'usage:changed': [BILLING_PREVIEWS_KEY],
 };

@@ -6,18 +6,12 @@ import {
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
-import { HOME_KEY } from '../dashboards/home';
-import { USAGE_KEY } from '../usage/usage';
-import { AVAILABILITY_KEY } from './rooms';
-
-export const BOOKINGS_KEY = ['bookings'];
-export const BOOKING_LIST_KEYS = [BOOKINGS_KEY, HOME_KEY, DESK_SUMMARY_KEY];
+import { BOOKINGS_KEY } from './queryKeys';
 
 export function useBookingMutation(buildRequest) {
   return useApiMutation({
     buildRequest,
-    invalidatedKeys: [...BOOKING_LIST_KEYS, AVAILABILITY_KEY, USAGE_KEY],
+    changeEvent: 'booking:changed',
   });
 }
 
@@ -30,14 +24,25 @@ export function usePreviewQuery(url, data, options) {
   });
 }
 
-/**
- * @param {'upcoming' | 'past'} period
- * @returns {PagedQuery<BookingPage>}
- */
-export function useBookings(period) {
-  return usePagedQuery({
+/** @param {'upcoming' | 'past'} period */
+export function buildBookingsQuery(period) {
+  return {
     queryKey: [...BOOKINGS_KEY, period],
     request: { url: '/bookings', params: { period } },
+    meta: { isEssential: true },
+  };
+}
+
+/** @returns {PagedQuery<BookingPage>} */
+export function useBookings(period) {
+  return usePagedQuery(buildBookingsQuery(period));
+}
+
+/** @returns {Query<BookingResponse>} */
+export function useBooking(bookingId) {
+  return useApiQuery({
+    queryKey: [...BOOKINGS_KEY, bookingId],
+    request: { url: `/bookings/${bookingId}` },
   });
 }
 
@@ -88,14 +93,11 @@ export function useMoveBooking(bookingId) {
   }));
 }
 
-/**
- * With `isDesk`, staff cancel any member's booking, and that member is notified.
- * @returns {Mutation<BookingResponse, 'single' | 'following'>}
- */
-export function useCancelBooking(bookingId, { isDesk }) {
+/** @returns {Mutation<BookingResponse, 'single' | 'following'>} */
+export function useCancelBooking(bookingId) {
   return useBookingMutation(scope => ({
     method: 'POST',
-    url: `${isDesk ? '/desk' : ''}/bookings/${bookingId}/cancel`,
+    url: `/bookings/${bookingId}/cancel`,
     params: { scope },
   }));
 }

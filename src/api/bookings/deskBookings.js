@@ -1,7 +1,8 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
 /** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingPage, DeskBookingRequest, RoomBlockRequest } from '../schema' */
 import { usePagedQuery } from '../client/requestHooks';
-import { BOOKINGS_KEY, useBookingMutation, usePreviewQuery } from './bookings';
+import { useBookingMutation, usePreviewQuery } from './bookings';
+import { BOOKINGS_KEY } from './queryKeys';
 
 /** @returns {PagedQuery<DeskBookingPage>} */
 export function useDeskBookings(date) {
@@ -35,6 +36,15 @@ export function useCreateMemberBooking() {
     method: 'POST',
     url: '/desk/bookings',
     data,
+  }));
+}
+
+/** @returns {Mutation<BookingResponse, 'single' | 'following'>} */
+export function useCancelMemberBooking(bookingId) {
+  return useBookingMutation(scope => ({
+    method: 'POST',
+    url: `/desk/bookings/${bookingId}/cancel`,
+    params: { scope },
   }));
 }
 

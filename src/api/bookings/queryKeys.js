@@ -1,8 +1,9 @@
-import { BOOKING_LIST_KEYS } from './bookings';
-import { AVAILABILITY_KEY, ROOMS_KEY } from './rooms';
+export const AVAILABILITY_KEY = ['availability'];
+export const BOOKINGS_KEY = ['bookings'];
+export const ROOMS_KEY = ['rooms'];
 
-export const BOOKING_EVENTS = {
-  'booking:changed': () => BOOKING_LIST_KEYS,
-  'availability:changed': ({ date }) => [[...AVAILABILITY_KEY, date]],
-  'room:changed': () => [ROOMS_KEY, AVAILABILITY_KEY, ...BOOKING_LIST_KEYS],
+export const BOOKING_KEYS_BY_EVENT = {
+  'availability:changed': [AVAILABILITY_KEY],
+  'booking:changed': [BOOKINGS_KEY, AVAILABILITY_KEY],
+  'room:changed': [ROOMS_KEY, BOOKINGS_KEY, AVAILABILITY_KEY],
 };

@@ -1,25 +1,8 @@
-import { partialMatchKey } from '@tanstack/react-query';
-
 // The cache is one AsyncStorage row, and Android cannot read a row above about 2 MB.
 const MAX_CACHE_BYTES = 1_000_000;
 const MAX_PAGE_COUNT = 2;
 
-// Queries under these keys are kept first, in this order; the others follow, newest first.
-const PRIORITY_KEYS = [
-  ['home'],
-  // Unsent text exists nowhere else.
-  ['chat-outbox'],
-  ['chat-drafts'],
-  ['invoices', 'statement'],
-  ['bookings', 'upcoming'],
-  ['rooms'],
-  ['phone-messages', 'inbox'],
-  ['mail-notices', 'inbox'],
-  ['directory', 'list'],
-  ['availability'],
-];
-
-/** Serializes a persisted client, leaving out the pages and queries that exceed the limits. */
+/** Serializes as much of a persisted client as fits: the `isEssential` queries, then the newest. */
 export function serializeCache({ clientState, ...metadata }) {
   const encoder = new TextEncoder();
   const queries = [];
@@ -50,12 +33,11 @@ function trimQuery({ state, ...query }) {
 
 function compareQueries(first, second) {
   return (
-    getPriorityIndex(first) - getPriorityIndex(second) ||
+    getPriority(second) - getPriority(first) ||
     second.state.dataUpdatedAt - first.state.dataUpdatedAt
   );
 }
 
-function getPriorityIndex({ queryKey }) {
-  const index = PRIORITY_KEYS.findIndex(key => partialMatchKey(queryKey, key));
-  return index === -1 ? PRIORITY_KEYS.length : index;
+function getPriority({ meta }) {
+  return meta?.isEssential ? 1 : 0;
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useDeviceServices } from '../../contexts/deviceServices';
-import { HOME_KEY } from '../dashboards/home';
+import { HOME_KEY } from '../dashboards/queryKeys';
 import { buildFileSource } from './httpClient';
 import { invalidateKeys } from './requestHooks';
 

@@ -6,29 +6,26 @@ import {
 import { endSession, useSessionStore } from '../../stores/sessionStore';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
-// What a reverse proxy answers while the server is down.
+// The statuses of a reverse proxy while the server is down.
 const PROXY_ERROR_STATUSES = [502, 503, 504];
 
 const client = createAxios();
 
 /** Holds no request data, so that a crash report cannot carry a token. */
-class ApiError extends Error {
-  constructor(axiosError, hasTimedOut) {
-    const { response } = axiosError;
-    super(response?.data?.message ?? axiosError.message);
+export class ApiError extends Error {
+  constructor({ code, message, status, fieldErrors = [] }) {
+    super(message);
     this.name = 'ApiError';
-    this.status = response?.status;
-    this.code =
-      response?.data?.code ?? getTransportErrorCode(response, hasTimedOut);
-    this.fieldErrors = response?.data?.fieldErrors ?? [];
+    this.code = code;
+    this.status = status;
+    this.fieldErrors = fieldErrors;
   }
 }
 
-function getTransportErrorCode(response, hasTimedOut) {
-  if (hasTimedOut) return 'timeout';
-  return !response || PROXY_ERROR_STATUSES.includes(response.status)
-    ? 'unreachable'
-    : 'server_error';
+export const NOT_FOUND_ERROR = { code: 'not_found', status: 404 };
+
+export function isNotFound(error) {
+  return error?.status === NOT_FOUND_ERROR.status;
 }
 
 export function setApiUrl(apiUrl) {
@@ -52,31 +49,26 @@ export function buildFileSource(path, params) {
 }
 
 /**
- * Sends an axios request and resolves to the response body. Rejects with an ApiError. If the session
- * changes first, it never settles, so that no callback shows one member's data to the next.
+ * Sends an axios request in the current session, and resolves to the response body. Rejects with an
+ * ApiError. The end of the session aborts it, so that its response never reaches the next member.
  */
-export function sendRequest(config) {
-  // A request with its own credentials is independent of the current session.
-  if (config.headers?.Authorization) return fetchBody(config);
-  const { token } = useSessionStore.getState();
-  const isSessionCurrent = () => token === useSessionStore.getState().token;
+export async function sendRequest(config) {
+  const { token, abortController } = useSessionStore.getState();
+  const { signal } = abortController;
   const headers = { ...buildAuthHeaders(token), ...config.headers };
-  return new Promise((resolve, reject) => {
-    fetchBody({ ...config, headers }).then(
-      body => isSessionCurrent() && resolve(body),
-      error => {
-        if (!isSessionCurrent()) return;
-        if (error.code === 'unauthenticated') endSession();
-        reject(error);
-      },
-    );
-  });
+  try {
+    return await fetchBody({ ...config, headers, signal });
+  } catch (error) {
+    if (error.code === 'unauthenticated' && !signal.aborted) endSession();
+    throw error;
+  }
 }
 
-/** Applies the timeout, and records the outcome in the connectivity store. */
-async function fetchBody(config) {
+/** Sends `config` as it is, with the timeout, and records the outcome in the connectivity store. */
+export async function fetchBody(config) {
   // Android reports the expiry of axios's `timeout` as a network error.
-  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const timeout = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const signal = AbortSignal.any([timeout, config.signal].filter(Boolean));
   try {
     const response = await client.request({ ...config, signal });
     useConnectivityStore.setState({
@@ -84,11 +76,25 @@ async function fetchBody(config) {
       needsHealthCheck: false,
     });
     return response.data;
-  } catch (axiosError) {
-    const error = new ApiError(axiosError, signal.aborted);
-    if (error.code === 'unreachable')
+  } catch ({ message, response }) {
+    if (config.signal?.aborted)
+      throw new ApiError({ code: 'unauthenticated', message });
+    const code = timeout.aborted ? 'timeout' : getErrorCode(response);
+    if (code === 'timeout') requestHealthCheck();
+    if (code === 'unreachable')
       useConnectivityStore.setState({ isServerReachable: false });
-    if (error.code === 'timeout') requestHealthCheck();
-    throw error;
+    throw new ApiError({
+      message,
+      status: response?.status,
+      ...response?.data,
+      code,
+    });
   }
+}
+
+function getErrorCode(response) {
+  if (response?.data?.code) return response.data.code;
+  return !response || PROXY_ERROR_STATUSES.includes(response.status)
+    ? 'unreachable'
+    : 'server_error';
 }

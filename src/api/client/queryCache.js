@@ -3,10 +3,11 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '../../stores/sessionStore';
 import { serializeCache } from './cacheSerializer';
+import { isNotFound } from './httpClient';
 
 const STORAGE_KEY = 'portico.queryCache';
 // Increment when a cached response changes shape; a cache of another version is discarded.
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
 
@@ -45,12 +46,16 @@ export function createPersistOptions(memberId) {
 // Unlike the default, keeps a query whose last refresh failed, unless its record is gone.
 function shouldDehydrateQuery({ state, meta }) {
   return (
-    state.data !== undefined &&
-    state.error?.status !== 404 &&
-    !meta?.isTransient
+    state.data !== undefined && !isNotFound(state.error) && !meta?.isTransient
   );
 }
 
 export function deletePersistedCache() {
   return AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+/** Returns the stored queries, whatever their cache version. */
+export async function readPersistedQueries() {
+  const cache = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
+  return cache?.clientState.queries ?? [];
 }

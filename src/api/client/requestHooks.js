@@ -1,14 +1,17 @@
-// The three hooks on which each resource module builds.
+// The hooks on which each area's modules build.
 import {
+  infiniteQueryOptions,
   keepPreviousData,
+  queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { createContext, use, useRef } from 'react';
-import { sendRequest } from './httpClient';
+import { useRef } from 'react';
+import { listOutdatedKeys } from '../changeEvents';
+import { NOT_FOUND_ERROR, isNotFound, sendRequest } from './httpClient';
 
 /** @template T @typedef {import('@tanstack/react-query').UseQueryResult<T>} Query */
 /** @template T @typedef {import('@tanstack/react-query').UseInfiniteQueryResult<T>} PagedQuery */
@@ -31,22 +34,14 @@ export function buildSearchOptions(searchText) {
   };
 }
 
-/** Default options of the queries in a subtree. */
-export const QueryOptionsContext = createContext({});
-
 /** `request` is an axios config; the other options are TanStack Query's. */
-export function useApiQuery({ request, ...options }) {
-  return useQuery({
-    ...use(QueryOptionsContext),
-    queryFn: () => sendRequest(request),
-    ...options,
-  });
+export function buildQueryOptions({ request, ...options }) {
+  return queryOptions({ queryFn: () => sendRequest(request), ...options });
 }
 
 /** For `{ items, nextCursor }` lists. `data` is the first page, with the items of all loaded pages. */
-export function usePagedQuery({ request, ...options }) {
-  return useInfiniteQuery({
-    ...use(QueryOptionsContext),
+export function buildPagedQueryOptions({ request, ...options }) {
+  return infiniteQueryOptions({
     queryFn: ({ pageParam }) =>
       sendRequest({
         ...request,
@@ -59,24 +54,43 @@ export function usePagedQuery({ request, ...options }) {
   });
 }
 
+/** After a 404, `data` is undefined even if the record is still cached. */
+export function useApiQuery(options) {
+  const query = useQuery(buildQueryOptions(options));
+  return isNotFound(query.error) ? { ...query, data: undefined } : query;
+}
+
+export function usePagedQuery(options) {
+  return useInfiniteQuery(buildPagedQueryOptions(options));
+}
+
+/** Reads one item of a list that has no route for a single record. */
+export function useListItem(listOptions, id) {
+  const query = useApiQuery({
+    ...listOptions,
+    enabled: Boolean(id),
+    select: page => page.items.find(item => item.id === id),
+  });
+  const isMissing = query.isSuccess && !query.data;
+  return isMissing
+    ? { ...query, isError: true, error: NOT_FOUND_ERROR }
+    : query;
+}
+
 function mergePages({ pages }) {
   return { ...pages[0], items: pages.flatMap(page => page.items) };
 }
 
 /**
- * `buildRequest` maps the mutation's variables to an axios config. `invalidatedKeys` are refetched
- * after a failure too, since a conflict means that the cache is outdated.
+ * `buildRequest` maps the mutation's variables to an axios config. The queries that `changeEvent`
+ * outdates are refetched, after a failure too, since a conflict means that the cache is outdated.
  */
-export function useApiMutation({
-  buildRequest,
-  invalidatedKeys = [],
-  ...options
-}) {
+export function useApiMutation({ buildRequest, changeEvent, ...options }) {
   const queryClient = useQueryClient();
   const sendIdempotentRequest = useIdempotentRequest();
   return useMutation({
     mutationFn: variables => sendIdempotentRequest(buildRequest(variables)),
-    onSettled: () => invalidateKeys(queryClient, invalidatedKeys),
+    onSettled: () => invalidateKeys(queryClient, listOutdatedKeys(changeEvent)),
     ...options,
   });
 }
@@ -95,23 +109,23 @@ export function invalidateKeys(queryClient, queryKeys) {
 
 /** Reuses an Idempotency-Key only to resend a request whose outcome is unknown. */
 function useIdempotentRequest() {
-  const unansweredRequest = useRef(null);
+  const unresolvedRequest = useRef(null);
 
   return async function sendIdempotentRequest(request) {
     const signature = JSON.stringify([request.url, request.data]);
-    if (unansweredRequest.current?.signature !== signature) {
-      unansweredRequest.current = { signature, key: randomUUID() };
+    if (unresolvedRequest.current?.signature !== signature) {
+      unresolvedRequest.current = { signature, key: randomUUID() };
     }
     try {
       const headers = {
         ...request.headers,
-        'Idempotency-Key': unansweredRequest.current.key,
+        'Idempotency-Key': unresolvedRequest.current.key,
       };
       const body = await sendRequest({ ...request, headers });
-      unansweredRequest.current = null;
+      unresolvedRequest.current = null;
       return body;
     } catch (error) {
-      if (error.status < 500) unansweredRequest.current = null;
+      if (error.status < 500) unresolvedRequest.current = null;
       throw error;
     }
   };

@@ -2,18 +2,10 @@ import { io } from 'socket.io-client';
 import { requestHealthCheck } from '../../stores/connectivityStore';
 import { endSession } from '../../stores/sessionStore';
 import { useSocketStore } from '../../stores/socketStore';
-import { getApiUrl, REQUEST_TIMEOUT_MS } from './httpClient';
+import { ApiError, REQUEST_TIMEOUT_MS, getApiUrl } from './httpClient';
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
-
-class SocketError extends Error {
-  constructor({ code, message }) {
-    super(message);
-    this.name = 'SocketError';
-    this.code = code;
-  }
-}
 
 /** Opens a socket that reconnects until its session is revoked or `closeSocket` is called. */
 export function openSocket(token) {
@@ -56,11 +48,11 @@ export function openSocket(token) {
   return { socket, closeSocket };
 }
 
-/** Resolves to the event's acknowledgement, or rejects with a SocketError. Never buffers the event. */
+/** Resolves to the event's acknowledgement, or rejects with an ApiError. Never buffers the event. */
 export async function emitEvent(eventName, payload) {
   const { connectedSocket } = useSocketStore.getState();
   if (!connectedSocket)
-    throw new SocketError({
+    throw new ApiError({
       code: 'unreachable',
       message: `Cannot emit ${eventName} while the socket is disconnected`,
     });
@@ -69,6 +61,6 @@ export async function emitEvent(eventName, payload) {
     .emitWithAck(eventName, payload)
     .catch(({ message }) => ({ code: 'unreachable', message }));
   if (acknowledgement.code === 'unauthenticated') endSession();
-  if (acknowledgement.code) throw new SocketError(acknowledgement);
+  if (acknowledgement.code) throw new ApiError(acknowledgement);
   return acknowledgement;
 }

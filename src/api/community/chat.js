@@ -1,16 +1,19 @@
 /** @import { Mutation, PagedQuery } from '../client/requestHooks' */
-/** @import { ChatMessagePage, ChatMessageResponse, ConversationPage } from '../schema' */
+/** @import { ChatMessagePage, ChatMessageResponse, ConversationPage, ReportRequest, ReportResponse } from '../schema' */
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useApiMutation, usePagedQuery } from '../client/requestHooks';
+import {
+  invalidateKeys,
+  useApiMutation,
+  usePagedQuery,
+} from '../client/requestHooks';
 import { emitEvent } from '../client/socket';
+import { CONVERSATIONS_KEY } from './queryKeys';
 import {
   deleteCachedMessage,
   dropOlderPages,
   getThreadKey,
 } from './threadCache';
-
-export const CONVERSATIONS_KEY = ['conversations'];
 
 /** @returns {PagedQuery<ConversationPage>} */
 export function useConversations() {
@@ -55,8 +58,20 @@ export function useDeleteMessage() {
       method: 'DELETE',
       url: `/chat-messages/${messageId}`,
     }),
-    onSuccess: message =>
-      deleteCachedMessage(queryClient, message.recipientId, message),
-    invalidatedKeys: [CONVERSATIONS_KEY],
+    onSuccess: message => {
+      deleteCachedMessage(queryClient, message.recipientId, message);
+      invalidateKeys(queryClient, [CONVERSATIONS_KEY]);
+    },
+  });
+}
+
+/** @returns {Mutation<ReportResponse, ReportRequest>} */
+export function useReportMessage(messageId) {
+  return useApiMutation({
+    buildRequest: data => ({
+      method: 'POST',
+      url: `/chat-messages/${messageId}/reports`,
+      data,
+    }),
   });
 }

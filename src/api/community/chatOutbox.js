@@ -1,28 +1,32 @@
-// Drafts and unacknowledged messages. They are in the query cache, which is persisted and erased on sign-out.
 /** @import { Mutation } from '../client/requestHooks' */
 /** @import { ChatMessageResponse } from '../schema' */
 import {
-  focusManager,
-  skipToken,
   useMutation,
   useMutationState,
-  useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect } from 'react';
+import {
+  addUnsentMessage,
+  removeUnsentMessage,
+  setDraft,
+  useChatOutboxStore,
+} from '../../stores/chatOutboxStore';
+import { readPersistedQueries } from '../client/queryCache';
 import { emitEvent } from '../client/socket';
 import { addCachedMessage } from './threadCache';
 
 const SEND_MUTATION_KEY = ['send-message'];
 
-function getOutboxKey(partnerId) {
-  return ['chat-outbox', partnerId];
-}
-
-function removeFromOutbox(queryClient, partnerId, clientMessageId) {
-  queryClient.setQueryData(getOutboxKey(partnerId), entries =>
-    entries?.filter(entry => entry.clientMessageId !== clientMessageId),
-  );
+/** Loads the store, and adds the drafts and unsent messages that 1.0.0 kept in the query cache. */
+export async function restoreChatOutbox() {
+  await useChatOutboxStore.persist.rehydrate();
+  for (const { queryKey, state } of await readPersistedQueries()) {
+    const [resourceName, recipientId] = queryKey;
+    if (resourceName === 'chat-drafts') setDraft(recipientId, state.data);
+    if (resourceName === 'chat-outbox')
+      state.data.forEach(entry => addUnsentMessage({ ...entry, recipientId }));
+  }
 }
 
 /**
@@ -35,76 +39,39 @@ export function useSendMessage(partnerId) {
     mutationKey: SEND_MUTATION_KEY,
     mutationFn: entry =>
       emitEvent('message:send', { toId: partnerId, ...entry }),
-    onMutate: entry => {
-      removeFromOutbox(queryClient, partnerId, entry.clientMessageId);
-      queryClient.setQueryData(getOutboxKey(partnerId), (entries = []) => [
-        ...entries,
-        entry,
-      ]);
-    },
+    onMutate: entry => addUnsentMessage({ ...entry, recipientId: partnerId }),
     onSuccess: message => {
       addCachedMessage(queryClient, partnerId, message);
-      removeFromOutbox(queryClient, partnerId, message.clientMessageId);
+      removeUnsentMessage(message.clientMessageId);
     },
   });
-}
-
-/** Returns a function that discards the unsent message with a `clientMessageId`. */
-export function useDiscardMessage(partnerId) {
-  const queryClient = useQueryClient();
-  return clientMessageId =>
-    removeFromOutbox(queryClient, partnerId, clientMessageId);
 }
 
 /** Returns the messages that are not in `storedMessages` yet, oldest first. `sendStatus` is 'sending' or 'failed'. */
 export function useUnsentMessages(partnerId, storedMessages) {
-  const queryClient = useQueryClient();
-  const { data: entries = [] } = useQuery({
-    queryKey: getOutboxKey(partnerId),
-    queryFn: skipToken,
-  });
+  const allMessages = useChatOutboxStore(state => state.unsentMessages);
+  const messages = allMessages.filter(
+    ({ recipientId }) => recipientId === partnerId,
+  );
   const sendingIds = useMutationState({
     filters: { mutationKey: SEND_MUTATION_KEY, status: 'pending' },
     select: mutation => mutation.state.variables.clientMessageId,
   });
-  const isStored = entry =>
-    storedMessages.some(
-      message => message.clientMessageId === entry.clientMessageId,
-    );
+  const isStored = ({ clientMessageId }) =>
+    storedMessages.some(stored => stored.clientMessageId === clientMessageId);
+
   // A message is both stored and in the outbox if its acknowledgement was lost.
-  const storedId = entries.find(isStored)?.clientMessageId;
-
+  const storedId = messages.find(isStored)?.clientMessageId;
   useEffect(() => {
-    if (storedId) removeFromOutbox(queryClient, partnerId, storedId);
-  }, [partnerId, queryClient, storedId]);
+    if (storedId) removeUnsentMessage(storedId);
+  }, [storedId]);
 
-  return entries
-    .filter(entry => !isStored(entry))
-    .map(entry => ({
-      ...entry,
-      recipientId: partnerId,
-      sendStatus: sendingIds.includes(entry.clientMessageId)
+  return messages
+    .filter(message => !isStored(message))
+    .map(message => ({
+      ...message,
+      sendStatus: sendingIds.includes(message.clientMessageId)
         ? 'sending'
         : 'failed',
     }));
-}
-
-/** Like useState, for a text that is saved on unmount and when the app enters the background. */
-export function useDraft(partnerId) {
-  const queryClient = useQueryClient();
-  const queryKey = ['chat-drafts', partnerId];
-  const [text, setText] = useState(
-    () => queryClient.getQueryData(queryKey) ?? '',
-  );
-  const saveDraft = useEffectEvent(() => {
-    queryClient.setQueryData(queryKey, text);
-  });
-  useEffect(() => {
-    const unsubscribe = focusManager.subscribe(() => saveDraft());
-    return () => {
-      unsubscribe();
-      saveDraft();
-    };
-  }, []);
-  return [text, setText];
 }

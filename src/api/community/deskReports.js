@@ -1,21 +1,7 @@
 /** @import { Mutation, PagedQuery } from '../client/requestHooks' */
-/** @import { DeskReportPage, ReportRequest, ReportResponse } from '../schema' */
+/** @import { DeskReportPage, ReportResponse } from '../schema' */
 import { useApiMutation, usePagedQuery } from '../client/requestHooks';
-import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
-
-const REPORTS_KEY = ['reports'];
-export const REPORT_AFFECTED_KEYS = [REPORTS_KEY, DESK_SUMMARY_KEY];
-
-/** @returns {Mutation<ReportResponse, ReportRequest>} */
-export function useReportMessage(messageId) {
-  return useApiMutation({
-    buildRequest: data => ({
-      method: 'POST',
-      url: `/chat-messages/${messageId}/reports`,
-      data,
-    }),
-  });
-}
+import { REPORTS_KEY } from './queryKeys';
 
 /** @returns {PagedQuery<DeskReportPage>} */
 export function useDeskReports(status) {
@@ -32,6 +18,6 @@ export function useResolveReport() {
       method: 'POST',
       url: `/desk/reports/${reportId}/resolve`,
     }),
-    invalidatedKeys: REPORT_AFFECTED_KEYS,
+    changeEvent: 'report:changed',
   });
 }

@@ -5,23 +5,26 @@ import {
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
+import { DIRECTORY_KEY } from './queryKeys';
 
-export const DIRECTORY_KEY = ['directory'];
-export const PUBLIC_PROFILES_KEY = [...DIRECTORY_KEY, 'profiles'];
+export function buildDirectoryQuery(searchText) {
+  return {
+    queryKey: [...DIRECTORY_KEY, 'list', searchText],
+    request: { url: '/members', params: { query: searchText } },
+    meta: { isEssential: true },
+    ...buildSearchOptions(searchText),
+  };
+}
 
 /** @returns {PagedQuery<DirectoryPage>} */
 export function useDirectory(searchText) {
-  return usePagedQuery({
-    queryKey: [...DIRECTORY_KEY, 'list', searchText],
-    request: { url: '/members', params: { query: searchText } },
-    ...buildSearchOptions(searchText),
-  });
+  return usePagedQuery(buildDirectoryQuery(searchText));
 }
 
 /** @returns {Query<PublicProfileResponse>} */
 export function usePublicProfile(memberId) {
   return useApiQuery({
-    queryKey: [...PUBLIC_PROFILES_KEY, memberId],
+    queryKey: [...DIRECTORY_KEY, memberId],
     request: { url: `/members/${memberId}` },
   });
 }

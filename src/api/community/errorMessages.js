@@ -1,5 +1,7 @@
 export const COMMUNITY_MESSAGES = {
   self_message: "You can't message yourself.",
+  self_block: "You can't block yourself.",
+  query_too_short: 'A search needs at least 2 characters.',
   recipient_blocked: 'Unblock this member to message them.',
   recipient_unavailable: "This member can't receive your messages.",
   message_deleted: 'The sender has already deleted this message.',

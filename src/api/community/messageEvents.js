@@ -1,7 +1,7 @@
 import { useSessionStore } from '../../stores/sessionStore';
 import { invalidateKeys } from '../client/requestHooks';
-import { HOME_KEY } from '../dashboards/home';
-import { CONVERSATIONS_KEY } from './chat';
+import { HOME_KEY } from '../dashboards/queryKeys';
+import { CONVERSATIONS_KEY } from './queryKeys';
 import {
   addCachedMessage,
   applyReadMark,

@@ -1,19 +1,13 @@
-import { HOME_KEY } from '../dashboards/home';
-import { CONVERSATIONS_KEY } from './chat';
-import { REPORT_AFFECTED_KEYS } from './deskReports';
-import { DIRECTORY_KEY } from './directory';
-import { BLOCK_AFFECTED_KEYS } from './memberBlocks';
-import { THREADS_KEY } from './threadCache';
+export const BLOCKED_MEMBERS_KEY = ['blocked-members'];
+export const CONVERSATIONS_KEY = ['conversations'];
+export const DIRECTORY_KEY = ['directory'];
+export const REPORTS_KEY = ['reports'];
+export const THREADS_KEY = ['threads'];
 
-export const COMMUNITY_EVENTS = {
-  'block:changed': () => BLOCK_AFFECTED_KEYS,
-  'conversation:changed': () => [
-    CONVERSATIONS_KEY,
-    THREADS_KEY,
-    DIRECTORY_KEY,
-    HOME_KEY,
-  ],
-  'member:changed': () => [DIRECTORY_KEY],
-  'profile:changed': () => [DIRECTORY_KEY],
-  'report:changed': () => REPORT_AFFECTED_KEYS,
+export const COMMUNITY_KEYS_BY_EVENT = {
+  'block:changed': [BLOCKED_MEMBERS_KEY, DIRECTORY_KEY],
+  'conversation:changed': [CONVERSATIONS_KEY, THREADS_KEY, DIRECTORY_KEY],
+  'member:changed': [DIRECTORY_KEY],
+  'profile:changed': [DIRECTORY_KEY],
+  'report:changed': [REPORTS_KEY],
 };

@@ -1,6 +1,5 @@
 // Applies chat events to a cached thread, so that they need no refetch. Pages and items are newest first.
-
-export const THREADS_KEY = ['threads'];
+import { THREADS_KEY } from './queryKeys';
 
 export function getThreadKey(partnerId) {
   return [...THREADS_KEY, partnerId];

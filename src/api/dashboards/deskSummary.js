@@ -1,8 +1,7 @@
 /** @import { Query } from '../client/requestHooks' */
 /** @import { DeskSummary } from '../schema' */
 import { useApiQuery } from '../client/requestHooks';
-
-export const DESK_SUMMARY_KEY = ['desk-summary'];
+import { DESK_SUMMARY_KEY } from './queryKeys';
 
 /** @returns {Query<DeskSummary>} */
 export function useDeskSummary() {

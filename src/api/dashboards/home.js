@@ -1,14 +1,14 @@
 /** @import { Query } from '../client/requestHooks' */
 /** @import { CenterResponse, HomeResponse, ProfileResponse } from '../schema' */
 import { useApiQuery } from '../client/requestHooks';
-
-export const HOME_KEY = ['home'];
+import { HOME_KEY } from './queryKeys';
 
 // The navigator keeps this query mounted, and the socket listener refreshes it on connecting.
 const HOME_QUERY = {
   queryKey: HOME_KEY,
   request: { url: '/home' },
   refetchOnMount: false,
+  meta: { isEssential: true },
 };
 
 /** @returns {Query<HomeResponse>} */

@@ -1,5 +1,4 @@
-export const PROFILE_MESSAGES = {
-  account_busy: 'Your account is being updated. Try again in a moment.',
+export const GUEST_MESSAGES = {
   guest_time_passed: 'That time has already passed',
   guest_too_far_ahead: 'Choose a day within the next year',
   guest_arrived: 'This guest has already checked in.',

@@ -1,7 +1,3 @@
-import { HOME_KEY } from '../dashboards/home';
-import { GUEST_AFFECTED_KEYS } from './guests';
+export const GUESTS_KEY = ['guests'];
 
-export const PROFILE_EVENTS = {
-  'guest:changed': () => GUEST_AFFECTED_KEYS,
-  'profile:changed': () => [HOME_KEY],
-};
+export const GUEST_KEYS_BY_EVENT = { 'guest:changed': [GUESTS_KEY] };

@@ -1,12 +1,7 @@
 /** @import { Mutation, Query } from '../client/requestHooks' */
-/** @import { CallContext, CallInstructionsRequest, CallInstructionsResponse } from '../schema' */
-import {
-  TRANSIENT_QUERY,
-  useApiMutation,
-  useApiQuery,
-} from '../client/requestHooks';
-
-export const CALL_INSTRUCTIONS_KEY = ['call-instructions'];
+/** @import { CallInstructionsRequest, CallInstructionsResponse } from '../schema' */
+import { useApiMutation, useApiQuery } from '../client/requestHooks';
+import { CALL_INSTRUCTIONS_KEY } from './queryKeys';
 
 /** @returns {Query<CallInstructionsResponse>} */
 export function useCallInstructions() {
@@ -20,7 +15,7 @@ export function useCallInstructions() {
 export function useSetCallInstructions() {
   return useApiMutation({
     buildRequest: data => ({ method: 'PUT', url: '/call-instructions', data }),
-    invalidatedKeys: [CALL_INSTRUCTIONS_KEY],
+    changeEvent: 'call-instructions:changed',
   });
 }
 
@@ -28,15 +23,6 @@ export function useSetCallInstructions() {
 export function useDeleteCallInstructions() {
   return useApiMutation({
     buildRequest: () => ({ method: 'DELETE', url: '/call-instructions' }),
-    invalidatedKeys: [CALL_INSTRUCTIONS_KEY],
-  });
-}
-
-/** @returns {Query<CallContext>} */
-export function useCallContext(memberId) {
-  return useApiQuery({
-    queryKey: [...CALL_INSTRUCTIONS_KEY, memberId],
-    request: { url: `/desk/members/${memberId}/call-context` },
-    ...TRANSIENT_QUERY,
+    changeEvent: 'call-instructions:changed',
   });
 }

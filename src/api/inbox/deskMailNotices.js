@@ -6,7 +6,8 @@ import {
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { MAIL_NOTICES_KEY, useMailMutation } from './mailNotices';
+import { useMailMutation } from './mailNotices';
+import { MAIL_NOTICES_KEY } from './queryKeys';
 
 const BASE_URL = '/desk/mail-notices';
 

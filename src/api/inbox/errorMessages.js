@@ -9,6 +9,7 @@ export const INBOX_MESSAGES = {
     'This request was just changed, withdrawn or completed.',
   forwarded_mail_reassigned:
     "Mail that was forwarded can't be moved to another member.",
+  forward_address_required: 'Enter the address',
   scan_empty: 'Add at least one page first.',
   too_many_scan_pages: 'A scan holds at most 30 pages.',
 };

@@ -5,35 +5,30 @@ import {
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { DESK_SUMMARY_KEY } from '../dashboards/deskSummary';
-import { HOME_KEY } from '../dashboards/home';
-
-export const MAIL_NOTICES_KEY = ['mail-notices'];
-export const MAIL_NOTICE_AFFECTED_KEYS = [
-  MAIL_NOTICES_KEY,
-  HOME_KEY,
-  DESK_SUMMARY_KEY,
-];
+import { MAIL_NOTICES_KEY } from './queryKeys';
 
 export function useMailMutation(buildRequest) {
   return useApiMutation({
     buildRequest,
-    invalidatedKeys: MAIL_NOTICE_AFFECTED_KEYS,
+    changeEvent: 'mail-notice:changed',
   });
 }
 
+export const MAIL_NOTICES_QUERY = {
+  queryKey: [...MAIL_NOTICES_KEY, 'inbox'],
+  request: { url: '/mail-notices' },
+  meta: { isEssential: true },
+};
+
 /** @returns {PagedQuery<MailNoticePage>} */
 export function useMailNotices() {
-  return usePagedQuery({
-    queryKey: [...MAIL_NOTICES_KEY, 'inbox'],
-    request: { url: '/mail-notices' },
-  });
+  return usePagedQuery(MAIL_NOTICES_QUERY);
 }
 
 /** @returns {Query<MailNoticeResponse>} */
 export function useMailNotice(noticeId) {
   return useApiQuery({
-    queryKey: [...MAIL_NOTICES_KEY, 'detail', noticeId],
+    queryKey: [...MAIL_NOTICES_KEY, noticeId],
     request: { url: `/mail-notices/${noticeId}` },
   });
 }

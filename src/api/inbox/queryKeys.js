@@ -1,9 +1,9 @@
-import { CALL_INSTRUCTIONS_KEY } from './callInstructions';
-import { MAIL_NOTICE_AFFECTED_KEYS } from './mailNotices';
-import { PHONE_MESSAGE_AFFECTED_KEYS } from './phoneMessages';
+export const CALL_INSTRUCTIONS_KEY = ['call-instructions'];
+export const MAIL_NOTICES_KEY = ['mail-notices'];
+export const PHONE_MESSAGES_KEY = ['phone-messages'];
 
-export const INBOX_EVENTS = {
-  'phone-message:changed': () => PHONE_MESSAGE_AFFECTED_KEYS,
-  'mail-notice:changed': () => MAIL_NOTICE_AFFECTED_KEYS,
-  'call-instructions:changed': () => [CALL_INSTRUCTIONS_KEY],
+export const INBOX_KEYS_BY_EVENT = {
+  'call-instructions:changed': [CALL_INSTRUCTIONS_KEY],
+  'mail-notice:changed': [MAIL_NOTICES_KEY],
+  'phone-message:changed': [PHONE_MESSAGES_KEY],
 };

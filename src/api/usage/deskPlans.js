@@ -1,12 +1,22 @@
 /** @import { Mutation, Query } from '../client/requestHooks' */
 /** @import { PlanPage, PlanRequest, PlanResponse } from '../schema' */
-import { useApiMutation, useApiQuery } from '../client/requestHooks';
+import {
+  useApiMutation,
+  useApiQuery,
+  useListItem,
+} from '../client/requestHooks';
+import { PLANS_KEY } from './queryKeys';
 
-export const PLANS_KEY = ['plans'];
+const PLANS_QUERY = { queryKey: PLANS_KEY, request: { url: '/desk/plans' } };
 
 /** @returns {Query<PlanPage>} */
 export function usePlans() {
-  return useApiQuery({ queryKey: PLANS_KEY, request: { url: '/desk/plans' } });
+  return useApiQuery(PLANS_QUERY);
+}
+
+/** @returns {Query<PlanResponse>} */
+export function usePlan(planId) {
+  return useListItem(PLANS_QUERY, planId);
 }
 
 /**
@@ -19,6 +29,6 @@ export function useSavePlan(planId) {
       planId
         ? { method: 'PUT', url: `/desk/plans/${planId}`, data }
         : { method: 'POST', url: '/desk/plans', data },
-    invalidatedKeys: [PLANS_KEY],
+    changeEvent: 'plan:changed',
   });
 }

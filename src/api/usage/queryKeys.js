@@ -1,8 +1,8 @@
-import { HOME_KEY } from '../dashboards/home';
-import { PLANS_KEY } from './deskPlans';
-import { USAGE_KEY } from './usage';
+export const PLANS_KEY = ['plans'];
+export const USAGE_KEY = ['usage'];
 
-export const USAGE_EVENTS = {
-  'usage:changed': () => [USAGE_KEY, HOME_KEY],
-  'plan:changed': () => [PLANS_KEY, USAGE_KEY, HOME_KEY],
+export const USAGE_KEYS_BY_EVENT = {
+  'invoice:changed': [USAGE_KEY],
+  'plan:changed': [PLANS_KEY, USAGE_KEY],
+  'usage:changed': [USAGE_KEY],
 };

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useWindowDimensions } from 'react-native';
+import { useRoom } from '../../api/bookings/rooms';
 import { useToday } from '../../hooks/useCenterTime';
 import {
   countHours,
@@ -11,6 +12,7 @@ import {
   formatTimeRange,
 } from '../../lib/dates';
 import { capitalizeText, formatCount } from '../../lib/text';
+import QueryFallback from '../layout/QueryFallback';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
@@ -22,15 +24,18 @@ const MIN_WINDOW_HEIGHT_FOR_PHOTO = 780;
 
 /** With `lastDate`, describes a weekly series. */
 export default function BookingSummaryCard({
-  room,
+  roomId,
   range,
   lastDate,
   showsPhoto = false,
 }) {
+  const roomQuery = useRoom(roomId);
+  const room = roomQuery.data;
   const today = useToday();
   const { height } = useWindowDimensions();
   const hasPhoto = showsPhoto && height >= MIN_WINDOW_HEIGHT_FOR_PHOTO;
   const usageText = `Uses ${formatCount(countHours(range), 'room hour')}`;
+  if (!room) return <QueryFallback query={roomQuery} />;
   return (
     <RowGroup header={hasPhoto && <RoomPhoto room={room} variant="card" />}>
       <ListRow

@@ -1,4 +1,3 @@
-import { useCancelBooking } from '../../api/bookings/bookings';
 import { formatDate, formatTimeRange } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -11,17 +10,24 @@ function describeCancellation(booking, member) {
 }
 
 /** `member` is given when staff cancel on that member's behalf. */
-export default function CancelBookingDialog({ booking, member, onClose }) {
-  const cancelBooking = useCancelBooking(booking.id, {
-    isDesk: Boolean(member),
-  });
+export default function CancelBookingDialog({
+  booking,
+  member,
+  cancelBooking,
+  onClose,
+}) {
   const action = { mutation: cancelBooking, onSuccess: handleCancelled };
   const dialogProps = {
     message: describeCancellation(booking, member),
     error: cancelBooking.error,
-    dismissTitle: 'Keep booking',
-    onDismiss: onClose,
+    closeTitle: 'Keep booking',
+    onClose: closeDialog,
   };
+
+  function closeDialog() {
+    cancelBooking.reset();
+    onClose();
+  }
 
   function handleCancelled(_booking, scope) {
     showSuccessToast(

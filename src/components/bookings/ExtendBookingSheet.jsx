@@ -18,8 +18,8 @@ export default function ExtendBookingSheet({ booking, onClose }) {
   function openConfirmation(end) {
     onClose();
     navigation.navigate('MoveConfirm', {
-      booking,
-      room: booking.room,
+      bookingId: booking.id,
+      roomId: booking.roomId,
       range: { start: booking.start, end },
     });
   }

@@ -32,7 +32,9 @@ export default function OwnBookingCard({ booking, onExtend, onCancel }) {
           <CardAction
             title="Change"
             booking={booking}
-            onPress={() => navigation.navigate('MoveBooking', { booking })}
+            onPress={() =>
+              navigation.navigate('MoveBooking', { bookingId: booking.id })
+            }
           />
           <CardAction
             title="Add to calendar"

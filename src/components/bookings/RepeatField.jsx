@@ -6,10 +6,10 @@ import SelectField from '../ui/SelectField';
 /** The `lastDate` value of a form: one of `repeatDates`, or null for a single booking. */
 export default function RepeatField({ repeatDates }) {
   const options = [
-    { value: null, title: 'Does not repeat' },
+    { value: null, label: 'Does not repeat' },
     ...repeatDates.map((date, index) => ({
       value: date,
-      title: `Weekly until ${formatDate(date)}`,
+      label: `Weekly until ${formatDate(date)}`,
       subtitle: `${index + 2} weeks`,
     })),
   ];

@@ -22,18 +22,18 @@ export default function ScopeSheet({
   message,
   error,
   confirmButtons,
-  dismissTitle,
-  onDismiss,
+  closeTitle,
+  onClose,
 }) {
   return (
-    <BottomSheet title={title} visible onClose={onDismiss}>
+    <BottomSheet title={title} visible onClose={onClose}>
       <Column gap="md">
         <Text color="textMuted">{message}</Text>
         <ErrorCallout error={error} />
         {confirmButtons.map(buttonProps => (
           <Button key={buttonProps.title} variant="danger" {...buttonProps} />
         ))}
-        <Button variant="outline" title={dismissTitle} onPress={onDismiss} />
+        <Button variant="outline" title={closeTitle} onPress={onClose} />
       </Column>
     </BottomSheet>
   );

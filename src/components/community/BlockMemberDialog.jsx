@@ -13,7 +13,7 @@ export default function BlockMemberDialog({ member, onClose }) {
       variables={member.id}
       confirmTitle="Block member"
       successMessage={`${getFirstName(member.name)} blocked`}
-      dismissTitle="Cancel"
+      closeTitle="Cancel"
       onClose={onClose}
     />
   );

@@ -7,22 +7,15 @@ import Button from '../ui/Button';
 import Card from '../ui/Card';
 import CellRow from '../ui/CellRow';
 import Column from '../ui/Column';
+import MutationButton from '../ui/MutationButton';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
-import { showErrorToast, showSuccessToast } from '../ui/Toast';
 import MessageQuote from './chat/MessageQuote';
 import { REPORT_REASON_LABELS } from './reportReasons';
 
 export default function ReportCard({ report }) {
   const navigation = useNavigation();
   const resolveReport = useResolveReport();
-
-  // A promise, because the card can leave the list before the response arrives.
-  function handleResolve() {
-    resolveReport
-      .mutateAsync(report.id)
-      .then(() => showSuccessToast('Report resolved'), showErrorToast);
-  }
 
   return (
     <Card>
@@ -56,17 +49,14 @@ export default function ReportCard({ report }) {
           }
         />
         {!report.resolvedAt && (
-          <Button
+          <MutationButton
             title="Resolve"
             aria-label={`Resolve: ${report.sender.name}`}
             variant="tonal"
             compact
-            requiresConnection
-            // FlashList reuses a card, with its state, for another report.
-            loading={
-              resolveReport.isPending && resolveReport.variables === report.id
-            }
-            onPress={handleResolve}
+            mutation={resolveReport}
+            variables={report.id}
+            successMessage="Report resolved"
           />
         )}
       </CellRow>

@@ -13,7 +13,7 @@ export default function CancelGuestDialog({ guest, onClose }) {
       variables={guest.id}
       confirmTitle="Cancel visit"
       successMessage="Visit cancelled"
-      dismissTitle="Keep visit"
+      closeTitle="Keep visit"
       onClose={onClose}
     />
   );

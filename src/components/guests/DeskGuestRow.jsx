@@ -1,4 +1,4 @@
-import { useCheckInGuest } from '../../api/guests/guests';
+import { useCheckInGuest } from '../../api/guests/deskGuests';
 import Text from '../ui/Text';
 import { showErrorToast, showSuccessToast } from '../ui/Toast';
 import GuestRow from './GuestRow';

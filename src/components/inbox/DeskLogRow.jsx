@@ -10,7 +10,7 @@ import Touchable from '../ui/Touchable';
 
 /** A logged call or mail notice. `footer` is outside the tappable area, so it can hold buttons. */
 export default function DeskLogRow({
-  notice,
+  item,
   details,
   badge,
   footer,
@@ -21,18 +21,18 @@ export default function DeskLogRow({
     <>
       <Touchable onPress={onPress}>
         <Row gap="md" align="flex-start" style={styles.row}>
-          <Avatar member={notice.member} />
+          <Avatar member={item.member} />
           <Column fill gap="xxs">
             <Row>
               <Column fill>
                 <Text variant="rowTitle" numberOfLines={2}>
-                  {notice.member.name}
+                  {item.member.name}
                 </Text>
               </Column>
               {badge}
             </Row>
             <Text variant="caption" color="textMuted">
-              {joinDetails(...details, formatTime(notice.receivedAt))}
+              {joinDetails(...details, formatTime(item.receivedAt))}
             </Text>
             {children}
           </Column>

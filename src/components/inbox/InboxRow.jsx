@@ -8,9 +8,9 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
-/** `notice` is a phone message or a mail notice. A read one loses its tone, weight and dot. */
+/** `item` is a phone message or a mail notice. A read one loses its tone, weight and dot. */
 export default function InboxRow({
-  notice,
+  item,
   icon,
   tone,
   title,
@@ -20,21 +20,21 @@ export default function InboxRow({
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <IconTile icon={icon} tone={notice.read ? 'neutral' : tone} />
+      <IconTile icon={icon} tone={item.read ? 'neutral' : tone} />
       <Column fill gap="xxs">
         <Row gap="label">
           <Text
             variant="rowTitle"
-            weight={notice.read ? 'medium' : 'bold'}
+            weight={item.read ? 'medium' : 'bold'}
             numberOfLines={2}
             style={styles.title}
           >
             {title}
           </Text>
           <Text variant="caption" color="textMuted">
-            {formatTime(notice.receivedAt)}
+            {formatTime(item.receivedAt)}
           </Text>
-          {!notice.read && (
+          {!item.read && (
             <View role="img" aria-label="Unread" style={styles.dot} />
           )}
         </Row>

@@ -1,8 +1,8 @@
 import Badge from '../ui/Badge';
 
 /** Tells staff whether the member has opened a phone message or mail notice. */
-export default function ReadBadge({ notice }) {
-  return notice.read ? (
+export default function ReadBadge({ item }) {
+  return item.read ? (
     <Badge label="Read" tone="success" />
   ) : (
     <Badge label="Unread" tone="warning" />

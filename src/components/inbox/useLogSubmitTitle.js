@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useNotifyTitle } from '../accounts/members/useNotifyTitle';
 
-/** An edit of `savedNotice` notifies only if it changes the member. */
-export function useLogSubmitTitle(form, savedNotice) {
+/** An edit of `savedItem` notifies only if it changes the member. */
+export function useLogSubmitTitle(form, savedItem) {
   const notifyTitle = useNotifyTitle(form);
   const member = useWatch({ control: form.control, name: 'member' });
-  return savedNotice && member.id === savedNotice.memberId
+  return savedItem && member.id === savedItem.memberId
     ? 'Save changes'
     : notifyTitle;
 }

@@ -24,9 +24,10 @@ export default function FormScreen({
   });
   const [blockedAction, setBlockedAction] = useState(null);
 
-  // A form leaves from its onSubmit, while isSubmitting is still true.
   usePreventRemove(isDirty && !isSubmitting, ({ data }) =>
-    setBlockedAction(data.action),
+    form.isClosing()
+      ? navigation.dispatch(data.action)
+      : setBlockedAction(data.action),
   );
 
   return (
@@ -58,8 +59,8 @@ export default function FormScreen({
             title: 'Discard',
             onPress: () => navigation.dispatch(blockedAction),
           }}
-          dismissTitle="Keep editing"
-          onDismiss={() => setBlockedAction(null)}
+          closeTitle="Keep editing"
+          onClose={() => setBlockedAction(null)}
         />
       )}
     </FormProvider>

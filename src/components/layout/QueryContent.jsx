@@ -11,8 +11,7 @@ export default function QueryContent({
   ...scrollProps
 }) {
   const refreshControl = useRefreshControl(query.refetch);
-  // A cached record that the server no longer has is not shown.
-  const hasContent = query.data !== undefined && query.error?.status !== 404;
+  const hasContent = query.data !== undefined;
   return (
     <ScrollContent refreshControl={refreshControl} {...scrollProps}>
       {hasContent && <RefreshError query={query} />}

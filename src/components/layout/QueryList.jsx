@@ -10,16 +10,18 @@ import RefreshError from './RefreshError';
 import { useContentPadding } from './ScrollContent';
 
 /**
- * A FlashList with every state of a query whose data has `items`: loading, error, empty, refresh and
- * paging. Consecutive items with the same `getSectionTitle(item)` share one card, unless `separateCards`
- * says that each item draws its own.
+ * A FlashList of `items` with every state of their query: loading, error, empty, refresh and paging.
+ * Consecutive items with the same `getSectionTitle(item)` share one card, unless `separateCards` is set.
  */
 export default function QueryList({
   query,
+  items = query.data?.items ?? [],
+  getItemKey = item => item.id,
   renderItem,
   getSectionTitle,
   separateCards = false,
   header,
+  footer,
   emptyState,
   skeleton,
 }) {
@@ -27,13 +29,13 @@ export default function QueryList({
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
 
-  if (!query.data?.items.length) {
+  if (items.length === 0) {
     return (
       <QueryContent query={query} skeleton={skeleton}>
         {() => (
           <>
             {header}
-            {emptyState}
+            {footer || emptyState}
           </>
         )}
       </QueryContent>
@@ -49,8 +51,8 @@ export default function QueryList({
   return (
     <FlashList
       CellRendererComponent={FlashListCell}
-      data={buildCells(query.data.items, getSectionTitle)}
-      keyExtractor={cell => cell.item.id}
+      data={buildCells(items, getSectionTitle)}
+      keyExtractor={(cell, index) => getItemKey(cell.item, index)}
       renderItem={({ item: cell }) => (
         <ListCell {...cell} isSeparateCard={separateCards}>
           {renderItem(cell.item)}
@@ -64,6 +66,7 @@ export default function QueryList({
       }
       ListFooterComponent={
         <View>
+          {footer}
           {query.isFetchingNextPage && (
             <ActivityIndicator
               accessibilityLabel="Loading more"

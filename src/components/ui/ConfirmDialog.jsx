@@ -15,8 +15,8 @@ export default function ConfirmDialog({
   message,
   error,
   confirmButton,
-  dismissTitle,
-  onDismiss,
+  closeTitle,
+  onClose,
 }) {
   const styles = useStyles();
   useAnnouncement(title);
@@ -24,11 +24,7 @@ export default function ConfirmDialog({
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        contentContainerStyle={styles.dialog}
-      >
+      <Modal visible onDismiss={onClose} contentContainerStyle={styles.dialog}>
         <ScrollView role="alertdialog" contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}
@@ -37,11 +33,7 @@ export default function ConfirmDialog({
           <ErrorCallout error={error} />
           <Column gap="sm" style={styles.actions}>
             <Button variant="danger" {...confirmButton} />
-            <Button
-              variant="outline"
-              title={dismissTitle}
-              onPress={onDismiss}
-            />
+            <Button variant="outline" title={closeTitle} onPress={onClose} />
           </Column>
         </ScrollView>
       </Modal>

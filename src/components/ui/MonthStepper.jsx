@@ -1,7 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { formatDate, formatPeriodDates, getMonthPeriod } from '../../lib/dates';
-import { shiftMonth } from '../../lib/months';
+import {
+  formatDate,
+  formatPeriodDates,
+  getMonthPeriod,
+  shiftMonth,
+} from '../../lib/dates';
 import Column from './Column';
 import Footnote from './Footnote';
 import IconButton from './IconButton';

@@ -17,7 +17,7 @@ export default function MutationDialog({
     onSuccess();
   }
 
-  function handleDismiss() {
+  function handleClose() {
     mutation.reset();
     onClose();
   }
@@ -32,8 +32,8 @@ export default function MutationDialog({
         loading: mutation.isPending,
         onPress: () => mutation.mutate(variables, { onSuccess: handleSuccess }),
       }}
-      dismissTitle="Keep it"
-      onDismiss={handleDismiss}
+      closeTitle="Keep it"
+      onClose={handleClose}
       {...dialogProps}
     />
   );

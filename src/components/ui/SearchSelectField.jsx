@@ -14,7 +14,7 @@ import ListRow from './ListRow';
 import PickerField from './PickerField';
 import SearchField from './SearchField';
 
-/** A form's choice from a long list. `options` are `{ value, title, subtitle }`. */
+/** A form's choice from a long list. `options` are `{ value, label, subtitle }`. */
 export default function SearchSelectField({
   name,
   label,
@@ -36,7 +36,7 @@ export default function SearchSelectField({
       <PickerField
         label={label}
         hint={hint}
-        title={selectedOption?.title ?? field.value}
+        title={selectedOption?.label ?? field.value}
         subtitle={selectedOption?.subtitle}
         error={fieldState.error}
         onPress={() => setIsOpen(true)}
@@ -61,8 +61,8 @@ export default function SearchSelectField({
 function OptionSearch({ placeholder, options, selectedValue, onSelect }) {
   const padding = useContentPadding();
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter(({ title, subtitle }) =>
-    `${title} ${subtitle}`.toLowerCase().includes(searchText.toLowerCase()),
+  const matches = options.filter(({ label, subtitle }) =>
+    `${label} ${subtitle}`.toLowerCase().includes(searchText.toLowerCase()),
   );
   return (
     <>
@@ -79,12 +79,12 @@ function OptionSearch({ placeholder, options, selectedValue, onSelect }) {
         key={searchText}
         data={matches}
         keyExtractor={option => option.value}
-        renderItem={({ item: { value, title, subtitle }, index }) => (
+        renderItem={({ item: { value, label, subtitle }, index }) => (
           <ListCell isFirst={index === 0} isLast={index === matches.length - 1}>
             <ListRow
               role="radio"
               aria-checked={value === selectedValue}
-              title={title}
+              title={label}
               subtitle={subtitle}
               trailing={
                 value === selectedValue && <Icon icon={Check} color="primary" />

@@ -7,7 +7,7 @@ import ListRow from './ListRow';
 import PickerField from './PickerField';
 import RowGroup from './RowGroup';
 
-/** A form's choice from a short list. `options` are `{ value, title, subtitle? }`. */
+/** A form's choice from a short list. `options` are `{ value, label, subtitle? }`. */
 export default function SelectField({ name, label, options, ...pickerProps }) {
   const { field, fieldState } = useController({ name });
   const [isOpen, setIsOpen] = useState(false);
@@ -22,7 +22,7 @@ export default function SelectField({ name, label, options, ...pickerProps }) {
     <>
       <PickerField
         label={label}
-        title={selectedOption?.title}
+        title={selectedOption?.label}
         subtitle={selectedOption?.subtitle}
         error={fieldState.error}
         onPress={() => setIsOpen(true)}
@@ -39,7 +39,7 @@ export default function SelectField({ name, label, options, ...pickerProps }) {
               key={option.value}
               role="radio"
               aria-checked={option === selectedOption}
-              title={option.title}
+              title={option.label}
               subtitle={option.subtitle}
               trailing={
                 option === selectedOption && (

@@ -1,6 +1,10 @@
-import { useEffect, useState } from 'react';
-import { Animated, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { createStyleHook } from '../../theme';
 import { opacities, radii, sizes, spacing } from '../../theme/metrics';
 import Column from './Column';
@@ -39,24 +43,13 @@ export default function Skeleton({ blockHeights = [], rowCount = 0 }) {
 }
 
 function usePulseOpacity() {
-  const [opacity] = useState(() => new Animated.Value(1));
-  const isMotionReduced = useReducedMotion();
-
+  const opacity = useSharedValue(1);
   useEffect(() => {
-    if (isMotionReduced) return undefined;
-    const fadeTo = toValue =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: PULSE_DURATION_MS,
-        useNativeDriver: true,
-      });
-    const animation = Animated.loop(
-      Animated.sequence([fadeTo(opacities.disabled), fadeTo(1)]),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [isMotionReduced, opacity]);
-
+    const fade = withTiming(opacities.disabled, {
+      duration: PULSE_DURATION_MS,
+    });
+    opacity.set(withRepeat(fade, Infinity, true));
+  }, [opacity]);
   return opacity;
 }
 

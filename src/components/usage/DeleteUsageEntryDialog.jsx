@@ -1,4 +1,4 @@
-import { useDeleteUsageEntry } from '../../api/usage/usage';
+import { useDeleteUsageEntry } from '../../api/usage/deskUsage';
 import { formatDate } from '../../lib/dates';
 import MutationDialog from '../ui/MutationDialog';
 import { formatQuantityWithUnit } from './services';

@@ -1,6 +1,5 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
-import { useNextInvoice } from '../../api/usage/usage';
 import { formatMoney } from '../../lib/money';
 import InvoiceChargesCard from '../billing/invoices/InvoiceChargesCard';
 import RefreshError from '../layout/RefreshError';
@@ -13,8 +12,7 @@ import Text from '../ui/Text';
 
 const TITLE = 'Next invoice so far';
 
-export default function NextInvoiceCard({ member }) {
-  const chargesQuery = useNextInvoice(member);
+export default function NextInvoiceCard({ chargesQuery, onOpenUsage }) {
   const [isOpen, setIsOpen] = useState(false);
   const charges = chargesQuery.data;
   const closeSheet = () => setIsOpen(false);
@@ -46,8 +44,10 @@ export default function NextInvoiceCard({ member }) {
       <BottomSheet title={TITLE} visible={isOpen} onClose={closeSheet}>
         <InvoiceChargesCard
           invoice={charges}
-          member={member}
-          onOpenUsage={closeSheet}
+          onOpenUsage={params => {
+            closeSheet();
+            onOpenUsage(params);
+          }}
         />
         <Footnote>Later extras and charges are added.</Footnote>
       </BottomSheet>

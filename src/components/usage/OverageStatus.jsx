@@ -1,6 +1,6 @@
 import { useCenter } from '../../api/dashboards/home';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatMonthName, getMonthPart } from '../../lib/dates';
+import { useCurrentMonth } from '../../hooks/useCenterTime';
+import { formatMonthName } from '../../lib/dates';
 import { formatMoney, isPositiveAmount } from '../../lib/money';
 import Text from '../ui/Text';
 
@@ -32,7 +32,7 @@ function getStatus({ overageAmount, unbilledAmount }, month, currentMonth) {
 /** Says whether a service's overage in `month` is still to be charged, invoiced or owed back. */
 export default function OverageStatus({ service, month }) {
   const { currency } = useCenter();
-  const status = getStatus(service, month, getMonthPart(useToday()));
+  const status = getStatus(service, month, useCurrentMonth());
   if (!status) return null;
   return (
     <Text variant="caption" weight="semibold" color={status.color}>

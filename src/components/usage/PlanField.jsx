@@ -6,7 +6,7 @@ import SelectField from '../ui/SelectField';
 
 const NO_PLAN_OPTION = {
   value: null,
-  title: 'No plan',
+  label: 'No plan',
   subtitle: 'Usage is counted, not charged',
 };
 
@@ -16,7 +16,7 @@ export default function PlanField({ required = false }) {
   const plansQuery = usePlans();
   const planOptions = (plansQuery.data?.items ?? []).map(plan => ({
     value: plan.id,
-    title: plan.name,
+    label: plan.name,
     subtitle: `${formatMoney(plan.monthlyFee, currency)} a month`,
   }));
   return (

@@ -12,8 +12,9 @@ import UsageBar from './UsageBar';
 
 const FIGURE_NAMES = ['used', 'remaining', 'included'];
 
-export default function ServiceCard({ service, month, onPress }) {
-  const { name, icon } = SERVICES[service.serviceCode];
+export default function ServiceCard({ usage, serviceCode, onPress }) {
+  const service = usage.services.find(item => item.serviceCode === serviceCode);
+  const { name, icon } = SERVICES[serviceCode];
   const isCharged = isPositiveAmount(service.overageAmount);
   return (
     <Card onPress={onPress}>
@@ -21,7 +22,7 @@ export default function ServiceCard({ service, month, onPress }) {
         <IconTile icon={icon} tone={isCharged ? 'error' : 'primary'} />
         <Column fill>
           <Text variant="rowTitle">{name}</Text>
-          <OverageStatus service={service} month={month} />
+          <OverageStatus service={service} month={usage.month} />
         </Column>
         {onPress && <Icon icon={ChevronRight} />}
       </Row>
@@ -30,7 +31,7 @@ export default function ServiceCard({ service, month, onPress }) {
         {FIGURE_NAMES.map(figureName => (
           <Text key={figureName} variant="caption" color="textMuted">
             <Text variant="caption" weight="bold">
-              {formatQuantity(service.serviceCode, service[figureName])}
+              {formatQuantity(serviceCode, service[figureName])}
             </Text>{' '}
             {figureName}
           </Text>

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useCenter } from '../../api/dashboards/home';
 import { useUsage } from '../../api/usage/usage';
-import { useToday } from '../../hooks/useCenterTime';
-import { getMonthPart } from '../../lib/dates';
+import { useCurrentMonth } from '../../hooks/useCenterTime';
 import { formatMoney, isPositiveAmount } from '../../lib/money';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
@@ -12,7 +11,7 @@ import RowGroup from '../ui/RowGroup';
 export default function ServicesLinkCard() {
   const navigation = useNavigation();
   const { currency } = useCenter();
-  const overageAmount = useUsage(getMonthPart(useToday())).data?.overageAmount;
+  const overageAmount = useUsage(useCurrentMonth()).data?.overageAmount;
   return (
     <RowGroup>
       <ListRow

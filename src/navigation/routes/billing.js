@@ -1,6 +1,8 @@
+import BillingRunScreen from '../../screens/billing/desk/BillingRunScreen';
 import DeskInvoiceScreen from '../../screens/billing/desk/DeskInvoiceScreen';
 import DeskInvoicesScreen from '../../screens/billing/desk/DeskInvoicesScreen';
 import ExportScreen from '../../screens/billing/desk/ExportScreen';
+import NewInvoiceScreen from '../../screens/billing/desk/NewInvoiceScreen';
 import RecordPaymentScreen from '../../screens/billing/desk/RecordPaymentScreen';
 import VoidInvoiceScreen from '../../screens/billing/desk/VoidInvoiceScreen';
 import InvoiceDetailScreen from '../../screens/billing/InvoiceDetailScreen';
@@ -21,29 +23,18 @@ export const BILLING_ROUTES = [
     title: 'Receipt',
     path: 'payments/:paymentId',
   },
-  {
-    name: 'DeskInvoices',
-    component: DeskInvoicesScreen,
-    title: 'Invoices',
-    staffOnly: true,
-  },
-  {
-    name: 'DeskInvoice',
-    component: DeskInvoiceScreen,
-    title: 'Invoice',
-    staffOnly: true,
-  },
+];
+
+export const DESK_BILLING_ROUTES = [
+  { name: 'DeskInvoices', component: DeskInvoicesScreen, title: 'Invoices' },
+  { name: 'DeskInvoice', component: DeskInvoiceScreen, title: 'Invoice' },
   {
     name: 'RecordPayment',
     component: RecordPaymentScreen,
     title: 'Record payment',
-    staffOnly: true,
   },
-  {
-    name: 'VoidInvoice',
-    component: VoidInvoiceScreen,
-    title: 'Void invoice',
-    staffOnly: true,
-  },
-  { name: 'Export', component: ExportScreen, title: 'Export', staffOnly: true },
+  { name: 'VoidInvoice', component: VoidInvoiceScreen, title: 'Void invoice' },
+  { name: 'Export', component: ExportScreen, title: 'Export' },
+  { name: 'NewInvoice', component: NewInvoiceScreen, title: 'New invoice' },
+  { name: 'BillingRun', component: BillingRunScreen, title: 'Bill the month' },
 ];

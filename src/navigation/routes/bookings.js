@@ -11,24 +11,6 @@ import MoveConfirmScreen from '../../screens/bookings/MoveConfirmScreen';
 import MyBookingsScreen from '../../screens/bookings/MyBookingsScreen';
 import RoomDayScreen from '../../screens/bookings/RoomDayScreen';
 
-const DESK_ROUTES = [
-  { name: 'DeskRooms', component: DeskRoomsScreen, title: 'Rooms' },
-  { name: 'RoomEditor', component: RoomEditorScreen, title: 'New room' },
-  { name: 'DeskBookings', component: DeskBookingsScreen, title: 'Bookings' },
-  {
-    name: 'DeskMemberBookings',
-    component: DeskMemberBookingsScreen,
-    title: 'Bookings',
-  },
-  { name: 'DeskRoomDay', component: DeskRoomDayScreen, title: 'Room' },
-  {
-    name: 'DeskBookingConfirm',
-    component: DeskBookingConfirmScreen,
-    title: 'Book for a member',
-  },
-  { name: 'BlockRoom', component: BlockRoomScreen, title: 'Block a room' },
-];
-
 export const BOOKING_ROUTES = [
   { name: 'RoomDay', component: RoomDayScreen, title: 'Room' },
   {
@@ -52,5 +34,22 @@ export const BOOKING_ROUTES = [
     component: MoveConfirmScreen,
     title: 'Confirm change',
   },
-  ...DESK_ROUTES.map(route => ({ ...route, staffOnly: true })),
+];
+
+export const DESK_BOOKING_ROUTES = [
+  { name: 'DeskRooms', component: DeskRoomsScreen, title: 'Rooms' },
+  { name: 'RoomEditor', component: RoomEditorScreen, title: 'New room' },
+  { name: 'DeskBookings', component: DeskBookingsScreen, title: 'Bookings' },
+  {
+    name: 'DeskMemberBookings',
+    component: DeskMemberBookingsScreen,
+    title: 'Bookings',
+  },
+  { name: 'DeskRoomDay', component: DeskRoomDayScreen, title: 'Room' },
+  {
+    name: 'DeskBookingConfirm',
+    component: DeskBookingConfirmScreen,
+    title: 'Book for a member',
+  },
+  { name: 'BlockRoom', component: BlockRoomScreen, title: 'Block a room' },
 ];

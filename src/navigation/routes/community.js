@@ -18,10 +18,12 @@ export const COMMUNITY_ROUTES = [
     component: BlockedMembersScreen,
     title: 'Blocked members',
   },
+];
+
+export const DESK_COMMUNITY_ROUTES = [
   {
     name: 'DeskReports',
     component: DeskReportsScreen,
     title: 'Reported messages',
-    staffOnly: true,
   },
 ];

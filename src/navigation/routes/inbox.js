@@ -1,6 +1,7 @@
 import CallInstructionsScreen from '../../screens/inbox/CallInstructionsScreen';
 import DeskMailNoticeScreen from '../../screens/inbox/desk/DeskMailNoticeScreen';
 import DeskMailNoticesScreen from '../../screens/inbox/desk/DeskMailNoticesScreen';
+import DeskMailPhotosScreen from '../../screens/inbox/desk/DeskMailPhotosScreen';
 import DeskPhoneMessagesScreen from '../../screens/inbox/desk/DeskPhoneMessagesScreen';
 import EditMailScreen from '../../screens/inbox/desk/EditMailScreen';
 import EditPhoneMessageScreen from '../../screens/inbox/desk/EditPhoneMessageScreen';
@@ -13,7 +14,7 @@ import MailPhotosScreen from '../../screens/inbox/MailPhotosScreen';
 import PhoneMessageReplyScreen from '../../screens/inbox/PhoneMessageReplyScreen';
 import PhoneMessageScreen from '../../screens/inbox/PhoneMessageScreen';
 
-const NOTICE_ROUTES = [
+export const INBOX_ROUTES = [
   {
     name: 'PhoneMessage',
     component: PhoneMessageScreen,
@@ -39,7 +40,8 @@ const NOTICE_ROUTES = [
   { name: 'MailPhotos', component: MailPhotosScreen, title: 'Photo' },
   { name: 'ForwardMail', component: ForwardMailScreen, title: 'Forward mail' },
 ];
-const DESK_ROUTES = [
+
+export const DESK_INBOX_ROUTES = [
   {
     name: 'DeskPhoneMessages',
     component: DeskPhoneMessagesScreen,
@@ -68,9 +70,5 @@ const DESK_ROUTES = [
     component: MarkForwardedScreen,
     title: 'Mark forwarded',
   },
-];
-
-export const INBOX_ROUTES = [
-  ...NOTICE_ROUTES,
-  ...DESK_ROUTES.map(route => ({ ...route, staffOnly: true })),
+  { name: 'DeskMailPhotos', component: DeskMailPhotosScreen, title: 'Photo' },
 ];

@@ -85,8 +85,8 @@ export default function DeleteAccountScreen() {
             loading: deleteAccount.isPending,
             onPress: deleteAccount.mutate,
           }}
-          dismissTitle="Keep my account"
-          onDismiss={() => setIsConfirming(false)}
+          closeTitle="Keep my account"
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

@@ -28,7 +28,7 @@ const schema = z
     path: ['newSkill'],
   });
 
-export default function EditProfileScreen({ navigation }) {
+export default function EditProfileScreen() {
   const { title, bio, skills } = useCurrentMember();
   const updateProfile = useUpdateProfile();
   const form = useApiForm({
@@ -40,7 +40,7 @@ export default function EditProfileScreen({ navigation }) {
   async function saveProfile(profile) {
     await updateProfile.mutateAsync(profile);
     showSuccessToast('Profile saved');
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

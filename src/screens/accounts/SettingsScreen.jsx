@@ -77,8 +77,8 @@ export default function SettingsScreen({ navigation }) {
           title="Sign out?"
           message="Everything saved on this phone for offline use is erased."
           confirmButton={{ title: 'Sign out', onPress: signOut }}
-          dismissTitle="Stay signed in"
-          onDismiss={() => setIsConfirmingSignOut(false)}
+          closeTitle="Stay signed in"
+          onClose={() => setIsConfirmingSignOut(false)}
         />
       )}
     </Screen>

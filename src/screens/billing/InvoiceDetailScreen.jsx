@@ -68,7 +68,12 @@ export default function InvoiceDetailScreen({ navigation, route }) {
               />
             )}
             <SectionLabel title="Charges" />
-            <InvoiceChargesCard invoice={invoice} />
+            <InvoiceChargesCard
+              invoice={invoice}
+              onOpenUsage={params =>
+                navigation.navigate('UsageEntries', params)
+              }
+            />
             <DownloadPdfButton invoice={invoice} />
             <PaymentHistory
               payments={invoice.payments}

@@ -6,6 +6,8 @@ import {
   useCreateSeries,
   useSeriesPreview,
 } from '../../api/bookings/bookings';
+import { useRoom } from '../../api/bookings/rooms';
+import { ApiError } from '../../api/client/httpClient';
 import AllowanceWarning from '../../components/bookings/AllowanceWarning';
 import BookingSummaryCard from '../../components/bookings/BookingSummaryCard';
 import RepeatField from '../../components/bookings/RepeatField';
@@ -24,8 +26,9 @@ const schema = z.object({
 });
 
 export default function BookingConfirmScreen({ navigation, route }) {
-  const { room, range } = route.params;
-  const roomRange = { roomId: room.id, ...range };
+  const { roomId, range } = route.params;
+  const room = useRoom(roomId).data;
+  const roomRange = { roomId, ...range };
   const createBooking = useCreateBooking();
   const createSeries = useCreateSeries();
   const form = useApiForm({
@@ -41,10 +44,10 @@ export default function BookingConfirmScreen({ navigation, route }) {
   async function sendReservation(title) {
     if (!lastDate) return createBooking.mutateAsync({ ...roomRange, title });
     if (!seriesQuery.data)
-      throw Object.assign(
-        new Error(`Series preview through lastDate=${lastDate} is not loaded`),
-        { code: 'booking_series_unchecked' },
-      );
+      throw new ApiError({
+        code: 'booking_series_unchecked',
+        message: `Series preview through lastDate=${lastDate} is not loaded`,
+      });
     const skippedDates = listTakenDates(seriesQuery.data);
     return createSeries.mutateAsync({
       ...roomRange,
@@ -57,7 +60,7 @@ export default function BookingConfirmScreen({ navigation, route }) {
   async function reserveRoom({ title }) {
     const isReserved = await reportReservation(
       sendReservation(title),
-      `${room.name} is reserved`,
+      `${room?.name ?? 'The room'} is reserved`,
     );
     if (isReserved) {
       navigation.popToTop();
@@ -65,7 +68,7 @@ export default function BookingConfirmScreen({ navigation, route }) {
     } else if (lastDate) {
       await seriesQuery.refetch();
     } else {
-      // The grid hands the title back with the next selection.
+      // RoomDay passes `title` to the next confirmation.
       navigation.popTo('RoomDay', { title }, { merge: true });
     }
   }
@@ -77,7 +80,7 @@ export default function BookingConfirmScreen({ navigation, route }) {
       footer={<Footnote>Free to cancel until it starts.</Footnote>}
     >
       <BookingSummaryCard
-        room={room}
+        roomId={roomId}
         range={range}
         lastDate={lastDate}
         // A series needs the space for its warnings.

@@ -1,28 +1,33 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { z } from 'zod/v3';
-import { useMoveBooking, useMovePreview } from '../../api/bookings/bookings';
+import {
+  useBooking,
+  useMoveBooking,
+  useMovePreview,
+} from '../../api/bookings/bookings';
+import { useRoom } from '../../api/bookings/rooms';
 import AllowanceWarning from '../../components/bookings/AllowanceWarning';
 import { reportReservation } from '../../components/bookings/reservationFeedback';
 import RoomPhoto from '../../components/bookings/rooms/RoomPhoto';
-import FormScreen from '../../components/layout/FormScreen';
+import QueryContent from '../../components/layout/QueryContent';
+import Screen from '../../components/layout/Screen';
+import Button from '../../components/ui/Button';
 import Footnote from '../../components/ui/Footnote';
 import IconTile from '../../components/ui/IconTile';
 import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
-import { useApiForm } from '../../hooks/useApiForm';
+import { showErrorToast } from '../../components/ui/Toast';
 import { useToday } from '../../hooks/useCenterTime';
 import { countHours, formatDayAndTimeRange } from '../../lib/dates';
 import { formatCount, joinDetails } from '../../lib/text';
 
-const schema = z.object({});
-
 export default function MoveConfirmScreen({ navigation, route }) {
-  const { booking, room, range } = route.params;
-  const roomRange = { roomId: room.id, ...range };
-  const previewQuery = useMovePreview(booking.id, roomRange);
-  const moveBooking = useMoveBooking(booking.id);
-  const form = useApiForm({ schema, defaultValues: {}, onSubmit: saveChange });
+  const { bookingId, roomId, range } = route.params;
+  const roomRange = { roomId, ...range };
+  const booking = useBooking(bookingId).data;
+  const roomQuery = useRoom(roomId);
+  const previewQuery = useMovePreview(bookingId, roomRange);
+  const moveBooking = useMoveBooking(bookingId);
 
   async function saveChange() {
     const isMoved = await reportReservation(
@@ -34,25 +39,44 @@ export default function MoveConfirmScreen({ navigation, route }) {
   }
 
   return (
-    <FormScreen
-      form={form}
-      submitTitle="Save change"
+    <Screen
       footer={
-        <Footnote>If the new time is taken, you keep the old one.</Footnote>
+        <>
+          <Footnote>If the new time is taken, you keep the old one.</Footnote>
+          <Button
+            title="Save change"
+            loading={moveBooking.isPending}
+            requiresConnection
+            onPress={() => saveChange().catch(showErrorToast)}
+          />
+        </>
       }
     >
-      <RowGroup header={<RoomPhoto room={room} variant="hero" />}>
-        <RangeRow label="New" icon={CalendarCheck} room={room} range={range} />
-        <RangeRow
-          label="Old"
-          icon={CalendarOff}
-          tone="neutral"
-          room={booking.room}
-          range={booking}
-        />
-      </RowGroup>
-      <AllowanceWarning query={previewQuery} />
-    </FormScreen>
+      <QueryContent query={roomQuery} gap="field">
+        {room => (
+          <>
+            <RowGroup header={<RoomPhoto room={room} variant="hero" />}>
+              <RangeRow
+                label="New"
+                icon={CalendarCheck}
+                room={room}
+                range={range}
+              />
+              {booking && (
+                <RangeRow
+                  label="Old"
+                  icon={CalendarOff}
+                  tone="neutral"
+                  room={booking.room}
+                  range={booking}
+                />
+              )}
+            </RowGroup>
+            <AllowanceWarning query={previewQuery} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useBookings } from '../../api/bookings/bookings';
+import { useBookings, useCancelBooking } from '../../api/bookings/bookings';
 import BookingPeriodList from '../../components/bookings/BookingPeriodList';
 import CancelBookingDialog from '../../components/bookings/CancelBookingDialog';
 import ExtendBookingSheet from '../../components/bookings/ExtendBookingSheet';
@@ -10,6 +10,7 @@ export default function MyBookingsScreen({ navigation }) {
   const [bookingToCancel, setBookingToCancel] = useState(null);
   const [bookingToExtend, setBookingToExtend] = useState(null);
   const bookingsQuery = useBookings(period);
+  const cancelBooking = useCancelBooking(bookingToCancel?.id);
 
   return (
     <>
@@ -34,6 +35,7 @@ export default function MyBookingsScreen({ navigation }) {
       {bookingToCancel && (
         <CancelBookingDialog
           booking={bookingToCancel}
+          cancelBooking={cancelBooking}
           onClose={() => setBookingToCancel(null)}
         />
       )}

@@ -2,15 +2,15 @@ import RoomSchedule from '../../components/bookings/grid/RoomSchedule';
 import { useRoomHeader } from '../../components/bookings/rooms/useRoomHeader';
 
 export default function RoomDayScreen({ navigation, route }) {
-  const { room, date, title } = route.params;
-  useRoomHeader(room);
+  const { roomId, date, title } = route.params;
+  useRoomHeader(roomId);
   return (
     <RoomSchedule
-      room={room}
+      roomId={roomId}
       initialDate={date}
       showsAllowance
       onContinue={range =>
-        navigation.navigate('BookingConfirm', { room, range, title })
+        navigation.navigate('BookingConfirm', { roomId, range, title })
       }
     />
   );

@@ -56,7 +56,9 @@ export default function RoomsScreen({ navigation }) {
             slots={
               availability && buildRoomDay(availability, room.id, now).slots
             }
-            onPress={() => navigation.navigate('RoomDay', { room, date })}
+            onPress={() =>
+              navigation.navigate('RoomDay', { roomId: room.id, date })
+            }
           />
         )}
         emptyState={

@@ -19,8 +19,7 @@ export default function ChatScreen({ route }) {
   const insets = useSafeAreaInsets();
   const partnerQuery = usePublicProfile(memberId);
   const threadQuery = useThread(memberId);
-  const partner =
-    partnerQuery.error?.status === 404 ? undefined : partnerQuery.data;
+  const partner = partnerQuery.data;
 
   // The key resets the screen's state when a push opens another member's chat in it.
   return (

@@ -17,8 +17,7 @@ export default function MemberProfileScreen({ navigation, route }) {
   const { memberId } = route.params;
   const profileQuery = usePublicProfile(memberId);
   const [isBlockDialogOpen, setIsBlockDialogOpen] = useState(false);
-  const member =
-    profileQuery.error?.status === 404 ? undefined : profileQuery.data;
+  const member = profileQuery.data;
 
   const footer = member && (
     <MessagingGuard member={member}>
@@ -54,9 +53,9 @@ export default function MemberProfileScreen({ navigation, route }) {
       >
         {profile => <PublicProfile member={profile} />}
       </QueryContent>
-      {isBlockDialogOpen && (
+      {member && isBlockDialogOpen && (
         <BlockMemberDialog
-          member={profileQuery.data}
+          member={member}
           onClose={() => setIsBlockDialogOpen(false)}
         />
       )}

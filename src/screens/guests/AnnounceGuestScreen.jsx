@@ -30,7 +30,7 @@ function useNextFullHour() {
   return { date, expectedAt: `${hour}:00` };
 }
 
-export default function AnnounceGuestScreen({ navigation }) {
+export default function AnnounceGuestScreen() {
   const today = useToday();
   const announceGuest = useAnnounceGuest();
   const form = useApiForm({
@@ -45,7 +45,7 @@ export default function AnnounceGuestScreen({ navigation }) {
       expectedAt: `${date}T${expectedAt}`,
     });
     showSuccessToast(`Reception expects ${name}`);
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

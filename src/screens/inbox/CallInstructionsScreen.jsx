@@ -1,15 +1,11 @@
 import { useCallInstructions } from '../../api/inbox/callInstructions';
 import CallInstructionsForm from '../../components/inbox/phoneMessages/CallInstructionsForm';
-import QueryContent from '../../components/layout/QueryContent';
-import Screen from '../../components/layout/Screen';
+import QueryScreen from '../../components/layout/QueryScreen';
 
 export default function CallInstructionsScreen() {
-  const instructionsQuery = useCallInstructions();
-  if (instructionsQuery.data)
-    return <CallInstructionsForm instructions={instructionsQuery.data} />;
   return (
-    <Screen>
-      <QueryContent query={instructionsQuery} />
-    </Screen>
+    <QueryScreen query={useCallInstructions()}>
+      {instructions => <CallInstructionsForm instructions={instructions} />}
+    </QueryScreen>
   );
 }

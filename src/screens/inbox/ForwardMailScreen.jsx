@@ -1,10 +1,15 @@
 import { z } from 'zod/v3';
-import { useCreateMailRequest } from '../../api/inbox/mailNotices';
+import {
+  useCreateMailRequest,
+  useMailNotice,
+  useMailNotices,
+} from '../../api/inbox/mailNotices';
 import {
   MAIL_TYPES,
   describeSender,
 } from '../../components/inbox/mail/mailLabels';
 import FormScreen from '../../components/layout/FormScreen';
+import QueryScreen from '../../components/layout/QueryScreen';
 import NoteBox from '../../components/ui/NoteBox';
 import TextField from '../../components/ui/TextField';
 import { showSuccessToast } from '../../components/ui/Toast';
@@ -15,8 +20,24 @@ const schema = z.object({
   forwardAddress: buildRequiredText('Enter the address', MAX_LONG_TEXT_LENGTH),
 });
 
-export default function ForwardMailScreen({ navigation, route }) {
-  const { notice, previousAddress = '' } = route.params;
+export default function ForwardMailScreen({ route }) {
+  const noticeQuery = useMailNotice(route.params.noticeId);
+  const noticesQuery = useMailNotices();
+  if (!noticeQuery.data) return <QueryScreen query={noticeQuery} />;
+  if (!noticesQuery.data) return <QueryScreen query={noticesQuery} />;
+
+  const forwardedNotice = noticesQuery.data.items.find(
+    notice => notice.forwardAddress,
+  );
+  return (
+    <ForwardMailForm
+      notice={noticeQuery.data}
+      previousAddress={forwardedNotice?.forwardAddress ?? ''}
+    />
+  );
+}
+
+function ForwardMailForm({ notice, previousAddress }) {
   const createRequest = useCreateMailRequest(notice.id);
   const form = useApiForm({
     schema,
@@ -27,7 +48,7 @@ export default function ForwardMailScreen({ navigation, route }) {
   async function requestForwarding({ forwardAddress }) {
     await createRequest.mutateAsync({ action: 'forward', forwardAddress });
     showSuccessToast('Request sent to reception');
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

@@ -13,21 +13,26 @@ import Screen from '../../components/layout/Screen';
 import MutationButton from '../../components/ui/MutationButton';
 import SectionLabel from '../../components/ui/SectionLabel';
 
-export default function MailNoticeScreen({ route }) {
+export default function MailNoticeScreen({ navigation, route }) {
   const { noticeId } = route.params;
   const noticeQuery = useMailNotice(noticeId);
   const withdrawRequest = useWithdrawMailRequest(noticeId);
   useMarkReadOnOpen(noticeQuery.data, useMarkMailNoticeRead().mutate);
+  const openPhoto = pageIndex =>
+    navigation.navigate('MailPhotos', { noticeId, pageIndex });
   return (
     <Screen>
       <QueryContent query={noticeQuery}>
         {notice => (
           <>
-            <MailDetailsCard notice={notice} />
+            <MailDetailsCard notice={notice} onOpenPhoto={() => openPhoto()} />
             {notice.scannedAt && (
               <>
                 <SectionLabel title="Your scan" />
-                <ScanPageGrid pageUrls={notice.scanPageUrls} />
+                <ScanPageGrid
+                  pageUrls={notice.scanPageUrls}
+                  onOpen={openPhoto}
+                />
               </>
             )}
             {notice.requestedAction && (

@@ -1,7 +1,8 @@
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import { z } from 'zod/v3';
-import { useSendReply } from '../../api/inbox/phoneMessages';
+import { usePhoneMessage, useSendReply } from '../../api/inbox/phoneMessages';
 import FormScreen from '../../components/layout/FormScreen';
+import QueryScreen from '../../components/layout/QueryScreen';
 import NoteBox from '../../components/ui/NoteBox';
 import TextField from '../../components/ui/TextField';
 import TextSuggestions from '../../components/ui/TextSuggestions';
@@ -20,8 +21,15 @@ const schema = z.object({
   text: buildRequiredText('Enter your reply', MAX_LONG_TEXT_LENGTH),
 });
 
-export default function PhoneMessageReplyScreen({ navigation, route }) {
-  const { message } = route.params;
+export default function PhoneMessageReplyScreen({ route }) {
+  return (
+    <QueryScreen query={usePhoneMessage(route.params.messageId)}>
+      {message => <ReplyForm message={message} />}
+    </QueryScreen>
+  );
+}
+
+function ReplyForm({ message }) {
   const sendReply = useSendReply(message.id);
   const form = useApiForm({
     schema,
@@ -32,7 +40,7 @@ export default function PhoneMessageReplyScreen({ navigation, route }) {
   async function submitReply(reply) {
     await sendReply.mutateAsync(reply);
     showSuccessToast('Reply sent to reception');
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

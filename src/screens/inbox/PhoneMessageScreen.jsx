@@ -17,11 +17,10 @@ import { hasOpenReply } from '../../lib/phoneMessages';
 export default function PhoneMessageScreen({ route }) {
   const messageQuery = usePhoneMessage(route.params.messageId);
   useMarkReadOnOpen(messageQuery.data, useMarkPhoneMessageRead().mutate);
-  const isAvailable = messageQuery.data && messageQuery.error?.status !== 404;
   return (
     <Screen
       footer={
-        isAvailable && <PhoneMessageActions message={messageQuery.data} />
+        messageQuery.data && <PhoneMessageActions message={messageQuery.data} />
       }
     >
       <QueryContent query={messageQuery}>

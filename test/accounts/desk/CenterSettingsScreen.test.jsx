@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import CenterSettingsScreen from '../../../src/screens/accounts/desk/CenterSettingsScreen';
 import { buildCenter } from '../../factories/home';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import {
@@ -25,10 +24,12 @@ async function renderForm(overrides) {
   return view;
 }
 
-describeQueryStates(CenterSettingsScreen, {
-  route: CHOICES_ROUTE,
-  response: CHOICES,
-  expectedText: 'New York',
+it('shows the loaded content', async () => {
+  mockResponse(CHOICES_ROUTE, CHOICES);
+
+  renderScreen(CenterSettingsScreen);
+
+  expect(await screen.findByText('New York')).toBeOnTheScreen();
 });
 
 it('sends only the edited settings', async () => {

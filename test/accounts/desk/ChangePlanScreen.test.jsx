@@ -4,7 +4,8 @@ import { buildMemberOverview } from '../../factories/accounts';
 import { buildPage } from '../../factories/page';
 import { buildPlan } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { mockDeskMember } from '../../support/mockRecords';
+import { renderLoadedScreen } from '../../support/renderScreen';
 import { pressButton, pressControl } from '../../support/userActions';
 
 const ROUTE = 'PATCH /desk/members/{memberId}';
@@ -12,8 +13,8 @@ const plan = buildPlan();
 
 function renderForm() {
   mockResponse('GET /desk/plans', buildPage([plan]));
-  return renderScreen(ChangePlanScreen, {
-    params: { member: buildMemberOverview() },
+  return renderLoadedScreen(ChangePlanScreen, {
+    params: { memberId: 'member-2' },
   });
 }
 
@@ -23,9 +24,13 @@ async function submitPlan() {
   await pressButton('Save plan');
 }
 
+beforeEach(() => {
+  mockDeskMember();
+});
+
 it('saves the chosen plan', async () => {
   const requests = mockResponse(ROUTE, buildMemberOverview());
-  const { isScreenOpen } = renderForm();
+  const { isScreenOpen } = await renderForm();
 
   await submitPlan();
 
@@ -34,7 +39,7 @@ it('saves the chosen plan', async () => {
 });
 
 it('does not offer to remove the plan', async () => {
-  renderForm();
+  await renderForm();
 
   await pressButton(/^Plan:/);
 
@@ -44,7 +49,7 @@ it('does not offer to remove the plan', async () => {
 
 it('keeps the choice after a failed save', async () => {
   mockError(ROUTE, 500, 'server_error');
-  renderForm();
+  await renderForm();
 
   await submitPlan();
 

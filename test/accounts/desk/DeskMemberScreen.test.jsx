@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import DeskMemberScreen from '../../../src/screens/accounts/desk/DeskMemberScreen';
-import {
-  buildMemberOverview,
-  buildMemberSummary,
-} from '../../factories/accounts';
-import { describeQueryStates } from '../../support/describeQueryStates';
+import { buildMemberOverview } from '../../factories/accounts';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
@@ -18,11 +14,14 @@ function renderMember(overrides) {
   return renderScreen(DeskMemberScreen, { params });
 }
 
-describeQueryStates(DeskMemberScreen, {
-  route: ROUTE,
-  response: buildMemberOverview(),
-  expectedText: '2 open invoices · 1 overdue',
-  params,
+it('shows the loaded content', async () => {
+  mockResponse(ROUTE, buildMemberOverview());
+
+  renderScreen(DeskMemberScreen, { params });
+
+  expect(
+    await screen.findByText('2 open invoices · 1 overdue'),
+  ).toBeOnTheScreen();
 });
 
 it.each([
@@ -41,7 +40,7 @@ it.each([
   await pressButton(buttonName);
 
   expect(navigations).toEqual([
-    { name: routeName, params: { member: buildMemberSummary() } },
+    { name: routeName, params: { memberId: 'member-2' } },
   ]);
 });
 

@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import DeskMembersScreen from '../../../src/screens/accounts/desk/DeskMembersScreen';
 import { buildDeskMember } from '../../factories/accounts';
 import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import {
@@ -13,10 +12,12 @@ import {
 
 const ROUTE = 'GET /desk/members';
 
-describeQueryStates(DeskMembersScreen, {
-  route: ROUTE,
-  response: buildPage([buildDeskMember()]),
-  expectedText: 'Maya Okafor',
+it('shows the loaded content', async () => {
+  mockResponse(ROUTE, buildPage([buildDeskMember()]));
+
+  renderScreen(DeskMembersScreen);
+
+  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
 
 it('opens the page of a member', async () => {

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import EditMemberScreen from '../../../src/screens/accounts/desk/EditMemberScreen';
 import { buildMemberOverview } from '../../factories/accounts';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { mockDeskMember } from '../../support/mockRecords';
+import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -10,11 +11,17 @@ import {
 } from '../../support/userActions';
 
 const ROUTE = 'PATCH /desk/members/{memberId}';
-const params = { member: buildMemberOverview() };
+const params = { memberId: 'member-2' };
+
+beforeEach(() => {
+  mockDeskMember();
+});
 
 it('sends only the edited fields', async () => {
   const requests = mockResponse(ROUTE, buildMemberOverview());
-  const { isScreenOpen } = renderScreen(EditMemberScreen, { params });
+  const { isScreenOpen } = await renderLoadedScreen(EditMemberScreen, {
+    params,
+  });
   fillFields({ Company: 'Faro' });
   await pressControl('radio', 'Staff');
 
@@ -26,7 +33,7 @@ it('sends only the edited fields', async () => {
 
 it('keeps a taken address beside its error', async () => {
   mockError(ROUTE, 409, 'email_taken', 'email');
-  renderScreen(EditMemberScreen, { params });
+  await renderLoadedScreen(EditMemberScreen, { params });
   fillFields({ 'E-mail': 'ana@example.com' });
 
   await pressButton('Save changes');
@@ -35,8 +42,8 @@ it('keeps a taken address beside its error', async () => {
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ana@example.com');
 });
 
-it('cannot save when offline', () => {
-  renderScreen(EditMemberScreen, { params });
+it('cannot save when offline', async () => {
+  await renderLoadedScreen(EditMemberScreen, { params });
 
   setOffline();
 

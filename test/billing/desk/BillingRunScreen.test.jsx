@@ -6,7 +6,6 @@ import {
   buildPreviewItem,
 } from '../../factories/billingRuns';
 import { buildInvoicePreview } from '../../factories/invoicing';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
@@ -31,10 +30,12 @@ beforeEach(() => {
   mockResponse(RUN_ROUTE, buildBillingRun());
 });
 
-describeQueryStates(BillingRunScreen, {
-  route: PREVIEW_ROUTE,
-  response: buildBillingPreview(),
-  expectedText: '2 invoices · due Feb 24',
+it('shows the loaded content', async () => {
+  mockResponse(PREVIEW_ROUTE, buildBillingPreview());
+
+  renderScreen(BillingRunScreen);
+
+  expect(await screen.findByText('2 invoices · due Feb 24')).toBeOnTheScreen();
 });
 
 it.each([

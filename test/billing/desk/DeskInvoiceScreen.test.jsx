@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import DeskInvoiceScreen from '../../../src/screens/billing/desk/DeskInvoiceScreen';
 import { buildDeskInvoice, buildPayment } from '../../factories/billing';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
@@ -26,11 +25,12 @@ async function openReverseDialog(method) {
   await pressButton(/^Reverse:/);
 }
 
-describeQueryStates(DeskInvoiceScreen, {
-  route,
-  params,
-  response: buildDeskInvoice(),
-  expectedText: 'Maya Okafor',
+it('shows the loaded content', async () => {
+  mockResponse(route, buildDeskInvoice());
+
+  renderScreen(DeskInvoiceScreen, { params });
+
+  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
 
 describe.each([
@@ -43,7 +43,7 @@ describe.each([
     await pressButton(name);
 
     expect(navigations).toMatchObject([
-      { name: routeName, params: { invoice: { id: 'invoice-1' } } },
+      { name: routeName, params: { invoiceId: 'invoice-1' } },
     ]);
   });
 

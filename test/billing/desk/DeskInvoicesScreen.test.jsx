@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import DeskInvoicesScreen from '../../../src/screens/billing/desk/DeskInvoicesScreen';
-import { buildMemberSummary } from '../../factories/accounts';
 import { buildDeskInvoice } from '../../factories/billing';
 import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
+import { mockDeskMember } from '../../support/mockRecords';
 import { renderScreen } from '../../support/renderScreen';
 import {
   fillFields,
@@ -15,17 +14,23 @@ import {
 const route = 'GET /desk/invoices';
 const page = buildPage([buildDeskInvoice()]);
 
-describeQueryStates(DeskInvoicesScreen, {
-  route,
-  response: page,
-  expectedText: 'Maya Okafor',
+beforeEach(() => {
+  mockDeskMember();
+});
+
+it('shows the loaded content', async () => {
+  mockResponse(route, page);
+
+  renderScreen(DeskInvoicesScreen);
+
+  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
 
 it('starts with the status and member of its route', async () => {
   const requests = mockResponse(route, buildPage([]));
 
   renderScreen(DeskInvoicesScreen, {
-    params: { status: 'overdue', member: buildMemberSummary() },
+    params: { status: 'overdue', memberId: 'member-2' },
   });
 
   expect(await screen.findByText('No overdue invoices')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import RecordPaymentScreen from '../../../src/screens/billing/desk/RecordPaymentScreen';
 import { buildDeskInvoice, buildPayment } from '../../factories/billing';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -10,12 +10,18 @@ import {
 } from '../../support/userActions';
 
 const route = 'POST /desk/invoices/{invoiceId}/payments';
-const params = { invoice: buildDeskInvoice() };
+const params = { invoiceId: 'invoice-1' };
 const SUBMIT_TITLE = 'Save and send receipt';
+
+beforeEach(() => {
+  mockResponse('GET /desk/invoices/{invoiceId}', buildDeskInvoice());
+});
 
 it('records the full balance as of today by default', async () => {
   const requests = mockResponse(route, buildPayment());
-  const { isScreenOpen } = renderScreen(RecordPaymentScreen, { params });
+  const { isScreenOpen } = await renderLoadedScreen(RecordPaymentScreen, {
+    params,
+  });
 
   await pressButton(SUBMIT_TITLE);
 
@@ -30,7 +36,9 @@ it('records the full balance as of today by default', async () => {
 
 it('records a partial check typed with a decimal comma', async () => {
   const requests = mockResponse(route, buildPayment());
-  const { isScreenOpen } = renderScreen(RecordPaymentScreen, { params });
+  const { isScreenOpen } = await renderLoadedScreen(RecordPaymentScreen, {
+    params,
+  });
   await pressControl('radio', 'Check');
   fillFields({ Amount: '50,5', Reference: '1042' });
 
@@ -49,7 +57,7 @@ it.each([
   ['200', "That's more than the amount due"],
 ])('keeps the amount %s and shows its error', async (amount, expectedError) => {
   mockError(route, 422, 'amount_exceeds_balance', 'amount');
-  renderScreen(RecordPaymentScreen, { params });
+  await renderLoadedScreen(RecordPaymentScreen, { params });
   fillFields({ Amount: amount });
 
   await pressButton(SUBMIT_TITLE);
@@ -59,9 +67,9 @@ it.each([
 });
 
 it('cannot be submitted offline', async () => {
-  setOffline();
+  await renderLoadedScreen(RecordPaymentScreen, { params });
 
-  renderScreen(RecordPaymentScreen, { params });
+  setOffline();
 
   expect(
     await screen.findByRole('button', { name: SUBMIT_TITLE }),

@@ -2,16 +2,22 @@ import { screen, waitFor } from '@testing-library/react-native';
 import VoidInvoiceScreen from '../../../src/screens/billing/desk/VoidInvoiceScreen';
 import { buildDeskInvoice } from '../../factories/billing';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const route = 'POST /desk/invoices/{invoiceId}/void';
-const params = { invoice: buildDeskInvoice() };
+const params = { invoiceId: 'invoice-1' };
 const SUBMIT_TITLE = 'Void INV-00142';
+
+beforeEach(() => {
+  mockResponse('GET /desk/invoices/{invoiceId}', buildDeskInvoice());
+});
 
 it('voids the invoice with its reason', async () => {
   const requests = mockResponse(route, buildDeskInvoice({ status: 'void' }));
-  const { isScreenOpen } = renderScreen(VoidInvoiceScreen, { params });
+  const { isScreenOpen } = await renderLoadedScreen(VoidInvoiceScreen, {
+    params,
+  });
   fillFields({ Reason: 'Wrong period' });
 
   await pressButton(SUBMIT_TITLE);
@@ -21,7 +27,7 @@ it('voids the invoice with its reason', async () => {
 });
 
 it('requires a reason', async () => {
-  renderScreen(VoidInvoiceScreen, { params });
+  await renderLoadedScreen(VoidInvoiceScreen, { params });
 
   await pressButton(SUBMIT_TITLE);
 
@@ -30,7 +36,7 @@ it('requires a reason', async () => {
 
 it('explains a refusal', async () => {
   mockError(route, 409, 'invoice_not_voidable');
-  renderScreen(VoidInvoiceScreen, { params });
+  await renderLoadedScreen(VoidInvoiceScreen, { params });
   fillFields({ Reason: 'Wrong period' });
 
   await pressButton(SUBMIT_TITLE);
@@ -41,9 +47,9 @@ it('explains a refusal', async () => {
 });
 
 it('cannot be submitted offline', async () => {
-  setOffline();
+  await renderLoadedScreen(VoidInvoiceScreen, { params });
 
-  renderScreen(VoidInvoiceScreen, { params });
+  setOffline();
 
   expect(
     await screen.findByRole('button', { name: SUBMIT_TITLE }),

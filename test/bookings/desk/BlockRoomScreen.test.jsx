@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import BlockRoomScreen from '../../../src/screens/bookings/desk/BlockRoomScreen';
 import {
+  TOMORROW,
   buildAvailability,
   buildBooking,
   buildRoom,
-  TOMORROW,
 } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import {
@@ -32,11 +31,12 @@ beforeEach(() => {
   mockResponse('GET /availability', buildAvailability());
 });
 
-describeQueryStates(BlockRoomScreen, {
-  route: 'GET /rooms',
-  params,
-  response: buildPage([buildRoom()]),
-  expectedText: 'Whole days',
+it('shows the loaded content', async () => {
+  mockResponse('GET /rooms', buildPage([buildRoom()]));
+
+  renderScreen(BlockRoomScreen, { params });
+
+  expect(await screen.findByText('Whole days')).toBeOnTheScreen();
 });
 
 it('blocks every room for a whole day', async () => {

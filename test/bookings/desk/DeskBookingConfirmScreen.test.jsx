@@ -1,18 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import DeskBookingConfirmScreen from '../../../src/screens/bookings/desk/DeskBookingConfirmScreen';
-import { buildMemberSummary } from '../../factories/accounts';
 import {
   buildBooking,
   buildBookingPreview,
   buildOverage,
   buildRange,
-  buildRoom,
 } from '../../factories/bookings';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { mockDeskMember, mockRoom } from '../../support/mockRecords';
+import { renderLoadedScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
-const member = buildMemberSummary();
+const memberId = 'member-2';
 const range = buildRange('10:00', '12:00');
 
 function renderForm(params) {
@@ -20,13 +19,18 @@ function renderForm(params) {
     'POST /desk/members/{memberId}/bookings/preview',
     buildBookingPreview(buildOverage('2027-02')),
   );
-  return renderScreen(DeskBookingConfirmScreen, {
-    params: { room: buildRoom(), range, ...params },
+  return renderLoadedScreen(DeskBookingConfirmScreen, {
+    params: { roomId: 'room-1', range, ...params },
   });
 }
 
+beforeEach(() => {
+  mockDeskMember();
+  mockRoom();
+});
+
 it('requires a member', async () => {
-  renderForm();
+  await renderForm();
 
   await pressButton('Save and notify');
 
@@ -36,7 +40,7 @@ it('requires a member', async () => {
 });
 
 it("warns of the member's overage", async () => {
-  renderForm({ member });
+  await renderForm({ memberId });
 
   expect(
     await screen.findByText('1 h over their February allowance'),
@@ -45,21 +49,21 @@ it("warns of the member's overage", async () => {
 
 it('books for the member', async () => {
   const requests = mockResponse('POST /desk/bookings', buildBooking());
-  renderForm({ member });
+  await renderForm({ memberId });
 
   await pressButton('Save and notify Maya');
 
   await screen.findByText('Studio is reserved for Maya Okafor');
-  expect(requests[0].body).toMatchObject({ memberId: member.id, ...range });
+  expect(requests[0].body).toMatchObject({ memberId, ...range });
 });
 
 it('returns to the grid with the input when the slot was taken', async () => {
   mockError('POST /desk/bookings', 409, 'booking_conflict');
-  const { navigations } = renderForm({ member });
+  const { navigations } = await renderForm({ memberId });
   fillFields({ Title: 'Review' });
 
   await pressButton('Save and notify Maya');
 
   await screen.findByText('That slot was just taken');
-  expect(navigations[0].params).toEqual({ member, title: 'Review' });
+  expect(navigations[0].params).toEqual({ memberId, title: 'Review' });
 });

@@ -8,7 +8,6 @@ import {
   buildRoom,
 } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
@@ -25,10 +24,12 @@ beforeEach(() => {
   mockResponse('GET /availability', buildAvailability([], TODAY));
 });
 
-describeQueryStates(DeskBookingsScreen, {
-  route: 'GET /desk/bookings',
-  response: buildPage([booking]),
-  expectedText: 'Maya Okafor',
+it('shows the loaded content', async () => {
+  mockResponse('GET /desk/bookings', buildPage([booking]));
+
+  renderScreen(DeskBookingsScreen);
+
+  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
 
 it('explains a day without bookings', async () => {

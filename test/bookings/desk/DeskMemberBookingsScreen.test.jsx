@@ -1,26 +1,27 @@
 import { screen } from '@testing-library/react-native';
 import DeskMemberBookingsScreen from '../../../src/screens/bookings/desk/DeskMemberBookingsScreen';
-import { buildMemberSummary } from '../../factories/accounts';
 import { buildBooking, buildRoom } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
+import { mockDeskMember } from '../../support/mockRecords';
 import { renderScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const route = 'GET /desk/members/{memberId}/bookings';
-const params = { member: buildMemberSummary() };
+const params = { memberId: 'member-2' };
 
 beforeEach(() => {
+  mockDeskMember();
   mockResponse('GET /rooms', buildPage([buildRoom()]));
   mockResponse(route, buildPage([]));
 });
 
-describeQueryStates(DeskMemberBookingsScreen, {
-  route,
-  params,
-  response: buildPage([buildBooking()]),
-  expectedText: 'Planning',
+it('shows the loaded content', async () => {
+  mockResponse(route, buildPage([buildBooking()]));
+
+  renderScreen(DeskMemberBookingsScreen, { params });
+
+  expect(await screen.findByText('Planning')).toBeOnTheScreen();
 });
 
 it('names the member in the empty state', async () => {
@@ -36,6 +37,6 @@ it('starts a booking for the member', async () => {
   await pressButton(/^Studio/);
 
   expect(navigations).toEqual([
-    { name: 'DeskRoomDay', params: { ...params, room: buildRoom() } },
+    { name: 'DeskRoomDay', params: { ...params, roomId: 'room-1' } },
   ]);
 });

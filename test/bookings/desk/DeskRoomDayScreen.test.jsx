@@ -1,24 +1,27 @@
+import { screen } from '@testing-library/react-native';
 import DeskRoomDayScreen from '../../../src/screens/bookings/desk/DeskRoomDayScreen';
-import { buildMemberSummary } from '../../factories/accounts';
 import {
   TOMORROW,
   buildAvailability,
   buildRange,
-  buildRoom,
 } from '../../factories/bookings';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
+import { mockRoom } from '../../support/mockRecords';
 import { renderScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
-const member = buildMemberSummary();
-const params = { room: buildRoom(), date: TOMORROW, member };
+const params = { roomId: 'room-1', date: TOMORROW, memberId: 'member-2' };
 
-describeQueryStates(DeskRoomDayScreen, {
-  route: 'GET /availability',
-  params,
-  response: buildAvailability(),
-  expectedText: '08:00',
+beforeEach(() => {
+  mockRoom();
+});
+
+it('shows the loaded content', async () => {
+  mockResponse('GET /availability', buildAvailability());
+
+  renderScreen(DeskRoomDayScreen, { params });
+
+  expect(await screen.findByText('08:00')).toBeOnTheScreen();
 });
 
 it('continues with the member and a single slot', async () => {
@@ -30,6 +33,6 @@ it('continues with the member and a single slot', async () => {
 
   expect(navigations[0]).toMatchObject({
     name: 'DeskBookingConfirm',
-    params: { member, range: buildRange('10:00', '10:30') },
+    params: { memberId: 'member-2', range: buildRange('10:00', '10:30') },
   });
 });

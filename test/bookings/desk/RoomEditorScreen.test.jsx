@@ -1,15 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import RoomEditorScreen from '../../../src/screens/bookings/desk/RoomEditorScreen';
 import { buildRoom } from '../../factories/bookings';
+import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
-const params = { room: buildRoom({ photoUrl: '/rooms/room-1/photos/1' }) };
+const room = buildRoom({ photoUrl: '/rooms/room-1/photos/1' });
+const params = { roomId: room.id };
+
+beforeEach(() => {
+  mockResponse('GET /desk/rooms', buildPage([room]));
+});
 
 it('creates a room with a list of amenities', async () => {
   const requests = mockResponse('POST /desk/rooms', buildRoom());
-  renderScreen(RoomEditorScreen);
+  await renderLoadedScreen(RoomEditorScreen);
   fillFields({
     Name: 'Studio',
     Capacity: '6',
@@ -28,7 +34,7 @@ it('creates a room with a list of amenities', async () => {
 });
 
 it('refuses a capacity of zero', async () => {
-  renderScreen(RoomEditorScreen, { params });
+  await renderLoadedScreen(RoomEditorScreen, { params });
   fillFields({ Capacity: '0' });
 
   await pressButton('Save room');
@@ -43,12 +49,14 @@ it('creates one room when a failed upload is retried', async () => {
   mockResponse('PUT /desk/rooms/{roomId}', buildRoom());
   mockError('PUT /desk/rooms/{roomId}/photo', 500, 'server_error');
   const photoPicker = { pickPhoto: async () => ({ uri: 'file:///photo.jpg' }) };
-  renderScreen(RoomEditorScreen, { deviceServices: { photoPicker } });
+  await renderLoadedScreen(RoomEditorScreen, {
+    deviceServices: { photoPicker },
+  });
   fillFields({ Name: 'Studio', Capacity: '6' });
   await pressButton('Gallery');
   await pressButton('Save room');
   await screen.findByText('Something went wrong. Try again.');
-  mockResponse('PUT /desk/rooms/{roomId}/photo', params.room);
+  mockResponse('PUT /desk/rooms/{roomId}/photo', room);
 
   await pressButton('Save room');
 
@@ -57,9 +65,9 @@ it('creates one room when a failed upload is retried', async () => {
 });
 
 it('deletes a removed photo on saving', async () => {
-  mockResponse('PUT /desk/rooms/{roomId}', params.room);
+  mockResponse('PUT /desk/rooms/{roomId}', room);
   const requests = mockResponse('DELETE /desk/rooms/{roomId}/photo');
-  renderScreen(RoomEditorScreen, { params });
+  await renderLoadedScreen(RoomEditorScreen, { params });
   await pressButton('Remove photo');
 
   await pressButton('Save room');
@@ -70,7 +78,9 @@ it('deletes a removed photo on saving', async () => {
 
 it('closes a changed form after deleting the room', async () => {
   mockResponse('DELETE /desk/rooms/{roomId}');
-  const { isScreenOpen } = renderScreen(RoomEditorScreen, { params });
+  const { isScreenOpen } = await renderLoadedScreen(RoomEditorScreen, {
+    params,
+  });
   fillFields({ Name: 'Old studio' });
   await pressButton('Delete room');
 
@@ -81,7 +91,7 @@ it('closes a changed form after deleting the room', async () => {
 
 it('explains that a room with bookings cannot be deleted', async () => {
   mockError('DELETE /desk/rooms/{roomId}', 409, 'room_has_bookings');
-  renderScreen(RoomEditorScreen, { params });
+  await renderLoadedScreen(RoomEditorScreen, { params });
   await pressButton('Delete room');
 
   await pressButton('Delete for good');
@@ -89,10 +99,13 @@ it('explains that a room with bookings cannot be deleted', async () => {
   expect(await screen.findByText(/has upcoming bookings/)).toBeOnTheScreen();
 });
 
-it.each(['Save room', 'Delete room'])('disables %s when offline', name => {
-  setOffline();
+it.each(['Save room', 'Delete room'])(
+  'disables %s when offline',
+  async name => {
+    await renderLoadedScreen(RoomEditorScreen, { params });
 
-  renderScreen(RoomEditorScreen, { params });
+    setOffline();
 
-  expect(screen.getByRole('button', { name })).toBeDisabled();
-});
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  },
+);

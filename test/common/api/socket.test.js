@@ -12,7 +12,6 @@ let socket;
 let closeSocket;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   io.mockReturnValue(new FakeSocket());
   startSession({ token: 'token-1', memberId: 'member-1' });
   ({ socket, closeSocket } = openSocket('token-1'));

@@ -24,13 +24,8 @@ import { pressButton } from '../../support/userActions';
 const BANNER = /^Offline · updated/;
 const STATEMENT = buildStatement([buildInvoice({ number: 'INV-00142' })]);
 
-const getRealTime = Date.now;
-const dateSpy = jest.spyOn(Date, 'now');
-
-afterEach(() => dateSpy.mockImplementation(getRealTime));
-
 function advanceDate(durationMs) {
-  dateSpy.mockImplementation(() => getRealTime() + durationMs);
+  jest.setSystemTime(Date.now() + durationMs);
 }
 
 async function launchAndCacheHome() {

@@ -6,6 +6,7 @@ import { buildInvoice, buildStatement } from '../../factories/billing';
 import { mockError, mockResponse, mockRoute } from '../../support/mockApi';
 import {
   buildMemberHome,
+  emitSocketEvent,
   findGreeting,
   openTab,
   readStorage,
@@ -45,9 +46,9 @@ it('erases the token, cache, files and images on a 401', async () => {
   const deviceServices = await setUpSignedInPhone();
   renderApp(deviceServices);
   await waitUntilStored('Ana');
-  mockError('GET /invoices', 401, 'unauthenticated');
+  mockError('GET /home', 401, 'unauthenticated');
 
-  await openTab('Billing');
+  await emitSocketEvent('profile:changed');
 
   expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
   expect(await deviceServices.tokenStore.readToken()).toBeNull();
@@ -70,12 +71,12 @@ describe("a response to A's request that arrives after B signed in", () => {
     await openTab('Billing');
     await waitFor(() => expect(sendResponse).toBeDefined());
     act(endSession);
-    await signInWithGoogle(buildMemberHome('Ben'));
-    await findGreeting('Ben');
     mockResponse(
       'GET /invoices',
       buildStatement([buildInvoice({ number: 'INV-OF-B' })]),
     );
+    await signInWithGoogle(buildMemberHome('Ben'));
+    await findGreeting('Ben');
 
     sendResponse(HttpResponse.json(body, { status }));
     await openTab('Billing');

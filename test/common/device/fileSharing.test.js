@@ -74,7 +74,6 @@ it('opens no share sheet when the server refuses the download', async () => {
 });
 
 it('aborts a download after 15 s', async () => {
-  jest.useFakeTimers();
   stubStalledDownload();
   const result = fileSharing.shareRemoteFile(PDF);
 

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import DeskReportsScreen from '../../../src/screens/community/desk/DeskReportsScreen';
 import { buildReport } from '../../factories/community';
 import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
@@ -10,10 +9,12 @@ import { pressButton } from '../../support/userActions';
 const RESOLVE_ROUTE = 'POST /desk/reports/{reportId}/resolve';
 const REPORTS = buildPage([buildReport()]);
 
-describeQueryStates(DeskReportsScreen, {
-  route: 'GET /desk/reports',
-  response: REPORTS,
-  expectedText: 'Buy now!',
+it('shows the loaded content', async () => {
+  mockResponse('GET /desk/reports', REPORTS);
+
+  renderScreen(DeskReportsScreen);
+
+  expect(await screen.findByText('Buy now!')).toBeOnTheScreen();
 });
 
 it('shows the empty state after the last report is resolved', async () => {

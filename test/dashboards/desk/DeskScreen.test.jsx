@@ -1,15 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import DeskScreen from '../../../src/screens/dashboards/desk/DeskScreen';
 import { buildDeskSummary } from '../../factories/deskSummary';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
-describeQueryStates(DeskScreen, {
-  route: 'GET /desk/summary',
-  response: buildDeskSummary(),
-  expectedText: 'Oldest arrived 6 days ago',
+it('shows the loaded content', async () => {
+  mockResponse('GET /desk/summary', buildDeskSummary());
+
+  renderScreen(DeskScreen);
+
+  expect(
+    await screen.findByText('Oldest arrived 6 days ago'),
+  ).toBeOnTheScreen();
 });
 
 it.each([

@@ -3,7 +3,6 @@ import DeskGuestsScreen from '../../../src/screens/guests/desk/DeskGuestsScreen'
 import { buildMemberSummary } from '../../factories/accounts';
 import { buildGuest } from '../../factories/guests';
 import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
@@ -16,10 +15,12 @@ function renderGuests(page = guestPage) {
   renderScreen(DeskGuestsScreen);
 }
 
-describeQueryStates(DeskGuestsScreen, {
-  route: 'GET /desk/guests',
-  response: guestPage,
-  expectedText: 'Visiting Maya Okafor',
+it('shows the loaded content', async () => {
+  mockResponse('GET /desk/guests', guestPage);
+
+  renderScreen(DeskGuestsScreen);
+
+  expect(await screen.findByText('Visiting Maya Okafor')).toBeOnTheScreen();
 });
 
 it('has an empty state', async () => {

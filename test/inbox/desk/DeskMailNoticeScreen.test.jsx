@@ -2,17 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 import DeskMailNoticeScreen from '../../../src/screens/inbox/desk/DeskMailNoticeScreen';
 import MarkForwardedScreen from '../../../src/screens/inbox/desk/MarkForwardedScreen';
 import {
-  buildDeskMailNotice,
   PHOTO_URL,
   PICKED_PHOTO,
+  buildDeskMailNotice,
 } from '../../factories/inbox';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import {
   mockError,
   mockPendingResponse,
   mockResponse,
 } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderLoadedScreen, renderScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const route = 'GET /desk/mail-notices/{mailNoticeId}';
@@ -29,11 +28,12 @@ function openNotice(overrides) {
   return renderScreen(DeskMailNoticeScreen, renderOptions);
 }
 
-describeQueryStates(DeskMailNoticeScreen, {
-  route,
-  response: buildDeskMailNotice(),
-  expectedText: 'Ana Díaz',
-  ...renderOptions,
+it('shows the loaded content', async () => {
+  mockResponse(route, buildDeskMailNotice());
+
+  renderScreen(DeskMailNoticeScreen, { ...renderOptions });
+
+  expect(await screen.findByText('Ana Díaz')).toBeOnTheScreen();
 });
 
 it('closes once the notice is deleted', async () => {
@@ -133,7 +133,10 @@ describe('forwarding', () => {
       requestedAction: 'forward',
       forwardAddress: '7 Elm Street',
     });
-    renderScreen(MarkForwardedScreen, { params: { notice } });
+    mockResponse('GET /desk/mail-notices/{mailNoticeId}', notice);
+    await renderLoadedScreen(MarkForwardedScreen, {
+      params: { noticeId: notice.id },
+    });
     fillFields({ 'Tracking number': '1Z999' });
     await pressButton('Save and notify Ana');
   }

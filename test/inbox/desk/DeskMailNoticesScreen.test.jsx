@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import DeskMailNoticesScreen from '../../../src/screens/inbox/desk/DeskMailNoticesScreen';
 import { buildDeskMailNotice } from '../../factories/inbox';
 import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
@@ -15,10 +14,12 @@ async function openLog(overrides) {
   await screen.findByText('Ana Díaz');
 }
 
-describeQueryStates(DeskMailNoticesScreen, {
-  route,
-  response: buildPage([buildDeskMailNotice()]),
-  expectedText: 'Ana Díaz',
+it('shows the loaded content', async () => {
+  mockResponse(route, buildPage([buildDeskMailNotice()]));
+
+  renderScreen(DeskMailNoticesScreen);
+
+  expect(await screen.findByText('Ana Díaz')).toBeOnTheScreen();
 });
 
 it('removes collected mail from the waiting list', async () => {

@@ -3,8 +3,8 @@ import DeskPhoneMessagesScreen from '../../../src/screens/inbox/desk/DeskPhoneMe
 import { buildMemberSummary } from '../../factories/accounts';
 import { OPEN_REPLY, buildDeskPhoneMessage } from '../../factories/inbox';
 import { buildPage } from '../../factories/page';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockError, mockResponse } from '../../support/mockApi';
+import { mockDeskMember } from '../../support/mockRecords';
 import { renderScreen } from '../../support/renderScreen';
 import { pressButton, pressControl } from '../../support/userActions';
 
@@ -16,10 +16,12 @@ function openLog(message) {
   return renderScreen(DeskPhoneMessagesScreen);
 }
 
-describeQueryStates(DeskPhoneMessagesScreen, {
-  route,
-  response: buildPage([buildDeskPhoneMessage()]),
-  expectedText: 'Ana Díaz',
+it('shows the loaded content', async () => {
+  mockResponse(route, buildPage([buildDeskPhoneMessage()]));
+
+  renderScreen(DeskPhoneMessagesScreen);
+
+  expect(await screen.findByText('Ana Díaz')).toBeOnTheScreen();
 });
 
 it.each([
@@ -36,7 +38,8 @@ it.each([
 it("filters one member's calls by segment", async () => {
   const member = buildMemberSummary();
   const requests = mockResponse(route, buildPage([]));
-  renderScreen(DeskPhoneMessagesScreen, { params: { member } });
+  mockDeskMember(member);
+  renderScreen(DeskPhoneMessagesScreen, { params: { memberId: member.id } });
 
   await pressControl('tab', 'Replies');
 
@@ -74,7 +77,7 @@ it('opens a message for editing', async () => {
   await pressButton('Edit or reassign');
 
   expect(navigations).toEqual([
-    { name: 'EditPhoneMessage', params: { message } },
+    { name: 'EditPhoneMessage', params: { messageId: message.id } },
   ]);
 });
 

@@ -2,12 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import EditMailScreen from '../../../src/screens/inbox/desk/EditMailScreen';
 import LogMailScreen from '../../../src/screens/inbox/desk/LogMailScreen';
 import {
-  buildDeskMailNotice,
   PHOTO_URL,
   PICKED_PHOTO,
+  buildDeskMailNotice,
 } from '../../factories/inbox';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { mockDeskMember } from '../../support/mockRecords';
+import { renderLoadedScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const logRoute = 'POST /desk/mail-notices';
@@ -18,9 +19,17 @@ const deviceServices = { photoPicker };
 
 let logRequests;
 
+function renderEditor(savedNotice) {
+  mockResponse('GET /desk/mail-notices/{mailNoticeId}', savedNotice);
+  return renderLoadedScreen(EditMailScreen, {
+    params: { noticeId: savedNotice.id },
+    deviceServices,
+  });
+}
+
 async function takePhoto() {
-  const view = renderScreen(LogMailScreen, {
-    params: { member: notice.member },
+  const view = await renderLoadedScreen(LogMailScreen, {
+    params: { memberId: notice.memberId },
     deviceServices,
   });
   await pressButton('Camera');
@@ -28,6 +37,7 @@ async function takePhoto() {
 }
 
 beforeEach(() => {
+  mockDeskMember(notice.member);
   logRequests = mockResponse(logRoute, notice);
 });
 
@@ -114,10 +124,7 @@ it('deletes the stored photo that an edit removes', async () => {
     'DELETE /desk/mail-notices/{mailNoticeId}/photos/{photoId}',
     notice,
   );
-  renderScreen(EditMailScreen, {
-    params: { notice: savedNotice },
-    deviceServices,
-  });
+  await renderEditor(savedNotice);
 
   await pressButton('Remove photo');
   await pressButton('Save changes');
@@ -128,10 +135,7 @@ it('deletes the stored photo that an edit removes', async () => {
 
 it('stays open when an edit is not saved', async () => {
   mockError('PUT /desk/mail-notices/{mailNoticeId}', 500, 'server_error');
-  const { isScreenOpen } = renderScreen(EditMailScreen, {
-    params: { notice },
-    deviceServices,
-  });
+  const { isScreenOpen } = await renderEditor(notice);
 
   await pressButton('Save changes');
 

@@ -6,7 +6,8 @@ import {
   buildDeskPhoneMessage,
 } from '../../factories/inbox';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { mockDeskMember } from '../../support/mockRecords';
+import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
 import {
   chooseMember,
   fillFields,
@@ -17,20 +18,25 @@ const contextRoute = 'GET /desk/members/{memberId}/call-context';
 const message = buildDeskPhoneMessage();
 
 async function submitCall() {
-  const view = renderScreen(LogPhoneMessageScreen, {
-    params: { member: message.member },
+  const view = await renderLoadedScreen(LogPhoneMessageScreen, {
+    params: { memberId: message.memberId },
   });
   fillFields({ Caller: 'Marcus Webb', Message: 'Please call back.' });
   await pressButton('Save and notify Ana');
   return view;
 }
 
+beforeEach(() => {
+  mockDeskMember(message.member);
+  mockResponse('GET /desk/phone-messages/{phoneMessageId}', message);
+});
+
 it("shows the chosen member's room and instructions", async () => {
   mockResponse(contextRoute, {
     instructions: buildCallInstructions({ text: 'Put the bank through' }),
     location: { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' },
   });
-  renderScreen(LogPhoneMessageScreen);
+  await renderLoadedScreen(LogPhoneMessageScreen);
 
   await chooseMember();
 
@@ -71,7 +77,7 @@ it('keeps the message when saving fails', async () => {
 });
 
 it('cannot save when offline', async () => {
-  renderScreen(LogPhoneMessageScreen);
+  await renderLoadedScreen(LogPhoneMessageScreen);
 
   setOffline();
 
@@ -82,7 +88,9 @@ it('cannot save when offline', async () => {
 
 describe('editing', () => {
   it('does not promise a notification for the same member', async () => {
-    renderScreen(EditPhoneMessageScreen, { params: { message } });
+    await renderLoadedScreen(EditPhoneMessageScreen, {
+      params: { messageId: message.id },
+    });
 
     expect(
       await screen.findByRole('button', { name: 'Save changes' }),
@@ -91,7 +99,9 @@ describe('editing', () => {
 
   it('keeps the edit when saving fails', async () => {
     mockError('PUT /desk/phone-messages/{phoneMessageId}', 500, 'server_error');
-    renderScreen(EditPhoneMessageScreen, { params: { message } });
+    await renderLoadedScreen(EditPhoneMessageScreen, {
+      params: { messageId: message.id },
+    });
     fillFields({ Message: 'Call before noon.' });
 
     await pressButton('Save changes');
@@ -107,7 +117,9 @@ describe('editing', () => {
       'PUT /desk/phone-messages/{phoneMessageId}',
       message,
     );
-    renderScreen(EditPhoneMessageScreen, { params: { message } });
+    await renderLoadedScreen(EditPhoneMessageScreen, {
+      params: { messageId: message.id },
+    });
     const member = await chooseMember();
 
     await pressButton('Save and notify Maya');

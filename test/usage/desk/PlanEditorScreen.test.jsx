@@ -1,16 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { SERVICES } from '../../../src/components/usage/services';
 import PlanEditorScreen from '../../../src/screens/usage/desk/PlanEditorScreen';
+import { buildPage } from '../../factories/page';
 import { buildPlan } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
-const params = { plan: buildPlan() };
+const params = { planId: 'plan-1' };
+
+beforeEach(() => {
+  mockResponse('GET /desk/plans', buildPage([buildPlan()]));
+});
 
 it('creates a plan with four allowances', async () => {
   const requests = mockResponse('POST /desk/plans', buildPlan());
-  const { isScreenOpen } = renderScreen(PlanEditorScreen);
+  const { isScreenOpen } = await renderLoadedScreen(PlanEditorScreen);
   fillFields({ Name: 'Flex', 'Monthly fee': '120' });
   for (const { name, unit } of Object.values(SERVICES)) {
     fillFields({
@@ -33,7 +38,9 @@ it('creates a plan with four allowances', async () => {
 
 it('saves an edit to the given plan', async () => {
   const requests = mockResponse('PUT /desk/plans/{planId}', buildPlan());
-  const { isScreenOpen } = renderScreen(PlanEditorScreen, { params });
+  const { isScreenOpen } = await renderLoadedScreen(PlanEditorScreen, {
+    params,
+  });
   fillFields({ 'Monthly fee': '500' });
 
   await pressButton('Save plan');
@@ -49,7 +56,7 @@ it.each([
   ['Price per extra copy', '-1', "Can't be negative"],
   ['Copies included', '999999', 'Must be under 100,000'],
 ])('shows a field error when %s is %s', async (label, text, expectedText) => {
-  renderScreen(PlanEditorScreen, { params });
+  await renderLoadedScreen(PlanEditorScreen, { params });
   fillFields({ [label]: text });
 
   await pressButton('Save plan');
@@ -59,7 +66,7 @@ it.each([
 
 it('says that the name is taken', async () => {
   mockError('PUT /desk/plans/{planId}', 409, 'plan_name_taken', 'name');
-  renderScreen(PlanEditorScreen, { params });
+  await renderLoadedScreen(PlanEditorScreen, { params });
 
   await pressButton('Save plan');
 
@@ -69,7 +76,7 @@ it('says that the name is taken', async () => {
 });
 
 it('disables saving offline', async () => {
-  renderScreen(PlanEditorScreen, { params });
+  await renderLoadedScreen(PlanEditorScreen, { params });
 
   setOffline();
 

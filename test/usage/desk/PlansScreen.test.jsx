@@ -2,15 +2,16 @@ import { screen } from '@testing-library/react-native';
 import PlansScreen from '../../../src/screens/usage/desk/PlansScreen';
 import { buildPage } from '../../factories/page';
 import { buildPlan } from '../../factories/usage';
-import { describeQueryStates } from '../../support/describeQueryStates';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
-describeQueryStates(PlansScreen, {
-  route: 'GET /desk/plans',
-  response: buildPage([buildPlan()]),
-  expectedText: '$470.00 a month',
+it('shows the loaded content', async () => {
+  mockResponse('GET /desk/plans', buildPage([buildPlan()]));
+
+  renderScreen(PlansScreen);
+
+  expect(await screen.findByText('$470.00 a month')).toBeOnTheScreen();
 });
 
 it('explains plans when there are none', async () => {
@@ -28,5 +29,7 @@ it('opens a plan in the editor', async () => {
 
   await pressButton(/^Private Office/);
 
-  expect(navigations).toEqual([{ name: 'PlanEditor', params: { plan } }]);
+  expect(navigations).toEqual([
+    { name: 'PlanEditor', params: { planId: plan.id } },
+  ]);
 });

@@ -3,7 +3,8 @@ import RecordUsageScreen from '../../../src/screens/usage/desk/RecordUsageScreen
 import { buildMemberSummary } from '../../factories/accounts';
 import { buildUsage, buildUsageEntry } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { mockDeskMember } from '../../support/mockRecords';
+import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -13,9 +14,12 @@ import {
 const member = buildMemberSummary();
 let view;
 
-beforeEach(() => {
+beforeEach(async () => {
+  mockDeskMember();
   mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
-  view = renderScreen(RecordUsageScreen, { params: { member } });
+  view = await renderLoadedScreen(RecordUsageScreen, {
+    params: { memberId: member.id },
+  });
 });
 
 it('records usage for the given member, dated today', async () => {

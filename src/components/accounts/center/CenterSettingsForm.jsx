@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useUpdateCenter } from '../../../api/accounts/deskCenter';
 import { useCenter } from '../../../api/dashboards/home';
-import { useApiForm } from '../../../hooks/useApiForm';
-import { pickDirtyValues } from '../../../lib/dirtyValues';
+import { pickDirtyValues, useApiForm } from '../../../hooks/useApiForm';
 import FormScreen from '../../layout/FormScreen';
 import CellRow from '../../ui/CellRow';
 import SearchSelectField from '../../ui/SearchSelectField';
@@ -15,15 +13,14 @@ import { buildCenterFormValues, centerSchema } from './centerFormValues';
 function buildTimeZoneOption(timeZone) {
   const parts = timeZone.replaceAll('_', ' ').split('/');
   const city = parts.pop();
-  return { value: timeZone, title: city, subtitle: parts.join(', ') };
+  return { value: timeZone, label: city, subtitle: parts.join(', ') };
 }
 
 function buildCurrencyOption([code, name]) {
-  return { value: code, title: code, subtitle: name };
+  return { value: code, label: code, subtitle: name };
 }
 
 export default function CenterSettingsForm({ choices }) {
-  const navigation = useNavigation();
   const center = useCenter();
   const updateCenter = useUpdateCenter();
   const form = useApiForm({
@@ -35,7 +32,7 @@ export default function CenterSettingsForm({ choices }) {
   async function saveSettings(values) {
     await updateCenter.mutateAsync(pickDirtyValues(form, values));
     showSuccessToast('Settings saved');
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

@@ -66,6 +66,8 @@ export default function ImportPreview({ file, onChooseFile }) {
     >
       <QueryList
         query={previewQuery}
+        items={hasErrors ? preview.errors : preview?.rows}
+        getItemKey={(_item, index) => String(index)}
         header={
           preview && (
             <ImportSummary

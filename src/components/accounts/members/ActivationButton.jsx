@@ -62,7 +62,7 @@ function ActivationDialog({ member, action, onClose }) {
       confirmTitle={title}
       confirmVariant={variant}
       successMessage={`${member.name} is ${active ? 'active' : 'deactivated'}`}
-      dismissTitle="Not now"
+      closeTitle="Not now"
       onClose={onClose}
     />
   );

@@ -7,20 +7,13 @@ import { useToday } from '../../../hooks/useCenterTime';
 import { formatDate, formatDayDistance } from '../../../lib/dates';
 import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
+import { runMutation } from '../../ui/MutationButton';
 import RowGroup from '../../ui/RowGroup';
-import { showErrorToast, showSuccessToast } from '../../ui/Toast';
 
 export default function MemberAccountCard({ overview }) {
   const navigation = useNavigation();
   const today = useToday();
   const resendInvitation = useResendInvitation(overview.id);
-
-  function sendInvitation() {
-    resendInvitation.mutate(undefined, {
-      onSuccess: () => showSuccessToast(`Invitation sent to ${overview.email}`),
-      onError: showErrorToast,
-    });
-  }
 
   return (
     <RowGroup>
@@ -29,14 +22,18 @@ export default function MemberAccountCard({ overview }) {
         title="Edit details"
         subtitle={`Joined ${formatDate(overview.createdAt, 'MMM d, yyyy')}`}
         requiresConnection
-        onPress={() => navigation.navigate('EditMember', { member: overview })}
+        onPress={() =>
+          navigation.navigate('EditMember', { memberId: overview.id })
+        }
       />
       <ListRow
         leading={<IconTile icon={Layers} />}
         title="Change plan"
         subtitle={overview.planName ?? 'No plan'}
         requiresConnection
-        onPress={() => navigation.navigate('ChangePlan', { member: overview })}
+        onPress={() =>
+          navigation.navigate('ChangePlan', { memberId: overview.id })
+        }
       />
       {overview.active && (
         <ListRow
@@ -50,7 +47,13 @@ export default function MemberAccountCard({ overview }) {
           trailing={null}
           disabled={resendInvitation.isPending}
           requiresConnection
-          onPress={sendInvitation}
+          onPress={() =>
+            runMutation(
+              resendInvitation,
+              undefined,
+              `Invitation sent to ${overview.email}`,
+            )
+          }
         />
       )}
     </RowGroup>

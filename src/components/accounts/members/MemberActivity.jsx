@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import Package from 'lucide-react-native/icons/package';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Phone from 'lucide-react-native/icons/phone';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCenter } from '../../../api/dashboards/home';
 import { useToday } from '../../../hooks/useCenterTime';
@@ -15,9 +19,16 @@ import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
+import ShortcutGrid from '../../ui/ShortcutGrid';
 import SummaryCard from '../../ui/SummaryCard';
 import TopServicesCard from '../../usage/TopServicesCard';
-import MemberShortcuts from './MemberShortcuts';
+
+const SHORTCUTS = [
+  { title: 'Log call', icon: PhoneIncoming, routeName: 'LogPhoneMessage' },
+  { title: 'Log mail', icon: PackagePlus, routeName: 'LogMail' },
+  { title: 'New invoice', icon: FilePlus, routeName: 'NewInvoice' },
+  { title: 'Add usage', icon: Printer, routeName: 'RecordUsage' },
+];
 
 function describeInvoices({ openInvoiceCount, overdueInvoiceCount }) {
   if (openInvoiceCount === 0) return 'Nothing to pay';
@@ -42,8 +53,7 @@ export default function MemberActivity({ overview }) {
   const { currency } = useCenter();
 
   function openRoute(routeName) {
-    const { id, name, company, photoUrl } = overview;
-    navigation.navigate(routeName, { member: { id, name, company, photoUrl } });
+    navigation.navigate(routeName, { memberId: overview.id });
   }
 
   return (
@@ -54,7 +64,9 @@ export default function MemberActivity({ overview }) {
         currency={currency}
         caption={overview.planName ?? 'No plan'}
       />
-      {overview.active && <MemberShortcuts onOpenRoute={openRoute} />}
+      {overview.active && (
+        <ShortcutGrid shortcuts={SHORTCUTS} onOpenRoute={openRoute} />
+      )}
       <RowGroup>
         <ListRow
           leading={

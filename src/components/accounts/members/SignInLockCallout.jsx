@@ -1,19 +1,10 @@
 import { useClearSignInLock } from '../../../api/accounts/deskMembers';
 import { getFirstName } from '../../../lib/text';
-import Button from '../../ui/Button';
 import Callout from '../../ui/Callout';
-import { showErrorToast, showSuccessToast } from '../../ui/Toast';
+import MutationButton from '../../ui/MutationButton';
 
 export default function SignInLockCallout({ member }) {
   const clearLock = useClearSignInLock(member.id);
-
-  function unlockSignIn() {
-    clearLock.mutate(undefined, {
-      onSuccess: () =>
-        showSuccessToast(`${getFirstName(member.name)} can ask for a new code`),
-      onError: showErrorToast,
-    });
-  }
 
   return (
     <Callout
@@ -21,13 +12,12 @@ export default function SignInLockCallout({ member }) {
       title="Sign-in is locked"
       message="This address asked for too many codes, or entered too many wrong ones."
     >
-      <Button
+      <MutationButton
         title="Unlock sign-in"
         variant="outline"
         compact
-        loading={clearLock.isPending}
-        requiresConnection
-        onPress={unlockSignIn}
+        mutation={clearLock}
+        successMessage={`${getFirstName(member.name)} can ask for a new code`}
       />
     </Callout>
   );

@@ -1,20 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import RowGroup from '../../ui/RowGroup';
 import InvoiceLineRow from './InvoiceLineRow';
 import InvoiceTotals from './InvoiceTotals';
 
-/**
- * The lines and totals of an invoice or a preview. An overage line opens the usage of `member` as staff,
- * or without one, the signed-in member's own. `onOpenUsage` is called first.
- */
-export default function InvoiceChargesCard({ invoice, member, onOpenUsage }) {
-  const navigation = useNavigation();
-
-  function openUsage({ serviceCode, month }) {
-    onOpenUsage?.();
-    navigation.navigate('UsageEntries', { serviceCode, month, member });
-  }
-
+/** The lines and totals of an invoice or a preview. An overage line calls `onOpenUsage` with its month and service. */
+export default function InvoiceChargesCard({ invoice, onOpenUsage }) {
   return (
     <RowGroup>
       {invoice.lines.map((line, index) => (
@@ -22,7 +11,7 @@ export default function InvoiceChargesCard({ invoice, member, onOpenUsage }) {
           key={index}
           line={line}
           currency={invoice.currency}
-          onOpenUsage={line.serviceCode ? () => openUsage(line) : undefined}
+          onOpenUsage={onOpenUsage}
         />
       ))}
       <InvoiceTotals invoice={invoice} />

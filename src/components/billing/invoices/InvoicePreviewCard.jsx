@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { formatDate } from '../../../lib/dates';
 import RefreshError from '../../layout/RefreshError';
@@ -8,6 +9,7 @@ import { useInvoiceFormPreview } from './useInvoiceFormPreview';
 
 /** The overage and credit lines that the server adds to the invoice form, and the totals. */
 export default function InvoicePreviewCard() {
+  const navigation = useNavigation();
   const member = useWatch({ name: 'member' });
   const previewQuery = useInvoiceFormPreview();
   const preview = previewQuery.data;
@@ -25,7 +27,12 @@ export default function InvoicePreviewCard() {
       {usageLines.length > 0 && <SectionLabel title="Added from usage" />}
       <InvoiceChargesCard
         invoice={{ ...preview, lines: usageLines }}
-        member={member}
+        onOpenUsage={params =>
+          navigation.navigate('DeskUsageEntries', {
+            ...params,
+            memberId: member.id,
+          })
+        }
       />
       <Footnote>{`Due ${formatDate(preview.dueDate)}. An issued invoice can't be edited.`}</Footnote>
     </>

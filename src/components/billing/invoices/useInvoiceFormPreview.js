@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { useInvoicePreview } from '../../../api/billing/invoicing';
+import { useInvoicePreview } from '../../../api/billing/deskInvoices';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { lineSchema } from './InvoiceLineFields';
 

@@ -20,7 +20,7 @@ export default function ReversePaymentDialog({ payment, invoice, onClose }) {
       variables={payment.id}
       confirmTitle="Reverse payment"
       successMessage="Payment reversed"
-      dismissTitle="Keep payment"
+      closeTitle="Keep payment"
       onClose={onClose}
     />
   );

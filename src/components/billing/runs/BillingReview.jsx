@@ -23,27 +23,8 @@ export default function BillingReview({ month, header, onOpenRun }) {
   const [openMember, setOpenMember] = useState(null);
   const [isUnchangedOpen, setIsUnchangedOpen] = useState(false);
 
-  function getSectionTitle(item) {
-    if (!item.member) return null;
-    const { length } = preview.exceptions;
-    return length === 1 ? 'Check this one' : `Check these ${length}`;
-  }
-
-  function renderItem(item) {
-    return item.member ? (
-      <ExceptionRow
-        item={item}
-        isExcluded={exclusions.hasMember(item.member)}
-        onOpenCharges={setOpenMember}
-      />
-    ) : (
-      <UnchangedMembersRow
-        preview={preview}
-        exclusions={exclusions}
-        onPress={() => setIsUnchangedOpen(true)}
-      />
-    );
-  }
+  const exceptions = preview?.exceptions ?? [];
+  const hasUnchanged = preview?.unchanged.length > 0;
 
   return (
     <Screen
@@ -62,12 +43,33 @@ export default function BillingReview({ month, header, onOpenRun }) {
         query={previewQuery}
         skeleton={<Skeleton blockHeights={[sizes.summaryCard]} rowCount={4} />}
         header={
-          preview?.items.length > 0 && (
+          (exceptions.length > 0 || hasUnchanged) && (
             <BillingSummary preview={preview} onOpenRun={onOpenRun} />
           )
         }
-        getSectionTitle={getSectionTitle}
-        renderItem={renderItem}
+        items={exceptions}
+        getItemKey={item => item.member.id}
+        getSectionTitle={() =>
+          exceptions.length === 1
+            ? 'Check this one'
+            : `Check these ${exceptions.length}`
+        }
+        renderItem={item => (
+          <ExceptionRow
+            item={item}
+            isExcluded={exclusions.hasMember(item.member)}
+            onOpenCharges={setOpenMember}
+          />
+        )}
+        footer={
+          hasUnchanged && (
+            <UnchangedMembersRow
+              preview={preview}
+              exclusions={exclusions}
+              onPress={() => setIsUnchangedOpen(true)}
+            />
+          )
+        }
         emptyState={
           <EmptyState
             icon={CalendarCheck}

@@ -41,7 +41,7 @@ export default function ExceptionRow({ item, isExcluded, onOpenCharges }) {
       onPress={() =>
         total
           ? onOpenCharges(member)
-          : navigation.navigate('DeskMemberUsage', { member })
+          : navigation.navigate('DeskMemberUsage', { memberId: member.id })
       }
     />
   );

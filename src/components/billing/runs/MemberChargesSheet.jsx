@@ -1,4 +1,5 @@
-import { useInvoicePreview } from '../../../api/billing/invoicing';
+import { useNavigation } from '@react-navigation/native';
+import { useInvoicePreview } from '../../../api/billing/deskInvoices';
 import QueryFallback from '../../layout/QueryFallback';
 import BottomSheet from '../../ui/BottomSheet';
 import Button from '../../ui/Button';
@@ -13,12 +14,18 @@ export default function MemberChargesSheet({
   exclusions,
   onClose,
 }) {
+  const navigation = useNavigation();
   const previewQuery = useInvoicePreview({
     memberId: member.id,
     periodStart: `${month}-01`,
     includePlanFee: true,
     lines: [],
   });
+
+  function openUsage(params) {
+    onClose();
+    navigation.navigate('DeskUsageEntries', { ...params, memberId: member.id });
+  }
 
   function toggleExclusion() {
     exclusions.toggleMember(member);
@@ -30,8 +37,7 @@ export default function MemberChargesSheet({
       {previewQuery.data ? (
         <InvoiceChargesCard
           invoice={previewQuery.data}
-          member={member}
-          onOpenUsage={onClose}
+          onOpenUsage={openUsage}
         />
       ) : (
         <QueryFallback

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useStartBillingRun } from '../../../api/billing/deskBillingRuns';
 import { useCenter } from '../../../api/dashboards/home';
+import { formatMonthAndYear } from '../../../lib/dates';
 import { formatMoney } from '../../../lib/money';
-import { formatMonthAndYear } from '../../../lib/months';
 import { formatCount } from '../../../lib/text';
 import Button from '../../ui/Button';
 import ConfirmDialog from '../../ui/ConfirmDialog';
@@ -35,8 +35,8 @@ export default function StartRunButton({ previewQuery, request, onStart }) {
             onPress: () =>
               startRun.mutate(request, { onSuccess: run => onStart(run.id) }),
           }}
-          dismissTitle="Not yet"
-          onDismiss={() => setIsConfirming(false)}
+          closeTitle="Not yet"
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -4,6 +4,7 @@ import { formatMoney } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
 import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
 
 export default function UnchangedMembersRow({ preview, exclusions, onPress }) {
   const { currency } = useCenter();
@@ -11,14 +12,17 @@ export default function UnchangedMembersRow({ preview, exclusions, onPress }) {
     exclusions.hasMember(item.member),
   ).length;
   return (
-    <ListRow
-      leading={<IconTile icon={Check} tone="success" />}
-      title={`${preview.unchanged.length} same as last month`}
-      subtitle={joinDetails(
-        formatMoney(preview.unchangedTotal, currency),
-        excludedCount > 0 && `${excludedCount} left out`,
-      )}
-      onPress={onPress}
-    />
+    <RowGroup>
+      {' '}
+      <ListRow
+        leading={<IconTile icon={Check} tone="success" />}
+        title={`${preview.unchanged.length} same as last month`}
+        subtitle={joinDetails(
+          formatMoney(preview.unchangedTotal, currency),
+          excludedCount > 0 && `${excludedCount} left out`,
+        )}
+        onPress={onPress}
+      />
+    </RowGroup>
   );
 }

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import Button from '../../ui/Button';
 import RoomSheet from '../rooms/RoomSheet';
 
-/** Starts a booking for a member with the choice of a room. `date` and `member` are optional defaults. */
-export default function NewDeskBookingButton({ date, member, style }) {
+/** Starts a booking for a member with the choice of a room. `date` and `memberId` are optional defaults. */
+export default function NewDeskBookingButton({ date, memberId, style }) {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -18,7 +18,11 @@ export default function NewDeskBookingButton({ date, member, style }) {
       <RoomSheet
         visible={isSheetOpen}
         onSelect={room =>
-          navigation.navigate('DeskRoomDay', { room, date, member })
+          navigation.navigate('DeskRoomDay', {
+            roomId: room.id,
+            date,
+            memberId,
+          })
         }
         onClose={() => setIsSheetOpen(false)}
       />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect } from 'react';
@@ -22,7 +21,7 @@ import SelectField from '../../ui/SelectField';
 import TextField from '../../ui/TextField';
 import { showSuccessToast } from '../../ui/Toast';
 
-const ALL_ROOMS = { value: 'all', title: 'All rooms' };
+const ALL_ROOMS = { value: 'all', label: 'All rooms' };
 const UNIT_OPTIONS = [
   { value: 'days', label: 'Whole days', icon: CalendarDays },
   { value: 'hours', label: 'Part of a day', icon: Clock },
@@ -61,11 +60,10 @@ function buildBlockRequest({
 }
 
 function buildTimeOption(instant) {
-  return { value: formatTime(instant), title: formatTime(instant) };
+  return { value: formatTime(instant), label: formatTime(instant) };
 }
 
 export default function RoomBlockForm({ date, rooms, slots }) {
-  const navigation = useNavigation();
   const today = useToday();
   const createBlocks = useCreateRoomBlocks();
   const form = useApiForm({
@@ -86,7 +84,7 @@ export default function RoomBlockForm({ date, rooms, slots }) {
     control,
     name: ['unit', 'startDate', 'endDate'],
   });
-  const roomOptions = rooms.map(room => ({ value: room.id, title: room.name }));
+  const roomOptions = rooms.map(room => ({ value: room.id, label: room.name }));
 
   useEffect(() => {
     if (endDate < startDate) setValue('endDate', startDate);
@@ -95,7 +93,7 @@ export default function RoomBlockForm({ date, rooms, slots }) {
   async function blockRooms(values) {
     const { items } = await createBlocks.mutateAsync(buildBlockRequest(values));
     showSuccessToast(`${formatCount(items.length, 'room')} blocked`);
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

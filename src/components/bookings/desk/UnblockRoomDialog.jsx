@@ -9,8 +9,8 @@ export default function UnblockRoomDialog({ block, onClose }) {
   const action = { mutation: deleteBlock, onSuccess: handleDeleted };
   const dialogProps = {
     error: deleteBlock.error,
-    dismissTitle: 'Keep blocked',
-    onDismiss: onClose,
+    closeTitle: 'Keep blocked',
+    onClose,
   };
 
   function handleDeleted(_response, scope) {

@@ -20,11 +20,11 @@ import SelectionFooter from './SelectionFooter';
 import { useGridScroll } from './useGridScroll';
 
 /**
- * A screen on which to select a range in `room`; `onContinue` receives it. The slots of `movedBooking`
+ * A screen on which to select a range in a room; `onContinue` receives it. The slots of `movedBooking`
  * count as free, and its times are selected at first.
  */
 export default function RoomSchedule({
-  room,
+  roomId,
   initialDate,
   movedBooking,
   showsAllowance = false,
@@ -38,7 +38,7 @@ export default function RoomSchedule({
   const availabilityQuery = useAvailability(date);
   const availability = availabilityQuery.data;
   const roomDay =
-    availability && buildRoomDay(availability, room.id, now, movedBooking?.id);
+    availability && buildRoomDay(availability, roomId, now, movedBooking?.id);
   const selection =
     roomDay && chosenRange ? findFreeSelection(roomDay, chosenRange) : null;
   const range = selection && getSelectedRange(roomDay, selection);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDeleteRoom } from '../../../api/bookings/rooms';
+import { useDeleteRoom } from '../../../api/bookings/deskRooms';
 import Button from '../../ui/Button';
 import MutationDialog from '../../ui/MutationDialog';
 
@@ -23,7 +23,7 @@ export default function DeleteRoomButton({ room, onDeleted }) {
           variables={room.id}
           confirmTitle="Delete for good"
           successMessage={`${room.name} deleted`}
-          dismissTitle="Keep room"
+          closeTitle="Keep room"
           onSuccess={onDeleted}
           onClose={() => setIsDialogOpen(false)}
         />

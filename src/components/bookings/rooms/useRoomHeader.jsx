@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useLayoutEffect } from 'react';
+import { useRoom } from '../../../api/bookings/rooms';
 import { createStyleHook } from '../../../theme';
 import {
   COMPACT_FONT_SCALE,
@@ -14,15 +15,14 @@ import Text from '../../ui/Text';
 import { formatCapacity } from './roomLabels';
 
 /** Puts the room's name and capacity in the stack's header. */
-export function useRoomHeader(room) {
+export function useRoomHeader(roomId) {
+  const room = useRoom(roomId).data;
   const navigation = useNavigation();
   useLayoutEffect(() => {
+    if (!room) return;
     navigation.setOptions({
       title: room.name,
       headerRight: () => <CapacityChip room={room} />,
-      // For React Navigation's JavaScript header; a native header insets and truncates by itself.
-      headerTitleContainerStyle: { maxWidth: '50%' },
-      headerRightContainerStyle: { paddingEnd: spacing.gutter },
     });
   }, [navigation, room]);
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { TextInput } from 'react-native';
-import { useDraft, useSendMessage } from '../../../api/community/chatOutbox';
+import { useSendMessage } from '../../../api/community/chatOutbox';
 import { MAX_LONG_TEXT_LENGTH } from '../../../lib/validation';
+import { setDraft, useDraft } from '../../../stores/chatOutboxStore';
 import { useIsSocketConnected } from '../../../stores/socketStore';
 import { createStyleHook, useTheme } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
@@ -13,13 +14,12 @@ import IconButton from '../../ui/IconButton';
 import Row from '../../ui/Row';
 import { showErrorToast } from '../../ui/Toast';
 
-/** Holds its own text, so a keystroke re-renders nothing else. */
 export default function Composer({ partnerId }) {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const isConnected = useIsSocketConnected();
   const sendMessage = useSendMessage(partnerId);
-  const [draft, setDraft] = useDraft(partnerId);
+  const draft = useDraft(partnerId);
   const text = draft.trim();
   const isTooLong = text.length > MAX_LONG_TEXT_LENGTH;
 
@@ -27,7 +27,7 @@ export default function Composer({ partnerId }) {
     sendMessage
       .mutateAsync({ clientMessageId: randomUUID(), text })
       .catch(showErrorToast);
-    setDraft('');
+    setDraft(partnerId, '');
   }
 
   return (
@@ -47,7 +47,7 @@ export default function Composer({ partnerId }) {
           numberOfLines={draft === '' ? 1 : undefined}
           editable={isConnected}
           value={draft}
-          onChangeText={setDraft}
+          onChangeText={value => setDraft(partnerId, value)}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           keyboardAppearance={colorScheme}

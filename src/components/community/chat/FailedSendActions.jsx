@@ -1,8 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import {
-  useDiscardMessage,
-  useSendMessage,
-} from '../../../api/community/chatOutbox';
+import { useSendMessage } from '../../../api/community/chatOutbox';
+import { removeUnsentMessage } from '../../../stores/chatOutboxStore';
 import { useIsSocketConnected } from '../../../stores/socketStore';
 import Button from '../../ui/Button';
 import Row from '../../ui/Row';
@@ -13,7 +11,7 @@ export default function FailedSendActions({ message }) {
   const { recipientId, clientMessageId, text } = message;
   const isConnected = useIsSocketConnected();
   const sendMessage = useSendMessage(recipientId);
-  const discardMessage = useDiscardMessage(recipientId);
+
   return (
     <Row justify="flex-end" wrap>
       <Text role="alert" variant="caption" weight="semibold" color="error">
@@ -23,7 +21,7 @@ export default function FailedSendActions({ message }) {
         title="Discard"
         variant="outline"
         compact
-        onPress={() => discardMessage(clientMessageId)}
+        onPress={() => removeUnsentMessage(clientMessageId)}
       />
       <Button
         title="Retry"

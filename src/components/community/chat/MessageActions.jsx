@@ -30,8 +30,8 @@ export default function MessageActions({ message, isOwn, onClose }) {
           onPress: () =>
             deleteMessage.mutate(message.id, { onSuccess: onClose }),
         }}
-        dismissTitle="Keep message"
-        onDismiss={onClose}
+        closeTitle="Keep message"
+        onClose={onClose}
       />
     );
   }

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { useReportMessage } from '../../../api/community/deskReports';
+import { useReportMessage } from '../../../api/community/chat';
 import Button from '../../ui/Button';
 import ErrorCallout from '../../ui/ErrorCallout';
 import Footnote from '../../ui/Footnote';

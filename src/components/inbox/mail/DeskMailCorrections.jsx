@@ -34,7 +34,7 @@ export default function DeskMailCorrections({ notice }) {
         variant="tonal"
         compact
         requiresConnection
-        onPress={() => navigation.navigate('EditMail', { notice })}
+        onPress={() => navigation.navigate('EditMail', { noticeId: notice.id })}
       />
       <Button
         title="Delete"

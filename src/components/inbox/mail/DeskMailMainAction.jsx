@@ -30,7 +30,9 @@ export default function DeskMailMainAction({ notice, isUploadingPage }) {
         <Button
           title="Mark forwarded"
           requiresConnection
-          onPress={() => navigation.navigate('MarkForwarded', { notice })}
+          onPress={() =>
+            navigation.navigate('MarkForwarded', { noticeId: notice.id })
+          }
         />
       );
     case 'discard':

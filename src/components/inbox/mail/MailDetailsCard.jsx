@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { View } from 'react-native';
 import { formatDateTime } from '../../../lib/dates';
@@ -20,11 +19,15 @@ const CLOSING_LABELS = {
   discarded: 'Thrown away',
 };
 
-export default function MailDetailsCard({ notice }) {
+export default function MailDetailsCard({ notice, onOpenPhoto }) {
   const { icon, label } = MAIL_TYPES[notice.type];
   return (
     <RowGroup
-      header={notice.photoUrl && <MailPhoto photoUrl={notice.photoUrl} />}
+      header={
+        notice.photoUrl && (
+          <MailPhoto photoUrl={notice.photoUrl} onPress={onOpenPhoto} />
+        )
+      }
     >
       <ListRow
         leading={<IconTile icon={icon} tone="warning" />}
@@ -49,16 +52,10 @@ export default function MailDetailsCard({ notice }) {
   );
 }
 
-function MailPhoto({ photoUrl }) {
+function MailPhoto({ photoUrl, onPress }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   return (
-    <Touchable
-      aria-label="View photo"
-      onPress={() =>
-        navigation.navigate('MailPhotos', { photoUrls: [photoUrl] })
-      }
-    >
+    <Touchable aria-label="View photo" onPress={onPress}>
       <Photo photoUrl={photoUrl} style={styles.photo} />
       <View style={styles.zoomHint}>
         <Icon icon={Maximize2} color="text" size={sizes.iconSmall} />

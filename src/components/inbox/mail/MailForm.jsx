@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { z } from 'zod/v3';
 import {
@@ -32,10 +31,9 @@ const schema = z.object({
 /** Logs mail, or edits `notice` if one is given. The photo is sent last, so its failure loses no notice. */
 export default function MailForm({
   notice,
-  initialMember = null,
+  initialMember = notice.member,
   saveMutation,
 }) {
-  const navigation = useNavigation();
   const uploadPhoto = useUploadMailPhoto();
   const deletePhoto = useDeleteMailPhoto();
   const [hasUploadFailed, setHasUploadFailed] = useState(false);
@@ -64,7 +62,7 @@ export default function MailForm({
       return;
     }
     showSuccessToast(`Mail ${notice ? 'saved' : 'logged'} for ${member.name}`);
-    navigation.goBack();
+    form.closeScreen();
   }
 
   if (hasUploadFailed) return <MailPhotoRetry upload={uploadPhoto} />;

@@ -11,7 +11,7 @@ export default function MailLogRow({ notice }) {
     notice.status === 'waiting' && !notice.requestedAction;
   return (
     <DeskLogRow
-      notice={notice}
+      item={notice}
       details={[MAIL_TYPES[notice.type].label, notice.sender]}
       badge={notice.status !== 'waiting' && <MailStatusBadge notice={notice} />}
       footer={

@@ -20,7 +20,7 @@ export default function MailNoticeList() {
       getSectionTitle={notice => formatRelativeDay(notice.receivedAt, today)}
       renderItem={notice => (
         <InboxRow
-          notice={notice}
+          item={notice}
           icon={MAIL_TYPES[notice.type].icon}
           tone="warning"
           title={MAIL_TYPES[notice.type].label}

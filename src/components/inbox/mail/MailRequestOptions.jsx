@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import {
-  useCreateMailRequest,
-  useMailNotices,
-} from '../../../api/inbox/mailNotices';
+import { useCreateMailRequest } from '../../../api/inbox/mailNotices';
 import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import { runMutation } from '../../ui/MutationButton';
@@ -17,9 +14,6 @@ export default function MailRequestOptions({ notice }) {
   const requestScan = useCreateMailRequest(notice.id);
   const requestDiscard = useCreateMailRequest(notice.id);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const previousAddress = useMailNotices().data?.items.find(
-    item => item.forwardAddress,
-  )?.forwardAddress;
   return (
     <>
       <SectionLabel title="Can't pick it up?" />
@@ -42,7 +36,7 @@ export default function MailRequestOptions({ notice }) {
           action="forward"
           subtitle="Have it sent to another address"
           onPress={() =>
-            navigation.navigate('ForwardMail', { notice, previousAddress })
+            navigation.navigate('ForwardMail', { noticeId: notice.id })
           }
         />
         <ActionRow

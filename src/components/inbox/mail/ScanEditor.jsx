@@ -8,7 +8,7 @@ import PhotoUploadError from './PhotoUploadError';
 import ScanPageGrid from './ScanPageGrid';
 
 /** Uploads each page as soon as it is picked, through the `addPage` mutation. */
-export default function ScanEditor({ pageUrls, addPage }) {
+export default function ScanEditor({ pageUrls, addPage, onOpenPage }) {
   const deletePage = useDeleteMailPhoto();
   const [removedPageUrl, setRemovedPageUrl] = useState(null);
   const nextPageNumber = pageUrls.length + 1;
@@ -16,7 +16,11 @@ export default function ScanEditor({ pageUrls, addPage }) {
     <>
       <SectionLabel title="Scan" />
       {pageUrls.length > 0 && (
-        <ScanPageGrid pageUrls={pageUrls} onRemove={setRemovedPageUrl} />
+        <ScanPageGrid
+          pageUrls={pageUrls}
+          onOpen={onOpenPage}
+          onRemove={setRemovedPageUrl}
+        />
       )}
       <PhotoUploadError upload={addPage} />
       <Field

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { createStyleHook } from '../../../theme';
@@ -9,19 +8,14 @@ import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 
-/** Thumbnails that open at full size. With `onRemove`, each has a button that passes it the page's URL. */
-export default function ScanPageGrid({ pageUrls, onRemove }) {
+/** Thumbnails. `onOpen` receives a page's index, and the optional `onRemove` its URL. */
+export default function ScanPageGrid({ pageUrls, onOpen, onRemove }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   return (
     <Row gap="md" wrap>
       {pageUrls.map((pageUrl, index) => (
         <View key={pageUrl} style={styles.cell}>
-          <Touchable
-            onPress={() =>
-              navigation.navigate('MailPhotos', { photoUrls: pageUrls, index })
-            }
-          >
+          <Touchable onPress={() => onOpen(index)}>
             <Photo photoUrl={pageUrl} size="thumbnail" style={styles.page} />
             <Text variant="caption" color="textMuted" align="center">
               Page {index + 1}

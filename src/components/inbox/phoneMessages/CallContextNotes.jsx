@@ -1,6 +1,6 @@
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Headset from 'lucide-react-native/icons/headset';
-import { useCallContext } from '../../../api/inbox/callInstructions';
+import { useCallContext } from '../../../api/inbox/deskPhoneMessages';
 import { formatTime } from '../../../lib/dates';
 import { describeInstructions } from '../../../lib/phoneMessages';
 import RefreshError from '../../layout/RefreshError';

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
@@ -32,7 +31,6 @@ const schema = z.object({
 });
 
 export default function CallInstructionsForm({ instructions }) {
-  const navigation = useNavigation();
   const today = useToday();
   const setInstructions = useSetCallInstructions();
   const deleteInstructions = useDeleteCallInstructions();
@@ -47,7 +45,7 @@ export default function CallInstructionsForm({ instructions }) {
   async function saveInstructions(values) {
     await setInstructions.mutateAsync(values);
     showSuccessToast('Reception has your instructions');
-    navigation.goBack();
+    form.closeScreen();
   }
 
   function handleRemoved() {
@@ -101,7 +99,7 @@ export default function CallInstructionsForm({ instructions }) {
           title="Remove your instructions?"
           message="Reception will answer your calls as usual."
           confirmTitle="Remove"
-          dismissTitle="Keep them"
+          closeTitle="Keep them"
           mutation={deleteInstructions}
           successMessage="Instructions removed"
           onSuccess={handleRemoved}

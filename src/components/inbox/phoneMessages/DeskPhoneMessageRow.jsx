@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useMarkReplyDone } from '../../../api/inbox/phoneMessages';
+import { useMarkReplyDone } from '../../../api/inbox/deskPhoneMessages';
 import { hasOpenReply } from '../../../lib/phoneMessages';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
 import MutationButton from '../../ui/MutationButton';
@@ -13,9 +13,9 @@ import ReplyNote from './ReplyNote';
 export default function DeskPhoneMessageRow({ message, onPress }) {
   return (
     <DeskLogRow
-      notice={message}
+      item={message}
       details={[message.callerName]}
-      badge={<ReadBadge notice={message} />}
+      badge={<ReadBadge item={message} />}
       footer={hasOpenReply(message) && <OpenReply message={message} />}
       onPress={onPress}
     >

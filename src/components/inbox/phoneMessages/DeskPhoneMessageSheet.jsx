@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDeletePhoneMessage } from '../../../api/inbox/phoneMessages';
+import { useDeletePhoneMessage } from '../../../api/inbox/deskPhoneMessages';
 import BottomSheet from '../../ui/BottomSheet';
 import Button from '../../ui/Button';
 import DetailRow from '../../ui/DetailRow';
@@ -16,7 +16,7 @@ export default function DeskPhoneMessageSheet({ message, onClose }) {
 
   function openEditor() {
     onClose();
-    navigation.navigate('EditPhoneMessage', { message });
+    navigation.navigate('EditPhoneMessage', { messageId: message.id });
   }
 
   if (isDeleting) {

@@ -16,7 +16,9 @@ export default function PhoneMessageActions({ message }) {
         variant={dialUrl ? 'tonal' : 'primary'}
         icon={Reply}
         requiresConnection
-        onPress={() => navigation.navigate('PhoneMessageReply', { message })}
+        onPress={() =>
+          navigation.navigate('PhoneMessageReply', { messageId: message.id })
+        }
       />
       {dialUrl && <CallBackButton dialUrl={dialUrl} />}
     </CellRow>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -24,10 +23,9 @@ const schema = z.object({
 /** Logs a call, or edits `message` if one is given. */
 export default function PhoneMessageForm({
   message,
-  initialMember = null,
+  initialMember = message.member,
   saveMutation,
 }) {
-  const navigation = useNavigation();
   const form = useApiForm({
     schema,
     defaultValues: {
@@ -44,7 +42,7 @@ export default function PhoneMessageForm({
   async function saveMessage({ member, ...call }) {
     await saveMutation.mutateAsync({ memberId: member.id, ...call });
     showSuccessToast(`Call ${message ? 'saved' : 'logged'} for ${member.name}`);
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

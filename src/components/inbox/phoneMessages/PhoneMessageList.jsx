@@ -28,7 +28,7 @@ export default function PhoneMessageList() {
       getSectionTitle={message => formatRelativeDay(message.receivedAt, today)}
       renderItem={message => (
         <InboxRow
-          notice={message}
+          item={message}
           icon={PhoneIncoming}
           tone="info"
           title={message.callerName}

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { useUpdateMember } from '../../../api/accounts/deskMembers';
 import MemberHeader from '../../../components/accounts/members/MemberHeader';
+import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import FormScreen from '../../../components/layout/FormScreen';
 import Callout from '../../../components/ui/Callout';
 import { showSuccessToast } from '../../../components/ui/Toast';
@@ -12,8 +13,15 @@ import { buildRequiredChoice } from '../../../lib/validation';
 
 const schema = z.object({ planId: buildRequiredChoice('Choose a plan') });
 
-export default function ChangePlanScreen({ navigation, route }) {
-  const { member } = route.params;
+export default function ChangePlanScreen({ route }) {
+  return (
+    <MemberLoader memberId={route.params.memberId}>
+      {member => <ChangePlanForm member={member} />}
+    </MemberLoader>
+  );
+}
+
+function ChangePlanForm({ member }) {
   const today = useToday();
   const updateMember = useUpdateMember(member.id);
   const form = useApiForm({
@@ -25,7 +33,7 @@ export default function ChangePlanScreen({ navigation, route }) {
   async function savePlan(values) {
     await updateMember.mutateAsync(values);
     showSuccessToast('Plan saved');
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

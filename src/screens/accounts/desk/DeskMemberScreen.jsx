@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemberOverview } from '../../../api/accounts/deskMembers';
+import { useDeskMember } from '../../../api/accounts/deskMembers';
 import ActivationButton from '../../../components/accounts/members/ActivationButton';
 import MemberAccountCard from '../../../components/accounts/members/MemberAccountCard';
 import MemberActivity from '../../../components/accounts/members/MemberActivity';
@@ -12,8 +11,7 @@ import Skeleton from '../../../components/ui/Skeleton';
 import { sizes } from '../../../theme/metrics';
 
 export default function DeskMemberScreen({ route }) {
-  const isFocused = useIsFocused();
-  const overviewQuery = useMemberOverview(route.params.memberId, isFocused);
+  const overviewQuery = useDeskMember(route.params.memberId);
   return (
     <Screen>
       <QueryContent

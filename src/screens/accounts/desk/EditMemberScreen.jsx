@@ -2,13 +2,20 @@ import { useUpdateMember } from '../../../api/accounts/deskMembers';
 import AccountFields, {
   accountSchema,
 } from '../../../components/accounts/members/AccountFields';
+import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import FormScreen from '../../../components/layout/FormScreen';
 import { showSuccessToast } from '../../../components/ui/Toast';
-import { useApiForm } from '../../../hooks/useApiForm';
-import { pickDirtyValues } from '../../../lib/dirtyValues';
+import { pickDirtyValues, useApiForm } from '../../../hooks/useApiForm';
 
-export default function EditMemberScreen({ navigation, route }) {
-  const { id, email, name, company, role } = route.params.member;
+export default function EditMemberScreen({ route }) {
+  return (
+    <MemberLoader memberId={route.params.memberId}>
+      {member => <EditMemberForm member={member} />}
+    </MemberLoader>
+  );
+}
+
+function EditMemberForm({ member: { id, email, name, company, role } }) {
   const updateMember = useUpdateMember(id);
   const form = useApiForm({
     schema: accountSchema,
@@ -19,7 +26,7 @@ export default function EditMemberScreen({ navigation, route }) {
   async function saveMember(values) {
     await updateMember.mutateAsync(pickDirtyValues(form, values));
     showSuccessToast('Changes saved');
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

@@ -11,7 +11,7 @@ import { useApiForm } from '../../../hooks/useApiForm';
 
 const schema = accountSchema.extend({ planId: z.string().nullable() });
 
-export default function InviteMemberScreen({ navigation, route }) {
+export default function InviteMemberScreen({ route }) {
   const role = route.params?.role ?? 'member';
   const center = useCenter();
   const inviteMember = useInviteMember();
@@ -25,7 +25,7 @@ export default function InviteMemberScreen({ navigation, route }) {
   async function sendInvitation(invitation) {
     await inviteMember.mutateAsync(invitation);
     showSuccessToast(`${invitation.name} is invited`);
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import BillingProgress from '../../../components/billing/runs/BillingProgress';
 import BillingReview from '../../../components/billing/runs/BillingReview';
 import MonthStepper from '../../../components/ui/MonthStepper';
-import { useToday } from '../../../hooks/useCenterTime';
+import { useCurrentMonth } from '../../../hooks/useCenterTime';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
-import { getMonthPart } from '../../../lib/dates';
-import { formatMonthAndYear, shiftMonth } from '../../../lib/months';
+import { formatMonthAndYear, shiftMonth } from '../../../lib/dates';
 
 export default function BillingRunScreen() {
-  const currentMonth = getMonthPart(useToday());
+  const currentMonth = useCurrentMonth();
   const [month, setMonth] = useState(currentMonth);
   const [runId, setRunId] = useState(null);
   useScreenTitle(`Bill ${formatMonthAndYear(month)}`);

@@ -21,7 +21,8 @@ import { isInvoiceOpen } from '../../../lib/invoices';
 import { sizes } from '../../../theme/metrics';
 
 export default function DeskInvoiceScreen({ navigation, route }) {
-  const invoiceQuery = useDeskInvoice(route.params.invoiceId);
+  const { invoiceId } = route.params;
+  const invoiceQuery = useDeskInvoice(invoiceId);
   const invoice = invoiceQuery.data;
   const [paymentToReverse, setPaymentToReverse] = useState(null);
   useScreenTitle(invoice?.number);
@@ -45,7 +46,7 @@ export default function DeskInvoiceScreen({ navigation, route }) {
     <Button
       title="Record payment"
       icon={Banknote}
-      onPress={() => navigation.navigate('RecordPayment', { invoice })}
+      onPress={() => navigation.navigate('RecordPayment', { invoiceId })}
       {...actionProps}
     />
   );
@@ -87,13 +88,23 @@ export default function DeskInvoiceScreen({ navigation, route }) {
               getAction={getPaymentAction}
             />
             <SectionLabel title="Charges" />
-            <InvoiceChargesCard invoice={invoice} member={member} />
+            <InvoiceChargesCard
+              invoice={invoice}
+              onOpenUsage={params =>
+                navigation.navigate('DeskUsageEntries', {
+                  ...params,
+                  memberId: member.id,
+                })
+              }
+            />
             <DownloadPdfButton invoice={invoice} />
             {invoice.isVoidable && (
               <Button
                 title="Void invoice"
                 variant="danger"
-                onPress={() => navigation.navigate('VoidInvoice', { invoice })}
+                onPress={() =>
+                  navigation.navigate('VoidInvoice', { invoiceId })
+                }
                 {...actionProps}
               />
             )}

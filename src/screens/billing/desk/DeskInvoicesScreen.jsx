@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+import { useDeskMember } from '../../../api/accounts/deskMembers';
 import { useDeskInvoices } from '../../../api/billing/deskInvoices';
 import InvoiceRow from '../../../components/billing/invoices/InvoiceRow';
 import QueryList from '../../../components/layout/QueryList';
@@ -23,12 +24,13 @@ const STATUSES = [
 ];
 
 export default function DeskInvoicesScreen({ navigation, route }) {
-  const member = route.params?.member;
+  const memberId = route.params?.memberId;
+  const member = useDeskMember(memberId).data;
   const [status, setStatus] = useState(route.params?.status ?? null);
   const [searchText, setSearchText] = useState('');
   const invoicesQuery = useDeskInvoices({
     status,
-    memberId: member?.id,
+    memberId,
     searchText,
   });
   useScreenTitle(member && `${getFirstName(member.name)}'s invoices`);
@@ -37,7 +39,7 @@ export default function DeskInvoicesScreen({ navigation, route }) {
     return (
       <InvoiceRow
         invoice={invoice}
-        member={member ? null : invoice.member}
+        member={memberId ? null : invoice.member}
         onPress={() =>
           navigation.navigate('DeskInvoice', { invoiceId: invoice.id })
         }
@@ -49,7 +51,7 @@ export default function DeskInvoicesScreen({ navigation, route }) {
     <Screen
       header={
         <>
-          {!member && (
+          {!memberId && (
             <SearchField
               placeholder="Number, name or company"
               onSearch={setSearchText}
@@ -69,7 +71,7 @@ export default function DeskInvoicesScreen({ navigation, route }) {
             title="New invoice"
             icon={Plus}
             requiresConnection
-            onPress={() => navigation.navigate('NewInvoice', { member })}
+            onPress={() => navigation.navigate('NewInvoice', { memberId })}
           />
         )
       }

@@ -1,8 +1,9 @@
 import { z } from 'zod/v3';
-import { useIssueInvoice } from '../../../api/billing/invoicing';
+import { useIssueInvoice } from '../../../api/billing/deskInvoices';
 import MemberField, {
   memberSchema,
 } from '../../../components/accounts/members/MemberField';
+import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import InvoiceLineFields, {
   EMPTY_LINE,
   lineSchema,
@@ -27,13 +28,21 @@ const schema = z.object({
   lines: z.array(lineSchema),
 });
 
-export default function NewInvoiceScreen({ navigation, route }) {
+export default function NewInvoiceScreen({ route }) {
+  return (
+    <MemberLoader memberId={route.params?.memberId}>
+      {member => <InvoiceForm initialMember={member} />}
+    </MemberLoader>
+  );
+}
+
+function InvoiceForm({ initialMember }) {
   const today = useToday();
   const issueInvoice = useIssueInvoice();
   const form = useApiForm({
     schema,
     defaultValues: {
-      member: route.params?.member ?? null,
+      member: initialMember,
       ...getMonthPeriod(today),
       includePlanFee: false,
       lines: [EMPTY_LINE],
@@ -47,7 +56,7 @@ export default function NewInvoiceScreen({ navigation, route }) {
       ...draft,
     });
     showSuccessToast(`${invoice.number} issued to ${member.name}`);
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

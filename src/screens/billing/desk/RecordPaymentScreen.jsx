@@ -1,8 +1,12 @@
 import { z } from 'zod/v3';
-import { useRecordPayment } from '../../../api/billing/deskInvoices';
+import {
+  useDeskInvoice,
+  useRecordPayment,
+} from '../../../api/billing/deskInvoices';
 import InvoiceBalanceCard from '../../../components/billing/invoices/InvoiceBalanceCard';
 import { PAYMENT_METHODS } from '../../../components/billing/payments/paymentLabels';
 import FormScreen from '../../../components/layout/FormScreen';
+import QueryScreen from '../../../components/layout/QueryScreen';
 import CellRow from '../../../components/ui/CellRow';
 import ChoiceField from '../../../components/ui/ChoiceField';
 import DateField from '../../../components/ui/DateField';
@@ -25,8 +29,15 @@ const schema = z.object({
   reference: buildOptionalText(),
 });
 
-export default function RecordPaymentScreen({ navigation, route }) {
-  const { invoice } = route.params;
+export default function RecordPaymentScreen({ route }) {
+  return (
+    <QueryScreen query={useDeskInvoice(route.params.invoiceId)}>
+      {invoice => <RecordPaymentForm invoice={invoice} />}
+    </QueryScreen>
+  );
+}
+
+function RecordPaymentForm({ invoice }) {
   const today = useToday();
   const recordPayment = useRecordPayment(invoice.id);
   const form = useApiForm({
@@ -45,7 +56,7 @@ export default function RecordPaymentScreen({ navigation, route }) {
     showSuccessToast(
       `${formatMoney(amount, currency)} recorded on ${invoice.number}`,
     );
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

@@ -1,7 +1,11 @@
 import { z } from 'zod/v3';
-import { useVoidInvoice } from '../../../api/billing/deskInvoices';
+import {
+  useDeskInvoice,
+  useVoidInvoice,
+} from '../../../api/billing/deskInvoices';
 import InvoiceBalanceCard from '../../../components/billing/invoices/InvoiceBalanceCard';
 import FormScreen from '../../../components/layout/FormScreen';
+import QueryScreen from '../../../components/layout/QueryScreen';
 import Callout from '../../../components/ui/Callout';
 import TextField from '../../../components/ui/TextField';
 import { showSuccessToast } from '../../../components/ui/Toast';
@@ -11,8 +15,15 @@ import { buildRequiredText } from '../../../lib/validation';
 
 const schema = z.object({ reason: buildRequiredText('Enter a reason') });
 
-export default function VoidInvoiceScreen({ navigation, route }) {
-  const { invoice } = route.params;
+export default function VoidInvoiceScreen({ route }) {
+  return (
+    <QueryScreen query={useDeskInvoice(route.params.invoiceId)}>
+      {invoice => <VoidInvoiceForm invoice={invoice} />}
+    </QueryScreen>
+  );
+}
+
+function VoidInvoiceForm({ invoice }) {
   const voidInvoice = useVoidInvoice(invoice.id);
   const form = useApiForm({
     schema,
@@ -23,7 +34,7 @@ export default function VoidInvoiceScreen({ navigation, route }) {
   async function submitVoid(values) {
     await voidInvoice.mutateAsync(values);
     showSuccessToast(`${invoice.number} voided`);
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

@@ -1,25 +1,13 @@
 import { useAvailability, useRooms } from '../../../api/bookings/rooms';
 import RoomBlockForm from '../../../components/bookings/desk/RoomBlockForm';
-import QueryFallback from '../../../components/layout/QueryFallback';
-import Screen from '../../../components/layout/Screen';
-import ScrollContent from '../../../components/layout/ScrollContent';
+import QueryScreen from '../../../components/layout/QueryScreen';
 
 export default function BlockRoomScreen({ route }) {
   const { date } = route.params;
   const roomsQuery = useRooms();
   const availabilityQuery = useAvailability(date);
-  const unloadedQuery = [roomsQuery, availabilityQuery].find(
-    query => !query.data,
-  );
-  if (unloadedQuery) {
-    return (
-      <Screen>
-        <ScrollContent>
-          <QueryFallback query={unloadedQuery} />
-        </ScrollContent>
-      </Screen>
-    );
-  }
+  if (!roomsQuery.data) return <QueryScreen query={roomsQuery} />;
+  if (!availabilityQuery.data) return <QueryScreen query={availabilityQuery} />;
   return (
     <RoomBlockForm
       date={date}

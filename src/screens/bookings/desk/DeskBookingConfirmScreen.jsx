@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import {
   useCreateMemberBooking,
   useMemberBookingPreview,
 } from '../../../api/bookings/deskBookings';
+import { useRoom } from '../../../api/bookings/rooms';
 import MemberField, {
   memberSchema,
 } from '../../../components/accounts/members/MemberField';
+import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import { useNotifyTitle } from '../../../components/accounts/members/useNotifyTitle';
 import AllowanceWarning from '../../../components/bookings/AllowanceWarning';
 import BookingSummaryCard from '../../../components/bookings/BookingSummaryCard';
@@ -21,15 +24,28 @@ const FLOW_SCREEN_COUNT = 2;
 
 const schema = z.object({ member: memberSchema, title: buildOptionalText() });
 
-export default function DeskBookingConfirmScreen({ navigation, route }) {
-  const { room, range } = route.params;
+export default function DeskBookingConfirmScreen({ route }) {
+  const { memberId, roomId, range, title = '' } = route.params;
+  return (
+    <MemberLoader memberId={memberId}>
+      {member => (
+        <DeskBookingForm
+          roomId={roomId}
+          range={range}
+          defaultValues={{ member, title }}
+        />
+      )}
+    </MemberLoader>
+  );
+}
+
+function DeskBookingForm({ roomId, range, defaultValues }) {
+  const navigation = useNavigation();
+  const room = useRoom(roomId).data;
   const createBooking = useCreateMemberBooking();
   const form = useApiForm({
     schema,
-    defaultValues: {
-      member: route.params.member ?? null,
-      title: route.params.title ?? '',
-    },
+    defaultValues,
     onSubmit: reserveRoom,
   });
   const selectedMember = useWatch({ control: form.control, name: 'member' });
@@ -40,19 +56,24 @@ export default function DeskBookingConfirmScreen({ navigation, route }) {
     const isReserved = await reportReservation(
       createBooking.mutateAsync({
         memberId: member.id,
-        roomId: room.id,
+        roomId,
         title,
         ...range,
       }),
-      `${room.name} is reserved for ${member.name}`,
+      `${room?.name ?? 'The room'} is reserved for ${member.name}`,
     );
     if (isReserved) navigation.pop(FLOW_SCREEN_COUNT);
-    else navigation.popTo('DeskRoomDay', { member, title }, { merge: true });
+    else
+      navigation.popTo(
+        'DeskRoomDay',
+        { memberId: member.id, title },
+        { merge: true },
+      );
   }
 
   return (
     <FormScreen form={form} submitTitle={submitTitle}>
-      <BookingSummaryCard room={room} range={range} />
+      <BookingSummaryCard roomId={roomId} range={range} />
       <MemberField />
       <AllowanceWarning query={previewQuery} possessive="their" />
       <TextField

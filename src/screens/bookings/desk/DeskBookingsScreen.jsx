@@ -1,7 +1,10 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDeskBookings } from '../../../api/bookings/deskBookings';
+import {
+  useCancelMemberBooking,
+  useDeskBookings,
+} from '../../../api/bookings/deskBookings';
 import CancelBookingDialog from '../../../components/bookings/CancelBookingDialog';
 import DateStrip from '../../../components/bookings/DateStrip';
 import DeskBookingRow from '../../../components/bookings/desk/DeskBookingRow';
@@ -23,6 +26,7 @@ export default function DeskBookingsScreen({ navigation }) {
   const [bookingToCancel, setBookingToCancel] = useState(null);
   const [blockToRemove, setBlockToRemove] = useState(null);
   const bookingsQuery = useDeskBookings(date);
+  const cancelBooking = useCancelMemberBooking(bookingToCancel?.id);
   const isPast = date < today;
   const bookableDate = isPast ? today : date;
 
@@ -81,6 +85,7 @@ export default function DeskBookingsScreen({ navigation }) {
       {bookingToCancel && (
         <CancelBookingDialog
           booking={bookingToCancel}
+          cancelBooking={cancelBooking}
           member={bookingToCancel.member}
           onClose={() => setBookingToCancel(null)}
         />

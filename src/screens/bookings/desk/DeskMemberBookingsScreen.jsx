@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { useMemberBookings } from '../../../api/bookings/deskBookings';
+import {
+  useCancelMemberBooking,
+  useMemberBookings,
+} from '../../../api/bookings/deskBookings';
+import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import BookingPeriodList from '../../../components/bookings/BookingPeriodList';
 import BookingRow from '../../../components/bookings/BookingRow';
 import CancelBookingDialog from '../../../components/bookings/CancelBookingDialog';
@@ -9,10 +13,18 @@ import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { getFirstName } from '../../../lib/text';
 
 export default function DeskMemberBookingsScreen({ route }) {
-  const { member } = route.params;
+  return (
+    <MemberLoader memberId={route.params.memberId}>
+      {member => <MemberBookings member={member} />}
+    </MemberLoader>
+  );
+}
+
+function MemberBookings({ member }) {
   const [period, setPeriod] = useState('upcoming');
   const [bookingToCancel, setBookingToCancel] = useState(null);
   const bookingsQuery = useMemberBookings(member.id, period);
+  const cancelBooking = useCancelMemberBooking(bookingToCancel?.id);
   useScreenTitle(`${getFirstName(member.name)}'s bookings`);
 
   return (
@@ -34,11 +46,12 @@ export default function DeskMemberBookingsScreen({ route }) {
           />
         )}
         emptyMessage={`Rooms booked by or for ${member.name} show up here.`}
-        footer={<NewDeskBookingButton member={member} />}
+        footer={<NewDeskBookingButton memberId={member.id} />}
       />
       {bookingToCancel && (
         <CancelBookingDialog
           booking={bookingToCancel}
+          cancelBooking={cancelBooking}
           member={member}
           onClose={() => setBookingToCancel(null)}
         />

@@ -2,17 +2,17 @@ import RoomSchedule from '../../../components/bookings/grid/RoomSchedule';
 import { useRoomHeader } from '../../../components/bookings/rooms/useRoomHeader';
 
 export default function DeskRoomDayScreen({ navigation, route }) {
-  const { room, date, member, title } = route.params;
-  useRoomHeader(room);
+  const { roomId, date, memberId, title } = route.params;
+  useRoomHeader(roomId);
   return (
     <RoomSchedule
-      room={room}
+      roomId={roomId}
       initialDate={date}
       onContinue={range =>
         navigation.navigate('DeskBookingConfirm', {
-          room,
+          roomId,
           range,
-          member,
+          memberId,
           title,
         })
       }

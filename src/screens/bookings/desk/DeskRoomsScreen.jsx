@@ -1,6 +1,6 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeskRooms } from '../../../api/bookings/rooms';
+import { useDeskRooms } from '../../../api/bookings/deskRooms';
 import RoomRow from '../../../components/bookings/rooms/RoomRow';
 import QueryList from '../../../components/layout/QueryList';
 import Screen from '../../../components/layout/Screen';
@@ -25,7 +25,9 @@ export default function DeskRoomsScreen({ navigation }) {
         renderItem={room => (
           <RoomRow
             room={room}
-            onPress={() => navigation.navigate('RoomEditor', { room })}
+            onPress={() =>
+              navigation.navigate('RoomEditor', { roomId: room.id })
+            }
           />
         )}
         emptyState={

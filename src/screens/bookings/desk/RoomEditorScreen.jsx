@@ -1,9 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useSaveRoom, useSaveRoomPhoto } from '../../../api/bookings/rooms';
+import {
+  useDeskRoom,
+  useSaveRoom,
+  useSaveRoomPhoto,
+} from '../../../api/bookings/deskRooms';
 import DeleteRoomButton from '../../../components/bookings/rooms/DeleteRoomButton';
 import FormScreen from '../../../components/layout/FormScreen';
+import QueryScreen from '../../../components/layout/QueryScreen';
 import PhotoField from '../../../components/ui/PhotoField';
 import RowGroup from '../../../components/ui/RowGroup';
 import SwitchRow from '../../../components/ui/SwitchRow';
@@ -12,8 +17,8 @@ import { showSuccessToast } from '../../../components/ui/Toast';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import {
-  buildRequiredText,
   MAX_SHORT_TEXT_LENGTH,
+  buildRequiredText,
 } from '../../../lib/validation';
 
 const MAX_AMENITY_COUNT = 20;
@@ -59,11 +64,22 @@ function buildDefaultValues(room) {
   };
 }
 
-export default function RoomEditorScreen({ navigation, route }) {
-  const room = route.params?.room;
+/** Edits the room with `roomId`, or creates one if there is no id. */
+export default function RoomEditorScreen({ route }) {
+  const roomId = route.params?.roomId;
+  const roomQuery = useDeskRoom(roomId);
+  if (!roomId) return <RoomForm />;
+  return (
+    <QueryScreen query={roomQuery}>
+      {room => <RoomForm room={room} />}
+    </QueryScreen>
+  );
+}
+
+function RoomForm({ room }) {
   // Set once a new room is created, so that a retry after a failed upload does not create another.
   const [roomId, setRoomId] = useState(room?.id);
-  const [isDeleted, setIsDeleted] = useState(false);
+
   const saveRoom = useSaveRoom(roomId);
   const savePhoto = useSaveRoomPhoto();
   const form = useApiForm({
@@ -73,21 +89,15 @@ export default function RoomEditorScreen({ navigation, route }) {
   });
   useScreenTitle(room && 'Edit room');
 
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
-
   async function submitRoom({ photo, ...details }) {
     const savedRoom = await saveRoom.mutateAsync(details);
     setRoomId(savedRoom.id);
     if (photo !== (room?.photoUrl ?? null))
       await savePhoto.mutateAsync({ roomId: savedRoom.id, photo });
     showSuccessToast(`${savedRoom.name} saved`);
-    navigation.goBack();
+    form.closeScreen();
   }
 
-  // A mounted form would ask to discard its changes.
-  if (isDeleted) return null;
   return (
     <FormScreen form={form} submitTitle="Save room">
       <PhotoField name="photo" label="Photo" />
@@ -129,9 +139,7 @@ export default function RoomEditorScreen({ navigation, route }) {
           </RowGroup>
         )}
       />
-      {room && (
-        <DeleteRoomButton room={room} onDeleted={() => setIsDeleted(true)} />
-      )}
+      {room && <DeleteRoomButton room={room} onDeleted={form.closeScreen} />}
     </FormScreen>
   );
 }

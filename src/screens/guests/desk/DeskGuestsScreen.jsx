@@ -1,5 +1,5 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useDeskGuests } from '../../../api/guests/guests';
+import { useDeskGuests } from '../../../api/guests/deskGuests';
 import DeskGuestRow from '../../../components/guests/DeskGuestRow';
 import QueryList from '../../../components/layout/QueryList';
 import Screen from '../../../components/layout/Screen';

@@ -15,12 +15,13 @@ import Callout from '../../../components/ui/Callout';
 import Card from '../../../components/ui/Card';
 import ListRow from '../../../components/ui/ListRow';
 
-export default function DeskMailNoticeScreen({ route }) {
+export default function DeskMailNoticeScreen({ navigation, route }) {
   const { noticeId } = route.params;
   const noticeQuery = useDeskMailNotice(noticeId);
   const addPage = useAddScanPage(noticeId);
-  const isWaiting =
-    noticeQuery.data?.status === 'waiting' && noticeQuery.error?.status !== 404;
+  const isWaiting = noticeQuery.data?.status === 'waiting';
+  const openPhoto = pageIndex =>
+    navigation.navigate('DeskMailPhotos', { noticeId, pageIndex });
   return (
     <Screen
       footer={
@@ -40,7 +41,7 @@ export default function DeskMailNoticeScreen({ route }) {
                 leading={<Avatar member={notice.member} />}
                 title={notice.member.name}
                 subtitle={notice.member.company}
-                trailing={<ReadBadge notice={notice} />}
+                trailing={<ReadBadge item={notice} />}
               />
             </Card>
             {notice.flagged && (
@@ -52,9 +53,13 @@ export default function DeskMailNoticeScreen({ route }) {
             )}
             {notice.requestedAction && <MailRequestNote notice={notice} />}
             {(notice.requestedAction === 'scan' || notice.scannedAt) && (
-              <ScanEditor pageUrls={notice.scanPageUrls} addPage={addPage} />
+              <ScanEditor
+                pageUrls={notice.scanPageUrls}
+                addPage={addPage}
+                onOpenPage={openPhoto}
+              />
             )}
-            <MailDetailsCard notice={notice} />
+            <MailDetailsCard notice={notice} onOpenPhoto={() => openPhoto()} />
             <DeskMailCorrections notice={notice} />
           </>
         )}

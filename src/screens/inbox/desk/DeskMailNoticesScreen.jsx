@@ -50,7 +50,7 @@ const EMPTY_STATES = {
 };
 
 export default function DeskMailNoticesScreen({ navigation }) {
-  const { status, setStatus, member } = useDeskLogFilter({
+  const { status, setStatus, memberId } = useDeskLogFilter({
     title: 'Mail',
     defaultStatus: 'waiting',
   });
@@ -74,7 +74,7 @@ export default function DeskMailNoticesScreen({ navigation }) {
         <Button
           title="Log mail"
           requiresConnection
-          onPress={() => navigation.navigate('LogMail', { member })}
+          onPress={() => navigation.navigate('LogMail', { memberId })}
         />
       }
     >
@@ -82,7 +82,7 @@ export default function DeskMailNoticesScreen({ navigation }) {
       <MailLogList
         key={status}
         status={status}
-        memberId={member?.id}
+        memberId={memberId}
         searchText={searchText}
       />
     </Screen>

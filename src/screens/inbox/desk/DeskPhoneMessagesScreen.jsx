@@ -2,7 +2,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Phone from 'lucide-react-native/icons/phone';
 import Reply from 'lucide-react-native/icons/reply';
 import { useState } from 'react';
-import { useDeskPhoneMessages } from '../../../api/inbox/phoneMessages';
+import { useDeskPhoneMessages } from '../../../api/inbox/deskPhoneMessages';
 import DeskPhoneMessageRow from '../../../components/inbox/phoneMessages/DeskPhoneMessageRow';
 import DeskPhoneMessageSheet from '../../../components/inbox/phoneMessages/DeskPhoneMessageSheet';
 import { useDeskLogFilter } from '../../../components/inbox/useDeskLogFilter';
@@ -39,11 +39,11 @@ const EMPTY_STATES = {
 
 export default function DeskPhoneMessagesScreen({ navigation }) {
   const today = useToday();
-  const { status, setStatus, member } = useDeskLogFilter({
+  const { status, setStatus, memberId } = useDeskLogFilter({
     title: 'Calls',
     defaultStatus: 'all',
   });
-  const messagesQuery = useDeskPhoneMessages({ status, memberId: member?.id });
+  const messagesQuery = useDeskPhoneMessages({ status, memberId });
   const [openMessage, setOpenMessage] = useState(null);
   return (
     <Screen
@@ -58,7 +58,7 @@ export default function DeskPhoneMessagesScreen({ navigation }) {
         <Button
           title="Log call"
           requiresConnection
-          onPress={() => navigation.navigate('LogPhoneMessage', { member })}
+          onPress={() => navigation.navigate('LogPhoneMessage', { memberId })}
         />
       }
     >

@@ -1,14 +1,16 @@
-import { useUpdateMailNotice } from '../../../api/inbox/deskMailNotices';
+import {
+  useDeskMailNotice,
+  useUpdateMailNotice,
+} from '../../../api/inbox/deskMailNotices';
 import MailForm from '../../../components/inbox/mail/MailForm';
+import QueryScreen from '../../../components/layout/QueryScreen';
 
 export default function EditMailScreen({ route }) {
-  const { notice } = route.params;
-  const updateNotice = useUpdateMailNotice(notice.id);
+  const { noticeId } = route.params;
+  const updateNotice = useUpdateMailNotice(noticeId);
   return (
-    <MailForm
-      notice={notice}
-      initialMember={notice.member}
-      saveMutation={updateNotice}
-    />
+    <QueryScreen query={useDeskMailNotice(noticeId)}>
+      {notice => <MailForm notice={notice} saveMutation={updateNotice} />}
+    </QueryScreen>
   );
 }

@@ -1,14 +1,18 @@
-import { useUpdatePhoneMessage } from '../../../api/inbox/phoneMessages';
+import {
+  useDeskPhoneMessage,
+  useUpdatePhoneMessage,
+} from '../../../api/inbox/deskPhoneMessages';
 import PhoneMessageForm from '../../../components/inbox/phoneMessages/PhoneMessageForm';
+import QueryScreen from '../../../components/layout/QueryScreen';
 
 export default function EditPhoneMessageScreen({ route }) {
-  const { message } = route.params;
-  const updateMessage = useUpdatePhoneMessage(message.id);
+  const { messageId } = route.params;
+  const updateMessage = useUpdatePhoneMessage(messageId);
   return (
-    <PhoneMessageForm
-      message={message}
-      initialMember={message.member}
-      saveMutation={updateMessage}
-    />
+    <QueryScreen query={useDeskPhoneMessage(messageId)}>
+      {message => (
+        <PhoneMessageForm message={message} saveMutation={updateMessage} />
+      )}
+    </QueryScreen>
   );
 }

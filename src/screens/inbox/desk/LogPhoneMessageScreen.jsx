@@ -1,12 +1,14 @@
-import { useLogPhoneMessage } from '../../../api/inbox/phoneMessages';
+import { useLogPhoneMessage } from '../../../api/inbox/deskPhoneMessages';
+import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import PhoneMessageForm from '../../../components/inbox/phoneMessages/PhoneMessageForm';
 
 export default function LogPhoneMessageScreen({ route }) {
-  const logCall = useLogPhoneMessage();
+  const logMessage = useLogPhoneMessage();
   return (
-    <PhoneMessageForm
-      initialMember={route.params?.member}
-      saveMutation={logCall}
-    />
+    <MemberLoader memberId={route.params?.memberId}>
+      {member => (
+        <PhoneMessageForm initialMember={member} saveMutation={logMessage} />
+      )}
+    </MemberLoader>
   );
 }

@@ -1,7 +1,12 @@
+import { useState } from 'react';
 import { z } from 'zod/v3';
-import { useCompleteMailRequest } from '../../../api/inbox/deskMailNotices';
+import {
+  useCompleteMailRequest,
+  useDeskMailNotice,
+} from '../../../api/inbox/deskMailNotices';
 import MailRequestNote from '../../../components/inbox/mail/MailRequestNote';
 import FormScreen from '../../../components/layout/FormScreen';
+import QueryScreen from '../../../components/layout/QueryScreen';
 import TextField from '../../../components/ui/TextField';
 import { showSuccessToast } from '../../../components/ui/Toast';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -10,8 +15,17 @@ import { buildOptionalText } from '../../../lib/validation';
 
 const schema = z.object({ trackingNumber: buildOptionalText() });
 
-export default function MarkForwardedScreen({ navigation, route }) {
-  const { notice } = route.params;
+export default function MarkForwardedScreen({ route }) {
+  return (
+    <QueryScreen query={useDeskMailNotice(route.params.noticeId)}>
+      {notice => <MarkForwardedForm initialNotice={notice} />}
+    </QueryScreen>
+  );
+}
+
+function MarkForwardedForm({ initialNotice }) {
+  // Staff address the parcel from this copy. The server refuses it if the request changes meanwhile.
+  const [notice] = useState(initialNotice);
   const completeRequest = useCompleteMailRequest(notice.id);
   const form = useApiForm({
     schema,
@@ -26,7 +40,7 @@ export default function MarkForwardedScreen({ navigation, route }) {
       trackingNumber,
     });
     showSuccessToast('Marked as forwarded');
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
 import { useCenter } from '../../../api/dashboards/home';
-import { useSavePlan } from '../../../api/usage/deskPlans';
+import { usePlan, useSavePlan } from '../../../api/usage/deskPlans';
 import FormScreen from '../../../components/layout/FormScreen';
+import QueryScreen from '../../../components/layout/QueryScreen';
 import Callout from '../../../components/ui/Callout';
 import Column from '../../../components/ui/Column';
 import SectionLabel from '../../../components/ui/SectionLabel';
@@ -62,9 +63,19 @@ function buildFormValues({ name, monthlyFee, allowances }) {
   };
 }
 
-/** Edits the `plan` parameter, or creates a plan if there is none. */
-export default function PlanEditorScreen({ navigation, route }) {
-  const plan = route.params?.plan;
+/** Edits the plan with `planId`, or creates one if there is no id. */
+export default function PlanEditorScreen({ route }) {
+  const planId = route.params?.planId;
+  const planQuery = usePlan(planId);
+  if (!planId) return <PlanForm />;
+  return (
+    <QueryScreen query={planQuery}>
+      {plan => <PlanForm plan={plan} />}
+    </QueryScreen>
+  );
+}
+
+function PlanForm({ plan }) {
   const { currency } = useCenter();
   const savePlan = useSavePlan(plan?.id);
   const form = useApiForm({
@@ -77,7 +88,7 @@ export default function PlanEditorScreen({ navigation, route }) {
   async function submitPlan(values) {
     await savePlan.mutateAsync(values);
     showSuccessToast(`${values.name} saved`);
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (

@@ -43,7 +43,9 @@ export default function PlansScreen({ navigation }) {
           <ListRow
             leading={<IconTile icon={Layers} />}
             title={plan.name}
-            onPress={() => navigation.navigate('PlanEditor', { plan })}
+            onPress={() =>
+              navigation.navigate('PlanEditor', { planId: plan.id })
+            }
           >
             <Text variant="label" color="primary">
               {formatMoney(plan.monthlyFee, currency)} a month

@@ -1,19 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useRecordUsage } from '../../../api/usage/usage';
+import { useMemberUsage, useRecordUsage } from '../../../api/usage/deskUsage';
 import MemberField, {
   memberSchema,
 } from '../../../components/accounts/members/MemberField';
+import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import FormScreen from '../../../components/layout/FormScreen';
 import CellRow from '../../../components/ui/CellRow';
 import ChoiceField from '../../../components/ui/ChoiceField';
 import DateField from '../../../components/ui/DateField';
 import TextField from '../../../components/ui/TextField';
 import { showSuccessToast } from '../../../components/ui/Toast';
-import MemberServiceCard from '../../../components/usage/MemberServiceCard';
+import ServiceCard from '../../../components/usage/ServiceCard';
 import {
-  formatQuantityWithUnit,
   SERVICES,
+  formatQuantityWithUnit,
 } from '../../../components/usage/services';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useCenterTime';
@@ -34,13 +36,22 @@ const schema = z.object({
   description: buildOptionalText(),
 });
 
-export default function RecordUsageScreen({ navigation, route }) {
+export default function RecordUsageScreen({ route }) {
+  return (
+    <MemberLoader memberId={route.params?.memberId}>
+      {member => <UsageForm initialMember={member} />}
+    </MemberLoader>
+  );
+}
+
+function UsageForm({ initialMember }) {
+  const navigation = useNavigation();
   const today = useToday();
   const recordUsage = useRecordUsage();
   const form = useApiForm({
     schema,
     defaultValues: {
-      member: route.params?.member ?? null,
+      member: initialMember,
       serviceCode: 'copies',
       quantity: '',
       occurredOn: today,
@@ -52,18 +63,16 @@ export default function RecordUsageScreen({ navigation, route }) {
     control: form.control,
     name: ['member', 'serviceCode', 'occurredOn'],
   });
-  const usageParams = {
-    member: selectedMember,
-    serviceCode,
-    month: getMonthPart(occurredOn),
-  };
+  const memberId = selectedMember?.id;
+  const month = getMonthPart(occurredOn);
+  const usage = useMemberUsage(memberId, month).data;
 
   async function saveEntry({ member, ...entry }) {
     await recordUsage.mutateAsync({ memberId: member.id, ...entry });
     showSuccessToast(
       `${formatQuantityWithUnit(entry)} recorded for ${member.name}`,
     );
-    navigation.goBack();
+    form.closeScreen();
   }
 
   return (
@@ -90,10 +99,17 @@ export default function RecordUsageScreen({ navigation, route }) {
         hint="The member sees this beside the entry."
         returnKeyType="done"
       />
-      {selectedMember && (
-        <MemberServiceCard
-          {...usageParams}
-          onPress={() => navigation.navigate('UsageEntries', usageParams)}
+      {usage && (
+        <ServiceCard
+          usage={usage}
+          serviceCode={serviceCode}
+          onPress={() =>
+            navigation.navigate('DeskUsageEntries', {
+              memberId,
+              month,
+              serviceCode,
+            })
+          }
         />
       )}
     </FormScreen>

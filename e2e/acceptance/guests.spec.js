@@ -1,0 +1,31 @@
+const { STAFF, callApi, createMember } = require('../support/api');
+const { test, expect } = require('../support/fixtures');
+const { tapPush, waitForPushes } = require('../support/pushSteps');
+
+test('checking a guest in notifies the host and uses a pass', async ({
+  openPhone,
+}) => {
+  const member = await createMember();
+  const guestName = `Guest of ${member.company}`;
+  const memberPhone = await openPhone(member);
+  await memberPhone.tapButton('Your guests');
+  await memberPhone.tapButton('Announce a guest');
+  await memberPhone.fillFields({ "Guest's name": guestName });
+  await memberPhone.tapButton('Tell reception');
+  await expect(memberPhone.getText(guestName)).toBeVisible();
+  await memberPhone.goBack();
+  const staffPhone = await openPhone(STAFF);
+  await staffPhone.openTab('Desk');
+  await staffPhone.tapButton('Guests');
+
+  await staffPhone.tapButton(`Check in ${guestName}`);
+
+  const [push] = await waitForPushes(memberPhone);
+  expect(push.body).toBe(`Your guest ${guestName} has arrived`);
+  await tapPush(memberPhone, push);
+  await expect(memberPhone.getText('Arrived')).toBeVisible();
+  const { services } = await callApi(member, 'GET /usage?month=2027-02');
+  expect(services).toContainEqual(
+    expect.objectContaining({ serviceCode: 'guest_passes', used: 1 }),
+  );
+});

@@ -1,0 +1,35 @@
+const { STAFF, callApi, createMember } = require('../support/api');
+const { signInByCode } = require('../support/authSteps');
+const { test, expect } = require('../support/fixtures');
+const {
+  waitForPushRegistration,
+  waitForPushes,
+} = require('../support/pushSteps');
+
+test("after an offline sign-out, the phone gets only the next member's push", async ({
+  openPhone,
+}) => {
+  const firstMember = await createMember();
+  const secondMember = await createMember();
+  const phone = await openPhone(firstMember);
+  await waitForPushRegistration(phone);
+  await phone.tapButton('Profile and settings');
+  await phone.page.context().setOffline(true);
+  await phone.tapButton('Sign out');
+  await phone.tapButton(/^Sign out$/);
+  await phone.page.context().setOffline(false);
+  await signInByCode(phone, secondMember);
+  await waitForPushRegistration(phone);
+
+  for (const { id, company } of [firstMember, secondMember]) {
+    await callApi(STAFF, 'POST /desk/phone-messages', {
+      memberId: id,
+      callerName: company,
+      text: 'Please call back.',
+    });
+  }
+
+  expect(await waitForPushes(phone)).toMatchObject([
+    { body: `New phone message from ${secondMember.company}` },
+  ]);
+});

@@ -1,0 +1,70 @@
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { CallContext, DeskPhoneMessage, DeskPhoneMessagePage, PhoneMessageRequest, PhoneMessageResponse } from '../schema' */
+import {
+  TRANSIENT_QUERY,
+  useApiQuery,
+  usePagedQuery,
+} from '../client/requestHooks';
+import { usePhoneMessageMutation } from './phoneMessages';
+import { CALL_INSTRUCTIONS_KEY, PHONE_MESSAGES_KEY } from './queryKeys';
+
+/** @returns {PagedQuery<DeskPhoneMessagePage>} */
+export function useDeskPhoneMessages({ status, memberId }) {
+  const params = { status, memberId };
+  return usePagedQuery({
+    queryKey: [...PHONE_MESSAGES_KEY, 'desk', params],
+    request: { url: '/desk/phone-messages', params },
+  });
+}
+
+/** @returns {Query<DeskPhoneMessage>} */
+export function useDeskPhoneMessage(messageId) {
+  return useApiQuery({
+    queryKey: [...PHONE_MESSAGES_KEY, 'desk', messageId],
+    request: { url: `/desk/phone-messages/${messageId}` },
+  });
+}
+
+/** @returns {Mutation<PhoneMessageResponse, PhoneMessageRequest>} */
+export function useLogPhoneMessage() {
+  return usePhoneMessageMutation(data => ({
+    method: 'POST',
+    url: '/desk/phone-messages',
+    data,
+  }));
+}
+
+/** @returns {Mutation<PhoneMessageResponse, PhoneMessageRequest>} */
+export function useUpdatePhoneMessage(messageId) {
+  return usePhoneMessageMutation(data => ({
+    method: 'PUT',
+    url: `/desk/phone-messages/${messageId}`,
+    data,
+  }));
+}
+
+/** @returns {Mutation<void, string>} */
+export function useDeletePhoneMessage() {
+  return usePhoneMessageMutation(messageId => ({
+    method: 'DELETE',
+    url: `/desk/phone-messages/${messageId}`,
+  }));
+}
+
+/** @returns {Mutation<PhoneMessageResponse, DeskPhoneMessage>} */
+export function useMarkReplyDone() {
+  return usePhoneMessageMutation(message => ({
+    method: 'POST',
+    url: `/desk/phone-messages/${message.id}/reply/done`,
+    data: { text: message.replyText },
+  }));
+}
+
+/** @returns {Query<CallContext>} */
+export function useCallContext(memberId) {
+  return useApiQuery({
+    queryKey: [...CALL_INSTRUCTIONS_KEY, memberId],
+    request: { url: `/desk/members/${memberId}/call-context` },
+    ...TRANSIENT_QUERY,
+  });
+}

@@ -1,0 +1,52 @@
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { InvoiceCharges, UsageEntryPage, UsageEntryRequest, UsageEntryResponse, UsageResponse } from '../schema' */
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from '../client/requestHooks';
+import { buildUsageQuery } from './usage';
+
+/** @returns {Query<UsageResponse>} */
+export function useMemberUsage(memberId, month) {
+  const url = `/desk/members/${memberId}/usage`;
+  return useApiQuery({
+    ...buildUsageQuery(url, { month }),
+    enabled: Boolean(memberId),
+  });
+}
+
+/** @returns {PagedQuery<UsageEntryPage>} */
+export function useMemberUsageEntries(memberId, month, serviceCode) {
+  const url = `/desk/members/${memberId}/usage/entries`;
+  return usePagedQuery(buildUsageQuery(url, { month, serviceCode }));
+}
+
+/** @returns {Query<InvoiceCharges>} */
+export function useMemberNextInvoice(memberId) {
+  const url = `/desk/members/${memberId}/usage/next-invoice`;
+  return useApiQuery(buildUsageQuery(url, {}));
+}
+
+/** @returns {Mutation<UsageEntryResponse, UsageEntryRequest>} */
+export function useRecordUsage() {
+  return useApiMutation({
+    buildRequest: data => ({
+      method: 'POST',
+      url: '/desk/usage-entries',
+      data,
+    }),
+    changeEvent: 'usage:changed',
+  });
+}
+
+/** @returns {Mutation<void, string>} */
+export function useDeleteUsageEntry() {
+  return useApiMutation({
+    buildRequest: entryId => ({
+      method: 'DELETE',
+      url: `/desk/usage-entries/${entryId}`,
+    }),
+    changeEvent: 'usage:changed',
+  });
+}

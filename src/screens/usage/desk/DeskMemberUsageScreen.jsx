@@ -1,0 +1,36 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useDeskMember } from '../../../api/accounts/deskMembers';
+import {
+  useMemberNextInvoice,
+  useMemberUsage,
+} from '../../../api/usage/deskUsage';
+import Button from '../../../components/ui/Button';
+import MonthlyUsage from '../../../components/usage/MonthlyUsage';
+import { useCurrentMonth } from '../../../hooks/useCenterTime';
+import { useScreenTitle } from '../../../hooks/useScreenTitle';
+
+export default function DeskMemberUsageScreen({ navigation, route }) {
+  const { memberId } = route.params;
+  const [month, setMonth] = useState(useCurrentMonth());
+  useScreenTitle(useDeskMember(memberId).data?.name);
+  return (
+    <MonthlyUsage
+      month={month}
+      usageQuery={useMemberUsage(memberId, month)}
+      chargesQuery={useMemberNextInvoice(memberId)}
+      footer={
+        <Button
+          title="Record usage"
+          icon={Plus}
+          requiresConnection
+          onPress={() => navigation.navigate('RecordUsage', { memberId })}
+        />
+      }
+      onMonthChange={setMonth}
+      onOpenUsage={params =>
+        navigation.navigate('DeskUsageEntries', { ...params, memberId })
+      }
+    />
+  );
+}

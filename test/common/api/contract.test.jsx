@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import openApi from '../../../server/openapi.json';
+import { listOutdatedKeys } from '../../../src/api/changeEvents';
+import { getErrorMessage } from '../../../src/api/errorMessages';
+import { buildPublicProfile } from '../../factories/community';
+import {
+  mockError,
+  mockPendingResponse,
+  mockResponse,
+} from '../../support/mockApi';
+import {
+  emitNativeEvent,
+  findGreeting,
+  renderApp,
+  setUpSignedInPhone,
+} from '../../support/renderApp';
+
+const { ChangeEvent, DeepLink, ErrorCode } = openApi.components.schemas;
+// These name a defect or a retried handshake, about which a user can do nothing more specific.
+const CODES_WITH_GENERIC_MESSAGE = [
+  'bad_request',
+  'center_exists',
+  'client_message_id_reused',
+  'method_not_allowed',
+  'server_error',
+  'session_changed',
+];
+// The request with which the screen of each link loads its content.
+const ROUTES_BY_DEEP_LINK = {
+  bookings: 'GET /bookings',
+  'chats/{id}': 'GET /conversations/{id}/messages',
+  guests: 'GET /guests',
+  'invoices/{id}': 'GET /invoices/{id}',
+  'mail-notices/{id}': 'GET /mail-notices/{id}',
+  'payments/{id}': 'GET /payments/{id}',
+  'phone-messages/{id}': 'GET /phone-messages/{id}',
+};
+
+it('has a message for every error code', () => {
+  const genericMessage = getErrorMessage({ code: 'unknown' });
+
+  const codes = ErrorCode.enum.filter(
+    code => getErrorMessage({ code }) === genericMessage,
+  );
+
+  expect(codes.sort()).toEqual(CODES_WITH_GENERIC_MESSAGE);
+});
+
+it.each(ChangeEvent.enum)('refetches a query on %s', eventName => {
+  expect(listOutdatedKeys(eventName)).not.toEqual([]);
+});
+
+it.each(DeepLink.enum)('opens the screen of the link %s', async deepLink => {
+  mockPendingResponse('GET /*');
+  const deviceServices = await setUpSignedInPhone();
+  mockResponse('GET /members/{memberId}', buildPublicProfile());
+  mockError(
+    ROUTES_BY_DEEP_LINK[deepLink].replace('{id}', 'record-7'),
+    500,
+    'server_error',
+  );
+  renderApp(deviceServices);
+  await findGreeting('Ana');
+
+  await emitNativeEvent(Linking, 'url', {
+    url: `portico://${deepLink.replace('{id}', 'record-7')}`,
+  });
+
+  expect(await screen.findByText("We couldn't load this")).toBeOnTheScreen();
+});
