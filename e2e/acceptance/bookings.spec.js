@@ -182,7 +182,7 @@ test('cancelling all that follow keeps the earlier bookings of a series', async 
   const phone = await openOwnBooking(openPhone, {
     start: '18:00',
     end: '19:00',
-    until: '2027-03-04',
+    lastDate: '2027-03-04',
   });
   const cancelButtons = phone.page.getByRole('button', {
     name: 'Cancel Planning',

@@ -63,16 +63,20 @@ function createInvoice(member, overrides) {
   });
 }
 
-/** Books weekly through `until`, if it is given. */
-async function createBooking(member, { roomName, date, start, end, until }) {
+/** Books weekly through `lastDate`, if it is given. */
+async function createBooking(member, { roomName, date, start, end, lastDate }) {
   const room = await findByName('GET /rooms', roomName);
-  return callApi(member, until ? 'POST /bookings/series' : 'POST /bookings', {
-    roomId: room.id,
-    title: 'Planning',
-    start: `${date}T${start}:00-05:00`,
-    end: `${date}T${end}:00-05:00`,
-    until,
-  });
+  return callApi(
+    member,
+    lastDate ? 'POST /bookings/series' : 'POST /bookings',
+    {
+      roomId: room.id,
+      title: 'Planning',
+      start: `${date}T${start}:00-05:00`,
+      end: `${date}T${end}:00-05:00`,
+      lastDate,
+    },
+  );
 }
 
 function readLastEmail({ email }) {

@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage, getFieldErrorMessage } from '../api/errorMessages';
+import { showSuccessToast } from './toasts';
 
 /**
  * Returns a react-hook-form object with an added `submitForm`. `onSubmit` receives the parsed
- * values. If it rejects, the error is shown beside its field, or else as the form's root error.
+ * values. If it resolves to a success message, that is shown and the screen closes. If it
+ * rejects, the error is shown beside its field, or else as the form's root error.
  */
 export function useApiForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -29,11 +31,18 @@ export function useApiForm({ schema, defaultValues, onSubmit }) {
       form.setError('root', { message: getErrorMessage(error) });
   }
 
+  async function saveValues(values) {
+    const message = await onSubmit(values);
+    if (!message) return;
+    showSuccessToast(message);
+    closeScreen();
+  }
+
   async function submitForm() {
     // The return key stays active while the submit button is disabled.
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
-    await form.handleSubmit(values => onSubmit(values).catch(showError))();
+    await form.handleSubmit(values => saveValues(values).catch(showError))();
     isSubmittingRef.current = false;
   }
 

@@ -16,7 +16,7 @@ export default function MainNavigator() {
 
   const routes =
     member.role === 'staff'
-      ? [...MEMBER_ROUTES, ...DESK_ROUTES]
+      ? { ...MEMBER_ROUTES, ...DESK_ROUTES }
       : MEMBER_ROUTES;
   return (
     <>
@@ -26,11 +26,11 @@ export default function MainNavigator() {
           component={TabNavigator}
           options={{ title: 'Portico', headerShown: false }}
         />
-        {routes.map(({ name, component, title }) => (
+        {Object.entries(routes).map(([name, { screen, title }]) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            component={screen}
             options={{ title }}
           />
         ))}

@@ -1,13 +1,17 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { useState } from 'react';
+import {
+  NavigationContainer,
+  getStateFromPath,
+  useLinkTo,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import OfflinePrefetcher from '../listeners/OfflinePrefetcher';
 import { useIsOnline } from '../stores/connectivityStore';
+import { useDeepLinkStore } from '../stores/deepLinkStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useTheme } from '../theme';
 import { buildNavigationTheme } from '../theme/libraryThemes';
 import AuthNavigator from './AuthNavigator';
-import DeepLinkHandler from './DeepLinkHandler';
 import { LINKING } from './linking';
 import MainNavigator from './MainNavigator';
 
@@ -33,4 +37,18 @@ export default function RootNavigator() {
       )}
     </NavigationContainer>
   );
+}
+
+/** Opens the pending deep link. A path that matches no route is discarded. */
+function DeepLinkHandler() {
+  const linkTo = useLinkTo();
+  const pendingPath = useDeepLinkStore(state => state.pendingPath);
+
+  useEffect(() => {
+    if (!pendingPath) return;
+    useDeepLinkStore.setState({ pendingPath: null });
+    if (getStateFromPath(pendingPath, LINKING.config)) linkTo(pendingPath);
+  }, [linkTo, pendingPath]);
+
+  return null;
 }

@@ -15,54 +15,35 @@ import InboxScreen from '../screens/inbox/InboxScreen';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
+const TABS = [
+  { name: 'Home', screen: HomeScreen, icon: House },
+  { name: 'Billing', screen: StatementScreen, icon: ReceiptText },
+  { name: 'Book', screen: RoomsScreen, icon: CalendarDays },
+  { name: 'Inbox', screen: InboxScreen, icon: Inbox },
+  { name: 'Community', screen: CommunityScreen, icon: UsersRound },
+];
+const DESK_TAB = { name: 'Desk', screen: DeskScreen, icon: ConciergeBell };
 
 export default function TabNavigator() {
-  const {
-    member,
-    unreadPhoneMessageCount,
-    unreadMailNoticeCount,
-    unreadChatMessageCount,
-  } = useHome().data;
+  const home = useHome().data;
+  const unreadCounts = {
+    Inbox: home.unreadPhoneMessageCount + home.unreadMailNoticeCount,
+    Community: home.unreadChatMessageCount,
+  };
+  const tabs = home.member.role === 'staff' ? [...TABS, DESK_TAB] : TABS;
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen
-        name="Home"
-        component={HomeScreen}
-        options={{ icon: House }}
-      />
-      <Tab.Screen
-        name="Billing"
-        component={StatementScreen}
-        options={{ icon: ReceiptText }}
-      />
-      <Tab.Screen
-        name="Book"
-        component={RoomsScreen}
-        options={{ icon: CalendarDays }}
-      />
-      <Tab.Screen
-        name="Inbox"
-        component={InboxScreen}
-        options={{
-          icon: Inbox,
-          tabBarBadge: unreadPhoneMessageCount + unreadMailNoticeCount,
-        }}
-      />
-      <Tab.Screen
-        name="Community"
-        component={CommunityScreen}
-        options={{ icon: UsersRound, tabBarBadge: unreadChatMessageCount }}
-      />
-      {member.role === 'staff' && (
+      {tabs.map(({ name, screen, icon }) => (
         <Tab.Screen
-          name="Desk"
-          component={DeskScreen}
-          options={{ icon: ConciergeBell }}
+          key={name}
+          name={name}
+          component={screen}
+          options={{ icon, tabBarBadge: unreadCounts[name] }}
         />
-      )}
+      ))}
     </Tab.Navigator>
   );
 }

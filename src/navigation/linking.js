@@ -11,10 +11,9 @@ const TAB_PATHS = {
 };
 
 const STACK_PATHS = Object.fromEntries(
-  MEMBER_ROUTES.filter(route => route.path).map(({ name, path }) => [
-    name,
-    path,
-  ]),
+  Object.entries(MEMBER_ROUTES)
+    .filter(([, { path }]) => path)
+    .map(([name, { path }]) => [name, path]),
 );
 
 // The default action reuses an open screen of the same name, which would keep another record's state.

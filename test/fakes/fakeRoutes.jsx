@@ -13,7 +13,7 @@ function FailingScreen() {
   throw new Error('Render failed');
 }
 
-export const FAKE_ROUTES = [
-  { name: 'Note', component: NoteScreen, path: 'notes/:noteId' },
-  { name: 'Failing', component: FailingScreen, path: 'failing' },
-];
+export const FAKE_ROUTES = {
+  Note: { screen: NoteScreen, path: 'notes/:noteId' },
+  Failing: { screen: FailingScreen, path: 'failing' },
+};

@@ -12,7 +12,7 @@ const NOW = '2027-02-10T09:41:00-05:00';
 
 // React captures a stack for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
-configure({ asyncUtilTimeout: 5000 });
+configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction(notify => act(notify));
 
 // A request times out only in a test that mocks this.

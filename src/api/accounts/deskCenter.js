@@ -14,8 +14,9 @@ export function useCenterChoices() {
 
 /** @returns {Mutation<CenterResponse, CenterUpdate>} */
 export function useUpdateCenter() {
-  return useApiMutation({
-    buildRequest: data => ({ method: 'PATCH', url: '/desk/center', data }),
-    changeEvent: 'center:changed',
-  });
+  return useApiMutation('center:changed', data => ({
+    method: 'PATCH',
+    url: '/desk/center',
+    data,
+  }));
 }

@@ -20,9 +20,7 @@ export function useImportPreview(file) {
 
 /** @returns {Mutation<ImportSummary, object>} */
 export function useImportMembers() {
-  return useApiMutation({
-    buildRequest: file =>
-      buildUploadRequest('POST', '/desk/members/import', file),
-    changeEvent: 'member:changed',
-  });
+  return useApiMutation('member:changed', file =>
+    buildUploadRequest('POST', '/desk/members/import', file),
+  );
 }

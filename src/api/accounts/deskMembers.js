@@ -37,41 +37,34 @@ export function useDeskMember(memberId) {
 
 /** @returns {Mutation<ProfileResponse, InvitationRequest>} */
 export function useInviteMember() {
-  return useApiMutation({
-    buildRequest: data => ({ method: 'POST', url: '/desk/members', data }),
-    changeEvent: 'member:changed',
-  });
+  return useApiMutation('member:changed', data => ({
+    method: 'POST',
+    url: '/desk/members',
+    data,
+  }));
 }
 
 /** @returns {Mutation<DeskMemberResponse, MemberUpdate>} */
 export function useUpdateMember(memberId) {
-  return useApiMutation({
-    buildRequest: data => ({
-      method: 'PATCH',
-      url: `/desk/members/${memberId}`,
-      data,
-    }),
-    changeEvent: 'member:changed',
-  });
+  return useApiMutation('member:changed', data => ({
+    method: 'PATCH',
+    url: `/desk/members/${memberId}`,
+    data,
+  }));
 }
 
 /** @returns {Mutation<void, void>} */
 export function useResendInvitation(memberId) {
-  return useApiMutation({
-    buildRequest: () => ({
-      method: 'POST',
-      url: `/desk/members/${memberId}/invitation`,
-    }),
-  });
+  return useApiMutation(null, () => ({
+    method: 'POST',
+    url: `/desk/members/${memberId}/invitation`,
+  }));
 }
 
 /** @returns {Mutation<void, void>} */
 export function useClearSignInLock(memberId) {
-  return useApiMutation({
-    buildRequest: () => ({
-      method: 'DELETE',
-      url: `/desk/members/${memberId}/sign-in-lock`,
-    }),
-    changeEvent: 'member:changed',
-  });
+  return useApiMutation('member:changed', () => ({
+    method: 'DELETE',
+    url: `/desk/members/${memberId}/sign-in-lock`,
+  }));
 }

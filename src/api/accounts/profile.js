@@ -8,8 +8,7 @@ import { updateCachedHome } from '../dashboards/home';
 
 function useProfileMutation(buildRequest) {
   const queryClient = useQueryClient();
-  return useApiMutation({
-    buildRequest,
+  return useApiMutation(null, buildRequest, {
     onSuccess: member => updateCachedHome(queryClient, { member }),
   });
 }
@@ -33,8 +32,7 @@ export function useSetProfilePhoto() {
 
 /** @returns {Mutation<void, void>} */
 export function useDeleteAccount() {
-  return useApiMutation({
-    buildRequest: () => ({ method: 'DELETE', url: '/me' }),
+  return useApiMutation(null, () => ({ method: 'DELETE', url: '/me' }), {
     onSuccess: useEndSession(),
   });
 }

@@ -1,5 +1,3 @@
-// The empty key is a prefix of every key.
-const ALL_QUERIES_KEY = [];
 export const DESK_MEMBERS_KEY = ['desk-members'];
 export const DESK_MEMBER_KEY = ['desk-member'];
 
@@ -11,6 +9,6 @@ export const ACCOUNT_KEYS_BY_EVENT = {
   'phone-message:changed': [DESK_MEMBER_KEY],
   'plan:changed': [DESK_MEMBER_KEY],
   'usage:changed': [DESK_MEMBER_KEY],
-  // The tax percent and the time zone affect most responses.
-  'center:changed': [ALL_QUERIES_KEY],
+  // The tax percent and the time zone affect most responses. The empty key matches every query.
+  'center:changed': [[]],
 };

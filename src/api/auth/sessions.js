@@ -17,17 +17,20 @@ function acceptSession({ token, member }) {
 
 /** @returns {Mutation<CodeResponse, CodeRequest>} */
 export function useSendCode() {
-  return useApiMutation({
-    buildRequest: data => ({ method: 'POST', url: '/auth/code', data }),
-  });
+  return useApiMutation(null, data => ({
+    method: 'POST',
+    url: '/auth/code',
+    data,
+  }));
 }
 
 /** @returns {Mutation<SessionResponse, VerifyRequest>} */
 export function useVerifyCode() {
-  return useApiMutation({
-    buildRequest: data => ({ method: 'POST', url: '/auth/verify', data }),
-    onSuccess: acceptSession,
-  });
+  return useApiMutation(
+    null,
+    data => ({ method: 'POST', url: '/auth/verify', data }),
+    { onSuccess: acceptSession },
+  );
 }
 
 export function useGoogleSignIn() {

@@ -25,10 +25,11 @@ export function useBillingPreview(data) {
 
 /** @returns {Mutation<BillingRunResponse, BillingRunRequest>} */
 export function useStartBillingRun() {
-  return useApiMutation({
-    buildRequest: data => ({ method: 'POST', url: '/desk/billing-runs', data }),
-    changeEvent: 'invoice:changed',
-  });
+  return useApiMutation('invoice:changed', data => ({
+    method: 'POST',
+    url: '/desk/billing-runs',
+    data,
+  }));
 }
 
 /**

@@ -30,37 +30,28 @@ export function useDeskInvoice(invoiceId) {
 
 /** @returns {Mutation<InvoiceHeader, VoidInvoiceRequest>} */
 export function useVoidInvoice(invoiceId) {
-  return useApiMutation({
-    buildRequest: data => ({
-      method: 'POST',
-      url: `/desk/invoices/${invoiceId}/void`,
-      data,
-    }),
-    changeEvent: 'invoice:changed',
-  });
+  return useApiMutation('invoice:changed', data => ({
+    method: 'POST',
+    url: `/desk/invoices/${invoiceId}/void`,
+    data,
+  }));
 }
 
 /** @returns {Mutation<PaymentResponse, ManualPaymentRequest>} */
 export function useRecordPayment(invoiceId) {
-  return useApiMutation({
-    buildRequest: data => ({
-      method: 'POST',
-      url: `/desk/invoices/${invoiceId}/payments`,
-      data,
-    }),
-    changeEvent: 'invoice:changed',
-  });
+  return useApiMutation('invoice:changed', data => ({
+    method: 'POST',
+    url: `/desk/invoices/${invoiceId}/payments`,
+    data,
+  }));
 }
 
 /** @returns {Mutation<PaymentResponse, string>} */
 export function useReversePayment(invoiceId) {
-  return useApiMutation({
-    buildRequest: paymentId => ({
-      method: 'POST',
-      url: `/desk/invoices/${invoiceId}/payments/${paymentId}/reverse`,
-    }),
-    changeEvent: 'invoice:changed',
-  });
+  return useApiMutation('invoice:changed', paymentId => ({
+    method: 'POST',
+    url: `/desk/invoices/${invoiceId}/payments/${paymentId}/reverse`,
+  }));
 }
 
 /**
@@ -78,8 +69,9 @@ export function useInvoicePreview(data) {
 
 /** @returns {Mutation<InvoiceResponse, InvoiceRequest>} */
 export function useIssueInvoice() {
-  return useApiMutation({
-    buildRequest: data => ({ method: 'POST', url: '/desk/invoices', data }),
-    changeEvent: 'invoice:changed',
-  });
+  return useApiMutation('invoice:changed', data => ({
+    method: 'POST',
+    url: '/desk/invoices',
+    data,
+  }));
 }

@@ -17,9 +17,7 @@ const POLL_INTERVAL_MS = 1500;
 export function useCardForm(invoiceId) {
   return useApiQuery({
     queryKey: ['card-form', invoiceId],
-    request: {
-      url: `/invoices/${invoiceId}/card-form`,
-    },
+    request: { url: `/invoices/${invoiceId}/card-form` },
     ...TRANSIENT_QUERY,
     // A refetch would reload the page and erase what was typed.
     staleTime: 'static',
@@ -28,14 +26,11 @@ export function useCardForm(invoiceId) {
 
 /** @returns {Mutation<PaymentResponse, CardPaymentRequest>} */
 export function useStartPayment(invoiceId) {
-  return useApiMutation({
-    buildRequest: data => ({
-      method: 'POST',
-      url: `/invoices/${invoiceId}/payments`,
-      data,
-    }),
-    changeEvent: 'invoice:changed',
-  });
+  return useApiMutation('invoice:changed', data => ({
+    method: 'POST',
+    url: `/invoices/${invoiceId}/payments`,
+    data,
+  }));
 }
 
 /**

@@ -8,13 +8,6 @@ import {
 } from '../client/requestHooks';
 import { BOOKINGS_KEY } from './queryKeys';
 
-export function useBookingMutation(buildRequest) {
-  return useApiMutation({
-    buildRequest,
-    changeEvent: 'booking:changed',
-  });
-}
-
 export function usePreviewQuery(url, data, options) {
   return useApiQuery({
     queryKey: ['booking-preview', url, data],
@@ -68,7 +61,7 @@ export function useMovePreview(bookingId, roomRange) {
 
 /** @returns {Mutation<BookingResponse, BookingRequest>} */
 export function useCreateBooking() {
-  return useBookingMutation(data => ({
+  return useApiMutation('booking:changed', data => ({
     method: 'POST',
     url: '/bookings',
     data,
@@ -77,7 +70,7 @@ export function useCreateBooking() {
 
 /** @returns {Mutation<BookingPage, SeriesRequest>} */
 export function useCreateSeries() {
-  return useBookingMutation(data => ({
+  return useApiMutation('booking:changed', data => ({
     method: 'POST',
     url: '/bookings/series',
     data,
@@ -86,7 +79,7 @@ export function useCreateSeries() {
 
 /** @returns {Mutation<BookingResponse, RoomRangeRequest>} */
 export function useMoveBooking(bookingId) {
-  return useBookingMutation(data => ({
+  return useApiMutation('booking:changed', data => ({
     method: 'POST',
     url: `/bookings/${bookingId}/move`,
     data,
@@ -95,7 +88,7 @@ export function useMoveBooking(bookingId) {
 
 /** @returns {Mutation<BookingResponse, 'single' | 'following'>} */
 export function useCancelBooking(bookingId) {
-  return useBookingMutation(scope => ({
+  return useApiMutation('booking:changed', scope => ({
     method: 'POST',
     url: `/bookings/${bookingId}/cancel`,
     params: { scope },

@@ -1,7 +1,7 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
 /** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingPage, DeskBookingRequest, RoomBlockRequest } from '../schema' */
-import { usePagedQuery } from '../client/requestHooks';
-import { useBookingMutation, usePreviewQuery } from './bookings';
+import { useApiMutation, usePagedQuery } from '../client/requestHooks';
+import { usePreviewQuery } from './bookings';
 import { BOOKINGS_KEY } from './queryKeys';
 
 /** @returns {PagedQuery<DeskBookingPage>} */
@@ -32,7 +32,7 @@ export function useMemberBookingPreview(memberId, range) {
 
 /** @returns {Mutation<BookingResponse, DeskBookingRequest>} */
 export function useCreateMemberBooking() {
-  return useBookingMutation(data => ({
+  return useApiMutation('booking:changed', data => ({
     method: 'POST',
     url: '/desk/bookings',
     data,
@@ -41,7 +41,7 @@ export function useCreateMemberBooking() {
 
 /** @returns {Mutation<BookingResponse, 'single' | 'following'>} */
 export function useCancelMemberBooking(bookingId) {
-  return useBookingMutation(scope => ({
+  return useApiMutation('booking:changed', scope => ({
     method: 'POST',
     url: `/desk/bookings/${bookingId}/cancel`,
     params: { scope },
@@ -50,7 +50,7 @@ export function useCancelMemberBooking(bookingId) {
 
 /** @returns {Mutation<BookingPage, RoomBlockRequest>} */
 export function useCreateRoomBlocks() {
-  return useBookingMutation(data => ({
+  return useApiMutation('booking:changed', data => ({
     method: 'POST',
     url: '/desk/room-blocks',
     data,
@@ -59,7 +59,7 @@ export function useCreateRoomBlocks() {
 
 /** @returns {Mutation<void, 'single' | 'all'>} */
 export function useDeleteRoomBlock(blockId) {
-  return useBookingMutation(scope => ({
+  return useApiMutation('booking:changed', scope => ({
     method: 'DELETE',
     url: `/desk/room-blocks/${blockId}`,
     params: { scope },

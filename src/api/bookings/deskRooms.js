@@ -23,16 +23,12 @@ export function useDeskRoom(roomId) {
   return useListItem(DESK_ROOMS_QUERY, roomId);
 }
 
-function useRoomMutation(buildRequest) {
-  return useApiMutation({ buildRequest, changeEvent: 'room:changed' });
-}
-
 /**
  * Creates a room if `roomId` is undefined.
  * @returns {Mutation<RoomResponse, RoomRequest>}
  */
 export function useSaveRoom(roomId) {
-  return useRoomMutation(data =>
+  return useApiMutation('room:changed', data =>
     roomId
       ? { method: 'PUT', url: `/desk/rooms/${roomId}`, data }
       : { method: 'POST', url: '/desk/rooms', data },
@@ -41,7 +37,7 @@ export function useSaveRoom(roomId) {
 
 /** Takes `{ roomId, photo }`. A null `photo` removes the stored one. */
 export function useSaveRoomPhoto() {
-  return useRoomMutation(({ roomId, photo }) => {
+  return useApiMutation('room:changed', ({ roomId, photo }) => {
     const url = `/desk/rooms/${roomId}/photo`;
     return photo
       ? buildUploadRequest('PUT', url, photo)
@@ -51,7 +47,7 @@ export function useSaveRoomPhoto() {
 
 /** @returns {Mutation<void, string>} */
 export function useDeleteRoom() {
-  return useRoomMutation(roomId => ({
+  return useApiMutation('room:changed', roomId => ({
     method: 'DELETE',
     url: `/desk/rooms/${roomId}`,
   }));

@@ -85,7 +85,7 @@ function mergePages({ pages }) {
  * `buildRequest` maps the mutation's variables to an axios config. The queries that `changeEvent`
  * outdates are refetched, after a failure too, since a conflict means that the cache is outdated.
  */
-export function useApiMutation({ buildRequest, changeEvent, ...options }) {
+export function useApiMutation(changeEvent, buildRequest, options) {
   const queryClient = useQueryClient();
   const sendIdempotentRequest = useIdempotentRequest();
   return useMutation({

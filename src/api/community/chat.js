@@ -53,25 +53,23 @@ export function useMarkMessagesRead() {
 /** @returns {Mutation<ChatMessageResponse, string>} */
 export function useDeleteMessage() {
   const queryClient = useQueryClient();
-  return useApiMutation({
-    buildRequest: messageId => ({
-      method: 'DELETE',
-      url: `/chat-messages/${messageId}`,
-    }),
-    onSuccess: message => {
-      deleteCachedMessage(queryClient, message.recipientId, message);
-      invalidateKeys(queryClient, [CONVERSATIONS_KEY]);
+  return useApiMutation(
+    null,
+    messageId => ({ method: 'DELETE', url: `/chat-messages/${messageId}` }),
+    {
+      onSuccess: message => {
+        deleteCachedMessage(queryClient, message.recipientId, message);
+        invalidateKeys(queryClient, [CONVERSATIONS_KEY]);
+      },
     },
-  });
+  );
 }
 
 /** @returns {Mutation<ReportResponse, ReportRequest>} */
 export function useReportMessage(messageId) {
-  return useApiMutation({
-    buildRequest: data => ({
-      method: 'POST',
-      url: `/chat-messages/${messageId}/reports`,
-      data,
-    }),
-  });
+  return useApiMutation(null, data => ({
+    method: 'POST',
+    url: `/chat-messages/${messageId}/reports`,
+    data,
+  }));
 }

@@ -13,11 +13,8 @@ export function useDeskReports(status) {
 
 /** @returns {Mutation<ReportResponse, string>} */
 export function useResolveReport() {
-  return useApiMutation({
-    buildRequest: reportId => ({
-      method: 'POST',
-      url: `/desk/reports/${reportId}/resolve`,
-    }),
-    changeEvent: 'report:changed',
-  });
+  return useApiMutation('report:changed', reportId => ({
+    method: 'POST',
+    url: `/desk/reports/${reportId}/resolve`,
+  }));
 }

@@ -13,19 +13,16 @@ export function useBlockedMembers() {
 
 /** @returns {Mutation<void, string>} */
 export function useBlockMember() {
-  return useApiMutation({
-    buildRequest: memberId => ({ method: 'PUT', url: `/blocks/${memberId}` }),
-    changeEvent: 'block:changed',
-  });
+  return useApiMutation('block:changed', memberId => ({
+    method: 'PUT',
+    url: `/blocks/${memberId}`,
+  }));
 }
 
 /** @returns {Mutation<void, string>} */
 export function useUnblockMember() {
-  return useApiMutation({
-    buildRequest: memberId => ({
-      method: 'DELETE',
-      url: `/blocks/${memberId}`,
-    }),
-    changeEvent: 'block:changed',
-  });
+  return useApiMutation('block:changed', memberId => ({
+    method: 'DELETE',
+    url: `/blocks/${memberId}`,
+  }));
 }

@@ -13,11 +13,8 @@ export function useDeskGuests(today) {
 
 /** @returns {Mutation<GuestResponse, string>} */
 export function useCheckInGuest() {
-  return useApiMutation({
-    buildRequest: guestId => ({
-      method: 'POST',
-      url: `/desk/guests/${guestId}/check-in`,
-    }),
-    changeEvent: 'guest:changed',
-  });
+  return useApiMutation('guest:changed', guestId => ({
+    method: 'POST',
+    url: `/desk/guests/${guestId}/check-in`,
+  }));
 }

@@ -16,19 +16,17 @@ export function useGuests(period) {
 
 /** @returns {Mutation<GuestResponse, GuestRequest>} */
 export function useAnnounceGuest() {
-  return useApiMutation({
-    buildRequest: data => ({ method: 'POST', url: '/guests', data }),
-    changeEvent: 'guest:changed',
-  });
+  return useApiMutation('guest:changed', data => ({
+    method: 'POST',
+    url: '/guests',
+    data,
+  }));
 }
 
 /** @returns {Mutation<GuestResponse, string>} */
 export function useCancelGuest() {
-  return useApiMutation({
-    buildRequest: guestId => ({
-      method: 'POST',
-      url: `/guests/${guestId}/cancel`,
-    }),
-    changeEvent: 'guest:changed',
-  });
+  return useApiMutation('guest:changed', guestId => ({
+    method: 'POST',
+    url: `/guests/${guestId}/cancel`,
+  }));
 }

@@ -13,16 +13,17 @@ export function useCallInstructions() {
 
 /** @returns {Mutation<CallInstructionsResponse, CallInstructionsRequest>} */
 export function useSetCallInstructions() {
-  return useApiMutation({
-    buildRequest: data => ({ method: 'PUT', url: '/call-instructions', data }),
-    changeEvent: 'call-instructions:changed',
-  });
+  return useApiMutation('call-instructions:changed', data => ({
+    method: 'PUT',
+    url: '/call-instructions',
+    data,
+  }));
 }
 
 /** @returns {Mutation<void, void>} */
 export function useDeleteCallInstructions() {
-  return useApiMutation({
-    buildRequest: () => ({ method: 'DELETE', url: '/call-instructions' }),
-    changeEvent: 'call-instructions:changed',
-  });
+  return useApiMutation('call-instructions:changed', () => ({
+    method: 'DELETE',
+    url: '/call-instructions',
+  }));
 }

@@ -3,10 +3,10 @@
 import { buildUploadRequest } from '../client/files';
 import {
   buildSearchOptions,
+  useApiMutation,
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { useMailMutation } from './mailNotices';
 import { MAIL_NOTICES_KEY } from './queryKeys';
 
 const BASE_URL = '/desk/mail-notices';
@@ -31,12 +31,16 @@ export function useDeskMailNotice(noticeId) {
 
 /** @returns {Mutation<MailNoticeResponse, MailNoticeRequest>} */
 export function useLogMail() {
-  return useMailMutation(data => ({ method: 'POST', url: BASE_URL, data }));
+  return useApiMutation('mail-notice:changed', data => ({
+    method: 'POST',
+    url: BASE_URL,
+    data,
+  }));
 }
 
 /** @returns {Mutation<MailNoticeResponse, MailNoticeRequest>} */
 export function useUpdateMailNotice(noticeId) {
-  return useMailMutation(data => ({
+  return useApiMutation('mail-notice:changed', data => ({
     method: 'PUT',
     url: `${BASE_URL}/${noticeId}`,
     data,
@@ -45,7 +49,7 @@ export function useUpdateMailNotice(noticeId) {
 
 /** @returns {Mutation<void, string>} */
 export function useDeleteMailNotice() {
-  return useMailMutation(noticeId => ({
+  return useApiMutation('mail-notice:changed', noticeId => ({
     method: 'DELETE',
     url: `${BASE_URL}/${noticeId}`,
   }));
@@ -53,7 +57,7 @@ export function useDeleteMailNotice() {
 
 /** @returns {Mutation<MailNoticeResponse, string>} */
 export function useMarkMailCollected() {
-  return useMailMutation(noticeId => ({
+  return useApiMutation('mail-notice:changed', noticeId => ({
     method: 'POST',
     url: `${BASE_URL}/${noticeId}/collect`,
   }));
@@ -61,7 +65,7 @@ export function useMarkMailCollected() {
 
 /** @returns {Mutation<MailNoticeResponse, string>} */
 export function useUndoMailCollection() {
-  return useMailMutation(noticeId => ({
+  return useApiMutation('mail-notice:changed', noticeId => ({
     method: 'POST',
     url: `${BASE_URL}/${noticeId}/reopen`,
   }));
@@ -69,7 +73,7 @@ export function useUndoMailCollection() {
 
 /** @returns {Mutation<MailNoticeResponse, MailCompletionRequest>} */
 export function useCompleteMailRequest(noticeId) {
-  return useMailMutation(data => ({
+  return useApiMutation('mail-notice:changed', data => ({
     method: 'POST',
     url: `${BASE_URL}/${noticeId}/request/complete`,
     data,
@@ -78,14 +82,14 @@ export function useCompleteMailRequest(noticeId) {
 
 /** @returns {Mutation<MailNoticeResponse, { noticeId: string, photo: object }>} */
 export function useUploadMailPhoto() {
-  return useMailMutation(({ noticeId, photo }) =>
+  return useApiMutation('mail-notice:changed', ({ noticeId, photo }) =>
     buildUploadRequest('PUT', `${BASE_URL}/${noticeId}/photo`, photo),
   );
 }
 
 /** @returns {Mutation<MailNoticeResponse, object>} */
 export function useAddScanPage(noticeId) {
-  return useMailMutation(photo =>
+  return useApiMutation('mail-notice:changed', photo =>
     buildUploadRequest('POST', `${BASE_URL}/${noticeId}/scan-pages`, photo),
   );
 }
@@ -95,7 +99,7 @@ export function useAddScanPage(noticeId) {
  * @returns {Mutation<MailNoticeResponse, string>}
  */
 export function useDeleteMailPhoto() {
-  return useMailMutation(photoUrl => ({
+  return useApiMutation('mail-notice:changed', photoUrl => ({
     method: 'DELETE',
     url: `/desk${photoUrl}`,
   }));

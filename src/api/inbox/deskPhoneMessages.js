@@ -2,10 +2,10 @@
 /** @import { CallContext, DeskPhoneMessage, DeskPhoneMessagePage, PhoneMessageRequest, PhoneMessageResponse } from '../schema' */
 import {
   TRANSIENT_QUERY,
+  useApiMutation,
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { usePhoneMessageMutation } from './phoneMessages';
 import { CALL_INSTRUCTIONS_KEY, PHONE_MESSAGES_KEY } from './queryKeys';
 
 /** @returns {PagedQuery<DeskPhoneMessagePage>} */
@@ -27,7 +27,7 @@ export function useDeskPhoneMessage(messageId) {
 
 /** @returns {Mutation<PhoneMessageResponse, PhoneMessageRequest>} */
 export function useLogPhoneMessage() {
-  return usePhoneMessageMutation(data => ({
+  return useApiMutation('phone-message:changed', data => ({
     method: 'POST',
     url: '/desk/phone-messages',
     data,
@@ -36,7 +36,7 @@ export function useLogPhoneMessage() {
 
 /** @returns {Mutation<PhoneMessageResponse, PhoneMessageRequest>} */
 export function useUpdatePhoneMessage(messageId) {
-  return usePhoneMessageMutation(data => ({
+  return useApiMutation('phone-message:changed', data => ({
     method: 'PUT',
     url: `/desk/phone-messages/${messageId}`,
     data,
@@ -45,7 +45,7 @@ export function useUpdatePhoneMessage(messageId) {
 
 /** @returns {Mutation<void, string>} */
 export function useDeletePhoneMessage() {
-  return usePhoneMessageMutation(messageId => ({
+  return useApiMutation('phone-message:changed', messageId => ({
     method: 'DELETE',
     url: `/desk/phone-messages/${messageId}`,
   }));
@@ -53,7 +53,7 @@ export function useDeletePhoneMessage() {
 
 /** @returns {Mutation<PhoneMessageResponse, DeskPhoneMessage>} */
 export function useMarkReplyDone() {
-  return usePhoneMessageMutation(message => ({
+  return useApiMutation('phone-message:changed', message => ({
     method: 'POST',
     url: `/desk/phone-messages/${message.id}/reply/done`,
     data: { text: message.replyText },

@@ -7,13 +7,6 @@ import {
 } from '../client/requestHooks';
 import { MAIL_NOTICES_KEY } from './queryKeys';
 
-export function useMailMutation(buildRequest) {
-  return useApiMutation({
-    buildRequest,
-    changeEvent: 'mail-notice:changed',
-  });
-}
-
 export const MAIL_NOTICES_QUERY = {
   queryKey: [...MAIL_NOTICES_KEY, 'inbox'],
   request: { url: '/mail-notices' },
@@ -35,7 +28,7 @@ export function useMailNotice(noticeId) {
 
 /** @returns {Mutation<MailNoticeResponse, string>} */
 export function useMarkMailNoticeRead() {
-  return useMailMutation(noticeId => ({
+  return useApiMutation('mail-notice:changed', noticeId => ({
     method: 'POST',
     url: `/mail-notices/${noticeId}/read`,
   }));
@@ -43,7 +36,7 @@ export function useMarkMailNoticeRead() {
 
 /** @returns {Mutation<MailNoticeResponse, MailActionRequest>} */
 export function useCreateMailRequest(noticeId) {
-  return useMailMutation(data => ({
+  return useApiMutation('mail-notice:changed', data => ({
     method: 'POST',
     url: `/mail-notices/${noticeId}/request`,
     data,
@@ -52,7 +45,7 @@ export function useCreateMailRequest(noticeId) {
 
 /** @returns {Mutation<MailNoticeResponse, void>} */
 export function useWithdrawMailRequest(noticeId) {
-  return useMailMutation(() => ({
+  return useApiMutation('mail-notice:changed', () => ({
     method: 'DELETE',
     url: `/mail-notices/${noticeId}/request`,
   }));

@@ -7,13 +7,6 @@ import {
 } from '../client/requestHooks';
 import { PHONE_MESSAGES_KEY } from './queryKeys';
 
-export function usePhoneMessageMutation(buildRequest) {
-  return useApiMutation({
-    buildRequest,
-    changeEvent: 'phone-message:changed',
-  });
-}
-
 export const PHONE_MESSAGES_QUERY = {
   queryKey: [...PHONE_MESSAGES_KEY, 'inbox'],
   request: { url: '/phone-messages' },
@@ -35,7 +28,7 @@ export function usePhoneMessage(messageId) {
 
 /** @returns {Mutation<PhoneMessageResponse, string>} */
 export function useMarkPhoneMessageRead() {
-  return usePhoneMessageMutation(messageId => ({
+  return useApiMutation('phone-message:changed', messageId => ({
     method: 'POST',
     url: `/phone-messages/${messageId}/read`,
   }));
@@ -43,7 +36,7 @@ export function useMarkPhoneMessageRead() {
 
 /** @returns {Mutation<PhoneMessageResponse, ReplyRequest>} */
 export function useSendReply(messageId) {
-  return usePhoneMessageMutation(data => ({
+  return useApiMutation('phone-message:changed', data => ({
     method: 'PUT',
     url: `/phone-messages/${messageId}/reply`,
     data,

@@ -41,11 +41,14 @@ export function useDevicePushToken() {
 export function useSetPushToken() {
   const queryClient = useQueryClient();
   const url = '/me/push-token';
-  return useApiMutation({
-    buildRequest: token =>
+  return useApiMutation(
+    null,
+    token =>
       token
         ? { method: 'PUT', url, data: { token } }
         : { method: 'DELETE', url },
-    onSuccess: (_, pushToken) => updateCachedHome(queryClient, { pushToken }),
-  });
+    {
+      onSuccess: (_, pushToken) => updateCachedHome(queryClient, { pushToken }),
+    },
+  );
 }

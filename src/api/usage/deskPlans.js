@@ -24,11 +24,9 @@ export function usePlan(planId) {
  * @returns {Mutation<PlanResponse, PlanRequest>}
  */
 export function useSavePlan(planId) {
-  return useApiMutation({
-    buildRequest: data =>
-      planId
-        ? { method: 'PUT', url: `/desk/plans/${planId}`, data }
-        : { method: 'POST', url: '/desk/plans', data },
-    changeEvent: 'plan:changed',
-  });
+  return useApiMutation('plan:changed', data =>
+    planId
+      ? { method: 'PUT', url: `/desk/plans/${planId}`, data }
+      : { method: 'POST', url: '/desk/plans', data },
+  );
 }

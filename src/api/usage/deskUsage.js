@@ -30,23 +30,17 @@ export function useMemberNextInvoice(memberId) {
 
 /** @returns {Mutation<UsageEntryResponse, UsageEntryRequest>} */
 export function useRecordUsage() {
-  return useApiMutation({
-    buildRequest: data => ({
-      method: 'POST',
-      url: '/desk/usage-entries',
-      data,
-    }),
-    changeEvent: 'usage:changed',
-  });
+  return useApiMutation('usage:changed', data => ({
+    method: 'POST',
+    url: '/desk/usage-entries',
+    data,
+  }));
 }
 
 /** @returns {Mutation<void, string>} */
 export function useDeleteUsageEntry() {
-  return useApiMutation({
-    buildRequest: entryId => ({
-      method: 'DELETE',
-      url: `/desk/usage-entries/${entryId}`,
-    }),
-    changeEvent: 'usage:changed',
-  });
+  return useApiMutation('usage:changed', entryId => ({
+    method: 'DELETE',
+    url: `/desk/usage-entries/${entryId}`,
+  }));
 }

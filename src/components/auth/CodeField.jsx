@@ -1,5 +1,5 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { COMPACT_FONT_SCALE, sizes } from '../../theme/metrics';
+import { sizes } from '../../theme/metrics';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import { useInputFrameStyle } from '../ui/useInputFrameStyle';
@@ -40,11 +40,7 @@ function DigitBox({ digit, isActive, hasError }) {
   const frameStyle = useInputFrameStyle({ isActive, hasError });
   return (
     <View style={[frameStyle, styles.box]}>
-      <Text
-        variant="title"
-        weight="bold"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <Text variant="title" weight="bold" compact>
         {digit}
       </Text>
     </View>

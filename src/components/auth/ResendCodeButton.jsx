@@ -1,9 +1,9 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState } from 'react';
 import { useSendCode } from '../../api/auth/sessions';
+import { showErrorToast, showSuccessToast } from '../../hooks/toasts';
 import Button from '../ui/Button';
 import Footnote from '../ui/Footnote';
-import { showErrorToast, showSuccessToast } from '../ui/Toast';
 
 const TICK_INTERVAL_MS = 1000;
 

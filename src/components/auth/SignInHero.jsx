@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Path, Rect, Svg } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import brand from '../../theme/brand.json';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import Column from '../ui/Column';
 import GradientSurface from '../ui/GradientSurface';
 import Row from '../ui/Row';
@@ -42,7 +42,7 @@ export default function SignInHero() {
           role="heading"
           variant={width < MIN_FULL_SIZE_WIDTH ? 'title' : 'display'}
           color="onGradient"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          compact
         >
           {'Your business center,\nin your pocket'}
         </Text>

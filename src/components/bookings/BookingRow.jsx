@@ -2,10 +2,10 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { formatTimeRange } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
 import { sizes } from '../../theme/metrics';
+import Caption from '../ui/Caption';
 import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
-import Text from '../ui/Text';
 
 export default function BookingRow({ booking, leading, trailing }) {
   return (
@@ -18,9 +18,7 @@ export default function BookingRow({ booking, leading, trailing }) {
       {booking.seriesId && (
         <Row gap="xs">
           <Icon icon={Repeat} size={sizes.iconSmall} />
-          <Text variant="caption" color="textMuted">
-            Weekly
-          </Text>
+          <Caption>Weekly</Caption>
         </Row>
       )}
     </ListRow>

@@ -13,7 +13,6 @@ import {
 } from '../../lib/dates';
 import { capitalizeText, formatCount } from '../../lib/text';
 import QueryFallback from '../layout/QueryFallback';
-import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
 import { describeRoom } from './rooms/roomLabels';
@@ -39,25 +38,25 @@ export default function BookingSummaryCard({
   return (
     <RowGroup header={hasPhoto && <RoomPhoto room={room} variant="card" />}>
       <ListRow
-        leading={<IconTile icon={DoorOpen} />}
+        icon={DoorOpen}
         title={room.name}
         subtitle={describeRoom(room)}
       />
       {lastDate ? (
         <ListRow
-          leading={<IconTile icon={Repeat} />}
+          icon={Repeat}
           title={`Every ${formatDate(range.start, 'EEEE')}`}
           subtitle={`${formatDate(range.start)} to ${formatDate(lastDate)}`}
         />
       ) : (
         <ListRow
-          leading={<IconTile icon={Calendar} />}
+          icon={Calendar}
           title={formatDate(range.start, 'EEEE, MMMM d')}
           subtitle={capitalizeText(formatDayDistance(range.start, today))}
         />
       )}
       <ListRow
-        leading={<IconTile icon={Clock} />}
+        icon={Clock}
         title={formatTimeRange(range)}
         subtitle={lastDate ? `${usageText} each week` : usageText}
       />

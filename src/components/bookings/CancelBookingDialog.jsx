@@ -1,8 +1,6 @@
 import { formatDate, formatTimeRange } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import { showSuccessToast } from '../ui/Toast';
-import ScopeSheet, { buildScopeButton } from './ScopeSheet';
+import MutationDialog from '../ui/MutationDialog';
 
 function describeCancellation(booking, member) {
   const subject = member ? `${member.name} is notified and gets` : 'You get';
@@ -16,44 +14,24 @@ export default function CancelBookingDialog({
   cancelBooking,
   onClose,
 }) {
-  const action = { mutation: cancelBooking, onSuccess: handleCancelled };
-  const dialogProps = {
-    message: describeCancellation(booking, member),
-    error: cancelBooking.error,
-    closeTitle: 'Keep booking',
-    onClose: closeDialog,
-  };
-
-  function closeDialog() {
-    cancelBooking.reset();
-    onClose();
-  }
-
-  function handleCancelled(_booking, scope) {
-    showSuccessToast(
-      scope === 'single' ? 'Booking cancelled' : 'Bookings cancelled',
-    );
-    onClose();
-  }
-
-  return booking.seriesId ? (
-    <ScopeSheet
-      title="Cancel a weekly booking?"
-      confirmButtons={[
-        buildScopeButton('Cancel only this one', 'single', action),
-        buildScopeButton(
-          'Cancel this and all that follow',
-          'following',
-          action,
-        ),
-      ]}
-      {...dialogProps}
-    />
-  ) : (
-    <ConfirmDialog
-      title="Cancel this booking?"
-      confirmButton={buildScopeButton('Cancel booking', 'single', action)}
-      {...dialogProps}
+  const isWeekly = Boolean(booking.seriesId);
+  return (
+    <MutationDialog
+      title={isWeekly ? 'Cancel a weekly booking?' : 'Cancel this booking?'}
+      message={describeCancellation(booking, member)}
+      mutation={cancelBooking}
+      variables="single"
+      confirmTitle={isWeekly ? 'Cancel only this one' : 'Cancel booking'}
+      successMessage="Booking cancelled"
+      alternative={
+        isWeekly && {
+          confirmTitle: 'Cancel this and all that follow',
+          variables: 'following',
+          successMessage: 'Bookings cancelled',
+        }
+      }
+      closeTitle="Keep booking"
+      onClose={onClose}
     />
   );
 }

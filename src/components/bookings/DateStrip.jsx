@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useToday } from '../../hooks/useCenterTime';
 import { countDaysBetween, formatDate, shiftDate } from '../../lib/dates';
 import { createStyleHook } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import CalendarSheet from '../ui/CalendarSheet';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
@@ -83,15 +83,11 @@ function DayTile({ day, isSelected, ...props }) {
       <Text
         variant="micro"
         color={isSelected ? 'onPrimary' : 'textMuted'}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        compact
       >
         {formatDate(day, 'EEE')}
       </Text>
-      <Text
-        variant="heading"
-        color={isSelected ? 'onPrimary' : 'text'}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <Text variant="heading" color={isSelected ? 'onPrimary' : 'text'} compact>
         {formatDate(day, 'd')}
       </Text>
     </Touchable>

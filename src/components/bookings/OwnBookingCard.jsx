@@ -1,22 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { buildCalendarFile } from '../../api/bookings/bookings';
-import { useShareFile } from '../../api/client/files';
 import { getBookingPhase } from '../../lib/bookings';
 import { useNow } from '../../stores/clockStore';
 import { spacing } from '../../theme/metrics';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
-import { showErrorToast } from '../ui/Toast';
+import ShareFileButton from '../ui/ShareFileButton';
 import BookingBadge from './BookingBadge';
 import BookingRow from './BookingRow';
 import RoomPhoto from './rooms/RoomPhoto';
 
 export default function OwnBookingCard({ booking, onExtend, onCancel }) {
   const navigation = useNavigation();
-  const shareFile = useShareFile();
   const phase = getBookingPhase(booking, useNow());
+  const buildActionProps = title => ({
+    title,
+    'aria-label': `${title} ${booking.title}`,
+    variant: 'text',
+    compact: true,
+    requiresConnection: true,
+    style: styles.action,
+  });
   return (
     <RowGroup>
       <BookingRow
@@ -25,45 +31,24 @@ export default function OwnBookingCard({ booking, onExtend, onCancel }) {
         trailing={<BookingBadge phase={phase} />}
       />
       {phase === 'running' && (
-        <CardAction title="Extend" booking={booking} onPress={onExtend} />
+        <Button {...buildActionProps('Extend')} onPress={onExtend} />
       )}
       {phase === 'upcoming' && (
         <Row gap="xxs" wrap>
-          <CardAction
-            title="Change"
-            booking={booking}
+          <Button
+            {...buildActionProps('Change')}
             onPress={() =>
               navigation.navigate('MoveBooking', { bookingId: booking.id })
             }
           />
-          <CardAction
-            title="Add to calendar"
-            booking={booking}
-            loading={shareFile.isPending}
-            onPress={() =>
-              shareFile.mutate(buildCalendarFile(booking), {
-                onError: showErrorToast,
-              })
-            }
+          <ShareFileButton
+            {...buildActionProps('Add to calendar')}
+            file={buildCalendarFile(booking)}
           />
-          <CardAction title="Cancel" booking={booking} onPress={onCancel} />
+          <Button {...buildActionProps('Cancel')} onPress={onCancel} />
         </Row>
       )}
     </RowGroup>
-  );
-}
-
-function CardAction({ title, booking, ...buttonProps }) {
-  return (
-    <Button
-      title={title}
-      aria-label={`${title} ${booking.title}`}
-      variant="text"
-      compact
-      requiresConnection
-      style={styles.action}
-      {...buttonProps}
-    />
   );
 }
 

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { showErrorToast, showSuccessToast } from '../ui/Toast';
+import { showErrorToast, showSuccessToast } from '../../hooks/toasts';
 
 /**
  * Awaits `request` and announces its outcome. Resolves to true on success, and to false if a slot was

@@ -6,6 +6,7 @@ import { joinDetails } from '../../lib/text';
 import { sizes, spacing } from '../../theme/metrics';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
+import Caption from '../ui/Caption';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
@@ -41,9 +42,9 @@ export default memo(function MemberCard({ member }) {
             <Text variant="rowTitle">{member.name}</Text>
             {member.role === 'staff' && <Badge label="Staff" tone="info" />}
           </Row>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Caption numberOfLines={2}>
             {joinDetails(member.title, member.company)}
-          </Text>
+          </Caption>
         </Column>
         <Icon icon={ChevronRight} />
       </Row>

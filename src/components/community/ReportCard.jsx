@@ -4,6 +4,7 @@ import { formatDate, formatDateTime } from '../../lib/dates';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
+import Caption from '../ui/Caption';
 import Card from '../ui/Card';
 import CellRow from '../ui/CellRow';
 import Column from '../ui/Column';
@@ -29,15 +30,13 @@ export default function ReportCard({ report }) {
               tone={report.resolvedAt ? 'neutral' : 'error'}
             />
           </Row>
-          <Text variant="caption" color="textMuted">
-            {formatDateTime(report.sentAt)}
-          </Text>
+          <Caption>{formatDateTime(report.sentAt)}</Caption>
         </Column>
       </Row>
       <MessageQuote text={report.text} />
-      <Text variant="caption" color="textMuted">
+      <Caption>
         Reported by {report.reporter.name} on {formatDate(report.createdAt)}
-      </Text>
+      </Caption>
       <CellRow>
         <Button
           title="View sender"

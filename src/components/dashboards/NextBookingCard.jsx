@@ -5,10 +5,10 @@ import { useToday } from '../../hooks/useCenterTime';
 import { formatDayAndTimeRange } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
 import RoomPhoto from '../bookings/rooms/RoomPhoto';
+import Caption from '../ui/Caption';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
-import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
@@ -22,7 +22,7 @@ export default function NextBookingCard({ booking }) {
     return (
       <RowGroup>
         <ListRow
-          leading={<IconTile icon={CalendarPlus} />}
+          icon={CalendarPlus}
           title="No upcoming bookings"
           subtitle="Find a room for your next meeting"
           onPress={() => navigation.navigate('Book')}
@@ -41,12 +41,12 @@ export default function NextBookingCard({ booking }) {
           <Text variant="rowTitle" numberOfLines={2}>
             {booking.title}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Caption>
             {joinDetails(
               formatDayAndTimeRange(booking, today),
               booking.room.name,
             )}
-          </Text>
+          </Caption>
         </Column>
         <Icon icon={ChevronRight} />
       </Row>

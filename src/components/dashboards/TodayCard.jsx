@@ -9,7 +9,6 @@ import { useToday } from '../../hooks/useCenterTime';
 import { formatDayDistance, formatTime } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 import { formatCount } from '../../lib/text';
-import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
 
@@ -27,7 +26,8 @@ export default function TodayCard({ summary }) {
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile icon={Package} tone="warning" />}
+        icon={Package}
+        tone="warning"
         title={`${formatCount(summary.waitingMailCount, 'mail item')} waiting`}
         subtitle={
           oldestWaitingMailAt
@@ -37,7 +37,8 @@ export default function TodayCard({ summary }) {
         onPress={() => navigation.navigate('DeskMailNotices')}
       />
       <ListRow
-        leading={<IconTile icon={Phone} tone="info" />}
+        icon={Phone}
+        tone="info"
         title={`${formatCount(summary.callCount, 'call')} logged`}
         subtitle={
           unreadCallCount > 0
@@ -47,7 +48,7 @@ export default function TodayCard({ summary }) {
         onPress={() => navigation.navigate('DeskPhoneMessages')}
       />
       <ListRow
-        leading={<IconTile icon={Ticket} />}
+        icon={Ticket}
         title={formatCount(summary.guestCount, 'guest')}
         subtitle={
           expectedGuestCount > 0
@@ -57,7 +58,8 @@ export default function TodayCard({ summary }) {
         onPress={() => navigation.navigate('DeskGuests')}
       />
       <ListRow
-        leading={<IconTile icon={CalendarDays} tone="success" />}
+        icon={CalendarDays}
+        tone="success"
         title={formatCount(summary.bookingCount, 'booking')}
         subtitle={
           nextBooking
@@ -67,12 +69,8 @@ export default function TodayCard({ summary }) {
         onPress={() => navigation.navigate('DeskBookings')}
       />
       <ListRow
-        leading={
-          <IconTile
-            icon={CircleAlert}
-            tone={overdueInvoiceCount > 0 ? 'error' : 'neutral'}
-          />
-        }
+        icon={CircleAlert}
+        tone={overdueInvoiceCount > 0 ? 'error' : 'neutral'}
         title={formatCount(overdueInvoiceCount, 'overdue invoice')}
         subtitle={`${formatMoney(summary.overdueAmount, currency)} to collect`}
         onPress={() =>

@@ -1,8 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { createStyleHook } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import BottomSheet from '../ui/BottomSheet';
 import Card from '../ui/Card';
 import PickerField from '../ui/PickerField';
@@ -18,44 +17,36 @@ const MINUTES = ['00', '15', '30', '45'];
 /** A form's time of day, as `HH:mm`. Choosing the minutes closes the sheet. */
 export default function ArrivalTimeField({ name }) {
   const { field, fieldState } = useController({ name });
-  const [isOpen, setIsOpen] = useState(false);
   const [hour, minute] = field.value.split(':');
-
-  function selectTime(time) {
-    field.onChange(time);
-    setIsOpen(false);
-  }
-
   return (
-    <>
-      <PickerField
-        label="Time"
-        title={field.value}
-        icon={Clock}
-        error={fieldState.error}
-        onPress={() => setIsOpen(true)}
-      />
-      <BottomSheet
-        title="Arrival time"
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-      >
-        <OptionGrid
-          title="Hour"
-          options={HOURS}
-          columnCount={6}
-          value={hour}
-          onChange={newHour => field.onChange(`${newHour}:${minute}`)}
-        />
-        <OptionGrid
-          title="Minutes"
-          options={MINUTES.map(option => `${hour}:${option}`)}
-          columnCount={MINUTES.length}
-          value={field.value}
-          onChange={selectTime}
-        />
-      </BottomSheet>
-    </>
+    <PickerField
+      label="Time"
+      title={field.value}
+      icon={Clock}
+      error={fieldState.error}
+    >
+      {sheet => (
+        <BottomSheet title="Arrival time" {...sheet}>
+          <OptionGrid
+            title="Hour"
+            options={HOURS}
+            columnCount={6}
+            value={hour}
+            onChange={newHour => field.onChange(`${newHour}:${minute}`)}
+          />
+          <OptionGrid
+            title="Minutes"
+            options={MINUTES.map(option => `${hour}:${option}`)}
+            columnCount={MINUTES.length}
+            value={field.value}
+            onChange={time => {
+              field.onChange(time);
+              sheet.onClose();
+            }}
+          />
+        </BottomSheet>
+      )}
+    </PickerField>
   );
 }
 
@@ -86,7 +77,7 @@ function OptionGrid({ title, options, columnCount, value, onChange }) {
             <Text
               variant="rowTitle"
               color={option === value ? 'onPrimary' : 'text'}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              compact
             >
               {option}
             </Text>

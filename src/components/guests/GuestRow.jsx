@@ -2,12 +2,17 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatTime, getDatePart } from '../../lib/dates';
-import Button from '../ui/Button';
+import Badge from '../ui/Badge';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
-import GuestStatusBadge from './GuestStatusBadge';
 
-/** `action` holds the props of the Button that shows while the guest is still expected. */
+const BADGES_BY_STATUS = {
+  arrived: { label: 'Arrived', tone: 'success' },
+  cancelled: { label: 'Cancelled', tone: 'neutral' },
+  expected: { label: 'No-show', tone: 'warning' },
+};
+
+/** `action` is the button that shows while the guest is still expected. */
 export default function GuestRow({ guest, action, ...rowProps }) {
   const today = useToday();
   const isExpected =
@@ -31,17 +36,7 @@ export default function GuestRow({ guest, action, ...rowProps }) {
           : `Expected at ${formatTime(guest.expectedAt)}`
       }
       trailing={
-        isExpected ? (
-          <Button
-            aria-label={`${action.title} ${guest.name}`}
-            variant="tonal"
-            compact
-            requiresConnection
-            {...action}
-          />
-        ) : (
-          <GuestStatusBadge guest={guest} />
-        )
+        isExpected ? action : <Badge {...BADGES_BY_STATUS[guest.status]} />
       }
       {...rowProps}
     />

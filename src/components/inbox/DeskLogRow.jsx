@@ -3,6 +3,7 @@ import { formatTime } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
 import { sizes, spacing } from '../../theme/metrics';
 import Avatar from '../ui/Avatar';
+import Caption from '../ui/Caption';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -31,9 +32,9 @@ export default function DeskLogRow({
               </Column>
               {badge}
             </Row>
-            <Text variant="caption" color="textMuted">
+            <Caption>
               {joinDetails(...details, formatTime(item.receivedAt))}
-            </Text>
+            </Caption>
             {children}
           </Column>
         </Row>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { formatTime } from '../../lib/dates';
 import { createStyleHook } from '../../theme';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import Caption from '../ui/Caption';
 import Column from '../ui/Column';
 import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
@@ -31,9 +32,7 @@ export default function InboxRow({
           >
             {title}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {formatTime(item.receivedAt)}
-          </Text>
+          <Caption>{formatTime(item.receivedAt)}</Caption>
           {!item.read && (
             <View role="img" aria-label="Unread" style={styles.dot} />
           )}

@@ -55,13 +55,15 @@ export default function FormScreen({
         <ConfirmDialog
           title="Discard changes?"
           message="What you entered hasn't been saved."
-          confirmButton={{
-            title: 'Discard',
-            onPress: () => navigation.dispatch(blockedAction),
-          }}
           closeTitle="Keep editing"
           onClose={() => setBlockedAction(null)}
-        />
+        >
+          <Button
+            title="Discard"
+            variant="danger"
+            onPress={() => navigation.dispatch(blockedAction)}
+          />
+        </ConfirmDialog>
       )}
     </FormProvider>
   );

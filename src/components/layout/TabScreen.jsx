@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMPACT_FONT_SCALE, sizes } from '../../theme/metrics';
+import { sizes } from '../../theme/metrics';
+import Caption from '../ui/Caption';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -20,17 +21,8 @@ export default function TabScreen({
     <Row wrap={fontScale > 1} style={styles.titleRow}>
       {/* With large text, the action moves below the title. */}
       <Column style={[styles.title, { flexBasis: sizes.minCell * fontScale }]}>
-        {overline && (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {overline}
-          </Text>
-        )}
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
+        {overline && <Caption numberOfLines={1}>{overline}</Caption>}
+        <Text role="heading" variant="title" numberOfLines={2} compact>
           {title}
         </Text>
       </Column>

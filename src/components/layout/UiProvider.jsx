@@ -6,7 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStyleHook, useTheme } from '../../theme';
 import { buildPaperTheme } from '../../theme/libraryThemes';
-import { ToastHost } from '../ui/Toast';
+import ToastHost from '../ui/ToastHost';
 
 /** The providers that the kit's components need. */
 export default function UiProvider({ children }) {

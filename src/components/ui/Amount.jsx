@@ -1,5 +1,4 @@
 import { formatMoney } from '../../lib/money';
-import { COMPACT_FONT_SCALE } from '../../theme/metrics';
 import Text from './Text';
 
 const MAX_FULL_SIZE_LENGTH = 10;
@@ -12,7 +11,7 @@ export default function Amount({ amount, currency, ...props }) {
       variant={text.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'amount'}
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      compact
       {...props}
     >
       {text}

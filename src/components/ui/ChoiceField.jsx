@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { createStyleHook } from '../../theme';
-import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme/metrics';
 import Field from './Field';
 import Icon from './Icon';
 import Row from './Row';
@@ -39,12 +39,7 @@ function ChoiceTile({ option, isSelected, onPress }) {
       style={[frameStyle, styles.tile, isSelected && styles.selected]}
     >
       <Icon icon={option.icon} color={color} size={sizes.iconLarge} />
-      <Text
-        variant="label"
-        color={color}
-        align="center"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <Text variant="label" color={color} align="center" compact>
         {option.label}
       </Text>
     </Touchable>

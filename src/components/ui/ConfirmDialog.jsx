@@ -9,14 +9,14 @@ import Column from './Column';
 import ErrorCallout from './ErrorCallout';
 import Text from './Text';
 
-/** Asks before a destructive action. Open while mounted. `confirmButton` holds a Button's props. */
+/** Asks before a destructive action. Open while mounted. `children` are the buttons that confirm. */
 export default function ConfirmDialog({
   title,
   message,
   error,
-  confirmButton,
   closeTitle,
   onClose,
+  children,
 }) {
   const styles = useStyles();
   useAnnouncement(title);
@@ -32,7 +32,7 @@ export default function ConfirmDialog({
           <Text color="textMuted">{message}</Text>
           <ErrorCallout error={error} />
           <Column gap="sm" style={styles.actions}>
-            <Button variant="danger" {...confirmButton} />
+            {children}
             <Button variant="outline" title={closeTitle} onPress={onClose} />
           </Column>
         </ScrollView>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import Text from './Text';
 
 const MAX_SHOWN_COUNT = 99;
@@ -19,11 +19,7 @@ export default function CountBadge({ count, variant = 'primary', style }) {
     <View
       style={[styles.badge, { backgroundColor: colors[background] }, style]}
     >
-      <Text
-        variant="badge"
-        color={text}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <Text variant="badge" color={text} compact>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

@@ -1,5 +1,4 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { formatDate } from '../../lib/dates';
 import CalendarSheet from './CalendarSheet';
@@ -14,27 +13,25 @@ export default function DateField({
   ...pickerProps
 }) {
   const { field, fieldState } = useController({ name });
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <PickerField
-        label={label}
-        title={field.value && formatDate(field.value, 'MMM d, yyyy')}
-        placeholder="Choose a date"
-        icon={Calendar}
-        error={fieldState.error}
-        onPress={() => setIsOpen(true)}
-        {...pickerProps}
-      />
-      <CalendarSheet
-        title={label}
-        visible={isOpen}
-        date={field.value}
-        minDate={minDate}
-        maxDate={maxDate}
-        onChange={field.onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <PickerField
+      label={label}
+      title={field.value && formatDate(field.value, 'MMM d, yyyy')}
+      placeholder="Choose a date"
+      icon={Calendar}
+      error={fieldState.error}
+      {...pickerProps}
+    >
+      {sheet => (
+        <CalendarSheet
+          title={label}
+          date={field.value}
+          minDate={minDate}
+          maxDate={maxDate}
+          onChange={field.onChange}
+          {...sheet}
+        />
+      )}
+    </PickerField>
   );
 }

@@ -1,4 +1,5 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import Caption from './Caption';
 import Column from './Column';
 import Text from './Text';
 
@@ -29,11 +30,7 @@ export default function Field({
           {error.message}
         </Text>
       )}
-      {!error && hint && (
-        <Text variant="caption" color="textMuted">
-          {hint}
-        </Text>
-      )}
+      {!error && hint && <Caption>{hint}</Caption>}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { createStyleHook } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -30,7 +30,7 @@ export default function FilterChips({ label, options, value, onChange }) {
             <Text
               variant="label"
               color={isSelected ? 'onPrimary' : 'textMuted'}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              compact
             >
               {option.label}
             </Text>

@@ -1,15 +1,19 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { sizes, spacing } from '../../theme/metrics';
+import Caption from './Caption';
 import Column from './Column';
 import Icon from './Icon';
+import IconTile from './IconTile';
 import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /** A tappable row ends in a chevron unless `trailing` is given; null shows nothing. `children` follow the subtitle. */
 export default function ListRow({
-  leading,
+  icon,
+  tone,
+  leading = icon && <IconTile icon={icon} tone={tone} />,
   title,
   subtitle,
   trailing,
@@ -27,11 +31,7 @@ export default function ListRow({
           style={[styles.text, { flexBasis: sizes.minRowText * fontScale }]}
         >
           <Text variant="rowTitle">{title}</Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" color="textMuted">
-              {subtitle}
-            </Text>
-          )}
+          {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
           {children}
         </Column>
         {trailing}

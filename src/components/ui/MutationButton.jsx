@@ -1,5 +1,5 @@
+import { showErrorToast, showSuccessToast } from '../../hooks/toasts';
 import Button from './Button';
-import { showErrorToast, showSuccessToast } from './Toast';
 
 /** Reports the result in a toast, even if the caller has unmounted before the response arrives. */
 export function runMutation(mutation, variables, successMessage) {

@@ -1,20 +1,31 @@
+import { showSuccessToast } from '../../hooks/toasts';
+import Button from './Button';
 import ConfirmDialog from './ConfirmDialog';
-import { showSuccessToast } from './Toast';
 
-/** A ConfirmDialog that runs `mutation` with `variables`, and stays open with its error if it fails. */
+/**
+ * A ConfirmDialog that runs `mutation` with `variables`, and stays open with its error if it fails.
+ * `alternative` adds a second button, with its own `confirmTitle`, `variables` and `successMessage`.
+ */
 export default function MutationDialog({
   mutation,
   variables,
   confirmTitle,
   confirmVariant = 'danger',
   successMessage,
+  alternative,
   onClose,
   onSuccess = onClose,
   ...dialogProps
 }) {
-  function handleSuccess() {
-    showSuccessToast(successMessage);
-    onSuccess();
+  const choices = [{ confirmTitle, variables, successMessage }, alternative];
+
+  function confirmChoice(choice) {
+    mutation.mutate(choice.variables, {
+      onSuccess: response => {
+        if (choice.successMessage) showSuccessToast(choice.successMessage);
+        onSuccess(response);
+      },
+    });
   }
 
   function handleClose() {
@@ -25,16 +36,20 @@ export default function MutationDialog({
   return (
     <ConfirmDialog
       error={mutation.error}
-      confirmButton={{
-        title: confirmTitle,
-        variant: confirmVariant,
-        requiresConnection: true,
-        loading: mutation.isPending,
-        onPress: () => mutation.mutate(variables, { onSuccess: handleSuccess }),
-      }}
       closeTitle="Keep it"
       onClose={handleClose}
       {...dialogProps}
-    />
+    >
+      {choices.filter(Boolean).map(choice => (
+        <Button
+          key={choice.confirmTitle}
+          title={choice.confirmTitle}
+          variant={confirmVariant}
+          requiresConnection
+          loading={mutation.isPending}
+          onPress={() => confirmChoice(choice)}
+        />
+      ))}
+    </ConfirmDialog>
   );
 }

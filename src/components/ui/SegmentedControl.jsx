@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme';
-import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import CountBadge from './CountBadge';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -24,7 +24,7 @@ export default function SegmentedControl({ options, value, onChange }) {
               variant="label"
               color={isSelected ? 'onPrimary' : 'textMuted'}
               align="center"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              compact
             >
               {option.label}
             </Text>

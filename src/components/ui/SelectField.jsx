@@ -1,56 +1,57 @@
-import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import BottomSheet from './BottomSheet';
-import Icon from './Icon';
-import ListRow from './ListRow';
+import OptionRow from './OptionRow';
+import OptionSearch from './OptionSearch';
 import PickerField from './PickerField';
 import RowGroup from './RowGroup';
 
-/** A form's choice from a short list. `options` are `{ value, label, subtitle? }`. */
-export default function SelectField({ name, label, options, ...pickerProps }) {
+/** A form's choice among OptionRow's `options`. With `searchPlaceholder`, the list can be searched. */
+export default function SelectField({
+  name,
+  label,
+  options,
+  searchPlaceholder,
+  ...pickerProps
+}) {
   const { field, fieldState } = useController({ name });
-  const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === field.value);
 
-  function selectOption(option) {
-    field.onChange(option.value);
-    setIsOpen(false);
+  function renderSheet(sheet) {
+    const rowProps = {
+      selectedValue: field.value,
+      onSelect: value => {
+        field.onChange(value);
+        sheet.onClose();
+      },
+    };
+    return (
+      <BottomSheet title={label} tall={Boolean(searchPlaceholder)} {...sheet}>
+        {searchPlaceholder ? (
+          <OptionSearch
+            placeholder={searchPlaceholder}
+            options={options}
+            {...rowProps}
+          />
+        ) : (
+          <RowGroup>
+            {options.map(option => (
+              <OptionRow key={option.value} option={option} {...rowProps} />
+            ))}
+          </RowGroup>
+        )}
+      </BottomSheet>
+    );
   }
 
   return (
-    <>
-      <PickerField
-        label={label}
-        title={selectedOption?.label}
-        subtitle={selectedOption?.subtitle}
-        error={fieldState.error}
-        onPress={() => setIsOpen(true)}
-        {...pickerProps}
-      />
-      <BottomSheet
-        title={label}
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-      >
-        <RowGroup>
-          {options.map(option => (
-            <ListRow
-              key={option.value}
-              role="radio"
-              aria-checked={option === selectedOption}
-              title={option.label}
-              subtitle={option.subtitle}
-              trailing={
-                option === selectedOption && (
-                  <Icon icon={Check} color="primary" />
-                )
-              }
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </RowGroup>
-      </BottomSheet>
-    </>
+    <PickerField
+      label={label}
+      title={selectedOption?.label}
+      subtitle={selectedOption?.subtitle}
+      error={fieldState.error}
+      {...pickerProps}
+    >
+      {renderSheet}
+    </PickerField>
   );
 }

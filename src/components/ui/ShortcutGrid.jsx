@@ -1,28 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import Card from './Card';
 import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `shortcuts` are `{ title, icon, routeName }`, four to a row. */
-export default function ShortcutGrid({ shortcuts, onOpenRoute }) {
+/** `shortcuts` are `{ title, icon, routeName }`, four to a row. Each opens its route with `params`. */
+export default function ShortcutGrid({ shortcuts, params }) {
+  const navigation = useNavigation();
   return (
     <Card padded={false} style={styles.grid}>
       {shortcuts.map(({ title, icon, routeName }) => (
         <Touchable
           key={routeName}
           requiresConnection
-          onPress={() => onOpenRoute(routeName)}
+          onPress={() => navigation.navigate(routeName, params)}
           style={styles.shortcut}
         >
           <IconTile icon={icon} />
-          <Text
-            variant="caption"
-            weight="semibold"
-            align="center"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <Text variant="caption" weight="semibold" align="center" compact>
             {title}
           </Text>
         </Touchable>

@@ -1,24 +1,33 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { useTheme } from '../../theme';
+import { COMPACT_FONT_SCALE } from '../../theme/metrics';
 import {
-  fontFamilies,
   MAX_FONT_SIZE,
+  fontFamilies,
   typography,
 } from '../../theme/typography';
 
-/** `variant`, `color` and `weight` name entries of the theme's typography, colors and fontFamilies. */
+/**
+ * `variant`, `color` and `weight` name entries of the theme's typography, colors and fontFamilies.
+ * `compact` text grows less with the phone's text size, for places that cannot grow.
+ */
 export default function Text({
   variant = 'body',
   color = 'text',
   weight,
   align,
+  compact = false,
   style,
   ...props
 }) {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SIZE / typography[variant].fontSize}
+      maxFontSizeMultiplier={
+        compact
+          ? COMPACT_FONT_SCALE
+          : MAX_FONT_SIZE / typography[variant].fontSize
+      }
       style={[
         styles.text,
         typography[variant],

@@ -5,7 +5,6 @@ import InvoiceChargesCard from '../billing/invoices/InvoiceChargesCard';
 import RefreshError from '../layout/RefreshError';
 import BottomSheet from '../ui/BottomSheet';
 import Footnote from '../ui/Footnote';
-import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
 import Text from '../ui/Text';
@@ -30,7 +29,8 @@ export default function NextInvoiceCard({ chargesQuery, onOpenUsage }) {
     <>
       <RowGroup>
         <ListRow
-          leading={<IconTile icon={ReceiptText} tone="neutral" />}
+          icon={ReceiptText}
+          tone="neutral"
           title={TITLE}
           subtitle="Plan, extras and tax"
           trailing={

@@ -4,7 +4,6 @@ import { useCenter } from '../../api/dashboards/home';
 import { useUsage } from '../../api/usage/usage';
 import { useCurrentMonth } from '../../hooks/useCenterTime';
 import { formatMoney, isPositiveAmount } from '../../lib/money';
-import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
 
@@ -15,7 +14,7 @@ export default function ServicesLinkCard() {
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile icon={Gauge} />}
+        icon={Gauge}
         title="Services this month"
         subtitle={
           isPositiveAmount(overageAmount)

@@ -9,34 +9,18 @@ import InviteMemberScreen from '../../screens/accounts/desk/InviteMemberScreen';
 import EditProfileScreen from '../../screens/accounts/EditProfileScreen';
 import SettingsScreen from '../../screens/accounts/SettingsScreen';
 
-export const ACCOUNT_ROUTES = [
-  { name: 'Settings', component: SettingsScreen, title: 'Profile' },
-  { name: 'EditProfile', component: EditProfileScreen, title: 'Edit profile' },
-  {
-    name: 'DeleteAccount',
-    component: DeleteAccountScreen,
-    title: 'Delete account',
-  },
-];
+export const ACCOUNT_ROUTES = {
+  Settings: { screen: SettingsScreen, title: 'Profile' },
+  EditProfile: { screen: EditProfileScreen, title: 'Edit profile' },
+  DeleteAccount: { screen: DeleteAccountScreen, title: 'Delete account' },
+};
 
-export const DESK_ACCOUNT_ROUTES = [
-  { name: 'DeskMembers', component: DeskMembersScreen, title: 'Members' },
-  { name: 'DeskMember', component: DeskMemberScreen, title: 'Member' },
-  { name: 'EditMember', component: EditMemberScreen, title: 'Edit member' },
-  { name: 'ChangePlan', component: ChangePlanScreen, title: 'Change plan' },
-  {
-    name: 'InviteMember',
-    component: InviteMemberScreen,
-    title: 'Invite a member',
-  },
-  {
-    name: 'ImportMembers',
-    component: ImportMembersScreen,
-    title: 'Import members',
-  },
-  {
-    name: 'CenterSettings',
-    component: CenterSettingsScreen,
-    title: 'Center settings',
-  },
-];
+export const DESK_ACCOUNT_ROUTES = {
+  DeskMembers: { screen: DeskMembersScreen, title: 'Members' },
+  DeskMember: { screen: DeskMemberScreen, title: 'Member' },
+  EditMember: { screen: EditMemberScreen, title: 'Edit member' },
+  ChangePlan: { screen: ChangePlanScreen, title: 'Change plan' },
+  InviteMember: { screen: InviteMemberScreen, title: 'Invite a member' },
+  ImportMembers: { screen: ImportMembersScreen, title: 'Import members' },
+  CenterSettings: { screen: CenterSettingsScreen, title: 'Center settings' },
+};

@@ -9,32 +9,26 @@ import InvoiceDetailScreen from '../../screens/billing/InvoiceDetailScreen';
 import PaymentScreen from '../../screens/billing/PaymentScreen';
 import ReceiptScreen from '../../screens/billing/ReceiptScreen';
 
-export const BILLING_ROUTES = [
-  {
-    name: 'InvoiceDetail',
-    component: InvoiceDetailScreen,
+export const BILLING_ROUTES = {
+  InvoiceDetail: {
+    screen: InvoiceDetailScreen,
     title: 'Invoice',
     path: 'invoices/:invoiceId',
   },
-  { name: 'Payment', component: PaymentScreen, title: 'Payment' },
-  {
-    name: 'Receipt',
-    component: ReceiptScreen,
+  Payment: { screen: PaymentScreen, title: 'Payment' },
+  Receipt: {
+    screen: ReceiptScreen,
     title: 'Receipt',
     path: 'payments/:paymentId',
   },
-];
+};
 
-export const DESK_BILLING_ROUTES = [
-  { name: 'DeskInvoices', component: DeskInvoicesScreen, title: 'Invoices' },
-  { name: 'DeskInvoice', component: DeskInvoiceScreen, title: 'Invoice' },
-  {
-    name: 'RecordPayment',
-    component: RecordPaymentScreen,
-    title: 'Record payment',
-  },
-  { name: 'VoidInvoice', component: VoidInvoiceScreen, title: 'Void invoice' },
-  { name: 'Export', component: ExportScreen, title: 'Export' },
-  { name: 'NewInvoice', component: NewInvoiceScreen, title: 'New invoice' },
-  { name: 'BillingRun', component: BillingRunScreen, title: 'Bill the month' },
-];
+export const DESK_BILLING_ROUTES = {
+  DeskInvoices: { screen: DeskInvoicesScreen, title: 'Invoices' },
+  DeskInvoice: { screen: DeskInvoiceScreen, title: 'Invoice' },
+  RecordPayment: { screen: RecordPaymentScreen, title: 'Record payment' },
+  VoidInvoice: { screen: VoidInvoiceScreen, title: 'Void invoice' },
+  Export: { screen: ExportScreen, title: 'Export' },
+  NewInvoice: { screen: NewInvoiceScreen, title: 'New invoice' },
+  BillingRun: { screen: BillingRunScreen, title: 'Bill the month' },
+};

@@ -11,45 +11,27 @@ import MoveConfirmScreen from '../../screens/bookings/MoveConfirmScreen';
 import MyBookingsScreen from '../../screens/bookings/MyBookingsScreen';
 import RoomDayScreen from '../../screens/bookings/RoomDayScreen';
 
-export const BOOKING_ROUTES = [
-  { name: 'RoomDay', component: RoomDayScreen, title: 'Room' },
-  {
-    name: 'BookingConfirm',
-    component: BookingConfirmScreen,
-    title: 'Confirm booking',
-  },
-  {
-    name: 'MyBookings',
-    component: MyBookingsScreen,
+export const BOOKING_ROUTES = {
+  RoomDay: { screen: RoomDayScreen, title: 'Room' },
+  BookingConfirm: { screen: BookingConfirmScreen, title: 'Confirm booking' },
+  MyBookings: {
+    screen: MyBookingsScreen,
     title: 'My bookings',
     path: 'bookings',
   },
-  {
-    name: 'MoveBooking',
-    component: MoveBookingScreen,
-    title: 'Move or extend',
-  },
-  {
-    name: 'MoveConfirm',
-    component: MoveConfirmScreen,
-    title: 'Confirm change',
-  },
-];
+  MoveBooking: { screen: MoveBookingScreen, title: 'Move or extend' },
+  MoveConfirm: { screen: MoveConfirmScreen, title: 'Confirm change' },
+};
 
-export const DESK_BOOKING_ROUTES = [
-  { name: 'DeskRooms', component: DeskRoomsScreen, title: 'Rooms' },
-  { name: 'RoomEditor', component: RoomEditorScreen, title: 'New room' },
-  { name: 'DeskBookings', component: DeskBookingsScreen, title: 'Bookings' },
-  {
-    name: 'DeskMemberBookings',
-    component: DeskMemberBookingsScreen,
-    title: 'Bookings',
-  },
-  { name: 'DeskRoomDay', component: DeskRoomDayScreen, title: 'Room' },
-  {
-    name: 'DeskBookingConfirm',
-    component: DeskBookingConfirmScreen,
+export const DESK_BOOKING_ROUTES = {
+  DeskRooms: { screen: DeskRoomsScreen, title: 'Rooms' },
+  RoomEditor: { screen: RoomEditorScreen, title: 'New room' },
+  DeskBookings: { screen: DeskBookingsScreen, title: 'Bookings' },
+  DeskMemberBookings: { screen: DeskMemberBookingsScreen, title: 'Bookings' },
+  DeskRoomDay: { screen: DeskRoomDayScreen, title: 'Room' },
+  DeskBookingConfirm: {
+    screen: DeskBookingConfirmScreen,
     title: 'Book for a member',
   },
-  { name: 'BlockRoom', component: BlockRoomScreen, title: 'Block a room' },
-];
+  BlockRoom: { screen: BlockRoomScreen, title: 'Block a room' },
+};

@@ -4,26 +4,13 @@ import ConversationsScreen from '../../screens/community/ConversationsScreen';
 import DeskReportsScreen from '../../screens/community/desk/DeskReportsScreen';
 import MemberProfileScreen from '../../screens/community/MemberProfileScreen';
 
-export const COMMUNITY_ROUTES = [
-  { name: 'MemberProfile', component: MemberProfileScreen, title: 'Profile' },
-  { name: 'Conversations', component: ConversationsScreen, title: 'Chats' },
-  {
-    name: 'Chat',
-    component: ChatScreen,
-    title: 'Chat',
-    path: 'chats/:memberId',
-  },
-  {
-    name: 'BlockedMembers',
-    component: BlockedMembersScreen,
-    title: 'Blocked members',
-  },
-];
+export const COMMUNITY_ROUTES = {
+  MemberProfile: { screen: MemberProfileScreen, title: 'Profile' },
+  Conversations: { screen: ConversationsScreen, title: 'Chats' },
+  Chat: { screen: ChatScreen, title: 'Chat', path: 'chats/:memberId' },
+  BlockedMembers: { screen: BlockedMembersScreen, title: 'Blocked members' },
+};
 
-export const DESK_COMMUNITY_ROUTES = [
-  {
-    name: 'DeskReports',
-    component: DeskReportsScreen,
-    title: 'Reported messages',
-  },
-];
+export const DESK_COMMUNITY_ROUTES = {
+  DeskReports: { screen: DeskReportsScreen, title: 'Reported messages' },
+};

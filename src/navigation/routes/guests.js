@@ -2,20 +2,11 @@ import AnnounceGuestScreen from '../../screens/guests/AnnounceGuestScreen';
 import DeskGuestsScreen from '../../screens/guests/desk/DeskGuestsScreen';
 import GuestsScreen from '../../screens/guests/GuestsScreen';
 
-export const GUEST_ROUTES = [
-  {
-    name: 'Guests',
-    component: GuestsScreen,
-    title: 'Your guests',
-    path: 'guests',
-  },
-  {
-    name: 'AnnounceGuest',
-    component: AnnounceGuestScreen,
-    title: 'Announce a guest',
-  },
-];
+export const GUEST_ROUTES = {
+  Guests: { screen: GuestsScreen, title: 'Your guests', path: 'guests' },
+  AnnounceGuest: { screen: AnnounceGuestScreen, title: 'Announce a guest' },
+};
 
-export const DESK_GUEST_ROUTES = [
-  { name: 'DeskGuests', component: DeskGuestsScreen, title: "Today's guests" },
-];
+export const DESK_GUEST_ROUTES = {
+  DeskGuests: { screen: DeskGuestsScreen, title: "Today's guests" },
+};

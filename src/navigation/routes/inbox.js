@@ -14,61 +14,34 @@ import MailPhotosScreen from '../../screens/inbox/MailPhotosScreen';
 import PhoneMessageReplyScreen from '../../screens/inbox/PhoneMessageReplyScreen';
 import PhoneMessageScreen from '../../screens/inbox/PhoneMessageScreen';
 
-export const INBOX_ROUTES = [
-  {
-    name: 'PhoneMessage',
-    component: PhoneMessageScreen,
+export const INBOX_ROUTES = {
+  PhoneMessage: {
+    screen: PhoneMessageScreen,
     title: 'Phone message',
     path: 'phone-messages/:messageId',
   },
-  {
-    name: 'PhoneMessageReply',
-    component: PhoneMessageReplyScreen,
-    title: 'Reply',
-  },
-  {
-    name: 'CallInstructions',
-    component: CallInstructionsScreen,
+  PhoneMessageReply: { screen: PhoneMessageReplyScreen, title: 'Reply' },
+  CallInstructions: {
+    screen: CallInstructionsScreen,
     title: 'Call instructions',
   },
-  {
-    name: 'MailNotice',
-    component: MailNoticeScreen,
+  MailNotice: {
+    screen: MailNoticeScreen,
     title: 'Mail',
     path: 'mail-notices/:noticeId',
   },
-  { name: 'MailPhotos', component: MailPhotosScreen, title: 'Photo' },
-  { name: 'ForwardMail', component: ForwardMailScreen, title: 'Forward mail' },
-];
+  MailPhotos: { screen: MailPhotosScreen, title: 'Photo' },
+  ForwardMail: { screen: ForwardMailScreen, title: 'Forward mail' },
+};
 
-export const DESK_INBOX_ROUTES = [
-  {
-    name: 'DeskPhoneMessages',
-    component: DeskPhoneMessagesScreen,
-    title: 'Calls',
-  },
-  {
-    name: 'LogPhoneMessage',
-    component: LogPhoneMessageScreen,
-    title: 'Log call',
-  },
-  {
-    name: 'EditPhoneMessage',
-    component: EditPhoneMessageScreen,
-    title: 'Edit call',
-  },
-  { name: 'DeskMailNotices', component: DeskMailNoticesScreen, title: 'Mail' },
-  { name: 'LogMail', component: LogMailScreen, title: 'Log mail' },
-  { name: 'EditMail', component: EditMailScreen, title: 'Edit mail' },
-  {
-    name: 'DeskMailNotice',
-    component: DeskMailNoticeScreen,
-    title: 'Mail item',
-  },
-  {
-    name: 'MarkForwarded',
-    component: MarkForwardedScreen,
-    title: 'Mark forwarded',
-  },
-  { name: 'DeskMailPhotos', component: DeskMailPhotosScreen, title: 'Photo' },
-];
+export const DESK_INBOX_ROUTES = {
+  DeskPhoneMessages: { screen: DeskPhoneMessagesScreen, title: 'Calls' },
+  LogPhoneMessage: { screen: LogPhoneMessageScreen, title: 'Log call' },
+  EditPhoneMessage: { screen: EditPhoneMessageScreen, title: 'Edit call' },
+  DeskMailNotices: { screen: DeskMailNoticesScreen, title: 'Mail' },
+  LogMail: { screen: LogMailScreen, title: 'Log mail' },
+  EditMail: { screen: EditMailScreen, title: 'Edit mail' },
+  DeskMailNotice: { screen: DeskMailNoticeScreen, title: 'Mail item' },
+  MarkForwarded: { screen: MarkForwardedScreen, title: 'Mark forwarded' },
+  DeskMailPhotos: { screen: DeskMailPhotosScreen, title: 'Photo' },
+};

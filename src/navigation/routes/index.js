@@ -7,7 +7,7 @@ import { DESK_INBOX_ROUTES, INBOX_ROUTES } from './inbox';
 import { DESK_USAGE_ROUTES, USAGE_ROUTES } from './usage';
 
 /** The screens that are pushed over the tabs. */
-export const MEMBER_ROUTES = [
+export const MEMBER_ROUTES = {
   ...ACCOUNT_ROUTES,
   ...BILLING_ROUTES,
   ...BOOKING_ROUTES,
@@ -15,10 +15,10 @@ export const MEMBER_ROUTES = [
   ...GUEST_ROUTES,
   ...INBOX_ROUTES,
   ...USAGE_ROUTES,
-];
+};
 
 /** The navigator has these only for staff. */
-export const DESK_ROUTES = [
+export const DESK_ROUTES = {
   ...DESK_ACCOUNT_ROUTES,
   ...DESK_BILLING_ROUTES,
   ...DESK_BOOKING_ROUTES,
@@ -26,4 +26,4 @@ export const DESK_ROUTES = [
   ...DESK_GUEST_ROUTES,
   ...DESK_INBOX_ROUTES,
   ...DESK_USAGE_ROUTES,
-];
+};

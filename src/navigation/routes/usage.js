@@ -6,23 +6,15 @@ import RecordUsageScreen from '../../screens/usage/desk/RecordUsageScreen';
 import ServicesScreen from '../../screens/usage/ServicesScreen';
 import UsageEntriesScreen from '../../screens/usage/UsageEntriesScreen';
 
-export const USAGE_ROUTES = [
-  { name: 'Services', component: ServicesScreen, title: 'Services' },
-  { name: 'UsageEntries', component: UsageEntriesScreen, title: 'Usage' },
-];
+export const USAGE_ROUTES = {
+  Services: { screen: ServicesScreen, title: 'Services' },
+  UsageEntries: { screen: UsageEntriesScreen, title: 'Usage' },
+};
 
-export const DESK_USAGE_ROUTES = [
-  {
-    name: 'DeskMemberUsage',
-    component: DeskMemberUsageScreen,
-    title: 'Services',
-  },
-  { name: 'RecordUsage', component: RecordUsageScreen, title: 'Record usage' },
-  { name: 'Plans', component: PlansScreen, title: 'Plans' },
-  { name: 'PlanEditor', component: PlanEditorScreen, title: 'New plan' },
-  {
-    name: 'DeskUsageEntries',
-    component: DeskUsageEntriesScreen,
-    title: 'Usage',
-  },
-];
+export const DESK_USAGE_ROUTES = {
+  DeskMemberUsage: { screen: DeskMemberUsageScreen, title: 'Services' },
+  RecordUsage: { screen: RecordUsageScreen, title: 'Record usage' },
+  Plans: { screen: PlansScreen, title: 'Plans' },
+  PlanEditor: { screen: PlanEditorScreen, title: 'New plan' },
+  DeskUsageEntries: { screen: DeskUsageEntriesScreen, title: 'Usage' },
+};

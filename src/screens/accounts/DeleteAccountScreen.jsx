@@ -2,16 +2,13 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Eraser from 'lucide-react-native/icons/eraser';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useState } from 'react';
 import { useDeleteAccount } from '../../api/accounts/profile';
 import { useHome } from '../../api/dashboards/home';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
-import Button from '../../components/ui/Button';
 import Callout from '../../components/ui/Callout';
-import ConfirmDialog from '../../components/ui/ConfirmDialog';
+import ConfirmButton from '../../components/ui/ConfirmButton';
 import IconHeading from '../../components/ui/IconHeading';
-import IconTile from '../../components/ui/IconTile';
 import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
 import { formatMoney, isPositiveAmount } from '../../lib/money';
@@ -38,15 +35,20 @@ const CONSEQUENCES = [
 export default function DeleteAccountScreen() {
   const { balance, center } = useHome().data;
   const deleteAccount = useDeleteAccount();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Screen
       footer={
-        <Button
+        <ConfirmButton
           title="Delete my account"
           variant="danger"
-          requiresConnection
-          onPress={() => setIsConfirming(true)}
+          dialog={{
+            title: 'Delete your account?',
+            message:
+              "Your data is erased now, and you're signed out on every phone.",
+            mutation: deleteAccount,
+            confirmTitle: 'Delete for good',
+            closeTitle: 'Keep my account',
+          }}
         />
       }
     >
@@ -65,30 +67,11 @@ export default function DeleteAccountScreen() {
           />
         )}
         <RowGroup>
-          {CONSEQUENCES.map(({ icon, ...rowProps }) => (
-            <ListRow
-              key={rowProps.title}
-              leading={<IconTile icon={icon} tone="neutral" />}
-              {...rowProps}
-            />
+          {CONSEQUENCES.map(rowProps => (
+            <ListRow key={rowProps.title} tone="neutral" {...rowProps} />
           ))}
         </RowGroup>
       </ScrollContent>
-      {isConfirming && (
-        <ConfirmDialog
-          title="Delete your account?"
-          message="Your data is erased now, and you're signed out on every phone."
-          error={deleteAccount.error}
-          confirmButton={{
-            title: 'Delete for good',
-            requiresConnection: true,
-            loading: deleteAccount.isPending,
-            onPress: deleteAccount.mutate,
-          }}
-          closeTitle="Keep my account"
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </Screen>
   );
 }

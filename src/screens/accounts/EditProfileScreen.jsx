@@ -5,7 +5,6 @@ import SkillsField from '../../components/accounts/profile/SkillsField';
 import FormScreen from '../../components/layout/FormScreen';
 import Footnote from '../../components/ui/Footnote';
 import TextField from '../../components/ui/TextField';
-import { showSuccessToast } from '../../components/ui/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { addSkills } from '../../lib/skills';
 import { MAX_LONG_TEXT_LENGTH, buildOptionalText } from '../../lib/validation';
@@ -39,8 +38,7 @@ export default function EditProfileScreen() {
 
   async function saveProfile(profile) {
     await updateProfile.mutateAsync(profile);
-    showSuccessToast('Profile saved');
-    form.closeScreen();
+    return 'Profile saved';
   }
 
   return (

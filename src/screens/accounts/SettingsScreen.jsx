@@ -4,19 +4,21 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { useUpdateProfile } from '../../api/accounts/profile';
 import { useSignOut } from '../../api/auth/sessions';
 import { useCurrentMember } from '../../api/dashboards/home';
 import CenterContactCard from '../../components/accounts/profile/CenterContactCard';
-import PreferenceSwitch from '../../components/accounts/profile/PreferenceSwitch';
 import ProfileCard from '../../components/accounts/profile/ProfileCard';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import PushPermissionBanner from '../../components/notifications/PushPermissionBanner';
+import Button from '../../components/ui/Button';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
-import IconTile from '../../components/ui/IconTile';
 import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
+import SwitchRow from '../../components/ui/SwitchRow';
+import { showErrorToast } from '../../hooks/toasts';
 
 const STAFF_LISTING_PROPS = {
   subtitle: 'Reception staff are always listed',
@@ -49,7 +51,7 @@ export default function SettingsScreen({ navigation }) {
             {...(member.role === 'staff' && STAFF_LISTING_PROPS)}
           />
           <ListRow
-            leading={<IconTile icon={Ban} />}
+            icon={Ban}
             title="Blocked members"
             onPress={() => navigation.navigate('BlockedMembers')}
           />
@@ -59,14 +61,16 @@ export default function SettingsScreen({ navigation }) {
         <SectionLabel title="Account" />
         <RowGroup>
           <ListRow
-            leading={<IconTile icon={LogOut} tone="neutral" />}
+            icon={LogOut}
+            tone="neutral"
             title="Sign out"
             subtitle={member.email}
             trailing={null}
             onPress={() => setIsConfirmingSignOut(true)}
           />
           <ListRow
-            leading={<IconTile icon={Trash} tone="error" />}
+            icon={Trash}
+            tone="error"
             title="Delete account"
             onPress={() => navigation.navigate('DeleteAccount')}
           />
@@ -76,11 +80,29 @@ export default function SettingsScreen({ navigation }) {
         <ConfirmDialog
           title="Sign out?"
           message="Everything saved on this phone for offline use is erased."
-          confirmButton={{ title: 'Sign out', onPress: signOut }}
           closeTitle="Stay signed in"
           onClose={() => setIsConfirmingSignOut(false)}
-        />
+        >
+          <Button title="Sign out" variant="danger" onPress={signOut} />
+        </ConfirmDialog>
       )}
     </Screen>
+  );
+}
+
+/** Saves the boolean profile field `name`. The switch moves at once, and moves back if the save fails. */
+function PreferenceSwitch({ name, icon, ...switchProps }) {
+  const member = useCurrentMember();
+  const { mutate: updateProfile, isPending, variables } = useUpdateProfile();
+  return (
+    <SwitchRow
+      icon={icon}
+      value={isPending ? variables[name] : member[name]}
+      requiresConnection
+      onChange={value =>
+        updateProfile({ [name]: value }, { onError: showErrorToast })
+      }
+      {...switchProps}
+    />
   );
 }

@@ -18,34 +18,24 @@ export default function MoveBookingScreen({ route }) {
 function MoveSchedule({ booking }) {
   const navigation = useNavigation();
   const [room, setRoom] = useState(booking.room);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <>
-      <RoomSchedule
-        roomId={room.id}
-        initialDate={getDatePart(booking.start)}
-        movedBooking={booking}
-        showsAllowance
-        header={
-          <PickerField
-            label="Room"
-            title={room.name}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        }
-        onContinue={range =>
-          navigation.navigate('MoveConfirm', {
-            bookingId: booking.id,
-            roomId: room.id,
-            range,
-          })
-        }
-      />
-      <RoomSheet
-        visible={isSheetOpen}
-        onSelect={setRoom}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </>
+    <RoomSchedule
+      roomId={room.id}
+      initialDate={getDatePart(booking.start)}
+      movedBooking={booking}
+      showsAllowance
+      header={
+        <PickerField label="Room" title={room.name}>
+          {sheet => <RoomSheet onSelect={setRoom} {...sheet} />}
+        </PickerField>
+      }
+      onContinue={range =>
+        navigation.navigate('MoveConfirm', {
+          bookingId: booking.id,
+          roomId: room.id,
+          range,
+        })
+      }
+    />
   );
 }

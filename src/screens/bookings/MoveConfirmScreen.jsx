@@ -13,10 +13,9 @@ import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
 import Footnote from '../../components/ui/Footnote';
-import IconTile from '../../components/ui/IconTile';
 import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
-import { showErrorToast } from '../../components/ui/Toast';
+import { showErrorToast } from '../../hooks/toasts';
 import { useToday } from '../../hooks/useCenterTime';
 import { countHours, formatDayAndTimeRange } from '../../lib/dates';
 import { formatCount, joinDetails } from '../../lib/text';
@@ -84,7 +83,7 @@ function RangeRow({ label, room, range, ...tileProps }) {
   const today = useToday();
   return (
     <ListRow
-      leading={<IconTile {...tileProps} />}
+      {...tileProps}
       title={`${label}: ${formatDayAndTimeRange(range, today)}`}
       subtitle={joinDetails(
         room.name,

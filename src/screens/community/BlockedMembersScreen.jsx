@@ -3,9 +3,8 @@ import { useBlockedMembers } from '../../api/community/memberBlocks';
 import UnblockMemberButton from '../../components/community/UnblockMemberButton';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
-import Avatar from '../../components/ui/Avatar';
 import EmptyState from '../../components/ui/EmptyState';
-import ListRow from '../../components/ui/ListRow';
+import MemberRow from '../../components/ui/MemberRow';
 
 export default function BlockedMembersScreen() {
   const blockedMembersQuery = useBlockedMembers();
@@ -14,10 +13,8 @@ export default function BlockedMembersScreen() {
       <QueryList
         query={blockedMembersQuery}
         renderItem={member => (
-          <ListRow
-            leading={<Avatar member={member} />}
-            title={member.name}
-            subtitle={member.company}
+          <MemberRow
+            member={member}
             trailing={<UnblockMemberButton member={member} compact />}
           />
         )}

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { useHome } from '../../api/dashboards/home';
 import { usePushPermission } from '../../api/notifications/pushTokens';
 import BalanceCard from '../../components/dashboards/BalanceCard';
-import GuestsCard from '../../components/dashboards/GuestsCard';
 import NextBookingCard from '../../components/dashboards/NextBookingCard';
 import UnreadCard from '../../components/dashboards/UnreadCard';
 import QueryContent from '../../components/layout/QueryContent';
@@ -11,6 +12,8 @@ import TabScreen from '../../components/layout/TabScreen';
 import PushPromptCard from '../../components/notifications/PushPromptCard';
 import Avatar from '../../components/ui/Avatar';
 import CellRow from '../../components/ui/CellRow';
+import ListRow from '../../components/ui/ListRow';
+import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
 import Touchable from '../../components/ui/Touchable';
 import TopServicesCard from '../../components/usage/TopServicesCard';
@@ -57,18 +60,14 @@ export default function HomeScreen({ navigation }) {
                 icon={PhoneIncoming}
                 tone="info"
                 count={home.unreadPhoneMessageCount}
-                onPress={() =>
-                  navigation.navigate('Inbox', { segment: 'calls' })
-                }
+                segment="calls"
               />
               <UnreadCard
                 label="Mail"
                 icon={Package}
                 tone="warning"
                 count={home.unreadMailNoticeCount}
-                onPress={() =>
-                  navigation.navigate('Inbox', { segment: 'mail' })
-                }
+                segment="mail"
               />
             </CellRow>
             <GuestsCard expectedCount={home.expectedGuestCount} />
@@ -85,5 +84,23 @@ export default function HomeScreen({ navigation }) {
         )}
       </QueryContent>
     </TabScreen>
+  );
+}
+
+function GuestsCard({ expectedCount }) {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Ticket}
+        title="Your guests"
+        subtitle={
+          expectedCount > 0
+            ? `${expectedCount} expected`
+            : "Tell reception who's coming"
+        }
+        onPress={() => navigation.navigate('Guests')}
+      />
+    </RowGroup>
   );
 }

@@ -1,9 +1,17 @@
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useHome } from '../../api/dashboards/home';
-import HomeSkeleton from '../../components/dashboards/HomeSkeleton';
 import QueryFallback from '../../components/layout/QueryFallback';
 import ScrollContent from '../../components/layout/ScrollContent';
+import Skeleton from '../../components/ui/Skeleton';
 import { createStyleHook } from '../../theme';
+import { sizes } from '../../theme/metrics';
+
+const BLOCK_HEIGHTS = [
+  sizes.button,
+  sizes.summaryCard,
+  sizes.avatarLarge,
+  sizes.thumbnail,
+];
 
 /** Stands in for the tabs until the first Home response of a session arrives. */
 export default function StartupScreen() {
@@ -12,7 +20,10 @@ export default function StartupScreen() {
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
       <ScrollContent>
-        <QueryFallback query={homeQuery} skeleton={<HomeSkeleton />} />
+        <QueryFallback
+          query={homeQuery}
+          skeleton={<Skeleton blockHeights={BLOCK_HEIGHTS} rowCount={3} />}
+        />
       </ScrollContent>
     </SafeAreaView>
   );

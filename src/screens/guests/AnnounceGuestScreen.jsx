@@ -6,7 +6,6 @@ import FormScreen from '../../components/layout/FormScreen';
 import Callout from '../../components/ui/Callout';
 import DateField from '../../components/ui/DateField';
 import TextField from '../../components/ui/TextField';
-import { showSuccessToast } from '../../components/ui/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useToday } from '../../hooks/useCenterTime';
 import { getWallClockTime, shiftDate } from '../../lib/dates';
@@ -44,8 +43,7 @@ export default function AnnounceGuestScreen() {
       name,
       expectedAt: `${date}T${expectedAt}`,
     });
-    showSuccessToast(`Reception expects ${name}`);
-    form.closeScreen();
+    return `Reception expects ${name}`;
   }
 
   return (

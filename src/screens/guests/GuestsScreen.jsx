@@ -1,16 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
-import { useGuests } from '../../api/guests/guests';
-import CancelGuestDialog from '../../components/guests/CancelGuestDialog';
+import { useCancelGuest, useGuests } from '../../api/guests/guests';
 import GuestRow from '../../components/guests/GuestRow';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
+import MutationDialog from '../../components/ui/MutationDialog';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import { useToday } from '../../hooks/useCenterTime';
-import { formatRelativeDay } from '../../lib/dates';
+import { formatDate, formatRelativeDay, formatTime } from '../../lib/dates';
 
 const PERIODS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -48,7 +48,16 @@ export default function GuestsScreen({ navigation }) {
         renderItem={guest => (
           <GuestRow
             guest={guest}
-            action={{ title: 'Cancel', onPress: () => setGuestToCancel(guest) }}
+            action={
+              <Button
+                title="Cancel"
+                aria-label={`Cancel ${guest.name}`}
+                variant="tonal"
+                compact
+                requiresConnection
+                onPress={() => setGuestToCancel(guest)}
+              />
+            }
           />
         )}
         emptyState={
@@ -66,5 +75,22 @@ export default function GuestsScreen({ navigation }) {
         />
       )}
     </Screen>
+  );
+}
+
+function CancelGuestDialog({ guest, onClose }) {
+  const cancelGuest = useCancelGuest();
+
+  return (
+    <MutationDialog
+      title="Cancel this visit?"
+      message={`Reception will no longer expect ${guest.name} on ${formatDate(guest.expectedAt)} at ${formatTime(guest.expectedAt)}.`}
+      mutation={cancelGuest}
+      variables={guest.id}
+      confirmTitle="Cancel visit"
+      successMessage="Visit cancelled"
+      closeTitle="Keep visit"
+      onClose={onClose}
+    />
   );
 }

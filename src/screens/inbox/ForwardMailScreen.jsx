@@ -12,7 +12,6 @@ import FormScreen from '../../components/layout/FormScreen';
 import QueryScreen from '../../components/layout/QueryScreen';
 import NoteBox from '../../components/ui/NoteBox';
 import TextField from '../../components/ui/TextField';
-import { showSuccessToast } from '../../components/ui/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { MAX_LONG_TEXT_LENGTH, buildRequiredText } from '../../lib/validation';
 
@@ -47,8 +46,7 @@ function ForwardMailForm({ notice, previousAddress }) {
 
   async function requestForwarding({ forwardAddress }) {
     await createRequest.mutateAsync({ action: 'forward', forwardAddress });
-    showSuccessToast('Request sent to reception');
-    form.closeScreen();
+    return 'Request sent to reception';
   }
 
   return (

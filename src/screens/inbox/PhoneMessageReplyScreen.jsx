@@ -6,7 +6,6 @@ import QueryScreen from '../../components/layout/QueryScreen';
 import NoteBox from '../../components/ui/NoteBox';
 import TextField from '../../components/ui/TextField';
 import TextSuggestions from '../../components/ui/TextSuggestions';
-import { showSuccessToast } from '../../components/ui/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { hasOpenReply } from '../../lib/phoneMessages';
 import { MAX_LONG_TEXT_LENGTH, buildRequiredText } from '../../lib/validation';
@@ -39,8 +38,7 @@ function ReplyForm({ message }) {
 
   async function submitReply(reply) {
     await sendReply.mutateAsync(reply);
-    showSuccessToast('Reply sent to reception');
-    form.closeScreen();
+    return 'Reply sent to reception';
   }
 
   return (

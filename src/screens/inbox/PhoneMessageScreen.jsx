@@ -1,18 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import Reply from 'lucide-react-native/icons/reply';
 import {
   useMarkPhoneMessageRead,
   usePhoneMessage,
 } from '../../api/inbox/phoneMessages';
-import PhoneMessageActions from '../../components/inbox/phoneMessages/PhoneMessageActions';
+import CallBackButton from '../../components/inbox/phoneMessages/CallBackButton';
 import PhoneMessageCard from '../../components/inbox/phoneMessages/PhoneMessageCard';
 import ReplyNote from '../../components/inbox/phoneMessages/ReplyNote';
 import { useMarkReadOnOpen } from '../../components/inbox/useMarkReadOnOpen';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
+import Button from '../../components/ui/Button';
+import CellRow from '../../components/ui/CellRow';
 import Footnote from '../../components/ui/Footnote';
 import IconHeading from '../../components/ui/IconHeading';
 import SectionLabel from '../../components/ui/SectionLabel';
 import { hasOpenReply } from '../../lib/phoneMessages';
+import { buildDialUrl } from '../../lib/phoneNumbers';
 
 export default function PhoneMessageScreen({ route }) {
   const messageQuery = usePhoneMessage(route.params.messageId);
@@ -47,5 +52,24 @@ export default function PhoneMessageScreen({ route }) {
         )}
       </QueryContent>
     </Screen>
+  );
+}
+
+function PhoneMessageActions({ message }) {
+  const navigation = useNavigation();
+  const dialUrl = buildDialUrl(message.callerNumber);
+  return (
+    <CellRow>
+      <Button
+        title={hasOpenReply(message) ? 'Edit reply' : 'Reply'}
+        variant={dialUrl ? 'tonal' : 'primary'}
+        icon={Reply}
+        requiresConnection
+        onPress={() =>
+          navigation.navigate('PhoneMessageReply', { messageId: message.id })
+        }
+      />
+      {dialUrl && <CallBackButton dialUrl={dialUrl} />}
+    </CellRow>
   );
 }

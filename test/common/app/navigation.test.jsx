@@ -14,7 +14,7 @@ import {
 import { pressButton } from '../../support/userActions';
 
 jest.mock('../../../src/navigation/routes', () => ({
-  DESK_ROUTES: [],
+  DESK_ROUTES: {},
   MEMBER_ROUTES: require('../../fakes/fakeRoutes').FAKE_ROUTES,
 }));
 

@@ -19,10 +19,7 @@ router = APIRouter()
 
 @router.get("/phone-messages")
 async def list_desk_phone_messages(
-    db: Database,
-    status: PhoneMessageFilter = "all",
-    member_id: MemberIdQuery = None,
-    cursor: Cursor = None,
+    db: Database, status: PhoneMessageFilter = "all", member_id: MemberIdQuery = None, cursor: Cursor = None
 ) -> DeskPhoneMessagePage:
     return await phone_messages.list_desk_messages(db, status=status, member_id=member_id, cursor=cursor)
 

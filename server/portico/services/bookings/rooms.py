@@ -8,12 +8,7 @@ from sqlalchemy.orm import Bundle
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.core.images import Renditions
-from portico.models.booking import (
-    IS_CONFIRMED,
-    IS_ROOM_BLOCK,
-    Booking,
-    match_overlap,
-)
+from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking, match_overlap
 from portico.models.room import Room
 from portico.schemas.bookings.rooms import RoomPage, RoomRequest, RoomResponse
 from portico.services.common import events, locks, photos

@@ -4,10 +4,9 @@ import { useCenter } from '../../../api/dashboards/home';
 import { pickDirtyValues, useApiForm } from '../../../hooks/useApiForm';
 import FormScreen from '../../layout/FormScreen';
 import CellRow from '../../ui/CellRow';
-import SearchSelectField from '../../ui/SearchSelectField';
 import SectionLabel from '../../ui/SectionLabel';
+import SelectField from '../../ui/SelectField';
 import TextField, { EMAIL_INPUT_PROPS } from '../../ui/TextField';
-import { showSuccessToast } from '../../ui/Toast';
 import { buildCenterFormValues, centerSchema } from './centerFormValues';
 
 function buildTimeZoneOption(timeZone) {
@@ -31,8 +30,7 @@ export default function CenterSettingsForm({ choices }) {
 
   async function saveSettings(values) {
     await updateCenter.mutateAsync(pickDirtyValues(form, values));
-    showSuccessToast('Settings saved');
-    form.closeScreen();
+    return 'Settings saved';
   }
 
   return (
@@ -56,9 +54,10 @@ export default function CenterSettingsForm({ choices }) {
         optional
         inputMode="tel"
       />
-      <SearchSelectField
+      <SelectField
         name="timeZone"
         label="Time zone"
+        placeholder={center.timeZone}
         hint="Opening hours and billing dates follow it."
         searchPlaceholder="Nearest large city"
         options={choices.timeZones.map(buildTimeZoneOption)}
@@ -95,7 +94,7 @@ export default function CenterSettingsForm({ choices }) {
           readOnly
         />
       ) : (
-        <SearchSelectField
+        <SelectField
           name="currency"
           label="Currency"
           hint="It can't change after the first invoice."

@@ -4,7 +4,6 @@ import ScrollContent from '../../layout/ScrollContent';
 import Button from '../../ui/Button';
 import ErrorCallout from '../../ui/ErrorCallout';
 import Footnote from '../../ui/Footnote';
-import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
@@ -28,7 +27,8 @@ export default function ImportInstructions({ fileName, error, onChooseFile }) {
       <ScrollContent>
         <RowGroup>
           <ListRow
-            leading={<IconTile icon={FileSpreadsheet} tone="success" />}
+            icon={FileSpreadsheet}
+            tone="success"
             title="Save your spreadsheet as CSV"
             subtitle="You see a preview before importing."
           />

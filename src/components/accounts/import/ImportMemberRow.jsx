@@ -2,6 +2,7 @@ import { useCenter } from '../../../api/dashboards/home';
 import { formatMoney, isPositiveAmount } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
 import Badge from '../../ui/Badge';
+import Caption from '../../ui/Caption';
 import ListRow from '../../ui/ListRow';
 import Text from '../../ui/Text';
 
@@ -18,9 +19,7 @@ export default function ImportMemberRow({ row }) {
         row.isExisting ? <Badge label="Skipped" tone="neutral" /> : balance
       }
     >
-      <Text variant="caption" color="textMuted">
-        {row.email}
-      </Text>
+      <Caption>{row.email}</Caption>
     </ListRow>
   );
 }

@@ -3,14 +3,15 @@ import {
   useImportMembers,
   useImportPreview,
 } from '../../../api/accounts/deskMemberImport';
-import { formatCount } from '../../../lib/text';
+import { showSuccessToast } from '../../../hooks/toasts';
+import { formatCount, joinDetails } from '../../../lib/text';
 import QueryList from '../../layout/QueryList';
 import Screen from '../../layout/Screen';
 import Button from '../../ui/Button';
 import ErrorCallout from '../../ui/ErrorCallout';
-import { showSuccessToast } from '../../ui/Toast';
-import ImportErrorRow from './ImportErrorRow';
+import ListRow from '../../ui/ListRow';
 import ImportInstructions from './ImportInstructions';
+import { IMPORT_COLUMNS, describeRowError } from './importLabels';
 import ImportMemberRow from './ImportMemberRow';
 import ImportSummary from './ImportSummary';
 
@@ -86,5 +87,15 @@ export default function ImportPreview({ file, onChooseFile }) {
         }
       />
     </Screen>
+  );
+}
+
+function ImportErrorRow({ error }) {
+  const columnTitle = IMPORT_COLUMNS[error.column]?.title;
+  return (
+    <ListRow
+      title={joinDetails(`Row ${error.rowNumber}`, columnTitle)}
+      subtitle={describeRowError(error)}
+    />
   );
 }

@@ -3,7 +3,6 @@ import { useCenter } from '../../../api/dashboards/home';
 import { formatCount, joinDetails } from '../../../lib/text';
 import Button from '../../ui/Button';
 import Callout from '../../ui/Callout';
-import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SummaryCard from '../../ui/SummaryCard';
@@ -31,7 +30,8 @@ export default function ImportSummary({ fileName, preview, onChooseFile }) {
     <>
       <RowGroup>
         <ListRow
-          leading={<IconTile icon={FileSpreadsheet} tone="success" />}
+          icon={FileSpreadsheet}
+          tone="success"
           title={fileName}
           subtitle={describeCounts(preview)}
           trailing={

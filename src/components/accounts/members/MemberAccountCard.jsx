@@ -5,7 +5,6 @@ import Send from 'lucide-react-native/icons/send';
 import { useResendInvitation } from '../../../api/accounts/deskMembers';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatDate, formatDayDistance } from '../../../lib/dates';
-import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import { runMutation } from '../../ui/MutationButton';
 import RowGroup from '../../ui/RowGroup';
@@ -18,7 +17,7 @@ export default function MemberAccountCard({ overview }) {
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile icon={Pencil} />}
+        icon={Pencil}
         title="Edit details"
         subtitle={`Joined ${formatDate(overview.createdAt, 'MMM d, yyyy')}`}
         requiresConnection
@@ -27,7 +26,7 @@ export default function MemberAccountCard({ overview }) {
         }
       />
       <ListRow
-        leading={<IconTile icon={Layers} />}
+        icon={Layers}
         title="Change plan"
         subtitle={overview.planName ?? 'No plan'}
         requiresConnection
@@ -37,7 +36,7 @@ export default function MemberAccountCard({ overview }) {
       />
       {overview.active && (
         <ListRow
-          leading={<IconTile icon={Send} />}
+          icon={Send}
           title="Resend invitation"
           subtitle={
             overview.lastSignedInAt

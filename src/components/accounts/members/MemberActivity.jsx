@@ -15,7 +15,6 @@ import {
   formatTime,
 } from '../../../lib/dates';
 import { formatCount, joinDetails } from '../../../lib/text';
-import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
@@ -65,34 +64,36 @@ export default function MemberActivity({ overview }) {
         caption={overview.planName ?? 'No plan'}
       />
       {overview.active && (
-        <ShortcutGrid shortcuts={SHORTCUTS} onOpenRoute={openRoute} />
+        <ShortcutGrid
+          shortcuts={SHORTCUTS}
+          params={{ memberId: overview.id }}
+        />
       )}
       <RowGroup>
         <ListRow
-          leading={
-            <IconTile
-              icon={ReceiptText}
-              tone={overview.overdueInvoiceCount > 0 ? 'error' : 'primary'}
-            />
-          }
+          icon={ReceiptText}
+          tone={overview.overdueInvoiceCount > 0 ? 'error' : 'primary'}
           title="Invoices"
           subtitle={describeInvoices(overview)}
           onPress={() => openRoute('DeskInvoices')}
         />
         <ListRow
-          leading={<IconTile icon={CalendarDays} tone="success" />}
+          icon={CalendarDays}
+          tone="success"
           title="Bookings"
           subtitle={describeBookings(overview, today)}
           onPress={() => openRoute('DeskMemberBookings')}
         />
         <ListRow
-          leading={<IconTile icon={Phone} tone="info" />}
+          icon={Phone}
+          tone="info"
           title="Calls"
           subtitle={`${overview.unreadCallCount || 'None'} unread`}
           onPress={() => openRoute('DeskPhoneMessages')}
         />
         <ListRow
-          leading={<IconTile icon={Package} tone="warning" />}
+          icon={Package}
+          tone="warning"
           title="Mail"
           subtitle={`${overview.waitingMailCount || 'Nothing'} waiting`}
           onPress={() => openRoute('DeskMailNotices')}

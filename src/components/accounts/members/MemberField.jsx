@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { buildRequiredChoice } from '../../../lib/validation';
 import Avatar from '../../ui/Avatar';
@@ -11,33 +10,26 @@ export const memberSchema = buildRequiredChoice('Choose a member');
 /** The `member` value of a Desk form: a member summary, or null. */
 export default function MemberField() {
   const { field, fieldState } = useController({ name: 'member' });
-  const [isOpen, setIsOpen] = useState(false);
   const member = field.value;
-
-  function selectMember(selectedMember) {
-    field.onChange(selectedMember);
-    setIsOpen(false);
-  }
-
   return (
-    <>
-      <PickerField
-        label="Member"
-        placeholder="Choose a member"
-        leading={member && <Avatar member={member} />}
-        title={member?.name}
-        subtitle={member?.company}
-        error={fieldState.error}
-        onPress={() => setIsOpen(true)}
-      />
-      <BottomSheet
-        title="Choose a member"
-        tall
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-      >
-        <MemberSearch onSelect={selectMember} />
-      </BottomSheet>
-    </>
+    <PickerField
+      label="Member"
+      placeholder="Choose a member"
+      leading={member && <Avatar member={member} />}
+      title={member?.name}
+      subtitle={member?.company}
+      error={fieldState.error}
+    >
+      {sheet => (
+        <BottomSheet title="Choose a member" tall {...sheet}>
+          <MemberSearch
+            onSelect={selectedMember => {
+              field.onChange(selectedMember);
+              sheet.onClose();
+            }}
+          />
+        </BottomSheet>
+      )}
+    </PickerField>
   );
 }

@@ -1,4 +1,5 @@
 import Avatar from '../../ui/Avatar';
+import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
@@ -16,9 +17,7 @@ export default function MemberHeader({ member }) {
           <AccountBadge member={member} />
         </Row>
         <Text>{member.company}</Text>
-        <Text variant="caption" color="textMuted" selectable>
-          {member.email}
-        </Text>
+        <Caption selectable>{member.email}</Caption>
       </Column>
     </Row>
   );

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDeskMembers } from '../../../api/accounts/deskMembers';
 import { spacing } from '../../../theme/metrics';
 import QueryList from '../../layout/QueryList';
-import Avatar from '../../ui/Avatar';
 import EmptyState from '../../ui/EmptyState';
-import ListRow from '../../ui/ListRow';
+import MemberRow from '../../ui/MemberRow';
 import SearchField from '../../ui/SearchField';
 
 export default function MemberSearch({ onSelect }) {
@@ -26,10 +25,8 @@ export default function MemberSearch({ onSelect }) {
         key={searchText}
         query={membersQuery}
         renderItem={member => (
-          <ListRow
-            leading={<Avatar member={member} />}
-            title={member.name}
-            subtitle={member.company}
+          <MemberRow
+            member={member}
             trailing={null}
             onPress={() => onSelect(member)}
           />

@@ -3,11 +3,10 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
+import { showErrorToast } from '../../../hooks/toasts';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
-import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
-import { showErrorToast } from '../../ui/Toast';
 
 function openUrl(url) {
   Linking.openURL(url).catch(showErrorToast);
@@ -19,13 +18,15 @@ export default function CenterContactCard() {
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile icon={Building} tone="info" />}
+        icon={Building}
+        tone="info"
         title={name}
         subtitle={legalAddress}
       />
       {contactPhone && (
         <ListRow
-          leading={<IconTile icon={Phone} tone="info" />}
+          icon={Phone}
+          tone="info"
           title="Call reception"
           subtitle={contactPhone}
           onPress={dialUrl && (() => openUrl(dialUrl))}
@@ -33,7 +34,8 @@ export default function CenterContactCard() {
       )}
       {contactEmail && (
         <ListRow
-          leading={<IconTile icon={Mail} tone="info" />}
+          icon={Mail}
+          tone="info"
           title="E-mail reception"
           subtitle={contactEmail}
           onPress={() => openUrl(`mailto:${contactEmail}`)}

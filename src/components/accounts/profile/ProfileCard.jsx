@@ -7,6 +7,7 @@ import { createStyleHook } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import Avatar from '../../ui/Avatar';
 import Button from '../../ui/Button';
+import Caption from '../../ui/Caption';
 import Card from '../../ui/Card';
 import Column from '../../ui/Column';
 import Icon from '../../ui/Icon';
@@ -36,9 +37,7 @@ export default function ProfileCard({ member }) {
         <Column fill>
           <Text variant="heading">{member.name}</Text>
           {member.title && <Text variant="caption">{member.title}</Text>}
-          <Text variant="caption" color="textMuted">
-            {member.company}
-          </Text>
+          <Caption>{member.company}</Caption>
           <RowActions>
             <Button
               title="Edit profile"

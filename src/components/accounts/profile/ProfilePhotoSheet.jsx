@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useSetProfilePhoto } from '../../../api/accounts/profile';
+import { showSuccessToast } from '../../../hooks/toasts';
 import BottomSheet from '../../ui/BottomSheet';
 import Button from '../../ui/Button';
 import ErrorCallout from '../../ui/ErrorCallout';
 import MutationDialog from '../../ui/MutationDialog';
 import PhotoSourceButtons from '../../ui/PhotoSourceButtons';
-import { showSuccessToast } from '../../ui/Toast';
 
 export default function ProfilePhotoSheet({ hasPhoto, onClose }) {
   const setPhoto = useSetProfilePhoto();

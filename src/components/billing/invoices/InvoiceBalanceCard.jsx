@@ -1,7 +1,6 @@
 import { formatMoney } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
-import Avatar from '../../ui/Avatar';
-import ListRow from '../../ui/ListRow';
+import MemberRow from '../../ui/MemberRow';
 import RowGroup from '../../ui/RowGroup';
 
 /** Identifies the invoice that a Desk form acts on. */
@@ -9,9 +8,8 @@ export default function InvoiceBalanceCard({ invoice }) {
   const { member, number, balance, currency } = invoice;
   return (
     <RowGroup>
-      <ListRow
-        leading={<Avatar member={member} />}
-        title={member.name}
+      <MemberRow
+        member={member}
         subtitle={joinDetails(number, `${formatMoney(balance, currency)} due`)}
       />
     </RowGroup>

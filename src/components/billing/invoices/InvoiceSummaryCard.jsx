@@ -4,6 +4,7 @@ import { formatMoney } from '../../../lib/money';
 import { createStyleHook } from '../../../theme';
 import { sizes, spacing } from '../../../theme/metrics';
 import Amount from '../../ui/Amount';
+import Caption from '../../ui/Caption';
 import Card from '../../ui/Card';
 import Column from '../../ui/Column';
 import Divider from '../../ui/Divider';
@@ -43,11 +44,7 @@ export default function InvoiceSummaryCard({ invoice }) {
           amount={isOpen ? invoice.balance : invoice.total}
           currency={invoice.currency}
         />
-        {note && (
-          <Text variant="caption" color="textMuted">
-            {note}
-          </Text>
-        )}
+        {note && <Caption>{note}</Caption>}
       </Column>
       <Divider />
       <Row wrap>
@@ -56,9 +53,7 @@ export default function InvoiceSummaryCard({ invoice }) {
             key={label}
             style={[styles.date, index > 0 && styles.dividedDate]}
           >
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
+            <Caption>{label}</Caption>
             <Text variant="label">{value}</Text>
           </Column>
         ))}

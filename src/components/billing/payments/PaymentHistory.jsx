@@ -4,16 +4,16 @@ import { capitalizeText } from '../../../lib/text';
 import { spacing } from '../../../theme/metrics';
 import Badge from '../../ui/Badge';
 import Button from '../../ui/Button';
+import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
-import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
 import Text from '../../ui/Text';
 import {
+  PAYMENT_METHODS,
   formatPaymentDate,
   getPaymentOutcome,
-  PAYMENT_METHODS,
 } from './paymentLabels';
 
 /** `getAction` returns the Button props of a payment's row, or a falsy value for none. */
@@ -43,7 +43,8 @@ function PaymentRow({ payment, action }) {
   return (
     <>
       <ListRow
-        leading={<IconTile icon={method.icon} tone={tone} />}
+        icon={method.icon}
+        tone={tone}
         title={method.label}
         subtitle={formatPaymentDate(payment)}
         trailing={
@@ -53,11 +54,7 @@ function PaymentRow({ payment, action }) {
           </Column>
         }
       >
-        {Boolean(detail) && (
-          <Text variant="caption" color="textMuted">
-            {detail}
-          </Text>
-        )}
+        {Boolean(detail) && <Caption>{detail}</Caption>}
       </ListRow>
       {action && (
         <Button

@@ -1,16 +1,21 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useBillingPreview } from '../../../api/billing/deskBillingRuns';
+import { useCenter } from '../../../api/dashboards/home';
+import { formatMoney } from '../../../lib/money';
+import { joinDetails } from '../../../lib/text';
 import { sizes } from '../../../theme/metrics';
 import QueryList from '../../layout/QueryList';
 import Screen from '../../layout/Screen';
 import EmptyState from '../../ui/EmptyState';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
 import Skeleton from '../../ui/Skeleton';
 import BillingSummary from './BillingSummary';
 import ExceptionRow from './ExceptionRow';
 import MemberChargesSheet from './MemberChargesSheet';
 import StartRunButton from './StartRunButton';
-import UnchangedMembersRow from './UnchangedMembersRow';
 import UnchangedMembersSheet from './UnchangedMembersSheet';
 import { useExclusions } from './useExclusions';
 
@@ -95,5 +100,26 @@ export default function BillingReview({ month, header, onOpenRun }) {
         />
       )}
     </Screen>
+  );
+}
+
+function UnchangedMembersRow({ preview, exclusions, onPress }) {
+  const { currency } = useCenter();
+  const excludedCount = preview.unchanged.filter(item =>
+    exclusions.hasMember(item.member),
+  ).length;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Check}
+        tone="success"
+        title={`${preview.unchanged.length} same as last month`}
+        subtitle={joinDetails(
+          formatMoney(preview.unchangedTotal, currency),
+          excludedCount > 0 && `${excludedCount} left out`,
+        )}
+        onPress={onPress}
+      />
+    </RowGroup>
   );
 }

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCenter } from '../../../api/dashboards/home';
 import { formatMoney } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
-import Avatar from '../../ui/Avatar';
 import Badge from '../../ui/Badge';
-import ListRow from '../../ui/ListRow';
+import MemberRow from '../../ui/MemberRow';
 import Text from '../../ui/Text';
 
 function describeReasons({ reasons, overageAmount, creditAmount }, currency) {
@@ -27,9 +26,8 @@ export default function ExceptionRow({ item, isExcluded, onOpenCharges }) {
   const { currency } = useCenter();
   const { member, total } = item;
   return (
-    <ListRow
-      leading={<Avatar member={member} />}
-      title={member.name}
+    <MemberRow
+      member={member}
       subtitle={describeReasons(item, currency)}
       trailing={
         total && !isExcluded ? (

@@ -1,16 +1,14 @@
 import { formatTimeRange } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
-import Avatar from '../../ui/Avatar';
-import ListRow from '../../ui/ListRow';
-import Text from '../../ui/Text';
+import Caption from '../../ui/Caption';
+import MemberRow from '../../ui/MemberRow';
 import DeskBookingAction from './DeskBookingAction';
 
 export default function DeskBookingRow({ booking, onCancel }) {
   const { member } = booking;
   return (
-    <ListRow
-      leading={<Avatar member={member} />}
-      title={member.name}
+    <MemberRow
+      member={member}
       subtitle={joinDetails(formatTimeRange(booking), booking.room.name)}
       trailing={
         <DeskBookingAction
@@ -20,9 +18,7 @@ export default function DeskBookingRow({ booking, onCancel }) {
         />
       }
     >
-      <Text variant="caption" color="textMuted">
-        {booking.title}
-      </Text>
-    </ListRow>
+      <Caption>{booking.title}</Caption>
+    </MemberRow>
   );
 }

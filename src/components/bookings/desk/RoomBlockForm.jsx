@@ -19,7 +19,6 @@ import DateField from '../../ui/DateField';
 import Footnote from '../../ui/Footnote';
 import SelectField from '../../ui/SelectField';
 import TextField from '../../ui/TextField';
-import { showSuccessToast } from '../../ui/Toast';
 
 const ALL_ROOMS = { value: 'all', label: 'All rooms' };
 const UNIT_OPTIONS = [
@@ -92,8 +91,7 @@ export default function RoomBlockForm({ date, rooms, slots }) {
 
   async function blockRooms(values) {
     const { items } = await createBlocks.mutateAsync(buildBlockRequest(values));
-    showSuccessToast(`${formatCount(items.length, 'room')} blocked`);
-    form.closeScreen();
+    return `${formatCount(items.length, 'room')} blocked`;
   }
 
   return (

@@ -6,9 +6,8 @@ import {
   getDatePart,
 } from '../../../lib/dates';
 import Button from '../../ui/Button';
-import IconTile from '../../ui/IconTile';
+import Caption from '../../ui/Caption';
 import ListRow from '../../ui/ListRow';
-import Text from '../../ui/Text';
 
 function formatBlockRange({ start, end }) {
   if (getDatePart(start) === getDatePart(end))
@@ -21,7 +20,8 @@ function formatBlockRange({ start, end }) {
 export default function RoomBlockRow({ block, onRemove }) {
   return (
     <ListRow
-      leading={<IconTile icon={Ban} tone="warning" />}
+      icon={Ban}
+      tone="warning"
       title={`${block.room.name} blocked`}
       subtitle={formatBlockRange(block)}
       trailing={
@@ -35,9 +35,7 @@ export default function RoomBlockRow({ block, onRemove }) {
         />
       }
     >
-      <Text variant="caption" color="textMuted">
-        {block.title}
-      </Text>
+      <Caption>{block.title}</Caption>
     </ListRow>
   );
 }

@@ -1,41 +1,29 @@
 import { useDeleteRoomBlock } from '../../../api/bookings/deskBookings';
-import ConfirmDialog from '../../ui/ConfirmDialog';
-import { showSuccessToast } from '../../ui/Toast';
-import ScopeSheet, { buildScopeButton } from '../ScopeSheet';
+import MutationDialog from '../../ui/MutationDialog';
 
 export default function UnblockRoomDialog({ block, onClose }) {
-  const deleteBlock = useDeleteRoomBlock(block.id);
   const roomName = block.room.name;
-  const action = { mutation: deleteBlock, onSuccess: handleDeleted };
-  const dialogProps = {
-    error: deleteBlock.error,
-    closeTitle: 'Keep blocked',
-    onClose,
+  const allRoomsProps = block.seriesId && {
+    title: 'Unblock which rooms?',
+    message: `${roomName} was blocked together with the other rooms for “${block.title}”. Unblocking frees all of that time.`,
+    confirmTitle: 'Unblock only this room',
+    alternative: {
+      confirmTitle: 'Unblock all rooms',
+      variables: 'all',
+      successMessage: 'Rooms unblocked',
+    },
   };
-
-  function handleDeleted(_response, scope) {
-    showSuccessToast(
-      scope === 'single' ? `${roomName} is unblocked` : 'Rooms unblocked',
-    );
-    onClose();
-  }
-
-  return block.seriesId ? (
-    <ScopeSheet
-      title="Unblock which rooms?"
-      message={`${roomName} was blocked together with the other rooms for “${block.title}”. Unblocking frees all of that time.`}
-      confirmButtons={[
-        buildScopeButton('Unblock only this room', 'single', action),
-        buildScopeButton('Unblock all rooms', 'all', action),
-      ]}
-      {...dialogProps}
-    />
-  ) : (
-    <ConfirmDialog
+  return (
+    <MutationDialog
       title={`Unblock ${roomName}?`}
       message={`Members can book it again for all of the time blocked for “${block.title}”.`}
-      confirmButton={buildScopeButton('Unblock room', 'single', action)}
-      {...dialogProps}
+      mutation={useDeleteRoomBlock(block.id)}
+      variables="single"
+      confirmTitle="Unblock room"
+      successMessage={`${roomName} is unblocked`}
+      closeTitle="Keep blocked"
+      onClose={onClose}
+      {...allRoomsProps}
     />
   );
 }

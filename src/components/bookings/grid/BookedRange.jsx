@@ -4,12 +4,7 @@ import { Defs, Pattern, Rect, Svg } from 'react-native-svg';
 import { formatTimeRange } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import { createStyleHook, useTheme } from '../../../theme';
-import {
-  COMPACT_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from '../../../theme/metrics';
+import { radii, sizes, spacing } from '../../../theme/metrics';
 import Text from '../../ui/Text';
 import { getRangeStyle } from './gridLayout';
 
@@ -26,7 +21,7 @@ export default function BookedRange({ range }) {
         weight="semibold"
         color={isOwn ? 'primary' : 'textMuted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        compact
         style={styles.label}
       >
         {joinDetails(

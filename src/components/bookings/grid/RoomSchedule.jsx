@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../../api/bookings/rooms';
+import { useUsage } from '../../../api/usage/usage';
+import { formatMonthName, getMonthPart } from '../../../lib/dates';
 import {
   buildRoomDay,
   findFreeSelection,
@@ -11,10 +13,10 @@ import { useNow } from '../../../stores/clockStore';
 import { spacing } from '../../../theme/metrics';
 import QueryContent from '../../layout/QueryContent';
 import Screen from '../../layout/Screen';
+import Caption from '../../ui/Caption';
 import Skeleton from '../../ui/Skeleton';
 import DateStrip from '../DateStrip';
 import { useSelectedDate } from '../useSelectedDate';
-import AllowanceCaption from './AllowanceCaption';
 import DayGrid from './DayGrid';
 import SelectionFooter from './SelectionFooter';
 import { useGridScroll } from './useGridScroll';
@@ -93,6 +95,20 @@ export default function RoomSchedule({
         )}
       </QueryContent>
     </Screen>
+  );
+}
+
+/** The signed-in member's remaining room hours in the month of `date`. */
+function AllowanceCaption({ date }) {
+  const usage = useUsage(getMonthPart(date)).data;
+  if (!usage?.planName) return null;
+  const roomHours = usage.services.find(
+    service => service.serviceCode === 'room_hours',
+  );
+  return (
+    <Caption>
+      {`${roomHours.remaining} h left in ${formatMonthName(date)}`}
+    </Caption>
   );
 }
 

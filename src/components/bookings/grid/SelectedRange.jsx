@@ -2,12 +2,7 @@ import { View } from 'react-native';
 import { countHours, formatTimeRange } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
 import { createStyleHook } from '../../../theme';
-import {
-  COMPACT_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from '../../../theme/metrics';
+import { radii, sizes, spacing } from '../../../theme/metrics';
 import Text from '../../ui/Text';
 
 const GRIP_HEIGHT = sizes.bar + spacing.xxs;
@@ -19,19 +14,11 @@ export default function SelectedRange({ range, style }) {
   return (
     <View aria-hidden style={[styles.block, style]}>
       <View style={styles.labels}>
-        <Text
-          variant="label"
-          color="onPrimary"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
+        <Text variant="label" color="onPrimary" compact>
           {formatTimeRange(range)}
         </Text>
         {hours >= 1 && (
-          <Text
-            variant="caption"
-            color="onPrimary"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <Text variant="caption" color="onPrimary" compact>
             {formatCount(hours, 'hour')}
           </Text>
         )}

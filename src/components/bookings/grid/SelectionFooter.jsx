@@ -1,6 +1,7 @@
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatDayAndTimeRange } from '../../../lib/dates';
 import Button from '../../ui/Button';
+import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
@@ -16,13 +17,7 @@ export default function SelectionFooter({ range, onContinue, children }) {
             ? formatDayAndTimeRange(range, today)
             : 'Tap a start and an end'}
         </Text>
-        {range ? (
-          children
-        ) : (
-          <Text variant="caption" color="textMuted">
-            Or hold a slot and drag
-          </Text>
-        )}
+        {range ? children : <Caption>Or hold a slot and drag</Caption>}
       </Column>
       <Button title="Continue" disabled={!range} onPress={onContinue} />
     </Row>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatTime, formatTimeRange } from '../../../lib/dates';
 import { createStyleHook } from '../../../theme';
-import { COMPACT_FONT_SCALE, sizes } from '../../../theme/metrics';
+import { sizes } from '../../../theme/metrics';
 import { typography } from '../../../theme/typography';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
@@ -31,7 +31,7 @@ export function TimeLabel({ instant }) {
       variant="caption"
       weight={time.endsWith(':00') ? 'semibold' : 'regular'}
       color="textMuted"
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      compact
       style={styles.label}
     >
       {time}

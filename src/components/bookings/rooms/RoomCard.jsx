@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { formatTime } from '../../../lib/dates';
 import { sizes, spacing } from '../../../theme/metrics';
 import Badge from '../../ui/Badge';
+import Caption from '../../ui/Caption';
 import Card from '../../ui/Card';
 import Column from '../../ui/Column';
 import Icon from '../../ui/Icon';
@@ -37,9 +38,7 @@ export default function RoomCard({ room, slots, onPress }) {
         </Row>
         <Row gap="label">
           <Icon icon={Users} size={sizes.iconSmall} />
-          <Text variant="caption" color="textMuted">
-            {describeRoom(room)}
-          </Text>
+          <Caption>{describeRoom(room)}</Caption>
         </Row>
         <Column gap="xs" style={styles.strip}>
           {slots && (

@@ -1,12 +1,7 @@
 import { View } from 'react-native';
 import { formatTime } from '../../../lib/dates';
 import { createStyleHook } from '../../../theme';
-import {
-  COMPACT_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from '../../../theme/metrics';
+import { radii, sizes, spacing } from '../../../theme/metrics';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 
@@ -37,12 +32,7 @@ export function TimeAxis({ slots }) {
   return (
     <Row aria-hidden justify="space-between">
       {labelInstants.map(instant => (
-        <Text
-          key={instant}
-          variant="micro"
-          color="textMuted"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
+        <Text key={instant} variant="micro" color="textMuted" compact>
           {formatTime(instant)}
         </Text>
       ))}

@@ -3,12 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useLayoutEffect } from 'react';
 import { useRoom } from '../../../api/bookings/rooms';
 import { createStyleHook } from '../../../theme';
-import {
-  COMPACT_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from '../../../theme/metrics';
+import { radii, sizes, spacing } from '../../../theme/metrics';
 import Icon from '../../ui/Icon';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
@@ -37,11 +32,7 @@ function CapacityChip({ room }) {
       style={styles.chip}
     >
       <Icon icon={Users} size={sizes.iconSmall} />
-      <Text
-        variant="label"
-        color="textMuted"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <Text variant="label" color="textMuted" compact>
         {room.capacity}
       </Text>
     </Row>

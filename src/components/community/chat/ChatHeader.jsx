@@ -5,13 +5,13 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useLayoutEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { COMPACT_FONT_SCALE, sizes, spacing } from '../../../theme/metrics';
+import { sizes, spacing } from '../../../theme/metrics';
 import Avatar from '../../ui/Avatar';
 import BottomSheet from '../../ui/BottomSheet';
+import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
 import Footnote from '../../ui/Footnote';
 import IconButton from '../../ui/IconButton';
-import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import Row from '../../ui/Row';
 import RowGroup from '../../ui/RowGroup';
@@ -20,10 +20,7 @@ import BlockMemberDialog from '../BlockMemberDialog';
 
 // The native header does not limit a custom title to the space between its two buttons.
 const HEADER_BUTTONS_WIDTH = 2 * (sizes.touchTarget + spacing.xl);
-const TITLE_LINE_PROPS = {
-  numberOfLines: 1,
-  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-};
+const TITLE_LINE_PROPS = { numberOfLines: 1, compact: true };
 
 /** Puts the partner and the options button in the stack's header, and renders what that button opens. */
 export default function ChatHeader({ partner }) {
@@ -68,14 +65,11 @@ export default function ChatHeader({ partner }) {
       onClose={closeOverlay}
     >
       <RowGroup>
-        <ListRow
-          leading={<IconTile icon={UserRound} />}
-          title="View profile"
-          onPress={openProfile}
-        />
+        <ListRow icon={UserRound} title="View profile" onPress={openProfile} />
         {!partner.isBlocked && (
           <ListRow
-            leading={<IconTile icon={Ban} tone="error" />}
+            icon={Ban}
+            tone="error"
             title="Block"
             requiresConnection
             onPress={() => setOverlay('block')}
@@ -96,9 +90,7 @@ function PartnerTitle({ partner }) {
         <Text role="heading" variant="rowTitle" {...TITLE_LINE_PROPS}>
           {partner.name}
         </Text>
-        <Text variant="caption" color="textMuted" {...TITLE_LINE_PROPS}>
-          {partner.company}
-        </Text>
+        <Caption {...TITLE_LINE_PROPS}>{partner.company}</Caption>
       </Column>
     </Row>
   );

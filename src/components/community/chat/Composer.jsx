@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { TextInput } from 'react-native';
 import { useSendMessage } from '../../../api/community/chatOutbox';
+import { showErrorToast } from '../../../hooks/toasts';
 import { MAX_LONG_TEXT_LENGTH } from '../../../lib/validation';
 import { setDraft, useDraft } from '../../../stores/chatOutboxStore';
 import { useIsSocketConnected } from '../../../stores/socketStore';
@@ -12,7 +13,6 @@ import Callout from '../../ui/Callout';
 import Footnote from '../../ui/Footnote';
 import IconButton from '../../ui/IconButton';
 import Row from '../../ui/Row';
-import { showErrorToast } from '../../ui/Toast';
 
 export default function Composer({ partnerId }) {
   const styles = useStyles();

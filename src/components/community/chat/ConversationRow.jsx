@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatRelativeDay, formatTime, getDatePart } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
-import { COMPACT_FONT_SCALE, spacing } from '../../../theme/metrics';
+import { spacing } from '../../../theme/metrics';
 import Avatar from '../../ui/Avatar';
 import Column from '../../ui/Column';
 import CountBadge from '../../ui/CountBadge';
@@ -49,7 +49,7 @@ export default function ConversationRow({ conversation }) {
           <Text
             variant="caption"
             color={isUnread ? 'primary' : 'textMuted'}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            compact
           >
             {timeLabel}
           </Text>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useDeleteMessage } from '../../../api/community/chat';
 import BottomSheet from '../../ui/BottomSheet';
 import Button from '../../ui/Button';
-import ConfirmDialog from '../../ui/ConfirmDialog';
+import MutationDialog from '../../ui/MutationDialog';
 import MessageQuote from './MessageQuote';
 import ReportForm from './ReportForm';
 
@@ -19,17 +19,12 @@ export default function MessageActions({ message, isOwn, onClose }) {
 
   if (step === 'delete') {
     return (
-      <ConfirmDialog
+      <MutationDialog
         title="Delete this message?"
         message="It will be removed for both of you."
-        error={deleteMessage.error}
-        confirmButton={{
-          title: 'Delete for both',
-          loading: deleteMessage.isPending,
-          requiresConnection: true,
-          onPress: () =>
-            deleteMessage.mutate(message.id, { onSuccess: onClose }),
-        }}
+        mutation={deleteMessage}
+        variables={message.id}
+        confirmTitle="Delete for both"
         closeTitle="Keep message"
         onClose={onClose}
       />

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useUnsentMessages } from '../../../api/community/chatOutbox';
 import { useToday } from '../../../hooks/useCenterTime';
@@ -15,7 +15,6 @@ import EmptyState from '../../ui/EmptyState';
 import MessageActions from './MessageActions';
 import MessageRow from './MessageRow';
 import { useMarkReadWhileVisible } from './useMarkReadWhileVisible';
-import { useScrollToOwnMessage } from './useScrollToOwnMessage';
 
 // Opens at the newest message, and follows new ones within this fraction of a screen from the end.
 const SCROLL_ANCHORING = {
@@ -91,6 +90,21 @@ export default function MessageList({ partner, threadQuery }) {
       )}
     </>
   );
+}
+
+/** Returns a ref for a list, which scrolls to its end when `lastMessage` is a new one to the partner. */
+function useScrollToOwnMessage(partnerId, lastMessage) {
+  const { clientMessageId, recipientId } = lastMessage ?? {};
+  const listRef = useRef(null);
+  const previousId = useRef(clientMessageId);
+
+  useEffect(() => {
+    if (recipientId === partnerId && clientMessageId !== previousId.current)
+      listRef.current.scrollToEnd({ animated: false });
+    previousId.current = clientMessageId;
+  }, [clientMessageId, partnerId, recipientId]);
+
+  return listRef;
 }
 
 const styles = StyleSheet.create({

@@ -2,13 +2,13 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useReportMessage } from '../../../api/community/chat';
+import { showSuccessToast } from '../../../hooks/toasts';
 import Button from '../../ui/Button';
 import ErrorCallout from '../../ui/ErrorCallout';
 import Footnote from '../../ui/Footnote';
 import Icon from '../../ui/Icon';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
-import { showSuccessToast } from '../../ui/Toast';
 import { REPORT_REASON_LABELS } from '../reportReasons';
 
 export default function ReportForm({ messageId, onReported }) {

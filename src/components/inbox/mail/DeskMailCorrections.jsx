@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import {
   useDeleteMailNotice,
   useUndoMailCollection,
 } from '../../../api/inbox/deskMailNotices';
 import Button from '../../ui/Button';
+import ConfirmButton from '../../ui/ConfirmButton';
 import MutationButton from '../../ui/MutationButton';
-import MutationDialog from '../../ui/MutationDialog';
 import MarkCollectedButton from './MarkCollectedButton';
 
 export default function DeskMailCorrections({ notice }) {
   const navigation = useNavigation();
   const undoCollection = useUndoMailCollection();
   const deleteNotice = useDeleteMailNotice();
-  const [isDeleting, setIsDeleting] = useState(false);
   return (
     <>
       {notice.requestedAction && (
@@ -36,25 +34,20 @@ export default function DeskMailCorrections({ notice }) {
         requiresConnection
         onPress={() => navigation.navigate('EditMail', { noticeId: notice.id })}
       />
-      <Button
+      <ConfirmButton
         title="Delete"
         variant="danger"
         compact
-        requiresConnection
-        onPress={() => setIsDeleting(true)}
+        dialog={{
+          title: 'Delete this notice?',
+          message: `It leaves the Inbox of ${notice.member.name} with its photos, and no longer counts as a mail item.`,
+          confirmTitle: 'Delete notice',
+          mutation: deleteNotice,
+          variables: notice.id,
+          successMessage: 'Notice deleted',
+          onSuccess: navigation.goBack,
+        }}
       />
-      {isDeleting && (
-        <MutationDialog
-          title="Delete this notice?"
-          message={`It leaves the Inbox of ${notice.member.name} with its photos, and no longer counts as a mail item.`}
-          confirmTitle="Delete notice"
-          mutation={deleteNotice}
-          variables={notice.id}
-          successMessage="Notice deleted"
-          onSuccess={navigation.goBack}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useCompleteMailRequest } from '../../../api/inbox/deskMailNotices';
 import { getFirstName } from '../../../lib/text';
 import Button from '../../ui/Button';
+import ConfirmButton from '../../ui/ConfirmButton';
 import MutationButton from '../../ui/MutationButton';
-import MutationDialog from '../../ui/MutationDialog';
 import MarkCollectedButton from './MarkCollectedButton';
 
 const SCAN_COMPLETION = { action: 'scan' };
@@ -37,36 +36,19 @@ export default function DeskMailMainAction({ notice, isUploadingPage }) {
       );
     case 'discard':
       return (
-        <MarkDiscardedButton
-          firstName={firstName}
-          completeRequest={completeRequest}
+        <ConfirmButton
+          title="Mark discarded"
+          dialog={{
+            title: 'Discard this mail?',
+            message: `${firstName} is told that it was thrown away. This can't be undone.`,
+            confirmTitle: 'Discard',
+            mutation: completeRequest,
+            variables: { action: 'discard' },
+            successMessage: 'Marked as discarded',
+          }}
         />
       );
     default:
       return <MarkCollectedButton notice={notice} />;
   }
-}
-
-function MarkDiscardedButton({ firstName, completeRequest }) {
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <Button
-        title="Mark discarded"
-        requiresConnection
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <MutationDialog
-          title="Discard this mail?"
-          message={`${firstName} is told that it was thrown away. This can't be undone.`}
-          confirmTitle="Discard"
-          mutation={completeRequest}
-          variables={{ action: 'discard' }}
-          successMessage="Marked as discarded"
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
 }

@@ -5,7 +5,6 @@ import { createStyleHook } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import DetailRow from '../../ui/DetailRow';
 import Icon from '../../ui/Icon';
-import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import Photo from '../../ui/Photo';
 import RowGroup from '../../ui/RowGroup';
@@ -30,7 +29,8 @@ export default function MailDetailsCard({ notice, onOpenPhoto }) {
       }
     >
       <ListRow
-        leading={<IconTile icon={icon} tone="warning" />}
+        icon={icon}
+        tone="warning"
         title={label}
         trailing={<MailStatusBadge notice={notice} />}
       />

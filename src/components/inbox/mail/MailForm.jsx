@@ -11,7 +11,6 @@ import FormScreen from '../../layout/FormScreen';
 import ChoiceField from '../../ui/ChoiceField';
 import PhotoField from '../../ui/PhotoField';
 import TextField from '../../ui/TextField';
-import { showSuccessToast } from '../../ui/Toast';
 import { useLogSubmitTitle } from '../useLogSubmitTitle';
 import { MAIL_TYPES } from './mailLabels';
 import MailPhotoRetry from './MailPhotoRetry';
@@ -61,8 +60,7 @@ export default function MailForm({
       setHasUploadFailed(true);
       return;
     }
-    showSuccessToast(`Mail ${notice ? 'saved' : 'logged'} for ${member.name}`);
-    form.closeScreen();
+    return `Mail ${notice ? 'saved' : 'logged'} for ${member.name}`;
   }
 
   if (hasUploadFailed) return <MailPhotoRetry upload={uploadPhoto} />;

@@ -4,11 +4,11 @@ import { useMailNotices } from '../../../api/inbox/mailNotices';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatRelativeDay } from '../../../lib/dates';
 import QueryList from '../../layout/QueryList';
+import Caption from '../../ui/Caption';
 import EmptyState from '../../ui/EmptyState';
-import Text from '../../ui/Text';
 import InboxRow from '../InboxRow';
 import { MailProgressBadges, MailStatusBadge } from './MailBadges';
-import { describeSender, MAIL_TYPES } from './mailLabels';
+import { MAIL_TYPES, describeSender } from './mailLabels';
 
 export default function MailNoticeList() {
   const navigation = useNavigation();
@@ -28,9 +28,7 @@ export default function MailNoticeList() {
             navigation.navigate('MailNotice', { noticeId: notice.id })
           }
         >
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {describeSender(notice)}
-          </Text>
+          <Caption numberOfLines={2}>{describeSender(notice)}</Caption>
           <MailProgressBadges notice={notice}>
             <MailStatusBadge notice={notice} />
           </MailProgressBadges>

@@ -3,15 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { useShareFile } from '../../../api/client/files';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import Screen from '../../layout/Screen';
-import Button from '../../ui/Button';
 import Column from '../../ui/Column';
 import EmptyState from '../../ui/EmptyState';
 import IconButton from '../../ui/IconButton';
 import Row from '../../ui/Row';
-import { showErrorToast } from '../../ui/Toast';
+import ShareFileButton from '../../ui/ShareFileButton';
 import PhotoViewer from './PhotoViewer';
 
 /** A screen with the scan page at `pageIndex`, or without an index, the notice's photo. */
@@ -22,19 +20,12 @@ export default function MailPhotoPager({ notice, pageIndex }) {
   const photoUrl = photoUrls[index];
   const hasPages = photoUrls.length > 1;
   const title = hasPages ? `Page ${index + 1} of ${photoUrls.length}` : 'Photo';
-  const shareFile = useShareFile();
+  const file = {
+    path: photoUrl,
+    fileName: `mail-${index + 1}.jpg`,
+    mimeType: 'image/jpeg',
+  };
   useScreenTitle(title);
-
-  function sharePhoto() {
-    shareFile.mutate(
-      {
-        path: photoUrl,
-        fileName: `mail-${index + 1}.jpg`,
-        mimeType: 'image/jpeg',
-      },
-      { onError: showErrorToast },
-    );
-  }
 
   function renderPageButton(icon, label, targetIndex) {
     return (
@@ -61,14 +52,7 @@ export default function MailPhotoPager({ notice, pageIndex }) {
           {hasPages &&
             renderPageButton(ChevronLeft, 'Previous page', index - 1)}
           <Column fill>
-            <Button
-              title="Save or share"
-              variant="tonal"
-              icon={Share}
-              requiresConnection
-              loading={shareFile.isPending}
-              onPress={sharePhoto}
-            />
+            <ShareFileButton title="Save or share" icon={Share} file={file} />
           </Column>
           {hasPages && renderPageButton(ChevronRight, 'Next page', index + 1)}
         </Row>

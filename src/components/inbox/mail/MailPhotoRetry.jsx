@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import { showSuccessToast } from '../../../hooks/toasts';
 import Screen from '../../layout/Screen';
 import ScrollContent from '../../layout/ScrollContent';
 import Button from '../../ui/Button';
@@ -7,7 +8,6 @@ import Callout from '../../ui/Callout';
 import Field from '../../ui/Field';
 import IconHeading from '../../ui/IconHeading';
 import PhotoSourceButtons from '../../ui/PhotoSourceButtons';
-import { showSuccessToast } from '../../ui/Toast';
 import PhotoUploadError from './PhotoUploadError';
 
 /** Replaces the mail form once the notice is saved and the `upload` of its photo has failed. */

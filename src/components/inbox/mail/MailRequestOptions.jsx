@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCreateMailRequest } from '../../../api/inbox/mailNotices';
-import IconTile from '../../ui/IconTile';
 import ListRow from '../../ui/ListRow';
 import { runMutation } from '../../ui/MutationButton';
 import MutationDialog from '../../ui/MutationDialog';
@@ -62,12 +61,5 @@ export default function MailRequestOptions({ notice }) {
 
 function ActionRow({ action, ...rowProps }) {
   const { icon, label } = MAIL_ACTIONS[action];
-  return (
-    <ListRow
-      leading={<IconTile icon={icon} />}
-      title={label}
-      requiresConnection
-      {...rowProps}
-    />
-  );
+  return <ListRow icon={icon} title={label} requiresConnection {...rowProps} />;
 }

@@ -2,10 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { createStyleHook } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
+import Caption from '../../ui/Caption';
 import IconButton from '../../ui/IconButton';
 import Photo from '../../ui/Photo';
 import Row from '../../ui/Row';
-import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 
 /** Thumbnails. `onOpen` receives a page's index, and the optional `onRemove` its URL. */
@@ -17,9 +17,7 @@ export default function ScanPageGrid({ pageUrls, onOpen, onRemove }) {
         <View key={pageUrl} style={styles.cell}>
           <Touchable onPress={() => onOpen(index)}>
             <Photo photoUrl={pageUrl} size="thumbnail" style={styles.page} />
-            <Text variant="caption" color="textMuted" align="center">
-              Page {index + 1}
-            </Text>
+            <Caption align="center">Page {index + 1}</Caption>
           </Touchable>
           {onRemove && (
             <IconButton

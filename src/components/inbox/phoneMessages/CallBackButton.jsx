@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
+import { showErrorToast } from '../../../hooks/toasts';
 import Button from '../../ui/Button';
-import { showErrorToast } from '../../ui/Toast';
 
 export default function CallBackButton({ dialUrl, ...buttonProps }) {
   function openDialer() {

@@ -17,7 +17,6 @@ import DateField from '../../ui/DateField';
 import MutationDialog from '../../ui/MutationDialog';
 import TextField from '../../ui/TextField';
 import TextSuggestions from '../../ui/TextSuggestions';
-import { showSuccessToast } from '../../ui/Toast';
 
 const SUGGESTIONS = [
   'Take a message',
@@ -44,8 +43,7 @@ export default function CallInstructionsForm({ instructions }) {
 
   async function saveInstructions(values) {
     await setInstructions.mutateAsync(values);
-    showSuccessToast('Reception has your instructions');
-    form.closeScreen();
+    return 'Reception has your instructions';
   }
 
   function handleRemoved() {

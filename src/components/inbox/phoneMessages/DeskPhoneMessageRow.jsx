@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useMarkReplyDone } from '../../../api/inbox/deskPhoneMessages';
 import { hasOpenReply } from '../../../lib/phoneMessages';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
+import Caption from '../../ui/Caption';
 import MutationButton from '../../ui/MutationButton';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
@@ -19,11 +20,7 @@ export default function DeskPhoneMessageRow({ message, onPress }) {
       footer={hasOpenReply(message) && <OpenReply message={message} />}
       onPress={onPress}
     >
-      {message.callerNumber && (
-        <Text variant="caption" color="textMuted">
-          {message.callerNumber}
-        </Text>
-      )}
+      {message.callerNumber && <Caption>{message.callerNumber}</Caption>}
       <Text variant="label" weight="regular" numberOfLines={2}>
         {message.text}
       </Text>

@@ -1,6 +1,11 @@
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import Headset from 'lucide-react-native/icons/headset';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
+import { useCallContext } from '../../../api/inbox/deskPhoneMessages';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { formatTime } from '../../../lib/dates';
+import { describeInstructions } from '../../../lib/phoneMessages';
 import {
   MAX_LONG_TEXT_LENGTH,
   buildOptionalText,
@@ -8,10 +13,11 @@ import {
 } from '../../../lib/validation';
 import MemberField, { memberSchema } from '../../accounts/members/MemberField';
 import FormScreen from '../../layout/FormScreen';
+import RefreshError from '../../layout/RefreshError';
+import Column from '../../ui/Column';
+import NoteBox from '../../ui/NoteBox';
 import TextField from '../../ui/TextField';
-import { showSuccessToast } from '../../ui/Toast';
 import { useLogSubmitTitle } from '../useLogSubmitTitle';
-import CallContextNotes from './CallContextNotes';
 
 const schema = z.object({
   member: memberSchema,
@@ -41,8 +47,7 @@ export default function PhoneMessageForm({
 
   async function saveMessage({ member, ...call }) {
     await saveMutation.mutateAsync({ memberId: member.id, ...call });
-    showSuccessToast(`Call ${message ? 'saved' : 'logged'} for ${member.name}`);
-    form.closeScreen();
+    return `Call ${message ? 'saved' : 'logged'} for ${member.name}`;
   }
 
   return (
@@ -66,5 +71,36 @@ export default function PhoneMessageForm({
       />
       <TextField name="text" label="Message" multiline />
     </FormScreen>
+  );
+}
+
+/** Where the member is and how they want their calls handled. Renders nothing if neither is known. */
+function CallContextNotes({ memberId }) {
+  const contextQuery = useCallContext(memberId);
+  const { instructions, location } = contextQuery.data ?? {};
+  if (!location && !instructions?.text)
+    return (
+      <RefreshError
+        query={contextQuery}
+        title="We couldn't load their instructions"
+      />
+    );
+  return (
+    <Column gap="sm">
+      {location && (
+        <NoteBox
+          icon={DoorClosed}
+          tone="warning"
+          label={`In ${location.roomName} until ${formatTime(location.until)}`}
+        />
+      )}
+      {instructions.text && (
+        <NoteBox
+          icon={Headset}
+          label={describeInstructions(instructions)}
+          text={instructions.text}
+        />
+      )}
+    </Column>
   );
 }

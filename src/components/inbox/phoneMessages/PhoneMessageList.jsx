@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import Headset from 'lucide-react-native/icons/headset';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import { useCallInstructions } from '../../../api/inbox/callInstructions';
 import { usePhoneMessages } from '../../../api/inbox/phoneMessages';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatRelativeDay } from '../../../lib/dates';
+import { describeInstructions } from '../../../lib/phoneMessages';
 import QueryList from '../../layout/QueryList';
 import Badge from '../../ui/Badge';
+import Caption from '../../ui/Caption';
+import Card from '../../ui/Card';
 import EmptyState from '../../ui/EmptyState';
+import ListRow from '../../ui/ListRow';
 import RowActions from '../../ui/RowActions';
 import Text from '../../ui/Text';
 import InboxRow from '../InboxRow';
-import CallInstructionsCard from './CallInstructionsCard';
 
 export default function PhoneMessageList() {
   const navigation = useNavigation();
@@ -36,11 +40,7 @@ export default function PhoneMessageList() {
             navigation.navigate('PhoneMessage', { messageId: message.id })
           }
         >
-          {message.callerNumber && (
-            <Text variant="caption" color="textMuted">
-              {message.callerNumber}
-            </Text>
-          )}
+          {message.callerNumber && <Caption>{message.callerNumber}</Caption>}
           <Text
             variant="label"
             weight="regular"
@@ -68,5 +68,20 @@ export default function PhoneMessageList() {
         />
       }
     />
+  );
+}
+
+function CallInstructionsCard({ instructions }) {
+  const navigation = useNavigation();
+  return (
+    <Card padded={false}>
+      <ListRow
+        icon={Headset}
+        title={describeInstructions(instructions)}
+        onPress={() => navigation.navigate('CallInstructions')}
+      >
+        <Caption numberOfLines={2}>{instructions.text}</Caption>
+      </ListRow>
+    </Card>
   );
 }

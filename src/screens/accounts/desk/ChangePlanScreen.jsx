@@ -4,7 +4,6 @@ import MemberHeader from '../../../components/accounts/members/MemberHeader';
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import FormScreen from '../../../components/layout/FormScreen';
 import Callout from '../../../components/ui/Callout';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import PlanField from '../../../components/usage/PlanField';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useCenterTime';
@@ -32,8 +31,7 @@ function ChangePlanForm({ member }) {
 
   async function savePlan(values) {
     await updateMember.mutateAsync(values);
-    showSuccessToast('Plan saved');
-    form.closeScreen();
+    return 'Plan saved';
   }
 
   return (

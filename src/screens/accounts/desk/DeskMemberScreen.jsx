@@ -1,13 +1,18 @@
-import { useDeskMember } from '../../../api/accounts/deskMembers';
+import {
+  useClearSignInLock,
+  useDeskMember,
+} from '../../../api/accounts/deskMembers';
 import ActivationButton from '../../../components/accounts/members/ActivationButton';
 import MemberAccountCard from '../../../components/accounts/members/MemberAccountCard';
 import MemberActivity from '../../../components/accounts/members/MemberActivity';
 import MemberHeader from '../../../components/accounts/members/MemberHeader';
-import SignInLockCallout from '../../../components/accounts/members/SignInLockCallout';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
+import Callout from '../../../components/ui/Callout';
+import MutationButton from '../../../components/ui/MutationButton';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import Skeleton from '../../../components/ui/Skeleton';
+import { getFirstName } from '../../../lib/text';
 import { sizes } from '../../../theme/metrics';
 
 export default function DeskMemberScreen({ route }) {
@@ -37,5 +42,25 @@ export default function DeskMemberScreen({ route }) {
         )}
       </QueryContent>
     </Screen>
+  );
+}
+
+function SignInLockCallout({ member }) {
+  const clearLock = useClearSignInLock(member.id);
+
+  return (
+    <Callout
+      tone="warning"
+      title="Sign-in is locked"
+      message="This address asked for too many codes, or entered too many wrong ones."
+    >
+      <MutationButton
+        title="Unlock sign-in"
+        variant="outline"
+        compact
+        mutation={clearLock}
+        successMessage={`${getFirstName(member.name)} can ask for a new code`}
+      />
+    </Callout>
   );
 }

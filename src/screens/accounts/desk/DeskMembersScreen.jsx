@@ -7,11 +7,10 @@ import { useDeskMembers } from '../../../api/accounts/deskMembers';
 import AccountBadge from '../../../components/accounts/members/AccountBadge';
 import QueryList from '../../../components/layout/QueryList';
 import Screen from '../../../components/layout/Screen';
-import Avatar from '../../../components/ui/Avatar';
 import Button from '../../../components/ui/Button';
 import CellRow from '../../../components/ui/CellRow';
 import EmptyState from '../../../components/ui/EmptyState';
-import ListRow from '../../../components/ui/ListRow';
+import MemberRow from '../../../components/ui/MemberRow';
 import SearchField from '../../../components/ui/SearchField';
 import SegmentedControl from '../../../components/ui/SegmentedControl';
 
@@ -80,10 +79,8 @@ export default function DeskMembersScreen({ navigation }) {
         key={`${group}:${searchText}`}
         query={membersQuery}
         renderItem={member => (
-          <ListRow
-            leading={<Avatar member={member} />}
-            title={member.name}
-            subtitle={member.company}
+          <MemberRow
+            member={member}
             trailing={<AccountBadge member={member} />}
             onPress={() =>
               navigation.navigate('DeskMember', { memberId: member.id })

@@ -4,7 +4,6 @@ import AccountFields, {
 } from '../../../components/accounts/members/AccountFields';
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import FormScreen from '../../../components/layout/FormScreen';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import { pickDirtyValues, useApiForm } from '../../../hooks/useApiForm';
 
 export default function EditMemberScreen({ route }) {
@@ -25,8 +24,7 @@ function EditMemberForm({ member: { id, email, name, company, role } }) {
 
   async function saveMember(values) {
     await updateMember.mutateAsync(pickDirtyValues(form, values));
-    showSuccessToast('Changes saved');
-    form.closeScreen();
+    return 'Changes saved';
   }
 
   return (

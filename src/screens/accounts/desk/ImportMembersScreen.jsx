@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { MAX_IMPORT_BYTES } from '../../../api/accounts/deskMemberImport';
 import ImportInstructions from '../../../components/accounts/import/ImportInstructions';
 import ImportPreview from '../../../components/accounts/import/ImportPreview';
-import { showErrorToast } from '../../../components/ui/Toast';
 import { useDeviceServices } from '../../../contexts/deviceServices';
+import { showErrorToast } from '../../../hooks/toasts';
 
 export default function ImportMembersScreen() {
   const { documentPicker } = useDeviceServices();

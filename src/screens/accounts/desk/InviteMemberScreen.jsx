@@ -5,7 +5,6 @@ import AccountFields, {
   accountSchema,
 } from '../../../components/accounts/members/AccountFields';
 import FormScreen from '../../../components/layout/FormScreen';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import PlanField from '../../../components/usage/PlanField';
 import { useApiForm } from '../../../hooks/useApiForm';
 
@@ -24,8 +23,7 @@ export default function InviteMemberScreen({ route }) {
 
   async function sendInvitation(invitation) {
     await inviteMember.mutateAsync(invitation);
-    showSuccessToast(`${invitation.name} is invited`);
-    form.closeScreen();
+    return `${invitation.name} is invited`;
   }
 
   return (

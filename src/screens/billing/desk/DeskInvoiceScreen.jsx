@@ -9,10 +9,9 @@ import PaymentHistory from '../../../components/billing/payments/PaymentHistory'
 import ReversePaymentDialog from '../../../components/billing/payments/ReversePaymentDialog';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
-import Avatar from '../../../components/ui/Avatar';
 import Button from '../../../components/ui/Button';
 import Callout from '../../../components/ui/Callout';
-import ListRow from '../../../components/ui/ListRow';
+import MemberRow from '../../../components/ui/MemberRow';
 import RowGroup from '../../../components/ui/RowGroup';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import Skeleton from '../../../components/ui/Skeleton';
@@ -65,11 +64,7 @@ export default function DeskInvoiceScreen({ navigation, route }) {
         {({ member }) => (
           <>
             <RowGroup>
-              <ListRow
-                leading={<Avatar member={member} />}
-                title={member.name}
-                subtitle={member.company}
-              />
+              <MemberRow member={member} />
             </RowGroup>
             <InvoiceSummaryCard invoice={invoice} />
             {invoice.hasPendingPayment && (

@@ -15,7 +15,6 @@ import CellRow from '../../../components/ui/CellRow';
 import Column from '../../../components/ui/Column';
 import DateField from '../../../components/ui/DateField';
 import SectionLabel from '../../../components/ui/SectionLabel';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useCenterTime';
 import { getMonthPeriod } from '../../../lib/dates';
@@ -55,8 +54,7 @@ function InvoiceForm({ initialMember }) {
       memberId: member.id,
       ...draft,
     });
-    showSuccessToast(`${invoice.number} issued to ${member.name}`);
-    form.closeScreen();
+    return `${invoice.number} issued to ${member.name}`;
   }
 
   return (

@@ -11,7 +11,6 @@ import CellRow from '../../../components/ui/CellRow';
 import ChoiceField from '../../../components/ui/ChoiceField';
 import DateField from '../../../components/ui/DateField';
 import TextField from '../../../components/ui/TextField';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatMoney, isPositiveAmount } from '../../../lib/money';
@@ -53,10 +52,7 @@ function RecordPaymentForm({ invoice }) {
 
   async function savePayment(values) {
     const { amount, currency } = await recordPayment.mutateAsync(values);
-    showSuccessToast(
-      `${formatMoney(amount, currency)} recorded on ${invoice.number}`,
-    );
-    form.closeScreen();
+    return `${formatMoney(amount, currency)} recorded on ${invoice.number}`;
   }
 
   return (

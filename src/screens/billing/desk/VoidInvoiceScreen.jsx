@@ -8,7 +8,6 @@ import FormScreen from '../../../components/layout/FormScreen';
 import QueryScreen from '../../../components/layout/QueryScreen';
 import Callout from '../../../components/ui/Callout';
 import TextField from '../../../components/ui/TextField';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { getFirstName } from '../../../lib/text';
 import { buildRequiredText } from '../../../lib/validation';
@@ -33,8 +32,7 @@ function VoidInvoiceForm({ invoice }) {
 
   async function submitVoid(values) {
     await voidInvoice.mutateAsync(values);
-    showSuccessToast(`${invoice.number} voided`);
-    form.closeScreen();
+    return `${invoice.number} voided`;
   }
 
   return (

@@ -13,7 +13,6 @@ import PhotoField from '../../../components/ui/PhotoField';
 import RowGroup from '../../../components/ui/RowGroup';
 import SwitchRow from '../../../components/ui/SwitchRow';
 import TextField from '../../../components/ui/TextField';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import {
@@ -94,8 +93,7 @@ function RoomForm({ room }) {
     setRoomId(savedRoom.id);
     if (photo !== (room?.photoUrl ?? null))
       await savePhoto.mutateAsync({ roomId: savedRoom.id, photo });
-    showSuccessToast(`${savedRoom.name} saved`);
-    form.closeScreen();
+    return `${savedRoom.name} saved`;
   }
 
   return (

@@ -3,17 +3,23 @@ import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Search from 'lucide-react-native/icons/search';
 import { useDeskSummary } from '../../../api/dashboards/deskSummary';
 import AttentionSection from '../../../components/dashboards/AttentionSection';
-import ManageCard from '../../../components/dashboards/ManageCard';
-import QuickActionCard from '../../../components/dashboards/QuickActionCard';
+import { DESK_SHORTCUTS } from '../../../components/dashboards/deskShortcuts';
 import TodayCard from '../../../components/dashboards/TodayCard';
 import QueryFallback from '../../../components/layout/QueryFallback';
 import RefreshError from '../../../components/layout/RefreshError';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import TabScreen from '../../../components/layout/TabScreen';
 import CellRow from '../../../components/ui/CellRow';
+import Column from '../../../components/ui/Column';
+import GradientSurface from '../../../components/ui/GradientSurface';
+import Icon from '../../../components/ui/Icon';
 import IconButton from '../../../components/ui/IconButton';
 import SectionLabel from '../../../components/ui/SectionLabel';
+import ShortcutGrid from '../../../components/ui/ShortcutGrid';
+import Text from '../../../components/ui/Text';
+import Touchable from '../../../components/ui/Touchable';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { sizes } from '../../../theme/metrics';
 
 /** The actions stay usable while the summary loads or fails. */
 export default function DeskScreen({ navigation }) {
@@ -56,8 +62,23 @@ export default function DeskScreen({ navigation }) {
           <QueryFallback query={summaryQuery} />
         )}
         <SectionLabel title="Manage" />
-        <ManageCard />
+        <ShortcutGrid shortcuts={DESK_SHORTCUTS} />
       </ScrollContent>
     </TabScreen>
+  );
+}
+
+function QuickActionCard({ title, icon, gradient, onPress }) {
+  return (
+    <Touchable requiresConnection onPress={onPress}>
+      <GradientSurface gradient={gradient}>
+        <Column gap="field">
+          <Icon icon={icon} color="onGradient" size={sizes.iconLarge} />
+          <Text variant="heading" color="onGradient">
+            {title}
+          </Text>
+        </Column>
+      </GradientSurface>
+    </Touchable>
   );
 }

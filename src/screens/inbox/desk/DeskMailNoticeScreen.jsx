@@ -10,10 +10,9 @@ import ScanEditor from '../../../components/inbox/mail/ScanEditor';
 import ReadBadge from '../../../components/inbox/ReadBadge';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
-import Avatar from '../../../components/ui/Avatar';
 import Callout from '../../../components/ui/Callout';
 import Card from '../../../components/ui/Card';
-import ListRow from '../../../components/ui/ListRow';
+import MemberRow from '../../../components/ui/MemberRow';
 
 export default function DeskMailNoticeScreen({ navigation, route }) {
   const { noticeId } = route.params;
@@ -37,10 +36,8 @@ export default function DeskMailNoticeScreen({ navigation, route }) {
         {notice => (
           <>
             <Card padded={false}>
-              <ListRow
-                leading={<Avatar member={notice.member} />}
-                title={notice.member.name}
-                subtitle={notice.member.company}
+              <MemberRow
+                member={notice.member}
                 trailing={<ReadBadge item={notice} />}
               />
             </Card>

@@ -8,7 +8,6 @@ import MailRequestNote from '../../../components/inbox/mail/MailRequestNote';
 import FormScreen from '../../../components/layout/FormScreen';
 import QueryScreen from '../../../components/layout/QueryScreen';
 import TextField from '../../../components/ui/TextField';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { getFirstName } from '../../../lib/text';
 import { buildOptionalText } from '../../../lib/validation';
@@ -39,8 +38,7 @@ function MarkForwardedForm({ initialNotice }) {
       forwardAddress: notice.forwardAddress,
       trackingNumber,
     });
-    showSuccessToast('Marked as forwarded');
-    form.closeScreen();
+    return 'Marked as forwarded';
   }
 
   return (

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useDeskMember } from '../../../api/accounts/deskMembers';
 import {
+  useDeleteUsageEntry,
   useMemberUsage,
   useMemberUsageEntries,
 } from '../../../api/usage/deskUsage';
 import Screen from '../../../components/layout/Screen';
-import DeleteUsageEntryDialog from '../../../components/usage/DeleteUsageEntryDialog';
+import MutationDialog from '../../../components/ui/MutationDialog';
+import { formatQuantityWithUnit } from '../../../components/usage/services';
 import UsageEntryList from '../../../components/usage/UsageEntryList';
+import { formatDate } from '../../../lib/dates';
 
 export default function DeskUsageEntriesScreen({ route }) {
   const { memberId, month, serviceCode } = route.params;
@@ -29,5 +32,21 @@ export default function DeskUsageEntriesScreen({ route }) {
         />
       )}
     </Screen>
+  );
+}
+
+function DeleteUsageEntryDialog({ entry, onClose }) {
+  const deleteEntry = useDeleteUsageEntry();
+
+  return (
+    <MutationDialog
+      title={`Delete ${formatQuantityWithUnit(entry)} from ${formatDate(entry.occurredAt)}?`}
+      message="The entry stops counting. If it was invoiced as an extra, the member gets a credit."
+      mutation={deleteEntry}
+      variables={entry.id}
+      confirmTitle="Delete entry"
+      successMessage="Entry deleted"
+      onClose={onClose}
+    />
   );
 }

@@ -7,7 +7,6 @@ import Callout from '../../../components/ui/Callout';
 import Column from '../../../components/ui/Column';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import TextField from '../../../components/ui/TextField';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import AllowanceFields from '../../../components/usage/AllowanceFields';
 import { SERVICES } from '../../../components/usage/services';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -87,8 +86,7 @@ function PlanForm({ plan }) {
 
   async function submitPlan(values) {
     await savePlan.mutateAsync(values);
-    showSuccessToast(`${values.name} saved`);
-    form.closeScreen();
+    return `${values.name} saved`;
   }
 
   return (

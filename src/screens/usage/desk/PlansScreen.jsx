@@ -5,8 +5,8 @@ import { usePlans } from '../../../api/usage/deskPlans';
 import QueryList from '../../../components/layout/QueryList';
 import Screen from '../../../components/layout/Screen';
 import Button from '../../../components/ui/Button';
+import Caption from '../../../components/ui/Caption';
 import EmptyState from '../../../components/ui/EmptyState';
-import IconTile from '../../../components/ui/IconTile';
 import ListRow from '../../../components/ui/ListRow';
 import Text from '../../../components/ui/Text';
 import { formatQuantityWithUnit } from '../../../components/usage/services';
@@ -41,7 +41,7 @@ export default function PlansScreen({ navigation }) {
         query={plansQuery}
         renderItem={plan => (
           <ListRow
-            leading={<IconTile icon={Layers} />}
+            icon={Layers}
             title={plan.name}
             onPress={() =>
               navigation.navigate('PlanEditor', { planId: plan.id })
@@ -50,9 +50,7 @@ export default function PlansScreen({ navigation }) {
             <Text variant="label" color="primary">
               {formatMoney(plan.monthlyFee, currency)} a month
             </Text>
-            <Text variant="caption" color="textMuted">
-              {describeAllowances(plan)}
-            </Text>
+            <Caption>{describeAllowances(plan)}</Caption>
           </ListRow>
         )}
         emptyState={

@@ -11,7 +11,6 @@ import CellRow from '../../../components/ui/CellRow';
 import ChoiceField from '../../../components/ui/ChoiceField';
 import DateField from '../../../components/ui/DateField';
 import TextField from '../../../components/ui/TextField';
-import { showSuccessToast } from '../../../components/ui/Toast';
 import ServiceCard from '../../../components/usage/ServiceCard';
 import {
   SERVICES,
@@ -69,10 +68,7 @@ function UsageForm({ initialMember }) {
 
   async function saveEntry({ member, ...entry }) {
     await recordUsage.mutateAsync({ memberId: member.id, ...entry });
-    showSuccessToast(
-      `${formatQuantityWithUnit(entry)} recorded for ${member.name}`,
-    );
-    form.closeScreen();
+    return `${formatQuantityWithUnit(entry)} recorded for ${member.name}`;
   }
 
   return (

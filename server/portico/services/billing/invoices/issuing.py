@@ -151,8 +151,5 @@ def build_invoice(draft: InvoiceDraft, *, sequence: int, center: Center, today: 
 
 def build_line(line: LineDraft, member: Member, line_index: int) -> InvoiceLine:
     return InvoiceLine(
-        **vars(line),
-        amount=line.amount,
-        line_index=line_index,
-        member_id=member.id if line.month else None,
+        **vars(line), amount=line.amount, line_index=line_index, member_id=member.id if line.month else None
     )

@@ -52,9 +52,7 @@ async def render_card_form(runtime: Runtime, *, actor: Actor, invoice_id: UUID) 
         invoice = await records.get_own_record(db, Invoice, invoice_id, actor=actor)
     check_payable(invoice)
     request = CardFormRequest(
-        amount=invoice.balance,
-        currency=invoice.currency,
-        cardholder_name=actor.member.name,
+        amount=invoice.balance, currency=invoice.currency, cardholder_name=actor.member.name
     )
     try:
         html = await asyncio.wait_for(gateway.render_card_form(request), CARD_FORM_TIMEOUT_SECONDS)

@@ -1,10 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
-import { getErrorMessage } from '../../api/errorMessages';
 import { createStyleHook } from '../../theme';
 import { radii, spacing } from '../../theme/metrics';
 import Icon from './Icon';
@@ -17,20 +15,7 @@ const TOAST_TYPES = {
   error: ({ text1 }) => <ToastCard icon={CircleAlert} message={text1} />,
 };
 
-function showToast(type, message) {
-  ToastMessage.show({ type, text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
-}
-
-export function showSuccessToast(message) {
-  showToast('success', message);
-}
-
-export function showErrorToast(error) {
-  showToast('error', getErrorMessage(error));
-}
-
-export function ToastHost() {
+export default function ToastHost() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -11,9 +10,8 @@ import Share from 'lucide-react-native/icons/share';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import ShortcutGrid from '../ui/ShortcutGrid';
 
-const SHORTCUTS = [
+export const DESK_SHORTCUTS = [
   { title: 'Members', icon: Users, routeName: 'DeskMembers' },
   { title: 'Invite', icon: UserPlus, routeName: 'InviteMember' },
   { title: 'Invoices', icon: FileText, routeName: 'DeskInvoices' },
@@ -27,13 +25,3 @@ const SHORTCUTS = [
   { title: 'Export', icon: Share, routeName: 'Export' },
   { title: 'Center', icon: Building, routeName: 'CenterSettings' },
 ];
-
-export default function ManageCard() {
-  const navigation = useNavigation();
-  return (
-    <ShortcutGrid
-      shortcuts={SHORTCUTS}
-      onOpenRoute={routeName => navigation.navigate(routeName)}
-    />
-  );
-}

@@ -1,0 +1,13 @@
+import Avatar from './Avatar';
+import ListRow from './ListRow';
+
+export default function MemberRow({ member, ...rowProps }) {
+  return (
+    <ListRow
+      leading={<Avatar member={member} />}
+      title={member.name}
+      subtitle={member.company}
+      {...rowProps}
+    />
+  );
+}
