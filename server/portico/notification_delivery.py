@@ -2,11 +2,11 @@
 
 import asyncio
 import logging
-from collections.abc import Awaitable, Mapping, Sequence
+from collections.abc import Awaitable, Collection, Mapping, Sequence
 from datetime import timedelta
 
 from portico.adapters.email import Email
-from portico.adapters.push import PushDeliveryError, PushStatus, PushTicket
+from portico.adapters.push import PushDeliveryError, PushStatus
 from portico.models.notification import Medium, Notification
 from portico.outbox_consumer import BatchConsumer, Delivery, Outcome, Requeue
 from portico.services.billing.invoices import invoice_documents
@@ -38,18 +38,18 @@ async def deliver_due_notifications(runtime: Runtime) -> None:
 
 async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[Outcome]:
     return await asyncio.gather(
-        *(retry_on_error(delivery, send_email(runtime, delivery)) for delivery in deliveries)
+        *(attempt_delivery(delivery, send_email(runtime, delivery)) for delivery in deliveries)
     )
 
 
 async def send_pushes(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[Outcome]:
     return await asyncio.gather(
-        *(retry_on_error(delivery, send_push(runtime, delivery)) for delivery in deliveries)
+        *(attempt_delivery(delivery, send_push(runtime, delivery)) for delivery in deliveries)
     )
 
 
-async def retry_on_error(delivery: Delivery, attempt: Awaitable[Outcome]) -> Outcome:
-    """Keep the failure of one row from affecting the others in its batch."""
+async def attempt_delivery(delivery: Delivery, attempt: Awaitable[Outcome]) -> Outcome:
+    """Return "retry" for any error, so that one row cannot fail its batch."""
     try:
         return await attempt
     except Exception as error:
@@ -84,7 +84,11 @@ async def send_push(runtime: Runtime, delivery: Delivery) -> Outcome:
         notification.push_body or "",
         notification.deep_link,
     )
-    return await resolve_tickets(runtime, notification, tickets, retry_outcome="retry")
+    statuses_by_token = {ticket.token: ticket.status for ticket in tickets}
+    await delete_unregistered_tokens(runtime, statuses_by_token)
+    if tokens_by_ticket_id := {ticket.ticket_id: ticket.token for ticket in tickets if ticket.ticket_id}:
+        return Requeue(Medium.PUSH_RECEIPT, RECEIPT_DELAY, tokens_by_ticket_id)
+    return get_push_outcome(notification, statuses_by_token.values(), retry_outcome="retry")
 
 
 async def check_receipts(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[Outcome]:
@@ -102,23 +106,24 @@ async def resolve_receipts(
     runtime: Runtime, notification: Notification, statuses_by_ticket_id: Mapping[str, PushStatus]
 ) -> Outcome:
     # A ticket without a receipt stays accepted.
-    tickets = [
-        PushTicket(token, statuses_by_ticket_id.get(ticket_id, "accepted"))
+    statuses_by_token = {
+        token: statuses_by_ticket_id.get(ticket_id, "accepted")
         for ticket_id, token in (notification.tokens_by_ticket_id or {}).items()
-    ]
-    return await resolve_tickets(runtime, notification, tickets, retry_outcome=Requeue(Medium.PUSH))
+    }
+    await delete_unregistered_tokens(runtime, statuses_by_token)
+    return get_push_outcome(notification, statuses_by_token.values(), retry_outcome=Requeue(Medium.PUSH))
 
 
-async def resolve_tickets(
-    runtime: Runtime, notification: Notification, tickets: Sequence[PushTicket], *, retry_outcome: Outcome
-) -> Outcome:
-    """Delete the unregistered tokens. A push that reaches one of the member's phones is delivered."""
-    if unregistered_tokens := [ticket.token for ticket in tickets if ticket.status == "unregistered"]:
+async def delete_unregistered_tokens(runtime: Runtime, statuses_by_token: Mapping[str, PushStatus]) -> None:
+    if tokens := [token for token, status in statuses_by_token.items() if status == "unregistered"]:
         async with runtime.begin_transaction() as db:
-            await push_tokens.delete_tokens(db, tokens=unregistered_tokens)
-    if tokens_by_ticket_id := {ticket.ticket_id: ticket.token for ticket in tickets if ticket.ticket_id}:
-        return Requeue(Medium.PUSH_RECEIPT, RECEIPT_DELAY, tokens_by_ticket_id)
-    statuses = {ticket.status for ticket in tickets}
+            await push_tokens.delete_tokens(db, tokens=tokens)
+
+
+def get_push_outcome(
+    notification: Notification, statuses: Collection[PushStatus], *, retry_outcome: Outcome
+) -> Outcome:
+    """Count a push as delivered if it reached one of the member's phones."""
     if "accepted" in statuses:
         return "finished"
     return retry_outcome if "retryable" in statuses else get_fallback_outcome(notification)

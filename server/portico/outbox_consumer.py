@@ -39,6 +39,7 @@ class Requeue:
     tokens_by_ticket_id: dict[str, str] | None = None
 
 
+# "finished" deletes the row. "retry" changes nothing, because claim_batch has scheduled the next attempt.
 Outcome = Literal["finished", "retry"] | Requeue
 # Returns one outcome for each delivery.
 BatchHandler = Callable[[Runtime, Sequence[Delivery]], Awaitable[Sequence[Outcome]]]

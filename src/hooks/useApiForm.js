@@ -16,10 +16,12 @@ export function useApiForm({ schema, defaultValues, onSubmit }) {
   const isSubmittingRef = useRef(false);
   const isClosingRef = useRef(false);
 
+  // Only text, date and select fields, whose values are strings, show a server's error.
+  const canShowFieldError = ({ field }) =>
+    field && typeof form.getValues(field) === 'string';
+
   function showError(error) {
-    const fieldErrors = (error.fieldErrors ?? []).filter(
-      ({ field }) => field && typeof form.getValues(field) === 'string',
-    );
+    const fieldErrors = (error.fieldErrors ?? []).filter(canShowFieldError);
     fieldErrors.forEach(fieldError =>
       form.setError(
         fieldError.field,

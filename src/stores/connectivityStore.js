@@ -1,19 +1,23 @@
 import { create } from 'zustand';
 
+/** `serverStatus` is 'reachable', 'unreachable', or 'unverified' while a health check decides. */
 export const useConnectivityStore = create(() => ({
   hasNetwork: true,
-  isServerReachable: true,
-  // True from a timeout or a failed socket connection until any request succeeds.
-  needsHealthCheck: false,
+  serverStatus: 'reachable',
 }));
 
-export function requestHealthCheck() {
-  useConnectivityStore.setState({ needsHealthCheck: true });
+export function setServerStatus(serverStatus) {
+  useConnectivityStore.setState({ serverStatus });
 }
 
-/** An unreachable server counts as offline. */
+/** For a timeout or a failed socket connection, neither of which proves an outage. */
+export function requestHealthCheck() {
+  if (useConnectivityStore.getState().serverStatus === 'reachable')
+    setServerStatus('unverified');
+}
+
 export function useIsOnline() {
   return useConnectivityStore(
-    state => state.hasNetwork && state.isServerReachable,
+    state => state.hasNetwork && state.serverStatus !== 'unreachable',
   );
 }

@@ -30,7 +30,7 @@ class SocketEventPublisher:
         await self._socket_server.close_room(channel)
 
 
-class LocalClientManager(socketio.AsyncManager):  # type: ignore[misc]
+class DisconnectOnCloseManager(socketio.AsyncManager):  # type: ignore[misc]
     """Makes `close_room` disconnect the channel's sockets; Socket.IO disconnects only by socket id."""
 
     async def close_room(self, room: str, namespace: str) -> None:
@@ -40,8 +40,8 @@ class LocalClientManager(socketio.AsyncManager):  # type: ignore[misc]
             await self.server.disconnect(socket_id, namespace, ignore_queue=True)
 
 
-class RedisClientManager(socketio.AsyncRedisManager, LocalClientManager):  # type: ignore[misc]
-    """Relays `emit` and `close_room` to every worker, where LocalClientManager applies them."""
+class RedisClientManager(socketio.AsyncRedisManager, DisconnectOnCloseManager):  # type: ignore[misc]
+    """Relays `emit` and `close_room` to every worker, where the second base class applies them."""
 
     def __init__(self, redis_url: str, redis_channel: str) -> None:
         super().__init__(redis_url, redis_channel)
@@ -53,8 +53,8 @@ class RedisClientManager(socketio.AsyncRedisManager, LocalClientManager):  # typ
             await super()._publish(data)
 
 
-def create_client_manager(settings: Settings) -> LocalClientManager:
+def create_client_manager(settings: Settings) -> DisconnectOnCloseManager:
     if settings.redis_url is None:
-        return LocalClientManager()
+        return DisconnectOnCloseManager()
     # Pub/sub ignores the database number, so the channel name separates installations that share a server.
     return RedisClientManager(str(settings.redis_url), f"portico:{settings.public_url}")

@@ -13,7 +13,7 @@ from portico.api.inbox import desk_mail_notices, desk_phone_messages, mail_notic
 from portico.api.notifications import push_tokens
 from portico.api.usage import desk_plans, desk_usage, usage
 
-MEMBER_ROUTERS = (
+ROOT_ROUTERS = (
     home.router,
     profile.router,
     sessions.router,
@@ -53,7 +53,7 @@ DESK_UPLOAD_ROUTERS = (desk_mail_notices.upload_router, desk_rooms.upload_router
 
 
 def register_routes(app: FastAPI) -> None:
-    for router in MEMBER_ROUTERS:
+    for router in ROOT_ROUTERS:
         app.include_router(router)
     for router in DESK_ROUTERS:
         app.include_router(router, prefix="/desk", tags=["Desk"], dependencies=[Depends(require_staff)])

@@ -49,6 +49,10 @@ class Payment(Record):
     reversed_at: Mapped[datetime | None]
     reversed_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
 
+    @property
+    def is_provisionally_failed(self) -> bool:
+        return self.recheck_until is not None
+
 
 # A literal, because a prepared statement cannot match a bound parameter to a partial index.
 IS_PENDING = Payment.status == literal_column("'pending'")

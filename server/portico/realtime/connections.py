@@ -51,7 +51,8 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
                 "handshake failed with an internal error", {"code": ErrorCode.SERVER_ERROR}
             ) from None
         # Socket.IO ignores a disconnect during the handshake, so only the closed channel shows it.
-        if socket_id not in list_socket_ids(socket_server, session_channel):
+        was_channel_closed = socket_id not in list_socket_ids(socket_server, session_channel)
+        if was_channel_closed:
             raise socketio.exceptions.ConnectionRefusedError(
                 "session changed during the handshake", {"code": ErrorCode.SESSION_CHANGED}
             )

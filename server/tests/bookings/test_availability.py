@@ -65,6 +65,6 @@ async def test_room_photo_url_serves_thumbnail(member_client, factory, runtime):
 @given(st.dates(date(2027, 1, 1), date(2030, 1, 1)), st.timezones())
 def test_every_listed_slot_is_valid_half_hour(day, zone):
     for slot in slots.list_slots(day, zone):
-        slots.validate_range(slot.start, slot.end, zone=zone, now=slot.start - timedelta(days=1))
+        slots.check_bookable_range(slot.start, slot.end, zone=zone, now=slot.start - timedelta(days=1))
 
         assert slots.calculate_hours(slot.start, slot.end) == 0.5

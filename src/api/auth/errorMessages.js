@@ -1,5 +1,6 @@
 export const AUTH_MESSAGES = {
   unauthenticated: 'Your session has ended. Sign in again.',
+  aborted: 'You signed out before this finished.',
   not_registered:
     "Your account isn't registered with the center; ask reception",
   incorrect_code: "That code isn't right. Check it and try again.",

@@ -7,7 +7,7 @@ import {
   startSession,
   useSessionStore,
 } from '../../stores/sessionStore';
-import { fetchBody, sendRequest } from '../client/httpClient';
+import { sendAnonymousRequest, sendRequest } from '../client/httpClient';
 import { useApiMutation } from '../client/requestHooks';
 
 /** @param {SessionResponse} session */
@@ -72,7 +72,11 @@ export function useSignOut() {
 async function revokeSession(token) {
   const headers = { Authorization: `Bearer ${token}` };
   try {
-    await fetchBody({ method: 'DELETE', url: '/auth/session', headers });
+    await sendAnonymousRequest({
+      method: 'DELETE',
+      url: '/auth/session',
+      headers,
+    });
   } catch (error) {
     if (error.code === 'unauthenticated') return;
     const unsubscribe = onlineManager.subscribe(isOnline => {

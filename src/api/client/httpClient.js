@@ -1,7 +1,7 @@
 import { create as createAxios } from 'axios';
 import {
   requestHealthCheck,
-  useConnectivityStore,
+  setServerStatus,
 } from '../../stores/connectivityStore';
 import { endSession, useSessionStore } from '../../stores/sessionStore';
 
@@ -57,32 +57,28 @@ export async function sendRequest(config) {
   const { signal } = abortController;
   const headers = { ...buildAuthHeaders(token), ...config.headers };
   try {
-    return await fetchBody({ ...config, headers, signal });
+    return await sendAnonymousRequest({ ...config, headers, signal });
   } catch (error) {
-    if (error.code === 'unauthenticated' && !signal.aborted) endSession();
+    if (error.code === 'unauthenticated') endSession();
     throw error;
   }
 }
 
 /** Sends `config` as it is, with the timeout, and records the outcome in the connectivity store. */
-export async function fetchBody(config) {
+export async function sendAnonymousRequest(config) {
   // Android reports the expiry of axios's `timeout` as a network error.
   const timeout = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
   const signal = AbortSignal.any([timeout, config.signal].filter(Boolean));
   try {
     const response = await client.request({ ...config, signal });
-    useConnectivityStore.setState({
-      isServerReachable: true,
-      needsHealthCheck: false,
-    });
+    setServerStatus('reachable');
     return response.data;
   } catch ({ message, response }) {
     if (config.signal?.aborted)
-      throw new ApiError({ code: 'unauthenticated', message });
+      throw new ApiError({ code: 'aborted', message });
     const code = timeout.aborted ? 'timeout' : getErrorCode(response);
     if (code === 'timeout') requestHealthCheck();
-    if (code === 'unreachable')
-      useConnectivityStore.setState({ isServerReachable: false });
+    if (code === 'unreachable') setServerStatus('unreachable');
     throw new ApiError({
       message,
       status: response?.status,

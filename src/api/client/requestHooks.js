@@ -35,12 +35,12 @@ export function buildSearchOptions(searchText) {
 }
 
 /** `request` is an axios config; the other options are TanStack Query's. */
-export function buildQueryOptions({ request, ...options }) {
+function buildQueryOptions({ request, ...options }) {
   return queryOptions({ queryFn: () => sendRequest(request), ...options });
 }
 
 /** For `{ items, nextCursor }` lists. `data` is the first page, with the items of all loaded pages. */
-export function buildPagedQueryOptions({ request, ...options }) {
+function buildPagedQueryOptions({ request, ...options }) {
   return infiniteQueryOptions({
     queryFn: ({ pageParam }) =>
       sendRequest({

@@ -1,8 +1,6 @@
 from typing import Literal
 from uuid import UUID
 
-from pydantic import MISSING
-
 from portico.models.member import Role
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import Page, RequestSchema
@@ -22,14 +20,14 @@ class InvitationRequest(RequestSchema):
 
 
 class MemberUpdate(RequestSchema):
-    """A field that is omitted or null keeps its value."""
+    """A field that is omitted or null keeps its value. A null `planId` is refused if there is a plan."""
 
-    email: EmailAddress | MISSING | None = MISSING
-    name: ShortText | MISSING | None = MISSING
-    company: ShortText | MISSING | None = MISSING
-    plan_id: UUID | MISSING | None = MISSING
-    role: Role | MISSING | None = MISSING
-    active: bool | MISSING | None = MISSING
+    email: EmailAddress | None = None
+    name: ShortText | None = None
+    company: ShortText | None = None
+    plan_id: UUID | None = None
+    role: Role | None = None
+    active: bool | None = None
 
 
 class DeskMemberSummary(MemberSummary):

@@ -28,30 +28,28 @@ async def update_member(
     member = await locks.lock_member(db, member_id=member_id)
     if request.active is False or request.role == Role.MEMBER:
         await staff_accounts.lock_and_check_not_last(db, member=member)
-    if request.plan_id is None and member.plan_id:
-        raise PlanRequiredError(f"planId of member_id={member.id} can be changed, not removed")
-    values = request.model_dump(exclude_none=True)
-    changes = {name: value for name, value in values.items() if value != getattr(member, name)}
-    if "plan_id" in changes:
-        await change_plan(db, actor=actor, member=member, plan_id=changes["plan_id"])
-    if "role" in changes:
+    if "plan_id" in request.model_fields_set and request.plan_id != member.plan_id:
+        await change_plan(db, actor=actor, member=member, plan_id=request.plan_id)
+    if request.role is not None and request.role != member.role:
         # A client reconnects at once, and the handshake picks the channels of its new role.
         await sessions.disconnect_member_sockets(db, member_id=member.id)
-        member.role = changes["role"]
-    if "active" in changes:
-        await set_active(db, actor=actor, member=member, active=changes["active"])
-    member.name = changes.get("name", member.name)
-    member.company = changes.get("company", member.company)
+        member.role = request.role
+    if request.active is not None and request.active != member.active:
+        await set_active(db, actor=actor, member=member, active=request.active)
+    member.name = request.name or member.name
+    member.company = request.company or member.company
     members.update_search_columns(member)
-    if "email" in changes:
-        await change_email(db, member=member, email=changes["email"])
+    if request.email is not None and request.email != member.email:
+        await change_email(db, member=member, email=request.email)
         if member.active:
             invitations.queue_invitation(db, actor=actor, member=member, public_url=public_url)
     events.publish_change(db, ChangeEvent.MEMBER, member_id=member.id)
     return DeskMemberResponse.model_validate(member)
 
 
-async def change_plan(db: AsyncSession, *, actor: Actor, member: Member, plan_id: UUID) -> None:
+async def change_plan(db: AsyncSession, *, actor: Actor, member: Member, plan_id: UUID | None) -> None:
+    if plan_id is None:
+        raise PlanRequiredError(f"planId of member_id={member.id} can be changed, not removed")
     await locks.lock_plans(db)
     plan = await records.get_record(db, Plan, plan_id)
     await plan_terms.assign_plan(db, member=member, plan=plan, start_month=actor.current_month)

@@ -50,7 +50,7 @@ async def create_booking(
     db: AsyncSession, *, actor: Actor, member_id: UUID, request: BookingRequest
 ) -> BookingResponse:
     member = await locks.lock_active_member(db, member_id=member_id)
-    slots.validate_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
+    slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
     room = await locks.lock_room(db, room_id=request.room_id)
     booking = build_booking(request, member=member, room=room, title=request.title)
     await save_bookings(db, actor=actor, bookings=[booking], room=room)
@@ -125,7 +125,7 @@ async def move_booking(
     check_not_room_block(booking)
     if booking.status == BookingStatus.CANCELLED:
         raise BookingCancelledError(f"booking_id={booking_id} is cancelled")
-    validate_move(booking, request, actor=actor)
+    check_move(booking, request, actor=actor)
     rooms = await locks.lock_rooms(db, Room.id.in_([booking.room_id, request.room_id]))
     room = next((room for room in rooms if room.id == request.room_id), None)
     if room is None:
@@ -137,17 +137,17 @@ async def move_booking(
     return BookingResponse.model_validate(booking)
 
 
-def validate_move(booking: Booking | BookingResponse, request: RoomRangeRequest, *, actor: Actor) -> None:
+def check_move(booking: Booking | BookingResponse, request: RoomRangeRequest, *, actor: Actor) -> None:
     """Allow a running booking only to be extended."""
     if booking.start > actor.now:
-        slots.validate_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
+        slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
         return
     keeps_start = (request.room_id, request.start) == (booking.room_id, booking.start)
     if not (keeps_start and actor.now < booking.end <= request.end):
         raise BookingStartedError(
             f"booking_id={booking.id} has started; it can only be extended, until it ends"
         )
-    slots.validate_times(request.start, request.end, zone=actor.center.zone)
+    slots.check_hours_and_duration(request.start, request.end, zone=actor.center.zone)
 
 
 async def cancel_own_booking(

@@ -27,7 +27,7 @@ from portico.services.usage import monthly_usage
 async def preview_booking(
     db: AsyncSession, *, actor: Actor, member_id: UUID, request: BookingRangeRequest
 ) -> BookingPreview:
-    slots.validate_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
+    slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
     hours = slots.calculate_hours(request.start, request.end)
     month = actor.center.get_month(request.start)
     overage = await preview_month(db, member_id=member_id, month=month, added_hours=hours)
@@ -39,7 +39,7 @@ async def preview_move(
     db: AsyncSession, *, actor: Actor, booking_id: UUID, request: RoomRangeRequest
 ) -> MonthOverage:
     booking = await booking_queries.get_own_confirmed_booking(db, actor=actor, booking_id=booking_id)
-    booking_changes.validate_move(booking, request, actor=actor)
+    booking_changes.check_move(booking, request, actor=actor)
     month = actor.center.get_month(request.start)
     added_hours = slots.calculate_hours(request.start, request.end)
     if actor.center.get_month(booking.start) == month:

@@ -62,7 +62,7 @@ def resolve_range(request: RoomBlockRequest, *, actor: Actor) -> tuple[datetime,
     zone = actor.center.zone
     start = datetime.combine(request.start_date, request.start_time or slots.OPENING_TIME, zone)
     end = datetime.combine(request.end_date, request.end_time or slots.CLOSING_TIME, zone)
-    slots.validate_alignment(start, end, zone=zone)
+    slots.check_alignment(start, end, zone=zone)
     if end <= start:
         raise RoomBlockOrderError(f"end={end.isoformat()} must be after start={start.isoformat()}")
     if end <= actor.now:

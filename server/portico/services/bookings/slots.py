@@ -73,7 +73,7 @@ def list_weekly_ranges(request: SeriesRangeRequest, *, zone: ZoneInfo, now: date
         raise EmptySeriesError(f"lastDate={request.last_date} is before start={start.isoformat()}")
     offsets = [day - start.date() for day in list_weekly_dates(start.date(), request.last_date)]
     for offset in offsets:
-        validate_range(start + offset, end + offset, zone=zone, now=now)
+        check_bookable_range(start + offset, end + offset, zone=zone, now=now)
     return [Slot(start=start + offset, end=end + offset) for offset in offsets]
 
 
@@ -81,15 +81,15 @@ def format_range(start: datetime, end: datetime) -> str:
     return f"start={start.isoformat()}, end={end.isoformat()}"
 
 
-def validate_alignment(start: datetime, end: datetime, *, zone: ZoneInfo) -> None:
+def check_alignment(start: datetime, end: datetime, *, zone: ZoneInfo) -> None:
     opening, _ = get_opening_hours(start.astimezone(zone).date(), zone)
     if (start - opening) % SLOT_DURATION or (end - opening) % SLOT_DURATION:
         raise BookingMisalignedError(f"{format_range(start, end)} must fall on multiples of {SLOT_DURATION}")
 
 
-def validate_times(start: datetime, end: datetime, *, zone: ZoneInfo) -> None:
+def check_hours_and_duration(start: datetime, end: datetime, *, zone: ZoneInfo) -> None:
     """Check the rules that do not depend on the current time."""
-    validate_alignment(start, end, zone=zone)
+    check_alignment(start, end, zone=zone)
     opening, closing = get_opening_hours(start.astimezone(zone).date(), zone)
     values = format_range(start, end)
     if not SLOT_DURATION <= end - start <= MAX_DURATION:
@@ -98,8 +98,8 @@ def validate_times(start: datetime, end: datetime, *, zone: ZoneInfo) -> None:
         raise BookingOutsideHoursError(f"{values} must be within {OPENING_TIME} to {CLOSING_TIME} in {zone}")
 
 
-def validate_range(start: datetime, end: datetime, *, zone: ZoneInfo, now: datetime) -> None:
-    validate_times(start, end, zone=zone)
+def check_bookable_range(start: datetime, end: datetime, *, zone: ZoneInfo, now: datetime) -> None:
+    check_hours_and_duration(start, end, zone=zone)
     values = format_range(start, end)
     if start <= now:
         raise BookingInPastError(f"{values} must start after {now.isoformat()}")

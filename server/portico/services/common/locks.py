@@ -11,6 +11,7 @@ Transactions cannot deadlock as long as each takes its locks in this order:
 7. A counter: the center's invoice sequence, or the quota of e-mails to unregistered addresses
 
 A transaction that writes a member's records locks that member, so one member's writes run one at a time.
+Taking a lock that the transaction already holds is safe at any point.
 """
 
 from collections.abc import Sequence
@@ -28,7 +29,7 @@ from portico.models.member import Member
 from portico.models.room import Room
 from portico.services.common.actor import Actor
 from portico.services.common.members import MemberNotFoundError
-from portico.services.common.records import OwnedRecordT, build_not_found_error, get_record
+from portico.services.common.records import OwnedRecordT, RecordT, build_not_found_error, get_record
 
 ModelT = TypeVar("ModelT", bound=Base)
 
@@ -92,12 +93,9 @@ async def lock_record(
     db: AsyncSession, model: type[OwnedRecordT], record_id: UUID, *, new_owner_id: UUID | None = None
 ) -> OwnedRecordT:
     """Lock the record's member, together with `new_owner_id` if it may be reassigned, then the record."""
-    owner_id = select(model.member_id).where(model.id == record_id).scalar_subquery()
-    await lock_members(db, Member.id.in_([owner_id, new_owner_id]))
-    records = await lock_rows(db, select(model).where(model.id == record_id))
-    if not records:
-        raise build_not_found_error(model, record_id)
-    return records[0]
+    owner_id_subquery = select(model.member_id).where(model.id == record_id).scalar_subquery()
+    await lock_members(db, (Member.id == owner_id_subquery) | (Member.id == new_owner_id))
+    return await lock_row(db, model, record_id)
 
 
 async def lock_own_record(
@@ -114,9 +112,7 @@ async def lock_chat_message(db: AsyncSession, *, message_id: UUID) -> ChatMessag
     """Lock the sender and the recipient, then the message."""
     message = await get_record(db, ChatMessage, message_id)
     await lock_members(db, Member.id.in_([message.sender_id, message.recipient_id]))
-    if not await lock_rows(db, select(ChatMessage).where(ChatMessage.id == message_id)):
-        raise build_not_found_error(ChatMessage, message_id)
-    return message
+    return await lock_row(db, ChatMessage, message_id)
 
 
 async def lock_rooms(db: AsyncSession, condition: SQLColumnExpression[bool]) -> Sequence[Room]:
@@ -134,6 +130,13 @@ async def lock_room(db: AsyncSession, *, room_id: UUID) -> Room:
 async def lock_center(db: AsyncSession) -> Center:
     [center] = await lock_rows(db, select(Center))
     return center
+
+
+async def lock_row(db: AsyncSession, model: type[RecordT], record_id: UUID) -> RecordT:
+    records = await lock_rows(db, select(model).where(model.id == record_id))
+    if not records:
+        raise build_not_found_error(model, record_id)
+    return records[0]
 
 
 async def lock_rows(db: AsyncSession, statement: Select[ModelT]) -> Sequence[ModelT]:

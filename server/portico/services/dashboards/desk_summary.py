@@ -37,6 +37,6 @@ async def get_desk_summary(db: AsyncSession, *, actor: Actor) -> DeskSummary:
         select_count(IS_OVERPAID).label("overpaid_invoice_count"),
         select_count(IS_REPORT_OPEN).label("open_report_count"),
     )
-    figures = (await db.execute(statement)).one()
+    summary_row = (await db.execute(statement)).one()
     next_booking = await booking_queries.find_first_booking(db, is_booked_today & (Booking.start > actor.now))
-    return DeskSummary(**figures._asdict(), next_booking=next_booking)
+    return DeskSummary(**summary_row._asdict(), next_booking=next_booking)

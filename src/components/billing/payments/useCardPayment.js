@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { usePayment, useStartPayment } from '../../../api/billing/payments';
 import { useTimeout } from '../../../hooks/useTimeout';
 
-const SPINNER_TIMEOUT_MS = 30_000;
+const CHARGE_TIMEOUT_MS = 30_000;
 
 /** Starts a card payment and follows it. `isCharging` turns into `isConfirming` after 30 s without an answer. */
 export function useCardPayment(invoice) {
@@ -13,7 +13,7 @@ export function useCardPayment(invoice) {
   const isCharging =
     startPayment.isPending || (isPending && payment.id !== slowPaymentId);
 
-  useTimeout(isPending, SPINNER_TIMEOUT_MS, () => setSlowPaymentId(payment.id));
+  useTimeout(isPending, CHARGE_TIMEOUT_MS, () => setSlowPaymentId(payment.id));
 
   return {
     payment,

@@ -8,15 +8,10 @@ import SelectionLayer from './SelectionLayer';
 import SlotRow, { TimeLabel } from './SlotRow';
 
 /** Calls `onChange` for every new selection, and `onComplete` too when a drag or a second tap ends a range. */
-export default function DayGrid({
-  roomDay,
-  selection,
-  gridScroll,
-  onChange,
-  onComplete,
-  onLayout,
-}) {
-  function selectSlots(nextSelection) {
+export default function DayGrid({ onComplete, onLayout, ...layerProps }) {
+  const { roomDay, selection, onChange } = layerProps;
+
+  function completeSelection(nextSelection) {
     onChange(nextSelection);
     if (nextSelection && countSlots(nextSelection) > 1)
       onComplete(nextSelection);
@@ -24,17 +19,14 @@ export default function DayGrid({
 
   function handleSlotTap(index) {
     Haptics.selectionAsync();
-    selectSlots(applySlotTap(roomDay, selection, index));
+    completeSelection(applySlotTap(roomDay, selection, index));
   }
 
   return (
     <Card style={styles.card} onLayout={onLayout}>
       <SelectionLayer
-        roomDay={roomDay}
-        selection={selection}
-        gridScroll={gridScroll}
-        onSelect={selectSlots}
-        onResize={onChange}
+        {...layerProps}
+        onComplete={completeSelection}
         onSlotTap={handleSlotTap}
       >
         {roomDay.slots.map((slot, index) => (

@@ -5,9 +5,9 @@ import { createStyleHook } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import Text from '../../ui/Text';
 
-const GRIP_HEIGHT = sizes.bar + spacing.xxs;
+const HANDLE_HEIGHT = sizes.bar + spacing.xxs;
 
-/** The selected range and its two grips. Touches pass through it. */
+/** The selected range and its two handles. Touches pass through it. */
 export default function SelectedRange({ range, style }) {
   const styles = useStyles();
   const hours = countHours(range);
@@ -23,8 +23,8 @@ export default function SelectedRange({ range, style }) {
           </Text>
         )}
       </View>
-      <View style={[styles.grip, styles.startGrip]} />
-      <View style={[styles.grip, styles.endGrip]} />
+      <View style={[styles.handle, styles.startHandle]} />
+      <View style={[styles.handle, styles.endHandle]} />
     </View>
   );
 }
@@ -40,16 +40,16 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     paddingTop: spacing.sm + spacing.xxs,
     paddingHorizontal: spacing.md,
   },
-  grip: {
+  handle: {
     position: 'absolute',
     alignSelf: 'center',
     width: sizes.logo,
-    height: GRIP_HEIGHT,
+    height: HANDLE_HEIGHT,
     borderRadius: radii.pill,
     borderWidth: sizes.focusBorder,
     borderColor: colors.primary,
     backgroundColor: colors.surface,
   },
-  startGrip: { top: -GRIP_HEIGHT / 2 },
-  endGrip: { bottom: -GRIP_HEIGHT / 2 },
+  startHandle: { top: -HANDLE_HEIGHT / 2 },
+  endHandle: { bottom: -HANDLE_HEIGHT / 2 },
 }));

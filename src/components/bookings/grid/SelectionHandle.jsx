@@ -7,7 +7,7 @@ import { GRID_TOP_PADDING } from './gridLayout';
 const DRAG_THRESHOLD = spacing.xs;
 
 /**
- * The touch area of a grip, centered on the line above the slot at `boundaryIndex`. It is a child of
+ * The touch area of a handle, centered on the line above the slot at `boundaryIndex`. It is a child of
  * the card, because a phone delivers no touch outside a parent's bounds. It covers half of two slots,
  * so it passes a tap on to the slot under the finger.
  */

@@ -17,34 +17,31 @@ function getGridDragOrigin({ y, translationY }) {
 
 /**
  * Draws the selection over `children`, the grid's rows. The state of a drag is kept here, so a drag
- * renders no row. `onSelect` ends a drag over the slots, and `onResize` a drag of a handle.
+ * renders no row. `onComplete` ends a drag over the slots, and `onChange` a drag of a handle.
  */
 export default function SelectionLayer({
   roomDay,
   selection,
   gridScroll,
-  onSelect,
-  onResize,
+  onComplete,
+  onChange,
   onSlotTap,
   children,
 }) {
-  const { shownSelection, createDrag } = useSlotDrag({
-    roomDay,
-    selection,
-    gridScroll,
-  });
+  const { draftSelection, createDrag } = useSlotDrag({ roomDay, gridScroll });
+  const shownSelection = draftSelection ?? selection;
 
   function createHandleDrag(anchorIndex, edgeIndex) {
     // From the slot's center, the edge snaps to the nearest line.
     const startY = (edgeIndex + 0.5) * sizes.slot;
-    return createDrag(() => ({ anchorIndex, startY }), onResize);
+    return createDrag(() => ({ anchorIndex, startY }), onChange);
   }
 
   function forwardTap(index) {
     if (isSlotFree(roomDay, index)) onSlotTap(index);
   }
 
-  const gridDrag = createDrag(getGridDragOrigin, onSelect)
+  const gridDrag = createDrag(getGridDragOrigin, onComplete)
     .activateAfterLongPress(DRAG_DELAY_MS)
     .withTestId('grid-drag');
 

@@ -14,48 +14,48 @@ const MIN_SCROLL_TRANSLATION = spacing.md;
 
 /**
  * Tracks a drag over the slots, and scrolls the grid while the drag is at an edge of the viewport.
- * `gridScroll` is the result of useGridScroll.
+ * `gridScroll` is the result of useGridScroll. `draftSelection` is null except during a drag.
  */
-export function useSlotDrag({ roomDay, selection, gridScroll }) {
+export function useSlotDrag({ roomDay, gridScroll }) {
   const dragRef = useRef(null);
-  const [draggedSelection, setDraggedSelection] = useState(null);
-  const shownSelection = draggedSelection ?? selection;
-  const isDragging = draggedSelection !== null;
+  const [draftSelection, setDraftSelection] = useState(null);
+
+  const isDragging = draftSelection !== null;
 
   function getPointerY() {
     const { startY, startOffset, translationY } = dragRef.current;
     return startY + translationY + gridScroll.getOffset() - startOffset;
   }
 
-  function getDragSelection() {
+  function calculateDraft() {
     const { anchorIndex } = dragRef.current;
     if (!isSlotFree(roomDay, anchorIndex)) return null;
     const targetIndex = Math.floor(getPointerY() / sizes.slot);
     return extendSelection(roomDay, anchorIndex, targetIndex);
   }
 
-  function updateSelection() {
-    const nextSelection = getDragSelection();
-    if (!nextSelection || isSameSelection(nextSelection, draggedSelection))
+  function updateDraft() {
+    const nextSelection = calculateDraft();
+    if (!nextSelection || isSameSelection(nextSelection, draftSelection))
       return;
     Haptics.selectionAsync();
-    setDraggedSelection(nextSelection);
+    setDraftSelection(nextSelection);
   }
 
-  const followPointer = useEffectEvent(() => {
+  const autoScrollGrid = useEffectEvent(() => {
     // The drag can end before the effect's cleanup clears the timer.
-    if (!dragRef.current || !draggedSelection) return;
-    updateSelection();
+    if (!dragRef.current || !draftSelection) return;
+    updateDraft();
     if (Math.abs(dragRef.current.translationY) < MIN_SCROLL_TRANSLATION) return;
     // Scrolling stops where the selection does.
-    const top = draggedSelection.firstIndex * sizes.slot;
-    const bottom = (draggedSelection.lastIndex + 1) * sizes.slot;
+    const top = draftSelection.firstIndex * sizes.slot;
+    const bottom = (draftSelection.lastIndex + 1) * sizes.slot;
     gridScroll.scrollToward(Math.max(top, Math.min(getPointerY(), bottom)));
   });
 
   useEffect(() => {
     if (!isDragging) return undefined;
-    const timer = setInterval(() => followPointer(), SCROLL_INTERVAL_MS);
+    const timer = setInterval(() => autoScrollGrid(), SCROLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isDragging]);
 
@@ -69,23 +69,23 @@ export function useSlotDrag({ roomDay, selection, gridScroll }) {
           startOffset: gridScroll.getOffset(),
           translationY: event.translationY,
         };
-        updateSelection();
+        updateDraft();
       })
       .onUpdate(({ translationY }) => {
         // Null if a second finger has ended its own drag.
         if (!dragRef.current) return;
         dragRef.current.translationY = translationY;
-        updateSelection();
+        updateDraft();
       })
       .onEnd(({ translationY }, isSuccessful) => {
         if (!dragRef.current) return;
         dragRef.current.translationY = translationY;
-        const nextSelection = getDragSelection();
+        const nextSelection = calculateDraft();
         if (isSuccessful && nextSelection) onDrop(nextSelection);
         dragRef.current = null;
-        setDraggedSelection(null);
+        setDraftSelection(null);
       });
   }
 
-  return { shownSelection, createDrag };
+  return { draftSelection, createDrag };
 }

@@ -13,16 +13,14 @@ from portico.services.accounts.member_import.errors import InvalidCellError
 
 # Accounting formats write zero as a dash.
 ZERO_SPELLINGS = ("", "-", "–", "—")
-NEGATIVE_PATTERN = re.compile(r"[-−–].+|.+-|\(.+\)")
-EXPONENT_PATTERN = re.compile(r"\d+(?:[.,]\d+)?[eE][-+]?\d{1,2}")
-AMBIGUOUS_PATTERN = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
-AMOUNT_PATTERN = re.compile(
-    r"""
-    (?P<integer> \d* | [1-9]\d{0,2} (?P<separator>[.,'’ ]) (?:\d{2,3}(?P=separator))* \d{3} )
-    (?: (?!(?P=separator)) [.,] (?P<fraction>\d{1,2}) 0* )?
-    """,
-    re.VERBOSE,
-)
+NEGATIVE_PATTERN = re.compile(r"[-−–].+|.+-|\(.+\)")  # -5, 5- or (5)
+EXPONENT_PATTERN = re.compile(r"\d+(?:[.,]\d+)?[eE][-+]?\d{1,2}")  # 1.2E+03
+AMBIGUOUS_PATTERN = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")  # 1.234 or 1,234
+# 1,234,567, 1 234 or 12,34,567: one separator throughout.
+GROUPED_DIGITS = r"[1-9]\d{0,2}(?P<separator>[.,'’ ])(?:\d{2,3}(?P=separator))*\d{3}"
+# .5, ,50 or .500: the decimal mark differs from the separator, if there is one.
+FRACTION = r"(?!(?P=separator))[.,](?P<fraction>\d{1,2})0*"
+AMOUNT_PATTERN = re.compile(rf"(?P<integer>\d*|{GROUPED_DIGITS})(?:{FRACTION})?")
 
 
 def parse_amount(text: str, currency: str) -> Decimal:

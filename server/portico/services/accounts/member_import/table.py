@@ -7,6 +7,7 @@ import re
 import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass, field
+from functools import partial
 from itertools import islice
 
 from charset_normalizer import from_bytes
@@ -71,7 +72,7 @@ def read_table(content: bytes) -> Table:
 def decode_content(content: bytes) -> str:
     if len(content) > MAX_FILE_BYTES:
         raise errors.FileTooLargeError(f"file exceeds the limit of {MAX_FILE_BYTES} bytes")
-    # The library's statistics misjudge lists of names. With a minimal sample, validity alone decides.
+    # Takes the first of these encodings in which the file is valid; statistics misjudge a list of names.
     match = from_bytes(
         content, steps=1, chunk_size=1, threshold=math.inf, cp_isolation=["utf_8", "utf_16", "cp1252"]
     ).best()
@@ -116,16 +117,16 @@ def count_known_columns(record: Record) -> int:
 
 def map_columns(header: Record) -> Table:
     table = Table()
+    build_error = partial(errors.build_row_error, row_number=header.row_number)
     titles = [normalize_title(cell) for cell in header.cells]
     for column, known_titles in TITLES_BY_COLUMN.items():
         title = next((title for title in known_titles if title in titles), None)
         if title and titles.count(title) == 1:
             table.indexes_by_column[column] = titles.index(title)
-        elif title or column not in OPTIONAL_COLUMNS:
-            error = errors.build_row_error(
-                "duplicate_column" if title else "missing_column", row_number=header.row_number, column=column
-            )
-            table.errors.append(error)
+        elif title:
+            table.errors.append(build_error("duplicate_column", column=column))
+        elif column not in OPTIONAL_COLUMNS:
+            table.errors.append(build_error("missing_column", column=column))
     used_indexes = table.indexes_by_column.values()
     table.ignored_columns = [
         cell for index, cell in enumerate(header.cells) if cell and index not in used_indexes

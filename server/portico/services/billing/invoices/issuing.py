@@ -100,7 +100,7 @@ async def invoice_unbilled_overage(db: AsyncSession, *, actor: Actor, member: Me
 
 
 async def issue_invoices(db: AsyncSession, *, drafts: Sequence[InvoiceDraft], now: datetime) -> list[Invoice]:
-    """Number, store and announce invoices. The center's lock keeps the numbers free of gaps."""
+    """Number and store invoices, and notify. The center's lock keeps the numbers free of gaps."""
     if not drafts:
         return []
     center = await locks.lock_center(db)

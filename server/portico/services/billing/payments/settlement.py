@@ -25,7 +25,7 @@ async def settle_payment(runtime: Runtime, *, invoice_id: UUID, payment_id: UUID
     async with runtime.begin_transaction() as db:
         invoice = await locks.lock_record(db, Invoice, invoice_id)
         payment = await db.get_one(Payment, payment_id)
-        if payment.status == PaymentStatus.PENDING or payment.recheck_until:
+        if payment.status == PaymentStatus.PENDING or payment.is_provisionally_failed:
             await record_result(
                 db, payment=payment, invoice=invoice, charge=charge, now=runtime.adapters.clock()
             )
@@ -47,8 +47,8 @@ async def fail_payment_provisionally(runtime: Runtime, *, invoice_id: UUID, paym
 async def record_result(
     db: AsyncSession, *, payment: Payment, invoice: Invoice, charge: Charge, now: datetime
 ) -> None:
-    # After the timeout the app has stopped waiting, so the member would not see a failure.
-    has_timed_out = (
+    # The app reports an earlier failure itself; its CHARGE_TIMEOUT_MS is the same duration.
+    should_notify_failure = (
         payment.status == PaymentStatus.PENDING
         and (now - payment.created_at).total_seconds() >= CHARGE_TIMEOUT_SECONDS
     )
@@ -58,7 +58,7 @@ async def record_result(
     payment.settled_at = now
     if payment.status == PaymentStatus.SUCCEEDED:
         await payment_records.apply_payment(db, payment=payment, invoice=invoice, now=now)
-    elif has_timed_out:
+    elif should_notify_failure:
         member = await members.get_member(db, member_id=invoice.member_id)
         billing_notifications.notify_payment_failed(
             db, payment=payment, invoice=invoice, member=member, now=now

@@ -108,7 +108,7 @@ def has_fee_gap(fee: MissingFee | None, month: date) -> bool:
 
 
 async def list_members_without_plan(db: AsyncSession, *, month: date) -> list[BillingPreviewItem]:
-    """List the clients who have usage in `month` or the month before it, and no plan to charge it by."""
+    """List the members who have usage in `month` or the month before it, and no plan to charge it by."""
     has_usage = exists().where(
         UsageEntry.member_id == Member.id, UsageEntry.month.between(add_months(month, -1), month)
     )
