@@ -7,6 +7,9 @@ class ConsoleEmailSender:
     def __init__(self) -> None:
         self._last_bodies: dict[str, str] = {}
 
+    async def check_connection(self) -> None:
+        """The console is always available."""
+
     async def send(self, email: Email) -> None:
         self._last_bodies[email.recipient] = email.body
         print(f"\nE-mail to {email.recipient}: {email.subject}\n{email.body}\n", flush=True)

@@ -14,6 +14,7 @@ from portico.api.common.body_limit import BodyLimitMiddleware
 from portico.api.common.dependencies import forbid_caching
 from portico.api.common.errors import register_error_handlers
 from portico.api.routes import register_routes
+from portico.core.clock import get_system_time
 from portico.core.contract import ChangeEvent, DeepLink
 from portico.core.settings import Settings
 from portico.jobs import run_scheduler
@@ -22,6 +23,7 @@ from portico.realtime import register_socket_handlers
 from portico.realtime.connections import create_socket_server
 from portico.realtime.stale_sockets import CHECK_INTERVAL_SECONDS, disconnect_stale_sockets
 from portico.schemas.common.errors import ErrorResponse
+from portico.services.common import email_health
 from portico.services.common.runtime import Runtime
 
 # Without `content`, FastAPI documents the errors of a file route with the media type of the file.
@@ -38,12 +40,19 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     gc.collect()
     gc.freeze()
     async with run_scheduler(runtime) as scheduler:
-        # Outside the job lock: each worker checks its own sockets.
+        # Outside the job lock: each worker checks its own sockets and its own access to the mail server.
         scheduler.add_job(
             disconnect_stale_sockets,
             "interval",
             args=[socket_server, runtime],
             seconds=CHECK_INTERVAL_SECONDS,
+        )
+        scheduler.add_job(
+            email_health.check_mail_server,
+            "interval",
+            args=[runtime],
+            seconds=email_health.CHECK_INTERVAL.total_seconds(),
+            next_run_time=get_system_time(),
         )
         yield
     await runtime.close()

@@ -4,9 +4,11 @@ from contextlib import contextmanager
 
 import click
 import uvicorn
-from pydantic import ValidationError
+from pydantic import ValidationError, validate_email
 
 from portico import installation
+from portico.adapters.email import Email, EmailDeliveryError
+from portico.adapters.smtp import SmtpEmailSender
 from portico.core.errors import StartupError
 from portico.core.settings import DatabaseSettings, ProductionSettings, load_settings
 from portico.schemas.accounts.center import CenterSetup
@@ -57,6 +59,24 @@ def initialize_center(**options: str) -> None:
         raise StartupError(f"--{option_name}={detail['input']!r} is invalid: {detail['msg']}") from None
     asyncio.run(installation.initialize_center(load_settings(DatabaseSettings).database_url, setup))
     click.echo(f"Created {setup.name}. Run `portico serve`, then sign in to the app as {setup.staff_email}.")
+
+
+@cli.command("send-test-email")
+@click.argument("recipient")
+@report_startup_error()
+def send_test_email(recipient: str) -> None:
+    """Send a message to RECIPIENT, or name the SMTP setting that prevents it."""
+    try:
+        _, address = validate_email(recipient)
+    except ValueError as error:
+        raise StartupError(f"RECIPIENT={recipient!r} is invalid: {error}") from None
+    settings = load_settings(ProductionSettings)
+    email = Email(address, "Portico test message", f"Portico at {settings.public_url} can send e-mail.")
+    try:
+        asyncio.run(SmtpEmailSender(settings).send(email))
+    except EmailDeliveryError as error:
+        raise StartupError(str(error)) from None
+    click.echo(f"{settings.smtp_host} accepted a message for {address}. Check that it arrives.")
 
 
 @cli.command("serve")

@@ -4,9 +4,9 @@ import httpx
 from fastapi import FastAPI
 
 from portico.adapters import Adapters
-from portico.adapters.email import SmtpEmailSender
 from portico.adapters.expo_push import ExpoPushSender
 from portico.adapters.google import GoogleCertificateVerifier
+from portico.adapters.smtp import SmtpEmailSender
 from portico.app import create_app
 from portico.core.clock import get_system_time
 from portico.core.settings import ProductionSettings, load_settings

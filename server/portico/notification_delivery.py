@@ -5,16 +5,18 @@ import logging
 from collections.abc import Awaitable, Collection, Mapping, Sequence
 from datetime import timedelta
 
-from portico.adapters.email import Email
+from portico.adapters.email import Email, EmailRejectedError, EmailSettingsError
 from portico.adapters.push import PushDeliveryError, PushStatus
 from portico.models.notification import Medium, Notification
 from portico.outbox_consumer import BatchConsumer, Delivery, Outcome, Requeue
 from portico.services.billing.invoices import invoice_documents
+from portico.services.common import email_health
 from portico.services.common.runtime import Runtime
-from portico.services.notifications import push_tokens
+from portico.services.notifications import email_footer, push_tokens
 
 RECEIPT_DELAY = timedelta(minutes=15)
-# Each push is its own request, because one token of another project fails a whole request.
+# A push with a fallback e-mail becomes that e-mail after this many attempts, which take 15 minutes.
+PUSH_ATTEMPTS_BEFORE_FALLBACK = 5
 PUSH_BATCH_SIZE = 10
 RECEIPT_BATCH_SIZE = 300
 # Some mail providers refuse a fourth concurrent connection.
@@ -43,9 +45,7 @@ async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[
 
 
 async def send_pushes(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[Outcome]:
-    return await asyncio.gather(
-        *(attempt_delivery(delivery, send_push(runtime, delivery)) for delivery in deliveries)
-    )
+    return await asyncio.gather(*(send_push_with_fallback(runtime, delivery) for delivery in deliveries))
 
 
 async def attempt_delivery(delivery: Delivery, attempt: Awaitable[Outcome]) -> Outcome:
@@ -58,20 +58,48 @@ async def attempt_delivery(delivery: Delivery, attempt: Awaitable[Outcome]) -> O
 
 
 async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
+    try:
+        await email_health.send_email(runtime, await build_email(runtime, delivery))
+    except EmailSettingsError:
+        return "retry_without_limit"
+    except EmailRejectedError as error:
+        notification = delivery.notification
+        logger.error(
+            "notification_id=%s for member_id=%s is discarded: %s",
+            notification.id,
+            notification.member_id,
+            error,
+        )
+    return "finished"
+
+
+async def build_email(runtime: Runtime, delivery: Delivery) -> Email:
     notification = delivery.notification
     attachment = None
     if notification.attached_invoice_id:
         attachment = await invoice_documents.render_attachment(
             runtime, invoice_id=notification.attached_invoice_id
         )
-    email = Email(
+    body = notification.email_body or ""
+    if notification.deep_link:
+        can_sign_in = delivery.is_member_active and notification.email_address is None
+        footer = await email_footer.build_footer(runtime, notification=notification, can_sign_in=can_sign_in)
+        body = f"{body}\n\n{footer}"
+    return Email(
         recipient=notification.email_address or delivery.member_email,
         subject=notification.email_subject or "",
-        body=notification.email_body or "",
+        body=body,
         attachment=attachment,
     )
-    await runtime.adapters.email_sender.send(email)
-    return "finished"
+
+
+async def send_push_with_fallback(runtime: Runtime, delivery: Delivery) -> Outcome:
+    notification = delivery.notification
+    outcome = await attempt_delivery(delivery, send_push(runtime, delivery))
+    is_fallback_due = notification.attempt_count >= PUSH_ATTEMPTS_BEFORE_FALLBACK
+    if outcome == "retry" and is_fallback_due and notification.email_body:
+        return Requeue(Medium.EMAIL)
+    return outcome
 
 
 async def send_push(runtime: Runtime, delivery: Delivery) -> Outcome:

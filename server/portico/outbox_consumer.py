@@ -23,10 +23,11 @@ logger = logging.getLogger(__name__)
 
 @dataclass(frozen=True)
 class Delivery:
-    """A claimed row, with its member's current address and push tokens."""
+    """A claimed row, with its member's current address, status and push tokens."""
 
     notification: Notification
     member_email: str
+    is_member_active: bool
     push_tokens: Sequence[str] | None
 
 
@@ -40,7 +41,8 @@ class Requeue:
 
 
 # "finished" deletes the row. "retry" changes nothing, because claim_batch has scheduled the next attempt.
-Outcome = Literal["finished", "retry"] | Requeue
+# "retry_without_limit" is for a failure that the operator must correct; it never discards the row.
+Outcome = Literal["finished", "retry", "retry_without_limit"] | Requeue
 # Returns one outcome for each delivery.
 BatchHandler = Callable[[Runtime, Sequence[Delivery]], Awaitable[Sequence[Outcome]]]
 
@@ -90,7 +92,7 @@ async def claim_batch(runtime: Runtime, medium: Medium, batch_size: int) -> list
         .scalar_subquery()
     )
     statement = (
-        select(Notification, Member.email, live_push_tokens)
+        select(Notification, Member.email, Member.active, live_push_tokens)
         .join_from(Notification, Member)
         .where(Notification.medium == medium, Notification.next_attempt_at <= now)
         # Newest first, so that a bulk mailing does not delay what is queued after it.
@@ -100,10 +102,10 @@ async def claim_batch(runtime: Runtime, medium: Medium, batch_size: int) -> list
     )
     async with runtime.begin_transaction() as db:
         rows = (await db.execute(statement)).all()
-        for notification, _, _ in rows:
+        for notification, *_ in rows:
             notification.next_attempt_at = now + get_retry_delay(notification.attempt_count)
             notification.attempt_count += 1
-    return [Delivery(notification, email, tokens) for notification, email, tokens in rows]
+    return [Delivery(*row) for row in rows]
 
 
 def get_retry_delay(previous_attempt_count: int) -> timedelta:
@@ -113,11 +115,24 @@ def get_retry_delay(previous_attempt_count: int) -> timedelta:
 async def store_outcome(runtime: Runtime, notification: Notification, outcome: Outcome) -> None:
     if outcome == "finished":
         await delete_row(runtime, notification)
+    elif outcome == "retry_without_limit":
+        await cap_attempt_count(runtime, notification)
     elif notification.attempt_count >= MAX_ATTEMPT_COUNT:
         logger.error("notification_id=%s is discarded after %s attempts", notification.id, MAX_ATTEMPT_COUNT)
         await delete_row(runtime, notification)
     elif isinstance(outcome, Requeue):
         await requeue_row(runtime, notification, outcome)
+
+
+async def cap_attempt_count(runtime: Runtime, notification: Notification) -> None:
+    """Stop counting at the last retry delay, so that the row keeps its attempts for other failures."""
+    statement = (
+        update(Notification)
+        .where(Notification.id == notification.id)
+        .values(attempt_count=min(notification.attempt_count, len(RETRY_DELAYS)))
+    )
+    async with runtime.begin_transaction() as db:
+        await db.execute(statement)
 
 
 async def delete_row(runtime: Runtime, notification: Notification) -> None:

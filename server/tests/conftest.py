@@ -16,10 +16,12 @@ from portico.adapters import Adapters
 from portico.app import create_app
 from portico.migrations import load_metadata
 from portico.models.member import Role
+from portico.services.auth import sign_in_codes
 from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, FakeEmailSender
 from tests.support.gateway import FakeUnreliableGateway
 from tests.support.push import FakePushSender
+from tests.support.smtp import build_smtp_sender, find_free_port
 from tests.support.sockets import SocketPool
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -67,9 +69,12 @@ async def server_url(app):
 
 
 @pytest.fixture
-async def runtime(app):
+async def runtime(app, monkeypatch):
+    # A test client waits for background tasks, so a retry must not sleep.
+    monkeypatch.setattr(sign_in_codes, "EMAIL_RETRY_DELAYS_SECONDS", (0, 0))
     runtime = app.state.runtime
     runtime.adapters = build_adapters()
+    runtime.email_failed_at = None
     yield runtime
     await runtime.tasks.stop_tasks()
     async with runtime.begin_transaction() as db:
@@ -85,6 +90,13 @@ def clock(runtime):
 @pytest.fixture
 def email_sender(runtime):
     return runtime.adapters.email_sender
+
+
+@pytest.fixture
+def smtp_port(runtime):
+    port = find_free_port()
+    runtime.adapters.email_sender = build_smtp_sender(port)
+    return port
 
 
 @pytest.fixture

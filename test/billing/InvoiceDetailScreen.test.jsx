@@ -66,7 +66,11 @@ it.each([
     'Insufficient funds',
     {
       payments: [
-        buildPayment({ status: 'failed', failureReason: 'Insufficient funds' }),
+        buildPayment({
+          status: 'failed',
+          failureKind: 'declined',
+          failureReason: 'Insufficient funds',
+        }),
       ],
     },
   ],

@@ -68,7 +68,11 @@ it('opens the receipt when the charge succeeds', async () => {
 
 it('offers a retry with the reason when the card is declined', async () => {
   await submitCard(
-    buildPayment({ status: 'failed', failureReason: 'Insufficient funds' }),
+    buildPayment({
+      status: 'failed',
+      failureKind: 'declined',
+      failureReason: 'Insufficient funds',
+    }),
   );
 
   expect(

@@ -48,6 +48,7 @@ export function buildPayment(overrides) {
     method: 'card',
     status: 'succeeded',
     providerPaymentId: 'ch_8F21C4',
+    failureKind: null,
     failureReason: null,
     createdAt: '2027-02-10T09:41:00-05:00',
     settledAt: '2027-02-10T09:41:02-05:00',

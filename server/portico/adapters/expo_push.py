@@ -1,6 +1,6 @@
 import json
 import logging
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import Any
 
 import httpx
@@ -16,12 +16,18 @@ MAX_TITLE_BYTES = 500
 MAX_BODY_BYTES = 2500
 # The channel that the app creates. Android displays nothing for an unknown one.
 ANDROID_CHANNEL_ID = "default"
+REFUSAL_STATUS_CODES = (400, 401, 403)
+MIXED_PROJECTS_ERROR_CODE = "PUSH_TOO_MANY_EXPERIENCE_IDS"
 STATUSES_BY_ERROR: dict[str, PushStatus] = {
     "DeviceNotRegistered": "unregistered",
     "MessageRateExceeded": "retryable",
 }
 
 logger = logging.getLogger(__name__)
+
+
+class RequestRefusedError(PushDeliveryError):
+    """The push service would refuse the same request again."""
 
 
 class ExpoPushSender:
@@ -42,11 +48,7 @@ class ExpoPushSender:
         }
         tickets: list[PushTicket] = []
         for batch in split_batches(tokens, MAX_MESSAGES_PER_REQUEST):
-            content = await self._post_json(SEND_URL, [{"to": token, **message} for token in batch])
-            results = content["data"]
-            # The result of a single message can be an object instead of a list.
-            for token, result in zip(batch, results if isinstance(results, list) else [results], strict=True):
-                tickets.append(PushTicket(token, parse_status(result), result.get("id")))
+            tickets += await self._send_batch(batch, message)
         return tickets
 
     async def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushStatus]:
@@ -56,15 +58,36 @@ class ExpoPushSender:
             statuses |= {ticket_id: parse_status(receipt) for ticket_id, receipt in receipts.items()}
         return statuses
 
+    async def _send_batch(self, tokens: Sequence[str], message: Mapping[str, object]) -> list[PushTicket]:
+        try:
+            content = await self._post_json(SEND_URL, [{"to": token, **message} for token in tokens])
+        except RequestRefusedError as error:
+            if len(tokens) > 1:
+                # One token can fail a whole request, as does a token of another Expo project.
+                return [ticket for token in tokens for ticket in await self._send_batch([token], message)]
+            logger.error("Push service refused a request: %s", error)
+            return [PushTicket(tokens[0], "rejected")]
+        # The result of a single message can be an object instead of a list.
+        results = content["data"] if isinstance(content["data"], list) else [content["data"]]
+        return [
+            PushTicket(token, parse_status(result), result.get("id"))
+            for token, result in zip(tokens, results, strict=True)
+        ]
+
     async def _post_json(self, url: str, payload: object) -> dict[str, Any]:
         try:
             response = await self._http_client.post(url, json=payload, headers=self._headers)
-            content: dict[str, Any] = response.raise_for_status().json()
+            if response.status_code not in REFUSAL_STATUS_CODES:
+                response.raise_for_status()
+            content: dict[str, Any] = response.json()
         except (httpx.HTTPError, ValueError) as error:
             raise PushDeliveryError(f"POST {url} failed: {error!r}") from error
-        if errors := content.get("errors"):
-            raise PushDeliveryError(f"POST {url} failed with codes={[error['code'] for error in errors]}")
-        return content
+        error_codes = [error["code"] for error in content.get("errors") or []]
+        if response.is_success and not error_codes:
+            return content
+        is_refused = response.is_error or MIXED_PROJECTS_ERROR_CODE in error_codes
+        error_class = RequestRefusedError if is_refused else PushDeliveryError
+        raise error_class(f"POST {url} failed with status={response.status_code} and codes={error_codes}")
 
 
 def split_batches(items: Sequence[str], batch_size: int) -> list[Sequence[str]]:

@@ -2,11 +2,16 @@
 
 from dataclasses import dataclass, field
 from decimal import Decimal
-from typing import Literal, Protocol
+from typing import Annotated, Literal, Protocol
 from uuid import UUID
+
+from pydantic import ConfigDict, StringConstraints, TypeAdapter, ValidationError, with_config
 
 CARD_FORM_TIMEOUT_SECONDS = 10
 CHARGE_TIMEOUT_SECONDS = 30
+
+# PostgreSQL cannot store a NUL character.
+StorableText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 
 
 @dataclass(frozen=True)
@@ -25,11 +30,12 @@ class ChargeRequest:
     card_token: str = field(repr=False)
 
 
+@with_config(ConfigDict(revalidate_instances="always", coerce_numbers_to_str=True))
 @dataclass(frozen=True)
 class Charge:
     status: Literal["pending", "succeeded", "failed"]
-    provider_payment_id: str | None = None
-    failure_reason: str | None = None
+    provider_payment_id: StorableText | None = None
+    failure_reason: StorableText | None = None
 
 
 class PaymentGateway(Protocol):
@@ -44,3 +50,23 @@ class PaymentGateway(Protocol):
 
     async def get_charge(self, payment_id: UUID) -> Charge | None:
         """Return the charge for `payment_id`, or None if the provider has none."""
+
+
+class InvalidChargeError(Exception):
+    """An adapter returned an invalid Charge. The message names fields and types, never values."""
+
+
+def validate_charge(result: object, *, strict: bool = False) -> Charge:
+    """Raise InvalidChargeError. Unless `strict`, convert a numeric id: the card is already charged."""
+    try:
+        return TypeAdapter(Charge).validate_python(result, strict=strict)
+    except ValidationError as error:
+        detail = error.errors()[0]
+        field_name = ".".join(["Charge", *map(str, detail["loc"])])
+        type_name = type(detail["input"]).__name__
+        raise InvalidChargeError(f"{field_name} of type {type_name} is invalid: {detail['msg']}") from None
+
+
+def describe_error(error: Exception) -> str:
+    """Return text that is safe to log. An adapter's own message can quote the card token."""
+    return repr(error) if isinstance(error, InvalidChargeError) else type(error).__name__

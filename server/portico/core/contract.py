@@ -2,6 +2,9 @@
 
 from enum import StrEnum, auto
 
+# The server's page at `<LINK_PAGE_PREFIX>/<deep link>` opens that deep link in the app.
+LINK_PAGE_PREFIX = "/open"
+
 
 class ChangeEvent(StrEnum):
     """A socket event that names what the app should refetch."""
@@ -25,7 +28,7 @@ class ChangeEvent(StrEnum):
 
 
 class DeepLink(StrEnum):
-    """A path of the app that a push opens."""
+    """A path of the app that a push or an e-mail opens."""
 
     BOOKINGS = "bookings"
     CHAT = "chats/{id}"

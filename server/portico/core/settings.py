@@ -1,4 +1,6 @@
+import re
 from email.utils import parseaddr
+from ipaddress import ip_address
 from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import Field, HttpUrl, RedisDsn, SecretStr, ValidationError, field_validator, model_validator
@@ -8,6 +10,7 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from portico.core.errors import StartupError
 
 MIN_SECRET_KEY_LENGTH = 32
+HOST_NAME_PATTERN = r"[\w-]{1,63}(\.[\w-]{1,63})*\.?"
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1", "[::1]")
 
 
@@ -57,6 +60,16 @@ class ProductionSettings(Settings):
     @classmethod
     def split_client_ids(cls, value: str | list[str]) -> list[str]:
         return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @field_validator("smtp_host")
+    @classmethod
+    def check_host(cls, host: str) -> str:
+        if not re.fullmatch(HOST_NAME_PATTERN, host):
+            try:
+                ip_address(host)
+            except ValueError:
+                raise ValueError("expected a host name or an IP address, without a scheme or port") from None
+        return host
 
     @field_validator("smtp_from")
     @classmethod

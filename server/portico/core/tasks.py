@@ -14,10 +14,13 @@ class TaskRunner:
     def __init__(self) -> None:
         self._tasks: set[asyncio.Task[None]] = set()
 
-    def start_task(self, coroutine: Coroutine[Any, Any, None]) -> None:
-        task = asyncio.create_task(coroutine)
+    def start_task(self, coroutine: Coroutine[Any, Any, None], *, name: str | None = None) -> None:
+        task = asyncio.create_task(coroutine, name=name)
         self._tasks.add(task)
         task.add_done_callback(self._remove_task)
+
+    def get_task_names(self) -> set[str]:
+        return {task.get_name() for task in self._tasks}
 
     async def wait_until_idle(self) -> None:
         while self._tasks:
@@ -35,4 +38,4 @@ class TaskRunner:
     def _remove_task(self, task: asyncio.Task[None]) -> None:
         self._tasks.discard(task)
         if not task.cancelled() and task.exception():
-            logger.error("Background task failed", exc_info=task.exception())
+            logger.error("Background task failed: %s", task.get_name(), exc_info=task.exception())

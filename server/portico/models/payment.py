@@ -17,6 +17,11 @@ class PaymentStatus(StrEnum):
     FAILED = "failed"
 
 
+class FailureKind(StrEnum):
+    DECLINED = "declined"
+    PROVIDER_UNAVAILABLE = "provider_unavailable"
+
+
 class PaymentMethod(StrEnum):
     CARD = "card"
     CASH = "cash"
@@ -43,7 +48,7 @@ class Payment(Record):
     failure_reason: Mapped[str | None]
     created_at: Mapped[datetime]
     settled_at: Mapped[datetime | None] = mapped_column(index=True)
-    # Set on a payment that failed because the gateway had no such charge.
+    # Set on a payment that failed because the gateway had no such charge. It stays set after it passes.
     recheck_until: Mapped[datetime | None]
     recorded_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     reversed_at: Mapped[datetime | None]
@@ -52,6 +57,12 @@ class Payment(Record):
     @property
     def is_provisionally_failed(self) -> bool:
         return self.recheck_until is not None
+
+    @property
+    def failure_kind(self) -> FailureKind | None:
+        if self.status != PaymentStatus.FAILED:
+            return None
+        return FailureKind.PROVIDER_UNAVAILABLE if self.is_provisionally_failed else FailureKind.DECLINED
 
 
 # A literal, because a prepared statement cannot match a bound parameter to a partial index.

@@ -5,18 +5,27 @@ from dataclasses import replace
 from decimal import Decimal
 from uuid import uuid4
 
-from portico.adapters.payment_gateway import CHARGE_TIMEOUT_SECONDS, CardFormRequest, ChargeRequest
+from portico.adapters.payment_gateway import (
+    CHARGE_TIMEOUT_SECONDS,
+    CardFormRequest,
+    ChargeRequest,
+    validate_charge,
+)
 
 AMOUNT = Decimal("150.80")
 POLL_INTERVAL_SECONDS = 1
 
 
+async def fetch_charge(gateway, request):
+    return validate_charge(await gateway.get_charge(request.payment_id), strict=True)
+
+
 async def wait_until_settled(gateway, request):
     async with asyncio.timeout(CHARGE_TIMEOUT_SECONDS):
-        charge = await gateway.create_charge(request)
+        charge = validate_charge(await gateway.create_charge(request), strict=True)
         while charge.status == "pending":
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
-            charge = await gateway.get_charge(request.payment_id)
+            charge = await fetch_charge(gateway, request)
     return charge
 
 
@@ -78,13 +87,13 @@ class PaymentGatewayContract:
         request = self.build_request(approved_token)
         charge = await wait_until_settled(gateway, request)
 
-        assert await gateway.get_charge(request.payment_id) == charge
+        assert await fetch_charge(gateway, request) == charge
 
     async def test_declined_charge_is_found_by_payment_id(self, gateway, declined_token):
         request = self.build_request(declined_token)
         charge = await wait_until_settled(gateway, request)
 
-        assert await gateway.get_charge(request.payment_id) == charge
+        assert await fetch_charge(gateway, request) == charge
 
     async def test_unknown_payment_id_has_no_charge(self, gateway):
         assert await gateway.get_charge(uuid4()) is None

@@ -9,19 +9,12 @@ from portico.models.notification import Notification
 from portico.notification_delivery import create_outbox_consumers, deliver_due_notifications
 from portico.services.common.runtime import Runtime
 from tests.support.requests import build_phone_message_request
-from tests.support.smtp import build_smtp_sender, find_free_port, run_smtp_server
+from tests.support.smtp import run_smtp_server
 
 # Shorter than the SMTP timeout.
 RESPONSE_TIMEOUT_SECONDS = 20
 
 pytestmark = pytest.mark.usefixtures("push_token")
-
-
-@pytest.fixture
-def smtp_port(runtime):
-    port = find_free_port()
-    runtime.adapters.email_sender = build_smtp_sender(port)
-    return port
 
 
 @pytest.fixture

@@ -1,6 +1,8 @@
+import httpx
 import pytest
 
 from portico.models.notification import Notification, PushToken
+from tests.support.expo import build_expo_sender
 from tests.support.outbox import deliver_push, run_job_after
 from tests.support.push import create_push_token
 
@@ -102,3 +104,36 @@ async def test_receipt_is_checked_after_outage(runtime, member, expo, push_token
     await run_job_after(runtime, minutes=15)
 
     assert await factory.list_records(PushToken) == []
+
+
+async def test_tokens_of_two_projects_both_get_push(runtime, member, expo, push_token, factory):
+    other_token = (await create_push_token(factory, member)).token
+    expo.other_project_tokens.add(other_token)
+
+    await deliver_push(runtime, member)
+
+    assert sorted(message["to"] for message in expo.messages) == sorted([push_token, other_token])
+
+
+@pytest.mark.usefixtures("push_token")
+async def test_refused_request_falls_back_to_email(runtime, member, email_sender):
+    response = httpx.Response(401, json={"errors": [{"code": "UNAUTHORIZED"}]})
+    runtime.adapters.push_sender = build_expo_sender(lambda _: response)
+
+    await deliver_push(runtime, member)
+
+    assert len(email_sender.emails) == 1
+
+
+@pytest.mark.usefixtures("push_token")
+@pytest.mark.parametrize(("delays_minutes", "expected_email_count"), [((1, 2, 4), 0), ((1, 2, 4, 8), 1)])
+async def test_outage_falls_back_to_email_after_15_minutes(
+    runtime, member, expo, email_sender, delays_minutes, expected_email_count
+):
+    expo.is_available = False
+    await deliver_push(runtime, member)
+
+    for minutes in delays_minutes:
+        await run_job_after(runtime, minutes=minutes)
+
+    assert len(email_sender.emails) == expected_email_count

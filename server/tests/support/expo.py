@@ -24,6 +24,7 @@ class FakeExpoService:
         self.batches = []
         self.ticket_errors = {}
         self.receipt_errors = {}
+        self.other_project_tokens = set()
         self.is_available = True
         # While cleared, requests hang.
         self.can_respond = asyncio.Event()
@@ -41,6 +42,8 @@ class FakeExpoService:
             return httpx.Response(503)
         payload = json.loads(request.content)
         if request.url == SEND_URL:
+            if len({message["to"] in self.other_project_tokens for message in payload}) > 1:
+                return httpx.Response(400, json={"errors": [{"code": "PUSH_TOO_MANY_EXPERIENCE_IDS"}]})
             self.batches.append(payload)
             return httpx.Response(
                 200, json={"data": [self.create_ticket(message["to"]) for message in payload]}

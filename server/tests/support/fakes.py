@@ -23,7 +23,10 @@ class FakeEmailSender:
         self.emails = []
         self.is_reachable = True
 
-    async def send(self, email):
+    async def check_connection(self):
         if not self.is_reachable:
             raise EmailDeliveryError("connection refused")
+
+    async def send(self, email):
+        await self.check_connection()
         self.emails.append(email)

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.core.contract import LINK_PAGE_PREFIX
 from portico.schemas.accounts.center import CenterResponse
 from portico.services.accounts import welcome_page
 from portico.services.common import center
@@ -17,3 +18,8 @@ async def get_center(actor: CurrentActor, runtime: CurrentRuntime) -> CenterResp
 @router.get("/", include_in_schema=False)
 async def get_welcome_page(db: Database) -> HTMLResponse:
     return HTMLResponse(welcome_page.render_page(await center.get_center(db)))
+
+
+@router.get(LINK_PAGE_PREFIX + "/{deep_link:path}", include_in_schema=False)
+async def get_link_page(db: Database, deep_link: str) -> HTMLResponse:
+    return HTMLResponse(welcome_page.render_page(await center.get_center(db), deep_link))

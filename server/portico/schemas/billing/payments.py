@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from portico.models.payment import PaymentMethod, PaymentStatus
+from portico.models.payment import FailureKind, PaymentMethod, PaymentStatus
 from portico.schemas.common.base import RequestSchema, ResponseSchema
 from portico.schemas.common.fields import DateInput, Instant, LongText, Money, OptionalShortText
 
@@ -37,6 +37,7 @@ class PaymentResponse(ResponseSchema):
     method: PaymentMethod
     status: PaymentStatus
     provider_payment_id: str | None
+    failure_kind: FailureKind | None
     failure_reason: str | None
     created_at: Instant
     settled_at: Instant | None

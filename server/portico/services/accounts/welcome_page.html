@@ -34,7 +34,7 @@
   <body>
     <h1>$center_name</h1>
     <p>Your invoices, rooms, calls and mail are in the Portico app.</p>
-    <a href="portico://">Open Portico</a>
+    <a href="portico://$deep_link">Open Portico</a>
     <p>Not on this phone yet? Ask reception where to install it.</p>
     <p>$contact_details</p>
   </body>

@@ -1,4 +1,6 @@
+import asyncio
 import hmac
+import logging
 import secrets
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -8,14 +10,14 @@ from pydantic import SecretStr
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.adapters.email import Email
+from portico.adapters.email import Email, EmailDeliveryError, EmailRejectedError
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.database import select_count
 from portico.core.errors import RateLimitError, RuleError
 from portico.models.member import Member
 from portico.models.session import SignInCode
 from portico.schemas.auth.sessions import CodeResponse
-from portico.services.common import events, locks
+from portico.services.common import email_health, events, locks
 from portico.services.common.runtime import Runtime, start_after_commit
 
 CODE_LIFETIME_MINUTES = 10
@@ -27,6 +29,10 @@ MAX_UNREGISTERED_EMAILS_PER_HOUR = 100
 HOUR = timedelta(hours=1)
 # A code's last attempt can come at the end of its lifetime, and counts for a day from then.
 RETENTION = timedelta(days=1, minutes=CODE_LIFETIME_MINUTES)
+# Six minutes in all, which outlasts the usual five of greylisting.
+EMAIL_RETRY_DELAYS_SECONDS = (5, 15, 40, 60, 120, 120)
+
+logger = logging.getLogger(__name__)
 
 
 class CodeRecentlySentError(RateLimitError):
@@ -68,10 +74,32 @@ async def send_code(db: AsyncSession, *, email: str, secret_key: SecretStr, now:
     )
     if is_registered or has_quota:
         # Not through the notification outbox, which would store the code in plain text.
-        start_after_commit(
-            db, lambda runtime: runtime.adapters.email_sender.send(build_code_email(email, code))
-        )
+        start_after_commit(db, lambda runtime: deliver_code(runtime, email=email, code=code))
     return CodeResponse(resend_delay_seconds=RESEND_DELAY_SECONDS)
+
+
+async def deliver_code(runtime: Runtime, *, email: str, code: str) -> None:
+    """Mail `code`, and retry from memory while it can still be redeemed."""
+    for retry_delay_seconds in (*EMAIL_RETRY_DELAYS_SECONDS, None):
+        try:
+            await email_health.send_email(runtime, build_code_email(email, code))
+            return
+        except EmailDeliveryError as error:
+            if retry_delay_seconds is None or isinstance(error, EmailRejectedError):
+                logger.error("A sign-in code was not delivered: %r", error)
+                return
+        await asyncio.sleep(retry_delay_seconds)
+        if not await is_current_code(runtime, email=email, code=code):
+            return
+
+
+async def is_current_code(runtime: Runtime, *, email: str, code: str) -> bool:
+    now = runtime.adapters.clock()
+    async with runtime.begin_transaction() as db:
+        recent_codes = await list_recent_codes(db, email=email, now=now)
+    if not recent_codes or not is_redeemable(recent_codes[0], now=now):
+        return False
+    return recent_codes[0].code_hash == hash_code(email, code, runtime.settings.secret_key)
 
 
 async def redeem_code(runtime: Runtime, *, email: str, code: str) -> None:

@@ -9,7 +9,7 @@ from portico.core.money import format_money
 from portico.documents.formatting import format_date, format_period
 from portico.models.invoice import Invoice
 from portico.models.member import Member
-from portico.models.payment import Payment
+from portico.models.payment import FailureKind, Payment
 from portico.services.notifications import outbox
 from portico.services.notifications.outbox import EmailContent, PushContent
 
@@ -53,9 +53,14 @@ def notify_payment_received(
 def notify_payment_failed(
     db: AsyncSession, *, payment: Payment, invoice: Invoice, member: Member, now: datetime
 ) -> None:
-    summary = f"Your {format_payment(payment, invoice)} didn't go through"
+    if payment.failure_kind == FailureKind.DECLINED:
+        summary = f"Your {format_payment(payment, invoice)} was declined"
+        explanation = f"Reason: {payment.failure_reason or 'The bank gave no reason'}"
+    else:
+        summary = f"Your {format_payment(payment, invoice)} didn't reach the card provider"
+        explanation = "This wasn't a problem with your card."
     push = PushContent("Payment failed", summary, DeepLink.INVOICE, invoice.id)
-    details = f"{summary}.\nReason: {payment.failure_reason or 'The bank gave no reason'}"
+    details = f"{summary}.\n{explanation}"
     queue_push_and_email(db, push=push, details=details, invoice=invoice, member=member, now=now)
 
 
@@ -82,10 +87,12 @@ def queue_push_and_email(
     # A deleted account keeps its invoices but has no address.
     if member.deleted_at:
         return
-    paragraphs = [f"Hello {invoice.bill_to_name},", details, format_balance(invoice), invoice.issuer_name]
+    paragraphs = [f"Hello {invoice.bill_to_name},", details, format_balance(invoice)]
     email = EmailContent(push.body, "\n\n".join(paragraphs), invoice.id if attach_pdf else None)
     outbox.queue_push(db, member=member, push=push, now=now)
-    outbox.queue_email(db, member=member, email=email, now=now)
+    # While an amount is due, a receipt too links to the invoice, which shows how to pay.
+    deep_link = DeepLink.INVOICE.format(id=invoice.id) if invoice.is_open else push.path
+    outbox.queue_email(db, member=member, email=email, now=now, deep_link=deep_link, source_id=invoice.id)
 
 
 def format_payment(payment: Payment, invoice: Invoice) -> str:
@@ -100,6 +107,5 @@ def format_balance(invoice: Invoice) -> str:
         return "There is nothing to pay on this invoice."
     return (
         f"Amount due: {format_money(invoice.balance, invoice.currency)}\n"
-        f"Due date: {format_date(invoice.due_date)}\n"
-        "To see how to pay, open Billing in the Portico app."
+        f"Due date: {format_date(invoice.due_date)}"
     )

@@ -1,5 +1,6 @@
 from collections.abc import Callable, Coroutine, Mapping
 from contextlib import AbstractAsyncContextManager
+from datetime import datetime
 from typing import Any, Protocol
 
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
@@ -34,6 +35,7 @@ class Runtime:
         self.adapters = adapters
         self.publisher = publisher
         self.tasks = TaskRunner()
+        self.email_failed_at: datetime | None = None
         self.pdf_worker = PdfWorker()
         self.engine = database.create_engine(settings.database_url)
         self._outbox_consumers = outbox_consumers

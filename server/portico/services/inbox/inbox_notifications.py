@@ -45,7 +45,7 @@ def notify_unread_certified_mail(
 ) -> None:
     push, email = build_mail_contents(center, notice, f"{notice.description} is waiting for you")
     outbox.queue_push(db, member=member, push=push, now=now)
-    outbox.queue_email(db, member=member, email=email, now=now)
+    outbox.queue_email(db, member=member, email=email, now=now, deep_link=push.path, source_id=notice.id)
 
 
 def notify_waiting_mail(
@@ -78,10 +78,6 @@ def build_contents(
     lines = [
         *(f"{label}: {value}" for label, value in details.items() if value),
         f"Received: {received_at:%b} {received_at.day}, {received_at:%H:%M}",
-        "",
-        "Open your Inbox in Portico to see it.",
-        "",
-        center.name,
     ]
     return (
         PushContent(center.name, headline, deep_link, item.id),

@@ -21,6 +21,10 @@ class PushContent:
     # The id of what the push is about. It fills the `{id}` of `deep_link`.
     source_id: UUID
 
+    @property
+    def path(self) -> str:
+        return self.deep_link.format(id=self.source_id)
+
 
 @dataclass(frozen=True)
 class EmailContent:
@@ -47,7 +51,7 @@ def queue_push(
         is_urgent=True,
         push_title=push.title,
         push_body=push.body,
-        deep_link=push.deep_link.format(id=push.source_id),
+        deep_link=push.path,
         email_subject=fallback_email.subject if fallback_email else None,
         email_body=fallback_email.body if fallback_email else None,
         next_attempt_at=now,
@@ -56,10 +60,20 @@ def queue_push(
     start_delivery_after_commit(db, notification.medium)
 
 
-def queue_email(db: AsyncSession, *, member: Member, email: EmailContent, now: datetime) -> None:
-    """Queue `email` even if the member's notifications are off."""
+def queue_email(
+    db: AsyncSession,
+    *,
+    member: Member,
+    email: EmailContent,
+    now: datetime,
+    deep_link: str | None = None,
+    source_id: UUID | None = None,
+) -> None:
+    """Queue `email` even if the member's notifications are off. With `deep_link`, delivery adds a footer."""
     notification = Notification(
         member_id=member.id,
+        source_id=source_id,
+        deep_link=deep_link,
         medium=Medium.EMAIL,
         email_subject=email.subject,
         email_body=email.body,

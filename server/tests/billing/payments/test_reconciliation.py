@@ -62,6 +62,7 @@ async def test_request_and_two_reconcilers_settle_once(
         reconcile_payments(runtime),
         run_charge(runtime, gateway, gateway.charge_requests[0]),
     )
+    await runtime.tasks.wait_until_idle()
 
     assert (await fetch_invoice(member_client, invoice))["paidAmount"] == "150.80"
 
@@ -83,7 +84,28 @@ async def test_decline_after_timeout_has_reason(late_decline, member_client, inv
 async def test_decline_after_timeout_is_emailed(late_decline, email_sender):
     [email] = email_sender.emails
 
-    assert email.subject == "Your $150.80 card payment on INV-00001 didn't go through"
+    assert email.subject == "Your $150.80 card payment on INV-00001 was declined"
+
+
+async def test_decline_has_failure_kind(late_decline, member_client, invoice):
+    [payment] = (await fetch_invoice(member_client, invoice))["payments"]
+
+    assert payment["failureKind"] == "declined"
+
+
+@pytest.mark.parametrize("age_hours", [0, 25])
+async def test_outage_has_failure_kind(missing_payment, member_client, runtime, age_hours):
+    await reconcile_payments_after(runtime, hours=age_hours)
+
+    payment = (await member_client.get(f"/payments/{missing_payment['id']}")).json()
+
+    assert payment["failureKind"] == "provider_unavailable"
+
+
+async def test_outage_is_not_emailed_as_decline(missing_payment, email_sender):
+    [email] = email_sender.emails
+
+    assert email.subject == "Your $150.80 card payment on INV-00001 didn't reach the card provider"
 
 
 async def test_retry_after_late_decline_pays_invoice(late_decline, member_client, invoice):

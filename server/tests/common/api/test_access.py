@@ -9,7 +9,7 @@ from fastapi.routing import iter_route_contexts
 from portico.app import create_http_app
 from tests.common.api.operations import OPENAPI_DOCUMENT, OPERATIONS, PRIVATE_OPERATIONS, PUBLIC_LABELS
 
-UNDOCUMENTED_PATHS = {"/", "/openapi.json"}
+UNDOCUMENTED_PATHS = {"/", "/open/{deep_link:path}", "/openapi.json"}
 # Their ids name a record of the center, or select among the caller's own records.
 SHARED_LABELS = {
     "GET /rooms/{roomId}/photos/{photoId}",

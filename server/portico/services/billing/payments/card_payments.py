@@ -12,6 +12,8 @@ from portico.adapters.payment_gateway import (
     CardFormRequest,
     ChargeRequest,
     PaymentGateway,
+    describe_error,
+    validate_charge,
 )
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.database import translate_violation
@@ -56,10 +58,10 @@ async def render_card_form(runtime: Runtime, *, actor: Actor, invoice_id: UUID) 
     )
     try:
         html = await asyncio.wait_for(gateway.render_card_form(request), CARD_FORM_TIMEOUT_SECONDS)
+        return CardFormResponse(html=html)
     except Exception as error:
-        logger.warning("render_card_form raised %s for invoice_id=%s", type(error).__name__, invoice.id)
+        logger.warning("render_card_form raised %s for invoice_id=%s", describe_error(error), invoice.id)
         raise CardFormUnavailableError("the payment gateway returned no card form") from None
-    return CardFormResponse(html=html)
 
 
 async def start_payment(
@@ -95,10 +97,10 @@ async def start_payment(
 async def run_charge(runtime: Runtime, gateway: PaymentGateway, request: ChargeRequest) -> None:
     """Charge the card. Without a response from the gateway, leave the payment pending for the reconciler."""
     try:
-        charge = await asyncio.wait_for(gateway.create_charge(request), CHARGE_TIMEOUT_SECONDS)
+        result = await asyncio.wait_for(gateway.create_charge(request), CHARGE_TIMEOUT_SECONDS)
+        charge = validate_charge(result)
     except Exception as error:
-        # Only the type is logged: an adapter's message can quote the card token.
-        logger.warning("create_charge raised %s for payment_id=%s", type(error).__name__, request.payment_id)
+        logger.warning("create_charge raised %s for payment_id=%s", describe_error(error), request.payment_id)
         return
     await settlement.settle_payment(
         runtime, invoice_id=request.invoice_id, payment_id=request.payment_id, charge=charge

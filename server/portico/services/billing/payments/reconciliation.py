@@ -6,18 +6,27 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from portico.adapters.payment_gateway import CHARGE_TIMEOUT_SECONDS, PaymentGateway
+from portico.adapters.payment_gateway import (
+    CHARGE_TIMEOUT_SECONDS,
+    PaymentGateway,
+    describe_error,
+    validate_charge,
+)
 from portico.models.payment import IS_PENDING, Payment
 from portico.services.billing.payments import settlement
 from portico.services.common.runtime import Runtime
 
 MISSING_CHARGE_TIMEOUT = timedelta(minutes=5)
+MAX_CONCURRENT_LOOKUPS_PER_RUN = 10
 
 logger = logging.getLogger(__name__)
 
 
 async def reconcile_payments(runtime: Runtime) -> None:
-    """Look up the pending payments that timed out, then recheck those that failed for a missing charge."""
+    """Look up the pending payments that timed out, then recheck those that failed for a missing charge.
+
+    Each payment has its own task, so a lookup that fails or hangs delays neither the others nor the next run.
+    """
     gateway = runtime.adapters.payment_gateway
     if gateway is None:
         return
@@ -30,15 +39,23 @@ async def reconcile_payments(runtime: Runtime) -> None:
     )
     async with runtime.begin_transaction() as db:
         payments = (await db.scalars(statement)).all()
+    semaphore = asyncio.Semaphore(MAX_CONCURRENT_LOOKUPS_PER_RUN)
+    running_task_names = runtime.tasks.get_task_names()
     for payment in payments:
-        await reconcile_payment(runtime, gateway, payment)
+        task_name = f"reconcile payment_id={payment.id}"
+        if task_name not in running_task_names:
+            runtime.tasks.start_task(reconcile_payment(runtime, gateway, payment, semaphore), name=task_name)
 
 
-async def reconcile_payment(runtime: Runtime, gateway: PaymentGateway, payment: Payment) -> None:
+async def reconcile_payment(
+    runtime: Runtime, gateway: PaymentGateway, payment: Payment, semaphore: asyncio.Semaphore
+) -> None:
     try:
-        charge = await asyncio.wait_for(gateway.get_charge(payment.id), CHARGE_TIMEOUT_SECONDS)
+        async with semaphore:
+            result = await asyncio.wait_for(gateway.get_charge(payment.id), CHARGE_TIMEOUT_SECONDS)
+        charge = None if result is None else validate_charge(result)
     except Exception as error:
-        logger.warning("get_charge raised %s for payment_id=%s", type(error).__name__, payment.id)
+        logger.warning("get_charge raised %s for payment_id=%s", describe_error(error), payment.id)
         return
     if charge:
         await settlement.settle_payment(

@@ -40,8 +40,9 @@ async def fail_payment_provisionally(runtime: Runtime, *, invoice_id: UUID, paym
         payment = await db.get_one(Payment, payment_id)
         if payment.status == PaymentStatus.PENDING:
             charge = Charge(status="failed", failure_reason=MISSING_CHARGE_REASON)
-            await record_result(db, payment=payment, invoice=invoice, charge=charge, now=now)
+            # Set first, because the notification's failure_kind derives from it.
             payment.recheck_until = now + RECHECK_DURATION
+            await record_result(db, payment=payment, invoice=invoice, charge=charge, now=now)
 
 
 async def record_result(
