@@ -10,6 +10,7 @@ from pydantic import TypeAdapter
 
 from portico.adapters import Adapters
 from portico.adapters.events import SocketEventPublisher
+from portico.api.common.body_admission import BodyAdmissionMiddleware
 from portico.api.common.body_limit import BodyLimitMiddleware
 from portico.api.common.dependencies import forbid_caching
 from portico.api.common.errors import register_error_handlers
@@ -81,6 +82,7 @@ def create_http_app() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyAdmissionMiddleware)
     register_error_handlers(app)
     register_routes(app)
     return app

@@ -6,6 +6,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from portico import notification_delivery, retention
 from portico.core.clock import get_system_time
+from portico.core.database import terminate_stalled_transactions
 from portico.core.job_lock import JobLock
 from portico.services.billing.invoices import overdue
 from portico.services.billing.payments import reconciliation
@@ -14,6 +15,7 @@ from portico.services.bookings import booking_reminders
 from portico.services.common.runtime import Runtime
 from portico.services.inbox import mail_reminders
 
+STALL_CHECK_INTERVAL_SECONDS = 15
 # Every job is idempotent, and also runs at start-up.
 SCHEDULE = (
     (notification_delivery.deliver_due_notifications, timedelta(seconds=15)),
@@ -46,6 +48,13 @@ async def run_scheduler(runtime: Runtime) -> AsyncIterator[AsyncIOScheduler]:
             seconds=interval.total_seconds(),
             next_run_time=get_system_time(),
         )
+    # Outside the job lock, which the stalled worker may hold.
+    scheduler.add_job(
+        terminate_stalled_transactions,
+        "interval",
+        args=[runtime.engine],
+        seconds=STALL_CHECK_INTERVAL_SECONDS,
+    )
     scheduler.start()
     try:
         yield scheduler

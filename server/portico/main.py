@@ -1,5 +1,7 @@
 """The production entry: builds the real adapters from the environment."""
 
+import logging
+
 import httpx
 from fastapi import FastAPI
 
@@ -8,6 +10,7 @@ from portico.adapters.expo_push import ExpoPushSender
 from portico.adapters.google import GoogleCertificateVerifier
 from portico.adapters.smtp import SmtpEmailSender
 from portico.app import create_app
+from portico.core.access_log import remove_query_string
 from portico.core.clock import get_system_time
 from portico.core.settings import ProductionSettings, load_settings
 from portico.installation import load_payment_gateway
@@ -26,5 +29,6 @@ def build_adapters(settings: ProductionSettings) -> Adapters:
 
 
 def create_production_app() -> FastAPI:
+    logging.getLogger("uvicorn.access").addFilter(remove_query_string)
     settings = load_settings(ProductionSettings)
     return create_app(settings, build_adapters(settings))

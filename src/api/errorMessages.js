@@ -22,7 +22,10 @@ const MESSAGES_BY_CODE = {
     "Portico can't use the camera. Allow it in your phone's settings, or go on without a photo.",
   invalid_photo: "That file isn't a photo we can read.",
   photo_file_too_large: 'That photo is larger than 15 MB.',
-  photo_too_large: 'That photo is larger than 50 megapixels.',
+  photo_too_large:
+    'That photo has too many pixels: 50 megapixels at most, and fewer for some formats and shapes.',
+  too_many_sockets:
+    'Portico is open on 10 of your devices, which is the limit. Close it on one to chat here.',
   invalid_cursor: 'This list has changed. Pull down to refresh it.',
   idempotency_key_reused: 'This was already saved.',
   ...AUTH_MESSAGES,

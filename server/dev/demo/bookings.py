@@ -1,4 +1,5 @@
 from datetime import time, timedelta
+from io import BytesIO
 from pathlib import Path
 
 from dev.demo.context import DemoContext
@@ -98,7 +99,7 @@ def read_photo(file_name: str) -> bytes:
 
 
 async def load_photo(file_name: str) -> Renditions:
-    return await photos.decode_photo(read_photo(file_name))
+    return await photos.decode_photo(BytesIO(read_photo(file_name)))
 
 
 async def create_other_bookings(context: DemoContext, room: Room, day_offset: int) -> None:

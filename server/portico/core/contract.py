@@ -56,6 +56,7 @@ class ErrorCode(StrEnum):
     PHOTO_FILE_TOO_LARGE = auto()
     PHOTO_TOO_LARGE = auto()
     SERVER_ERROR = auto()
+    TOO_MANY_SOCKETS = auto()
     UNAUTHENTICATED = auto()
     VALIDATION_FAILED = auto()
 

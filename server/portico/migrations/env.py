@@ -15,7 +15,8 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def migrate_database() -> None:
-    engine = create_engine(context.config.attributes.get("database_url") or DatabaseSettings().database_url)
+    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    engine = create_engine(database_url, has_timeouts=False)
     try:
         async with engine.connect() as connection:
             await connection.run_sync(run_migrations)

@@ -13,6 +13,8 @@ from portico.services.common.runtime import Runtime
 
 # Every phone reconnects after a restart. The limit leaves the rest of the database pool to requests.
 MAX_CONCURRENT_HANDSHAKES = 4
+# Counted on each worker.
+MAX_SOCKETS_PER_MEMBER = 10
 
 logger = logging.getLogger(__name__)
 
@@ -56,9 +58,17 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
             raise socketio.exceptions.ConnectionRefusedError(
                 "session changed during the handshake", {"code": ErrorCode.SESSION_CHANGED}
             )
-        await socket_server.save_session(socket_id, {"session_id": session_id, "role": actor.member.role})
+        member_channel = events.get_member_channel(actor.member.id)
+        if len(list_socket_ids(socket_server, member_channel)) >= MAX_SOCKETS_PER_MEMBER:
+            raise socketio.exceptions.ConnectionRefusedError(
+                f"member has reached the limit of {MAX_SOCKETS_PER_MEMBER} open sockets",
+                {"code": ErrorCode.TOO_MANY_SOCKETS},
+            )
+        await socket_server.enter_room(socket_id, member_channel)
+        await socket_server.save_session(
+            socket_id, {"session_id": session_id, "member_id": actor.member.id, "role": actor.member.role}
+        )
         await socket_server.enter_room(socket_id, events.CENTER_CHANNEL)
-        await socket_server.enter_room(socket_id, events.get_member_channel(actor.member.id))
         if actor.is_staff:
             await socket_server.enter_room(socket_id, events.STAFF_CHANNEL)
 

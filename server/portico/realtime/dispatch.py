@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ErrorCode
 from portico.core.errors import NotFoundError, PorticoError
+from portico.core.keyed_semaphore import KeyedSemaphore
 from portico.schemas.common.fields import response_time_zone
 from portico.services.auth import sessions
 from portico.services.common.actor import Actor
@@ -24,14 +25,17 @@ logger = logging.getLogger(__name__)
 def register_event_handlers(
     socket_server: socketio.AsyncServer, runtime: Runtime, handlers: Mapping[str, EventHandler]
 ) -> None:
+    # One member's events would otherwise fill the connection pool while they wait for the member's lock.
+    event_slots = KeyedSemaphore(1)
+
     async def dispatch_event(
         event_name: str, socket_id: str, payload: object = None, *_extra_arguments: object
     ) -> Acknowledgement:
         try:
-            session_id = (await socket_server.get_session(socket_id))["session_id"]
-            async with runtime.begin_transaction() as db:
+            handshake = await socket_server.get_session(socket_id)
+            async with event_slots.get_semaphore(handshake["member_id"]), runtime.begin_transaction() as db:
                 actor = await sessions.authenticate_session(
-                    db, session_id=session_id, now=runtime.adapters.clock()
+                    db, session_id=handshake["session_id"], now=runtime.adapters.clock()
                 )
                 response_time_zone.set(actor.center.zone)
                 if event_name not in handlers:

@@ -20,7 +20,7 @@ export function openSocket(token) {
 
   socket.on('connect', () => {
     retryDelayMs = INITIAL_RETRY_DELAY_MS;
-    useSocketStore.setState({ connectedSocket: socket });
+    useSocketStore.setState({ connectedSocket: socket, refusalCode: null });
   });
   socket.on('disconnect', reason => {
     useSocketStore.setState({ connectedSocket: null });
@@ -32,6 +32,7 @@ export function openSocket(token) {
       endSession();
       return;
     }
+    useSocketStore.setState({ refusalCode: error.data?.code ?? null });
     requestHealthCheck();
     if (!socket.active) {
       // The library retries a transport failure, but not a refused handshake.
@@ -43,6 +44,7 @@ export function openSocket(token) {
   function closeSocket() {
     clearTimeout(retryTimer);
     socket.disconnect();
+    useSocketStore.setState({ refusalCode: null });
   }
 
   return { socket, closeSocket };

@@ -4,6 +4,7 @@ import {
   startSession,
   useSessionStore,
 } from '../../../src/stores/sessionStore';
+import { useSocketStore } from '../../../src/stores/socketStore';
 import { FakeSocket } from '../../fakes/FakeSocket';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
@@ -29,6 +30,16 @@ it.each([{ data: { code: 'server_error' } }, { message: 'Unable to connect' }])(
     expect(socket.connect).toHaveBeenCalledTimes(1);
   },
 );
+
+it('keeps the session and retries at the socket limit', () => {
+  socket.emit('connect_error', { data: { code: 'too_many_sockets' } });
+  expect(useSocketStore.getState().refusalCode).toBe('too_many_sockets');
+
+  jest.advanceTimersByTime(1000);
+
+  expect(useSessionStore.getState().status).toBe('signedIn');
+  expect(socket.connect).toHaveBeenCalledTimes(1);
+});
 
 it('waits longer after a second refusal', () => {
   socket.emit('connect_error', {});

@@ -33,13 +33,19 @@ async def begin_request_transaction(runtime: CurrentRuntime) -> AsyncIterator[As
 
 # The function scope commits before the response is sent, so a failed commit is a failed request.
 Database = Annotated[AsyncSession, Depends(begin_request_transaction, scope="function")]
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+bearer_scheme = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+
+
+def decode_credentials(runtime: Runtime, credentials: Credentials) -> UUID:
+    """Check the token's signature, and return its session id."""
+    if credentials is None:
+        raise AuthenticationError("Authorization header has no Bearer token")
+    return sessions.decode_token(credentials.credentials, runtime.settings.secret_key)
 
 
 async def authenticate_request(runtime: CurrentRuntime, db: Database, credentials: Credentials) -> Actor:
-    if credentials is None:
-        raise AuthenticationError("Authorization header has no Bearer token")
-    session_id = sessions.decode_token(credentials.credentials, runtime.settings.secret_key)
+    session_id = decode_credentials(runtime, credentials)
     actor = await sessions.authenticate_session(db, session_id=session_id, now=runtime.adapters.clock())
     response_time_zone.set(actor.center.zone)
     return actor

@@ -1,15 +1,24 @@
 """What the routes that take or serve a photo share."""
 
-from typing import Annotated
+from typing import Annotated, BinaryIO
 from uuid import UUID
 
-from fastapi import APIRouter, File, Path, Response
+from fastapi import APIRouter, Depends, File, Path, Response, UploadFile
 from fastapi.routing import APIRoute
 
 MAX_PHOTO_BYTES = 15 * 1024 * 1024
 
 PhotoId = Annotated[UUID, Path(alias="photoId")]
-PhotoFile = Annotated[bytes, File(description="JPEG, PNG, WebP or HEIC.")]
+
+
+async def get_photo_file(
+    file: Annotated[UploadFile, File(description="JPEG, PNG, WebP or HEIC.")],
+) -> BinaryIO:
+    """Return the temporary file, so that a photo over 1 MB waits for the decoder on disk."""
+    return file.file
+
+
+PhotoFile = Annotated[BinaryIO, Depends(get_photo_file)]
 
 
 class PhotoUploadRoute(APIRoute):

@@ -1,7 +1,7 @@
 import asyncio
 from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
-from typing import Literal
+from typing import BinaryIO, Literal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
@@ -20,9 +20,9 @@ DECODER = ThreadPoolExecutor(max_workers=1)
 PhotoSize = Literal["full", "thumbnail"]
 
 
-async def decode_photo(content: bytes) -> Renditions:
+async def decode_photo(file: BinaryIO) -> Renditions:
     """Wait for the decoder. Call this outside a transaction, so that the wait holds no connection."""
-    return await asyncio.get_running_loop().run_in_executor(DECODER, build_renditions, content)
+    return await asyncio.get_running_loop().run_in_executor(DECODER, build_renditions, file)
 
 
 async def create_photo(db: AsyncSession, *, renditions: Renditions) -> UUID:

@@ -1,16 +1,11 @@
 import asyncio
 import re
-from contextlib import asynccontextmanager
 from uuid import uuid4
 
-import httpx
-
 from dev import databases
-from dev.app import build_dev_settings
-from portico.app import create_app
 from portico.core import database
 from portico.models.invoice import Invoice
-from portico.services.auth.sessions import encode_token
+from tests.support.apps import open_app
 from tests.support.deployment import post_with_retries
 from tests.support.requests import build_invoice_request
 from tests.support.responses import get_error
@@ -24,20 +19,6 @@ PUBLIC_BODIES = {
     "/auth/verify": {"email": "ana@example.com", "code": "123456"},
     "/auth/google": {"idToken": "ana@example.com"},
 }
-
-
-@asynccontextmanager
-async def open_app(database_url, adapters):
-    """Yield an app with its own pool, and a client whose token has a valid signature."""
-    app = create_app(build_dev_settings(database_url), adapters)
-    headers = {"Authorization": f"Bearer {encode_token(uuid4(), app.state.runtime.settings.secret_key)}"}
-    yield (
-        app,
-        httpx.AsyncClient(
-            transport=httpx.ASGITransport(app), base_url="http://portico.test", headers=headers
-        ),
-    )
-    await app.state.runtime.close()
 
 
 async def test_connections_terminated_under_load_lose_and_repeat_no_invoice(

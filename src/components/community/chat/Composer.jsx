@@ -2,10 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { TextInput } from 'react-native';
 import { useSendMessage } from '../../../api/community/chatOutbox';
+import { getErrorMessage } from '../../../api/errorMessages';
 import { showErrorToast } from '../../../hooks/toasts';
 import { MAX_LONG_TEXT_LENGTH } from '../../../lib/validation';
 import { setDraft, useDraft } from '../../../stores/chatOutboxStore';
-import { useIsSocketConnected } from '../../../stores/socketStore';
+import {
+  useIsSocketConnected,
+  useIsSocketLimitReached,
+} from '../../../stores/socketStore';
 import { createStyleHook, useTheme } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import { typography } from '../../../theme/typography';
@@ -18,6 +22,7 @@ export default function Composer({ partnerId }) {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const isConnected = useIsSocketConnected();
+  const isLimitReached = useIsSocketLimitReached();
   const sendMessage = useSendMessage(partnerId);
   const draft = useDraft(partnerId);
   const text = draft.trim();
@@ -32,7 +37,13 @@ export default function Composer({ partnerId }) {
 
   return (
     <>
-      {!isConnected && <Footnote>Waiting for a connection…</Footnote>}
+      {!isConnected && (
+        <Footnote>
+          {isLimitReached
+            ? getErrorMessage({ code: 'too_many_sockets' })
+            : 'Waiting for a connection…'}
+        </Footnote>
+      )}
       {isTooLong && (
         <Callout
           tone="error"
