@@ -36,6 +36,14 @@ module.exports = defineConfig([
     rules: {
       'no-nested-ternary': 'error',
       'no-restricted-imports': ['error', ...SUBPATH_ONLY_PACKAGES],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.property.name='mutate'][arguments.length=2]",
+          message: 'These callbacks are dropped on unmount. Use useWrite.',
+        },
+      ],
       'import/order': [
         'error',
         { alphabetize: { order: 'asc', caseInsensitive: true } },

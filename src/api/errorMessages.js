@@ -1,3 +1,4 @@
+import { formatMoney } from '../lib/money';
 import { ACCOUNT_MESSAGES } from './accounts/errorMessages';
 import { AUTH_MESSAGES } from './auth/errorMessages';
 import { BILLING_MESSAGES } from './billing/errorMessages';
@@ -27,7 +28,11 @@ const MESSAGES_BY_CODE = {
   too_many_sockets:
     'Portico is open on 10 of your devices, which is the limit. Close it on one to chat here.',
   invalid_cursor: 'This list has changed. Pull down to refresh it.',
-  idempotency_key_reused: 'This was already saved.',
+  idempotency_key_reused:
+    "Your first attempt went through. Anything you changed after it wasn't saved.",
+  version_conflict:
+    'Someone else just changed this. Check it, then save again.',
+  amount_changed: 'Nothing was done, because the amount has changed.',
   ...AUTH_MESSAGES,
   ...BILLING_MESSAGES,
   ...BOOKING_MESSAGES,
@@ -39,8 +44,12 @@ const MESSAGES_BY_CODE = {
 };
 
 /** Returns the user's words for an API error. */
-export function getErrorMessage(error) {
-  return MESSAGES_BY_CODE[error.code] ?? 'Something went wrong. Try again.';
+export function getErrorMessage({ code, amount, currency, isOutcomeUnknown }) {
+  const message = MESSAGES_BY_CODE[code] ?? 'Something went wrong. Try again.';
+  if (amount) return `${message} It is now ${formatMoney(amount, currency)}.`;
+  return isOutcomeUnknown
+    ? `${message} If this did go through, it won't be repeated.`
+    : message;
 }
 
 export function getFieldErrorMessage(fieldError) {

@@ -2,13 +2,20 @@ import { AccessibilityInfo } from 'react-native';
 import ToastMessage from 'react-native-toast-message';
 import { getErrorMessage } from '../api/errorMessages';
 
-function showToast(type, message) {
-  ToastMessage.show({ type, text1: message });
+const UNDO_DURATION_MS = 8000;
+function showToast(type, message, options) {
+  ToastMessage.show({ type, text1: message, ...options });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showSuccessToast(message) {
   showToast('success', message);
+}
+export function showUndoToast(message, onUndo) {
+  showToast('success', message, {
+    props: { onUndo },
+    visibilityTime: UNDO_DURATION_MS,
+  });
 }
 
 export function showErrorToast(error) {

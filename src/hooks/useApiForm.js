@@ -1,70 +1,108 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
-import { useForm } from 'react-hook-form';
-import { getErrorMessage, getFieldErrorMessage } from '../api/errorMessages';
-import { showSuccessToast } from './toasts';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { getFieldErrorMessage } from '../api/errorMessages';
+import { useRecordVersion } from './useRecordVersion';
+import { useWrite } from './useWrite';
 
 /**
- * Returns a react-hook-form object with an added `submitForm`. `onSubmit` receives the parsed
- * values. If it resolves to a success message, that is shown and the screen closes. If it
- * rejects, the error is shown beside its field, or else as the form's root error.
+ * Returns a react-hook-form object for FormScreen, whose submission is a write of useWrite.
+ *
+ * - `onSubmit` sends the parsed values, and resolves to the success message.
+ * - `onSuccess` leaves the screen; the default goes back.
+ * - `errorHandlers` replace the display of an error, by its code.
+ * - `version` is that of the edited record, from which `defaultValues` come. It is added to the values.
  */
-export function useApiForm({ schema, defaultValues, onSubmit }) {
+export function useApiForm({
+  schema,
+  defaultValues,
+  version,
+  onSubmit,
+  onSuccess,
+  errorHandlers,
+}) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { isDirty, isSubmitted } = useFormState({ control: form.control });
   const navigation = useNavigation();
+  const { startWrite, isPending, error, setError } = useWrite();
+  const [fieldsByName] = useState(() => new Map());
   const isSubmittingRef = useRef(false);
   const isClosingRef = useRef(false);
+  const hasConflict = error?.code === 'version_conflict' && !error.changes;
+  const { getVersion } = useRecordVersion({
+    form,
+    fieldsByName,
+    latest: { version, values: defaultValues },
+    canMerge: hasConflict || !isDirty,
+    onMerge: changes => hasConflict && reportConflict(changes),
+  });
+
+  // An edit of one field can resolve the error of another, such as an end before its start.
+  const { subscribe, trigger } = form;
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    return subscribe({
+      formState: { values: true },
+      callback: () => trigger(),
+    });
+  }, [isSubmitted, subscribe, trigger]);
+
+  function reportConflict(changes) {
+    // The other edit was outside this form, or was this form's own, whose response was lost.
+    if (changes.length === 0) submitForm();
+    else setError({ code: error.code, changes });
+  }
 
   // Only text, date and select fields, whose values are strings, show a server's error.
   const canShowFieldError = ({ field }) =>
     field && typeof form.getValues(field) === 'string';
 
-  function showError(error) {
-    const fieldErrors = (error.fieldErrors ?? []).filter(canShowFieldError);
-    fieldErrors.forEach(fieldError =>
+  function showError(submitError) {
+    const fieldErrors = (submitError.fieldErrors ?? []).filter(
+      canShowFieldError,
+    );
+    for (const fieldError of fieldErrors)
       form.setError(
         fieldError.field,
         { message: getFieldErrorMessage(fieldError) },
         { shouldFocus: true },
-      ),
-    );
-    if (fieldErrors.length === 0)
-      form.setError('root', { message: getErrorMessage(error) });
+      );
+    if (fieldErrors.length === 0) setError(submitError);
   }
 
-  async function saveValues(values) {
-    const message = await onSubmit(values);
-    if (!message) return;
-    showSuccessToast(message);
-    closeScreen();
+  /** Leaves without the prompt about unsaved changes. */
+  function closeScreen(navigate = navigation.goBack) {
+    isClosingRef.current = true;
+    navigate();
   }
 
-  async function submitForm() {
+  /** `title` names the write if its failure is reported on another screen. */
+  async function submitForm(title = 'Save') {
     // The return key stays active while the submit button is disabled.
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
-    await form.handleSubmit(values => saveValues(values).catch(showError))();
+    await form.handleSubmit(values =>
+      startWrite({
+        title,
+        send: () => onSubmit({ ...values, version: getVersion() }),
+        successMessage: message => message,
+        onSuccess: () => closeScreen(onSuccess),
+        onError: submitError =>
+          (errorHandlers?.[submitError.code] ?? showError)(submitError),
+      }),
+    )();
     isSubmittingRef.current = false;
-  }
-
-  /** Goes back without the prompt about unsaved changes. */
-  function closeScreen() {
-    isClosingRef.current = true;
-    navigation.goBack();
   }
 
   return {
     ...form,
+    fieldsByName,
+    error,
+    isPending,
+    isDirty,
     submitForm,
     closeScreen,
     isClosing: () => isClosingRef.current,
   };
-}
-
-/** Returns the `values` of the fields that the user edited, so that a save keeps another phone's edits. */
-export function pickDirtyValues(form, values) {
-  return Object.fromEntries(
-    Object.entries(values).filter(([name]) => form.getFieldState(name).isDirty),
-  );
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
+import { revokeSession } from '../api/auth/sessions';
 import { deletePersistedCache } from '../api/client/queryCache';
 import { restoreChatOutbox } from '../api/community/chatOutbox';
 import { eraseChatOutbox } from '../stores/chatOutboxStore';
@@ -9,6 +10,7 @@ import {
   startSession,
   useSessionStore,
 } from '../stores/sessionStore';
+import { eraseWriteNotices } from '../stores/writeNoticeStore';
 
 const MEMBER_ID_KEY = 'portico.memberId';
 
@@ -33,7 +35,7 @@ async function restoreSession({ tokenStore }) {
     AsyncStorage.getItem(MEMBER_ID_KEY),
     restoreChatOutbox(),
   ]);
-  // The iOS keychain outlives an uninstall and AsyncStorage does not, so a lone token is discarded.
+  // The iOS keychain outlives an uninstall and AsyncStorage does not, so a lone token is revoked.
   if (token && memberId) startSession({ token, memberId });
   else endSession();
 }
@@ -45,7 +47,8 @@ async function storeSession({ tokenStore }, { token, memberId }) {
 
 function eraseSessionData({ tokenStore, fileSharing }) {
   return Promise.all([
-    tokenStore.deleteToken(),
+    revokeStoredToken(tokenStore),
+    eraseWriteNotices(),
     AsyncStorage.removeItem(MEMBER_ID_KEY),
     deletePersistedCache(),
     eraseChatOutbox(),
@@ -53,4 +56,12 @@ function eraseSessionData({ tokenStore, fileSharing }) {
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);
+}
+
+/** The token stays stored until the server has revoked it, so that a restart while offline tries again. */
+async function revokeStoredToken(tokenStore) {
+  const token = await tokenStore.readToken();
+  if (!token) return;
+  await revokeSession(token);
+  if ((await tokenStore.readToken()) === token) await tokenStore.deleteToken();
 }

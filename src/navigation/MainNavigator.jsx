@@ -1,4 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { removeDeskQueries } from '../api/client/cacheCleanup';
 import { useCurrentMember } from '../api/dashboards/home';
 import PushListener from '../listeners/PushListener';
 import StartupScreen from '../screens/dashboards/StartupScreen';
@@ -12,12 +15,17 @@ const Stack = createNativeStackNavigator();
 export default function MainNavigator() {
   const theme = useTheme();
   const member = useCurrentMember();
+  const queryClient = useQueryClient();
+  const role = member?.role;
+
+  useEffect(() => {
+    if (role === 'member') removeDeskQueries(queryClient.getQueryCache());
+  }, [queryClient, role]);
+
   if (!member) return <StartupScreen />;
 
   const routes =
-    member.role === 'staff'
-      ? { ...MEMBER_ROUTES, ...DESK_ROUTES }
-      : MEMBER_ROUTES;
+    role === 'staff' ? { ...MEMBER_ROUTES, ...DESK_ROUTES } : MEMBER_ROUTES;
   return (
     <>
       <Stack.Navigator screenOptions={buildStackOptions(theme)}>

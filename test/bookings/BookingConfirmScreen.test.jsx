@@ -123,10 +123,6 @@ describe('weekly series', () => {
     mockPendingResponse(PREVIEW_ROUTE);
     await chooseWeeklyRepeat();
 
-    await pressButton('Reserve');
-
-    expect(
-      await screen.findByText(/haven't checked those dates/),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Reserve' })).toBeDisabled();
   });
 });

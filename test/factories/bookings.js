@@ -8,6 +8,7 @@ export function buildRange(start, end, date = TOMORROW) {
 
 export function buildRoom(overrides) {
   return {
+    version: 1,
     id: 'room-1',
     name: 'Studio',
     capacity: 6,
@@ -46,6 +47,7 @@ export function buildAvailability(bookedRanges = [], date = TOMORROW) {
 
 export function buildBooking(overrides) {
   return {
+    version: 1,
     id: 'booking-1',
     roomId: 'room-1',
     memberId: 'member-1',
@@ -82,5 +84,6 @@ export function buildSeriesPreview(takenDates) {
       isTaken: takenDates.includes(date),
     })),
     months: [buildOverage('2027-02'), buildOverage('2027-03')],
+    overageAmount: '40.00',
   };
 }

@@ -2,6 +2,7 @@ import { buildServiceUsage } from './usage';
 
 export function buildProfile(overrides) {
   return {
+    version: 1,
     id: 'member-1',
     email: 'ana@example.com',
     name: 'Ana Díaz',
@@ -21,6 +22,7 @@ export function buildProfile(overrides) {
 
 export function buildCenter(overrides) {
   return {
+    version: 1,
     name: 'Harbor Point',
     legalAddress: null,
     taxId: null,

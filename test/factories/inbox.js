@@ -24,6 +24,7 @@ export const PICKED_PHOTO = {
 
 export function buildPhoneMessage(overrides) {
   return {
+    version: 1,
     ...NOTICE_FIELDS,
     id: 'message-1',
     callerName: 'Marcus Webb',
@@ -41,11 +42,17 @@ export function buildDeskPhoneMessage(overrides) {
 }
 
 export function buildCallInstructions(overrides) {
-  return { text: null, untilDate: null, ...overrides };
+  return {
+    version: 1,
+    text: null,
+    untilDate: null,
+    ...overrides,
+  };
 }
 
 export function buildMailNotice(overrides) {
   return {
+    version: 1,
     ...NOTICE_FIELDS,
     id: 'notice-1',
     type: 'package',

@@ -42,6 +42,7 @@ export function buildUsageEntry(overrides) {
 
 export function buildPlan() {
   return {
+    version: 1,
     id: 'plan-1',
     name: 'Private Office',
     monthlyFee: '470.00',

@@ -1,5 +1,6 @@
+import { waitFor } from '@testing-library/react-native';
 import { Ajv2020 } from 'ajv/dist/2020';
-import { http, HttpResponse } from 'msw';
+import { HttpResponse, http } from 'msw';
 import { setupServer } from 'msw/native';
 import openApi from '../../server/openapi.json';
 
@@ -73,4 +74,30 @@ export function mockNetworkError(route) {
 
 export function mockPendingResponse(route) {
   return mockRoute(route, () => new Promise(() => {}));
+}
+
+/** Holds each request until the returned `respond(body, status)` is called. */
+export function mockDelayedResponse(route) {
+  const resolvers = [];
+  const requests = mockRoute(
+    route,
+    () => new Promise(resolve => resolvers.push(resolve)),
+  );
+
+  async function respond(body, status = 200) {
+    await waitFor(() => expect(resolvers).not.toHaveLength(0));
+    resolvers.shift()(HttpResponse.json(body, { status }));
+  }
+
+  return { requests, respond };
+}
+
+export function mockAmountChange(route, amount) {
+  const code = 'amount_changed';
+  return mockRoute(route, () =>
+    HttpResponse.json(
+      { code, message: code, fieldErrors: [], amount, currency: 'USD' },
+      { status: 409 },
+    ),
+  );
 }

@@ -35,6 +35,7 @@ export function setUpPhone() {
   let storedToken = null;
   mockResponse('GET /health', { status: 'ok' });
   mockResponse('GET /usage', buildUsage());
+  mockResponse('DELETE /auth/session');
   mockMainLists();
   return {
     tokenStore: {

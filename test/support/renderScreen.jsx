@@ -46,6 +46,7 @@ export function renderScreen(
             <Stack.Navigator>
               <Stack.Screen name="Previous" component={View} />
               <Stack.Screen name="Tested" component={Component} />
+              <Stack.Screen name="Next" component={View} />
             </Stack.Navigator>
           </NavigationContainer>
         </UiProvider>
@@ -55,6 +56,9 @@ export function renderScreen(
   return {
     queryClient,
     navigations,
+    goBack: () => act(() => navigationRef.goBack()),
+    coverScreen: () => act(() => navigationRef.navigate('Next')),
+    getRouteName: () => navigationRef.getCurrentRoute().name,
     isScreenOpen: () => navigationRef.getCurrentRoute().name === 'Tested',
   };
 }

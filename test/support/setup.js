@@ -5,6 +5,8 @@ import { setApiUrl } from '../../src/api/client/httpClient';
 import { eraseChatOutbox } from '../../src/stores/chatOutboxStore';
 import { useClockStore } from '../../src/stores/clockStore';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';
+import { useTapGuardStore } from '../../src/stores/tapGuardStore';
+import { eraseWriteNotices } from '../../src/stores/writeNoticeStore';
 import { API_URL, mockServer } from './mockApi';
 import { resetSessionState } from './resetSessionState';
 
@@ -27,6 +29,8 @@ beforeEach(async () => {
   useConnectivityStore.setState(useConnectivityStore.getInitialState());
   resetSessionState();
   onlineManager.setOnline(true);
+  useTapGuardStore.setState({ recentTap: null });
+  eraseWriteNotices();
   eraseChatOutbox();
   await AsyncStorage.clear();
 });

@@ -1,10 +1,18 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { TAP_GUARD_MS } from '../../src/stores/tapGuardStore';
 import { buildDeskMember } from '../factories/accounts';
 import { buildPage } from '../factories/page';
 import { mockResponse } from './mockApi';
 
+/** Presses a control, then waits as long as a person does before the next tap. */
 export async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
+  await act(() => jest.advanceTimersByTimeAsync(TAP_GUARD_MS));
 }
 
 export function pressButton(name) {

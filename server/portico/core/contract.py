@@ -48,6 +48,8 @@ class ErrorCode(StrEnum):
     DATABASE_UNAVAILABLE = auto()
     FORBIDDEN = auto()
     IDEMPOTENCY_KEY_REUSED = auto()
+    VERSION_CONFLICT = auto()
+    AMOUNT_CHANGED = auto()
     INVALID_CURSOR = auto()
     INVALID_PHOTO = auto()
     MEMBER_NOT_FOUND = auto()

@@ -1,5 +1,7 @@
 """Error categories. Each service declares its named errors as subclasses with a stable `code`."""
 
+from decimal import Decimal
+
 from portico.core.contract import ErrorCode
 
 
@@ -23,6 +25,17 @@ class NotFoundError(PorticoError):
 
 class ConflictError(PorticoError):
     """The request is valid, but the current state of a record does not allow it."""
+
+
+class AmountChangedError(ConflictError):
+    """Its response carries the new amount."""
+
+    code = ErrorCode.AMOUNT_CHANGED
+
+    def __init__(self, amount: Decimal, currency: str, *, expected_amount: Decimal) -> None:
+        super().__init__(f"amount={amount} {currency}, expected {expected_amount}")
+        self.amount = amount
+        self.currency = currency
 
 
 class RuleError(PorticoError):

@@ -40,3 +40,9 @@ class Record(Base):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+class Versioned:
+    """A record that a form edits; see services/common/versions.py."""
+
+    version: Mapped[int] = mapped_column(default=1, server_default="1")

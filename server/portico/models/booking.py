@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, column
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from portico.models.base import Base, Record
+from portico.models.base import Base, Record, Versioned
 from portico.models.room import Room
 
 NO_OVERLAP_CONSTRAINT = "ex_bookings_no_overlap"
@@ -21,7 +21,7 @@ class BookingStatus(StrEnum):
     BLOCKED = "blocked"
 
 
-class Booking(Record):
+class Booking(Versioned, Record):
     __tablename__ = "bookings"
     __table_args__ = (
         CheckConstraint('start < "end"', name="ordered_range"),

@@ -5,13 +5,13 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import CheckConstraint, Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Base
+from portico.models.base import Base, Versioned
 
 CENTER_ID = 1
 DEFAULT_PAYMENT_TERMS_DAYS = 14
 
 
-class Center(Base):
+class Center(Versioned, Base):
     __tablename__ = "center"
     __table_args__ = (CheckConstraint(f"id = {CENTER_ID}", name="single_row"),)
 

@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, literal_column,
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Record, Versioned
 
 
 class MailType(StrEnum):
@@ -31,7 +31,7 @@ class MailAction(StrEnum):
 TYPE_NAMES = {MailType.LETTER: "Letter", MailType.PACKAGE: "Package", MailType.CERTIFIED: "Certified mail"}
 
 
-class MailNotice(Record):
+class MailNotice(Versioned, Record):
     __tablename__ = "mail_notices"
     __table_args__ = (
         CheckConstraint("requested_action IS NULL OR status = 'waiting'", name="request_on_waiting_mail"),

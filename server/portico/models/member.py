@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, literal_column, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Record, Versioned
 
 UNIQUE_EMAIL_CONSTRAINT = "uq_members_email"
 
@@ -15,7 +15,7 @@ class Role(StrEnum):
     STAFF = "staff"
 
 
-class Member(Record):
+class Member(Versioned, Record):
     __tablename__ = "members"
     __table_args__ = (
         Index(None, "sort_name", "id"),

@@ -4,10 +4,10 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Record, Versioned
 
 
-class PhoneMessage(Record):
+class PhoneMessage(Versioned, Record):
     __tablename__ = "phone_messages"
     __table_args__ = (
         Index(None, "member_id", "received_at", "id"),

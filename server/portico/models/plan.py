@@ -9,7 +9,7 @@ from sqlalchemy import Dialect, ForeignKey, TypeDecorator
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Base, Record
+from portico.models.base import Base, Record, Versioned
 
 
 class ServiceCode(StrEnum):
@@ -42,7 +42,7 @@ class AllowanceList(TypeDecorator[list[Allowance]]):
         return None if value is None else ALLOWANCES_ADAPTER.validate_python(value)
 
 
-class Plan(Record):
+class Plan(Versioned, Record):
     __tablename__ = "plans"
 
     name: Mapped[str]

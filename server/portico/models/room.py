@@ -3,10 +3,10 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Record, Versioned
 
 
-class Room(Record):
+class Room(Versioned, Record):
     __tablename__ = "rooms"
     __table_args__ = (CheckConstraint("capacity > 0", name="positive_capacity"),)
 

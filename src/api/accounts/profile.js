@@ -1,14 +1,14 @@
 /** @import { Mutation } from '../client/requestHooks' */
 /** @import { ProfileResponse, ProfileUpdate } from '../schema' */
 import { useQueryClient } from '@tanstack/react-query';
-import { useEndSession } from '../auth/sessions';
+import { useSignOut } from '../auth/sessions';
 import { buildUploadRequest } from '../client/files';
 import { useApiMutation } from '../client/requestHooks';
 import { updateCachedHome } from '../dashboards/home';
 
 function useProfileMutation(buildRequest) {
   const queryClient = useQueryClient();
-  return useApiMutation(null, buildRequest, {
+  return useApiMutation('profile:changed', buildRequest, {
     onSuccess: member => updateCachedHome(queryClient, { member }),
   });
 }
@@ -33,6 +33,6 @@ export function useSetProfilePhoto() {
 /** @returns {Mutation<void, void>} */
 export function useDeleteAccount() {
   return useApiMutation(null, () => ({ method: 'DELETE', url: '/me' }), {
-    onSuccess: useEndSession(),
+    onSuccess: useSignOut(),
   });
 }

@@ -1,14 +1,13 @@
 /** @import { Mutation } from '../client/requestHooks' */
 /** @import { CodeRequest, CodeResponse, SessionResponse, VerifyRequest } from '../schema' */
-import { onlineManager, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useDeviceServices } from '../../contexts/deviceServices';
-import {
-  endSession,
-  startSession,
-  useSessionStore,
-} from '../../stores/sessionStore';
+import { waitForDelay } from '../../lib/delay';
+import { endSession, startSession } from '../../stores/sessionStore';
 import { sendAnonymousRequest, sendRequest } from '../client/httpClient';
 import { useApiMutation } from '../client/requestHooks';
+
+const REVOCATION_RETRY_DELAY_MS = 5000;
 
 /** @param {SessionResponse} session */
 function acceptSession({ token, member }) {
@@ -50,8 +49,8 @@ export function useGoogleSignIn() {
   });
 }
 
-/** Returns a function that ends the session on this phone and removes its pushes from the tray. */
-export function useEndSession() {
+/** Returns a function that signs out without waiting for the server, and empties the notification tray. */
+export function useSignOut() {
   const { push } = useDeviceServices();
   return () => {
     endSession();
@@ -59,17 +58,8 @@ export function useEndSession() {
   };
 }
 
-/** Returns a function that signs out at once, without waiting for the server. */
-export function useSignOut() {
-  const endLocalSession = useEndSession();
-  return () => {
-    revokeSession(useSessionStore.getState().token);
-    endLocalSession();
-  };
-}
-
-/** If the server is unreachable, tries again when the connection returns while the app is running. */
-async function revokeSession(token) {
+/** Resolves once the session has ended on the server, which stops its pushes. */
+export async function revokeSession(token) {
   const headers = { Authorization: `Bearer ${token}` };
   try {
     await sendAnonymousRequest({
@@ -79,10 +69,7 @@ async function revokeSession(token) {
     });
   } catch (error) {
     if (error.code === 'unauthenticated') return;
-    const unsubscribe = onlineManager.subscribe(isOnline => {
-      if (!isOnline) return;
-      unsubscribe();
-      revokeSession(token);
-    });
+    await waitForDelay(REVOCATION_RETRY_DELAY_MS);
+    await revokeSession(token);
   }
 }

@@ -1,17 +1,17 @@
 /** @import { Mutation, Query } from '../client/requestHooks' */
 /** @import { CardFormResponse, CardPaymentRequest, PaymentResponse } from '../schema' */
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { waitForDelay } from '../../lib/delay';
+import { listOutdatedKeys } from '../changeEvents';
+import { isRefused, sendRequest } from '../client/httpClient';
 import {
   TRANSIENT_QUERY,
   invalidateKeys,
   useApiMutation,
   useApiQuery,
 } from '../client/requestHooks';
-import { HOME_KEY } from '../dashboards/queryKeys';
-import { INVOICES_KEY, PAYMENTS_KEY } from './queryKeys';
+import { PAYMENTS_KEY } from './queryKeys';
 
-const POLL_INTERVAL_MS = 1500;
+const POLL_INTERVAL_MS = 1000;
 
 /** @returns {Query<CardFormResponse>} */
 export function useCardForm(invoiceId) {
@@ -24,32 +24,42 @@ export function useCardForm(invoiceId) {
   });
 }
 
-/** @returns {Mutation<PaymentResponse, CardPaymentRequest>} */
+/**
+ * Each card entry has its own `idempotencyKey`; the server allows one pending payment per invoice.
+ * @returns {Mutation<PaymentResponse, CardPaymentRequest & { idempotencyKey: string }>}
+ */
 export function useStartPayment(invoiceId) {
-  return useApiMutation('invoice:changed', data => ({
+  return useApiMutation('invoice:changed', ({ idempotencyKey, ...data }) => ({
     method: 'POST',
     url: `/invoices/${invoiceId}/payments`,
     data,
+    headers: { 'Idempotency-Key': idempotencyKey },
   }));
 }
 
 /**
- * Polls while the payment is pending, and refreshes the balance once it is settled.
- * @returns {Query<PaymentResponse>}
+ * Polls through any outage until `payment` is settled, and then refreshes the balance.
+ * @param {PaymentResponse} payment
  */
+export async function waitUntilSettled(queryClient, payment) {
+  let currentPayment = payment;
+  while (currentPayment.status === 'pending') {
+    try {
+      currentPayment = await sendRequest({ url: `/payments/${payment.id}` });
+    } catch (error) {
+      if (isRefused(error)) throw error;
+    }
+    if (currentPayment.status === 'pending')
+      await waitForDelay(POLL_INTERVAL_MS);
+  }
+  invalidateKeys(queryClient, listOutdatedKeys('invoice:changed'));
+  return currentPayment;
+}
+
+/** @returns {Query<PaymentResponse>} */
 export function usePayment(paymentId) {
-  const queryClient = useQueryClient();
-  const query = useApiQuery({
+  return useApiQuery({
     queryKey: [...PAYMENTS_KEY, paymentId],
     request: { url: `/payments/${paymentId}` },
-    enabled: Boolean(paymentId),
-    refetchInterval: ({ state }) => !state.data?.settledAt && POLL_INTERVAL_MS,
   });
-  const settledAt = query.data?.settledAt;
-
-  useEffect(() => {
-    if (settledAt) invalidateKeys(queryClient, [INVOICES_KEY, HOME_KEY]);
-  }, [queryClient, settledAt]);
-
-  return query;
 }

@@ -1,16 +1,16 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, MonthOverage, RoomRangeRequest, SeriesPreview, SeriesRequest } from '../schema' */
+/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, MonthOverage, MoveRequest, SeriesPreview, SeriesRequest } from '../schema' */
 import {
   TRANSIENT_QUERY,
   useApiMutation,
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { BOOKINGS_KEY } from './queryKeys';
+import { BOOKINGS_KEY, BOOKING_PREVIEWS_KEY } from './queryKeys';
 
 export function usePreviewQuery(url, data, options) {
   return useApiQuery({
-    queryKey: ['booking-preview', url, data],
+    queryKey: [...BOOKING_PREVIEWS_KEY, url, data],
     request: { method: 'POST', url, data },
     ...TRANSIENT_QUERY,
     ...options,
@@ -77,7 +77,7 @@ export function useCreateSeries() {
   }));
 }
 
-/** @returns {Mutation<BookingResponse, RoomRangeRequest>} */
+/** @returns {Mutation<BookingResponse, MoveRequest>} */
 export function useMoveBooking(bookingId) {
   return useApiMutation('booking:changed', data => ({
     method: 'POST',

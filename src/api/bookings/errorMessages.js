@@ -4,7 +4,6 @@ export const BOOKING_MESSAGES = {
     "This booking has started, so it can't be moved or cancelled.",
   booking_cancelled: 'This booking has been cancelled.',
   booking_series_empty: 'All of those dates are taken. Pick another time.',
-  booking_series_unchecked: "We haven't checked those dates yet. Try again.",
   booking_in_past: 'That time has passed. Pick a later one.',
   booking_too_far_ahead: 'Rooms can be booked up to 60 days ahead.',
   booking_outside_hours: 'Rooms can be booked from 08:00 to 20:00.',

@@ -11,14 +11,11 @@ const PROXY_ERROR_STATUSES = [502, 503, 504];
 
 const client = createAxios();
 
-/** Holds no request data, so that a crash report cannot carry a token. */
+/** Has the fields of ErrorResponse, and `status`. It holds no request data, so that a crash report cannot carry a token. */
 export class ApiError extends Error {
-  constructor({ code, message, status, fieldErrors = [] }) {
+  constructor({ message, ...fields }) {
     super(message);
-    this.name = 'ApiError';
-    this.code = code;
-    this.status = status;
-    this.fieldErrors = fieldErrors;
+    Object.assign(this, { name: 'ApiError', fieldErrors: [], ...fields });
   }
 }
 
@@ -26,6 +23,10 @@ export const NOT_FOUND_ERROR = { code: 'not_found', status: 404 };
 
 export function isNotFound(error) {
   return error?.status === NOT_FOUND_ERROR.status;
+}
+/** True if sending the same request again cannot succeed. */
+export function isRefused(error) {
+  return error.status < 500;
 }
 
 export function setApiUrl(apiUrl) {

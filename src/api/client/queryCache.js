@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '../../stores/sessionStore';
+import { removeCachedPhotos, removeContradictedRecords } from './cacheCleanup';
 import { serializeCache } from './cacheSerializer';
 import { isNotFound } from './httpClient';
 
@@ -12,7 +13,13 @@ const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
 
 export function createQueryClient() {
+  const queryCache = new QueryCache({
+    onSuccess: (_data, query) => removeContradictedRecords(queryCache, query),
+    onError: (error, query) =>
+      isNotFound(error) && removeCachedPhotos(query.state.data),
+  });
   return new QueryClient({
+    queryCache,
     defaultOptions: {
       queries: { staleTime: STALE_TIME_MS, gcTime: MAX_AGE_MS, retry: false },
       // An action fails at once while offline; it is never queued and sent later.

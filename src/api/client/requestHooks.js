@@ -1,8 +1,6 @@
 // The hooks on which each area's modules build.
 import {
-  infiniteQueryOptions,
   keepPreviousData,
-  queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -18,6 +16,7 @@ import { NOT_FOUND_ERROR, isNotFound, sendRequest } from './httpClient';
 /** @template T, V @typedef {import('@tanstack/react-query').UseMutationResult<T, Error, V>} Mutation */
 
 export const ALL_QUERIES_KEY = [];
+const NO_RESPONSE_CODES = ['timeout', 'unreachable'];
 
 /** Options of a query that is never reused or persisted, such as a preview or a search. */
 export const TRANSIENT_QUERY = {
@@ -34,14 +33,23 @@ export function buildSearchOptions(searchText) {
   };
 }
 
-/** `request` is an axios config; the other options are TanStack Query's. */
-function buildQueryOptions({ request, ...options }) {
-  return queryOptions({ queryFn: () => sendRequest(request), ...options });
+/**
+ * `request` is an axios config; the other options are TanStack Query's. After a 404, `data` is
+ * undefined even if the record is still cached.
+ */
+export function useApiQuery({ request, ...options }) {
+  const query = useQuery({
+    ...options,
+    queryFn: () => sendRequest(request),
+    meta: buildMeta(request, options),
+  });
+  return isNotFound(query.error) ? { ...query, data: undefined } : query;
 }
 
 /** For `{ items, nextCursor }` lists. `data` is the first page, with the items of all loaded pages. */
-function buildPagedQueryOptions({ request, ...options }) {
-  return infiniteQueryOptions({
+export function usePagedQuery({ request, ...options }) {
+  return useInfiniteQuery({
+    ...options,
     queryFn: ({ pageParam }) =>
       sendRequest({
         ...request,
@@ -50,18 +58,12 @@ function buildPagedQueryOptions({ request, ...options }) {
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: mergePages,
-    ...options,
+    meta: buildMeta(request, options),
   });
 }
 
-/** After a 404, `data` is undefined even if the record is still cached. */
-export function useApiQuery(options) {
-  const query = useQuery(buildQueryOptions(options));
-  return isNotFound(query.error) ? { ...query, data: undefined } : query;
-}
-
-export function usePagedQuery(options) {
-  return useInfiniteQuery(buildPagedQueryOptions(options));
+function buildMeta(request, { meta }) {
+  return { ...meta, isDesk: request.url.startsWith('/desk/') };
 }
 
 /** Reads one item of a list that has no route for a single record. */
@@ -107,25 +109,23 @@ export function invalidateKeys(queryClient, queryKeys) {
   });
 }
 
-/** Reuses an Idempotency-Key only to resend a request whose outcome is unknown. */
+/**
+ * Keeps one Idempotency-Key until a request with it is known to have succeeded. The server then
+ * refuses a changed retry of a request whose response was lost.
+ */
 function useIdempotentRequest() {
-  const unresolvedRequest = useRef(null);
+  const keyRef = useRef(null);
 
   return async function sendIdempotentRequest(request) {
-    const signature = JSON.stringify([request.url, request.data]);
-    if (unresolvedRequest.current?.signature !== signature) {
-      unresolvedRequest.current = { signature, key: randomUUID() };
-    }
+    keyRef.current ??= randomUUID();
+    const headers = { 'Idempotency-Key': keyRef.current, ...request.headers };
     try {
-      const headers = {
-        ...request.headers,
-        'Idempotency-Key': unresolvedRequest.current.key,
-      };
       const body = await sendRequest({ ...request, headers });
-      unresolvedRequest.current = null;
+      keyRef.current = null;
       return body;
     } catch (error) {
-      if (error.status < 500) unresolvedRequest.current = null;
+      if (error.code === 'idempotency_key_reused') keyRef.current = null;
+      error.isOutcomeUnknown = NO_RESPONSE_CODES.includes(error.code);
       throw error;
     }
   };

@@ -5,7 +5,7 @@ import {
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { DIRECTORY_KEY } from './queryKeys';
+import { DIRECTORY_KEY, PROFILES_KEY } from './queryKeys';
 
 export function buildDirectoryQuery(searchText) {
   return {
@@ -24,7 +24,7 @@ export function useDirectory(searchText) {
 /** @returns {Query<PublicProfileResponse>} */
 export function usePublicProfile(memberId) {
   return useApiQuery({
-    queryKey: [...DIRECTORY_KEY, memberId],
+    queryKey: [...PROFILES_KEY, memberId],
     request: { url: `/members/${memberId}` },
   });
 }

@@ -1,7 +1,8 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState } from 'react';
 import { useSendCode } from '../../api/auth/sessions';
-import { showErrorToast, showSuccessToast } from '../../hooks/toasts';
+import { showErrorToast } from '../../hooks/toasts';
+import { useWrite } from '../../hooks/useWrite';
 import Button from '../ui/Button';
 import Footnote from '../ui/Footnote';
 
@@ -9,6 +10,7 @@ const TICK_INTERVAL_MS = 1000;
 
 export default function ResendCodeButton({ email, delaySeconds, onResent }) {
   const sendCode = useSendCode();
+  const { startWrite, isPending } = useWrite();
   const [remainingSeconds, setRemainingSeconds] = useState(delaySeconds);
   const isWaiting = remainingSeconds > 0;
 
@@ -25,7 +27,7 @@ export default function ResendCodeButton({ email, delaySeconds, onResent }) {
 
   function handleSent() {
     setRemainingSeconds(delaySeconds);
-    showSuccessToast('We sent you a new code');
+
     onResent();
   }
 
@@ -40,12 +42,15 @@ export default function ResendCodeButton({ email, delaySeconds, onResent }) {
       title="Send a new code"
       variant="text"
       compact
-      loading={sendCode.isPending}
+      loading={isPending}
       onPress={() =>
-        sendCode.mutate(
-          { email },
-          { onSuccess: handleSent, onError: showErrorToast },
-        )
+        startWrite({
+          title: 'Send a new code',
+          send: () => sendCode.mutateAsync({ email }),
+          successMessage: 'We sent you a new code',
+          onSuccess: handleSent,
+          onError: showErrorToast,
+        })
       }
     />
   );

@@ -1,6 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useToday } from '../../hooks/useCenterTime';
+import { getBookingPhase } from '../../lib/bookings';
 import { formatRelativeDay } from '../../lib/dates';
+import { useNow } from '../../stores/clockStore';
 import QueryList from '../layout/QueryList';
 import Screen from '../layout/Screen';
 import EmptyState from '../ui/EmptyState';
@@ -18,8 +20,15 @@ export default function BookingPeriodList({
   emptyMessage,
   emptyAction,
   footer,
+  query,
   ...listProps
 }) {
+  const now = useNow();
+  // A booking can end while its list is cached.
+  const bookings = query.data?.items.filter(
+    booking =>
+      period === 'past' || getBookingPhase(booking, now) !== 'finished',
+  );
   const today = useToday();
   return (
     <Screen
@@ -34,6 +43,8 @@ export default function BookingPeriodList({
     >
       <QueryList
         key={period}
+        query={query}
+        items={bookings}
         getSectionTitle={booking => formatRelativeDay(booking.start, today)}
         emptyState={
           <EmptyState

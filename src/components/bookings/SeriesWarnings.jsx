@@ -1,14 +1,10 @@
 import { formatDateList, listTakenDates } from '../../lib/bookings';
 import { formatCount } from '../../lib/text';
-import RefreshError from '../layout/RefreshError';
 import Callout from '../ui/Callout';
-import { OverageCallout } from './AllowanceWarning';
+import OverageCallout from './OverageCallout';
 
-/** The taken dates and each month's overage from `query`, the preview of a weekly series. */
-export default function SeriesWarnings({ query }) {
-  const preview = query.data;
-  if (!preview)
-    return <RefreshError query={query} title="We couldn't check these dates" />;
+/** The taken dates and each month's overage in the preview of a weekly series. */
+export default function SeriesWarnings({ preview }) {
   const takenDates = listTakenDates(preview);
   return (
     <>

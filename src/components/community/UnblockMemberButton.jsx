@@ -1,9 +1,13 @@
-import { useUnblockMember } from '../../api/community/memberBlocks';
+import {
+  useBlockMember,
+  useUnblockMember,
+} from '../../api/community/memberBlocks';
 import { getFirstName } from '../../lib/text';
 import MutationButton from '../ui/MutationButton';
 
 export default function UnblockMemberButton({ member, compact }) {
   const unblockMember = useUnblockMember();
+  const blockMember = useBlockMember();
 
   return (
     <MutationButton
@@ -14,6 +18,7 @@ export default function UnblockMemberButton({ member, compact }) {
       mutation={unblockMember}
       variables={member.id}
       successMessage={`${getFirstName(member.name)} unblocked`}
+      undo={() => blockMember.mutateAsync(member.id)}
     />
   );
 }

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useBookings } from '../../api/bookings/bookings';
 import { useToday } from '../../hooks/useCenterTime';
+import { getBookingPhase } from '../../lib/bookings';
 import { formatDayAndTimeRange } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
+import { useNow } from '../../stores/clockStore';
 import RoomPhoto from '../bookings/rooms/RoomPhoto';
 import Caption from '../ui/Caption';
 import Card from '../ui/Card';
@@ -14,7 +17,15 @@ import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import Text from '../ui/Text';
 
-export default function NextBookingCard({ booking }) {
+/** Once `nextBooking` has ended, its successor comes from the cached list. */
+export default function NextBookingCard({ nextBooking }) {
+  const now = useNow();
+  const upcomingBookings = useBookings('upcoming').data?.items ?? [];
+  const booking =
+    nextBooking &&
+    [nextBooking, ...upcomingBookings].find(
+      candidate => getBookingPhase(candidate, now) !== 'finished',
+    );
   const navigation = useNavigation();
   const today = useToday();
 

@@ -1,70 +1,109 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
+import { FormFieldsContext } from '../../hooks/useFormField';
 import Button from '../ui/Button';
-import Callout from '../ui/Callout';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import Screen from './Screen';
 import ScrollContent from './ScrollContent';
+import SubmitFooter from './SubmitFooter';
 
 /**
  * A pushed form: scrolling fields, a pinned submit button, and a prompt before changes are discarded.
- * `form` comes from useApiForm. `footer` sits above the button.
+ * `form` comes from useApiForm. `footer` and `price` go to SubmitFooter. With a `confirmation`, which is
+ * `{ title, message, confirmTitle }`, a dialog precedes the submission.
  */
 export default function FormScreen({
   form,
   submitTitle,
   submitVariant,
+  price,
+  confirmation,
   footer,
   children,
 }) {
-  const navigation = useNavigation();
-  const { errors, isDirty, isSubmitting } = useFormState({
-    control: form.control,
-  });
-  const [blockedAction, setBlockedAction] = useState(null);
+  // Captured when the dialog opens, so that a refetch cannot change what is being confirmed.
+  const [openConfirmation, setOpenConfirmation] = useState(null);
+  const submitForm = () => form.submitForm(submitTitle);
 
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) =>
-    form.isClosing()
-      ? navigation.dispatch(data.action)
-      : setBlockedAction(data.action),
-  );
+  async function handleSubmitPress() {
+    if (confirmation && (await form.trigger()))
+      setOpenConfirmation({ ...confirmation, submitForm });
+    else submitForm();
+  }
+
+  function confirmSubmission() {
+    setOpenConfirmation(null);
+    openConfirmation.submitForm();
+  }
 
   return (
     <FormProvider {...form}>
       <Screen
         footer={
-          <>
-            {errors.root && (
-              <Callout tone="error" message={errors.root.message} />
-            )}
+          <SubmitFooter
+            title={submitTitle}
+            variant={submitVariant}
+            loading={form.isPending}
+            error={form.error}
+            price={price}
+            onPress={handleSubmitPress}
+          >
             {footer}
-            <Button
-              title={submitTitle}
-              variant={submitVariant}
-              loading={isSubmitting}
-              requiresConnection
-              onPress={form.submitForm}
-            />
-          </>
+          </SubmitFooter>
         }
       >
-        <ScrollContent gap="field">{children}</ScrollContent>
+        <FormFieldsContext value={form.fieldsByName}>
+          <ScrollContent gap="field">{children}</ScrollContent>
+        </FormFieldsContext>
       </Screen>
-      {blockedAction && (
+      {openConfirmation && (
         <ConfirmDialog
-          title="Discard changes?"
-          message="What you entered hasn't been saved."
-          closeTitle="Keep editing"
-          onClose={() => setBlockedAction(null)}
+          title={openConfirmation.title}
+          message={openConfirmation.message}
+          closeTitle="Not yet"
+          onClose={() => setOpenConfirmation(null)}
         >
           <Button
-            title="Discard"
-            variant="danger"
-            onPress={() => navigation.dispatch(blockedAction)}
+            title={openConfirmation.confirmTitle}
+            requiresConnection
+            onPress={confirmSubmission}
           />
         </ConfirmDialog>
       )}
+      <DiscardPrompt form={form} />
     </FormProvider>
+  );
+}
+
+function DiscardPrompt({ form }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  // A write in flight reports its outcome on any screen.
+  usePreventRemove(form.isDirty && !form.isPending, ({ data }) =>
+    form.isClosing()
+      ? navigation.dispatch(data.action)
+      : setBlockedAction(data.action),
+  );
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmDialog
+      title="Discard changes?"
+      message={
+        form.error?.isOutcomeUnknown
+          ? "We don't know if what you entered was saved. Check before you enter it again."
+          : "What you entered hasn't been saved."
+      }
+      closeTitle="Keep editing"
+      onClose={() => setBlockedAction(null)}
+    >
+      <Button
+        title="Discard"
+        variant="danger"
+        onPress={() => navigation.dispatch(blockedAction)}
+      />
+    </ConfirmDialog>
   );
 }

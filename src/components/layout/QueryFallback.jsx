@@ -1,16 +1,28 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { isNotFound } from '../../api/client/httpClient';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useIsOnline } from '../../stores/connectivityStore';
 import EmptyState from '../ui/EmptyState';
 import Skeleton from '../ui/Skeleton';
 
-/** What a query without data shows: the offline explanation, its error with Retry, or `skeleton`. */
+/** What a query without data shows: that its record is gone, the offline explanation, its error with Retry, or `skeleton`. */
 export default function QueryFallback({
   query,
   skeleton = <Skeleton rowCount={5} />,
 }) {
   const isOnline = useIsOnline();
+  if (isNotFound(query.error)) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="Nothing here now"
+        message={getErrorMessage(query.error)}
+      />
+    );
+  }
   if (!isOnline) {
     return (
       <EmptyState

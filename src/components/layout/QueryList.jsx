@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTheme } from '../../theme';
 import { spacing } from '../../theme/metrics';
+import { useReportDataAge } from './dataAge';
 import FlashListCell from './FlashListCell';
 import ListCell from './ListCell';
 import QueryContent from './QueryContent';
@@ -28,6 +29,7 @@ export default function QueryList({
   const { colors } = useTheme();
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
+  useReportDataAge(query);
 
   if (items.length === 0) {
     return (

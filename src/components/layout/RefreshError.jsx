@@ -1,13 +1,15 @@
 import { useIsOnline } from '../../stores/connectivityStore';
 import Button from '../ui/Button';
 import ErrorCallout from '../ui/ErrorCallout';
+import { useReportDataAge } from './dataAge';
 
-/** Reports a failed query beside content that stays on screen. Offline, the banner does that. */
+/** Reports a failed query beside content that stays on screen. Offline, it reports the content's age to the banner. */
 export default function RefreshError({
   query,
   title = "We couldn't refresh this",
 }) {
   const isOnline = useIsOnline();
+  useReportDataAge(query);
   return (
     <ErrorCallout error={isOnline && query.error} title={title}>
       <Button

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../stores/connectivityStore';
 import { createStyleHook } from '../../theme';
 import { sizes, spacing } from '../../theme/metrics';
+import { DataAgeContext, useOldestUpdate } from './dataAge';
 import { FooterHeightContext } from './footerHeight';
 import OfflineBanner from './OfflineBanner';
 
@@ -17,13 +18,16 @@ export default function Screen({ header, footer, style, children }) {
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [updatedAt, setAgeReports] = useOldestUpdate();
   return (
     <View style={[styles.screen, style]}>
-      {!isOnline && <OfflineBanner />}
-      {header && <View style={styles.header}>{header}</View>}
-      <FooterHeightContext value={footer ? footerHeight : 0}>
-        {children}
-      </FooterHeightContext>
+      {!isOnline && <OfflineBanner updatedAt={updatedAt} />}
+      <DataAgeContext value={setAgeReports}>
+        {header && <View style={styles.header}>{header}</View>}
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          {children}
+        </FooterHeightContext>
+      </DataAgeContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStyleHook, useTheme } from '../../theme';
 import { buildPaperTheme } from '../../theme/libraryThemes';
 import ToastHost from '../ui/ToastHost';
+import WriteNoticeDialog from './WriteNoticeDialog';
 
 /** The providers that the kit's components need. */
 export default function UiProvider({ children }) {
@@ -19,7 +20,10 @@ export default function UiProvider({ children }) {
         {/* Preloading opens the iOS keyboard for an instant, and this mounts once per session. */}
         <KeyboardProvider preload={false}>
           <StatusBar style="auto" />
-          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          <PaperProvider theme={paperTheme}>
+            {children}
+            <WriteNoticeDialog />
+          </PaperProvider>
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -23,7 +23,7 @@ export default function Button({
   loading = false,
   disabled,
   requiresConnection,
-  onPress,
+
   style,
   children,
   ...props
@@ -38,7 +38,7 @@ export default function Button({
     <Touchable
       aria-busy={loading}
       disabled={isDisabled || loading}
-      onPress={() => onPress()}
+      isAction={requiresConnection || variant === 'danger'}
       style={[styles.button, styles[variant], compact && styles.compact, style]}
       disabledStyle={isDisabled && (isMuted ? styles.muted : styles.faded)}
       {...props}

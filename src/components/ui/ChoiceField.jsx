@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useFormField } from '../../hooks/useFormField';
 import { createStyleHook } from '../../theme';
 import { sizes, spacing } from '../../theme/metrics';
 import Field from './Field';
@@ -10,7 +10,11 @@ import { useInputFrameStyle } from './useInputFrameStyle';
 
 /** A form's choice among two or three tiles. `options` are `{ value, label, icon }`. */
 export default function ChoiceField({ name, label, options }) {
-  const { field, fieldState } = useController({ name });
+  const { field, fieldState } = useFormField(
+    name,
+    label,
+    value => options.find(option => option.value === value).label,
+  );
   return (
     <Field label={label} error={fieldState.error}>
       <Row role="radiogroup" aria-label={label} align="stretch">

@@ -4,16 +4,17 @@ import MutationDialog from './MutationDialog';
 
 /** A Button that opens a MutationDialog, whose props `dialog` holds. */
 export default function ConfirmButton({ dialog, ...buttonProps }) {
-  const [isOpen, setIsOpen] = useState(false);
+  // Captured when the dialog opens, so that a refetch cannot change what is being confirmed.
+  const [openDialog, setOpenDialog] = useState(null);
   return (
     <>
       <Button
         requiresConnection
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenDialog(dialog)}
         {...buttonProps}
       />
-      {isOpen && (
-        <MutationDialog onClose={() => setIsOpen(false)} {...dialog} />
+      {openDialog && (
+        <MutationDialog onClose={() => setOpenDialog(null)} {...openDialog} />
       )}
     </>
   );

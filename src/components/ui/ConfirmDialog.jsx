@@ -15,6 +15,7 @@ export default function ConfirmDialog({
   message,
   error,
   closeTitle,
+  closesOnBackdrop = true,
   onClose,
   children,
 }) {
@@ -24,7 +25,12 @@ export default function ConfirmDialog({
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Modal visible onDismiss={onClose} contentContainerStyle={styles.dialog}>
+      <Modal
+        visible
+        dismissable={closesOnBackdrop}
+        onDismiss={onClose}
+        contentContainerStyle={styles.dialog}
+      >
         <ScrollView role="alertdialog" contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}

@@ -1,9 +1,12 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useController } from 'react-hook-form';
+import { useFormField } from '../../hooks/useFormField';
 import { formatDate } from '../../lib/dates';
 import CalendarSheet from './CalendarSheet';
 import PickerField from './PickerField';
 
+function formatValue(date) {
+  return date && formatDate(date, 'MMM d, yyyy');
+}
 /** A form's date, as `YYYY-MM-DD` or null. */
 export default function DateField({
   name,
@@ -12,11 +15,11 @@ export default function DateField({
   maxDate,
   ...pickerProps
 }) {
-  const { field, fieldState } = useController({ name });
+  const { field, fieldState } = useFormField(name, label, formatValue);
   return (
     <PickerField
       label={label}
-      title={field.value && formatDate(field.value, 'MMM d, yyyy')}
+      title={formatValue(field.value)}
       placeholder="Choose a date"
       icon={Calendar}
       error={fieldState.error}

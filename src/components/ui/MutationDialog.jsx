@@ -1,7 +1,10 @@
-import { showSuccessToast } from '../../hooks/toasts';
+import { showErrorToast } from '../../hooks/toasts';
+import { useWrite } from '../../hooks/useWrite';
 import Button from './Button';
 import ConfirmDialog from './ConfirmDialog';
 
+// After these errors, the dialog's own text is outdated.
+const OUTDATED_CODES = ['amount_changed', 'version_conflict'];
 /**
  * A ConfirmDialog that runs `mutation` with `variables`, and stays open with its error if it fails.
  * `alternative` adds a second button, with its own `confirmTitle`, `variables` and `successMessage`.
@@ -13,43 +16,51 @@ export default function MutationDialog({
   confirmVariant = 'danger',
   successMessage,
   alternative,
+  closeTitle = 'Keep it',
   onClose,
   onSuccess = onClose,
   ...dialogProps
 }) {
+  const { startWrite, pendingWrite, isPending, error, setError } = useWrite();
   const choices = [{ confirmTitle, variables, successMessage }, alternative];
 
-  function confirmChoice(choice) {
-    mutation.mutate(choice.variables, {
-      onSuccess: response => {
-        if (choice.successMessage) showSuccessToast(choice.successMessage);
-        onSuccess(response);
-      },
-    });
+  function handleError(writeError) {
+    if (!OUTDATED_CODES.includes(writeError.code)) return setError(writeError);
+    showErrorToast(writeError);
+    onClose();
   }
 
-  function handleClose() {
-    mutation.reset();
-    onClose();
+  function renderChoice(choice) {
+    const write = {
+      title: choice.confirmTitle,
+      send: () => mutation.mutateAsync(choice.variables),
+      successMessage: choice.successMessage,
+      onSuccess,
+      onError: handleError,
+    };
+    const isLoading = pendingWrite?.title === write.title;
+    return (
+      <Button
+        key={write.title}
+        title={write.title}
+        variant={confirmVariant}
+        requiresConnection
+        loading={isLoading}
+        disabled={isPending && !isLoading}
+        onPress={() => startWrite(write)}
+      />
+    );
   }
 
   return (
     <ConfirmDialog
-      error={mutation.error}
-      closeTitle="Keep it"
-      onClose={handleClose}
+      error={error}
+      // Closing cannot stop a write that has been sent.
+      closeTitle={isPending ? 'Close' : closeTitle}
+      onClose={onClose}
       {...dialogProps}
     >
-      {choices.filter(Boolean).map(choice => (
-        <Button
-          key={choice.confirmTitle}
-          title={choice.confirmTitle}
-          variant={confirmVariant}
-          requiresConnection
-          loading={mutation.isPending}
-          onPress={() => confirmChoice(choice)}
-        />
-      ))}
+      {choices.filter(Boolean).map(renderChoice)}
     </ConfirmDialog>
   );
 }

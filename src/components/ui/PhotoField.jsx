@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import Trash from 'lucide-react-native/icons/trash';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { useFormField } from '../../hooks/useFormField';
 import { createStyleHook } from '../../theme';
 import { radii, spacing } from '../../theme/metrics';
 import Field from './Field';
@@ -14,7 +14,7 @@ export default function PhotoField({ name, label }) {
   const styles = useStyles();
   const {
     field: { value, onChange },
-  } = useController({ name });
+  } = useFormField(name, label, photo => photo && 'replaced');
   return (
     <Field label={label} optional>
       {value ? (

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useFormField } from '../../hooks/useFormField';
 import BottomSheet from './BottomSheet';
 import OptionRow from './OptionRow';
 import OptionSearch from './OptionSearch';
@@ -13,8 +13,13 @@ export default function SelectField({
   searchPlaceholder,
   ...pickerProps
 }) {
-  const { field, fieldState } = useController({ name });
-  const selectedOption = options.find(option => option.value === field.value);
+  const findOption = value => options.find(option => option.value === value);
+  const { field, fieldState } = useFormField(
+    name,
+    label,
+    value => findOption(value)?.label,
+  );
+  const selectedOption = findOption(field.value);
 
   function renderSheet(sheet) {
     const rowProps = {

@@ -1,4 +1,5 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
+import { useFormField } from '../../hooks/useFormField';
 import Field from './Field';
 import Input from './Input';
 
@@ -22,7 +23,7 @@ export default function TextField({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ name });
+  } = useFormField(name, inputProps['aria-label'] ?? label);
   const returnKeyProps = nextField && {
     returnKeyType: 'next',
     submitBehavior: 'submit',

@@ -4,14 +4,17 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
 import { createStyleHook } from '../../theme';
-import { radii, spacing } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
+import Touchable from './Touchable';
 
 const NO_ANIMATION = { type: 'timing', duration: 0 };
 const TOAST_TYPES = {
-  success: ({ text1 }) => <ToastCard icon={CircleCheck} message={text1} />,
+  success: ({ text1, props }) => (
+    <ToastCard icon={CircleCheck} message={text1} onUndo={props.onUndo} />
+  ),
   error: ({ text1 }) => <ToastCard icon={CircleAlert} message={text1} />,
 };
 
@@ -27,14 +30,27 @@ export default function ToastHost() {
   );
 }
 
-function ToastCard({ icon, message }) {
+function ToastCard({ icon, message, onUndo }) {
   const styles = useStyles();
+
+  function handleUndo() {
+    ToastMessage.hide();
+    onUndo();
+  }
+
   return (
     <Row style={styles.card}>
       <Icon icon={icon} color="background" />
       <Text variant="label" color="background">
         {message}
       </Text>
+      {onUndo && (
+        <Touchable requiresConnection onPress={handleUndo} style={styles.undo}>
+          <Text variant="label" weight="bold" color="background">
+            Undo
+          </Text>
+        </Touchable>
+      )}
     </Row>
   );
 }
@@ -48,5 +64,17 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.text,
     boxShadow: shadows.raised,
+  },
+  // Fills the card's padding, for a full touch target.
+  undo: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+    marginLeft: spacing.xs,
+    marginRight: -spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    borderLeftWidth: sizes.border,
+    borderLeftColor: colors.textMuted,
   },
 }));

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { useIsOnline } from '../../stores/connectivityStore';
+import { recordTap, useIsTapGuarded } from '../../stores/tapGuardStore';
 import { opacities } from '../../theme/metrics';
 
 /** The one mechanism that disables an action offline: a control sets `requiresConnection`. */
@@ -11,19 +12,32 @@ export function useIsDisabled({
   return disabled || (requiresConnection && !isOnline);
 }
 
-/** The base of every tappable element: a button role, pressed feedback and a disabled look. */
+/**
+ * The base of every tappable element: a button role, pressed feedback and a disabled look. An action
+ * ignores the second tap of a double tap.
+ */
 export default function Touchable({
   disabled,
-  requiresConnection,
+  requiresConnection = false,
+  isAction = requiresConnection,
+  onPress,
   style,
   disabledStyle = styles.disabled,
   ...props
 }) {
   const isDisabled = useIsDisabled({ disabled, requiresConnection });
+  const isGuarded = useIsTapGuarded(isAction);
+
+  function handlePress() {
+    recordTap(isAction);
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
-      disabled={isDisabled}
+      disabled={isDisabled || isGuarded}
+      onPress={handlePress}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -28,11 +28,12 @@ const schema = z
   });
 
 export default function EditProfileScreen() {
-  const { title, bio, skills } = useCurrentMember();
+  const { title, bio, skills, version } = useCurrentMember();
   const updateProfile = useUpdateProfile();
   const form = useApiForm({
     schema,
     defaultValues: { title: title ?? '', bio: bio ?? '', skills, newSkill: '' },
+    version,
     onSubmit: saveProfile,
   });
 

@@ -19,6 +19,7 @@ import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
 import SwitchRow from '../../components/ui/SwitchRow';
 import { showErrorToast } from '../../hooks/toasts';
+import { useWrite } from '../../hooks/useWrite';
 
 const STAFF_LISTING_PROPS = {
   subtitle: 'Reception staff are always listed',
@@ -93,14 +94,19 @@ export default function SettingsScreen({ navigation }) {
 /** Saves the boolean profile field `name`. The switch moves at once, and moves back if the save fails. */
 function PreferenceSwitch({ name, icon, ...switchProps }) {
   const member = useCurrentMember();
-  const { mutate: updateProfile, isPending, variables } = useUpdateProfile();
+  const { mutateAsync, isPending, variables } = useUpdateProfile();
+  const { startWrite } = useWrite();
   return (
     <SwitchRow
       icon={icon}
       value={isPending ? variables[name] : member[name]}
       requiresConnection
       onChange={value =>
-        updateProfile({ [name]: value }, { onError: showErrorToast })
+        startWrite({
+          title: `Change ${switchProps.title}`,
+          send: () => mutateAsync({ [name]: value }),
+          onError: showErrorToast,
+        })
       }
       {...switchProps}
     />

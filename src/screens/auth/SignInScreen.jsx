@@ -1,15 +1,15 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useGoogleSignIn, useSendCode } from '../../api/auth/sessions';
 import SignInHero from '../../components/auth/SignInHero';
 import ScrollContent from '../../components/layout/ScrollContent';
 import Button from '../../components/ui/Button';
-import Callout from '../../components/ui/Callout';
 import Column from '../../components/ui/Column';
 import Divider from '../../components/ui/Divider';
 import ErrorCallout from '../../components/ui/ErrorCallout';
@@ -18,7 +18,7 @@ import Icon from '../../components/ui/Icon';
 import Row from '../../components/ui/Row';
 import TextField, { EMAIL_INPUT_PROPS } from '../../components/ui/TextField';
 import { useDeviceServices } from '../../contexts/deviceServices';
-import { useApiForm } from '../../hooks/useApiForm';
+import { useWrite } from '../../hooks/useWrite';
 import { emailSchema } from '../../lib/validation';
 
 const schema = z.object({ email: emailSchema });
@@ -28,24 +28,26 @@ export default function SignInScreen({ navigation }) {
   const hasGoogleSignIn = Boolean(useDeviceServices().googleSignIn);
   const googleSignIn = useGoogleSignIn();
   const sendCode = useSendCode();
-  const form = useApiForm({
-    schema,
+  const form = useForm({
+    resolver: zodResolver(schema),
     defaultValues: { email: '' },
-    onSubmit: requestCode,
   });
-  const formError = form.formState.errors.root;
-
-  async function requestCode({ email }) {
+  const { startWrite, isPending, error } = useWrite();
+  const requestCode = form.handleSubmit(({ email }) => {
+    if (isPending) return;
     googleSignIn.reset();
-    const { resendDelaySeconds } = await sendCode.mutateAsync({ email });
-    navigation.navigate('CodeEntry', { email, resendDelaySeconds });
-  }
+    startWrite({
+      title: 'Send me a code',
+      send: () => sendCode.mutateAsync({ email }),
+      onSuccess: ({ resendDelaySeconds }) =>
+        navigation.navigate('CodeEntry', { email, resendDelaySeconds }),
+    });
+  });
 
   return (
     <ScrollContent gap="gutter" hero={<SignInHero />} bounces={false}>
       {isFocused && <StatusBar style="light" />}
-      <ErrorCallout error={googleSignIn.error} />
-      {formError && <Callout tone="error" message={formError.message} />}
+      <ErrorCallout error={googleSignIn.error ?? error} />
       <FormProvider {...form}>
         <TextField
           name="email"
@@ -54,14 +56,10 @@ export default function SignInScreen({ navigation }) {
           {...EMAIL_INPUT_PROPS}
           autoComplete="email"
           returnKeyType="send"
-          onSubmitEditing={() => form.submitForm()}
+          onSubmitEditing={() => requestCode()}
         />
       </FormProvider>
-      <Button
-        title="Send me a code"
-        loading={sendCode.isPending}
-        onPress={form.submitForm}
-      >
+      <Button title="Send me a code" loading={isPending} onPress={requestCode}>
         <Icon icon={ArrowRight} color="onPrimary" />
       </Button>
       {hasGoogleSignIn && (

@@ -1,3 +1,4 @@
+import * as Haptics from 'expo-haptics';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import {
@@ -7,15 +8,15 @@ import {
   useSeriesPreview,
 } from '../../api/bookings/bookings';
 import { useRoom } from '../../api/bookings/rooms';
-import { ApiError } from '../../api/client/httpClient';
-import AllowanceWarning from '../../components/bookings/AllowanceWarning';
 import BookingSummaryCard from '../../components/bookings/BookingSummaryCard';
+import OverageCallout from '../../components/bookings/OverageCallout';
 import RepeatField from '../../components/bookings/RepeatField';
-import { reportReservation } from '../../components/bookings/reservationFeedback';
 import SeriesWarnings from '../../components/bookings/SeriesWarnings';
+import { useBookingPrice } from '../../components/bookings/useBookingPrice';
 import FormScreen from '../../components/layout/FormScreen';
 import Footnote from '../../components/ui/Footnote';
 import TextField from '../../components/ui/TextField';
+import { showErrorToast } from '../../hooks/toasts';
 import { useApiForm } from '../../hooks/useApiForm';
 import { listTakenDates } from '../../lib/bookings';
 import { buildOptionalText } from '../../lib/validation';
@@ -35,50 +36,51 @@ export default function BookingConfirmScreen({ navigation, route }) {
     schema,
     defaultValues: { title: route.params.title ?? '', lastDate: null },
     onSubmit: reserveRoom,
+    onSuccess: openMyBookings,
+    errorHandlers: { booking_conflict: handleConflict },
   });
   const lastDate = useWatch({ control: form.control, name: 'lastDate' });
   const previewQuery = useBookingPreview(range);
   const seriesQuery = useSeriesPreview({ ...roomRange, lastDate });
   const repeatDates = previewQuery.data?.repeatDates ?? [];
-
-  async function sendReservation(title) {
-    if (!lastDate) return createBooking.mutateAsync({ ...roomRange, title });
-    if (!seriesQuery.data)
-      throw new ApiError({
-        code: 'booking_series_unchecked',
-        message: `Series preview through lastDate=${lastDate} is not loaded`,
-      });
-    const skippedDates = listTakenDates(seriesQuery.data);
-    return createSeries.mutateAsync({
-      ...roomRange,
-      title,
-      lastDate,
-      skippedDates,
-    });
-  }
+  const price = useBookingPrice(lastDate ? seriesQuery : previewQuery);
 
   async function reserveRoom({ title }) {
-    const isReserved = await reportReservation(
-      sendReservation(title),
-      `${room?.name ?? 'The room'} is reserved`,
-    );
-    if (isReserved) {
-      navigation.popToTop();
-      navigation.navigate('MyBookings');
-    } else if (lastDate) {
-      await seriesQuery.refetch();
-    } else {
-      // RoomDay passes `title` to the next confirmation.
-      navigation.popTo('RoomDay', { title }, { merge: true });
-    }
+    const preview = price.query.data;
+    const booking = {
+      ...roomRange,
+      title,
+      expectedAmount: preview.overageAmount,
+    };
+    if (lastDate)
+      await createSeries.mutateAsync({
+        ...booking,
+        lastDate,
+        skippedDates: listTakenDates(preview),
+      });
+    else await createBooking.mutateAsync(booking);
+    return `${room?.name ?? 'The room'} is reserved`;
+  }
+
+  function openMyBookings() {
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    navigation.popToTop();
+    navigation.navigate('MyBookings');
+  }
+
+  function handleConflict(error) {
+    showErrorToast(error);
+    // A series stays, with its refetched dates. RoomDay passes `title` to the next confirmation.
+    if (!lastDate)
+      navigation.popTo(
+        'RoomDay',
+        { title: form.getValues('title') },
+        { merge: true },
+      );
   }
 
   return (
-    <FormScreen
-      form={form}
-      submitTitle="Reserve"
-      footer={<Footnote>Free to cancel until it starts.</Footnote>}
-    >
+    <FormScreen price={price} form={form} submitTitle="Reserve">
       <BookingSummaryCard
         roomId={roomId}
         range={range}
@@ -86,11 +88,8 @@ export default function BookingConfirmScreen({ navigation, route }) {
         // A series needs the space for its warnings.
         showsPhoto={!lastDate}
       />
-      {lastDate ? (
-        <SeriesWarnings query={seriesQuery} />
-      ) : (
-        <AllowanceWarning query={previewQuery} />
-      )}
+      {seriesQuery.data && <SeriesWarnings preview={seriesQuery.data} />}
+      {!lastDate && <OverageCallout overage={previewQuery.data} />}
       <TextField
         name="title"
         label="Title"
@@ -98,6 +97,7 @@ export default function BookingConfirmScreen({ navigation, route }) {
         returnKeyType="done"
       />
       {repeatDates.length > 0 && <RepeatField repeatDates={repeatDates} />}
+      <Footnote>Free to cancel until it starts.</Footnote>
     </FormScreen>
   );
 }

@@ -6,17 +6,18 @@ import {
   useMovePreview,
 } from '../../api/bookings/bookings';
 import { useRoom } from '../../api/bookings/rooms';
-import AllowanceWarning from '../../components/bookings/AllowanceWarning';
-import { reportReservation } from '../../components/bookings/reservationFeedback';
+import OverageCallout from '../../components/bookings/OverageCallout';
 import RoomPhoto from '../../components/bookings/rooms/RoomPhoto';
+import { useBookingPrice } from '../../components/bookings/useBookingPrice';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
-import Button from '../../components/ui/Button';
+import SubmitFooter from '../../components/layout/SubmitFooter';
 import Footnote from '../../components/ui/Footnote';
 import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
 import { showErrorToast } from '../../hooks/toasts';
 import { useToday } from '../../hooks/useCenterTime';
+import { useWrite } from '../../hooks/useWrite';
 import { countHours, formatDayAndTimeRange } from '../../lib/dates';
 import { formatCount, joinDetails } from '../../lib/text';
 
@@ -27,28 +28,40 @@ export default function MoveConfirmScreen({ navigation, route }) {
   const roomQuery = useRoom(roomId);
   const previewQuery = useMovePreview(bookingId, roomRange);
   const moveBooking = useMoveBooking(bookingId);
+  const price = useBookingPrice(previewQuery);
+  const { startWrite, isPending, error, setError } = useWrite();
 
-  async function saveChange() {
-    const isMoved = await reportReservation(
-      moveBooking.mutateAsync(roomRange),
-      'Booking changed',
-    );
-    if (isMoved) navigation.popTo('MyBookings');
-    else navigation.goBack();
+  function handleError(moveError) {
+    if (moveError.code !== 'booking_conflict') return setError(moveError);
+    showErrorToast(moveError);
+    navigation.goBack();
+  }
+
+  function saveChange() {
+    const move = {
+      ...roomRange,
+      version: booking?.version,
+      expectedAmount: previewQuery.data.overageAmount,
+    };
+    startWrite({
+      title: 'Change booking',
+      send: () => moveBooking.mutateAsync(move),
+      successMessage: 'Booking changed',
+      onSuccess: () => navigation.popTo('MyBookings'),
+      onError: handleError,
+    });
   }
 
   return (
     <Screen
       footer={
-        <>
-          <Footnote>If the new time is taken, you keep the old one.</Footnote>
-          <Button
-            title="Save change"
-            loading={moveBooking.isPending}
-            requiresConnection
-            onPress={() => saveChange().catch(showErrorToast)}
-          />
-        </>
+        <SubmitFooter
+          title="Save change"
+          loading={isPending}
+          error={error}
+          price={price}
+          onPress={saveChange}
+        />
       }
     >
       <QueryContent query={roomQuery} gap="field">
@@ -71,7 +84,8 @@ export default function MoveConfirmScreen({ navigation, route }) {
                 />
               )}
             </RowGroup>
-            <AllowanceWarning query={previewQuery} />
+            <OverageCallout overage={previewQuery.data} />
+            <Footnote>If the new time is taken, you keep the old one.</Footnote>
           </>
         )}
       </QueryContent>

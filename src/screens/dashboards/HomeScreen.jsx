@@ -53,7 +53,7 @@ export default function HomeScreen({ navigation }) {
             {permission === 'requestable' && member.notificationsEnabled && (
               <PushPromptCard onAccept={requestPermission} />
             )}
-            <NextBookingCard booking={home.nextBooking} />
+            <NextBookingCard nextBooking={home.nextBooking} />
             <CellRow>
               <UnreadCard
                 label="Messages"

@@ -85,6 +85,7 @@ it('leaves an exception out of the run', async () => {
   expect(startRequests[0].body).toEqual({
     month: '2027-02',
     excludedMemberIds: ['member-2'],
+    expectedTotal: buildBillingPreview().total,
   });
 });
 

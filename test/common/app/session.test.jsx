@@ -3,7 +3,12 @@ import { Image } from 'expo-image';
 import { HttpResponse } from 'msw';
 import { endSession } from '../../../src/stores/sessionStore';
 import { buildInvoice, buildStatement } from '../../factories/billing';
-import { mockError, mockResponse, mockRoute } from '../../support/mockApi';
+import {
+  mockError,
+  mockNetworkError,
+  mockResponse,
+  mockRoute,
+} from '../../support/mockApi';
 import {
   buildMemberHome,
   emitSocketEvent,
@@ -39,7 +44,9 @@ it('clears a token that outlived a reinstall', async () => {
   renderApp(deviceServices);
 
   expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
-  expect(await deviceServices.tokenStore.readToken()).toBeNull();
+  await waitFor(async () =>
+    expect(await deviceServices.tokenStore.readToken()).toBeNull(),
+  );
 });
 
 it('erases the token, cache, files and images on a 401', async () => {
@@ -51,7 +58,9 @@ it('erases the token, cache, files and images on a 401', async () => {
   await emitSocketEvent('profile:changed');
 
   expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
-  expect(await deviceServices.tokenStore.readToken()).toBeNull();
+  await waitFor(async () =>
+    expect(await deviceServices.tokenStore.readToken()).toBeNull(),
+  );
   expect(await readStorage()).toBe('[]');
   expect(deviceServices.fileSharing.deleteSavedFiles).toHaveBeenCalled();
   expect(Image.clearDiskCache).toHaveBeenCalled();
@@ -86,4 +95,22 @@ describe("a response to A's request that arrives after B signed in", () => {
     expect(screen.queryByText(/INV-OF-A/)).not.toBeOnTheScreen();
     expect(await readStorage()).not.toMatch(/INV-OF-A|Ana/);
   });
+});
+
+it('revokes after a restart a session that ended offline', async () => {
+  const deviceServices = await setUpSignedInPhone();
+  const lostRequests = mockNetworkError('DELETE /auth/session');
+  renderApp(deviceServices);
+  await findGreeting('Ana');
+  act(endSession);
+  await waitFor(() => expect(lostRequests).toHaveLength(1));
+  jest.clearAllTimers();
+  const requests = mockResponse('DELETE /auth/session');
+
+  restartApp(deviceServices);
+
+  await waitFor(async () =>
+    expect(await deviceServices.tokenStore.readToken()).toBeNull(),
+  );
+  expect(requests[0].headers.authorization).toBe('Bearer stored-token');
 });

@@ -73,7 +73,7 @@ it.each([
     await pressButton('Save and notify Ana');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    expect(screen.getByText('The mail is saved')).toBeOnTheScreen();
+    expect(screen.getByText('Mail logged for Ana Díaz')).toBeOnTheScreen();
   },
 );
 
@@ -83,25 +83,39 @@ it('does not offer to resend a refused photo', async () => {
 
   await pressButton('Save and notify Ana');
 
-  await screen.findByText("The photo wasn't uploaded");
-  expect(screen.queryByText('Retry upload')).not.toBeOnTheScreen();
+  await screen.findByText(/^“Save photo of the mail/);
+  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
 });
 
-it.each(['Retry upload', 'Continue without photo'])(
-  'closes on %s without logging the mail again',
-  async buttonName => {
-    mockError(uploadRoute, 500, 'server_error');
-    const { isScreenOpen } = await takePhoto();
-    await pressButton('Save and notify Ana');
-    await screen.findByText('The mail is saved');
-    mockResponse(uploadRoute, notice);
+it('resends a failed photo without logging the mail again', async () => {
+  mockError(uploadRoute, 500, 'server_error');
+  await takePhoto();
+  await pressButton('Save and notify Ana');
+  await screen.findByText('Mail logged for Ana Díaz');
+  const uploads = mockResponse(uploadRoute, notice);
 
-    await pressButton(buttonName);
+  await pressButton('Try again');
 
-    await waitFor(() => expect(isScreenOpen()).toBe(false));
-    expect(logRequests).toHaveLength(1);
-  },
-);
+  await waitFor(() => expect(uploads).toHaveLength(1));
+  expect(logRequests).toHaveLength(1);
+});
+
+it('keeps a photo that a colleague added during an edit', async () => {
+  mockResponse(
+    'PUT /desk/mail-notices/{mailNoticeId}',
+    buildDeskMailNotice({ photoUrl: PHOTO_URL }),
+  );
+  const deletions = mockResponse(
+    'DELETE /desk/mail-notices/{mailNoticeId}/photos/{photoId}',
+    notice,
+  );
+  await renderEditor(notice);
+
+  await pressButton('Save changes');
+
+  await screen.findByText('Mail saved for Ana Díaz');
+  expect(deletions).toEqual([]);
+});
 
 it('keeps the photo when the notice is not saved', async () => {
   mockError(logRoute, 500, 'server_error');

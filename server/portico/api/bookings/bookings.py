@@ -14,6 +14,7 @@ from portico.schemas.bookings.bookings import (
     BookingResponse,
     CancellationScope,
     MonthOverage,
+    MoveRequest,
     RoomRangeRequest,
     SeriesPreview,
     SeriesRangeRequest,
@@ -80,7 +81,7 @@ async def preview_booking_move(
 
 @router.post("/{bookingId}/move")
 async def move_booking(
-    booking_id: BookingId, body: RoomRangeRequest, db: Database, actor: CurrentActor
+    booking_id: BookingId, body: MoveRequest, db: Database, actor: CurrentActor
 ) -> BookingResponse:
     return await booking_changes.move_booking(db, actor=actor, booking_id=booking_id, request=body)
 

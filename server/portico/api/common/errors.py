@@ -44,6 +44,13 @@ async def handle_named_error(_request: Request, error: errors.PorticoError) -> R
     return build_error_response(status, error.code, str(error), field_errors)
 
 
+async def handle_amount_change(_request: Request, error: errors.AmountChangedError) -> Response:
+    body = ErrorResponse(
+        code=error.code, message=str(error), field_errors=[], amount=error.amount, currency=error.currency
+    )
+    return JSONResponse(body.model_dump(), HTTPStatus.CONFLICT)
+
+
 async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:
     # The rejected input is left out: it can be a code or a token.
     field_errors = [
@@ -65,6 +72,7 @@ async def handle_http_error(_request: Request, error: HTTPException) -> Response
 
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(errors.PorticoError)(handle_named_error)
+    app.exception_handler(errors.AmountChangedError)(handle_amount_change)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(DuplicateRequestError)(replay_response)

@@ -5,7 +5,7 @@ from pydantic import MISSING, AfterValidator, BaseModel, Field
 from pydantic_core import PydanticCustomError
 
 from portico.core import regions
-from portico.schemas.common.base import RequestSchema, ResponseSchema
+from portico.schemas.common.base import EditRequest, ResponseSchema, VersionedResponse
 from portico.schemas.common.fields import (
     EmailAddress,
     OptionalLongText,
@@ -46,7 +46,7 @@ class CenterSetup(BaseModel):
     staff_name: ShortText
 
 
-class CenterUpdate(RequestSchema):
+class CenterUpdate(EditRequest):
     """An omitted field keeps its value."""
 
     name: ShortText | MISSING = MISSING
@@ -61,7 +61,7 @@ class CenterUpdate(RequestSchema):
     transfer_instructions: OptionalLongText | MISSING = MISSING
 
 
-class CenterDetails(ResponseSchema):
+class CenterDetails(VersionedResponse):
     name: str
     legal_address: str | None
     tax_id: str | None

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from portico.models.member import Role
 from portico.schemas.accounts.profile import ProfileResponse
-from portico.schemas.common.base import Page, RequestSchema
+from portico.schemas.common.base import EditRequest, Page, RequestSchema
 from portico.schemas.common.fields import EmailAddress, Instant, Money, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 from portico.schemas.usage.usage import ServiceUsage
@@ -19,7 +19,7 @@ class InvitationRequest(RequestSchema):
     role: Role = Role.MEMBER
 
 
-class MemberUpdate(RequestSchema):
+class MemberUpdate(EditRequest):
     """A field that is omitted or null keeps its value. A null `planId` is refused if there is a plan."""
 
     email: EmailAddress | None = None

@@ -4,14 +4,14 @@ from uuid import UUID
 from pydantic import MISSING, Field
 
 from portico.models.member import Role
-from portico.schemas.common.base import RequestSchema
+from portico.schemas.common.base import EditRequest, RequestSchema, VersionedResponse
 from portico.schemas.common.fields import Instant, OptionalLongText, OptionalShortText, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 MAX_SKILL_COUNT = 20
 
 
-class ProfileUpdate(RequestSchema):
+class ProfileUpdate(EditRequest):
     """An omitted field keeps its value."""
 
     title: OptionalShortText | MISSING = MISSING
@@ -25,7 +25,7 @@ class PushTokenRequest(RequestSchema):
     token: ShortText
 
 
-class ProfileResponse(MemberSummary):
+class ProfileResponse(MemberSummary, VersionedResponse):
     """A member's whole record, for that member and for staff."""
 
     email: str

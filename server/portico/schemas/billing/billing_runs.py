@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from portico.schemas.common.base import RequestSchema, ResponseSchema
-from portico.schemas.common.fields import Instant, Money, Month, MonthInput
+from portico.schemas.common.fields import Instant, Money, Month, MonthInput, ShownAmount
 from portico.schemas.common.member_summary import MemberSummary
 
 
@@ -21,6 +21,7 @@ class ReviewReason(StrEnum):
 class BillingRunRequest(RequestSchema):
     month: MonthInput
     excluded_member_ids: frozenset[UUID] = frozenset()
+    expected_total: ShownAmount = None
 
 
 class BillingPreviewItem(ResponseSchema):

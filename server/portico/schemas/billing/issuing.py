@@ -5,7 +5,7 @@ from pydantic import Field
 
 from portico.schemas.billing.invoice_lines import InvoiceLineRequest, InvoiceLineResponse
 from portico.schemas.common.base import RequestSchema, ResponseSchema
-from portico.schemas.common.fields import DateInput, Money, Quantity
+from portico.schemas.common.fields import DateInput, Money, Quantity, ShownAmount
 
 MAX_LINE_COUNT = 500
 
@@ -26,6 +26,7 @@ class InvoiceRequest(InvoiceContentRequest):
     member_id: UUID
     period_start: DateInput
     period_end: DateInput
+    expected_total: ShownAmount = None
 
 
 class InvoiceCharges(ResponseSchema):

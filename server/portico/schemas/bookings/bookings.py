@@ -5,7 +5,7 @@ from uuid import UUID
 from portico.models.booking import BookingStatus
 from portico.schemas.bookings.availability import Slot
 from portico.schemas.bookings.rooms import RoomSummary
-from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.base import EditRequest, Page, RequestSchema, ResponseSchema, VersionedResponse
 from portico.schemas.common.fields import (
     DateInput,
     Instant,
@@ -15,6 +15,7 @@ from portico.schemas.common.fields import (
     OptionalShortText,
     Quantity,
     ShortText,
+    ShownAmount,
 )
 from portico.schemas.common.member_summary import MemberSummary
 
@@ -36,6 +37,11 @@ class RoomRangeRequest(BookingRangeRequest):
 
 class BookingRequest(RoomRangeRequest):
     title: OptionalShortText = None
+    expected_amount: ShownAmount = None
+
+
+class MoveRequest(RoomRangeRequest, EditRequest):
+    expected_amount: ShownAmount = None
 
 
 class DeskBookingRequest(BookingRequest):
@@ -52,6 +58,7 @@ class SeriesRequest(SeriesRangeRequest):
     title: OptionalShortText = None
     # The dates that the preview showed as taken. A conflict on any other date refuses the whole series.
     skipped_dates: frozenset[DateInput] = frozenset()
+    expected_amount: ShownAmount = None
 
 
 class RoomBlockRequest(RequestSchema):
@@ -87,9 +94,10 @@ class SeriesPreview(ResponseSchema):
     occurrences: list[Occurrence]
     # Taken occurrences are not counted.
     months: list[MonthOverage]
+    overage_amount: Money
 
 
-class BookingResponse(ResponseSchema):
+class BookingResponse(VersionedResponse):
     id: UUID
     room_id: UUID
     member_id: UUID

@@ -3,14 +3,14 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
-from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.base import EditRequest, Page, ResponseSchema, VersionedResponse
 from portico.schemas.common.fields import ShortText
 
 MAX_CAPACITY = 999
 MAX_AMENITY_COUNT = 20
 
 
-class RoomRequest(RequestSchema):
+class RoomRequest(EditRequest):
     name: ShortText
     capacity: Annotated[int, Field(ge=1, le=MAX_CAPACITY)]
     amenities: list[ShortText] = Field(default=[], max_length=MAX_AMENITY_COUNT)
@@ -27,7 +27,7 @@ class RoomSummary(ResponseSchema):
         return f"/rooms/{self.id}/photos/{self.photo_id}" if self.photo_id else None
 
 
-class RoomResponse(RoomSummary):
+class RoomResponse(RoomSummary, VersionedResponse):
     capacity: int
     amenities: list[str]
     active: bool

@@ -1,7 +1,7 @@
 from decimal import Decimal
 from typing import Generic, TypeVar
 
-from pydantic import AliasGenerator, BaseModel, ConfigDict, field_validator, model_validator
+from pydantic import AliasGenerator, BaseModel, ConfigDict, Field, field_validator, model_validator
 from pydantic.alias_generators import to_camel
 
 MAX_VALUE_COUNT = 10_000
@@ -36,6 +36,14 @@ class RequestSchema(BaseModel):
         return value
 
 
+class EditRequest(RequestSchema):
+    version: int | None = Field(
+        default=None,
+        exclude=True,
+        description="The version that was edited. Another than the current one is a 409.",
+    )
+
+
 class ResponseSchema(BaseModel):
     """Validates from ORM entities, result rows and dataclasses by attribute name."""
 
@@ -45,6 +53,10 @@ class ResponseSchema(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class VersionedResponse(ResponseSchema):
+    version: int
 
 
 class Page(ResponseSchema, Generic[ItemT]):

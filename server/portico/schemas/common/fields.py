@@ -50,6 +50,9 @@ OptionalLongText = Annotated[TrimmedLongText | None, AfterValidator(convert_blan
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 QuantityInput = Annotated[Decimal, Field(gt=0, le=MAX_QUANTITY, decimal_places=2)]
 MoneyInput = Annotated[Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT, decimal_places=2)]
+ShownAmount = Annotated[
+    Decimal | None, Field(description="As shown to the sender. A changed amount is a 409.")
+]
 InstantInput = Annotated[AwareDatetime, Field(ge=MIN_INSTANT, lt=MAX_INSTANT)]
 DateInput = Annotated[date, Field(ge=MIN_INSTANT.date(), lt=MAX_INSTANT.date())]
 MonthInput = Annotated[

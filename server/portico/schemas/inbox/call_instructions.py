@@ -1,15 +1,15 @@
 from datetime import date
 
-from portico.schemas.common.base import RequestSchema, ResponseSchema
+from portico.schemas.common.base import EditRequest, ResponseSchema, VersionedResponse
 from portico.schemas.common.fields import DateInput, Instant, LongText
 
 
-class CallInstructionsRequest(RequestSchema):
+class CallInstructionsRequest(EditRequest):
     text: LongText
     until_date: DateInput | None = None
 
 
-class CallInstructionsResponse(ResponseSchema):
+class CallInstructionsResponse(VersionedResponse):
     """`text` is null if the member has no instructions that apply today."""
 
     text: str | None = None

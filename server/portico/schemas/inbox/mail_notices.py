@@ -3,12 +3,12 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from portico.models.mail_notice import MailAction, MailStatus, MailType
-from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.base import EditRequest, Page, RequestSchema, ResponseSchema, VersionedResponse
 from portico.schemas.common.fields import Instant, OptionalLongText, OptionalShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 
-class MailNoticeRequest(RequestSchema):
+class MailNoticeRequest(EditRequest):
     member_id: UUID
     type: MailType
     sender: OptionalShortText = None
@@ -25,7 +25,7 @@ class MailCompletionRequest(MailActionRequest):
     tracking_number: OptionalShortText = None
 
 
-class MailNoticeSummary(ResponseSchema):
+class MailNoticeSummary(VersionedResponse):
     id: UUID
     member_id: UUID
     type: MailType

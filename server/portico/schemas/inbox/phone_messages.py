@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.base import EditRequest, Page, RequestSchema, VersionedResponse
 from portico.schemas.common.fields import Instant, LongText, OptionalShortText, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 
-class PhoneMessageRequest(RequestSchema):
+class PhoneMessageRequest(EditRequest):
     member_id: UUID
     caller_name: ShortText
     caller_number: OptionalShortText = None
@@ -16,7 +16,7 @@ class ReplyRequest(RequestSchema):
     text: LongText
 
 
-class PhoneMessageResponse(ResponseSchema):
+class PhoneMessageResponse(VersionedResponse):
     id: UUID
     member_id: UUID
     caller_name: str

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from portico.models.plan import ServiceCode
-from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.base import EditRequest, Page, RequestSchema, ResponseSchema, VersionedResponse
 from portico.schemas.common.fields import MAX_AMOUNT, MAX_QUANTITY, Money, Quantity, ShortText
 
 PriceInput = Annotated[Decimal, Field(ge=0, le=MAX_AMOUNT, decimal_places=2)]
@@ -17,7 +17,7 @@ class AllowanceRequest(RequestSchema):
     unit_price: PriceInput
 
 
-class PlanRequest(RequestSchema):
+class PlanRequest(EditRequest):
     name: ShortText
     monthly_fee: PriceInput
     allowances: list[AllowanceRequest]
@@ -36,7 +36,7 @@ class AllowanceResponse(ResponseSchema):
     unit_price: Money
 
 
-class PlanResponse(ResponseSchema):
+class PlanResponse(VersionedResponse):
     id: UUID
     name: str
     monthly_fee: Money

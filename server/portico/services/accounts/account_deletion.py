@@ -27,7 +27,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await staff_accounts.lock_and_check_not_last(db, member=member)
     await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
     await guests.erase_member_guests(db, member_id=member.id)
-    await call_instructions.delete_instructions(db, actor=actor)
+    await call_instructions.erase_member_instructions(db, member_id=member.id)
     await phone_messages.erase_member_messages(db, member_id=member.id)
     await mail_notices.erase_member_notices(db, member_id=member.id)
     await member_blocks.erase_member_blocks(db, member_id=member.id)

@@ -13,6 +13,7 @@ from portico.schemas.accounts.center import CenterChoices, CenterResponse, Cente
 from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
 from portico.services.common.center import build_center_response
+from portico.services.common.versions import advance_version
 
 
 class CenterExistsError(ConflictError):
@@ -50,6 +51,7 @@ async def update_center(
     db: AsyncSession, *, actor: Actor, request: CenterUpdate, adapters: Adapters
 ) -> CenterResponse:
     center = await locks.lock_center(db)
+    advance_version(center, request)
     changes = request.model_dump()
     if center.has_invoices and changes.get("currency", center.currency) != center.currency:
         raise CurrencyFixedError(f"currency={center.currency} cannot change once an invoice exists")

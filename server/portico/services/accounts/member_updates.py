@@ -14,6 +14,7 @@ from portico.services.auth import sessions
 from portico.services.bookings import booking_changes
 from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
+from portico.services.common.versions import advance_version
 from portico.services.usage import plan_terms
 
 
@@ -26,6 +27,7 @@ async def update_member(
     db: AsyncSession, *, actor: Actor, member_id: UUID, request: MemberUpdate, public_url: str
 ) -> DeskMemberResponse:
     member = await locks.lock_member(db, member_id=member_id)
+    advance_version(member, request)
     if request.active is False or request.role == Role.MEMBER:
         await staff_accounts.lock_and_check_not_last(db, member=member)
     if "plan_id" in request.model_fields_set and request.plan_id != member.plan_id:

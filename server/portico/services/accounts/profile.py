@@ -6,10 +6,12 @@ from portico.models.member import Member
 from portico.schemas.accounts.profile import ProfileResponse, ProfileUpdate
 from portico.services.common import events, locks, members, photos
 from portico.services.common.actor import Actor
+from portico.services.common.versions import advance_version
 
 
 async def update_profile(db: AsyncSession, *, actor: Actor, request: ProfileUpdate) -> ProfileResponse:
     member = await locks.lock_member(db, member_id=actor.member.id)
+    advance_version(member, request)
     for field_name, value in request.model_dump().items():
         setattr(member, field_name, value)
     members.update_search_columns(member)

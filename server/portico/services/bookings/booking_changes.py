@@ -16,16 +16,20 @@ from portico.models.room import Room
 from portico.schemas.bookings.availability import Slot
 from portico.schemas.bookings.bookings import (
     BookingPage,
+    BookingRangeRequest,
     BookingRequest,
     BookingResponse,
     CancellationScope,
+    MoveRequest,
     RoomRangeRequest,
     SeriesRequest,
 )
 from portico.services.bookings import booking_queries, slots
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
-from portico.services.usage import usage_entries
+from portico.services.common.versions import advance_version
+from portico.services.usage import added_overage, usage_entries
+from portico.services.usage.added_overage import UsageChange
 
 DEFAULT_TITLE = "Meeting"
 
@@ -51,6 +55,10 @@ async def create_booking(
 ) -> BookingResponse:
     member = await locks.lock_active_member(db, member_id=member_id)
     slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
+    changes = [build_usage_change(request)]
+    await added_overage.check_charge(
+        db, actor=actor, member_id=member.id, changes=changes, expected_amount=request.expected_amount
+    )
     room = await locks.lock_room(db, room_id=request.room_id)
     booking = build_booking(request, member=member, room=room, title=request.title)
     await save_bookings(db, actor=actor, bookings=[booking], room=room)
@@ -66,6 +74,10 @@ async def create_series(db: AsyncSession, *, actor: Actor, request: SeriesReques
     if not time_ranges:
         raise slots.EmptySeriesError(f"skippedDates covers every date through {request.last_date}")
     member = await locks.lock_active_member(db, member_id=actor.member.id)
+    changes = [build_usage_change(time_range) for time_range in time_ranges]
+    await added_overage.check_charge(
+        db, actor=actor, member_id=member.id, changes=changes, expected_amount=request.expected_amount
+    )
     room = await locks.lock_room(db, room_id=request.room_id)
     series_id = uuid4()
     series = [
@@ -74,6 +86,16 @@ async def create_series(db: AsyncSession, *, actor: Actor, request: SeriesReques
     ]
     await save_bookings(db, actor=actor, bookings=series, room=room)
     return BookingPage(items=series)
+
+
+def build_usage_change(time_range: Slot | BookingRangeRequest) -> UsageChange:
+    hours = slots.calculate_hours(time_range.start, time_range.end)
+    return UsageChange(ServiceCode.ROOM_HOURS, time_range.start, hours)
+
+
+def list_move_changes(booking: Booking | BookingResponse, request: RoomRangeRequest) -> list[UsageChange]:
+    """Return the hours that the move takes, then those that it gives back."""
+    return [build_usage_change(request), UsageChange(ServiceCode.ROOM_HOURS, booking.start, -booking.hours)]
 
 
 def build_booking(
@@ -119,17 +141,22 @@ async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Bo
 
 
 async def move_booking(
-    db: AsyncSession, *, actor: Actor, booking_id: UUID, request: RoomRangeRequest
+    db: AsyncSession, *, actor: Actor, booking_id: UUID, request: MoveRequest
 ) -> BookingResponse:
     booking = await locks.lock_own_record(db, Booking, booking_id, actor=actor)
     check_not_room_block(booking)
     if booking.status == BookingStatus.CANCELLED:
         raise BookingCancelledError(f"booking_id={booking_id} is cancelled")
     check_move(booking, request, actor=actor)
+    changes = list_move_changes(booking, request)
+    await added_overage.check_charge(
+        db, actor=actor, member_id=booking.member_id, changes=changes, expected_amount=request.expected_amount
+    )
     rooms = await locks.lock_rooms(db, Room.id.in_([booking.room_id, request.room_id]))
     room = next((room for room in rooms if room.id == request.room_id), None)
     if room is None:
         raise records.build_not_found_error(Room, request.room_id)
+    advance_version(booking, request)
     await release_booking(db, actor=actor, booking=booking)
     booking.room, booking.start, booking.end = room, request.start, request.end
     booking.hours = slots.calculate_hours(request.start, request.end)

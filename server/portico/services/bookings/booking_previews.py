@@ -1,15 +1,13 @@
 """What a booking, a move or a weekly series would add to a member's overage."""
 
-from collections import defaultdict
-from datetime import date
-from decimal import Decimal
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.money import ZERO
 from portico.models.booking import Booking, match_overlap
-from portico.models.plan import ServiceCode
 from portico.schemas.bookings.bookings import (
     BookingPreview,
     BookingRangeRequest,
@@ -21,18 +19,18 @@ from portico.schemas.bookings.bookings import (
 )
 from portico.services.bookings import booking_changes, booking_queries, slots
 from portico.services.common.actor import Actor
-from portico.services.usage import monthly_usage
+from portico.services.usage import added_overage
+from portico.services.usage.added_overage import UsageChange
 
 
 async def preview_booking(
     db: AsyncSession, *, actor: Actor, member_id: UUID, request: BookingRangeRequest
 ) -> BookingPreview:
     slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
-    hours = slots.calculate_hours(request.start, request.end)
-    month = actor.center.get_month(request.start)
-    overage = await preview_month(db, member_id=member_id, month=month, added_hours=hours)
+    change = booking_changes.build_usage_change(request)
+    [overage] = await preview_months(db, actor=actor, member_id=member_id, changes=[change])
     dates = slots.list_weekly_dates(actor.center.get_date(request.start), actor.today + slots.BOOKING_WINDOW)
-    return BookingPreview(**dict(overage), hours=hours, repeat_dates=dates[1:])
+    return BookingPreview(**dict(overage), hours=change.quantity, repeat_dates=dates[1:])
 
 
 async def preview_move(
@@ -40,25 +38,21 @@ async def preview_move(
 ) -> MonthOverage:
     booking = await booking_queries.get_own_confirmed_booking(db, actor=actor, booking_id=booking_id)
     booking_changes.check_move(booking, request, actor=actor)
-    month = actor.center.get_month(request.start)
-    added_hours = slots.calculate_hours(request.start, request.end)
-    if actor.center.get_month(booking.start) == month:
-        added_hours -= booking.hours
-    return await preview_month(db, member_id=actor.member.id, month=month, added_hours=added_hours)
+    changes = booking_changes.list_move_changes(booking, request)
+    new_month, *_ = await preview_months(db, actor=actor, member_id=actor.member.id, changes=changes)
+    return new_month
 
 
 async def preview_series(db: AsyncSession, *, actor: Actor, request: SeriesRangeRequest) -> SeriesPreview:
     occurrences = await list_occurrences(db, actor=actor, request=request)
-    hours_by_month: dict[date, Decimal] = defaultdict(Decimal)
-    for occurrence in occurrences:
-        if not occurrence.is_taken:
-            month = actor.center.get_month(occurrence.start)
-            hours_by_month[month] += slots.calculate_hours(occurrence.start, occurrence.end)
-    months = [
-        await preview_month(db, member_id=actor.member.id, month=month, added_hours=hours)
-        for month, hours in hours_by_month.items()
+    changes = [
+        booking_changes.build_usage_change(occurrence)
+        for occurrence in occurrences
+        if not occurrence.is_taken
     ]
-    return SeriesPreview(occurrences=occurrences, months=months)
+    months = await preview_months(db, actor=actor, member_id=actor.member.id, changes=changes)
+    overage_amount = sum((month.overage_amount for month in months), ZERO)
+    return SeriesPreview(occurrences=occurrences, months=months, overage_amount=overage_amount)
 
 
 async def list_occurrences(
@@ -77,10 +71,12 @@ async def list_occurrences(
     ]
 
 
-async def preview_month(
-    db: AsyncSession, *, member_id: UUID, month: date, added_hours: Decimal
-) -> MonthOverage:
-    overage_hours, overage_amount = await monthly_usage.preview_overage(
-        db, member_id=member_id, month=month, service_code=ServiceCode.ROOM_HOURS, added_quantity=added_hours
-    )
-    return MonthOverage(month=month, overage_hours=overage_hours, overage_amount=overage_amount)
+async def preview_months(
+    db: AsyncSession, *, actor: Actor, member_id: UUID, changes: Sequence[UsageChange]
+) -> list[MonthOverage]:
+    return [
+        MonthOverage(month=overage.month, overage_hours=overage.quantity, overage_amount=overage.amount)
+        for overage in await added_overage.price_changes(
+            db, actor=actor, member_id=member_id, changes=changes
+        )
+    ]

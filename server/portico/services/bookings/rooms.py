@@ -13,6 +13,7 @@ from portico.models.room import Room
 from portico.schemas.bookings.rooms import RoomPage, RoomRequest, RoomResponse
 from portico.services.common import events, locks, photos
 from portico.services.common.actor import Actor
+from portico.services.common.versions import advance_version
 
 # Selects a nested `room` that validates as RoomSummary.
 ROOM_SUMMARY: Bundle[Any] = Bundle("room", Room.id, Room.name, Room.photo_id)
@@ -32,7 +33,7 @@ async def list_active_rooms(db: AsyncSession) -> RoomPage:
 
 
 async def create_room(db: AsyncSession, *, request: RoomRequest) -> RoomResponse:
-    room = Room(**dict(request))
+    room = Room(**request.model_dump())
     db.add(room)
     await db.flush()
     publish_room_change(db)
@@ -41,6 +42,7 @@ async def create_room(db: AsyncSession, *, request: RoomRequest) -> RoomResponse
 
 async def update_room(db: AsyncSession, *, room_id: UUID, request: RoomRequest) -> RoomResponse:
     room = await locks.lock_room(db, room_id=room_id)
+    advance_version(room, request)
     room.name = request.name
     room.capacity = request.capacity
     room.amenities = request.amenities

@@ -14,6 +14,7 @@ from portico.models.plan import ServiceCode
 from portico.schemas.inbox.mail_notices import MailNoticeRequest, MailNoticeResponse
 from portico.services.common import events, locks, photos
 from portico.services.common.actor import Actor
+from portico.services.common.versions import advance_version
 from portico.services.inbox import inbox_notifications
 from portico.services.notifications import outbox
 from portico.services.usage import usage_entries
@@ -43,6 +44,7 @@ async def update_notice(
     db: AsyncSession, *, actor: Actor, notice_id: UUID, request: MailNoticeRequest
 ) -> MailNoticeResponse:
     notice = await locks.lock_record(db, MailNotice, notice_id, new_owner_id=request.member_id)
+    advance_version(notice, request)
     await usage_entries.delete_entries(db, source_id=notice.id)
     set_details(notice, request)
     publish_change(db, notice)

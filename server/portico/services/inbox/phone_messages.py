@@ -19,6 +19,7 @@ from portico.schemas.inbox.phone_messages import (
 )
 from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
+from portico.services.common.versions import advance_version
 from portico.services.inbox import inbox_notifications
 from portico.services.notifications import outbox
 
@@ -71,7 +72,7 @@ async def create_message(
     db: AsyncSession, *, actor: Actor, request: PhoneMessageRequest
 ) -> PhoneMessageResponse:
     member = await locks.lock_active_member(db, member_id=request.member_id)
-    message = PhoneMessage(**dict(request), received_at=actor.now, logged_by=actor.member.id)
+    message = PhoneMessage(**request.model_dump(), received_at=actor.now, logged_by=actor.member.id)
     db.add(message)
     await db.flush()
     inbox_notifications.notify_phone_message(db, actor=actor, member=member, message=message)
@@ -83,6 +84,7 @@ async def update_message(
     db: AsyncSession, *, actor: Actor, message_id: UUID, request: PhoneMessageRequest
 ) -> PhoneMessageResponse:
     message = await locks.lock_record(db, PhoneMessage, message_id, new_owner_id=request.member_id)
+    advance_version(message, request)
     message.caller_name = request.caller_name
     message.caller_number = request.caller_number
     message.text = request.text

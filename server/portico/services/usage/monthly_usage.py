@@ -34,18 +34,6 @@ async def get_usage(db: AsyncSession, *, member_id: UUID, month: date) -> UsageR
     )
 
 
-async def preview_overage(
-    db: AsyncSession, *, member_id: UUID, month: date, service_code: ServiceCode, added_quantity: Decimal
-) -> tuple[Decimal, Decimal]:
-    """Return the overage quantity and amount that `added_quantity` would add to the month."""
-    month_usage = await get_usage(db, member_id=member_id, month=month)
-    if month_usage.plan_name is None:
-        return ZERO, ZERO
-    service = next(service for service in month_usage.services if service.service_code == service_code)
-    overage_quantity = max(ZERO, added_quantity - service.remaining)
-    return overage_quantity, calculate_amount(overage_quantity, service.unit_price)
-
-
 def calculate_service_usage(
     service_code: ServiceCode, used: Decimal, allowances: Sequence[Allowance], billed_amount: Decimal
 ) -> ServiceUsage:

@@ -10,6 +10,7 @@ from portico.models.plan import Allowance, Plan, ServiceCode
 from portico.schemas.usage.plans import PlanPage, PlanRequest, PlanResponse
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
+from portico.services.common.versions import advance_version
 from portico.services.usage import plan_terms
 
 
@@ -34,6 +35,7 @@ async def update_plan(db: AsyncSession, *, actor: Actor, plan_id: UUID, request:
     """Apply the edit to the plan's members from the current month onward."""
     await locks.lock_plans(db)
     plan = await records.get_record(db, Plan, plan_id)
+    advance_version(plan, request)
     await save_plan(db, plan=plan, request=request)
     await plan_terms.replace_member_terms(db, plan_id=plan.id, start_month=actor.current_month)
     return PlanResponse.model_validate(plan)

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useUpdateCenter } from '../../../api/accounts/deskCenter';
 import { useCenter } from '../../../api/dashboards/home';
-import { pickDirtyValues, useApiForm } from '../../../hooks/useApiForm';
+import { useApiForm } from '../../../hooks/useApiForm';
 import FormScreen from '../../layout/FormScreen';
 import CellRow from '../../ui/CellRow';
 import SectionLabel from '../../ui/SectionLabel';
@@ -25,11 +25,12 @@ export default function CenterSettingsForm({ choices }) {
   const form = useApiForm({
     schema: centerSchema,
     defaultValues: buildCenterFormValues(center),
+    version: center.version,
     onSubmit: saveSettings,
   });
 
   async function saveSettings(values) {
-    await updateCenter.mutateAsync(pickDirtyValues(form, values));
+    await updateCenter.mutateAsync(values);
     return 'Settings saved';
   }
 

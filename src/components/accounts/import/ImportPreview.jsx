@@ -3,7 +3,7 @@ import {
   useImportMembers,
   useImportPreview,
 } from '../../../api/accounts/deskMemberImport';
-import { showSuccessToast } from '../../../hooks/toasts';
+import { useWrite } from '../../../hooks/useWrite';
 import { formatCount, joinDetails } from '../../../lib/text';
 import QueryList from '../../layout/QueryList';
 import Screen from '../../layout/Screen';
@@ -15,6 +15,12 @@ import { IMPORT_COLUMNS, describeRowError } from './importLabels';
 import ImportMemberRow from './ImportMemberRow';
 import ImportSummary from './ImportSummary';
 
+function describeImport({ newMemberCount }) {
+  // A retry after a lost response finds everyone already added.
+  return newMemberCount > 0
+    ? `${formatCount(newMemberCount, 'member')} imported`
+    : 'Everyone in the file is imported';
+}
 export default function ImportPreview({ file, onChooseFile }) {
   const navigation = useNavigation();
   const previewQuery = useImportPreview(file);
@@ -22,15 +28,13 @@ export default function ImportPreview({ file, onChooseFile }) {
   const preview = previewQuery.data;
   const hasErrors = preview?.errorCount > 0;
 
-  function handleSuccess({ newMemberCount }) {
-    // A retry after a lost response finds everyone already added.
-    showSuccessToast(
-      newMemberCount > 0
-        ? `${formatCount(newMemberCount, 'member')} imported`
-        : 'Everyone in the file is imported',
-    );
-    navigation.goBack();
-  }
+  const { startWrite, isPending, error } = useWrite();
+  const importWrite = {
+    title: `Import ${file.name}`,
+    send: () => importMembers.mutateAsync(file),
+    successMessage: describeImport,
+    onSuccess: navigation.goBack,
+  };
 
   if (previewQuery.error?.status < 500) {
     return (
@@ -46,9 +50,8 @@ export default function ImportPreview({ file, onChooseFile }) {
     !hasErrors && preview?.newMemberCount > 0
       ? {
           title: `Import and invite ${formatCount(preview.newMemberCount, 'member')}`,
-          loading: importMembers.isPending,
-          onPress: () =>
-            importMembers.mutate(file, { onSuccess: handleSuccess }),
+          loading: isPending,
+          onPress: () => startWrite(importWrite),
         }
       : {
           title: 'Choose another file',
@@ -60,7 +63,7 @@ export default function ImportPreview({ file, onChooseFile }) {
     <Screen
       footer={
         <>
-          <ErrorCallout error={importMembers.error} />
+          <ErrorCallout error={error} />
           <Button requiresConnection {...buttonProps} />
         </>
       }

@@ -3,16 +3,24 @@ import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import { useResendInvitation } from '../../../api/accounts/deskMembers';
+import { showErrorToast } from '../../../hooks/toasts';
 import { useToday } from '../../../hooks/useCenterTime';
+import { useWrite } from '../../../hooks/useWrite';
 import { formatDate, formatDayDistance } from '../../../lib/dates';
 import ListRow from '../../ui/ListRow';
-import { runMutation } from '../../ui/MutationButton';
 import RowGroup from '../../ui/RowGroup';
 
 export default function MemberAccountCard({ overview }) {
   const navigation = useNavigation();
   const today = useToday();
   const resendInvitation = useResendInvitation(overview.id);
+  const { startWrite, isPending } = useWrite();
+  const invitationWrite = {
+    title: 'Resend invitation',
+    send: resendInvitation.mutateAsync,
+    successMessage: `Invitation sent to ${overview.email}`,
+    onError: showErrorToast,
+  };
 
   return (
     <RowGroup>
@@ -44,15 +52,9 @@ export default function MemberAccountCard({ overview }) {
               : "Hasn't signed in yet"
           }
           trailing={null}
-          disabled={resendInvitation.isPending}
+          disabled={isPending}
           requiresConnection
-          onPress={() =>
-            runMutation(
-              resendInvitation,
-              undefined,
-              `Invitation sent to ${overview.email}`,
-            )
-          }
+          onPress={() => startWrite(invitationWrite)}
         />
       )}
     </RowGroup>

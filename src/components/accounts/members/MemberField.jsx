@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useFormField } from '../../../hooks/useFormField';
 import { buildRequiredChoice } from '../../../lib/validation';
 import Avatar from '../../ui/Avatar';
 import BottomSheet from '../../ui/BottomSheet';
@@ -9,7 +9,11 @@ export const memberSchema = buildRequiredChoice('Choose a member');
 
 /** The `member` value of a Desk form: a member summary, or null. */
 export default function MemberField() {
-  const { field, fieldState } = useController({ name: 'member' });
+  const { field, fieldState } = useFormField(
+    'member',
+    'Member',
+    ({ name }) => name,
+  );
   const member = field.value;
   return (
     <PickerField

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useSetProfilePhoto } from '../../../api/accounts/profile';
-import { showSuccessToast } from '../../../hooks/toasts';
+import { useWrite } from '../../../hooks/useWrite';
 import BottomSheet from '../../ui/BottomSheet';
 import Button from '../../ui/Button';
 import ErrorCallout from '../../ui/ErrorCallout';
@@ -11,13 +11,14 @@ import PhotoSourceButtons from '../../ui/PhotoSourceButtons';
 export default function ProfilePhotoSheet({ hasPhoto, onClose }) {
   const setPhoto = useSetProfilePhoto();
   const [isRemoving, setIsRemoving] = useState(false);
+  const { startWrite, error } = useWrite();
 
   function savePhoto(photo) {
-    setPhoto.mutate(photo, {
-      onSuccess: () => {
-        showSuccessToast('Photo updated');
-        onClose();
-      },
+    startWrite({
+      title: 'Save profile photo',
+      send: () => setPhoto.mutateAsync(photo),
+      successMessage: 'Photo updated',
+      onSuccess: onClose,
     });
   }
 
@@ -36,7 +37,7 @@ export default function ProfilePhotoSheet({ hasPhoto, onClose }) {
   }
   return (
     <BottomSheet title="Profile photo" visible onClose={onClose}>
-      <ErrorCallout error={setPhoto.error}>
+      <ErrorCallout error={error}>
         <Button
           title="Retry"
           variant="outline"

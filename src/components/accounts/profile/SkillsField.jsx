@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
+import { useFormField } from '../../../hooks/useFormField';
 import { addSkills } from '../../../lib/skills';
 import { createStyleHook } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
@@ -18,7 +19,7 @@ export default function SkillsField() {
   const { getValues, setValue, trigger } = useFormContext();
   const {
     field: { value: skills, onChange },
-  } = useController({ name: 'skills' });
+  } = useFormField('skills', 'Skills', list => list.join(', '));
 
   async function addTypedSkills() {
     if (!(await trigger('newSkill'))) return;

@@ -1,26 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { formatDate } from '../../../lib/dates';
-import RefreshError from '../../layout/RefreshError';
 import Footnote from '../../ui/Footnote';
 import SectionLabel from '../../ui/SectionLabel';
 import InvoiceChargesCard from './InvoiceChargesCard';
-import { useInvoiceFormPreview } from './useInvoiceFormPreview';
 
 /** The overage and credit lines that the server adds to the invoice form, and the totals. */
-export default function InvoicePreviewCard() {
+export default function InvoicePreviewCard({ preview }) {
   const navigation = useNavigation();
   const member = useWatch({ name: 'member' });
-  const previewQuery = useInvoiceFormPreview();
-  const preview = previewQuery.data;
-  if (!preview) {
-    return (
-      <RefreshError
-        query={previewQuery}
-        title="We couldn't work out the total"
-      />
-    );
-  }
   const usageLines = preview.lines.filter(line => line.serviceCode);
   return (
     <>

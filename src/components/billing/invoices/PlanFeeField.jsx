@@ -3,7 +3,6 @@ import { formatMonthName } from '../../../lib/dates';
 import { formatMoney } from '../../../lib/money';
 import RowGroup from '../../ui/RowGroup';
 import SwitchRow from '../../ui/SwitchRow';
-import { useInvoiceFormPreview } from './useInvoiceFormPreview';
 
 function describeFee({ missingPlanFee: fee, currency }) {
   if (!fee) return 'None is due for this member and month';
@@ -11,10 +10,10 @@ function describeFee({ missingPlanFee: fee, currency }) {
 }
 
 /** The `includePlanFee` value of the invoice form, offered while the month's fee is not invoiced. */
-export default function PlanFeeField() {
+export default function PlanFeeField({ preview }) {
   const { getValues, setValue } = useFormContext();
   const { field } = useController({ name: 'includePlanFee' });
-  const preview = useInvoiceFormPreview().data;
+
   if (!preview?.missingPlanFee && !field.value) return null;
 
   function handleChange(isIncluded) {

@@ -11,15 +11,18 @@ function getPricedLines(lines) {
 }
 
 /** Returns the query of the server's preview of the invoice form's current values. */
-export function useInvoiceFormPreview() {
+export function useInvoiceFormPreview({ control }) {
   const [member, periodStart, includePlanFee] = useWatch({
+    control,
     name: ['member', 'periodStart', 'includePlanFee'],
   });
-  const lines = useDebouncedValue(useWatch({ name: 'lines' }));
-  return useInvoicePreview({
+  const typedLines = useWatch({ control, name: 'lines' });
+  const lines = useDebouncedValue(typedLines);
+  const query = useInvoicePreview({
     memberId: member?.id,
     periodStart,
     includePlanFee,
     lines: getPricedLines(lines),
   });
+  return lines === typedLines ? query : { ...query, isPlaceholderData: true };
 }

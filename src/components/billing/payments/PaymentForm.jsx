@@ -1,7 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatPeriodName } from '../../../lib/dates';
 import { isInvoiceOpen } from '../../../lib/invoices';
@@ -24,20 +23,18 @@ function describeDecline(failureReason) {
 }
 
 export default function PaymentForm({ invoice, onPaid }) {
-  const { payment, error, isCharging, isConfirming, chargeCard } =
-    useCardPayment(invoice);
-  const isDeclined = payment?.status === 'failed';
-  const isPaid = payment?.status === 'succeeded';
-  const handlePaid = useEffectEvent(() => {
+  const { error, isCharging, isConfirming, chargeCard } = useCardPayment(
+    invoice,
+    handlePaid,
+  );
+  const failedPayment = error?.failedPayment;
+
+  function handlePaid(payment) {
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     onPaid(payment);
-  });
+  }
 
-  useEffect(() => {
-    if (isPaid) handlePaid();
-  }, [isPaid]);
-
-  if (!isInvoiceOpen(invoice) && !isCharging && !isPaid) {
+  if (!isInvoiceOpen(invoice) && !isCharging) {
     return (
       <EmptyState
         icon={CircleCheck}
@@ -54,22 +51,23 @@ export default function PaymentForm({ invoice, onPaid }) {
         </Footnote>
         <Amount amount={invoice.balance} currency={invoice.currency} />
       </Column>
-      {isDeclined && (
+      {failedPayment && (
         <Callout
           tone="error"
           title="Your card was declined"
-          message={describeDecline(payment.failureReason)}
+          message={describeDecline(failedPayment.failureReason)}
         />
       )}
-      {isConfirming && !isDeclined ? (
-        <PendingPaymentCallout />
-      ) : (
-        <ErrorCallout error={error} />
-      )}
+      {!failedPayment &&
+        (isConfirming ? (
+          <PendingPaymentCallout />
+        ) : (
+          <ErrorCallout error={error} />
+        ))}
       <CardForm
         invoiceId={invoice.id}
         buttonTitle={
-          isDeclined
+          failedPayment
             ? 'Try again'
             : `Pay ${formatMoney(invoice.balance, invoice.currency)}`
         }

@@ -1,27 +1,61 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { usePayment, useStartPayment } from '../../../api/billing/payments';
+import {
+  useStartPayment,
+  waitUntilSettled,
+} from '../../../api/billing/payments';
+import { ApiError } from '../../../api/client/httpClient';
 import { useTimeout } from '../../../hooks/useTimeout';
+import { useWrite } from '../../../hooks/useWrite';
 
 const CHARGE_TIMEOUT_MS = 30_000;
 
-/** Starts a card payment and follows it. `isCharging` turns into `isConfirming` after 30 s without an answer. */
-export function useCardPayment(invoice) {
+/**
+ * Charges a card as one write, which lasts until the bank's result. `isCharging` turns into
+ * `isConfirming` after CHARGE_TIMEOUT_MS.
+ */
+export function useCardPayment(invoice, onPaid) {
+  const queryClient = useQueryClient();
   const startPayment = useStartPayment(invoice.id);
-  const payment = usePayment(startPayment.data?.id).data ?? startPayment.data;
-  const [slowPaymentId, setSlowPaymentId] = useState(null);
-  const isPending = payment?.status === 'pending';
-  const isCharging =
-    startPayment.isPending || (isPending && payment.id !== slowPaymentId);
+  const { startWrite, pendingWrite, isPending, error } = useWrite();
+  const [slowWrite, setSlowWrite] = useState(null);
+  const isCharging = isPending && pendingWrite !== slowWrite;
+  useTimeout(isPending, CHARGE_TIMEOUT_MS, () => setSlowWrite(pendingWrite));
 
-  useTimeout(isPending, CHARGE_TIMEOUT_MS, () => setSlowPaymentId(payment.id));
+  async function sendPayment(request) {
+    const payment = await waitUntilSettled(
+      queryClient,
+      await startPayment.mutateAsync(request),
+    );
+    if (payment.status === 'succeeded') return payment;
+    throw new ApiError({
+      code: 'payment_failed',
+      status: 402,
+      message: `payment_id=${payment.id} failed`,
+      failedPayment: payment,
+    });
+  }
+
+  function chargeCard(cardToken) {
+    const request = {
+      amount: invoice.balance,
+      cardToken,
+      idempotencyKey: randomUUID(),
+    };
+    startWrite({
+      title: `Pay ${invoice.number}`,
+      send: () => sendPayment(request),
+      successMessage: `${invoice.number} is paid`,
+      onSuccess: onPaid,
+    });
+  }
 
   return {
-    payment,
-    error: startPayment.error,
+    error,
     isCharging,
     // The invoice also reports a payment that another phone started.
     isConfirming: !isCharging && (isPending || invoice.hasPendingPayment),
-    chargeCard: cardToken =>
-      startPayment.mutate({ amount: invoice.balance, cardToken }),
+    chargeCard,
   };
 }

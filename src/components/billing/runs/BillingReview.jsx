@@ -17,11 +17,14 @@ import ExceptionRow from './ExceptionRow';
 import MemberChargesSheet from './MemberChargesSheet';
 import StartRunButton from './StartRunButton';
 import UnchangedMembersSheet from './UnchangedMembersSheet';
-import { useExclusions } from './useExclusions';
 
 /** The preview of a billing run: its total, the exceptions, then the members with nothing new. */
-export default function BillingReview({ month, header, onOpenRun }) {
-  const exclusions = useExclusions();
+export default function BillingReview({
+  month,
+  exclusions,
+  header,
+  onOpenRun,
+}) {
   const request = { month, excludedMemberIds: exclusions.memberIds };
   const previewQuery = useBillingPreview(request);
   const preview = previewQuery.data;

@@ -19,7 +19,7 @@ export default function StartRunButton({ previewQuery, request, onStart }) {
         title: `Bill ${formatMonthAndYear(request.month)}?`,
         message: `${invoiceCountText} for ${formatMoney(total, currency)} will be issued and e-mailed. An issued invoice can be voided, not edited.`,
         mutation: startRun,
-        variables: request,
+        variables: { ...request, expectedTotal: total },
         confirmTitle: 'Issue and send',
         confirmVariant: 'primary',
         closeTitle: 'Not yet',

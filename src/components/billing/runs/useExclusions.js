@@ -1,18 +1,17 @@
 import { useState } from 'react';
 
-/** Holds the members whom staff leave out of a billing run. */
-export function useExclusions() {
-  const [memberIds, setMemberIds] = useState([]);
+/** Holds the members whom staff leave out of each month's billing run, and returns those of `month`. */
+export function useExclusions(month) {
+  const [memberIdsByMonth, setMemberIdsByMonth] = useState({});
+  const memberIds = memberIdsByMonth[month] ?? [];
+  const hasMember = member => memberIds.includes(member.id);
 
-  function toggleMember({ id }) {
-    setMemberIds(ids =>
-      ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id],
-    );
+  function toggleMember(member) {
+    const nextIds = hasMember(member)
+      ? memberIds.filter(id => id !== member.id)
+      : [...memberIds, member.id];
+    setMemberIdsByMonth({ ...memberIdsByMonth, [month]: nextIds });
   }
 
-  return {
-    memberIds,
-    hasMember: member => memberIds.includes(member.id),
-    toggleMember,
-  };
+  return { memberIds, hasMember, toggleMember };
 }

@@ -8,6 +8,7 @@ import { getFirstName } from '../../../lib/text';
 import { buildThreadRows } from '../../../lib/threadRows';
 import { useTheme } from '../../../theme';
 import { spacing } from '../../../theme/metrics';
+import { useReportDataAge } from '../../layout/dataAge';
 import FlashListCell from '../../layout/FlashListCell';
 import RefreshError from '../../layout/RefreshError';
 import ScrollContent from '../../layout/ScrollContent';
@@ -37,6 +38,7 @@ export default function MessageList({ partner, threadQuery }) {
   const listRef = useScrollToOwnMessage(partner.id, messages.at(-1));
 
   useMarkReadWhileVisible(partner.id, storedMessages);
+  useReportDataAge(threadQuery);
 
   function fetchOlderPage() {
     if (threadQuery.hasNextPage)

@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useReportMessage } from '../../../api/community/chat';
-import { showSuccessToast } from '../../../hooks/toasts';
+import { useWrite } from '../../../hooks/useWrite';
 import Button from '../../ui/Button';
 import ErrorCallout from '../../ui/ErrorCallout';
 import Footnote from '../../ui/Footnote';
@@ -14,11 +14,13 @@ import { REPORT_REASON_LABELS } from '../reportReasons';
 export default function ReportForm({ messageId, onReported }) {
   const [reason, setReason] = useState(null);
   const reportMessage = useReportMessage(messageId);
-
-  function handleSuccess() {
-    showSuccessToast('Reported to reception');
-    onReported();
-  }
+  const { startWrite, isPending, error } = useWrite();
+  const reportWrite = {
+    title: 'Send report',
+    send: () => reportMessage.mutateAsync({ reason }),
+    successMessage: 'Reported to reception',
+    onSuccess: onReported,
+  };
 
   return (
     <>
@@ -41,15 +43,13 @@ export default function ReportForm({ messageId, onReported }) {
         ))}
       </RowGroup>
       <Footnote>Reception sees this message and no other.</Footnote>
-      <ErrorCallout error={reportMessage.error} />
+      <ErrorCallout error={error} />
       <Button
         title="Send report"
         disabled={reason === null}
-        loading={reportMessage.isPending}
+        loading={isPending}
         requiresConnection
-        onPress={() =>
-          reportMessage.mutate({ reason }, { onSuccess: handleSuccess })
-        }
+        onPress={() => startWrite(reportWrite)}
       />
     </>
   );

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { z } from 'zod/v3';
 import {
   useDeleteMailPhoto,
   useUploadMailPhoto,
 } from '../../../api/inbox/deskMailNotices';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { runWrite } from '../../../hooks/useWrite';
 import { buildOptionalText } from '../../../lib/validation';
 import MemberField, { memberSchema } from '../../accounts/members/MemberField';
 import FormScreen from '../../layout/FormScreen';
@@ -13,7 +13,6 @@ import PhotoField from '../../ui/PhotoField';
 import TextField from '../../ui/TextField';
 import { useLogSubmitTitle } from '../useLogSubmitTitle';
 import { MAIL_TYPES } from './mailLabels';
-import MailPhotoRetry from './MailPhotoRetry';
 
 const TYPE_OPTIONS = Object.entries(MAIL_TYPES).map(([value, mailType]) => ({
   value,
@@ -27,7 +26,7 @@ const schema = z.object({
   photo: z.any(),
 });
 
-/** Logs mail, or edits `notice` if one is given. The photo is sent last, so its failure loses no notice. */
+/** Logs mail, or edits `notice` if one is given. The photo is a write of its own, so its failure loses no notice. */
 export default function MailForm({
   notice,
   initialMember = notice.member,
@@ -35,7 +34,6 @@ export default function MailForm({
 }) {
   const uploadPhoto = useUploadMailPhoto();
   const deletePhoto = useDeleteMailPhoto();
-  const [hasUploadFailed, setHasUploadFailed] = useState(false);
   const form = useApiForm({
     schema,
     defaultValues: {
@@ -44,6 +42,7 @@ export default function MailForm({
       sender: notice?.sender ?? '',
       photo: notice?.photoUrl ?? null,
     },
+    version: notice?.version,
     onSubmit: saveMail,
   });
   const submitTitle = useLogSubmitTitle(form, notice);
@@ -53,17 +52,17 @@ export default function MailForm({
       memberId: member.id,
       ...mail,
     });
-    if (photoUrl && !photo) await deletePhoto.mutateAsync(photoUrl);
-    try {
-      if (photo?.uri) await uploadPhoto.mutateAsync({ noticeId, photo });
-    } catch {
-      setHasUploadFailed(true);
-      return;
-    }
+    if (form.getFieldState('photo').isDirty && (photo || photoUrl))
+      await runWrite({
+        title: `Save photo of the mail for ${member.name}`,
+        send: () =>
+          photo
+            ? uploadPhoto.mutateAsync({ noticeId, photo })
+            : deletePhoto.mutateAsync(photoUrl),
+      });
     return `Mail ${notice ? 'saved' : 'logged'} for ${member.name}`;
   }
 
-  if (hasUploadFailed) return <MailPhotoRetry upload={uploadPhoto} />;
   return (
     <FormScreen form={form} submitTitle={submitTitle}>
       <MemberField />

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCreateMailRequest } from '../../../api/inbox/mailNotices';
+import {
+  useCreateMailRequest,
+  useWithdrawMailRequest,
+} from '../../../api/inbox/mailNotices';
+import { showErrorToast } from '../../../hooks/toasts';
+import { useWrite } from '../../../hooks/useWrite';
 import ListRow from '../../ui/ListRow';
-import { runMutation } from '../../ui/MutationButton';
 import MutationDialog from '../../ui/MutationDialog';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
@@ -12,6 +16,15 @@ export default function MailRequestOptions({ notice }) {
   const navigation = useNavigation();
   const requestScan = useCreateMailRequest(notice.id);
   const requestDiscard = useCreateMailRequest(notice.id);
+  const withdrawRequest = useWithdrawMailRequest(notice.id);
+  const { startWrite, isPending } = useWrite();
+  const scanWrite = {
+    title: 'Scan',
+    send: () => requestScan.mutateAsync({ action: 'scan' }),
+    successMessage: 'Request sent to reception',
+    undo: withdrawRequest.mutateAsync,
+    onError: showErrorToast,
+  };
   const [isDiscarding, setIsDiscarding] = useState(false);
   return (
     <>
@@ -21,14 +34,8 @@ export default function MailRequestOptions({ notice }) {
           <ActionRow
             action="scan"
             subtitle="Reception opens it and sends you the pages"
-            disabled={requestScan.isPending}
-            onPress={() =>
-              runMutation(
-                requestScan,
-                { action: 'scan' },
-                'Request sent to reception',
-              )
-            }
+            disabled={isPending}
+            onPress={() => startWrite(scanWrite)}
           />
         )}
         <ActionRow

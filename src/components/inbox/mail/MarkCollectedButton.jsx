@@ -1,8 +1,12 @@
-import { useMarkMailCollected } from '../../../api/inbox/deskMailNotices';
+import {
+  useMarkMailCollected,
+  useUndoMailCollection,
+} from '../../../api/inbox/deskMailNotices';
 import MutationButton from '../../ui/MutationButton';
 
 export default function MarkCollectedButton({ notice, ...buttonProps }) {
   const markCollected = useMarkMailCollected();
+  const undoCollection = useUndoMailCollection();
   return (
     <MutationButton
       title="Mark collected"
@@ -10,6 +14,7 @@ export default function MarkCollectedButton({ notice, ...buttonProps }) {
       mutation={markCollected}
       variables={notice.id}
       successMessage="Marked as collected"
+      undo={() => undoCollection.mutateAsync(notice.id)}
       {...buttonProps}
     />
   );

@@ -1,10 +1,13 @@
 import { useState } from 'react';
+import { isRefused } from '../../../api/client/httpClient';
 import { useDeleteMailPhoto } from '../../../api/inbox/deskMailNotices';
+import { useWrite } from '../../../hooks/useWrite';
+import Button from '../../ui/Button';
+import ErrorCallout from '../../ui/ErrorCallout';
 import Field from '../../ui/Field';
 import MutationDialog from '../../ui/MutationDialog';
 import PhotoSourceButtons from '../../ui/PhotoSourceButtons';
 import SectionLabel from '../../ui/SectionLabel';
-import PhotoUploadError from './PhotoUploadError';
 import ScanPageGrid from './ScanPageGrid';
 
 /** Uploads each page as soon as it is picked, through the `addPage` mutation. */
@@ -12,6 +15,15 @@ export default function ScanEditor({ pageUrls, addPage, onOpenPage }) {
   const deletePage = useDeleteMailPhoto();
   const [removedPageUrl, setRemovedPageUrl] = useState(null);
   const nextPageNumber = pageUrls.length + 1;
+  const { startWrite, error } = useWrite();
+
+  function uploadPage(photo) {
+    startWrite({
+      title: `Add page ${nextPageNumber} to the scan`,
+      send: () => addPage.mutateAsync(photo),
+    });
+  }
+
   return (
     <>
       <SectionLabel title="Scan" />
@@ -22,7 +34,19 @@ export default function ScanEditor({ pageUrls, addPage, onOpenPage }) {
           onRemove={setRemovedPageUrl}
         />
       )}
-      <PhotoUploadError upload={addPage} />
+      {error && (
+        <ErrorCallout error={error} title="The photo wasn't uploaded">
+          {!isRefused(error) && (
+            <Button
+              title="Retry upload"
+              variant="outline"
+              compact
+              requiresConnection
+              onPress={() => uploadPage(addPage.variables)}
+            />
+          )}
+        </ErrorCallout>
+      )}
       <Field
         label={
           addPage.isPending
@@ -33,7 +57,7 @@ export default function ScanEditor({ pageUrls, addPage, onOpenPage }) {
         <PhotoSourceButtons
           requiresConnection
           disabled={addPage.isPending}
-          onPick={addPage.mutate}
+          onPick={uploadPage}
         />
       </Field>
       {removedPageUrl && (

@@ -36,7 +36,11 @@ export default function CallInstructionsForm({ instructions }) {
   const [isRemoving, setIsRemoving] = useState(false);
   const form = useApiForm({
     schema,
-    defaultValues: { ...instructions, text: instructions.text ?? '' },
+    defaultValues: {
+      text: instructions.text ?? '',
+      untilDate: instructions.untilDate,
+    },
+    version: instructions.version,
     onSubmit: saveInstructions,
   });
   const untilDate = useWatch({ control: form.control, name: 'untilDate' });

@@ -40,6 +40,7 @@ export default function PhoneMessageForm({
       callerNumber: message?.callerNumber ?? '',
       text: message?.text ?? '',
     },
+    version: message?.version,
     onSubmit: saveMessage,
   });
   const selectedMember = useWatch({ control: form.control, name: 'member' });

@@ -26,6 +26,7 @@ function ChangePlanForm({ member }) {
   const form = useApiForm({
     schema,
     defaultValues: { planId: member.planId },
+    version: member.version,
     onSubmit: savePlan,
   });
 

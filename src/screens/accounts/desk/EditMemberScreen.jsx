@@ -4,7 +4,7 @@ import AccountFields, {
 } from '../../../components/accounts/members/AccountFields';
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import FormScreen from '../../../components/layout/FormScreen';
-import { pickDirtyValues, useApiForm } from '../../../hooks/useApiForm';
+import { useApiForm } from '../../../hooks/useApiForm';
 
 export default function EditMemberScreen({ route }) {
   return (
@@ -14,16 +14,19 @@ export default function EditMemberScreen({ route }) {
   );
 }
 
-function EditMemberForm({ member: { id, email, name, company, role } }) {
+function EditMemberForm({
+  member: { id, email, name, company, role, version },
+}) {
   const updateMember = useUpdateMember(id);
   const form = useApiForm({
     schema: accountSchema,
     defaultValues: { email, name, company, role },
+    version,
     onSubmit: saveMember,
   });
 
   async function saveMember(values) {
-    await updateMember.mutateAsync(pickDirtyValues(form, values));
+    await updateMember.mutateAsync(values);
     return 'Changes saved';
   }
 

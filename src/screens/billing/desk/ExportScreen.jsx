@@ -7,12 +7,11 @@ import { useShareFile } from '../../../api/client/files';
 import { listExportPeriods } from '../../../components/billing/exportPeriods';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
-import Button from '../../../components/ui/Button';
+import SubmitFooter from '../../../components/layout/SubmitFooter';
 import Callout from '../../../components/ui/Callout';
 import CellRow from '../../../components/ui/CellRow';
 import ChoiceField from '../../../components/ui/ChoiceField';
 import DateField from '../../../components/ui/DateField';
-import ErrorCallout from '../../../components/ui/ErrorCallout';
 import Field from '../../../components/ui/Field';
 import FilterChips from '../../../components/ui/FilterChips';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -48,6 +47,8 @@ export default function ExportScreen() {
     schema,
     defaultValues: { resource: 'invoices', ...periods[0].value },
     onSubmit: shareExport,
+    // Stays open for the next export.
+    onSuccess: () => {},
   });
   const values = useWatch({ control: form.control });
   const selectedPeriod = periods.find(
@@ -61,8 +62,8 @@ export default function ExportScreen() {
     form.setValue('periodEnd', periodEnd, { shouldValidate: true });
   }
 
-  function shareExport({ resource, ...period }) {
-    return shareFile.mutateAsync({
+  async function shareExport({ resource, ...period }) {
+    await shareFile.mutateAsync({
       path: `/desk/exports/${resource}`,
       params: period,
       fileName: `${resource}_${period.periodStart}_${period.periodEnd}.csv`,
@@ -74,16 +75,13 @@ export default function ExportScreen() {
     <FormProvider {...form}>
       <Screen
         footer={
-          <>
-            <ErrorCallout error={shareFile.error} />
-            <Button
-              title="Export CSV"
-              icon={Share}
-              loading={shareFile.isPending}
-              requiresConnection
-              onPress={form.submitForm}
-            />
-          </>
+          <SubmitFooter
+            title="Export CSV"
+            icon={Share}
+            loading={form.isPending}
+            error={form.error}
+            onPress={() => form.submitForm('Export CSV')}
+          />
         }
       >
         <ScrollContent gap="field">

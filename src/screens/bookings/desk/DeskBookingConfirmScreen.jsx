@@ -11,11 +11,12 @@ import MemberField, {
 } from '../../../components/accounts/members/MemberField';
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import { useNotifyTitle } from '../../../components/accounts/members/useNotifyTitle';
-import AllowanceWarning from '../../../components/bookings/AllowanceWarning';
 import BookingSummaryCard from '../../../components/bookings/BookingSummaryCard';
-import { reportReservation } from '../../../components/bookings/reservationFeedback';
+import OverageCallout from '../../../components/bookings/OverageCallout';
+import { useBookingPrice } from '../../../components/bookings/useBookingPrice';
 import FormScreen from '../../../components/layout/FormScreen';
 import TextField from '../../../components/ui/TextField';
+import { showErrorToast } from '../../../hooks/toasts';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { buildOptionalText } from '../../../lib/validation';
 
@@ -47,35 +48,44 @@ function DeskBookingForm({ roomId, range, defaultValues }) {
     schema,
     defaultValues,
     onSubmit: reserveRoom,
+    onSuccess: () => navigation.pop(FLOW_SCREEN_COUNT),
+    errorHandlers: { booking_conflict: returnToGrid },
   });
   const selectedMember = useWatch({ control: form.control, name: 'member' });
   const previewQuery = useMemberBookingPreview(selectedMember?.id, range);
   const submitTitle = useNotifyTitle(form);
+  const price = useBookingPrice(previewQuery);
 
   async function reserveRoom({ member, title }) {
-    const isReserved = await reportReservation(
-      createBooking.mutateAsync({
-        memberId: member.id,
-        roomId,
-        title,
-        ...range,
-      }),
-      `${room?.name ?? 'The room'} is reserved for ${member.name}`,
+    await createBooking.mutateAsync({
+      memberId: member.id,
+      roomId,
+      title,
+      ...range,
+      expectedAmount: previewQuery.data.overageAmount,
+    });
+    return `${room?.name ?? 'The room'} is reserved for ${member.name}`;
+  }
+
+  function returnToGrid(error) {
+    const { member, title } = form.getValues();
+    showErrorToast(error);
+    navigation.popTo(
+      'DeskRoomDay',
+      { memberId: member.id, title },
+      { merge: true },
     );
-    if (isReserved) navigation.pop(FLOW_SCREEN_COUNT);
-    else
-      navigation.popTo(
-        'DeskRoomDay',
-        { memberId: member.id, title },
-        { merge: true },
-      );
   }
 
   return (
-    <FormScreen form={form} submitTitle={submitTitle}>
+    <FormScreen
+      price={selectedMember && price}
+      form={form}
+      submitTitle={submitTitle}
+    >
       <BookingSummaryCard roomId={roomId} range={range} />
       <MemberField />
-      <AllowanceWarning query={previewQuery} possessive="their" />
+      <OverageCallout overage={previewQuery.data} possessive="their" />
       <TextField
         name="title"
         label="Title"

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { z } from 'zod/v3';
 import {
   useDeskRoom,
@@ -10,11 +8,11 @@ import DeleteRoomButton from '../../../components/bookings/rooms/DeleteRoomButto
 import FormScreen from '../../../components/layout/FormScreen';
 import QueryScreen from '../../../components/layout/QueryScreen';
 import PhotoField from '../../../components/ui/PhotoField';
-import RowGroup from '../../../components/ui/RowGroup';
-import SwitchRow from '../../../components/ui/SwitchRow';
+import SwitchField from '../../../components/ui/SwitchField';
 import TextField from '../../../components/ui/TextField';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
+import { runWrite } from '../../../hooks/useWrite';
 import {
   MAX_SHORT_TEXT_LENGTH,
   buildRequiredText,
@@ -76,23 +74,24 @@ export default function RoomEditorScreen({ route }) {
 }
 
 function RoomForm({ room }) {
-  // Set once a new room is created, so that a retry after a failed upload does not create another.
-  const [roomId, setRoomId] = useState(room?.id);
-
-  const saveRoom = useSaveRoom(roomId);
+  const saveRoom = useSaveRoom(room?.id);
   const savePhoto = useSaveRoomPhoto();
   const form = useApiForm({
     schema,
     defaultValues: buildDefaultValues(room),
+    version: room?.version,
     onSubmit: submitRoom,
   });
   useScreenTitle(room && 'Edit room');
 
   async function submitRoom({ photo, ...details }) {
     const savedRoom = await saveRoom.mutateAsync(details);
-    setRoomId(savedRoom.id);
-    if (photo !== (room?.photoUrl ?? null))
-      await savePhoto.mutateAsync({ roomId: savedRoom.id, photo });
+    // A write of its own, because the room is saved even if this fails.
+    if (form.getFieldState('photo').isDirty)
+      await runWrite({
+        title: `Save photo of ${savedRoom.name}`,
+        send: () => savePhoto.mutateAsync({ roomId: savedRoom.id, photo }),
+      });
     return `${savedRoom.name} saved`;
   }
 
@@ -120,24 +119,18 @@ function RoomForm({ room }) {
         hint="Separate them with commas."
         returnKeyType="done"
       />
-      <Controller
+      <SwitchField
         name="active"
-        render={({ field }) => (
-          <RowGroup>
-            <SwitchRow
-              title="Active"
-              subtitle={
-                field.value
-                  ? 'Members can book this room'
-                  : 'No new bookings; existing ones stay'
-              }
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </RowGroup>
-        )}
+        label="Active"
+        describeValue={isActive =>
+          isActive
+            ? 'Members can book this room'
+            : 'No new bookings; existing ones stay'
+        }
       />
-      {room && <DeleteRoomButton room={room} onDeleted={form.closeScreen} />}
+      {room && (
+        <DeleteRoomButton room={room} onDeleted={() => form.closeScreen()} />
+      )}
     </FormScreen>
   );
 }

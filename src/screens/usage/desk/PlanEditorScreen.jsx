@@ -80,6 +80,7 @@ function PlanForm({ plan }) {
   const form = useApiForm({
     schema,
     defaultValues: buildFormValues(plan ?? EMPTY_PLAN),
+    version: plan?.version,
     onSubmit: submitPlan,
   });
   useScreenTitle(plan && 'Edit plan');

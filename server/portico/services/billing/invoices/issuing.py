@@ -17,7 +17,7 @@ from portico.schemas.billing.invoices import InvoiceResponse
 from portico.schemas.billing.issuing import InvoiceRequest
 from portico.services.billing import billing_notifications
 from portico.services.billing.invoices import invoice_queries
-from portico.services.common import events, locks
+from portico.services.common import events, locks, shown_amounts
 from portico.services.common.actor import Actor
 from portico.services.usage import overage, plan_fees
 from portico.services.usage.invoice_drafts import (
@@ -57,6 +57,8 @@ async def issue_invoice(db: AsyncSession, *, actor: Actor, request: InvoiceReque
     )
     if not lines:
         raise EmptyInvoiceError(f"lines is empty and member_id={member.id} has no unbilled overage")
+    total = calculate_line_totals(lines, actor.center.tax_percent).total
+    shown_amounts.check_total(total, expected_total=request.expected_total, actor=actor)
     draft = InvoiceDraft(member, request.period_start, request.period_end, lines, actor.center.tax_percent)
     [invoice] = await issue_invoices(db, drafts=[draft], now=actor.now)
     return invoice_queries.build_invoice_response(invoice, invoice.lines, payments=[])

@@ -17,8 +17,9 @@ from portico.models.billing_run import IS_RUNNING, BillingRun
 from portico.models.member import Member
 from portico.schemas.billing.billing_runs import BillingRunRequest, BillingRunResponse
 from portico.services.billing.invoices import issuing
+from portico.services.billing.runs import run_previews
 from portico.services.billing.runs.monthly_charges import IS_BILLABLE, fetch_monthly_charges
-from portico.services.common import locks, records
+from portico.services.common import locks, records, shown_amounts
 from portico.services.common.actor import Actor
 from portico.services.common.center import get_center
 from portico.services.common.runtime import Runtime, start_after_commit
@@ -37,6 +38,9 @@ class MonthTooFarAheadError(RuleError):
 async def start_run(db: AsyncSession, *, actor: Actor, request: BillingRunRequest) -> BillingRunResponse:
     if request.month > add_months(actor.current_month, MAX_MONTHS_AHEAD):
         raise MonthTooFarAheadError(f"month={request.month:%Y-%m} is over {MAX_MONTHS_AHEAD} months ahead")
+    if request.expected_total is not None:
+        preview = await run_previews.preview_run(db, actor=actor, request=request)
+        shown_amounts.check_total(preview.total, expected_total=request.expected_total, actor=actor)
     run = BillingRun(
         month=request.month,
         excluded_member_ids=list(request.excluded_member_ids),

@@ -2,22 +2,12 @@ import { useCenter } from '../../api/dashboards/home';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatMonthName, getMonthPart } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
-import RefreshError from '../layout/RefreshError';
 import Callout from '../ui/Callout';
 
-/** `query` is the preview of one month. The other props are OverageCallout's. */
-export default function AllowanceWarning({ query, ...calloutProps }) {
-  return query.data ? (
-    <OverageCallout overage={query.data} {...calloutProps} />
-  ) : (
-    <RefreshError query={query} title="We couldn't check the allowance" />
-  );
-}
-
-export function OverageCallout({ overage, possessive = 'your' }) {
+export default function OverageCallout({ overage, possessive = 'your' }) {
   const { currency } = useCenter();
   const today = useToday();
-  if (overage.overageHours === 0) return null;
+  if (!overage?.overageHours) return null;
   const monthName = formatMonthName(overage.month);
   // An invoice takes overage only through the month in which it is issued.
   const invoiceName =

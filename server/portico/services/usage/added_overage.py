@@ -1,0 +1,63 @@
+"""What usage that has not occurred yet would add to a member's overage."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.money import ZERO, calculate_amount
+from portico.models.plan import ServiceCode
+from portico.services.common import shown_amounts
+from portico.services.common.actor import Actor
+from portico.services.usage import monthly_usage
+
+
+@dataclass(frozen=True)
+class UsageChange:
+    service_code: ServiceCode
+    occurs_at: datetime
+    # Negative for usage that is given back.
+    quantity: Decimal
+
+
+@dataclass(frozen=True)
+class AddedOverage:
+    month: date
+    quantity: Decimal
+    amount: Decimal
+
+
+async def price_changes(
+    db: AsyncSession, *, actor: Actor, member_id: UUID, changes: Sequence[UsageChange]
+) -> list[AddedOverage]:
+    """Return one item for each month and service of `changes`."""
+    quantities: dict[tuple[date, ServiceCode], Decimal] = defaultdict(Decimal)
+    for change in changes:
+        quantities[actor.center.get_month(change.occurs_at), change.service_code] += change.quantity
+    overages = []
+    for (month, service_code), added_quantity in quantities.items():
+        usage = await monthly_usage.get_usage(db, member_id=member_id, month=month)
+        service = next(service for service in usage.services if service.service_code == service_code)
+        quantity = max(ZERO, added_quantity - service.remaining) if usage.plan_name else ZERO
+        overages.append(AddedOverage(month, quantity, calculate_amount(quantity, service.unit_price)))
+    return overages
+
+
+async def check_charge(
+    db: AsyncSession,
+    *,
+    actor: Actor,
+    member_id: UUID,
+    changes: Sequence[UsageChange],
+    expected_amount: Decimal | None,
+) -> None:
+    """Raise AmountChangedError if `changes` cost the locked member more than `expected_amount`."""
+    if expected_amount is None:
+        return
+    overages = await price_changes(db, actor=actor, member_id=member_id, changes=changes)
+    charge = sum((overage.amount for overage in overages), ZERO)
+    shown_amounts.check_charge(charge, expected_amount=expected_amount, actor=actor)

@@ -1,0 +1,32 @@
+import {
+  dismissWriteNotice,
+  useWriteNoticeStore,
+} from '../../stores/writeNoticeStore';
+import Button from '../ui/Button';
+import ConfirmDialog from '../ui/ConfirmDialog';
+
+/** Reports the outcome of a write over whichever screen is open. */
+export default function WriteNoticeDialog() {
+  const notice = useWriteNoticeStore(state => state.notices[0]);
+  if (!notice) return null;
+  const { title, message, retry } = notice;
+
+  function retryWrite() {
+    dismissWriteNotice();
+    retry();
+  }
+
+  return (
+    <ConfirmDialog
+      title={title}
+      message={message}
+      closeTitle={retry ? 'Dismiss' : 'OK'}
+      closesOnBackdrop={false}
+      onClose={dismissWriteNotice}
+    >
+      {retry && (
+        <Button title="Try again" requiresConnection onPress={retryWrite} />
+      )}
+    </ConfirmDialog>
+  );
+}

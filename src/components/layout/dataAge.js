@@ -1,0 +1,25 @@
+// Each query on a screen reports when it was loaded, and the offline banner shows the oldest time.
+import { createContext, use, useEffect, useState } from 'react';
+import { useIsOnline } from '../../stores/connectivityStore';
+
+export const DataAgeContext = createContext(() => {});
+
+/** Returns the oldest reported timestamp, or null, and the value of DataAgeContext. */
+export function useOldestUpdate() {
+  const [reports, setReports] = useState([]);
+  const timestamps = reports.map(report => report.updatedAt);
+  return [reports.length > 0 ? Math.min(...timestamps) : null, setReports];
+}
+
+export function useReportDataAge({ data, dataUpdatedAt }) {
+  const setReports = use(DataAgeContext);
+  const isOnline = useIsOnline();
+  const updatedAt = !isOnline && data !== undefined && dataUpdatedAt;
+  useEffect(() => {
+    if (!updatedAt) return undefined;
+    const report = { updatedAt };
+    setReports(reports => [...reports, report]);
+    return () =>
+      setReports(reports => reports.filter(other => other !== report));
+  }, [setReports, updatedAt]);
+}

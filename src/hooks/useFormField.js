@@ -1,0 +1,14 @@
+import { createContext, use, useEffect } from 'react';
+import { useController } from 'react-hook-form';
+
+/** Maps the name of each of a form's fields to its `{ label, formatValue }`. */
+export const FormFieldsContext = createContext(new Map());
+
+/** Like useController. It also registers how to describe the field if someone else changes it. */
+export function useFormField(name, label, formatValue = value => value) {
+  const fieldsByName = use(FormFieldsContext);
+  useEffect(() => {
+    fieldsByName.set(name, { label, formatValue });
+  });
+  return useController({ name });
+}

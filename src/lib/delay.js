@@ -1,0 +1,3 @@
+export function waitForDelay(delayMs) {
+  return new Promise(resolve => setTimeout(resolve, delayMs));
+}
