@@ -35,7 +35,10 @@ const test = baseTest.extend({
       await page.goto('/');
       return new Phone(page);
     });
-    await Promise.all(contexts.map(context => context.close()));
+    for (const context of contexts) {
+      await context.pages()[0].unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
     expect(pageErrors).toEqual([]);
   },
 });

@@ -23,7 +23,7 @@ export function useApiForm({
   errorHandlers,
 }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { isDirty, isSubmitted } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const navigation = useNavigation();
   const { startWrite, isPending, error, setError } = useWrite();
   const [fieldsByName] = useState(() => new Map());
@@ -40,13 +40,14 @@ export function useApiForm({
 
   // An edit of one field can resolve the error of another, such as an end before its start.
   const { subscribe, trigger } = form;
+  const hasErrors = Object.keys(errors).length > 0;
   useEffect(() => {
-    if (!isSubmitted) return undefined;
+    if (!hasErrors) return undefined;
     return subscribe({
       formState: { values: true },
       callback: () => trigger(),
     });
-  }, [isSubmitted, subscribe, trigger]);
+  }, [hasErrors, subscribe, trigger]);
 
   function reportConflict(changes) {
     // The other edit was outside this form, or was this form's own, whose response was lost.

@@ -3,8 +3,11 @@ import { formatDate, getDatePart } from './dates';
 /** Returns 'cancelled', 'finished', 'running' or 'upcoming'. `now` is a timestamp in milliseconds. */
 export function getBookingPhase(booking, now) {
   if (booking.status === 'cancelled') return 'cancelled';
-  if (Date.parse(booking.end) <= now) return 'finished';
+  if (hasEnded(booking, now)) return 'finished';
   return Date.parse(booking.start) <= now ? 'running' : 'upcoming';
+}
+export function hasEnded(booking, now) {
+  return Date.parse(booking.end) <= now;
 }
 
 export function listTakenDates(seriesPreview) {

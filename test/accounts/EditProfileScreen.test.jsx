@@ -22,6 +22,7 @@ it('saves a skill that was typed and not added', async () => {
   expect(requests[0].body).toEqual({
     title: 'Founder',
     bio: '',
+    version: 1,
     skills: ['Strategy', 'Pricing'],
   });
 });

@@ -35,7 +35,12 @@ it('sends the new range and returns to My bookings', async () => {
   await pressButton('Save change');
 
   await screen.findByText('Booking changed');
-  expect(requests[0].body).toEqual({ roomId: 'room-1', ...range });
+  expect(requests[0].body).toEqual({
+    roomId: 'room-1',
+    ...range,
+    version: 1,
+    expectedAmount: '20.00',
+  });
   expect(navigations[0].name).toBe('MyBookings');
 });
 

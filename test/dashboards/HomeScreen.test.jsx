@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import HomeScreen from '../../src/screens/dashboards/HomeScreen';
-import { buildBooking } from '../factories/bookings';
+import { buildBooking, buildRange } from '../factories/bookings';
 import { buildHome } from '../factories/home';
+import { buildPage } from '../factories/page';
 import { buildServiceUsage } from '../factories/usage';
+import { mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
@@ -57,4 +59,16 @@ it.each([
   await pressButton(buttonName);
 
   expect(navigations).toEqual([expectedNavigation]);
+});
+
+it('replaces a booking that has ended by the one after it', async () => {
+  const nextBooking = buildBooking(buildRange('08:00', '09:00', '2027-02-10'));
+  mockResponse(
+    'GET /bookings',
+    buildPage([nextBooking, buildBooking({ title: 'Later talk' })]),
+  );
+
+  renderScreen(HomeScreen, { home: buildHome({ nextBooking }) });
+
+  expect(await screen.findByText('Later talk')).toBeOnTheScreen();
 });

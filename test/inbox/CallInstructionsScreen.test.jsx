@@ -1,10 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import CallInstructionsScreen from '../../src/screens/inbox/CallInstructionsScreen';
+import { buildCallInstructions } from '../factories/inbox';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
-const instructions = { text: 'Put the bank through', untilDate: '2027-02-19' };
+const instructions = buildCallInstructions({
+  text: 'Put the bank through',
+  untilDate: '2027-02-19',
+});
 
 function openInstructions() {
   mockResponse('GET /call-instructions', instructions);

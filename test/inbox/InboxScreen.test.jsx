@@ -43,6 +43,7 @@ it.each([
 it('shows active call instructions above the messages', async () => {
   mockResponse('GET /phone-messages', buildPage([buildPhoneMessage()]));
   mockResponse('GET /call-instructions', {
+    version: 1,
     text: 'Take a message',
     untilDate: '2027-02-19',
   });

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useToday } from '../../hooks/useCenterTime';
-import { getBookingPhase } from '../../lib/bookings';
+import { hasEnded } from '../../lib/bookings';
 import { formatRelativeDay } from '../../lib/dates';
 import { useNow } from '../../stores/clockStore';
 import QueryList from '../layout/QueryList';
@@ -26,8 +26,7 @@ export default function BookingPeriodList({
   const now = useNow();
   // A booking can end while its list is cached.
   const bookings = query.data?.items.filter(
-    booking =>
-      period === 'past' || getBookingPhase(booking, now) !== 'finished',
+    booking => period === 'past' || !hasEnded(booking, now),
   );
   const today = useToday();
   return (

@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useBookings } from '../../api/bookings/bookings';
 import { useToday } from '../../hooks/useCenterTime';
-import { getBookingPhase } from '../../lib/bookings';
+import { hasEnded } from '../../lib/bookings';
 import { formatDayAndTimeRange } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
 import { useNow } from '../../stores/clockStore';
@@ -17,15 +17,22 @@ import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import Text from '../ui/Text';
 
-/** Once `nextBooking` has ended, its successor comes from the cached list. */
 export default function NextBookingCard({ nextBooking }) {
   const now = useNow();
-  const upcomingBookings = useBookings('upcoming').data?.items ?? [];
-  const booking =
-    nextBooking &&
-    [nextBooking, ...upcomingBookings].find(
-      candidate => getBookingPhase(candidate, now) !== 'finished',
-    );
+  if (nextBooking && hasEnded(nextBooking, now))
+    return <FollowingBookingCard now={now} />;
+  return <BookingCard booking={nextBooking} />;
+}
+
+/** Home's booking can end while it is cached. The cached list has the one after it. */
+function FollowingBookingCard({ now }) {
+  const bookings = useBookings('upcoming').data?.items;
+  return (
+    <BookingCard booking={bookings?.find(booking => !hasEnded(booking, now))} />
+  );
+}
+
+function BookingCard({ booking }) {
   const navigation = useNavigation();
   const today = useToday();
 

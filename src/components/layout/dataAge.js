@@ -4,11 +4,17 @@ import { useIsOnline } from '../../stores/connectivityStore';
 
 export const DataAgeContext = createContext(() => {});
 
+/** The timestamp of QueryScreen's record, which is loaded above the screen's frame. */
+export const RecordAgeContext = createContext(null);
+
 /** Returns the oldest reported timestamp, or null, and the value of DataAgeContext. */
 export function useOldestUpdate() {
   const [reports, setReports] = useState([]);
-  const timestamps = reports.map(report => report.updatedAt);
-  return [reports.length > 0 ? Math.min(...timestamps) : null, setReports];
+  const timestamps = [
+    use(RecordAgeContext),
+    ...reports.map(report => report.updatedAt),
+  ].filter(Boolean);
+  return [timestamps.length > 0 ? Math.min(...timestamps) : null, setReports];
 }
 
 export function useReportDataAge({ data, dataUpdatedAt }) {

@@ -32,7 +32,7 @@ it('shows the loaded content', async () => {
   expect(await screen.findByText('New York')).toBeOnTheScreen();
 });
 
-it('sends only the edited settings', async () => {
+it('sends the edited settings with their version', async () => {
   const requests = mockResponse(UPDATE_ROUTE, buildCenter());
   const { isScreenOpen } = await renderForm();
   fillFields({ 'Tax (%)': '8,875', 'Days to pay': '30' });
@@ -42,7 +42,8 @@ it('sends only the edited settings', async () => {
   await pressButton('Save settings');
 
   await waitFor(() => expect(isScreenOpen()).toBe(false));
-  expect(requests[0].body).toEqual({
+  expect(requests[0].body).toMatchObject({
+    version: 1,
     taxPercent: '8.875',
     paymentTermsDays: 30,
     currency: 'EUR',

@@ -35,7 +35,7 @@ it('saves the chosen plan', async () => {
   await submitPlan();
 
   await waitFor(() => expect(isScreenOpen()).toBe(false));
-  expect(requests[0].body).toEqual({ planId: plan.id });
+  expect(requests[0].body).toEqual({ planId: plan.id, version: 1 });
 });
 
 it('does not offer to remove the plan', async () => {

@@ -63,7 +63,7 @@ it.each([
   await pressButton(title);
 
   expect(await screen.findByText(expectedToast)).toBeOnTheScreen();
-  expect(requests[0].body).toEqual({ active: !active });
+  expect(requests[0].body).toEqual({ active: !active, version: 1 });
 });
 
 it('explains why the last staff account stays', async () => {
@@ -107,4 +107,12 @@ it('disables deactivation when offline', async () => {
   expect(
     screen.getByRole('button', { name: 'Deactivate account' }),
   ).toBeDisabled();
+});
+
+it('says what is owed before deactivating', async () => {
+  renderMember({ balance: '545.20' });
+
+  await pressButton('Deactivate account');
+
+  expect(screen.getByText(/They still owe \$545\.20/)).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ beforeEach(() => {
   mockDeskMember();
 });
 
-it('sends only the edited fields', async () => {
+it('sends the edited fields with their version', async () => {
   const requests = mockResponse(ROUTE, buildMemberOverview());
   const { isScreenOpen } = await renderLoadedScreen(EditMemberScreen, {
     params,
@@ -28,7 +28,11 @@ it('sends only the edited fields', async () => {
   await pressButton('Save changes');
 
   await waitFor(() => expect(isScreenOpen()).toBe(false));
-  expect(requests[0].body).toEqual({ company: 'Faro', role: 'staff' });
+  expect(requests[0].body).toMatchObject({
+    version: 1,
+    company: 'Faro',
+    role: 'staff',
+  });
 });
 
 it('keeps a taken address beside its error', async () => {

@@ -156,3 +156,15 @@ it('disables issuing offline', async () => {
 
   expect(button).toBeDisabled();
 });
+
+it('remembers who is left out across a look at another month', async () => {
+  mockResponse('POST /desk/invoices/preview', buildInvoicePreview());
+  renderPreview();
+  await pressButton(/^Maya Okafor/);
+  await pressButton('Leave out of this run');
+
+  await pressButton('Next month');
+  await pressButton('Previous month');
+
+  expect(await screen.findByText('Left out')).toBeOnTheScreen();
+});

@@ -16,6 +16,11 @@ import {
 
 let previewRequests;
 
+async function submitInvoice() {
+  await screen.findByRole('button', { name: 'Issue invoice', disabled: false });
+  await pressButton('Issue invoice');
+}
+
 beforeEach(() => {
   previewRequests = mockResponse(
     'POST /desk/invoices/preview',
@@ -37,7 +42,7 @@ it('previews a line typed with decimal commas', async () => {
 it('shows a field error for a price with three decimals', async () => {
   fillFields({ 'Unit price': '1,499' });
 
-  await pressButton('Issue invoice');
+  await submitInvoice();
 
   expect(await screen.findByText('Use at most 2 decimals')).toBeOnTheScreen();
 });
@@ -47,7 +52,8 @@ it('explains a negative total', async () => {
   await chooseMember();
   fillFields({ Description: 'Discount', 'Unit price': '-5' });
 
-  await pressButton('Issue invoice');
+  await submitInvoice();
+  await pressButton('Issue and send');
 
   expect(
     await screen.findByText(/The total can't be negative/),
@@ -79,11 +85,13 @@ it('issues only the typed line while a plan fee is offered', async () => {
   await screen.findByLabelText('Add the plan fee');
   fillFields({ Description: 'Day office', Quantity: '2', 'Unit price': '50' });
 
-  await pressButton('Issue invoice');
+  await submitInvoice();
+  await pressButton('Issue and send');
 
   await screen.findByText(/issued to Maya Okafor/);
   expect(requests[0].body).toMatchObject({
     includePlanFee: false,
+    expectedTotal: buildInvoicePreview().total,
     lines: [{ description: 'Day office', quantity: '2', unitPrice: '50' }],
   });
 });
@@ -102,7 +110,8 @@ it('issues the missing plan fee without another line', async () => {
     true,
   );
 
-  await pressButton('Issue invoice');
+  await submitInvoice();
+  await pressButton('Issue and send');
 
   await screen.findByText(/issued to Maya Okafor/);
   expect(requests[0].body).toMatchObject({ includePlanFee: true, lines: [] });

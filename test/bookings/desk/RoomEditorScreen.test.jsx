@@ -44,9 +44,8 @@ it('refuses a capacity of zero', async () => {
   ).toBeOnTheScreen();
 });
 
-it('creates one room when a failed upload is retried', async () => {
-  const createRequests = mockResponse('POST /desk/rooms', buildRoom());
-  mockResponse('PUT /desk/rooms/{roomId}', buildRoom());
+it('reports a saved room and its failed photo apart', async () => {
+  mockResponse('POST /desk/rooms', buildRoom());
   mockError('PUT /desk/rooms/{roomId}/photo', 500, 'server_error');
   const photoPicker = { pickPhoto: async () => ({ uri: 'file:///photo.jpg' }) };
   await renderLoadedScreen(RoomEditorScreen, {
@@ -54,14 +53,13 @@ it('creates one room when a failed upload is retried', async () => {
   });
   fillFields({ Name: 'Studio', Capacity: '6' });
   await pressButton('Gallery');
-  await pressButton('Save room');
-  await screen.findByText('Something went wrong. Try again.');
-  mockResponse('PUT /desk/rooms/{roomId}/photo', room);
 
   await pressButton('Save room');
 
-  await screen.findByText('Studio saved');
-  expect(createRequests).toHaveLength(1);
+  expect(await screen.findByText('Studio saved')).toBeOnTheScreen();
+  expect(
+    screen.getByText("“Save photo of Studio” didn't go through"),
+  ).toBeOnTheScreen();
 });
 
 it('deletes a removed photo on saving', async () => {

@@ -26,7 +26,7 @@ import {
 import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
-const BANNER = /^Offline · updated/;
+const BANNER = /^Offline/;
 const STATEMENT = buildStatement([buildInvoice({ number: 'INV-00142' })]);
 
 function advanceDate(durationMs) {

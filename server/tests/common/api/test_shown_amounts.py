@@ -2,6 +2,7 @@
 
 import pytest
 
+from portico.models.member import Member
 from tests.common.api.operations import OPERATIONS
 from tests.support.responses import get_error
 
@@ -17,15 +18,12 @@ pytestmark = pytest.mark.parametrize(
 )
 
 
-@pytest.fixture(autouse=True)
-async def exhaust_allowances(factory, member):
-    for service_code in ("room_hours", "guest_passes"):
-        await factory.create_usage_entry(member, service_code, 20)
-
-
 @pytest.fixture
-def charged_example(example):
-    """A booking of several hours, so that a move also adds some."""
+async def charged_example(example, factory):
+    """Use up every allowance, and lengthen a booking, so that a move also adds hours."""
+    for member in await factory.list_records(Member):
+        for service_code in ("room_hours", "guest_passes"):
+            await factory.create_usage_entry(member, service_code, 20)
     if "end" in example.body:
         example.body["end"] = example.body["end"].replace("T15", "T19")
     return example

@@ -17,7 +17,11 @@ import CardForm from './CardForm';
 import PendingPaymentCallout from './PendingPaymentCallout';
 import { useCardPayment } from './useCardPayment';
 
-function describeDecline(failureReason) {
+const FAILURE_TITLES = {
+  declined: 'Your card was declined',
+  provider_unavailable: "The card provider didn't answer",
+};
+function describeFailure(failureReason) {
   const reason = failureReason?.replace(/\.$/, '') ?? 'The bank gave no reason';
   return `${reason}. You weren't charged.`;
 }
@@ -54,8 +58,8 @@ export default function PaymentForm({ invoice, onPaid }) {
       {failedPayment && (
         <Callout
           tone="error"
-          title="Your card was declined"
-          message={describeDecline(failedPayment.failureReason)}
+          title={FAILURE_TITLES[failedPayment.failureKind]}
+          message={describeFailure(failedPayment.failureReason)}
         />
       )}
       {!failedPayment &&
