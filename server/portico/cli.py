@@ -4,7 +4,7 @@ from contextlib import contextmanager
 
 import click
 import uvicorn
-from pydantic import ValidationError, validate_email
+from pydantic import TypeAdapter, ValidationError, validate_email
 
 from portico import installation
 from portico.adapters.email import Email, EmailDeliveryError
@@ -12,6 +12,7 @@ from portico.adapters.smtp import SmtpEmailSender
 from portico.core.errors import StartupError
 from portico.core.settings import DatabaseSettings, ProductionSettings, load_settings
 from portico.schemas.accounts.center import CenterSetup
+from portico.schemas.common.fields import EmailAddress, ShortText
 
 SHUTDOWN_TIMEOUT_SECONDS = 15
 # Uvicorn's default of 5 seconds kills a worker that is still importing on a busy machine.
@@ -25,6 +26,13 @@ def report_startup_error() -> Iterator[None]:
         yield
     except StartupError as error:
         raise click.ClickException(" ".join(str(error).split())) from None
+
+
+def parse_argument(name: str, value: str, adapter: TypeAdapter[str]) -> str:
+    try:
+        return adapter.validate_python(value)
+    except ValidationError as error:
+        raise StartupError(f"{name}={value!r} is invalid: {error.errors()[0]['msg']}") from None
 
 
 @click.group()
@@ -59,6 +67,19 @@ def initialize_center(**options: str) -> None:
         raise StartupError(f"--{option_name}={detail['input']!r} is invalid: {detail['msg']}") from None
     asyncio.run(installation.initialize_center(load_settings(DatabaseSettings).database_url, setup))
     click.echo(f"Created {setup.name}. Run `portico serve`, then sign in to the app as {setup.staff_email}.")
+
+
+@cli.command("grant-admin")
+@click.argument("address")
+@click.option("--name", help="Name on a new account. Defaults to the part of ADDRESS before the @.")
+@report_startup_error()
+def grant_admin(address: str, name: str | None) -> None:
+    """Make ADDRESS an active staff account, creating it if there is none."""
+    email = parse_argument("ADDRESS", address, TypeAdapter(EmailAddress))
+    name = parse_argument("--name", name or email.partition("@")[0], TypeAdapter(ShortText))
+    database_url = load_settings(DatabaseSettings).database_url
+    is_created = asyncio.run(installation.grant_admin(database_url, email=email, name=name))
+    click.echo(f"{'Created' if is_created else 'Updated'} the account of {email}. It can sign in as staff.")
 
 
 @cli.command("send-test-email")

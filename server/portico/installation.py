@@ -2,9 +2,11 @@
 
 import asyncio
 import pkgutil
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.ext.asyncio import async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from portico import migrations
 from portico.adapters.payment_gateway import PaymentGateway
@@ -12,7 +14,7 @@ from portico.core import database
 from portico.core.clock import get_system_time
 from portico.core.errors import StartupError
 from portico.schemas.accounts.center import CenterSetup
-from portico.services.accounts import center_settings
+from portico.services.accounts import center_settings, staff_accounts
 
 GATEWAY_METHOD_NAMES = ("render_card_form", "create_charge", "get_charge")
 
@@ -27,14 +29,28 @@ async def migrate_database(database_url: str) -> None:
 
 async def initialize_center(database_url: str, setup: CenterSetup) -> None:
     await check_database_migrated(database_url)
-    # The members table has foreign keys to tables that this command does not otherwise import.
+    try:
+        async with begin_command_transaction(database_url) as db:
+            await center_settings.create_center(db, setup=setup, now=get_system_time())
+    except center_settings.CenterExistsError:
+        raise StartupError("DATABASE_URL already has a center; change its settings on the Desk tab") from None
+
+
+async def grant_admin(database_url: str, *, email: str, name: str) -> bool:
+    """Return True if the account was created."""
+    await check_database_ready(database_url)
+    async with begin_command_transaction(database_url) as db:
+        return await staff_accounts.grant_admin(db, email=email, name=name, now=get_system_time())
+
+
+@asynccontextmanager
+async def begin_command_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    # The members table has foreign keys to tables that a command does not otherwise import.
     migrations.load_metadata()
     engine = database.create_engine(database_url)
     try:
         async with database.begin_transaction(async_sessionmaker(engine)) as db:
-            await center_settings.create_center(db, setup=setup, now=get_system_time())
-    except center_settings.CenterExistsError:
-        raise StartupError("DATABASE_URL already has a center; change its settings on the Desk tab") from None
+            yield db
     finally:
         await engine.dispose()
 

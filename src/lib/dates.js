@@ -19,6 +19,10 @@ export function getMonthPart(date) {
   return date.slice(0, 7);
 }
 
+function isSameYear(firstDate, secondDate) {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
 function parseDate(date) {
   return parseISO(getDatePart(date));
 }
@@ -71,8 +75,7 @@ export function formatDateTime(instant) {
 }
 
 export function formatRelativeDay(date, today) {
-  const pattern =
-    date.slice(0, 4) === today.slice(0, 4) ? 'EEE, MMM d' : 'MMM d, yyyy';
+  const pattern = isSameYear(date, today) ? 'EEE, MMM d' : 'MMM d, yyyy';
   return (
     RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
     formatDate(date, pattern)
@@ -91,8 +94,11 @@ export function formatDayAndTimeRange(range, today) {
   return `${formatRelativeDay(range.start, today)}, ${formatTimeRange(range)}`;
 }
 
+/** Omits the year, unless the period has two. */
 export function formatPeriodDates({ periodStart, periodEnd }) {
   if (periodStart === periodEnd) return formatDate(periodStart);
+  if (!isSameYear(periodStart, periodEnd))
+    return `${formatDate(periodStart, 'MMM d, yyyy')}–${formatDate(periodEnd, 'MMM d, yyyy')}`;
   const isOneMonth = getMonthPart(periodStart) === getMonthPart(periodEnd);
   return `${formatDate(periodStart)}–${formatDate(periodEnd, isOneMonth ? 'd' : 'MMM d')}`;
 }
@@ -106,6 +112,8 @@ export function formatPeriodName(period) {
   ) {
     return formatDate(period.periodStart, 'MMMM yyyy');
   }
+  if (!isSameYear(period.periodStart, period.periodEnd))
+    return formatPeriodDates(period);
   return `${formatPeriodDates(period)}, ${formatDate(period.periodEnd, 'yyyy')}`;
 }
 

@@ -5,6 +5,11 @@ export const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_LONG_TEXT_LENGTH = 4000;
 const MAX_QUANTITY = 99_999.99;
 const MAX_AMOUNT = 9_999_999.99;
+// 1.234 or 1,234.
+const AMBIGUOUS_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+// Captures the sign, the integer part, its one group separator, and the fraction after a different mark.
+const DECIMAL_PATTERN =
+  /^(-?)(\d*|[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\3)*\d{3}(?!\3))(?:[.,](\d*))?$/;
 
 export function buildOptionalText(maxLength = MAX_SHORT_TEXT_LENGTH) {
   return z
@@ -38,13 +43,32 @@ export const emailSchema = z
     'Enter an address like name@company.com',
   );
 
-/** Accepts a decimal point or comma, and outputs the API's decimal string. */
+/** Reads digit grouping and a decimal point or comma as the member import does. Outputs the API's decimal string. */
 export const decimalSchema = z
   .string()
   .trim()
-  .regex(/^-?(\d+[.,]?\d*|[.,]\d+)$/, 'Enter a number')
-  .regex(/^[^.,]*([.,]\d{0,2})?$/, 'Use at most 2 decimals')
-  .transform(text => text.replace(',', '.'));
+  .refine(text => !AMBIGUOUS_PATTERN.test(text), describeAmbiguity)
+  .refine(
+    text => /\d/.test(text) && DECIMAL_PATTERN.test(text),
+    'Enter a number',
+  )
+  .transform(normalizeDecimal)
+  .refine(text => !/\.\d{3}/.test(text), 'Use at most 2 decimals');
+
+function describeAmbiguity(text) {
+  const integer = text.replace(/[.,]/, '');
+  const decimal = Number(text.replace(',', '.'));
+  return {
+    message: `Is that ${integer} or ${decimal}? Write ${integer}, or use at most 2 decimals`,
+  };
+}
+
+function normalizeDecimal(text) {
+  const [, sign, integer, , fraction = ''] = DECIMAL_PATTERN.exec(text);
+  const integerDigits = integer.replace(/\D/g, '') || '0';
+  const fractionDigits = fraction.replace(/^(\d\d)0+$/, '$1');
+  return sign + [integerDigits, fractionDigits].filter(Boolean).join('.');
+}
 
 export const quantitySchema = decimalSchema
   .refine(text => Number(text) > 0, 'Must be above 0')

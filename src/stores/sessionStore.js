@@ -5,12 +5,19 @@ export const useSessionStore = create(() => ({
   status: 'restoring',
   token: null,
   memberId: null,
+  // Whether the server, and not the user, ended the last session.
+  isExpired: false,
   // Aborts the session's requests when it ends.
   abortController: new AbortController(),
 }));
 
 export function startSession({ token, memberId }) {
-  useSessionStore.setState({ status: 'signedIn', token, memberId });
+  useSessionStore.setState({
+    status: 'signedIn',
+    token,
+    memberId,
+    isExpired: false,
+  });
 }
 
 export function endSession() {
@@ -21,4 +28,11 @@ export function endSession() {
     memberId: null,
     abortController: new AbortController(),
   });
+}
+
+/** Ends a session that the server has refused, unless the user has already signed out. */
+export function expireSession() {
+  if (useSessionStore.getState().status === 'signedOut') return;
+  endSession();
+  useSessionStore.setState({ isExpired: true });
 }

@@ -41,6 +41,16 @@ it('warns of an unpaid balance', () => {
   expect(screen.getByText('$638.00 is still due')).toBeOnTheScreen();
 });
 
+it('warns of mail that is waiting', () => {
+  renderScreen(DeleteAccountScreen, {
+    home: buildHome({ waitingMailCount: 2 }),
+  });
+
+  expect(
+    screen.getByText('2 mail items are still at reception'),
+  ).toBeOnTheScreen();
+});
+
 it('is disabled offline', () => {
   renderScreen(DeleteAccountScreen);
 

@@ -130,3 +130,31 @@ it('signs out without waiting for the server', async () => {
   expect(useSessionStore.getState().status).toBe('signedOut');
   expect(push.dismissPushes).toHaveBeenCalled();
 });
+
+describe('Sign out everywhere', () => {
+  async function signOutEverywhere() {
+    startSession({ token: 'token-1', memberId: 'member-1' });
+    renderSettings();
+    await pressButton('Sign out everywhere');
+    await pressButton('Sign out all phones');
+  }
+
+  it('ends this session too', async () => {
+    mockResponse('DELETE /auth/sessions');
+
+    await signOutEverywhere();
+
+    await waitFor(() =>
+      expect(useSessionStore.getState().status).toBe('signedOut'),
+    );
+  });
+
+  it('keeps this session if the request fails', async () => {
+    mockError('DELETE /auth/sessions', 500, 'server_error');
+
+    await signOutEverywhere();
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+    expect(useSessionStore.getState().status).toBe('signedIn');
+  });
+});

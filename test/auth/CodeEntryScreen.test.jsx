@@ -39,3 +39,23 @@ it('sends a new code after the delay', async () => {
 
   expect(await screen.findByText('We sent you a new code')).toBeOnTheScreen();
 });
+
+it('empties the field after an incorrect code', async () => {
+  mockError('POST /auth/verify', 422, 'incorrect_code', 'code');
+  renderScreen(CodeEntryScreen, { params });
+
+  fillFields({ '6-digit code': '000000' });
+
+  await screen.findByText(/That code isn't right/);
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+it('keeps a code that the server could not check', async () => {
+  mockError('POST /auth/verify', 500, 'server_error');
+  renderScreen(CodeEntryScreen, { params });
+
+  fillFields({ '6-digit code': '481627' });
+
+  await screen.findByText(/Something went wrong/);
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('481627');
+});

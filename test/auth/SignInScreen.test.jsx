@@ -63,3 +63,27 @@ it('tells an uninvited Google account to ask reception', async () => {
     await screen.findByText(/isn't registered with the center/),
   ).toBeOnTheScreen();
 });
+
+it.each([
+  [
+    'accepted',
+    () => mockResponse('POST /auth/code', { resendDelaySeconds: 30 }),
+  ],
+  ['rate-limited', () => mockError('POST /auth/code', 429, 'too_many_codes')],
+])(
+  'opens code entry without a new code after a request was %s',
+  async (_, mockCodeRoute) => {
+    const requests = mockCodeRoute();
+    const { navigations } = renderScreen(SignInScreen);
+    fillFields({ 'E-mail': 'ana@example.com' });
+    await pressButton('Send me a code');
+
+    await pressButton('I already have a code');
+
+    expect(navigations.at(-1)).toEqual({
+      name: 'CodeEntry',
+      params: { email: 'ana@example.com', resendDelaySeconds: 0 },
+    });
+    expect(requests).toHaveLength(1);
+  },
+);

@@ -13,6 +13,7 @@ const home = buildHome({
   openInvoiceCount: 1,
   nextDueInvoiceId: 'invoice-1',
   nextDueDate: '2027-02-15',
+  nextDueAmount: '638.00',
   nextBooking: buildBooking(),
 });
 
@@ -22,6 +23,21 @@ it('shows the balance with its due date', () => {
   expect(screen.getByText('$638.00')).toBeOnTheScreen();
   expect(screen.getByText('Due in 5 days')).toBeOnTheScreen();
 });
+
+it.each([
+  ['2027-01-31', '638.00', '638.00', 'Was due 10 days ago'],
+  ['2027-01-31', '100.00', '250.00', '$250.00 overdue'],
+  ['2027-02-15', '100.00', '0.00', '$100.00 due in 5 days'],
+])(
+  'describes a balance due from %s, with %s due first and %s overdue',
+  (nextDueDate, nextDueAmount, overdueAmount, expectedText) => {
+    renderScreen(HomeScreen, {
+      home: { ...home, nextDueDate, nextDueAmount, overdueAmount },
+    });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('hides Pay now when nothing is due', () => {
   renderScreen(HomeScreen);

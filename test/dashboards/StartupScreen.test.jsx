@@ -48,3 +48,16 @@ it('explains that nothing is cached when the server is unreachable', async () =>
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
+
+it.each([
+  ['fails', () => mockError('GET /home', 500, 'server_error')],
+  ['is unreachable', () => mockNetworkError('GET /home')],
+])('offers Sign out when Home %s', async (_, mockHome) => {
+  mockHome();
+  renderApp(deviceServices);
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
+  expect(screen.queryByText('You were signed out')).not.toBeOnTheScreen();
+});

@@ -44,6 +44,8 @@ export const ZERO_BALANCE = {
   openInvoiceCount: 0,
   nextDueInvoiceId: null,
   nextDueDate: null,
+  nextDueAmount: '0.00',
+  overdueAmount: '0.00',
 };
 
 export function buildHome(overrides) {
@@ -54,6 +56,7 @@ export function buildHome(overrides) {
     nextBooking: null,
     unreadPhoneMessageCount: 0,
     unreadMailNoticeCount: 0,
+    waitingMailCount: 0,
     unreadChatMessageCount: 0,
     expectedGuestCount: 0,
     pushToken: null,

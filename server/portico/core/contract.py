@@ -65,6 +65,7 @@ class ErrorCode(StrEnum):
     # accounts
     CENTER_EXISTS = auto()
     CURRENCY_FIXED = auto()
+    EMAIL_CODE_REQUIRED = auto()
     EMAIL_TAKEN = auto()
     IMPORT_HEADER_NOT_FOUND = auto()
     IMPORT_INVALID_ROWS = auto()

@@ -94,7 +94,8 @@ def build_parties(invoice: Invoice) -> Flowable:
 
 
 def build_party(label: str, texts: Sequence[str | None]) -> list[Flowable]:
-    name, *details = filter(None, texts)
+    # The company of a member who has none is their own name.
+    name, *details = dict.fromkeys(filter(None, texts))
     return [
         build_paragraph(label, LABEL),
         build_paragraph(name, STRONG),

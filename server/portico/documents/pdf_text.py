@@ -1,5 +1,6 @@
 """Fonts, colors and text styles of PDFs, which follow the app's light theme."""
 
+import re
 import unicodedata
 from html import escape
 from itertools import groupby
@@ -19,6 +20,8 @@ REGULAR_FONT = TTFont("Inter-Regular", FONT_DIRECTORY / "Inter-Regular.ttf")
 BOLD_FONT = TTFont("Inter-Bold", FONT_DIRECTORY / "Inter-Bold.ttf")
 # The PDF viewer supplies these fonts. Each covers the characters that its codec can encode.
 CJK_FONT_NAMES_BY_CODEC = {"shift_jis": "HeiseiKakuGo-W5", "gbk": "STSong-Light", "cp949": "HYGothic-Medium"}
+# anyascii transliterates an emoji to its name, such as ":rocket:".
+EMOJI_NAME_PATTERN = re.compile(r":.+:")
 
 registerFont(REGULAR_FONT)
 registerFont(BOLD_FONT)
@@ -62,7 +65,12 @@ def select_font_name(character: str) -> str | None:
 def build_markup(text: str, font_name: str | None) -> str:
     """Transliterate the text that no font covers."""
     if font_name is None:
-        return escape(anyascii("".join(filter(str.isprintable, text))))
+        return escape("".join(map(transliterate_character, filter(str.isprintable, text))))
     if font_name == BODY.fontName:
         return escape(text)
     return f'<font name="{font_name}">{escape(text)}</font>'
+
+
+def transliterate_character(character: str) -> str:
+    """Return an empty string for an emoji."""
+    return EMOJI_NAME_PATTERN.sub("", anyascii(character))

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text
+from sqlalchemy import DateTime, Enum, Index, MetaData, Numeric, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -46,3 +46,13 @@ class Versioned:
     """A record that a form edits; see services/common/versions.py."""
 
     version: Mapped[int] = mapped_column(default=1, server_default="1")
+
+
+def build_trigram_index(table_name: str, column_name: str) -> Index:
+    """Build an index that serves substring searches."""
+    return Index(
+        f"ix_{table_name}_{column_name}_trigram",
+        column_name,
+        postgresql_using="gin",
+        postgresql_ops={column_name: "gin_trgm_ops"},
+    )

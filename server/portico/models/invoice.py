@@ -8,7 +8,7 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from portico.core.money import ZERO
-from portico.models.base import Record
+from portico.models.base import Record, build_trigram_index
 from portico.models.invoice_line import InvoiceLine
 
 
@@ -34,6 +34,7 @@ class Invoice(Record):
             "sequence",
             postgresql_where=text("paid_amount > total OR (status = 'void' AND paid_amount > 0)"),
         ),
+        build_trigram_index("invoices", "search_text"),
     )
 
     sequence: Mapped[int] = mapped_column(unique=True)
@@ -59,6 +60,8 @@ class Invoice(Record):
     bill_to_company: Mapped[str]
     voided_at: Mapped[datetime | None]
     void_reason: Mapped[str | None]
+    # Normalized bill-to name and company.
+    search_text: Mapped[str]
     # Loaded only on a newly issued invoice.
     lines: Mapped[list[InvoiceLine]] = relationship(lazy="raise")
 

@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, literal_column,
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record, Versioned
+from portico.models.base import Record, Versioned, build_trigram_index
 
 
 class MailType(StrEnum):
@@ -51,12 +51,7 @@ class MailNotice(Versioned, Record):
             "id",
             postgresql_where=text("flagged_at IS NOT NULL AND NOT read AND status = 'waiting'"),
         ),
-        Index(
-            "ix_mail_notices_search_text_trigram",
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        build_trigram_index("mail_notices", "search_text"),
     )
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, literal_column, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record, Versioned
+from portico.models.base import Record, Versioned, build_trigram_index
 
 UNIQUE_EMAIL_CONSTRAINT = "uq_members_email"
 
@@ -19,15 +19,14 @@ class Member(Versioned, Record):
     __tablename__ = "members"
     __table_args__ = (
         Index(None, "sort_name", "id"),
-        Index(
-            "ix_members_search_text_trigram",
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        build_trigram_index("members", "search_text"),
+        build_trigram_index("members", "directory_text"),
+        build_trigram_index("members", "email"),
     )
 
     email: Mapped[str] = mapped_column(unique=True)
+    # An import recognizes the member by these too.
+    previous_emails: Mapped[list[str]] = mapped_column(server_default="{}")
     name: Mapped[str]
     company: Mapped[str]
     title: Mapped[str | None]
@@ -41,8 +40,10 @@ class Member(Versioned, Record):
     plan_id: Mapped[UUID | None] = mapped_column(ForeignKey("plans.id"))
     # Normalized name, for alphabetical order.
     sort_name: Mapped[str]
-    # Normalized name, company and skills.
+    # Normalized name and company, which Desk searches.
     search_text: Mapped[str]
+    # Normalized name, company, title and skills, which the directory searches.
+    directory_text: Mapped[str]
     created_at: Mapped[datetime]
     last_signed_in_at: Mapped[datetime | None]
     # A deleted account is inactive and anonymized. The row remains for its invoices and payments.

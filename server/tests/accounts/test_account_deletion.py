@@ -5,10 +5,12 @@ from sqlalchemy import Text, cast, select
 from portico.migrations import load_metadata
 from portico.models.booking import Booking
 from portico.models.invoice import Invoice
+from portico.models.member import Member
 from portico.models.photo import Photo
 from tests.support.guests import announce_guest, check_in_guest
 from tests.support.images import upload_photo
-from tests.support.requests import build_mail_request, build_phone_message_request
+from tests.support.inbox import log_mail
+from tests.support.requests import build_phone_message_request
 from tests.support.responses import get_error
 
 
@@ -30,7 +32,7 @@ async def test_personal_data_is_erased_from_every_table(
     await member_client.patch("/me", json={"title": "Founder", "bio": "Sails", "skills": ["Strategy"]})
     await member_client.post("/auth/code", json={"email": member.email})
     await staff_client.post("/desk/phone-messages", json=build_phone_message_request(member))
-    await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
+    await staff_client.post(f"/desk{await log_mail(staff_client, member)}/collect")
     await check_in_guest(staff_client, await announce_guest(member_client, name="Priya Raman"))
     values = [
         member.email,
@@ -100,3 +102,37 @@ async def test_last_staff_account_cannot_be_deleted(staff_client):
     response = await staff_client.delete("/me")
 
     assert get_error(response) == (409, "last_staff")
+
+
+async def test_own_booking_titles_are_erased(member_client, member, factory, clock):
+    for day in ("2027-01-21", "2027-01-25"):
+        await factory.update_record(await factory.create_booking(member=member, day=day), title="Merger")
+    await factory.update_record(await factory.create_booking(), title="Workshop")
+    clock.advance_time(days=2)
+
+    await member_client.delete("/me")
+
+    titles = [booking.title for booking in await factory.list_records(Booking)]
+    assert sorted(titles) == ["Booking", "Booking", "Workshop"]
+
+
+async def test_staff_are_told_whose_mail_is_waiting(member_client, staff_client, member, staff, email_sender):
+    await log_mail(staff_client, member)
+    await staff_client.post(f"/desk{await log_mail(staff_client, member, sender='Bank')}/collect")
+    email_sender.emails.clear()
+
+    await member_client.delete("/me")
+
+    [email] = email_sender.emails
+    assert email.recipient == staff.email
+    assert "Ana Díaz (Northlight)" in email.body
+    assert "Package from Fenwick Print, received Jan 20, 2027" in email.body
+    assert "Bank" not in email.body
+
+
+async def test_previous_address_is_erased(staff_client, member, factory, runtime):
+    await staff_client.patch(f"/desk/members/{member.id}", json={"email": "diaz@example.com"})
+
+    await (await factory.create_client(Member(email="diaz@example.com"))).delete("/me")
+
+    assert member.email not in await dump_database(runtime)

@@ -106,3 +106,21 @@ async def test_unusable_file_is_refused(staff_client, content, expected_code):
     response = await staff_client.post(PREVIEW_PATH, files=build_upload(content))
 
     assert response.json()["code"] == expected_code
+
+
+async def test_empty_company_becomes_member_name(staff_client):
+    preview = (await upload_rows(staff_client, PREVIEW_PATH, "soren@example.com,Søren Lund,,,")).json()
+
+    assert [row["company"] for row in preview["rows"]] == ["Søren Lund"]
+
+
+async def test_repeat_skips_member_whose_address_changed(staff_client, factory):
+    await upload_rows(staff_client, IMPORT_PATH, JOSE_ROW)
+    [row] = (await staff_client.get("/desk/members?query=jose")).json()["items"]
+    for email in ("jose@faro.example.com", "nunez@faro.example.com"):
+        await staff_client.patch(f"/desk/members/{row['id']}", json={"email": email})
+
+    response = await upload_rows(staff_client, IMPORT_PATH, JOSE_ROW)
+
+    assert response.json()["newMemberCount"] == 0
+    assert len(await factory.list_records(Invoice)) == 1

@@ -76,7 +76,7 @@ def test_unknown_columns_are_listed():
         ("ana,Ana,Faro,,", "email", "invalid_email"),
         ("JOSE@example.com,Ana,Faro,,", "email", "duplicate_email"),
         ("ana@example.com,,Faro,,", "name", "missing_value"),
-        ("ana@example.com,Ana", "company", "missing_value"),
+        ("ana@example.com", "name", "missing_value"),
         (f"ana@example.com,Ana,{'x' * 201},,", "company", "invalid_text"),
         ("ana@example.com,A\x00na,Faro,,", "name", "invalid_text"),
         ("ana@example.com,Ana,Faro,Gold,", "plan", "unknown_plan"),

@@ -26,7 +26,7 @@ async def test_new_skill_is_searchable(member_client, factory):
     await member_client.patch("/me", json={"skills": ["Diseño"]})
 
     [member] = await factory.list_records(Member)
-    assert "diseno" in member.search_text
+    assert "diseno" in member.directory_text
 
 
 @pytest.mark.parametrize(

@@ -81,3 +81,20 @@ async def test_sign_out_closes_socket(anonymous_client, sockets, factory, member
     await anonymous_client.delete("/auth/session", headers={"Authorization": f"Bearer {token}"})
 
     assert await socket.wait_for_event("disconnect") == "server disconnect"
+
+
+async def test_sign_out_everywhere_revokes_only_own_sessions(member_client, staff_client, factory, member):
+    clients = [member_client, await factory.create_client(member), staff_client]
+
+    await member_client.delete("/auth/sessions")
+
+    assert [(await client.get("/me")).status_code for client in clients] == [401, 401, 200]
+
+
+async def test_staff_revoke_sessions_of_member_who_can_sign_in_again(
+    member_client, staff_client, factory, member
+):
+    await staff_client.delete(f"/desk/members/{member.id}/sessions")
+
+    clients = [member_client, await factory.create_client(member), staff_client]
+    assert [(await client.get("/me")).status_code for client in clients] == [401, 200, 200]

@@ -1,25 +1,16 @@
 import asyncio
-import re
 
 import pytest
 
 from portico.models.session import SignInCode
+from tests.support.requests import build_incorrect_code, request_code
 from tests.support.responses import get_error
 
 EMAIL = "ana@example.com"
 
 
-async def request_code(anonymous_client, email_sender, email=EMAIL):
-    (await anonymous_client.post("/auth/code", json={"email": email})).raise_for_status()
-    return re.search(r"\d{6}", email_sender.emails[-1].body)[0]
-
-
 def verify_code(anonymous_client, code, email=EMAIL):
     return anonymous_client.post("/auth/verify", json={"email": email, "code": code})
-
-
-def build_incorrect_code(code):
-    return f"{(int(code) + 1) % 1_000_000:06d}"
 
 
 async def test_correct_code_gives_token_of_member(anonymous_client, member, email_sender):

@@ -44,6 +44,12 @@ async def test_search_matches_every_word(member_client, factory, partner, query,
     assert await search_names(member_client, query) == expected_names
 
 
+async def test_search_matches_job_title(member_client, partner):
+    await member_client.patch("/me", json={"title": "Tax Attorney"})
+
+    assert await search_names(member_client, "attorney") == ["Ana Díaz"]
+
+
 async def test_search_refuses_one_character(member_client):
     response = await member_client.get("/members", params={"query": " a "})
 

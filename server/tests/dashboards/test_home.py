@@ -1,3 +1,4 @@
+from tests.support.inbox import log_mail
 from tests.support.requests import build_mail_request, build_phone_message_request
 
 
@@ -38,3 +39,11 @@ async def test_center_offset_follows_daylight_saving(member_client, clock):
     clock.set_time("2027-03-15T12:00:00Z")
 
     assert (await member_client.get("/center")).json()["utcOffsetMinutes"] == -240
+
+
+async def test_home_counts_own_waiting_mail(member_client, staff_client, member, staff):
+    await log_mail(staff_client, member)
+    await log_mail(staff_client, staff)
+    await staff_client.post(f"/desk{await log_mail(staff_client, member)}/collect")
+
+    assert (await member_client.get("/home")).json()["waitingMailCount"] == 1

@@ -94,6 +94,12 @@ async def test_search_matches_member_company_and_sender(
     assert await fetch_senders(staff_client, query=query) == expected_senders
 
 
+async def test_search_ignores_title_and_skills(staff_client, member_client, mail_path):
+    await member_client.patch("/me", json={"title": "Designer", "skills": ["Design"]})
+
+    assert await fetch_senders(staff_client, query="design") == []
+
+
 async def test_search_finds_edited_sender(staff_client, member, mail_path):
     await staff_client.put(f"/desk{mail_path}", json=build_mail_request(member, sender="Zoning Board"))
 

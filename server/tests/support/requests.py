@@ -1,5 +1,7 @@
 """Builders of request bodies."""
 
+import re
+
 from dev.fake_gateway import APPROVED_TOKEN
 from tests.support.times import TOMORROW, build_instant
 
@@ -39,3 +41,12 @@ def build_phone_message_request(member, **overrides):
 
 def build_mail_request(member, **overrides):
     return {"memberId": str(member.id), "type": "package", "sender": "Fenwick Print", **overrides}
+
+
+async def request_code(client, email_sender, email="ana@example.com"):
+    (await client.post("/auth/code", json={"email": email})).raise_for_status()
+    return re.search(r"\d{6}", email_sender.emails[-1].body)[0]
+
+
+def build_incorrect_code(code):
+    return f"{(int(code) + 1) % 1_000_000:06d}"

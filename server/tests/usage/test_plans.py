@@ -42,6 +42,15 @@ async def test_invalid_plan_is_refused(staff_client, overrides):
     assert (await staff_client.post("/desk/plans", json=build_plan_request(**overrides))).status_code == 422
 
 
+@pytest.mark.parametrize(("service_code", "expected_status"), [("room_hours", 201), ("guest_passes", 422)])
+async def test_only_room_hours_can_be_fractional(staff_client, service_code, expected_status):
+    allowance = {"serviceCode": service_code, "included": "2.5", "unitPrice": "12.00"}
+
+    response = await staff_client.post("/desk/plans", json=build_plan_request(allowances=[allowance]))
+
+    assert response.status_code == expected_status
+
+
 @pytest.mark.parametrize(("month", "expected_included"), [("2027-01", 10), ("2027-02", 15), ("2027-03", 15)])
 async def test_edit_applies_from_current_month(
     staff_client, member_client, member, clock, month, expected_included

@@ -68,3 +68,11 @@ export function useClearSignInLock(memberId) {
     url: `/desk/members/${memberId}/sign-in-lock`,
   }));
 }
+
+/** @returns {Mutation<void, void>} */
+export function useRevokeMemberSessions(memberId) {
+  return useApiMutation(null, () => ({
+    method: 'DELETE',
+    url: `/desk/members/${memberId}/sessions`,
+  }));
+}

@@ -1,5 +1,6 @@
 export const ACCOUNT_MESSAGES = {
   plan_required: 'Choose a plan',
+  email_code_required: 'Enter the code sent to your new address',
   email_taken: 'Someone with this address is already invited',
   member_not_found: 'This member is no longer with the center.',
   last_staff:

@@ -58,6 +58,15 @@ export function useSignOut() {
   };
 }
 
+/** @returns {Mutation<void, void>} */
+export function useRevokeOwnSessions() {
+  return useApiMutation(
+    null,
+    () => ({ method: 'DELETE', url: '/auth/sessions' }),
+    { onSuccess: useSignOut() },
+  );
+}
+
 /** Resolves once the session has ended on the server, which stops its pushes. */
 export async function revokeSession(token) {
   const headers = { Authorization: `Bearer ${token}` };

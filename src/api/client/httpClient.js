@@ -3,7 +3,7 @@ import {
   requestHealthCheck,
   setServerStatus,
 } from '../../stores/connectivityStore';
-import { endSession, useSessionStore } from '../../stores/sessionStore';
+import { expireSession, useSessionStore } from '../../stores/sessionStore';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 // The statuses of a reverse proxy while the server is down.
@@ -60,7 +60,7 @@ export async function sendRequest(config) {
   try {
     return await sendAnonymousRequest({ ...config, headers, signal });
   } catch (error) {
-    if (error.code === 'unauthenticated') endSession();
+    if (error.code === 'unauthenticated') expireSession();
     throw error;
   }
 }

@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 import { requestHealthCheck } from '../../stores/connectivityStore';
-import { endSession } from '../../stores/sessionStore';
+import { expireSession } from '../../stores/sessionStore';
 import { useSocketStore } from '../../stores/socketStore';
 import { ApiError, REQUEST_TIMEOUT_MS, getApiUrl } from './httpClient';
 
@@ -29,7 +29,7 @@ export function openSocket(token) {
   });
   socket.on('connect_error', error => {
     if (error.data?.code === 'unauthenticated') {
-      endSession();
+      expireSession();
       return;
     }
     useSocketStore.setState({ refusalCode: error.data?.code ?? null });
@@ -62,7 +62,7 @@ export async function emitEvent(eventName, payload) {
     .timeout(REQUEST_TIMEOUT_MS)
     .emitWithAck(eventName, payload)
     .catch(({ message }) => ({ code: 'unreachable', message }));
-  if (acknowledgement.code === 'unauthenticated') endSession();
+  if (acknowledgement.code === 'unauthenticated') expireSession();
   if (acknowledgement.code) throw new ApiError(acknowledgement);
   return acknowledgement;
 }

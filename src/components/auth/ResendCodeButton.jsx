@@ -8,9 +8,14 @@ import Footnote from '../ui/Footnote';
 
 const TICK_INTERVAL_MS = 1000;
 
-export default function ResendCodeButton({ email, delaySeconds, onResent }) {
+export default function ResendCodeButton({
+  email,
+  initialDelaySeconds,
+  onResent,
+}) {
   const sendCode = useSendCode();
   const { startWrite, isPending } = useWrite();
+  const delaySeconds = sendCode.data?.resendDelaySeconds ?? initialDelaySeconds;
   const [remainingSeconds, setRemainingSeconds] = useState(delaySeconds);
   const isWaiting = remainingSeconds > 0;
 
@@ -25,9 +30,8 @@ export default function ResendCodeButton({ email, delaySeconds, onResent }) {
     return () => clearInterval(timer);
   }, [delaySeconds, isWaiting]);
 
-  function handleSent() {
-    setRemainingSeconds(delaySeconds);
-
+  function handleSent({ resendDelaySeconds }) {
+    setRemainingSeconds(resendDelaySeconds);
     onResent();
   }
 

@@ -40,7 +40,7 @@ export default function DirectoryList({ searchText }) {
         <EmptyState
           icon={SearchX}
           title="No members found"
-          message="Try part of a name, a company or a skill."
+          message="Try part of a name, a company, a job title or a skill."
         />
       }
     />

@@ -4,6 +4,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatDayDistance } from '../../lib/dates';
+import { formatMoney, isPositiveAmount } from '../../lib/money';
+import { capitalizeText } from '../../lib/text';
 import { sizes, spacing } from '../../theme/metrics';
 import Button from '../ui/Button';
 import Icon from '../ui/Icon';
@@ -12,9 +14,15 @@ import SummaryCard from '../ui/SummaryCard';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
-function describeDueDate(dueDate, today) {
-  if (!dueDate) return 'Nothing to pay';
-  return `${dueDate < today ? 'Was due' : 'Due'} ${formatDayDistance(dueDate, today)}`;
+/** Names an amount unless the whole balance has one due date. */
+function describeDueDate(home, today) {
+  const { balance, center, nextDueAmount, nextDueDate, overdueAmount } = home;
+  if (!nextDueDate) return 'Nothing to pay';
+  const dueText = `${nextDueDate < today ? 'was due' : 'due'} ${formatDayDistance(nextDueDate, today)}`;
+  if (nextDueAmount === balance) return capitalizeText(dueText);
+  if (isPositiveAmount(overdueAmount))
+    return `${formatMoney(overdueAmount, center.currency)} overdue`;
+  return `${formatMoney(nextDueAmount, center.currency)} ${dueText}`;
 }
 
 export default function BalanceCard({ home }) {
@@ -51,7 +59,7 @@ export default function BalanceCard({ home }) {
               size={sizes.iconSmall}
             />
             <Text variant="caption" weight="semibold" color="onGradient">
-              {describeDueDate(nextDueDate, today)}
+              {describeDueDate(home, today)}
             </Text>
           </Row>
           {openInvoiceCount > 0 && (

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { searchItems } from '../../lib/search';
 import { spacing } from '../../theme/metrics';
 import FlashListCell from '../layout/FlashListCell';
 import ListCell from '../layout/ListCell';
@@ -12,9 +13,10 @@ import SearchField from './SearchField';
 export default function OptionSearch({ placeholder, options, ...rowProps }) {
   const padding = useContentPadding();
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter(({ label, subtitle }) =>
-    `${label} ${subtitle}`.toLowerCase().includes(searchText.toLowerCase()),
-  );
+  const matches = searchItems(options, searchText, ({ label, subtitle }) => [
+    label,
+    subtitle,
+  ]);
   return (
     <>
       <View style={styles.search}>

@@ -12,13 +12,14 @@ import IconHeading from '../../components/ui/IconHeading';
 import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
 import { formatMoney, isPositiveAmount } from '../../lib/money';
+import { formatCount } from '../../lib/text';
 
 const CONSEQUENCES = [
   {
     icon: Eraser,
     title: 'Your data is erased',
     subtitle:
-      'Profile, e-mail address, photos, phone messages, mail notices, guests and chats.',
+      'Profile, e-mail address, photos, phone messages, mail notices, booking titles, guests and chats.',
   },
   {
     icon: CalendarX,
@@ -33,7 +34,7 @@ const CONSEQUENCES = [
 ];
 
 export default function DeleteAccountScreen() {
-  const { balance, center } = useHome().data;
+  const { balance, center, waitingMailCount } = useHome().data;
   const deleteAccount = useDeleteAccount();
   return (
     <Screen
@@ -64,6 +65,13 @@ export default function DeleteAccountScreen() {
             tone="warning"
             title={`${formatMoney(balance, center.currency)} is still due`}
             message="You'll still owe it, and can no longer pay it in the app."
+          />
+        )}
+        {waitingMailCount > 0 && (
+          <Callout
+            tone="warning"
+            title={`${formatCount(waitingMailCount, 'mail item is', 'mail items are')} still at reception`}
+            message="Collect your mail first. Otherwise reception gets your name and a list of what's left, and your open mail requests are cancelled."
           />
         )}
         <RowGroup>

@@ -5,10 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useUpdateProfile } from '../../api/accounts/profile';
-import { useSignOut } from '../../api/auth/sessions';
+import { useRevokeOwnSessions, useSignOut } from '../../api/auth/sessions';
 import { useCurrentMember } from '../../api/dashboards/home';
 import CenterContactCard from '../../components/accounts/profile/CenterContactCard';
 import ProfileCard from '../../components/accounts/profile/ProfileCard';
+import SignOutEverywhereRow from '../../components/auth/SignOutEverywhereRow';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import PushPermissionBanner from '../../components/notifications/PushPermissionBanner';
@@ -30,6 +31,7 @@ const STAFF_LISTING_PROPS = {
 export default function SettingsScreen({ navigation }) {
   const member = useCurrentMember();
   const signOut = useSignOut();
+  const revokeSessions = useRevokeOwnSessions();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <Screen>
@@ -68,6 +70,10 @@ export default function SettingsScreen({ navigation }) {
             subtitle={member.email}
             trailing={null}
             onPress={() => setIsConfirmingSignOut(true)}
+          />
+          <SignOutEverywhereRow
+            mutation={revokeSessions}
+            message="You're signed out on every phone, this one too. Each erases its saved data when it next connects."
           />
           <ListRow
             icon={Trash}

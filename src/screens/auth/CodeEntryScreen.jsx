@@ -10,18 +10,41 @@ import Column from '../../components/ui/Column';
 import ErrorCallout from '../../components/ui/ErrorCallout';
 import IconHeading from '../../components/ui/IconHeading';
 import Text from '../../components/ui/Text';
+import { useWrite } from '../../hooks/useWrite';
+
+function isCodeRefused(error) {
+  return error?.fieldErrors.length > 0;
+}
 
 export default function CodeEntryScreen({ route }) {
   const { email, resendDelaySeconds } = route.params;
   const verifyCode = useVerifyCode();
+  const { startWrite, isPending, error, setError } = useWrite();
   const [code, setCode] = useState('');
 
+  function submitCode(enteredCode) {
+    startWrite({
+      title: 'Sign in',
+      send: () => verifyCode.mutateAsync({ email, code: enteredCode }),
+      onError: handleError,
+    });
+  }
+
+  function handleError(verifyError) {
+    setError(verifyError);
+    if (isCodeRefused(verifyError)) setCode('');
+  }
+
+  function resetCode() {
+    setCode('');
+    setError(null);
+  }
+
   function handleCodeChange(nextCode) {
-    if (verifyCode.isPending || nextCode === code) return;
+    if (isPending || nextCode === code) return;
     setCode(nextCode);
-    if (nextCode.length === CODE_LENGTH)
-      verifyCode.mutate({ email, code: nextCode });
-    else verifyCode.reset();
+    if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
+    else setError(null);
   }
 
   return (
@@ -41,20 +64,20 @@ export default function CodeEntryScreen({ route }) {
         <Column gap="gutter">
           <CodeField
             code={code}
-            hasError={verifyCode.error?.fieldErrors.length > 0}
+            hasError={isCodeRefused(error)}
             onChange={handleCodeChange}
           />
-          <ErrorCallout error={verifyCode.error} />
+          <ErrorCallout error={error} />
           <Button
             title="Sign in"
             disabled={code.length < CODE_LENGTH}
-            loading={verifyCode.isPending}
-            onPress={() => verifyCode.mutate({ email, code })}
+            loading={isPending}
+            onPress={() => submitCode(code)}
           />
           <ResendCodeButton
             email={email}
-            delaySeconds={resendDelaySeconds}
-            onResent={() => handleCodeChange('')}
+            initialDelaySeconds={resendDelaySeconds}
+            onResent={resetCode}
           />
         </Column>
       </Card>

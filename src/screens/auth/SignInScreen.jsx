@@ -10,6 +10,7 @@ import { useGoogleSignIn, useSendCode } from '../../api/auth/sessions';
 import SignInHero from '../../components/auth/SignInHero';
 import ScrollContent from '../../components/layout/ScrollContent';
 import Button from '../../components/ui/Button';
+import Callout from '../../components/ui/Callout';
 import Column from '../../components/ui/Column';
 import Divider from '../../components/ui/Divider';
 import ErrorCallout from '../../components/ui/ErrorCallout';
@@ -20,11 +21,13 @@ import TextField, { EMAIL_INPUT_PROPS } from '../../components/ui/TextField';
 import { useDeviceServices } from '../../contexts/deviceServices';
 import { useWrite } from '../../hooks/useWrite';
 import { emailSchema } from '../../lib/validation';
+import { useSessionStore } from '../../stores/sessionStore';
 
 const schema = z.object({ email: emailSchema });
 
 export default function SignInScreen({ navigation }) {
   const isFocused = useIsFocused();
+  const isSessionExpired = useSessionStore(session => session.isExpired);
   const hasGoogleSignIn = Boolean(useDeviceServices().googleSignIn);
   const googleSignIn = useGoogleSignIn();
   const sendCode = useSendCode();
@@ -43,10 +46,20 @@ export default function SignInScreen({ navigation }) {
         navigation.navigate('CodeEntry', { email, resendDelaySeconds }),
     });
   });
+  const openCodeEntry = form.handleSubmit(({ email }) =>
+    navigation.navigate('CodeEntry', { email, resendDelaySeconds: 0 }),
+  );
 
   return (
     <ScrollContent gap="gutter" hero={<SignInHero />} bounces={false}>
       {isFocused && <StatusBar style="light" />}
+      {isSessionExpired && (
+        <Callout
+          tone="info"
+          title="You were signed out"
+          message="This happens after 90 days, after “Sign out everywhere”, and when your address is changed or your account is closed."
+        />
+      )}
       <ErrorCallout error={googleSignIn.error ?? error} />
       <FormProvider {...form}>
         <TextField
@@ -62,6 +75,14 @@ export default function SignInScreen({ navigation }) {
       <Button title="Send me a code" loading={isPending} onPress={requestCode}>
         <Icon icon={ArrowRight} color="onPrimary" />
       </Button>
+      {(sendCode.isSuccess || sendCode.isError) && (
+        <Button
+          title="I already have a code"
+          variant="text"
+          compact
+          onPress={openCodeEntry}
+        />
+      )}
       {hasGoogleSignIn && (
         <>
           <Row gap="md">

@@ -82,3 +82,28 @@ it('keeps the input after a failed save', async () => {
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Center name')).toHaveDisplayValue('Faro');
 });
+
+it.each([
+  ['São Paulo', 'Sao Paulo'],
+  ['Zürich', 'Zurich'],
+  ['America/Chicago', 'Chicago'],
+  ['america/sao_paulo', 'Sao Paulo'],
+])('finds the time zone %s', async (searchText, expectedLabel) => {
+  await renderForm({
+    timeZones: [
+      'America/Chicago',
+      'America/Sao_Paulo',
+      'Europe/Madrid',
+      'Europe/Zurich',
+    ],
+  });
+  await pressButton(/^Time zone/);
+  await screen.findByText('Madrid');
+
+  fillFields({ 'Nearest large city': searchText });
+
+  await waitFor(() =>
+    expect(screen.queryByText('Madrid')).not.toBeOnTheScreen(),
+  );
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});

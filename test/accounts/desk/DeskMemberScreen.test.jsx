@@ -116,3 +116,16 @@ it('says what is owed before deactivating', async () => {
 
   expect(screen.getByText(/They still owe \$545\.20/)).toBeOnTheScreen();
 });
+
+it('signs the member out everywhere', async () => {
+  const requests = mockResponse('DELETE /desk/members/{memberId}/sessions');
+  renderMember();
+  await pressButton('Sign out everywhere');
+
+  await pressButton('Sign out all phones');
+
+  expect(
+    await screen.findByText('Maya Okafor is signed out'),
+  ).toBeOnTheScreen();
+  expect(requests).toMatchObject([{ params }]);
+});

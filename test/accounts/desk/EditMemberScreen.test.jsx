@@ -53,3 +53,51 @@ it('cannot save when offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
 });
+
+describe("a change of one's own address", () => {
+  async function editOwnAddress() {
+    mockDeskMember({ id: 'member-1' });
+    const view = await renderLoadedScreen(EditMemberScreen, {
+      params: { memberId: 'member-1' },
+    });
+    fillFields({ 'E-mail': 'Okafor@example.com' });
+    return view;
+  }
+
+  it('is not sent without a code', async () => {
+    const requests = mockResponse(ROUTE, buildMemberOverview());
+    await editOwnAddress();
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Enter the 6-digit code')).toBeOnTheScreen();
+    expect(requests).toEqual([]);
+  });
+
+  it('is sent with the code that the new address received', async () => {
+    const email = 'okafor@example.com';
+    const codeRequests = mockResponse('POST /auth/code', {
+      resendDelaySeconds: 30,
+    });
+    const requests = mockResponse(ROUTE, buildMemberOverview());
+    const { isScreenOpen } = await editOwnAddress();
+    await pressButton('Send a code');
+    fillFields({ '6-digit code': '481 627' });
+
+    await pressButton('Save changes');
+
+    await waitFor(() => expect(isScreenOpen()).toBe(false));
+    expect(codeRequests).toMatchObject([{ body: { email } }]);
+    expect(requests[0].body).toMatchObject({ email, code: '481627' });
+  });
+
+  it('shows an incorrect code beside its field', async () => {
+    mockError(ROUTE, 422, 'incorrect_code', 'code');
+    await editOwnAddress();
+    fillFields({ '6-digit code': '000000' });
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
+  });
+});

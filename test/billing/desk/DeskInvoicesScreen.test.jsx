@@ -83,3 +83,13 @@ it('opens an invoice', async () => {
     { name: 'DeskInvoice', params: { invoiceId: 'invoice-1' } },
   ]);
 });
+
+it('includes overdue invoices under Unpaid', async () => {
+  const requests = mockResponse('GET /desk/invoices', buildPage([]));
+  renderScreen(DeskInvoicesScreen);
+
+  await pressControl('radio', 'Unpaid');
+
+  expect(await screen.findByText('No unpaid invoices')).toBeOnTheScreen();
+  await waitFor(() => expect(requests.at(-1).query.status).toBe('open'));
+});

@@ -63,3 +63,22 @@ it('cannot export offline', async () => {
     await screen.findByRole('button', { name: 'Export CSV' }),
   ).toBeDisabled();
 });
+
+it("clears the end's error when the start is corrected", async () => {
+  renderExport();
+  await pressButton(/^From:/);
+  await pressButton(/ 20 January 2027/);
+  await pressButton(/^To:/);
+  await pressButton(/ 10 January 2027/);
+  await pressButton('Export CSV');
+  await screen.findByText("Can't be before the start");
+
+  await pressButton(/^From:/);
+  await pressButton(/ 5 January 2027/);
+
+  await waitFor(() =>
+    expect(
+      screen.queryByText("Can't be before the start"),
+    ).not.toBeOnTheScreen(),
+  );
+});

@@ -66,6 +66,15 @@ it('erases the token, cache, files and images on a 401', async () => {
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
 
+it('explains a sign-out that the server forced', async () => {
+  const deviceServices = await setUpSignedInPhone();
+  mockError('GET /home', 401, 'unauthenticated');
+
+  renderApp(deviceServices);
+
+  expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
+});
+
 describe("a response to A's request that arrives after B signed in", () => {
   it.each([
     ['data', 200, buildStatement([buildInvoice({ number: 'INV-OF-A' })])],

@@ -95,6 +95,16 @@ describe.each([
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   });
 
+  it('says that a record is gone, without an error or Retry', async () => {
+    mockError(ROUTE, 404, 'not_found');
+
+    renderScreen(Component);
+
+    expect(await screen.findByText('Nothing here now')).toBeOnTheScreen();
+    expect(screen.queryByText("We couldn't load this")).not.toBeOnTheScreen();
+    expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
+  });
+
   it('drops its content after a 404', async () => {
     mockResponse(ROUTE, ROOMS);
     const { queryClient } = renderScreen(Component);

@@ -38,7 +38,8 @@ it.each([
 it.each([
   ['2027-02-01', '2027-02-28', 'February 2027'],
   ['2027-02-03', '2027-02-09', 'Feb 3–9, 2027'],
-  ['2026-12-15', '2027-01-14', 'Dec 15–Jan 14, 2027'],
+  ['2026-12-15', '2027-01-14', 'Dec 15, 2026–Jan 14, 2027'],
+  ['2027-01-15', '2028-01-31', 'Jan 15, 2027–Jan 31, 2028'],
 ])('names the period %s to %s as %s', (periodStart, periodEnd, expected) => {
   expect(formatPeriodName({ periodStart, periodEnd })).toBe(expected);
 });

@@ -36,6 +36,24 @@ it('creates a plan with four allowances', async () => {
   );
 });
 
+it('saves blank allowance fields as zero', async () => {
+  const requests = mockResponse('POST /desk/plans', buildPlan());
+  await renderLoadedScreen(PlanEditorScreen);
+  fillFields({
+    Name: 'Flex',
+    'Monthly fee': '120',
+    'Room hours included': '2.5',
+  });
+
+  await pressButton('Save plan');
+
+  await screen.findByText('Flex saved');
+  expect(requests[0].body.allowances.slice(0, 2)).toMatchObject([
+    { included: '2.5', unitPrice: '0' },
+    { included: '0', unitPrice: '0' },
+  ]);
+});
+
 it('saves an edit to the given plan', async () => {
   const requests = mockResponse('PUT /desk/plans/{planId}', buildPlan());
   const { isScreenOpen } = await renderLoadedScreen(PlanEditorScreen, {
@@ -54,6 +72,7 @@ it('saves an edit to the given plan', async () => {
 
 it.each([
   ['Price per extra copy', '-1', "Can't be negative"],
+  ['Guest passes included', '2.5', 'Enter a whole number'],
   ['Copies included', '999999', 'Must be under 100,000'],
 ])('shows a field error when %s is %s', async (label, text, expectedText) => {
   await renderLoadedScreen(PlanEditorScreen, { params });

@@ -19,7 +19,7 @@ from portico.schemas.accounts.members import (
 )
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.services.accounts import invitations, member_overview, member_search, member_updates
-from portico.services.auth import sign_in_codes
+from portico.services.auth import sessions, sign_in_codes
 
 router = APIRouter(prefix="/members")
 
@@ -71,3 +71,8 @@ async def resend_invitation(
 @router.delete("/{memberId}/sign-in-lock", status_code=204)
 async def clear_sign_in_lock(member_id: MemberId, db: Database) -> None:
     await sign_in_codes.clear_lockout(db, member_id=member_id)
+
+
+@router.delete("/{memberId}/sessions", status_code=204)
+async def revoke_member_sessions(member_id: MemberId, db: Database) -> None:
+    await sessions.sign_out_member(db, member_id=member_id)

@@ -39,6 +39,11 @@ async def revoke_session(db: Database, actor: CurrentActor) -> None:
     await sessions.revoke_session(db, actor=actor)
 
 
+@router.delete("/sessions", status_code=204)
+async def revoke_own_sessions(db: Database, actor: CurrentActor) -> None:
+    await sessions.sign_out_member(db, member_id=actor.member.id)
+
+
 async def sign_in(runtime: Runtime, *, verified_email: str) -> SessionResponse:
     secret_key, now = runtime.settings.secret_key, runtime.adapters.clock()
     async with runtime.begin_transaction() as db:

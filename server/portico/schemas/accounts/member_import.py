@@ -39,7 +39,7 @@ class ImportRowResponse(ResponseSchema):
     company: str
     plan_name: str | None
     opening_balance: Money
-    # The address already belongs to a member, so the row is skipped.
+    # The address is or was a member's, so the row is skipped.
     is_existing: bool
 
 

@@ -1,10 +1,12 @@
 from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from portico.models.member import Role
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import EditRequest, Page, RequestSchema
-from portico.schemas.common.fields import EmailAddress, Instant, Money, ShortText
+from portico.schemas.common.fields import EmailAddress, EmailCode, Instant, Money, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 from portico.schemas.usage.usage import ServiceUsage
 
@@ -23,6 +25,9 @@ class MemberUpdate(EditRequest):
     """A field that is omitted or null keeps its value. A null `planId` is refused if there is a plan."""
 
     email: EmailAddress | None = None
+    code: EmailCode | None = Field(
+        default=None, description="Sent to `email` by POST /auth/code. Required to change one's own address."
+    )
     name: ShortText | None = None
     company: ShortText | None = None
     plan_id: UUID | None = None

@@ -1,8 +1,6 @@
-from pydantic import Field
-
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import RequestSchema, ResponseSchema
-from portico.schemas.common.fields import EmailAddress, LongText
+from portico.schemas.common.fields import EmailAddress, EmailCode, LongText
 
 
 class CodeRequest(RequestSchema):
@@ -15,7 +13,7 @@ class CodeResponse(ResponseSchema):
 
 class VerifyRequest(RequestSchema):
     email: EmailAddress
-    code: str = Field(pattern=r"^[0-9]{6}$")
+    code: EmailCode
 
 
 class GoogleSignInRequest(RequestSchema):

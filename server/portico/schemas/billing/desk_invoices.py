@@ -6,7 +6,8 @@ from portico.schemas.common.base import Page, RequestSchema
 from portico.schemas.common.fields import ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
-InvoiceFilter = Literal["unpaid", "overdue", "paid", "void", "overpaid"]
+# "open" is unpaid or overdue.
+InvoiceFilter = Literal["open", "unpaid", "overdue", "paid", "void", "overpaid"]
 
 
 class VoidInvoiceRequest(RequestSchema):

@@ -51,6 +51,9 @@ class BalanceSummary(ResponseSchema):
     # The open invoice with the earliest due date.
     next_due_invoice_id: UUID | None
     next_due_date: date | None
+    # The parts of `balance` that are due on `next_due_date`, and overdue.
+    next_due_amount: Money
+    overdue_amount: Money
 
 
 class StatementPage(Page[InvoiceSummary], BalanceSummary):

@@ -48,6 +48,7 @@ LongText = Annotated[TrimmedLongText, StringConstraints(min_length=1)]
 OptionalShortText = Annotated[TrimmedShortText | None, AfterValidator(convert_blank_to_none)]
 OptionalLongText = Annotated[TrimmedLongText | None, AfterValidator(convert_blank_to_none)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailCode = Annotated[str, Field(pattern=r"^[0-9]{6}$")]
 QuantityInput = Annotated[Decimal, Field(gt=0, le=MAX_QUANTITY, decimal_places=2)]
 MoneyInput = Annotated[Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT, decimal_places=2)]
 ShownAmount = Annotated[

@@ -14,6 +14,7 @@ class HomeResponse(BalanceSummary):
     next_booking: BookingResponse | None
     unread_phone_message_count: int
     unread_mail_notice_count: int
+    waiting_mail_count: int
     unread_chat_message_count: int
     expected_guest_count: int
     # The token that this session has registered.

@@ -2,7 +2,7 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 
 from portico.models.plan import ServiceCode
 from portico.schemas.common.base import EditRequest, Page, RequestSchema, ResponseSchema, VersionedResponse
@@ -15,6 +15,13 @@ class AllowanceRequest(RequestSchema):
     service_code: ServiceCode
     included: Decimal = Field(ge=0, le=MAX_QUANTITY, decimal_places=2)
     unit_price: PriceInput
+
+    @field_validator("included")
+    @classmethod
+    def check_whole_quantity(cls, included: Decimal, info: ValidationInfo) -> Decimal:
+        if included % 1 and info.data.get("service_code") != ServiceCode.ROOM_HOURS:
+            raise ValueError("included must be a whole number unless serviceCode is room_hours")
+        return included
 
 
 class PlanRequest(EditRequest):

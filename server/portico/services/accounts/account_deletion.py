@@ -4,10 +4,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent
 from portico.models.member import Member, Role
-from portico.services.accounts import staff_accounts
+from portico.services.accounts import staff_accounts, unclaimed_mail
 from portico.services.auth import sessions, sign_in_codes
 from portico.services.billing.invoices import issuing
-from portico.services.bookings import booking_changes
+from portico.services.bookings import booking_changes, booking_erasure
 from portico.services.common import events, idempotency, locks, members, photos
 from portico.services.common.actor import Actor
 from portico.services.community import conversations, member_blocks
@@ -29,6 +29,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await guests.erase_member_guests(db, member_id=member.id)
     await call_instructions.erase_member_instructions(db, member_id=member.id)
     await phone_messages.erase_member_messages(db, member_id=member.id)
+    await unclaimed_mail.report_waiting_mail(db, actor=actor, member=member)
     await mail_notices.erase_member_notices(db, member_id=member.id)
     await member_blocks.erase_member_blocks(db, member_id=member.id)
     await conversations.erase_member_conversations(db, member_id=member.id)
@@ -36,6 +37,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await idempotency.erase_member_responses(db, member_id=member.id)
     await sign_in_codes.delete_codes(db, email=member.email)
     await sessions.revoke_member_sessions(db, member_id=member.id)
+    await booking_erasure.erase_member_titles(db, member_id=member.id)
     # The last invoice needs the member's name and address, and queues notifications of its own.
     await issuing.invoice_unbilled_overage(db, actor=actor, member=member)
     await outbox.erase_member_notifications(db, member=member)
@@ -49,6 +51,7 @@ async def erase_profile(db: AsyncSession, *, member: Member, now: datetime) -> N
     member.company = ""
     member.title = member.bio = member.last_signed_in_at = None
     member.skills = []
+    member.previous_emails = []
     member.role = Role.MEMBER
     member.active = member.listed = member.notifications_enabled = False
     member.deleted_at = now

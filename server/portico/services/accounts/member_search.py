@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, case, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.pagination import fetch_page
@@ -36,10 +36,11 @@ def match_query(query: str) -> ColumnElement[bool]:
     # The trigram index finds fewer than three characters only at the start of a word.
     if 0 < len(normalized_query) < TRIGRAM_LENGTH:
         return match_word_prefix(normalized_query)
-    has_all_words = match_all_words(Member.search_text, query)
-    if "@" in query:
-        return has_all_words | Member.email.contains(query.lower(), autoescape=True)
-    return has_all_words
+    return and_(true(), *map(match_name_or_email, query.lower().split()))
+
+
+def match_name_or_email(word: str) -> ColumnElement[bool]:
+    return match_all_words(Member.search_text, word) | Member.email.contains(word, autoescape=True)
 
 
 def match_word_prefix(prefix: str) -> ColumnElement[bool]:

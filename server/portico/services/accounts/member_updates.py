@@ -9,7 +9,7 @@ from portico.core.errors import RuleError
 from portico.models.member import Member, Role
 from portico.models.plan import Plan
 from portico.schemas.accounts.members import DeskMemberResponse, MemberUpdate
-from portico.services.accounts import invitations, staff_accounts
+from portico.services.accounts import email_changes, staff_accounts
 from portico.services.auth import sessions
 from portico.services.bookings import booking_changes
 from portico.services.common import events, locks, members, records
@@ -42,9 +42,9 @@ async def update_member(
     member.company = request.company or member.company
     members.update_search_columns(member)
     if request.email is not None and request.email != member.email:
-        await change_email(db, member=member, email=request.email)
-        if member.active:
-            invitations.queue_invitation(db, actor=actor, member=member, public_url=public_url)
+        await email_changes.change_email(
+            db, actor=actor, member=member, email=request.email, code=request.code, public_url=public_url
+        )
     events.publish_change(db, ChangeEvent.MEMBER, member_id=member.id)
     return DeskMemberResponse.model_validate(member)
 
@@ -65,9 +65,3 @@ async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: 
     member.active = active
     # Desk lists only the guests of active hosts.
     events.publish_change(db, ChangeEvent.GUEST, member_id=member.id)
-
-
-async def change_email(db: AsyncSession, *, member: Member, email: str) -> None:
-    member.email = email
-    await members.flush_members(db)
-    await sessions.revoke_member_sessions(db, member_id=member.id)

@@ -92,6 +92,17 @@ async def revoke_session(db: AsyncSession, *, actor: Actor) -> None:
     await delete_sessions(db, MemberSession.id == actor.session_id)
 
 
+async def revoke_other_sessions(db: AsyncSession, *, actor: Actor) -> None:
+    is_own = MemberSession.member_id == actor.member.id
+    await delete_sessions(db, is_own & (MemberSession.id != actor.session_id))
+
+
+async def sign_out_member(db: AsyncSession, *, member_id: UUID) -> None:
+    """Lock the member and revoke all of their sessions."""
+    await locks.lock_member(db, member_id=member_id)
+    await revoke_member_sessions(db, member_id=member_id)
+
+
 async def revoke_member_sessions(db: AsyncSession, *, member_id: UUID) -> None:
     await delete_sessions(db, MemberSession.member_id == member_id)
 

@@ -55,7 +55,9 @@ async def search_member_ids(db: AsyncSession, *, query: str) -> Sequence[UUID]:
 
 
 def update_search_columns(member: Member) -> None:
-    """Call after changing the member's name, company or skills."""
+    """Call after changing the member's name, company, title or skills."""
     # Transliteration can lengthen a name past the size limit of a B-tree entry.
     member.sort_name = normalize_search_text(member.name)[:MAX_SHORT_TEXT_LENGTH]
-    member.search_text = normalize_search_text(" ".join([member.name, member.company, *member.skills]))
+    member.search_text = normalize_search_text(f"{member.name} {member.company}")
+    profile_texts = filter(None, [member.name, member.company, member.title, *member.skills])
+    member.directory_text = normalize_search_text(" ".join(profile_texts))

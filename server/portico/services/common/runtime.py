@@ -54,12 +54,17 @@ class Runtime:
         await self.engine.dispose()
 
 
+def get_runtime(db: AsyncSession) -> Runtime:
+    runtime: Runtime = db.info[RUNTIME_KEY]
+    return runtime
+
+
 def start_after_commit(db: AsyncSession, task: Callable[[Runtime], Coroutine[Any, Any, None]]) -> None:
     """Start `task` in the background once `db` commits; the response does not wait for it."""
-    runtime: Runtime = db.info[RUNTIME_KEY]
+    runtime = get_runtime(db)
     database.call_after_commit(db, lambda: runtime.tasks.start_task(task(runtime)))
 
 
 def start_delivery_after_commit(db: AsyncSession, medium: Medium) -> None:
-    runtime: Runtime = db.info[RUNTIME_KEY]
+    runtime = get_runtime(db)
     database.call_after_commit(db, lambda: runtime.start_delivery(medium))

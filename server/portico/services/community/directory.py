@@ -41,7 +41,7 @@ def select_has_blocked(*, blocker_id: UUID, blocked_id: UUID) -> Exists:
 async def search_members(db: AsyncSession, *, query: str, cursor: str | None) -> DirectoryPage:
     if 0 < len(query) < MIN_QUERY_LENGTH:
         raise QueryTooShortError(f"query must be empty or have at least {MIN_QUERY_LENGTH} characters")
-    statement = select(*PUBLIC_COLUMNS).where(IS_IN_DIRECTORY, match_all_words(Member.search_text, query))
+    statement = select(*PUBLIC_COLUMNS).where(IS_IN_DIRECTORY, match_all_words(Member.directory_text, query))
     page = await fetch_page(db, statement, sort_key=NAME_SORT_KEY, cursor=cursor, descending=False)
     words = normalize_search_text(query).split()
     entries = [

@@ -7,7 +7,7 @@ from portico.core.dates import get_day_bounds
 from portico.core.pagination import AnySelect
 from portico.models.chat import IS_UNREAD, ChatMessage
 from portico.models.guest import Guest, GuestStatus
-from portico.models.mail_notice import MailNotice
+from portico.models.mail_notice import IS_WAITING, MailNotice
 from portico.models.notification import PushToken
 from portico.models.phone_message import PhoneMessage
 from portico.schemas.dashboards.home import HomeResponse
@@ -42,6 +42,7 @@ def select_counts_and_push_token(actor: Actor) -> AnySelect:
             "unread_phone_message_count"
         ),
         select_count(MailNotice.member_id == member_id, ~MailNotice.read).label("unread_mail_notice_count"),
+        select_count(MailNotice.member_id == member_id, IS_WAITING).label("waiting_mail_count"),
         select_count(ChatMessage.recipient_id == member_id, IS_UNREAD).label("unread_chat_message_count"),
         select_count(Guest.member_id == member_id, is_expected).label("expected_guest_count"),
         select(PushToken.token).where(PushToken.session_id == actor.session_id).limit(1).label("push_token"),

@@ -64,3 +64,23 @@ async def test_detail_lists_allowed_actions(staff_client, invoice):
 
 async def test_unknown_invoice_is_not_found(staff_client):
     assert (await staff_client.get(f"/desk/invoices/{uuid4()}")).status_code == 404
+
+
+async def test_open_filter_lists_unpaid_and_overdue_invoices(member, factory, staff_client):
+    for status in (InvoiceStatus.UNPAID, InvoiceStatus.OVERDUE, InvoiceStatus.PAID, InvoiceStatus.VOID):
+        await factory.update_record(await factory.create_invoice(member), status=status)
+
+    assert await list_desk_numbers(staff_client, status="open") == ["INV-00002", "INV-00001"]
+
+
+@pytest.mark.parametrize("query", ["diaz northlight", "vega faro"])
+async def test_search_matches_printed_and_current_name(other_invoice, member, staff_client, query):
+    await staff_client.patch(f"/desk/members/{member.id}", json={"name": "Ana Vega", "company": "Faro"})
+
+    assert await list_desk_numbers(staff_client, query=query) == ["INV-00001"]
+
+
+async def test_search_ignores_title_and_skills(invoice, member_client, staff_client):
+    await member_client.patch("/me", json={"title": "Designer", "skills": ["Design"]})
+
+    assert await list_desk_numbers(staff_client, query="design") == []

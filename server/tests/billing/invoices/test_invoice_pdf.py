@@ -95,6 +95,25 @@ async def test_script_without_font_is_transliterated(invoice, factory, member_cl
     assert "Northlight slvm" in await fetch_pdf_text(member_client, invoice)
 
 
+async def test_emoji_without_font_is_omitted(invoice, factory, member_client):
+    await factory.update_record(invoice, bill_to_company="Launch 🚀 Lab 👩🏽‍💻 :beta:")
+
+    assert "Launch Lab :beta: Ana Díaz" in await fetch_pdf_text(member_client, invoice)
+
+
+async def test_name_that_is_also_company_is_printed_once(invoice, factory, member_client):
+    await factory.update_record(invoice, bill_to_company="Ana Díaz")
+
+    assert (await fetch_pdf_text(member_client, invoice)).count("Ana Díaz") == 1
+
+
+async def test_pdf_and_email_name_both_years_of_period(member, factory, member_client, email_sender):
+    invoice = await factory.create_invoice(member, periodStart="2027-01-15", periodEnd="2028-01-31")
+
+    for text in (await fetch_pdf_text(member_client, invoice), email_sender.emails[0].body):
+        assert "Jan 15, 2027 – Jan 31, 2028" in text
+
+
 @pytest.fixture
 async def long_invoice_pages(member, member_client, factory):
     invoice = await factory.create_invoice(member, lines=[("1", "9.99")] * 120)

@@ -1,3 +1,4 @@
+from datetime import date
 from decimal import Decimal
 
 from portico.models.invoice import InvoiceStatus
@@ -43,3 +44,15 @@ async def test_invoice_of_another_member_is_not_found(member_client, factory):
     invoice = await factory.create_invoice(await factory.create_member())
 
     assert (await member_client.get(f"/invoices/{invoice.id}")).status_code == 404
+
+
+async def test_balance_separates_next_due_and_overdue_amounts(member_client, member, factory):
+    for day in (10, 10, 15):
+        invoice = await factory.create_invoice(member)
+        await factory.update_record(invoice, status=InvoiceStatus.OVERDUE, due_date=date(2027, 1, day))
+    await factory.create_invoice(member)
+
+    statement = (await member_client.get("/invoices")).json()
+
+    amounts = [statement[name] for name in ("nextDueAmount", "overdueAmount", "balance")]
+    assert amounts == ["301.60", "452.40", "603.20"]

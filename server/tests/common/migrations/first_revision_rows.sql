@@ -4,7 +4,7 @@ VALUES (1, 'Harbor Point', 'America/New_York', 'USD', 16, 14, 1);
 INSERT INTO photos (id, content, thumbnail) VALUES ('$id', 'content', 'thumbnail');
 INSERT INTO plans (id, name, monthly_fee, allowances) VALUES ('$id', 'Private Office', 470, '[]');
 INSERT INTO members (id, email, name, company, role, photo_id, plan_id, sort_name, search_text, created_at)
-VALUES ('$id', 'ana@example.com', 'Ana Díaz', 'Northlight', 'staff', '$id', '$id', 'ana diaz', 'ana diaz', '2027-01-01Z');
+VALUES ('$id', 'ana@example.com', 'Ana Díaz', 'Northlight', 'staff', '$id', '$id', 'ana diaz', 'ana diaz northlight', '2027-01-01Z');
 INSERT INTO plan_terms (member_id, start_month, plan_name, monthly_fee, allowances)
 VALUES ('$id', '2027-01-01', 'Private Office', 470, '[]');
 

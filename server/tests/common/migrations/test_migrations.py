@@ -109,6 +109,15 @@ async def fetch_after_upgrade_from_release(setup_statement, query):
         return tuple(await connection.fetchrow(query))
 
 
+async def test_search_columns_are_rebuilt():
+    row = await fetch_after_upgrade_from_release(
+        "UPDATE members SET title = 'CEO', skills = '{Diseño}', search_text = 'ana diaz northlight diseno'",
+        "SELECT members.search_text, directory_text, invoices.search_text FROM members, invoices",
+    )
+
+    assert row == ("ana diaz northlight", "ana diaz northlight ceo diseno", "ana diaz northlight")
+
+
 async def test_queued_push_gets_source_and_priority():
     source_id = uuid4()
 

@@ -4,7 +4,10 @@ export const IMPORT_COLUMNS = {
     description: 'Addresses already in Portico are skipped',
   },
   name: { title: 'Name', description: 'First and last name together' },
-  company: { title: 'Company', description: 'Printed on their invoices' },
+  company: {
+    title: 'Company',
+    description: 'Printed on their invoices. If empty, their name is used',
+  },
   plan: { title: 'Plan', description: 'One of your plans, or empty for none' },
   openingBalance: {
     title: 'Opening balance',

@@ -19,7 +19,8 @@ export const accountSchema = z.object({
   role: z.enum(['member', 'staff']),
 });
 
-export default function AccountFields({ emailHint }) {
+/** `children` follow the e-mail field. */
+export default function AccountFields({ emailHint, children }) {
   const role = useWatch({ name: 'role' });
   return (
     <>
@@ -30,6 +31,7 @@ export default function AccountFields({ emailHint }) {
         {...EMAIL_INPUT_PROPS}
         nextField="name"
       />
+      {children}
       <TextField
         name="name"
         label="Name"

@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
-import { useResendInvitation } from '../../../api/accounts/deskMembers';
+import {
+  useResendInvitation,
+  useRevokeMemberSessions,
+} from '../../../api/accounts/deskMembers';
 import { showErrorToast } from '../../../hooks/toasts';
 import { useToday } from '../../../hooks/useCenterTime';
 import { useWrite } from '../../../hooks/useWrite';
 import { formatDate, formatDayDistance } from '../../../lib/dates';
+import SignOutEverywhereRow from '../../auth/SignOutEverywhereRow';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 
@@ -14,6 +18,7 @@ export default function MemberAccountCard({ overview }) {
   const navigation = useNavigation();
   const today = useToday();
   const resendInvitation = useResendInvitation(overview.id);
+  const revokeSessions = useRevokeMemberSessions(overview.id);
   const { startWrite, isPending } = useWrite();
   const invitationWrite = {
     title: 'Resend invitation',
@@ -55,6 +60,13 @@ export default function MemberAccountCard({ overview }) {
           disabled={isPending}
           requiresConnection
           onPress={() => startWrite(invitationWrite)}
+        />
+      )}
+      {overview.active && (
+        <SignOutEverywhereRow
+          mutation={revokeSessions}
+          message={`${overview.name} is signed out on every phone, and can sign in again with a new code.`}
+          successMessage={`${overview.name} is signed out`}
         />
       )}
     </RowGroup>

@@ -7,10 +7,15 @@ import QueryList from '../../layout/QueryList';
 import EmptyState from '../../ui/EmptyState';
 import MemberRow from '../../ui/MemberRow';
 import SearchField from '../../ui/SearchField';
+import AccountBadge from './AccountBadge';
 
 export default function MemberSearch({ onSelect }) {
   const [searchText, setSearchText] = useState('');
-  const membersQuery = useDeskMembers(searchText);
+  // A search also finds deactivated members, so that staff learn why they cannot be selected.
+  const membersQuery = useDeskMembers(
+    searchText,
+    searchText ? 'all' : 'active',
+  );
   return (
     <>
       <View style={styles.search}>
@@ -27,8 +32,8 @@ export default function MemberSearch({ onSelect }) {
         renderItem={member => (
           <MemberRow
             member={member}
-            trailing={null}
-            onPress={() => onSelect(member)}
+            trailing={member.active ? null : <AccountBadge member={member} />}
+            onPress={member.active ? () => onSelect(member) : undefined}
           />
         )}
         emptyState={

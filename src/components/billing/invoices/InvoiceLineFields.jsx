@@ -60,7 +60,6 @@ export default function InvoiceLineFields() {
             <TextField
               name={`lines.${index}.unitPrice`}
               label="Unit price"
-              placeholder="0.00"
               keyboardType={SIGNED_KEYBOARD_TYPE}
               returnKeyType="done"
             />

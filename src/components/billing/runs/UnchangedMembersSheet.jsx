@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
 import { formatMoney } from '../../../lib/money';
+import { searchItems } from '../../../lib/search';
 import { joinDetails } from '../../../lib/text';
 import { spacing } from '../../../theme/metrics';
 import FlashListCell from '../../layout/FlashListCell';
@@ -14,24 +15,14 @@ import Footnote from '../../ui/Footnote';
 import SearchField from '../../ui/SearchField';
 import SwitchRow from '../../ui/SwitchRow';
 
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-
-function normalizeText(text) {
-  return text.normalize('NFD').replace(COMBINING_ACCENTS, '').toLowerCase();
-}
-
-function filterItems(items, searchText) {
-  const query = normalizeText(searchText);
-  return items.filter(({ member }) =>
-    normalizeText(`${member.name} ${member.company}`).includes(query),
-  );
-}
-
 /** Lists the members with nothing to review, each with a switch that includes them. Open while mounted. */
 export default function UnchangedMembersSheet({ items, exclusions, onClose }) {
   const { currency } = useCenter();
   const [searchText, setSearchText] = useState('');
-  const matches = searchText ? filterItems(items, searchText) : items;
+  const matches = searchItems(items, searchText, ({ member }) => [
+    member.name,
+    member.company,
+  ]);
 
   function renderItem({ item: { member, total }, index }) {
     const isExcluded = exclusions.hasMember(member);

@@ -1,10 +1,30 @@
+import { z } from 'zod/v3';
 import { useUpdateMember } from '../../../api/accounts/deskMembers';
+import { useCurrentMember } from '../../../api/dashboards/home';
 import AccountFields, {
   accountSchema,
 } from '../../../components/accounts/members/AccountFields';
+import EmailCodeField from '../../../components/accounts/members/EmailCodeField';
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
+import { CODE_LENGTH } from '../../../components/auth/CodeField';
 import FormScreen from '../../../components/layout/FormScreen';
 import { useApiForm } from '../../../hooks/useApiForm';
+
+/** Outputs a `code` only for an address of which `requiresCode` is true. */
+function buildSchema(requiresCode) {
+  return accountSchema
+    .extend({ code: z.string().transform(text => text.replace(/\D/g, '')) })
+    .refine(
+      ({ email, code }) => !requiresCode(email) || code.length === CODE_LENGTH,
+      {
+        path: ['code'],
+        message: 'Enter the 6-digit code',
+      },
+    )
+    .transform(({ code, ...account }) =>
+      requiresCode(account.email) ? { ...account, code } : account,
+    );
+}
 
 export default function EditMemberScreen({ route }) {
   return (
@@ -18,9 +38,10 @@ function EditMemberForm({
   member: { id, email, name, company, role, version },
 }) {
   const updateMember = useUpdateMember(id);
+  const isOwnAccount = useCurrentMember().id === id;
   const form = useApiForm({
-    schema: accountSchema,
-    defaultValues: { email, name, company, role },
+    schema: buildSchema(newEmail => isOwnAccount && newEmail !== email),
+    defaultValues: { email, name, company, role, code: '' },
     version,
     onSubmit: saveMember,
   });
@@ -32,7 +53,13 @@ function EditMemberForm({
 
   return (
     <FormScreen form={form} submitTitle="Save changes">
-      <AccountFields emailHint="A new address signs them out and gets an invitation." />
+      {isOwnAccount ? (
+        <AccountFields emailHint="You confirm a new address with a code sent to it.">
+          <EmailCodeField savedEmail={email} />
+        </AccountFields>
+      ) : (
+        <AccountFields emailHint="A new address signs them out and gets an invitation." />
+      )}
     </FormScreen>
   );
 }

@@ -16,7 +16,7 @@ import { getFirstName } from '../../../lib/text';
 
 const STATUSES = [
   { value: null, label: 'All' },
-  { value: 'unpaid', label: 'Unpaid' },
+  { value: 'open', label: 'Unpaid' },
   { value: 'overdue', label: 'Overdue' },
   { value: 'paid', label: 'Paid' },
   { value: 'overpaid', label: 'Overpaid' },
@@ -89,7 +89,8 @@ export default function DeskInvoicesScreen({ navigation, route }) {
 }
 
 function NoInvoices({ status, isSearch }) {
-  const title = status ? `No ${status} invoices` : 'No invoices';
+  const { label } = STATUSES.find(({ value }) => value === status);
+  const title = status ? `No ${label.toLowerCase()} invoices` : 'No invoices';
   if (isSearch)
     return (
       <EmptyState

@@ -33,22 +33,35 @@ function rejectNegative(numberSchema) {
   return numberSchema.refine(text => Number(text) >= 0, "Can't be negative");
 }
 
+function defaultToZero(numberSchema) {
+  return z.preprocess(text => text.trim() || '0', numberSchema);
+}
+
 const priceSchema = rejectNegative(amountSchema);
 const includedSchema = rejectNegative(decimalSchema).refine(
   text => Number(text) <= MAX_INCLUDED_QUANTITY,
   'Must be under 100,000',
 );
 
+const allowanceSchema = z
+  .object({
+    serviceCode: z.string(),
+    included: defaultToZero(includedSchema),
+    unitPrice: defaultToZero(priceSchema),
+  })
+  .refine(
+    ({ serviceCode, included }) =>
+      serviceCode === 'room_hours' || Number.isInteger(Number(included)),
+    {
+      path: ['included'],
+      message: 'Enter a whole number',
+    },
+  );
+
 const schema = z.object({
   name: buildRequiredText('Name the plan'),
   monthlyFee: priceSchema,
-  allowances: z.array(
-    z.object({
-      serviceCode: z.string(),
-      included: includedSchema,
-      unitPrice: priceSchema,
-    }),
-  ),
+  allowances: z.array(allowanceSchema),
 });
 
 function buildFormValues({ name, monthlyFee, allowances }) {
@@ -108,7 +121,6 @@ function PlanForm({ plan }) {
         name="monthlyFee"
         label="Monthly fee"
         hint={`Prices are in ${currency}, before tax.`}
-        placeholder="0.00"
         inputMode="decimal"
         nextField="allowances.0.included"
       />

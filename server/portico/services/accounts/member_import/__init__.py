@@ -2,7 +2,7 @@
 
 import asyncio
 
-from sqlalchemy import Text, any_, literal, select
+from sqlalchemy import Text, any_, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -52,11 +52,12 @@ async def import_members(db: AsyncSession, *, actor: Actor, content: bytes, publ
 
 
 async def read_file(db: AsyncSession, *, content: bytes, currency: str) -> ParsedFile:
-    """Parse `content` in a thread, and mark the rows whose address already belongs to a member."""
+    """Parse `content` in a thread, and mark the rows whose address is or was a member's."""
     plans = (await db.scalars(select(Plan))).all()
     parsed_file = await asyncio.to_thread(parse_file, content, plans=plans, currency=currency)
     emails = literal([row.email for row in parsed_file.rows], ARRAY(Text))
-    existing_emails = set(await db.scalars(select(Member.email).where(Member.email == any_(emails))))
+    known_emails = union_all(select(Member.email), select(func.unnest(Member.previous_emails))).subquery()
+    existing_emails = set(await db.scalars(select(known_emails).where(known_emails.c.email == any_(emails))))
     for row in parsed_file.rows:
         row.is_existing = row.email in existing_emails
     return parsed_file

@@ -50,7 +50,7 @@ def parse_file(content: bytes, *, plans: Sequence[Plan], currency: str) -> Parse
     parsers_by_column: dict[ImportColumn, Callable[[str], Any]] = {
         "email": lambda cell: parse_email(cell, seen_emails),
         "name": parse_name,
-        "company": parse_name,
+        "company": lambda cell: cell and parse_name(cell),
         "plan": lambda cell: find_plan(cell, plans),
         "openingBalance": lambda cell: parse_amount(cell, currency),
     }
@@ -75,7 +75,7 @@ def build_row(row_number: int, values: dict[ImportColumn, Any]) -> ImportRow:
         row_number=row_number,
         email=values["email"],
         name=values["name"],
-        company=values["company"],
+        company=values["company"] or values["name"],
         plan=values["plan"],
         opening_balance=values["openingBalance"],
     )

@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
 from portico.core.pagination import fetch_page
-from portico.models.invoice import IS_OVERPAID, Invoice
+from portico.core.search import match_all_words
+from portico.models.invoice import IS_OPEN, IS_OVERPAID, Invoice, InvoiceStatus
 from portico.models.member import Member
 from portico.schemas.billing.desk_invoices import DeskInvoicePage, DeskInvoiceResponse, InvoiceFilter
 from portico.services.billing.invoices import invoice_queries, voiding
@@ -17,6 +18,11 @@ from portico.services.billing.payments import manual_payments, payment_records
 from portico.services.common import members, records
 
 INVOICE_NUMBER_PATTERN = re.compile(r"(?:inv)?[ #-]*([0-9]{1,9})", re.IGNORECASE)
+FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
+    **{status: Invoice.status == status for status in InvoiceStatus},
+    "open": IS_OPEN,
+    "overpaid": IS_OVERPAID,
+}
 # The name and company are the invoice's, which outlive a deleted account.
 BILLED_MEMBER: Bundle[Any] = Bundle(
     "member",
@@ -34,21 +40,22 @@ async def list_invoices(
         *invoice_queries.SUMMARY_COLUMNS, IS_OVERPAID.label("is_overpaid"), BILLED_MEMBER
     ).join_from(Invoice, Member)
     if status:
-        statement = statement.where(IS_OVERPAID if status == "overpaid" else Invoice.status == status)
+        statement = statement.where(FILTER_CONDITIONS[status])
     if member_id:
         statement = statement.where(Invoice.member_id == member_id)
     if query:
-        statement = statement.where(await match_member_or_number(db, query=query))
+        statement = statement.where(await match_name_or_number(db, query=query))
     page = await fetch_page(db, statement, sort_key=[Invoice.sequence], cursor=cursor, descending=True)
     return DeskInvoicePage.model_validate(page)
 
 
-async def match_member_or_number(db: AsyncSession, *, query: str) -> ColumnElement[bool]:
-    """Accept an invoice number with or without its prefix and zeros."""
-    matches_member = Invoice.member_id.in_(await members.search_member_ids(db, query=query))
+async def match_name_or_number(db: AsyncSession, *, query: str) -> ColumnElement[bool]:
+    """Match the printed name, the member's current one, or a number with or without its prefix and zeros."""
+    member_ids = await members.search_member_ids(db, query=query)
+    matches_name = match_all_words(Invoice.search_text, query) | Invoice.member_id.in_(member_ids)
     if number_match := INVOICE_NUMBER_PATTERN.fullmatch(query):
-        return matches_member | (Invoice.sequence == int(number_match[1]))
-    return matches_member
+        return matches_name | (Invoice.sequence == int(number_match[1]))
+    return matches_name
 
 
 async def get_invoice(db: AsyncSession, *, invoice_id: UUID) -> DeskInvoiceResponse:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.money import ZERO
 from portico.core.pagination import fetch_page
-from portico.models.invoice import IS_OPEN, Invoice
+from portico.models.invoice import IS_OPEN, IS_OVERDUE, Invoice
 from portico.models.invoice_line import InvoiceLine
 from portico.models.payment import Payment, PaymentStatus
 from portico.schemas.billing.invoices import BalanceSummary, InvoiceHeader, InvoiceResponse, StatementPage
@@ -31,16 +31,19 @@ SUMMARY_COLUMNS = (
 
 async def get_balance(db: AsyncSession, *, member_id: UUID) -> BalanceSummary:
     statement = (
-        select(Invoice.id, Invoice.due_date, Invoice.balance)
+        select(Invoice.id, Invoice.due_date, Invoice.balance, IS_OVERDUE.label("is_overdue"))
         .where(Invoice.member_id == member_id, IS_OPEN)
         .order_by(Invoice.due_date, Invoice.sequence)
     )
     open_invoices = (await db.execute(statement)).all()
+    next_due_date = open_invoices[0].due_date if open_invoices else None
     return BalanceSummary(
         balance=sum((invoice.balance for invoice in open_invoices), ZERO),
         open_invoice_count=len(open_invoices),
         next_due_invoice_id=open_invoices[0].id if open_invoices else None,
-        next_due_date=open_invoices[0].due_date if open_invoices else None,
+        next_due_date=next_due_date,
+        next_due_amount=sum((row.balance for row in open_invoices if row.due_date == next_due_date), ZERO),
+        overdue_amount=sum((row.balance for row in open_invoices if row.is_overdue), ZERO),
     )
 
 

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError, RuleError
 from portico.core.money import ZERO
+from portico.core.search import normalize_search_text
 from portico.models.center import Center
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import InvoiceLine
@@ -147,6 +148,7 @@ def build_invoice(draft: InvoiceDraft, *, sequence: int, center: Center, today: 
         issuer_phone=center.contact_phone,
         bill_to_name=draft.member.name,
         bill_to_company=draft.member.company,
+        search_text=normalize_search_text(f"{draft.member.name} {draft.member.company}"),
         lines=[build_line(line, draft.member, line_index) for line_index, line in enumerate(draft.lines)],
     )
 

@@ -1,0 +1,42 @@
+"""Changes the address with which a member signs in."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.contract import ErrorCode
+from portico.core.errors import RuleError
+from portico.models.member import Member
+from portico.services.accounts import invitations
+from portico.services.auth import sessions, sign_in_codes
+from portico.services.common import members
+from portico.services.common.actor import Actor
+from portico.services.common.runtime import get_runtime
+
+
+class EmailCodeRequiredError(RuleError):
+    code = ErrorCode.EMAIL_CODE_REQUIRED
+    field = "code"
+
+
+async def change_email(
+    db: AsyncSession, *, actor: Actor, member: Member, email: str, code: str | None, public_url: str
+) -> None:
+    """Change the address of the locked `member`. The actor's own needs the `code` sent to `email`."""
+    member.previous_emails = sorted({*member.previous_emails, member.email})
+    member.email = email
+    await members.flush_members(db)
+    if member.id == actor.member.id:
+        await confirm_own_email(db, actor=actor, email=email, code=code)
+        return
+    await sessions.revoke_member_sessions(db, member_id=member.id)
+    if member.active:
+        invitations.queue_invitation(db, actor=actor, member=member, public_url=public_url)
+
+
+async def confirm_own_email(db: AsyncSession, *, actor: Actor, email: str, code: str | None) -> None:
+    if code is None:
+        raise EmailCodeRequiredError(
+            f"code is required for member_id={actor.member.id} to change their email"
+        )
+    # In a second transaction, so that a failed attempt is counted although `db` rolls back.
+    await sign_in_codes.redeem_code(get_runtime(db), email=email, code=code)
+    await sessions.revoke_other_sessions(db, actor=actor)

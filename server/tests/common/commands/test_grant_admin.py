@@ -1,0 +1,50 @@
+import asyncio
+
+import pytest
+from click.testing import CliRunner
+
+from portico.cli import cli
+from portico.models.member import Member
+from portico.models.session import SignInCode
+
+
+def grant_admin(factory, *arguments):
+    environment = {"DATABASE_URL": factory.runtime.settings.database_url}
+    # A command starts its own event loop.
+    return asyncio.to_thread(CliRunner().invoke, cli, ["grant-admin", *arguments], env=environment)
+
+
+async def test_deactivated_member_becomes_active_staff(factory, member):
+    await factory.update_record(member, active=False)
+
+    await grant_admin(factory, "Ana@Example.com")
+
+    assert (await (await factory.create_client(member)).get("/desk/summary")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("options", "expected_name"), [([], "rosa"), (["--name", "Rosa Marín"], "Rosa Marín")]
+)
+async def test_unknown_address_gets_new_staff_account(factory, options, expected_name):
+    result = await grant_admin(factory, "rosa@example.com", *options)
+
+    assert result.output.startswith("Created")
+    [account] = await factory.list_records(Member)
+    assert (account.name, account.role, account.active) == (expected_name, "staff", True)
+
+
+async def test_sign_in_lock_is_cleared(factory, member, anonymous_client):
+    await anonymous_client.post("/auth/code", json={"email": member.email})
+    [code] = await factory.list_records(SignInCode)
+    await factory.update_record(code, failed_attempt_count=20)
+
+    await grant_admin(factory, member.email)
+
+    assert (await anonymous_client.post("/auth/code", json={"email": member.email})).status_code == 202
+
+
+async def test_invalid_address_is_named(factory):
+    result = await grant_admin(factory, "rosa")
+
+    assert result.exit_code == 1
+    assert "ADDRESS='rosa' is invalid" in result.output
