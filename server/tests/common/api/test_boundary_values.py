@@ -31,6 +31,7 @@ OPTIONAL_VALUES = {
     **dict.fromkeys(["active", "includePlanFee", "listed", "notificationsEnabled"], True),
     **dict.fromkeys(["callerNumber", "contactPhone", "cursor", "forwardAddress", "legalAddress"], "Faro"),
     **dict.fromkeys(["reference", "taxId", "trackingNumber", "transferInstructions"], "Faro"),
+    **dict.fromkeys(["expectedAmount", "expectedTotal"], "150.80"),
     "contactEmail": "desk@example.com",
     "excludedMemberIds": [str(uuid4())],
     "group": "all",
@@ -39,6 +40,7 @@ OPTIONAL_VALUES = {
     "scope": "single",
     "size": "thumbnail",
     "status": "resolved",
+    "version": 1,
 }
 INPUT_OPERATIONS = [
     operation for operation in OPERATIONS if operation.body_field_names or operation.query_parameter_names
