@@ -114,7 +114,7 @@ test('blocking a room', async ({ openPhone }) => {
   await phone.chooseOption('All rooms');
   await phone.chooseOption('Part of a day');
   await phone.fillFields({ Reason: 'Fire drill' });
-  await phone.tapButton('Block this time');
+  await phone.getText("That time isn't free").scrollIntoViewIfNeeded();
   await phone.takeScreenshots('booking-desk-block-conflict');
 });
 

@@ -6,10 +6,10 @@ async function openRoomDay(phone, { roomName, date }) {
   await phone.tapButton(roomName);
 }
 
-/** Taps the slots that start at `start` and end at `end`. */
+/** Taps the rows of the times `start` and `end`. */
 async function tapRange(phone, { start, end }) {
   await phone.tapButton(`${start}–`);
-  await phone.tapButton(new RegExp(`–${end}, free`));
+  await phone.tapButton(`Until ${end}`);
 }
 
 /** Returns the center of a selection handle on the line at `time`. */

@@ -1,4 +1,5 @@
-// A selection is `{ firstIndex, lastIndex }`, inclusive indexes into a day's slots.
+// A selection is `{ firstIndex, lastIndex }`, inclusive indexes into a day's slots. One that a tap made
+// also has a `stage`: 'awaitingEnd', 'complete', or 'truncated' at the maximum length.
 import { formatTime } from './dates';
 
 /**
@@ -63,15 +64,27 @@ export function extendSelection(roomDay, anchorIndex, targetIndex) {
 }
 
 /**
- * Returns the selection after a tap on a free slot. A tap ends the range that a single selected
- * slot started; where no such range is possible, it starts a new one.
+ * Returns the selection after a tap on the row at `index`. A row stands for the time at which its slot
+ * starts, so the slot of an end row is not selected. The row after the last slot is closing time.
  */
-export function applySlotTap(roomDay, selection, index) {
-  const singleSlot = { firstIndex: index, lastIndex: index };
-  if (!selection || countSlots(selection) > 1) return singleSlot;
-  if (selection.firstIndex === index) return null;
-  const range = extendSelection(roomDay, selection.firstIndex, index);
-  return containsIndex(range, index) ? range : singleSlot;
+export function applyRowTap(roomDay, selection, index) {
+  const newStart = {
+    firstIndex: index,
+    lastIndex: index,
+    stage: 'awaitingEnd',
+  };
+  if (selection?.stage !== 'awaitingEnd' || index < selection.firstIndex)
+    return newStart;
+  if (index === selection.firstIndex) return null;
+  const range = extendSelection(roomDay, selection.firstIndex, index - 1);
+  if (range.lastIndex === index - 1) return { ...range, stage: 'complete' };
+  return countSlots(range) === roomDay.maxSlotCount
+    ? { ...range, stage: 'truncated' }
+    : newStart;
+}
+
+export function isEndRow(roomDay, selection, index) {
+  return applyRowTap(roomDay, selection, index)?.stage === 'complete';
 }
 
 export function countSlots({ firstIndex, lastIndex }) {

@@ -145,11 +145,19 @@ it.each([
 });
 
 it('passes a tap on a handle to the next slot', () => {
-  const { onComplete } = renderGrid({ firstIndex: 4, lastIndex: 4 });
+  const { onComplete } = renderGrid({
+    firstIndex: 4,
+    lastIndex: 4,
+    stage: 'awaitingEnd',
+  });
 
   tapBelowEndHandle();
 
-  expect(onComplete).toHaveBeenCalledWith({ firstIndex: 4, lastIndex: 5 });
+  expect(onComplete).toHaveBeenCalledWith({
+    firstIndex: 4,
+    lastIndex: 4,
+    stage: 'complete',
+  });
 });
 
 it('ignores a tap on a handle over a booked slot', () => {

@@ -38,7 +38,7 @@ it("treats the booking's own slots as free", async () => {
   const { navigations } = renderScreen(MoveBookingScreen, { params });
 
   await pressButton('11:00–11:30, free');
-  await pressButton('12:30–13:00, free');
+  await pressButton('Until 13:00');
 
   expect(navigations[0].params.range).toEqual(buildRange('11:00', '13:00'));
 });
@@ -52,4 +52,17 @@ it('keeps the times when the room changes', async () => {
   await pressButton('Continue');
 
   expect(navigations[0].params).toMatchObject({ roomId: otherRoom.id, range });
+});
+
+it('moves a 30-minute booking without stretching it', async () => {
+  mockResponse(
+    'GET /bookings/{bookingId}',
+    buildBooking(buildRange('10:00', '10:30')),
+  );
+  const { navigations } = renderScreen(MoveBookingScreen, { params });
+  await pressButton('14:00–14:30, free');
+
+  await pressButton('Continue');
+
+  expect(navigations[0].params.range).toEqual(buildRange('14:00', '14:30'));
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import MoveConfirmScreen from '../../src/screens/bookings/MoveConfirmScreen';
 import { buildBooking, buildOverage, buildRange } from '../factories/bookings';
+import { buildPage } from '../factories/page';
 import { mockError, mockResponse } from '../support/mockApi';
 import { mockRoom } from '../support/mockRecords';
 import { renderLoadedScreen, setOffline } from '../support/renderScreen';
@@ -62,4 +63,14 @@ it('disables Save change when offline', async () => {
   setOffline();
 
   expect(screen.getByRole('button', { name: 'Save change' })).toBeDisabled();
+});
+
+it('describes a change within an inactive room', async () => {
+  mockResponse('GET /rooms', buildPage([]));
+
+  await renderLoadedScreen(MoveConfirmScreen, {
+    params: { ...params, range: buildRange('10:00', '11:00') },
+  });
+
+  expect(await screen.findByText('Studio · 1 room hour')).toBeOnTheScreen();
 });

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import MyBookingsScreen from '../../src/screens/bookings/MyBookingsScreen';
+import { useClockStore } from '../../src/stores/clockStore';
 import {
   TODAY,
   buildAvailability,
   buildBooking,
+  buildFollowingBookings,
   buildRange,
 } from '../factories/bookings';
 import { buildPage } from '../factories/page';
@@ -12,6 +14,7 @@ import { renderScreen, setOffline } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 const CANCEL_ROUTE = 'POST /bookings/{bookingId}/cancel';
+const FOLLOWING_ROUTE = 'GET /bookings/{bookingId}/following';
 
 function renderBookings(bookings, options) {
   mockResponse('GET /bookings', buildPage(bookings));
@@ -26,6 +29,10 @@ function renderRunningBooking({ nextStart }) {
   );
   return renderBookings([buildBooking(range)]);
 }
+
+beforeEach(() => {
+  mockResponse(FOLLOWING_ROUTE, buildFollowingBookings());
+});
 
 it('shows the loaded content', async () => {
   mockResponse('GET /bookings', buildPage([buildBooking()]));
@@ -53,6 +60,52 @@ it.each([
 
   await screen.findByText(/^Bookings? cancelled/);
   expect(requests[0].query).toEqual({ scope: expectedScope });
+});
+
+it('names the count, dates and hours of all that follow', async () => {
+  renderBookings([buildBooking({ seriesId: 'series-1' })]);
+
+  await pressButton('Cancel Planning');
+
+  expect(
+    await screen.findByText(
+      /4 bookings, on Feb 11, Feb 18, Feb 25, Mar 4. You get 8 room hours back/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('does not offer to cancel following bookings that it cannot name', async () => {
+  mockError(FOLLOWING_ROUTE, 404, 'not_found');
+  renderBookings([buildBooking({ seriesId: 'series-1' })]);
+
+  await pressButton('Cancel Planning');
+
+  await screen.findByText(/We couldn't load the bookings that follow/);
+  expect(
+    screen.queryByText('Cancel this and all that follow'),
+  ).not.toBeOnTheScreen();
+});
+
+it('treats the last booking of a series as a single one', async () => {
+  mockResponse(
+    FOLLOWING_ROUTE,
+    buildFollowingBookings({ dates: ['2027-02-11'], hours: 2 }),
+  );
+  renderBookings([buildBooking({ seriesId: 'series-1' })]);
+
+  await pressButton('Cancel Planning');
+
+  expect(await screen.findByText('Cancel this booking?')).toBeOnTheScreen();
+});
+
+it('removes a booking from Upcoming when it ends', async () => {
+  const booking = buildBooking();
+  renderBookings([booking]);
+  await screen.findByText('Planning');
+
+  act(() => useClockStore.setState({ now: Date.parse(booking.end) }));
+
+  expect(screen.getByText('No upcoming bookings')).toBeOnTheScreen();
 });
 
 it('explains a refused cancellation', async () => {

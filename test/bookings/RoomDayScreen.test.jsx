@@ -29,13 +29,49 @@ it('shows the loaded content', async () => {
   expect(await screen.findByText('Booked · 12:00–13:30')).toBeOnTheScreen();
 });
 
-it('opens Booking confirm after taps on a start and an end', async () => {
+it.each([
+  ['a free slot', '09:00', '11:00'],
+  ['a booked slot', '10:00', '12:00'],
+  ['closing time', '19:00', '20:00'],
+])(
+  'ends the range at the time of the second tap, on %s',
+  async (_, start, end) => {
+    const { navigations } = renderScreen(RoomDayScreen, { params });
+    await pressButton(new RegExp(`^${start}–`));
+
+    await pressButton(`Until ${end}`);
+
+    expect(navigations[0].params.range).toEqual(buildRange(start, end));
+  },
+);
+
+it('stops a longer range at 8 hours and says so', async () => {
+  mockResponse('GET /availability', buildAvailability());
   const { navigations } = renderScreen(RoomDayScreen, { params });
+  await pressButton('08:00–08:30, free');
 
-  await pressButton('10:00–10:30, free');
-  await pressButton('11:30–12:00, free');
+  await pressButton('18:00–18:30, free');
 
-  expect(navigations[0].params.range).toEqual(buildRange('10:00', '12:00'));
+  expect(screen.getByText('Tomorrow, 08:00–16:00')).toBeOnTheScreen();
+  expect(screen.getByText('8 hours is the longest booking')).toBeOnTheScreen();
+  expect(navigations).toEqual([]);
+});
+
+it('opens on the last bookable date instead of a later one', async () => {
+  renderScreen(RoomDayScreen, { params: { ...params, date: '2027-05-01' } });
+
+  expect(
+    await screen.findByRole('radio', { name: 'Sunday, April 11' }),
+  ).toBeChecked();
+});
+
+it('names the month of each day in the date strip', async () => {
+  renderScreen(RoomDayScreen, { params: { ...params, date: '2027-03-01' } });
+  await screen.findByText('08:00');
+
+  expect(
+    screen.getByRole('radio', { name: 'Monday, March 1' }),
+  ).toHaveTextContent(/Mar/);
 });
 
 it('opens Booking confirm after a drag', async () => {
@@ -72,4 +108,17 @@ it("labels a block of several days with its reason and this day's hours", async 
   renderScreen(RoomDayScreen, { params });
 
   expect(await screen.findByText('Painting · 08:00–20:00')).toBeOnTheScreen();
+});
+
+it("shows a block's whole reason on a tap", async () => {
+  const blockReason = 'The screen is being replaced, so please use the Lounge';
+  mockResponse(
+    'GET /availability',
+    buildAvailability([{ ...buildRange('09:00', '09:30'), blockReason }]),
+  );
+  renderScreen(RoomDayScreen, { params });
+
+  await pressButton(/^The screen is being replaced/);
+
+  expect(screen.getByText(blockReason)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { formatTime } from '../../src/lib/dates';
 import {
-  applySlotTap,
+  applyRowTap,
   buildRoomDay,
   extendSelection,
   findFreeSelection,
@@ -16,6 +16,7 @@ const bookedDay = buildRoomDay(
   'room-1',
   0,
 );
+const startSelection = { firstIndex: 1, lastIndex: 1, stage: 'awaitingEnd' };
 
 it('marks a slot as past from its start', () => {
   const { slots } = buildRoomDay(
@@ -52,15 +53,19 @@ it('stops an upward selection at the first slot', () => {
   });
 });
 
-it('starts a new selection on a tap beyond a booked slot', () => {
-  expect(applySlotTap(bookedDay, { firstIndex: 1, lastIndex: 1 }, 9)).toEqual({
-    firstIndex: 9,
-    lastIndex: 9,
+it.each([
+  ['beyond a booked slot', 9],
+  ['before the start', 0],
+])('starts a new selection on a tap %s', (_, index) => {
+  expect(applyRowTap(bookedDay, startSelection, index)).toEqual({
+    firstIndex: index,
+    lastIndex: index,
+    stage: 'awaitingEnd',
   });
 });
 
 it('clears a single slot on a second tap', () => {
-  expect(applySlotTap(freeDay, { firstIndex: 1, lastIndex: 1 }, 1)).toBeNull();
+  expect(applyRowTap(freeDay, startSelection, 1)).toBeNull();
 });
 
 it('drops a selection once one of its slots is booked', () => {

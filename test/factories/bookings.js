@@ -87,3 +87,7 @@ export function buildSeriesPreview(takenDates) {
     overageAmount: '40.00',
   };
 }
+
+export function buildFollowingBookings(overrides) {
+  return { dates: [TOMORROW, ...REPEAT_DATES], hours: 8, ...overrides };
+}

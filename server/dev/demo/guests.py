@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from dev.demo.context import DemoContext
 from portico.models.member import Member
-from portico.schemas.guests.guests import GuestRequest
-from portico.services.guests import guests
+from portico.schemas.guests.guests import CheckInRequest, GuestRequest
+from portico.services.guests import check_ins, guests
 
 # Each row is a name, a day offset from today and a time.
 MAIN_MEMBER_GUESTS = (
@@ -34,4 +34,6 @@ async def create_guest(
     arrived_at = expected_at - timedelta(minutes=4)
     if name in CHECKED_IN_GUEST_NAMES and arrived_at <= context.now:
         receptionist = context.build_actor(context.staff_member, arrived_at)
-        await guests.check_in_guest(context.db, actor=receptionist, guest_id=guest.id)
+        await check_ins.check_in_guest(
+            context.db, actor=receptionist, guest_id=guest.id, request=CheckInRequest()
+        )

@@ -111,7 +111,9 @@ class ErrorCode(StrEnum):
     BOOKING_CONFLICT = auto()
     BOOKING_DURATION = auto()
     BOOKING_IN_PAST = auto()
+    BOOKING_LIMIT_REACHED = auto()
     BOOKING_MISALIGNED = auto()
+    BOOKING_NOT_RUNNING = auto()
     BOOKING_OUTSIDE_HOURS = auto()
     BOOKING_SERIES_EMPTY = auto()
     BOOKING_STARTED = auto()
@@ -131,7 +133,9 @@ class ErrorCode(StrEnum):
     SELF_MESSAGE = auto()
 
     # guests
+    CHECK_IN_NOT_TODAY = auto()
     GUEST_ARRIVED = auto()
+    GUEST_LIMIT_REACHED = auto()
     GUEST_NOT_EXPECTED = auto()
     GUEST_TIME_PASSED = auto()
     GUEST_TOO_FAR_AHEAD = auto()

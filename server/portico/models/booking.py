@@ -41,7 +41,7 @@ class Booking(Versioned, Record):
     end: Mapped[datetime]
     status: Mapped[BookingStatus]
     hours: Mapped[Decimal]
-    # Shared by the bookings of one weekly series, or by the blocks that one request put on several rooms.
+    # Shared by the bookings of one weekly series, or by the rows of one all-rooms block.
     series_id: Mapped[UUID | None]
 
     # Never loaded. A service assigns the room that it has locked, so the response needs no further query.

@@ -99,3 +99,14 @@ async def test_following_scope_without_series_cancels_one_booking(member_client,
     await member_client.post(f"/bookings/{booking.id}/cancel?scope=following")
 
     assert await fetch_upcoming_starts(member_client) == ["2027-01-28T10:00"]
+
+
+@pytest.mark.parametrize("prefix", ["", "/desk"])
+async def test_following_bookings_omit_earlier_and_cancelled_ones(member_client, staff_client, room, prefix):
+    series = (await create_series(member_client, room, lastDate="2027-02-11")).json()["items"]
+    await member_client.post(f"/bookings/{series[2]['id']}/cancel")
+    client = staff_client if prefix else member_client
+
+    response = await client.get(f"{prefix}/bookings/{series[1]['id']}/following")
+
+    assert response.json() == {"dates": ["2027-01-28", "2027-02-11"], "hours": 2}

@@ -1,6 +1,8 @@
 import pytest
 
+from portico.core.pagination import PAGE_SIZE
 from tests.support.requests import build_booking_request
+from tests.support.responses import fetch_items
 from tests.support.usage import fetch_service_usage
 
 
@@ -44,3 +46,27 @@ async def test_cancelled_booking_moves_to_past_list(member_client, member, facto
 
     assert (await member_client.get("/bookings?period=upcoming")).json()["items"] == []
     assert (await member_client.get("/bookings?period=past")).json()["items"][0]["status"] == "cancelled"
+
+
+async def test_cancelled_future_booking_follows_finished_ones(member_client, member, factory, clock):
+    await factory.create_booking(member=member)
+    future_booking = await factory.create_booking(member=member, day="2027-02-10")
+    await member_client.post(f"/bookings/{future_booking.id}/cancel")
+    clock.advance_time(days=2)
+
+    bookings = await fetch_items(member_client, "/bookings?period=past")
+
+    assert [booking["status"] for booking in bookings] == ["confirmed", "cancelled"]
+
+
+async def test_past_list_continues_after_cursor(member_client, member, factory, clock):
+    for _ in range(PAGE_SIZE):
+        await factory.create_booking(member=member)
+    future_booking = await factory.create_booking(member=member, day="2027-02-10")
+    await member_client.post(f"/bookings/{future_booking.id}/cancel")
+    clock.advance_time(days=2)
+    cursor = (await member_client.get("/bookings?period=past")).json()["nextCursor"]
+
+    bookings = await fetch_items(member_client, f"/bookings?period=past&cursor={cursor}")
+
+    assert [booking["id"] for booking in bookings] == [str(future_booking.id)]

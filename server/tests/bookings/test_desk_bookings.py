@@ -1,13 +1,11 @@
+import pytest
+
 from portico.core.pagination import PAGE_SIZE
-from tests.support.bookings import create_room_block, create_series, fetch_used_hours
+from tests.support.bookings import book_for_member, create_room_block, create_series, fetch_used_hours
 from tests.support.push import create_push_token
-from tests.support.requests import build_booking_request, build_range
+from tests.support.requests import build_range
 from tests.support.responses import fetch_items, get_error
 from tests.support.times import TOMORROW
-
-
-def book_for_member(client, member, room):
-    return client.post("/desk/bookings", json=build_booking_request(room) | {"memberId": str(member.id)})
 
 
 async def test_day_list_names_who_booked_each_room(staff_client, member, factory):
@@ -96,3 +94,48 @@ async def test_series_cancellation_sends_one_push(
 
     [push] = push_sender.pushes
     assert push.body.endswith("Jan 21 from 10:00 to 11:00, and the weekly bookings after it.")
+
+
+async def test_member_with_notifications_off_is_emailed(
+    staff_client, member, factory, room, email_sender, push_sender
+):
+    await create_push_token(factory, member)
+    await factory.update_record(member, notifications_enabled=False)
+
+    booking = (await book_for_member(staff_client, member, room)).json()
+    await staff_client.post(f"/desk/bookings/{booking['id']}/cancel")
+
+    subjects = [email.subject.partition(" at ")[0] for email in email_sender.emails]
+    assert (subjects, push_sender.pushes) == (["Room booked", "Booking cancelled"], [])
+
+
+async def test_running_booking_ends_at_next_half_hour(staff_client, member_client, member, factory, clock):
+    booking = await factory.create_booking(member=member, end="14:00")
+    clock.set_time(f"{TOMORROW}T10:40:00-05:00")
+
+    response = await staff_client.post(f"/desk/bookings/{booking.id}/end")
+
+    assert response.json()["end"] == f"{TOMORROW}T11:00:00-05:00"
+    assert await fetch_used_hours(member_client) == 1
+
+
+async def test_repeated_early_end_notifies_member_once(staff_client, member, factory, clock, push_sender):
+    await create_push_token(factory, member)
+    booking = await factory.create_booking(member=member, end="14:00")
+    clock.set_time(f"{TOMORROW}T10:00:00-05:00")
+
+    for _ in range(2):
+        await staff_client.post(f"/desk/bookings/{booking.id}/end")
+
+    [push] = push_sender.pushes
+    assert push.body == "Reception shortened your booking. You now have Studio on Jan 21 from 10:00 to 10:30."
+
+
+@pytest.mark.parametrize("wall_time", ["09:59", "11:00"])
+async def test_only_running_booking_can_end_early(staff_client, factory, clock, wall_time):
+    booking = await factory.create_booking()
+    clock.set_time(f"{TOMORROW}T{wall_time}:00-05:00")
+
+    response = await staff_client.post(f"/desk/bookings/{booking.id}/end")
+
+    assert get_error(response) == (409, "booking_not_running")

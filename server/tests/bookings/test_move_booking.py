@@ -96,3 +96,21 @@ async def test_preview_counts_only_added_hours(
     response = await member_client.post(f"/bookings/{booking.id}/move/preview", json=body)
 
     assert response.json()["overageHours"] == expected_hours
+
+
+@pytest.mark.parametrize(
+    ("time_range", "expected_status"),
+    [({"end": "10:30"}, 200), ({"start": "10:30"}, 200), ({"start": "10:30", "end": "11:30"}, 409)],
+)
+async def test_booking_in_inactive_room_can_only_be_shortened(
+    member_client, booking, factory, room, time_range, expected_status
+):
+    await factory.update_record(room, active=False)
+
+    assert (await move_booking(member_client, booking, room, **time_range)).status_code == expected_status
+
+
+async def test_booking_cannot_move_to_inactive_room(member_client, booking, factory):
+    response = await move_booking(member_client, booking, await factory.create_room(active=False))
+
+    assert get_error(response) == (409, "room_inactive")

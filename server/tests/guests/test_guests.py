@@ -33,7 +33,7 @@ async def test_time_outside_window_is_refused(member_client, expected_at, expect
     assert (await announce_guest(member_client, expected_at))["code"] == expected_code
 
 
-async def test_earlier_and_cancelled_guests_are_past(member_client, clock):
+async def test_past_lists_earlier_guests_before_cancelled_future_ones(member_client, clock):
     await announce_guest(member_client, name="Yesterday")
     await announce_guest(member_client, "2027-01-21T08:00", "This morning")
     await cancel_guest(member_client, await announce_guest(member_client, "2027-01-22T10:00", "Cancelled"))
@@ -41,7 +41,7 @@ async def test_earlier_and_cancelled_guests_are_past(member_client, clock):
     clock.advance_time(days=1)
 
     assert await list_names(member_client, "/guests") == ["This morning"]
-    assert await list_names(member_client, "/guests?period=past") == ["Cancelled", "Yesterday"]
+    assert await list_names(member_client, "/guests?period=past") == ["Yesterday", "Cancelled"]
 
 
 async def test_guest_is_private_to_host(member_client, factory):
@@ -119,3 +119,13 @@ async def test_summaries_count_guests_still_expected(member_client, staff_client
 
     assert (summary["guestCount"], summary["expectedGuestCount"]) == (2, 1)
     assert (await member_client.get("/home")).json()["expectedGuestCount"] == 2
+
+
+async def test_guest_limit_counts_one_day_without_cancelled_guests(member_client):
+    guests = [await announce_guest(member_client) for _ in range(51)]
+    assert [guest.get("code") for guest in guests] == [None] * 50 + ["guest_limit_reached"]
+    assert (await announce_guest(member_client, "2027-01-21T00:00"))["status"] == "expected"
+
+    await cancel_guest(member_client, guests[0])
+
+    assert (await announce_guest(member_client))["status"] == "expected"

@@ -12,6 +12,10 @@ def move_booking(client, booking, room, **time_range):
     return client.post(f"/bookings/{booking.id}/move", json=build_room_range(room, **time_range))
 
 
+def book_for_member(client, member, room):
+    return client.post("/desk/bookings", json=build_booking_request(room) | {"memberId": str(member.id)})
+
+
 def create_series(client, room, **overrides):
     """The default series is 10:00-11:00 on January 21 and 28 and February 4."""
     return client.post(

@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, MonthOverage, MoveRequest, SeriesPreview, SeriesRequest } from '../schema' */
+/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, FollowingBookings, MonthOverage, MoveRequest, SeriesPreview, SeriesRequest } from '../schema' */
 import {
   TRANSIENT_QUERY,
   useApiMutation,
@@ -57,6 +57,20 @@ export function useSeriesPreview(series) {
 /** @returns {Query<MonthOverage>} */
 export function useMovePreview(bookingId, roomRange) {
   return usePreviewQuery(`/bookings/${bookingId}/move/preview`, roomRange);
+}
+
+/**
+ * Disabled for a booking that is not in a series. `isDesk` reads another member's.
+ * @returns {Query<FollowingBookings>}
+ */
+export function useFollowingBookings(booking, { isDesk }) {
+  const url = `${isDesk ? '/desk' : ''}/bookings/${booking.id}/following`;
+  return useApiQuery({
+    queryKey: [...BOOKING_PREVIEWS_KEY, url],
+    request: { url },
+    enabled: Boolean(booking.seriesId),
+    ...TRANSIENT_QUERY,
+  });
 }
 
 /** @returns {Mutation<BookingResponse, BookingRequest>} */

@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingPage, DeskBookingRequest, RoomBlockRequest } from '../schema' */
+/** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingPage, DeskBookingRequest, RoomBlockPreview, RoomBlockRequest } from '../schema' */
 import { useApiMutation, usePagedQuery } from '../client/requestHooks';
 import { usePreviewQuery } from './bookings';
 import { BOOKINGS_KEY } from './queryKeys';
@@ -46,6 +46,24 @@ export function useCancelMemberBooking(bookingId) {
     url: `/desk/bookings/${bookingId}/cancel`,
     params: { scope },
   }));
+}
+
+/** @returns {Mutation<BookingResponse, string>} */
+export function useEndMemberBooking() {
+  return useApiMutation('booking:changed', bookingId => ({
+    method: 'POST',
+    url: `/desk/bookings/${bookingId}/end`,
+  }));
+}
+
+/**
+ * Disabled while `blockRange` is null.
+ * @returns {Query<RoomBlockPreview>}
+ */
+export function useRoomBlockPreview(blockRange) {
+  return usePreviewQuery('/desk/room-blocks/preview', blockRange, {
+    enabled: blockRange !== null,
+  });
 }
 
 /** @returns {Mutation<BookingPage, RoomBlockRequest>} */

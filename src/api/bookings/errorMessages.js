@@ -3,6 +3,10 @@ export const BOOKING_MESSAGES = {
   booking_started:
     "This booking has started, so it can't be moved or cancelled.",
   booking_cancelled: 'This booking has been cancelled.',
+  booking_not_running:
+    "This booking isn't running, so it can't be ended early.",
+  booking_limit_reached:
+    'You can have up to 120 hours of upcoming bookings. Cancel one, or ask reception to book for you.',
   booking_series_empty: 'All of those dates are taken. Pick another time.',
   booking_in_past: 'That time has passed. Pick a later one.',
   booking_too_far_ahead: 'Rooms can be booked up to 60 days ahead.',
@@ -13,6 +17,6 @@ export const BOOKING_MESSAGES = {
   room_has_bookings:
     "This room has upcoming bookings, so it can't be deleted. Turn off Active to stop new ones.",
   room_block_conflict:
-    'There is a booking or another block in that time. Cancel it first, or pick another time.',
+    'There is a booking or another block in that time. Cancel or end it above, or pick another time.',
   room_block_order: 'The block must end after it starts.',
 };

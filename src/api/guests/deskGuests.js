@@ -1,20 +1,29 @@
 /** @import { Mutation, PagedQuery } from '../client/requestHooks' */
-/** @import { DeskGuestPage, GuestResponse } from '../schema' */
+/** @import { DeskGuest, DeskGuestPage, GuestResponse } from '../schema' */
 import { useApiMutation, usePagedQuery } from '../client/requestHooks';
-import { GUESTS_KEY } from './queryKeys';
+import { DESK_GUESTS_KEY } from './queryKeys';
 
 /** @returns {PagedQuery<DeskGuestPage>} */
 export function useDeskGuests(today) {
   return usePagedQuery({
-    queryKey: [...GUESTS_KEY, 'desk', today],
+    queryKey: [...DESK_GUESTS_KEY, today],
     request: { url: '/desk/guests' },
   });
 }
 
-/** @returns {Mutation<GuestResponse, string>} */
+/** @returns {Mutation<GuestResponse, DeskGuest>} */
 export function useCheckInGuest() {
-  return useApiMutation('guest:changed', guestId => ({
+  return useApiMutation('guest:changed', guest => ({
     method: 'POST',
+    url: `/desk/guests/${guest.id}/check-in`,
+    data: { expectedAmount: guest.overageAmount },
+  }));
+}
+
+/** @returns {Mutation<GuestResponse, string>} */
+export function useUndoCheckIn() {
+  return useApiMutation('guest:changed', guestId => ({
+    method: 'DELETE',
     url: `/desk/guests/${guestId}/check-in`,
   }));
 }

@@ -1,7 +1,12 @@
-/** @import { Mutation, PagedQuery } from '../client/requestHooks' */
-/** @import { GuestPage, GuestRequest, GuestResponse } from '../schema' */
-import { useApiMutation, usePagedQuery } from '../client/requestHooks';
-import { GUESTS_KEY } from './queryKeys';
+/** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
+/** @import { GuestPage, GuestPreview, GuestRequest, GuestResponse } from '../schema' */
+import {
+  TRANSIENT_QUERY,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from '../client/requestHooks';
+import { GUESTS_KEY, GUEST_PREVIEWS_KEY } from './queryKeys';
 
 /**
  * @param {'upcoming' | 'past'} period
@@ -11,6 +16,15 @@ export function useGuests(period) {
   return usePagedQuery({
     queryKey: [...GUESTS_KEY, period],
     request: { url: '/guests', params: { period } },
+  });
+}
+
+/** @returns {Query<GuestPreview>} */
+export function useGuestPreview(date) {
+  return useApiQuery({
+    queryKey: [...GUEST_PREVIEWS_KEY, date],
+    request: { method: 'POST', url: '/guests/preview', data: { date } },
+    ...TRANSIENT_QUERY,
   });
 }
 

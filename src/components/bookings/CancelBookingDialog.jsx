@@ -1,10 +1,26 @@
+import { useFollowingBookings } from '../../api/bookings/bookings';
+import { formatDateList } from '../../lib/bookings';
 import { formatDate, formatTimeRange } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import MutationDialog from '../ui/MutationDialog';
 
-function describeCancellation(booking, member) {
+const FOLLOWING_CHOICE = {
+  confirmTitle: 'Cancel this and all that follow',
+  variables: 'following',
+  successMessage: 'Bookings cancelled',
+};
+
+function describeReturnedHours(hours, member) {
   const subject = member ? `${member.name} is notified and gets` : 'You get';
-  return `${booking.room.name} on ${formatDate(booking.start)}, ${formatTimeRange(booking)} becomes free for others. ${subject} ${formatCount(booking.hours, 'room hour')} back.`;
+  return `${subject} ${formatCount(hours, 'room hour')} back.`;
+}
+
+function describeFollowingBookings({ data, isError }, member) {
+  if (data)
+    return `This and all that follow: ${formatCount(data.dates.length, 'booking')}, on ${formatDateList(data.dates)}. ${describeReturnedHours(data.hours, member)}`;
+  return isError
+    ? "We couldn't load the bookings that follow. To cancel them too, close this and try again."
+    : 'Checking the bookings that follow…';
 }
 
 /** `member` is given when staff cancel on that member's behalf. */
@@ -14,24 +30,28 @@ export default function CancelBookingDialog({
   cancelBooking,
   onClose,
 }) {
-  const isWeekly = Boolean(booking.seriesId);
+  const followingQuery = useFollowingBookings(booking, {
+    isDesk: Boolean(member),
+  });
+  const isSingle = !booking.seriesId || followingQuery.data?.dates.length <= 1;
+  const message = `${booking.room.name} on ${formatDate(booking.start)}, ${formatTimeRange(booking)} becomes free for others. ${describeReturnedHours(booking.hours, member)}`;
+  const seriesProps = !isSingle && {
+    title: 'Cancel a weekly booking?',
+    message: `Only this one: ${message}\n\n${describeFollowingBookings(followingQuery, member)}`,
+    confirmTitle: 'Cancel only this one',
+    alternative: followingQuery.data && FOLLOWING_CHOICE,
+  };
   return (
     <MutationDialog
-      title={isWeekly ? 'Cancel a weekly booking?' : 'Cancel this booking?'}
-      message={describeCancellation(booking, member)}
+      title="Cancel this booking?"
+      message={message}
       mutation={cancelBooking}
       variables="single"
-      confirmTitle={isWeekly ? 'Cancel only this one' : 'Cancel booking'}
+      confirmTitle="Cancel booking"
       successMessage="Booking cancelled"
-      alternative={
-        isWeekly && {
-          confirmTitle: 'Cancel this and all that follow',
-          variables: 'following',
-          successMessage: 'Bookings cancelled',
-        }
-      }
       closeTitle="Keep booking"
       onClose={onClose}
+      {...seriesProps}
     />
   );
 }

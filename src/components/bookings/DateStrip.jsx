@@ -72,6 +72,7 @@ export default function DateStrip({
 
 function DayTile({ day, isSelected, ...props }) {
   const styles = useStyles();
+  const captionColor = isSelected ? 'onPrimary' : 'textMuted';
   return (
     <Touchable
       role="radio"
@@ -80,15 +81,14 @@ function DayTile({ day, isSelected, ...props }) {
       style={[styles.tile, isSelected && styles.selectedTile]}
       {...props}
     >
-      <Text
-        variant="micro"
-        color={isSelected ? 'onPrimary' : 'textMuted'}
-        compact
-      >
+      <Text variant="micro" color={captionColor} compact>
         {formatDate(day, 'EEE')}
       </Text>
       <Text variant="heading" color={isSelected ? 'onPrimary' : 'text'} compact>
         {formatDate(day, 'd')}
+      </Text>
+      <Text variant="micro" color={captionColor} compact>
+        {formatDate(day, 'MMM')}
       </Text>
     </Touchable>
   );
@@ -99,7 +99,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.label,
     borderRadius: radii.button,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,

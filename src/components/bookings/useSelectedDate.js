@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { useToday } from '../../hooks/useCenterTime';
+import { useLastBookableDate } from './useLastBookableDate';
 
-/** State for a DateStrip. The date is never before today, though a screen can stay open past midnight. */
+/** State for a DateStrip. The date is always a bookable one, though a screen can stay open past midnight. */
 export function useSelectedDate(initialDate) {
   const today = useToday();
+  const lastBookableDate = useLastBookableDate();
   const [date, setDate] = useState(initialDate ?? today);
+  if (date > lastBookableDate) return [lastBookableDate, setDate];
   return [date < today ? today : date, setDate];
 }

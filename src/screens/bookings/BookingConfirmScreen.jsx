@@ -12,12 +12,12 @@ import BookingSummaryCard from '../../components/bookings/BookingSummaryCard';
 import OverageCallout from '../../components/bookings/OverageCallout';
 import RepeatField from '../../components/bookings/RepeatField';
 import SeriesWarnings from '../../components/bookings/SeriesWarnings';
-import { useBookingPrice } from '../../components/bookings/useBookingPrice';
 import FormScreen from '../../components/layout/FormScreen';
 import Footnote from '../../components/ui/Footnote';
 import TextField from '../../components/ui/TextField';
 import { showErrorToast } from '../../hooks/toasts';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useOveragePrice } from '../../hooks/useOveragePrice';
 import { listTakenDates } from '../../lib/bookings';
 import { buildOptionalText } from '../../lib/validation';
 
@@ -43,7 +43,7 @@ export default function BookingConfirmScreen({ navigation, route }) {
   const previewQuery = useBookingPreview(range);
   const seriesQuery = useSeriesPreview({ ...roomRange, lastDate });
   const repeatDates = previewQuery.data?.repeatDates ?? [];
-  const price = useBookingPrice(lastDate ? seriesQuery : previewQuery);
+  const price = useOveragePrice(lastDate ? seriesQuery : previewQuery);
 
   async function reserveRoom({ title }) {
     const preview = price.query.data;

@@ -8,7 +8,6 @@ import {
 import { useRoom } from '../../api/bookings/rooms';
 import OverageCallout from '../../components/bookings/OverageCallout';
 import RoomPhoto from '../../components/bookings/rooms/RoomPhoto';
-import { useBookingPrice } from '../../components/bookings/useBookingPrice';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import SubmitFooter from '../../components/layout/SubmitFooter';
@@ -17,18 +16,29 @@ import ListRow from '../../components/ui/ListRow';
 import RowGroup from '../../components/ui/RowGroup';
 import { showErrorToast } from '../../hooks/toasts';
 import { useToday } from '../../hooks/useCenterTime';
+import { useOveragePrice } from '../../hooks/useOveragePrice';
 import { useWrite } from '../../hooks/useWrite';
 import { countHours, formatDayAndTimeRange } from '../../lib/dates';
 import { formatCount, joinDetails } from '../../lib/text';
 
+/** The booking's own room can be inactive, and the room list then lacks it. */
+function useTargetRoom(bookingQuery, roomId) {
+  const roomQuery = useRoom(roomId);
+  const booking = bookingQuery.data;
+  return booking && booking.roomId !== roomId
+    ? roomQuery
+    : { ...bookingQuery, data: booking?.room };
+}
+
 export default function MoveConfirmScreen({ navigation, route }) {
   const { bookingId, roomId, range } = route.params;
   const roomRange = { roomId, ...range };
-  const booking = useBooking(bookingId).data;
-  const roomQuery = useRoom(roomId);
+  const bookingQuery = useBooking(bookingId);
+  const booking = bookingQuery.data;
+  const roomQuery = useTargetRoom(bookingQuery, roomId);
   const previewQuery = useMovePreview(bookingId, roomRange);
   const moveBooking = useMoveBooking(bookingId);
-  const price = useBookingPrice(previewQuery);
+  const price = useOveragePrice(previewQuery);
   const { startWrite, isPending, error, setError } = useWrite();
 
   function handleError(moveError) {

@@ -1,6 +1,7 @@
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useCenter } from '../../api/dashboards/home';
-import { useAnnounceGuest } from '../../api/guests/guests';
+import { useCenter, useCurrentMember } from '../../api/dashboards/home';
+import { useAnnounceGuest, useGuestPreview } from '../../api/guests/guests';
 import ArrivalTimeField from '../../components/guests/ArrivalTimeField';
 import FormScreen from '../../components/layout/FormScreen';
 import Callout from '../../components/ui/Callout';
@@ -8,6 +9,7 @@ import DateField from '../../components/ui/DateField';
 import TextField from '../../components/ui/TextField';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useToday } from '../../hooks/useCenterTime';
+import { useOveragePrice } from '../../hooks/useOveragePrice';
 import { getWallClockTime, shiftDate } from '../../lib/dates';
 import { buildRequiredText } from '../../lib/validation';
 import { useNow } from '../../stores/clockStore';
@@ -31,23 +33,29 @@ function useNextFullHour() {
 
 export default function AnnounceGuestScreen() {
   const today = useToday();
+  const { notificationsEnabled } = useCurrentMember();
   const announceGuest = useAnnounceGuest();
   const form = useApiForm({
     schema,
     defaultValues: { name: '', ...useNextFullHour() },
     onSubmit: saveGuest,
   });
+  const previewQuery = useGuestPreview(
+    useWatch({ control: form.control, name: 'date' }),
+  );
+  const price = useOveragePrice(previewQuery);
 
   async function saveGuest({ name, date, expectedAt }) {
     await announceGuest.mutateAsync({
       name,
       expectedAt: `${date}T${expectedAt}`,
+      expectedAmount: previewQuery.data.overageAmount,
     });
     return `Reception expects ${name}`;
   }
 
   return (
-    <FormScreen form={form} submitTitle="Tell reception">
+    <FormScreen form={form} price={price} submitTitle="Tell reception">
       <TextField
         name="name"
         label="Guest's name"
@@ -64,7 +72,12 @@ export default function AnnounceGuestScreen() {
       <ArrivalTimeField name="expectedAt" />
       <Callout
         tone="info"
-        message="We'll let you know when your guest checks in. That uses one guest pass."
+        title={
+          notificationsEnabled
+            ? "We'll let you know when your guest arrives"
+            : "Your notifications are off, so we can't tell you when your guest arrives"
+        }
+        message="Checking in uses one guest pass. The price counts your other expected guests that month."
       />
     </FormScreen>
   );

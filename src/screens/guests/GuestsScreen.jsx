@@ -64,7 +64,7 @@ export default function GuestsScreen({ navigation }) {
           <EmptyState
             icon={Ticket}
             title={`No ${period} guests`}
-            message="Tell reception who's coming, and we'll let you know when they arrive."
+            message="Tell reception who's coming, so that they're expected at the desk."
           />
         }
       />

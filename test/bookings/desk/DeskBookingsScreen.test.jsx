@@ -5,12 +5,14 @@ import {
   TODAY,
   buildAvailability,
   buildBooking,
+  buildFollowingBookings,
+  buildRange,
   buildRoom,
 } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressControl } from '../../support/userActions';
 
 const booking = buildBooking({ member: buildMemberSummary() });
 
@@ -50,6 +52,51 @@ it("cancels on a member's behalf", async () => {
 
   await screen.findByText('Booking cancelled');
   expect(requests[0].params).toEqual({ bookingId: booking.id });
+});
+
+it('names the count, dates and hours of all that follow', async () => {
+  mockResponse(
+    'GET /desk/bookings/{bookingId}/following',
+    buildFollowingBookings(),
+  );
+  renderBookings([{ ...booking, seriesId: 'series-1' }]);
+
+  await pressButton('Cancel Planning for Maya Okafor');
+
+  expect(
+    await screen.findByText(
+      /4 bookings, on Feb 11, .* Mar 4. Maya Okafor is notified and gets 8 room hours back/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('ends a running booking early', async () => {
+  mockResponse(
+    'POST /desk/bookings/{bookingId}/end',
+    buildBooking(buildRange('09:00', '10:00', TODAY)),
+  );
+  renderBookings([{ ...booking, ...buildRange('09:00', '12:00', TODAY) }]);
+  await pressButton('End Planning early for Maya Okafor');
+
+  await pressButton('End booking');
+
+  expect(
+    await screen.findByText('The booking ends at 10:00'),
+  ).toBeOnTheScreen();
+});
+
+it('offers only blocks after the last bookable date', async () => {
+  mockResponse('GET /availability', {
+    ...buildAvailability([], TODAY),
+    lastBookableDate: TODAY,
+  });
+  renderBookings([]);
+
+  await pressControl('radio', 'Thursday, February 11');
+
+  await screen.findByText(/^Rooms can be booked until Feb 10/);
+  expect(screen.getByRole('button', { name: 'New booking' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Block a room' })).toBeEnabled();
 });
 
 it('lists the bookings of a past day', async () => {

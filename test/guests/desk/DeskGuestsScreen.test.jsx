@@ -8,7 +8,12 @@ import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const CHECK_IN_ROUTE = 'POST /desk/guests/{guestId}/check-in';
-const guestPage = buildPage([buildGuest({ member: buildMemberSummary() })]);
+const UNDO_ROUTE = 'DELETE /desk/guests/{guestId}/check-in';
+const guest = buildGuest({
+  member: buildMemberSummary(),
+  overageAmount: '12.00',
+});
+const guestPage = buildPage([guest]);
 
 function renderGuests(page = guestPage) {
   mockResponse('GET /desk/guests', page);
@@ -38,6 +43,48 @@ it('checks a guest in', async () => {
   expect(
     await screen.findByText('Marcus Webb is checked in'),
   ).toBeOnTheScreen();
+});
+
+it('sends the price that the row shows', async () => {
+  const requests = mockResponse(
+    CHECK_IN_ROUTE,
+    buildGuest({ status: 'arrived' }),
+  );
+  renderGuests();
+  await screen.findByText('Extra pass: $12.00 plus tax');
+
+  await pressButton('Check in Marcus Webb');
+
+  await screen.findByText('Marcus Webb is checked in');
+  expect(requests[0].body).toEqual({ expectedAmount: '12.00' });
+});
+
+it('undoes a check-in from its toast', async () => {
+  mockResponse(CHECK_IN_ROUTE, buildGuest({ status: 'arrived' }));
+  const requests = mockResponse(UNDO_ROUTE, buildGuest());
+  renderGuests();
+  await pressButton('Check in Marcus Webb');
+
+  await pressButton('Undo');
+
+  await screen.findByText('Undone');
+  expect(requests[0].params).toEqual({ guestId: guest.id });
+});
+
+it('undoes an earlier check-in from its row', async () => {
+  const requests = mockResponse(UNDO_ROUTE, buildGuest());
+  const checkIn = {
+    status: 'arrived',
+    checkedInAt: '2027-02-10T08:00:00-05:00',
+    overageAmount: null,
+  };
+  renderGuests(buildPage([{ ...guest, ...checkIn }]));
+  await pressButton('Undo check-in of Marcus Webb');
+
+  await pressButton('Mark as not arrived');
+
+  await screen.findByText('Marcus Webb is expected again');
+  expect(requests[0].params).toEqual({ guestId: guest.id });
 });
 
 it('explains that the host has cancelled', async () => {

@@ -13,6 +13,7 @@ from portico.schemas.bookings.bookings import (
     BookingRequest,
     BookingResponse,
     CancellationScope,
+    FollowingBookings,
     MonthOverage,
     MoveRequest,
     RoomRangeRequest,
@@ -84,6 +85,13 @@ async def move_booking(
     booking_id: BookingId, body: MoveRequest, db: Database, actor: CurrentActor
 ) -> BookingResponse:
     return await booking_changes.move_booking(db, actor=actor, booking_id=booking_id, request=body)
+
+
+@router.get("/{bookingId}/following")
+async def get_following_bookings(
+    booking_id: BookingId, db: Database, actor: CurrentActor
+) -> FollowingBookings:
+    return await booking_queries.get_own_following_bookings(db, actor=actor, booking_id=booking_id)
 
 
 @router.post("/{bookingId}/cancel")

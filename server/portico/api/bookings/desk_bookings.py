@@ -15,6 +15,9 @@ from portico.schemas.bookings.bookings import (
     CancellationScope,
     DeskBookingPage,
     DeskBookingRequest,
+    FollowingBookings,
+    RoomBlockPreview,
+    RoomBlockRangeRequest,
     RoomBlockRequest,
     UnblockScope,
 )
@@ -31,6 +34,18 @@ async def list_desk_bookings(
     date: DateInput, db: Database, actor: CurrentActor, cursor: Cursor = None
 ) -> DeskBookingPage:
     return await booking_queries.list_day_bookings(db, actor=actor, day=date, cursor=cursor)
+
+
+@router.get("/bookings/{bookingId}/following")
+async def get_member_following_bookings(
+    booking_id: BookingId, db: Database, actor: CurrentActor
+) -> FollowingBookings:
+    return await booking_queries.get_following_bookings(db, actor=actor, booking_id=booking_id)
+
+
+@router.post("/bookings/{bookingId}/end")
+async def end_member_booking(booking_id: BookingId, db: Database, actor: CurrentActor) -> BookingResponse:
+    return await desk_bookings.end_for_member(db, actor=actor, booking_id=booking_id)
 
 
 @router.post("/bookings/{bookingId}/cancel")
@@ -66,6 +81,13 @@ async def create_member_booking(
 ) -> BookingResponse:
     booking = await desk_bookings.book_for_member(db, actor=actor, request=body)
     return idempotency.store_response(booking, subject_member_id=booking.member_id)
+
+
+@router.post("/room-blocks/preview")
+async def preview_room_blocks(
+    body: RoomBlockRangeRequest, db: Database, actor: CurrentActor
+) -> RoomBlockPreview:
+    return await room_blocks.preview_room_blocks(db, actor=actor, request=body)
 
 
 @router.post("/room-blocks", status_code=201)

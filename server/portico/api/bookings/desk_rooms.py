@@ -18,8 +18,10 @@ async def list_desk_rooms(db: Database) -> RoomPage:
 
 
 @router.post("", status_code=201)
-async def create_room(body: RoomRequest, db: Database, idempotency: Idempotency) -> RoomResponse:
-    return idempotency.store_response(await rooms.create_room(db, request=body))
+async def create_room(
+    body: RoomRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+) -> RoomResponse:
+    return idempotency.store_response(await rooms.create_room(db, actor=actor, request=body))
 
 
 @router.put("/{roomId}")

@@ -5,8 +5,15 @@ from fastapi import APIRouter, Path
 
 from portico.api.common.dependencies import CurrentActor, Cursor, Database
 from portico.api.common.idempotency import Idempotency
-from portico.schemas.guests.guests import GuestPage, GuestPeriod, GuestRequest, GuestResponse
-from portico.services.guests import guests
+from portico.schemas.guests.guests import (
+    GuestPage,
+    GuestPeriod,
+    GuestPreview,
+    GuestPreviewRequest,
+    GuestRequest,
+    GuestResponse,
+)
+from portico.services.guests import guest_prices, guests
 
 router = APIRouter(prefix="/guests", tags=["Guests"])
 
@@ -18,6 +25,11 @@ async def list_guests(
     db: Database, actor: CurrentActor, period: GuestPeriod = "upcoming", cursor: Cursor = None
 ) -> GuestPage:
     return await guests.list_own_guests(db, actor=actor, period=period, cursor=cursor)
+
+
+@router.post("/preview")
+async def preview_guest(body: GuestPreviewRequest, db: Database, actor: CurrentActor) -> GuestPreview:
+    return await guest_prices.preview_guest(db, actor=actor, request=body)
 
 
 @router.post("", status_code=201)

@@ -22,7 +22,7 @@ from portico.schemas.common.member_summary import MemberSummary
 BookingPeriod = Literal["upcoming", "past"]
 # "following" adds the later bookings of the same weekly series.
 CancellationScope = Literal["single", "following"]
-# "all" adds the blocks that the same request put on other rooms.
+# "all" adds the other rooms of an all-rooms block.
 UnblockScope = Literal["single", "all"]
 
 
@@ -61,15 +61,18 @@ class SeriesRequest(SeriesRangeRequest):
     expected_amount: ShownAmount = None
 
 
-class RoomBlockRequest(RequestSchema):
-    """One continuous range. A null room means every active room; a null time means opening or closing."""
+class RoomBlockRangeRequest(RequestSchema):
+    """One continuous range. A null room means every room; a null time means opening or closing."""
 
     room_id: UUID | None
-    reason: ShortText
     start_date: DateInput
     end_date: DateInput
     start_time: time | None = None
     end_time: time | None = None
+
+
+class RoomBlockRequest(RoomBlockRangeRequest):
+    reason: ShortText
 
 
 class MonthOverage(ResponseSchema):
@@ -97,6 +100,14 @@ class SeriesPreview(ResponseSchema):
     overage_amount: Money
 
 
+class FollowingBookings(ResponseSchema):
+    """The bookings that a cancellation with the scope "following" would cancel."""
+
+    # One for each booking, earliest first.
+    dates: list[date]
+    hours: Quantity
+
+
 class BookingResponse(VersionedResponse):
     id: UUID
     room_id: UUID
@@ -120,3 +131,11 @@ class DeskBookingResponse(BookingResponse):
 
 class DeskBookingPage(Page[DeskBookingResponse]):
     pass
+
+
+class RoomBlockPreview(ResponseSchema):
+    # The earliest of the bookings and blocks for which the block would be refused.
+    conflicts: list[DeskBookingResponse]
+    conflict_count: int
+    # In the room of each, the block would start at that booking's end.
+    running_bookings: list[DeskBookingResponse]

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from portico.models.guest import GuestStatus
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
-from portico.schemas.common.fields import Instant, ShortText
+from portico.schemas.common.fields import DateInput, Instant, Money, ShortText, ShownAmount
 from portico.schemas.common.member_summary import MemberSummary
 
 GuestPeriod = Literal["upcoming", "past"]
@@ -15,6 +15,20 @@ GuestPeriod = Literal["upcoming", "past"]
 class GuestRequest(RequestSchema):
     name: ShortText
     expected_at: datetime = Field(description="Without a UTC offset, a wall-clock time at the center.")
+    expected_amount: ShownAmount = None
+
+
+class GuestPreviewRequest(RequestSchema):
+    date: DateInput
+
+
+class CheckInRequest(RequestSchema):
+    expected_amount: ShownAmount = None
+
+
+class GuestPreview(ResponseSchema):
+    # What one more guest costs if the member's other expected guests of that month all check in.
+    overage_amount: Money
 
 
 class GuestResponse(ResponseSchema):
@@ -32,6 +46,8 @@ class GuestPage(Page[GuestResponse]):
 
 class DeskGuest(GuestResponse):
     member: MemberSummary
+    # What a check-in would cost the host now. Null once the guest has arrived.
+    overage_amount: Money | None = None
 
 
 class DeskGuestPage(Page[DeskGuest]):

@@ -1,6 +1,7 @@
 """Creates, moves and cancels bookings."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, select
@@ -24,7 +25,7 @@ from portico.schemas.bookings.bookings import (
     RoomRangeRequest,
     SeriesRequest,
 )
-from portico.services.bookings import booking_queries, slots
+from portico.services.bookings import booked_time_limit, booking_queries, slots
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
@@ -42,6 +43,10 @@ class BookingStartedError(ConflictError):
     code = ErrorCode.BOOKING_STARTED
 
 
+class BookingNotRunningError(ConflictError):
+    code = ErrorCode.BOOKING_NOT_RUNNING
+
+
 class BookingCancelledError(ConflictError):
     code = ErrorCode.BOOKING_CANCELLED
 
@@ -55,11 +60,14 @@ async def create_booking(
 ) -> BookingResponse:
     member = await locks.lock_active_member(db, member_id=member_id)
     slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
+    added_time = request.end - request.start
+    await booked_time_limit.check_added_time(db, actor=actor, member_id=member.id, added_time=added_time)
     changes = [build_usage_change(request)]
     await added_overage.check_charge(
         db, actor=actor, member_id=member.id, changes=changes, expected_amount=request.expected_amount
     )
     room = await locks.lock_room(db, room_id=request.room_id)
+    check_room_active(room)
     booking = build_booking(request, member=member, room=room, title=request.title)
     await save_bookings(db, actor=actor, bookings=[booking], room=room)
     return BookingResponse.model_validate(booking)
@@ -74,11 +82,14 @@ async def create_series(db: AsyncSession, *, actor: Actor, request: SeriesReques
     if not time_ranges:
         raise slots.EmptySeriesError(f"skippedDates covers every date through {request.last_date}")
     member = await locks.lock_active_member(db, member_id=actor.member.id)
+    added_time = (request.end - request.start) * len(time_ranges)
+    await booked_time_limit.check_added_time(db, actor=actor, member_id=member.id, added_time=added_time)
     changes = [build_usage_change(time_range) for time_range in time_ranges]
     await added_overage.check_charge(
         db, actor=actor, member_id=member.id, changes=changes, expected_amount=request.expected_amount
     )
     room = await locks.lock_room(db, room_id=request.room_id)
+    check_room_active(room)
     series_id = uuid4()
     series = [
         build_booking(time_range, member=member, room=room, title=request.title, series_id=series_id)
@@ -118,10 +129,13 @@ def build_booking(
     )
 
 
-async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Booking], room: Room) -> None:
-    """Flush new or moved bookings of the locked `room`, and add their usage entries."""
+def check_room_active(room: Room) -> None:
     if not room.active:
         raise RoomInactiveError(f"room_id={room.id} is inactive")
+
+
+async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Booking], room: Room) -> None:
+    """Flush new or moved bookings of the locked `room`, and add their usage entries."""
     db.add_all(bookings)
     conflict = BookingConflictError(f"room_id={room.id} is booked or blocked in a requested range")
     with translate_violation(NO_OVERLAP_CONSTRAINT, conflict):
@@ -148,6 +162,10 @@ async def move_booking(
     if booking.status == BookingStatus.CANCELLED:
         raise BookingCancelledError(f"booking_id={booking_id} is cancelled")
     check_move(booking, request, actor=actor)
+    added_time = (request.end - request.start) - (booking.end - booking.start)
+    await booked_time_limit.check_added_time(
+        db, actor=actor, member_id=booking.member_id, added_time=added_time
+    )
     changes = list_move_changes(booking, request)
     await added_overage.check_charge(
         db, actor=actor, member_id=booking.member_id, changes=changes, expected_amount=request.expected_amount
@@ -156,12 +174,38 @@ async def move_booking(
     room = next((room for room in rooms if room.id == request.room_id), None)
     if room is None:
         raise records.build_not_found_error(Room, request.room_id)
+    is_within_old_range = (
+        room.id == booking.room_id and booking.start <= request.start < request.end <= booking.end
+    )
+    if not is_within_old_range:
+        check_room_active(room)
     advance_version(booking, request)
-    await release_booking(db, actor=actor, booking=booking)
-    booking.room, booking.start, booking.end = room, request.start, request.end
-    booking.hours = slots.calculate_hours(request.start, request.end)
-    await save_bookings(db, actor=actor, bookings=[booking], room=room)
+    await reschedule_booking(
+        db, actor=actor, booking=booking, room=room, start=request.start, end=request.end
+    )
     return BookingResponse.model_validate(booking)
+
+
+async def end_running_booking(db: AsyncSession, *, actor: Actor, booking: Booking) -> bool:
+    """End the locked `booking` with the current slot. Return False if it already ends then."""
+    if booking.status != BookingStatus.CONFIRMED or not booking.start <= actor.now < booking.end:
+        raise BookingNotRunningError(f"booking_id={booking.id} is not running at {actor.now.isoformat()}")
+    end = slots.get_slot_start(actor.now, actor.center.zone) + slots.SLOT_DURATION
+    if end >= booking.end:
+        return False
+    room = await locks.lock_room(db, room_id=booking.room_id)
+    booking.version += 1
+    await reschedule_booking(db, actor=actor, booking=booking, room=room, start=booking.start, end=end)
+    return True
+
+
+async def reschedule_booking(
+    db: AsyncSession, *, actor: Actor, booking: Booking, room: Room, start: datetime, end: datetime
+) -> None:
+    await release_booking(db, actor=actor, booking=booking)
+    booking.room, booking.start, booking.end = room, start, end
+    booking.hours = slots.calculate_hours(start, end)
+    await save_bookings(db, actor=actor, bookings=[booking], room=room)
 
 
 def check_move(booking: Booking | BookingResponse, request: RoomRangeRequest, *, actor: Actor) -> None:
@@ -189,9 +233,7 @@ async def cancel_in_scope(
     db: AsyncSession, *, actor: Actor, booking: Booking, scope: CancellationScope
 ) -> Sequence[Booking]:
     check_not_room_block(booking)
-    is_in_scope = Booking.id == booking.id
-    if scope == "following" and booking.series_id:
-        is_in_scope = (Booking.series_id == booking.series_id) & (Booking.start >= booking.start)
+    is_in_scope = booking_queries.match_scope(booking, scope)
     return await cancel_bookings(db, actor=actor, member_id=booking.member_id, condition=is_in_scope)
 
 

@@ -10,19 +10,34 @@ from portico.core.pagination import fetch_page
 from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking, match_overlap
 from portico.models.member import Member
 from portico.models.room import Room
-from portico.schemas.bookings.bookings import BookingPage, BookingPeriod, BookingResponse, DeskBookingPage
+from portico.schemas.bookings.bookings import (
+    BookingPage,
+    BookingPeriod,
+    BookingResponse,
+    CancellationScope,
+    DeskBookingPage,
+    FollowingBookings,
+)
 from portico.services.bookings.rooms import ROOM_SUMMARY
 from portico.services.bookings.slots import MAX_DURATION
+from portico.services.common import records
 from portico.services.common.actor import Actor
 from portico.services.common.members import MEMBER_SUMMARY
 
 SORT_KEY = (Booking.start, Booking.id)
 SELECT_BOOKINGS = select(Booking.__table__, ROOM_SUMMARY).join_from(Booking, Room)
+SELECT_DESK_BOOKINGS = SELECT_BOOKINGS.add_columns(MEMBER_SUMMARY).join_from(Booking, Member)
 
 
 def match_upcoming(actor: Actor) -> ColumnElement[bool]:
     """Match the bookings that have not ended. The bound on `start` lets the index skip the history."""
     return IS_CONFIRMED & (Booking.end > actor.now) & (Booking.start > actor.now - MAX_DURATION)
+
+
+def match_scope(booking: Booking, scope: CancellationScope) -> ColumnElement[bool]:
+    if scope == "following" and booking.series_id:
+        return (Booking.series_id == booking.series_id) & (Booking.start >= booking.start)
+    return Booking.id == booking.id
 
 
 async def get_booking(db: AsyncSession, *, booking_id: UUID) -> BookingResponse:
@@ -49,14 +64,35 @@ async def get_own_confirmed_booking(db: AsyncSession, *, actor: Actor, booking_i
     return booking
 
 
+async def get_own_following_bookings(
+    db: AsyncSession, *, actor: Actor, booking_id: UUID
+) -> FollowingBookings:
+    booking = await records.get_own_record(db, Booking, booking_id, actor=actor)
+    return await get_following_bookings(db, actor=actor, booking_id=booking.id)
+
+
+async def get_following_bookings(db: AsyncSession, *, actor: Actor, booking_id: UUID) -> FollowingBookings:
+    booking = await records.get_record(db, Booking, booking_id)
+    statement = (
+        select(Booking.start, Booking.hours)
+        .where(Booking.member_id == booking.member_id, IS_CONFIRMED, match_scope(booking, "following"))
+        .order_by(Booking.start)
+    )
+    rows = (await db.execute(statement)).all()
+    return FollowingBookings(
+        dates=[actor.center.get_date(row.start) for row in rows], hours=sum(row.hours for row in rows)
+    )
+
+
 async def list_member_bookings(
     db: AsyncSession, *, actor: Actor, member_id: UUID, period: BookingPeriod, cursor: str | None
 ) -> BookingPage:
-    """List upcoming bookings soonest first, or past and cancelled ones latest first."""
+    """List upcoming bookings soonest first, or past ones latest first and then cancelled future ones."""
     is_past = period == "past"
     is_in_period = ~IS_ROOM_BLOCK & ~match_upcoming(actor) if is_past else match_upcoming(actor)
     statement = SELECT_BOOKINGS.where(Booking.member_id == member_id, is_in_period)
-    page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=is_past)
+    sort_key = (Booking.start <= actor.now, *SORT_KEY) if is_past else SORT_KEY
+    page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=is_past)
     return BookingPage.model_validate(page)
 
 
@@ -64,10 +100,6 @@ async def list_day_bookings(
     db: AsyncSession, *, actor: Actor, day: date, cursor: str | None
 ) -> DeskBookingPage:
     """List the confirmed bookings and the room blocks, earliest first."""
-    statement = (
-        SELECT_BOOKINGS.add_columns(MEMBER_SUMMARY)
-        .join_from(Booking, Member)
-        .where(match_overlap(*get_day_bounds(day, actor.center.zone)))
-    )
+    statement = SELECT_DESK_BOOKINGS.where(match_overlap(*get_day_bounds(day, actor.center.zone)))
     page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=False)
     return DeskBookingPage.model_validate(page)

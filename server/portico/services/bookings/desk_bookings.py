@@ -1,4 +1,4 @@
-"""Bookings that staff create or cancel for a member, who is notified."""
+"""Bookings that staff create, end or cancel for a member, who is always notified."""
 
 from uuid import UUID
 
@@ -38,6 +38,16 @@ async def cancel_for_member(
     return booking
 
 
+async def end_for_member(db: AsyncSession, *, actor: Actor, booking_id: UUID) -> BookingResponse:
+    locked_booking = await locks.lock_record(db, Booking, booking_id)
+    is_shortened = await booking_changes.end_running_booking(db, actor=actor, booking=locked_booking)
+    booking = await booking_queries.get_booking(db, booking_id=booking_id)
+    if is_shortened:
+        body = f"Reception shortened your booking. You now have {format_room_and_time(booking, actor)}."
+        await notify_member(db, actor=actor, booking=booking, title="Booking shortened", body=body)
+    return booking
+
+
 def format_room_and_time(booking: BookingResponse, actor: Actor) -> str:
     start, end = booking.start.astimezone(actor.center.zone), booking.end.astimezone(actor.center.zone)
     return f"{booking.room.name} on {start:%b} {start.day} from {start:%H:%M} to {end:%H:%M}"
@@ -46,10 +56,10 @@ def format_room_and_time(booking: BookingResponse, actor: Actor) -> str:
 async def notify_member(
     db: AsyncSession, *, actor: Actor, booking: BookingResponse, title: str, body: str
 ) -> None:
-    outbox.queue_push(
+    outbox.queue_push_or_email(
         db,
         member=await members.get_member(db, member_id=booking.member_id),
         push=PushContent(title, body, DeepLink.BOOKINGS, booking.id),
+        email=EmailContent(subject=f"{title} at {actor.center.name}", body=body),
         now=actor.now,
-        fallback_email=EmailContent(subject=f"{title} at {actor.center.name}", body=body),
     )

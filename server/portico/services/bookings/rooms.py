@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -32,12 +32,32 @@ async def list_active_rooms(db: AsyncSession) -> RoomPage:
     return RoomPage(items=(await db.execute(SELECT_ROOMS.where(Room.active))).all())
 
 
-async def create_room(db: AsyncSession, *, request: RoomRequest) -> RoomResponse:
+async def create_room(db: AsyncSession, *, actor: Actor, request: RoomRequest) -> RoomResponse:
+    await locks.lock_room_set(db)
     room = Room(**request.model_dump())
     db.add(room)
     await db.flush()
+    await copy_all_rooms_blocks(db, actor=actor, room=room)
     publish_room_change(db)
     return RoomResponse.model_validate(room)
+
+
+async def copy_all_rooms_blocks(db: AsyncSession, *, actor: Actor, room: Room) -> None:
+    """Add the new `room` to each all-rooms block that has not ended, from that block's earliest start."""
+    shared_columns = (
+        Booking.series_id,
+        Booking.member_id,
+        Booking.title,
+        Booking.end,
+        Booking.status,
+        Booking.hours,
+    )
+    statement = (
+        select(*shared_columns, func.min(Booking.start).label("start"))
+        .where(IS_ROOM_BLOCK, Booking.series_id.is_not(None), match_overlap(actor.now, None))
+        .group_by(*shared_columns)
+    )
+    db.add_all([Booking(room=room, **block._asdict()) for block in await db.execute(statement)])
 
 
 async def update_room(db: AsyncSession, *, room_id: UUID, request: RoomRequest) -> RoomResponse:

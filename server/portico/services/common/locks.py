@@ -7,7 +7,7 @@ Transactions cannot deadlock as long as each takes its locks in this order:
 3. The set of staff accounts
 4. The set of plans
 5. The records of those members, and the sign-in codes of their addresses
-6. Rooms, in one call
+6. The set of rooms, then rooms, in one call
 7. A counter: the center's invoice sequence, or the quota of e-mails to unregistered addresses
 
 A transaction that writes a member's records locks that member, so one member's writes run one at a time.
@@ -113,6 +113,11 @@ async def lock_chat_message(db: AsyncSession, *, message_id: UUID) -> ChatMessag
     message = await get_record(db, ChatMessage, message_id)
     await lock_members(db, Member.id.in_([message.sender_id, message.recipient_id]))
     return await lock_row(db, ChatMessage, message_id)
+
+
+async def lock_room_set(db: AsyncSession) -> None:
+    """Keep a new room from missing an all-rooms block that is being created or deleted."""
+    await lock_name(db, "rooms")
 
 
 async def lock_rooms(db: AsyncSession, condition: SQLColumnExpression[bool]) -> Sequence[Room]:

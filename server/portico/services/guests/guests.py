@@ -1,25 +1,22 @@
-from datetime import timedelta
-from decimal import Decimal
+from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.contract import ChangeEvent, DeepLink, ErrorCode
+from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.dates import get_day_bounds
 from portico.core.errors import ConflictError, RuleError
 from portico.core.pagination import fetch_page
 from portico.models.guest import Guest, GuestStatus
 from portico.models.member import Member
-from portico.models.plan import ServiceCode
 from portico.schemas.guests.guests import DeskGuestPage, GuestPage, GuestPeriod, GuestRequest, GuestResponse
-from portico.services.common import events, locks, members
+from portico.services.common import events, locks, members, shown_amounts
 from portico.services.common.actor import Actor
-from portico.services.notifications import outbox
-from portico.services.notifications.outbox import EmailContent, PushContent
-from portico.services.usage import usage_entries
+from portico.services.guests import guest_prices
 
 MAX_DAYS_AHEAD = 365
+MAX_GUESTS_PER_DAY = 50
 # Lets a member announce a guest who is due about now.
 GRACE_PERIOD = timedelta(minutes=15)
 
@@ -41,8 +38,8 @@ class GuestArrivedError(ConflictError):
     code = ErrorCode.GUEST_ARRIVED
 
 
-class GuestNotExpectedError(ConflictError):
-    code = ErrorCode.GUEST_NOT_EXPECTED
+class GuestLimitError(RuleError):
+    code = ErrorCode.GUEST_LIMIT_REACHED
 
 
 async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestRequest) -> GuestResponse:
@@ -55,6 +52,10 @@ async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestReques
             f"expectedAt={expected_at.isoformat()} is over {MAX_DAYS_AHEAD} days ahead"
         )
     host = await locks.lock_active_member(db, member_id=actor.member.id)
+    await check_guest_limit(db, actor=actor, day=actor.center.get_date(expected_at))
+    if request.expected_amount is not None:
+        charge = await guest_prices.price_new_guest(db, actor=actor, expected_at=expected_at)
+        shown_amounts.check_charge(charge, expected_amount=request.expected_amount, actor=actor)
     guest = Guest(member_id=host.id, name=request.name, expected_at=expected_at)
     db.add(guest)
     await db.flush()
@@ -62,24 +63,37 @@ async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestReques
     return GuestResponse.model_validate(guest)
 
 
+async def check_guest_limit(db: AsyncSession, *, actor: Actor, day: date) -> None:
+    statement = select(func.count()).where(Guest.member_id == actor.member.id, match_day_guests(actor, day))
+    if (await db.execute(statement)).scalar_one() >= MAX_GUESTS_PER_DAY:
+        raise GuestLimitError(
+            f"member_id={actor.member.id} has the limit of {MAX_GUESTS_PER_DAY} guests on {day}"
+        )
+
+
 async def list_own_guests(
     db: AsyncSession, *, actor: Actor, period: GuestPeriod, cursor: str | None
 ) -> GuestPage:
-    """List today's and later guests soonest first, or earlier and cancelled ones latest first."""
+    """List today's and later guests soonest first, or earlier ones latest first and then cancelled ones."""
     day_start, _ = get_day_bounds(actor.today, actor.center.zone)
     is_upcoming = (Guest.expected_at >= day_start) & IS_NOT_CANCELLED
     is_past = period == "past"
     statement = select(Guest.__table__).where(
         Guest.member_id == actor.member.id, ~is_upcoming if is_past else is_upcoming
     )
-    page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=is_past)
+    sort_key = (Guest.expected_at < day_start, *SORT_KEY) if is_past else SORT_KEY
+    page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=is_past)
     return GuestPage.model_validate(page)
+
+
+def match_day_guests(actor: Actor, day: date) -> ColumnElement[bool]:
+    day_start, day_end = get_day_bounds(day, actor.center.zone)
+    return (Guest.expected_at >= day_start) & (Guest.expected_at < day_end) & IS_NOT_CANCELLED
 
 
 def match_todays_guests(actor: Actor) -> ColumnElement[bool]:
     """Match the guests on Desk's list. The statement must join Member, the host."""
-    day_start, day_end = get_day_bounds(actor.today, actor.center.zone)
-    return (Guest.expected_at >= day_start) & (Guest.expected_at < day_end) & IS_NOT_CANCELLED & Member.active
+    return match_day_guests(actor, actor.today) & Member.active
 
 
 async def list_todays_guests(db: AsyncSession, *, actor: Actor, cursor: str | None) -> DeskGuestPage:
@@ -88,8 +102,18 @@ async def list_todays_guests(db: AsyncSession, *, actor: Actor, cursor: str | No
         .join_from(Guest, Member)
         .where(match_todays_guests(actor))
     )
-    page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=False)
-    return DeskGuestPage.model_validate(page)
+    rows = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=False)
+    page = DeskGuestPage.model_validate(rows)
+    expected_guests = [guest for guest in page.items if guest.status == GuestStatus.EXPECTED]
+    prices_by_host_id = {
+        host_id: await guest_prices.price_passes(
+            db, actor=actor, host_id=host_id, occurs_at=actor.now, pass_count=1
+        )
+        for host_id in {guest.member_id for guest in expected_guests}
+    }
+    for guest in expected_guests:
+        guest.overage_amount = prices_by_host_id[guest.member_id]
+    return page
 
 
 async def cancel_guest(db: AsyncSession, *, actor: Actor, guest_id: UUID) -> GuestResponse:
@@ -99,41 +123,6 @@ async def cancel_guest(db: AsyncSession, *, actor: Actor, guest_id: UUID) -> Gue
     guest.status = GuestStatus.CANCELLED
     events.publish_change(db, ChangeEvent.GUEST, member_id=guest.member_id)
     return GuestResponse.model_validate(guest)
-
-
-async def check_in_guest(db: AsyncSession, *, actor: Actor, guest_id: UUID) -> GuestResponse:
-    guest = await locks.lock_record(db, Guest, guest_id)
-    if guest.status == GuestStatus.ARRIVED:
-        return GuestResponse.model_validate(guest)
-    if guest.status == GuestStatus.CANCELLED or actor.center.get_date(guest.expected_at) != actor.today:
-        raise GuestNotExpectedError(f"guest_id={guest_id} is not expected on {actor.today}")
-    host = await locks.lock_active_member(db, member_id=guest.member_id)
-    guest.status = GuestStatus.ARRIVED
-    guest.checked_in_at = actor.now
-    usage_entries.add_entry(
-        db,
-        actor=actor,
-        member_id=host.id,
-        service_code=ServiceCode.GUEST_PASSES,
-        quantity=Decimal(1),
-        occurred_at=actor.now,
-        source_id=guest.id,
-        description=guest.name,
-    )
-    notify_host(db, actor=actor, host=host, guest=guest)
-    events.publish_change(db, ChangeEvent.GUEST, member_id=host.id)
-    return GuestResponse.model_validate(guest)
-
-
-def notify_host(db: AsyncSession, *, actor: Actor, host: Member, guest: Guest) -> None:
-    body = f"Your guest {guest.name} has arrived"
-    outbox.queue_push(
-        db,
-        member=host,
-        push=PushContent(actor.center.name, body, DeepLink.GUESTS, guest.id),
-        fallback_email=EmailContent(subject=body, body=f"{body} at {actor.center.name} and is at reception."),
-        now=actor.now,
-    )
 
 
 async def erase_member_guests(db: AsyncSession, *, member_id: UUID) -> None:

@@ -84,6 +84,16 @@ def queue_email(
     start_delivery_after_commit(db, notification.medium)
 
 
+def queue_push_or_email(
+    db: AsyncSession, *, member: Member, push: PushContent, email: EmailContent, now: datetime
+) -> None:
+    """Queue `push`, or `email` if the member's notifications are off or no phone is reached."""
+    if member.active and member.notifications_enabled:
+        queue_push(db, member=member, push=push, now=now, fallback_email=email)
+    else:
+        queue_email(db, member=member, email=email, now=now, deep_link=push.path, source_id=push.source_id)
+
+
 async def withdraw_notifications(db: AsyncSession, *, source_id: UUID) -> None:
     """Delete the undelivered notifications about `source_id`."""
     await db.execute(delete(Notification).where(Notification.source_id == source_id))

@@ -85,7 +85,12 @@ async def create_room(context):
 
 
 async def create_booking(context):
-    return (await context.factory.create_booking(member=context.owner)).id
+    """Create a booking, which is running if the operation is the one that ends it."""
+    booking = await context.factory.create_booking(member=context.owner)
+    if context.operation.path.endswith("/end"):
+        now = context.factory.now
+        await context.factory.update_record(booking, start=now, end=now + (booking.end - booking.start))
+    return booking.id
 
 
 async def create_room_block(context):

@@ -4,7 +4,11 @@ import Button from '../../ui/Button';
 import RoomSheet from '../rooms/RoomSheet';
 
 /** Starts a booking for a member with the choice of a room. `date` and `memberId` are optional defaults. */
-export default function NewDeskBookingButton({ date, memberId, style }) {
+export default function NewDeskBookingButton({
+  date,
+  memberId,
+  ...buttonProps
+}) {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -12,8 +16,8 @@ export default function NewDeskBookingButton({ date, memberId, style }) {
       <Button
         title="New booking"
         requiresConnection
-        style={style}
         onPress={() => setIsSheetOpen(true)}
+        {...buttonProps}
       />
       <RoomSheet
         visible={isSheetOpen}

@@ -19,6 +19,7 @@ import DateField from '../../ui/DateField';
 import Footnote from '../../ui/Footnote';
 import SelectField from '../../ui/SelectField';
 import TextField from '../../ui/TextField';
+import RoomBlockOverlaps from './RoomBlockOverlaps';
 
 const ALL_ROOMS = { value: 'all', label: 'All rooms' };
 const UNIT_OPTIONS = [
@@ -36,25 +37,29 @@ const schema = z
     endTime: z.string(),
     reason: buildRequiredText('Enter a reason'),
   })
-  .refine(block => block.unit === 'days' || block.startTime < block.endTime, {
+  .refine(hasOrderedTimes, {
     path: ['endTime'],
     message: 'Must be after the start',
   });
 
-function buildBlockRequest({
+function hasOrderedTimes({ unit, startTime, endTime }) {
+  return unit === 'days' || startTime < endTime;
+}
+
+function buildBlockRange({
   roomId,
   unit,
+  startDate,
   endDate,
   startTime,
   endTime,
-  ...block
 }) {
   return {
-    ...block,
     roomId: roomId === ALL_ROOMS.value ? null : roomId,
+    startDate,
     ...(unit === 'days'
       ? { endDate }
-      : { endDate: block.startDate, startTime, endTime }),
+      : { endDate: startDate, startTime, endTime }),
   };
 }
 
@@ -79,18 +84,21 @@ export default function RoomBlockForm({ date, rooms, slots }) {
     onSubmit: blockRooms,
   });
   const { control, setValue } = form;
-  const [unit, startDate, endDate] = useWatch({
-    control,
-    name: ['unit', 'startDate', 'endDate'],
-  });
+  const values = useWatch({ control });
+  const { roomId, unit, startDate, endDate } = values;
+  const isRangeValid =
+    roomId !== null && hasOrderedTimes(values) && startDate <= endDate;
   const roomOptions = rooms.map(room => ({ value: room.id, label: room.name }));
 
   useEffect(() => {
     if (endDate < startDate) setValue('endDate', startDate);
   }, [endDate, setValue, startDate]);
 
-  async function blockRooms(values) {
-    const { items } = await createBlocks.mutateAsync(buildBlockRequest(values));
+  async function blockRooms({ reason, ...range }) {
+    const { items } = await createBlocks.mutateAsync({
+      ...buildBlockRange(range),
+      reason,
+    });
     return `${formatCount(items.length, 'room')} blocked`;
   }
 
@@ -129,6 +137,9 @@ export default function RoomBlockForm({ date, rooms, slots }) {
           </CellRow>
         </>
       )}
+      <RoomBlockOverlaps
+        blockRange={isRangeValid ? buildBlockRange(values) : null}
+      />
       <TextField
         name="reason"
         label="Reason"

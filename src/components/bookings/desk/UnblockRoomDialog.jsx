@@ -5,7 +5,7 @@ export default function UnblockRoomDialog({ block, onClose }) {
   const roomName = block.room.name;
   const allRoomsProps = block.seriesId && {
     title: 'Unblock which rooms?',
-    message: `${roomName} was blocked together with the other rooms for “${block.title}”. Unblocking frees all of that time.`,
+    message: `${roomName} is part of a block of all rooms for “${block.title}”. Unblocking frees all of that time.`,
     confirmTitle: 'Unblock only this room',
     alternative: {
       confirmTitle: 'Unblock all rooms',

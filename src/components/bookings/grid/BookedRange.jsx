@@ -1,33 +1,78 @@
-import { useId } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, Pattern, Rect, Svg } from 'react-native-svg';
 import { formatTimeRange } from '../../../lib/dates';
+import { countSlots } from '../../../lib/slots';
 import { joinDetails } from '../../../lib/text';
 import { createStyleHook, useTheme } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
+import ConfirmDialog from '../../ui/ConfirmDialog';
 import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 import { getRangeStyle } from './gridLayout';
+
+const LINES_PER_SLOT = 2;
 
 export default function BookedRange({ range }) {
   const styles = useStyles();
   const isOwn = range.ownTitle !== null;
+  if (range.blockReason !== null) return <BlockedRange range={range} />;
   return (
     <View
-      style={[styles.block, isOwn && styles.ownBlock, getRangeStyle(range)]}
+      style={[
+        styles.block,
+        styles.booking,
+        isOwn && styles.ownBlock,
+        getRangeStyle(range),
+      ]}
     >
       {!isOwn && <Stripes />}
+      <RangeLabel
+        range={range}
+        title={range.ownTitle ?? 'Booked'}
+        color={isOwn ? 'primary' : 'textMuted'}
+      />
+    </View>
+  );
+}
+
+/** A tap shows the whole reason, which may not fit in a short block. */
+function BlockedRange({ range }) {
+  const styles = useStyles();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        style={[styles.block, getRangeStyle(range)]}
+        onPress={() => setIsDialogOpen(true)}
+      >
+        <Stripes />
+        <RangeLabel range={range} title={range.blockReason} color="textMuted" />
+      </Touchable>
+      {isDialogOpen && (
+        <ConfirmDialog
+          title={`Blocked ${formatTimeRange(range)}`}
+          message={range.blockReason}
+          closeTitle="Close"
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function RangeLabel({ range, title, color }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.label}>
       <Text
         variant="caption"
         weight="semibold"
-        color={isOwn ? 'primary' : 'textMuted'}
-        numberOfLines={1}
+        color={color}
+        numberOfLines={countSlots(range) * LINES_PER_SLOT}
         compact
-        style={styles.label}
       >
-        {joinDetails(
-          range.ownTitle ?? range.blockReason ?? 'Booked',
-          formatTimeRange(range),
-        )}
+        {joinDetails(title, formatTimeRange(range))}
       </Text>
     </View>
   );
@@ -63,12 +108,17 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.input,
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
-    pointerEvents: 'none',
   },
+  booking: { pointerEvents: 'none' },
   ownBlock: {
     borderWidth: sizes.border,
     borderColor: colors.accent,
     backgroundColor: colors.primaryContainer,
   },
-  label: { marginTop: spacing.md, marginHorizontal: spacing.md },
+  label: {
+    minHeight: sizes.slot - spacing.xs,
+    justifyContent: 'center',
+    paddingVertical: spacing.xxs,
+    paddingHorizontal: spacing.md,
+  },
 }));

@@ -1,43 +1,77 @@
 import * as Haptics from 'expo-haptics';
 import { StyleSheet } from 'react-native';
-import { applySlotTap, containsIndex, countSlots } from '../../../lib/slots';
+import {
+  applyRowTap,
+  containsIndex,
+  countSlots,
+  isEndRow,
+  isSlotFree,
+} from '../../../lib/slots';
 import Card from '../../ui/Card';
 import BookedRange from './BookedRange';
 import { GRID_TOP_PADDING } from './gridLayout';
 import SelectionLayer from './SelectionLayer';
-import SlotRow, { TimeLabel } from './SlotRow';
+import SlotRow, { ClosingRow, EndRow } from './SlotRow';
 
 /** Calls `onChange` for every new selection, and `onComplete` too when a drag or a second tap ends a range. */
 export default function DayGrid({ onComplete, onLayout, ...layerProps }) {
   const { roomDay, selection, onChange } = layerProps;
+  const { slots } = roomDay;
+  const rowInstants = [...slots.map(slot => slot.start), slots.at(-1).end];
 
-  function completeSelection(nextSelection) {
+  function selectRow(index) {
+    const nextSelection = applyRowTap(roomDay, selection, index);
     onChange(nextSelection);
-    if (nextSelection && countSlots(nextSelection) > 1)
-      onComplete(nextSelection);
+    if (nextSelection?.stage === 'complete') onComplete(nextSelection);
   }
 
-  function handleSlotTap(index) {
+  function handleRowTap(index) {
+    // A handle passes on its taps over any row.
+    if (!isSlotFree(roomDay, index) && !isEndRow(roomDay, selection, index))
+      return;
     Haptics.selectionAsync();
-    completeSelection(applySlotTap(roomDay, selection, index));
+    selectRow(index);
+  }
+
+  function handleDragEnd(draggedSelection) {
+    // A slow tap arrives as a drag within one slot.
+    if (countSlots(draggedSelection) === 1)
+      return selectRow(draggedSelection.firstIndex);
+    onChange(draggedSelection);
+    onComplete(draggedSelection);
+  }
+
+  function renderRow(instant, index) {
+    const handlePress = () => handleRowTap(index);
+    if (isEndRow(roomDay, selection, index))
+      return (
+        <EndRow
+          key={instant}
+          instant={instant}
+          isBooked={slots[index]?.status === 'booked'}
+          onPress={handlePress}
+        />
+      );
+    if (index === slots.length)
+      return <ClosingRow key={instant} instant={instant} />;
+    return (
+      <SlotRow
+        key={instant}
+        slot={slots[index]}
+        isSelected={containsIndex(selection, index)}
+        onPress={handlePress}
+      />
+    );
   }
 
   return (
     <Card style={styles.card} onLayout={onLayout}>
       <SelectionLayer
         {...layerProps}
-        onComplete={completeSelection}
-        onSlotTap={handleSlotTap}
+        onComplete={handleDragEnd}
+        onSlotTap={handleRowTap}
       >
-        {roomDay.slots.map((slot, index) => (
-          <SlotRow
-            key={slot.start}
-            slot={slot}
-            isSelected={containsIndex(selection, index)}
-            onPress={() => handleSlotTap(index)}
-          />
-        ))}
-        <TimeLabel instant={roomDay.slots.at(-1).end} />
+        {rowInstants.map(renderRow)}
         {roomDay.bookedRanges.map(range => (
           <BookedRange key={range.start} range={range} />
         ))}
@@ -47,5 +81,6 @@ export default function DayGrid({ onComplete, onLayout, ...layerProps }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: GRID_TOP_PADDING },
+  // The closing row is the bottom padding.
+  card: { paddingTop: GRID_TOP_PADDING, paddingBottom: 0 },
 });

@@ -36,17 +36,23 @@ export default function RoomSchedule({
   const now = useNow();
   const gridScroll = useGridScroll();
   const [date, setDate] = useSelectedDate(initialDate);
-  const [chosenRange, setChosenRange] = useState(movedBooking ?? null);
+  const [choice, setChoice] = useState(movedBooking && { range: movedBooking });
   const availabilityQuery = useAvailability(date);
   const availability = availabilityQuery.data;
   const roomDay =
     availability && buildRoomDay(availability, roomId, now, movedBooking?.id);
-  const selection =
-    roomDay && chosenRange ? findFreeSelection(roomDay, chosenRange) : null;
+  const freeSelection =
+    roomDay && choice ? findFreeSelection(roomDay, choice.range) : null;
+  const selection = freeSelection && { ...freeSelection, stage: choice.stage };
   const range = selection && getSelectedRange(roomDay, selection);
 
   function changeSelection(nextSelection) {
-    setChosenRange(nextSelection && getSelectedRange(roomDay, nextSelection));
+    setChoice(
+      nextSelection && {
+        range: getSelectedRange(roomDay, nextSelection),
+        stage: nextSelection.stage,
+      },
+    );
   }
 
   function scrollToFirstSlot({ nativeEvent }) {
@@ -69,7 +75,11 @@ export default function RoomSchedule({
         </>
       }
       footer={
-        <SelectionFooter range={range} onContinue={() => onContinue(range)}>
+        <SelectionFooter
+          range={range}
+          stage={selection?.stage}
+          onContinue={() => onContinue(range)}
+        >
           {showsAllowance && <AllowanceCaption date={date} />}
         </SelectionFooter>
       }

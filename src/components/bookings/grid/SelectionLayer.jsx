@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { getSelectedRange, isSlotFree } from '../../../lib/slots';
+import { getSelectedRange } from '../../../lib/slots';
 import { sizes } from '../../../theme/metrics';
 import { getRangeStyle } from './gridLayout';
 import SelectedRange from './SelectedRange';
@@ -37,10 +37,6 @@ export default function SelectionLayer({
     return createDrag(() => ({ anchorIndex, startY }), onChange);
   }
 
-  function forwardTap(index) {
-    if (isSlotFree(roomDay, index)) onSlotTap(index);
-  }
-
   const gridDrag = createDrag(getGridDragOrigin, onComplete)
     .activateAfterLongPress(DRAG_DELAY_MS)
     .withTestId('grid-drag');
@@ -64,13 +60,13 @@ export default function SelectionLayer({
             name="start"
             boundaryIndex={selection.firstIndex}
             drag={createHandleDrag(selection.lastIndex, selection.firstIndex)}
-            onSlotTap={forwardTap}
+            onSlotTap={onSlotTap}
           />
           <SelectionHandle
             name="end"
             boundaryIndex={selection.lastIndex + 1}
             drag={createHandleDrag(selection.firstIndex, selection.lastIndex)}
-            onSlotTap={forwardTap}
+            onSlotTap={onSlotTap}
           />
         </>
       )}

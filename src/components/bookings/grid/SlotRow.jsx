@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { formatTime, formatTimeRange } from '../../../lib/dates';
 import { createStyleHook } from '../../../theme';
-import { sizes } from '../../../theme/metrics';
+import { sizes, spacing } from '../../../theme/metrics';
 import { typography } from '../../../theme/typography';
+import Badge from '../../ui/Badge';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 
@@ -23,7 +24,35 @@ export default function SlotRow({ slot, isSelected, onPress }) {
   );
 }
 
-export function TimeLabel({ instant }) {
+/** Takes the place of a row at whose time the started selection can end. */
+export function EndRow({ instant, isBooked, onPress }) {
+  const styles = useStyles();
+  const label = `Until ${formatTime(instant)}`;
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.row, isBooked && styles.aboveBookedRange]}
+    >
+      <TimeLabel instant={instant} />
+      <View style={[styles.cell, styles.endCell]}>
+        <Badge label={label} tone="primary" />
+      </View>
+    </Touchable>
+  );
+}
+
+/** As high as the EndRow that can replace it, since a change of the grid's height resets its scroll position. */
+export function ClosingRow({ instant }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <TimeLabel instant={instant} />
+    </View>
+  );
+}
+
+function TimeLabel({ instant }) {
   const styles = useStyles();
   const time = formatTime(instant);
   return (
@@ -51,5 +80,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: sizes.border,
     borderTopColor: colors.divider,
   },
+  endCell: { alignItems: 'flex-end', padding: spacing.xs },
+  aboveBookedRange: { zIndex: 1 },
   pastCell: { backgroundColor: colors.background },
 }));

@@ -13,11 +13,11 @@ import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import { useNotifyTitle } from '../../../components/accounts/members/useNotifyTitle';
 import BookingSummaryCard from '../../../components/bookings/BookingSummaryCard';
 import OverageCallout from '../../../components/bookings/OverageCallout';
-import { useBookingPrice } from '../../../components/bookings/useBookingPrice';
 import FormScreen from '../../../components/layout/FormScreen';
 import TextField from '../../../components/ui/TextField';
 import { showErrorToast } from '../../../hooks/toasts';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useOveragePrice } from '../../../hooks/useOveragePrice';
 import { buildOptionalText } from '../../../lib/validation';
 
 // This screen and the grid.
@@ -54,7 +54,7 @@ function DeskBookingForm({ roomId, range, defaultValues }) {
   const selectedMember = useWatch({ control: form.control, name: 'member' });
   const previewQuery = useMemberBookingPreview(selectedMember?.id, range);
   const submitTitle = useNotifyTitle(form);
-  const price = useBookingPrice(previewQuery);
+  const price = useOveragePrice(previewQuery);
 
   async function reserveRoom({ member, title }) {
     await createBooking.mutateAsync({

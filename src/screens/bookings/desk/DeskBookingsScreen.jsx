@@ -1,45 +1,40 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  useCancelMemberBooking,
-  useDeskBookings,
-} from '../../../api/bookings/deskBookings';
-import CancelBookingDialog from '../../../components/bookings/CancelBookingDialog';
+import { useDeskBookings } from '../../../api/bookings/deskBookings';
 import DateStrip from '../../../components/bookings/DateStrip';
-import DeskBookingRow from '../../../components/bookings/desk/DeskBookingRow';
 import NewDeskBookingButton from '../../../components/bookings/desk/NewDeskBookingButton';
 import OccupancyCard from '../../../components/bookings/desk/OccupancyCard';
-import RoomBlockRow from '../../../components/bookings/desk/RoomBlockRow';
-import UnblockRoomDialog from '../../../components/bookings/desk/UnblockRoomDialog';
+import { useDeskBookingRows } from '../../../components/bookings/desk/useDeskBookingRows';
+import { useLastBookableDate } from '../../../components/bookings/useLastBookableDate';
 import QueryList from '../../../components/layout/QueryList';
 import Screen from '../../../components/layout/Screen';
 import Button from '../../../components/ui/Button';
+import Callout from '../../../components/ui/Callout';
 import CellRow from '../../../components/ui/CellRow';
 import EmptyState from '../../../components/ui/EmptyState';
 import { useToday } from '../../../hooks/useCenterTime';
+import { formatDate } from '../../../lib/dates';
 import { spacing } from '../../../theme/metrics';
 
 export default function DeskBookingsScreen({ navigation }) {
   const today = useToday();
   const [date, setDate] = useState(today);
-  const [bookingToCancel, setBookingToCancel] = useState(null);
-  const [blockToRemove, setBlockToRemove] = useState(null);
   const bookingsQuery = useDeskBookings(date);
-  const cancelBooking = useCancelMemberBooking(bookingToCancel?.id);
+  const lastBookableDate = useLastBookableDate();
+  const { renderRow, dialogs } = useDeskBookingRows();
   const isPast = date < today;
+  // Such a day stays selectable, because it can have blocks.
+  const isTooFarAhead = date > lastBookableDate;
   const bookableDate = isPast ? today : date;
 
-  function renderRow(booking) {
-    return booking.status === 'blocked' ? (
-      <RoomBlockRow
-        block={booking}
-        onRemove={() => setBlockToRemove(booking)}
-      />
-    ) : (
-      <DeskBookingRow
-        booking={booking}
-        onCancel={() => setBookingToCancel(booking)}
+  function renderHeader() {
+    if (isPast) return undefined;
+    if (!isTooFarAhead) return <OccupancyCard date={date} />;
+    return (
+      <Callout
+        tone="info"
+        message={`Rooms can be booked until ${formatDate(lastBookableDate)}. You can already block a room on this day.`}
       />
     );
   }
@@ -60,6 +55,7 @@ export default function DeskBookingsScreen({ navigation }) {
           />
           <NewDeskBookingButton
             date={bookableDate}
+            disabled={isTooFarAhead}
             style={styles.footerButton}
           />
         </CellRow>
@@ -68,7 +64,7 @@ export default function DeskBookingsScreen({ navigation }) {
       <QueryList
         key={date}
         query={bookingsQuery}
-        header={isPast ? undefined : <OccupancyCard date={date} />}
+        header={renderHeader()}
         renderItem={renderRow}
         emptyState={
           <EmptyState
@@ -82,20 +78,7 @@ export default function DeskBookingsScreen({ navigation }) {
           />
         }
       />
-      {bookingToCancel && (
-        <CancelBookingDialog
-          booking={bookingToCancel}
-          cancelBooking={cancelBooking}
-          member={bookingToCancel.member}
-          onClose={() => setBookingToCancel(null)}
-        />
-      )}
-      {blockToRemove && (
-        <UnblockRoomDialog
-          block={blockToRemove}
-          onClose={() => setBlockToRemove(null)}
-        />
-      )}
+      {dialogs}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { useCenter } from '../../api/dashboards/home';
-import { formatMoney, isPositiveAmount } from '../../lib/money';
+import { useCenter } from '../api/dashboards/home';
+import { formatMoney, isPositiveAmount } from '../lib/money';
 
-/** Returns SubmitFooter's `price` for the preview of a booking, a series or a move. */
-export function useBookingPrice(query) {
+/** Returns SubmitFooter's `price` for a preview that has an `overageAmount`. */
+export function useOveragePrice(query) {
   const { currency } = useCenter();
   return {
     query,
