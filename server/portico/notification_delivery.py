@@ -76,9 +76,9 @@ async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
 async def build_email(runtime: Runtime, delivery: Delivery) -> Email:
     notification = delivery.notification
     attachment = None
-    if notification.attached_invoice_id:
+    if notification.attached_document_id:
         attachment = await invoice_documents.render_attachment(
-            runtime, invoice_id=notification.attached_invoice_id
+            runtime, invoice_id=notification.attached_document_id
         )
     body = notification.email_body or ""
     if notification.deep_link:
@@ -86,7 +86,7 @@ async def build_email(runtime: Runtime, delivery: Delivery) -> Email:
         footer = await email_footer.build_footer(runtime, notification=notification, can_sign_in=can_sign_in)
         body = f"{body}\n\n{footer}"
     return Email(
-        recipient=notification.email_address or delivery.member_email,
+        recipient=delivery.email_address,
         subject=notification.email_subject or "",
         body=body,
         attachment=attachment,

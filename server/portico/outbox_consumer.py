@@ -26,7 +26,7 @@ class Delivery:
     """A claimed row, with its member's current address, status and push tokens."""
 
     notification: Notification
-    member_email: str
+    email_address: str
     is_member_active: bool
     push_tokens: Sequence[str] | None
 
@@ -92,8 +92,13 @@ async def claim_batch(runtime: Runtime, medium: Medium, batch_size: int) -> list
         .scalar_subquery()
     )
     statement = (
-        select(Notification, Member.email, Member.active, live_push_tokens)
-        .join_from(Notification, Member)
+        select(
+            Notification,
+            func.coalesce(Notification.email_address, Member.email),
+            Member.active,
+            live_push_tokens,
+        )
+        .outerjoin_from(Notification, Member)
         .where(Notification.medium == medium, Notification.next_attempt_at <= now)
         # Newest first, so that a bulk mailing does not delay what is queued after it.
         .order_by(Notification.is_urgent.desc(), Notification.next_attempt_at.desc())

@@ -3,7 +3,9 @@ from decimal import Decimal
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.center import Center
-from portico.models.plan import Allowance, Plan, ServiceCode
+from portico.models.plan import Plan, ServiceCode
+from portico.schemas.usage.plans import AllowanceRequest
+from portico.services.usage import plans
 
 # Monthly fee, then the included room hours, copies, mail items and guest passes.
 PLANS = {
@@ -33,7 +35,11 @@ async def create_center(db: AsyncSession) -> Center:
 
 async def create_plans(db: AsyncSession) -> dict[str, Plan]:
     plans_by_name = {
-        name: Plan(name=name, monthly_fee=Decimal(monthly_fee), allowances=build_allowances(included_counts))
+        name: Plan(
+            name=name,
+            monthly_fee=Decimal(monthly_fee),
+            allowance_set_id=plans.add_allowance_set(db, build_allowances(included_counts)),
+        )
         for name, (monthly_fee, included_counts) in PLANS.items()
     }
     db.add_all(plans_by_name.values())
@@ -41,8 +47,8 @@ async def create_plans(db: AsyncSession) -> dict[str, Plan]:
     return plans_by_name
 
 
-def build_allowances(included_counts: tuple[int, ...]) -> list[Allowance]:
+def build_allowances(included_counts: tuple[int, ...]) -> list[AllowanceRequest]:
     return [
-        Allowance(service_code, Decimal(included), Decimal(unit_price))
+        AllowanceRequest(service_code=service_code, included=included, unit_price=unit_price)
         for service_code, included, unit_price in zip(ServiceCode, included_counts, UNIT_PRICES, strict=True)
     ]

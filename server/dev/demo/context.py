@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.center import Center
 from portico.models.member import Member
+from portico.services.common import members
 from portico.services.common.actor import Actor
 
 MAIN_MEMBER_EMAIL = "ana@northlight.example"
@@ -51,6 +52,12 @@ class DemoContext:
 
     def get_instant(self, day: date, wall_time: str) -> datetime:
         return datetime.combine(day, time.fromisoformat(wall_time), self.center.zone)
+
+    async def add_member(self, member: Member, *, company_name: str) -> None:
+        self.db.add(members.start_company(member, name=company_name))
+        await self.db.flush()
+        self.db.add(member)
+        await self.db.flush()
 
     def build_actor(self, member: Member, now: datetime) -> Actor:
         return Actor(member=member, session_id=uuid4(), center=self.center, now=now)

@@ -9,7 +9,7 @@ from portico.models.member import Member, Role
 from portico.models.session import SignInCode
 from portico.services.auth.sign_in_codes import MAX_FAILED_ATTEMPTS_PER_DAY
 from portico.services.common import members
-from portico.services.usage import plan_terms
+from portico.services.usage import subscriptions
 
 MEMBERS_CSV = (Path(__file__).parent / "members.csv").read_text(encoding="utf-8")
 LOCKED_MEMBER_EMAIL = "tomas@meridian.example"
@@ -19,36 +19,30 @@ async def seed_members(context: DemoContext) -> None:
     plans_by_name = await create_plans(context.db)
     opened_at = context.get_instant(add_months(context.current_month, 1 - HISTORY_MONTH_COUNT), "00:00")
     for row in csv.DictReader(MEMBERS_CSV.splitlines()):
-        member = Member(
+        is_new = row["email"] == NEW_MEMBER_EMAIL
+        member = members.build_member(
             email=row["email"],
             name=row["name"],
-            company=row["company"],
-            title=row["title"] or None,
-            bio=row["bio"] or None,
-            skills=row["skills"].split(";") if row["skills"] else [],
             role=Role(row["role"]),
-            created_at=context.now if row["email"] == NEW_MEMBER_EMAIL else opened_at,
-            last_signed_in_at=None if row["email"] == NEW_MEMBER_EMAIL else opened_at,
+            now=context.now if is_new else opened_at,
         )
-        members.update_search_columns(member)
-        context.db.add(member)
-        await context.db.flush()
-        if row["plan"]:
-            start_month = context.center.get_month(member.created_at)
-            await plan_terms.assign_plan(
-                context.db, member=member, plan=plans_by_name[row["plan"]], start_month=start_month
+        member.title, member.bio = row["title"] or None, row["bio"] or None
+        member.skills = row["skills"].split(";") if row["skills"] else []
+        member.last_signed_in_at = None if is_new else opened_at
+        await context.add_member(member, company_name=row["company"])
+        if plan := plans_by_name.get(row["plan"]):
+            member.plan_id = plan.id
+            subscriptions.start_plan(
+                context.db, member=member, plan=plan, start_date=context.center.get_month(member.created_at)
             )
         context.members_by_email[member.email] = member
-    context.db.add_all([build_inactive_member(opened_at), build_sign_in_lock(context.now)])
+    await context.add_member(build_inactive_member(opened_at), company_name="Calloway Interiors")
+    context.db.add(build_sign_in_lock(context.now))
 
 
 def build_inactive_member(created_at: datetime) -> Member:
     member = members.build_member(
-        email="iris@calloway.example",
-        name="Iris Calloway",
-        company="Calloway Interiors",
-        role=Role.MEMBER,
-        now=created_at,
+        email="iris@calloway.example", name="Iris Calloway", role=Role.MEMBER, now=created_at
     )
     member.active = False
     return member

@@ -8,7 +8,7 @@ from portico.models.member import Member, Role
 from portico.models.plan import Plan, ServiceCode
 from portico.schemas.usage.usage import UsageEntryRequest
 from portico.services.common import members
-from portico.services.usage import plan_terms, usage_entries
+from portico.services.usage import subscriptions, usage_entries
 
 NO_PLAN_MEMBER_EMAIL = "priya@tidalworks.example"
 UPGRADED_MEMBER_EMAIL = "soren@lundpartners.example"
@@ -38,20 +38,18 @@ async def seed_usage(context: DemoContext) -> None:
         recorded_at = max(month_start, context.now - timedelta(days=age_days))
         await record_copies(context, context.members_by_email[email], copy_count, description, recorded_at)
     largest_plan = (await context.db.scalars(select(Plan).order_by(Plan.monthly_fee.desc()).limit(1))).one()
-    await plan_terms.assign_plan(
+    await subscriptions.change_plan(
         context.db,
+        actor=context.build_actor(context.staff_member, context.now),
         member=context.members_by_email[UPGRADED_MEMBER_EMAIL],
         plan=largest_plan,
-        start_month=context.current_month,
+        from_date=None,
     )
 
 
 async def add_member_without_plan(context: DemoContext, now: datetime) -> None:
-    member = members.build_member(
-        email=NO_PLAN_MEMBER_EMAIL, name="Priya Raman", company="Tidal Works", role=Role.MEMBER, now=now
-    )
-    context.db.add(member)
-    await context.db.flush()
+    member = members.build_member(email=NO_PLAN_MEMBER_EMAIL, name="Priya Raman", role=Role.MEMBER, now=now)
+    await context.add_member(member, company_name="Tidal Works")
     context.members_by_email[member.email] = member
 
 

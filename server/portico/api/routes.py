@@ -1,8 +1,23 @@
 from fastapi import Depends, FastAPI
 
-from portico.api.accounts import center, desk_center, desk_member_import, desk_members, profile
+from portico.api.accounts import (
+    center,
+    desk_center,
+    desk_companies,
+    desk_effect_previews,
+    desk_member_import,
+    desk_members,
+    profile,
+)
 from portico.api.auth import sessions
-from portico.api.billing import desk_billing_runs, desk_exports, desk_invoices, invoices, payments
+from portico.api.billing import (
+    credit_notes,
+    desk_billing_runs,
+    desk_exports,
+    desk_invoices,
+    invoices,
+    payments,
+)
 from portico.api.bookings import bookings, desk_bookings, desk_rooms, rooms
 from portico.api.common import health
 from portico.api.common.dependencies import require_detached_staff, require_staff
@@ -11,7 +26,7 @@ from portico.api.dashboards import desk_summary, home
 from portico.api.guests import desk_guests, guests
 from portico.api.inbox import desk_mail_notices, desk_phone_messages, mail_notices, phone_messages
 from portico.api.notifications import push_tokens
-from portico.api.usage import desk_plans, desk_usage, usage
+from portico.api.usage import desk_charges, desk_plans, desk_usage, usage
 
 ROOT_ROUTERS = (
     home.router,
@@ -21,6 +36,7 @@ ROOT_ROUTERS = (
     health.router,
     invoices.router,
     payments.router,
+    credit_notes.router,
     usage.router,
     rooms.router,
     bookings.router,
@@ -38,6 +54,9 @@ DESK_ROUTERS = (
     desk_mail_notices.router,
     desk_member_import.router,
     desk_members.router,
+    desk_companies.router,
+    desk_effect_previews.router,
+    desk_charges.router,
     desk_plans.router,
     desk_usage.router,
     desk_invoices.router,

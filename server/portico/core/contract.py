@@ -13,6 +13,7 @@ class ChangeEvent(StrEnum):
     BOOKING = "booking:changed"
     CALL_INSTRUCTIONS = "call-instructions:changed"
     CENTER = "center:changed"
+    COMPANY = "company:changed"
     CONVERSATION = "conversation:changed"
     GUEST = "guest:changed"
     INVOICE = "invoice:changed"
@@ -33,6 +34,7 @@ class DeepLink(StrEnum):
     BOOKINGS = "bookings"
     CHAT = "chats/{id}"
     GUESTS = "guests"
+    CREDIT_NOTE = "credit-notes/{id}"
     INVOICE = "invoices/{id}"
     MAIL_NOTICE = "mail-notices/{id}"
     PAYMENT = "payments/{id}"
@@ -155,3 +157,8 @@ class ErrorCode(StrEnum):
     AUTOMATIC_USAGE_ENTRY = auto()
     FUTURE_USAGE = auto()
     PLAN_NAME_TAKEN = auto()
+    PLAN_ARCHIVED = auto()
+    PLAN_OVERLAP = auto()
+    PENDING_ITEM_INVOICED = auto()
+    BOOKING_AFTER_END_DATE = auto()
+    DUE_DATE_IN_PAST = auto()

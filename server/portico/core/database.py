@@ -166,6 +166,16 @@ def call_after_commit(db: AsyncSession, callback: Callable[[], None]) -> None:
     db.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
 
 
+@asynccontextmanager
+async def begin_dry_run(db: AsyncSession) -> AsyncIterator[None]:
+    """Undo the block's writes and after-commit callbacks. The entities that it changed expire."""
+    callbacks = list(db.info.get(AFTER_COMMIT_KEY, []))
+    async with db.begin_nested() as savepoint:
+        yield
+        await savepoint.rollback()
+    db.info[AFTER_COMMIT_KEY] = callbacks
+
+
 async def check_connection(db: AsyncSession) -> None:
     try:
         async with asyncio.timeout(HEALTH_TIMEOUT_SECONDS):

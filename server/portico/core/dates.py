@@ -16,3 +16,8 @@ def get_month_end(month: date) -> date:
 def get_day_bounds(day: date, zone: ZoneInfo) -> tuple[datetime, datetime]:
     """Return the half-open range of instants that `day` covers in `zone`."""
     return datetime.combine(day, time.min, zone), datetime.combine(day + timedelta(days=1), time.min, zone)
+
+
+def list_months(first_month: date, last_month: date) -> list[date]:
+    month_count = (last_month.year - first_month.year) * 12 + last_month.month - first_month.month + 1
+    return [add_months(first_month, index) for index in range(month_count)]

@@ -1,11 +1,12 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
+from functools import cache
 
-from babel.numbers import format_currency
+from babel.numbers import format_currency, get_currency_precision
 
 ZERO = Decimal("0.00")
-CENT = Decimal("0.01")
+MAX_DECIMAL_PLACES = 2
 
 
 @dataclass(frozen=True)
@@ -15,21 +16,24 @@ class Totals:
     total: Decimal
 
 
-def round_money(amount: Decimal) -> Decimal:
-    # Adding ZERO turns -0.00 into 0.00.
-    return amount.quantize(CENT, ROUND_HALF_UP) + ZERO
+@cache
+def get_minor_unit(currency: str) -> Decimal:
+    return Decimal(10) ** -min(get_currency_precision(currency), MAX_DECIMAL_PLACES)
 
 
-def calculate_amount(quantity: Decimal, unit_price: Decimal) -> Decimal:
-    return round_money(quantity * unit_price)
+def round_money(amount: Decimal, currency: str) -> Decimal:
+    # Adding ZERO gives two places, and turns -0.00 into 0.00.
+    return amount.quantize(get_minor_unit(currency), ROUND_HALF_UP) + ZERO
 
 
-def calculate_totals(amounts: Iterable[Decimal], tax_percent: Decimal) -> Totals:
+def calculate_totals(amounts: Iterable[Decimal], tax_percent: Decimal, currency: str) -> Totals:
     """Sum rounded line amounts, then round the tax once."""
     subtotal = sum(amounts, ZERO)
-    tax = round_money(subtotal * tax_percent / 100)
+    tax = round_money(subtotal * tax_percent / 100, currency)
     return Totals(subtotal=subtotal, tax=tax, total=subtotal + tax)
 
 
 def format_money(amount: Decimal, currency: str) -> str:
-    return format_currency(amount, currency, locale="en_US", currency_digits=False)
+    """Omit the decimals in a currency that has none, unless a unit price has a fraction."""
+    is_whole = get_minor_unit(currency) == 1 and amount % 1 == 0
+    return format_currency(amount, currency, locale="en_US", currency_digits=is_whole)

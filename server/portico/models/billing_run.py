@@ -16,12 +16,15 @@ class BillingRun(Record):
     __tablename__ = "billing_runs"
 
     month: Mapped[date]
-    excluded_member_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    due_date: Mapped[date]
+    excluded_company_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     member_count: Mapped[int]
     processed_member_count: Mapped[int] = mapped_column(default=0)
-    # Members are processed in id order.
-    last_member_id: Mapped[UUID | None]
+    # Companies are processed in id order.
+    last_company_id: Mapped[UUID | None]
     invoice_count: Mapped[int] = mapped_column(default=0)
+    credit_note_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    # Invoices minus credit notes.
     total: Mapped[Decimal] = mapped_column(default=ZERO)
     started_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     started_at: Mapped[datetime]

@@ -27,6 +27,10 @@ class Center(Versioned, Base):
     payment_terms_days: Mapped[int] = mapped_column(default=DEFAULT_PAYMENT_TERMS_DAYS)
     transfer_instructions: Mapped[str | None]
     last_invoice_sequence: Mapped[int] = mapped_column(default=0)
+    last_credit_note_sequence: Mapped[int] = mapped_column(default=0, server_default="0")
+    # The month of the first billing run, and the latest month of any.
+    first_run_month: Mapped[date | None]
+    last_run_month: Mapped[date | None]
 
     @property
     def zone(self) -> ZoneInfo:

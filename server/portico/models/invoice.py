@@ -1,14 +1,14 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
-from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, Numeric, case, literal_column, text
+from sqlalchemy import CheckConstraint, ColumnElement, Index, case, literal_column, text
 from sqlalchemy.ext.hybrid import hybrid_property
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, relationship
 
 from portico.core.money import ZERO
 from portico.models.base import Record, build_trigram_index
+from portico.models.billing_document import BillingDocument
 from portico.models.invoice_line import InvoiceLine
 
 
@@ -19,14 +19,12 @@ class InvoiceStatus(StrEnum):
     VOID = "void"
 
 
-class Invoice(Record):
-    """The currency, tax percent, issuer and bill-to are copies made at issue."""
-
+class Invoice(BillingDocument):
     __tablename__ = "invoices"
     __table_args__ = (
         CheckConstraint("total >= 0 AND total = subtotal + tax", name="valid_total"),
         CheckConstraint("paid_amount >= 0", name="valid_paid_amount"),
-        Index(None, "member_id", "sequence"),
+        Index(None, "company_id", "sequence"),
         Index(None, "status", "sequence"),
         Index(None, "issued_at", "sequence"),
         Index(
@@ -37,27 +35,11 @@ class Invoice(Record):
         build_trigram_index("invoices", "search_text"),
     )
 
-    sequence: Mapped[int] = mapped_column(unique=True)
-    number: Mapped[str]
-    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     period_start: Mapped[date]
     period_end: Mapped[date]
-    issued_at: Mapped[date]
     due_date: Mapped[date]
-    currency: Mapped[str]
-    tax_percent: Mapped[Decimal] = mapped_column(Numeric(6, 3))
-    subtotal: Mapped[Decimal]
-    tax: Mapped[Decimal]
-    total: Mapped[Decimal]
     paid_amount: Mapped[Decimal]
     status: Mapped[InvoiceStatus]
-    issuer_name: Mapped[str]
-    issuer_address: Mapped[str | None]
-    issuer_tax_id: Mapped[str | None]
-    issuer_email: Mapped[str | None]
-    issuer_phone: Mapped[str | None]
-    bill_to_name: Mapped[str]
-    bill_to_company: Mapped[str]
     voided_at: Mapped[datetime | None]
     void_reason: Mapped[str | None]
     # Normalized bill-to name and company.
@@ -77,6 +59,12 @@ class Invoice(Record):
     @classmethod
     def _select_balance(cls) -> ColumnElement[Decimal]:
         return case((IS_OPEN, cls.total - cls.paid_amount), else_=ZERO)
+
+    def add_paid_amount(self, amount: Decimal) -> None:
+        """Mark an open invoice paid once nothing is due. A void one stays void."""
+        self.paid_amount += amount
+        if self.is_open and self.balance <= 0:
+            self.status = InvoiceStatus.PAID
 
     @property
     def overpaid_amount(self) -> Decimal:

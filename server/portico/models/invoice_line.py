@@ -1,45 +1,48 @@
 from datetime import date
 from decimal import Decimal
+from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Record
 from portico.models.plan import ServiceCode
 
 
+class LineKind(StrEnum):
+    FEE = "fee"
+    OVERAGE = "overage"
+    PENDING_ITEM = "pending_item"
+    TYPED = "typed"
+    OPENING_BALANCE = "opening_balance"
+
+
 class InvoiceLine(Record):
-    """A plan fee line has a `month`; an overage or credit line has a `month` and a `service_code`."""
+    """A line of an invoice or of a credit note."""
 
     __tablename__ = "invoice_lines"
     __table_args__ = (
+        CheckConstraint("num_nonnulls(invoice_id, credit_note_id) = 1", name="one_document"),
         UniqueConstraint("invoice_id", "line_index"),
-        Index(
-            "ix_invoice_lines_plan_fees",
-            "member_id",
-            "month",
-            postgresql_where=text("month IS NOT NULL AND service_code IS NULL"),
-        ),
-        Index(
-            "ix_invoice_lines_overage",
-            "member_id",
-            "month",
-            postgresql_where=text("service_code IS NOT NULL"),
-        ),
+        Index(None, "company_id", "month"),
     )
 
-    invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"))
+    invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"))
+    credit_note_id: Mapped[UUID | None] = mapped_column(ForeignKey("credit_notes.id"), index=True)
+    # The document's company, so that one index finds what a company was billed.
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
     line_index: Mapped[int]
+    kind: Mapped[LineKind]
+    # The subscription of a fee, or the pending item.
+    source_id: Mapped[UUID | None]
+    # Of a fee or of overage.
+    month: Mapped[date | None]
+    # Of overage.
+    service_code: Mapped[ServiceCode | None]
     description: Mapped[str]
+    # Whose plan a fee is, and the days of a prorated one.
+    detail: Mapped[str | None]
     quantity: Mapped[Decimal]
     unit_price: Mapped[Decimal]
     amount: Mapped[Decimal]
-    month: Mapped[date | None]
-    service_code: Mapped[ServiceCode | None]
-    # The invoice's member, copied to lines with a `month` so that an index finds what a member was billed.
-    member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
-
-
-IS_PLAN_FEE = InvoiceLine.month.is_not(None) & InvoiceLine.service_code.is_(None)
-IS_OVERAGE = InvoiceLine.service_code.is_not(None)

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -28,7 +28,13 @@ class Member(Versioned, Record):
     # An import recognizes the member by these too.
     previous_emails: Mapped[list[str]] = mapped_column(server_default="{}")
     name: Mapped[str]
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
+    # A copy of the company's name, so that lists and searches need no join.
     company: Mapped[str]
+    is_billing_contact: Mapped[bool]
+    phone: Mapped[str | None]
+    # The last day. It caps the member's subscriptions without changing them.
+    end_date: Mapped[date | None]
     title: Mapped[str | None]
     bio: Mapped[str | None]
     skills: Mapped[list[str]] = mapped_column(server_default="{}")
@@ -37,6 +43,7 @@ class Member(Versioned, Record):
     listed: Mapped[bool] = mapped_column(server_default=true())
     active: Mapped[bool] = mapped_column(server_default=true())
     notifications_enabled: Mapped[bool] = mapped_column(server_default=true())
+    # The plan that staff chose last. Its subscription can start in the future.
     plan_id: Mapped[UUID | None] = mapped_column(ForeignKey("plans.id"))
     # Normalized name, for alphabetical order.
     sort_name: Mapped[str]

@@ -25,7 +25,8 @@ class Notification(Record):
     __tablename__ = "notifications"
     __table_args__ = (Index(None, "medium", "next_attempt_at"),)
 
-    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
+    # Null for the copy that goes to a company's billing e-mail.
+    member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), index=True)
     # The id of what the notification is about, by which it is withdrawn: a record, or a chat's sender.
     source_id: Mapped[UUID | None] = mapped_column(index=True)
     medium: Mapped[Medium]
@@ -35,12 +36,12 @@ class Notification(Record):
     push_body: Mapped[str | None]
     deep_link: Mapped[str | None]
     tokens_by_ticket_id: Mapped[dict[str, str] | None] = mapped_column(JSONB(none_as_null=True))
-    # Overrides the member's address, for the last invoices of a deleted account.
+    # A company's billing e-mail, or the address of a deleted account for its last invoices.
     email_address: Mapped[str | None]
     email_subject: Mapped[str | None]
     email_body: Mapped[str | None]
-    # The invoice whose PDF is rendered and attached at delivery.
-    attached_invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"))
+    # The invoice or credit note whose PDF is rendered and attached at delivery.
+    attached_document_id: Mapped[UUID | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime]
 

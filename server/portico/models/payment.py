@@ -27,6 +27,8 @@ class PaymentMethod(StrEnum):
     CASH = "cash"
     TRANSFER = "transfer"
     CHECK = "check"
+    # Paid from the company's credit; no money was received.
+    CREDIT = "credit"
 
 
 class Payment(Record):

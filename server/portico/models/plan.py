@@ -1,12 +1,8 @@
-from dataclasses import dataclass
-from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import Dialect, ForeignKey, TypeDecorator
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Base, Record, Versioned
@@ -19,27 +15,15 @@ class ServiceCode(StrEnum):
     GUEST_PASSES = "guest_passes"
 
 
-@dataclass(frozen=True)
-class Allowance:
-    service_code: ServiceCode
-    included: Decimal
-    unit_price: Decimal
+class Allowance(Base):
+    """The rows of one `set_id` never change, so a plan and its subscriptions share them."""
 
+    __tablename__ = "allowances"
 
-ALLOWANCES_ADAPTER = TypeAdapter(list[Allowance])
-
-
-class AllowanceList(TypeDecorator[list[Allowance]]):
-    """Stores allowances as JSON, with decimals as strings."""
-
-    impl = JSONB
-    cache_ok = True
-
-    def process_bind_param(self, value: list[Allowance] | None, dialect: Dialect) -> object:
-        return None if value is None else ALLOWANCES_ADAPTER.dump_python(value, mode="json")
-
-    def process_result_value(self, value: object, dialect: Dialect) -> list[Allowance] | None:
-        return None if value is None else ALLOWANCES_ADAPTER.validate_python(value)
+    set_id: Mapped[UUID] = mapped_column(primary_key=True)
+    service_code: Mapped[ServiceCode] = mapped_column(primary_key=True)
+    included: Mapped[Decimal]
+    unit_price: Mapped[Decimal]
 
 
 class Plan(Versioned, Record):
@@ -47,19 +31,6 @@ class Plan(Versioned, Record):
 
     name: Mapped[str]
     monthly_fee: Mapped[Decimal]
-    allowances: Mapped[list[Allowance]] = mapped_column(AllowanceList)
-
-
-class PlanTerms(Base):
-    """A copy of a member's plan, in force from `start_month` until the member's next row.
-
-    Finished months keep their terms when the plan is edited or the member changes plan.
-    """
-
-    __tablename__ = "plan_terms"
-
-    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), primary_key=True)
-    start_month: Mapped[date] = mapped_column(primary_key=True)
-    plan_name: Mapped[str]
-    monthly_fee: Mapped[Decimal]
-    allowances: Mapped[list[Allowance]] = mapped_column(AllowanceList)
+    allowance_set_id: Mapped[UUID]
+    # An archived plan keeps its subscriptions and takes no new member.
+    archived: Mapped[bool] = mapped_column(default=False, server_default=false())

@@ -13,10 +13,12 @@ class UsageEntry(Record):
     __tablename__ = "usage_entries"
     __table_args__ = (
         CheckConstraint("quantity > 0", name="positive_quantity"),
-        Index(None, "member_id", "month", "service_code", postgresql_include=["quantity"]),
+        Index(None, "company_id", "month", "service_code", postgresql_include=["quantity"]),
     )
 
-    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
+    # The member's company at `occurred_at`.
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
     service_code: Mapped[ServiceCode]
     quantity: Mapped[Decimal]
     occurred_at: Mapped[datetime]

@@ -69,6 +69,7 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
             socket_id, {"session_id": session_id, "member_id": actor.member.id, "role": actor.member.role}
         )
         await socket_server.enter_room(socket_id, events.CENTER_CHANNEL)
+        await socket_server.enter_room(socket_id, events.get_company_channel(actor.member.company_id))
         if actor.is_staff:
             await socket_server.enter_room(socket_id, events.STAFF_CHANNEL)
 

@@ -3,7 +3,7 @@ from decimal import Decimal
 from hypothesis import given
 from hypothesis import strategies as st
 
-from portico.core.money import calculate_amount, calculate_totals
+from portico.core.money import calculate_totals
 
 AMOUNTS = st.decimals(min_value=-10_000, max_value=10_000, places=2)
 QUANTITIES = st.decimals(min_value="0.01", max_value=1000, places=2)

@@ -6,18 +6,20 @@ from sqlalchemy import select, update
 
 from dev.demo.center import build_allowances
 from portico.models.booking import Booking
+from portico.models.company import Company
 from portico.models.invoice import Invoice
-from portico.models.member import Member, Role
+from portico.models.member import Role
 from portico.models.plan import Plan, ServiceCode
 from portico.models.room import Room
 from portico.schemas.billing.issuing import InvoiceRequest
 from portico.schemas.bookings.bookings import BookingRequest
+from portico.schemas.usage.plans import PlanRequest
 from portico.services.auth import sessions
 from portico.services.billing.invoices import issuing
 from portico.services.bookings import booking_changes
 from portico.services.common import members
 from portico.services.common.actor import Actor
-from portico.services.usage import plan_terms, usage_entries
+from portico.services.usage import plans, subscriptions, usage_entries
 from tests.support.requests import build_booking_request, build_invoice_request
 
 
@@ -51,28 +53,39 @@ class Factory:
             return (await db.scalars(select(model))).all()
 
     async def create_plan(self, *, name="Private Office", monthly_fee="470.00", room_hours=10):
-        allowances = build_allowances((room_hours, 200, 20, 4))
-        return await self.insert_record(
-            Plan(name=name, monthly_fee=Decimal(monthly_fee), allowances=allowances)
+        request = PlanRequest(
+            name=name, monthly_fee=monthly_fee, allowances=build_allowances((room_hours, 200, 20, 4))
         )
-
-    async def create_member(self, *, plan=None, **overrides):
-        defaults = {
-            "email": f"{uuid4().hex}@example.com",
-            "name": "Maya Okafor",
-            "company": "Fieldnote",
-            "skills": [],
-            "role": Role.MEMBER,
-            "created_at": self.now,
-        }
-        member = Member(**defaults | overrides)
-        members.update_search_columns(member)
         async with self.runtime.begin_transaction() as db:
+            plan = Plan(
+                name=name,
+                monthly_fee=request.monthly_fee,
+                allowance_set_id=plans.add_allowance_set(db, request.allowances),
+            )
+            db.add(plan)
+        return plan
+
+    async def create_member(
+        self, *, plan=None, start_date=None, colleague=None, company="Fieldnote", **overrides
+    ):
+        """Create the billing contact of a new company, or a plain member in the company of `colleague`."""
+        member = members.build_member(
+            email=f"{uuid4().hex}@example.com", name="Maya Okafor", role=Role.MEMBER, now=self.now
+        )
+        for field_name, value in overrides.items():
+            setattr(member, field_name, value)
+        async with self.runtime.begin_transaction() as db:
+            if colleague:
+                members.join_company(member, await db.get_one(Company, colleague.company_id))
+            else:
+                db.add(members.start_company(member, name=company))
+                await db.flush()
             db.add(member)
             await db.flush()
             if plan:
-                await plan_terms.assign_plan(
-                    db, member=member, plan=plan, start_month=self.center.get_month(self.now)
+                member.plan_id = plan.id
+                subscriptions.start_plan(
+                    db, member=member, plan=plan, start_date=start_date or self.center.get_month(self.now)
                 )
         return member
 
@@ -115,7 +128,7 @@ class Factory:
 
     async def create_usage_entry(self, member, service_code, quantity):
         async with self.runtime.begin_transaction() as db:
-            return usage_entries.add_entry(
+            return await usage_entries.add_entry(
                 db,
                 actor=self.build_actor(member),
                 member_id=member.id,

@@ -2,8 +2,16 @@ from fastapi import APIRouter
 
 from portico.api.billing.invoices import InvoiceId
 from portico.api.billing.payments import PaymentId
-from portico.api.common.dependencies import CurrentActor, Cursor, Database, MemberIdQuery, SearchQuery
+from portico.api.common.dependencies import (
+    CompanyIdQuery,
+    CurrentActor,
+    Cursor,
+    Database,
+    MemberIdQuery,
+    SearchQuery,
+)
 from portico.api.common.idempotency import Idempotency
+from portico.schemas.billing.credit_notes import CreditNoteResponse
 from portico.schemas.billing.desk_invoices import (
     DeskInvoicePage,
     DeskInvoiceResponse,
@@ -27,9 +35,8 @@ async def preview_invoice(body: InvoicePreviewRequest, db: Database, actor: Curr
 @router.post("", status_code=201)
 async def issue_invoice(
     body: InvoiceRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
-) -> InvoiceResponse:
-    invoice = await issuing.issue_invoice(db, actor=actor, request=body)
-    return idempotency.store_response(invoice, subject_member_id=invoice.member_id)
+) -> InvoiceResponse | CreditNoteResponse:
+    return idempotency.store_response(await issuing.issue_invoice(db, actor=actor, request=body))
 
 
 @router.get("")
@@ -37,11 +44,12 @@ async def list_desk_invoices(
     db: Database,
     status: InvoiceFilter | None = None,
     member_id: MemberIdQuery = None,
+    company_id: CompanyIdQuery = None,
     query: SearchQuery = "",
     cursor: Cursor = None,
 ) -> DeskInvoicePage:
     return await desk_invoice_queries.list_invoices(
-        db, status=status, member_id=member_id, query=query, cursor=cursor
+        db, status=status, member_id=member_id, company_id=company_id, query=query, cursor=cursor
     )
 
 

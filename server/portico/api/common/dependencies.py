@@ -78,3 +78,6 @@ SearchQuery = Annotated[
 
 MemberId = Annotated[UUID, Path(alias="memberId")]
 MemberIdQuery = Annotated[UUID | None, Query(alias="memberId")]
+
+CompanyId = Annotated[UUID, Path(alias="companyId")]
+CompanyIdQuery = Annotated[UUID | None, Query(alias="companyId")]

@@ -7,7 +7,7 @@ from portico.api.common.dependencies import CurrentActor, Cursor, Database, Memb
 from portico.api.common.idempotency import Idempotency
 from portico.api.usage.usage import RequestedMonth, ServiceCodeQuery
 from portico.models.member import Member
-from portico.schemas.billing.issuing import InvoiceCharges
+from portico.schemas.billing.issuing import NextInvoice
 from portico.schemas.usage.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse, UsageResponse
 from portico.services.billing.invoices import invoice_previews
 from portico.services.common import members
@@ -24,8 +24,10 @@ PathMember = Annotated[Member, Depends(get_path_member)]
 
 
 @router.get("/members/{memberId}/usage")
-async def get_member_usage(db: Database, member: PathMember, month: RequestedMonth) -> UsageResponse:
-    return await monthly_usage.get_usage(db, member_id=member.id, month=month)
+async def get_member_usage(
+    db: Database, actor: CurrentActor, member: PathMember, month: RequestedMonth
+) -> UsageResponse:
+    return await monthly_usage.get_usage(db, actor=actor, company_id=member.company_id, month=month)
 
 
 @router.get("/members/{memberId}/usage/entries")
@@ -37,13 +39,13 @@ async def list_member_usage_entries(
     cursor: Cursor = None,
 ) -> UsageEntryPage:
     return await usage_entries.list_entries(
-        db, member_id=member.id, month=month, service_code=service_code, cursor=cursor
+        db, company_id=member.company_id, month=month, service_code=service_code, cursor=cursor
     )
 
 
 @router.get("/members/{memberId}/usage/next-invoice")
-async def get_member_next_invoice(db: Database, actor: CurrentActor, member: PathMember) -> InvoiceCharges:
-    return await invoice_previews.preview_next_invoice(db, actor=actor, member_id=member.id)
+async def get_member_next_invoice(db: Database, actor: CurrentActor, member: PathMember) -> NextInvoice:
+    return await invoice_previews.preview_next_invoice(db, actor=actor, company_id=member.company_id)
 
 
 @router.post("/usage-entries", status_code=201)

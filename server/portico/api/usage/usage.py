@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Query
 
 from portico.api.common.dependencies import CurrentActor, Cursor, Database
 from portico.models.plan import ServiceCode
-from portico.schemas.billing.issuing import InvoiceCharges
+from portico.schemas.billing.issuing import NextInvoice
 from portico.schemas.common.fields import MonthInput
 from portico.schemas.usage.usage import UsageEntryPage, UsageResponse
 from portico.services.billing.invoices import invoice_previews
@@ -24,7 +24,7 @@ ServiceCodeQuery = Annotated[ServiceCode, Query(alias="serviceCode")]
 
 @router.get("")
 async def get_usage(db: Database, actor: CurrentActor, month: RequestedMonth) -> UsageResponse:
-    return await monthly_usage.get_usage(db, member_id=actor.member.id, month=month)
+    return await monthly_usage.get_usage(db, actor=actor, company_id=actor.member.company_id, month=month)
 
 
 @router.get("/entries")
@@ -35,11 +35,11 @@ async def list_usage_entries(
     service_code: ServiceCodeQuery,
     cursor: Cursor = None,
 ) -> UsageEntryPage:
-    return await usage_entries.list_entries(
-        db, member_id=actor.member.id, month=month, service_code=service_code, cursor=cursor
+    return await usage_entries.list_visible_entries(
+        db, actor=actor, month=month, service_code=service_code, cursor=cursor
     )
 
 
 @router.get("/next-invoice")
-async def get_next_invoice(db: Database, actor: CurrentActor) -> InvoiceCharges:
-    return await invoice_previews.preview_next_invoice(db, actor=actor, member_id=actor.member.id)
+async def get_next_invoice(db: Database, actor: CurrentActor) -> NextInvoice:
+    return await invoice_previews.preview_own_next_invoice(db, actor=actor)

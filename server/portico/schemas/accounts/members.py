@@ -2,22 +2,39 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
+from pydantic import MISSING, Field
 
 from portico.models.member import Role
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import EditRequest, Page, RequestSchema
 from portico.schemas.common.fields import EmailAddress, EmailCode, Instant, Money, ShortText
+from portico.schemas.common.fields import (
+    DateInput,
+    EmailAddress,
+    Instant,
+    Money,
+    OptionalShortText,
+    ShortText,
+)
 from portico.schemas.common.member_summary import MemberSummary
 from portico.schemas.usage.usage import ServiceUsage
 
 MemberGroup = Literal["active", "inactive", "staff", "all"]
 
 
-class InvitationRequest(RequestSchema):
+class PlanStartRequest(RequestSchema):
+    company_id: UUID | None = None
+    plan_id: UUID | None = None
+    start_date: DateInput | None = Field(default=None, description="Defaults to the first of this month.")
+
+
+class InvitationRequest(PlanStartRequest):
     email: EmailAddress
     name: ShortText
-    company: ShortText
-    plan_id: UUID | None = None
+    company: OptionalShortText = Field(
+        default=None, description="Without companyId, names a new company; by default after the person."
+    )
+    phone: OptionalShortText = None
     role: Role = Role.MEMBER
 
 
@@ -29,8 +46,14 @@ class MemberUpdate(EditRequest):
         default=None, description="Sent to `email` by POST /auth/code. Required to change one's own address."
     )
     name: ShortText | None = None
-    company: ShortText | None = None
+    company: ShortText | None = Field(default=None, description="Renames the member's company.")
+    company_id: UUID | None = Field(default=None, description="Moves the member.")
+    is_billing_contact: bool | None = None
     plan_id: UUID | None = None
+    plan_start_date: DateInput | None = None
+    # Null clears these two.
+    phone: OptionalShortText | MISSING = MISSING
+    end_date: DateInput | MISSING | None = MISSING
     role: Role | None = None
     active: bool | None = None
 
@@ -51,6 +74,7 @@ class DeskMemberResponse(ProfileResponse):
 
 class DeskMemberOverview(DeskMemberResponse):
     is_sign_in_locked: bool
+    # The member's own plan. The balance, invoices and services are the company's.
     plan_name: str | None
     balance: Money
     open_invoice_count: int

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
@@ -15,6 +16,7 @@ class ProfileUpdate(EditRequest):
     """An omitted field keeps its value."""
 
     title: OptionalShortText | MISSING = MISSING
+    phone: OptionalShortText | MISSING = MISSING
     bio: OptionalLongText | MISSING = MISSING
     skills: Annotated[list[ShortText], Field(max_length=MAX_SKILL_COUNT)] | MISSING = MISSING
     listed: bool | MISSING = MISSING
@@ -29,6 +31,10 @@ class ProfileResponse(MemberSummary, VersionedResponse):
     """A member's whole record, for that member and for staff."""
 
     email: str
+    phone: str | None
+    company_id: UUID
+    is_billing_contact: bool
+    end_date: date | None
     title: str | None
     bio: str | None
     skills: list[str]

@@ -3,8 +3,8 @@ from enum import StrEnum
 from uuid import UUID
 
 from portico.schemas.common.base import RequestSchema, ResponseSchema
-from portico.schemas.common.fields import Instant, Money, Month, MonthInput, ShownAmount
-from portico.schemas.common.member_summary import MemberSummary
+from portico.schemas.common.company_summary import CompanySummary
+from portico.schemas.common.fields import DateInput, Instant, Money, Month, MonthInput, ShownAmount
 
 
 class ReviewReason(StrEnum):
@@ -15,31 +15,38 @@ class ReviewReason(StrEnum):
     INACTIVE_MEMBER = "inactive_member"
     OVERAGE = "overage"
     CREDIT = "credit"
-    USAGE_WITHOUT_PLAN = "usage_without_plan"
+    PENDING_ITEM = "pending_item"
 
 
 class BillingRunRequest(RequestSchema):
     month: MonthInput
-    excluded_member_ids: frozenset[UUID] = frozenset()
+    excluded_company_ids: frozenset[UUID] = frozenset()
+    due_date: DateInput | None = None
     expected_total: ShownAmount = None
 
 
 class BillingPreviewItem(ResponseSchema):
-    member: MemberSummary
+    company: CompanySummary
     reasons: list[ReviewReason]
     overage_amount: Money
     credit_amount: Money
-    # With tax; None if there is nothing to invoice.
-    total: Money | None
+    # With tax; negative for a credit note.
+    total: Money
+    # `total` minus that of the company's invoices for the month before.
+    difference: Money
 
 
 class BillingPreview(ResponseSchema):
-    """Excluded members stay in the lists, and are left out of the counts and totals."""
+    """Excluded companies stay in the lists, and are left out of the counts and totals."""
 
     month: Month
     due_date: date
     invoice_count: int
+    credit_note_count: int
+    # Invoices minus credit notes.
     total: Money
+    # `total` and what is already invoiced for the month, minus the invoices for the month before.
+    difference: Money
     exceptions: list[BillingPreviewItem]
     unchanged: list[BillingPreviewItem]
     unchanged_total: Money
@@ -52,5 +59,6 @@ class BillingRunResponse(ResponseSchema):
     member_count: int
     processed_member_count: int
     invoice_count: int
+    credit_note_count: int
     total: Money
     finished_at: Instant | None

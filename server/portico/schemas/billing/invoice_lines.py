@@ -1,3 +1,4 @@
+from portico.models.invoice_line import LineKind
 from portico.models.plan import ServiceCode
 from portico.schemas.common.base import RequestSchema, ResponseSchema
 from portico.schemas.common.fields import Money, MoneyInput, Month, Quantity, QuantityInput, ShortText
@@ -10,7 +11,10 @@ class InvoiceLineRequest(RequestSchema):
 
 
 class InvoiceLineResponse(ResponseSchema):
+    kind: LineKind
     description: str
+    # Whose plan a fee is, and its month or days.
+    detail: str | None
     quantity: Quantity
     unit_price: Money
     amount: Money

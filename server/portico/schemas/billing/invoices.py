@@ -4,10 +4,12 @@ from uuid import UUID
 from pydantic import computed_field
 
 from portico.models.invoice import InvoiceStatus
+from portico.schemas.billing.credit_notes import CreditNoteSummary
 from portico.schemas.billing.invoice_lines import InvoiceLineResponse
 from portico.schemas.billing.payments import PaymentResponse
 from portico.schemas.common.base import Page, ResponseSchema
 from portico.schemas.common.fields import Instant, Money, Quantity
+from portico.schemas.common.member_summary import MemberSummary
 
 
 class InvoiceSummary(ResponseSchema):
@@ -23,7 +25,11 @@ class InvoiceSummary(ResponseSchema):
 
 
 class InvoiceHeader(InvoiceSummary):
+    company_id: UUID
+    # The contact to whom it was addressed.
     member_id: UUID
+    bill_to_company: str
+    purchase_order: str | None
     issued_at: date
     tax_percent: Quantity
     subtotal: Money
@@ -57,4 +63,9 @@ class BalanceSummary(ResponseSchema):
 
 
 class StatementPage(Page[InvoiceSummary], BalanceSummary):
-    pass
+    """Empty for a member who is no billing contact, but for `billingContacts`."""
+
+    billing_contacts: list[MemberSummary]
+    credit: Money
+    # Newest first.
+    credit_notes: list[CreditNoteSummary]

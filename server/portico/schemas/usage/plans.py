@@ -28,6 +28,9 @@ class PlanRequest(EditRequest):
     name: ShortText
     monthly_fee: PriceInput
     allowances: list[AllowanceRequest]
+    archived: bool | None = Field(
+        default=None, description="Null keeps the value; a new plan is not archived."
+    )
 
     @field_validator("allowances")
     @classmethod
@@ -48,6 +51,9 @@ class PlanResponse(VersionedResponse):
     name: str
     monthly_fee: Money
     allowances: list[AllowanceResponse]
+    archived: bool
+    # The active members on it.
+    member_count: int
 
 
 class PlanPage(Page[PlanResponse]):

@@ -33,6 +33,7 @@ class UsageResponse(ResponseSchema):
     month: Month
     period_start: date
     period_end: date
+    # The names of the company's plans in that month, joined by " + ".
     plan_name: str | None
     services: list[ServiceUsage]
     overage_amount: Money
@@ -52,6 +53,9 @@ class UsageEntryResponse(ResponseSchema):
     service_code: ServiceCode
     quantity: Quantity
     occurred_at: Instant
+    member_id: UUID
+    member_name: str
+    # Null on a colleague's entry.
     description: str | None
     source_id: UUID | None
     recorded_by_name: str | None = None

@@ -3,18 +3,27 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent
+from portico.models.company import Company, TodoReason
 from portico.models.member import Member, Role
 from portico.services.accounts import staff_accounts, unclaimed_mail
 from portico.services.auth import sessions, sign_in_codes
 from portico.services.billing.invoices import issuing
 from portico.services.bookings import booking_changes, booking_erasure
 from portico.services.common import events, idempotency, locks, members, photos
+from portico.schemas.common.base import EditRequest
+from portico.services.accounts import staff_accounts
+from portico.services.accounts.companies import company_todos, memberships
+from portico.services.auth import sessions, sign_in_codes
+from portico.services.billing.invoices import issuing
+from portico.services.bookings import booking_changes
+from portico.services.common import companies, events, idempotency, locks, members, photos
 from portico.services.common.actor import Actor
+from portico.services.common.versions import advance_version
 from portico.services.community import conversations, member_blocks
 from portico.services.guests import guests
 from portico.services.inbox import call_instructions, mail_notices, phone_messages
 from portico.services.notifications import outbox
-from portico.services.usage import usage_entries
+from portico.services.usage import subscriptions, usage_entries
 
 DELETED_MEMBER_NAME = "Former member"
 
@@ -25,6 +34,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     if member.deleted_at:
         return
     await staff_accounts.lock_and_check_not_last(db, member=member)
+    company = await locks.lock_company(db, company_id=member.company_id)
     await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
     await guests.erase_member_guests(db, member_id=member.id)
     await call_instructions.erase_member_instructions(db, member_id=member.id)
@@ -39,9 +49,32 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await sessions.revoke_member_sessions(db, member_id=member.id)
     await booking_erasure.erase_member_titles(db, member_id=member.id)
     # The last invoice needs the member's name and address, and queues notifications of its own.
-    await issuing.invoice_unbilled_overage(db, actor=actor, member=member)
+    await leave_company(db, actor=actor, member=member, company=company)
     await outbox.erase_member_notifications(db, member=member)
     await erase_profile(db, member=member, now=actor.now)
+
+
+async def leave_company(db: AsyncSession, *, actor: Actor, member: Member, company: Company) -> None:
+    """While a colleague remains, the member's plan goes on until staff end it."""
+    if await subscriptions.list_unended(db, actor.today, subscriptions.match_member_plans(member)):
+        company_todos.add_todo(db, actor=actor, company_id=company.id, reason=TodoReason.PLAN_HOLDER_DELETED)
+    if not await memberships.has_active_colleague(db, member):
+        await memberships.stop_fees(db, actor=actor, member=member)
+        await issuing.issue_last_invoice(db, actor=actor, company_id=company.id)
+    if (await companies.get_recipient(db, company_id=company.id)).contacts == [member]:
+        await hand_over_billing(db, actor=actor, member=member, company=company)
+    member.is_billing_contact = False
+    events.publish_company_change(db, ChangeEvent.COMPANY, company_id=company.id)
+
+
+async def hand_over_billing(db: AsyncSession, *, actor: Actor, member: Member, company: Company) -> None:
+    """Keep the address and name of the last billing contact only if there is something left to settle."""
+    advance_version(company, EditRequest())
+    if await company_todos.has_open_amounts(db, actor=actor, company_id=company.id):
+        company.billing_email = company.billing_email or member.email
+        company_todos.add_todo(db, actor=actor, company_id=company.id, reason=TodoReason.NO_BILLING_CONTACT)
+    elif company.name == member.name and not await memberships.has_active_colleague(db, member):
+        companies.set_name(company, DELETED_MEMBER_NAME)
 
 
 async def erase_profile(db: AsyncSession, *, member: Member, now: datetime) -> None:
@@ -49,7 +82,7 @@ async def erase_profile(db: AsyncSession, *, member: Member, now: datetime) -> N
     member.email = f"{member.id}@deleted.invalid"
     member.name = DELETED_MEMBER_NAME
     member.company = ""
-    member.title = member.bio = member.last_signed_in_at = None
+    member.title = member.bio = member.phone = member.last_signed_in_at = None
     member.skills = []
     member.previous_emails = []
     member.role = Role.MEMBER

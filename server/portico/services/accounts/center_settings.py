@@ -30,12 +30,12 @@ async def create_center(db: AsyncSession, *, setup: CenterSetup, now: datetime) 
     center = Center(
         name=setup.name, time_zone=setup.time_zone, currency=setup.currency, tax_percent=setup.tax_percent
     )
-    staff = members.build_member(
-        email=setup.staff_email, name=setup.staff_name, company=setup.name, role=Role.STAFF, now=now
-    )
+    staff = members.build_member(email=setup.staff_email, name=setup.staff_name, role=Role.STAFF, now=now)
     db.add(center)
     with translate_violation("pk_center", CenterExistsError("the center row already exists")):
         await db.flush()
+    db.add(members.start_company(staff, name=setup.name))
+    await db.flush()
     db.add(staff)
 
 

@@ -1,4 +1,6 @@
 from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,10 +10,10 @@ from portico.models.member import Member, Role
 from portico.models.plan import Plan
 from portico.schemas.accounts.members import InvitationRequest
 from portico.schemas.accounts.profile import ProfileResponse
-from portico.services.common import events, locks, members, records
+from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
 from portico.services.notifications import outbox
-from portico.services.usage import plan_terms
+from portico.services.usage import plans, subscriptions
 
 FEATURES_BY_ROLE = {
     Role.MEMBER: "pay invoices, book rooms and see the calls and mail that reception takes for you",
@@ -19,15 +21,27 @@ FEATURES_BY_ROLE = {
 }
 
 
+@dataclass(frozen=True)
+class NewMember:
+    member: Member
+    plan: Plan | None
+    start_date: date
+
+
 async def invite_member(
     db: AsyncSession, *, actor: Actor, request: InvitationRequest, public_url: str
 ) -> ProfileResponse:
     await locks.lock_plans(db)
-    plan = await records.get_record(db, Plan, request.plan_id) if request.plan_id else None
-    member = members.build_member(
-        email=request.email, name=request.name, company=request.company, role=request.role, now=actor.now
-    )
-    await add_members(db, actor=actor, new_members=[(member, plan)], public_url=public_url)
+    plan = await plans.get_open_plan(db, plan_id=request.plan_id) if request.plan_id else None
+    member = members.build_member(email=request.email, name=request.name, role=request.role, now=actor.now)
+    member.phone = request.phone
+    if request.company_id:
+        members.join_company(member, await locks.lock_company(db, company_id=request.company_id))
+        events.publish_company_change(db, ChangeEvent.COMPANY, company_id=request.company_id)
+    else:
+        db.add(members.start_company(member, name=request.company))
+    new_member = NewMember(member, plan, request.start_date or actor.current_month)
+    await add_members(db, actor=actor, new_members=[new_member], public_url=public_url)
     return ProfileResponse.model_validate(member)
 
 
@@ -37,17 +51,20 @@ async def resend_invitation(db: AsyncSession, *, actor: Actor, member_id: UUID, 
 
 
 async def add_members(
-    db: AsyncSession, *, actor: Actor, new_members: Sequence[tuple[Member, Plan | None]], public_url: str
+    db: AsyncSession, *, actor: Actor, new_members: Sequence[NewMember], public_url: str
 ) -> None:
-    """Insert members with their plan terms and invitations, in one batch per table."""
-    for member, plan in new_members:
-        member.plan_id = plan.id if plan else None
-        db.add(member)
+    """Insert the companies already added to `db`, then the members, their plans and their invitations."""
+    await db.flush()
+    for new_member in new_members:
+        new_member.member.plan_id = new_member.plan.id if new_member.plan else None
+        db.add(new_member.member)
     await members.flush_members(db)
-    for member, plan in new_members:
-        if plan:
-            db.add(plan_terms.build_terms(member_id=member.id, plan=plan, start_month=actor.current_month))
-        queue_invitation(db, actor=actor, member=member, public_url=public_url)
+    for new_member in new_members:
+        if new_member.plan:
+            subscriptions.start_plan(
+                db, member=new_member.member, plan=new_member.plan, start_date=new_member.start_date
+            )
+        queue_invitation(db, actor=actor, member=new_member.member, public_url=public_url)
     events.publish_event(db, ChangeEvent.MEMBER, channels=[events.STAFF_CHANNEL])
 
 

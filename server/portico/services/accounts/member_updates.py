@@ -2,20 +2,24 @@
 
 from uuid import UUID
 
+from pydantic import MISSING
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import RuleError
+from portico.models.company import Company
 from portico.models.member import Member, Role
-from portico.models.plan import Plan
 from portico.schemas.accounts.members import DeskMemberResponse, MemberUpdate
 from portico.services.accounts import email_changes, staff_accounts
+from portico.schemas.common.base import EditRequest
+from portico.services.accounts import invitations, staff_accounts
+from portico.services.accounts.companies import company_todos, company_updates, memberships
 from portico.services.auth import sessions
 from portico.services.bookings import booking_changes
 from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
-from portico.services.usage import plan_terms
+from portico.services.usage import plans, subscriptions
 
 
 class PlanRequiredError(RuleError):
@@ -26,20 +30,23 @@ class PlanRequiredError(RuleError):
 async def update_member(
     db: AsyncSession, *, actor: Actor, member_id: UUID, request: MemberUpdate, public_url: str
 ) -> DeskMemberResponse:
+    # A rename writes the colleagues too.
+    await locks.lock_members(
+        db, Member.company_id == (await members.get_member(db, member_id=member_id)).company_id
+    )
     member = await locks.lock_member(db, member_id=member_id)
     advance_version(member, request)
     if request.active is False or request.role == Role.MEMBER:
         await staff_accounts.lock_and_check_not_last(db, member=member)
-    if "plan_id" in request.model_fields_set and request.plan_id != member.plan_id:
-        await change_plan(db, actor=actor, member=member, plan_id=request.plan_id)
+    await update_membership(db, actor=actor, member=member, request=request)
     if request.role is not None and request.role != member.role:
         # A client reconnects at once, and the handshake picks the channels of its new role.
         await sessions.disconnect_member_sockets(db, member_id=member.id)
         member.role = request.role
-    if request.active is not None and request.active != member.active:
-        await set_active(db, actor=actor, member=member, active=request.active)
+
     member.name = request.name or member.name
-    member.company = request.company or member.company
+    if request.phone is not MISSING:
+        member.phone = request.phone
     members.update_search_columns(member)
     if request.email is not None and request.email != member.email:
         await email_changes.change_email(
@@ -49,17 +56,51 @@ async def update_member(
     return DeskMemberResponse.model_validate(member)
 
 
-async def change_plan(db: AsyncSession, *, actor: Actor, member: Member, plan_id: UUID | None) -> None:
-    if plan_id is None:
-        raise PlanRequiredError(f"planId of member_id={member.id} can be changed, not removed")
+async def update_membership(db: AsyncSession, *, actor: Actor, member: Member, request: MemberUpdate) -> None:
+    """Apply the fields of `request` that concern a company or its charges."""
     await locks.lock_plans(db)
-    plan = await records.get_record(db, Plan, plan_id)
-    await plan_terms.assign_plan(db, member=member, plan=plan, start_month=actor.current_month)
-    events.publish_change(db, ChangeEvent.USAGE, member_id=member.id)
+    locked_companies = await locks.lock_companies(
+        db, Company.id.in_({member.company_id, request.company_id or member.company_id})
+    )
+    company = await records.get_record(db, Company, request.company_id or member.company_id)
+    was_active_contact = member.active and member.is_billing_contact
+    if company.id != member.company_id:
+        await memberships.move_member(db, actor=actor, member=member, company=company)
+    if request.company and request.company != company.name:
+        advance_version(company, EditRequest())
+        await company_updates.rename_company(db, company=company, name=request.company)
+    if request.active is not None and request.active != member.active:
+        await set_active(db, actor=actor, member=member, active=request.active)
+    await update_plan(db, actor=actor, member=member, request=request)
+    if request.end_date is not MISSING and request.end_date != member.end_date:
+        await memberships.set_end_date(db, actor=actor, member=member, end_date=request.end_date)
+    if request.is_billing_contact is not None:
+        member.is_billing_contact = request.is_billing_contact
+    for locked_company in locked_companies:
+        if was_active_contact or (member.active and member.is_billing_contact):
+            await company_todos.review_billing_contacts(db, actor=actor, company_id=locked_company.id)
+        events.publish_company_change(db, ChangeEvent.COMPANY, company_id=locked_company.id)
+
+
+async def update_plan(db: AsyncSession, *, actor: Actor, member: Member, request: MemberUpdate) -> None:
+    """With a `plan_start_date`, apply even the plan that the member has, for a corrected price."""
+    if request.plan_id is None:
+        if "plan_id" in request.model_fields_set and member.plan_id:
+            raise PlanRequiredError(f"planId of member_id={member.id} can be changed, not removed")
+        if request.plan_start_date:
+            raise PlanRequiredError("planStartDate needs a planId")
+    elif request.plan_id != member.plan_id or request.plan_start_date:
+        plan = await plans.get_open_plan(db, plan_id=request.plan_id)
+        await subscriptions.change_plan(
+            db, actor=actor, member=member, plan=plan, from_date=request.plan_start_date
+        )
 
 
 async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: bool) -> None:
-    if not active:
+    if active:
+        await memberships.resume_fees(db, actor=actor, member=member)
+    else:
+        await memberships.stop_fees(db, actor=actor, member=member)
         await sessions.revoke_member_sessions(db, member_id=member.id)
         await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
     member.active = active

@@ -15,7 +15,7 @@ from portico.documents.csv_rows import encode_rows
 from portico.models.center import Center
 from portico.models.invoice import Invoice
 from portico.models.member import Member
-from portico.models.payment import Payment, PaymentStatus
+from portico.models.payment import Payment, PaymentMethod, PaymentStatus
 from portico.services.billing.invoices.issuing import InvalidPeriodError
 from portico.services.common.actor import Actor
 
@@ -99,7 +99,7 @@ def select_entries(
         )
         .join_from(Payment, Invoice)
         .outerjoin(Member, Member.id == staff_id)
-        .where(Payment.status == PaymentStatus.SUCCEEDED)
+        .where(Payment.status == PaymentStatus.SUCCEEDED, Payment.method != PaymentMethod.CREDIT)
     )
 
 

@@ -39,6 +39,8 @@ class BookingConflictError(ConflictError):
     code = ErrorCode.BOOKING_CONFLICT
 
 
+class BookingAfterEndDateError(RuleError):
+    code = ErrorCode.BOOKING_AFTER_END_DATE
 class BookingStartedError(ConflictError):
     code = ErrorCode.BOOKING_STARTED
 
@@ -136,12 +138,14 @@ def check_room_active(room: Room) -> None:
 
 async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Booking], room: Room) -> None:
     """Flush new or moved bookings of the locked `room`, and add their usage entries."""
+
     db.add_all(bookings)
     conflict = BookingConflictError(f"room_id={room.id} is booked or blocked in a requested range")
     with translate_violation(NO_OVERLAP_CONSTRAINT, conflict):
         await db.flush()
+    await check_before_last_day(db, actor=actor, booking=bookings[-1])
     for booking in bookings:
-        usage_entries.add_entry(
+        await usage_entries.add_entry(
             db,
             actor=actor,
             member_id=booking.member_id,
@@ -152,6 +156,11 @@ async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Bo
             description=f"{booking.title} · {room.name}",
         )
         publish_booking_change(db, actor=actor, booking=booking)
+async def check_before_last_day(db: AsyncSession, *, actor: Actor, booking: Booking) -> None:
+    statement = select(func.least(Member.end_date, Company.end_date)).join_from(Member, Company).where(Member.id == booking.member_id)
+    end_date = await db.scalar(statement)
+    if end_date and actor.center.get_date(booking.start) > end_date and booking.start > actor.now:
+        raise BookingAfterEndDateError(f"start={booking.start.isoformat()} is after end_date={end_date}")
 
 
 async def move_booking(

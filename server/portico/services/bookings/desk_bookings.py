@@ -1,10 +1,13 @@
 """Bookings that staff create, end or cancel for a member, who is always notified."""
 
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import DeepLink
+from portico.core.dates import get_day_bounds
+from portico.documents.formatting import format_date
 from portico.models.booking import Booking
 from portico.schemas.bookings.bookings import BookingResponse, CancellationScope, DeskBookingRequest
 from portico.services.bookings import booking_changes, booking_queries
@@ -46,6 +49,18 @@ async def end_for_member(db: AsyncSession, *, actor: Actor, booking_id: UUID) ->
         body = f"Reception shortened your booking. You now have {format_room_and_time(booking, actor)}."
         await notify_member(db, actor=actor, booking=booking, title="Booking shortened", body=body)
     return booking
+
+
+async def cancel_after_last_day(db: AsyncSession, *, actor: Actor, member_id: UUID, end_date: date) -> None:
+    """Cancel the locked member's bookings after `end_date` that have not started."""
+    _, day_end = get_day_bounds(end_date, actor.center.zone)
+    cancelled_bookings = await booking_changes.cancel_bookings(
+        db, actor=actor, member_id=member_id, condition=Booking.start > max(day_end, actor.now)
+    )
+    if cancelled_bookings:
+        booking = await booking_queries.get_booking(db, booking_id=cancelled_bookings[0].id)
+        body = f"Reception cancelled your bookings after your last day, {format_date(end_date)}."
+        await notify_member(db, actor=actor, booking=booking, title="Bookings cancelled", body=body)
 
 
 def format_room_and_time(booking: BookingResponse, actor: Actor) -> str:

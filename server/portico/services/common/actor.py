@@ -20,6 +20,11 @@ class Actor:
         return self.member.role == Role.STAFF
 
     @property
+    def billed_company_id(self) -> UUID | None:
+        """The company whose invoices the member may see and pay, if any."""
+        return self.member.company_id if self.member.is_billing_contact else None
+
+    @property
     def today(self) -> date:
         return self.center.get_date(self.now)
 

@@ -16,6 +16,10 @@ def get_member_channel(member_id: UUID) -> str:
     return f"member:{member_id}"
 
 
+def get_company_channel(company_id: UUID) -> str:
+    return f"company:{company_id}"
+
+
 def get_session_channel(session_id: UUID) -> str:
     return f"session:{session_id}"
 
@@ -29,6 +33,11 @@ def publish_event(
 def publish_change(db: AsyncSession, event: ChangeEvent, *, member_id: UUID) -> None:
     """Send `event` to the member and to staff."""
     publish_event(db, event, channels=[get_member_channel(member_id), STAFF_CHANNEL])
+
+
+def publish_company_change(db: AsyncSession, event: ChangeEvent, *, company_id: UUID) -> None:
+    """Send `event` to the company's members and to staff."""
+    publish_event(db, event, channels=[get_company_channel(company_id), STAFF_CHANNEL])
 
 
 def disconnect_channel(db: AsyncSession, channel: str) -> None:

@@ -6,11 +6,12 @@ Transactions cannot deadlock as long as each takes its locks in this order:
 2. Members, in one call
 3. The set of staff accounts
 4. The set of plans
-5. The records of those members, and the sign-in codes of their addresses
+5. Companies, in one call; the records of those members and companies; sign-in codes
 6. The set of rooms, then rooms, in one call
 7. A counter: the center's invoice sequence, or the quota of e-mails to unregistered addresses
 
 A transaction that writes a member's records locks that member, so one member's writes run one at a time.
+One that changes a company's charges, documents or billing contacts locks that company.
 Taking a lock that the transaction already holds is safe at any point.
 """
 
@@ -25,11 +26,18 @@ from portico.models.base import Base
 from portico.models.billing_run import IS_RUNNING, BillingRun
 from portico.models.center import Center
 from portico.models.chat import ChatMessage
+from portico.models.company import Company
 from portico.models.member import Member
 from portico.models.room import Room
 from portico.services.common.actor import Actor
 from portico.services.common.members import MemberNotFoundError
-from portico.services.common.records import OwnedRecordT, RecordT, build_not_found_error, get_record
+from portico.services.common.records import (
+    CompanyRecordT,
+    OwnedRecordT,
+    RecordT,
+    build_not_found_error,
+    get_record,
+)
 
 ModelT = TypeVar("ModelT", bound=Base)
 
@@ -87,6 +95,26 @@ async def lock_staff_accounts(db: AsyncSession) -> None:
 async def lock_plans(db: AsyncSession) -> None:
     """Keep plan names unique, and keep a member from being assigned terms that an edit is replacing."""
     await lock_name(db, "plans")
+
+
+async def lock_companies(
+    db: AsyncSession, *conditions: SQLColumnExpression[bool], limit: int | None = None
+) -> Sequence[Company]:
+    return await lock_rows(db, select(Company).where(*conditions).order_by(Company.id).limit(limit))
+
+
+async def lock_company(db: AsyncSession, *, company_id: UUID) -> Company:
+    return await lock_row(db, Company, company_id)
+
+
+async def lock_company_record(
+    db: AsyncSession, model: type[CompanyRecordT], record_id: UUID
+) -> CompanyRecordT:
+    """Lock the record's company, then the record."""
+    await lock_companies(
+        db, Company.id == select(model.company_id).where(model.id == record_id).scalar_subquery()
+    )
+    return await lock_row(db, model, record_id)
 
 
 async def lock_record(

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,8 +13,10 @@ from portico.core.contract import ErrorCode
 from portico.core.database import translate_violation
 from portico.core.errors import ConflictError, NotFoundError
 from portico.core.search import match_all_words, normalize_search_text
+from portico.models.company import Company
 from portico.models.member import UNIQUE_EMAIL_CONSTRAINT, Member, Role
 from portico.schemas.common.fields import MAX_SHORT_TEXT_LENGTH
+from portico.services.common import companies
 
 SUMMARY_COLUMNS = (Member.id, Member.name, Member.company, Member.photo_id)
 # Selects a nested `member` that validates as MemberSummary.
@@ -30,10 +32,24 @@ class EmailTakenError(ConflictError):
     field = "email"
 
 
-def build_member(*, email: str, name: str, company: str, role: Role, now: datetime) -> Member:
-    member = Member(email=email, name=name, company=company, skills=[], role=role, created_at=now)
+def build_member(*, email: str, name: str, role: Role, now: datetime) -> Member:
+    """Return a member who has yet to join_company or to start_company."""
+    return Member(id=uuid4(), email=email, name=name, skills=[], role=role, active=True, created_at=now)
+
+
+def start_company(member: Member, *, name: str | None) -> Company:
+    """Return a new company with `member` as its billing contact. Without a name, it takes the member's."""
+    company = companies.build_company(
+        name=name or member.name, first_member_id=member.id, now=member.created_at
+    )
+    join_company(member, company)
+    member.is_billing_contact = True
+    return company
+
+
+def join_company(member: Member, company: Company) -> None:
+    member.company_id, member.company, member.is_billing_contact = company.id, company.name, False
     update_search_columns(member)
-    return member
 
 
 async def flush_members(db: AsyncSession) -> None:

@@ -7,16 +7,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
 from portico.models.base import Record
+from portico.models.billing_document import BillingDocument
 from portico.models.booking import Booking
 from portico.models.guest import Guest
 from portico.models.invoice import Invoice
 from portico.models.mail_notice import MailNotice
 from portico.models.phone_message import PhoneMessage
+from portico.models.subscription import PendingItem, Subscription
 from portico.models.usage import UsageEntry
 from portico.services.common.actor import Actor
 
 RecordT = TypeVar("RecordT", bound=Record)
-OwnedRecordT = TypeVar("OwnedRecordT", Booking, Guest, Invoice, MailNotice, PhoneMessage, UsageEntry)
+OwnedRecordT = TypeVar("OwnedRecordT", Booking, Guest, MailNotice, PhoneMessage, UsageEntry)
+CompanyRecordT = TypeVar("CompanyRecordT", Invoice, PendingItem, Subscription)
+DocumentT = TypeVar("DocumentT", bound=BillingDocument)
 
 
 async def get_record(db: AsyncSession, model: type[RecordT], record_id: UUID) -> RecordT:
@@ -33,6 +37,25 @@ async def get_own_record(
     if record.member_id != actor.member.id:
         raise build_not_found_error(model, record_id)
     return record
+
+
+async def get_own_document(
+    db: AsyncSession, model: type[DocumentT], document_id: UUID, *, actor: Actor
+) -> DocumentT:
+    """Return an invoice or a credit note of the company whose billing contact the actor is."""
+    document = await get_record(db, model, document_id)
+    if document.company_id != actor.billed_company_id:
+        raise build_not_found_error(model, document_id)
+    return document
+
+
+async def get_visible_document(
+    db: AsyncSession, model: type[DocumentT], document_id: UUID, *, actor: Actor
+) -> DocumentT:
+    """Like get_own_document, but staff get any company's."""
+    if actor.is_staff:
+        return await get_record(db, model, document_id)
+    return await get_own_document(db, model, document_id, actor=actor)
 
 
 def build_not_found_error(model: type[Record], record_id: UUID) -> NotFoundError:

@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.database import select_count
 from portico.core.dates import get_day_bounds
 from portico.models.booking import Booking, match_confirmed_overlap
+from portico.models.company import CompanyTodo
 from portico.models.guest import Guest, GuestStatus
 from portico.models.invoice import IS_OVERDUE, IS_OVERPAID, Invoice
 from portico.models.mail_notice import HAS_REQUESTED_ACTION, IS_FLAGGED, IS_WAITING, MailNotice
@@ -34,6 +35,9 @@ async def get_desk_summary(db: AsyncSession, *, actor: Actor) -> DeskSummary:
         select_count(is_booked_today).label("booking_count"),
         select_count(IS_OVERDUE).label("overdue_invoice_count"),
         select(func.coalesce(func.sum(Invoice.balance), 0)).where(IS_OVERDUE).label("overdue_amount"),
+        select(func.count(CompanyTodo.company_id.distinct()))
+        .where(CompanyTodo.due_date <= actor.today)
+        .label("company_todo_count"),
         select_count(IS_OVERPAID).label("overpaid_invoice_count"),
         select_count(IS_REPORT_OPEN).label("open_report_count"),
     )

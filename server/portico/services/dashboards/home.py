@@ -20,8 +20,10 @@ from portico.services.usage import monthly_usage
 
 async def get_home(db: AsyncSession, *, actor: Actor, adapters: Adapters) -> HomeResponse:
     counts_and_token = (await db.execute(select_counts_and_push_token(actor))).one()
-    balance = await invoice_queries.get_balance(db, member_id=actor.member.id)
-    usage = await monthly_usage.get_usage(db, member_id=actor.member.id, month=actor.current_month)
+    balance = await invoice_queries.get_balance(db, company_id=actor.billed_company_id)
+    usage = await monthly_usage.get_usage(
+        db, actor=actor, company_id=actor.member.company_id, month=actor.current_month
+    )
     return HomeResponse(
         **dict(balance),
         **counts_and_token._asdict(),

@@ -40,7 +40,7 @@ async def check_in_guest(
     )
     guest.status = GuestStatus.ARRIVED
     guest.checked_in_at = actor.now
-    usage_entries.add_entry(
+    await usage_entries.add_entry(
         db,
         actor=actor,
         member_id=host.id,

@@ -34,7 +34,7 @@ async def create_notice(db: AsyncSession, *, actor: Actor, request: MailNoticeRe
     set_details(notice, request)
     db.add(notice)
     await db.flush()
-    add_usage_entry(db, actor=actor, notice=notice)
+    await add_usage_entry(db, actor=actor, notice=notice)
     inbox_notifications.notify_mail(db, actor=actor, member=member, notice=notice)
     publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)
@@ -50,7 +50,7 @@ async def update_notice(
     publish_change(db, notice)
     if request.member_id != notice.member_id:
         await reassign_notice(db, actor=actor, notice=notice, member_id=request.member_id)
-    add_usage_entry(db, actor=actor, notice=notice)
+    await add_usage_entry(db, actor=actor, notice=notice)
     return MailNoticeResponse.model_validate(notice)
 
 
@@ -140,8 +140,8 @@ def set_details(notice: MailNotice, request: MailNoticeRequest) -> None:
         notice.flagged_at = None
 
 
-def add_usage_entry(db: AsyncSession, *, actor: Actor, notice: MailNotice) -> None:
-    usage_entries.add_entry(
+async def add_usage_entry(db: AsyncSession, *, actor: Actor, notice: MailNotice) -> None:
+    await usage_entries.add_entry(
         db,
         actor=actor,
         member_id=notice.member_id,

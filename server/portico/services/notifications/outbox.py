@@ -30,7 +30,7 @@ class PushContent:
 class EmailContent:
     subject: str
     body: str
-    attached_invoice_id: UUID | None = None
+    attached_document_id: UUID | None = None
 
 
 def queue_push(
@@ -63,21 +63,26 @@ def queue_push(
 def queue_email(
     db: AsyncSession,
     *,
-    member: Member,
+    member: Member | None = None,
+    address: str | None = None,
     email: EmailContent,
     now: datetime,
     deep_link: str | None = None,
     source_id: UUID | None = None,
 ) -> None:
-    """Queue `email` even if the member's notifications are off. With `deep_link`, delivery adds a footer."""
+    """Queue `email` to `address`, or to `member` even if their notifications are off.
+
+    With `deep_link`, delivery adds a footer.
+    """
     notification = Notification(
-        member_id=member.id,
+        member_id=member.id if member else None,
+        email_address=address,
         source_id=source_id,
         deep_link=deep_link,
         medium=Medium.EMAIL,
         email_subject=email.subject,
         email_body=email.body,
-        attached_invoice_id=email.attached_invoice_id,
+        attached_document_id=email.attached_document_id,
         next_attempt_at=now,
     )
     db.add(notification)
@@ -102,5 +107,5 @@ async def withdraw_notifications(db: AsyncSession, *, source_id: UUID) -> None:
 async def erase_member_notifications(db: AsyncSession, *, member: Member) -> None:
     """Delete all but the e-mails with an invoice, which keep the member's address until they are sent."""
     is_own = Notification.member_id == member.id
-    await db.execute(delete(Notification).where(is_own, Notification.attached_invoice_id.is_(None)))
+    await db.execute(delete(Notification).where(is_own, Notification.attached_document_id.is_(None)))
     await db.execute(update(Notification).where(is_own).values(email_address=member.email))

@@ -1,4 +1,4 @@
-"""What usage that has not occurred yet would add to a member's overage."""
+"""What usage that has not occurred yet would add to the overage of a member's company."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -9,9 +9,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.money import ZERO, calculate_amount
+from portico.core.money import ZERO, round_money
 from portico.models.plan import ServiceCode
-from portico.services.common import shown_amounts
+from portico.services.common import locks, members, shown_amounts
 from portico.services.common.actor import Actor
 from portico.services.usage import monthly_usage
 
@@ -38,12 +38,15 @@ async def price_changes(
     quantities: dict[tuple[date, ServiceCode], Decimal] = defaultdict(Decimal)
     for change in changes:
         quantities[actor.center.get_month(change.occurs_at), change.service_code] += change.quantity
+    member = await members.get_member(db, member_id=member_id)
     overages = []
     for (month, service_code), added_quantity in quantities.items():
-        usage = await monthly_usage.get_usage(db, member_id=member_id, month=month)
+        usage = await monthly_usage.get_usage(db, actor=actor, company_id=member.company_id, month=month)
         service = next(service for service in usage.services if service.service_code == service_code)
         quantity = max(ZERO, added_quantity - service.remaining) if usage.plan_name else ZERO
-        overages.append(AddedOverage(month, quantity, calculate_amount(quantity, service.unit_price)))
+        overages.append(
+            AddedOverage(month, quantity, round_money(quantity * service.unit_price, actor.center.currency))
+        )
     return overages
 
 
@@ -58,6 +61,8 @@ async def check_charge(
     """Raise AmountChangedError if `changes` cost the locked member more than `expected_amount`."""
     if expected_amount is None:
         return
+    # Colleagues share the allowance.
+    await locks.lock_company(db, company_id=(await members.get_member(db, member_id=member_id)).company_id)
     overages = await price_changes(db, actor=actor, member_id=member_id, changes=changes)
     charge = sum((overage.amount for overage in overages), ZERO)
     shown_amounts.check_charge(charge, expected_amount=expected_amount, actor=actor)

@@ -1,17 +1,20 @@
-from uuid import UUID
+from collections.abc import Sequence
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent, ErrorCode
-from portico.core.errors import ConflictError
+from portico.core.database import select_count
+from portico.core.errors import ConflictError, RuleError
 from portico.core.money import ZERO
+from portico.models.member import Member
 from portico.models.plan import Allowance, Plan, ServiceCode
-from portico.schemas.usage.plans import PlanPage, PlanRequest, PlanResponse
+from portico.schemas.usage.plans import AllowanceRequest, PlanPage, PlanRequest, PlanResponse
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
-from portico.services.usage import plan_terms
+from portico.services.usage import subscriptions
 
 
 class PlanNameTakenError(ConflictError):
@@ -19,42 +22,82 @@ class PlanNameTakenError(ConflictError):
     field = "name"
 
 
-async def list_plans(db: AsyncSession) -> PlanPage:
-    plans = await db.scalars(select(Plan).order_by(Plan.monthly_fee, Plan.name))
-    return PlanPage(items=plans.all())
+class PlanArchivedError(RuleError):
+    code = ErrorCode.PLAN_ARCHIVED
+    field = "planId"
+
+
+async def list_plans(db: AsyncSession, *conditions: ColumnElement[bool]) -> PlanPage:
+    member_count = select_count(Member.plan_id == Plan.id, Member.active).label("member_count")
+    statement = (
+        select(Plan.__table__, member_count)
+        .where(*conditions)
+        .order_by(Plan.archived, Plan.monthly_fee, Plan.name)
+    )
+    plans = (await db.execute(statement)).all()
+    rows = await db.scalars(
+        select(Allowance).where(Allowance.set_id.in_(plan.allowance_set_id for plan in plans))
+    )
+    allowances = {(row.set_id, row.service_code): row for row in rows}
+    return PlanPage(
+        items=[
+            PlanResponse(
+                **plan._asdict(), allowances=[allowances[plan.allowance_set_id, code] for code in ServiceCode]
+            )
+            for plan in plans
+        ]
+    )
+
+
+async def get_open_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
+    """Return a plan that takes new members. The caller holds locks.lock_plans."""
+    plan = await records.get_record(db, Plan, plan_id)
+    if plan.archived:
+        raise PlanArchivedError(f"plan_id={plan_id} is archived")
+    return plan
 
 
 async def create_plan(db: AsyncSession, *, request: PlanRequest) -> PlanResponse:
     await locks.lock_plans(db)
-    plan = Plan()
-    await save_plan(db, plan=plan, request=request)
-    return PlanResponse.model_validate(plan)
+    return await save_plan(db, plan=Plan(), request=request)
 
 
 async def update_plan(db: AsyncSession, *, actor: Actor, plan_id: UUID, request: PlanRequest) -> PlanResponse:
-    """Apply the edit to the plan's members from the current month onward."""
     await locks.lock_plans(db)
     plan = await records.get_record(db, Plan, plan_id)
     advance_version(plan, request)
-    await save_plan(db, plan=plan, request=request)
-    await plan_terms.replace_member_terms(db, plan_id=plan.id, start_month=actor.current_month)
-    return PlanResponse.model_validate(plan)
+    response = await save_plan(db, plan=plan, request=request)
+    await subscriptions.apply_plan_edit(db, actor=actor, plan=plan)
+    return response
 
 
-async def save_plan(db: AsyncSession, *, plan: Plan, request: PlanRequest) -> None:
-    """Store `request` in `plan`. A service that it omits is free of charge."""
+async def save_plan(db: AsyncSession, *, plan: Plan, request: PlanRequest) -> PlanResponse:
     await check_name_is_unused(db, plan=plan, name=request.name)
-    allowances = {allowance.service_code: Allowance(**dict(allowance)) for allowance in request.allowances}
     plan.name = request.name
     plan.monthly_fee = request.monthly_fee
-    plan.allowances = [allowances.get(code, Allowance(code, ZERO, ZERO)) for code in ServiceCode]
+    plan.allowance_set_id = add_allowance_set(db, request.allowances)
+    if request.archived is not None:
+        plan.archived = request.archived
     db.add(plan)
     await db.flush()
     events.publish_event(db, ChangeEvent.PLAN, channels=[events.CENTER_CHANNEL])
+    return (await list_plans(db, Plan.id == plan.id)).items[0]
+
+
+def add_allowance_set(db: AsyncSession, allowances: Sequence[AllowanceRequest]) -> UUID:
+    """Return the id of the new set. A service that `allowances` omits is free of charge."""
+    set_id = uuid4()
+    rows = {
+        code: Allowance(set_id=set_id, service_code=code, included=ZERO, unit_price=ZERO)
+        for code in ServiceCode
+    }
+    rows |= {allowance.service_code: Allowance(set_id=set_id, **dict(allowance)) for allowance in allowances}
+    db.add_all(rows.values())
+    return set_id
 
 
 async def check_name_is_unused(db: AsyncSession, *, plan: Plan, name: str) -> None:
-    """Keep names unique, because the member import and the billing preview identify a plan by name."""
+    """Keep names unique, because the member import identifies a plan by name."""
     other_names = await db.scalars(select(Plan.name).where(Plan.id.is_distinct_from(plan.id)))
     if name.casefold() in map(str.casefold, other_names):
         raise PlanNameTakenError(f"name={name!r} belongs to another plan")

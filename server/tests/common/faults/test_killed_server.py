@@ -6,7 +6,7 @@ from portico.core.database import open_connection
 from portico.models.billing_run import BillingRun
 from portico.models.invoice import Invoice
 from portico.models.payment import Payment
-from portico.services.billing.runs.billing_runs import BATCH_SIZE
+from portico.services.billing.runs.run_lines import BATCH_SIZE
 from tests.common.faults.ledger_gateway import UNANSWERED_TOKEN, list_charges
 from tests.support.requests import build_payment_request
 from tests.support.waiting import SELECT_IS_BLOCKING, wait_until

@@ -9,7 +9,7 @@ import pytest
 from portico.core.database import POOL_SIZE, open_connection
 from portico.models.billing_run import BillingRun
 from portico.models.invoice import Invoice
-from portico.services.billing.runs.billing_runs import BATCH_SIZE
+from portico.services.billing.runs.run_lines import BATCH_SIZE
 from tests.support.database_proxy import DatabaseProxy
 from tests.support.deployment import create_deployment, post_with_retries
 from tests.support.processes import is_healthy

@@ -11,11 +11,13 @@ from portico.models.member import Member, Role
 from portico.models.plan import Plan
 from portico.schemas.accounts.member_import import ImportPreview, ImportSummary
 from portico.services.accounts import invitations
+from portico.services.accounts.invitations import NewMember
 from portico.services.accounts.member_import.errors import InvalidRowsError
 from portico.services.accounts.member_import.rows import ParsedFile, parse_file
 from portico.services.billing.invoices import issuing
 from portico.services.common import locks, members
 from portico.services.common.actor import Actor
+from portico.services.common.companies import Recipient
 
 MAX_LISTED_ERRORS = 200
 
@@ -38,22 +40,21 @@ async def import_members(db: AsyncSession, *, actor: Actor, content: bytes, publ
     parsed_file = await read_file(db, content=content, currency=actor.center.currency)
     if errors := parsed_file.errors:
         raise InvalidRowsError(f"{errors[0].message} (error 1 of {len(errors)})")
-    rows_by_member = {
-        members.build_member(
-            email=row.email, name=row.name, company=row.company, role=Role.MEMBER, now=actor.now
-        ): row
-        for row in parsed_file.new_rows
-    }
-    new_members = [(member, row.plan) for member, row in rows_by_member.items()]
+    new_members, balances = [], []
+    for row in parsed_file.new_rows:
+        member = members.build_member(email=row.email, name=row.name, role=Role.MEMBER, now=actor.now)
+        company = members.start_company(member, name=row.company)
+        db.add(company)
+        new_members.append(NewMember(member, row.plan, actor.current_month))
+        balances.append((Recipient(company, [member]), row.opening_balance))
     await invitations.add_members(db, actor=actor, new_members=new_members, public_url=public_url)
-    balances = [(member, row.opening_balance) for member, row in rows_by_member.items()]
     await issuing.issue_opening_balances(db, actor=actor, balances=balances)
     return summarize_file(parsed_file)
 
 
 async def read_file(db: AsyncSession, *, content: bytes, currency: str) -> ParsedFile:
     """Parse `content` in a thread, and mark the rows whose address is or was a member's."""
-    plans = (await db.scalars(select(Plan))).all()
+    plans = (await db.scalars(select(Plan).where(~Plan.archived))).all()
     parsed_file = await asyncio.to_thread(parse_file, content, plans=plans, currency=currency)
     emails = literal([row.email for row in parsed_file.rows], ARRAY(Text))
     known_emails = union_all(select(Member.email), select(func.unnest(Member.previous_emails))).subquery()

@@ -41,7 +41,7 @@ def parse_amount(text: str, currency: str) -> Decimal:
     amount = Decimal(f"{integer_digits}.{match['fraction'] or 0}")
     if amount > MAX_AMOUNT:
         raise InvalidCellError("amount_too_large")
-    return round_money(amount)
+    return round_money(amount, currency)
 
 
 @cache

@@ -34,7 +34,13 @@ BILLED_MEMBER: Bundle[Any] = Bundle(
 
 
 async def list_invoices(
-    db: AsyncSession, *, status: InvoiceFilter | None, member_id: UUID | None, query: str, cursor: str | None
+    db: AsyncSession,
+    *,
+    status: InvoiceFilter | None,
+    member_id: UUID | None,
+    company_id: UUID | None,
+    query: str,
+    cursor: str | None,
 ) -> DeskInvoicePage:
     statement = select(
         *invoice_queries.SUMMARY_COLUMNS, IS_OVERPAID.label("is_overpaid"), BILLED_MEMBER
@@ -42,7 +48,9 @@ async def list_invoices(
     if status:
         statement = statement.where(FILTER_CONDITIONS[status])
     if member_id:
-        statement = statement.where(Invoice.member_id == member_id)
+        company_id = (await members.get_member(db, member_id=member_id)).company_id
+    if company_id:
+        statement = statement.where(Invoice.company_id == company_id)
     if query:
         statement = statement.where(await match_name_or_number(db, query=query))
     page = await fetch_page(db, statement, sort_key=[Invoice.sequence], cursor=cursor, descending=True)
@@ -69,7 +77,7 @@ async def get_invoice(db: AsyncSession, *, invoice_id: UUID) -> DeskInvoiceRespo
     return DeskInvoiceResponse(
         **dict(invoice_queries.build_invoice_response(invoice, lines, payments)),
         member=member,
-        is_voidable=voiding.is_voidable(invoice),
+        is_voidable=voiding.is_voidable(invoice, payments),
         reversible_payment_ids=[
             payment.id for payment in payments if manual_payments.is_reversible(payment, invoice)
         ],

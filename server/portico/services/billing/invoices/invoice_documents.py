@@ -18,9 +18,7 @@ from portico.services.common.runtime import Runtime
 
 async def render_visible_invoice(runtime: Runtime, *, actor: Actor, invoice_id: UUID) -> Attachment:
     async with runtime.begin_transaction() as db:
-        invoice = await records.get_record(db, Invoice, invoice_id)
-        if not actor.is_staff and invoice.member_id != actor.member.id:
-            raise records.build_not_found_error(Invoice, invoice_id)
+        invoice = await records.get_visible_document(db, Invoice, invoice_id, actor=actor)
         document = await load_document(db, invoice=invoice, center=actor.center)
     return Attachment(document.file_name, await runtime.pdf_worker.render_document(document))
 

@@ -12,8 +12,9 @@ from portico.models.invoice import IS_OPEN, IS_OVERDUE, Invoice
 from portico.models.invoice_line import InvoiceLine
 from portico.models.payment import Payment, PaymentStatus
 from portico.schemas.billing.invoices import BalanceSummary, InvoiceHeader, InvoiceResponse, StatementPage
+from portico.services.billing.credit import credit_ledger, credit_notes
 from portico.services.billing.payments import payment_records
-from portico.services.common import records
+from portico.services.common import companies, records
 from portico.services.common.actor import Actor
 
 SUMMARY_COLUMNS = (
@@ -29,10 +30,10 @@ SUMMARY_COLUMNS = (
 )
 
 
-async def get_balance(db: AsyncSession, *, member_id: UUID) -> BalanceSummary:
+async def get_balance(db: AsyncSession, *, company_id: UUID | None) -> BalanceSummary:
     statement = (
         select(Invoice.id, Invoice.due_date, Invoice.balance, IS_OVERDUE.label("is_overdue"))
-        .where(Invoice.member_id == member_id, IS_OPEN)
+        .where(Invoice.company_id == company_id, IS_OPEN)
         .order_by(Invoice.due_date, Invoice.sequence)
     )
     open_invoices = (await db.execute(statement)).all()
@@ -49,19 +50,31 @@ async def get_balance(db: AsyncSession, *, member_id: UUID) -> BalanceSummary:
 
 async def list_own_invoices(db: AsyncSession, *, actor: Actor, cursor: str | None) -> StatementPage:
     """List open invoices first, then the others, each group newest first."""
-    statement = select(*SUMMARY_COLUMNS).where(Invoice.member_id == actor.member.id)
+    company_id = actor.billed_company_id
+    statement = select(*SUMMARY_COLUMNS).where(Invoice.company_id == company_id)
     page = await fetch_page(
         db, statement, sort_key=[IS_OPEN, Invoice.sequence], cursor=cursor, descending=True
     )
-    balance = await get_balance(db, member_id=actor.member.id)
-    return StatementPage(items=page.items, next_cursor=page.next_cursor, **dict(balance))
+    recipient = await companies.get_recipient(db, company_id=actor.member.company_id)
+    return StatementPage(
+        **vars(page),
+        **dict(await get_balance(db, company_id=company_id)),
+        billing_contacts=[contact for contact in recipient.contacts if contact.active],
+        credit=await credit_ledger.get_credit(db, company_id=company_id),
+        credit_notes=await credit_notes.list_credit_notes(db, company_id=company_id),
+    )
 
 
 async def get_own_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) -> InvoiceResponse:
-    invoice = await records.get_own_record(db, Invoice, invoice_id, actor=actor)
-    lines = await list_lines(db, invoice_id=invoice_id)
+    return await load_invoice_response(
+        db, await records.get_own_document(db, Invoice, invoice_id, actor=actor)
+    )
+
+
+async def load_invoice_response(db: AsyncSession, invoice: Invoice) -> InvoiceResponse:
+    lines = await list_lines(db, invoice_id=invoice.id)
     return build_invoice_response(
-        invoice, lines, await payment_records.list_payments(db, invoice_id=invoice_id)
+        invoice, lines, await payment_records.list_payments(db, invoice_id=invoice.id)
     )
 
 

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ChangeEvent
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.services.billing import billing_notifications
-from portico.services.common import events, locks, members
+from portico.services.common import companies, events, locks
 from portico.services.common.center import get_center
 from portico.services.common.runtime import Runtime
 
@@ -25,10 +25,10 @@ async def mark_overdue_invoices(runtime: Runtime) -> None:
 
 
 async def mark_overdue_if_unpaid(db: AsyncSession, *, invoice_id: UUID, now: datetime) -> None:
-    invoice = await locks.lock_record(db, Invoice, invoice_id)
+    invoice = await locks.lock_company_record(db, Invoice, invoice_id)
     if invoice.status != InvoiceStatus.UNPAID:
         return
     invoice.status = InvoiceStatus.OVERDUE
-    member = await members.get_member(db, member_id=invoice.member_id)
-    billing_notifications.notify_invoice_overdue(db, invoice=invoice, member=member, now=now)
-    events.publish_change(db, ChangeEvent.INVOICE, member_id=member.id)
+    recipient = await companies.get_recipient(db, company_id=invoice.company_id)
+    billing_notifications.notify_invoice_overdue(db, invoice=invoice, recipient=recipient, now=now)
+    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)

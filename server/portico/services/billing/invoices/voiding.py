@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -5,11 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.models.invoice import Invoice, InvoiceStatus
+from portico.models.payment import Payment
 from portico.schemas.billing.desk_invoices import VoidInvoiceRequest
 from portico.schemas.billing.invoices import InvoiceHeader
 from portico.services.billing import billing_notifications
+from portico.services.billing.credit import credit_ledger
 from portico.services.billing.payments import payment_records
-from portico.services.common import events, locks, members
+from portico.services.common import companies, events, locks
 from portico.services.common.actor import Actor
 
 
@@ -17,15 +20,18 @@ class InvoiceNotVoidableError(ConflictError):
     code = ErrorCode.INVOICE_NOT_VOIDABLE
 
 
-def is_voidable(invoice: Invoice) -> bool:
-    return invoice.status != InvoiceStatus.VOID and invoice.paid_amount == 0
+def is_voidable(invoice: Invoice, payments: Sequence[Payment]) -> bool:
+    """Allow a void while only credit has paid the invoice."""
+    credit_amount = sum(payment.amount for payment in credit_ledger.list_credit_payments(payments))
+    return invoice.status != InvoiceStatus.VOID and invoice.paid_amount == credit_amount
 
 
 async def void_invoice(
     db: AsyncSession, *, actor: Actor, invoice_id: UUID, request: VoidInvoiceRequest
 ) -> InvoiceHeader:
-    invoice = await locks.lock_record(db, Invoice, invoice_id)
-    if not is_voidable(invoice):
+    invoice = await locks.lock_company_record(db, Invoice, invoice_id)
+    payments = await payment_records.list_payments(db, invoice_id=invoice_id)
+    if not is_voidable(invoice, payments):
         raise InvoiceNotVoidableError(
             f"invoice_id={invoice_id} has status={invoice.status} and paid_amount={invoice.paid_amount}"
         )
@@ -33,9 +39,12 @@ async def void_invoice(
     invoice.status = InvoiceStatus.VOID
     invoice.voided_at = actor.now
     invoice.void_reason = request.reason
-    member = await members.get_member(db, member_id=invoice.member_id)
-    billing_notifications.notify_invoice_voided(db, invoice=invoice, member=member, now=actor.now)
-    events.publish_change(db, ChangeEvent.INVOICE, member_id=member.id)
+    for payment in credit_ledger.list_credit_payments(payments):
+        credit_ledger.return_payment(db, actor=actor, payment=payment, invoice=invoice)
+    await credit_ledger.apply_credit(db, company_ids=[invoice.company_id], now=actor.now)
+    recipient = await companies.get_recipient(db, company_id=invoice.company_id)
+    billing_notifications.notify_invoice_voided(db, invoice=invoice, recipient=recipient, now=actor.now)
+    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
     # The invoice's overage lines become unbilled again.
-    events.publish_change(db, ChangeEvent.USAGE, member_id=member.id)
+    events.publish_company_change(db, ChangeEvent.USAGE, company_id=invoice.company_id)
     return InvoiceHeader.model_validate(invoice)

@@ -51,7 +51,7 @@ def get_gateway(runtime: Runtime) -> PaymentGateway:
 async def render_card_form(runtime: Runtime, *, actor: Actor, invoice_id: UUID) -> CardFormResponse:
     gateway = get_gateway(runtime)
     async with runtime.begin_transaction() as db:
-        invoice = await records.get_own_record(db, Invoice, invoice_id, actor=actor)
+        invoice = await records.get_own_document(db, Invoice, invoice_id, actor=actor)
     check_payable(invoice)
     request = CardFormRequest(
         amount=invoice.balance, currency=invoice.currency, cardholder_name=actor.member.name
@@ -67,7 +67,8 @@ async def render_card_form(runtime: Runtime, *, actor: Actor, invoice_id: UUID) 
 async def start_payment(
     db: AsyncSession, *, gateway: PaymentGateway, actor: Actor, invoice_id: UUID, request: CardPaymentRequest
 ) -> PaymentResponse:
-    invoice = await locks.lock_own_record(db, Invoice, invoice_id, actor=actor)
+    await records.get_own_document(db, Invoice, invoice_id, actor=actor)
+    invoice = await locks.lock_company_record(db, Invoice, invoice_id)
     check_payable(invoice)
     if request.amount != invoice.balance:
         raise BalanceChangedError(f"amount={request.amount} differs from balance={invoice.balance}")
@@ -89,7 +90,7 @@ async def start_payment(
         currency=payment.currency,
         card_token=request.card_token,
     )
-    events.publish_change(db, ChangeEvent.INVOICE, member_id=invoice.member_id)
+    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
     start_after_commit(db, lambda runtime: run_charge(runtime, gateway, charge_request))
     return PaymentResponse.model_validate(payment)
 

@@ -11,8 +11,9 @@ from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.payment import Payment, PaymentMethod, PaymentStatus
 from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
 from portico.services.billing import billing_notifications
+from portico.services.billing.credit import credit_ledger
 from portico.services.billing.payments import payment_records
-from portico.services.common import events, locks, members
+from portico.services.common import companies, events, locks
 from portico.services.common.actor import Actor
 
 BACKDATED_PAYMENT_TIME = time(12)
@@ -35,7 +36,7 @@ class PaymentNotReversibleError(ConflictError):
 async def record_payment(
     db: AsyncSession, *, actor: Actor, invoice_id: UUID, request: ManualPaymentRequest
 ) -> PaymentResponse:
-    invoice = await locks.lock_record(db, Invoice, invoice_id)
+    invoice = await locks.lock_company_record(db, Invoice, invoice_id)
     payment_records.check_payable(invoice)
     await payment_records.check_no_pending_payment(db, invoice_id=invoice_id)
     if request.amount > invoice.balance:
@@ -54,7 +55,7 @@ async def record_payment(
     )
     db.add(payment)
     await payment_records.apply_payment(db, payment=payment, invoice=invoice, now=actor.now)
-    events.publish_change(db, ChangeEvent.INVOICE, member_id=invoice.member_id)
+    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
     return PaymentResponse.model_validate(payment)
 
 
@@ -68,7 +69,11 @@ def get_settlement_time(actor: Actor, received_on: date) -> datetime:
 
 def is_reversible(payment: Payment, invoice: Invoice) -> bool:
     """Allow reversing a card payment only to record the refund of an overpayment."""
-    if payment.status != PaymentStatus.SUCCEEDED or payment.reversed_at:
+    if (
+        payment.status != PaymentStatus.SUCCEEDED
+        or payment.reversed_at
+        or payment.method == PaymentMethod.CREDIT
+    ):
         return False
     return payment.method != PaymentMethod.CARD or invoice.overpaid_amount > 0
 
@@ -76,7 +81,7 @@ def is_reversible(payment: Payment, invoice: Invoice) -> bool:
 async def reverse_payment(
     db: AsyncSession, *, actor: Actor, invoice_id: UUID, payment_id: UUID
 ) -> PaymentResponse:
-    invoice = await locks.lock_record(db, Invoice, invoice_id)
+    invoice = await locks.lock_company_record(db, Invoice, invoice_id)
     payment = await db.get(Payment, payment_id)
     if payment is None or payment.invoice_id != invoice_id:
         raise NotFoundError(f"payment_id={payment_id} does not exist on invoice_id={invoice_id}")
@@ -91,9 +96,10 @@ async def reverse_payment(
     invoice.paid_amount -= payment.amount
     if invoice.status == InvoiceStatus.PAID and invoice.paid_amount < invoice.total:
         invoice.status = InvoiceStatus.OVERDUE if actor.today > invoice.due_date else InvoiceStatus.UNPAID
-    member = await members.get_member(db, member_id=invoice.member_id)
+    await credit_ledger.apply_credit(db, company_ids=[invoice.company_id], now=actor.now)
+    recipient = await companies.get_recipient(db, company_id=invoice.company_id)
     billing_notifications.notify_payment_reversed(
-        db, payment=payment, invoice=invoice, member=member, now=actor.now
+        db, payment=payment, invoice=invoice, recipient=recipient, now=actor.now
     )
-    events.publish_change(db, ChangeEvent.INVOICE, member_id=invoice.member_id)
+    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
     return PaymentResponse.model_validate(payment)

@@ -9,11 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ErrorCode
 from portico.core.errors import ConflictError
-from portico.models.invoice import Invoice, InvoiceStatus
+from portico.models.invoice import Invoice
 from portico.models.payment import IS_PENDING, Payment
 from portico.schemas.billing.payments import PaymentResponse
 from portico.services.billing import billing_notifications
-from portico.services.common import members, records
+from portico.services.common import companies, records
 from portico.services.common.actor import Actor
 
 
@@ -27,7 +27,9 @@ class PaymentPendingError(ConflictError):
 
 async def get_own_payment(db: AsyncSession, *, actor: Actor, payment_id: UUID) -> PaymentResponse:
     payment = await db.scalar(
-        select(Payment).join(Invoice).where(Payment.id == payment_id, Invoice.member_id == actor.member.id)
+        select(Payment)
+        .join(Invoice)
+        .where(Payment.id == payment_id, Invoice.company_id == actor.billed_company_id)
     )
     if payment is None:
         raise records.build_not_found_error(Payment, payment_id)
@@ -50,11 +52,9 @@ async def check_no_pending_payment(db: AsyncSession, *, invoice_id: UUID) -> Non
 
 
 async def apply_payment(db: AsyncSession, *, payment: Payment, invoice: Invoice, now: datetime) -> None:
-    """Add a succeeded payment to its locked invoice and queue the receipt. A void invoice stays void."""
-    invoice.paid_amount += payment.amount
-    if invoice.is_open and invoice.balance <= 0:
-        invoice.status = InvoiceStatus.PAID
-    member = await members.get_member(db, member_id=invoice.member_id)
+    """Add a succeeded payment to its locked invoice and queue the receipt."""
+    invoice.add_paid_amount(payment.amount)
+    recipient = await companies.get_recipient(db, company_id=invoice.company_id)
     billing_notifications.notify_payment_received(
-        db, payment=payment, invoice=invoice, member=member, now=now
+        db, payment=payment, invoice=invoice, recipient=recipient, now=now
     )

@@ -10,8 +10,9 @@ from portico.core.contract import ChangeEvent
 from portico.models.invoice import Invoice
 from portico.models.payment import Payment, PaymentStatus
 from portico.services.billing import billing_notifications
+from portico.services.billing.credit import credit_ledger
 from portico.services.billing.payments import payment_records
-from portico.services.common import events, locks, members
+from portico.services.common import companies, events, locks
 from portico.services.common.runtime import Runtime
 
 RECHECK_DURATION = timedelta(hours=24)
@@ -23,7 +24,7 @@ async def settle_payment(runtime: Runtime, *, invoice_id: UUID, payment_id: UUID
     if charge.status == "pending":
         return
     async with runtime.begin_transaction() as db:
-        invoice = await locks.lock_record(db, Invoice, invoice_id)
+        invoice = await locks.lock_company_record(db, Invoice, invoice_id)
         payment = await db.get_one(Payment, payment_id)
         if payment.status == PaymentStatus.PENDING or payment.is_provisionally_failed:
             await record_result(
@@ -36,7 +37,7 @@ async def fail_payment_provisionally(runtime: Runtime, *, invoice_id: UUID, paym
     """Fail a pending payment for which the gateway has no charge, and have the reconciler recheck it."""
     now = runtime.adapters.clock()
     async with runtime.begin_transaction() as db:
-        invoice = await locks.lock_record(db, Invoice, invoice_id)
+        invoice = await locks.lock_company_record(db, Invoice, invoice_id)
         payment = await db.get_one(Payment, payment_id)
         if payment.status == PaymentStatus.PENDING:
             charge = Charge(status="failed", failure_reason=MISSING_CHARGE_REASON)
@@ -57,11 +58,13 @@ async def record_result(
     payment.provider_payment_id = charge.provider_payment_id
     payment.failure_reason = charge.failure_reason
     payment.settled_at = now
+    if payment.status == PaymentStatus.FAILED:
+        await credit_ledger.apply_credit(db, company_ids=[invoice.company_id], now=now)
     if payment.status == PaymentStatus.SUCCEEDED:
         await payment_records.apply_payment(db, payment=payment, invoice=invoice, now=now)
     elif should_notify_failure:
-        member = await members.get_member(db, member_id=invoice.member_id)
+        recipient = await companies.get_recipient(db, company_id=invoice.company_id)
         billing_notifications.notify_payment_failed(
-            db, payment=payment, invoice=invoice, member=member, now=now
+            db, payment=payment, invoice=invoice, recipient=recipient, now=now
         )
-    events.publish_change(db, ChangeEvent.INVOICE, member_id=invoice.member_id)
+    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)

@@ -1,33 +1,36 @@
-"""Bills a month in the background, one batch of members per transaction.
+"""Bills a month in the background, one batch of companies per transaction.
 
-A batch reads what is unbilled under its members' locks, so concurrent or repeated runs bill nothing twice.
+A batch reads what is unbilled under its companies' locks, so concurrent or repeated runs bill nothing twice.
 """
 
 from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ErrorCode
+from portico.core.database import select_count
 from portico.core.dates import add_months, get_month_end
 from portico.core.errors import RuleError
 from portico.models.billing_run import IS_RUNNING, BillingRun
+from portico.models.company import Company
 from portico.models.member import Member
 from portico.schemas.billing.billing_runs import BillingRunRequest, BillingRunResponse
-from portico.services.billing.invoices import issuing
-from portico.services.billing.runs import run_previews
-from portico.services.billing.runs.monthly_charges import IS_BILLABLE, fetch_monthly_charges
-from portico.services.common import locks, records, shown_amounts
+from portico.services.billing import drafts
+from portico.services.billing.document_issuing import issue_documents
+from portico.services.billing.drafts import InvoiceDates
+from portico.services.billing.runs import run_lines, run_previews
+from portico.services.common import companies, locks, records, shown_amounts
 from portico.services.common.actor import Actor
 from portico.services.common.center import get_center
 from portico.services.common.runtime import Runtime, start_after_commit
-from portico.services.usage.invoice_drafts import InvoiceDraft
+from portico.services.usage import account_loading
 
-# Bounds the time for which a batch holds the event loop, its members' locks and the invoice counter.
-BATCH_SIZE = 100
 MAX_MONTHS_AHEAD = 12
+# A run measures its progress in these members.
+HAS_PLAN = Member.plan_id.is_not(None) & Member.deleted_at.is_(None)
 
 
 class MonthTooFarAheadError(RuleError):
@@ -43,12 +46,16 @@ async def start_run(db: AsyncSession, *, actor: Actor, request: BillingRunReques
         shown_amounts.check_total(preview.total, expected_total=request.expected_total, actor=actor)
     run = BillingRun(
         month=request.month,
-        excluded_member_ids=list(request.excluded_member_ids),
-        member_count=await db.scalar(select(func.count()).where(IS_BILLABLE)),
+        due_date=run_lines.get_due_date(request, actor),
+        excluded_company_ids=list(request.excluded_company_ids),
+        member_count=await db.scalar(select_count(HAS_PLAN)),
         started_by=actor.member.id,
         started_at=actor.now,
     )
     db.add(run)
+    center = await locks.lock_center(db)
+    center.first_run_month = center.first_run_month or run.month
+    center.last_run_month = max(center.last_run_month or run.month, run.month)
     await db.flush()
     start_after_commit(db, lambda runtime: process_run(runtime, run.id))
     return BillingRunResponse.model_validate(run)
@@ -77,30 +84,38 @@ async def process_run(runtime: Runtime, run_id: UUID) -> None:
 
 
 async def process_next_batch(db: AsyncSession, *, run: BillingRun, now: datetime) -> None:
-    is_unprocessed = Member.id > run.last_member_id if run.last_member_id else true()
-    members = await locks.lock_members(db, IS_BILLABLE, is_unprocessed, limit=BATCH_SIZE)
-    if not members:
+    is_unprocessed = Company.id > run.last_company_id if run.last_company_id else true()
+    batch = await locks.lock_companies(db, is_unprocessed, limit=run_lines.BATCH_SIZE)
+    if not batch:
         run.finished_at = now
         return
-    excluded_member_ids = set(run.excluded_member_ids)
-    included_members = [member for member in members if member.id not in excluded_member_ids]
-    await bill_members(db, run=run, members=included_members, now=now)
-    run.last_member_id = members[-1].id
+    excluded_ids = set(run.excluded_company_ids)
+    await bill_companies(
+        db, run=run, batch=[company for company in batch if company.id not in excluded_ids], now=now
+    )
+    run.last_company_id = batch[-1].id
+    member_count = await db.scalar(select_count(HAS_PLAN, Member.company_id <= run.last_company_id))
     # Members who join during the run were not counted at its start.
-    run.processed_member_count = min(run.processed_member_count + len(members), run.member_count)
+    run.processed_member_count = min(member_count or 0, run.member_count)
 
 
-async def bill_members(
-    db: AsyncSession, *, run: BillingRun, members: Sequence[Member], now: datetime
+async def bill_companies(
+    db: AsyncSession, *, run: BillingRun, batch: Sequence[Company], now: datetime
 ) -> None:
     center = await get_center(db)
-    batch = await fetch_monthly_charges(
-        db, members=members, month=run.month, current_month=center.get_month(now)
+    accounts = await account_loading.fetch_accounts(
+        db, company_ids=[company.id for company in batch], currency=center.currency
     )
-    drafts = [
-        InvoiceDraft(charges.member, run.month, get_month_end(run.month), charges.lines, center.tax_percent)
-        for charges in batch
-    ]
-    invoices = await issuing.issue_invoices(db, drafts=drafts, now=now)
-    run.invoice_count += len(invoices)
-    run.total += sum(invoice.total for invoice in invoices)
+    run_drafts = []
+    for recipient in await companies.fetch_recipients(db, batch):
+        if lines := run_lines.list_run_lines(
+            accounts[recipient.company.id], month=run.month, center=center, now=now
+        ):
+            run_drafts.append(await drafts.build_draft(db, recipient=recipient, lines=lines, center=center))
+    dates = InvoiceDates(run.month, get_month_end(run.month), run.due_date)
+    issued = await issue_documents(db, drafts=run_drafts, dates=dates, now=now)
+    run.invoice_count += len(issued.invoices)
+    run.credit_note_count += len(issued.credit_notes)
+    run.total += sum(invoice.total for invoice in issued.invoices) - sum(
+        note.total for note in issued.credit_notes
+    )

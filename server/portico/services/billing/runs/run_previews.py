@@ -1,124 +1,146 @@
-"""Shows what a billing run would issue, with the members whom staff should review first."""
+"""Shows what a billing run would issue, with the companies that staff should review first."""
 
-from collections.abc import Iterable, Set
+from collections.abc import Mapping, Sequence
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
 
-from portico.core.dates import add_months
+from portico.core.dates import add_months, get_month_end
 from portico.core.money import ZERO
 from portico.models.billing_run import IS_RUNNING, BillingRun
-from portico.models.member import Member, Role
-from portico.models.usage import UsageEntry
+from portico.models.company import Company
+from portico.models.invoice import Invoice, InvoiceStatus
+from portico.models.invoice_line import LineKind
 from portico.schemas.billing.billing_runs import (
     BillingPreview,
     BillingPreviewItem,
     BillingRunRequest,
     ReviewReason,
 )
-from portico.services.billing.runs.monthly_charges import IS_BILLABLE, MonthlyCharges, fetch_monthly_charges
+from portico.services.billing import drafts
+from portico.services.billing.runs import run_lines
 from portico.services.common.actor import Actor
-from portico.services.common.members import SUMMARY_COLUMNS
-from portico.services.usage.invoice_drafts import calculate_due_date, calculate_line_totals, sum_amounts
-from portico.services.usage.plan_fees import MissingFee
-
-# Bounds the time for which one batch holds the event loop.
-BATCH_SIZE = 200
-SELECT_MEMBERS = (
-    select(Member).options(load_only(*SUMMARY_COLUMNS, Member.active)).order_by(Member.sort_name, Member.id)
-)
+from portico.services.usage import account_loading, pricing
+from portico.services.usage.company_account import CompanyAccount, Source
+from portico.services.usage.line_drafts import LineDraft, sum_amounts
 
 
 async def preview_run(db: AsyncSession, *, actor: Actor, request: BillingRunRequest) -> BillingPreview:
-    items = await list_billable_members(db, actor=actor, month=request.month)
-    items += await list_members_without_plan(db, month=request.month)
-    unchanged_items = [item for item in items if not item.reasons]
-    totals = list_invoice_totals(items, request.excluded_member_ids)
+    due_date = run_lines.get_due_date(request, actor)
+    previous_totals = await fetch_invoiced_totals(db, month=add_months(request.month, -1))
+    invoiced_totals = await fetch_invoiced_totals(db, month=request.month)
+    items = await list_items(db, actor=actor, month=request.month, previous_totals=previous_totals)
+    included_items = [item for item in items if item.company.id not in request.excluded_company_ids]
+    total = sum((item.total for item in included_items), ZERO)
     return BillingPreview(
         month=request.month,
-        due_date=calculate_due_date(actor.center, actor.today),
-        invoice_count=len(totals),
-        total=sum(totals, ZERO),
+        due_date=due_date,
+        invoice_count=sum(item.total >= 0 for item in included_items),
+        credit_note_count=sum(item.total < 0 for item in included_items),
+        total=total,
+        difference=total + sum(invoiced_totals.values()) - sum(previous_totals.values()),
         exceptions=[item for item in items if item.reasons],
-        unchanged=unchanged_items,
-        unchanged_total=sum(list_invoice_totals(unchanged_items, request.excluded_member_ids), ZERO),
+        unchanged=[item for item in items if not item.reasons],
+        unchanged_total=sum((item.total for item in included_items if not item.reasons), ZERO),
         running_run_id=await db.scalar(
             select(BillingRun.id).where(IS_RUNNING, BillingRun.month == request.month)
         ),
     )
 
 
-def list_invoice_totals(items: Iterable[BillingPreviewItem], excluded_member_ids: Set[UUID]) -> list[Decimal]:
-    return [
-        item.total for item in items if item.total is not None and item.member.id not in excluded_member_ids
-    ]
-
-
-async def list_billable_members(db: AsyncSession, *, actor: Actor, month: date) -> list[BillingPreviewItem]:
-    items = []
-    result = await db.stream_scalars(
-        SELECT_MEMBERS.where(IS_BILLABLE).execution_options(yield_per=BATCH_SIZE)
-    )
-    async for members in result.partitions():
-        batch = await fetch_monthly_charges(
-            db, members=members, month=month, current_month=actor.current_month
+async def fetch_invoiced_totals(db: AsyncSession, *, month: date) -> dict[UUID, Decimal]:
+    """Return the total of each company's invoices whose period starts in `month`."""
+    statement = (
+        select(Invoice.company_id, func.sum(Invoice.total).label("total"))
+        .where(
+            Invoice.period_start.between(month, get_month_end(month)), Invoice.status != InvoiceStatus.VOID
         )
-        items += [build_item(charges, month, actor.center.tax_percent) for charges in batch]
+        .group_by(Invoice.company_id)
+    )
+    return {row.company_id: row.total for row in await db.execute(statement)}
+
+
+async def list_items(
+    db: AsyncSession, *, actor: Actor, month: date, previous_totals: Mapping[UUID, Decimal]
+) -> list[BillingPreviewItem]:
+    items = []
+    result = await db.execute(select(Company.id, Company.name).order_by(Company.sort_name, Company.id))
+    for batch in result.partitions(run_lines.BATCH_SIZE):
+        accounts = await account_loading.fetch_accounts(
+            db, company_ids=[company.id for company in batch], currency=actor.center.currency
+        )
+        for company in batch:
+            account = accounts[company.id]
+            lines = run_lines.list_run_lines(account, month=month, center=actor.center, now=actor.now)
+            if not lines:
+                continue
+            charges = await drafts.price_lines(db, company_id=company.id, lines=lines, center=actor.center)
+            item = BillingPreviewItem(
+                company=company,
+                reasons=list_review_reasons(account, lines, month),
+                overage_amount=sum_amounts(filter(is_overage_charge, lines)),
+                credit_amount=abs(sum_amounts(line for line in lines if is_credit(line, account))),
+                total=charges.total,
+                difference=charges.total - previous_totals.get(company.id, ZERO),
+            )
+            items.append(item)
     return items
 
 
-def build_item(charges: MonthlyCharges, month: date, tax_percent: Decimal) -> BillingPreviewItem:
-    usage_lines = [line for line in charges.lines if line.service_code]
-    overage_amount = sum_amounts(line for line in usage_lines if line.amount > 0)
-    credit_amount = abs(sum_amounts(line for line in usage_lines if line.amount < 0))
-    reasons = (
-        find_fee_reason(charges.fee),
-        ReviewReason.PREVIOUS_MONTH_UNBILLED if has_fee_gap(charges.fee, month) else None,
-        ReviewReason.OVERAGE if overage_amount else None,
-        ReviewReason.CREDIT if credit_amount else None,
-    )
-    return BillingPreviewItem(
-        member=charges.member,
-        reasons=[reason for reason in reasons if reason],
-        overage_amount=overage_amount,
-        credit_amount=credit_amount,
-        total=calculate_line_totals(charges.lines, tax_percent).total,
+def is_overage_charge(line: LineDraft) -> bool:
+    return line.kind == LineKind.OVERAGE and line.amount > 0
+
+
+def is_credit(line: LineDraft, account: CompanyAccount) -> bool:
+    """Tell the correction of something billed from a discount."""
+    return (
+        line.amount < 0
+        and Source(line.kind, line.source_id, line.month, line.service_code) in account.billed_amounts
     )
 
 
-def find_fee_reason(fee: MissingFee | None) -> ReviewReason | None:
-    if fee is None:
+def list_review_reasons(
+    account: CompanyAccount, lines: Sequence[LineDraft], month: date
+) -> list[ReviewReason]:
+    earlier_fees = [line for line in lines if line.kind == LineKind.FEE and line.month and line.month < month]
+    conditions = {
+        ReviewReason.PREVIOUS_MONTH_UNBILLED: any(
+            line.month not in account.billed_fee_months for line in earlier_fees
+        ),
+        ReviewReason.OVERAGE: any(map(is_overage_charge, lines)),
+        ReviewReason.PENDING_ITEM: any(line.kind == LineKind.PENDING_ITEM for line in lines),
+        ReviewReason.CREDIT: any(is_credit(line, account) for line in lines),
+    }
+    reasons = [reason for reason, applies in conditions.items() if applies]
+    has_correction = any(
+        line.kind == LineKind.FEE and line.month in account.billed_fee_months for line in lines
+    )
+    fee_reason = find_fee_reason(account, month) or (ReviewReason.CHANGED_PRICE if has_correction else None)
+    return [fee_reason, *reasons] if fee_reason else reasons
+
+
+def find_fee_reason(account: CompanyAccount, month: date) -> ReviewReason | None:
+    """Compare the fees of `month` with those of the month before."""
+    previous_month = add_months(month, -1)
+    if not account.subscriptions:
+        return None
+    if all(terms.end_date and terms.end_date < month for terms in account.subscriptions):
         return ReviewReason.INACTIVE_MEMBER
-    if fee.previous_description is None:
+    if not account.billed_fee_months:
         return ReviewReason.FIRST_INVOICE
-    if fee.previous_description != fee.line.description:
+    if list_plan_holders(account, month) != list_plan_holders(account, previous_month):
         return ReviewReason.CHANGED_PLAN
-    if fee.previous_amount != fee.line.amount:
+    if sum_fees(account, month) != sum_fees(account, previous_month):
         return ReviewReason.CHANGED_PRICE
     return None
 
 
-def has_fee_gap(fee: MissingFee | None, month: date) -> bool:
-    """Return whether the member's latest fee line is older than the month before `month`."""
-    return bool(fee and fee.previous_month and fee.previous_month < add_months(month, -1))
+def list_plan_holders(account: CompanyAccount, month: date) -> set[tuple[UUID | None, UUID | None]]:
+    return {(plan.member_id, plan.plan_id) for plan in account.list_plans(month)}
 
 
-async def list_members_without_plan(db: AsyncSession, *, month: date) -> list[BillingPreviewItem]:
-    """List the members who have usage in `month` or the month before it, and no plan to charge it by."""
-    has_usage = exists().where(
-        UsageEntry.member_id == Member.id, UsageEntry.month.between(add_months(month, -1), month)
-    )
-    statement = SELECT_MEMBERS.where(
-        Member.plan_id.is_(None), Member.active, Member.role == Role.MEMBER, has_usage
-    )
-    reasons = [ReviewReason.USAGE_WITHOUT_PLAN]
-    return [
-        BillingPreviewItem(
-            member=member, reasons=reasons, overage_amount=ZERO, credit_amount=ZERO, total=None
-        )
-        for member in await db.scalars(statement)
-    ]
+def sum_fees(account: CompanyAccount, month: date) -> Decimal:
+    return sum((pricing.calculate_fee(terms, month) for terms in account.subscriptions), ZERO)

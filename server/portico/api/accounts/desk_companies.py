@@ -1,0 +1,42 @@
+from fastapi import APIRouter
+
+from portico.api.common.dependencies import CompanyId, CurrentActor, Cursor, Database, SearchQuery
+from portico.schemas.accounts.companies import (
+    CompanyGroup,
+    CompanyPage,
+    CompanyResponse,
+    CompanyTodoPage,
+    CompanyUpdate,
+)
+from portico.services.accounts.companies import company_queries, company_todos, company_updates
+
+router = APIRouter()
+
+
+@router.get("/companies")
+async def list_companies(
+    db: Database, group: CompanyGroup = "all", query: SearchQuery = "", cursor: Cursor = None
+) -> CompanyPage:
+    return await company_queries.list_companies(db, group=group, query=query, cursor=cursor)
+
+
+@router.get("/companies/{companyId}")
+async def get_company(company_id: CompanyId, db: Database, actor: CurrentActor) -> CompanyResponse:
+    return await company_queries.get_company(db, actor=actor, company_id=company_id)
+
+
+@router.patch("/companies/{companyId}")
+async def update_company(
+    company_id: CompanyId, body: CompanyUpdate, db: Database, actor: CurrentActor
+) -> CompanyResponse:
+    return await company_updates.update_company(db, actor=actor, company_id=company_id, request=body)
+
+
+@router.get("/company-todos")
+async def list_company_todos(db: Database, actor: CurrentActor, cursor: Cursor = None) -> CompanyTodoPage:
+    return await company_todos.list_todos(db, actor=actor, cursor=cursor)
+
+
+@router.delete("/companies/{companyId}/todos", status_code=204)
+async def complete_company_todos(company_id: CompanyId, db: Database, actor: CurrentActor) -> None:
+    await company_todos.complete_todos(db, actor=actor, company_id=company_id)

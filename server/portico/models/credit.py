@@ -1,0 +1,40 @@
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from portico.models.base import Record
+from portico.models.billing_document import BillingDocument
+from portico.models.invoice_line import InvoiceLine
+from portico.models.payment import Payment
+
+
+class CreditNote(BillingDocument):
+    """Its totals are positive. Its lines keep the signs that they would have on an invoice."""
+
+    __tablename__ = "credit_notes"
+    __table_args__ = (
+        CheckConstraint("total > 0 AND total = subtotal + tax", name="valid_total"),
+        Index(None, "company_id", "sequence"),
+    )
+
+    # Loaded only on a newly issued credit note.
+    lines: Mapped[list[InvoiceLine]] = relationship(lazy="raise")
+
+
+class CreditEntry(Record):
+    """A company's credit is the sum of its entries, and is never negative."""
+
+    __tablename__ = "credit_entries"
+
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
+    amount: Mapped[Decimal]
+    # What added the credit, or the `credit` payment that spent or returned it.
+    credit_note_id: Mapped[UUID | None] = mapped_column(ForeignKey("credit_notes.id"))
+    payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"))
+    created_at: Mapped[datetime]
+
+    # Never loaded. It orders the two inserts.
+    payment: Mapped[Payment | None] = relationship(lazy="raise")

@@ -1,0 +1,147 @@
+"""Reads CompanyAccount values. Lock the companies first if their lines will be issued."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from datetime import date
+from itertools import groupby
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.pagination import AnyRow, AnySelect
+from portico.models.company import Company
+from portico.models.invoice import Invoice, InvoiceStatus
+from portico.models.invoice_line import InvoiceLine
+from portico.models.member import Member
+from portico.models.plan import Allowance
+from portico.models.subscription import PendingItem, Subscription
+from portico.models.usage import UsageEntry
+from portico.services.usage.company_account import (
+    AllowanceTerms,
+    CompanyAccount,
+    PendingItemTerms,
+    Source,
+    SubscriptionTerms,
+)
+
+# LEAST ignores nulls. The statement must join the subscription's member and company.
+EFFECTIVE_END_DATE = func.least(
+    Subscription.end_date, Subscription.cutoff_date, Member.end_date, Company.end_date, type_=Date
+)
+
+Accounts = Mapping[UUID, CompanyAccount]
+
+
+async def fetch_accounts(db: AsyncSession, *, company_ids: Iterable[UUID], currency: str) -> Accounts:
+    accounts = {company_id: CompanyAccount(currency) for company_id in company_ids}
+    await load_subscriptions(db, accounts)
+    await load_pending_items(db, accounts)
+    await load_used_quantities(db, accounts)
+    await load_billed_amounts(db, accounts)
+    return accounts
+
+
+async def fetch_account(db: AsyncSession, *, company_id: UUID, currency: str) -> CompanyAccount:
+    return (await fetch_accounts(db, company_ids=[company_id], currency=currency))[company_id]
+
+
+async def fetch_month_account(
+    db: AsyncSession, *, company_id: UUID, month: date, currency: str
+) -> CompanyAccount:
+    """Load only what prices the overage of `month`."""
+    accounts = {company_id: CompanyAccount(currency)}
+    await load_subscriptions(db, accounts)
+    await load_used_quantities(db, accounts, UsageEntry.month == month)
+    await load_billed_amounts(db, accounts, InvoiceLine.month == month)
+    return accounts[company_id]
+
+
+def select_subscriptions() -> AnySelect:
+    """Select each subscription's columns, with `member_name` and `effective_end_date`."""
+    return (
+        select(
+            Subscription.__table__,
+            Member.name.label("member_name"),
+            EFFECTIVE_END_DATE.label("effective_end_date"),
+        )
+        .join(Company, Company.id == Subscription.company_id)
+        .outerjoin(Member, Member.id == Subscription.member_id)
+        .order_by(Member.sort_name, Subscription.start_date, Subscription.unit_price.desc(), Subscription.id)
+    )
+
+
+async def load_subscriptions(db: AsyncSession, accounts: Accounts) -> None:
+    statement = (
+        select_subscriptions()
+        .add_columns(Allowance.service_code, Allowance.included, Allowance.unit_price.label("overage_price"))
+        .outerjoin(Allowance, Allowance.set_id == Subscription.allowance_set_id)
+        .where(Subscription.company_id.in_(accounts))
+    )
+    for _, group in groupby(await db.execute(statement), key=lambda row: row.id):
+        rows = list(group)
+        accounts[rows[0].company_id].subscriptions.append(build_terms(rows))
+
+
+def build_terms(rows: Sequence[AnyRow]) -> SubscriptionTerms:
+    """Combine the rows of one subscription, one for each of its allowances."""
+    subscription = rows[0]
+    return SubscriptionTerms(
+        id=subscription.id,
+        member_id=subscription.member_id,
+        member_name=subscription.member_name,
+        plan_id=subscription.plan_id,
+        description=subscription.description,
+        quantity=subscription.quantity,
+        unit_price=subscription.unit_price,
+        start_date=subscription.start_date,
+        end_date=subscription.effective_end_date,
+        allowances={
+            row.service_code: AllowanceTerms(row.included, row.overage_price)
+            for row in rows
+            if row.service_code
+        },
+    )
+
+
+async def load_pending_items(db: AsyncSession, accounts: Accounts) -> None:
+    statement = select(PendingItem.__table__).where(PendingItem.company_id.in_(accounts))
+    for item in await db.execute(statement.order_by(PendingItem.created_at, PendingItem.id)):
+        terms = PendingItemTerms(item.id, item.description, item.quantity, item.unit_price)
+        accounts[item.company_id].pending_items.append(terms)
+
+
+async def load_used_quantities(
+    db: AsyncSession, accounts: Accounts, *conditions: ColumnElement[bool]
+) -> None:
+    key = (UsageEntry.company_id, UsageEntry.month, UsageEntry.service_code)
+    statement = select(*key, func.sum(UsageEntry.quantity)).where(
+        UsageEntry.company_id.in_(accounts), *conditions
+    )
+    for company_id, month, service_code, quantity in await db.execute(statement.group_by(*key)):
+        accounts[company_id].used_quantities[month, service_code] = quantity
+
+
+async def load_billed_amounts(db: AsyncSession, accounts: Accounts, *conditions: ColumnElement[bool]) -> None:
+    key = (
+        InvoiceLine.company_id,
+        InvoiceLine.kind,
+        InvoiceLine.source_id,
+        InvoiceLine.month,
+        InvoiceLine.service_code,
+    )
+    statement = select_billed_lines(*key, func.sum(InvoiceLine.amount)).where(
+        InvoiceLine.company_id.in_(accounts), *conditions
+    )
+    for company_id, *source_fields, amount in await db.execute(statement.group_by(*key)):
+        accounts[company_id].billed_amounts[Source(*source_fields)] = amount
+
+
+def select_billed_lines(*columns: SQLColumnExpression[Any]) -> AnySelect:
+    """Select from the lines of credit notes and of invoices that are not void."""
+    return (
+        select(*columns)
+        .select_from(InvoiceLine)
+        .outerjoin(Invoice)
+        .where(Invoice.status.is_distinct_from(InvoiceStatus.VOID))
+    )

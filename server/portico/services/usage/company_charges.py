@@ -1,0 +1,185 @@
+"""The subscriptions and pending items that staff edit on a company's page."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.contract import ChangeEvent, ErrorCode
+from portico.core.errors import ConflictError, RuleError
+from portico.core.money import round_money
+from portico.models.invoice_line import InvoiceLine
+from portico.models.subscription import PendingItem, Subscription
+from portico.schemas.common.base import EditRequest
+from portico.schemas.usage.charges import (
+    ItemRequest,
+    PendingItemResponse,
+    PendingItemUpdate,
+    SubscriptionRequest,
+    SubscriptionResponse,
+    SubscriptionUpdate,
+)
+from portico.services.common import events, locks
+from portico.services.common.actor import Actor
+from portico.services.common.versions import advance_version
+from portico.services.usage import account_loading, subscriptions
+
+
+class EndBeforeStartError(RuleError):
+    code = ErrorCode.INVALID_PERIOD
+    field = "endDate"
+
+
+class PlanOverlapError(ConflictError):
+    code = ErrorCode.PLAN_OVERLAP
+
+
+class PendingItemInvoicedError(ConflictError):
+    code = ErrorCode.PENDING_ITEM_INVOICED
+
+
+async def list_subscriptions(
+    db: AsyncSession, *, actor: Actor, condition: ColumnElement[bool]
+) -> list[SubscriptionResponse]:
+    rows = await db.execute(account_loading.select_subscriptions().where(condition))
+    return [
+        SubscriptionResponse(
+            **row._asdict(), amount=round_money(row.quantity * row.unit_price, actor.center.currency)
+        )
+        for row in rows
+    ]
+
+
+async def list_current_subscriptions(
+    db: AsyncSession, *, actor: Actor, company_id: UUID
+) -> list[SubscriptionResponse]:
+    """List those that cover a day of the current month or a later one."""
+    end_date = func.coalesce(account_loading.EFFECTIVE_END_DATE, date.max)
+    is_current = end_date >= func.greatest(Subscription.start_date, actor.current_month)
+    return await list_subscriptions(
+        db, actor=actor, condition=(Subscription.company_id == company_id) & is_current
+    )
+
+
+async def create_monthly_item(
+    db: AsyncSession, *, actor: Actor, company_id: UUID, request: SubscriptionRequest
+) -> SubscriptionResponse:
+    company = await locks.lock_company(db, company_id=company_id)
+    return await save_subscription(
+        db, actor=actor, subscription=Subscription(company_id=company.id, **dict(request))
+    )
+
+
+async def update_subscription(
+    db: AsyncSession, *, actor: Actor, subscription_id: UUID, request: SubscriptionUpdate
+) -> SubscriptionResponse:
+    subscription = await locks.lock_company_record(db, Subscription, subscription_id)
+    advance_version(subscription, request)
+    for field_name, value in request.model_dump().items():
+        setattr(subscription, field_name, value)
+    return await save_subscription(db, actor=actor, subscription=subscription)
+
+
+async def remove_subscription(db: AsyncSession, *, subscription_id: UUID) -> None:
+    """Make it cover no day, so that whatever it was billed is credited."""
+    subscription = await locks.lock_company_record(db, Subscription, subscription_id)
+    advance_version(subscription, EditRequest())
+    subscription.end_date = subscription.start_date - subscriptions.ONE_DAY
+    events.publish_company_change(db, ChangeEvent.COMPANY, company_id=subscription.company_id)
+
+
+async def save_subscription(
+    db: AsyncSession, *, actor: Actor, subscription: Subscription
+) -> SubscriptionResponse:
+    if subscription.end_date and subscription.end_date < subscription.start_date:
+        raise EndBeforeStartError(
+            f"endDate={subscription.end_date} is before startDate={subscription.start_date}"
+        )
+    db.add(subscription)
+    await db.flush()
+    if subscription.member_id:
+        await check_no_plan_overlap(db, subscription)
+    events.publish_company_change(db, ChangeEvent.COMPANY, company_id=subscription.company_id)
+    [response] = await list_subscriptions(db, actor=actor, condition=Subscription.id == subscription.id)
+    return response
+
+
+async def check_no_plan_overlap(db: AsyncSession, subscription: Subscription) -> None:
+    other_plans = await subscriptions.list_unended(
+        db,
+        subscription.start_date,
+        Subscription.member_id == subscription.member_id,
+        Subscription.id != subscription.id,
+        Subscription.start_date <= (subscription.end_date or date.max),
+    )
+    if other_plans:
+        raise PlanOverlapError(
+            f"subscription_id={other_plans[0].id} of the same member covers some of those days"
+        )
+
+
+async def list_pending_items(
+    db: AsyncSession, *, actor: Actor, company_id: UUID
+) -> list[PendingItemResponse]:
+    """List those that are not invoiced."""
+    statement = select(PendingItem).where(PendingItem.company_id == company_id, ~match_invoiced())
+    items = await db.scalars(statement.order_by(PendingItem.created_at, PendingItem.id))
+    return [build_item_response(item, actor) for item in items]
+
+
+def match_invoiced() -> ColumnElement[bool]:
+    lines = account_loading.select_billed_lines(InvoiceLine.id)
+    return lines.where(
+        InvoiceLine.company_id == PendingItem.company_id, InvoiceLine.source_id == PendingItem.id
+    ).exists()
+
+
+async def create_pending_item(
+    db: AsyncSession, *, actor: Actor, company_id: UUID, request: ItemRequest
+) -> PendingItemResponse:
+    company = await locks.lock_company(db, company_id=company_id)
+    return await save_pending_item(
+        db, actor=actor, item=PendingItem(company_id=company.id, created_at=actor.now), request=request
+    )
+
+
+async def update_pending_item(
+    db: AsyncSession, *, actor: Actor, item_id: UUID, request: PendingItemUpdate
+) -> PendingItemResponse:
+    item = await lock_uninvoiced_item(db, item_id=item_id)
+    advance_version(item, request)
+    return await save_pending_item(db, actor=actor, item=item, request=request)
+
+
+async def delete_pending_item(db: AsyncSession, *, item_id: UUID) -> None:
+    item = await lock_uninvoiced_item(db, item_id=item_id)
+    await db.delete(item)
+    events.publish_company_change(db, ChangeEvent.COMPANY, company_id=item.company_id)
+
+
+async def lock_uninvoiced_item(db: AsyncSession, *, item_id: UUID) -> PendingItem:
+    item = await locks.lock_company_record(db, PendingItem, item_id)
+    if await db.scalar(select(PendingItem.id).where(PendingItem.id == item_id, match_invoiced())):
+        raise PendingItemInvoicedError(f"pending_item_id={item_id} is on a document that is not void")
+    return item
+
+
+async def save_pending_item(
+    db: AsyncSession, *, actor: Actor, item: PendingItem, request: ItemRequest
+) -> PendingItemResponse:
+    item.description, item.quantity, item.unit_price = (
+        request.description,
+        request.quantity,
+        request.unit_price,
+    )
+    db.add(item)
+    await db.flush()
+    events.publish_company_change(db, ChangeEvent.COMPANY, company_id=item.company_id)
+    return build_item_response(item, actor)
+
+
+def build_item_response(item: PendingItem, actor: Actor) -> PendingItemResponse:
+    return PendingItemResponse(
+        **vars(item), amount=round_money(item.quantity * item.unit_price, actor.center.currency)
+    )
