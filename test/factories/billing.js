@@ -5,6 +5,9 @@ import { buildPage } from './page';
 
 export function buildInvoice(overrides) {
   return {
+    companyId: 'company-1',
+    billToCompany: 'Northlight',
+    purchaseOrder: null,
     ...buildInvoiceTotals(),
     id: 'invoice-1',
     number: 'INV-00142',
@@ -36,7 +39,13 @@ export function buildDeskInvoice(overrides) {
 }
 
 export function buildStatement(invoices) {
-  return { ...buildPage(invoices), ...ZERO_BALANCE };
+  return {
+    billingContacts: [],
+    credit: '0.00',
+    creditNotes: [],
+    ...buildPage(invoices),
+    ...ZERO_BALANCE,
+  };
 }
 
 export function buildPayment(overrides) {

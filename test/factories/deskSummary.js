@@ -1,5 +1,6 @@
 export function buildDeskSummary(overrides) {
   return {
+    companyTodoCount: 0,
     waitingMailCount: 7,
     oldestWaitingMailAt: '2027-02-04T11:00:00-05:00',
     callCount: 12,

@@ -2,6 +2,10 @@ import { buildServiceUsage } from './usage';
 
 export function buildProfile(overrides) {
   return {
+    phone: null,
+    companyId: 'company-1',
+    isBillingContact: true,
+    endDate: null,
     version: 1,
     id: 'member-1',
     email: 'ana@example.com',

@@ -1,5 +1,7 @@
 export function buildInvoiceLine(overrides) {
   return {
+    kind: 'typed',
+    detail: null,
     description: 'Day office',
     quantity: 2,
     unitPrice: '65.00',
@@ -31,5 +33,10 @@ export function buildOverageLine() {
 }
 
 export function buildInvoicePreview(overrides) {
-  return { ...buildInvoiceTotals(), missingPlanFee: null, ...overrides };
+  return {
+    missingFeeAmount: '0.00',
+    ...buildInvoiceTotals(),
+    missingPlanFee: null,
+    ...overrides,
+  };
 }

@@ -28,6 +28,8 @@ export function buildUsage(overrides) {
 
 export function buildUsageEntry(overrides) {
   return {
+    memberId: 'member-1',
+    memberName: 'Ana Díaz',
     id: 'entry-1',
     serviceCode: 'copies',
     quantity: 150,
@@ -42,6 +44,8 @@ export function buildUsageEntry(overrides) {
 
 export function buildPlan() {
   return {
+    archived: false,
+    memberCount: 3,
     version: 1,
     id: 'plan-1',
     name: 'Private Office',

@@ -7,7 +7,7 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, relationship
 
 from portico.core.money import ZERO
-from portico.models.base import Record, build_trigram_index
+from portico.models.base import build_trigram_index
 from portico.models.billing_document import BillingDocument
 from portico.models.invoice_line import InvoiceLine
 

@@ -14,6 +14,7 @@ export const BILLING_MESSAGES = {
   invoice_not_voidable: 'This invoice has a payment or is already void.',
   negative_total:
     "The discounts are larger than the charges. The total can't be negative.",
+  due_date_in_past: 'Choose today or a later date',
   invalid_period: "Can't be before the start",
   empty_invoice: 'There is nothing to invoice yet. Add a line.',
   plan_fee_not_due:

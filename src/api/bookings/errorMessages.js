@@ -8,6 +8,7 @@ export const BOOKING_MESSAGES = {
   booking_limit_reached:
     'You can have up to 120 hours of upcoming bookings. Cancel one, or ask reception to book for you.',
   booking_series_empty: 'All of those dates are taken. Pick another time.',
+  booking_after_end_date: "That's after the membership's last day.",
   booking_in_past: 'That time has passed. Pick a later one.',
   booking_too_far_ahead: 'Rooms can be booked up to 60 days ahead.',
   booking_outside_hours: 'Rooms can be booked from 08:00 to 20:00.',

@@ -3,6 +3,7 @@ export const DESK_SUMMARY_KEY = ['desk-summary'];
 
 export const DASHBOARD_KEYS_BY_EVENT = {
   'booking:changed': [HOME_KEY, DESK_SUMMARY_KEY],
+  'company:changed': [HOME_KEY, DESK_SUMMARY_KEY],
   'conversation:changed': [HOME_KEY],
   'guest:changed': [HOME_KEY, DESK_SUMMARY_KEY],
   'invoice:changed': [HOME_KEY, DESK_SUMMARY_KEY],

@@ -14,7 +14,7 @@ from alembic import op
 from anyascii import anyascii
 
 revision = "0020"
-down_revision = "0012"
+down_revision = "0013"
 
 CREATE_TABLES = """
 CREATE TABLE companies (

@@ -1,16 +1,15 @@
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field
 from pydantic import MISSING, Field
 
 from portico.models.member import Role
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import EditRequest, Page, RequestSchema
-from portico.schemas.common.fields import EmailAddress, EmailCode, Instant, Money, ShortText
 from portico.schemas.common.fields import (
     DateInput,
     EmailAddress,
+    EmailCode,
     Instant,
     Money,
     OptionalShortText,

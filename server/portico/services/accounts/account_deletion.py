@@ -5,17 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ChangeEvent
 from portico.models.company import Company, TodoReason
 from portico.models.member import Member, Role
-from portico.services.accounts import staff_accounts, unclaimed_mail
-from portico.services.auth import sessions, sign_in_codes
-from portico.services.billing.invoices import issuing
-from portico.services.bookings import booking_changes, booking_erasure
-from portico.services.common import events, idempotency, locks, members, photos
 from portico.schemas.common.base import EditRequest
-from portico.services.accounts import staff_accounts
+from portico.services.accounts import staff_accounts, unclaimed_mail
 from portico.services.accounts.companies import company_todos, memberships
 from portico.services.auth import sessions, sign_in_codes
 from portico.services.billing.invoices import issuing
-from portico.services.bookings import booking_changes
+from portico.services.bookings import booking_changes, booking_erasure
 from portico.services.common import companies, events, idempotency, locks, members, photos
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version

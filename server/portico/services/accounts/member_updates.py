@@ -10,9 +10,8 @@ from portico.core.errors import RuleError
 from portico.models.company import Company
 from portico.models.member import Member, Role
 from portico.schemas.accounts.members import DeskMemberResponse, MemberUpdate
-from portico.services.accounts import email_changes, staff_accounts
 from portico.schemas.common.base import EditRequest
-from portico.services.accounts import invitations, staff_accounts
+from portico.services.accounts import email_changes, staff_accounts
 from portico.services.accounts.companies import company_todos, company_updates, memberships
 from portico.services.auth import sessions
 from portico.services.bookings import booking_changes

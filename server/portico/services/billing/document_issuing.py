@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent
 from portico.core.money import ZERO, calculate_totals
+from portico.core.search import normalize_search_text
 from portico.models.center import Center
 from portico.models.credit import CreditNote
 from portico.models.invoice import Invoice, InvoiceStatus

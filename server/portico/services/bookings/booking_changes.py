@@ -4,13 +4,14 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.database import translate_violation
-from portico.core.errors import ConflictError
+from portico.core.errors import ConflictError, RuleError
 from portico.models.booking import IS_CONFIRMED, NO_OVERLAP_CONSTRAINT, Booking, BookingStatus
+from portico.models.company import Company
 from portico.models.member import Member
 from portico.models.plan import ServiceCode
 from portico.models.room import Room
@@ -41,6 +42,8 @@ class BookingConflictError(ConflictError):
 
 class BookingAfterEndDateError(RuleError):
     code = ErrorCode.BOOKING_AFTER_END_DATE
+
+
 class BookingStartedError(ConflictError):
     code = ErrorCode.BOOKING_STARTED
 
@@ -156,8 +159,14 @@ async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Bo
             description=f"{booking.title} · {room.name}",
         )
         publish_booking_change(db, actor=actor, booking=booking)
+
+
 async def check_before_last_day(db: AsyncSession, *, actor: Actor, booking: Booking) -> None:
-    statement = select(func.least(Member.end_date, Company.end_date)).join_from(Member, Company).where(Member.id == booking.member_id)
+    statement = (
+        select(func.least(Member.end_date, Company.end_date))
+        .join_from(Member, Company)
+        .where(Member.id == booking.member_id)
+    )
     end_date = await db.scalar(statement)
     if end_date and actor.center.get_date(booking.start) > end_date and booking.start > actor.now:
         raise BookingAfterEndDateError(f"start={booking.start.isoformat()} is after end_date={end_date}")

@@ -1,6 +1,5 @@
 """What a company is charged as its dates, plans and items change. Today is January 20, 2027."""
 
-
 from tests.support.companies import (
     OFFICE_PLAN,
     add_monthly_item,
