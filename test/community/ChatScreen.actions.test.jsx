@@ -21,16 +21,18 @@ async function deleteOwnMessage() {
   await pressButton('Delete for both');
 }
 
-async function reportReceivedMessage() {
-  await pressButton('Message 1');
+async function reportReceivedMessage(label = 'Message 1') {
+  await pressButton(label);
   await pressButton('Report message');
   await pressControl('radio', 'Spam');
   await pressButton('Send report');
 }
 
+let receiveEvent;
+
 beforeEach(async () => {
   mockThread([buildChatMessage(), OWN_MESSAGE]);
-  await renderChat();
+  ({ receiveEvent } = await renderChat());
 });
 
 it('deletes an own message', async () => {
@@ -52,7 +54,10 @@ it('shows why a deletion failed', async () => {
 });
 
 it('reports a received message with a reason', async () => {
-  const requests = mockResponse(REPORT_ROUTE, buildReport());
+  const requests = mockResponse(
+    REPORT_ROUTE,
+    buildReport({ hasReviewer: true }),
+  );
 
   await reportReceivedMessage();
 
@@ -67,7 +72,7 @@ it('keeps the reason when a report fails', async () => {
 
   await reportReceivedMessage();
 
-  expect(await screen.findByText(/already deleted/)).toBeOnTheScreen();
+  expect(await screen.findByText(/too long ago/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Spam' })).toBeChecked();
 });
 
@@ -84,4 +89,21 @@ it('replaces the composer after a block', async () => {
 
   expect(await screen.findByText('You blocked Maya.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send' })).not.toBeOnTheScreen();
+});
+
+it('reports a message that its sender deleted', async () => {
+  mockResponse(REPORT_ROUTE, buildReport({ hasReviewer: true }));
+  await receiveEvent('message:deleted', buildChatMessage({ text: null }));
+
+  await reportReceivedMessage('Message deleted');
+
+  expect(await screen.findByText('Reported to reception')).toBeOnTheScreen();
+});
+
+it('says when no staff member can read the report', async () => {
+  mockResponse(REPORT_ROUTE, buildReport({ hasReviewer: false }));
+
+  await reportReceivedMessage();
+
+  expect(await screen.findByText(/no other staff/)).toBeOnTheScreen();
 });

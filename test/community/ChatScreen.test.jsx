@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import ChatScreen from '../../src/screens/community/ChatScreen';
 import {
@@ -24,6 +24,16 @@ function getShownTexts() {
   return screen
     .UNSAFE_getByType(FlashList.type)
     .props.data.map(row => row.message.text);
+}
+
+function scrollThread(offset) {
+  fireEvent.scroll(screen.UNSAFE_getByType(FlashList.type), {
+    nativeEvent: {
+      contentOffset: { y: offset },
+      contentSize: { height: 2000 },
+      layoutMeasurement: { height: 500 },
+    },
+  });
 }
 
 beforeEach(() => {
@@ -103,6 +113,23 @@ it('marks received messages read only in the foreground', async () => {
   expect(socket.emitWithAck.mock.calls).toEqual([
     ['message:read', { senderId: 'member-2', sequence: 2 }],
   ]);
+});
+
+it('marks a message read only once it is scrolled into view', async () => {
+  mockThread([FIRST]);
+  const { socket, receiveEvent } = await renderChat();
+  scrollThread(0);
+  await receiveEvent('message:new', { ...SECOND, read: false });
+  await screen.findByText(SECOND.text);
+  expect(socket.emitWithAck).not.toHaveBeenCalled();
+
+  scrollThread(1500);
+
+  await waitFor(() =>
+    expect(socket.emitWithAck.mock.calls).toEqual([
+      ['message:read', { senderId: 'member-2', sequence: 2 }],
+    ]),
+  );
 });
 
 it('shows the read mark when the partner reads', async () => {

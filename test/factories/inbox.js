@@ -38,7 +38,11 @@ export function buildPhoneMessage(overrides) {
 }
 
 export function buildDeskPhoneMessage(overrides) {
-  return buildPhoneMessage({ member: RECIPIENT, ...overrides });
+  return buildPhoneMessage({
+    member: RECIPIENT,
+    previousReplyText: null,
+    ...overrides,
+  });
 }
 
 export function buildCallInstructions(overrides) {

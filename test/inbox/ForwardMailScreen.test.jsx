@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import ForwardMailScreen from '../../src/screens/inbox/ForwardMailScreen';
 import { buildMailNotice } from '../factories/inbox';
-import { buildPage } from '../factories/page';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderLoadedScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
@@ -10,10 +9,7 @@ const route = 'POST /mail-notices/{mailNoticeId}/request';
 
 async function submitAddress(forwardAddress = null) {
   mockResponse('GET /mail-notices/{mailNoticeId}', buildMailNotice());
-  mockResponse(
-    'GET /mail-notices',
-    buildPage([buildMailNotice({ forwardAddress })]),
-  );
+  mockResponse('GET /mail-notices/last-forward-address', { forwardAddress });
   const view = await renderLoadedScreen(ForwardMailScreen, {
     params: { noticeId: 'notice-1' },
   });
@@ -21,7 +17,7 @@ async function submitAddress(forwardAddress = null) {
   return view;
 }
 
-it('requests forwarding and closes', async () => {
+it('requests forwarding to the last address and closes', async () => {
   const requests = mockResponse(route, buildMailNotice());
 
   const { isScreenOpen } = await submitAddress('7 Elm Street');

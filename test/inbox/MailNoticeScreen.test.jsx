@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import MailNoticeScreen from '../../src/screens/inbox/MailNoticeScreen';
 import { PHOTO_URL, buildMailNotice } from '../factories/inbox';
-import { buildPage } from '../factories/page';
 import {
   mockError,
   mockPendingResponse,
@@ -25,13 +25,6 @@ async function openNotice(overrides) {
   await screen.findByText('Fenwick Print');
   return view;
 }
-
-beforeEach(() => {
-  mockResponse(
-    'GET /mail-notices',
-    buildPage([buildMailNotice(forwardedFields)]),
-  );
-});
 
 it('shows the loaded content', async () => {
   mockResponse(route, buildMailNotice());
@@ -86,7 +79,7 @@ it('reports a refused request', async () => {
   ).toBeOnTheScreen();
 });
 
-it('offers the previous forwarding address', async () => {
+it('opens the form on Forward', async () => {
   const { navigations } = await openNotice();
 
   await pressButton(/^Forward/);
@@ -131,4 +124,49 @@ it('disables the requests when offline', async () => {
   setOffline();
 
   expect(screen.getByRole('button', { name: /^Scan/ })).toBeDisabled();
+});
+
+it('undoes a withdrawal with its address', async () => {
+  await openNotice({
+    requestedAction: 'forward',
+    forwardAddress: '7 Elm Street',
+  });
+  mockResponse(
+    'DELETE /mail-notices/{mailNoticeId}/request',
+    buildMailNotice(),
+  );
+  mockResponse(route, buildMailNotice());
+  const requests = mockResponse(requestRoute, buildMailNotice());
+  await pressButton('Withdraw request');
+  await screen.findByText("Can't pick it up?");
+
+  await pressButton('Undo');
+
+  await screen.findByText('Undone');
+  expect(requests[0].body).toEqual({
+    action: 'forward',
+    forwardAddress: '7 Elm Street',
+  });
+});
+
+it('limits a tracking link to the width of its row', async () => {
+  const trackingNumber = `https://carrier.example/${'9'.repeat(80)}`;
+
+  await openNotice({ ...forwardedFields, trackingNumber });
+
+  expect(screen.getByText(trackingNumber)).toHaveStyle({ maxWidth: '100%' });
+});
+
+it('marks mail as read only in the foreground', async () => {
+  const requests = mockPendingResponse(
+    'POST /mail-notices/{mailNoticeId}/read',
+  );
+  focusManager.setFocused(false);
+  const { queryClient } = await openNotice({ read: false });
+  const backgroundWriteCount = queryClient.isMutating();
+
+  await act(async () => focusManager.setFocused(true));
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+  expect(backgroundWriteCount).toBe(0);
 });

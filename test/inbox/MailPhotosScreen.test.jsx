@@ -1,21 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { listOutdatedKeys } from '../../src/api/changeEvents';
+import { invalidateKeys } from '../../src/api/client/requestHooks';
 import MailPhotosScreen from '../../src/screens/inbox/MailPhotosScreen';
 import { buildMailNotice } from '../factories/inbox';
-import { API_URL, mockResponse } from '../support/mockApi';
+import { API_URL, mockError, mockResponse } from '../support/mockApi';
 import { renderLoadedScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 const fileSharing = { shareRemoteFile: jest.fn(async () => {}) };
+
+let queryClient;
 
 beforeEach(async () => {
   mockResponse(
     'GET /mail-notices/{mailNoticeId}',
     buildMailNotice({ scanPageUrls: ['/page-1', '/page-2'] }),
   );
-  await renderLoadedScreen(MailPhotosScreen, {
+  ({ queryClient } = await renderLoadedScreen(MailPhotosScreen, {
     params: { noticeId: 'notice-1', pageIndex: 0 },
     deviceServices: { fileSharing },
-  });
+  }));
 });
 
 it('stops at the last page', async () => {
@@ -46,4 +51,17 @@ it('shows the photo again on Retry after a failed load', async () => {
   await pressButton('Retry');
 
   expect(screen.getByLabelText('Page 1 of 2')).toBeOnTheScreen();
+});
+
+it('removes the page once the mail is reassigned', async () => {
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  mockError('GET /mail-notices/{mailNoticeId}', 404, 'not_found');
+
+  await act(async () =>
+    invalidateKeys(queryClient, listOutdatedKeys('mail-notice:changed')),
+  );
+
+  await screen.findByText('Nothing here now');
+  expect(screen.queryByLabelText('Page 1 of 2')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Save or share')).not.toBeOnTheScreen();
 });

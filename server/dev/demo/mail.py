@@ -33,7 +33,7 @@ async def create_main_member_mail(context: DemoContext) -> None:
     scanned = await create_mail(context, member, 1380, MailType.CERTIFIED, "County Clerk's Office", SCAN)
     for file_name in SCAN_PAGES:
         await mail_photos.add_scan_page(
-            context.db, notice_id=scanned.id, renditions=await load_photo(file_name)
+            context.db, notice_id=scanned.id, renditions=await load_photo(file_name), now=context.now
         )
     await complete_action(context, scanned, MailCompletionRequest(**dict(SCAN)))
     forwarded = await create_mail(context, member, 8600, MailType.LETTER, "Alder Street Bank", FORWARD)
@@ -88,6 +88,7 @@ async def create_mail(
 async def complete_action(context: DemoContext, notice: MailNotice, request: MailCompletionRequest) -> None:
     actor = context.build_actor(context.staff_member, notice.received_at + HANDLING_DELAY)
     await mail_actions.complete_action(context.db, actor=actor, notice_id=notice.id, request=request)
+    notice.read = True
 
 
 async def collect_mail(context: DemoContext, notice: MailNotice) -> None:

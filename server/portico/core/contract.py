@@ -14,6 +14,7 @@ class ChangeEvent(StrEnum):
     CALL_INSTRUCTIONS = "call-instructions:changed"
     CENTER = "center:changed"
     CONVERSATION = "conversation:changed"
+    DIRECTORY = "directory:changed"
     GUEST = "guest:changed"
     INVOICE = "invoice:changed"
     MAIL_NOTICE = "mail-notice:changed"
@@ -131,6 +132,7 @@ class ErrorCode(StrEnum):
     RECIPIENT_UNAVAILABLE = auto()
     SELF_BLOCK = auto()
     SELF_MESSAGE = auto()
+    TOO_MANY_MESSAGES = auto()
 
     # guests
     CHECK_IN_NOT_TODAY = auto()
@@ -144,6 +146,7 @@ class ErrorCode(StrEnum):
     FORWARD_ADDRESS_REQUIRED = auto()
     FORWARDED_MAIL_REASSIGNED = auto()
     MAIL_CLOSED = auto()
+    MAIL_NOT_FORWARDED = auto()
     MAIL_REQUEST_CHANGED = auto()
     MAIL_REQUEST_EXISTS = auto()
     REPLY_CHANGED = auto()

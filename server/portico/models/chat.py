@@ -27,6 +27,10 @@ class ChatMessage(Record):
     __table_args__ = (
         UniqueConstraint("conversation_id", "sequence"),
         UniqueConstraint("sender_id", "client_message_id"),
+        Index(None, "sender_id", "sent_at"),
+        Index(
+            "ix_chat_messages_deleted_text", "deleted_at", postgresql_where=text("deleted_text IS NOT NULL")
+        ),
         Index(
             "ix_chat_messages_unread",
             "recipient_id",
@@ -45,6 +49,9 @@ class ChatMessage(Record):
     text: Mapped[str | None]
     sent_at: Mapped[datetime]
     read: Mapped[bool] = mapped_column(default=False)
+    # The former `text`, kept for a limited time so that the recipient can still report it.
+    deleted_text: Mapped[str | None]
+    deleted_at: Mapped[datetime | None]
 
 
 class MemberBlock(Base):

@@ -65,10 +65,16 @@ class MailNotice(Versioned, Record):
     # When the mail was collected, forwarded or discarded.
     closed_at: Mapped[datetime | None]
     read: Mapped[bool] = mapped_column(default=False)
+    # When a change last turned the read notice unread.
+    marked_unread_at: Mapped[datetime | None]
     logged_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
 
-    # The member's open request; null once it is completed or withdrawn.
+    # The member's open request; null once it is completed or cancelled.
     requested_action: Mapped[MailAction | None]
+    # A request that a withdrawal or a collection cancelled. Its address and pages stay, for an undo.
+    cancelled_action: Mapped[MailAction | None]
+    cancelled_at: Mapped[datetime | None]
+    # The time of the latest request, whether or not it is open.
     requested_at: Mapped[datetime | None]
     forward_address: Mapped[str | None]
     tracking_number: Mapped[str | None]

@@ -26,7 +26,7 @@ class Notification(Record):
     __table_args__ = (Index(None, "medium", "next_attempt_at"),)
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
-    # The id of what the notification is about, by which it is withdrawn: a record, or a chat's sender.
+    # The id of the record that the notification is about, by which it is withdrawn.
     source_id: Mapped[UUID | None] = mapped_column(index=True)
     medium: Mapped[Medium]
     # Urgent rows are delivered first. A push is urgent, and stays so when it becomes an e-mail.

@@ -29,6 +29,8 @@ class PhoneMessage(Versioned, Record):
     read: Mapped[bool] = mapped_column(default=False)
     logged_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     reply_text: Mapped[str | None]
+    # The text that `reply_text` replaced, on which staff may have acted.
+    previous_reply_text: Mapped[str | None]
     replied_at: Mapped[datetime | None]
     reply_done_at: Mapped[datetime | None]
 

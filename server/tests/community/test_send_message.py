@@ -4,6 +4,7 @@ import pytest
 
 from portico.models.chat import ChatMessage
 from portico.models.member import Member
+from portico.models.notification import Notification
 from portico.services.accounts.account_deletion import delete_account
 from portico.services.common.members import MemberNotFoundError
 from tests.support.chat import build_message_request, create_chat_message, fetch_messages
@@ -152,3 +153,37 @@ async def test_message_is_never_emailed(member_socket, runtime, email_sender, pa
     await runtime.tasks.wait_until_idle()
 
     assert email_sender.emails == []
+
+
+@pytest.fixture
+async def queued_messages(factory, runtime, push_sender, member, partner):
+    """Two messages whose pushes have not been delivered."""
+    await create_push_token(factory, partner)
+    push_sender.is_reachable = False
+    messages = [
+        await create_chat_message(factory, member, partner, text=text) for text in ("First", "Second")
+    ]
+    await runtime.tasks.wait_until_idle()
+    return messages
+
+
+async def test_deletion_withdraws_push_of_that_message(member_client, factory, queued_messages):
+    await member_client.delete(f"/chat-messages/{queued_messages[0].id}")
+
+    assert [row.push_body for row in await factory.list_records(Notification)] == ["Second"]
+
+
+async def test_account_deletion_withdraws_pushes_of_sender(member_client, factory, queued_messages):
+    await member_client.delete("/me")
+
+    assert await factory.list_records(Notification) == []
+
+
+async def test_rate_limit_refuses_only_new_messages_for_a_minute(member_socket, partner, staff, clock):
+    for index in range(60):
+        await send_message(member_socket, partner, clientMessageId=str(index))
+
+    assert (await send_message(member_socket, staff))["code"] == "too_many_messages"
+    assert (await send_message(member_socket, partner, clientMessageId="59"))["sequence"] == 60
+    clock.advance_time(minutes=1)
+    assert (await send_message(member_socket, partner))["sequence"] == 61

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from portico.services.inbox.mail_reminders import send_mail_reminders
-from tests.support.inbox import log_mail
+from tests.support.inbox import SCAN, add_scan_page, complete_request, create_request, log_mail
 from tests.support.push import create_push_token
 
 ESCALATION_SUBJECT = "Certified mail from Fenwick Print is waiting for you"
@@ -81,3 +81,15 @@ async def test_mail_with_open_request_gets_no_reminder(member_client, mail_path,
     await member_client.post(f"{mail_path}/request", json={"action": "discard"})
 
     assert await run_job_after(runtime, days=7) == []
+
+
+async def test_unread_scan_is_flagged_4_hours_after_its_completion(
+    member_client, staff_client, certified_path, runtime, clock
+):
+    await create_request(member_client, certified_path, SCAN)
+    clock.advance_time(hours=5)
+    await add_scan_page(staff_client, certified_path)
+    await complete_request(staff_client, certified_path, SCAN)
+
+    assert await run_job_after(runtime, hours=3, minutes=59) == []
+    assert await run_job_after(runtime, minutes=1) == [ESCALATION_SUBJECT]

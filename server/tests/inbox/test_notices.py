@@ -87,7 +87,7 @@ async def test_member_with_notifications_off_gets_no_email(
     assert email_sender.emails == []
 
 
-async def test_edit_neither_notifies_nor_marks_unread(
+async def test_unchanged_edit_neither_notifies_nor_marks_unread(
     staff_client, member_client, member, notice_path, build_request, email_sender
 ):
     await member_client.post(f"{notice_path}/read")

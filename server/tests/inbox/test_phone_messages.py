@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.inbox import log_call, log_mail
 from tests.support.requests import build_phone_message_request
 from tests.support.responses import get_error
@@ -96,3 +98,40 @@ async def test_reassignment_removes_reply(
     await staff_client.put(f"/desk{message_path}", json=build_phone_message_request(other_member))
 
     assert (await other_client.get(message_path)).json()["replyText"] is None
+
+
+async def test_corrected_message_is_unread(staff_client, member_client, member, message_path):
+    await member_client.post(f"{message_path}/read")
+    body = build_phone_message_request(member, callerNumber="555 0199")
+
+    assert (await staff_client.put(f"/desk{message_path}", json=body)).json()["read"] is False
+
+
+@pytest.mark.parametrize(
+    ("replies", "expected_text"),
+    [([REPLY, REPLY], None), ([REPLY, CHANGED_REPLY, CHANGED_REPLY], REPLY["text"])],
+)
+async def test_desk_gets_text_that_reply_replaced(
+    staff_client, member_client, message_path, replies, expected_text
+):
+    for reply in replies:
+        await member_client.put(f"{message_path}/reply", json=reply)
+
+    assert (await staff_client.get(f"/desk{message_path}")).json()["previousReplyText"] == expected_text
+
+
+async def test_reopened_reply_returns_to_desk(staff_client, member_client, message_path):
+    await member_client.put(f"{message_path}/reply", json=REPLY)
+    await staff_client.post(f"/desk{message_path}/reply/done", json=REPLY)
+
+    await staff_client.post(f"/desk{message_path}/reply/reopen")
+
+    assert await fetch_open_replies(staff_client) == [REPLY["text"]]
+
+
+async def test_notifications_toggle_is_announced_to_staff(member_client, sockets, staff):
+    staff_socket = await sockets.connect_member(staff)
+
+    await member_client.patch("/me", json={"notificationsEnabled": False})
+
+    assert await staff_socket.wait_for_event("member:changed") == {}

@@ -2,7 +2,7 @@ export const ACCOUNT_MESSAGES = {
   plan_required: 'Choose a plan',
   email_code_required: 'Enter the code sent to your new address',
   email_taken: 'Someone with this address is already invited',
-  member_not_found: 'This member is no longer with the center.',
+  member_not_found: 'This member has left or is no longer listed.',
   last_staff:
     'The center needs one active staff account. Make someone else staff first.',
   currency_fixed: "The currency can't change once an invoice exists",

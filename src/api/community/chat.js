@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery } from '../client/requestHooks' */
-/** @import { ChatMessagePage, ChatMessageResponse, ConversationPage, ReportRequest, ReportResponse } from '../schema' */
+/** @import { ChatMessagePage, ChatMessageResponse, ConversationPage, ReportRequest, SubmittedReport } from '../schema' */
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
@@ -65,7 +65,7 @@ export function useDeleteMessage() {
   );
 }
 
-/** @returns {Mutation<ReportResponse, ReportRequest>} */
+/** @returns {Mutation<SubmittedReport, ReportRequest>} */
 export function useReportMessage(messageId) {
   return useApiMutation(null, data => ({
     method: 'POST',

@@ -18,3 +18,11 @@ export function useResolveReport() {
     url: `/desk/reports/${reportId}/resolve`,
   }));
 }
+
+/** @returns {Mutation<ReportResponse, string>} */
+export function useReopenReport() {
+  return useApiMutation('report:changed', reportId => ({
+    method: 'POST',
+    url: `/desk/reports/${reportId}/reopen`,
+  }));
+}

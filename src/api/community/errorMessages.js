@@ -4,5 +4,7 @@ export const COMMUNITY_MESSAGES = {
   query_too_short: 'A search needs at least 2 characters.',
   recipient_blocked: 'Unblock this member to message them.',
   recipient_unavailable: "This member can't receive your messages.",
-  message_deleted: 'The sender has already deleted this message.',
+  message_deleted: 'This message was deleted too long ago to be reported.',
+  too_many_messages:
+    'You can send 60 messages a minute. Wait a moment, then tap Retry.',
 };

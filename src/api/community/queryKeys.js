@@ -14,6 +14,7 @@ export const COMMUNITY_KEYS_BY_EVENT = {
     DIRECTORY_KEY,
     PROFILES_KEY,
   ],
+  'directory:changed': [DIRECTORY_KEY, PROFILES_KEY],
   'member:changed': [DIRECTORY_KEY, PROFILES_KEY],
   'profile:changed': [DIRECTORY_KEY, PROFILES_KEY],
   'report:changed': [REPORTS_KEY],

@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { DeskMailNotice, DeskMailNoticePage, MailCompletionRequest, MailNoticeRequest, MailNoticeResponse } from '../schema' */
+/** @import { DeskMailNotice, DeskMailNoticePage, MailCompletionRequest, MailNoticeRequest, MailNoticeResponse, TrackingNumberRequest } from '../schema' */
 import { buildUploadRequest } from '../client/files';
 import {
   buildSearchOptions,
@@ -80,6 +80,15 @@ export function useCompleteMailRequest(noticeId) {
   }));
 }
 
+/** @returns {Mutation<MailNoticeResponse, TrackingNumberRequest>} */
+export function useSetTrackingNumber(noticeId) {
+  return useApiMutation('mail-notice:changed', data => ({
+    method: 'PUT',
+    url: `${BASE_URL}/${noticeId}/tracking-number`,
+    data,
+  }));
+}
+
 /** @returns {Mutation<MailNoticeResponse, { noticeId: string, photo: object }>} */
 export function useUploadMailPhoto() {
   return useApiMutation('mail-notice:changed', ({ noticeId, photo }) =>
@@ -87,10 +96,15 @@ export function useUploadMailPhoto() {
   );
 }
 
-/** @returns {Mutation<MailNoticeResponse, object>} */
-export function useAddScanPage(noticeId) {
-  return useApiMutation('mail-notice:changed', photo =>
-    buildUploadRequest('POST', `${BASE_URL}/${noticeId}/scan-pages`, photo),
+/**
+ * Replaces the page at `pageUrl`, or without one, appends a page.
+ * @returns {Mutation<MailNoticeResponse, { photo: object, pageUrl?: string }>}
+ */
+export function useUploadScanPage(noticeId) {
+  return useApiMutation('mail-notice:changed', ({ photo, pageUrl }) =>
+    pageUrl
+      ? buildUploadRequest('PUT', `/desk${pageUrl}`, photo)
+      : buildUploadRequest('POST', `${BASE_URL}/${noticeId}/scan-pages`, photo),
   );
 }
 

@@ -60,6 +60,14 @@ export function useMarkReplyDone() {
   }));
 }
 
+/** @returns {Mutation<PhoneMessageResponse, string>} */
+export function useReopenReply() {
+  return useApiMutation('phone-message:changed', messageId => ({
+    method: 'POST',
+    url: `/desk/phone-messages/${messageId}/reply/reopen`,
+  }));
+}
+
 /** @returns {Query<CallContext>} */
 export function useCallContext(memberId) {
   return useApiQuery({

@@ -3,6 +3,7 @@ export const INBOX_MESSAGES = {
   until_date_in_past: 'Choose today or a later date',
   reply_changed: 'The member just changed this reply. Read it again.',
   mail_closed: 'This mail is no longer at reception.',
+  mail_not_forwarded: 'Only forwarded mail has a tracking number.',
   mail_request_exists:
     'You already have a request for this mail. Withdraw it first.',
   mail_request_changed:

@@ -1,6 +1,7 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { MailActionRequest, MailNoticePage, MailNoticeResponse } from '../schema' */
+/** @import { LastForwardAddress, MailActionRequest, MailNoticePage, MailNoticeResponse } from '../schema' */
 import {
+  TRANSIENT_QUERY,
   useApiMutation,
   useApiQuery,
   usePagedQuery,
@@ -23,6 +24,15 @@ export function useMailNotice(noticeId) {
   return useApiQuery({
     queryKey: [...MAIL_NOTICES_KEY, noticeId],
     request: { url: `/mail-notices/${noticeId}` },
+  });
+}
+
+/** @returns {Query<LastForwardAddress>} */
+export function useLastForwardAddress() {
+  return useApiQuery({
+    queryKey: [...MAIL_NOTICES_KEY, 'last-forward-address'],
+    request: { url: '/mail-notices/last-forward-address' },
+    ...TRANSIENT_QUERY,
   });
 }
 

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useResolveReport } from '../../api/community/deskReports';
+import {
+  useReopenReport,
+  useResolveReport,
+} from '../../api/community/deskReports';
 import { formatDate, formatDateTime } from '../../lib/dates';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
@@ -17,6 +20,7 @@ import { REPORT_REASON_LABELS } from './reportReasons';
 export default function ReportCard({ report }) {
   const navigation = useNavigation();
   const resolveReport = useResolveReport();
+  const reopenReport = useReopenReport();
 
   return (
     <Card>
@@ -56,6 +60,7 @@ export default function ReportCard({ report }) {
             mutation={resolveReport}
             variables={report.id}
             successMessage="Report resolved"
+            undo={() => reopenReport.mutateAsync(report.id)}
           />
         )}
       </CellRow>

@@ -8,7 +8,7 @@ export default function DetailRow({ label, value }) {
   return (
     <Row accessible justify="space-between" wrap style={styles.row}>
       <Text color="textMuted">{label}</Text>
-      <Text variant="label" selectable>
+      <Text variant="label" selectable style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -17,4 +17,6 @@ export default function DetailRow({ label, value }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.card, paddingVertical: spacing.md },
+  // Breaks a value without spaces, such as a link.
+  value: { maxWidth: '100%' },
 });

@@ -5,6 +5,7 @@ import DeskMailPhotosScreen from '../../screens/inbox/desk/DeskMailPhotosScreen'
 import DeskPhoneMessagesScreen from '../../screens/inbox/desk/DeskPhoneMessagesScreen';
 import EditMailScreen from '../../screens/inbox/desk/EditMailScreen';
 import EditPhoneMessageScreen from '../../screens/inbox/desk/EditPhoneMessageScreen';
+import EditTrackingNumberScreen from '../../screens/inbox/desk/EditTrackingNumberScreen';
 import LogMailScreen from '../../screens/inbox/desk/LogMailScreen';
 import LogPhoneMessageScreen from '../../screens/inbox/desk/LogPhoneMessageScreen';
 import MarkForwardedScreen from '../../screens/inbox/desk/MarkForwardedScreen';
@@ -42,6 +43,7 @@ export const DESK_INBOX_ROUTES = {
   LogMail: { screen: LogMailScreen, title: 'Log mail' },
   EditMail: { screen: EditMailScreen, title: 'Edit mail' },
   DeskMailNotice: { screen: DeskMailNoticeScreen, title: 'Mail item' },
+  EditTrackingNumber: { screen: EditTrackingNumberScreen, title: 'Tracking' },
   MarkForwarded: { screen: MarkForwardedScreen, title: 'Mark forwarded' },
   DeskMailPhotos: { screen: DeskMailPhotosScreen, title: 'Photo' },
 };

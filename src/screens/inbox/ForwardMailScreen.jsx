@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 import {
   useCreateMailRequest,
+  useLastForwardAddress,
   useMailNotice,
-  useMailNotices,
 } from '../../api/inbox/mailNotices';
 import {
   MAIL_TYPES,
@@ -21,17 +21,13 @@ const schema = z.object({
 
 export default function ForwardMailScreen({ route }) {
   const noticeQuery = useMailNotice(route.params.noticeId);
-  const noticesQuery = useMailNotices();
+  const addressQuery = useLastForwardAddress();
   if (!noticeQuery.data) return <QueryScreen query={noticeQuery} />;
-  if (!noticesQuery.data) return <QueryScreen query={noticesQuery} />;
-
-  const forwardedNotice = noticesQuery.data.items.find(
-    notice => notice.forwardAddress,
-  );
+  if (!addressQuery.data) return <QueryScreen query={addressQuery} />;
   return (
     <ForwardMailForm
       notice={noticeQuery.data}
-      previousAddress={forwardedNotice?.forwardAddress ?? ''}
+      previousAddress={addressQuery.data.forwardAddress ?? ''}
     />
   );
 }

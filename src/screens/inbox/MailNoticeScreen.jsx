@@ -1,4 +1,5 @@
 import {
+  useCreateMailRequest,
   useMailNotice,
   useMarkMailNoticeRead,
   useWithdrawMailRequest,
@@ -17,6 +18,7 @@ export default function MailNoticeScreen({ navigation, route }) {
   const { noticeId } = route.params;
   const noticeQuery = useMailNotice(noticeId);
   const withdrawRequest = useWithdrawMailRequest(noticeId);
+  const createRequest = useCreateMailRequest(noticeId);
   useMarkReadOnOpen(noticeQuery.data, useMarkMailNoticeRead().mutate);
   const openPhoto = pageIndex =>
     navigation.navigate('MailPhotos', { noticeId, pageIndex });
@@ -44,6 +46,12 @@ export default function MailNoticeScreen({ navigation, route }) {
                   variant="outline"
                   mutation={withdrawRequest}
                   successMessage="Request withdrawn"
+                  undo={() =>
+                    createRequest.mutateAsync({
+                      action: notice.requestedAction,
+                      forwardAddress: notice.forwardAddress,
+                    })
+                  }
                 />
               </>
             )}

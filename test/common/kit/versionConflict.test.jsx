@@ -4,6 +4,7 @@ import EditPhoneMessageScreen from '../../../src/screens/inbox/desk/EditPhoneMes
 import { buildMemberSummary } from '../../factories/accounts';
 import { buildDeskPhoneMessage } from '../../factories/inbox';
 import { mockResponse, mockRoute } from '../../support/mockApi';
+import { mockDeskMember } from '../../support/mockRecords';
 import { renderLoadedScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
@@ -30,6 +31,8 @@ async function saveAfterColleague(changes) {
   await pressButton('Save changes');
   return requests;
 }
+
+beforeEach(() => mockDeskMember());
 
 it('names what changed', async () => {
   await saveAfterColleague(reassignment);

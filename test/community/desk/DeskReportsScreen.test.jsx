@@ -50,3 +50,19 @@ it("opens the sender's Desk page", async () => {
     { name: 'DeskMember', params: { memberId: 'member-2' } },
   ]);
 });
+
+it('undoes Resolve', async () => {
+  mockResponse('GET /desk/reports', REPORTS);
+  mockResponse(RESOLVE_ROUTE, buildReport());
+  const requests = mockResponse(
+    'POST /desk/reports/{reportId}/reopen',
+    buildReport(),
+  );
+  renderScreen(DeskReportsScreen);
+  await pressButton(/^Resolve:/);
+
+  await pressButton('Undo');
+
+  await screen.findByText('Undone');
+  expect(requests[0].params).toEqual({ reportId: 'report-1' });
+});

@@ -1,5 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import {
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import DeskMailNoticeScreen from '../../../src/screens/inbox/desk/DeskMailNoticeScreen';
+import EditTrackingNumberScreen from '../../../src/screens/inbox/desk/EditTrackingNumberScreen';
 import MarkForwardedScreen from '../../../src/screens/inbox/desk/MarkForwardedScreen';
 import {
   PHOTO_URL,
@@ -11,6 +18,7 @@ import {
   mockPendingResponse,
   mockResponse,
 } from '../../support/mockApi';
+import { mockDeskMember } from '../../support/mockRecords';
 import { renderLoadedScreen, renderScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
@@ -21,12 +29,15 @@ const renderOptions = {
   params: { noticeId: 'notice-1' },
   deviceServices: { photoPicker: { pickPhoto: async () => PICKED_PHOTO } },
 };
+const { member } = buildDeskMailNotice();
 const startedScan = { requestedAction: 'scan', scanPageUrls: [PHOTO_URL] };
 
 function openNotice(overrides) {
   mockResponse(route, buildDeskMailNotice(overrides));
   return renderScreen(DeskMailNoticeScreen, renderOptions);
 }
+
+beforeEach(() => mockDeskMember(member));
 
 it('shows the loaded content', async () => {
   mockResponse(route, buildDeskMailNotice());
@@ -109,10 +120,29 @@ describe('scanning', () => {
     );
     openNotice(startedScan);
 
-    await pressButton('Remove page 1');
+    await pressButton('Edit page 1');
+    await pressButton('Remove page');
     await pressButton('Remove');
 
     await screen.findByText('Page removed');
+    expect(requests[0].params.photoId).toBe('photo-1');
+  });
+
+  it('replaces a page', async () => {
+    const requests = mockResponse(
+      'PUT /desk/mail-notices/{mailNoticeId}/photos/{photoId}',
+      buildDeskMailNotice(),
+    );
+    openNotice(startedScan);
+    await pressButton('Edit page 1');
+
+    await userEvent.press(
+      within(screen.UNSAFE_getByType(Modal)).getByRole('button', {
+        name: 'Camera',
+      }),
+    );
+
+    await screen.findByText('Page replaced');
     expect(requests[0].params.photoId).toBe('photo-1');
   });
 
@@ -164,4 +194,45 @@ describe('forwarding', () => {
       '1Z999',
     );
   });
+});
+
+describe('the tracking number of forwarded mail', () => {
+  it.each([
+    [null, 'Add tracking number'],
+    ['1Z999', 'Edit tracking number'],
+  ])('%p opens its form with %p', async (trackingNumber, buttonName) => {
+    const { navigations } = openNotice({ status: 'forwarded', trackingNumber });
+
+    await pressButton(buttonName);
+
+    expect(navigations).toEqual([
+      { name: 'EditTrackingNumber', params: renderOptions.params },
+    ]);
+  });
+
+  it('is saved with the version on screen', async () => {
+    const notice = buildDeskMailNotice({ status: 'forwarded' });
+    mockResponse(route, notice);
+    const requests = mockResponse(
+      'PUT /desk/mail-notices/{mailNoticeId}/tracking-number',
+      notice,
+    );
+    await renderLoadedScreen(EditTrackingNumberScreen, renderOptions);
+    fillFields({ 'Tracking number': '1Z888' });
+
+    await pressButton('Save');
+
+    await screen.findByText('Tracking number saved');
+    expect(requests[0].body).toEqual({ trackingNumber: '1Z888', version: 1 });
+  });
+});
+
+it('promises no notification of a discard when notifications are off', async () => {
+  mockDeskMember({ ...member, notificationsEnabled: false });
+  openNotice({ requestedAction: 'discard' });
+  await screen.findByText("Ana won't be notified");
+
+  await pressButton('Mark discarded');
+
+  expect(screen.queryByText(/is told/)).not.toBeOnTheScreen();
 });

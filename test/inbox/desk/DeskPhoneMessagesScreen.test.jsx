@@ -92,3 +92,33 @@ it('deletes a message after asking', async () => {
   await screen.findByText('Message deleted');
   expect(requests[0].params).toEqual({ phoneMessageId: 'message-1' });
 });
+
+it('undoes Mark done', async () => {
+  mockResponse(doneRoute, buildDeskPhoneMessage());
+  const requests = mockResponse(
+    'POST /desk/phone-messages/{phoneMessageId}/reply/reopen',
+    buildDeskPhoneMessage(),
+  );
+  openLog(buildDeskPhoneMessage(OPEN_REPLY));
+  await pressButton(/^Mark done/);
+
+  await pressButton('Undo');
+
+  await screen.findByText('Undone');
+  expect(requests[0].params).toEqual({ phoneMessageId: 'message-1' });
+});
+
+it('shows that a reply changed before it is marked done', async () => {
+  const requests = mockResponse(doneRoute, buildDeskPhoneMessage());
+  openLog(
+    buildDeskPhoneMessage({ ...OPEN_REPLY, previousReplyText: 'At noon' }),
+  );
+  await screen.findByText('Before: “At noon”');
+
+  await pressButton(/^Mark done/);
+  expect(requests).toEqual([]);
+  await pressButton('I passed on the new reply');
+
+  await screen.findByText('Marked as done');
+  expect(requests[0].body).toEqual({ text: OPEN_REPLY.replyText });
+});

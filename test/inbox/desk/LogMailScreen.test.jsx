@@ -63,7 +63,7 @@ it('saves without a photo when the camera is denied', async () => {
 
 it.each([
   [413, 'photo_file_too_large', 'That photo is larger than 15 MB.'],
-  [422, 'photo_too_large', 'That photo is larger than 50 megapixels.'],
+  [422, 'photo_too_large', /50 megapixels at most/],
 ])(
   'keeps the notice and names the limit after a %i %s',
   async (status, code, expectedText) => {
@@ -155,4 +155,15 @@ it('stays open when an edit is not saved', async () => {
 
   await screen.findByText('Something went wrong. Try again.');
   expect(isScreenOpen()).toBe(true);
+});
+
+it('promises no notification when notifications are off', async () => {
+  mockDeskMember({ ...notice.member, notificationsEnabled: false });
+
+  await renderLoadedScreen(LogMailScreen, {
+    params: { memberId: notice.memberId },
+  });
+
+  expect(screen.getByText("Ana won't be notified")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });

@@ -120,6 +120,7 @@ describe('editing', () => {
     await renderLoadedScreen(EditPhoneMessageScreen, {
       params: { messageId: message.id },
     });
+    mockDeskMember();
     const member = await chooseMember();
 
     await pressButton('Save and notify Maya');

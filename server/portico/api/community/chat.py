@@ -8,7 +8,7 @@ from fastapi import APIRouter, Path
 from portico.api.common.dependencies import CurrentActor, Cursor, Database, MemberId
 from portico.schemas.community.chat import ChatMessagePage, ChatMessageResponse, ConversationPage
 from portico.schemas.community.directory import BlockedMemberPage
-from portico.schemas.community.reports import ReportRequest, ReportResponse
+from portico.schemas.community.reports import ReportRequest, SubmittedReport
 from portico.services.community import chat_messages, conversations, member_blocks, reports
 
 router = APIRouter(tags=["Chat"])
@@ -38,7 +38,7 @@ async def delete_chat_message(
 @router.post("/chat-messages/{chatMessageId}/reports", status_code=201)
 async def report_chat_message(
     message_id: ChatMessageId, body: ReportRequest, db: Database, actor: CurrentActor
-) -> ReportResponse:
+) -> SubmittedReport:
     return await reports.report_message(db, actor=actor, message_id=message_id, request=body)
 
 

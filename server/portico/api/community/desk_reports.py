@@ -13,10 +13,17 @@ ReportId = Annotated[UUID, Path(alias="reportId")]
 
 
 @router.get("")
-async def list_reports(db: Database, status: ReportStatus = "open", cursor: Cursor = None) -> DeskReportPage:
-    return await reports.list_reports(db, status=status, cursor=cursor)
+async def list_reports(
+    db: Database, actor: CurrentActor, status: ReportStatus = "open", cursor: Cursor = None
+) -> DeskReportPage:
+    return await reports.list_reports(db, actor=actor, status=status, cursor=cursor)
 
 
 @router.post("/{reportId}/resolve")
 async def resolve_report(report_id: ReportId, db: Database, actor: CurrentActor) -> ReportResponse:
     return await reports.resolve_report(db, actor=actor, report_id=report_id)
+
+
+@router.post("/{reportId}/reopen")
+async def reopen_report(report_id: ReportId, db: Database, actor: CurrentActor) -> ReportResponse:
+    return await reports.reopen_report(db, actor=actor, report_id=report_id)

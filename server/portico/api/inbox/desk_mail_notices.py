@@ -18,6 +18,7 @@ from portico.schemas.inbox.mail_notices import (
     MailCompletionRequest,
     MailNoticeRequest,
     MailNoticeResponse,
+    TrackingNumberRequest,
 )
 from portico.services.common import photos
 from portico.services.inbox import mail_actions, mail_notices, mail_photos, mail_queries
@@ -89,6 +90,13 @@ async def complete_mail_request(
     return idempotency.store_response(notice, subject_member_id=notice.member_id)
 
 
+@router.put("/{mailNoticeId}/tracking-number")
+async def set_tracking_number(
+    notice_id: MailNoticeId, body: TrackingNumberRequest, db: Database, actor: CurrentActor
+) -> MailNoticeResponse:
+    return await mail_actions.set_tracking_number(db, actor=actor, notice_id=notice_id, request=body)
+
+
 @upload_router.put("/{mailNoticeId}/photo")
 async def set_mail_photo(
     notice_id: MailNoticeId, file: PhotoFile, runtime: CurrentRuntime
@@ -104,7 +112,20 @@ async def add_scan_page(
 ) -> MailNoticeResponse:
     renditions = await photos.decode_photo(file)
     async with runtime.begin_transaction() as db:
-        return await mail_photos.add_scan_page(db, notice_id=notice_id, renditions=renditions)
+        return await mail_photos.add_scan_page(
+            db, notice_id=notice_id, renditions=renditions, now=runtime.adapters.clock()
+        )
+
+
+@upload_router.put("/{mailNoticeId}/photos/{photoId}")
+async def replace_scan_page(
+    notice_id: MailNoticeId, photo_id: PhotoId, file: PhotoFile, runtime: CurrentRuntime
+) -> MailNoticeResponse:
+    renditions = await photos.decode_photo(file)
+    async with runtime.begin_transaction() as db:
+        return await mail_photos.replace_scan_page(
+            db, notice_id=notice_id, photo_id=photo_id, renditions=renditions, now=runtime.adapters.clock()
+        )
 
 
 @router.delete("/{mailNoticeId}/photos/{photoId}")

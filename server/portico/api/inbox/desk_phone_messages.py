@@ -56,6 +56,11 @@ async def mark_reply_done(
     return await phone_messages.mark_reply_done(db, actor=actor, message_id=message_id, request=body)
 
 
+@router.post("/phone-messages/{phoneMessageId}/reply/reopen")
+async def reopen_reply(message_id: PhoneMessageId, db: Database) -> PhoneMessageResponse:
+    return await phone_messages.reopen_reply(db, message_id=message_id)
+
+
 @router.get("/members/{memberId}/call-context")
 async def get_call_context(member_id: MemberId, db: Database, actor: CurrentActor) -> CallContext:
     return await call_instructions.get_call_context(db, actor=actor, member_id=member_id)

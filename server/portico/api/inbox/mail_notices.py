@@ -6,7 +6,12 @@ from fastapi import APIRouter, Path
 from portico.api.common.dependencies import CurrentActor, Cursor, Database
 from portico.api.common.idempotency import Idempotency
 from portico.api.common.photos import PhotoId, PhotoResponse
-from portico.schemas.inbox.mail_notices import MailActionRequest, MailNoticePage, MailNoticeResponse
+from portico.schemas.inbox.mail_notices import (
+    LastForwardAddress,
+    MailActionRequest,
+    MailNoticePage,
+    MailNoticeResponse,
+)
 from portico.services.common.photos import PhotoSize
 from portico.services.inbox import mail_actions, mail_notices, mail_photos, mail_queries
 
@@ -18,6 +23,11 @@ MailNoticeId = Annotated[UUID, Path(alias="mailNoticeId")]
 @router.get("")
 async def list_mail_notices(db: Database, actor: CurrentActor, cursor: Cursor = None) -> MailNoticePage:
     return await mail_queries.list_own_notices(db, actor=actor, cursor=cursor)
+
+
+@router.get("/last-forward-address")
+async def get_last_forward_address(db: Database, actor: CurrentActor) -> LastForwardAddress:
+    return await mail_queries.get_last_forward_address(db, actor=actor)
 
 
 @router.get("/{mailNoticeId}")

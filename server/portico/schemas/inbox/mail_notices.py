@@ -1,6 +1,7 @@
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field, computed_field, model_validator
 
 from portico.models.mail_notice import MailAction, MailStatus, MailType
 from portico.schemas.common.base import EditRequest, Page, RequestSchema, ResponseSchema, VersionedResponse
@@ -25,6 +26,14 @@ class MailCompletionRequest(MailActionRequest):
     tracking_number: OptionalShortText = None
 
 
+class TrackingNumberRequest(EditRequest):
+    tracking_number: OptionalShortText = None
+
+
+class LastForwardAddress(ResponseSchema):
+    forward_address: str | None
+
+
 class MailNoticeSummary(VersionedResponse):
     id: UUID
     member_id: UUID
@@ -35,8 +44,15 @@ class MailNoticeSummary(VersionedResponse):
     status: MailStatus
     read: bool
     requested_action: MailAction | None
+    cancelled_action: MailAction | None = Field(exclude=True)
     forward_address: str | None
     scanned_at: Instant | None
+
+    @model_validator(mode="after")
+    def hide_cancelled_address(self) -> Self:
+        if self.cancelled_action:
+            self.forward_address = None
+        return self
 
     @computed_field
     def photo_url(self) -> str | None:
@@ -51,6 +67,14 @@ class MailNoticeResponse(MailNoticeSummary):
     requested_at: Instant | None
     tracking_number: str | None
     scan_photo_ids: list[UUID] = Field(exclude=True)
+
+    @model_validator(mode="after")
+    def hide_closed_request(self) -> Self:
+        if self.requested_action is None:
+            self.requested_at = None
+        if self.cancelled_action and self.scanned_at is None:
+            self.scan_photo_ids = []
+        return self
 
     @computed_field(description="Served to the member once scannedAt is set.")
     def scan_page_urls(self) -> list[str]:

@@ -31,6 +31,7 @@ class PhoneMessageResponse(VersionedResponse):
 
 class DeskPhoneMessage(PhoneMessageResponse):
     member: MemberSummary
+    previous_reply_text: str | None
 
 
 class PhoneMessagePage(Page[PhoneMessageResponse]):

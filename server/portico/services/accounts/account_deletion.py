@@ -10,7 +10,7 @@ from portico.services.billing.invoices import issuing
 from portico.services.bookings import booking_changes, booking_erasure
 from portico.services.common import events, idempotency, locks, members, photos
 from portico.services.common.actor import Actor
-from portico.services.community import conversations, member_blocks
+from portico.services.community import conversations, directory_changes, member_blocks
 from portico.services.guests import guests
 from portico.services.inbox import call_instructions, mail_notices, phone_messages
 from portico.services.notifications import outbox
@@ -45,6 +45,8 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
 
 
 async def erase_profile(db: AsyncSession, *, member: Member, now: datetime) -> None:
+    if directory_changes.is_in_directory(member):
+        directory_changes.publish_change(db)
     await photos.replace_photo(db, owner=member, renditions=None)
     member.email = f"{member.id}@deleted.invalid"
     member.name = DELETED_MEMBER_NAME

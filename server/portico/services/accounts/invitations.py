@@ -10,6 +10,7 @@ from portico.schemas.accounts.members import InvitationRequest
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
+from portico.services.community import directory_changes
 from portico.services.notifications import outbox
 from portico.services.usage import plan_terms
 
@@ -49,6 +50,7 @@ async def add_members(
             db.add(plan_terms.build_terms(member_id=member.id, plan=plan, start_month=actor.current_month))
         queue_invitation(db, actor=actor, member=member, public_url=public_url)
     events.publish_event(db, ChangeEvent.MEMBER, channels=[events.STAFF_CHANNEL])
+    directory_changes.publish_change(db)
 
 
 def queue_invitation(db: AsyncSession, *, actor: Actor, member: Member, public_url: str) -> None:

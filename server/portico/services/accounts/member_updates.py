@@ -15,6 +15,7 @@ from portico.services.bookings import booking_changes
 from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
+from portico.services.community import directory_changes
 from portico.services.usage import plan_terms
 
 
@@ -28,6 +29,7 @@ async def update_member(
 ) -> DeskMemberResponse:
     member = await locks.lock_member(db, member_id=member_id)
     advance_version(member, request)
+    was_in_directory = directory_changes.is_in_directory(member)
     if request.active is False or request.role == Role.MEMBER:
         await staff_accounts.lock_and_check_not_last(db, member=member)
     if "plan_id" in request.model_fields_set and request.plan_id != member.plan_id:
@@ -46,6 +48,7 @@ async def update_member(
             db, actor=actor, member=member, email=request.email, code=request.code, public_url=public_url
         )
     events.publish_change(db, ChangeEvent.MEMBER, member_id=member.id)
+    directory_changes.publish_if_changed(db, member=member, was_in_directory=was_in_directory)
     return DeskMemberResponse.model_validate(member)
 
 

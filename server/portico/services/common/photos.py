@@ -41,8 +41,10 @@ async def replace_photo(
     await delete_photos(db, photo_ids=[previous_photo_id])
 
 
-async def has_same_content(db: AsyncSession, *, photo_id: UUID, renditions: Renditions) -> bool:
-    return await db.scalar(select(Photo.content).where(Photo.id == photo_id)) == renditions.full_size
+async def has_same_content(db: AsyncSession, *, photo_ids: list[UUID], renditions: Renditions) -> bool:
+    """Return whether any of the photos equals `renditions`."""
+    statement = select(Photo.id).where(Photo.id.in_(photo_ids), Photo.content == renditions.full_size)
+    return await db.scalar(statement) is not None
 
 
 async def delete_photos(db: AsyncSession, *, photo_ids: Iterable[UUID | None]) -> None:

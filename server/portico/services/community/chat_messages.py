@@ -1,14 +1,19 @@
 """Changes to stored chat messages."""
 
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.chat import IS_UNREAD, ChatMessage
+from portico.models.member import Member
 from portico.schemas.community.chat import ChatMessageResponse, ReadMarkRequest, ReadMarkResponse
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
+from portico.services.notifications import outbox
+
+DELETED_TEXT_RETENTION = timedelta(days=7)
 
 
 async def mark_messages_read(db: AsyncSession, *, actor: Actor, request: ReadMarkRequest) -> None:
@@ -31,10 +36,25 @@ async def delete_message(db: AsyncSession, *, actor: Actor, message_id: UUID) ->
     message = await locks.lock_chat_message(db, message_id=message_id)
     if message.sender_id != actor.member.id:
         raise records.build_not_found_error(ChatMessage, message_id)
-    message.text = None
+    if message.text is not None:
+        message.deleted_text = message.text
+        message.deleted_at = actor.now
+        message.text = None
+    await outbox.withdraw_notifications(db, source_id=message.id)
     response = ChatMessageResponse.model_validate(message)
     publish_to_both_sides(db, "message:deleted", response)
     return response
+
+
+async def erase_deleted_texts(db: AsyncSession, *, now: datetime) -> None:
+    is_expired = ChatMessage.deleted_text.is_not(None) & (
+        ChatMessage.deleted_at <= now - DELETED_TEXT_RETENTION
+    )
+    participant_ids = union(
+        select(ChatMessage.sender_id).where(is_expired), select(ChatMessage.recipient_id).where(is_expired)
+    )
+    await locks.lock_members(db, Member.id.in_(participant_ids))
+    await db.execute(update(ChatMessage).where(is_expired).values(deleted_text=None))
 
 
 def publish_to_both_sides(

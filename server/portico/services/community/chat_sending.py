@@ -1,10 +1,12 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import DeepLink, ErrorCode
-from portico.core.errors import ConflictError, RuleError
+from portico.core.database import select_count
+from portico.core.errors import ConflictError, RateLimitError, RuleError
 from portico.models.chat import ChatMessage
 from portico.models.member import Member
 from portico.schemas.community.chat import ChatMessageRequest, ChatMessageResponse
@@ -17,6 +19,7 @@ from portico.services.notifications import outbox
 from portico.services.notifications.outbox import PushContent
 
 MAX_PUSH_BODY_LENGTH = 200
+MAX_MESSAGES_PER_MINUTE = 60
 
 
 class SelfMessageError(RuleError):
@@ -35,6 +38,10 @@ class ClientMessageIdReusedError(ConflictError):
     code = ErrorCode.CLIENT_MESSAGE_ID_REUSED
 
 
+class TooManyMessagesError(RateLimitError):
+    code = ErrorCode.TOO_MANY_MESSAGES
+
+
 async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRequest) -> ChatMessageResponse:
     """Store and deliver the message. For a resend, return the stored one."""
     if request.to_id == actor.member.id:
@@ -42,6 +49,7 @@ async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRe
     await locks.lock_actor_and_partner(db, actor=actor, partner_id=request.to_id)
     if stored_message := await find_stored_message(db, actor=actor, request=request):
         return ChatMessageResponse.model_validate(stored_message)
+    await check_message_rate(db, actor=actor)
     recipient = await get_reachable_member(db, actor=actor, member_id=request.to_id)
     conversation = await conversations.advance_conversation(db, actor=actor, partner_id=recipient.id)
     message = ChatMessage(
@@ -54,12 +62,29 @@ async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRe
         sent_at=actor.now,
     )
     db.add(message)
-    push = PushContent(actor.member.name, request.text[:MAX_PUSH_BODY_LENGTH], DeepLink.CHAT, actor.member.id)
-    outbox.queue_push(db, member=recipient, push=push, now=actor.now)
     await db.flush()
+    push = PushContent(
+        title=actor.member.name,
+        body=request.text[:MAX_PUSH_BODY_LENGTH],
+        deep_link=DeepLink.CHAT,
+        source_id=message.id,
+        link_id=actor.member.id,
+    )
+    outbox.queue_push(db, member=recipient, push=push, now=actor.now)
     response = ChatMessageResponse.model_validate(message)
     publish_to_both_sides(db, "message:new", response)
     return response
+
+
+async def check_message_rate(db: AsyncSession, *, actor: Actor) -> None:
+    """Call with the actor locked, so that the limit holds across sockets and workers."""
+    statement = select_count(
+        ChatMessage.sender_id == actor.member.id, ChatMessage.sent_at > actor.now - timedelta(minutes=1)
+    )
+    if (await db.scalars(statement)).one() >= MAX_MESSAGES_PER_MINUTE:
+        raise TooManyMessagesError(
+            f"member_id={actor.member.id} is at the limit of {MAX_MESSAGES_PER_MINUTE} messages per minute"
+        )
 
 
 async def find_stored_message(

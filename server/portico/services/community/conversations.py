@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased
 
-from portico.core.contract import ChangeEvent
+from portico.core.contract import ChangeEvent, DeepLink
 from portico.core.database import select_count
 from portico.core.pagination import AnySelect, fetch_page
 from portico.models.chat import IS_UNREAD, ChatMessage, Conversation
@@ -87,7 +87,7 @@ async def erase_member_conversations(db: AsyncSession, *, member_id: UUID) -> No
         .where(match_member(member_id))
         .returning(Conversation.first_member_id, Conversation.second_member_id)
     )
-    await outbox.withdraw_notifications(db, source_id=member_id)
+    await outbox.withdraw_linked_notifications(db, deep_link=DeepLink.CHAT.format(id=member_id))
     for member_ids in member_id_pairs:
         channels = list(map(events.get_member_channel, member_ids))
         events.publish_event(db, ChangeEvent.CONVERSATION, channels=channels)

@@ -13,6 +13,7 @@ from portico.models.report import IS_REPORT_OPEN
 from portico.schemas.dashboards.desk_summary import DeskSummary
 from portico.services.bookings import booking_queries
 from portico.services.common.actor import Actor
+from portico.services.community import reports
 from portico.services.guests import guests
 
 
@@ -35,7 +36,7 @@ async def get_desk_summary(db: AsyncSession, *, actor: Actor) -> DeskSummary:
         select_count(IS_OVERDUE).label("overdue_invoice_count"),
         select(func.coalesce(func.sum(Invoice.balance), 0)).where(IS_OVERDUE).label("overdue_amount"),
         select_count(IS_OVERPAID).label("overpaid_invoice_count"),
-        select_count(IS_REPORT_OPEN).label("open_report_count"),
+        select_count(IS_REPORT_OPEN, reports.match_reviewable_report(actor)).label("open_report_count"),
     )
     summary_row = (await db.execute(statement)).one()
     next_booking = await booking_queries.find_first_booking(db, is_booked_today & (Booking.start > actor.now))

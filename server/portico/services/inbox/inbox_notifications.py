@@ -40,6 +40,11 @@ def notify_completion(
     outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
 
 
+def notify_tracking_number(db: AsyncSession, *, actor: Actor, member: Member, notice: MailNotice) -> None:
+    push, email = build_mail_contents(actor.center, notice, f"New tracking number: {notice.description}")
+    outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
+
+
 def notify_unread_certified_mail(
     db: AsyncSession, *, center: Center, member: Member, notice: MailNotice, now: datetime
 ) -> None:

@@ -7,10 +7,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ErrorCode
 from portico.core.errors import ConflictError, RuleError
 from portico.models.mail_notice import MailAction, MailNotice, MailStatus
-from portico.schemas.inbox.mail_notices import MailActionRequest, MailCompletionRequest, MailNoticeResponse
+from portico.schemas.inbox.mail_notices import (
+    MailActionRequest,
+    MailCompletionRequest,
+    MailNoticeResponse,
+    TrackingNumberRequest,
+)
 from portico.services.common import locks, members
 from portico.services.common.actor import Actor
-from portico.services.inbox import inbox_notifications, mail_notices
+from portico.services.common.versions import advance_version
+from portico.services.inbox import cancelled_requests, inbox_notifications, mail_notices
 
 
 class AddressRequiredError(RuleError):
@@ -30,6 +36,10 @@ class ActionChangedError(ConflictError):
     code = ErrorCode.MAIL_REQUEST_CHANGED
 
 
+class MailNotForwardedError(ConflictError):
+    code = ErrorCode.MAIL_NOT_FORWARDED
+
+
 async def request_action(
     db: AsyncSession, *, actor: Actor, notice_id: UUID, request: MailActionRequest
 ) -> MailNoticeResponse:
@@ -37,6 +47,10 @@ async def request_action(
     mail_notices.check_status(notice, MailStatus.WAITING)
     if notice.requested_action:
         raise ActionExistsError(f"mail_notice_id={notice.id} has requested_action={notice.requested_action}")
+    if request.action == notice.cancelled_action:
+        cancelled_requests.restore_request(notice)
+    else:
+        await cancelled_requests.erase_request(db, notice=notice)
     if request.action == MailAction.FORWARD:
         if request.forward_address is None:
             raise AddressRequiredError("forward_address is required for action=forward")
@@ -51,7 +65,7 @@ async def request_action(
 async def withdraw_action(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> MailNoticeResponse:
     notice = await locks.lock_own_record(db, MailNotice, notice_id, actor=actor)
     mail_notices.check_status(notice, MailStatus.WAITING)
-    await mail_notices.clear_requested_action(db, notice=notice)
+    cancelled_requests.cancel_request(notice, now=actor.now)
     mail_notices.publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)
 
@@ -76,10 +90,28 @@ async def complete_action(
         case MailAction.DISCARD:
             notice.status = MailStatus.DISCARDED
             notice.closed_at = actor.now
-    notice.requested_action = notice.requested_at = None
+    notice.requested_action = None
+    mail_notices.mark_unread(notice, now=actor.now)
     member = await members.get_member(db, member_id=notice.member_id)
     inbox_notifications.notify_completion(
         db, actor=actor, member=member, notice=notice, action=request.action
     )
+    mail_notices.publish_change(db, notice)
+    return MailNoticeResponse.model_validate(notice)
+
+
+async def set_tracking_number(
+    db: AsyncSession, *, actor: Actor, notice_id: UUID, request: TrackingNumberRequest
+) -> MailNoticeResponse:
+    notice = await locks.lock_record(db, MailNotice, notice_id)
+    if notice.status != MailStatus.FORWARDED:
+        raise MailNotForwardedError(f"mail_notice_id={notice.id} has status={notice.status}")
+    advance_version(notice, request)
+    is_new_number = request.tracking_number not in (None, notice.tracking_number)
+    notice.tracking_number = request.tracking_number
+    if is_new_number:
+        mail_notices.mark_unread(notice, now=actor.now)
+        member = await members.get_member(db, member_id=notice.member_id)
+        inbox_notifications.notify_tracking_number(db, actor=actor, member=member, notice=notice)
     mail_notices.publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)

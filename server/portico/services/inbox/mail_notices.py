@@ -1,5 +1,6 @@
 """Logs, corrects and hands over mail."""
 
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -9,13 +10,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.core.search import normalize_search_text
-from portico.models.mail_notice import MailNotice, MailStatus, MailType
+from portico.models.mail_notice import MailAction, MailNotice, MailStatus, MailType
 from portico.models.plan import ServiceCode
 from portico.schemas.inbox.mail_notices import MailNoticeRequest, MailNoticeResponse
 from portico.services.common import events, locks, photos
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
-from portico.services.inbox import inbox_notifications
+from portico.services.inbox import cancelled_requests, inbox_notifications
 from portico.services.notifications import outbox
 from portico.services.usage import usage_entries
 
@@ -46,6 +47,8 @@ async def update_notice(
     notice = await locks.lock_record(db, MailNotice, notice_id, new_owner_id=request.member_id)
     advance_version(notice, request)
     await usage_entries.delete_entries(db, source_id=notice.id)
+    if (notice.type, notice.sender) != (request.type, request.sender):
+        mark_unread(notice, now=actor.now)
     set_details(notice, request)
     publish_change(db, notice)
     if request.member_id != notice.member_id:
@@ -60,11 +63,20 @@ async def reassign_notice(db: AsyncSession, *, actor: Actor, notice: MailNotice,
         raise ForwardedMailReassignedError(f"mail_notice_id={notice.id} has status=forwarded")
     member = await locks.lock_active_member(db, member_id=member_id)
     await outbox.withdraw_notifications(db, source_id=notice.id)
-    await clear_requested_action(db, notice=notice)
+    await cancelled_requests.erase_request(db, notice=notice)
     notice.member_id = member.id
     notice.read = False
-    notice.flagged_at = notice.reminded_at = None
-    inbox_notifications.notify_mail(db, actor=actor, member=member, notice=notice)
+    notice.marked_unread_at = notice.flagged_at = notice.reminded_at = None
+    # The collection was the previous member's.
+    if notice.status == MailStatus.COLLECTED:
+        notice.status = MailStatus.WAITING
+        notice.closed_at = None
+    if notice.status == MailStatus.DISCARDED:
+        inbox_notifications.notify_completion(
+            db, actor=actor, member=member, notice=notice, action=MailAction.DISCARD
+        )
+    else:
+        inbox_notifications.notify_mail(db, actor=actor, member=member, notice=notice)
     publish_change(db, notice)
 
 
@@ -100,7 +112,10 @@ async def mark_collected(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> 
     notice = await locks.lock_record(db, MailNotice, notice_id)
     if notice.status != MailStatus.COLLECTED:
         check_status(notice, MailStatus.WAITING)
-        await clear_requested_action(db, notice=notice)
+        # Undoing the collection must not restore a request that the member withdrew.
+        if notice.cancelled_action:
+            await cancelled_requests.erase_request(db, notice=notice)
+        cancelled_requests.cancel_request(notice, now=actor.now)
         notice.status = MailStatus.COLLECTED
         notice.closed_at = actor.now
         publish_change(db, notice)
@@ -113,16 +128,17 @@ async def undo_collection(db: AsyncSession, *, notice_id: UUID) -> MailNoticeRes
         check_status(notice, MailStatus.COLLECTED)
         notice.status = MailStatus.WAITING
         notice.closed_at = None
+        cancelled_requests.restore_request(notice)
         publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)
 
 
-async def clear_requested_action(db: AsyncSession, *, notice: MailNotice) -> None:
-    """Remove the requested action, if any, with its address and the pages of an unfinished scan."""
-    if notice.scanned_at is None:
-        await photos.delete_photos(db, photo_ids=notice.scan_photo_ids)
-        notice.scan_photo_ids = []
-    notice.requested_action = notice.requested_at = notice.forward_address = None
+def mark_unread(notice: MailNotice, *, now: datetime) -> None:
+    """Also restart the delay after which unread certified mail is flagged."""
+    if notice.read:
+        notice.read = False
+        notice.marked_unread_at = now
+        notice.flagged_at = None
 
 
 def check_status(notice: MailNotice, expected_status: MailStatus) -> None:

@@ -1,5 +1,6 @@
 """A notice's photo and its scan pages."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists
@@ -30,21 +31,45 @@ async def set_photo(db: AsyncSession, *, notice_id: UUID, renditions: Renditions
     return MailNoticeResponse.model_validate(notice)
 
 
-async def add_scan_page(db: AsyncSession, *, notice_id: UUID, renditions: Renditions) -> MailNoticeResponse:
+async def add_scan_page(
+    db: AsyncSession, *, notice_id: UUID, renditions: Renditions, now: datetime
+) -> MailNoticeResponse:
     notice = await locks.lock_record(db, MailNotice, notice_id)
     page_ids = notice.scan_photo_ids
     if notice.requested_action != MailAction.SCAN and notice.scanned_at is None:
         raise ActionChangedError(f"mail_notice_id={notice.id} has no requested or completed scan")
+    # A retry after a lost response repeats the last page.
+    if await photos.has_same_content(db, photo_ids=page_ids[-1:], renditions=renditions):
+        return MailNoticeResponse.model_validate(notice)
     if len(page_ids) >= MAX_SCAN_PAGE_COUNT:
         raise TooManyScanPagesError(
             f"mail_notice_id={notice.id} is at the limit of {MAX_SCAN_PAGE_COUNT} pages"
         )
-    # A retry after a lost response repeats the last page.
-    is_repeated = page_ids and await photos.has_same_content(db, photo_id=page_ids[-1], renditions=renditions)
-    if not is_repeated:
-        notice.scan_photo_ids = [*page_ids, await photos.create_photo(db, renditions=renditions)]
-        mail_notices.publish_change(db, notice)
+    set_scan_pages(db, notice, [*page_ids, await photos.create_photo(db, renditions=renditions)], now=now)
     return MailNoticeResponse.model_validate(notice)
+
+
+async def replace_scan_page(
+    db: AsyncSession, *, notice_id: UUID, photo_id: UUID, renditions: Renditions, now: datetime
+) -> MailNoticeResponse:
+    """Give the page a new id, because phones cache a photo by its URL."""
+    notice = await locks.lock_record(db, MailNotice, notice_id)
+    page_ids = list(notice.scan_photo_ids)
+    if photo_id in page_ids:
+        page_ids[page_ids.index(photo_id)] = await photos.create_photo(db, renditions=renditions)
+        set_scan_pages(db, notice, page_ids, now=now)
+        await photos.delete_photos(db, photo_ids=[photo_id])
+    # A retry after a lost response names the page that it has already replaced.
+    elif not await photos.has_same_content(db, photo_ids=page_ids, renditions=renditions):
+        raise NotFoundError(f"mail_notice_id={notice.id} has no scan page with photo_id={photo_id}")
+    return MailNoticeResponse.model_validate(notice)
+
+
+def set_scan_pages(db: AsyncSession, notice: MailNotice, page_ids: list[UUID], *, now: datetime) -> None:
+    notice.scan_photo_ids = page_ids
+    if notice.scanned_at:
+        mail_notices.mark_unread(notice, now=now)
+    mail_notices.publish_change(db, notice)
 
 
 async def delete_photo(db: AsyncSession, *, notice_id: UUID, photo_id: UUID) -> MailNoticeResponse:

@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.pagination import fetch_page
@@ -11,6 +11,7 @@ from portico.models.member import Member
 from portico.schemas.inbox.mail_notices import (
     DeskMailNotice,
     DeskMailNoticePage,
+    LastForwardAddress,
     MailNoticePage,
     MailNoticeResponse,
 )
@@ -65,3 +66,14 @@ async def get_desk_notice(db: AsyncSession, *, notice_id: UUID) -> DeskMailNotic
     if row is None:
         raise records.build_not_found_error(MailNotice, notice_id)
     return DeskMailNotice.model_validate(row)
+
+
+async def get_last_forward_address(db: AsyncSession, *, actor: Actor) -> LastForwardAddress:
+    statement = (
+        select(MailNotice.forward_address)
+        .where(MailNotice.member_id == actor.member.id, MailNotice.forward_address.is_not(None))
+        # Mail that 1.0.0 forwarded has no `requested_at`.
+        .order_by(func.coalesce(MailNotice.requested_at, MailNotice.closed_at).desc())
+        .limit(1)
+    )
+    return LastForwardAddress(forward_address=await db.scalar(statement))

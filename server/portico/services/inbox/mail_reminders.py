@@ -1,6 +1,6 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.mail_notice import HAS_REQUESTED_ACTION, IS_WAITING, MailNotice, MailType
@@ -29,7 +29,7 @@ async def flag_unread_certified_mail(db: AsyncSession, *, now: datetime) -> None
         MailNotice.type == MailType.CERTIFIED,
         ~MailNotice.read,
         MailNotice.flagged_at.is_(None),
-        MailNotice.received_at <= now - FLAG_DELAY,
+        func.coalesce(MailNotice.marked_unread_at, MailNotice.received_at) <= now - FLAG_DELAY,
     ):
         notice.flagged_at = now
         inbox_notifications.notify_unread_certified_mail(

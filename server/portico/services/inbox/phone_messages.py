@@ -85,9 +85,10 @@ async def update_message(
 ) -> PhoneMessageResponse:
     message = await locks.lock_record(db, PhoneMessage, message_id, new_owner_id=request.member_id)
     advance_version(message, request)
-    message.caller_name = request.caller_name
-    message.caller_number = request.caller_number
-    message.text = request.text
+    details = (request.caller_name, request.caller_number, request.text)
+    if details != (message.caller_name, message.caller_number, message.text):
+        message.caller_name, message.caller_number, message.text = details
+        message.read = False
     publish_change(db, message)
     if request.member_id != message.member_id:
         await reassign_message(db, actor=actor, message=message, member_id=request.member_id)
@@ -99,7 +100,7 @@ async def reassign_message(db: AsyncSession, *, actor: Actor, message: PhoneMess
     await outbox.withdraw_notifications(db, source_id=message.id)
     message.member_id = member.id
     message.read = False
-    message.reply_text = message.replied_at = message.reply_done_at = None
+    message.reply_text = message.previous_reply_text = message.replied_at = message.reply_done_at = None
     inbox_notifications.notify_phone_message(db, actor=actor, member=member, message=message)
     publish_change(db, message)
 
@@ -123,6 +124,8 @@ async def set_reply(
 ) -> PhoneMessageResponse:
     """Replace any earlier reply. The new one shows on Desk even if the earlier one was done."""
     message = await locks.lock_own_record(db, PhoneMessage, message_id, actor=actor)
+    if request.text != message.reply_text:
+        message.previous_reply_text = message.reply_text
     message.reply_text = request.text
     message.replied_at = actor.now
     message.reply_done_at = None
@@ -141,6 +144,13 @@ async def mark_reply_done(
     if message.reply_done_at is None:
         message.reply_done_at = actor.now
         publish_change(db, message)
+    return PhoneMessageResponse.model_validate(message)
+
+
+async def reopen_reply(db: AsyncSession, *, message_id: UUID) -> PhoneMessageResponse:
+    message = await locks.lock_record(db, PhoneMessage, message_id)
+    message.reply_done_at = None
+    publish_change(db, message)
     return PhoneMessageResponse.model_validate(message)
 
 

@@ -18,12 +18,14 @@ class PushContent:
     title: str
     body: str
     deep_link: DeepLink
-    # The id of what the push is about. It fills the `{id}` of `deep_link`.
+    # The id of the record that the push is about.
     source_id: UUID
+    # Fills the `{id}` of `deep_link`. The default is `source_id`.
+    link_id: UUID | None = None
 
     @property
     def path(self) -> str:
-        return self.deep_link.format(id=self.source_id)
+        return self.deep_link.format(id=self.link_id or self.source_id)
 
 
 @dataclass(frozen=True)
@@ -97,6 +99,11 @@ def queue_push_or_email(
 async def withdraw_notifications(db: AsyncSession, *, source_id: UUID) -> None:
     """Delete the undelivered notifications about `source_id`."""
     await db.execute(delete(Notification).where(Notification.source_id == source_id))
+
+
+async def withdraw_linked_notifications(db: AsyncSession, *, deep_link: str) -> None:
+    """Delete the undelivered notifications that open `deep_link`."""
+    await db.execute(delete(Notification).where(Notification.deep_link == deep_link))
 
 
 async def erase_member_notifications(db: AsyncSession, *, member: Member) -> None:

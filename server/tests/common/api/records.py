@@ -11,7 +11,8 @@ from portico.models.room import Room
 from tests.common.api.operations import Operation
 from tests.support.chat import create_chat_message
 from tests.support.factory import Factory
-from tests.support.images import build_image, build_photo_upload
+from tests.support.images import build_image
+from tests.support.inbox import FORWARD, SCAN, add_scan_page, complete_request, create_request
 from tests.support.requests import build_mail_request, build_phone_message_request
 from tests.support.times import TOMORROW
 
@@ -114,16 +115,19 @@ async def create_phone_message(context):
 
 
 async def create_mail_notice(context):
-    """Create a letter, with a scan request unless the operation is the one that makes it."""
+    """Create a letter, in the state that the operation needs. The default is an open scan request."""
     body = build_mail_request(context.owner, type="letter")
     notice_id = await post_record(context.staff_client, "/desk/mail-notices", body)
     if context.operation.label == "POST /mail-notices/{mailNoticeId}/request":
         return notice_id
-    await post_record(context.owner_client, f"/mail-notices/{notice_id}/request", {"action": "scan"})
+    mail_path = f"/mail-notices/{notice_id}"
+    if context.operation.path.endswith("/tracking-number"):
+        await create_request(context.owner_client, mail_path, FORWARD)
+        await complete_request(context.staff_client, mail_path, FORWARD)
+        return notice_id
+    await create_request(context.owner_client, mail_path, SCAN)
     if context.operation.path.endswith("/complete"):
-        await context.staff_client.post(
-            f"/desk/mail-notices/{notice_id}/scan-pages", files=build_photo_upload()
-        )
+        await add_scan_page(context.staff_client, mail_path)
     return notice_id
 
 
@@ -132,7 +136,10 @@ async def create_photo(context):
     parent_name = context.operation.path_parameter_names[0]
     parent = PHOTO_PARENT_MODELS[parent_name](id=await context.get_or_create_record_id(parent_name))
     photo = await context.factory.insert_record(Photo(content=build_image(), thumbnail=build_image()))
-    await context.factory.update_record(parent, photo_id=photo.id)
+    if context.operation.label == "PUT /desk/mail-notices/{mailNoticeId}/photos/{photoId}":
+        await context.factory.update_record(parent, scan_photo_ids=[photo.id])
+    else:
+        await context.factory.update_record(parent, photo_id=photo.id)
     return photo.id
 
 

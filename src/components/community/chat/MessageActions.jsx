@@ -21,7 +21,7 @@ export default function MessageActions({ message, isOwn, onClose }) {
     return (
       <MutationDialog
         title="Delete this message?"
-        message="It will be removed for both of you."
+        message="It will be removed for both of you. If they report it within 7 days, reception can still read it."
         mutation={deleteMessage}
         variables={message.id}
         confirmTitle="Delete for both"
@@ -36,7 +36,7 @@ export default function MessageActions({ message, isOwn, onClose }) {
       visible
       onClose={onClose}
     >
-      <MessageQuote text={message.text} />
+      {message.text && <MessageQuote text={message.text} />}
       {step === 'report' ? (
         <ReportForm messageId={message.id} onReported={onClose} />
       ) : (

@@ -11,11 +11,17 @@ export const DELETED_MESSAGE_LABEL = 'Message deleted';
 export default function MessageBubble({ message, isOwn, onPress }) {
   const styles = useStyles();
   if (message.text === null) {
-    return (
+    const placeholder = (
       <Row gap="label" style={[styles.bubble, styles.deleted]}>
         <Icon icon={Ban} size={sizes.iconSmall} />
         <Text color="textMuted">{DELETED_MESSAGE_LABEL}</Text>
       </Row>
+    );
+    if (isOwn) return placeholder;
+    return (
+      <Touchable onPress={onPress} onLongPress={onPress}>
+        {placeholder}
+      </Touchable>
     );
   }
   return (
@@ -46,5 +52,9 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     borderBottomLeftRadius: radii.mark,
     boxShadow: shadows.card,
   },
-  deleted: { borderWidth: sizes.border, borderColor: colors.inputBorder },
+  deleted: {
+    maxWidth: '100%',
+    borderWidth: sizes.border,
+    borderColor: colors.inputBorder,
+  },
 }));

@@ -36,8 +36,8 @@ export default function MessageList({ partner, threadQuery }) {
   const unsentMessages = useUnsentMessages(partner.id, storedMessages);
   const messages = [...storedMessages].reverse().concat(unsentMessages);
   const listRef = useScrollToOwnMessage(partner.id, messages.at(-1));
+  const handleScroll = useMarkReadWhileVisible(partner.id, storedMessages);
 
-  useMarkReadWhileVisible(partner.id, storedMessages);
   useReportDataAge(threadQuery);
 
   function fetchOlderPage() {
@@ -78,6 +78,7 @@ export default function MessageList({ partner, threadQuery }) {
             color={colors.primary}
           />
         }
+        onScroll={handleScroll}
         onStartReached={fetchOlderPage}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

@@ -18,7 +18,10 @@ export default function ReportForm({ messageId, onReported }) {
   const reportWrite = {
     title: 'Send report',
     send: () => reportMessage.mutateAsync({ reason }),
-    successMessage: 'Reported to reception',
+    successMessage: ({ hasReviewer }) =>
+      hasReviewer
+        ? 'Reported to reception'
+        : 'Report saved, but reception has no other staff to read it yet',
     onSuccess: onReported,
   };
 

@@ -27,6 +27,17 @@ export default function DeskMailCorrections({ notice }) {
           successMessage="Marked as waiting"
         />
       )}
+      {notice.status === 'forwarded' && (
+        <Button
+          title={`${notice.trackingNumber ? 'Edit' : 'Add'} tracking number`}
+          variant="outline"
+          compact
+          requiresConnection
+          onPress={() =>
+            navigation.navigate('EditTrackingNumber', { noticeId: notice.id })
+          }
+        />
+      )}
       <Button
         title="Edit or reassign"
         variant="tonal"

@@ -4,6 +4,7 @@ import { getFirstName } from '../../../lib/text';
 import Button from '../../ui/Button';
 import ConfirmButton from '../../ui/ConfirmButton';
 import MutationButton from '../../ui/MutationButton';
+import { useIsNotifiable } from '../useIsNotifiable';
 import MarkCollectedButton from './MarkCollectedButton';
 
 const SCAN_COMPLETION = { action: 'scan' };
@@ -13,6 +14,7 @@ export default function DeskMailMainAction({ notice, isUploadingPage }) {
   const navigation = useNavigation();
   const completeRequest = useCompleteMailRequest(notice.id);
   const firstName = getFirstName(notice.member.name);
+  const isNotifiable = useIsNotifiable(notice.memberId);
   switch (notice.requestedAction) {
     case 'scan':
       return (
@@ -40,7 +42,9 @@ export default function DeskMailMainAction({ notice, isUploadingPage }) {
           title="Mark discarded"
           dialog={{
             title: 'Discard this mail?',
-            message: `${firstName} is told that it was thrown away. This can't be undone.`,
+            message: isNotifiable
+              ? `${firstName} is told that it was thrown away. This can't be undone.`
+              : "This can't be undone.",
             confirmTitle: 'Discard',
             mutation: completeRequest,
             variables: { action: 'discard' },

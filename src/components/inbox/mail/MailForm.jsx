@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import {
   useDeleteMailPhoto,
@@ -8,9 +9,11 @@ import { runWrite } from '../../../hooks/useWrite';
 import { buildOptionalText } from '../../../lib/validation';
 import MemberField, { memberSchema } from '../../accounts/members/MemberField';
 import FormScreen from '../../layout/FormScreen';
+import Callout from '../../ui/Callout';
 import ChoiceField from '../../ui/ChoiceField';
 import PhotoField from '../../ui/PhotoField';
 import TextField from '../../ui/TextField';
+import NotificationsOffCallout from '../NotificationsOffCallout';
 import { useLogSubmitTitle } from '../useLogSubmitTitle';
 import { MAIL_TYPES } from './mailLabels';
 
@@ -45,6 +48,9 @@ export default function MailForm({
     version: notice?.version,
     onSubmit: saveMail,
   });
+  const selectedMember = useWatch({ control: form.control, name: 'member' });
+  const isReopening =
+    notice?.status === 'collected' && selectedMember.id !== notice.memberId;
   const submitTitle = useLogSubmitTitle(form, notice);
 
   async function saveMail({ member, photo, ...mail }) {
@@ -66,6 +72,13 @@ export default function MailForm({
   return (
     <FormScreen form={form} submitTitle={submitTitle}>
       <MemberField />
+      <NotificationsOffCallout member={selectedMember} />
+      {isReopening && (
+        <Callout
+          tone="info"
+          message={`This mail is marked as collected by ${notice.member.name}. Saving marks it as waiting at reception again.`}
+        />
+      )}
       <ChoiceField name="type" label="Type" options={TYPE_OPTIONS} />
       <TextField
         name="sender"

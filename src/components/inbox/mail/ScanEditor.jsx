@@ -1,27 +1,30 @@
 import { useState } from 'react';
 import { isRefused } from '../../../api/client/httpClient';
-import { useDeleteMailPhoto } from '../../../api/inbox/deskMailNotices';
 import { useWrite } from '../../../hooks/useWrite';
 import Button from '../../ui/Button';
 import ErrorCallout from '../../ui/ErrorCallout';
 import Field from '../../ui/Field';
-import MutationDialog from '../../ui/MutationDialog';
 import PhotoSourceButtons from '../../ui/PhotoSourceButtons';
 import SectionLabel from '../../ui/SectionLabel';
 import ScanPageGrid from './ScanPageGrid';
+import ScanPageSheet from './ScanPageSheet';
 
-/** Uploads each page as soon as it is picked, through the `addPage` mutation. */
-export default function ScanEditor({ pageUrls, addPage, onOpenPage }) {
-  const deletePage = useDeleteMailPhoto();
-  const [removedPageUrl, setRemovedPageUrl] = useState(null);
+/** Uploads each page as soon as it is picked, through the `uploadPage` mutation. */
+export default function ScanEditor({ pageUrls, uploadPage, onOpenPage }) {
+  const [editedPage, setEditedPage] = useState(null);
   const nextPageNumber = pageUrls.length + 1;
   const { startWrite, error } = useWrite();
 
-  function uploadPage(photo) {
+  function startUpload(page) {
     startWrite({
-      title: `Add page ${nextPageNumber} to the scan`,
-      send: () => addPage.mutateAsync(photo),
+      title: `Upload page ${page.pageNumber} of the scan`,
+      send: () => uploadPage.mutateAsync(page),
+      successMessage: page.pageUrl && 'Page replaced',
     });
+  }
+
+  function editPage(index) {
+    setEditedPage({ pageUrl: pageUrls[index], pageNumber: index + 1 });
   }
 
   return (
@@ -31,7 +34,7 @@ export default function ScanEditor({ pageUrls, addPage, onOpenPage }) {
         <ScanPageGrid
           pageUrls={pageUrls}
           onOpen={onOpenPage}
-          onRemove={setRemovedPageUrl}
+          onEdit={uploadPage.isPending ? null : editPage}
         />
       )}
       {error && (
@@ -42,33 +45,29 @@ export default function ScanEditor({ pageUrls, addPage, onOpenPage }) {
               variant="outline"
               compact
               requiresConnection
-              onPress={() => uploadPage(addPage.variables)}
+              onPress={() => startUpload(uploadPage.variables)}
             />
           )}
         </ErrorCallout>
       )}
       <Field
         label={
-          addPage.isPending
-            ? `Uploading page ${nextPageNumber}…`
+          uploadPage.isPending
+            ? `Uploading page ${uploadPage.variables.pageNumber}…`
             : `Add a photo of page ${nextPageNumber}`
         }
       >
         <PhotoSourceButtons
           requiresConnection
-          disabled={addPage.isPending}
-          onPick={uploadPage}
+          disabled={uploadPage.isPending}
+          onPick={photo => startUpload({ photo, pageNumber: nextPageNumber })}
         />
       </Field>
-      {removedPageUrl && (
-        <MutationDialog
-          title="Remove this page?"
-          message="Its photo is deleted from the scan."
-          confirmTitle="Remove"
-          mutation={deletePage}
-          variables={removedPageUrl}
-          successMessage="Page removed"
-          onClose={() => setRemovedPageUrl(null)}
+      {editedPage && (
+        <ScanPageSheet
+          {...editedPage}
+          onReplace={photo => startUpload({ ...editedPage, photo })}
+          onClose={() => setEditedPage(null)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { createStyleHook } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
@@ -8,8 +8,8 @@ import Photo from '../../ui/Photo';
 import Row from '../../ui/Row';
 import Touchable from '../../ui/Touchable';
 
-/** Thumbnails. `onOpen` receives a page's index, and the optional `onRemove` its URL. */
-export default function ScanPageGrid({ pageUrls, onOpen, onRemove }) {
+/** Thumbnails. `onOpen` and the optional `onEdit` receive a page's index. */
+export default function ScanPageGrid({ pageUrls, onOpen, onEdit }) {
   const styles = useStyles();
   return (
     <Row gap="md" wrap>
@@ -19,14 +19,14 @@ export default function ScanPageGrid({ pageUrls, onOpen, onRemove }) {
             <Photo photoUrl={pageUrl} size="thumbnail" style={styles.page} />
             <Caption align="center">Page {index + 1}</Caption>
           </Touchable>
-          {onRemove && (
+          {onEdit && (
             <IconButton
-              icon={Trash}
-              label={`Remove page ${index + 1}`}
+              icon={Pencil}
+              label={`Edit page ${index + 1}`}
               raised
               requiresConnection
-              onPress={() => onRemove(pageUrl)}
-              style={styles.removeButton}
+              onPress={() => onEdit(index)}
+              style={styles.editButton}
             />
           )}
         </View>
@@ -45,5 +45,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.divider,
   },
-  removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  editButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 }));

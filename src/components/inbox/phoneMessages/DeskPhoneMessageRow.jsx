@@ -1,14 +1,14 @@
-import Check from 'lucide-react-native/icons/check';
-import { useMarkReplyDone } from '../../../api/inbox/deskPhoneMessages';
 import { hasOpenReply } from '../../../lib/phoneMessages';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
+import { getFirstName } from '../../../lib/text';
+import Callout from '../../ui/Callout';
 import Caption from '../../ui/Caption';
-import MutationButton from '../../ui/MutationButton';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 import DeskLogRow from '../DeskLogRow';
 import ReadBadge from '../ReadBadge';
 import CallBackButton from './CallBackButton';
+import MarkReplyDoneButton from './MarkReplyDoneButton';
 import ReplyNote from './ReplyNote';
 
 export default function DeskPhoneMessageRow({ message, onPress }) {
@@ -29,22 +29,19 @@ export default function DeskPhoneMessageRow({ message, onPress }) {
 }
 
 function OpenReply({ message }) {
-  const markDone = useMarkReplyDone();
   const dialUrl = buildDialUrl(message.callerNumber);
   return (
     <>
+      {message.previousReplyText && (
+        <Callout
+          tone="warning"
+          title={`${getFirstName(message.member.name)} changed this reply`}
+          message={`Before: “${message.previousReplyText}”`}
+        />
+      )}
       <ReplyNote message={message} />
       <Row wrap>
-        <MutationButton
-          title="Mark done"
-          aria-label={`Mark done: ${message.member.name}`}
-          variant="outline"
-          icon={Check}
-          compact
-          mutation={markDone}
-          variables={message}
-          successMessage="Marked as done"
-        />
+        <MarkReplyDoneButton message={message} />
         {dialUrl && (
           <CallBackButton
             dialUrl={dialUrl}

@@ -17,6 +17,7 @@ import RefreshError from '../../layout/RefreshError';
 import Column from '../../ui/Column';
 import NoteBox from '../../ui/NoteBox';
 import TextField from '../../ui/TextField';
+import NotificationsOffCallout from '../NotificationsOffCallout';
 import { useLogSubmitTitle } from '../useLogSubmitTitle';
 
 const schema = z.object({
@@ -54,6 +55,7 @@ export default function PhoneMessageForm({
   return (
     <FormScreen form={form} submitTitle={submitTitle}>
       <MemberField />
+      <NotificationsOffCallout member={selectedMember} />
       {selectedMember && !message && (
         <CallContextNotes memberId={selectedMember.id} />
       )}

@@ -1,12 +1,13 @@
 import {
-  useAddScanPage,
   useDeskMailNotice,
+  useUploadScanPage,
 } from '../../../api/inbox/deskMailNotices';
 import DeskMailCorrections from '../../../components/inbox/mail/DeskMailCorrections';
 import DeskMailMainAction from '../../../components/inbox/mail/DeskMailMainAction';
 import MailDetailsCard from '../../../components/inbox/mail/MailDetailsCard';
 import MailRequestNote from '../../../components/inbox/mail/MailRequestNote';
 import ScanEditor from '../../../components/inbox/mail/ScanEditor';
+import NotificationsOffCallout from '../../../components/inbox/NotificationsOffCallout';
 import ReadBadge from '../../../components/inbox/ReadBadge';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
@@ -17,7 +18,7 @@ import MemberRow from '../../../components/ui/MemberRow';
 export default function DeskMailNoticeScreen({ navigation, route }) {
   const { noticeId } = route.params;
   const noticeQuery = useDeskMailNotice(noticeId);
-  const addPage = useAddScanPage(noticeId);
+  const uploadPage = useUploadScanPage(noticeId);
   const isWaiting = noticeQuery.data?.status === 'waiting';
   const openPhoto = pageIndex =>
     navigation.navigate('DeskMailPhotos', { noticeId, pageIndex });
@@ -27,7 +28,7 @@ export default function DeskMailNoticeScreen({ navigation, route }) {
         isWaiting && (
           <DeskMailMainAction
             notice={noticeQuery.data}
-            isUploadingPage={addPage.isPending}
+            isUploadingPage={uploadPage.isPending}
           />
         )
       }
@@ -48,11 +49,16 @@ export default function DeskMailNoticeScreen({ navigation, route }) {
                 message="We e-mailed them too. Certified mail can have a deadline, so try to reach them."
               />
             )}
-            {notice.requestedAction && <MailRequestNote notice={notice} />}
+            {notice.requestedAction && (
+              <>
+                <MailRequestNote notice={notice} />
+                <NotificationsOffCallout member={notice.member} />
+              </>
+            )}
             {(notice.requestedAction === 'scan' || notice.scannedAt) && (
               <ScanEditor
                 pageUrls={notice.scanPageUrls}
-                addPage={addPage}
+                uploadPage={uploadPage}
                 onOpenPage={openPhoto}
               />
             )}

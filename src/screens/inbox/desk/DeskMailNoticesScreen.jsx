@@ -25,7 +25,7 @@ const EMPTY_STATES = {
   waiting: {
     icon: Mailbox,
     title: 'No mail waiting',
-    message: 'Log a letter or package, and its owner hears at once.',
+    message: "Log a letter or package, and it appears in its owner's Inbox.",
   },
   requested: {
     icon: ScanText,

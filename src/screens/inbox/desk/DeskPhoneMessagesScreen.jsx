@@ -23,7 +23,7 @@ const EMPTY_STATES = {
   all: {
     icon: Phone,
     title: 'No calls logged',
-    message: 'Log a call, and the member hears at once.',
+    message: "Log a call, and it appears in the member's Inbox.",
   },
   unread: {
     icon: CheckCheck,

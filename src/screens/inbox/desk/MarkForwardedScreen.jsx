@@ -1,18 +1,18 @@
 import { useState } from 'react';
-import { z } from 'zod/v3';
 import {
   useCompleteMailRequest,
   useDeskMailNotice,
 } from '../../../api/inbox/deskMailNotices';
 import MailRequestNote from '../../../components/inbox/mail/MailRequestNote';
+import TrackingNumberField, {
+  trackingFormSchema,
+} from '../../../components/inbox/mail/TrackingNumberField';
+import NotificationsOffCallout from '../../../components/inbox/NotificationsOffCallout';
+import { useIsNotifiable } from '../../../components/inbox/useIsNotifiable';
 import FormScreen from '../../../components/layout/FormScreen';
 import QueryScreen from '../../../components/layout/QueryScreen';
-import TextField from '../../../components/ui/TextField';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { getFirstName } from '../../../lib/text';
-import { buildOptionalText } from '../../../lib/validation';
-
-const schema = z.object({ trackingNumber: buildOptionalText() });
 
 export default function MarkForwardedScreen({ route }) {
   return (
@@ -26,8 +26,9 @@ function MarkForwardedForm({ initialNotice }) {
   // Staff address the parcel from this copy. The server refuses it if the request changes meanwhile.
   const [notice] = useState(initialNotice);
   const completeRequest = useCompleteMailRequest(notice.id);
+  const isNotifiable = useIsNotifiable(notice.memberId);
   const form = useApiForm({
-    schema,
+    schema: trackingFormSchema,
     defaultValues: { trackingNumber: '' },
     onSubmit: markForwarded,
   });
@@ -44,18 +45,15 @@ function MarkForwardedForm({ initialNotice }) {
   return (
     <FormScreen
       form={form}
-      submitTitle={`Save and notify ${getFirstName(notice.member.name)}`}
+      submitTitle={
+        isNotifiable
+          ? `Save and notify ${getFirstName(notice.member.name)}`
+          : 'Save'
+      }
     >
       <MailRequestNote notice={notice} />
-      <TextField
-        name="trackingNumber"
-        label="Tracking number"
-        optional
-        hint="Leave it empty for untracked post."
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <NotificationsOffCallout member={notice.member} />
+      <TrackingNumberField />
     </FormScreen>
   );
 }
