@@ -27,7 +27,7 @@ class Notification(Record):
 
     # Null for the copy that goes to a company's billing e-mail.
     member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), index=True)
-    # The id of what the notification is about, by which it is withdrawn: a record, or a chat's sender.
+    # The id of the record that the notification is about, by which it is withdrawn.
     source_id: Mapped[UUID | None] = mapped_column(index=True)
     medium: Mapped[Medium]
     # Urgent rows are delivered first. A push is urgent, and stays so when it becomes an e-mail.

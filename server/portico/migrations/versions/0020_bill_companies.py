@@ -14,7 +14,7 @@ from alembic import op
 from anyascii import anyascii
 
 revision = "0020"
-down_revision = "0013"
+down_revision = "0014"
 
 CREATE_TABLES = """
 CREATE TABLE companies (

@@ -14,7 +14,7 @@ from portico.services.bookings import booking_changes, booking_erasure
 from portico.services.common import companies, events, idempotency, locks, members, photos
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
-from portico.services.community import conversations, member_blocks
+from portico.services.community import conversations, directory_changes, member_blocks
 from portico.services.guests import guests
 from portico.services.inbox import call_instructions, mail_notices, phone_messages
 from portico.services.notifications import outbox
@@ -73,6 +73,8 @@ async def hand_over_billing(db: AsyncSession, *, actor: Actor, member: Member, c
 
 
 async def erase_profile(db: AsyncSession, *, member: Member, now: datetime) -> None:
+    if directory_changes.is_in_directory(member):
+        directory_changes.publish_change(db)
     await photos.replace_photo(db, owner=member, renditions=None)
     member.email = f"{member.id}@deleted.invalid"
     member.name = DELETED_MEMBER_NAME

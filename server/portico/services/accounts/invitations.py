@@ -12,6 +12,7 @@ from portico.schemas.accounts.members import InvitationRequest
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
+from portico.services.community import directory_changes
 from portico.services.notifications import outbox
 from portico.services.usage import plans, subscriptions
 
@@ -66,6 +67,7 @@ async def add_members(
             )
         queue_invitation(db, actor=actor, member=new_member.member, public_url=public_url)
     events.publish_event(db, ChangeEvent.MEMBER, channels=[events.STAFF_CHANNEL])
+    directory_changes.publish_change(db)
 
 
 def queue_invitation(db: AsyncSession, *, actor: Actor, member: Member, public_url: str) -> None:

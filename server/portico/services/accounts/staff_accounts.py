@@ -30,8 +30,10 @@ async def grant_admin(db: AsyncSession, *, email: str, name: str, now: datetime)
     matching_members = await locks.lock_members(db, Member.email == email)
     await sign_in_codes.delete_codes(db, email=email)
     if not matching_members:
-        company = (await get_center(db)).name
-        db.add(members.build_member(email=email, name=name, company=company, role=Role.STAFF, now=now))
+        member = members.build_member(email=email, name=name, role=Role.STAFF, now=now)
+        db.add(members.start_company(member, name=(await get_center(db)).name))
+        await db.flush()
+        db.add(member)
         return True
     [member] = matching_members
     member.role = Role.STAFF
