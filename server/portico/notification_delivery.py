@@ -9,7 +9,7 @@ from portico.adapters.email import Email, EmailRejectedError, EmailSettingsError
 from portico.adapters.push import PushDeliveryError, PushStatus
 from portico.models.notification import Medium, Notification
 from portico.outbox_consumer import BatchConsumer, Delivery, Outcome, Requeue
-from portico.services.billing.invoices import invoice_documents
+from portico.services.billing import pdf_rendering
 from portico.services.common import email_health
 from portico.services.common.runtime import Runtime
 from portico.services.notifications import email_footer, push_tokens
@@ -77,8 +77,8 @@ async def build_email(runtime: Runtime, delivery: Delivery) -> Email:
     notification = delivery.notification
     attachment = None
     if notification.attached_document_id:
-        attachment = await invoice_documents.render_attachment(
-            runtime, invoice_id=notification.attached_document_id
+        attachment = await pdf_rendering.render_attachment(
+            runtime, document_id=notification.attached_document_id
         )
     body = notification.email_body or ""
     if notification.deep_link:

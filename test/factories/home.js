@@ -39,6 +39,7 @@ export function buildCenter(overrides) {
     paymentTermsDays: 14,
     transferInstructions: null,
     acceptsCards: true,
+    logoUrl: null,
     ...overrides,
   };
 }

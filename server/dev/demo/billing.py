@@ -1,17 +1,25 @@
-from datetime import date, timedelta
+from datetime import timedelta
 
-from dev.demo.context import HISTORY_MONTH_COUNT, DemoContext
+from sqlalchemy import select
+
+from dev.demo.companies import add_pending_item, set_leaver_end_date
+from dev.demo.context import HISTORY_MONTH_COUNT, NEW_MEMBER_EMAIL, DemoContext
 from dev.demo.payments import pay_invoice, void_invoice
 from dev.demo.usage import record_last_month_overage
 from portico.core.dates import add_months, get_month_end
+from portico.models.billing_run import BillingRun
 from portico.models.invoice import Invoice, InvoiceStatus
-from portico.models.member import Member
-from portico.schemas.billing.invoice_lines import InvoiceLineRequest
+from portico.schemas.billing.billing_runs import BillingRunRequest
 from portico.schemas.billing.issuing import InvoiceRequest
+from portico.schemas.usage.charges import PendingItemRequest
 from portico.services.billing.invoices import issuing
+from portico.services.billing.runs import billing_runs
+from portico.services.common.actor import Actor
 
-PARKING_LINE = InvoiceLineRequest(description="Parking", quantity=1, unit_price=30)
-LATE_PAYER_EMAILS = ("farid@tidewater.example", "omar@brightpath.example")
+# On the last two invoices, so next month's preview lists it as possibly missing.
+REPEATED_ITEM = PendingItemRequest(description="Storage cage", quantity=1, unit_price=40)
+UNINVOICED_ITEM = PendingItemRequest(description="Replacement key card", quantity=2, unit_price=15)
+LATE_PAYER_NAMES = ("Tidewater Freight", "Brightpath Tutoring")
 # Keeps the current month's invoices within their payment terms on any day of the month.
 MAX_CURRENT_INVOICE_AGE = timedelta(days=9)
 
@@ -19,29 +27,50 @@ MAX_CURRENT_INVOICE_AGE = timedelta(days=9)
 async def seed_invoices(context: DemoContext) -> None:
     for month_offset in range(1 - HISTORY_MONTH_COUNT, 1):
         month = add_months(context.current_month, month_offset)
+        issue_date = month if month_offset < 0 else max(month, context.today - MAX_CURRENT_INVOICE_AGE)
+        actor = context.build_actor(context.staff_member, context.get_instant(issue_date, "00:00"))
         if month_offset == -2:
-            await void_invoice(context, await issue_monthly_invoice(context, context.main_member, month))
+            await void_invoice(context, await issue_main_member_invoice(context, actor))
+        if month_offset >= -1:
+            await add_pending_item(context, "Anchor Insurance", REPEATED_ITEM, actor.now)
         if month_offset == 0:
             await record_last_month_overage(context)
-        for member in (context.main_member, *context.other_members):
-            invoice = await issue_monthly_invoice(context, member, month)
-            if month_offset == -1 and member.email in LATE_PAYER_EMAILS:
-                invoice.status = InvoiceStatus.OVERDUE
-            elif month_offset < 0:
-                await pay_invoice(context, invoice)
+            await set_leaver_end_date(context)
+        await bill_month(context, actor)
+        if month_offset < 0:
+            await settle_invoices(context, late_payer_names=LATE_PAYER_NAMES if month_offset == -1 else ())
+    await add_pending_item(context, "Keel Capital", UNINVOICED_ITEM, context.now)
 
 
-async def issue_monthly_invoice(context: DemoContext, member: Member, month: date) -> Invoice:
-    issue_date = (
-        max(month, context.today - MAX_CURRENT_INVOICE_AGE) if month == context.current_month else month
+async def bill_month(context: DemoContext, actor: Actor) -> None:
+    """Complete a run for the actor's month, in the seed's transaction."""
+    request = BillingRunRequest(
+        month=f"{actor.current_month:%Y-%m}",
+        # The new member joins today, after the last run.
+        excluded_company_ids={context.members_by_email[NEW_MEMBER_EMAIL].company_id},
     )
+    response = await billing_runs.start_run(context.db, actor=actor, request=request)
+    run = await context.db.get_one(BillingRun, response.id)
+    while run.finished_at is None:
+        await billing_runs.process_next_batch(context.db, run=run, now=actor.now)
+
+
+async def settle_invoices(context: DemoContext, *, late_payer_names: tuple[str, ...]) -> None:
+    statement = select(Invoice).where(Invoice.status == InvoiceStatus.UNPAID)
+    for invoice in await context.db.scalars(statement.order_by(Invoice.bill_to_company)):
+        if invoice.bill_to_company in late_payer_names:
+            invoice.status = InvoiceStatus.OVERDUE
+        else:
+            await pay_invoice(context, invoice)
+
+
+async def issue_main_member_invoice(context: DemoContext, actor: Actor) -> Invoice:
     request = InvoiceRequest(
-        member_id=member.id,
-        period_start=month,
-        period_end=get_month_end(month),
-        lines=[PARKING_LINE] if member is context.main_member else [],
+        member_id=context.main_member.id,
+        period_start=actor.current_month,
+        period_end=get_month_end(actor.current_month),
+        lines=[],
         include_plan_fee=True,
     )
-    actor = context.build_actor(context.staff_member, context.get_instant(issue_date, "00:00"))
     response = await issuing.issue_invoice(context.db, actor=actor, request=request)
     return await context.db.get_one(Invoice, response.id)

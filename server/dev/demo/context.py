@@ -6,12 +6,15 @@ from uuid import uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.center import Center
+from portico.models.company import Company
 from portico.models.member import Member
 from portico.services.common import members
 from portico.services.common.actor import Actor
 
 MAIN_MEMBER_EMAIL = "ana@northlight.example"
 NEW_MEMBER_EMAIL = "noah@brightwell.example"
+COLLEAGUE_EMAIL = "leo@northlight.example"
+LEAVER_EMAIL = "wren@halloran.example"
 STAFF_EMAIL = "rosa@harborpoint.example"
 HISTORY_MONTH_COUNT = 6
 
@@ -22,6 +25,7 @@ class DemoContext:
     center: Center
     now: datetime
     members_by_email: dict[str, Member] = field(default_factory=dict)
+    companies_by_name: dict[str, Company] = field(default_factory=dict)
     random: Random = field(default_factory=lambda: Random(7))
 
     @property
@@ -42,20 +46,25 @@ class DemoContext:
 
     @property
     def other_members(self) -> list[Member]:
-        """Return the members on a plan who are not demo logins."""
-        logins = (MAIN_MEMBER_EMAIL, NEW_MEMBER_EMAIL)
+        """Return the billing contacts on a plan who are not demo logins and have not left."""
+        excluded_emails = (MAIN_MEMBER_EMAIL, NEW_MEMBER_EMAIL, LEAVER_EMAIL)
         return [
             member
             for member in self.members_by_email.values()
-            if member.plan_id and member.email not in logins
+            if member.plan_id and member.is_billing_contact and member.email not in excluded_emails
         ]
 
     def get_instant(self, day: date, wall_time: str) -> datetime:
         return datetime.combine(day, time.fromisoformat(wall_time), self.center.zone)
 
     async def add_member(self, member: Member, *, company_name: str) -> None:
-        self.db.add(members.start_company(member, name=company_name))
-        await self.db.flush()
+        """Make the first member of each company its billing contact."""
+        if company := self.companies_by_name.get(company_name):
+            members.join_company(member, company)
+        else:
+            self.companies_by_name[company_name] = members.start_company(member, name=company_name)
+            self.db.add(self.companies_by_name[company_name])
+            await self.db.flush()
         self.db.add(member)
         await self.db.flush()
 

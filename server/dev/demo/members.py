@@ -33,7 +33,7 @@ async def seed_members(context: DemoContext) -> None:
         if plan := plans_by_name.get(row["plan"]):
             member.plan_id = plan.id
             subscriptions.start_plan(
-                context.db, member=member, plan=plan, start_date=context.center.get_month(member.created_at)
+                context.db, member=member, plan=plan, start_date=context.center.get_date(member.created_at)
             )
         context.members_by_email[member.email] = member
     await context.add_member(build_inactive_member(opened_at), company_name="Calloway Interiors")

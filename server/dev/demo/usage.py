@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select
 
-from dev.demo.context import MAIN_MEMBER_EMAIL, DemoContext
+from dev.demo.context import COLLEAGUE_EMAIL, MAIN_MEMBER_EMAIL, DemoContext
 from portico.core.dates import add_months
 from portico.models.member import Member, Role
 from portico.models.plan import Plan, ServiceCode
@@ -14,10 +14,13 @@ NO_PLAN_MEMBER_EMAIL = "priya@tidalworks.example"
 UPGRADED_MEMBER_EMAIL = "soren@lundpartners.example"
 # Day of the month, copy count and description. They exceed the main member's allowance by 120.
 LAST_MONTH_COPIES = ((8, 180, "Annual report drafts"), (21, 140, "Workshop handouts"))
-# Member, age in days, copy count and description. They exceed the main member's allowance by 40.
+# Member, age in days, copy count and description. They exceed Northlight's pooled allowance by 40.
 CURRENT_MONTH_COPIES = (
     (MAIN_MEMBER_EMAIL, 7, 150, "Board packs"),
-    (MAIN_MEMBER_EMAIL, 2, 90, "Client proposals"),
+    (MAIN_MEMBER_EMAIL, 2, 60, "Client proposals"),
+    (COLLEAGUE_EMAIL, 1, 30, "Interview notes"),
+    ("ravi@keelcapital.example", 5, 180, "Quarterly statements"),
+    ("tessa@keelcapital.example", 1, 45, "Welcome packs"),
     ("amara@osei-law.example", 4, 420, "Court bundles"),
     (NO_PLAN_MEMBER_EMAIL, 3, 35, "Flyers"),
 )

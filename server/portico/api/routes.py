@@ -5,6 +5,7 @@ from portico.api.accounts import (
     desk_center,
     desk_companies,
     desk_effect_previews,
+    desk_member_export,
     desk_member_import,
     desk_members,
     profile,
@@ -53,6 +54,7 @@ DESK_ROUTERS = (
     desk_phone_messages.router,
     desk_mail_notices.router,
     desk_member_import.router,
+    desk_member_export.router,
     desk_members.router,
     desk_companies.router,
     desk_effect_previews.router,
@@ -68,7 +70,7 @@ DESK_ROUTERS = (
     desk_reports.router,
     desk_center.router,
 )
-DESK_UPLOAD_ROUTERS = (desk_mail_notices.upload_router, desk_rooms.upload_router)
+DESK_UPLOAD_ROUTERS = (desk_mail_notices.upload_router, desk_rooms.upload_router, desk_center.upload_router)
 
 
 def register_routes(app: FastAPI) -> None:

@@ -163,5 +163,6 @@ class ErrorCode(StrEnum):
     PLAN_ARCHIVED = auto()
     PLAN_OVERLAP = auto()
     PENDING_ITEM_INVOICED = auto()
+    SUGGESTION_ALREADY_ADDED = auto()
     BOOKING_AFTER_END_DATE = auto()
     DUE_DATE_IN_PAST = auto()

@@ -1,7 +1,7 @@
 """The page geometry and the table layouts of PDFs."""
 
 from collections.abc import Sequence
-from typing import Any
+from typing import Any, NamedTuple
 
 from reportlab.lib.pagesizes import A4
 from reportlab.pdfbase.pdfmetrics import stringWidth
@@ -11,6 +11,7 @@ from portico.documents.pdf_text import (
     BODY,
     DIVIDER_COLOR,
     LABEL,
+    MUTED,
     MUTED_COLOR,
     PRIMARY_COLOR,
     PRIMARY_CONTAINER_COLOR,
@@ -53,6 +54,13 @@ ITEMS_STYLE: list[Any] = [
 ]
 
 
+class ItemRow(NamedTuple):
+    text: str
+    numbers: Sequence[str]
+    # Printed below `text`.
+    detail: str | None = None
+
+
 def build_columns(cells: Sequence[Sequence[Flowable]], width_shares: Sequence[float]) -> Table:
     widths = [CONTENT_WIDTH * share for share in width_shares]
     # Without splitInRow, a cell taller than a page raises LayoutError.
@@ -64,19 +72,21 @@ def build_panel(content: Sequence[Flowable], trailing: Flowable) -> Table:
     return Table([[content, trailing]], widths, style=PANEL_STYLE, cornerRadii=(8, 8, 8, 8))
 
 
-def build_item_table(headers: Sequence[str], rows: Sequence[Sequence[str]]) -> Table:
+def build_item_table(headers: Sequence[str], rows: Sequence[ItemRow]) -> Table:
     """Wrap the first column, fit the others to their numbers, and repeat the header on every page."""
-    _, *number_columns = zip(headers, *rows, strict=True)
+    number_columns = zip(headers[1:], *(row.numbers for row in rows), strict=True)
     number_widths = [measure_column(column) + COLUMN_GAP for column in number_columns]
     return LongTable(
-        [
-            [header.upper() for header in headers],
-            *([build_paragraph(text), *numbers] for text, *numbers in rows),
-        ],
+        [[header.upper() for header in headers], *([build_text_cell(row), *row.numbers] for row in rows)],
         [CONTENT_WIDTH - sum(number_widths), *number_widths],
         style=ITEMS_STYLE,
         repeatRows=1,
     )
+
+
+def build_text_cell(row: ItemRow) -> list[Flowable]:
+    text = build_paragraph(row.text)
+    return [text, build_paragraph(row.detail, MUTED)] if row.detail else [text]
 
 
 def measure_column(texts: Sequence[str]) -> float:

@@ -12,8 +12,8 @@ from multiprocessing.connection import Connection
 
 from portico.core.contract import ErrorCode
 from portico.core.errors import UnavailableError
-from portico.documents.invoice_pdf import render_invoice_pdf
-from portico.documents.invoice_sections import InvoiceDocument
+from portico.documents.pdf_pages import render_pdf
+from portico.documents.shared_sections import PdfDocument
 
 PROCESS_NAME = "pdf_worker"
 
@@ -30,11 +30,11 @@ class PdfWorker:
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix=PROCESS_NAME)
         self._connection: Connection | None = None
 
-    async def render_document(self, document: InvoiceDocument) -> bytes:
+    async def render_document(self, document: PdfDocument) -> bytes:
         """Raise PdfUnavailableError if the process exits. The next call starts another."""
         return await asyncio.get_running_loop().run_in_executor(self._executor, self._send_request, document)
 
-    def _send_request(self, document: InvoiceDocument) -> bytes:
+    def _send_request(self, document: PdfDocument) -> bytes:
         if self._connection is None:
             self._connection = start_process()
         try:
@@ -61,4 +61,4 @@ def serve_requests(connection: Connection) -> None:
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     with suppress(EOFError, ConnectionError):
         while True:
-            connection.send_bytes(render_invoice_pdf(connection.recv()))
+            connection.send_bytes(render_pdf(connection.recv()))

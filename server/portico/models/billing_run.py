@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.core.money import ZERO
-from portico.models.base import Record
+from portico.models.base import Base, Record
 
 
 class BillingRun(Record):
@@ -32,3 +32,9 @@ class BillingRun(Record):
 
 
 IS_RUNNING = BillingRun.finished_at.is_(None)
+
+
+class SuggestionDismissal(Base):
+    __tablename__ = "suggestion_dismissals"
+
+    key: Mapped[str] = mapped_column(primary_key=True)

@@ -1,8 +1,9 @@
 from datetime import date, datetime
 from decimal import Decimal
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CheckConstraint, Numeric
+from sqlalchemy import CheckConstraint, ForeignKey, Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Base, Versioned
@@ -21,6 +22,8 @@ class Center(Versioned, Base):
     tax_id: Mapped[str | None]
     contact_email: Mapped[str | None]
     contact_phone: Mapped[str | None]
+    # The logo.
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"))
     time_zone: Mapped[str]
     currency: Mapped[str]
     tax_percent: Mapped[Decimal] = mapped_column(Numeric(6, 3))

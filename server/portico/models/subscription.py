@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Record, Versioned
 
+UNIQUE_SUGGESTION_CONSTRAINT = "uq_pending_items_suggestion_key"
+
 
 class Subscription(Versioned, Record):
     """A member's plan, or a company's monthly item. It is a copy of its terms; only its dates change."""
@@ -39,3 +41,5 @@ class PendingItem(Versioned, Record):
     quantity: Mapped[Decimal]
     unit_price: Mapped[Decimal]
     created_at: Mapped[datetime]
+    # The suggestion of a run's preview for which staff added the item.
+    suggestion_key: Mapped[str | None] = mapped_column(unique=True)

@@ -29,7 +29,10 @@ async def test_preview_describes_rows_and_saves_nothing(staff_client, factory):
             "email": "jose@example.com",
             "name": "José Núñez",
             "company": "Faro",
+            "companyIndex": 0,
+            "phone": None,
             "planName": "Private Office",
+            "startDate": "2027-01-01",
             "openingBalance": "120.50",
             "isExisting": False,
         }

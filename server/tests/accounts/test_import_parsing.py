@@ -1,3 +1,4 @@
+from datetime import date
 from decimal import Decimal
 
 import pytest
@@ -37,7 +38,7 @@ VARIANTS = {
 
 
 def parse_content(content):
-    return parse_file(content, plans=PLANS, currency="USD")
+    return parse_file(content, plans=PLANS, currency="USD", default_start_date=date(2027, 1, 1))
 
 
 def list_errors(content):

@@ -2,10 +2,12 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.api.common.photos import PhotoId, PhotoResponse
 from portico.core.contract import LINK_PAGE_PREFIX
 from portico.schemas.accounts.center import CenterResponse
-from portico.services.accounts import welcome_page
+from portico.services.accounts import center_logo, welcome_page
 from portico.services.common import center
+from portico.services.common.photos import PhotoSize
 
 router = APIRouter(tags=["Center"])
 
@@ -13,6 +15,13 @@ router = APIRouter(tags=["Center"])
 @router.get("/center")
 async def get_center(actor: CurrentActor, runtime: CurrentRuntime) -> CenterResponse:
     return center.build_center_response(actor=actor, adapters=runtime.adapters)
+
+
+@router.get("/center/logos/{photoId}", response_class=PhotoResponse)
+async def get_center_logo(
+    photo_id: PhotoId, db: Database, _actor: CurrentActor, size: PhotoSize = "full"
+) -> PhotoResponse:
+    return PhotoResponse(await center_logo.get_logo(db, photo_id=photo_id, size=size))
 
 
 @router.get("/", include_in_schema=False)

@@ -1,10 +1,13 @@
 from fastapi import APIRouter
 
-from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database, DetachedActor
+from portico.api.common.photos import PhotoFile, create_photo_upload_router
 from portico.schemas.accounts.center import CenterChoices, CenterResponse, CenterUpdate
-from portico.services.accounts import center_settings
+from portico.services.accounts import center_logo, center_settings
+from portico.services.common import photos
 
 router = APIRouter(prefix="/center")
+upload_router = create_photo_upload_router("/center")
 
 
 @router.get("/choices")
@@ -17,3 +20,15 @@ async def update_center(
     body: CenterUpdate, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> CenterResponse:
     return await center_settings.update_center(db, actor=actor, request=body, adapters=runtime.adapters)
+
+
+@upload_router.put("/logo")
+async def set_center_logo(file: PhotoFile, actor: DetachedActor, runtime: CurrentRuntime) -> CenterResponse:
+    renditions = await photos.decode_photo(file)
+    async with runtime.begin_transaction() as db:
+        return await center_logo.set_logo(db, actor=actor, renditions=renditions, adapters=runtime.adapters)
+
+
+@router.delete("/logo")
+async def delete_center_logo(db: Database, actor: CurrentActor, runtime: CurrentRuntime) -> CenterResponse:
+    return await center_logo.set_logo(db, actor=actor, renditions=None, adapters=runtime.adapters)

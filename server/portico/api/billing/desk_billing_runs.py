@@ -5,8 +5,13 @@ from fastapi import APIRouter, Path
 
 from portico.api.common.dependencies import CurrentActor, Database
 from portico.api.common.idempotency import Idempotency
-from portico.schemas.billing.billing_runs import BillingPreview, BillingRunRequest, BillingRunResponse
-from portico.services.billing.runs import billing_runs, run_previews
+from portico.schemas.billing.billing_runs import (
+    BillingPreview,
+    BillingRunRequest,
+    BillingRunResponse,
+    DismissalRequest,
+)
+from portico.services.billing.runs import billing_runs, run_previews, suggestions
 
 router = APIRouter(prefix="/billing-runs")
 
@@ -14,6 +19,11 @@ router = APIRouter(prefix="/billing-runs")
 @router.post("/preview")
 async def preview_billing_run(body: BillingRunRequest, db: Database, actor: CurrentActor) -> BillingPreview:
     return await run_previews.preview_run(db, actor=actor, request=body)
+
+
+@router.post("/dismissals", status_code=204)
+async def dismiss_suggestion(body: DismissalRequest, db: Database) -> None:
+    await suggestions.dismiss_suggestion(db, key=body.key)
 
 
 @router.post("", status_code=202)

@@ -27,6 +27,14 @@ async def export_invoices(period: Period, db: Database, actor: CurrentActor) -> 
     return CsvResponse(content, headers=build_download_headers(f"invoices_{period.start}_{period.end}.csv"))
 
 
+@router.get("/credit-notes")
+async def export_credit_notes(period: Period, db: Database, actor: CurrentActor) -> CsvResponse:
+    content = await exports.export_credit_notes(db, actor=actor, period=period)
+    return CsvResponse(
+        content, headers=build_download_headers(f"credit-notes_{period.start}_{period.end}.csv")
+    )
+
+
 @router.get("/payments")
 async def export_payments(period: Period, db: Database, actor: CurrentActor) -> CsvResponse:
     content = await exports.export_payments(db, actor=actor, period=period)

@@ -5,8 +5,10 @@ from fastapi import APIRouter, Path
 
 from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Cursor, Database, DetachedActor
 from portico.api.common.downloads import PdfResponse, build_download_headers
+from portico.models.invoice import Invoice
 from portico.schemas.billing.invoices import InvoiceResponse, StatementPage
-from portico.services.billing.invoices import invoice_documents, invoice_queries
+from portico.services.billing import pdf_rendering
+from portico.services.billing.invoices import invoice_queries
 
 router = APIRouter(prefix="/invoices", tags=["Billing"])
 
@@ -27,5 +29,5 @@ async def get_invoice(invoice_id: InvoiceId, db: Database, actor: CurrentActor) 
 async def get_invoice_pdf(
     invoice_id: InvoiceId, runtime: CurrentRuntime, actor: DetachedActor
 ) -> PdfResponse:
-    pdf = await invoice_documents.render_visible_invoice(runtime, actor=actor, invoice_id=invoice_id)
+    pdf = await pdf_rendering.render_visible_document(runtime, Invoice, invoice_id, actor=actor)
     return PdfResponse(pdf.content, headers=build_download_headers(pdf.file_name))

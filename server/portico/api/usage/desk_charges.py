@@ -6,7 +6,7 @@ from fastapi import APIRouter, Path
 from portico.api.common.dependencies import CompanyId, CurrentActor, Database
 from portico.api.common.idempotency import Idempotency
 from portico.schemas.usage.charges import (
-    ItemRequest,
+    PendingItemRequest,
     PendingItemResponse,
     PendingItemUpdate,
     SubscriptionRequest,
@@ -50,7 +50,11 @@ async def remove_subscription(subscription_id: SubscriptionId, db: Database) -> 
 
 @router.post("/companies/{companyId}/pending-items", status_code=201)
 async def create_pending_item(
-    company_id: CompanyId, body: ItemRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+    company_id: CompanyId,
+    body: PendingItemRequest,
+    db: Database,
+    actor: CurrentActor,
+    idempotency: Idempotency,
 ) -> PendingItemResponse:
     return idempotency.store_response(
         await company_charges.create_pending_item(db, actor=actor, company_id=company_id, request=body)

@@ -84,9 +84,12 @@ CREATE TABLE pending_items (
     quantity numeric(18, 2) NOT NULL,
     unit_price numeric(18, 2) NOT NULL,
     created_at timestamptz NOT NULL,
+    suggestion_key text CONSTRAINT uq_pending_items_suggestion_key UNIQUE,
     version integer NOT NULL DEFAULT 1
 );
 CREATE INDEX ix_pending_items_company_id ON pending_items (company_id);
+
+CREATE TABLE suggestion_dismissals (key text CONSTRAINT pk_suggestion_dismissals PRIMARY KEY);
 
 CREATE TABLE credit_notes (
     id uuid CONSTRAINT pk_credit_notes PRIMARY KEY,
@@ -163,6 +166,7 @@ ALTER TABLE billing_runs ALTER due_date SET NOT NULL;
 
 ALTER TABLE center
     ADD last_credit_note_sequence integer NOT NULL DEFAULT 0,
+    ADD photo_id uuid CONSTRAINT fk_center_photo_id REFERENCES photos ON DELETE SET NULL,
     ADD first_run_month date,
     ADD last_run_month date;
 

@@ -1,7 +1,8 @@
 from decimal import Decimal
 from typing import Annotated
+from uuid import UUID
 
-from pydantic import MISSING, AfterValidator, BaseModel, Field
+from pydantic import MISSING, AfterValidator, BaseModel, Field, computed_field
 from pydantic_core import PydanticCustomError
 
 from portico.core import regions
@@ -72,12 +73,17 @@ class CenterDetails(VersionedResponse):
     tax_percent: Quantity
     payment_terms_days: int
     transfer_instructions: str | None
+    photo_id: UUID | None = Field(exclude=True)
 
 
 class CenterResponse(CenterDetails):
     # The current offset. The app derives the center's date from it, without a time-zone database.
     utc_offset_minutes: int
     accepts_cards: bool
+
+    @computed_field
+    def logo_url(self) -> str | None:
+        return f"/center/logos/{self.photo_id}" if self.photo_id else None
 
 
 class CenterChoices(ResponseSchema):

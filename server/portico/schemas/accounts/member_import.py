@@ -1,9 +1,23 @@
+from datetime import date
 from typing import Literal
 
 from portico.schemas.common.base import ResponseSchema
 from portico.schemas.common.fields import Money
 
-ImportColumn = Literal["email", "name", "company", "plan", "openingBalance"]
+ImportColumn = Literal[
+    "email",
+    "name",
+    "company",
+    "plan",
+    "openingBalance",
+    "phone",
+    "startDate",
+    "billingAddress",
+    "taxId",
+    "purchaseOrder",
+    "billingEmail",
+]
+StartMonth = Literal["current", "next"]
 ImportErrorCode = Literal[
     "missing_column",
     "duplicate_column",
@@ -19,6 +33,13 @@ ImportErrorCode = Literal[
     "ambiguous_amount",
     "negative_amount",
     "amount_too_large",
+    "archived_plan",
+    "invalid_address",
+    "invalid_date",
+    "ambiguous_date",
+    "rounded_number",
+    "conflicting_value",
+    "repeated_balance",
 ]
 
 
@@ -37,7 +58,11 @@ class ImportRowResponse(ResponseSchema):
     email: str
     name: str
     company: str
+    # Equal for the rows that become one company.
+    company_index: int
+    phone: str | None
     plan_name: str | None
+    start_date: date
     opening_balance: Money
     # The address is or was a member's, so the row is skipped.
     is_existing: bool
@@ -46,6 +71,8 @@ class ImportRowResponse(ResponseSchema):
 class ImportSummary(ResponseSchema):
     new_member_count: int
     existing_member_count: int
+    # The companies that the import creates.
+    company_count: int
     opening_balance_count: int
     opening_balance_total: Money
 

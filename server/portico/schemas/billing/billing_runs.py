@@ -4,7 +4,16 @@ from uuid import UUID
 
 from portico.schemas.common.base import RequestSchema, ResponseSchema
 from portico.schemas.common.company_summary import CompanySummary
-from portico.schemas.common.fields import DateInput, Instant, Money, Month, MonthInput, ShownAmount
+from portico.schemas.common.fields import (
+    DateInput,
+    Instant,
+    Money,
+    Month,
+    MonthInput,
+    Quantity,
+    ShortText,
+    ShownAmount,
+)
 
 
 class ReviewReason(StrEnum):
@@ -16,6 +25,16 @@ class ReviewReason(StrEnum):
     OVERAGE = "overage"
     CREDIT = "credit"
     PENDING_ITEM = "pending_item"
+
+
+class SuggestionReason(StrEnum):
+    REPEATED_LINE = "repeated_line"
+    MISSING_POSTAGE = "missing_postage"
+    USAGE_WITHOUT_PLAN = "usage_without_plan"
+
+
+class DismissalRequest(RequestSchema):
+    key: ShortText
 
 
 class BillingRunRequest(RequestSchema):
@@ -36,6 +55,18 @@ class BillingPreviewItem(ResponseSchema):
     difference: Money
 
 
+class Suggestion(ResponseSchema):
+    """A charge that is possibly missing from a run."""
+
+    key: str
+    company: CompanySummary
+    reason: SuggestionReason
+    description: str
+    quantity: Quantity
+    # Known only for a repeated line.
+    unit_price: Money | None
+
+
 class BillingPreview(ResponseSchema):
     """Excluded companies stay in the lists, and are left out of the counts and totals."""
 
@@ -50,6 +81,7 @@ class BillingPreview(ResponseSchema):
     exceptions: list[BillingPreviewItem]
     unchanged: list[BillingPreviewItem]
     unchanged_total: Money
+    suggestions: list[Suggestion]
     running_run_id: UUID | None
 
 

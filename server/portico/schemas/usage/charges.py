@@ -27,6 +27,12 @@ class SubscriptionUpdate(EditRequest):
     end_date: DateInput | MISSING | None = MISSING
 
 
+class PendingItemRequest(ItemRequest):
+    suggestion_key: ShortText | None = Field(
+        default=None, description="Removes that suggestion from the preview of a billing run."
+    )
+
+
 class PendingItemUpdate(ItemRequest, EditRequest):
     pass
 

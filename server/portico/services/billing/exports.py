@@ -1,6 +1,5 @@
 """Builds the accountant's CSV files. A column's label is its header."""
 
-import codecs
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
@@ -10,17 +9,14 @@ from sqlalchemy import SQLColumnExpression, Text, func, literal, select, union_a
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds
-from portico.core.pagination import AnyRow, AnySelect
-from portico.documents.csv_rows import encode_rows
-from portico.models.center import Center
+from portico.core.pagination import AnySelect
+from portico.models.credit import CreditNote
 from portico.models.invoice import Invoice
 from portico.models.member import Member
 from portico.models.payment import Payment, PaymentMethod, PaymentStatus
 from portico.services.billing.invoices.issuing import InvalidPeriodError
 from portico.services.common.actor import Actor
-
-# Other requests run between batches, so this bounds how long an export holds the event loop.
-BATCH_ROW_COUNT = 200
+from portico.services.common.csv_files import build_csv
 
 
 @dataclass(frozen=True)
@@ -58,6 +54,26 @@ async def export_invoices(db: AsyncSession, *, actor: Actor, period: ExportPerio
         )
         .where(Invoice.issued_at.between(period.start, period.end))
         .order_by(Invoice.issued_at, Invoice.sequence)
+    )
+    return await build_csv(db, statement, actor.center)
+
+
+async def export_credit_notes(db: AsyncSession, *, actor: Actor, period: ExportPeriod) -> bytes:
+    """Write the credited amounts as positive numbers, as the PDF does."""
+    statement = (
+        select(
+            CreditNote.number.label("Credit note"),
+            CreditNote.issued_at.label("Issue date"),
+            CreditNote.bill_to_name.label("Member"),
+            CreditNote.bill_to_company.label("Company"),
+            CreditNote.currency.label("Currency"),
+            CreditNote.subtotal.label("Subtotal"),
+            func.trim_scale(CreditNote.tax_percent).cast(Text).label("Tax percent"),
+            CreditNote.tax.label("Tax"),
+            CreditNote.total.label("Total"),
+        )
+        .where(CreditNote.issued_at.between(period.start, period.end))
+        .order_by(CreditNote.issued_at, CreditNote.sequence)
     )
     return await build_csv(db, statement, actor.center)
 
@@ -101,16 +117,3 @@ def select_entries(
         .outerjoin(Member, Member.id == staff_id)
         .where(Payment.status == PaymentStatus.SUCCEEDED, Payment.method != PaymentMethod.CREDIT)
     )
-
-
-async def build_csv(db: AsyncSession, statement: AnySelect, center: Center) -> bytes:
-    result = await db.stream(statement.execution_options(yield_per=BATCH_ROW_COUNT))
-    # Excel reads UTF-8 only after a byte-order mark.
-    chunks = [codecs.BOM_UTF8, encode_rows([result.keys()])]
-    async for rows in result.partitions():
-        chunks.append(encode_rows(convert_instants_to_dates(row, center) for row in rows))
-    return b"".join(chunks)
-
-
-def convert_instants_to_dates(row: AnyRow, center: Center) -> list[object]:
-    return [center.get_date(value) if isinstance(value, datetime) else value for value in row]

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
 from portico.core.images import Renditions, build_renditions
+from portico.models.center import Center
 from portico.models.mail_notice import MailNotice
 from portico.models.member import Member
 from portico.models.photo import Photo
@@ -33,7 +34,7 @@ async def create_photo(db: AsyncSession, *, renditions: Renditions) -> UUID:
 
 
 async def replace_photo(
-    db: AsyncSession, *, owner: Member | Room | MailNotice, renditions: Renditions | None
+    db: AsyncSession, *, owner: Center | Member | Room | MailNotice, renditions: Renditions | None
 ) -> None:
     """Replace the photo of the locked `owner`, or remove it if `renditions` is None."""
     previous_photo_id = owner.photo_id

@@ -7,13 +7,15 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent, ErrorCode
+from portico.core.database import translate_violation
 from portico.core.errors import ConflictError, RuleError
 from portico.core.money import round_money
 from portico.models.invoice_line import InvoiceLine
-from portico.models.subscription import PendingItem, Subscription
+from portico.models.subscription import UNIQUE_SUGGESTION_CONSTRAINT, PendingItem, Subscription
 from portico.schemas.common.base import EditRequest
 from portico.schemas.usage.charges import (
     ItemRequest,
+    PendingItemRequest,
     PendingItemResponse,
     PendingItemUpdate,
     SubscriptionRequest,
@@ -37,6 +39,10 @@ class PlanOverlapError(ConflictError):
 
 class PendingItemInvoicedError(ConflictError):
     code = ErrorCode.PENDING_ITEM_INVOICED
+
+
+class SuggestionAlreadyAddedError(ConflictError):
+    code = ErrorCode.SUGGESTION_ALREADY_ADDED
 
 
 async def list_subscriptions(
@@ -136,12 +142,13 @@ def match_invoiced() -> ColumnElement[bool]:
 
 
 async def create_pending_item(
-    db: AsyncSession, *, actor: Actor, company_id: UUID, request: ItemRequest
+    db: AsyncSession, *, actor: Actor, company_id: UUID, request: PendingItemRequest
 ) -> PendingItemResponse:
     company = await locks.lock_company(db, company_id=company_id)
-    return await save_pending_item(
-        db, actor=actor, item=PendingItem(company_id=company.id, created_at=actor.now), request=request
-    )
+    item = PendingItem(company_id=company.id, created_at=actor.now, suggestion_key=request.suggestion_key)
+    duplicate_error = SuggestionAlreadyAddedError(f"suggestionKey={item.suggestion_key} has a pending item")
+    with translate_violation(UNIQUE_SUGGESTION_CONSTRAINT, duplicate_error):
+        return await save_pending_item(db, actor=actor, item=item, request=request)
 
 
 async def update_pending_item(

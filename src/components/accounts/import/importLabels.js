@@ -33,6 +33,18 @@ const MESSAGES_BY_CODE = {
   negative_amount:
     'is negative. Clear it, and add the credit to a later invoice.',
   amount_too_large: 'is too large. It must be under 10,000,000.',
+  archived_plan: 'is archived. Restore it under Plans, or name another.',
+  invalid_address:
+    'is over 4,000 characters or has a hidden one. Type it again.',
+  invalid_date: "isn't a date from 2000 to 2099. Write it like 2027-03-04.",
+  ambiguous_date:
+    'could have the day or the month first. Write it like 2027-03-04 or 4 Mar 2027.',
+  rounded_number:
+    'was shortened by your spreadsheet. Format the column as text and type it again.',
+  conflicting_value:
+    'differs from an earlier row of this company. Make them the same, or clear one.',
+  repeated_balance:
+    "is also in an earlier row of this company. Put the company's total in one row, and clear the others.",
 };
 
 export function describeRowError({ code, value }) {

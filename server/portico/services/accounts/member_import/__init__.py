@@ -1,19 +1,26 @@
 """Imports members from CSV. The preview and the import read a file through the same function."""
 
 import asyncio
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
 
 from sqlalchemy import Text, any_, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.dates import add_months
 from portico.core.money import ZERO
+from portico.models.company import Company
 from portico.models.member import Member, Role
 from portico.models.plan import Plan
-from portico.schemas.accounts.member_import import ImportPreview, ImportSummary
+from portico.schemas.accounts.member_import import ImportPreview, ImportRowError, ImportSummary, StartMonth
 from portico.services.accounts import invitations
 from portico.services.accounts.invitations import NewMember
-from portico.services.accounts.member_import.errors import InvalidRowsError
-from portico.services.accounts.member_import.rows import ParsedFile, parse_file
+from portico.services.accounts.member_import import company_groups
+from portico.services.accounts.member_import.company_groups import CompanyGroup
+from portico.services.accounts.member_import.errors import InvalidRowsError, build_row_error
+from portico.services.accounts.member_import.rows import ImportRow, ParsedFile, parse_file
 from portico.services.billing.invoices import issuing
 from portico.services.common import locks, members
 from portico.services.common.actor import Actor
@@ -22,54 +29,104 @@ from portico.services.common.companies import Recipient
 MAX_LISTED_ERRORS = 200
 
 
-async def preview_import(db: AsyncSession, *, actor: Actor, content: bytes) -> ImportPreview:
-    parsed_file = await read_file(db, content=content, currency=actor.center.currency)
+@dataclass(frozen=True)
+class ImportOptions:
+    group_by_company: bool
+    start_month: StartMonth
+
+
+async def preview_import(
+    db: AsyncSession, *, actor: Actor, content: bytes, options: ImportOptions
+) -> ImportPreview:
+    parsed_file, groups = await read_file(db, actor=actor, content=content, options=options)
+    errors = list_errors(parsed_file, groups)
     return ImportPreview(
-        **dict(summarize_file(parsed_file)),
+        **dict(summarize_file(parsed_file, groups)),
         rows=parsed_file.rows,
         ignored_columns=parsed_file.ignored_columns,
-        error_count=len(parsed_file.errors),
-        errors=parsed_file.errors[:MAX_LISTED_ERRORS],
+        error_count=len(errors),
+        errors=errors[:MAX_LISTED_ERRORS],
     )
 
 
-async def import_members(db: AsyncSession, *, actor: Actor, content: bytes, public_url: str) -> ImportSummary:
+async def import_members(
+    db: AsyncSession, *, actor: Actor, content: bytes, options: ImportOptions, public_url: str
+) -> ImportSummary:
     """Add every new member or none. Imports are serialized, so a concurrent repeat skips every row."""
     await locks.lock_member_import(db)
     await locks.lock_plans(db)
-    parsed_file = await read_file(db, content=content, currency=actor.center.currency)
-    if errors := parsed_file.errors:
+    parsed_file, groups = await read_file(db, actor=actor, content=content, options=options)
+    if errors := list_errors(parsed_file, groups):
         raise InvalidRowsError(f"{errors[0].message} (error 1 of {len(errors)})")
     new_members, balances = [], []
-    for row in parsed_file.new_rows:
-        member = members.build_member(email=row.email, name=row.name, role=Role.MEMBER, now=actor.now)
-        company = members.start_company(member, name=row.company)
+    for group in groups:
+        group_members = [build_new_member(row, actor.now) for row in group.rows]
+        contact, *colleagues = (new_member.member for new_member in group_members)
+        company = build_company(group, contact, colleagues)
         db.add(company)
-        new_members.append(NewMember(member, row.plan, actor.current_month))
-        balances.append((Recipient(company, [member]), row.opening_balance))
+        new_members += group_members
+        balances.append((Recipient(company, [contact]), group.opening_balance))
     await invitations.add_members(db, actor=actor, new_members=new_members, public_url=public_url)
     await issuing.issue_opening_balances(db, actor=actor, balances=balances)
-    return summarize_file(parsed_file)
+    return summarize_file(parsed_file, groups)
 
 
-async def read_file(db: AsyncSession, *, content: bytes, currency: str) -> ParsedFile:
-    """Parse `content` in a thread, and mark the rows whose address is or was a member's."""
-    plans = (await db.scalars(select(Plan).where(~Plan.archived))).all()
-    parsed_file = await asyncio.to_thread(parse_file, content, plans=plans, currency=currency)
+def build_new_member(row: ImportRow, now: datetime) -> NewMember:
+    member = members.build_member(email=row.email, name=row.name, role=Role.MEMBER, now=now)
+    member.phone = row.phone
+    return NewMember(member, row.plan, row.start_date)
+
+
+def build_company(group: CompanyGroup, contact: Member, colleagues: Sequence[Member]) -> Company:
+    company = members.start_company(contact, name=group.rows[0].company)
+    company.billing_address = group.find_billing_value("billingAddress")
+    company.tax_id = group.find_billing_value("taxId")
+    company.purchase_order = group.find_billing_value("purchaseOrder")
+    company.billing_email = group.find_billing_value("billingEmail")
+    for colleague in colleagues:
+        members.join_company(colleague, company)
+    return company
+
+
+async def read_file(
+    db: AsyncSession, *, actor: Actor, content: bytes, options: ImportOptions
+) -> tuple[ParsedFile, list[CompanyGroup]]:
+    """Parse `content` in a thread, mark the rows whose address is or was a member's, and group the others."""
+    parsed_file = await asyncio.to_thread(
+        parse_file,
+        content,
+        plans=(await db.scalars(select(Plan))).all(),
+        currency=actor.center.currency,
+        default_start_date=add_months(actor.current_month, 1 if options.start_month == "next" else 0),
+    )
     emails = literal([row.email for row in parsed_file.rows], ARRAY(Text))
     known_emails = union_all(select(Member.email), select(func.unnest(Member.previous_emails))).subquery()
     existing_emails = set(await db.scalars(select(known_emails).where(known_emails.c.email == any_(emails))))
     for row in parsed_file.rows:
         row.is_existing = row.email in existing_emails
-    return parsed_file
+    return parsed_file, company_groups.group_rows(parsed_file.rows, group_by_company=options.group_by_company)
 
 
-def summarize_file(parsed_file: ParsedFile) -> ImportSummary:
+def list_errors(parsed_file: ParsedFile, groups: Sequence[CompanyGroup]) -> list[ImportRowError]:
+    """Add the errors that only a new row can have to those of the file, in row order."""
+    errors = parsed_file.errors + [
+        build_row_error("archived_plan", row_number=row.row_number, column="plan", value=row.plan.name)
+        for row in parsed_file.new_rows
+        if row.plan and row.plan.archived
+    ]
+    for group in groups:
+        errors += company_groups.find_conflicting_values(group)
+        errors += company_groups.find_repeated_balances(group)
+    return sorted(errors, key=lambda error: error.row_number)
+
+
+def summarize_file(parsed_file: ParsedFile, groups: Sequence[CompanyGroup]) -> ImportSummary:
     new_rows = parsed_file.new_rows
-    balances = [row.opening_balance for row in new_rows if row.opening_balance]
+    balances = [group.opening_balance for group in groups if group.opening_balance]
     return ImportSummary(
         new_member_count=len(new_rows),
         existing_member_count=len(parsed_file.rows) - len(new_rows),
+        company_count=len(groups),
         opening_balance_count=len(balances),
         opening_balance_total=sum(balances, ZERO),
     )

@@ -1,7 +1,7 @@
 from portico.core.contract import ErrorCode
 from portico.core.errors import RuleError
 from portico.schemas.accounts.member_import import ImportColumn, ImportErrorCode, ImportRowError
-from portico.schemas.common.fields import MAX_AMOUNT, MAX_SHORT_TEXT_LENGTH
+from portico.schemas.common.fields import MAX_AMOUNT, MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH
 
 MAX_QUOTED_VALUE_LENGTH = 80
 
@@ -20,6 +20,13 @@ REASONS_BY_CODE: dict[ImportErrorCode, str] = {
     "ambiguous_amount": "has a decimal or a thousands separator; write two decimals, as in 1234.00 or 1.23",
     "negative_amount": "is negative; clear it and add the credit to a later invoice",
     "amount_too_large": f"exceeds {MAX_AMOUNT}",
+    "archived_plan": "is archived; restore the plan or name another",
+    "invalid_address": f"must have at most {MAX_LONG_TEXT_LENGTH} characters and no NUL",
+    "invalid_date": "is not a day, month and year from 2000 to 2099; write it as YYYY-MM-DD",
+    "ambiguous_date": "can have the day or the month first; write it as YYYY-MM-DD, or name the month",
+    "rounded_number": "is in scientific notation and has lost digits; format the column as text",
+    "conflicting_value": "differs from an earlier row of the same company; make them equal or clear one",
+    "repeated_balance": "is also in an earlier row of the same company; put the company's total in one row",
 }
 
 

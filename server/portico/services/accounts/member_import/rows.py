@@ -1,7 +1,9 @@
 """Validates the cells of an import file. Runs no SQL, so it can run in a thread."""
 
+import re
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
 from typing import Any
 
@@ -9,13 +11,18 @@ from pydantic import TypeAdapter, ValidationError
 
 from portico.models.plan import Plan
 from portico.schemas.accounts.member_import import ImportColumn, ImportErrorCode, ImportRowError
-from portico.schemas.common.fields import EmailAddress, ShortText
+from portico.schemas.common.fields import EmailAddress, LongText, ShortText
 from portico.services.accounts.member_import.amounts import parse_amount
+from portico.services.accounts.member_import.dates import parse_date
 from portico.services.accounts.member_import.errors import InvalidCellError, build_row_error
 from portico.services.accounts.member_import.table import read_table
 
+BILLING_COLUMNS: tuple[ImportColumn, ...] = ("billingAddress", "taxId", "purchaseOrder", "billingEmail")
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(EmailAddress)
 NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(ShortText)
+ADDRESS_ADAPTER: TypeAdapter[str] = TypeAdapter(LongText)
+# A spreadsheet saves a number of 12 or more digits as 4.42079E+11.
+ROUNDED_NUMBER_PATTERN = re.compile(r"\d(?:[.,]\d+)?[eE]\+\d+")
 
 
 @dataclass
@@ -23,10 +30,19 @@ class ImportRow:
     row_number: int
     email: str
     name: str
-    company: str
+    # Empty if the file names no company.
+    company_cell: str
     plan: Plan | None
     opening_balance: Decimal
+    phone: str | None
+    start_date: date
+    billing_values: dict[ImportColumn, str]
     is_existing: bool = False
+    company_index: int = 0
+
+    @property
+    def company(self) -> str:
+        return self.company_cell or self.name
 
     @property
     def plan_name(self) -> str | None:
@@ -44,7 +60,9 @@ class ParsedFile:
         return [row for row in self.rows if not row.is_existing]
 
 
-def parse_file(content: bytes, *, plans: Sequence[Plan], currency: str) -> ParsedFile:
+def parse_file(
+    content: bytes, *, plans: Sequence[Plan], currency: str, default_start_date: date
+) -> ParsedFile:
     table = read_table(content)
     seen_emails: set[str] = set()
     parsers_by_column: dict[ImportColumn, Callable[[str], Any]] = {
@@ -53,6 +71,12 @@ def parse_file(content: bytes, *, plans: Sequence[Plan], currency: str) -> Parse
         "company": lambda cell: cell and parse_name(cell),
         "plan": lambda cell: find_plan(cell, plans),
         "openingBalance": lambda cell: parse_amount(cell, currency),
+        "phone": parse_identifier,
+        "startDate": lambda cell: parse_date(cell) if cell else default_start_date,
+        "billingAddress": lambda cell: cell and validate_cell(cell, ADDRESS_ADAPTER, "invalid_address"),
+        "taxId": parse_identifier,
+        "purchaseOrder": parse_identifier,
+        "billingEmail": lambda cell: cell and validate_cell(cell, EMAIL_ADAPTER, "invalid_email"),
     }
     rows, errors = [], list(table.errors)
     for record in table.records:
@@ -67,7 +91,7 @@ def parse_file(content: bytes, *, plans: Sequence[Plan], currency: str) -> Parse
                 )
         if values.keys() == parsers_by_column.keys():
             rows.append(build_row(record.row_number, values))
-    return ParsedFile(rows, sorted(errors, key=lambda error: error.row_number), table.ignored_columns)
+    return ParsedFile(rows, errors, table.ignored_columns)
 
 
 def build_row(row_number: int, values: dict[ImportColumn, Any]) -> ImportRow:
@@ -75,9 +99,12 @@ def build_row(row_number: int, values: dict[ImportColumn, Any]) -> ImportRow:
         row_number=row_number,
         email=values["email"],
         name=values["name"],
-        company=values["company"] or values["name"],
+        company_cell=values["company"],
         plan=values["plan"],
         opening_balance=values["openingBalance"],
+        phone=values["phone"],
+        start_date=values["startDate"],
+        billing_values={column: values[column] for column in BILLING_COLUMNS if values[column]},
     )
 
 
@@ -92,6 +119,13 @@ def parse_email(cell: str, seen_emails: set[str]) -> str:
 
 def parse_name(cell: str) -> str:
     return validate_cell(cell, NAME_ADAPTER, "invalid_text")
+
+
+def parse_identifier(cell: str) -> str | None:
+    """Parse optional text that a spreadsheet can mistake for a number."""
+    if ROUNDED_NUMBER_PATTERN.fullmatch(cell):
+        raise InvalidCellError("rounded_number")
+    return parse_name(cell) if cell else None
 
 
 def validate_cell(cell: str, adapter: TypeAdapter[str], error_code: ImportErrorCode) -> str:

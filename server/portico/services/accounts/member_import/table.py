@@ -12,6 +12,7 @@ from itertools import islice
 
 from charset_normalizer import from_bytes
 
+from portico.documents.csv_rows import unescape_formula
 from portico.schemas.accounts.member_import import ImportColumn, ImportRowError
 from portico.services.accounts.member_import import errors
 
@@ -26,8 +27,15 @@ TITLES_BY_COLUMN: dict[ImportColumn, tuple[str, ...]] = {
     "company": ("company", "companyname", "organization", "organisation"),
     "plan": ("plan", "planname", "membership"),
     "openingBalance": ("openingbalance", "balance", "balancedue"),
+    "phone": ("phone", "phonenumber", "telephone", "tel", "mobile"),
+    "startDate": ("startdate", "planstartdate", "start"),
+    "billingAddress": ("billingaddress", "invoiceaddress", "companyaddress"),
+    "taxId": ("taxid", "taxnumber", "vatid", "vatnumber"),
+    "purchaseOrder": ("purchaseorder", "purchaseordernumber", "ponumber", "po"),
+    "billingEmail": ("billingemail", "billingemailaddress", "invoiceemail"),
 }
-OPTIONAL_COLUMNS = ("openingBalance",)
+REQUIRED_COLUMNS = ("email", "name", "company", "plan")
+MULTILINE_COLUMNS = ("billingAddress",)
 
 
 @dataclass(frozen=True)
@@ -45,7 +53,8 @@ class Table:
 
     def get_cell(self, record: Record, column: ImportColumn) -> str:
         index = self.indexes_by_column.get(column)
-        return record.cells[index] if index is not None and index < len(record.cells) else ""
+        cell = record.cells[index] if index is not None and index < len(record.cells) else ""
+        return cell if column in MULTILINE_COLUMNS else join_lines(cell)
 
 
 def read_table(content: bytes) -> Table:
@@ -87,7 +96,17 @@ def read_records(text: str, delimiter: str, *, strict: bool) -> Iterator[Record]
     lines = io.StringIO(text, newline="")
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=strict)
     for row_number, cells in enumerate(reader, start=1):
-        yield Record(row_number, [unicodedata.normalize("NFC", " ".join(cell.split())) for cell in cells])
+        yield Record(row_number, [normalize_cell(cell) for cell in cells])
+
+
+def normalize_cell(cell: str) -> str:
+    """Collapse the whitespace of each line, and drop empty lines."""
+    lines = (" ".join(line.split()) for line in unescape_formula(cell).splitlines())
+    return unicodedata.normalize("NFC", "\n".join(filter(None, lines)))
+
+
+def join_lines(cell: str) -> str:
+    return cell.replace("\n", " ")
 
 
 def find_header(text: str) -> tuple[str, Record]:
@@ -125,11 +144,11 @@ def map_columns(header: Record) -> Table:
             table.indexes_by_column[column] = titles.index(title)
         elif title:
             table.errors.append(build_error("duplicate_column", column=column))
-        elif column not in OPTIONAL_COLUMNS:
+        elif column in REQUIRED_COLUMNS:
             table.errors.append(build_error("missing_column", column=column))
     used_indexes = table.indexes_by_column.values()
     table.ignored_columns = [
-        cell for index, cell in enumerate(header.cells) if cell and index not in used_indexes
+        join_lines(cell) for index, cell in enumerate(header.cells) if cell and index not in used_indexes
     ]
     return table
 

@@ -42,8 +42,8 @@ async def start_run(db: AsyncSession, *, actor: Actor, request: BillingRunReques
     if request.month > add_months(actor.current_month, MAX_MONTHS_AHEAD):
         raise MonthTooFarAheadError(f"month={request.month:%Y-%m} is over {MAX_MONTHS_AHEAD} months ahead")
     if request.expected_total is not None:
-        preview = await run_previews.preview_run(db, actor=actor, request=request)
-        shown_amounts.check_total(preview.total, expected_total=request.expected_total, actor=actor)
+        total = await run_previews.calculate_run_total(db, actor=actor, request=request)
+        shown_amounts.check_total(total, expected_total=request.expected_total, actor=actor)
     run = BillingRun(
         month=request.month,
         due_date=run_lines.get_due_date(request, actor),

@@ -21,7 +21,7 @@ from portico.schemas.billing.billing_runs import (
     ReviewReason,
 )
 from portico.services.billing import drafts
-from portico.services.billing.runs import run_lines
+from portico.services.billing.runs import run_lines, suggestions
 from portico.services.common.actor import Actor
 from portico.services.usage import account_loading, pricing
 from portico.services.usage.company_account import CompanyAccount, Source
@@ -45,10 +45,17 @@ async def preview_run(db: AsyncSession, *, actor: Actor, request: BillingRunRequ
         exceptions=[item for item in items if item.reasons],
         unchanged=[item for item in items if not item.reasons],
         unchanged_total=sum((item.total for item in included_items if not item.reasons), ZERO),
+        suggestions=await suggestions.list_suggestions(db, actor=actor, month=request.month),
         running_run_id=await db.scalar(
             select(BillingRun.id).where(IS_RUNNING, BillingRun.month == request.month)
         ),
     )
+
+
+async def calculate_run_total(db: AsyncSession, *, actor: Actor, request: BillingRunRequest) -> Decimal:
+    """Return the preview's `total`, without its comparisons and suggestions."""
+    items = await list_items(db, actor=actor, month=request.month, previous_totals={})
+    return sum((item.total for item in items if item.company.id not in request.excluded_company_ids), ZERO)
 
 
 async def fetch_invoiced_totals(db: AsyncSession, *, month: date) -> dict[UUID, Decimal]:

@@ -1,18 +1,19 @@
-"""Lays an invoice's sections out on pages."""
+"""Lays a document's sections out on pages."""
 
 from io import BytesIO
 
 from reportlab.lib.colors import HexColor
 from reportlab.pdfgen.canvas import Canvas
-from reportlab.platypus import BaseDocTemplate, Frame, PageTemplate
+from reportlab.platypus import BaseDocTemplate, Frame, PageTemplate, Spacer
 
-from portico.documents.invoice_sections import InvoiceDocument, build_sections
 from portico.documents.pdf_tables import MARGIN, PAGE_HEIGHT, PAGE_WIDTH
 from portico.documents.pdf_text import BODY, LABEL, MUTED_COLOR
+from portico.documents.shared_sections import PdfDocument, build_title
 
 BAND_HEIGHT_POINTS = 8
 BAND_COLORS = [HexColor("#7450ec"), HexColor("#5661d6"), HexColor("#24799f")]
 FOOTER_BASELINE_POINTS = 30
+SECTION_GAP_POINTS = 18
 
 
 class NumberedCanvas(Canvas):
@@ -34,7 +35,7 @@ class NumberedCanvas(Canvas):
         super().save()
 
 
-def render_invoice_pdf(document: InvoiceDocument) -> bytes:
+def render_pdf(document: PdfDocument) -> bytes:
     """Call this from one thread at a time. It blocks."""
     output = BytesIO()
     frame = Frame(0, 0, PAGE_WIDTH, PAGE_HEIGHT, MARGIN, MARGIN, MARGIN, MARGIN)
@@ -42,14 +43,17 @@ def render_invoice_pdf(document: InvoiceDocument) -> bytes:
         output,
         pagesize=(PAGE_WIDTH, PAGE_HEIGHT),
         pageTemplates=[PageTemplate(frames=[frame], onPage=decorate_page)],
-        title=f"Invoice {document.invoice.number}",
-        author=document.invoice.issuer_name,
+        title=document.title,
+        author=document.record.issuer_name,
         subject="",
         creator="Portico",
         lang="en",
         initialFontName=BODY.fontName,
     )
-    template.build(build_sections(document), canvasmaker=NumberedCanvas)
+    flowables = [build_title(document)]
+    for section in filter(None, document.build_sections()):
+        flowables += [Spacer(0, SECTION_GAP_POINTS), section]
+    template.build(flowables, canvasmaker=NumberedCanvas)
     return output.getvalue()
 
 
