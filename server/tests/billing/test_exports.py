@@ -1,12 +1,11 @@
 import codecs
-import csv
-from io import StringIO
 
 import pytest
 
 from dev.fake_gateway import DECLINED_TOKEN
 from portico.documents.csv_rows import escape_formula
 from tests.support.billing import pay_invoice, record_payment, reverse_payment, void_invoice
+from tests.support.files import read_csv_rows
 from tests.support.responses import get_error
 
 JANUARY = {"periodStart": "2027-01-01", "periodEnd": "2027-01-31"}
@@ -14,7 +13,7 @@ JANUARY = {"periodStart": "2027-01-01", "periodEnd": "2027-01-31"}
 
 async def export_rows(staff_client, resource, **period):
     response = await staff_client.get(f"/desk/exports/{resource}", params=JANUARY | period)
-    return list(csv.DictReader(StringIO(response.raise_for_status().content.decode("utf-8-sig"))))
+    return read_csv_rows(response)
 
 
 async def test_invoice_row_has_dates_and_amounts(staff_client, invoice):
@@ -131,3 +130,25 @@ async def test_invalid_period_is_refused(staff_client, period_end, expected_code
     response = await staff_client.get("/desk/exports/payments", params=JANUARY | {"periodEnd": period_end})
 
     assert get_error(response) == (422, expected_code)
+
+
+@pytest.mark.usefixtures("credit_note")
+async def test_credit_note_row_has_positive_amounts(staff_client):
+    assert await export_rows(staff_client, "credit-notes") == [
+        {
+            "Credit note": "CN-00001",
+            "Issue date": "2027-01-20",
+            "Member": "Ana Díaz",
+            "Company": "Northlight",
+            "Currency": "USD",
+            "Subtotal": "318.39",
+            "Tax percent": "16",
+            "Tax": "50.94",
+            "Total": "369.33",
+        }
+    ]
+
+
+@pytest.mark.usefixtures("credit_note")
+async def test_credit_note_after_period_is_omitted(staff_client):
+    assert await export_rows(staff_client, "credit-notes", periodEnd="2027-01-19") == []

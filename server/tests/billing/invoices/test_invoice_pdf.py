@@ -1,18 +1,16 @@
 import asyncio
 import multiprocessing
-from io import BytesIO
 
 import pytest
-from pypdf import PdfReader
 
 from portico.documents import pdf_worker
 from tests.support.billing import fetch_invoice, record_payment, reverse_payment, void_invoice
+from tests.support.files import extract_page_texts
 from tests.support.requests import build_invoice_request
 
 
 def extract_pages(response):
-    pages = PdfReader(BytesIO(response.raise_for_status().content), strict=True).pages
-    return [" ".join(page.extract_text().split()) for page in pages]
+    return extract_page_texts(response.raise_for_status().content)
 
 
 async def fetch_pdf_text(member_client, invoice):
@@ -138,7 +136,9 @@ def test_long_invoice_numbers_its_pages(long_invoice_pages):
 
 @pytest.mark.parametrize("long_text", ["W" * 4000, "Line\n" * 200], ids=["one word", "many lines"])
 async def test_text_longer_than_page_is_split(invoice, factory, member_client, long_text):
-    await factory.update_record(invoice, issuer_name="W" * 200, issuer_address=long_text)
+    await factory.update_record(
+        invoice, issuer_name="W" * 200, issuer_address=long_text, bill_to_address=long_text
+    )
     await factory.update_record(factory.center, transfer_instructions=long_text)
 
     assert "Use INV-00001 as the payment reference" in await fetch_pdf_text(member_client, invoice)

@@ -91,6 +91,7 @@ def select_recent_typed_lines(month: date) -> AnySelect:
         .where(Invoice.status != InvoiceStatus.VOID)
         .subquery()
     )
+    last_day = func.least(Member.end_date, Company.end_date, date.max)
     return (
         select(
             COMPANY_SUMMARY,
@@ -107,8 +108,7 @@ def select_recent_typed_lines(month: date) -> AnySelect:
             invoices.c.period_start < month,
             InvoiceLine.kind.in_([LineKind.TYPED, LineKind.PENDING_ITEM]),
             InvoiceLine.amount != 0,
-            func.coalesce(Company.end_date, month) >= month,
-            exists().where(Member.company_id == Company.id, Member.active),
+            exists().where(Member.company_id == Company.id, Member.active, last_day >= month),
         )
         .order_by(InvoiceLine.line_index)
     )
