@@ -9,6 +9,7 @@ test('Check 3: Invoice totals', async ({ openPhone }) => {
   const staffPhone = await openPhone(STAFF);
   await fillInvoiceForm(staffPhone, member);
   await staffPhone.tapButton('Issue invoice');
+  await staffPhone.tapButton('Issue and send');
 
   await memberPhone.tapButton(/INV-/);
 

@@ -56,7 +56,7 @@ test('log mail', async () => {
   await phone.tapButton('Remove photo');
   await pickPhoto(phone, '../members.csv');
   await phone.tapButton('Save and notify');
-  await phone.getButton('Continue without photo').waitFor();
+  await phone.getButton('OK').waitFor();
   await phone.takeScreenshots('inbox-desk-upload-failed');
 });
 
