@@ -38,17 +38,20 @@ it('disables Pay while a payment is pending', async () => {
   ).toBeDisabled();
 });
 
-it('shows transfer instructions when the center takes no cards', async () => {
-  const center = buildCenter({
-    acceptsCards: false,
-    transferInstructions: 'Account 123',
-  });
-  mockResponse(route, buildInvoice());
+it.each([false, true])(
+  'shows transfer instructions with acceptsCards=%s',
+  async acceptsCards => {
+    const center = buildCenter({
+      acceptsCards,
+      transferInstructions: 'Account 123',
+    });
+    mockResponse(route, buildInvoice());
 
-  renderScreen(InvoiceDetailScreen, { params, home: buildHome({ center }) });
+    renderScreen(InvoiceDetailScreen, { params, home: buildHome({ center }) });
 
-  expect(await screen.findByText('Account 123')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Account 123')).toBeOnTheScreen();
+  },
+);
 
 it.each([
   ['$50.00 of $150.80 paid', { paidAmount: '50.00', balance: '100.80' }],

@@ -91,3 +91,13 @@ it('keeps Pay disabled and says so after 30 s without an answer', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay $150.80' })).toBeDisabled();
 });
+
+it('does not call an outage a decline', async () => {
+  await submitCard(
+    buildPayment({ status: 'failed', failureKind: 'provider_unavailable' }),
+  );
+
+  expect(
+    await screen.findByText("The card provider didn't answer"),
+  ).toBeOnTheScreen();
+});

@@ -83,6 +83,14 @@ async def test_deactivation_cancels_only_future_bookings(staff_client, factory, 
     assert statuses == {past_booking.id: "confirmed", future_booking.id: "cancelled"}
 
 
+async def test_deactivation_emails_cancellation_of_bookings(staff_client, factory, member, email_sender):
+    await factory.create_booking(member=member)
+
+    await update_member(staff_client, member, active=False)
+
+    assert "Reception cancelled your upcoming bookings." in email_sender.emails[-1].body
+
+
 async def test_deactivation_keeps_invoices(staff_client, factory, member):
     await factory.create_invoice(member)
 

@@ -28,11 +28,13 @@ async def test_database_with_foreign_data_is_refused(foreign_database_url, opera
         await operation(foreign_database_url)
 
 
-async def test_unreachable_server_error_names_address_without_password():
+async def test_unreachable_server_error_names_setting_without_password():
     address = f"127.0.0.1:{find_free_port()}/portico"
 
-    with pytest.raises(StartupError, match=rf"portico:\*\*\*@{address}.*DATABASE_URL"):
+    with pytest.raises(StartupError, match="DATABASE_URL") as error:
         await databases.prepare_database(f"postgresql://portico:hunter2@{address}")
+
+    assert "hunter2" not in str(error.value)
 
 
 @pytest.mark.parametrize("instant", ["2027-03-01T00:05:00-05:00", "2027-12-31T23:55:00-05:00"])

@@ -60,10 +60,10 @@ export default function InvoiceDetailScreen({ navigation, route }) {
               invoice={invoice}
               message="Ask reception about a refund."
             />
-            {isOpen && !acceptsCards && (
+            {isOpen && (transferInstructions || !acceptsCards) && (
               <Callout
                 tone="info"
-                title="How to pay"
+                title={acceptsCards ? 'Or pay by bank transfer' : 'How to pay'}
                 message={transferInstructions ?? 'Pay at reception.'}
               />
             )}

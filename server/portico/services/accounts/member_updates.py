@@ -11,7 +11,7 @@ from portico.models.plan import Plan
 from portico.schemas.accounts.members import DeskMemberResponse, MemberUpdate
 from portico.services.accounts import email_changes, staff_accounts
 from portico.services.auth import sessions
-from portico.services.bookings import booking_changes
+from portico.services.bookings import desk_bookings
 from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
@@ -64,7 +64,7 @@ async def change_plan(db: AsyncSession, *, actor: Actor, member: Member, plan_id
 async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: bool) -> None:
     if not active:
         await sessions.revoke_member_sessions(db, member_id=member.id)
-        await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
+        await desk_bookings.cancel_unstarted_for_member(db, actor=actor, member_id=member.id)
     member.active = active
     # Desk lists only the guests of active hosts.
     events.publish_change(db, ChangeEvent.GUEST, member_id=member.id)

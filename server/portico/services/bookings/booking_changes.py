@@ -237,8 +237,8 @@ async def cancel_in_scope(
     return await cancel_bookings(db, actor=actor, member_id=booking.member_id, condition=is_in_scope)
 
 
-async def cancel_unstarted_bookings(db: AsyncSession, *, actor: Actor, member_id: UUID) -> None:
-    await cancel_bookings(db, actor=actor, member_id=member_id, condition=Booking.start > actor.now)
+async def cancel_unstarted_bookings(db: AsyncSession, *, actor: Actor, member_id: UUID) -> Sequence[Booking]:
+    return await cancel_bookings(db, actor=actor, member_id=member_id, condition=Booking.start > actor.now)
 
 
 async def cancel_bookings(

@@ -48,6 +48,15 @@ async def end_for_member(db: AsyncSession, *, actor: Actor, booking_id: UUID) ->
     return booking
 
 
+async def cancel_unstarted_for_member(db: AsyncSession, *, actor: Actor, member_id: UUID) -> None:
+    if cancelled_bookings := await booking_changes.cancel_unstarted_bookings(
+        db, actor=actor, member_id=member_id
+    ):
+        booking = await booking_queries.get_booking(db, booking_id=cancelled_bookings[0].id)
+        body = "Reception cancelled your upcoming bookings."
+        await notify_member(db, actor=actor, booking=booking, title="Bookings cancelled", body=body)
+
+
 def format_room_and_time(booking: BookingResponse, actor: Actor) -> str:
     start, end = booking.start.astimezone(actor.center.zone), booking.end.astimezone(actor.center.zone)
     return f"{booking.room.name} on {start:%b} {start.day} from {start:%H:%M} to {end:%H:%M}"
