@@ -29,7 +29,7 @@ const MESSAGES_BY_CODE = {
     'Portico is open on 10 of your devices, which is the limit. Close it on one to chat here.',
   invalid_cursor: 'This list has changed. Pull down to refresh it.',
   idempotency_key_reused:
-    "Your first attempt went through. Anything you changed after it wasn't saved.",
+    "Your first attempt went through. Changes after it, and any photo, weren't saved.",
   version_conflict:
     'Someone else just changed this. Check it, then save again.',
   amount_changed: 'Nothing was done, because the amount has changed.',
@@ -44,11 +44,19 @@ const MESSAGES_BY_CODE = {
 };
 
 /** Returns the user's words for an API error. */
-export function getErrorMessage({ code, amount, currency, isOutcomeUnknown }) {
+export function getErrorMessage({
+  code,
+  amount,
+  currency,
+  isOutcomeUnknown,
+  mayBeRepeat,
+}) {
   const message = MESSAGES_BY_CODE[code] ?? 'Something went wrong. Try again.';
   if (amount) return `${message} It is now ${formatMoney(amount, currency)}.`;
+  if (mayBeRepeat)
+    return `Your first attempt may have gone through. ${message}`;
   return isOutcomeUnknown
-    ? `${message} If this did go through, it won't be repeated.`
+    ? `${message} If this did go through, it won't be saved twice.`
     : message;
 }
 

@@ -72,6 +72,12 @@ export function useApiForm({
     if (fieldErrors.length === 0) setError(submitError);
   }
 
+  function listEnteredLines() {
+    return [...fieldsByName]
+      .filter(([name]) => form.getFieldState(name).isDirty)
+      .map(([name, describeValue]) => describeValue(form.getValues(name)));
+  }
+
   /** Leaves without the prompt about unsaved changes. */
   function closeScreen(navigate = navigation.goBack) {
     isClosingRef.current = true;
@@ -80,12 +86,13 @@ export function useApiForm({
 
   /** `title` names the write if its failure is reported on another screen. */
   async function submitForm(title = 'Save') {
-    // The return key stays active while the submit button is disabled.
+    // Validation is asynchronous, so the button shows no spinner yet.
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     await form.handleSubmit(values =>
       startWrite({
         title,
+        enteredLines: listEnteredLines(),
         send: () => onSubmit({ ...values, version: getVersion() }),
         successMessage: message => message,
         onSuccess: () => closeScreen(onSuccess),

@@ -21,7 +21,7 @@ export function useRecordVersion({
     const typedValues = form.getValues();
     const changes = [];
     form.reset(latest.values);
-    for (const [name, { label, formatValue }] of fieldsByName) {
+    for (const [name, describeValue] of fieldsByName) {
       const [oldValue, newValue, typedValue] = [
         base.values,
         latest.values,
@@ -30,7 +30,7 @@ export function useRecordVersion({
       if (!isEqual(typedValue, oldValue))
         form.setValue(name, typedValue, { shouldDirty: true });
       if (!isEqual(newValue, oldValue) && !isEqual(newValue, typedValue))
-        changes.push(`${label}: ${formatValue(newValue) || 'empty'}`);
+        changes.push(describeValue(newValue));
     }
     baseRef.current = latest;
     onMerge(changes);

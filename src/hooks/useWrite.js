@@ -11,6 +11,7 @@ import { showSuccessToast, showUndoToast } from './toasts';
  * @typedef {object} Write
  * @property {string} title The user's name for the write, usually its button's title.
  * @property {() => Promise<unknown>} send
+ * @property {string[]} [enteredLines] What the user typed, shown if a refusal on another screen would lose it.
  * @property {string | ((result: unknown) => string)} [successMessage]
  * @property {() => Promise<unknown>} [undo] Adds Undo to the success message.
  * @property {(result: unknown) => void} [onSuccess] Called only on the write's own screen.
@@ -77,11 +78,16 @@ function reportFailure(write, screen, error) {
   } else if (screen.isVisible()) {
     write.onError(error);
   } else {
-    addWriteNotice({
-      title: `“${write.title}” ${error.isOutcomeUnknown ? "wasn't confirmed" : "didn't go through"}`,
-      message,
-      retry: isRefused(error) ? null : () => runWrite(write, screen),
-    });
+    const isUnknown = error.isOutcomeUnknown || error.mayBeRepeat;
+    const title = `“${write.title}” ${isUnknown ? "wasn't confirmed" : "didn't go through"}`;
+    if (isRefused(error))
+      addWriteNotice({
+        title,
+        message,
+        enteredText: write.enteredLines?.join('\n'),
+      });
+    else
+      addWriteNotice({ title, message, retry: () => runWrite(write, screen) });
   }
 }
 

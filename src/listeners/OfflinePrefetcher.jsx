@@ -7,8 +7,8 @@ import { MAIL_NOTICES_QUERY } from '../api/inbox/mailNotices';
 import { PHONE_MESSAGES_QUERY } from '../api/inbox/phoneMessages';
 import { useToday } from '../hooks/useCenterTime';
 
-// A change event or a reconnection refetches a list, so its age alone is no reason to.
-const OPTIONS = { staleTime: Infinity, notifyOnChangeProps: [] };
+// SocketListener refetches at start-up.
+const OPTIONS = { refetchOnMount: false, notifyOnChangeProps: [] };
 
 /** Observes the main lists, so that they are current offline even if their tabs were never opened. */
 export default function OfflinePrefetcher() {

@@ -1,8 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { removeDeskQueries } from '../api/client/cacheCleanup';
+import { eraseDeskData } from '../api/client/cacheCleanup';
 import { useCurrentMember } from '../api/dashboards/home';
+import { useDeviceServices } from '../contexts/deviceServices';
 import PushListener from '../listeners/PushListener';
 import StartupScreen from '../screens/dashboards/StartupScreen';
 import { useTheme } from '../theme';
@@ -16,11 +17,12 @@ export default function MainNavigator() {
   const theme = useTheme();
   const member = useCurrentMember();
   const queryClient = useQueryClient();
+  const { fileSharing } = useDeviceServices();
   const role = member?.role;
 
   useEffect(() => {
-    if (role === 'member') removeDeskQueries(queryClient.getQueryCache());
-  }, [queryClient, role]);
+    if (role === 'member') eraseDeskData(queryClient, fileSharing);
+  }, [fileSharing, queryClient, role]);
 
   if (!member) return <StartupScreen />;
 

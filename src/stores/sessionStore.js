@@ -21,9 +21,14 @@ export function startSession({ token, memberId }) {
 }
 
 export function endSession() {
+  closeSession({ isExpired: false });
+}
+
+function closeSession({ isExpired }) {
   useSessionStore.getState().abortController.abort();
   useSessionStore.setState({
     status: 'signedOut',
+    isExpired,
     token: null,
     memberId: null,
     abortController: new AbortController(),
@@ -33,6 +38,5 @@ export function endSession() {
 /** Ends a session that the server has refused, unless the user has already signed out. */
 export function expireSession() {
   if (useSessionStore.getState().status === 'signedOut') return;
-  endSession();
-  useSessionStore.setState({ isExpired: true });
+  closeSession({ isExpired: true });
 }

@@ -1,4 +1,4 @@
-// The second tap of a double tap lands on whatever has replaced the first one's target.
+// The second tap of a double tap is delivered to the control that has replaced the first one's target.
 import { useState } from 'react';
 import { create } from 'zustand';
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** Outcomes that the user must acknowledge, oldest first. A notice is `{ title, message, retry? }`. */
+/** Outcomes that the user must acknowledge, oldest first. A notice is `{ title, message, retry?, enteredText? }`. */
 export const useWriteNoticeStore = create(() => ({ notices: [] }));
 
 export function addWriteNotice(notice) {

@@ -36,7 +36,7 @@ async function submitCard(resultingPayment) {
     'POST /invoices/{invoiceId}/payments',
     pendingPayment,
   );
-  const { navigations } = renderScreen(PaymentScreen, renderOptions);
+  const { navigations, goBack } = renderScreen(PaymentScreen, renderOptions);
   await pressButton('Pay $150.80');
   fireEvent(
     screen.getByLabelText('Card details'),
@@ -44,7 +44,7 @@ async function submitCard(resultingPayment) {
     JSON.stringify({ type: 'token', token: 'tok_1' }),
   );
   await waitFor(() => expect(pollRequests).not.toHaveLength(0));
-  return { navigations, paymentRequests };
+  return { navigations, goBack, paymentRequests };
 }
 
 it('sends the shown amount with the card token', async () => {
@@ -100,4 +100,16 @@ it('does not call an outage a decline', async () => {
   expect(
     await screen.findByText("The card provider didn't answer"),
   ).toBeOnTheScreen();
+});
+
+it('reports a decline that arrives after Back', async () => {
+  const { goBack } = await submitCard(pendingPayment);
+  goBack();
+
+  mockResponse(
+    'GET /payments/{paymentId}',
+    buildPayment({ status: 'failed', failureKind: 'declined' }),
+  );
+
+  expect(await screen.findByText(/^The payment failed/)).toBeOnTheScreen();
 });

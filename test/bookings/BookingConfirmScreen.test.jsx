@@ -119,6 +119,20 @@ describe('weekly series', () => {
     ).toBeOnTheScreen();
   });
 
+  it('reports a series whose response was lost as saved', async () => {
+    mockResponse(PREVIEW_ROUTE, buildSeriesPreview([]));
+    await chooseWeeklyRepeat();
+    await screen.findByText('$40.00 plus tax');
+    mockError('POST /bookings/series', 503, 'database_unavailable');
+    await pressButton('Reserve');
+    await screen.findByText(/won't be saved twice/);
+    mockError('POST /bookings/series', 409, 'idempotency_key_reused');
+
+    await pressButton('Reserve');
+
+    expect(await screen.findByText('This was already saved')).toBeOnTheScreen();
+  });
+
   it('does not reserve before the dates are checked', async () => {
     mockPendingResponse(PREVIEW_ROUTE);
     await chooseWeeklyRepeat();

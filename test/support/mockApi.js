@@ -76,7 +76,7 @@ export function mockPendingResponse(route) {
   return mockRoute(route, () => new Promise(() => {}));
 }
 
-/** Holds each request until the returned `respond(body, status)` is called. */
+/** Holds each request until the returned `sendResponse(body, status)` is called. */
 export function mockDelayedResponse(route) {
   const resolvers = [];
   const requests = mockRoute(
@@ -84,12 +84,12 @@ export function mockDelayedResponse(route) {
     () => new Promise(resolve => resolvers.push(resolve)),
   );
 
-  async function respond(body, status = 200) {
+  async function sendResponse(body, status = 200) {
     await waitFor(() => expect(resolvers).not.toHaveLength(0));
     resolvers.shift()(HttpResponse.json(body, { status }));
   }
 
-  return { requests, respond };
+  return { requests, sendResponse };
 }
 
 export function mockAmountChange(route, amount) {

@@ -9,7 +9,7 @@ import { buildDeskMember } from '../factories/accounts';
 import { buildPage } from '../factories/page';
 import { mockResponse } from './mockApi';
 
-/** Presses a control, then waits as long as a person does before the next tap. */
+/** Presses a control, then advances the timers past TAP_GUARD_MS. */
 export async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
   await act(() => jest.advanceTimersByTimeAsync(TAP_GUARD_MS));

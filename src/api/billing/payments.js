@@ -47,7 +47,7 @@ export async function waitUntilSettled(queryClient, payment) {
     try {
       currentPayment = await sendRequest({ url: `/payments/${payment.id}` });
     } catch (error) {
-      if (isRefused(error)) throw error;
+      if (isRefused(error) || error.code === 'aborted') throw error;
     }
     if (currentPayment.status === 'pending')
       await waitForDelay(POLL_INTERVAL_MS);

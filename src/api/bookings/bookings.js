@@ -100,9 +100,9 @@ export function useMoveBooking(bookingId) {
   }));
 }
 
-/** @returns {Mutation<BookingResponse, 'single' | 'following'>} */
-export function useCancelBooking(bookingId) {
-  return useApiMutation('booking:changed', scope => ({
+/** @returns {Mutation<BookingResponse, { bookingId: string, scope: 'single' | 'following' }>} */
+export function useCancelBooking() {
+  return useApiMutation('booking:changed', ({ bookingId, scope }) => ({
     method: 'POST',
     url: `/bookings/${bookingId}/cancel`,
     params: { scope },

@@ -39,9 +39,9 @@ export function useCreateMemberBooking() {
   }));
 }
 
-/** @returns {Mutation<BookingResponse, 'single' | 'following'>} */
-export function useCancelMemberBooking(bookingId) {
-  return useApiMutation('booking:changed', scope => ({
+/** @returns {Mutation<BookingResponse, { bookingId: string, scope: 'single' | 'following' }>} */
+export function useCancelMemberBooking() {
+  return useApiMutation('booking:changed', ({ bookingId, scope }) => ({
     method: 'POST',
     url: `/desk/bookings/${bookingId}/cancel`,
     params: { scope },

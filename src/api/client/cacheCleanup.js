@@ -1,48 +1,55 @@
-// Removes what the cache must no longer show offline.
+// Keeps the cache from showing offline what is outdated, or what the user may no longer read.
 import { Image } from 'expo-image';
+import { isNotFound, sendRequest } from './httpClient';
 
 /**
  * Call when `listQuery` has loaded. A resource's lists and records share the first part of their key.
- * Removes each record that the list contradicts, and each outdated one that the list lacks, since it
- * may have been deleted or reassigned. A record on screen is refetched with the list.
+ * Reloads each record that is not on screen, if the list contradicts it, or if it is outdated and
+ * missing from a main list, since it may have been deleted or reassigned.
  */
-export function removeContradictedRecords(queryCache, listQuery) {
+export function reconcileRecords(queryClient, listQuery) {
   const { pages } = listQuery.state.data ?? {};
   if (!pages) return;
   const rows = pages.flatMap(page => page.items);
+  const { isEssential, isDesk } = listQuery.meta ?? {};
+  const queryCache = queryClient.getQueryCache();
   const recordQueries = queryCache.findAll({
     queryKey: listQuery.queryKey.slice(0, 1),
     type: 'inactive',
     predicate: ({ state, meta }) =>
-      Boolean(state.data?.id) && meta?.isDesk === listQuery.meta?.isDesk,
+      Boolean(state.data?.id) &&
+      !isNotFound(state.error) &&
+      meta?.isDesk === isDesk,
   });
   for (const query of recordQueries) {
-    const { data: record, isInvalidated } = query.state;
-    const row = rows.find(({ id }) => id === record.id);
-    if (row ? isContradicted(record, row) : isInvalidated)
-      removeQuery(queryCache, query);
+    const { queryKey, meta, state } = query;
+    const row = rows.find(({ id }) => id === state.data.id);
+    const isContradicted = Boolean(row) && hasDifferentField(state.data, row);
+    if (isContradicted) queryCache.remove(query);
+    if (isContradicted || (!row && isEssential && state.isInvalidated))
+      queryClient.prefetchQuery({
+        queryKey,
+        meta,
+        queryFn: () => sendRequest({ url: meta.url }),
+      });
   }
 }
 
 /** Call when the member is not staff. */
-export function removeDeskQueries(queryCache) {
-  const queries = queryCache.findAll({
-    predicate: query => Boolean(query.meta?.isDesk),
-  });
-  for (const query of queries) removeQuery(queryCache, query);
+export function eraseDeskData(queryClient, fileSharing) {
+  const filters = { predicate: query => Boolean(query.meta?.isDesk) };
+  if (queryClient.getQueriesData(filters).length === 0) return;
+  queryClient.removeQueries(filters);
+  fileSharing.deleteSavedFiles();
+  Image.clearDiskCache();
 }
 
-/** expo-image cannot remove a single photo. */
+/** Call for a record that is gone. expo-image cannot remove a single photo. */
 export function removeCachedPhotos({ photoUrl, scanPageUrls } = {}) {
   if (photoUrl || scanPageUrls?.length > 0) Image.clearDiskCache();
 }
 
-function removeQuery(queryCache, query) {
-  removeCachedPhotos(query.state.data);
-  queryCache.remove(query);
-}
-
-function isContradicted(record, row) {
+function hasDifferentField(record, row) {
   return Object.keys(row).some(
     name =>
       name in record &&

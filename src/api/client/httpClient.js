@@ -9,6 +9,8 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 // The statuses of a reverse proxy while the server is down.
 const PROXY_ERROR_STATUSES = [502, 503, 504];
 
+const RETRYABLE_STATUSES = [408, 429];
+
 const client = createAxios();
 
 /** Has the fields of ErrorResponse, and `status`. It holds no request data, so that a crash report cannot carry a token. */
@@ -26,7 +28,7 @@ export function isNotFound(error) {
 }
 /** True if sending the same request again cannot succeed. */
 export function isRefused(error) {
-  return error.status < 500;
+  return error.status < 500 && !RETRYABLE_STATUSES.includes(error.status);
 }
 
 export function setApiUrl(apiUrl) {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '../../stores/sessionStore';
-import { removeCachedPhotos, removeContradictedRecords } from './cacheCleanup';
+import { reconcileRecords, removeCachedPhotos } from './cacheCleanup';
 import { serializeCache } from './cacheSerializer';
 import { isNotFound } from './httpClient';
 
@@ -14,11 +14,11 @@ const STALE_TIME_MS = 30_000;
 
 export function createQueryClient() {
   const queryCache = new QueryCache({
-    onSuccess: (_data, query) => removeContradictedRecords(queryCache, query),
+    onSuccess: (_data, query) => reconcileRecords(queryClient, query),
     onError: (error, query) =>
       isNotFound(error) && removeCachedPhotos(query.state.data),
   });
-  return new QueryClient({
+  const queryClient = new QueryClient({
     queryCache,
     defaultOptions: {
       queries: { staleTime: STALE_TIME_MS, gcTime: MAX_AGE_MS, retry: false },
@@ -26,6 +26,7 @@ export function createQueryClient() {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return queryClient;
 }
 
 export function createPersistOptions(memberId) {

@@ -16,7 +16,8 @@ import { NOT_FOUND_ERROR, isNotFound, sendRequest } from './httpClient';
 /** @template T, V @typedef {import('@tanstack/react-query').UseMutationResult<T, Error, V>} Mutation */
 
 export const ALL_QUERIES_KEY = [];
-const NO_RESPONSE_CODES = ['timeout', 'unreachable'];
+// The statuses with which a repeated edit or deletion is refused.
+const REPEAT_STATUSES = [404, 409];
 
 /** Options of a query that is never reused or persisted, such as a preview or a search. */
 export const TRANSIENT_QUERY = {
@@ -63,7 +64,11 @@ export function usePagedQuery({ request, ...options }) {
 }
 
 function buildMeta(request, { meta }) {
-  return { ...meta, isDesk: request.url.startsWith('/desk/') };
+  return {
+    ...meta,
+    url: request.url,
+    isDesk: request.url.startsWith('/desk/'),
+  };
 }
 
 /** Reads one item of a list that has no route for a single record. */
@@ -114,18 +119,24 @@ export function invalidateKeys(queryClient, queryKeys) {
  * refuses a changed retry of a request whose response was lost.
  */
 function useIdempotentRequest() {
-  const keyRef = useRef(null);
+  const attemptRef = useRef(null);
 
   return async function sendIdempotentRequest(request) {
-    keyRef.current ??= randomUUID();
-    const headers = { 'Idempotency-Key': keyRef.current, ...request.headers };
+    attemptRef.current ??= { key: randomUUID(), mayHaveSucceeded: false };
+    const attempt = attemptRef.current;
+    const headers = { 'Idempotency-Key': attempt.key, ...request.headers };
     try {
       const body = await sendRequest({ ...request, headers });
-      keyRef.current = null;
+      attemptRef.current = null;
       return body;
     } catch (error) {
-      if (error.code === 'idempotency_key_reused') keyRef.current = null;
-      error.isOutcomeUnknown = NO_RESPONSE_CODES.includes(error.code);
+      if (error.code === 'idempotency_key_reused') attemptRef.current = null;
+      else
+        error.mayBeRepeat =
+          attempt.mayHaveSucceeded && REPEAT_STATUSES.includes(error.status);
+      // The server's own 500 is a rollback. A proxy's error or a 503 can follow the commit.
+      error.isOutcomeUnknown = error.status === undefined || error.status > 500;
+      attempt.mayHaveSucceeded ||= error.isOutcomeUnknown;
       throw error;
     }
   };

@@ -6,7 +6,7 @@ import MutationDialog from '../ui/MutationDialog';
 
 const FOLLOWING_CHOICE = {
   confirmTitle: 'Cancel this and all that follow',
-  variables: 'following',
+
   successMessage: 'Bookings cancelled',
 };
 
@@ -39,14 +39,17 @@ export default function CancelBookingDialog({
     title: 'Cancel a weekly booking?',
     message: `Only this one: ${message}\n\n${describeFollowingBookings(followingQuery, member)}`,
     confirmTitle: 'Cancel only this one',
-    alternative: followingQuery.data && FOLLOWING_CHOICE,
+    alternative: followingQuery.data && {
+      ...FOLLOWING_CHOICE,
+      variables: { bookingId: booking.id, scope: 'following' },
+    },
   };
   return (
     <MutationDialog
       title="Cancel this booking?"
       message={message}
       mutation={cancelBooking}
-      variables="single"
+      variables={{ bookingId: booking.id, scope: 'single' }}
       confirmTitle="Cancel booking"
       successMessage="Booking cancelled"
       closeTitle="Keep booking"

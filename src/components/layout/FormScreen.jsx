@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { FormFieldsContext } from '../../hooks/useFormField';
 import Button from '../ui/Button';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -27,6 +28,8 @@ export default function FormScreen({
   const submitForm = () => form.submitForm(submitTitle);
 
   async function handleSubmitPress() {
+    // Text that is typed during the save would be lost.
+    Keyboard.dismiss();
     if (confirmation && (await form.trigger()))
       setOpenConfirmation({ ...confirmation, submitForm });
     else submitForm();
@@ -54,7 +57,12 @@ export default function FormScreen({
         }
       >
         <FormFieldsContext value={form.fieldsByName}>
-          <ScrollContent gap="field">{children}</ScrollContent>
+          <ScrollContent
+            gap="field"
+            pointerEvents={form.isPending ? 'none' : 'auto'}
+          >
+            {children}
+          </ScrollContent>
         </FormFieldsContext>
       </Screen>
       {openConfirmation && (

@@ -1,15 +1,17 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import {
   dismissWriteNotice,
   useWriteNoticeStore,
 } from '../../stores/writeNoticeStore';
 import Button from '../ui/Button';
 import ConfirmDialog from '../ui/ConfirmDialog';
+import NoteBox from '../ui/NoteBox';
 
 /** Reports the outcome of a write over whichever screen is open. */
 export default function WriteNoticeDialog() {
   const notice = useWriteNoticeStore(state => state.notices[0]);
   if (!notice) return null;
-  const { title, message, retry } = notice;
+  const { title, message, retry, enteredText } = notice;
 
   function retryWrite() {
     dismissWriteNotice();
@@ -24,6 +26,9 @@ export default function WriteNoticeDialog() {
       closesOnBackdrop={false}
       onClose={dismissWriteNotice}
     >
+      {Boolean(enteredText) && (
+        <NoteBox icon={Pencil} label="What you entered" text={enteredText} />
+      )}
       {retry && (
         <Button title="Try again" requiresConnection onPress={retryWrite} />
       )}

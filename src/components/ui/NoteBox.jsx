@@ -17,7 +17,7 @@ export default function NoteBox({ icon, tone = 'primary', label, text }) {
           {label}
         </Text>
       </Row>
-      {text && <Text>{text}</Text>}
+      {text && <Text selectable>{text}</Text>}
     </Column>
   );
 }

@@ -14,7 +14,7 @@ export default function PhotoField({ name, label }) {
   const styles = useStyles();
   const {
     field: { value, onChange },
-  } = useFormField(name, label, photo => photo && 'replaced');
+  } = useFormField(name, label, photo => photo && 'a new one');
   return (
     <Field label={label} optional>
       {value ? (

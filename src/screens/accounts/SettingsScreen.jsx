@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -31,6 +32,7 @@ const STAFF_LISTING_PROPS = {
 export default function SettingsScreen({ navigation }) {
   const member = useCurrentMember();
   const signOut = useSignOut();
+  const isSaving = useIsMutating() > 0;
   const revokeSessions = useRevokeOwnSessions();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
@@ -86,7 +88,11 @@ export default function SettingsScreen({ navigation }) {
       {isConfirmingSignOut && (
         <ConfirmDialog
           title="Sign out?"
-          message="Everything saved on this phone for offline use is erased."
+          message={
+            isSaving
+              ? 'Something is still being saved, and may be lost if you sign out now.'
+              : 'Everything saved on this phone for offline use is erased.'
+          }
           closeTitle="Stay signed in"
           onClose={() => setIsConfirmingSignOut(false)}
         >

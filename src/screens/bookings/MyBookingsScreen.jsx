@@ -10,7 +10,7 @@ export default function MyBookingsScreen({ navigation }) {
   const [bookingToCancel, setBookingToCancel] = useState(null);
   const [bookingToExtend, setBookingToExtend] = useState(null);
   const bookingsQuery = useBookings(period);
-  const cancelBooking = useCancelBooking(bookingToCancel?.id);
+  const cancelBooking = useCancelBooking();
 
   return (
     <>

@@ -157,7 +157,7 @@ it('disables issuing offline', async () => {
   expect(button).toBeDisabled();
 });
 
-it('remembers who is left out across a look at another month', async () => {
+it('keeps exclusions after a month change', async () => {
   mockResponse('POST /desk/invoices/preview', buildInvoicePreview());
   renderPreview();
   await pressButton(/^Maya Okafor/);

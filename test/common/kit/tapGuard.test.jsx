@@ -30,25 +30,25 @@ it.each([150, 700])('ignores an action %i ms after another', delayMs => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-it('ignores an action that the first tap brought up', () => {
+it('ignores an action that the first tap mounted', () => {
   tapTwice('Open', 'Save', 300);
 
   expect(onPress).not.toHaveBeenCalled();
 });
 
-it('takes an action after a pause', () => {
+it('accepts an action after a pause', () => {
   tapTwice('Collect A', 'Collect B', 800);
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-it('takes an action that was there before a quick first tap', () => {
+it('accepts an action that was there before a quick first tap', () => {
   tapTwice('Open', 'Collect B', 150);
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-it('takes quick taps on a control that is no action', () => {
+it('accepts quick taps on a control that is no action', () => {
   tapTwice('Step', 'Step', 150);
 
   expect(onPress).toHaveBeenCalledTimes(2);

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod/v3';
+import { useStartBillingRun } from '../../../src/api/billing/deskBillingRuns';
 import { useDeleteRoom } from '../../../src/api/bookings/deskRooms';
 import { useAnnounceGuest } from '../../../src/api/guests/guests';
 import MarkCollectedButton from '../../../src/components/inbox/mail/MarkCollectedButton';
@@ -8,9 +9,12 @@ import MutationDialog from '../../../src/components/ui/MutationDialog';
 import TextField from '../../../src/components/ui/TextField';
 import { useApiForm } from '../../../src/hooks/useApiForm';
 import { setServerStatus } from '../../../src/stores/connectivityStore';
+import { endSession } from '../../../src/stores/sessionStore';
+import { useWriteNoticeStore } from '../../../src/stores/writeNoticeStore';
 import { buildGuest } from '../../factories/guests';
 import { buildDeskMailNotice } from '../../factories/inbox';
 import {
+  mockAmountChange,
   mockDelayedResponse,
   mockError,
   mockNetworkError,
@@ -61,14 +65,14 @@ describe('after Back during a save', () => {
   it('reports a success without closing another screen', async () => {
     view.coverScreen();
 
-    await response.respond(buildGuest());
+    await response.sendResponse(buildGuest());
 
     expect(await screen.findByText('Saved')).toBeOnTheScreen();
     expect(view.getRouteName()).toBe('Next');
   });
 
   it('reports a refusal, with no retry', async () => {
-    await response.respond({ code: 'guest_time_passed' }, 422);
+    await response.sendResponse({ code: 'guest_time_passed' }, 422);
 
     expect(
       await screen.findByText("“Tell reception” didn't go through"),
@@ -76,8 +80,21 @@ describe('after Back during a save', () => {
     expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
   });
 
+  it('shows what was typed with a refusal', async () => {
+    await response.sendResponse({ code: 'guest_time_passed' }, 422);
+
+    expect(await screen.findByText('Name: Helen')).toBeOnTheScreen();
+  });
+
+  it('reports nothing to the next member after a sign-out', async () => {
+    act(endSession);
+
+    await waitFor(() => expect(view.queryClient.isMutating()).toBe(0));
+    expect(useWriteNoticeStore.getState().notices).toEqual([]);
+  });
+
   it('resends the same request from the report of a failure', async () => {
-    await response.respond({ code: 'server_error' }, 500);
+    await response.sendResponse({ code: 'server_error' }, 500);
     const requests = mockResponse(ROUTE, buildGuest());
 
     await pressButton('Try again');
@@ -88,10 +105,10 @@ describe('after Back during a save', () => {
 });
 
 it('closes a form that was covered during its save once it shows again', async () => {
-  const { respond } = mockDelayedResponse(ROUTE);
+  const { sendResponse } = mockDelayedResponse(ROUTE);
   const view = await submitGuestForm();
   view.coverScreen();
-  await respond(buildGuest());
+  await sendResponse(buildGuest());
   await screen.findByText('Saved');
 
   view.goBack();
@@ -106,7 +123,7 @@ describe('after a lost response', () => {
   beforeEach(async () => {
     lostRequests = mockNetworkError(ROUTE);
     view = await submitGuestForm();
-    await screen.findByText(/won't be repeated/);
+    await screen.findByText(/won't be saved twice/);
     act(() => setServerStatus('reachable'));
     fillFields({ Name: 'Helen Park' });
   });
@@ -171,4 +188,26 @@ it('sends the reverse write on Undo', async () => {
 
   expect(await screen.findByText('Undone')).toBeOnTheScreen();
   expect(requests[0].params).toEqual({ mailNoticeId: notice.id });
+});
+
+it('closes a dialog whose amount has changed, and shows the new one', async () => {
+  const onClose = jest.fn();
+  function RunDialog() {
+    return (
+      <MutationDialog
+        title="Bill?"
+        mutation={useStartBillingRun()}
+        variables={{}}
+        confirmTitle="Issue"
+        onClose={onClose}
+      />
+    );
+  }
+  mockAmountChange('POST /desk/billing-runs', '1264.40');
+  renderScreen(RunDialog);
+
+  await pressButton('Issue');
+
+  expect(await screen.findByText(/It is now \$1,264\.40/)).toBeOnTheScreen();
+  expect(onClose).toHaveBeenCalled();
 });

@@ -17,7 +17,7 @@ PUBLIC_BODY_PATHS = {"/auth/code", "/auth/verify", "/auth/google"}
 MAX_UPLOADS_PER_MEMBER = 2
 # Uvicorn buffers this much of a body whether or not the application reads it.
 MAX_SMALL_BODY_BYTES = 64 * 1024
-# An upload from a phone that lost its network would otherwise count against the member's limit for good.
+# An upload from a phone that lost its network would otherwise count against the member's limit indefinitely.
 RECEIVE_TIMEOUT_SECONDS = 30
 
 

@@ -25,7 +25,6 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     if member.deleted_at:
         return
     await staff_accounts.lock_and_check_not_last(db, member=member)
-    await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
     await guests.erase_member_guests(db, member_id=member.id)
     await call_instructions.erase_member_instructions(db, member_id=member.id)
     await phone_messages.erase_member_messages(db, member_id=member.id)
@@ -38,6 +37,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await sign_in_codes.delete_codes(db, email=member.email)
     await sessions.revoke_member_sessions(db, member_id=member.id)
     await booking_erasure.erase_member_titles(db, member_id=member.id)
+    await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
     # The last invoice needs the member's name and address, and queues notifications of its own.
     await issuing.invoice_unbilled_overage(db, actor=actor, member=member)
     await outbox.erase_member_notifications(db, member=member)

@@ -23,7 +23,8 @@ export default function StartRunButton({ previewQuery, request, onStart }) {
         confirmTitle: 'Issue and send',
         confirmVariant: 'primary',
         closeTitle: 'Not yet',
-        onSuccess: run => onStart(run.id),
+        onSuccess: run => onStart(run?.id),
+        successMessage: 'Billing has started',
       }}
     />
   );

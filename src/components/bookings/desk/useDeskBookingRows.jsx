@@ -9,7 +9,7 @@ import UnblockRoomDialog from './UnblockRoomDialog';
 export function useDeskBookingRows() {
   const [bookingToCancel, setBookingToCancel] = useState(null);
   const [blockToRemove, setBlockToRemove] = useState(null);
-  const cancelBooking = useCancelMemberBooking(bookingToCancel?.id);
+  const cancelBooking = useCancelMemberBooking();
 
   function renderRow(booking) {
     return booking.status === 'blocked' ? (

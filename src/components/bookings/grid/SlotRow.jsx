@@ -24,7 +24,7 @@ export default function SlotRow({ slot, isSelected, onPress }) {
   );
 }
 
-/** Takes the place of a row at whose time the started selection can end. */
+/** Replaces a row at whose time the started selection can end. */
 export function EndRow({ instant, isBooked, onPress }) {
   const styles = useStyles();
   const label = `Until ${formatTime(instant)}`;

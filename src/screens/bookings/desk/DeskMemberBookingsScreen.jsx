@@ -24,7 +24,7 @@ function MemberBookings({ member }) {
   const [period, setPeriod] = useState('upcoming');
   const [bookingToCancel, setBookingToCancel] = useState(null);
   const bookingsQuery = useMemberBookings(member.id, period);
-  const cancelBooking = useCancelMemberBooking(bookingToCancel?.id);
+  const cancelBooking = useCancelMemberBooking();
   useScreenTitle(`${getFirstName(member.name)}'s bookings`);
 
   return (

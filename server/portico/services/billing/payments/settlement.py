@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.adapters.payment_gateway import CHARGE_TIMEOUT_SECONDS, Charge
+from portico.adapters.payment_gateway import Charge
 from portico.core.contract import ChangeEvent
 from portico.models.invoice import Invoice
 from portico.models.payment import Payment, PaymentStatus
@@ -48,11 +48,8 @@ async def fail_payment_provisionally(runtime: Runtime, *, invoice_id: UUID, paym
 async def record_result(
     db: AsyncSession, *, payment: Payment, invoice: Invoice, charge: Charge, now: datetime
 ) -> None:
-    # The app reports an earlier failure itself; its CHARGE_TIMEOUT_MS is the same duration.
-    should_notify_failure = (
-        payment.status == PaymentStatus.PENDING
-        and (now - payment.created_at).total_seconds() >= CHARGE_TIMEOUT_SECONDS
-    )
+    # A provisional failure has been notified already.
+    should_notify_failure = payment.status == PaymentStatus.PENDING
     payment.status = PaymentStatus(charge.status)
     payment.provider_payment_id = charge.provider_payment_id
     payment.failure_reason = charge.failure_reason
