@@ -30,7 +30,6 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
         return
     await staff_accounts.lock_and_check_not_last(db, member=member)
     company = await locks.lock_company(db, company_id=member.company_id)
-    await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
     await guests.erase_member_guests(db, member_id=member.id)
     await call_instructions.erase_member_instructions(db, member_id=member.id)
     await phone_messages.erase_member_messages(db, member_id=member.id)
@@ -43,6 +42,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await sign_in_codes.delete_codes(db, email=member.email)
     await sessions.revoke_member_sessions(db, member_id=member.id)
     await booking_erasure.erase_member_titles(db, member_id=member.id)
+    await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
     # The last invoice needs the member's name and address, and queues notifications of its own.
     await leave_company(db, actor=actor, member=member, company=company)
     await outbox.erase_member_notifications(db, member=member)

@@ -14,7 +14,7 @@ from portico.schemas.common.base import EditRequest
 from portico.services.accounts import email_changes, staff_accounts
 from portico.services.accounts.companies import company_todos, company_updates, memberships
 from portico.services.auth import sessions
-from portico.services.bookings import booking_changes
+from portico.services.bookings import desk_bookings
 from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
@@ -104,7 +104,7 @@ async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: 
     else:
         await memberships.stop_fees(db, actor=actor, member=member)
         await sessions.revoke_member_sessions(db, member_id=member.id)
-        await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
+        await desk_bookings.cancel_unstarted_for_member(db, actor=actor, member_id=member.id)
     member.active = active
     # Desk lists only the guests of active hosts.
     events.publish_change(db, ChangeEvent.GUEST, member_id=member.id)

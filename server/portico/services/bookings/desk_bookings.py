@@ -52,14 +52,27 @@ async def end_for_member(db: AsyncSession, *, actor: Actor, booking_id: UUID) ->
 
 
 async def cancel_after_last_day(db: AsyncSession, *, actor: Actor, member_id: UUID, end_date: date) -> None:
-    """Cancel the locked member's bookings after `end_date` that have not started."""
     _, day_end = get_day_bounds(end_date, actor.center.zone)
-    cancelled_bookings = await booking_changes.cancel_bookings(
-        db, actor=actor, member_id=member_id, condition=Booking.start > max(day_end, actor.now)
+    body = f"Reception cancelled your bookings after your last day, {format_date(end_date)}."
+    await cancel_later_bookings(
+        db, actor=actor, member_id=member_id, instant=max(day_end, actor.now), body=body
     )
-    if cancelled_bookings:
-        booking = await booking_queries.get_booking(db, booking_id=cancelled_bookings[0].id)
-        body = f"Reception cancelled your bookings after your last day, {format_date(end_date)}."
+
+
+async def cancel_unstarted_for_member(db: AsyncSession, *, actor: Actor, member_id: UUID) -> None:
+    body = "Reception cancelled your upcoming bookings."
+    await cancel_later_bookings(db, actor=actor, member_id=member_id, instant=actor.now, body=body)
+
+
+async def cancel_later_bookings(
+    db: AsyncSession, *, actor: Actor, member_id: UUID, instant: datetime, body: str
+) -> None:
+    """Cancel the locked member's bookings that start after `instant`, and send `body` if there are any."""
+    bookings = await booking_changes.cancel_bookings(
+        db, actor=actor, member_id=member_id, condition=Booking.start > instant
+    )
+    if bookings:
+        booking = await booking_queries.get_booking(db, booking_id=bookings[0].id)
         await notify_member(db, actor=actor, booking=booking, title="Bookings cancelled", body=body)
 
 
