@@ -35,7 +35,9 @@ async def render_visible_document(
 
 async def render_attachment(runtime: Runtime, *, document_id: UUID) -> Attachment:
     async with runtime.begin_transaction() as db:
-        record = await db.get(Invoice, document_id) or await db.get_one(CreditNote, document_id)
+        record: BillingDocument | None = await db.get(Invoice, document_id)
+        if record is None:
+            record = await db.get_one(CreditNote, document_id)
         document = await load_document(db, record=record, center=await get_center(db))
     return Attachment(document.file_name, await runtime.pdf_worker.render_document(document))
 

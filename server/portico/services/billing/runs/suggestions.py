@@ -116,11 +116,12 @@ def select_recent_typed_lines(month: date) -> AnySelect:
 
 async def fetch_upcoming_charges(db: AsyncSession, *, month: date) -> set[tuple[UUID, str]]:
     """Return the company and description of each subscription in `month` and each uninvoiced item."""
-    statement = union_all(
+    charges = union_all(
         select_month_subscriptions(month).add_columns(Subscription.description),
         select(PendingItem.company_id, PendingItem.description).where(~company_charges.match_invoiced()),
-    )
-    return {(row.company_id, normalize_description(row.description)) for row in await db.execute(statement)}
+    ).subquery()
+    rows = await db.execute(select(charges))
+    return {(row.company_id, normalize_description(row.description)) for row in rows}
 
 
 def select_month_subscriptions(month: date) -> AnySelect:
