@@ -12,7 +12,7 @@ const {
   createMailNotice,
   createPhoneMessage,
 } = require('../support/inboxSteps');
-const { openDeskScreen, openMemberPage } = require('../support/memberSteps');
+const { openPeopleList, openMemberPage } = require('../support/memberSteps');
 const {
   delayResponses,
   dropNextResponse,
@@ -26,7 +26,7 @@ const {
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 async function openDeskMember(openPhone, member) {
-  const phone = await openDeskScreen(openPhone, 'Members');
+  const phone = await openPeopleList(openPhone);
   await openMemberPage(phone, member);
   return phone;
 }

@@ -9,13 +9,13 @@ const { test } = require('../support/fixtures');
 const {
   chooseCsvFile,
   openMemberPage,
-  openDeskScreen,
+  openPeopleList,
 } = require('../support/memberSteps');
 
 const HEADER = 'Email,Name,Company,Plan,Opening balance,Phone';
 
 test('member list and invitation', async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Members');
+  const phone = await openPeopleList(openPhone);
   await phone.takeScreenshots('members-list');
   await phone.openTab('Inactive');
   await phone.tapButton(/Iris Calloway/);
@@ -30,7 +30,7 @@ test('member list and invitation', async ({ openPhone }) => {
 });
 
 test('member page', async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Members');
+  const phone = await openPeopleList(openPhone);
   await openMemberPage(phone, { ...MAIN_MEMBER, company: 'Northlight' });
   await phone.takeScreenshots('members-page');
   await phone.tapButton('Edit details');
@@ -63,13 +63,13 @@ test('long names and a large balance', async ({ openPhone }) => {
   await phone.takeScreenshots('profile-long');
   await phone.tapButton('Edit profile');
   await phone.takeScreenshots('profile-edit-long');
-  const staffPhone = await openDeskScreen(openPhone, 'Members');
+  const staffPhone = await openPeopleList(openPhone);
   await openMemberPage(staffPhone, member);
   await staffPhone.takeScreenshots('members-page-long');
 });
 
 test('sign-in lock', async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Members');
+  const phone = await openPeopleList(openPhone);
   await openMemberPage(phone, {
     email: 'tomas@meridian.example',
     company: 'Meridian',
@@ -78,7 +78,7 @@ test('sign-in lock', async ({ openPhone }) => {
 });
 
 test('import', async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Members');
+  const phone = await openPeopleList(openPhone);
   await phone.tapButton('Import');
   await phone.takeScreenshots('members-import');
   await chooseCsvFile(phone, 'Choose a CSV file', [HEADER]);
@@ -94,9 +94,13 @@ test('import', async ({ openPhone }) => {
     HEADER,
     'ines@atlas.example,Inés Roca,Atlas Legal,Private Office,1234.00,',
     'ben@kiln.example,Ben Ito,Kiln Ceramics,Virtual Office,,',
+    'pau@atlas.example,Pau Serra,Atlas Legal,,,555 0142',
     `${MAIN_MEMBER.email},Ana Díaz,Northlight,Private Office,,`,
   ]);
   await phone.takeScreenshots('members-import-preview');
+  await phone.getControl('switch', 'One invoice per company').click();
+  await phone.getText('Atlas Legal · one invoice').scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('members-import-groups');
 });
 
 test('center settings', async ({ openPhone }) => {
@@ -104,6 +108,8 @@ test('center settings', async ({ openPhone }) => {
   await phone.openTab('Desk');
   await phone.tapButton('Center');
   await phone.takeScreenshots('members-center');
+  await phone.getButton(/ logo$/).scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('members-center-logo');
   await phone.getText(/^Members see these/).scrollIntoViewIfNeeded();
   await phone.takeScreenshots('members-center-invoices');
   await phone.tapButton('Time zone:');

@@ -1,7 +1,7 @@
 const { MAIN_MEMBER, NEW_MEMBER, STAFF, callApi } = require('../support/api');
 const { tapRange } = require('../support/bookingSteps');
 const { test } = require('../support/fixtures');
-const { openDeskScreen, openMemberPage } = require('../support/memberSteps');
+const { openPeopleList, openMemberPage } = require('../support/memberSteps');
 
 const LONG_NAME =
   'Maximiliane Featherstonehaugh-Cholmondeley Conference Center';
@@ -170,7 +170,7 @@ test('editing rooms', async ({ openPhone }) => {
 });
 
 test("a member's bookings on Desk", async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Members');
+  const phone = await openPeopleList(openPhone);
   await openMemberPage(phone, { ...MAIN_MEMBER, company: 'Northlight' });
   await phone.tapButton('Bookings');
   await phone.takeScreenshots('booking-desk-member');

@@ -7,6 +7,27 @@ async function openDeskScreen(openPhone, shortcutName) {
   return phone;
 }
 
+async function openPeopleList(openPhone) {
+  const phone = await openDeskScreen(openPhone, 'Clients');
+  await phone.tapButton('People');
+  return phone;
+}
+
+/** Opens the page of the company named `company` from the Clients list. */
+async function openCompanyPage(phone, { company }) {
+  await phone.fillFields({ 'Company, person or office': company });
+  await phone.getControl('radio', /^All 1$/).waitFor();
+  await phone.tapButton(company);
+  await phone.getButton('Add charge').waitFor();
+}
+
+/** Picks a day of February 2027 in the date field with `label`. */
+async function chooseDate(phone, label, dayOfMonth) {
+  await phone.tapButton(`${label}:`);
+  await phone.tapButton(new RegExp(` ${dayOfMonth} February 2027`));
+  await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 async function openMemberPage(phone, { email, company }) {
   await phone.fillFields({ 'Name, company or e-mail': email });
   await phone.getButton('Import').waitFor({ state: 'hidden' });
@@ -27,4 +48,11 @@ async function chooseCsvFile(phone, buttonName, lines) {
   });
 }
 
-module.exports = { chooseCsvFile, openMemberPage, openDeskScreen };
+module.exports = {
+  chooseCsvFile,
+  chooseDate,
+  openCompanyPage,
+  openDeskScreen,
+  openMemberPage,
+  openPeopleList,
+};

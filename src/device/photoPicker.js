@@ -3,18 +3,33 @@ import * as ImagePicker from 'expo-image-picker';
 
 const MAX_SIZE_PIXELS = 1600;
 const JPEG_QUALITY = 0.85;
+const JPEG_FILE = {
+  format: SaveFormat.JPEG,
+  name: 'photo.jpg',
+  type: 'image/jpeg',
+};
+const PNG_FILE = {
+  format: SaveFormat.PNG,
+  name: 'image.png',
+  type: 'image/png',
+};
 
 export const photoPicker = {
   /**
    * `source` is 'camera' or 'gallery'. Resolves to a JPEG that FormData accepts, or to null if the
    * user cancels. Rejects with the code 'camera_denied'; the system gallery needs no permission.
+   * With `keepsTransparency`, the file is a PNG.
    */
-  async pickPhoto(source) {
+  async pickPhoto(source, { keepsTransparency = false } = {}) {
     const result =
       source === 'camera'
         ? await launchCamera()
         : await ImagePicker.launchImageLibraryAsync();
-    return result.canceled ? null : convertToJpeg(result.assets[0]);
+    if (result.canceled) return null;
+    return convertImage(
+      result.assets[0],
+      keepsTransparency ? PNG_FILE : JPEG_FILE,
+    );
   },
 };
 
@@ -27,7 +42,7 @@ async function launchCamera() {
   return ImagePicker.launchCameraAsync();
 }
 
-async function convertToJpeg({ uri, width, height }) {
+async function convertImage({ uri, width, height }, { format, name, type }) {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_SIZE_PIXELS) {
     context.resize(
@@ -37,9 +52,6 @@ async function convertToJpeg({ uri, width, height }) {
     );
   }
   const image = await context.renderAsync();
-  const jpeg = await image.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: JPEG_QUALITY,
-  });
-  return { uri: jpeg.uri, name: 'photo.jpg', type: 'image/jpeg' };
+  const file = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  return { uri: file.uri, name, type };
 }

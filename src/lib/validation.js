@@ -43,6 +43,12 @@ export const emailSchema = z
     'Enter an address like name@company.com',
   );
 
+/** Outputs null for a blank field. */
+export const optionalEmailSchema = z.preprocess(
+  text => text.trim() || null,
+  emailSchema.nullable(),
+);
+
 /** Reads digit grouping and a decimal point or comma as the member import does. Outputs the API's decimal string. */
 export const decimalSchema = z
   .string()
@@ -78,3 +84,10 @@ export const amountSchema = decimalSchema.refine(
   text => Math.abs(Number(text)) <= MAX_AMOUNT,
   'Must be under 10,000,000',
 );
+
+/** Converts each value of `record` that the object `schema` names to the text of its field. */
+export function buildTextValues(schema, record) {
+  return Object.fromEntries(
+    Object.keys(schema.shape).map(name => [name, String(record[name] ?? '')]),
+  );
+}

@@ -6,6 +6,8 @@ const sharedColors = {
   alert: '#dc2626',
   onAlert: '#ffffff',
   onGradient: '#ffffff',
+  // The page of a PDF, in both themes.
+  paper: '#ffffff',
   gradientMotif: 'rgba(255, 255, 255, 0.14)',
   // Text and icons on a white element that sits on the gradient.
   brand: brand.color,

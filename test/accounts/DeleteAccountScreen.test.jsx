@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import DeleteAccountScreen from '../../src/screens/accounts/DeleteAccountScreen';
 import { startSession, useSessionStore } from '../../src/stores/sessionStore';
-import { buildHome } from '../factories/home';
+import { buildHome, buildProfile } from '../factories/home';
 import { createFakePush } from '../fakes/createFakePush';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
@@ -59,4 +59,28 @@ it('is disabled offline', () => {
   expect(
     screen.getByRole('button', { name: 'Delete my account' }),
   ).toBeDisabled();
+});
+
+it.each([
+  [true, 1],
+  [false, 0],
+])(
+  'mentions the billing e-mail if isBillingContact is true: %s',
+  (isBillingContact, expectedCount) => {
+    renderScreen(DeleteAccountScreen, {
+      home: buildHome({ member: buildProfile({ isBillingContact }) }),
+    });
+
+    expect(screen.queryAllByText(/ana@example.com becomes/)).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
+it('says that a plan goes on while a colleague remains', () => {
+  renderScreen(DeleteAccountScreen, {
+    home: buildHome({ member: buildProfile({ planId: 'plan-1' }) }),
+  });
+
+  expect(screen.getByText(/until reception ends it/)).toBeOnTheScreen();
 });

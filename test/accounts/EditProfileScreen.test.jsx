@@ -14,13 +14,14 @@ function renderForm(skills = []) {
 it('saves a skill that was typed and not added', async () => {
   const requests = mockResponse('PATCH /me', buildProfile());
   const { isScreenOpen } = renderForm(['Strategy']);
-  fillFields({ Title: 'Founder', Skills: 'Pricing' });
+  fillFields({ Title: 'Founder', Phone: '555 0142', Skills: 'Pricing' });
 
   await pressButton('Save profile');
 
   await waitFor(() => expect(isScreenOpen()).toBe(false));
   expect(requests[0].body).toEqual({
     title: 'Founder',
+    phone: '555 0142',
     bio: '',
     version: 1,
     skills: ['Strategy', 'Pricing'],

@@ -37,22 +37,29 @@ export function buildImportPreview(overrides) {
   return {
     newMemberCount: 1,
     existingMemberCount: 0,
+    companyCount: 1,
     openingBalanceCount: 1,
     openingBalanceTotal: '120.50',
-    rows: [
-      {
-        rowNumber: 2,
-        email: 'jose@example.com',
-        name: 'José Núñez',
-        company: 'Faro',
-        planName: 'Private Office',
-        openingBalance: '120.50',
-        isExisting: false,
-      },
-    ],
+    rows: [buildImportRow()],
     ignoredColumns: [],
     errorCount: 0,
     errors: [],
+    ...overrides,
+  };
+}
+
+export function buildImportRow(overrides) {
+  return {
+    rowNumber: 2,
+    email: 'jose@example.com',
+    name: 'José Núñez',
+    company: 'Faro',
+    planName: 'Private Office',
+    openingBalance: '120.50',
+    isExisting: false,
+    companyIndex: 0,
+    phone: null,
+    startDate: '2027-02-01',
     ...overrides,
   };
 }

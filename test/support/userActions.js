@@ -33,3 +33,9 @@ export async function chooseMember() {
   await pressButton(member.name);
   return member;
 }
+
+/** Picks a day of February 2027 in the date field with `label`. */
+export async function chooseDate(label, dayOfMonth) {
+  await pressButton(new RegExp(`^${label}:`));
+  await pressButton(new RegExp(` ${dayOfMonth} February 2027`));
+}

@@ -1,5 +1,6 @@
 /** @import { Mutation, Query } from '../client/requestHooks' */
 /** @import { CenterChoices, CenterResponse, CenterUpdate } from '../schema' */
+import { buildUploadRequest } from '../client/files';
 import { useApiMutation, useApiQuery } from '../client/requestHooks';
 
 /** @returns {Query<CenterChoices>} */
@@ -19,4 +20,15 @@ export function useUpdateCenter() {
     url: '/desk/center',
     data,
   }));
+}
+
+/**
+ * Takes a picked image, or null to remove the logo.
+ * @returns {Mutation<CenterResponse, object | null>}
+ */
+export function useSetCenterLogo() {
+  const url = '/desk/center/logo';
+  return useApiMutation('center:changed', logo =>
+    logo ? buildUploadRequest('PUT', url, logo) : { method: 'DELETE', url },
+  );
 }

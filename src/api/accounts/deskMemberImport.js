@@ -1,5 +1,6 @@
 /** @import { Mutation, Query } from '../client/requestHooks' */
 /** @import { ImportPreview, ImportSummary } from '../schema' */
+import { keepPreviousData } from '@tanstack/react-query';
 import { buildUploadRequest } from '../client/files';
 import {
   TRANSIENT_QUERY,
@@ -9,18 +10,26 @@ import {
 
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 
-/** @returns {Query<ImportPreview>} */
-export function useImportPreview(file) {
+/**
+ * `options` is `{ groupByCompany, startMonth }`.
+ * @returns {Query<ImportPreview>}
+ */
+export function useImportPreview(file, options) {
   return useApiQuery({
-    queryKey: ['member-import', file.uri],
-    request: buildUploadRequest('POST', '/desk/members/import/preview', file),
+    queryKey: ['member-import', file.uri, options],
+    request: {
+      ...buildUploadRequest('POST', '/desk/members/import/preview', file),
+      params: options,
+    },
+    placeholderData: keepPreviousData,
     ...TRANSIENT_QUERY,
   });
 }
 
 /** @returns {Mutation<ImportSummary, object>} */
-export function useImportMembers() {
-  return useApiMutation('member:changed', file =>
-    buildUploadRequest('POST', '/desk/members/import', file),
-  );
+export function useImportMembers(options) {
+  return useApiMutation('member:changed', file => ({
+    ...buildUploadRequest('POST', '/desk/members/import', file),
+    params: options,
+  }));
 }

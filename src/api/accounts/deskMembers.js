@@ -1,5 +1,6 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
 /** @import { DeskMemberOverview, DeskMemberPage, DeskMemberResponse, InvitationRequest, MemberUpdate, ProfileResponse } from '../schema' */
+import { useQueryClient } from '@tanstack/react-query';
 import {
   buildSearchOptions,
   useApiMutation,
@@ -46,11 +47,22 @@ export function useInviteMember() {
 
 /** @returns {Mutation<DeskMemberResponse, MemberUpdate>} */
 export function useUpdateMember(memberId) {
-  return useApiMutation('member:changed', data => ({
-    method: 'PATCH',
-    url: `/desk/members/${memberId}`,
-    data,
-  }));
+  const queryClient = useQueryClient();
+  return useApiMutation(
+    'member:changed',
+    data => ({
+      method: 'PATCH',
+      url: `/desk/members/${memberId}`,
+      data,
+    }),
+    {
+      onSuccess: member =>
+        queryClient.setQueryData(
+          [...DESK_MEMBER_KEY, memberId],
+          overview => overview && { ...overview, ...member },
+        ),
+    },
+  );
 }
 
 /** @returns {Mutation<void, void>} */

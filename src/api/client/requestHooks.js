@@ -71,12 +71,12 @@ function buildMeta(request, { meta }) {
   };
 }
 
-/** Reads one item of a list that has no route for a single record. */
-export function useListItem(listOptions, id) {
+/** Reads one item of a list that has no route for a single record. The response has the list in `fieldName`. */
+export function useListItem(listOptions, id, fieldName = 'items') {
   const query = useApiQuery({
     ...listOptions,
     enabled: Boolean(id),
-    select: page => page.items.find(item => item.id === id),
+    select: response => response[fieldName].find(item => item.id === id),
   });
   const isMissing = query.isSuccess && !query.data;
   return isMissing

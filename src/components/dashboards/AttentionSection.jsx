@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeAlert from 'lucide-react-native/icons/badge-alert';
+import Building2 from 'lucide-react-native/icons/building-2';
 import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Reply from 'lucide-react-native/icons/reply';
@@ -40,6 +41,13 @@ const QUEUES = [
     icon: Flag,
     singular: 'reported message',
     routeName: 'DeskReports',
+  },
+  {
+    countField: 'companyTodoCount',
+    icon: Building2,
+    singular: 'company to review',
+    plural: 'companies to review',
+    routeName: 'CompanyTodos',
   },
   {
     countField: 'overpaidInvoiceCount',

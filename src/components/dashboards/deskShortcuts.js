@@ -12,7 +12,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 
 export const DESK_SHORTCUTS = [
-  { title: 'Members', icon: Users, routeName: 'DeskMembers' },
+  { title: 'Clients', icon: Users, routeName: 'DeskCompanies' },
   { title: 'Invite', icon: UserPlus, routeName: 'InviteMember' },
   { title: 'Invoices', icon: FileText, routeName: 'DeskInvoices' },
   { title: 'New invoice', icon: FilePlus, routeName: 'NewInvoice' },

@@ -16,15 +16,20 @@ function selectTone(memberId) {
 }
 
 /** The initials also show while the photo loads. */
-export default function Avatar({ member, large = false }) {
+export default function Avatar({
+  member,
+  large = false,
+  textVariant = large ? 'display' : 'label',
+  style,
+}) {
   const { color, backgroundColor } = useTheme().tones[selectTone(member.id)];
   return (
     <View
       aria-hidden
-      style={[styles.avatar, large && styles.large, { backgroundColor }]}
+      style={[styles.avatar, large && styles.large, { backgroundColor }, style]}
     >
       <Text
-        variant={large ? 'display' : 'label'}
+        variant={textVariant}
         weight="bold"
         allowFontScaling={false}
         style={{ color }}

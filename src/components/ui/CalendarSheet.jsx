@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Calendar from 'react-native-calendars/src/calendar';
+import { useToday } from '../../hooks/useCenterTime';
 import { useTheme } from '../../theme';
 import { buildCalendarTheme } from '../../theme/libraryThemes';
 import BottomSheet from './BottomSheet';
@@ -27,6 +28,7 @@ export default function CalendarSheet({
   onClose,
 }) {
   const theme = useTheme();
+  const today = useToday();
 
   function handleDayPress({ dateString }) {
     onChange(dateString);
@@ -40,7 +42,7 @@ export default function CalendarSheet({
           // The calendar reads its theme only on mount.
           key={theme.colorScheme}
           theme={buildCalendarTheme(theme)}
-          initialDate={date ?? minDate}
+          initialDate={date ?? minDate ?? today}
           markedDates={{ [date]: { selected: true } }}
           minDate={minDate}
           maxDate={maxDate}

@@ -4,7 +4,12 @@ import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function SectionLabel({ title, actionTitle, onAction }) {
+export default function SectionLabel({
+  title,
+  actionTitle,
+  onAction,
+  ...actionProps
+}) {
   return (
     <Row
       justify="space-between"
@@ -14,7 +19,7 @@ export default function SectionLabel({ title, actionTitle, onAction }) {
         {title}
       </Text>
       {actionTitle && (
-        <Touchable onPress={onAction} style={styles.action}>
+        <Touchable onPress={onAction} style={styles.action} {...actionProps}>
           <Text variant="caption" weight="semibold" color="primary">
             {actionTitle}
           </Text>

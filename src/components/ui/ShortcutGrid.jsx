@@ -1,40 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/metrics';
-import Card from './Card';
-import IconTile from './IconTile';
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `shortcuts` are `{ title, icon, routeName }`, four to a row. Each opens its route with `params`. */
+/** `shortcuts` are `{ title, icon, routeName, params? }`, four to a row. `params` is the default for each. */
 export default function ShortcutGrid({ shortcuts, params }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <Card padded={false} style={styles.grid}>
-      {shortcuts.map(({ title, icon, routeName }) => (
+    <View style={styles.grid}>
+      {shortcuts.map(shortcut => (
         <Touchable
-          key={routeName}
+          key={shortcut.routeName}
           requiresConnection
-          onPress={() => navigation.navigate(routeName, params)}
+          onPress={() =>
+            navigation.navigate(shortcut.routeName, shortcut.params ?? params)
+          }
           style={styles.shortcut}
         >
-          <IconTile icon={icon} />
+          <View style={styles.disc}>
+            <Icon icon={shortcut.icon} color="primary" />
+          </View>
           <Text variant="caption" weight="semibold" align="center" compact>
-            {title}
+            {shortcut.title}
           </Text>
         </Touchable>
       ))}
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.sm },
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.gutter },
   shortcut: {
     width: '25%',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
+    gap: spacing.label,
+    paddingHorizontal: spacing.xxs,
   },
-});
+  disc: {
+    width: sizes.button,
+    height: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+}));

@@ -1,11 +1,22 @@
 import DeleteAccountScreen from '../../screens/accounts/DeleteAccountScreen';
 import CenterSettingsScreen from '../../screens/accounts/desk/CenterSettingsScreen';
 import ChangePlanScreen from '../../screens/accounts/desk/ChangePlanScreen';
+import CompanyEndDateScreen from '../../screens/accounts/desk/CompanyEndDateScreen';
+import CompanyMembersScreen from '../../screens/accounts/desk/CompanyMembersScreen';
+import CompanyTodosScreen from '../../screens/accounts/desk/CompanyTodosScreen';
+import DeskCompaniesScreen from '../../screens/accounts/desk/DeskCompaniesScreen';
+import DeskCompanyScreen from '../../screens/accounts/desk/DeskCompanyScreen';
 import DeskMemberScreen from '../../screens/accounts/desk/DeskMemberScreen';
 import DeskMembersScreen from '../../screens/accounts/desk/DeskMembersScreen';
+import EditCompanyScreen from '../../screens/accounts/desk/EditCompanyScreen';
 import EditMemberScreen from '../../screens/accounts/desk/EditMemberScreen';
+import EditSubscriptionScreen from '../../screens/accounts/desk/EditSubscriptionScreen';
 import ImportMembersScreen from '../../screens/accounts/desk/ImportMembersScreen';
 import InviteMemberScreen from '../../screens/accounts/desk/InviteMemberScreen';
+import MemberEndDateScreen from '../../screens/accounts/desk/MemberEndDateScreen';
+import MoveMemberScreen from '../../screens/accounts/desk/MoveMemberScreen';
+import NewMonthlyItemScreen from '../../screens/accounts/desk/NewMonthlyItemScreen';
+import PendingItemEditorScreen from '../../screens/accounts/desk/PendingItemEditorScreen';
 import EditProfileScreen from '../../screens/accounts/EditProfileScreen';
 import SettingsScreen from '../../screens/accounts/SettingsScreen';
 
@@ -16,10 +27,21 @@ export const ACCOUNT_ROUTES = {
 };
 
 export const DESK_ACCOUNT_ROUTES = {
-  DeskMembers: { screen: DeskMembersScreen, title: 'Members' },
+  DeskCompanies: { screen: DeskCompaniesScreen, title: 'Clients' },
+  DeskCompany: { screen: DeskCompanyScreen, title: 'Company' },
+  CompanyMembers: { screen: CompanyMembersScreen, title: 'People' },
+  EditCompany: { screen: EditCompanyScreen, title: 'Edit company' },
+  CompanyEndDate: { screen: CompanyEndDateScreen, title: 'Last day' },
+  CompanyTodos: { screen: CompanyTodosScreen, title: 'Companies to review' },
+  NewMonthlyItem: { screen: NewMonthlyItemScreen, title: 'New monthly item' },
+  EditSubscription: { screen: EditSubscriptionScreen, title: 'Change dates' },
+  PendingItemEditor: { screen: PendingItemEditorScreen, title: 'New charge' },
+  DeskMembers: { screen: DeskMembersScreen, title: 'People' },
   DeskMember: { screen: DeskMemberScreen, title: 'Member' },
   EditMember: { screen: EditMemberScreen, title: 'Edit member' },
   ChangePlan: { screen: ChangePlanScreen, title: 'Change plan' },
+  MoveMember: { screen: MoveMemberScreen, title: 'Move member' },
+  MemberEndDate: { screen: MemberEndDateScreen, title: 'Last day' },
   InviteMember: { screen: InviteMemberScreen, title: 'Invite a member' },
   ImportMembers: { screen: ImportMembersScreen, title: 'Import members' },
   CenterSettings: { screen: CenterSettingsScreen, title: 'Center settings' },

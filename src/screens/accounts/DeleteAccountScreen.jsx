@@ -1,5 +1,8 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Eraser from 'lucide-react-native/icons/eraser';
+import Layers from 'lucide-react-native/icons/layers';
+import Mail from 'lucide-react-native/icons/mail';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useDeleteAccount } from '../../api/accounts/profile';
@@ -14,27 +17,45 @@ import RowGroup from '../../components/ui/RowGroup';
 import { formatMoney, isPositiveAmount } from '../../lib/money';
 import { formatCount } from '../../lib/text';
 
-const CONSEQUENCES = [
-  {
-    icon: Eraser,
-    title: 'Your data is erased',
-    subtitle:
-      'Profile, e-mail address, photos, phone messages, mail notices, booking titles, guests and chats.',
-  },
-  {
-    icon: CalendarX,
-    title: 'Upcoming bookings are cancelled',
-    subtitle: "Extras you've already used go on a last invoice, by e-mail.",
-  },
-  {
-    icon: ReceiptText,
-    title: 'The center keeps its records',
-    subtitle: 'Invoices, payments and any reported messages.',
-  },
-];
+function listConsequences({ planId, isBillingContact, email }) {
+  return [
+    {
+      icon: Eraser,
+      title: 'Your data is erased',
+      subtitle:
+        'Profile, e-mail address, photos, phone messages, mail notices, booking titles, guests and chats.',
+    },
+    {
+      icon: CalendarX,
+      title: 'Upcoming bookings are cancelled',
+    },
+    planId && {
+      icon: Layers,
+      title: 'Your plan may go on',
+      subtitle:
+        'While a colleague still has an account, your company pays for it until reception ends it.',
+    },
+    {
+      icon: CalendarOff,
+      title: "If you're the last in your company",
+      subtitle:
+        'Your plan and any monthly items are charged to the end of this month at the latest. Unbilled extras go on a last invoice, by e-mail.',
+    },
+    isBillingContact && {
+      icon: Mail,
+      title: 'Your address may be kept for invoices',
+      subtitle: `If you're the last billing contact and anything is left to settle, ${email} becomes the company's billing e-mail, unless it has one.`,
+    },
+    {
+      icon: ReceiptText,
+      title: 'The center keeps its records',
+      subtitle: 'Invoices, payments and any reported messages.',
+    },
+  ].filter(Boolean);
+}
 
 export default function DeleteAccountScreen() {
-  const { balance, center, waitingMailCount } = useHome().data;
+  const { balance, center, member, waitingMailCount } = useHome().data;
   const deleteAccount = useDeleteAccount();
   return (
     <Screen
@@ -75,7 +96,7 @@ export default function DeleteAccountScreen() {
           />
         )}
         <RowGroup>
-          {CONSEQUENCES.map(rowProps => (
+          {listConsequences(member).map(rowProps => (
             <ListRow key={rowProps.title} tone="neutral" {...rowProps} />
           ))}
         </RowGroup>

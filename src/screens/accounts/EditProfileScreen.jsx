@@ -14,6 +14,7 @@ const MAX_SKILL_COUNT = 20;
 const schema = z
   .object({
     title: buildOptionalText(),
+    phone: buildOptionalText(),
     bio: buildOptionalText(MAX_LONG_TEXT_LENGTH),
     skills: z.array(z.string()),
     newSkill: buildOptionalText(),
@@ -28,11 +29,17 @@ const schema = z
   });
 
 export default function EditProfileScreen() {
-  const { title, bio, skills, version } = useCurrentMember();
+  const { title, phone, bio, skills, version } = useCurrentMember();
   const updateProfile = useUpdateProfile();
   const form = useApiForm({
     schema,
-    defaultValues: { title: title ?? '', bio: bio ?? '', skills, newSkill: '' },
+    defaultValues: {
+      title: title ?? '',
+      phone: phone ?? '',
+      bio: bio ?? '',
+      skills,
+      newSkill: '',
+    },
     version,
     onSubmit: saveProfile,
   });
@@ -50,6 +57,15 @@ export default function EditProfileScreen() {
         optional
         placeholder="What you do"
         autoComplete="organization-title"
+        nextField="phone"
+      />
+      <TextField
+        name="phone"
+        label="Phone"
+        optional
+        hint="Only you and reception see it."
+        inputMode="tel"
+        autoComplete="tel"
         nextField="bio"
       />
       <TextField

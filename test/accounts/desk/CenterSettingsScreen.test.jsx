@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import CenterSettingsScreen from '../../../src/screens/accounts/desk/CenterSettingsScreen';
-import { buildCenter } from '../../factories/home';
+import { buildCenter, buildHome } from '../../factories/home';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import {
@@ -17,9 +17,9 @@ const CHOICES = {
   currencyNames: { EUR: 'Euro', USD: 'US Dollar' },
 };
 
-async function renderForm(overrides) {
+async function renderForm(overrides, renderOptions) {
   mockResponse(CHOICES_ROUTE, { ...CHOICES, ...overrides });
-  const view = renderScreen(CenterSettingsScreen);
+  const view = renderScreen(CenterSettingsScreen, renderOptions);
   await screen.findByText('Save settings');
   return view;
 }
@@ -106,4 +106,27 @@ it.each([
     expect(screen.queryByText('Madrid')).not.toBeOnTheScreen(),
   );
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Choose a logo', 'PUT', null],
+  ['Remove logo', 'DELETE', '/center/logos/photo-1'],
+])('%s sends a %s with the settings', async (buttonName, method, logoUrl) => {
+  mockResponse(UPDATE_ROUTE, buildCenter());
+  const requests = mockResponse(`${method} /desk/center/logo`, buildCenter());
+  await renderForm(
+    {},
+    {
+      home: buildHome({ center: buildCenter({ logoUrl }) }),
+      deviceServices: {
+        photoPicker: { pickPhoto: async () => ({ uri: 'file:///logo.png' }) },
+      },
+    },
+  );
+  await pressButton(buttonName);
+
+  await pressButton('Save settings');
+
+  await screen.findByText('Settings saved');
+  expect(requests).toHaveLength(1);
 });

@@ -1,18 +1,28 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import DeskMemberScreen from '../../../src/screens/accounts/desk/DeskMemberScreen';
 import { buildMemberOverview } from '../../factories/accounts';
-import { mockError, mockResponse } from '../../support/mockApi';
+import { buildChangePreview } from '../../factories/companies';
+import {
+  mockError,
+  mockPendingResponse,
+  mockResponse,
+} from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const ROUTE = 'GET /desk/members/{memberId}';
 const UPDATE_ROUTE = 'PATCH /desk/members/{memberId}';
+const PREVIEW_ROUTE = 'POST /desk/members/{memberId}/preview';
 const params = { memberId: 'member-2' };
 
 function renderMember(overrides) {
   mockResponse(ROUTE, buildMemberOverview(overrides));
   return renderScreen(DeskMemberScreen, { params });
 }
+
+beforeEach(() => {
+  mockResponse(PREVIEW_ROUTE, buildChangePreview());
+});
 
 it('shows the loaded content', async () => {
   mockResponse(ROUTE, buildMemberOverview());
@@ -34,6 +44,8 @@ it.each([
   ['Log mail', 'LogMail'],
   ['New invoice', 'NewInvoice'],
   ['Add usage', 'RecordUsage'],
+  ['Last day', 'MemberEndDate'],
+  ['Move to another company', 'MoveMember'],
 ])('%s opens %s for the member', async (buttonName, routeName) => {
   const { navigations } = renderMember();
 
@@ -59,6 +71,7 @@ it.each([
   const requests = mockResponse(UPDATE_ROUTE, buildMemberOverview());
   renderMember({ active });
   await pressButton(`${title} account`);
+  await screen.findByText('Effect on Fieldnote');
 
   await pressButton(title);
 
@@ -67,11 +80,10 @@ it.each([
 });
 
 it('explains why the last staff account stays', async () => {
-  mockError(UPDATE_ROUTE, 409, 'last_staff');
+  mockError(PREVIEW_ROUTE, 409, 'last_staff');
   renderMember({ role: 'staff' });
-  await pressButton('Deactivate account');
 
-  await pressButton('Deactivate');
+  await pressButton('Deactivate account');
 
   expect(await screen.findByText(/one active staff account/)).toBeOnTheScreen();
 });
@@ -114,7 +126,7 @@ it('says what is owed before deactivating', async () => {
 
   await pressButton('Deactivate account');
 
-  expect(screen.getByText(/They still owe \$545\.20/)).toBeOnTheScreen();
+  expect(screen.getByText(/Fieldnote still owes \$545\.20/)).toBeOnTheScreen();
 });
 
 it('signs the member out everywhere', async () => {
@@ -128,4 +140,54 @@ it('signs the member out everywhere', async () => {
     await screen.findByText('Maya Okafor is signed out'),
   ).toBeOnTheScreen();
   expect(requests).toMatchObject([{ params }]);
+});
+
+it('cannot deactivate before the effect is shown', async () => {
+  mockPendingResponse(PREVIEW_ROUTE);
+  renderMember();
+
+  await pressButton('Deactivate account');
+
+  expect(screen.getByRole('button', { name: 'Deactivate' })).toBeDisabled();
+});
+
+it('closes the deactivation sheet after a version conflict', async () => {
+  mockError(UPDATE_ROUTE, 409, 'version_conflict');
+  renderMember();
+  await pressButton('Deactivate account');
+  await screen.findByText('Effect on Fieldnote');
+
+  await pressButton('Deactivate');
+
+  await screen.findByText(/Someone else just changed this/);
+  expect(screen.queryByText('Deactivate Maya Okafor?')).not.toBeOnTheScreen();
+});
+
+it("opens the member's company", async () => {
+  const { navigations } = renderMember();
+
+  await pressButton('Company page');
+
+  expect(navigations).toEqual([
+    { name: 'DeskCompany', params: { companyId: 'company-1' } },
+  ]);
+});
+
+it('can undo making the member a billing contact', async () => {
+  const requests = mockResponse(UPDATE_ROUTE, buildMemberOverview());
+  renderMember({ isBillingContact: false });
+  fireEvent(
+    await screen.findByLabelText('Billing contact'),
+    'valueChange',
+    true,
+  );
+  await screen.findByText('Maya is now a billing contact');
+
+  await pressButton('Undo');
+
+  await screen.findByText('Undone');
+  expect(requests.map(({ body }) => body)).toEqual([
+    { isBillingContact: true },
+    { isBillingContact: false },
+  ]);
 });

@@ -101,3 +101,15 @@ describe("a change of one's own address", () => {
     expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
   });
 });
+
+it('sends a phone number without renaming the company', async () => {
+  const requests = mockResponse(ROUTE, buildMemberOverview());
+  await renderLoadedScreen(EditMemberScreen, { params });
+  fillFields({ Phone: '555 0142' });
+
+  await pressButton('Save changes');
+
+  await screen.findByText('Changes saved');
+  expect(requests[0].body.phone).toBe('555 0142');
+  expect(requests[0].body).not.toHaveProperty('company');
+});

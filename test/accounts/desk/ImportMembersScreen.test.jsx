@@ -1,9 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import openApi from '../../../server/openapi.json';
+import { describeRowError } from '../../../src/components/accounts/import/importLabels';
 import ImportMembersScreen from '../../../src/screens/accounts/desk/ImportMembersScreen';
-import { buildImportPreview } from '../../factories/accounts';
-import { mockError, mockResponse } from '../../support/mockApi';
+import { buildImportPreview, buildImportRow } from '../../factories/accounts';
+import {
+  mockError,
+  mockPendingResponse,
+  mockResponse,
+} from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressControl } from '../../support/userActions';
 
 const PREVIEW_ROUTE = 'POST /desk/members/import/preview';
 const IMPORT_ROUTE = 'POST /desk/members/import';
@@ -58,7 +64,7 @@ it('names the row, value and fix of an error, and offers no import', async () =>
 
 it.each([
   [{ newMemberCount: 0 }, 'Everyone is already a member'],
-  [{ ignoredColumns: ['Phone', 'Saldo'] }, 'Columns left out: Phone, Saldo'],
+  [{ ignoredColumns: ['Fax', 'Saldo'] }, 'Columns left out: Fax, Saldo'],
 ])('describes a preview with %j', async (overrides, expectedText) => {
   mockResponse(PREVIEW_ROUTE, buildImportPreview(overrides));
 
@@ -111,4 +117,65 @@ it('cannot import when offline', async () => {
   setOffline();
 
   expect(screen.getByRole('button', { name: IMPORT_BUTTON })).toBeDisabled();
+});
+
+it('shows the rows of one company together', async () => {
+  const rows = [
+    buildImportRow(),
+    buildImportRow({
+      rowNumber: 3,
+      name: 'Ben Ito',
+      company: 'Kiln',
+      companyIndex: 1,
+    }),
+    buildImportRow({ rowNumber: 4, name: 'Inés Roca', company: 'FARO' }),
+  ];
+  mockResponse(PREVIEW_ROUTE, buildImportPreview({ rows }));
+
+  await chooseFile();
+
+  await screen.findByText('Faro · one invoice');
+  const names = screen
+    .getAllByText(/^(José|Ben|Inés) /)
+    .map(element => element.props.children);
+  expect(names).toEqual(['José Núñez', 'Inés Roca', 'Ben Ito']);
+});
+
+it('imports with the options that were previewed', async () => {
+  const previewRequests = mockResponse(PREVIEW_ROUTE, buildImportPreview());
+  const importRequests = mockResponse(IMPORT_ROUTE, buildImportPreview());
+  await chooseFile();
+  fireEvent(
+    await screen.findByLabelText('One invoice per company'),
+    'valueChange',
+    true,
+  );
+  await pressControl('tab', 'March 1');
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: IMPORT_BUTTON })).toBeEnabled(),
+  );
+
+  await pressButton(IMPORT_BUTTON);
+
+  await screen.findByText('1 member imported');
+  const expectedQuery = { groupByCompany: 'true', startMonth: 'next' };
+  expect(previewRequests.at(-1).query).toEqual(expectedQuery);
+  expect(importRequests[0].query).toEqual(expectedQuery);
+});
+
+it('cannot import while the preview is for other options', async () => {
+  mockResponse(PREVIEW_ROUTE, buildImportPreview());
+  await chooseFile();
+  await screen.findByText(IMPORT_BUTTON);
+  mockPendingResponse(PREVIEW_ROUTE);
+
+  await pressControl('tab', 'March 1');
+
+  expect(screen.getByRole('button', { name: IMPORT_BUTTON })).toBeDisabled();
+});
+
+it('has a message for every row error code', () => {
+  const codes = openApi.components.schemas.ImportRowError.properties.code.enum;
+
+  expect(codes.filter(code => !describeRowError({ code }))).toEqual([]);
 });

@@ -9,7 +9,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const resize = jest.fn();
@@ -90,4 +90,14 @@ it('rejects without opening the camera when permission is denied', async () => {
     code: 'camera_denied',
   });
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+it('converts to PNG with keepsTransparency', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(buildPickerResult());
+
+  await photoPicker.pickPhoto('gallery', { keepsTransparency: true });
+
+  expect(saveAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ format: 'png' }),
+  );
 });

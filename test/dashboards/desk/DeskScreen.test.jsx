@@ -20,6 +20,7 @@ it.each([
   ['3 not read yet', { name: 'DeskPhoneMessages' }],
   ['2 still to arrive', { name: 'DeskGuests' }],
   ['9 bookings', { name: 'DeskBookings' }],
+  ['Clients', { name: 'DeskCompanies' }],
   [
     '$1,218.00 to collect',
     { name: 'DeskInvoices', params: { status: 'overdue' } },
@@ -52,6 +53,7 @@ it.each([
     'DeskMailNotices',
     { status: 'requested' },
   ],
+  ['companyTodoCount', '2 companies to review', 'CompanyTodos', undefined],
   ['openReportCount', '2 reported messages', 'DeskReports', undefined],
   [
     'overpaidInvoiceCount',

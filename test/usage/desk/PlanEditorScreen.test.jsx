@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SERVICES } from '../../../src/components/usage/services';
 import PlanEditorScreen from '../../../src/screens/usage/desk/PlanEditorScreen';
 import { buildPage } from '../../factories/page';
@@ -102,4 +102,22 @@ it('disables saving offline', async () => {
   expect(
     await screen.findByRole('button', { name: 'Save plan' }),
   ).toBeDisabled();
+});
+
+it('says who is affected by an edit, and from when', async () => {
+  await renderLoadedScreen(PlanEditorScreen, { params });
+
+  expect(screen.getByText('3 members are on this plan')).toBeOnTheScreen();
+  expect(screen.getByText(/^Changes apply from February 1/)).toBeOnTheScreen();
+});
+
+it('archives a plan', async () => {
+  const requests = mockResponse('PUT /desk/plans/{planId}', buildPlan());
+  await renderLoadedScreen(PlanEditorScreen, { params });
+  fireEvent(screen.getByLabelText('Archived'), 'valueChange', true);
+
+  await pressButton('Save plan');
+
+  await screen.findByText('Private Office saved');
+  expect(requests[0].body.archived).toBe(true);
 });

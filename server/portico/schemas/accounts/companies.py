@@ -21,8 +21,8 @@ from portico.schemas.common.fields import (
 from portico.schemas.usage.charges import PendingItemResponse, SubscriptionResponse
 from portico.schemas.usage.usage import UsageResponse
 
-# A company is active while it has an active member.
-CompanyGroup = Literal["active", "former", "all"]
+# A company is active while it has an active member, and leaving if it also has an end date.
+CompanyGroup = Literal["active", "overdue", "leaving", "former", "all"]
 
 
 class CompanyUpdate(EditRequest):
@@ -41,15 +41,25 @@ class CompanyUpdate(EditRequest):
 
 class CompanyRow(CompanySummary):
     office_number: str | None
+    # The first day that any of its subscriptions covers.
+    start_date: date | None
     end_date: date | None
     # Its active members.
     member_count: int
+    # The name and plan of its first active member, billing contacts first.
+    contact_name: str | None
+    contact_plan_name: str | None
     balance: Money
     overdue_amount: Money
+    # The earliest among its open invoices.
+    next_due_date: date | None
 
 
 class CompanyPage(Page[CompanyRow]):
-    pass
+    # These count the matches of `query`, whatever `group` is.
+    company_count: int
+    overdue_count: int
+    leaving_count: int
 
 
 class CompanyMember(DeskMemberSummary):

@@ -1,13 +1,19 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useUpdateCenter } from '../../../api/accounts/deskCenter';
+import {
+  useSetCenterLogo,
+  useUpdateCenter,
+} from '../../../api/accounts/deskCenter';
 import { useCenter } from '../../../api/dashboards/home';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { runWrite } from '../../../hooks/useWrite';
+import { buildTextValues } from '../../../lib/validation';
 import FormScreen from '../../layout/FormScreen';
 import CellRow from '../../ui/CellRow';
 import SectionLabel from '../../ui/SectionLabel';
 import SelectField from '../../ui/SelectField';
 import TextField, { EMAIL_INPUT_PROPS } from '../../ui/TextField';
-import { buildCenterFormValues, centerSchema } from './centerFormValues';
+import { centerSchema } from './centerSchema';
+import LogoField from './LogoField';
 
 function buildTimeZoneOption(timeZone) {
   const parts = timeZone.replaceAll('_', ' ').split('/');
@@ -22,15 +28,26 @@ function buildCurrencyOption([code, name]) {
 export default function CenterSettingsForm({ choices }) {
   const center = useCenter();
   const updateCenter = useUpdateCenter();
+  const setLogo = useSetCenterLogo();
   const form = useApiForm({
     schema: centerSchema,
-    defaultValues: buildCenterFormValues(center),
+    defaultValues: {
+      ...buildTextValues(centerSchema, center),
+      logo: center.logoUrl,
+    },
     version: center.version,
     onSubmit: saveSettings,
   });
 
-  async function saveSettings(values) {
-    await updateCenter.mutateAsync(values);
+  async function saveSettings({ logo, ...settings }) {
+    const isLogoEdited = form.getFieldState('logo').isDirty;
+    await updateCenter.mutateAsync(settings);
+    // A write of its own, because the settings are saved even if this fails.
+    if (isLogoEdited)
+      await runWrite({
+        title: 'Save logo',
+        send: () => setLogo.mutateAsync(logo),
+      });
     return 'Settings saved';
   }
 
@@ -64,6 +81,7 @@ export default function CenterSettingsForm({ choices }) {
         options={choices.timeZones.map(buildTimeZoneOption)}
       />
       <SectionLabel title="On new invoices" />
+      <LogoField />
       <TextField name="legalAddress" label="Legal address" optional multiline />
       <TextField
         name="taxId"

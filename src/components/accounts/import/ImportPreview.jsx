@@ -13,6 +13,7 @@ import ListRow from '../../ui/ListRow';
 import ImportInstructions from './ImportInstructions';
 import { IMPORT_COLUMNS, describeRowError } from './importLabels';
 import ImportMemberRow from './ImportMemberRow';
+import ImportOptions from './ImportOptions';
 import ImportSummary from './ImportSummary';
 
 function describeImport({ newMemberCount }) {
@@ -21,10 +22,42 @@ function describeImport({ newMemberCount }) {
     ? `${formatCount(newMemberCount, 'member')} imported`
     : 'Everyone in the file is imported';
 }
-export default function ImportPreview({ file, onChooseFile }) {
+
+/** Puts the rows of each company of several people first and together, and gives them a `groupTitle`. */
+function groupRows(rows) {
+  // `companyIndex` is the index of the company's first row, which is its billing contact.
+  const sharedIndexes = new Set(
+    rows
+      .filter((row, index) => row.companyIndex !== index)
+      .map(row => row.companyIndex),
+  );
+  const groupedRows = rows
+    .filter(row => sharedIndexes.has(row.companyIndex))
+    .sort(
+      (first, second) =>
+        first.companyIndex - second.companyIndex ||
+        first.rowNumber - second.rowNumber,
+    )
+    .map(row => ({
+      ...row,
+      groupTitle: joinDetails(rows[row.companyIndex].company, 'one invoice'),
+      isBillingContact: row === rows[row.companyIndex],
+    }));
+  return [
+    ...groupedRows,
+    ...rows.filter(row => !sharedIndexes.has(row.companyIndex)),
+  ];
+}
+
+export default function ImportPreview({
+  file,
+  options,
+  onOptionsChange,
+  onChooseFile,
+}) {
   const navigation = useNavigation();
-  const previewQuery = useImportPreview(file);
-  const importMembers = useImportMembers();
+  const previewQuery = useImportPreview(file, options);
+  const importMembers = useImportMembers(options);
   const preview = previewQuery.data;
   const hasErrors = preview?.errorCount > 0;
 
@@ -51,6 +84,7 @@ export default function ImportPreview({ file, onChooseFile }) {
       ? {
           title: `Import and invite ${formatCount(preview.newMemberCount, 'member')}`,
           loading: isPending,
+          disabled: previewQuery.isPlaceholderData,
           onPress: () => startWrite(importWrite),
         }
       : {
@@ -70,15 +104,19 @@ export default function ImportPreview({ file, onChooseFile }) {
     >
       <QueryList
         query={previewQuery}
-        items={hasErrors ? preview.errors : preview?.rows}
+        items={hasErrors ? preview.errors : groupRows(preview?.rows ?? [])}
+        getSectionTitle={item => item.groupTitle}
         getItemKey={(_item, index) => String(index)}
         header={
           preview && (
-            <ImportSummary
-              fileName={file.name}
-              preview={preview}
-              onChooseFile={onChooseFile}
-            />
+            <>
+              <ImportSummary
+                fileName={file.name}
+                preview={preview}
+                onChooseFile={onChooseFile}
+              />
+              <ImportOptions options={options} onChange={onOptionsChange} />
+            </>
           )
         }
         renderItem={item =>

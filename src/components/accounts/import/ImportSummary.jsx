@@ -7,11 +7,18 @@ import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SummaryCard from '../../ui/SummaryCard';
 
-function describeCounts({ errorCount, newMemberCount, existingMemberCount }) {
+function describeCounts({
+  errorCount,
+  newMemberCount,
+  existingMemberCount,
+  companyCount,
+}) {
   if (errorCount > 0) return 'Not ready to import';
   if (newMemberCount === 0) return 'Everyone is already a member';
   return joinDetails(
     `${newMemberCount} new`,
+    companyCount < newMemberCount &&
+      formatCount(companyCount, 'company', 'companies'),
     existingMemberCount > 0 && `${existingMemberCount} already here`,
   );
 }

@@ -13,6 +13,30 @@ export const IMPORT_COLUMNS = {
     title: 'Opening balance',
     description: 'Optional. Becomes one invoice, without tax',
   },
+  phone: {
+    title: 'Phone',
+    description: 'Optional. Only they and staff see it',
+  },
+  startDate: {
+    title: 'Start date',
+    description: "Optional. The plan's first day, like 2027-03-18",
+  },
+  billingAddress: {
+    title: 'Billing address',
+    description: 'Optional. Printed on their invoices',
+  },
+  taxId: {
+    title: 'Tax ID',
+    description: 'Optional. Printed on their invoices',
+  },
+  purchaseOrder: {
+    title: 'Purchase order',
+    description: 'Optional. Printed on their invoices',
+  },
+  billingEmail: {
+    title: 'Billing email',
+    description: 'Optional. Gets a copy of each invoice',
+  },
 };
 
 const MESSAGES_BY_CODE = {

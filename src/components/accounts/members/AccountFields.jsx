@@ -2,7 +2,11 @@ import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import User from 'lucide-react-native/icons/user';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { buildRequiredText, emailSchema } from '../../../lib/validation';
+import {
+  buildOptionalText,
+  buildRequiredText,
+  emailSchema,
+} from '../../../lib/validation';
 import Callout from '../../ui/Callout';
 import ChoiceField from '../../ui/ChoiceField';
 import TextField, { EMAIL_INPUT_PROPS } from '../../ui/TextField';
@@ -15,7 +19,7 @@ const ROLE_OPTIONS = [
 export const accountSchema = z.object({
   email: emailSchema,
   name: buildRequiredText('Enter their name'),
-  company: buildRequiredText('Enter their company'),
+  phone: buildOptionalText(),
   role: z.enum(['member', 'staff']),
 });
 
@@ -36,12 +40,14 @@ export default function AccountFields({ emailHint, children }) {
         name="name"
         label="Name"
         autoCapitalize="words"
-        nextField="company"
+        nextField="phone"
       />
       <TextField
-        name="company"
-        label="Company"
-        autoCapitalize="words"
+        name="phone"
+        label="Phone"
+        optional
+        hint="Only they and staff see it."
+        inputMode="tel"
         returnKeyType="done"
       />
       <ChoiceField name="role" label="Role" options={ROLE_OPTIONS} />

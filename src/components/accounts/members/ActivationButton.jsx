@@ -2,16 +2,20 @@ import { useUpdateMember } from '../../../api/accounts/deskMembers';
 import { useCenter } from '../../../api/dashboards/home';
 import { formatMoney, isPositiveAmount } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
-import ConfirmButton from '../../ui/ConfirmButton';
+import EffectButton from '../charges/EffectButton';
 
-function describeDeactivation({ futureBookingCount, balance }, currency) {
+function describeDeactivation(
+  { planId, futureBookingCount, company, balance },
+  currency,
+) {
   return [
-    'They are signed out, and their plan fee stops.',
+    'They are signed out, and can no longer book or pay in the app.',
+    planId && 'Their plan ends with this month at the latest.',
     futureBookingCount > 0 &&
       `This cancels ${formatCount(futureBookingCount, 'upcoming booking')}.`,
     isPositiveAmount(balance)
-      ? `They still owe ${formatMoney(balance, currency)}, and can no longer pay it in the app.`
-      : 'Their invoices stay.',
+      ? `${company} still owes ${formatMoney(balance, currency)}.`
+      : 'Issued invoices stay.',
   ]
     .filter(Boolean)
     .join(' ');
@@ -21,24 +25,23 @@ export default function ActivationButton({ overview }) {
   const { currency } = useCenter();
   const { id, name, active, version } = overview;
   const verb = active ? 'Deactivate' : 'Reactivate';
-  const variant = active ? 'danger' : 'tonal';
-  const dialog = {
+  const sheet = {
     title: `${verb} ${name}?`,
     message: active
       ? describeDeactivation(overview, currency)
-      : 'They can sign in again, and monthly billing includes them if they have a plan.',
+      : 'They can sign in again, and any fees that ended with their deactivation resume.',
+    change: { kind: 'memberUpdate', id, data: { active: !active } },
     mutation: useUpdateMember(id),
     variables: { active: !active, version },
     confirmTitle: verb,
-    confirmVariant: variant,
+    confirmVariant: active ? 'danger' : 'primary',
     successMessage: `${name} is ${active ? 'deactivated' : 'active'}`,
-    closeTitle: 'Not now',
   };
   return (
-    <ConfirmButton
+    <EffectButton
       title={`${verb} account`}
-      variant={variant}
-      dialog={dialog}
+      variant={active ? 'danger' : 'tonal'}
+      sheet={sheet}
     />
   );
 }

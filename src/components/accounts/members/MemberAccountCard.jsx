@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
@@ -45,6 +46,19 @@ export default function MemberAccountCard({ overview }) {
         requiresConnection
         onPress={() =>
           navigation.navigate('ChangePlan', { memberId: overview.id })
+        }
+      />
+      <ListRow
+        icon={CalendarOff}
+        title="Last day"
+        subtitle={
+          overview.endDate
+            ? formatDate(overview.endDate, 'MMM d, yyyy')
+            : 'Not set'
+        }
+        requiresConnection
+        onPress={() =>
+          navigation.navigate('MemberEndDate', { memberId: overview.id })
         }
       />
       {overview.active && (

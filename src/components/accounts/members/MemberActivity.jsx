@@ -58,7 +58,7 @@ export default function MemberActivity({ overview }) {
   return (
     <>
       <SummaryCard
-        label="Balance due"
+        label="Company balance"
         amount={overview.balance}
         currency={currency}
         caption={overview.planName ?? 'No plan'}

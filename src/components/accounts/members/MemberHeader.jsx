@@ -18,6 +18,7 @@ export default function MemberHeader({ member }) {
         </Row>
         <Text>{member.company}</Text>
         <Caption selectable>{member.email}</Caption>
+        {member.phone && <Caption selectable>{member.phone}</Caption>}
       </Column>
     </Row>
   );

@@ -16,7 +16,7 @@ import TextField from '../../ui/TextField';
 
 const MAX_LINE_COUNT = 500;
 // A discount needs the minus sign, which the decimal keypad lacks.
-const SIGNED_KEYBOARD_TYPE = Platform.select({
+export const SIGNED_KEYBOARD_TYPE = Platform.select({
   ios: 'numbers-and-punctuation',
   default: 'numeric',
 });

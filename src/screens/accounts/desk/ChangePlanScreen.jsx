@@ -1,16 +1,27 @@
 import { z } from 'zod/v3';
 import { useUpdateMember } from '../../../api/accounts/deskMembers';
+import EffectPreview from '../../../components/accounts/charges/EffectPreview';
+import { useChangePrice } from '../../../components/accounts/charges/useChangePrice';
 import MemberHeader from '../../../components/accounts/members/MemberHeader';
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import FormScreen from '../../../components/layout/FormScreen';
-import Callout from '../../../components/ui/Callout';
+import ClearableDateField from '../../../components/ui/ClearableDateField';
 import PlanField from '../../../components/usage/PlanField';
 import { useApiForm } from '../../../hooks/useApiForm';
-import { useToday } from '../../../hooks/useCenterTime';
-import { formatMonthName } from '../../../lib/dates';
+import { useValidValues } from '../../../hooks/useValidValues';
 import { buildRequiredChoice } from '../../../lib/validation';
 
-const schema = z.object({ planId: buildRequiredChoice('Choose a plan') });
+function buildSchema(member) {
+  return z
+    .object({
+      planId: buildRequiredChoice('Choose a plan'),
+      planStartDate: z.string().nullable(),
+    })
+    .refine(
+      ({ planId, planStartDate }) => planId !== member.planId || planStartDate,
+      { path: ['planId'], message: 'Choose another plan, or a start date' },
+    );
+}
 
 export default function ChangePlanScreen({ route }) {
   return (
@@ -21,13 +32,18 @@ export default function ChangePlanScreen({ route }) {
 }
 
 function ChangePlanForm({ member }) {
-  const today = useToday();
   const updateMember = useUpdateMember(member.id);
+  const schema = buildSchema(member);
   const form = useApiForm({
     schema,
-    defaultValues: { planId: member.planId },
+    defaultValues: { planId: member.planId, planStartDate: null },
     version: member.version,
     onSubmit: savePlan,
+  });
+  const price = useChangePrice({
+    kind: 'memberUpdate',
+    id: member.id,
+    data: useValidValues(form, schema),
   });
 
   async function savePlan(values) {
@@ -36,13 +52,18 @@ function ChangePlanForm({ member }) {
   }
 
   return (
-    <FormScreen form={form} submitTitle="Save plan">
+    <FormScreen form={form} submitTitle="Save plan" price={price}>
       <MemberHeader member={member} />
       <PlanField required />
-      <Callout
-        tone="info"
-        message={`The new plan covers all of ${formatMonthName(today)} onward. Earlier months and invoices already issued don't change.`}
+      <ClearableDateField
+        name="planStartDate"
+        label="Start date"
+        optional
+        placeholder="First month not yet invoiced"
+        hint="Part of a month is charged by the day. The same plan with a date applies its current price from then."
+        clearTitle="Clear start date"
       />
+      <EffectPreview price={price} />
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import {
 import ActivationButton from '../../../components/accounts/members/ActivationButton';
 import MemberAccountCard from '../../../components/accounts/members/MemberAccountCard';
 import MemberActivity from '../../../components/accounts/members/MemberActivity';
+import MemberCompanyCard from '../../../components/accounts/members/MemberCompanyCard';
 import MemberHeader from '../../../components/accounts/members/MemberHeader';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
@@ -35,6 +36,8 @@ export default function DeskMemberScreen({ route }) {
               <SignInLockCallout member={overview} />
             )}
             <MemberActivity overview={overview} />
+            <SectionLabel title="Company" />
+            <MemberCompanyCard member={overview} />
             <SectionLabel title="Account" />
             <MemberAccountCard overview={overview} />
             <ActivationButton overview={overview} />

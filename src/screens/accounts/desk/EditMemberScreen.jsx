@@ -8,12 +8,17 @@ import EmailCodeField from '../../../components/accounts/members/EmailCodeField'
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import { CODE_LENGTH } from '../../../components/auth/CodeField';
 import FormScreen from '../../../components/layout/FormScreen';
+import TextField from '../../../components/ui/TextField';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { buildRequiredText } from '../../../lib/validation';
 
 /** Outputs a `code` only for an address of which `requiresCode` is true. */
 function buildSchema(requiresCode) {
   return accountSchema
-    .extend({ code: z.string().transform(text => text.replace(/\D/g, '')) })
+    .extend({
+      company: buildRequiredText('Enter their company'),
+      code: z.string().transform(text => text.replace(/\D/g, '')),
+    })
     .refine(
       ({ email, code }) => !requiresCode(email) || code.length === CODE_LENGTH,
       {
@@ -35,19 +40,24 @@ export default function EditMemberScreen({ route }) {
 }
 
 function EditMemberForm({
-  member: { id, email, name, company, role, version },
+  member: { id, email, name, phone, company, role, version },
 }) {
   const updateMember = useUpdateMember(id);
   const isOwnAccount = useCurrentMember().id === id;
   const form = useApiForm({
     schema: buildSchema(newEmail => isOwnAccount && newEmail !== email),
-    defaultValues: { email, name, company, role, code: '' },
+    defaultValues: { email, name, phone: phone ?? '', company, role, code: '' },
     version,
     onSubmit: saveMember,
   });
 
   async function saveMember(values) {
-    await updateMember.mutateAsync(values);
+    // The member's version does not cover `company`, so an unedited value could undo a rename.
+    const isRenamed = form.getFieldState('company').isDirty;
+    await updateMember.mutateAsync({
+      ...values,
+      company: isRenamed ? values.company : undefined,
+    });
     return 'Changes saved';
   }
 
@@ -60,6 +70,13 @@ function EditMemberForm({
       ) : (
         <AccountFields emailHint="A new address signs them out and gets an invitation." />
       )}
+      <TextField
+        name="company"
+        label="Company"
+        hint="Changing this renames the company for everyone in it. To move only this person, use Move on their page."
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
     </FormScreen>
   );
 }

@@ -8,6 +8,10 @@ import { showErrorToast } from '../../../hooks/toasts';
 export default function ImportMembersScreen() {
   const { documentPicker } = useDeviceServices();
   const [file, setFile] = useState(null);
+  const [options, setOptions] = useState({
+    groupByCompany: false,
+    startMonth: 'current',
+  });
 
   async function chooseFile() {
     try {
@@ -27,5 +31,13 @@ export default function ImportMembersScreen() {
       />
     );
   }
-  return <ImportPreview key={file.uri} file={file} onChooseFile={chooseFile} />;
+  return (
+    <ImportPreview
+      key={file.uri}
+      file={file}
+      options={options}
+      onOptionsChange={setOptions}
+      onChooseFile={chooseFile}
+    />
+  );
 }

@@ -6,11 +6,15 @@ import QueryScreen from '../../../components/layout/QueryScreen';
 import Callout from '../../../components/ui/Callout';
 import Column from '../../../components/ui/Column';
 import SectionLabel from '../../../components/ui/SectionLabel';
+import SwitchField from '../../../components/ui/SwitchField';
 import TextField from '../../../components/ui/TextField';
 import AllowanceFields from '../../../components/usage/AllowanceFields';
 import { SERVICES } from '../../../components/usage/services';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useToday } from '../../../hooks/useCenterTime';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
+import { formatMonthName } from '../../../lib/dates';
+import { formatCount } from '../../../lib/text';
 import {
   amountSchema,
   buildRequiredText,
@@ -22,6 +26,7 @@ const SERVICE_CODES = Object.keys(SERVICES);
 const EMPTY_PLAN = {
   name: '',
   monthlyFee: '',
+  archived: false,
   allowances: SERVICE_CODES.map(serviceCode => ({
     serviceCode,
     included: '',
@@ -61,18 +66,37 @@ const allowanceSchema = z
 const schema = z.object({
   name: buildRequiredText('Name the plan'),
   monthlyFee: priceSchema,
+  archived: z.boolean(),
   allowances: z.array(allowanceSchema),
 });
 
-function buildFormValues({ name, monthlyFee, allowances }) {
+function buildFormValues({ name, monthlyFee, archived, allowances }) {
   return {
     name,
     monthlyFee,
+    archived,
     allowances: allowances.map(allowance => ({
       ...allowance,
       included: String(allowance.included),
     })),
   };
+}
+
+function describeAffectedMembers({ memberCount }, today) {
+  const monthName = formatMonthName(today);
+  return {
+    title:
+      memberCount > 0
+        ? `${formatCount(memberCount, 'member is', 'members are')} on this plan`
+        : 'No active member is on this plan',
+    message: `Changes apply from ${monthName} 1. A company that is already invoiced for ${monthName} or later gets them after its last invoiced month.`,
+  };
+}
+
+function describeArchived(isArchived) {
+  return isArchived
+    ? 'No longer offered. Members who have it keep it.'
+    : 'Offered when you invite someone or change a plan';
 }
 
 /** Edits the plan with `planId`, or creates one if there is no id. */
@@ -89,6 +113,7 @@ export default function PlanEditorScreen({ route }) {
 
 function PlanForm({ plan }) {
   const { currency } = useCenter();
+  const today = useToday();
   const savePlan = useSavePlan(plan?.id);
   const form = useApiForm({
     schema,
@@ -106,10 +131,7 @@ function PlanForm({ plan }) {
   return (
     <FormScreen form={form} submitTitle="Save plan">
       {plan && (
-        <Callout
-          tone="info"
-          message="Changes apply to everyone on this plan, from this month on. Earlier months and issued invoices stay as they are."
-        />
+        <Callout tone="info" {...describeAffectedMembers(plan, today)} />
       )}
       <TextField
         name="name"
@@ -134,6 +156,13 @@ function PlanForm({ plan }) {
           />
         ))}
       </Column>
+      {plan && (
+        <SwitchField
+          name="archived"
+          label="Archived"
+          describeValue={describeArchived}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -11,6 +11,7 @@ import ListRow from '../../../components/ui/ListRow';
 import Text from '../../../components/ui/Text';
 import { formatQuantityWithUnit } from '../../../components/usage/services';
 import { formatMoney } from '../../../lib/money';
+import { formatCount } from '../../../lib/text';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -39,15 +40,19 @@ export default function PlansScreen({ navigation }) {
     >
       <QueryList
         query={plansQuery}
+        getSectionTitle={plan => (plan.archived ? 'Archived' : null)}
         renderItem={plan => (
           <ListRow
-            icon={Layers}
             title={plan.name}
+            subtitle={formatCount(plan.memberCount, 'member')}
             onPress={() =>
               navigation.navigate('PlanEditor', { planId: plan.id })
             }
           >
-            <Text variant="label" color="primary">
+            <Text
+              variant="label"
+              color={plan.archived ? 'textMuted' : 'primary'}
+            >
               {formatMoney(plan.monthlyFee, currency)} a month
             </Text>
             <Caption>{describeAllowances(plan)}</Caption>

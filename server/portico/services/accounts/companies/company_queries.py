@@ -11,6 +11,8 @@ from portico.core.search import match_all_words
 from portico.models.company import Company
 from portico.models.invoice import IS_OPEN, IS_OVERDUE, Invoice
 from portico.models.member import Member
+from portico.models.plan import Plan
+from portico.models.subscription import Subscription
 from portico.schemas.accounts.companies import CompanyGroup, CompanyPage, CompanyResponse
 from portico.services.billing.credit import credit_ledger, credit_notes
 from portico.services.billing.invoices import invoice_previews
@@ -21,6 +23,8 @@ from portico.services.usage import account_loading, company_charges, monthly_usa
 ACTIVE_MEMBER_COUNT = select_count(Member.company_id == Company.id, Member.active).scalar_subquery()
 GROUP_CONDITIONS: dict[CompanyGroup, ColumnElement[bool]] = {
     "active": ACTIVE_MEMBER_COUNT > 0,
+    "overdue": Company.id.in_(select(Invoice.company_id).where(IS_OVERDUE)),
+    "leaving": Company.end_date.is_not(None) & (ACTIVE_MEMBER_COUNT > 0),
     "former": ACTIVE_MEMBER_COUNT == 0,
     "all": true(),
 }
@@ -29,25 +33,56 @@ GROUP_CONDITIONS: dict[CompanyGroup, ColumnElement[bool]] = {
 def select_companies() -> AnySelect:
     """Select each company's columns, and those that CompanyRow adds."""
     balance = select(func.coalesce(func.sum(Invoice.balance), 0)).where(Invoice.company_id == Company.id)
+    select_contact = (
+        select(Member.name)
+        .outerjoin_from(Member, Plan, Plan.id == Member.plan_id)
+        .where(Member.company_id == Company.id, Member.active)
+        .order_by(~Member.is_billing_contact, Member.sort_name, Member.id)
+        .limit(1)
+    )
+    select_start_date = select(func.min(Subscription.start_date)).where(
+        Subscription.company_id == Company.id,
+        Subscription.end_date.is_(None) | (Subscription.end_date >= Subscription.start_date),
+    )
+    select_due_date = select(func.min(Invoice.due_date)).where(Invoice.company_id == Company.id, IS_OPEN)
     return select(
         Company.__table__,
+        select_start_date.label("start_date"),
+        select_contact.label("contact_name"),
+        select_contact.with_only_columns(Plan.name).label("contact_plan_name"),
+        select_due_date.label("next_due_date"),
         ACTIVE_MEMBER_COUNT.label("member_count"),
         balance.where(IS_OPEN).label("balance"),
         balance.where(IS_OVERDUE).label("overdue_amount"),
     )
 
 
+def match_companies(query: str) -> ColumnElement[bool]:
+    """Match a company by its name, a member's name or the start of its office number."""
+    if not query:
+        return true()
+    employer_ids = select(Member.company_id).where(match_all_words(Member.sort_name, query))
+    return (
+        match_all_words(Company.sort_name, query)
+        | Company.id.in_(employer_ids)
+        | Company.office_number.istartswith(query.lower().removeprefix("office "), autoescape=True)
+    )
+
+
 async def list_companies(
     db: AsyncSession, *, group: CompanyGroup, query: str, cursor: str | None
 ) -> CompanyPage:
-    statement = select_companies().where(GROUP_CONDITIONS[group])
-    if query:
-        employer_ids = select(Member.company_id).where(match_all_words(Member.sort_name, query))
-        statement = statement.where(match_all_words(Company.sort_name, query) | Company.id.in_(employer_ids))
+    statement = select_companies().where(GROUP_CONDITIONS[group], match_companies(query))
     page = await fetch_page(
         db, statement, sort_key=(Company.sort_name, Company.id), cursor=cursor, descending=False
     )
-    return CompanyPage.model_validate(page)
+    select_counts = select(
+        func.count(Company.id).label("company_count"),
+        func.count().filter(GROUP_CONDITIONS["overdue"]).label("overdue_count"),
+        func.count().filter(GROUP_CONDITIONS["leaving"]).label("leaving_count"),
+    ).where(match_companies(query))
+    counts = (await db.execute(select_counts)).one()
+    return CompanyPage(items=page.items, next_cursor=page.next_cursor, **counts._asdict())
 
 
 async def get_company(db: AsyncSession, *, actor: Actor, company_id: UUID) -> CompanyResponse:

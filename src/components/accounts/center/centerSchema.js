@@ -1,20 +1,18 @@
 import { z } from 'zod/v3';
 import {
+  MAX_LONG_TEXT_LENGTH,
   buildOptionalText,
   buildRequiredText,
-  emailSchema,
-  MAX_LONG_TEXT_LENGTH,
+  optionalEmailSchema,
 } from '../../../lib/validation';
 
 const MAX_PAYMENT_TERMS_DAYS = 365;
 
 export const centerSchema = z.object({
   name: buildRequiredText("Enter the center's name"),
-  contactEmail: z.preprocess(
-    text => text.trim() || null,
-    emailSchema.nullable(),
-  ),
+  contactEmail: optionalEmailSchema,
   contactPhone: buildOptionalText(),
+  logo: z.any(),
   timeZone: z.string(),
   legalAddress: buildOptionalText(MAX_LONG_TEXT_LENGTH),
   taxId: buildOptionalText(),
@@ -37,13 +35,3 @@ export const centerSchema = z.object({
     .transform(Number),
   transferInstructions: buildOptionalText(MAX_LONG_TEXT_LENGTH),
 });
-
-/** Converts each of the center's settings to the text of its field. */
-export function buildCenterFormValues(center) {
-  return Object.fromEntries(
-    Object.keys(centerSchema.shape).map(name => [
-      name,
-      String(center[name] ?? ''),
-    ]),
-  );
-}

@@ -1,0 +1,41 @@
+import { useCenter } from '../../../api/dashboards/home';
+import { SIGNED_KEYBOARD_TYPE } from '../../billing/invoices/InvoiceLineFields';
+import Caption from '../../ui/Caption';
+import CellRow from '../../ui/CellRow';
+import Column from '../../ui/Column';
+import TextField from '../../ui/TextField';
+
+/** The fields of lineSchema, for a monthly item or a pending item. */
+export default function ItemFields({ placeholder }) {
+  const { currency } = useCenter();
+  return (
+    <>
+      <TextField
+        name="description"
+        label="Description"
+        placeholder={placeholder}
+        nextField="quantity"
+      />
+      <Column gap="label">
+        <CellRow>
+          <TextField
+            name="quantity"
+            label="Quantity"
+            inputMode="decimal"
+            selectTextOnFocus
+            nextField="unitPrice"
+          />
+          <TextField
+            name="unitPrice"
+            label="Unit price"
+            keyboardType={SIGNED_KEYBOARD_TYPE}
+            returnKeyType="done"
+          />
+        </CellRow>
+        <Caption>
+          In {currency}, before tax. A negative price is a discount.
+        </Caption>
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { formatMonthAndYear } from '../../../lib/dates';
+import { joinDetails } from '../../../lib/text';
+import InvoiceChargesCard from '../../billing/invoices/InvoiceChargesCard';
+import BottomSheet from '../../ui/BottomSheet';
+import Footnote from '../../ui/Footnote';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import SectionLabel from '../../ui/SectionLabel';
+import { formatUnits } from './chargeLabels';
+import ChargeRow from './ChargeRow';
+
+/** The pending items and overage of the next invoice, and a sheet with the whole of it. */
+export default function NextInvoiceSection({
+  company: { id: companyId, pendingItems, nextInvoice, members },
+}) {
+  const navigation = useNavigation();
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const { currency, lines, month } = nextInvoice;
+  const overageLines = lines.filter(line => line.serviceCode);
+
+  function openUsage(params) {
+    setIsPreviewOpen(false);
+    navigation.navigate('DeskUsageEntries', {
+      ...params,
+      memberId: members[0].id,
+    });
+  }
+
+  return (
+    <>
+      <SectionLabel
+        title="Also on the next invoice"
+        actionTitle={lines.length > 0 && 'Preview'}
+        onAction={() => setIsPreviewOpen(true)}
+      />
+      <RowGroup>
+        {pendingItems.map(item => (
+          <ChargeRow
+            key={item.id}
+            title={item.description}
+            subtitle={joinDetails(formatUnits(item, currency), 'One time')}
+            amount={item.amount}
+            currency={currency}
+            requiresConnection
+            onPress={() =>
+              navigation.navigate('PendingItemEditor', {
+                companyId,
+                itemId: item.id,
+              })
+            }
+          />
+        ))}
+        {overageLines.map(line => (
+          <ChargeRow
+            key={`${line.month}:${line.serviceCode}`}
+            title={line.description}
+            subtitle={formatUnits(line, currency)}
+            amount={line.amount}
+            currency={currency}
+          />
+        ))}
+        {pendingItems.length + overageLines.length === 0 && (
+          <ListRow
+            title="Nothing extra so far"
+            subtitle="Charges you add and usage beyond the plan appear here."
+          />
+        )}
+      </RowGroup>
+      <BottomSheet
+        title="Next invoice so far"
+        visible={isPreviewOpen}
+        onClose={() => setIsPreviewOpen(false)}
+      >
+        <InvoiceChargesCard
+          invoice={nextInvoice}
+          onOpenUsage={members.length > 0 ? openUsage : undefined}
+        />
+        <Footnote>{`Issued when you bill ${formatMonthAndYear(month)}.`}</Footnote>
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Building2 from 'lucide-react-native/icons/building-2';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useUpdateMember } from '../../../api/accounts/deskMembers';
+import { showErrorToast } from '../../../hooks/toasts';
+import { useWrite } from '../../../hooks/useWrite';
+import { getFirstName } from '../../../lib/text';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import SwitchRow from '../../ui/SwitchRow';
+
+export default function MemberCompanyCard({ member }) {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Building2}
+        title="Company page"
+        subtitle={member.company}
+        onPress={() =>
+          navigation.navigate('DeskCompany', { companyId: member.companyId })
+        }
+      />
+      <BillingContactSwitch member={member} />
+      <ListRow
+        icon={ArrowRightLeft}
+        title="Move to another company"
+        requiresConnection
+        onPress={() =>
+          navigation.navigate('MoveMember', { memberId: member.id })
+        }
+      />
+    </RowGroup>
+  );
+}
+
+/** The switch moves at once, and moves back if the save fails. */
+function BillingContactSwitch({ member }) {
+  const { mutateAsync, isPending, variables } = useUpdateMember(member.id);
+  const { startWrite } = useWrite();
+
+  function saveBillingContact(isBillingContact) {
+    startWrite({
+      title: 'Change billing contact',
+      send: () => mutateAsync({ isBillingContact }),
+      successMessage: `${getFirstName(member.name)} is ${isBillingContact ? 'now' : 'no longer'} a billing contact`,
+      undo: () => mutateAsync({ isBillingContact: !isBillingContact }),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <SwitchRow
+      icon={ReceiptText}
+      title="Billing contact"
+      subtitle="Sees and pays the company's invoices"
+      value={(isPending ? variables : member).isBillingContact}
+      disabled={isPending}
+      requiresConnection
+      onChange={saveBillingContact}
+    />
+  );
+}

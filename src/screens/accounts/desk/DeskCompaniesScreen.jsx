@@ -1,0 +1,132 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useCompanies } from '../../../api/accounts/deskCompanies';
+import CompanyBalanceRow from '../../../components/accounts/companies/CompanyBalanceRow';
+import NoMatchingCompany from '../../../components/accounts/companies/NoMatchingCompany';
+import HeaderAction from '../../../components/layout/HeaderAction';
+import QueryList from '../../../components/layout/QueryList';
+import Screen from '../../../components/layout/Screen';
+import Button from '../../../components/ui/Button';
+import Column from '../../../components/ui/Column';
+import EmptyState from '../../../components/ui/EmptyState';
+import FilterChips from '../../../components/ui/FilterChips';
+import IconButton from '../../../components/ui/IconButton';
+import Row from '../../../components/ui/Row';
+import SearchField from '../../../components/ui/SearchField';
+import { createStyleHook } from '../../../theme';
+import { radii, sizes } from '../../../theme/metrics';
+
+const GROUPS = [
+  { value: 'all', label: 'All', countField: 'companyCount' },
+  { value: 'overdue', label: 'Overdue', countField: 'overdueCount' },
+  { value: 'leaving', label: 'Leaving', countField: 'leavingCount' },
+  { value: 'former', label: 'Former' },
+];
+// The group 'all' always holds the company of the signed-in staff account.
+const EMPTY_STATES_BY_GROUP = {
+  overdue: {
+    icon: CircleCheck,
+    tone: 'success',
+    title: 'Nobody is overdue',
+    message: 'Companies with a late invoice appear here.',
+  },
+  leaving: {
+    icon: CalendarOff,
+    title: 'Nobody is leaving',
+    message: 'Companies with a last day appear here.',
+  },
+  former: {
+    icon: Building2,
+    title: 'No former clients',
+    message: 'Companies with nobody active appear here.',
+  },
+};
+
+function buildGroupOptions(page) {
+  return GROUPS.map(({ value, label, countField }) => ({
+    value,
+    label: page?.[countField] ? `${label} ${page[countField]}` : label,
+  }));
+}
+
+export default function DeskCompaniesScreen({ navigation }) {
+  const styles = useStyles();
+  const [searchText, setSearchText] = useState('');
+  const [group, setGroup] = useState('all');
+  const companiesQuery = useCompanies(searchText, group);
+  const emptyStateProps = !searchText && EMPTY_STATES_BY_GROUP[group];
+  return (
+    <Screen
+      header={
+        <>
+          <Row>
+            <Column fill>
+              <SearchField
+                placeholder="Company, person or office"
+                onSearch={setSearchText}
+              />
+            </Column>
+            <IconButton
+              icon={UserPlus}
+              label="Invite a member"
+              color="onPrimary"
+              requiresConnection
+              style={styles.inviteButton}
+              onPress={() => navigation.navigate('InviteMember')}
+            />
+          </Row>
+          <FilterChips
+            label="Companies"
+            options={buildGroupOptions(companiesQuery.data)}
+            value={group}
+            onChange={setGroup}
+          />
+        </>
+      }
+    >
+      <HeaderAction>
+        <Button
+          title="People"
+          variant="text"
+          icon={Users}
+          compact
+          onPress={() => navigation.navigate('DeskMembers')}
+        />
+      </HeaderAction>
+      <QueryList
+        // Another search or group starts at the top.
+        key={`${group}:${searchText}`}
+        query={companiesQuery}
+        renderItem={company => (
+          <CompanyBalanceRow
+            company={company}
+            onPress={() =>
+              navigation.navigate('DeskCompany', { companyId: company.id })
+            }
+          />
+        )}
+        emptyState={
+          emptyStateProps ? (
+            <EmptyState {...emptyStateProps} />
+          ) : (
+            <NoMatchingCompany />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  inviteButton: {
+    width: sizes.input,
+    height: sizes.input,
+    borderRadius: radii.button,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.raised,
+  },
+}));
