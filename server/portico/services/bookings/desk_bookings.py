@@ -1,6 +1,6 @@
 """Bookings that staff create, end or cancel for a member, who is always notified."""
 
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
