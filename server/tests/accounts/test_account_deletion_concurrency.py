@@ -40,6 +40,12 @@ async def write_request(operation, factory, member, member_client, staff_client)
     return request
 
 
+async def lock_member_and_company(db, member):
+    """Writes on invoices wait for the company, and all others for the member."""
+    await locks.lock_member(db, member_id=member.id)
+    await locks.lock_company(db, company_id=member.company_id)
+
+
 async def list_remaining_records(factory):
     bookings = await factory.list_records(Booking)
     personal_records = [record for model in PERSONAL_MODELS for record in await factory.list_records(model)]
@@ -53,7 +59,7 @@ async def test_write_queued_behind_deletion_restores_nothing(
     """A write that locked its record before the member would deadlock here."""
     client = staff_client if write_request.operation.is_desk else member_client
     async with runtime.begin_transaction() as db:
-        await locks.lock_member(db, member_id=member.id)
+        await lock_member_and_company(db, member)
         deletion = await start_blocked_request(db, member_client.delete("/me"))
         write = await start_blocked_request(db, write_request.send(client))
 
@@ -69,7 +75,7 @@ async def test_deletion_queued_behind_write_erases_its_result(
 ):
     client = staff_client if write_request.operation.is_desk else member_client
     async with runtime.begin_transaction() as db:
-        await locks.lock_member(db, member_id=member.id)
+        await lock_member_and_company(db, member)
         write = await start_blocked_request(db, write_request.send(client))
         deletion = await start_blocked_request(db, member_client.delete("/me"))
 
@@ -84,7 +90,7 @@ async def test_invoice_during_deletion_bills_overage_once(
 ):
     await factory.create_usage_entry(member, "room_hours", 12)
     async with runtime.begin_transaction() as db:
-        await locks.lock_member(db, member_id=member.id)
+        await lock_member_and_company(db, member)
         invoicing = await start_blocked_request(db, post_invoice(staff_client, member, lines=[]))
         deletion = await start_blocked_request(db, member_client.delete("/me"))
 

@@ -74,3 +74,7 @@ def list_amounts(document):
 
 def create_member_client(factory, member):
     return factory.create_client(Member(email=member["email"]))
+
+
+async def delete_account(factory, member):
+    await send_json(await create_member_client(factory, member), "DELETE", "/me")

@@ -12,8 +12,8 @@ async def edit_plan(staff_client, member, **overrides):
     return await staff_client.put(f"/desk/plans/{member.plan_id}", json=build_plan_request(**overrides))
 
 
-async def change_plan(staff_client, member, plan):
-    response = await staff_client.patch(f"/desk/members/{member.id}", json={"planId": str(plan.id)})
+async def change_plan(staff_client, member, plan, **fields):
+    response = await staff_client.patch(f"/desk/members/{member.id}", json={"planId": str(plan.id), **fields})
     response.raise_for_status()
 
 

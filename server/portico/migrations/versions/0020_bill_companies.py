@@ -163,6 +163,10 @@ ALTER TABLE billing_runs ADD due_date date, ADD credit_note_count integer NOT NU
 UPDATE billing_runs SET due_date = CAST(started_at AT TIME ZONE time_zone AS date) + payment_terms_days
     FROM center;
 ALTER TABLE billing_runs ALTER due_date SET NOT NULL;
+-- A resumed run must not issue the credits of former members, which its preview did not list.
+UPDATE billing_runs
+    SET excluded_company_ids = excluded_company_ids || ARRAY(SELECT id FROM members WHERE NOT active)
+    WHERE finished_at IS NULL;
 
 ALTER TABLE center
     ADD last_credit_note_sequence integer NOT NULL DEFAULT 0,

@@ -130,11 +130,13 @@ async def load_billed_amounts(db: AsyncSession, accounts: Accounts, *conditions:
         InvoiceLine.month,
         InvoiceLine.service_code,
     )
-    statement = select_billed_lines(*key, func.sum(InvoiceLine.amount)).where(
+    net_quantity = func.sum(InvoiceLine.quantity * func.sign(InvoiceLine.amount))
+    statement = select_billed_lines(*key, func.sum(InvoiceLine.amount), net_quantity).where(
         InvoiceLine.company_id.in_(accounts), *conditions
     )
-    for company_id, *source_fields, amount in await db.execute(statement.group_by(*key)):
-        accounts[company_id].billed_amounts[Source(*source_fields)] = amount
+    for company_id, *source_fields, amount, quantity in await db.execute(statement.group_by(*key)):
+        account, source = accounts[company_id], Source(*source_fields)
+        account.billed_amounts[source], account.billed_quantities[source] = amount, quantity
 
 
 def select_billed_lines(*columns: SQLColumnExpression[Any]) -> AnySelect:

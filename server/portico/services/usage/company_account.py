@@ -67,6 +67,8 @@ class CompanyAccount:
     used_quantities: dict[tuple[date, ServiceCode], Decimal] = field(default_factory=dict)
     # The net amount on documents that are not void.
     billed_amounts: dict[Source, Decimal] = field(default_factory=dict)
+    # The net quantity on the same lines. It words an overage line, and prices nothing.
+    billed_quantities: dict[Source, Decimal] = field(default_factory=dict)
 
     @property
     def billed_fee_months(self) -> set[date]:

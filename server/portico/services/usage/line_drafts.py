@@ -101,11 +101,13 @@ def build_overage_line(
     description = (
         f"{'Extra' if amount > 0 else 'Credit for extra'} {SERVICE_NAMES[service_code]}, {month:%B %Y}"
     )
-    price = pricing.pool_allowances(account.list_plans(month), service_code).unit_price.copy_sign(amount)
-    # Usage comes in whole units and half hours.
-    unit_count = Decimal(round(2 * amount / price)) / 2 if price else ZERO
-    quantity, unit_price = split_amount(amount, unit_count, price, account.currency)
-    if unit_price != price:
+    allowance = pricing.pool_allowances(account.list_plans(month), service_code)
+    extra_quantity = max(ZERO, account.used_quantities.get((month, service_code), ZERO) - allowance.included)
+    billed_quantity = account.billed_quantities.get(Source(LineKind.OVERAGE, None, month, service_code), ZERO)
+    unbilled_quantity, price = abs(extra_quantity - billed_quantity), allowance.unit_price.copy_sign(amount)
+    quantity, unit_price = split_amount(amount, unbilled_quantity, price, account.currency)
+    # After a corrected price, no quantity at the current price explains the amount.
+    if (quantity, unit_price) != (unbilled_quantity, price):
         description += " (adjustment)"
     return LineDraft(
         LineKind.OVERAGE, description, quantity, unit_price, amount, month=month, service_code=service_code

@@ -113,7 +113,10 @@ async def change_plan(
     for subscription in old_subscriptions:
         replace_subscription(db, subscription, from_date, build_plan_terms(plan))
     if not old_subscriptions:
-        start_plan(db, member=member, plan=plan, start_date=from_date)
+        # A company that the member has left may still pay some of those days.
+        former_subscriptions = await list_unended(db, from_date, Subscription.member_id == member.id)
+        next_dates = [former.end_date + ONE_DAY for former in former_subscriptions if former.end_date]
+        start_plan(db, member=member, plan=plan, start_date=max(next_dates, default=from_date))
     member.plan_id = plan.id
 
 

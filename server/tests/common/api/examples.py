@@ -45,6 +45,7 @@ EXAMPLE_VALUES = {
     "timeZone": "America/New_York",
     "token": "ExponentPushToken[example]",
     "type": "letter",
+    "unitPrice": "30.00",
 }
 OVERRIDES_BY_SCHEMA = {"ReportRequest": {"reason": "spam"}}
 

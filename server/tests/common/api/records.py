@@ -13,10 +13,11 @@ from tests.support.chat import create_chat_message
 from tests.support.factory import Factory
 from tests.support.images import build_image
 from tests.support.inbox import FORWARD, SCAN, add_scan_page, complete_request, create_request
-from tests.support.requests import build_mail_request, build_phone_message_request
+from tests.support.requests import build_invoice_request, build_mail_request, build_phone_message_request
 from tests.support.times import TOMORROW
 
 REPLY_TEXT = "I will call back."
+DISCOUNT_ITEM = {"description": "Discount", "quantity": 1, "unitPrice": "-5.00"}
 PHOTO_PARENT_MODELS = {"memberId": Member, "roomId": Room, "mailNoticeId": MailNotice}
 
 
@@ -62,6 +63,27 @@ async def create_report(context):
 
 async def create_plan(context):
     return (await context.factory.create_plan(name="Hot Desk")).id
+
+
+async def create_company(context):
+    return (await context.factory.create_member(plan=await context.factory.create_plan())).company_id
+
+
+async def create_subscription(context):
+    path = f"/desk/companies/{context.owner.company_id}/subscriptions"
+    return await post_record(context.staff_client, path, DISCOUNT_ITEM | {"startDate": TOMORROW})
+
+
+async def create_pending_item(context):
+    path = f"/desk/companies/{context.owner.company_id}/pending-items"
+    return await post_record(context.staff_client, path, DISCOUNT_ITEM)
+
+
+async def create_credit_note(context):
+    await create_pending_item(context)
+    return await post_record(
+        context.staff_client, "/desk/invoices", build_invoice_request(context.owner, lines=[])
+    )
 
 
 async def create_invoice(context):
@@ -148,15 +170,19 @@ RECORD_BUILDERS = {
     "blockId": create_room_block,
     "bookingId": create_booking,
     "chatMessageId": create_message,
+    "companyId": create_company,
+    "creditNoteId": create_credit_note,
     "guestId": create_guest,
     "invoiceId": create_invoice,
     "mailNoticeId": create_mail_notice,
     "memberId": create_partner,
     "paymentId": create_payment,
+    "pendingItemId": create_pending_item,
     "phoneMessageId": create_phone_message,
     "photoId": create_photo,
     "planId": create_plan,
     "reportId": create_report,
     "roomId": create_room,
+    "subscriptionId": create_subscription,
     "usageEntryId": create_usage_entry,
 }

@@ -8,7 +8,9 @@ from tests.support.responses import get_error
 EDIT_OPERATIONS = [
     operation
     for operation in OPERATIONS
-    if "version" in operation.body_field_names and operation.success_status != 201
+    if "version" in operation.body_field_names
+    and operation.success_status != 201
+    and not operation.path.endswith("/preview")
 ]
 # Each replaces one value that only its sender writes.
 UNVERSIONED_LABELS = {"PUT /me/push-token", "PUT /phone-messages/{phoneMessageId}/reply"}

@@ -20,11 +20,11 @@ async def wait_for_record(factory, model, is_ready):
     return record
 
 
-async def kill_during_second_batch(server, client, *, database_url, month, last_member_id):
+async def kill_during_second_batch(server, client, *, database_url, month, last_company_id):
     """Start a run, and kill the server while its second batch has numbered, uncommitted invoices."""
     async with open_connection(database_url) as row_locker, open_connection(database_url) as table_locker:
         await row_locker.execute("BEGIN")
-        await row_locker.execute("SELECT FROM members WHERE id = $1 FOR UPDATE", last_member_id)
+        await row_locker.execute("SELECT FROM companies WHERE id = $1 FOR UPDATE", last_company_id)
         (await client.post("/desk/billing-runs", json={"month": f"{month:%Y-%m}"})).raise_for_status()
         await wait_until(lambda: row_locker.fetchval(SELECT_IS_BLOCKING))
         await table_locker.execute("BEGIN; LOCK TABLE invoice_lines IN SHARE MODE")
@@ -54,16 +54,16 @@ async def test_charge_interrupted_by_kill_is_settled_once(deployment, server, fa
     assert await list_charges(ledger_path) == [str(payment.id)]
 
 
-async def test_billing_run_interrupted_by_kill_bills_each_member_once(
+async def test_billing_run_interrupted_by_kill_bills_each_company_once(
     deployment, server, factory, staff, database_url
 ):
     plan = await factory.create_plan(monthly_fee="100.00")
-    member_ids = sorted([(await factory.create_member(plan=plan)).id for _ in range(BATCH_SIZE + 5)])
+    company_ids = sorted([(await factory.create_member(plan=plan)).company_id for _ in range(BATCH_SIZE + 5)])
     client = await deployment.create_client(server, staff)
     month = factory.center.get_month(factory.now)
 
     await kill_during_second_batch(
-        server, client, database_url=database_url, month=month, last_member_id=member_ids[-1]
+        server, client, database_url=database_url, month=month, last_company_id=company_ids[-1]
     )
     committed_count = len(await factory.list_records(Invoice))
     restarted_server = await deployment.start_server()
@@ -72,7 +72,7 @@ async def test_billing_run_interrupted_by_kill_bills_each_member_once(
     await restarted_server.kill()
 
     invoices = await factory.list_records(Invoice)
-    assert 0 < committed_count < len(member_ids)
-    assert sorted(invoice.member_id for invoice in invoices) == member_ids
-    assert sorted(invoice.sequence for invoice in invoices) == list(range(1, len(member_ids) + 1))
-    assert (run.invoice_count, run.total) == (len(member_ids), len(member_ids) * Decimal("116.00"))
+    assert 0 < committed_count < len(company_ids)
+    assert sorted(invoice.company_id for invoice in invoices) == company_ids
+    assert sorted(invoice.sequence for invoice in invoices) == list(range(1, len(company_ids) + 1))
+    assert (run.invoice_count, run.total) == (len(company_ids), len(company_ids) * Decimal("116.00"))

@@ -16,7 +16,14 @@ from tests.support.processes import create_empty_database
 FIRST_REVISION_ROWS = Template(
     (Path(__file__).parent / "first_revision_rows.sql").read_text(encoding="utf-8")
 )
-RENAMED_COLUMNS = {"collected_at": "closed_at", "escalated_at": "flagged_at"}
+RENAMED_COLUMNS = {
+    "collected_at": "closed_at",
+    "escalated_at": "flagged_at",
+    "attached_invoice_id": "attached_document_id",
+}
+# test_release_upgrade.py checks what these became.
+REPLACED_TABLES = {"plan_terms"}
+REPLACED_COLUMNS = {"allowances"}
 # Alembic's own comparison skips check constraints, exclusion constraints and index predicates.
 SELECT_DEFINITIONS = """
     SELECT * FROM (
@@ -76,9 +83,13 @@ async def test_migrations_match_models(database_url):
 def test_upgrade_keeps_every_value(upgrade_snapshots):
     old_rows, new_rows = upgrade_snapshots
 
-    for table_name, [old_row] in old_rows.items():
-        [new_row] = new_rows[table_name]
-        expected = {RENAMED_COLUMNS.get(name, name): value for name, value in old_row.items()}
+    for table_name in old_rows.keys() - REPLACED_TABLES:
+        [old_row], [new_row] = old_rows[table_name], new_rows[table_name]
+        expected = {
+            RENAMED_COLUMNS.get(name, name): value
+            for name, value in old_row.items()
+            if name not in REPLACED_COLUMNS
+        }
         assert {name: new_row[name] for name in expected} == expected
 
 
@@ -89,6 +100,10 @@ def test_upgrade_keeps_every_value(upgrade_snapshots):
         ("mail_notices", "search_text", "cafe fenwick"),
         ("payments", "method", "card"),
         ("rooms", "deleted", False),
+        ("companies", "name", "Northlight"),
+        ("members", "is_billing_contact", True),
+        ("subscriptions", "unit_price", 470),
+        ("invoice_lines", "kind", "typed"),
     ],
 )
 def test_upgrade_fills_new_column(upgrade_snapshots, table_name, column_name, expected):

@@ -27,7 +27,7 @@ async def create_billable_members(factory):
 
 
 async def interrupt_billing_run(factory, client, inject_fault):
-    """Start a run, and call `inject_fault` while a batch holds its members and the invoice counter."""
+    """Start a run, and call `inject_fault` while a batch holds its companies and the invoice counter."""
     month = factory.center.get_month(factory.now)
     async with open_connection(factory.runtime.settings.database_url) as table_locker:
         await table_locker.execute("BEGIN; LOCK TABLE invoice_lines IN SHARE MODE")

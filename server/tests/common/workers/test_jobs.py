@@ -58,7 +58,12 @@ async def test_other_worker_runs_jobs_after_lock_holder_is_killed(deployment, fa
     month = factory.center.get_month(factory.now)
     run = await factory.insert_record(
         BillingRun(
-            month=month, excluded_member_ids=[], member_count=0, started_by=staff.id, started_at=factory.now
+            month=month,
+            due_date=month,
+            excluded_company_ids=[],
+            member_count=0,
+            started_by=staff.id,
+            started_at=factory.now,
         )
     )
 

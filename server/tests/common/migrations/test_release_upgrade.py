@@ -1,0 +1,203 @@
+"""Upgrades a center that 1.0.0 (commit 1a6534d) filled through its routes, up to January 20, 2027.
+
+release_rows.sql is its `pg_dump --data-only`. release_responses.json holds what its API returned for those
+rows, and after it had resumed the unfinished run.
+
+- Ana and Ben both have the company text "Freelance". February's run stopped after invoicing them, and its
+  notifications are queued. Ben overpaid December.
+- Office was edited after Carla's January fee and overage, and Elif's February fee, were invoiced.
+- Dan paid a part of December, and changed to Office after January was invoiced.
+- Gina was deactivated in December, after her invoiced overage was deleted. Hugo deleted his account.
+- Inés has usage and no plan. Jon has a pending card payment, and is excluded from the run.
+- Maya has an opening balance, a void January invoice and uninvoiced room hours.
+"""
+
+import asyncio
+import json
+from pathlib import Path
+
+import pytest
+from alembic import command
+
+from dev import databases
+from portico import migrations
+from portico.core.database import create_engine, open_connection
+from portico.models.member import Member
+from portico.services.billing.payments.reconciliation import reconcile_payments
+from portico.services.billing.runs import billing_runs
+from portico.services.common.center import get_center
+from tests.support.companies import list_amounts, send_json, update_member
+from tests.support.factory import Factory
+from tests.support.outbox import run_job_after
+from tests.support.processes import create_empty_database
+from tests.support.responses import fetch_items
+from tests.support.times import START_TIME
+
+DIRECTORY = Path(__file__).parent
+RELEASE_REVISION = "0010"
+RELEASE_ROWS = (DIRECTORY / "release_rows.sql").read_text(encoding="utf-8")
+RESPONSES = json.loads((DIRECTORY / "release_responses.json").read_text(encoding="utf-8"))
+MEMBERS = {invoice["member"]["name"]: invoice["member"] for invoice in RESPONSES["invoices"]}
+INACTIVE_MEMBER = MEMBERS["Gina Rossi"]
+# Migrations read the database's clock. A schema that precedes pg_catalog overrides its now().
+SET_DATABASE_CLOCK = """
+    CREATE SCHEMA fake_clock;
+    CREATE FUNCTION fake_clock.now() RETURNS timestamptz LANGUAGE sql AS $$SELECT timestamptz '{now}'$$;
+    ALTER DATABASE {name} SET search_path = public, fake_clock, pg_catalog
+"""
+
+
+@pytest.fixture(scope="module")
+async def upgraded_rows():
+    async with create_empty_database() as database_url:
+        await asyncio.to_thread(
+            command.upgrade, migrations.build_alembic_config(database_url), RELEASE_REVISION
+        )
+        async with open_connection(database_url) as connection:
+            await connection.execute(RELEASE_ROWS)
+            name = databases.get_database_name(database_url)
+            await connection.execute(SET_DATABASE_CLOCK.format(now=START_TIME, name=name))
+        await asyncio.to_thread(migrations.upgrade_database, database_url)
+        return await fetch_rows_by_table(database_url)
+
+
+async def fetch_rows_by_table(database_url):
+    engine = create_engine(database_url)
+    async with engine.connect() as connection:
+        tables = migrations.load_metadata().sorted_tables
+        rows_by_table = {table: (await connection.execute(table.select())).all() for table in tables}
+    await engine.dispose()
+    return rows_by_table
+
+
+@pytest.fixture
+async def factory(app, runtime, upgraded_rows):
+    """Give each test a copy of the upgraded center in place of an empty one."""
+    async with runtime.begin_transaction() as db:
+        for table, rows in upgraded_rows.items():
+            if rows:
+                await db.execute(table.insert(), [row._asdict() for row in rows])
+        return Factory(app, await get_center(db))
+
+
+@pytest.fixture
+def staff():
+    return Member(email="rosa@example.com")
+
+
+def remove_new_fields(value, released_value):
+    if isinstance(value, dict):
+        return {name: remove_new_fields(value[name], released_value[name]) for name in released_value}
+    if isinstance(value, list):
+        return [remove_new_fields(*pair) for pair in zip(value, released_value, strict=True)]
+    return value
+
+
+async def check_response(client, path, released_body):
+    assert remove_new_fields(await send_json(client, "GET", path), released_body) == released_body, path
+
+
+def fetch_next_invoice(staff_client, member_id):
+    return send_json(staff_client, "GET", f"/desk/members/{member_id}/usage/next-invoice")
+
+
+def get_charges(invoice):
+    """Omit each line's `month`, which 1.0.0 left null for the next fee."""
+    names = ("description", "quantity", "unitPrice", "amount")
+    return [[line[name] for name in names] for line in invoice["lines"]], invoice["total"]
+
+
+async def test_invoices_are_unchanged(staff_client):
+    for invoice in RESPONSES["invoices"]:
+        await check_response(staff_client, f"/desk/invoices/{invoice['id']}", invoice)
+
+
+async def test_statements_are_unchanged(factory):
+    for email, statement in RESPONSES["statements"].items():
+        await check_response(await factory.create_client(Member(email=email)), "/invoices", statement)
+
+
+async def test_balances_are_unchanged(staff_client):
+    for member_id, balance in RESPONSES["balances"].items():
+        await check_response(staff_client, f"/desk/members/{member_id}", {"balance": balance})
+
+
+async def test_each_month_keeps_its_allowances(staff_client):
+    for member_id, months in RESPONSES["usage"].items():
+        for usage in months:
+            await check_response(
+                staff_client, f"/desk/members/{member_id}/usage?month={usage['month']}", usage
+            )
+
+
+async def test_next_invoices_are_unchanged(staff_client):
+    for member_id in RESPONSES["nextInvoices"].keys() - {INACTIVE_MEMBER["id"]}:
+        next_invoice = await fetch_next_invoice(staff_client, member_id)
+
+        assert get_charges(next_invoice) == get_charges(RESPONSES["nextInvoices"][member_id]), member_id
+
+
+async def test_first_preview_lists_credit_of_inactive_member(staff_client):
+    preview = await send_json(staff_client, "POST", "/desk/billing-runs/preview", {"month": "2027-02"})
+
+    totals = {item["company"]["name"]: item["total"] for item in preview["exceptions"]}
+    assert (preview["creditNoteCount"], totals["Lakeside"]) == (1, "-46.40")
+
+
+async def test_repeated_january_run_takes_only_voided_fee(staff_client):
+    body = {"month": "2027-01", "excludedCompanyIds": [INACTIVE_MEMBER["id"]]}
+
+    preview = await send_json(staff_client, "POST", "/desk/billing-runs/preview", body)
+
+    expected_total = RESPONSES["nextInvoices"][MEMBERS["Maya Okafor"]["id"]]["total"]
+    assert (preview["invoiceCount"], preview["total"]) == (1, expected_total)
+
+
+async def test_reactivated_member_pays_from_that_day(staff_client, clock):
+    clock.set_time("2027-02-15T12:00-05:00")
+
+    await update_member(staff_client, INACTIVE_MEMBER, active=True)
+
+    assert list_amounts(await fetch_next_invoice(staff_client, INACTIVE_MEMBER["id"])) == ["75.00", "-40.00"]
+
+
+async def test_member_opens_only_own_invoices(factory):
+    invoice_ids = [invoice["id"] for invoice in RESPONSES["invoices"]]
+    for email, statement in RESPONSES["statements"].items():
+        client = await factory.create_client(Member(email=email))
+
+        responses = [await client.get(f"/invoices/{invoice_id}") for invoice_id in invoice_ids]
+
+        visible_ids = {response.json()["id"] for response in responses if response.status_code != 404}
+        assert visible_ids == {invoice["id"] for invoice in statement["items"]}, email
+
+
+async def test_unfinished_run_issues_what_release_would_have(staff_client, runtime):
+    released_run, released_invoices = RESPONSES["finishedRun"], RESPONSES["resumedRunInvoices"]
+
+    await billing_runs.resume_runs(runtime)
+
+    await check_response(staff_client, f"/desk/billing-runs/{released_run['id']}", released_run)
+    new_invoices = (await fetch_items(staff_client, "/desk/invoices"))[: len(released_invoices)]
+    assert remove_new_fields(new_invoices[::-1], released_invoices) == released_invoices
+
+
+@pytest.mark.usefixtures("factory")
+async def test_queued_notifications_are_delivered(runtime, email_sender, push_sender):
+    await run_job_after(runtime, minutes=1)
+
+    recipients = sorted(email.recipient for email in email_sender.emails if email.attachment)
+    assert recipients == ["ana@example.com", "ben@example.com"]
+    assert [push.tokens for push in push_sender.pushes] == [["ExponentPushToken[ana]"]]
+
+
+async def test_pending_payment_is_reconciled(staff_client, runtime, clock):
+    [invoice] = [invoice for invoice in RESPONSES["invoices"] if invoice["hasPendingPayment"]]
+    clock.advance_time(minutes=5)
+
+    await reconcile_payments(runtime)
+    await runtime.tasks.wait_until_idle()
+
+    await check_response(
+        staff_client, f"/desk/invoices/{invoice['id']}", {"payments": [{"status": "failed"}]}
+    )
