@@ -118,7 +118,7 @@ async def test_deleted_account_cannot_be_reactivated(staff_client, factory):
 @pytest.mark.parametrize(
     ("previous_role", "role", "expected_events"),
     [
-        (Role.MEMBER, Role.STAFF, ["member:changed", "center:changed"]),
+        (Role.MEMBER, Role.STAFF, ["company:changed", "member:changed", "center:changed"]),
         (Role.STAFF, Role.MEMBER, ["center:changed"]),
     ],
 )

@@ -44,8 +44,8 @@ class Coverage:
 class Schedule:
     """The days of a monthly item or of one member's plans."""
 
+    # The member's id, or the item's description.
     id: str
-    name: str
     company_id: str
     days: dict[date, Coverage] = field(default_factory=dict)
     last_day: date | None = None
@@ -96,7 +96,7 @@ class Member(Schedule):
 
 
 class CenterModel:
-    """Amounts are keyed by company id, line kind, month, and the name of the member or item."""
+    """Amounts are keyed by company id, line kind, month, and the member's id or the item's description."""
 
     def __init__(self):
         self.last_days_by_company = {}
@@ -152,7 +152,7 @@ class CenterModel:
         for schedule in [*self.members, *self.monthly_items]:
             for day, coverage in self.list_covered_days(schedule):
                 daily_amount = coverage.terms.monthly_amount / get_month_end(day).day
-                amounts[coverage.company_id, "fee", get_month(day), schedule.name] += daily_amount
+                amounts[coverage.company_id, "fee", get_month(day), schedule.id] += daily_amount
         return amounts
 
     def calculate_overage(self):

@@ -1,7 +1,6 @@
 """Random operations, each applied to the server through its routes and to the model."""
 
 import itertools
-import re
 from collections import Counter
 from datetime import date, timedelta
 from decimal import Decimal
@@ -27,11 +26,15 @@ PRICE_STEP = Decimal("130.20")
 # Keeps every run before the model's last month.
 LAST_OPERATION_DAY = date(2027, 5, 25)
 SELECT_BILLED_LINES = text("""
-    SELECT CAST(line.company_id AS text), kind, month, concat_ws(' ', description, detail), amount
-    FROM invoice_lines AS line LEFT JOIN invoices ON invoices.id = line.invoice_id
-    WHERE status IS DISTINCT FROM 'void'
+    SELECT CAST(line.company_id AS text), kind, month, CASE kind
+        WHEN 'fee' THEN coalesce(CAST(subscriptions.member_id AS text), subscriptions.description)
+        WHEN 'pending_item' THEN line.description
+    END, amount
+    FROM invoice_lines AS line
+    LEFT JOIN invoices ON invoices.id = line.invoice_id
+    LEFT JOIN subscriptions ON subscriptions.id = line.source_id
+    WHERE status IS DISTINCT FROM 'void' AND kind <> 'typed'
 """)
-NAME_PATTERN = re.compile(r"(Member|Item) \d+")
 
 
 class Scenario:
@@ -88,9 +91,8 @@ class Scenario:
         """Return the net amounts of the documents that are not void, keyed as in the model."""
         amounts = Counter()
         async with self.factory.runtime.begin_transaction() as db:
-            for company_id, kind, month, line_text, amount in await db.execute(SELECT_BILLED_LINES):
-                name_match = NAME_PATTERN.search(line_text)
-                amounts[company_id, kind, month, name_match and name_match[0]] += amount
+            for *key, amount in await db.execute(SELECT_BILLED_LINES):
+                amounts[tuple(key)] += amount
         return amounts
 
     async def fetch_first_open_months(self):
@@ -136,7 +138,7 @@ class Scenario:
         profile = await self.send_request(
             "POST", "/desk/members", **identity, companyId=company_id, planId=plan_id, startDate=start_date
         )
-        member = Member(id=profile["id"], company_id=profile["companyId"], **identity)
+        member = Member(id=profile["id"], company_id=profile["companyId"], email=profile["email"])
         if plan_id:
             member.change_plan(self.plans[plan_id], start_date or get_month(self.today))
         self.model.last_days_by_company.setdefault(member.company_id)
@@ -195,10 +197,10 @@ class Scenario:
             f"/desk/companies/{company_id}/subscriptions",
             {"startDate": start_date, "endDate": end_date},
         )
-        response = await self.send_request(
+        await self.send_request(
             "POST", path, description=name, quantity=quantity, unitPrice=price, **dates
         )
-        item = Schedule(id=response["id"], name=name, company_id=company_id)
+        item = Schedule(id=name, company_id=company_id)
         item.add_days(Terms(quantity * price), start_date, end_date or LAST_DAY)
         self.model.monthly_items.append(item)
 
