@@ -30,6 +30,7 @@ EXAMPLE_VALUES = {
     "endTime": "17:00",
     "expectedAt": f"{TOMORROW}T14:30:00-05:00",
     "idToken": "ana@example.com",
+    "key": "suggestion",
     "lastDate": "2027-02-04",
     "lines": build_lines([("2.00", "50.00")]),
     "method": "cash",

@@ -154,9 +154,10 @@ async def create_mail_notice(context):
 
 
 async def create_photo(context):
-    """Create the photo of the record that the path names first."""
-    parent_name = context.operation.path_parameter_names[0]
-    parent = PHOTO_PARENT_MODELS[parent_name](id=await context.get_or_create_record_id(parent_name))
+    """Create the photo of the record that the path names first, or else the center's logo."""
+    parent, parent_name = context.factory.center, context.operation.path_parameter_names[0]
+    if parent_name in PHOTO_PARENT_MODELS:
+        parent = PHOTO_PARENT_MODELS[parent_name](id=await context.get_or_create_record_id(parent_name))
     photo = await context.factory.insert_record(Photo(content=build_image(), thumbnail=build_image()))
     if context.operation.label == "PUT /desk/mail-notices/{mailNoticeId}/photos/{photoId}":
         await context.factory.update_record(parent, scan_photo_ids=[photo.id])

@@ -12,6 +12,7 @@ from tests.common.api.operations import OPENAPI_DOCUMENT, OPERATIONS, PRIVATE_OP
 UNDOCUMENTED_PATHS = {"/", "/open/{deep_link:path}", "/openapi.json"}
 # Their ids name a record of the center, or select among the caller's own records.
 SHARED_LABELS = {
+    "GET /center/logos/{photoId}",
     "GET /rooms/{roomId}/photos/{photoId}",
     "GET /conversations/{memberId}/messages",
     "DELETE /blocks/{memberId}",

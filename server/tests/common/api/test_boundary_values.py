@@ -32,7 +32,7 @@ OPTIONAL_VALUES = {
     **dict.fromkeys(["callerNumber", "contactPhone", "cursor", "forwardAddress", "legalAddress"], "Faro"),
     **dict.fromkeys(["reference", "taxId", "trackingNumber", "transferInstructions"], "Faro"),
     **dict.fromkeys(["expectedAmount", "expectedTotal"], "150.80"),
-    **dict.fromkeys(["archived", "isBillingContact"], True),
+    **dict.fromkeys(["archived", "groupByCompany", "isBillingContact"], True),
     **dict.fromkeys(["billingAddress", "greeting", "note", "officeNumber", "phone", "purchaseOrder"], "Faro"),
     **dict.fromkeys(["billingEmail", "contactEmail"], "desk@example.com"),
     **dict.fromkeys(["dueDate", "planStartDate"], "2027-02-01"),
@@ -42,7 +42,9 @@ OPTIONAL_VALUES = {
     "role": "staff",
     "scope": "single",
     "size": "thumbnail",
+    "startMonth": "next",
     "status": "resolved",
+    "suggestionKey": "suggestion",
     "version": 1,
 }
 INPUT_OPERATIONS = [
@@ -73,9 +75,12 @@ def list_overrides(values, names):
 
 def send_variant(client, example, *, query_override, body_override):
     # httpx's own encoders refuse a lone surrogate and an infinite number.
+    url = f"{example.url}?{urlencode(example.query | query_override, errors='surrogatepass')}"
+    if example.files:
+        return client.request(example.operation.method, url, files=example.files)
     return client.request(
         example.operation.method,
-        f"{example.url}?{urlencode(example.query | query_override, errors='surrogatepass')}",
+        url,
         content=json.dumps((example.body or {}) | body_override),
         headers={"Content-Type": "application/json"},
     )
