@@ -5,20 +5,22 @@ const {
   openNextMonthBilling,
 } = require('../support/invoicingSteps');
 
-test('Billing the month twice bills each member once and picks up one who was left out', async ({
+test('Billing the month twice bills each company once and picks up one that was left out', async ({
   openPhone,
 }) => {
   const staffPhone = await openPhone(STAFF);
   await openNextMonthBilling(staffPhone);
-  await expect(staffPhone.getButton(/^Ana Díaz.*in extras/)).toBeVisible();
-  await staffPhone.tapButton(/^Amara Osei.*in extras/);
+  await expect(
+    staffPhone.getButton(/^Northlight Consulting.*in extras/),
+  ).toBeVisible();
+  await staffPhone.tapButton(/^Osei Law.*in extras/);
   await staffPhone.tapButton('Leave out of this run');
   await confirmBillingRun(staffPhone);
-  await expect(staffPhone.getText(/^\d\d+ invoices issued$/)).toBeVisible();
+  await expect(staffPhone.getText(/^\d\d+ invoices.* issued$/)).toBeVisible();
   await staffPhone.tapButton('Done');
 
   await openNextMonthBilling(staffPhone);
-  await expect(staffPhone.getButton('Amara Osei')).toBeVisible();
+  await expect(staffPhone.getButton('Osei Law')).toBeVisible();
   await confirmBillingRun(staffPhone);
   await expect(staffPhone.getText('1 invoice issued')).toBeVisible();
 

@@ -34,11 +34,13 @@ test('record, reverse and void', async ({ openPhone }) => {
   await phone.takeScreenshots('billing-desk-reverse');
   await phone.tapButton('Reverse payment');
   await phone.tapButton('Void invoice');
-  await phone.fillFields({ Reason: 'Billed to the wrong member' });
+  await phone.fillFields({ Reason: 'Billed to the wrong company' });
   await phone.takeScreenshots('billing-desk-void');
   await phone.tapButton('Void INV-');
   await phone.getText(/^Voided/).scrollIntoViewIfNeeded();
   await phone.takeScreenshots('billing-desk-invoice-void');
+  await phone.tapButton('Correct and reissue');
+  await phone.takeScreenshots('billing-desk-reissue');
 });
 
 test('payment history with a pending payment', async ({ openPhone }) => {

@@ -1,8 +1,13 @@
-const { STAFF, callApi, createMember } = require('../support/api');
+const { STAFF, createMember } = require('../support/api');
+const {
+  createLeavingMember,
+  recordCopies,
+} = require('../support/billingRecords');
 const { test, expect } = require('../support/fixtures');
 const {
   confirmBillingRun,
   fillInvoiceForm,
+  openInvoiceForm,
   openNextMonthBilling,
 } = require('../support/invoicingSteps');
 const { openDeskScreen } = require('../support/memberSteps');
@@ -13,6 +18,7 @@ function stubBillingRun(phone, progress) {
     id: 'run-1',
     memberCount: 240,
     invoiceCount: 238,
+    creditNoteCount: 2,
     total: '81268.40',
     ...progress,
   };
@@ -25,13 +31,16 @@ test('bill the month', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
   await openNextMonthBilling(phone);
   await phone.takeScreenshots('invoicing-run-preview');
-  await phone.tapButton('Priya Raman');
-  await phone.takeScreenshots('invoicing-services-staff');
-  await phone.goBack();
-  await phone.tapButton('Amara Osei');
-  await phone.takeScreenshots('invoicing-run-member');
+  await phone.tapButton('Change the due date');
+  await phone.takeScreenshots('invoicing-run-due-date');
+  await phone.tapButton('Close');
+  await phone.tapButton('Dismiss ');
+  await phone.takeScreenshots('invoicing-run-dismiss');
+  await phone.tapButton('Keep it');
+  await phone.tapButton('Northlight Consulting');
+  await phone.takeScreenshots('invoicing-run-company');
   await phone.tapButton('Leave out of this run');
-  await phone.tapButton(/same as last month/);
+  await phone.tapButton(/with the same fees as/);
   await phone.takeScreenshots('invoicing-run-unchanged');
   await phone.tapButton('Close');
   await phone.takeScreenshots('invoicing-run-left-out');
@@ -51,11 +60,7 @@ test('a month that is already billed', async ({ openPhone }) => {
 
 test('new invoice', async ({ openPhone }) => {
   const member = await createMember();
-  await callApi(STAFF, 'POST /desk/usage-entries', {
-    memberId: member.id,
-    serviceCode: 'copies',
-    quantity: 260,
-  });
+  await recordCopies(member, 260);
   const phone = await openPhone(STAFF);
   await fillInvoiceForm(phone, member);
   await phone.takeScreenshots('invoicing-form');
@@ -63,4 +68,15 @@ test('new invoice', async ({ openPhone }) => {
   await phone.takeScreenshots('invoicing-form-totals');
   await phone.goBack();
   await phone.takeScreenshots('state-discard-prompt');
+});
+
+test('new invoice that becomes a credit note', async ({ openPhone }) => {
+  const member = await createLeavingMember();
+  const phone = await openPhone(STAFF);
+  await openInvoiceForm(phone, member);
+  await phone.getControl('switch', 'Add the unbilled fees').click();
+  await phone.getText('This becomes a credit note').scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('invoicing-form-credit-note');
+  await phone.tapButton('Issue credit note');
+  await phone.takeScreenshots('invoicing-form-credit-note-confirm');
 });

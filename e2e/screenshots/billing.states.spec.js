@@ -72,6 +72,7 @@ function applyExtremeValues(record) {
   return {
     ...record,
     ...LARGE_INVOICE,
+    billToCompany: LONG_NAMES.company,
     member: { ...record.member, ...LONG_NAMES },
   };
 }
@@ -119,7 +120,10 @@ test('long names and seven-digit amounts on Desk', async ({ openPhone }) => {
   await patchResponses(phone, /\/billing-runs\/preview$/, ({ exceptions }) => ({
     total: LARGE_TOTAL,
     exceptions: exceptions.with(0, {
-      ...applyExtremeValues(exceptions[0]),
+      ...exceptions[0],
+      company: { ...exceptions[0].company, name: LONG_NAMES.company },
+      total: LARGE_TOTAL,
+      difference: LARGE_TOTAL,
       reasons: ['changed_plan', 'previous_month_unbilled', 'overage'],
     }),
   }));

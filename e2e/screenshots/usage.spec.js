@@ -1,6 +1,7 @@
-const { MAIN_MEMBER, NEW_MEMBER } = require('../support/api');
+const { MAIN_MEMBER, NEW_MEMBER, createMember } = require('../support/api');
+const { createColleague, recordCopies } = require('../support/billingRecords');
 const { test } = require('../support/fixtures');
-const { openDeskScreen } = require('../support/memberSteps');
+const { openCompanyPage, openDeskScreen } = require('../support/memberSteps');
 
 test('services', async ({ openPhone }) => {
   const phone = await openPhone(MAIN_MEMBER);
@@ -25,6 +26,28 @@ test('services of a new member', async ({ openPhone }) => {
   await phone.tapButton('Services this month');
   await phone.tapButton('Guest passes');
   await phone.takeScreenshots('invoicing-entries-empty');
+});
+
+test('pooled services', async ({ openPhone }) => {
+  const contact = await createMember();
+  const colleague = await createColleague(contact);
+  await recordCopies(contact, 180, 'Board packs');
+  await recordCopies(colleague, 60, 'Handouts');
+  for (const [viewerName, member] of Object.entries({ contact, colleague })) {
+    const phone = await openPhone(member);
+    await phone.openTab('Billing');
+    await phone.tapButton('Services this month');
+    await phone.takeScreenshots(`invoicing-services-${viewerName}`);
+    await phone.tapButton('Copies');
+    await phone.takeScreenshots(`invoicing-entries-${viewerName}`);
+  }
+});
+
+test("a company's services on Desk", async ({ openPhone }) => {
+  const phone = await openDeskScreen(openPhone, 'Clients');
+  await openCompanyPage(phone, { company: 'Keel Capital' });
+  await phone.tapButton('Usage');
+  await phone.takeScreenshots('invoicing-services-staff');
 });
 
 test('record usage', async ({ openPhone }) => {

@@ -1,8 +1,18 @@
-/** Fills the invoice form with 2 × 50.00 and 1 × 30.00. */
-async function fillInvoiceForm(phone, member) {
+const { expect } = require('@playwright/test');
+
+async function openInvoiceForm(phone, { company }) {
+  const sheet = phone.page.getByRole('dialog');
   await phone.openTab('Desk');
   await phone.tapButton('New invoice');
-  await phone.chooseMember(member);
+  await phone.tapButton('Company:');
+  await sheet.getByRole('searchbox').fill(company);
+  await sheet.getByRole('button', { name: company }).click();
+  await expect(sheet).toBeHidden();
+}
+
+/** Fills the invoice form with 2 × 50.00 and 1 × 30.00. */
+async function fillInvoiceForm(phone, member) {
+  await openInvoiceForm(phone, member);
   await phone.fillFields({
     Description: 'Day office',
     Quantity: '2',
@@ -19,8 +29,13 @@ async function openNextMonthBilling(phone) {
 }
 
 async function confirmBillingRun(phone) {
-  await phone.tapButton(/^Issue \d+ invoices?$/);
+  await phone.tapButton(/^Issue \d+ invoices?/);
   await phone.tapButton('Issue and send');
 }
 
-module.exports = { confirmBillingRun, fillInvoiceForm, openNextMonthBilling };
+module.exports = {
+  confirmBillingRun,
+  fillInvoiceForm,
+  openInvoiceForm,
+  openNextMonthBilling,
+};

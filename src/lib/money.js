@@ -1,17 +1,45 @@
 // Creating a formatter is slow on Hermes.
 const formattersByCurrency = {};
 
-/** Formats one of the API's decimal strings. The app does no arithmetic on money. */
-export function formatMoney(amount, currency) {
-  formattersByCurrency[currency] ??= new Intl.NumberFormat('en-US', {
-    style: 'currency',
-    currency,
+function createFormatters(currency) {
+  const options = { style: 'currency', currency };
+  const standard = new Intl.NumberFormat('en-US', options);
+  const fractional = new Intl.NumberFormat('en-US', {
+    ...options,
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
   });
-  return formattersByCurrency[currency].format(Number(amount));
+  const hasMinorUnit = standard.resolvedOptions().maximumFractionDigits !== 0;
+  return { fractional, integer: hasMinorUnit ? fractional : standard };
+}
+
+/**
+ * Formats one of the API's decimal strings with two places, or with none if it is an integer in a
+ * currency without a minor unit. The app does no arithmetic on money.
+ */
+export function formatMoney(amount, currency) {
+  formattersByCurrency[currency] ??= createFormatters(currency);
+  const { fractional, integer } = formattersByCurrency[currency];
+  const value = Number(amount);
+  return (Number.isInteger(value) ? integer : fractional).format(value);
+}
+
+export function formatSignedMoney(amount, currency) {
+  return `${isPositiveAmount(amount) ? '+' : ''}${formatMoney(amount, currency)}`;
+}
+
+export function formatAbsoluteMoney(amount, currency) {
+  return formatMoney(Math.abs(amount), currency);
 }
 
 export function isPositiveAmount(amount) {
   return Number(amount) > 0;
+}
+
+export function isNegativeAmount(amount) {
+  return Number(amount) < 0;
+}
+
+export function isZeroAmount(amount) {
+  return Number(amount) === 0;
 }

@@ -35,6 +35,7 @@ export const sizes = {
   logo: 36,
   iconTile: 40,
   touchTarget: 44,
+  avatarSmall: 28,
   avatar: 44,
   avatarLarge: 88,
   input: 50,

@@ -3,6 +3,7 @@ import InvoiceDetailScreen from '../../src/screens/billing/InvoiceDetailScreen';
 import { startSession, useSessionStore } from '../../src/stores/sessionStore';
 import { buildInvoice, buildPayment } from '../factories/billing';
 import { buildCenter, buildHome } from '../factories/home';
+import { buildFeeLine } from '../factories/invoicing';
 import { createFakeFileSharing } from '../fakes/fakeFileSharing';
 import { API_URL, mockError, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
@@ -55,6 +56,9 @@ it.each([false, true])(
 
 it.each([
   ['$50.00 of $150.80 paid', { paidAmount: '50.00', balance: '100.80' }],
+  ['Billed to Northlight', {}],
+  ['Purchase order PO-77', { purchaseOrder: 'PO-77' }],
+  ['Ana Díaz · February 2027', { lines: [buildFeeLine()] }],
   ['Dec 1, 2026', { issuedAt: '2026-12-01' }],
   ['Overpaid by $150.80', { status: 'paid', overpaidAmount: '150.80' }],
   [
@@ -94,6 +98,18 @@ it('reopens a receipt from the payment history', async () => {
   expect(navigations).toEqual([
     { name: 'Receipt', params: { paymentId: 'payment-1' } },
   ]);
+});
+
+it('offers no receipt for a payment from credit', async () => {
+  mockResponse(
+    route,
+    buildInvoice({ payments: [buildPayment({ method: 'credit' })] }),
+  );
+
+  renderScreen(InvoiceDetailScreen, { params });
+
+  expect(await screen.findByText('From credit')).toBeOnTheScreen();
+  expect(screen.queryByText('View receipt')).not.toBeOnTheScreen();
 });
 
 describe('Download PDF', () => {

@@ -1,12 +1,26 @@
 import { screen } from '@testing-library/react-native';
 import StatementScreen from '../../src/screens/billing/StatementScreen';
-import { buildInvoice, buildStatement } from '../factories/billing';
+import { buildMemberSummary } from '../factories/accounts';
+import {
+  buildCreditNote,
+  buildInvoice,
+  buildStatement,
+} from '../factories/billing';
+import { buildHome, buildProfile } from '../factories/home';
+import { buildNextInvoice } from '../factories/invoicing';
 import { buildUsage } from '../factories/usage';
-import { mockResponse } from '../support/mockApi';
-import { renderScreen } from '../support/renderScreen';
+import { mockError, mockResponse } from '../support/mockApi';
+import { renderLoadedScreen, renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/userActions';
+
+let nextInvoiceRequests;
 
 beforeEach(() => {
   mockResponse('GET /usage', buildUsage());
+  nextInvoiceRequests = mockResponse(
+    'GET /usage/next-invoice',
+    buildNextInvoice({ total: '572.11' }),
+  );
 });
 
 it('shows the loaded content', async () => {
@@ -32,4 +46,103 @@ it('shows the paid amount of a partly paid invoice', async () => {
   renderScreen(StatementScreen);
 
   expect(await screen.findByText('$50.00 paid')).toBeOnTheScreen();
+});
+
+it.each(['Northlight', '$34.80', '$572.11'])(
+  'shows the company, its credit and its next invoice: %s',
+  async expectedText => {
+    mockResponse('GET /invoices', buildStatement([], { credit: '34.80' }));
+
+    renderScreen(StatementScreen);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('offers Retry for a next invoice that failed to load', async () => {
+  mockResponse('GET /invoices', buildStatement([]));
+  mockError('GET /usage/next-invoice', 500, 'server_error');
+  renderScreen(StatementScreen);
+
+  await pressButton(/Next invoice so far/);
+
+  expect(
+    await screen.findByRole('button', { name: 'Retry' }),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  [1, 'Pay now'],
+  [2, 'Pay oldest'],
+])(
+  'pays the first of %d open invoices with "%s"',
+  async (openInvoiceCount, buttonName) => {
+    mockResponse(
+      'GET /invoices',
+      buildStatement([buildInvoice()], {
+        openInvoiceCount,
+        nextDueInvoiceId: 'invoice-1',
+        nextDueDate: '2027-02-15',
+      }),
+    );
+    const { navigations } = renderScreen(StatementScreen);
+
+    await pressButton(buttonName);
+
+    expect(navigations).toEqual([
+      { name: 'Payment', params: { invoiceId: 'invoice-1' } },
+    ]);
+  },
+);
+
+it('opens a credit note', async () => {
+  mockResponse(
+    'GET /invoices',
+    buildStatement([], { creditNotes: [buildCreditNote()] }),
+  );
+  const { navigations } = renderScreen(StatementScreen);
+
+  await pressButton('CN-00007');
+
+  expect(navigations).toEqual([
+    { name: 'CreditNote', params: { creditNoteId: 'credit-note-1' } },
+  ]);
+});
+
+describe('for a member who is no billing contact', () => {
+  const home = buildHome({ member: buildProfile({ isBillingContact: false }) });
+  const contact = buildMemberSummary();
+
+  it.each([
+    ['Nobody handles the invoices yet', []],
+    ['Maya handles the invoices', [contact]],
+    [
+      '2 colleagues handle the invoices',
+      [contact, { ...contact, id: 'member-3' }],
+    ],
+  ])('says "%s"', async (expectedText, billingContacts) => {
+    mockResponse('GET /invoices', buildStatement([], { billingContacts }));
+
+    renderScreen(StatementScreen, { home });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('has no balance and no next invoice', async () => {
+    mockResponse('GET /invoices', buildStatement([]));
+
+    await renderLoadedScreen(StatementScreen, { home });
+
+    expect(screen.queryByText('$0.00')).not.toBeOnTheScreen();
+    expect(nextInvoiceRequests).toEqual([]);
+  });
+
+  it('opens Services', async () => {
+    mockResponse('GET /invoices', buildStatement([]));
+    const { navigations } = renderScreen(StatementScreen, { home });
+
+    await pressButton('Services this month');
+
+    expect(navigations).toEqual([{ name: 'Services' }]);
+  });
 });

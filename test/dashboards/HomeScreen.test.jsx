@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import HomeScreen from '../../src/screens/dashboards/HomeScreen';
 import { buildBooking, buildRange } from '../factories/bookings';
-import { buildHome } from '../factories/home';
+import { buildHome, buildProfile } from '../factories/home';
 import { buildPage } from '../factories/page';
 import { buildServiceUsage } from '../factories/usage';
 import { mockResponse } from '../support/mockApi';
@@ -87,4 +87,13 @@ it('replaces a booking that has ended by the one after it', async () => {
   renderScreen(HomeScreen, { home: buildHome({ nextBooking }) });
 
   expect(await screen.findByText('Later talk')).toBeOnTheScreen();
+});
+
+it('shows no balance to a member who is no billing contact', () => {
+  const member = buildProfile({ isBillingContact: false });
+
+  renderScreen(HomeScreen, { home: buildHome({ member }) });
+
+  expect(screen.getByText('See who handles the invoices')).toBeOnTheScreen();
+  expect(screen.queryByText('$0.00')).not.toBeOnTheScreen();
 });

@@ -38,13 +38,27 @@ export function buildDeskInvoice(overrides) {
   });
 }
 
-export function buildStatement(invoices) {
+export function buildStatement(invoices, overrides) {
   return {
     billingContacts: [],
     credit: '0.00',
     creditNotes: [],
     ...buildPage(invoices),
     ...ZERO_BALANCE,
+    ...overrides,
+  };
+}
+
+export function buildCreditNote(overrides) {
+  return {
+    ...buildInvoiceTotals(),
+    id: 'credit-note-1',
+    number: 'CN-00007',
+    companyId: 'company-1',
+    billToCompany: 'Northlight',
+    issuedAt: '2027-02-03',
+    pdfUrl: '/credit-notes/credit-note-1/pdf',
+    ...overrides,
   };
 }
 

@@ -26,10 +26,24 @@ export function buildInvoiceTotals() {
 
 export function buildOverageLine() {
   return buildInvoiceLine({
+    kind: 'overage',
     description: 'Extra room hours, January 2027',
     month: '2027-01',
     serviceCode: 'room_hours',
   });
+}
+
+export function buildFeeLine() {
+  return buildInvoiceLine({
+    kind: 'fee',
+    description: 'Private Office plan',
+    detail: 'Ana Díaz · February 2027',
+    month: '2027-02',
+  });
+}
+
+export function buildNextInvoice(overrides) {
+  return { ...buildInvoiceTotals(), month: '2027-03', ...overrides };
 }
 
 export function buildInvoicePreview(overrides) {
@@ -37,6 +51,7 @@ export function buildInvoicePreview(overrides) {
     missingFeeAmount: '0.00',
     ...buildInvoiceTotals(),
     missingPlanFee: null,
+    isCreditNote: false,
     ...overrides,
   };
 }

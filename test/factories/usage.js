@@ -17,11 +17,24 @@ export function buildUsage(overrides) {
     month: '2027-02',
     periodStart: '2027-02-01',
     periodEnd: '2027-02-28',
+    company: { id: 'company-1', name: 'Northlight' },
+    memberCount: 1,
+    shares: [],
     planName: 'Private Office',
     services: buildPlan().allowances.map(({ serviceCode }) =>
       buildServiceUsage({ serviceCode }),
     ),
     overageAmount: '0.00',
+    ...overrides,
+  };
+}
+
+export function buildUsageShare(overrides) {
+  return {
+    serviceCode: 'room_hours',
+    memberId: 'member-1',
+    memberName: 'Ana Díaz',
+    used: 4.5,
     ...overrides,
   };
 }

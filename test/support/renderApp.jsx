@@ -11,6 +11,7 @@ import { Image } from 'expo-image';
 import { io } from 'socket.io-client';
 import App from '../../App';
 import { buildHome, buildProfile } from '../factories/home';
+import { buildNextInvoice } from '../factories/invoicing';
 import { buildUsage } from '../factories/usage';
 import { createFakePush } from '../fakes/createFakePush';
 import { FakeSocket } from '../fakes/FakeSocket';
@@ -35,6 +36,7 @@ export function setUpPhone() {
   let storedToken = null;
   mockResponse('GET /health', { status: 'ok' });
   mockResponse('GET /usage', buildUsage());
+  mockResponse('GET /usage/next-invoice', buildNextInvoice());
   mockResponse('DELETE /auth/session');
   mockMainLists();
   return {

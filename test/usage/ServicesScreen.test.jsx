@@ -1,11 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { updateCachedHome } from '../../src/api/dashboards/home';
 import DeskMemberUsageScreen from '../../src/screens/usage/desk/DeskMemberUsageScreen';
 import ServicesScreen from '../../src/screens/usage/ServicesScreen';
-import { buildInvoiceTotals, buildOverageLine } from '../factories/invoicing';
-import { buildServiceUsage, buildUsage } from '../factories/usage';
+import { buildProfile } from '../factories/home';
+import { buildNextInvoice, buildOverageLine } from '../factories/invoicing';
+import {
+  buildServiceUsage,
+  buildUsage,
+  buildUsageShare,
+} from '../factories/usage';
 import { mockResponse } from '../support/mockApi';
-import { mockDeskMember } from '../support/mockRecords';
-import { renderScreen } from '../support/renderScreen';
+import { renderLoadedScreen, renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 function mockOverage(overageAmount, unbilledAmount, month = '2027-02') {
@@ -15,7 +20,7 @@ function mockOverage(overageAmount, unbilledAmount, month = '2027-02') {
 
 beforeEach(() => {
   mockResponse('GET /usage', buildUsage());
-  mockResponse('GET /usage/next-invoice', buildInvoiceTotals());
+  mockResponse('GET /usage/next-invoice', buildNextInvoice());
 });
 
 it('shows the loaded content', async () => {
@@ -84,12 +89,11 @@ it('shows the next invoice so far', async () => {
 });
 
 it("opens the staff view from an overage line of a member's next invoice", async () => {
-  mockDeskMember();
   mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
-  mockResponse('GET /desk/members/{memberId}/usage/next-invoice', {
-    ...buildInvoiceTotals(),
-    lines: [buildOverageLine()],
-  });
+  mockResponse(
+    'GET /desk/members/{memberId}/usage/next-invoice',
+    buildNextInvoice({ lines: [buildOverageLine()] }),
+  );
   const { navigations } = renderScreen(DeskMemberUsageScreen, {
     params: { memberId: 'member-2' },
   });
@@ -103,8 +107,60 @@ it("opens the staff view from an overage line of a member's next invoice", async
       params: {
         serviceCode: 'room_hours',
         month: '2027-01',
-        memberId: 'member-2',
+        companyId: 'company-1',
       },
     },
   ]);
+});
+
+it.each([
+  ['Then $20.00 an hour', {}],
+  ['Now $20.00 an hour', { remaining: 0 }],
+  ['$0.15 each', { serviceCode: 'copies', included: 0, unitPrice: '0.15' }],
+  ['No charge for extras', { unitPrice: '0.00' }],
+])('prices an extra as "%s"', async (expectedText, overrides) => {
+  mockResponse(
+    'GET /usage',
+    buildUsage({ services: [buildServiceUsage(overrides)] }),
+  );
+
+  renderScreen(ServicesScreen);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each(['Shared by 3 people at Northlight', 'You', 'Luis Vega'])(
+  'shows "%s" for a pooled allowance',
+  async expectedText => {
+    const shares = [
+      buildUsageShare(),
+      buildUsageShare({ memberId: 'member-3', memberName: 'Luis Vega' }),
+    ];
+    mockResponse('GET /usage', buildUsage({ memberCount: 3, shares }));
+
+    renderScreen(ServicesScreen);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('lists no shares for a company of one', async () => {
+  mockResponse('GET /usage', buildUsage({ shares: [buildUsageShare()] }));
+
+  await renderLoadedScreen(ServicesScreen);
+
+  expect(screen.queryByText('You')).not.toBeOnTheScreen();
+});
+
+it('hides the next invoice once the member is no billing contact', async () => {
+  const { queryClient } = renderScreen(ServicesScreen);
+  await screen.findByText('Next invoice so far');
+
+  updateCachedHome(queryClient, {
+    member: buildProfile({ isBillingContact: false }),
+  });
+
+  await waitFor(() =>
+    expect(screen.queryByText('Next invoice so far')).not.toBeOnTheScreen(),
+  );
 });

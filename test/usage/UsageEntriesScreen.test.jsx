@@ -1,27 +1,26 @@
 import { screen } from '@testing-library/react-native';
 import DeskUsageEntriesScreen from '../../src/screens/usage/desk/DeskUsageEntriesScreen';
 import UsageEntriesScreen from '../../src/screens/usage/UsageEntriesScreen';
+import { buildHome, buildProfile } from '../factories/home';
 import { buildPage } from '../factories/page';
 import { buildUsage, buildUsageEntry } from '../factories/usage';
 import { mockError, mockResponse } from '../support/mockApi';
-import { mockDeskMember } from '../support/mockRecords';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
-const STAFF_ROUTE = 'GET /desk/members/{memberId}/usage/entries';
+const STAFF_ROUTE = 'GET /desk/companies/{companyId}/usage/entries';
 const DELETE_ROUTE = 'DELETE /desk/usage-entries/{usageEntryId}';
 const params = { serviceCode: 'copies', month: '2027-02' };
 
 function renderStaffView(entry = buildUsageEntry()) {
-  mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
+  mockResponse('GET /desk/companies/{companyId}/usage', buildUsage());
   mockResponse(STAFF_ROUTE, buildPage([entry]));
   renderScreen(DeskUsageEntriesScreen, {
-    params: { ...params, memberId: 'member-2' },
+    params: { ...params, companyId: 'company-1' },
   });
 }
 
 beforeEach(() => {
-  mockDeskMember();
   mockResponse('GET /usage', buildUsage());
 });
 
@@ -83,4 +82,34 @@ it('shows a failed deletion in the dialog', async () => {
   await pressButton('Delete entry');
 
   expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+});
+
+it.each([
+  [null, 'Luis Vega'],
+  ['Board packs', 'Luis Vega · Wed, Feb 3 · Recorded by Rosa Marín'],
+])(
+  'names another member on an entry with the description %s',
+  async (description, expectedText) => {
+    renderStaffView(
+      buildUsageEntry({
+        memberId: 'member-3',
+        memberName: 'Luis Vega',
+        description,
+      }),
+    );
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it.each([
+  'You used no copies in February',
+  /^These totals count everyone at Northlight/,
+])('tells a member who is no billing contact: %s', async expectedText => {
+  mockResponse('GET /usage/entries', buildPage([]));
+  const member = buildProfile({ isBillingContact: false });
+
+  renderScreen(UsageEntriesScreen, { params, home: buildHome({ member }) });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

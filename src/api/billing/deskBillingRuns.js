@@ -44,3 +44,12 @@ export function useBillingRun(runId) {
     ...TRANSIENT_QUERY,
   });
 }
+
+/** @returns {Mutation<void, string>} */
+export function useDismissSuggestion() {
+  return useApiMutation('company:changed', key => ({
+    method: 'POST',
+    url: '/desk/billing-runs/dismissals',
+    data: { key },
+  }));
+}

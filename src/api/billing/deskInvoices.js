@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { DeskInvoicePage, DeskInvoiceResponse, InvoiceHeader, InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse, ManualPaymentRequest, PaymentResponse, VoidInvoiceRequest } from '../schema' */
+/** @import { CreditNoteResponse, DeskInvoicePage, DeskInvoiceResponse, InvoiceHeader, InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse, ManualPaymentRequest, PaymentResponse, VoidInvoiceRequest } from '../schema' */
 import { keepPreviousData } from '@tanstack/react-query';
 import {
   TRANSIENT_QUERY,
@@ -11,8 +11,8 @@ import {
 import { BILLING_PREVIEWS_KEY, INVOICES_KEY } from './queryKeys';
 
 /** @returns {PagedQuery<DeskInvoicePage>} */
-export function useDeskInvoices({ status, memberId, searchText }) {
-  const params = { status, memberId, query: searchText };
+export function useDeskInvoices({ status, companyId, memberId, searchText }) {
+  const params = { status, companyId, memberId, query: searchText };
   return usePagedQuery({
     queryKey: [...INVOICES_KEY, 'desk', params],
     request: { url: '/desk/invoices', params },
@@ -67,7 +67,7 @@ export function useInvoicePreview(data) {
   });
 }
 
-/** @returns {Mutation<InvoiceResponse, InvoiceRequest>} */
+/** @returns {Mutation<InvoiceResponse | CreditNoteResponse, InvoiceRequest>} */
 export function useIssueInvoice() {
   return useApiMutation('invoice:changed', data => ({
     method: 'POST',

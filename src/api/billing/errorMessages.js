@@ -18,7 +18,7 @@ export const BILLING_MESSAGES = {
   invalid_period: "Can't be before the start",
   empty_invoice: 'There is nothing to invoice yet. Add a line.',
   plan_fee_not_due:
-    'This member has no plan fee left to invoice for that month. Switch it off and try again.',
+    'This company has no fees left to invoice for that month. Switch them off and try again.',
   month_too_far_ahead: 'Choose a month within the next year.',
   pdf_unavailable: "We couldn't make the PDF. Try again.",
   download_failed: "We couldn't download the file. Try again.",

@@ -1,5 +1,5 @@
 /** @import { PagedQuery, Query } from '../client/requestHooks' */
-/** @import { InvoiceResponse, StatementPage } from '../schema' */
+/** @import { CreditNoteResponse, InvoiceResponse, StatementPage } from '../schema' */
 import { useApiQuery, usePagedQuery } from '../client/requestHooks';
 import { INVOICES_KEY } from './queryKeys';
 
@@ -20,5 +20,13 @@ export function useInvoice(invoiceId) {
     queryKey: [...INVOICES_KEY, invoiceId],
     request: { url: `/invoices/${invoiceId}` },
     enabled: Boolean(invoiceId),
+  });
+}
+
+/** @returns {Query<CreditNoteResponse>} */
+export function useCreditNote(creditNoteId) {
+  return useApiQuery({
+    queryKey: [...INVOICES_KEY, 'credit-note', creditNoteId],
+    request: { url: `/credit-notes/${creditNoteId}` },
   });
 }

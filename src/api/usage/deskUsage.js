@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { InvoiceCharges, UsageEntryPage, UsageEntryRequest, UsageEntryResponse, UsageResponse } from '../schema' */
+/** @import { NextInvoice, PooledUsage, UsageEntryPage, UsageEntryRequest, UsageEntryResponse } from '../schema' */
 import {
   useApiMutation,
   useApiQuery,
@@ -7,7 +7,7 @@ import {
 } from '../client/requestHooks';
 import { buildUsageQuery } from './usage';
 
-/** @returns {Query<UsageResponse>} */
+/** @returns {Query<PooledUsage>} */
 export function useMemberUsage(memberId, month) {
   const url = `/desk/members/${memberId}/usage`;
   return useApiQuery({
@@ -16,13 +16,19 @@ export function useMemberUsage(memberId, month) {
   });
 }
 
+/** @returns {Query<PooledUsage>} */
+export function useCompanyUsage(companyId, month) {
+  const url = `/desk/companies/${companyId}/usage`;
+  return useApiQuery(buildUsageQuery(url, { month }));
+}
+
 /** @returns {PagedQuery<UsageEntryPage>} */
-export function useMemberUsageEntries(memberId, month, serviceCode) {
-  const url = `/desk/members/${memberId}/usage/entries`;
+export function useCompanyUsageEntries(companyId, month, serviceCode) {
+  const url = `/desk/companies/${companyId}/usage/entries`;
   return usePagedQuery(buildUsageQuery(url, { month, serviceCode }));
 }
 
-/** @returns {Query<InvoiceCharges>} */
+/** @returns {Query<NextInvoice>} */
 export function useMemberNextInvoice(memberId) {
   const url = `/desk/members/${memberId}/usage/next-invoice`;
   return useApiQuery(buildUsageQuery(url, {}));

@@ -1,13 +1,14 @@
 /** @import { PagedQuery, Query } from '../client/requestHooks' */
-/** @import { InvoiceCharges, UsageEntryPage, UsageResponse } from '../schema' */
+/** @import { NextInvoice, PooledUsage, UsageEntryPage } from '../schema' */
 import { useApiQuery, usePagedQuery } from '../client/requestHooks';
+import { useCurrentMember } from '../dashboards/home';
 import { USAGE_KEY } from './queryKeys';
 
 export function buildUsageQuery(url, params) {
   return { queryKey: [...USAGE_KEY, url, params], request: { url, params } };
 }
 
-/** @returns {Query<UsageResponse>} */
+/** @returns {Query<PooledUsage>} */
 export function useUsage(month) {
   return useApiQuery(buildUsageQuery('/usage', { month }));
 }
@@ -19,7 +20,13 @@ export function useUsageEntries(month, serviceCode) {
   );
 }
 
-/** @returns {Query<InvoiceCharges>} */
+/**
+ * Only for a billing contact.
+ * @returns {Query<NextInvoice>}
+ */
 export function useNextInvoice() {
-  return useApiQuery(buildUsageQuery('/usage/next-invoice', {}));
+  return useApiQuery({
+    ...buildUsageQuery('/usage/next-invoice', {}),
+    enabled: useCurrentMember().isBillingContact,
+  });
 }

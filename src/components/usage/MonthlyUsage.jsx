@@ -3,6 +3,7 @@ import { shiftMonth } from '../../lib/dates';
 import { sizes } from '../../theme/metrics';
 import QueryContent from '../layout/QueryContent';
 import Screen from '../layout/Screen';
+import Footnote from '../ui/Footnote';
 import MonthStepper from '../ui/MonthStepper';
 import Skeleton from '../ui/Skeleton';
 import NextInvoiceCard from './NextInvoiceCard';
@@ -13,11 +14,18 @@ import { SERVICES } from './services';
 const LATER_MONTH_COUNT = 2;
 const SKELETON_HEIGHTS = Object.keys(SERVICES).map(() => sizes.multilineInput);
 
-function describePlan({ planName }) {
-  return planName ? `${planName} plan` : 'No plan · not charged';
+function describePool({ company, memberCount, month, planName }, currentMonth) {
+  if (!planName) return 'No plan · not charged';
+  // `memberCount` is today's.
+  return memberCount > 1 && month === currentMonth
+    ? `Shared by ${memberCount} people at ${company.name}`
+    : `${planName} plan`;
 }
 
-/** A screen with one member's services in `month`. `onOpenUsage` receives `{ month, serviceCode }`. */
+/**
+ * A screen with one company's services in `month`, and its next invoice if there is a `chargesQuery`.
+ * `onOpenUsage` receives `{ month, serviceCode }`.
+ */
 export default function MonthlyUsage({
   month,
   usageQuery,
@@ -33,7 +41,9 @@ export default function MonthlyUsage({
         <MonthStepper
           month={month}
           maxMonth={shiftMonth(currentMonth, LATER_MONTH_COUNT)}
-          caption={usageQuery.data && describePlan(usageQuery.data)}
+          caption={
+            usageQuery.data && describePool(usageQuery.data, currentMonth)
+          }
           onChange={onMonthChange}
         />
       }
@@ -53,7 +63,10 @@ export default function MonthlyUsage({
                 onPress={() => onOpenUsage({ month, serviceCode })}
               />
             ))}
-            {month === currentMonth && (
+            {usage.planName && (
+              <Footnote>Prices of extras are before tax.</Footnote>
+            )}
+            {chargesQuery && month === currentMonth && (
               <NextInvoiceCard
                 chargesQuery={chargesQuery}
                 onOpenUsage={onOpenUsage}

@@ -1,20 +1,15 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { formatMoney } from '../../lib/money';
-import InvoiceChargesCard from '../billing/invoices/InvoiceChargesCard';
 import RefreshError from '../layout/RefreshError';
-import BottomSheet from '../ui/BottomSheet';
-import Footnote from '../ui/Footnote';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
 import Text from '../ui/Text';
-
-const TITLE = 'Next invoice so far';
+import NextInvoiceSheet from './NextInvoiceSheet';
 
 export default function NextInvoiceCard({ chargesQuery, onOpenUsage }) {
   const [isOpen, setIsOpen] = useState(false);
   const charges = chargesQuery.data;
-  const closeSheet = () => setIsOpen(false);
 
   if (!charges) {
     return (
@@ -31,8 +26,8 @@ export default function NextInvoiceCard({ chargesQuery, onOpenUsage }) {
         <ListRow
           icon={ReceiptText}
           tone="neutral"
-          title={TITLE}
-          subtitle="Plan, extras and tax"
+          title="Next invoice so far"
+          subtitle="Fees, extras and tax"
           trailing={
             <Text variant="heading">
               {formatMoney(charges.total, charges.currency)}
@@ -41,16 +36,13 @@ export default function NextInvoiceCard({ chargesQuery, onOpenUsage }) {
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>
-      <BottomSheet title={TITLE} visible={isOpen} onClose={closeSheet}>
-        <InvoiceChargesCard
-          invoice={charges}
-          onOpenUsage={params => {
-            closeSheet();
-            onOpenUsage(params);
-          }}
+      {isOpen && (
+        <NextInvoiceSheet
+          chargesQuery={chargesQuery}
+          onOpenUsage={onOpenUsage}
+          onClose={() => setIsOpen(false)}
         />
-        <Footnote>Later extras and charges are added.</Footnote>
-      </BottomSheet>
+      )}
     </>
   );
 }

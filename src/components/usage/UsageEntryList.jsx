@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useCurrentMember } from '../../api/dashboards/home';
 import { useScreenTitle } from '../../hooks/useScreenTitle';
 import {
   formatDate,
@@ -6,8 +7,10 @@ import {
   formatMonthName,
   formatTime,
 } from '../../lib/dates';
+import { capitalizeText, joinDetails } from '../../lib/text';
 import QueryList from '../layout/QueryList';
 import EmptyState from '../ui/EmptyState';
+import Footnote from '../ui/Footnote';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
@@ -15,28 +18,50 @@ import Text from '../ui/Text';
 import ServiceCard from './ServiceCard';
 import { SERVICES, formatQuantity } from './services';
 
-/** The entries of one service in `month`, under that service's card once `usage` has loaded. */
+/**
+ * The entries of one service in `month`, under that service's card once `usage` has loaded.
+ * With `isOwnOnly`, the entries are the viewer's, while the card is still the company's.
+ */
 export default function UsageEntryList({
   query,
   usage,
   month,
   serviceCode,
-  title,
+  isOwnOnly = false,
   onDelete,
 }) {
   const { name, icon } = SERVICES[serviceCode];
+  const emptyText = `no ${name.toLowerCase()} in ${formatMonthName(month)}`;
+  const title = isOwnOnly
+    ? 'What you used'
+    : `Used by ${usage?.company.name ?? 'the company'}`;
   useScreenTitle(formatMonthAndYear(month));
   return (
     <QueryList
       query={query}
-      header={usage && <ServiceCard usage={usage} serviceCode={serviceCode} />}
+      header={
+        usage && (
+          <>
+            <ServiceCard usage={usage} serviceCode={serviceCode} />
+            {isOwnOnly && (
+              <Footnote>{`These totals count everyone at ${usage.company.name}. Only your own entries are listed.`}</Footnote>
+            )}
+          </>
+        )
+      }
       getSectionTitle={() => title}
       renderItem={entry => <UsageEntryRow entry={entry} onDelete={onDelete} />}
       emptyState={
         <EmptyState
           icon={icon}
-          title={`No ${name.toLowerCase()} in ${formatMonthName(month)}`}
-          message="Everything that counts toward this allowance is listed here."
+          title={
+            isOwnOnly ? `You used ${emptyText}` : capitalizeText(emptyText)
+          }
+          message={
+            isOwnOnly
+              ? 'What you use of this allowance is listed here.'
+              : 'Everything that counts toward this allowance is listed here.'
+          }
         />
       }
     />
@@ -45,16 +70,20 @@ export default function UsageEntryList({
 
 /** `onDelete` is given in the staff view only. */
 function UsageEntryRow({ entry, onDelete }) {
-  const title = entry.description ?? SERVICES[entry.serviceCode].name;
+  const memberName =
+    entry.memberId === useCurrentMember().id ? null : entry.memberName;
+  const title =
+    entry.description ?? memberName ?? SERVICES[entry.serviceCode].name;
   const day = formatDate(entry.occurredAt, 'EEE, MMM d');
   return (
     <ListRow
       title={title}
-      subtitle={
+      subtitle={joinDetails(
+        entry.description && memberName,
         entry.recordedByName
           ? `${day} · Recorded by ${entry.recordedByName}`
-          : `${day}, ${formatTime(entry.occurredAt)}`
-      }
+          : `${day}, ${formatTime(entry.occurredAt)}`,
+      )}
       trailing={
         <Row gap="xs">
           <Text variant="rowTitle">

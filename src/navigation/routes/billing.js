@@ -1,9 +1,11 @@
+import CreditNoteScreen from '../../screens/billing/CreditNoteScreen';
 import BillingRunScreen from '../../screens/billing/desk/BillingRunScreen';
 import DeskInvoiceScreen from '../../screens/billing/desk/DeskInvoiceScreen';
 import DeskInvoicesScreen from '../../screens/billing/desk/DeskInvoicesScreen';
 import ExportScreen from '../../screens/billing/desk/ExportScreen';
 import NewInvoiceScreen from '../../screens/billing/desk/NewInvoiceScreen';
 import RecordPaymentScreen from '../../screens/billing/desk/RecordPaymentScreen';
+import ReissueInvoiceScreen from '../../screens/billing/desk/ReissueInvoiceScreen';
 import VoidInvoiceScreen from '../../screens/billing/desk/VoidInvoiceScreen';
 import InvoiceDetailScreen from '../../screens/billing/InvoiceDetailScreen';
 import PaymentScreen from '../../screens/billing/PaymentScreen';
@@ -14,6 +16,11 @@ export const BILLING_ROUTES = {
     screen: InvoiceDetailScreen,
     title: 'Invoice',
     path: 'invoices/:invoiceId',
+  },
+  CreditNote: {
+    screen: CreditNoteScreen,
+    title: 'Credit note',
+    path: 'credit-notes/:creditNoteId',
   },
   Payment: { screen: PaymentScreen, title: 'Payment' },
   Receipt: {
@@ -30,5 +37,6 @@ export const DESK_BILLING_ROUTES = {
   VoidInvoice: { screen: VoidInvoiceScreen, title: 'Void invoice' },
   Export: { screen: ExportScreen, title: 'Export' },
   NewInvoice: { screen: NewInvoiceScreen, title: 'New invoice' },
+  ReissueInvoice: { screen: ReissueInvoiceScreen, title: 'Reissue invoice' },
   BillingRun: { screen: BillingRunScreen, title: 'Bill the month' },
 };

@@ -28,7 +28,8 @@ export default function InvoiceDetailScreen({ navigation, route }) {
 
   function getPaymentAction(payment) {
     return (
-      payment.status === 'succeeded' && {
+      payment.status === 'succeeded' &&
+      payment.method !== 'credit' && {
         title: 'View receipt',
         onPress: () =>
           navigation.navigate('Receipt', { paymentId: payment.id }),
@@ -54,7 +55,10 @@ export default function InvoiceDetailScreen({ navigation, route }) {
       >
         {() => (
           <>
-            <InvoiceSummaryCard invoice={invoice} />
+            <InvoiceSummaryCard
+              invoice={invoice}
+              companyName={invoice.billToCompany}
+            />
             {invoice.hasPendingPayment && <PendingPaymentCallout />}
             <OverpaidCallout
               invoice={invoice}

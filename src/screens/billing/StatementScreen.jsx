@@ -1,68 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useStatement } from '../../api/billing/invoices';
-import { useCenter } from '../../api/dashboards/home';
+import { useCurrentMember } from '../../api/dashboards/home';
 import InvoiceRow from '../../components/billing/invoices/InvoiceRow';
+import BillingContactsCard from '../../components/billing/statement/BillingContactsCard';
+import CreditNoteRow from '../../components/billing/statement/CreditNoteRow';
+import StatementHeader from '../../components/billing/statement/StatementHeader';
+import QueryContent from '../../components/layout/QueryContent';
 import QueryList from '../../components/layout/QueryList';
 import TabScreen from '../../components/layout/TabScreen';
 import EmptyState from '../../components/ui/EmptyState';
 import Skeleton from '../../components/ui/Skeleton';
-import SummaryCard from '../../components/ui/SummaryCard';
 import ServicesLinkCard from '../../components/usage/ServicesLinkCard';
 import { isInvoiceOpen } from '../../lib/invoices';
-import { formatCount } from '../../lib/text';
 import { sizes } from '../../theme/metrics';
 
-export default function StatementScreen({ navigation }) {
+export default function StatementScreen() {
   const statementQuery = useStatement();
+  const { isBillingContact } = useCurrentMember();
   return (
     <TabScreen title="Billing">
-      <QueryList
-        query={statementQuery}
-        header={<StatementHeader statement={statementQuery.data} />}
-        getSectionTitle={invoice =>
-          isInvoiceOpen(invoice) ? 'To pay' : 'Earlier'
-        }
-        renderItem={invoice => (
-          <InvoiceRow
-            invoice={invoice}
-            onPress={() =>
-              navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })
-            }
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon={ReceiptText}
-            title="No invoices yet."
-            message="They'll appear here as soon as the center issues one."
-          />
-        }
-        skeleton={
-          <Skeleton
-            blockHeights={[sizes.cardPhoto, sizes.thumbnail]}
-            rowCount={4}
-          />
-        }
-      />
+      {isBillingContact ? (
+        <DocumentList statementQuery={statementQuery} />
+      ) : (
+        <QueryContent
+          query={statementQuery}
+          skeleton={
+            <Skeleton blockHeights={[sizes.summaryCard]} rowCount={2} />
+          }
+        >
+          {({ billingContacts }) => (
+            <>
+              <BillingContactsCard contacts={billingContacts} />
+              <ServicesLinkCard />
+            </>
+          )}
+        </QueryContent>
+      )}
     </TabScreen>
   );
 }
 
-function StatementHeader({ statement: { balance, openInvoiceCount } }) {
-  const { currency } = useCenter();
-  return (
-    <>
-      <SummaryCard
-        label="Balance"
-        amount={balance}
-        currency={currency}
-        caption={
-          openInvoiceCount > 0
-            ? formatCount(openInvoiceCount, 'open invoice')
-            : 'Nothing to pay'
+/** Each row has a `sectionTitle`, and an `invoice` or a `creditNote`. */
+function listRows({ items, creditNotes }) {
+  return [
+    ...items
+      .filter(isInvoiceOpen)
+      .map(invoice => ({ sectionTitle: 'To pay', invoice })),
+    ...creditNotes.map(creditNote => ({
+      sectionTitle: 'Credit notes',
+      creditNote,
+    })),
+    ...items
+      .filter(invoice => !isInvoiceOpen(invoice))
+      .map(invoice => ({ sectionTitle: 'Earlier', invoice })),
+  ];
+}
+
+function DocumentList({ statementQuery }) {
+  const navigation = useNavigation();
+  const statement = statementQuery.data;
+
+  function renderRow({ invoice, creditNote }) {
+    if (creditNote) return <CreditNoteRow creditNote={creditNote} />;
+    return (
+      <InvoiceRow
+        invoice={invoice}
+        onPress={() =>
+          navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })
         }
       />
-      <ServicesLinkCard />
-    </>
+    );
+  }
+
+  return (
+    <QueryList
+      query={statementQuery}
+      header={<StatementHeader statement={statement} />}
+      items={statement && listRows(statement)}
+      getItemKey={({ invoice, creditNote }) => (invoice ?? creditNote).id}
+      getSectionTitle={row => row.sectionTitle}
+      renderItem={renderRow}
+      emptyState={
+        <EmptyState
+          icon={ReceiptText}
+          title="No invoices yet."
+          message="They'll appear here as soon as the center issues one."
+        />
+      }
+      skeleton={
+        <Skeleton
+          blockHeights={[sizes.summaryCard, sizes.thumbnail]}
+          rowCount={4}
+        />
+      }
+    />
   );
 }

@@ -1,9 +1,11 @@
+import { useCurrentMember } from '../../api/dashboards/home';
 import { useUsage, useUsageEntries } from '../../api/usage/usage';
 import Screen from '../../components/layout/Screen';
 import UsageEntryList from '../../components/usage/UsageEntryList';
 
 export default function UsageEntriesScreen({ route }) {
   const { month, serviceCode } = route.params;
+  const { isBillingContact } = useCurrentMember();
   return (
     <Screen>
       <UsageEntryList
@@ -11,7 +13,7 @@ export default function UsageEntriesScreen({ route }) {
         usage={useUsage(month).data}
         month={month}
         serviceCode={serviceCode}
-        title="What you used"
+        isOwnOnly={!isBillingContact}
       />
     </Screen>
   );

@@ -4,9 +4,14 @@ import {
   buildBillingPreview,
   buildBillingRun,
   buildPreviewItem,
+  buildSuggestion,
 } from '../../factories/billingRuns';
 import { buildInvoicePreview } from '../../factories/invoicing';
-import { mockError, mockResponse } from '../../support/mockApi';
+import {
+  mockAmountChange,
+  mockError,
+  mockResponse,
+} from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
@@ -48,8 +53,11 @@ it.each([
     'Changed price · $20.00 credit',
   ],
   [{ reasons: ['previous_month_unbilled'] }, 'Previous month not billed'],
-  [{ reasons: ['usage_without_plan'], total: null }, 'Has usage but no plan'],
-])('gives the reasons of the exception %j', async (overrides, expectedText) => {
+  [{ reasons: ['pending_item'] }, 'Added charges'],
+  [{ reasons: ['first_invoice'], difference: '545.20' }, 'New'],
+  [{ reasons: ['overage'], difference: '11.83' }, '+$11.83'],
+  [{ reasons: ['credit'], total: '-350.48' }, 'Credit note'],
+])('describes the exception %j', async (overrides, expectedText) => {
   renderPreview({ exceptions: [buildPreviewItem(overrides)] });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
@@ -75,7 +83,7 @@ it('previews the next month', async () => {
 it('leaves an exception out of the run', async () => {
   mockResponse('POST /desk/invoices/preview', buildInvoicePreview());
   renderPreview();
-  await pressButton(/^Maya Okafor/);
+  await pressButton(/^Fieldnote/);
   mockResponse(PREVIEW_ROUTE, buildBillingPreview({ invoiceCount: 1 }));
 
   await pressButton('Leave out of this run');
@@ -84,36 +92,37 @@ it('leaves an exception out of the run', async () => {
   await screen.findByText('Issuing invoices');
   expect(startRequests[0].body).toEqual({
     month: '2027-02',
-    excludedMemberIds: ['member-2'],
+    excludedCompanyIds: ['company-2'],
+    dueDate: '2027-02-24',
     expectedTotal: buildBillingPreview().total,
   });
 });
 
-it('leaves an unchanged member out of the preview', async () => {
+it('leaves an unchanged company out of the preview', async () => {
   const requests = renderPreview();
-  await pressButton(/same as last month/);
+  await pressButton(/same fees as January/);
 
-  fireEvent(await screen.findByLabelText('José Núñez'), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Núñez Design'), 'valueChange', false);
 
   await waitFor(() =>
-    expect(requests.at(-1).body.excludedMemberIds).toEqual(['member-3']),
+    expect(requests.at(-1).body.excludedCompanyIds).toEqual(['company-3']),
   );
 });
 
-it('searches the unchanged members without accents', async () => {
+it('searches the unchanged companies without accents', async () => {
   renderPreview({
     exceptions: [],
     unchanged: [buildPreviewItem(), ...buildBillingPreview().unchanged],
   });
-  await pressButton(/same as last month/);
-  await screen.findByText('Maya Okafor');
+  await pressButton(/same fees as January/);
+  await screen.findByText('Fieldnote');
 
-  fillFields({ 'Name or company': 'nunez' });
+  fillFields({ 'Company name': 'nunez' });
 
   await waitFor(() =>
-    expect(screen.queryByText('Maya Okafor')).not.toBeOnTheScreen(),
+    expect(screen.queryByText('Fieldnote')).not.toBeOnTheScreen(),
   );
-  expect(screen.getByText('José Núñez')).toBeOnTheScreen();
+  expect(screen.getByText('Núñez Design')).toBeOnTheScreen();
 });
 
 it('shows progress until the run has finished', async () => {
@@ -160,11 +169,95 @@ it('disables issuing offline', async () => {
 it('keeps exclusions after a month change', async () => {
   mockResponse('POST /desk/invoices/preview', buildInvoicePreview());
   renderPreview();
-  await pressButton(/^Maya Okafor/);
+  await pressButton(/^Fieldnote/);
   await pressButton('Leave out of this run');
 
   await pressButton('Next month');
   await pressButton('Previous month');
 
   expect(await screen.findByText('Left out')).toBeOnTheScreen();
+});
+
+it.each([
+  ['463.80', 'February comes to $463.80 more than January'],
+  ['-20.00', 'February comes to $20.00 less than January'],
+  ['0.00', 'February comes to the same as January'],
+])('describes a difference of %s', async (difference, expectedText) => {
+  renderPreview({ difference });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  [2, 'Issue 2 invoices and 1 credit note'],
+  [0, 'Issue 1 credit note'],
+])(
+  'offers a run of %d invoices and a credit note',
+  async (invoiceCount, name) => {
+    renderPreview({ invoiceCount, creditNoteCount: 1 });
+
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  },
+);
+
+it('previews a chosen due date', async () => {
+  const requests = renderPreview();
+  await pressButton(/^Change the due date/);
+
+  await pressButton(/ 26 February 2027/);
+
+  await waitFor(() => expect(requests.at(-1).body.dueDate).toBe('2027-02-26'));
+});
+
+it('shows the new preview when the total has changed', async () => {
+  renderPreview();
+  await screen.findByText('$1,090.40');
+  mockResponse(PREVIEW_ROUTE, buildBillingPreview({ total: '1635.60' }));
+  mockAmountChange('POST /desk/billing-runs', '1635.60');
+
+  await startRun();
+
+  expect(await screen.findByText('$1,635.60')).toBeOnTheScreen();
+});
+
+describe('Possibly missing', () => {
+  let navigations;
+
+  beforeEach(() => {
+    mockResponse(
+      PREVIEW_ROUTE,
+      buildBillingPreview({ suggestions: [buildSuggestion()] }),
+    );
+    ({ navigations } = renderScreen(BillingRunScreen));
+  });
+
+  it('opens a suggestion as a pending item', async () => {
+    await pressButton('Add Locker for Faro');
+
+    expect(navigations).toEqual([
+      {
+        name: 'PendingItemEditor',
+        params: {
+          companyId: 'company-4',
+          suggestionKey: 'suggestion-1',
+          description: 'Locker',
+          quantity: 1,
+          unitPrice: '15.00',
+        },
+      },
+    ]);
+  });
+
+  it('removes a dismissed suggestion', async () => {
+    const requests = mockResponse('POST /desk/billing-runs/dismissals');
+    await pressButton('Dismiss Locker for Faro');
+    mockResponse(PREVIEW_ROUTE, buildBillingPreview());
+
+    await pressButton('Dismiss it');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Locker, $15.00')).not.toBeOnTheScreen(),
+    );
+    expect(requests[0].body).toEqual({ key: 'suggestion-1' });
+  });
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import DeskInvoiceScreen from '../../../src/screens/billing/desk/DeskInvoiceScreen';
 import { buildDeskInvoice, buildPayment } from '../../factories/billing';
+import { buildInvoiceLine, buildOverageLine } from '../../factories/invoicing';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
@@ -30,7 +31,7 @@ it('shows the loaded content', async () => {
 
   renderScreen(DeskInvoiceScreen, { params });
 
-  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
+  expect(await screen.findByText('Addressed to Maya Okafor')).toBeOnTheScreen();
 });
 
 describe.each([
@@ -104,4 +105,31 @@ it('warns that reversing a card payment refunds nothing', async () => {
   await openReverseDialog('card');
 
   expect(await screen.findByText(/This sends no money/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Fieldnote', 'DeskCompany', { companyId: 'company-1' }],
+  [/See usage/, 'DeskUsageEntries', { companyId: 'company-1' }],
+  ['Correct and reissue', 'ReissueInvoice', params],
+])(
+  'navigates from %s on a void invoice to %s',
+  async (buttonName, name, expectedParams) => {
+    const { navigations } = await renderInvoice({
+      status: 'void',
+      lines: [buildOverageLine()],
+    });
+
+    await pressButton(buttonName);
+
+    expect(navigations).toMatchObject([{ name, params: expectedParams }]);
+  },
+);
+
+it('offers no reissue of an opening balance', async () => {
+  await renderInvoice({
+    status: 'void',
+    lines: [buildInvoiceLine({ kind: 'opening_balance' })],
+  });
+
+  expect(screen.queryByText('Correct and reissue')).not.toBeOnTheScreen();
 });

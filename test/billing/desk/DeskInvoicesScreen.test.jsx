@@ -3,7 +3,7 @@ import DeskInvoicesScreen from '../../../src/screens/billing/desk/DeskInvoicesSc
 import { buildDeskInvoice } from '../../factories/billing';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
-import { mockDeskMember } from '../../support/mockRecords';
+import { mockCompany, mockDeskMember } from '../../support/mockRecords';
 import { renderScreen } from '../../support/renderScreen';
 import {
   fillFields,
@@ -23,7 +23,7 @@ it('shows the loaded content', async () => {
 
   renderScreen(DeskInvoicesScreen);
 
-  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
+  expect(await screen.findByText('Fieldnote')).toBeOnTheScreen();
 });
 
 it('starts with the status and member of its route', async () => {
@@ -77,7 +77,7 @@ it('opens an invoice', async () => {
   mockResponse(route, page);
   const { navigations } = renderScreen(DeskInvoicesScreen);
 
-  await pressButton('Maya Okafor');
+  await pressButton('Fieldnote');
 
   expect(navigations).toEqual([
     { name: 'DeskInvoice', params: { invoiceId: 'invoice-1' } },
@@ -92,4 +92,14 @@ it('includes overdue invoices under Unpaid', async () => {
 
   expect(await screen.findByText('No unpaid invoices')).toBeOnTheScreen();
   await waitFor(() => expect(requests.at(-1).query.status).toBe('open'));
+});
+
+it('lists the invoices of the company in its route', async () => {
+  mockCompany();
+  const requests = mockResponse(route, page);
+
+  renderScreen(DeskInvoicesScreen, { params: { companyId: 'company-1' } });
+
+  await screen.findByText('February 2027');
+  expect(requests[0].query.companyId).toBe('company-1');
 });

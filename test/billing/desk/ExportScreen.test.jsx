@@ -82,3 +82,28 @@ it("clears the end's error when the start is corrected", async () => {
     ).not.toBeOnTheScreen(),
   );
 });
+
+it('shares the credit notes', async () => {
+  const { shareRemoteFile } = renderExport();
+  await pressControl('radio', 'Credit notes');
+
+  await pressButton('Export CSV');
+
+  await waitFor(() =>
+    expect(shareRemoteFile).toHaveBeenCalledWith(
+      expect.objectContaining({
+        uri: expect.stringContaining('/desk/exports/credit-notes?'),
+      }),
+    ),
+  );
+});
+
+it('shares the member list without a period', async () => {
+  const { shareRemoteFile } = renderExport();
+
+  await pressButton('Export the member list');
+
+  expect(shareRemoteFile).toHaveBeenCalledWith(
+    expect.objectContaining({ uri: `${API_URL}/desk/exports/members` }),
+  );
+});

@@ -1,24 +1,31 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import NewInvoiceScreen from '../../../src/screens/billing/desk/NewInvoiceScreen';
 import { buildInvoice } from '../../factories/billing';
+import { buildCompanyPage, buildCompanyRow } from '../../factories/companies';
 import {
+  buildFeeLine,
   buildInvoiceLine,
   buildInvoicePreview,
   buildOverageLine,
 } from '../../factories/invoicing';
 import { mockError, mockResponse } from '../../support/mockApi';
+import { mockCompany, mockDeskMember } from '../../support/mockRecords';
 import { renderScreen, setOffline } from '../../support/renderScreen';
-import {
-  chooseMember,
-  fillFields,
-  pressButton,
-} from '../../support/userActions';
+import { fillFields, pressButton } from '../../support/userActions';
 
 let previewRequests;
 
 async function submitInvoice() {
   await screen.findByRole('button', { name: 'Issue invoice', disabled: false });
   await pressButton('Issue invoice');
+}
+
+async function chooseCompany() {
+  const company = buildCompanyRow({ memberCount: 0 });
+  mockResponse('GET /desk/companies', buildCompanyPage([company]));
+  await pressButton(/^Company:/);
+  await pressButton(company.name);
+  return company;
 }
 
 beforeEach(() => {
@@ -49,7 +56,7 @@ it('shows a field error for a price with three decimals', async () => {
 
 it('explains a negative total', async () => {
   mockError('POST /desk/invoices', 422, 'negative_total');
-  await chooseMember();
+  await chooseCompany();
   fillFields({ Description: 'Discount', 'Unit price': '-5' });
 
   await submitInvoice();
@@ -60,35 +67,37 @@ it('explains a negative total', async () => {
   ).toBeOnTheScreen();
 });
 
-it("shows the member's unbilled overage before issuing", async () => {
+it.each([
+  buildFeeLine(),
+  buildOverageLine(),
+  buildInvoiceLine({ kind: 'pending_item', description: 'Postage' }),
+])('shows an added $kind line before issuing', async line => {
   const requests = mockResponse(
     'POST /desk/invoices/preview',
-    buildInvoicePreview({ lines: [buildOverageLine()] }),
+    buildInvoicePreview({ lines: [line] }),
   );
 
-  const member = await chooseMember();
+  const company = await chooseCompany();
 
-  expect(
-    await screen.findByText('Extra room hours, January 2027'),
-  ).toBeOnTheScreen();
-  await waitFor(() => expect(requests.at(-1).body.memberId).toBe(member.id));
+  expect(await screen.findByText(line.description)).toBeOnTheScreen();
+  await waitFor(() => expect(requests.at(-1).body.companyId).toBe(company.id));
 });
 
 it('issues only the typed line while a plan fee is offered', async () => {
-  const missingPlanFee = buildInvoiceLine({ month: '2027-02' });
+  const missingPlanFee = buildFeeLine();
   mockResponse(
     'POST /desk/invoices/preview',
     buildInvoicePreview({ missingPlanFee }),
   );
   const requests = mockResponse('POST /desk/invoices', buildInvoice());
-  await chooseMember();
-  await screen.findByLabelText('Add the plan fee');
+  await chooseCompany();
+  await screen.findByLabelText('Add the unbilled fees');
   fillFields({ Description: 'Day office', Quantity: '2', 'Unit price': '50' });
 
   await submitInvoice();
   await pressButton('Issue and send');
 
-  await screen.findByText(/issued to Maya Okafor/);
+  await screen.findByText(/issued to Fieldnote/);
   expect(requests[0].body).toMatchObject({
     includePlanFee: false,
     expectedTotal: buildInvoicePreview().total,
@@ -97,15 +106,15 @@ it('issues only the typed line while a plan fee is offered', async () => {
 });
 
 it('issues the missing plan fee without another line', async () => {
-  const missingPlanFee = buildInvoiceLine({ month: '2027-02' });
+  const missingPlanFee = buildFeeLine();
   mockResponse(
     'POST /desk/invoices/preview',
     buildInvoicePreview({ missingPlanFee }),
   );
   const requests = mockResponse('POST /desk/invoices', buildInvoice());
-  await chooseMember();
+  await chooseCompany();
   fireEvent(
-    await screen.findByLabelText('Add the plan fee'),
+    await screen.findByLabelText('Add the unbilled fees'),
     'valueChange',
     true,
   );
@@ -113,7 +122,7 @@ it('issues the missing plan fee without another line', async () => {
   await submitInvoice();
   await pressButton('Issue and send');
 
-  await screen.findByText(/issued to Maya Okafor/);
+  await screen.findByText(/issued to Fieldnote/);
   expect(requests[0].body).toMatchObject({ includePlanFee: true, lines: [] });
 });
 
@@ -124,3 +133,36 @@ it('disables issuing offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Issue invoice' })).toBeDisabled();
 });
+
+it('confirms a negative total as a credit note', async () => {
+  mockResponse(
+    'POST /desk/invoices/preview',
+    buildInvoicePreview({ total: '-350.48', isCreditNote: true }),
+  );
+  await chooseCompany();
+  await screen.findByRole('button', {
+    name: 'Issue credit note',
+    disabled: false,
+  });
+
+  await pressButton('Issue credit note');
+
+  expect(
+    await screen.findByText('Credit Fieldnote with $350.48?'),
+  ).toBeOnTheScreen();
+});
+
+it.each([{ companyId: 'company-1' }, { memberId: 'member-2' }])(
+  'starts with the company of %j',
+  async params => {
+    screen.unmount();
+    mockCompany();
+    mockDeskMember();
+
+    renderScreen(NewInvoiceScreen, { params });
+
+    expect(
+      await screen.findByRole('button', { name: 'Company: Fieldnote' }),
+    ).toBeOnTheScreen();
+  },
+);

@@ -55,3 +55,14 @@ it('cannot be submitted offline', async () => {
     await screen.findByRole('button', { name: SUBMIT_TITLE }),
   ).toBeDisabled();
 });
+
+it('says that the credit on the invoice is returned', async () => {
+  mockResponse(
+    'GET /desk/invoices/{invoiceId}',
+    buildDeskInvoice({ paidAmount: '34.80' }),
+  );
+
+  await renderLoadedScreen(VoidInvoiceScreen, { params });
+
+  expect(screen.getByText(/\$34\.80 goes back/)).toBeOnTheScreen();
+});

@@ -30,6 +30,7 @@ const CODES_WITH_GENERIC_MESSAGE = [
 const ROUTES_BY_DEEP_LINK = {
   bookings: 'GET /bookings',
   'chats/{id}': 'GET /conversations/{id}/messages',
+  'credit-notes/{id}': 'GET /credit-notes/{id}',
   guests: 'GET /guests',
   'invoices/{id}': 'GET /invoices/{id}',
   'mail-notices/{id}': 'GET /mail-notices/{id}',

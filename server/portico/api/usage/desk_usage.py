@@ -3,15 +3,16 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path
 
-from portico.api.common.dependencies import CurrentActor, Cursor, Database, MemberId
+from portico.api.common.dependencies import CompanyId, CurrentActor, Cursor, Database, MemberId
 from portico.api.common.idempotency import Idempotency
 from portico.api.usage.usage import RequestedMonth, ServiceCodeQuery
+from portico.models.company import Company
 from portico.models.member import Member
 from portico.schemas.billing.issuing import NextInvoice
-from portico.schemas.usage.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse, UsageResponse
+from portico.schemas.usage.usage import PooledUsage, UsageEntryPage, UsageEntryRequest, UsageEntryResponse
 from portico.services.billing.invoices import invoice_previews
-from portico.services.common import members
-from portico.services.usage import monthly_usage, usage_entries
+from portico.services.common import members, records
+from portico.services.usage import pooled_usage, usage_entries
 
 router = APIRouter()
 
@@ -26,8 +27,8 @@ PathMember = Annotated[Member, Depends(get_path_member)]
 @router.get("/members/{memberId}/usage")
 async def get_member_usage(
     db: Database, actor: CurrentActor, member: PathMember, month: RequestedMonth
-) -> UsageResponse:
-    return await monthly_usage.get_usage(db, actor=actor, company_id=member.company_id, month=month)
+) -> PooledUsage:
+    return await pooled_usage.get_pooled_usage(db, actor=actor, company_id=member.company_id, month=month)
 
 
 @router.get("/members/{memberId}/usage/entries")
@@ -46,6 +47,27 @@ async def list_member_usage_entries(
 @router.get("/members/{memberId}/usage/next-invoice")
 async def get_member_next_invoice(db: Database, actor: CurrentActor, member: PathMember) -> NextInvoice:
     return await invoice_previews.preview_next_invoice(db, actor=actor, company_id=member.company_id)
+
+
+@router.get("/companies/{companyId}/usage")
+async def get_company_usage(
+    db: Database, actor: CurrentActor, company_id: CompanyId, month: RequestedMonth
+) -> PooledUsage:
+    return await pooled_usage.get_pooled_usage(db, actor=actor, company_id=company_id, month=month)
+
+
+@router.get("/companies/{companyId}/usage/entries")
+async def list_company_usage_entries(
+    db: Database,
+    company_id: CompanyId,
+    month: RequestedMonth,
+    service_code: ServiceCodeQuery,
+    cursor: Cursor = None,
+) -> UsageEntryPage:
+    company = await records.get_record(db, Company, company_id)
+    return await usage_entries.list_entries(
+        db, company_id=company.id, month=month, service_code=service_code, cursor=cursor
+    )
 
 
 @router.post("/usage-entries", status_code=201)

@@ -7,9 +7,9 @@ from portico.api.common.dependencies import CurrentActor, Cursor, Database
 from portico.models.plan import ServiceCode
 from portico.schemas.billing.issuing import NextInvoice
 from portico.schemas.common.fields import MonthInput
-from portico.schemas.usage.usage import UsageEntryPage, UsageResponse
+from portico.schemas.usage.usage import PooledUsage, UsageEntryPage
 from portico.services.billing.invoices import invoice_previews
-from portico.services.usage import monthly_usage, usage_entries
+from portico.services.usage import pooled_usage, usage_entries
 
 router = APIRouter(prefix="/usage", tags=["Usage"])
 
@@ -23,8 +23,8 @@ ServiceCodeQuery = Annotated[ServiceCode, Query(alias="serviceCode")]
 
 
 @router.get("")
-async def get_usage(db: Database, actor: CurrentActor, month: RequestedMonth) -> UsageResponse:
-    return await monthly_usage.get_usage(db, actor=actor, company_id=actor.member.company_id, month=month)
+async def get_usage(db: Database, actor: CurrentActor, month: RequestedMonth) -> PooledUsage:
+    return await pooled_usage.get_visible_usage(db, actor=actor, month=month)
 
 
 @router.get("/entries")

@@ -15,6 +15,7 @@ class VoidInvoiceRequest(RequestSchema):
 
 
 class DeskInvoiceSummary(InvoiceSummary):
+    company_id: UUID
     member: MemberSummary
     is_overpaid: bool
 

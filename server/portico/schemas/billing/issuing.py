@@ -46,6 +46,8 @@ class InvoicePreview(InvoiceCharges):
     # The first of the fee lines that `includePlanFee` adds, and their sum before tax.
     missing_plan_fee: InvoiceLineResponse | None
     missing_fee_amount: Money
+    # False with a negative total if the typed lines are negative too, which is refused.
+    is_credit_note: bool
 
 
 class NextInvoice(InvoiceCharges):

@@ -6,6 +6,7 @@ from pydantic import Field, computed_field
 
 from portico.models.plan import ServiceCode
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
+from portico.schemas.common.company_summary import CompanySummary
 from portico.schemas.common.fields import (
     MAX_QUANTITY,
     DateInput,
@@ -37,6 +38,23 @@ class UsageResponse(ResponseSchema):
     plan_name: str | None
     services: list[ServiceUsage]
     overage_amount: Money
+
+
+class UsageShare(ResponseSchema):
+    """What one member used of one service."""
+
+    service_code: ServiceCode
+    member_id: UUID
+    member_name: str
+    used: Quantity
+
+
+class PooledUsage(UsageResponse):
+    company: CompanySummary
+    # The company's active members today.
+    member_count: int
+    # Largest first. A member who is no billing contact gets only their own.
+    shares: list[UsageShare]
 
 
 class UsageEntryRequest(RequestSchema):

@@ -13,7 +13,7 @@ import ChargeRow from './ChargeRow';
 
 /** The pending items and overage of the next invoice, and a sheet with the whole of it. */
 export default function NextInvoiceSection({
-  company: { id: companyId, pendingItems, nextInvoice, members },
+  company: { id: companyId, pendingItems, nextInvoice },
 }) {
   const navigation = useNavigation();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -22,10 +22,7 @@ export default function NextInvoiceSection({
 
   function openUsage(params) {
     setIsPreviewOpen(false);
-    navigation.navigate('DeskUsageEntries', {
-      ...params,
-      memberId: members[0].id,
-    });
+    navigation.navigate('DeskUsageEntries', { ...params, companyId });
   }
 
   return (
@@ -73,10 +70,7 @@ export default function NextInvoiceSection({
         visible={isPreviewOpen}
         onClose={() => setIsPreviewOpen(false)}
       >
-        <InvoiceChargesCard
-          invoice={nextInvoice}
-          onOpenUsage={members.length > 0 ? openUsage : undefined}
-        />
+        <InvoiceChargesCard invoice={nextInvoice} onOpenUsage={openUsage} />
         <Footnote>{`Issued when you bill ${formatMonthAndYear(month)}.`}</Footnote>
       </BottomSheet>
     </>

@@ -1,6 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import ShareFileButton from '../../ui/ShareFileButton';
 
+/** `invoice` can also be a credit note. */
 export default function DownloadPdfButton({ invoice }) {
   const file = {
     path: invoice.pdfUrl,

@@ -1,15 +1,19 @@
+import { getBilledCompany } from '../../../lib/invoices';
 import { formatMoney } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
-import MemberRow from '../../ui/MemberRow';
+import CompanyAvatar from '../../accounts/companies/CompanyAvatar';
+import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 
 /** Identifies the invoice that a Desk form acts on. */
 export default function InvoiceBalanceCard({ invoice }) {
-  const { member, number, balance, currency } = invoice;
+  const { number, balance, currency } = invoice;
+  const company = getBilledCompany(invoice);
   return (
     <RowGroup>
-      <MemberRow
-        member={member}
+      <ListRow
+        leading={<CompanyAvatar company={company} />}
+        title={company.name}
         subtitle={joinDetails(number, `${formatMoney(balance, currency)} due`)}
       />
     </RowGroup>

@@ -9,7 +9,7 @@ import Row from '../../ui/Row';
 import RowGroup from '../../ui/RowGroup';
 import Text from '../../ui/Text';
 
-/** The lines and totals of an invoice or a preview. An overage line calls `onOpenUsage` with its month and service. */
+/** The lines and totals of an invoice, a credit note or a preview. An overage line calls `onOpenUsage` with its month and service. */
 export default function InvoiceChargesCard({ invoice, onOpenUsage }) {
   return (
     <RowGroup>
@@ -31,6 +31,7 @@ function InvoiceLineRow({ line, currency, onOpenUsage }) {
   return (
     <ListRow
       title={line.description}
+      subtitle={line.detail}
       trailing={
         <Text variant="rowTitle">{formatMoney(line.amount, currency)}</Text>
       }

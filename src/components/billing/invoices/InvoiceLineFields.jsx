@@ -29,6 +29,16 @@ export const lineSchema = z.object({
   unitPrice: amountSchema,
 });
 
+/** Omits blank lines, since the lines that the server adds can be the whole invoice. */
+export const linesSchema = z
+  .array(
+    z.preprocess(
+      line => (line.description || line.unitPrice ? line : null),
+      lineSchema.nullable(),
+    ),
+  )
+  .transform(lines => lines.filter(Boolean));
+
 /** Edits the `lines` array of the invoice form. */
 export default function InvoiceLineFields() {
   const { fields, append, remove } = useFieldArray({ name: 'lines' });

@@ -3,26 +3,31 @@ import { useWatch } from 'react-hook-form';
 import { formatDate } from '../../../lib/dates';
 import Footnote from '../../ui/Footnote';
 import SectionLabel from '../../ui/SectionLabel';
+import CreditNoteCallout from './CreditNoteCallout';
 import InvoiceChargesCard from './InvoiceChargesCard';
 
-/** The overage and credit lines that the server adds to the invoice form, and the totals. */
+/** The fees, overage and pending items that the server adds to the invoice form, and the totals. */
 export default function InvoicePreviewCard({ preview }) {
   const navigation = useNavigation();
-  const member = useWatch({ name: 'member' });
-  const usageLines = preview.lines.filter(line => line.serviceCode);
+  const company = useWatch({ name: 'company' });
+  const addedLines = preview.lines.filter(line => line.kind !== 'typed');
   return (
     <>
-      {usageLines.length > 0 && <SectionLabel title="Added from usage" />}
+      {addedLines.length > 0 && <SectionLabel title="Added automatically" />}
       <InvoiceChargesCard
-        invoice={{ ...preview, lines: usageLines }}
+        invoice={{ ...preview, lines: addedLines }}
         onOpenUsage={params =>
           navigation.navigate('DeskUsageEntries', {
             ...params,
-            memberId: member.id,
+            companyId: company.id,
           })
         }
       />
-      <Footnote>{`Due ${formatDate(preview.dueDate)}. An issued invoice can't be edited.`}</Footnote>
+      {preview.isCreditNote ? (
+        <CreditNoteCallout />
+      ) : (
+        <Footnote>{`Due ${formatDate(preview.dueDate)}. An issued invoice can't be edited.`}</Footnote>
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import Badge from '../../ui/Badge';
 
 const BADGES_BY_STATUS = {
-  unpaid: { label: 'Unpaid', tone: 'warning' },
+  unpaid: { label: 'Unpaid', tone: 'neutral' },
   overdue: { label: 'Overdue', tone: 'error' },
   paid: { label: 'Paid', tone: 'success' },
   overpaid: { label: 'Overpaid', tone: 'info' },

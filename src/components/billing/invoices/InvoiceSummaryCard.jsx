@@ -21,7 +21,7 @@ function describeAmount(invoice) {
   return null;
 }
 
-export default function InvoiceSummaryCard({ invoice }) {
+export default function InvoiceSummaryCard({ invoice, companyName }) {
   const styles = useStyles();
   const formatInvoiceDate = useInvoiceDateFormat();
   const isOpen = isInvoiceOpen(invoice);
@@ -45,6 +45,14 @@ export default function InvoiceSummaryCard({ invoice }) {
           currency={invoice.currency}
         />
         {note && <Caption>{note}</Caption>}
+        {Boolean(companyName) && (
+          <Caption>{`Billed to ${companyName}`}</Caption>
+        )}
+        {Boolean(invoice.purchaseOrder) && (
+          <Caption
+            selectable
+          >{`Purchase order ${invoice.purchaseOrder}`}</Caption>
+        )}
       </Column>
       <Divider />
       <Row wrap>

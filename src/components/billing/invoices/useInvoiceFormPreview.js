@@ -12,14 +12,14 @@ function getPricedLines(lines) {
 
 /** Returns the query of the server's preview of the invoice form's current values. */
 export function useInvoiceFormPreview({ control }) {
-  const [member, periodStart, includePlanFee] = useWatch({
+  const [company, periodStart, includePlanFee] = useWatch({
     control,
-    name: ['member', 'periodStart', 'includePlanFee'],
+    name: ['company', 'periodStart', 'includePlanFee'],
   });
   const typedLines = useWatch({ control, name: 'lines' });
   const lines = useDebouncedValue(typedLines);
   const query = useInvoicePreview({
-    memberId: member?.id,
+    companyId: company?.id,
     periodStart,
     includePlanFee,
     lines: getPricedLines(lines),

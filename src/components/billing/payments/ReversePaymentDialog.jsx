@@ -1,9 +1,10 @@
 import { useReversePayment } from '../../../api/billing/deskInvoices';
+import { getBilledCompany } from '../../../lib/invoices';
 import { formatMoney } from '../../../lib/money';
 import MutationDialog from '../../ui/MutationDialog';
 
 function describeReversal(payment, invoice) {
-  const consequence = `${formatMoney(payment.amount, payment.currency)} stops counting toward ${invoice.number}, and ${invoice.member.name} is told.`;
+  const consequence = `${formatMoney(payment.amount, payment.currency)} stops counting toward ${invoice.number}, and ${getBilledCompany(invoice).name} is told.`;
   return payment.method === 'card'
     ? `${consequence} This sends no money: refund the card with your card provider first.`
     : `${consequence} The payment stays in the history.`;

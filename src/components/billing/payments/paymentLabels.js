@@ -5,6 +5,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Signature from 'lucide-react-native/icons/signature';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
 import { formatDate, formatDateTime } from '../../../lib/dates';
 
@@ -13,6 +14,7 @@ export const PAYMENT_METHODS = {
   cash: { label: 'Cash', icon: Banknote },
   transfer: { label: 'Transfer', icon: Landmark },
   check: { label: 'Check', icon: Signature },
+  credit: { label: 'From credit', icon: Wallet },
 };
 
 const OUTCOMES = {
@@ -20,9 +22,12 @@ const OUTCOMES = {
   succeeded: { label: 'received', tone: 'success', icon: Check },
   failed: { label: 'failed', tone: 'error', icon: X },
   reversed: { label: 'reversed', tone: 'neutral', icon: Undo2 },
+  applied: { label: 'applied', tone: 'success', icon: Check },
+  returned: { label: 'returned', tone: 'neutral', icon: Undo2 },
 };
 
-export function getPaymentOutcome({ status, reversedAt }) {
+export function getPaymentOutcome({ method, status, reversedAt }) {
+  if (method === 'credit') return OUTCOMES[reversedAt ? 'returned' : 'applied'];
   return OUTCOMES[reversedAt ? 'reversed' : status];
 }
 

@@ -15,6 +15,7 @@ import Card from '../../ui/Card';
 import IconHeading from '../../ui/IconHeading';
 import Skeleton from '../../ui/Skeleton';
 import Text from '../../ui/Text';
+import { formatDocumentCounts, hasDocuments } from './runLabels';
 
 export default function BillingProgress({ runId }) {
   const navigation = useNavigation();
@@ -76,19 +77,19 @@ function UnfinishedRun({ run: { memberCount, processedMemberCount } }) {
   );
 }
 
-function FinishedRun({ run: { invoiceCount, total } }) {
+function FinishedRun({ run }) {
   const { currency } = useCenter();
   return (
     <IconHeading
       icon={Check}
       tone="success"
       filled
-      title={`${formatCount(invoiceCount, 'invoice')} issued`}
+      title={`${formatDocumentCounts(run)} issued`}
     >
-      <Amount amount={total} currency={currency} align="center" />
+      <Amount amount={run.total} currency={currency} align="center" />
       <Text color="textMuted" align="center">
-        {invoiceCount > 0
-          ? 'Each member gets theirs by e-mail.'
+        {hasDocuments(run)
+          ? "They go to each company's billing contacts by e-mail."
           : 'Everyone had already been billed.'}
       </Text>
     </IconHeading>

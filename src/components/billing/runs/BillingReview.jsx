@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useBillingPreview } from '../../../api/billing/deskBillingRuns';
 import { useCenter } from '../../../api/dashboards/home';
+import { useToday } from '../../../hooks/useCenterTime';
 import { formatMoney } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
 import { sizes } from '../../../theme/metrics';
@@ -13,32 +14,59 @@ import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import Skeleton from '../../ui/Skeleton';
 import BillingSummary from './BillingSummary';
+import CompanyChargesSheet from './CompanyChargesSheet';
+import DismissSuggestionDialog from './DismissSuggestionDialog';
 import ExceptionRow from './ExceptionRow';
-import MemberChargesSheet from './MemberChargesSheet';
+import { formatPreviousMonth, hasDocuments } from './runLabels';
 import StartRunButton from './StartRunButton';
-import UnchangedMembersSheet from './UnchangedMembersSheet';
+import SuggestionRow from './SuggestionRow';
+import UnchangedCompaniesSheet from './UnchangedCompaniesSheet';
 
-/** The preview of a billing run: its total, the exceptions, then the members with nothing new. */
+/** The preview of a billing run: its total, possibly missing charges, the exceptions, then the other companies. */
 export default function BillingReview({
   month,
   exclusions,
   header,
   onOpenRun,
 }) {
-  const request = { month, excludedMemberIds: exclusions.memberIds };
+  const today = useToday();
+  const [dueDate, setDueDate] = useState(null);
+  const request = {
+    month,
+    excludedCompanyIds: exclusions.companyIds,
+    // A chosen date can pass while the screen is open, and the server refuses a past one.
+    dueDate: dueDate && dueDate < today ? today : dueDate,
+  };
   const previewQuery = useBillingPreview(request);
   const preview = previewQuery.data;
-  const [openMember, setOpenMember] = useState(null);
-  const [isUnchangedOpen, setIsUnchangedOpen] = useState(false);
+  const [openCompany, setOpenCompany] = useState(null);
+  const [suggestionToDismiss, setSuggestionToDismiss] = useState(null);
+  const { suggestions = [], exceptions = [], unchanged = [] } = preview ?? {};
+  const hasCompanies = exceptions.length > 0 || unchanged.length > 0;
 
-  const exceptions = preview?.exceptions ?? [];
-  const hasUnchanged = preview?.unchanged.length > 0;
+  function renderRow({ suggestion, exception }) {
+    if (suggestion)
+      return (
+        <SuggestionRow
+          suggestion={suggestion}
+          onDismiss={() => setSuggestionToDismiss(suggestion)}
+        />
+      );
+    return (
+      <ExceptionRow
+        item={exception}
+        isExcluded={exclusions.hasCompany(exception.company)}
+        onPress={() => setOpenCompany(exception.company)}
+      />
+    );
+  }
 
   return (
     <Screen
       header={header}
       footer={
-        preview?.invoiceCount > 0 && (
+        preview &&
+        hasDocuments(preview) && (
           <StartRunButton
             previewQuery={previewQuery}
             request={request}
@@ -51,78 +79,91 @@ export default function BillingReview({
         query={previewQuery}
         skeleton={<Skeleton blockHeights={[sizes.summaryCard]} rowCount={4} />}
         header={
-          (exceptions.length > 0 || hasUnchanged) && (
-            <BillingSummary preview={preview} onOpenRun={onOpenRun} />
-          )
-        }
-        items={exceptions}
-        getItemKey={item => item.member.id}
-        getSectionTitle={() =>
-          exceptions.length === 1
-            ? 'Check this one'
-            : `Check these ${exceptions.length}`
-        }
-        renderItem={item => (
-          <ExceptionRow
-            item={item}
-            isExcluded={exclusions.hasMember(item.member)}
-            onOpenCharges={setOpenMember}
-          />
-        )}
-        footer={
-          hasUnchanged && (
-            <UnchangedMembersRow
+          hasCompanies ? (
+            <BillingSummary
               preview={preview}
-              exclusions={exclusions}
-              onPress={() => setIsUnchangedOpen(true)}
+              onDueDateChange={setDueDate}
+              onOpenRun={onOpenRun}
+            />
+          ) : (
+            <EmptyState
+              icon={CalendarCheck}
+              tone="success"
+              title="Nothing left to bill"
+              message="Every fee for this month is invoiced. New extras and charges go on the next invoice."
             />
           )
         }
-        emptyState={
-          <EmptyState
-            icon={CalendarCheck}
-            tone="success"
-            title="Nothing left to bill"
-            message="Every plan fee for this month is invoiced. New extras go on the next invoice."
-          />
+        items={[
+          ...suggestions.map(suggestion => ({
+            id: suggestion.key,
+            suggestion,
+          })),
+          ...exceptions.map(exception => ({
+            id: exception.company.id,
+            exception,
+          })),
+        ]}
+        getSectionTitle={row =>
+          row.suggestion
+            ? 'Possibly missing'
+            : `Different from ${formatPreviousMonth(month)}`
+        }
+        renderItem={renderRow}
+        footer={
+          unchanged.length > 0 && (
+            <UnchangedCompaniesRow preview={preview} exclusions={exclusions} />
+          )
         }
       />
-      {openMember && (
-        <MemberChargesSheet
-          member={openMember}
+      {openCompany && (
+        <CompanyChargesSheet
+          company={openCompany}
           month={month}
           exclusions={exclusions}
-          onClose={() => setOpenMember(null)}
+          onClose={() => setOpenCompany(null)}
         />
       )}
-      {preview && isUnchangedOpen && (
-        <UnchangedMembersSheet
-          items={preview.unchanged}
-          exclusions={exclusions}
-          onClose={() => setIsUnchangedOpen(false)}
+      {suggestionToDismiss && (
+        <DismissSuggestionDialog
+          suggestion={suggestionToDismiss}
+          onClose={() => setSuggestionToDismiss(null)}
         />
       )}
     </Screen>
   );
 }
 
-function UnchangedMembersRow({ preview, exclusions, onPress }) {
+function UnchangedCompaniesRow({ preview, exclusions }) {
   const { currency } = useCenter();
-  const excludedCount = preview.unchanged.filter(item =>
-    exclusions.hasMember(item.member),
+  const [isOpen, setIsOpen] = useState(false);
+  const { month, unchanged, unchangedTotal } = preview;
+  const previousMonth = formatPreviousMonth(month);
+  const excludedCount = unchanged.filter(item =>
+    exclusions.hasCompany(item.company),
   ).length;
   return (
-    <RowGroup>
-      <ListRow
-        icon={Check}
-        tone="success"
-        title={`${preview.unchanged.length} same as last month`}
-        subtitle={joinDetails(
-          formatMoney(preview.unchangedTotal, currency),
-          excludedCount > 0 && `${excludedCount} left out`,
-        )}
-        onPress={onPress}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <ListRow
+          icon={Check}
+          tone="success"
+          title={`${unchanged.length} with the same fees as ${previousMonth}`}
+          subtitle={joinDetails(
+            formatMoney(unchangedTotal, currency),
+            excludedCount > 0 && `${excludedCount} left out`,
+          )}
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
+      {isOpen && (
+        <UnchangedCompaniesSheet
+          title={`Same fees as ${previousMonth}`}
+          items={unchanged}
+          exclusions={exclusions}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,9 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCenter } from '../../../api/dashboards/home';
-import { formatMoney } from '../../../lib/money';
+import {
+  formatMoney,
+  formatSignedMoney,
+  isNegativeAmount,
+  isZeroAmount,
+} from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
+import CompanyAvatar from '../../accounts/companies/CompanyAvatar';
 import Badge from '../../ui/Badge';
-import MemberRow from '../../ui/MemberRow';
+import Caption from '../../ui/Caption';
+import Column from '../../ui/Column';
+import ListRow from '../../ui/ListRow';
 import Text from '../../ui/Text';
 
 function describeReasons({ reasons, overageAmount, creditAmount }, currency) {
@@ -15,32 +22,38 @@ function describeReasons({ reasons, overageAmount, creditAmount }, currency) {
     inactive_member: 'Has left',
     overage: `${formatMoney(overageAmount, currency)} in extras`,
     credit: `${formatMoney(creditAmount, currency)} credit`,
-    usage_without_plan: 'Has usage but no plan',
+    pending_item: 'Added charges',
   };
   return joinDetails(...reasons.map(reason => labels[reason]));
 }
 
-/** Opens the member's charges, or their usage if they get no invoice. */
-export default function ExceptionRow({ item, isExcluded, onOpenCharges }) {
-  const navigation = useNavigation();
+function describeChange({ reasons, total, difference }, currency) {
+  if (isNegativeAmount(total)) return 'Credit note';
+  if (reasons.includes('first_invoice')) return 'New';
+  return isZeroAmount(difference)
+    ? 'Same total'
+    : formatSignedMoney(difference, currency);
+}
+
+/** A company that staff should check, with its total and the change from the month before. */
+export default function ExceptionRow({ item, isExcluded, onPress }) {
   const { currency } = useCenter();
-  const { member, total } = item;
   return (
-    <MemberRow
-      member={member}
+    <ListRow
+      leading={<CompanyAvatar company={item.company} />}
+      title={item.company.name}
       subtitle={describeReasons(item, currency)}
       trailing={
-        total && !isExcluded ? (
-          <Text variant="rowTitle">{formatMoney(total, currency)}</Text>
+        isExcluded ? (
+          <Badge label="Left out" tone="neutral" />
         ) : (
-          <Badge label={isExcluded ? 'Left out' : 'Skipped'} tone="neutral" />
+          <Column align="flex-end">
+            <Text variant="rowTitle">{formatMoney(item.total, currency)}</Text>
+            <Caption>{describeChange(item, currency)}</Caption>
+          </Column>
         )
       }
-      onPress={() =>
-        total
-          ? onOpenCharges(member)
-          : navigation.navigate('DeskMemberUsage', { memberId: member.id })
-      }
+      onPress={onPress}
     />
   );
 }

@@ -1,25 +1,40 @@
 import { useStartBillingRun } from '../../../api/billing/deskBillingRuns';
 import { useCenter } from '../../../api/dashboards/home';
-import { formatMonthAndYear } from '../../../lib/dates';
+import { formatDate, formatMonthAndYear } from '../../../lib/dates';
 import { formatMoney } from '../../../lib/money';
-import { formatCount } from '../../../lib/text';
 import ConfirmButton from '../../ui/ConfirmButton';
+import { formatDocumentCounts } from './runLabels';
+
+function describeRun(preview, currency) {
+  const { creditNoteCount, dueDate, invoiceCount, total } = preview;
+  return [
+    `${formatDocumentCounts(preview)}, ${formatMoney(total, currency)} in all, will be issued and e-mailed.`,
+    invoiceCount > 0 &&
+      `Payment is due ${formatDate(dueDate)}. An invoice can be voided, not edited.`,
+    creditNoteCount > 0 && 'A credit note is final.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 /** Asks for confirmation, starts the run, and calls `onStart` with its id. */
 export default function StartRunButton({ previewQuery, request, onStart }) {
   const { currency } = useCenter();
   const startRun = useStartBillingRun();
-  const { invoiceCount, total } = previewQuery.data;
-  const invoiceCountText = formatCount(invoiceCount, 'invoice');
+  const preview = previewQuery.data;
   return (
     <ConfirmButton
-      title={`Issue ${invoiceCountText}`}
+      title={`Issue ${formatDocumentCounts(preview)}`}
       loading={previewQuery.isPlaceholderData}
       dialog={{
         title: `Bill ${formatMonthAndYear(request.month)}?`,
-        message: `${invoiceCountText} for ${formatMoney(total, currency)} will be issued and e-mailed. An issued invoice can be voided, not edited.`,
+        message: describeRun(preview, currency),
         mutation: startRun,
-        variables: { ...request, expectedTotal: total },
+        variables: {
+          ...request,
+          dueDate: preview.dueDate,
+          expectedTotal: preview.total,
+        },
         confirmTitle: 'Issue and send',
         confirmVariant: 'primary',
         closeTitle: 'Not yet',

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
-/** Holds the members whom staff leave out of each month's billing run, and returns those of `month`. */
+/** Holds the companies that staff leave out of each month's billing run, and returns those of `month`. */
 export function useExclusions(month) {
-  const [memberIdsByMonth, setMemberIdsByMonth] = useState({});
-  const memberIds = memberIdsByMonth[month] ?? [];
-  const hasMember = member => memberIds.includes(member.id);
+  const [companyIdsByMonth, setCompanyIdsByMonth] = useState({});
+  const companyIds = companyIdsByMonth[month] ?? [];
+  const hasCompany = company => companyIds.includes(company.id);
 
-  function toggleMember(member) {
-    const nextIds = hasMember(member)
-      ? memberIds.filter(id => id !== member.id)
-      : [...memberIds, member.id];
-    setMemberIdsByMonth({ ...memberIdsByMonth, [month]: nextIds });
+  function toggleCompany(company) {
+    const nextIds = hasCompany(company)
+      ? companyIds.filter(id => id !== company.id)
+      : [...companyIds, company.id];
+    setCompanyIdsByMonth({ ...companyIdsByMonth, [month]: nextIds });
   }
 
-  return { memberIds, hasMember, toggleMember };
+  return { companyIds, hasCompany, toggleCompany };
 }

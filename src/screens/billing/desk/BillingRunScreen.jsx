@@ -25,7 +25,7 @@ export default function BillingRunScreen() {
           month={month}
           minMonth={shiftMonth(currentMonth, -1)}
           maxMonth={shiftMonth(currentMonth, 1)}
-          caption="Plan fees, plus extras so far"
+          caption="Fees, plus extras so far"
           onChange={setMonth}
         />
       }

@@ -1,6 +1,8 @@
 import Banknote from 'lucide-react-native/icons/banknote';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import { useState } from 'react';
 import { useDeskInvoice } from '../../../api/billing/deskInvoices';
+import CompanyLinkCard from '../../../components/billing/invoices/CompanyLinkCard';
 import DownloadPdfButton from '../../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../../components/billing/invoices/InvoiceChargesCard';
 import InvoiceSummaryCard from '../../../components/billing/invoices/InvoiceSummaryCard';
@@ -11,12 +13,14 @@ import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
 import Button from '../../../components/ui/Button';
 import Callout from '../../../components/ui/Callout';
-import MemberRow from '../../../components/ui/MemberRow';
-import RowGroup from '../../../components/ui/RowGroup';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import Skeleton from '../../../components/ui/Skeleton';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
-import { isInvoiceOpen } from '../../../lib/invoices';
+import {
+  getBilledCompany,
+  isInvoiceOpen,
+  isInvoiceReissuable,
+} from '../../../lib/invoices';
 import { sizes } from '../../../theme/metrics';
 
 export default function DeskInvoiceScreen({ navigation, route }) {
@@ -41,17 +45,30 @@ export default function DeskInvoiceScreen({ navigation, route }) {
     );
   }
 
-  const recordButton = invoice && isInvoiceOpen(invoice) && (
-    <Button
-      title="Record payment"
-      icon={Banknote}
-      onPress={() => navigation.navigate('RecordPayment', { invoiceId })}
-      {...actionProps}
-    />
-  );
+  function renderMainAction() {
+    if (isInvoiceOpen(invoice))
+      return (
+        <Button
+          title="Record payment"
+          icon={Banknote}
+          onPress={() => navigation.navigate('RecordPayment', { invoiceId })}
+          {...actionProps}
+        />
+      );
+    return (
+      isInvoiceReissuable(invoice) && (
+        <Button
+          title="Correct and reissue"
+          icon={FilePlus}
+          onPress={() => navigation.navigate('ReissueInvoice', { invoiceId })}
+          {...actionProps}
+        />
+      )
+    );
+  }
 
   return (
-    <Screen footer={recordButton}>
+    <Screen footer={invoice && renderMainAction()}>
       <QueryContent
         query={invoiceQuery}
         skeleton={
@@ -61,11 +78,12 @@ export default function DeskInvoiceScreen({ navigation, route }) {
           />
         }
       >
-        {({ member }) => (
+        {({ companyId, member }) => (
           <>
-            <RowGroup>
-              <MemberRow member={member} />
-            </RowGroup>
+            <CompanyLinkCard
+              company={getBilledCompany(invoice)}
+              subtitle={`Addressed to ${member.name}`}
+            />
             <InvoiceSummaryCard invoice={invoice} />
             {invoice.hasPendingPayment && (
               <Callout
@@ -88,7 +106,7 @@ export default function DeskInvoiceScreen({ navigation, route }) {
               onOpenUsage={params =>
                 navigation.navigate('DeskUsageEntries', {
                   ...params,
-                  memberId: member.id,
+                  companyId,
                 })
               }
             />

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+import { useCompany } from '../../../api/accounts/deskCompanies';
 import { useDeskMember } from '../../../api/accounts/deskMembers';
 import { useDeskInvoices } from '../../../api/billing/deskInvoices';
 import InvoiceRow from '../../../components/billing/invoices/InvoiceRow';
@@ -12,7 +13,7 @@ import EmptyState from '../../../components/ui/EmptyState';
 import FilterChips from '../../../components/ui/FilterChips';
 import SearchField from '../../../components/ui/SearchField';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
-import { getFirstName } from '../../../lib/text';
+import { getBilledCompany } from '../../../lib/invoices';
 
 const STATUSES = [
   { value: null, label: 'All' },
@@ -24,22 +25,25 @@ const STATUSES = [
 ];
 
 export default function DeskInvoicesScreen({ navigation, route }) {
-  const memberId = route.params?.memberId;
-  const member = useDeskMember(memberId).data;
+  const { companyId, memberId } = route.params ?? {};
+  const isOneCompany = Boolean(companyId ?? memberId);
   const [status, setStatus] = useState(route.params?.status ?? null);
   const [searchText, setSearchText] = useState('');
   const invoicesQuery = useDeskInvoices({
     status,
+    companyId,
     memberId,
     searchText,
   });
-  useScreenTitle(member && `${getFirstName(member.name)}'s invoices`);
+  const company = useCompany(companyId).data;
+  const member = useDeskMember(memberId).data;
+  useScreenTitle(company?.name ?? member?.company);
 
   function renderInvoice(invoice) {
     return (
       <InvoiceRow
         invoice={invoice}
-        member={memberId ? null : invoice.member}
+        company={isOneCompany ? null : getBilledCompany(invoice)}
         onPress={() =>
           navigation.navigate('DeskInvoice', { invoiceId: invoice.id })
         }
@@ -51,7 +55,7 @@ export default function DeskInvoicesScreen({ navigation, route }) {
     <Screen
       header={
         <>
-          {!memberId && (
+          {!isOneCompany && (
             <SearchField
               placeholder="Number, name or company"
               onSearch={setSearchText}
@@ -71,7 +75,9 @@ export default function DeskInvoicesScreen({ navigation, route }) {
             title="New invoice"
             icon={Plus}
             requiresConnection
-            onPress={() => navigation.navigate('NewInvoice', { memberId })}
+            onPress={() =>
+              navigation.navigate('NewInvoice', { companyId, memberId })
+            }
           />
         )
       }

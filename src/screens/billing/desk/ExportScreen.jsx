@@ -1,6 +1,8 @@
 import Banknote from 'lucide-react-native/icons/banknote';
+import FileMinus from 'lucide-react-native/icons/file-minus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
+import Users from 'lucide-react-native/icons/users';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useShareFile } from '../../../api/client/files';
@@ -14,18 +16,28 @@ import ChoiceField from '../../../components/ui/ChoiceField';
 import DateField from '../../../components/ui/DateField';
 import Field from '../../../components/ui/Field';
 import FilterChips from '../../../components/ui/FilterChips';
+import ShareFileButton from '../../../components/ui/ShareFileButton';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useCenterTime';
 
 const RESOURCE_OPTIONS = [
   { value: 'invoices', label: 'Invoices', icon: FileText },
   { value: 'payments', label: 'Payments', icon: Banknote },
+  { value: 'credit-notes', label: 'Credit notes', icon: FileMinus },
 ];
 const DESCRIPTIONS_BY_RESOURCE = {
   invoices:
     'One row for each invoice issued in the period, void ones included, with its tax, total and balance.',
   payments:
     'One row for each payment received in the period. A reversal is a negative row on the day it was made.',
+  'credit-notes':
+    'One row for each credit note issued in the period, with its tax and total.',
+};
+
+const MEMBERS_FILE = {
+  path: '/desk/exports/members',
+  fileName: 'members.csv',
+  mimeType: 'text/csv',
 };
 
 const schema = z
@@ -106,6 +118,11 @@ export default function ExportScreen() {
             tone="info"
             title="A spreadsheet for your accountant"
             message={DESCRIPTIONS_BY_RESOURCE[values.resource]}
+          />
+          <ShareFileButton
+            title="Export the member list"
+            icon={Users}
+            file={MEMBERS_FILE}
           />
         </ScrollContent>
       </Screen>

@@ -9,7 +9,8 @@ import QueryScreen from '../../../components/layout/QueryScreen';
 import Callout from '../../../components/ui/Callout';
 import TextField from '../../../components/ui/TextField';
 import { useApiForm } from '../../../hooks/useApiForm';
-import { getFirstName } from '../../../lib/text';
+import { getBilledCompany } from '../../../lib/invoices';
+import { formatMoney, isPositiveAmount } from '../../../lib/money';
 import { buildRequiredText } from '../../../lib/validation';
 
 const schema = z.object({ reason: buildRequiredText('Enter a reason') });
@@ -20,6 +21,15 @@ export default function VoidInvoiceScreen({ route }) {
       {invoice => <VoidInvoiceForm invoice={invoice} />}
     </QueryScreen>
   );
+}
+
+function describeVoid({ paidAmount, currency }) {
+  const consequence =
+    'The invoice keeps its number and is no longer owed. Its fees, extras and added charges can be billed again.';
+  // Only credit can have paid an invoice that is voidable.
+  return isPositiveAmount(paidAmount)
+    ? `${consequence} ${formatMoney(paidAmount, currency)} goes back to the company's credit.`
+    : consequence;
 }
 
 function VoidInvoiceForm({ invoice }) {
@@ -45,12 +55,12 @@ function VoidInvoiceForm({ invoice }) {
       <Callout
         tone="warning"
         title="This can't be undone"
-        message="The invoice keeps its number and is no longer owed. Its plan fee and extra usage can be billed again."
+        message={describeVoid(invoice)}
       />
       <TextField
         name="reason"
         label="Reason"
-        hint={`${getFirstName(invoice.member.name)} sees this on the invoice and by e-mail.`}
+        hint={`${getBilledCompany(invoice).name} sees this on the invoice and by e-mail.`}
         returnKeyType="done"
       />
     </FormScreen>

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useDeskMember } from '../../../api/accounts/deskMembers';
 import {
   useMemberNextInvoice,
   useMemberUsage,
@@ -13,11 +12,12 @@ import { useScreenTitle } from '../../../hooks/useScreenTitle';
 export default function DeskMemberUsageScreen({ navigation, route }) {
   const { memberId } = route.params;
   const [month, setMonth] = useState(useCurrentMonth());
-  useScreenTitle(useDeskMember(memberId).data?.name);
+  const usageQuery = useMemberUsage(memberId, month);
+  useScreenTitle(usageQuery.data?.company.name);
   return (
     <MonthlyUsage
       month={month}
-      usageQuery={useMemberUsage(memberId, month)}
+      usageQuery={usageQuery}
       chargesQuery={useMemberNextInvoice(memberId)}
       footer={
         <Button
@@ -29,7 +29,10 @@ export default function DeskMemberUsageScreen({ navigation, route }) {
       }
       onMonthChange={setMonth}
       onOpenUsage={params =>
-        navigation.navigate('DeskUsageEntries', { ...params, memberId })
+        navigation.navigate('DeskUsageEntries', {
+          ...params,
+          companyId: usageQuery.data.company.id,
+        })
       }
     />
   );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useDeskMember } from '../../../api/accounts/deskMembers';
 import {
+  useCompanyUsage,
+  useCompanyUsageEntries,
   useDeleteUsageEntry,
-  useMemberUsage,
-  useMemberUsageEntries,
 } from '../../../api/usage/deskUsage';
 import Screen from '../../../components/layout/Screen';
 import MutationDialog from '../../../components/ui/MutationDialog';
@@ -12,17 +11,15 @@ import UsageEntryList from '../../../components/usage/UsageEntryList';
 import { formatDate } from '../../../lib/dates';
 
 export default function DeskUsageEntriesScreen({ route }) {
-  const { memberId, month, serviceCode } = route.params;
-  const member = useDeskMember(memberId).data;
+  const { companyId, month, serviceCode } = route.params;
   const [entryToDelete, setEntryToDelete] = useState(null);
   return (
     <Screen>
       <UsageEntryList
-        query={useMemberUsageEntries(memberId, month, serviceCode)}
-        usage={useMemberUsage(memberId, month).data}
+        query={useCompanyUsageEntries(companyId, month, serviceCode)}
+        usage={useCompanyUsage(companyId, month).data}
         month={month}
         serviceCode={serviceCode}
-        title={`Used by ${member?.name ?? 'this member'}`}
         onDelete={setEntryToDelete}
       />
       {entryToDelete && (
@@ -41,7 +38,7 @@ function DeleteUsageEntryDialog({ entry, onClose }) {
   return (
     <MutationDialog
       title={`Delete ${formatQuantityWithUnit(entry)} from ${formatDate(entry.occurredAt)}?`}
-      message="The entry stops counting. If it was invoiced as an extra, the member gets a credit."
+      message="The entry stops counting. If it was invoiced as an extra, the company gets a credit."
       mutation={deleteEntry}
       variables={entry.id}
       confirmTitle="Delete entry"

@@ -101,7 +101,7 @@ function UsageForm({ initialMember }) {
           serviceCode={serviceCode}
           onPress={() =>
             navigation.navigate('DeskUsageEntries', {
-              memberId,
+              companyId: usage.company.id,
               month,
               serviceCode,
             })

@@ -43,7 +43,7 @@ async def list_invoices(
     cursor: str | None,
 ) -> DeskInvoicePage:
     statement = select(
-        *invoice_queries.SUMMARY_COLUMNS, IS_OVERPAID.label("is_overpaid"), BILLED_MEMBER
+        *invoice_queries.SUMMARY_COLUMNS, Invoice.company_id, IS_OVERPAID.label("is_overpaid"), BILLED_MEMBER
     ).join_from(Invoice, Member)
     if status:
         statement = statement.where(FILTER_CONDITIONS[status])

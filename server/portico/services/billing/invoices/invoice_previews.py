@@ -46,12 +46,14 @@ async def preview_invoice(
         line_drafts.list_unbilled_lines(account, fee_month=fee_month, center=center, now=actor.now)
     )
     included_fee_lines = fee_lines if request.include_plan_fee else []
-    lines = [*included_fee_lines, *drafts.build_typed_lines(request.lines, center.currency), *other_lines]
+    typed_lines = drafts.build_typed_lines(request.lines, center.currency)
+    lines = [*included_fee_lines, *typed_lines, *other_lines]
     return InvoicePreview(
         **dict(await drafts.price_lines(db, company_id=company_id, lines=lines, center=center)),
         due_date=drafts.calculate_due_date(center, actor.today),
         missing_plan_fee=fee_lines[0] if fee_lines else None,
         missing_fee_amount=sum_amounts(fee_lines),
+        is_credit_note=sum_amounts(lines) < 0 <= sum_amounts(typed_lines),
     )
 
 

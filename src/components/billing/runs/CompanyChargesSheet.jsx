@@ -5,18 +5,19 @@ import BottomSheet from '../../ui/BottomSheet';
 import Button from '../../ui/Button';
 import Footnote from '../../ui/Footnote';
 import Skeleton from '../../ui/Skeleton';
+import CreditNoteCallout from '../invoices/CreditNoteCallout';
 import InvoiceChargesCard from '../invoices/InvoiceChargesCard';
 
-/** The invoice that the run would issue to one member. Open while mounted. */
-export default function MemberChargesSheet({
-  member,
+/** The document that the run would issue to one company. Open while mounted. */
+export default function CompanyChargesSheet({
+  company,
   month,
   exclusions,
   onClose,
 }) {
   const navigation = useNavigation();
   const previewQuery = useInvoicePreview({
-    memberId: member.id,
+    companyId: company.id,
     periodStart: `${month}-01`,
     includePlanFee: true,
     lines: [],
@@ -24,16 +25,19 @@ export default function MemberChargesSheet({
 
   function openUsage(params) {
     onClose();
-    navigation.navigate('DeskUsageEntries', { ...params, memberId: member.id });
+    navigation.navigate('DeskUsageEntries', {
+      ...params,
+      companyId: company.id,
+    });
   }
 
   function toggleExclusion() {
-    exclusions.toggleMember(member);
+    exclusions.toggleCompany(company);
     onClose();
   }
 
   return (
-    <BottomSheet title={member.name} visible onClose={onClose}>
+    <BottomSheet title={company.name} visible onClose={onClose}>
       {previewQuery.data ? (
         <InvoiceChargesCard
           invoice={previewQuery.data}
@@ -45,9 +49,10 @@ export default function MemberChargesSheet({
           skeleton={<Skeleton rowCount={3} />}
         />
       )}
+      {previewQuery.data?.isCreditNote && <CreditNoteCallout />}
       <Button
         title={
-          exclusions.hasMember(member)
+          exclusions.hasCompany(company)
             ? 'Include in this run'
             : 'Leave out of this run'
         }
