@@ -16,6 +16,8 @@ from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
 from portico.services.usage import subscriptions
 
+TERM_FIELDS = {"name", "monthly_fee", "allowances"}
+
 
 class PlanNameTakenError(ConflictError):
     code = ErrorCode.PLAN_NAME_TAKEN
@@ -66,9 +68,11 @@ async def update_plan(db: AsyncSession, *, actor: Actor, plan_id: UUID, request:
     await locks.lock_plans(db)
     plan = await records.get_record(db, Plan, plan_id)
     advance_version(plan, request)
-    response = await save_plan(db, plan=plan, request=request)
-    await subscriptions.apply_plan_edit(db, actor=actor, plan=plan)
-    return response
+    [old_plan] = (await list_plans(db, Plan.id == plan.id)).items
+    new_plan = await save_plan(db, plan=plan, request=request)
+    if new_plan.model_dump(include=TERM_FIELDS) != old_plan.model_dump(include=TERM_FIELDS):
+        await subscriptions.apply_plan_edit(db, actor=actor, plan=plan)
+    return new_plan
 
 
 async def save_plan(db: AsyncSession, *, plan: Plan, request: PlanRequest) -> PlanResponse:
