@@ -1,5 +1,5 @@
 import { buildDeskMember } from './accounts';
-import { buildInvoiceLine, buildInvoiceTotals } from './invoicing';
+import { buildInvoiceLine, buildNextInvoice } from './invoicing';
 import { buildPage } from './page';
 import { buildUsage } from './usage';
 
@@ -84,7 +84,7 @@ export function buildCompany(overrides) {
     subscriptions: [buildSubscription()],
     pendingItems: [buildPendingItem()],
     creditNotes: [],
-    nextInvoice: { ...buildInvoiceTotals(), month: '2027-03' },
+    nextInvoice: buildNextInvoice(),
     usage: buildUsage(),
     ...overrides,
   });

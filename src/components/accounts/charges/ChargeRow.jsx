@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatMoney } from '../../../lib/money';
+import { formatMoney, isNegativeAmount } from '../../../lib/money';
 import ListRow from '../../ui/ListRow';
 import Text from '../../ui/Text';
 
@@ -10,7 +10,7 @@ export default function ChargeRow({ amount, currency, ...rowProps }) {
       trailing={
         <Text
           variant="rowTitle"
-          color={Number(amount) < 0 ? 'success' : 'text'}
+          color={isNegativeAmount(amount) ? 'success' : 'text'}
           style={styles.amount}
         >
           {formatMoney(amount, currency)}

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatMonthAndYear } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
-import InvoiceChargesCard from '../../billing/invoices/InvoiceChargesCard';
-import BottomSheet from '../../ui/BottomSheet';
-import Footnote from '../../ui/Footnote';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
+import NextInvoiceSheet from '../../usage/NextInvoiceSheet';
 import { formatUnits } from './chargeLabels';
 import ChargeRow from './ChargeRow';
 
@@ -17,13 +14,8 @@ export default function NextInvoiceSection({
 }) {
   const navigation = useNavigation();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const { currency, lines, month } = nextInvoice;
+  const { currency, lines } = nextInvoice;
   const overageLines = lines.filter(line => line.serviceCode);
-
-  function openUsage(params) {
-    setIsPreviewOpen(false);
-    navigation.navigate('DeskUsageEntries', { ...params, companyId });
-  }
 
   return (
     <>
@@ -65,14 +57,15 @@ export default function NextInvoiceSection({
           />
         )}
       </RowGroup>
-      <BottomSheet
-        title="Next invoice so far"
-        visible={isPreviewOpen}
-        onClose={() => setIsPreviewOpen(false)}
-      >
-        <InvoiceChargesCard invoice={nextInvoice} onOpenUsage={openUsage} />
-        <Footnote>{`Issued when you bill ${formatMonthAndYear(month)}.`}</Footnote>
-      </BottomSheet>
+      {isPreviewOpen && (
+        <NextInvoiceSheet
+          chargesQuery={{ data: nextInvoice }}
+          onOpenUsage={params =>
+            navigation.navigate('DeskUsageEntries', { ...params, companyId })
+          }
+          onClose={() => setIsPreviewOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,8 +1,12 @@
-import { formatMoney } from '../../../lib/money';
+import {
+  formatAbsoluteMoney,
+  formatMoney,
+  isNegativeAmount,
+} from '../../../lib/money';
 
 function formatTotal(total, currency) {
-  return total.startsWith('-')
-    ? `${formatMoney(total.slice(1), currency)} credit`
+  return isNegativeAmount(total)
+    ? `${formatAbsoluteMoney(total, currency)} credit`
     : formatMoney(total, currency);
 }
 
