@@ -197,9 +197,7 @@ class Scenario:
             f"/desk/companies/{company_id}/subscriptions",
             {"startDate": start_date, "endDate": end_date},
         )
-        await self.send_request(
-            "POST", path, description=name, quantity=quantity, unitPrice=price, **dates
-        )
+        await self.send_request("POST", path, description=name, quantity=quantity, unitPrice=price, **dates)
         item = Schedule(id=name, company_id=company_id)
         item.add_days(Terms(quantity * price), start_date, end_date or LAST_DAY)
         self.model.monthly_items.append(item)

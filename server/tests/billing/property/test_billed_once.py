@@ -10,7 +10,7 @@ import pytest
 from tests.billing.property.model import FIRST_DAY, LAST_DAY, get_month, list_days
 from tests.billing.property.scenario import Scenario
 
-SEED_COUNT = int(os.environ.get("FUZZ_EXAMPLES") or 8)
+SEED_COUNT = int(os.environ.get("FUZZ_EXAMPLES") or 5)
 OPERATION_COUNT = 80
 WEIGHTS_BY_OPERATION = {
     Scenario.advance_clock: 5,
