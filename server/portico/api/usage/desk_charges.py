@@ -44,8 +44,8 @@ async def update_subscription(
 
 
 @router.delete("/subscriptions/{subscriptionId}", status_code=204)
-async def remove_subscription(subscription_id: SubscriptionId, db: Database) -> None:
-    await company_charges.remove_subscription(db, subscription_id=subscription_id)
+async def remove_subscription(subscription_id: SubscriptionId, db: Database, actor: CurrentActor) -> None:
+    await company_charges.remove_subscription(db, actor=actor, subscription_id=subscription_id)
 
 
 @router.post("/companies/{companyId}/pending-items", status_code=201)

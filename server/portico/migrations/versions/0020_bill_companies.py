@@ -339,13 +339,14 @@ def build_subscriptions(
     month = all_terms[0].start_month
     while month <= get_next_month(last_month):
         terms = [terms for terms in all_terms if terms.start_month <= month][-1]
-        default_price = terms.monthly_fee if is_active or month > last_month else Decimal(0)
+        is_charged = is_active or month > last_month
         values = {
             "member_id": terms.member_id,
-            "plan_id": terms.plan_id,
+            # Without a plan, a free month is not repriced by a plan edit.
+            "plan_id": terms.plan_id if is_charged else None,
             "allowance_set_id": terms.allowance_set_id,
             "description": terms.plan_name,
-            "unit_price": invoiced_fees.get(month, default_price),
+            "unit_price": invoiced_fees.get(month, terms.monthly_fee if is_charged else Decimal(0)),
         }
         if values != previous_values:
             if subscriptions:

@@ -1,7 +1,7 @@
-from typing import Literal
+from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import MISSING, Field
+from pydantic import MISSING, Field, model_validator
 
 from portico.models.member import Role
 from portico.schemas.accounts.profile import ProfileResponse
@@ -55,6 +55,12 @@ class MemberUpdate(EditRequest):
     end_date: DateInput | MISSING | None = MISSING
     role: Role | None = None
     active: bool | None = None
+
+    @model_validator(mode="after")
+    def check_single_company_change(self) -> Self:
+        if self.company and self.company_id:
+            raise ValueError("expected either company or companyId")
+        return self
 
 
 class DeskMemberSummary(MemberSummary):

@@ -25,6 +25,7 @@ class ReviewReason(StrEnum):
     OVERAGE = "overage"
     CREDIT = "credit"
     PENDING_ITEM = "pending_item"
+    NO_RECIPIENT = "no_recipient"
 
 
 class SuggestionReason(StrEnum):

@@ -51,18 +51,20 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
 
 async def leave_company(db: AsyncSession, *, actor: Actor, member: Member, company: Company) -> None:
     """While a colleague remains, the member's plan goes on until staff end it."""
-    if await subscriptions.list_unended(db, actor.today, subscriptions.match_member_plans(member)):
+    if await subscriptions.list_unended_subscriptions(
+        db, actor.today, subscriptions.match_member_plans(member)
+    ):
         company_todos.add_todo(db, actor=actor, company_id=company.id, reason=TodoReason.PLAN_HOLDER_DELETED)
     if not await memberships.has_active_colleague(db, member):
         await memberships.stop_fees(db, actor=actor, member=member)
         await issuing.issue_last_invoice(db, actor=actor, company_id=company.id)
     if (await companies.get_recipient(db, company_id=company.id)).contacts == [member]:
-        await hand_over_billing(db, actor=actor, member=member, company=company)
+        await retain_billing_email(db, actor=actor, member=member, company=company)
     member.is_billing_contact = False
     events.publish_company_change(db, ChangeEvent.COMPANY, company_id=company.id)
 
 
-async def hand_over_billing(db: AsyncSession, *, actor: Actor, member: Member, company: Company) -> None:
+async def retain_billing_email(db: AsyncSession, *, actor: Actor, member: Member, company: Company) -> None:
     """Keep the address and name of the last billing contact only if there is something left to settle."""
     advance_version(company, EditRequest())
     if await company_todos.has_open_amounts(db, actor=actor, company_id=company.id):

@@ -33,7 +33,7 @@ async def invite_member(
     db: AsyncSession, *, actor: Actor, request: InvitationRequest, public_url: str
 ) -> ProfileResponse:
     await locks.lock_plans(db)
-    plan = await plans.get_open_plan(db, plan_id=request.plan_id) if request.plan_id else None
+    plan = await plans.get_unarchived_plan(db, plan_id=request.plan_id) if request.plan_id else None
     member = members.build_member(email=request.email, name=request.name, role=request.role, now=actor.now)
     member.phone = request.phone
     if request.company_id:

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.database import begin_dry_run
 from portico.core.dates import add_months, list_months
+from portico.core.money import ZERO
 from portico.models.company import Company
 from portico.schemas.billing.issuing import ChangePreview, CompanyEffect
 from portico.schemas.common.company_summary import CompanySummary
@@ -60,6 +61,8 @@ async def build_effect(
         pricing.calculate_due_amounts(account, fee_months=fee_months, current_month=actor.current_month)
         for account in (old_account, new_account)
     )
+    # Usage that the change removes leaves no source behind.
+    new_amounts = dict.fromkeys(old_amounts, ZERO) | new_amounts
     lines = line_drafts.build_lines(
         new_account, pricing.subtract_amounts(new_amounts, old_amounts, new_account.currency)
     )

@@ -40,9 +40,9 @@ async def issue_documents(
     today = center.get_date(now)
     for draft in drafts:
         if sum_amounts(draft.lines) < 0:
-            issued.credit_notes.append(number_credit_note(draft, center, today))
+            issued.credit_notes.append(build_numbered_credit_note(draft, center, today))
         else:
-            issued.invoices.append(number_invoice(draft, dates, center, today))
+            issued.invoices.append(build_numbered_invoice(draft, dates, center, today))
     db.add_all([*issued.invoices, *issued.credit_notes])
     await db.flush()
 
@@ -64,7 +64,7 @@ async def issue_documents(
     return issued
 
 
-def number_invoice(draft: Draft, dates: InvoiceDates, center: Center, today: date) -> Invoice:
+def build_numbered_invoice(draft: Draft, dates: InvoiceDates, center: Center, today: date) -> Invoice:
     """Build the invoice with the center's next number."""
     center.last_invoice_sequence += 1
     totals = calculate_totals((line.amount for line in draft.lines), draft.tax_percent, center.currency)
@@ -81,7 +81,7 @@ def number_invoice(draft: Draft, dates: InvoiceDates, center: Center, today: dat
     )
 
 
-def number_credit_note(draft: Draft, center: Center, today: date) -> CreditNote:
+def build_numbered_credit_note(draft: Draft, center: Center, today: date) -> CreditNote:
     """Build the credit note with the center's next number."""
     center.last_credit_note_sequence += 1
     totals = calculate_totals((-line.amount for line in draft.lines), draft.tax_percent, center.currency)

@@ -1,7 +1,7 @@
 """Creates, moves and cancels bookings."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, func, select
@@ -146,7 +146,7 @@ async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Bo
     conflict = BookingConflictError(f"room_id={room.id} is booked or blocked in a requested range")
     with translate_violation(NO_OVERLAP_CONSTRAINT, conflict):
         await db.flush()
-    await check_before_last_day(db, actor=actor, booking=bookings[-1])
+    await check_before_last_day(db, actor=actor, member_id=bookings[-1].member_id, start=bookings[-1].start)
     for booking in bookings:
         await usage_entries.add_entry(
             db,
@@ -161,15 +161,17 @@ async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Bo
         publish_booking_change(db, actor=actor, booking=booking)
 
 
-async def check_before_last_day(db: AsyncSession, *, actor: Actor, booking: Booking) -> None:
+async def check_before_last_day(db: AsyncSession, *, actor: Actor, member_id: UUID, start: datetime) -> date:
+    """Return the last day of the member or their company. Raise if a future `start` is after it."""
     statement = (
         select(func.least(Member.end_date, Company.end_date))
         .join_from(Member, Company)
-        .where(Member.id == booking.member_id)
+        .where(Member.id == member_id)
     )
-    end_date = await db.scalar(statement)
-    if end_date and actor.center.get_date(booking.start) > end_date and booking.start > actor.now:
-        raise BookingAfterEndDateError(f"start={booking.start.isoformat()} is after end_date={end_date}")
+    end_date: date = await db.scalar(statement) or date.max
+    if actor.center.get_date(start) > end_date and start > actor.now:
+        raise BookingAfterEndDateError(f"start={start.isoformat()} is after end_date={end_date}")
+    return end_date
 
 
 async def move_booking(

@@ -29,7 +29,11 @@ async def preview_booking(
     slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
     change = booking_changes.build_usage_change(request)
     [overage] = await preview_months(db, actor=actor, member_id=member_id, changes=[change])
-    dates = slots.list_weekly_dates(actor.center.get_date(request.start), actor.today + slots.BOOKING_WINDOW)
+    end_date = await booking_changes.check_before_last_day(
+        db, actor=actor, member_id=member_id, start=request.start
+    )
+    last_date = min(end_date, actor.today + slots.BOOKING_WINDOW)
+    dates = slots.list_weekly_dates(actor.center.get_date(request.start), last_date)
     return BookingPreview(**dict(overage), hours=change.quantity, repeat_dates=dates[1:])
 
 
@@ -76,7 +80,7 @@ async def preview_months(
 ) -> list[MonthOverage]:
     return [
         MonthOverage(month=overage.month, overage_hours=overage.quantity, overage_amount=overage.amount)
-        for overage in await added_overage.price_changes(
+        for overage in await added_overage.calculate_added_overage(
             db, actor=actor, member_id=member_id, changes=changes
         )
     ]

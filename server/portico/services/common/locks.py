@@ -60,10 +60,8 @@ async def lock_unregistered_email_quota(db: AsyncSession) -> None:
     await lock_name(db, "unregistered_sign_in_quota")
 
 
-async def lock_members(
-    db: AsyncSession, *conditions: SQLColumnExpression[bool], limit: int | None = None
-) -> Sequence[Member]:
-    return await lock_rows(db, select(Member).where(*conditions).order_by(Member.id).limit(limit))
+async def lock_members(db: AsyncSession, *conditions: SQLColumnExpression[bool]) -> Sequence[Member]:
+    return await lock_rows(db, select(Member).where(*conditions).order_by(Member.id))
 
 
 async def lock_member(db: AsyncSession, *, member_id: UUID) -> Member:

@@ -54,7 +54,7 @@ async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestReques
     host = await locks.lock_active_member(db, member_id=actor.member.id)
     await check_guest_limit(db, actor=actor, day=actor.center.get_date(expected_at))
     if request.expected_amount is not None:
-        charge = await guest_prices.price_new_guest(db, actor=actor, expected_at=expected_at)
+        charge = await guest_prices.calculate_guest_amount(db, actor=actor, expected_at=expected_at)
         shown_amounts.check_charge(charge, expected_amount=request.expected_amount, actor=actor)
     guest = Guest(member_id=host.id, name=request.name, expected_at=expected_at)
     db.add(guest)
@@ -106,7 +106,7 @@ async def list_todays_guests(db: AsyncSession, *, actor: Actor, cursor: str | No
     page = DeskGuestPage.model_validate(rows)
     expected_guests = [guest for guest in page.items if guest.status == GuestStatus.EXPECTED]
     prices_by_host_id = {
-        host_id: await guest_prices.price_passes(
+        host_id: await guest_prices.calculate_pass_amount(
             db, actor=actor, host_id=host_id, occurs_at=actor.now, pass_count=1
         )
         for host_id in {guest.member_id for guest in expected_guests}

@@ -31,7 +31,7 @@ class AddedOverage:
     amount: Decimal
 
 
-async def price_changes(
+async def calculate_added_overage(
     db: AsyncSession, *, actor: Actor, member_id: UUID, changes: Sequence[UsageChange]
 ) -> list[AddedOverage]:
     """Return one item for each month and service of `changes`."""
@@ -63,6 +63,6 @@ async def check_charge(
         return
     # Colleagues share the allowance.
     await locks.lock_company(db, company_id=(await members.get_member(db, member_id=member_id)).company_id)
-    overages = await price_changes(db, actor=actor, member_id=member_id, changes=changes)
+    overages = await calculate_added_overage(db, actor=actor, member_id=member_id, changes=changes)
     charge = sum((overage.amount for overage in overages), ZERO)
     shown_amounts.check_charge(charge, expected_amount=expected_amount, actor=actor)

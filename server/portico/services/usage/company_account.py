@@ -1,4 +1,4 @@
-"""The plain values from which pricing.py works out what a company is charged."""
+"""The plain values from which pricing.py calculates what a company is charged."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field

@@ -8,9 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.database import translate_violation
+from portico.core.dates import add_months
 from portico.core.errors import ConflictError, RuleError
 from portico.core.money import round_money
 from portico.models.invoice_line import InvoiceLine
+from portico.models.member import Member
 from portico.models.subscription import UNIQUE_SUGGESTION_CONSTRAINT, PendingItem, Subscription
 from portico.schemas.common.base import EditRequest
 from portico.schemas.usage.charges import (
@@ -22,7 +24,7 @@ from portico.schemas.usage.charges import (
     SubscriptionResponse,
     SubscriptionUpdate,
 )
-from portico.services.common import events, locks
+from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
 from portico.services.usage import account_loading, subscriptions
@@ -60,9 +62,9 @@ async def list_subscriptions(
 async def list_current_subscriptions(
     db: AsyncSession, *, actor: Actor, company_id: UUID
 ) -> list[SubscriptionResponse]:
-    """List those that cover a day of the current month or a later one."""
+    """List those that cover a day of last month or a later one, so that a recent end can be corrected."""
     end_date = func.coalesce(account_loading.EFFECTIVE_END_DATE, date.max)
-    is_current = end_date >= func.greatest(Subscription.start_date, actor.current_month)
+    is_current = end_date >= func.greatest(Subscription.start_date, add_months(actor.current_month, -1))
     return await list_subscriptions(
         db, actor=actor, condition=(Subscription.company_id == company_id) & is_current
     )
@@ -80,18 +82,19 @@ async def create_monthly_item(
 async def update_subscription(
     db: AsyncSession, *, actor: Actor, subscription_id: UUID, request: SubscriptionUpdate
 ) -> SubscriptionResponse:
-    subscription = await locks.lock_company_record(db, Subscription, subscription_id)
+    subscription = await lock_subscription(db, subscription_id=subscription_id)
     advance_version(subscription, request)
     for field_name, value in request.model_dump().items():
         setattr(subscription, field_name, value)
     return await save_subscription(db, actor=actor, subscription=subscription)
 
 
-async def remove_subscription(db: AsyncSession, *, subscription_id: UUID) -> None:
+async def remove_subscription(db: AsyncSession, *, actor: Actor, subscription_id: UUID) -> None:
     """Make it cover no day, so that whatever it was billed is credited."""
-    subscription = await locks.lock_company_record(db, Subscription, subscription_id)
+    subscription = await lock_subscription(db, subscription_id=subscription_id)
     advance_version(subscription, EditRequest())
     subscription.end_date = subscription.start_date - subscriptions.ONE_DAY
+    await update_member_plan(db, actor=actor, member_id=subscription.member_id)
     events.publish_company_change(db, ChangeEvent.COMPANY, company_id=subscription.company_id)
 
 
@@ -106,13 +109,33 @@ async def save_subscription(
     await db.flush()
     if subscription.member_id:
         await check_no_plan_overlap(db, subscription)
+    await update_member_plan(db, actor=actor, member_id=subscription.member_id)
     events.publish_company_change(db, ChangeEvent.COMPANY, company_id=subscription.company_id)
     [response] = await list_subscriptions(db, actor=actor, condition=Subscription.id == subscription.id)
     return response
 
 
+async def lock_subscription(db: AsyncSession, *, subscription_id: UUID) -> Subscription:
+    """Lock the plan's holder, if any, then the company and the subscription."""
+    await locks.lock_members(
+        db, Member.id.in_(select(Subscription.member_id).where(Subscription.id == subscription_id))
+    )
+    return await locks.lock_company_record(db, Subscription, subscription_id)
+
+
+async def update_member_plan(db: AsyncSession, *, actor: Actor, member_id: UUID | None) -> None:
+    """Set `Member.plan_id` from the member's last subscription that has not ended."""
+    if member_id is None:
+        return
+    statement = select(Subscription.plan_id).where(
+        Subscription.member_id == member_id, subscriptions.match_unended_subscriptions(actor.today)
+    )
+    member = await members.get_member(db, member_id=member_id)
+    member.plan_id = await db.scalar(statement.order_by(Subscription.start_date.desc()).limit(1))
+
+
 async def check_no_plan_overlap(db: AsyncSession, subscription: Subscription) -> None:
-    other_plans = await subscriptions.list_unended(
+    other_plans = await subscriptions.list_unended_subscriptions(
         db,
         subscription.start_date,
         Subscription.member_id == subscription.member_id,
@@ -129,12 +152,12 @@ async def list_pending_items(
     db: AsyncSession, *, actor: Actor, company_id: UUID
 ) -> list[PendingItemResponse]:
     """List those that are not invoiced."""
-    statement = select(PendingItem).where(PendingItem.company_id == company_id, ~match_invoiced())
+    statement = select(PendingItem).where(PendingItem.company_id == company_id, ~match_invoiced_items())
     items = await db.scalars(statement.order_by(PendingItem.created_at, PendingItem.id))
     return [build_item_response(item, actor) for item in items]
 
 
-def match_invoiced() -> ColumnElement[bool]:
+def match_invoiced_items() -> ColumnElement[bool]:
     lines = account_loading.select_billed_lines(InvoiceLine.id)
     return lines.where(
         InvoiceLine.company_id == PendingItem.company_id, InvoiceLine.source_id == PendingItem.id
@@ -167,7 +190,7 @@ async def delete_pending_item(db: AsyncSession, *, item_id: UUID) -> None:
 
 async def lock_uninvoiced_item(db: AsyncSession, *, item_id: UUID) -> PendingItem:
     item = await locks.lock_company_record(db, PendingItem, item_id)
-    if await db.scalar(select(PendingItem.id).where(PendingItem.id == item_id, match_invoiced())):
+    if await db.scalar(select(PendingItem.id).where(PendingItem.id == item_id, match_invoiced_items())):
         raise PendingItemInvoicedError(f"pending_item_id={item_id} is on a document that is not void")
     return item
 

@@ -1,4 +1,4 @@
-"""Words the amounts of pricing.py as the lines of a document."""
+"""Converts the amounts of pricing.py to the lines of a document."""
 
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass

@@ -51,7 +51,7 @@ async def list_plans(db: AsyncSession, *conditions: ColumnElement[bool]) -> Plan
     )
 
 
-async def get_open_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
+async def get_unarchived_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
     """Return a plan that takes new members. The caller holds locks.lock_plans."""
     plan = await records.get_record(db, Plan, plan_id)
     if plan.archived:

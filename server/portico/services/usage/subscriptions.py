@@ -46,7 +46,7 @@ def start_plan(db: AsyncSession, *, member: Member, plan: Plan, start_date: date
 def replace_subscription(
     db: AsyncSession, subscription: Subscription, from_date: date, changes: Mapping[str, object]
 ) -> None:
-    """Hand the days of `subscription` from `from_date` on to a copy that has `changes`."""
+    """Transfer the days of `subscription` from `from_date` on to a copy that has `changes`."""
     start_date = max(from_date, subscription.start_date)
     values = {column.key: getattr(subscription, column.key) for column in Subscription.__table__.columns}
     db.add(Subscription(**values | {"id": uuid4(), "start_date": start_date, **changes}))
@@ -54,24 +54,24 @@ def replace_subscription(
     subscription.version += 1
 
 
-def match_unended(day: date) -> ColumnElement[bool]:
+def match_unended_subscriptions(day: date) -> ColumnElement[bool]:
     """Match the subscriptions whose own dates cover `day` or a later one."""
     return Subscription.end_date.is_(None) | (
         Subscription.end_date >= func.greatest(Subscription.start_date, day)
     )
 
 
-async def list_unended(
+async def list_unended_subscriptions(
     db: AsyncSession, day: date, *conditions: ColumnElement[bool]
 ) -> Sequence[Subscription]:
-    return (await db.scalars(select(Subscription).where(match_unended(day), *conditions))).all()
+    return (await db.scalars(select(Subscription).where(match_unended_subscriptions(day), *conditions))).all()
 
 
 def match_member_plans(member: Member) -> ColumnElement[bool]:
     return (Subscription.member_id == member.id) & (Subscription.company_id == member.company_id)
 
 
-async def fetch_first_open_months(
+async def fetch_first_unbilled_months(
     db: AsyncSession, *, actor: Actor, company_ids: Collection[UUID]
 ) -> dict[UUID, date]:
     """Return each company's first month, from the current one on, after all its fee and overage lines."""
@@ -87,16 +87,16 @@ async def fetch_first_open_months(
 
 
 async def apply_plan_edit(db: AsyncSession, *, actor: Actor, plan: Plan) -> None:
-    """Lock the companies on `plan`, and give each its new terms from the company's first open month."""
+    """Lock the companies on `plan`, and give each its new terms from the company's first unbilled month."""
     subscriber_ids = select(Subscription.company_id).where(
-        Subscription.plan_id == plan.id, match_unended(actor.current_month)
+        Subscription.plan_id == plan.id, match_unended_subscriptions(actor.current_month)
     )
     company_ids = [company.id for company in await locks.lock_companies(db, Company.id.in_(subscriber_ids))]
-    open_months = await fetch_first_open_months(db, actor=actor, company_ids=company_ids)
-    for subscription in await list_unended(
+    first_months = await fetch_first_unbilled_months(db, actor=actor, company_ids=company_ids)
+    for subscription in await list_unended_subscriptions(
         db, actor.current_month, Subscription.plan_id == plan.id, Subscription.company_id.in_(company_ids)
     ):
-        month = open_months[subscription.company_id]
+        month = first_months[subscription.company_id]
         if (subscription.end_date or date.max) >= month:
             replace_subscription(db, subscription, month, build_plan_terms(plan))
 
@@ -104,17 +104,19 @@ async def apply_plan_edit(db: AsyncSession, *, actor: Actor, plan: Plan) -> None
 async def change_plan(
     db: AsyncSession, *, actor: Actor, member: Member, plan: Plan, from_date: date | None
 ) -> None:
-    """Put `member` on `plan`, by default from the first open month of their company."""
+    """Put `member` on `plan`, by default from the first unbilled month of their company."""
     if from_date is None:
-        from_date = (await fetch_first_open_months(db, actor=actor, company_ids=[member.company_id]))[
+        from_date = (await fetch_first_unbilled_months(db, actor=actor, company_ids=[member.company_id]))[
             member.company_id
         ]
-    old_subscriptions = await list_unended(db, from_date, match_member_plans(member))
+    old_subscriptions = await list_unended_subscriptions(db, from_date, match_member_plans(member))
     for subscription in old_subscriptions:
         replace_subscription(db, subscription, from_date, build_plan_terms(plan))
     if not old_subscriptions:
         # A company that the member has left may still pay some of those days.
-        former_subscriptions = await list_unended(db, from_date, Subscription.member_id == member.id)
+        former_subscriptions = await list_unended_subscriptions(
+            db, from_date, Subscription.member_id == member.id
+        )
         next_dates = [former.end_date + ONE_DAY for former in former_subscriptions if former.end_date]
         start_plan(db, member=member, plan=plan, start_date=max(next_dates, default=from_date))
     member.plan_id = plan.id
@@ -122,7 +124,7 @@ async def change_plan(
 
 async def move_plan(db: AsyncSession, *, actor: Actor, member: Member, company_id: UUID) -> None:
     """Move the plan of `member` to `company_id` from today."""
-    for subscription in await list_unended(db, actor.today, match_member_plans(member)):
+    for subscription in await list_unended_subscriptions(db, actor.today, match_member_plans(member)):
         replace_subscription(db, subscription, actor.today, {"company_id": company_id})
 
 
@@ -132,7 +134,9 @@ def match_monthly_items(company_id: UUID) -> ColumnElement[bool]:
 
 async def cut_off_subscriptions(db: AsyncSession, *, actor: Actor, condition: ColumnElement[bool]) -> None:
     """End the matching subscriptions with the current month, until resume_subscriptions."""
-    for subscription in await list_unended(db, actor.today, condition, Subscription.cutoff_date.is_(None)):
+    for subscription in await list_unended_subscriptions(
+        db, actor.today, condition, Subscription.cutoff_date.is_(None)
+    ):
         subscription.cutoff_date = get_month_end(actor.current_month)
 
 

@@ -32,8 +32,8 @@ export function summarizeEffects({ effects, currency }) {
   };
 }
 
-export function formatSubscriptionName({ description, planId }) {
-  return planId ? `${description} plan` : description;
+export function formatSubscriptionName({ description, memberId }) {
+  return memberId ? `${description} plan` : description;
 }
 
 /** Returns null for a `quantity` of 1, whose price is the row's amount. */

@@ -41,7 +41,7 @@ function buildConfirmation(company, preview) {
     return {
       title: `Credit ${company.name} with ${value}?`,
       message:
-        "It is e-mailed at once. A credit note can't be voided or edited.",
+        "Any billing contact gets it by e-mail at once. A credit note can't be voided or edited.",
       confirmTitle,
     };
   if (preview.lines.length === 0 || isNegativeAmount(preview.total))
@@ -49,7 +49,7 @@ function buildConfirmation(company, preview) {
   return {
     title: `Invoice ${company.name} for ${value}?`,
     message:
-      'It is e-mailed at once. An issued invoice can be voided, not edited.',
+      'Any billing contact gets it by e-mail at once. An issued invoice can be voided, not edited.',
     confirmTitle,
   };
 }

@@ -18,6 +18,7 @@ function describeReasons({ reasons, overageAmount, creditAmount }, currency) {
     first_invoice: 'First invoice',
     changed_plan: 'Changed plan',
     changed_price: 'Changed price',
+    no_recipient: 'Nobody to send it to',
     previous_month_unbilled: 'Previous month not billed',
     inactive_member: 'Has left',
     overage: `${formatMoney(overageAmount, currency)} in extras`,

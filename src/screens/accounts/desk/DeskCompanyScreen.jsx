@@ -54,7 +54,7 @@ export default function DeskCompanyScreen({ route }) {
 
 function CompanyOverview({ company }) {
   const navigation = useNavigation();
-  // The usage routes identify a company by any of its members. All of them may have deleted their accounts.
+  // The usage screen opens a company through any of its members. All of them may have deleted their accounts.
   const [member] = company.members;
   const usageParams = member && { memberId: member.id };
   return (

@@ -84,7 +84,7 @@ function RemoveSubscriptionButton({ subscription, onRemoved }) {
   };
   return (
     <EffectButton
-      title={subscription.planId ? 'Remove plan' : 'Remove item'}
+      title={subscription.memberId ? 'Remove plan' : 'Remove item'}
       variant="danger"
       compact
       sheet={sheet}

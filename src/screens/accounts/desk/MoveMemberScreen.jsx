@@ -56,7 +56,7 @@ function MoveMemberForm({ member }) {
       <CompanyField label="Move to" />
       <Callout
         tone="info"
-        message={`Their plan and upcoming bookings move from today. Earlier usage and issued invoices stay with ${member.company}.`}
+        message={`Their plan and upcoming bookings move from today. Earlier usage, issued invoices and any credit stay with ${member.company}.`}
       />
       {member.isBillingContact && (
         <Callout

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useCenter } from '../../../api/dashboards/home';
 import { usePlan, useSavePlan } from '../../../api/usage/deskPlans';
@@ -14,6 +15,7 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useCenterTime';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { formatMonthName } from '../../../lib/dates';
+import { formatMoney } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
 import {
   amountSchema,
@@ -121,6 +123,17 @@ function PlanForm({ plan }) {
     version: plan?.version,
     onSubmit: submitPlan,
   });
+  const feeText = useWatch({ control: form.control, name: 'monthlyFee' });
+  const newFee = schema.shape.monthlyFee.safeParse(feeText).data;
+  const isRepriced =
+    plan?.memberCount > 0 &&
+    newFee &&
+    Number(newFee) !== Number(plan.monthlyFee);
+  const confirmation = isRepriced && {
+    title: `Charge ${formatCount(plan.memberCount, 'member')} ${formatMoney(newFee, currency)} a month?`,
+    message: `Each pays ${formatMoney(plan.monthlyFee, currency)} now. ${describeAffectedMembers(plan, today).message}`,
+    confirmTitle: 'Change the fee',
+  };
   useScreenTitle(plan && 'Edit plan');
 
   async function submitPlan(values) {
@@ -129,7 +142,7 @@ function PlanForm({ plan }) {
   }
 
   return (
-    <FormScreen form={form} submitTitle="Save plan">
+    <FormScreen form={form} submitTitle="Save plan" confirmation={confirmation}>
       {plan && (
         <Callout tone="info" {...describeAffectedMembers(plan, today)} />
       )}

@@ -36,8 +36,10 @@ async def preview_member_update(
 ) -> ChangePreview:
     async def make_change() -> list[UUID]:
         old_company_id = (await members.get_member(db, member_id=member_id)).company_id
+        # A change of address redeems its code outside the dry run, and changes no charge.
+        changes = request.model_copy(update={"email": None})
         member = await member_updates.update_member(
-            db, actor=actor, member_id=member_id, request=request, public_url=""
+            db, actor=actor, member_id=member_id, request=changes, public_url=""
         )
         return [old_company_id, member.company_id]
 
@@ -89,7 +91,7 @@ async def preview_subscription_removal(
     db: AsyncSession, *, actor: Actor, subscription_id: UUID
 ) -> ChangePreview:
     async def make_change() -> list[UUID]:
-        await company_charges.remove_subscription(db, subscription_id=subscription_id)
+        await company_charges.remove_subscription(db, actor=actor, subscription_id=subscription_id)
         return [(await records.get_record(db, Subscription, subscription_id)).company_id]
 
     return await preview_change(db, actor=actor, make_change=make_change)

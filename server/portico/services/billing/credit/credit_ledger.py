@@ -33,10 +33,10 @@ async def apply_credit(db: AsyncSession, *, company_ids: Collection[UUID], now: 
     for company_id, credit in (
         await db.execute(statement.group_by(CreditEntry.company_id).having(credit_sum > 0))
     ).all():
-        await spend_credit(db, company_id=company_id, credit=credit, now=now)
+        await allocate_credit(db, company_id=company_id, credit=credit, now=now)
 
 
-async def spend_credit(db: AsyncSession, *, company_id: UUID, credit: Decimal, now: datetime) -> None:
+async def allocate_credit(db: AsyncSession, *, company_id: UUID, credit: Decimal, now: datetime) -> None:
     has_pending_payment = exists().where(Payment.invoice_id == Invoice.id, IS_PENDING)
     statement = select(Invoice).where(Invoice.company_id == company_id, IS_OPEN, ~has_pending_payment)
     for invoice in (await db.scalars(statement.order_by(Invoice.due_date, Invoice.sequence))).all():

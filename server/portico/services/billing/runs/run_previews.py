@@ -5,7 +5,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import add_months, get_month_end
@@ -13,7 +13,8 @@ from portico.core.money import ZERO
 from portico.models.billing_run import IS_RUNNING, BillingRun
 from portico.models.company import Company
 from portico.models.invoice import Invoice, InvoiceStatus
-from portico.models.invoice_line import LineKind
+from portico.models.invoice_line import InvoiceLine, LineKind
+from portico.models.member import Member
 from portico.schemas.billing.billing_runs import (
     BillingPreview,
     BillingPreviewItem,
@@ -59,12 +60,16 @@ async def calculate_run_total(db: AsyncSession, *, actor: Actor, request: Billin
 
 
 async def fetch_invoiced_totals(db: AsyncSession, *, month: date) -> dict[UUID, Decimal]:
-    """Return the total of each company's invoices whose period starts in `month`."""
+    """Return the total of each company's invoices whose period starts in `month`, but opening balances."""
+    is_opening_balance = exists().where(
+        InvoiceLine.invoice_id == Invoice.id, InvoiceLine.kind == LineKind.OPENING_BALANCE
+    )
     statement = (
         select(Invoice.company_id, func.sum(Invoice.total).label("total"))
         .where(
             Invoice.period_start.between(month, get_month_end(month)), Invoice.status != InvoiceStatus.VOID
         )
+        .where(~is_opening_balance)
         .group_by(Invoice.company_id)
     )
     return {row.company_id: row.total for row in await db.execute(statement)}
@@ -74,7 +79,11 @@ async def list_items(
     db: AsyncSession, *, actor: Actor, month: date, previous_totals: Mapping[UUID, Decimal]
 ) -> list[BillingPreviewItem]:
     items = []
-    result = await db.execute(select(Company.id, Company.name).order_by(Company.sort_name, Company.id))
+    has_contact = exists().where(Member.company_id == Company.id, Member.is_billing_contact)
+    statement = select(
+        Company.id, Company.name, (has_contact | Company.billing_email.is_not(None)).label("has_recipient")
+    )
+    result = await db.execute(statement.order_by(Company.sort_name, Company.id))
     for batch in result.partitions(run_lines.BATCH_SIZE):
         accounts = await account_loading.fetch_accounts(
             db, company_ids=[company.id for company in batch], currency=actor.center.currency
@@ -87,7 +96,7 @@ async def list_items(
             charges = await drafts.price_lines(db, company_id=company.id, lines=lines, center=actor.center)
             item = BillingPreviewItem(
                 company=company,
-                reasons=list_review_reasons(account, lines, month),
+                reasons=list_review_reasons(account, lines, month, has_recipient=company.has_recipient),
                 overage_amount=sum_amounts(filter(is_overage_charge, lines)),
                 credit_amount=abs(sum_amounts(line for line in lines if is_credit(line, account))),
                 total=charges.total,
@@ -110,7 +119,7 @@ def is_credit(line: LineDraft, account: CompanyAccount) -> bool:
 
 
 def list_review_reasons(
-    account: CompanyAccount, lines: Sequence[LineDraft], month: date
+    account: CompanyAccount, lines: Sequence[LineDraft], month: date, *, has_recipient: bool
 ) -> list[ReviewReason]:
     earlier_fees = [line for line in lines if line.kind == LineKind.FEE and line.month and line.month < month]
     conditions = {
@@ -120,6 +129,7 @@ def list_review_reasons(
         ReviewReason.OVERAGE: any(map(is_overage_charge, lines)),
         ReviewReason.PENDING_ITEM: any(line.kind == LineKind.PENDING_ITEM for line in lines),
         ReviewReason.CREDIT: any(is_credit(line, account) for line in lines),
+        ReviewReason.NO_RECIPIENT: not has_recipient,
     }
     reasons = [reason for reason, applies in conditions.items() if applies]
     has_correction = any(

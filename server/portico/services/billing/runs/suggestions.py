@@ -118,7 +118,9 @@ async def fetch_upcoming_charges(db: AsyncSession, *, month: date) -> set[tuple[
     """Return the company and description of each subscription in `month` and each uninvoiced item."""
     charges = union_all(
         select_month_subscriptions(month).add_columns(Subscription.description),
-        select(PendingItem.company_id, PendingItem.description).where(~company_charges.match_invoiced()),
+        select(PendingItem.company_id, PendingItem.description).where(
+            ~company_charges.match_invoiced_items()
+        ),
     ).subquery()
     rows = await db.execute(select(charges))
     return {(row.company_id, normalize_description(row.description)) for row in rows}
