@@ -47,7 +47,8 @@ async def lock_member_and_company(db, member):
 
 
 async def list_remaining_records(factory):
-    bookings = await factory.list_records(Booking)
+    # A deletion leaves a booking that has started.
+    bookings = [booking for booking in await factory.list_records(Booking) if booking.start > factory.now]
     personal_records = [record for model in PERSONAL_MODELS for record in await factory.list_records(model)]
     return personal_records + [booking for booking in bookings if booking.status == "confirmed"]
 
