@@ -62,6 +62,8 @@ it('saves an edit to the given plan', async () => {
   fillFields({ 'Monthly fee': '500' });
 
   await pressButton('Save plan');
+  await screen.findByText('Charge 3 members $500.00 a month?');
+  await pressButton('Change the fee');
 
   await waitFor(() => expect(isScreenOpen()).toBe(false));
   expect(requests[0]).toMatchObject({

@@ -13,7 +13,7 @@ import sqlalchemy as sa
 from alembic import op
 from anyascii import anyascii
 
-revision = "0020"
+revision = "0015"
 down_revision = "0014"
 
 CREATE_TABLES = """
