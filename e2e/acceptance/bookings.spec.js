@@ -142,9 +142,9 @@ test("a tap inside a handle's touch area reaches the row beneath", async ({
   const phone = await openPhone(await createMember());
   await openRoomDay(phone, { roomName: 'Studio', date: '2027-02-19' });
   await phone.tapButton('09:00–');
-  const handle = await getHandlePosition(phone, '09:30');
+  const { x, y, slotHeight } = await getHandlePosition(phone, '09:00');
 
-  await phone.page.mouse.click(handle.x, handle.y + handle.slotHeight / 4);
+  await phone.page.mouse.click(x, y + 1.25 * slotHeight);
 
   await expect(phone.getText('Uses 0.5 room hours')).toBeVisible();
 });
