@@ -185,3 +185,26 @@ async def test_preview_of_last_day_shows_credit_and_changes_nothing(staff_client
 
     assert list_amounts(preview["effects"][0]) == ["-302.14", "-470.00"]
     assert await fetch_company(staff_client, contact) == company
+
+async def test_removed_plan_is_no_longer_the_members(staff_client, contact):
+    [subscription] = (await fetch_company(staff_client, contact))["subscriptions"]
+
+    await send_json(staff_client, "DELETE", f"/desk/subscriptions/{subscription['id']}")
+
+    assert (await send_json(staff_client, "GET", f"/desk/members/{contact['id']}"))["planId"] is None
+
+
+async def test_run_preview_flags_company_without_recipient(staff_client, contact):
+    await update_member(staff_client, contact, isBillingContact=False)
+
+    preview = await send_json(staff_client, "POST", "/desk/billing-runs/preview", {"month": "2027-01"})
+
+    assert "no_recipient" in preview["exceptions"][0]["reasons"]
+
+
+async def test_move_with_rename_is_refused(staff_client, contact, staff):
+    body = {"companyId": str(staff.company_id), "company": "Northlight"}
+
+    response = await staff_client.patch(f"/desk/members/{contact['id']}", json=body)
+
+    assert get_error(response) == (422, "validation_failed")

@@ -48,7 +48,7 @@ EXAMPLE_VALUES = {
     "type": "letter",
     "unitPrice": "30.00",
 }
-OVERRIDES_BY_SCHEMA = {"ReportRequest": {"reason": "spam"}}
+OVERRIDES_BY_SCHEMA = {"ReportRequest": {"reason": "spam"}, "MemberUpdate": {"companyId": None}}
 
 
 @dataclass(frozen=True)

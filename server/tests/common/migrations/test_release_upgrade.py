@@ -201,3 +201,12 @@ async def test_pending_payment_is_reconciled(staff_client, runtime, clock):
     await check_response(
         staff_client, f"/desk/invoices/{invoice['id']}", {"payments": [{"status": "failed"}]}
     )
+
+async def test_plan_edit_bills_no_former_member(staff_client):
+    next_invoice = await fetch_next_invoice(staff_client, INACTIVE_MEMBER["id"])
+
+    for plan in await fetch_items(staff_client, "/desk/plans"):
+        body = {"name": plan["name"], "monthlyFee": "999.00", "allowances": plan["allowances"]}
+        await send_json(staff_client, "PUT", f"/desk/plans/{plan['id']}", body)
+
+    assert await fetch_next_invoice(staff_client, INACTIVE_MEMBER["id"]) == next_invoice
