@@ -73,6 +73,7 @@ async def test_check_in_charges_at_most_expected_amount(
     assert response.status_code == expected_status
     assert (await fetch_service_usage(member_client, "guest_passes"))["used"] == expected_used
 
+
 async def test_price_counts_colleagues_expected_guests(member_client, member, factory):
     await announce_guest(await factory.create_client(await factory.create_member(colleague=member)))
 

@@ -1,5 +1,6 @@
 """What a guest pass adds to the host's overage."""
 
+from collections.abc import Collection
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
@@ -8,13 +9,13 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.dates import get_day_bounds, get_month_end
-from portico.core.money import ZERO
 from portico.models.guest import Guest, GuestStatus
 from portico.models.member import Member
 from portico.models.plan import ServiceCode
 from portico.schemas.guests.guests import GuestPreview, GuestPreviewRequest
+from portico.schemas.usage.usage import UsageResponse
 from portico.services.common.actor import Actor
-from portico.services.usage import added_overage
+from portico.services.usage import added_overage, monthly_usage
 from portico.services.usage.added_overage import UsageChange
 
 
@@ -22,14 +23,26 @@ def build_pass_change(occurs_at: datetime) -> UsageChange:
     return UsageChange(ServiceCode.GUEST_PASSES, occurs_at, Decimal(1))
 
 
-async def calculate_pass_amount(
-    db: AsyncSession, *, actor: Actor, host_id: UUID, occurs_at: datetime, pass_count: int
-) -> Decimal:
-    changes = [build_pass_change(occurs_at)] * pass_count
-    overages = await added_overage.calculate_added_overage(
-        db, actor=actor, member_id=host_id, changes=changes
+def price_passes(usage: UsageResponse, pass_count: int, currency: str) -> Decimal:
+    return added_overage.price_added_usage(
+        usage, ServiceCode.GUEST_PASSES, Decimal(pass_count), currency
+    ).amount
+
+
+async def calculate_check_in_amounts(
+    db: AsyncSession, *, actor: Actor, host_ids: Collection[UUID]
+) -> dict[UUID, Decimal]:
+    """Return what one pass costs each host now."""
+    hosts = (await db.execute(select(Member.id, Member.company_id).where(Member.id.in_(host_ids)))).all()
+    usage_by_company = await monthly_usage.get_usage_by_company(
+        db,
+        actor=actor,
+        company_ids={host.company_id for host in hosts},
+        month=actor.current_month,
     )
-    return sum((overage.amount for overage in overages), ZERO)
+    return {
+        host.id: price_passes(usage_by_company[host.company_id], 1, actor.center.currency) for host in hosts
+    }
 
 
 async def preview_guest(db: AsyncSession, *, actor: Actor, request: GuestPreviewRequest) -> GuestPreview:
@@ -40,13 +53,11 @@ async def preview_guest(db: AsyncSession, *, actor: Actor, request: GuestPreview
 async def calculate_guest_amount(db: AsyncSession, *, actor: Actor, expected_at: datetime) -> Decimal:
     """Price the pass that follows those of the actor's expected guests in the month of `expected_at`."""
     guest_count = await count_expected_guests_in_month(db, actor=actor, instant=expected_at)
-    amount_before, amount_after = [
-        await calculate_pass_amount(
-            db, actor=actor, host_id=actor.member.id, occurs_at=expected_at, pass_count=pass_count
-        )
-        for pass_count in (guest_count, guest_count + 1)
-    ]
-    return amount_after - amount_before
+    usage = await monthly_usage.get_usage(
+        db, actor=actor, company_id=actor.member.company_id, month=actor.center.get_month(expected_at)
+    )
+    currency = actor.center.currency
+    return price_passes(usage, guest_count + 1, currency) - price_passes(usage, guest_count, currency)
 
 
 async def count_expected_guests_in_month(db: AsyncSession, *, actor: Actor, instant: datetime) -> int:

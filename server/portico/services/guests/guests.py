@@ -105,14 +105,11 @@ async def list_todays_guests(db: AsyncSession, *, actor: Actor, cursor: str | No
     rows = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=False)
     page = DeskGuestPage.model_validate(rows)
     expected_guests = [guest for guest in page.items if guest.status == GuestStatus.EXPECTED]
-    prices_by_host_id = {
-        host_id: await guest_prices.calculate_pass_amount(
-            db, actor=actor, host_id=host_id, occurs_at=actor.now, pass_count=1
-        )
-        for host_id in {guest.member_id for guest in expected_guests}
-    }
+    amounts_by_host_id = await guest_prices.calculate_check_in_amounts(
+        db, actor=actor, host_ids={guest.member_id for guest in expected_guests}
+    )
     for guest in expected_guests:
-        guest.overage_amount = prices_by_host_id[guest.member_id]
+        guest.overage_amount = amounts_by_host_id[guest.member_id]
     return page
 
 

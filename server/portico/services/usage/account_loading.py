@@ -46,15 +46,15 @@ async def fetch_account(db: AsyncSession, *, company_id: UUID, currency: str) ->
     return (await fetch_accounts(db, company_ids=[company_id], currency=currency))[company_id]
 
 
-async def fetch_month_account(
-    db: AsyncSession, *, company_id: UUID, month: date, currency: str
-) -> CompanyAccount:
+async def fetch_month_accounts(
+    db: AsyncSession, *, company_ids: Iterable[UUID], month: date, currency: str
+) -> Accounts:
     """Load only what prices the overage of `month`."""
-    accounts = {company_id: CompanyAccount(currency)}
+    accounts = {company_id: CompanyAccount(currency) for company_id in company_ids}
     await load_subscriptions(db, accounts)
     await load_used_quantities(db, accounts, UsageEntry.month == month)
     await load_billed_amounts(db, accounts, InvoiceLine.month == month)
-    return accounts[company_id]
+    return accounts
 
 
 def select_subscriptions() -> AnySelect:

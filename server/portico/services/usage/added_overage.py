@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.money import ZERO, round_money
 from portico.models.plan import ServiceCode
+from portico.schemas.usage.usage import UsageResponse
 from portico.services.common import locks, members, shown_amounts
 from portico.services.common.actor import Actor
 from portico.services.usage import monthly_usage
@@ -42,12 +43,16 @@ async def calculate_added_overage(
     overages = []
     for (month, service_code), added_quantity in quantities.items():
         usage = await monthly_usage.get_usage(db, actor=actor, company_id=member.company_id, month=month)
-        service = next(service for service in usage.services if service.service_code == service_code)
-        quantity = max(ZERO, added_quantity - service.remaining) if usage.plan_name else ZERO
-        overages.append(
-            AddedOverage(month, quantity, round_money(quantity * service.unit_price, actor.center.currency))
-        )
+        overages.append(price_added_usage(usage, service_code, added_quantity, actor.center.currency))
     return overages
+
+
+def price_added_usage(
+    usage: UsageResponse, service_code: ServiceCode, added_quantity: Decimal, currency: str
+) -> AddedOverage:
+    service = next(service for service in usage.services if service.service_code == service_code)
+    quantity = max(ZERO, added_quantity - service.remaining) if usage.plan_name else ZERO
+    return AddedOverage(usage.month, quantity, round_money(quantity * service.unit_price, currency))
 
 
 async def check_charge(

@@ -186,6 +186,7 @@ async def test_preview_of_last_day_shows_credit_and_changes_nothing(staff_client
     assert list_amounts(preview["effects"][0]) == ["-302.14", "-470.00"]
     assert await fetch_company(staff_client, contact) == company
 
+
 async def test_removed_plan_is_no_longer_the_members(staff_client, contact):
     [subscription] = (await fetch_company(staff_client, contact))["subscriptions"]
 

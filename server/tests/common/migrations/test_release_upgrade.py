@@ -202,6 +202,7 @@ async def test_pending_payment_is_reconciled(staff_client, runtime, clock):
         staff_client, f"/desk/invoices/{invoice['id']}", {"payments": [{"status": "failed"}]}
     )
 
+
 async def test_plan_edit_bills_no_former_member(staff_client):
     next_invoice = await fetch_next_invoice(staff_client, INACTIVE_MEMBER["id"])
 
