@@ -12,7 +12,7 @@ const {
   createMailNotice,
   createPhoneMessage,
 } = require('../support/inboxSteps');
-const { openPeopleList, openMemberPage } = require('../support/memberSteps');
+const { openDeskMember } = require('../support/memberSteps');
 const {
   delayResponses,
   dropNextResponse,
@@ -24,12 +24,6 @@ const {
 } = require('../support/offlineSteps');
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
-
-async function openDeskMember(openPhone, member) {
-  const phone = await openPeopleList(openPhone);
-  await openMemberPage(phone, member);
-  return phone;
-}
 
 async function listCalls(member) {
   return (await callApi(member, 'GET /phone-messages')).items;

@@ -37,7 +37,7 @@ test('bill the month', async ({ openPhone }) => {
   await phone.tapButton('Dismiss ');
   await phone.takeScreenshots('invoicing-run-dismiss');
   await phone.tapButton('Keep it');
-  await phone.tapButton('Northlight Consulting');
+  await phone.tapButton('Brightwell Audio');
   await phone.takeScreenshots('invoicing-run-company');
   await phone.tapButton('Leave out of this run');
   await phone.tapButton(/with the same fees as/);

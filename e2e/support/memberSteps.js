@@ -48,7 +48,14 @@ async function chooseCsvFile(phone, buttonName, lines) {
   });
 }
 
+async function openDeskMember(openPhone, member) {
+  const phone = await openPeopleList(openPhone);
+  await openMemberPage(phone, member);
+  return phone;
+}
+
 module.exports = {
+  openDeskMember,
   chooseCsvFile,
   chooseDate,
   openCompanyPage,

@@ -50,7 +50,7 @@ it.each([
 
   await fillForm();
 
-  expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('hides the old effect and waits for the new one after an edit', async () => {

@@ -8,7 +8,10 @@ import Skeleton from '../../ui/Skeleton';
 import { formatTotalChange } from './chargeLabels';
 import ChargeRow from './ChargeRow';
 
-/** What a change does to each company's charges. `price` comes from useChangePrice; SubmitFooter shows its error. */
+/**
+ * What a change does to each company's charges. `price` comes from useChangePrice; SubmitFooter shows its
+ * error, and the total of a single company.
+ */
 export default function EffectPreview({ price }) {
   if (!price || price.query.isPaused) return null;
   if (!price.query.data)
@@ -30,14 +33,19 @@ export default function EffectPreview({ price }) {
                 currency={currency}
               />
             ))}
-            <DetailRow
-              label="Next invoice, with tax"
-              value={formatTotalChange(effect, currency)}
-            />
+            {effects.length > 1 && (
+              <DetailRow
+                label="Next invoice"
+                value={formatTotalChange(effect, currency)}
+              />
+            )}
           </RowGroup>
         </Fragment>
       ))}
-      <Footnote>Lines are before tax, through the first full month.</Footnote>
+      <Footnote>
+        Lines are before tax and run through the first full month. The next
+        invoice includes tax.
+      </Footnote>
     </Column>
   );
 }

@@ -32,7 +32,6 @@ export default function NextInvoiceSection({
             subtitle={joinDetails(formatUnits(item, currency), 'One time')}
             amount={item.amount}
             currency={currency}
-            requiresConnection
             onPress={() =>
               navigation.navigate('PendingItemEditor', {
                 companyId,

@@ -22,7 +22,6 @@ export default function SubscriptionSection({
           <SubscriptionRow
             key={subscription.id}
             subscription={subscription}
-            requiresConnection
             onPress={() =>
               navigation.navigate('EditSubscription', {
                 companyId,

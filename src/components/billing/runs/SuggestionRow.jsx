@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import SearchCheck from 'lucide-react-native/icons/search-check';
 import X from 'lucide-react-native/icons/x';
 import { useCenter } from '../../../api/dashboards/home';
 import { formatMoney } from '../../../lib/money';
@@ -39,8 +38,6 @@ export default function SuggestionRow({ suggestion, onDismiss }) {
 
   return (
     <ListRow
-      icon={SearchCheck}
-      tone="warning"
       title={describeCharge(suggestion, currency)}
       subtitle={joinDetails(company.name, REASON_LABELS[reason])}
       trailing={
