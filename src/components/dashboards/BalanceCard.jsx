@@ -8,7 +8,6 @@ import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
 import Touchable from '../ui/Touchable';
 
-
 export default function BalanceCard({ home }) {
   const navigation = useNavigation();
   const today = useToday();

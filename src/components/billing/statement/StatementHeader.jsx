@@ -7,7 +7,6 @@ import { describeBalanceDue } from './balanceLabels';
 import BalanceSummaryCard from './BalanceSummaryCard';
 import StatementFigures from './StatementFigures';
 
-
 export default function StatementHeader({ statement }) {
   const navigation = useNavigation();
   const today = useToday();
