@@ -1,6 +1,7 @@
 """Calendar arithmetic. A month is represented by the date of its first day."""
 
 from datetime import date, datetime, time, timedelta
+from functools import cache
 from zoneinfo import ZoneInfo
 
 
@@ -9,6 +10,7 @@ def add_months(month: date, month_count: int) -> date:
     return date(year, month_index + 1, 1)
 
 
+@cache
 def get_month_end(month: date) -> date:
     return add_months(month, 1) - timedelta(days=1)
 

@@ -6,7 +6,7 @@ from itertools import groupby
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.pagination import AnyRow, AnySelect
@@ -29,6 +29,7 @@ from portico.services.usage.company_account import (
 EFFECTIVE_END_DATE = func.least(
     Subscription.end_date, Subscription.cutoff_date, Member.end_date, Company.end_date, type_=Date
 )
+USED_QUANTITY = func.sum(UsageEntry.quantity)
 
 Accounts = Mapping[UUID, CompanyAccount]
 
@@ -37,7 +38,7 @@ async def fetch_accounts(db: AsyncSession, *, company_ids: Iterable[UUID], curre
     accounts = {company_id: CompanyAccount(currency) for company_id in company_ids}
     await load_subscriptions(db, accounts)
     await load_pending_items(db, accounts)
-    await load_used_quantities(db, accounts)
+    await load_used_quantities(db, accounts, select_chargeable_usage(accounts))
     await load_billed_amounts(db, accounts)
     return accounts
 
@@ -52,7 +53,7 @@ async def fetch_month_accounts(
     """Load only what prices the overage of `month`."""
     accounts = {company_id: CompanyAccount(currency) for company_id in company_ids}
     await load_subscriptions(db, accounts)
-    await load_used_quantities(db, accounts, UsageEntry.month == month)
+    await load_used_quantities(db, accounts, select_usage(accounts).where(UsageEntry.month == month))
     await load_billed_amounts(db, accounts, InvoiceLine.month == month)
     return accounts
 
@@ -111,14 +112,33 @@ async def load_pending_items(db: AsyncSession, accounts: Accounts) -> None:
         accounts[item.company_id].pending_items.append(terms)
 
 
-async def load_used_quantities(
-    db: AsyncSession, accounts: Accounts, *conditions: ColumnElement[bool]
-) -> None:
+def select_usage(accounts: Accounts) -> AnySelect:
+    """Select the quantity that each company used, by month and service."""
     key = (UsageEntry.company_id, UsageEntry.month, UsageEntry.service_code)
-    statement = select(*key, func.sum(UsageEntry.quantity)).where(
-        UsageEntry.company_id.in_(accounts), *conditions
+    return select(*key, USED_QUANTITY).where(UsageEntry.company_id.in_(accounts)).group_by(*key)
+
+
+def select_chargeable_usage(accounts: Accounts) -> AnySelect:
+    """Omit quantities within the company's smallest allowance ever: they cost nothing, and are most rows."""
+    key = (Subscription.company_id, Allowance.service_code)
+    smallest = (
+        select(*key, func.min(Allowance.included).label("included"))
+        .join(Allowance, Allowance.set_id == Subscription.allowance_set_id)
+        .where(Subscription.company_id.in_(accounts))
+        .group_by(*key)
+        .subquery()
     )
-    for company_id, month, service_code, quantity in await db.execute(statement.group_by(*key)):
+    return (
+        select_usage(accounts)
+        .where(
+            smallest.c.company_id == UsageEntry.company_id, smallest.c.service_code == UsageEntry.service_code
+        )
+        .having(func.min(smallest.c.included) < USED_QUANTITY)
+    )
+
+
+async def load_used_quantities(db: AsyncSession, accounts: Accounts, statement: AnySelect) -> None:
+    for company_id, month, service_code, quantity in (await db.execute(statement)).all():
         accounts[company_id].used_quantities[month, service_code] = quantity
 
 
@@ -134,16 +154,12 @@ async def load_billed_amounts(db: AsyncSession, accounts: Accounts, *conditions:
     statement = select_billed_lines(*key, func.sum(InvoiceLine.amount), net_quantity).where(
         InvoiceLine.company_id.in_(accounts), *conditions
     )
-    for company_id, *source_fields, amount, quantity in await db.execute(statement.group_by(*key)):
+    for company_id, *source_fields, amount, quantity in (await db.execute(statement.group_by(*key))).all():
         account, source = accounts[company_id], Source(*source_fields)
         account.billed_amounts[source], account.billed_quantities[source] = amount, quantity
 
 
 def select_billed_lines(*columns: SQLColumnExpression[Any]) -> AnySelect:
     """Select from the lines of credit notes and of invoices that are not void."""
-    return (
-        select(*columns)
-        .select_from(InvoiceLine)
-        .outerjoin(Invoice)
-        .where(Invoice.status.is_distinct_from(InvoiceStatus.VOID))
-    )
+    is_void = exists().where(Invoice.id == InvoiceLine.invoice_id, Invoice.status == InvoiceStatus.VOID)
+    return select(*columns).select_from(InvoiceLine).where(~is_void)

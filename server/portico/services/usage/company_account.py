@@ -63,7 +63,7 @@ class CompanyAccount:
     currency: str
     subscriptions: list[SubscriptionTerms] = field(default_factory=list)
     pending_items: list[PendingItemTerms] = field(default_factory=list)
-    # By month and service.
+    # By month and service. An account for all months may omit quantities that cost nothing.
     used_quantities: dict[tuple[date, ServiceCode], Decimal] = field(default_factory=dict)
     # The net amount on documents that are not void.
     billed_amounts: dict[Source, Decimal] = field(default_factory=dict)

@@ -103,5 +103,7 @@ async def get_company(db: AsyncSession, *, actor: Actor, company_id: UUID) -> Co
         next_invoice=await invoice_previews.price_next_invoice(
             db, actor=actor, company_id=company_id, account=account
         ),
-        usage=monthly_usage.build_usage(account, actor.current_month),
+        usage=await monthly_usage.get_usage(
+            db, actor=actor, company_id=company_id, month=actor.current_month
+        ),
     )
