@@ -81,6 +81,7 @@ test('a save that fails after Back can be sent again', async ({
   const failRequest = await holdNextRequest(phone, '/desk/phone-messages');
   await phone.tapButton('Save');
   await phone.goBack();
+  await phone.getButton('Log call').waitFor();
 
   await failRequest();
   await phone.tapButton('Try again');

@@ -49,6 +49,7 @@ test('failure after Back', async ({ openPhone }) => {
   const failRequest = await holdNextRequest(phone, '/desk/phone-messages');
   await phone.tapButton('Save');
   await phone.goBack();
+  await phone.getButton('Log call').waitFor();
   await failRequest();
   await phone.takeScreenshots('write-failed-after-back');
 });
