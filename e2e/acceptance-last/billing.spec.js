@@ -10,10 +10,8 @@ test('Billing the month twice bills each company once and picks up one that was 
 }) => {
   const staffPhone = await openPhone(STAFF);
   await openNextMonthBilling(staffPhone);
-  await expect(
-    staffPhone.getButton(/^Northlight Consulting.*in extras/),
-  ).toBeVisible();
-  await staffPhone.tapButton(/^Osei Law.*in extras/);
+  await staffPhone.scrollToButton(/^Osei Law.*in extras/);
+  await staffPhone.tapButton('Osei Law');
   await staffPhone.tapButton('Leave out of this run');
   await confirmBillingRun(staffPhone);
   await expect(staffPhone.getText(/^\d\d+ invoices.* issued$/)).toBeVisible();

@@ -72,6 +72,16 @@ class Phone {
     await expect(this.page.getByRole('dialog')).toBeHidden();
   }
 
+  /** Scrolls down until the button exists, since a long list renders only the rows near the screen. */
+  async scrollToButton(name) {
+    const { width, height } = this.page.viewportSize();
+    await this.page.mouse.move(width / 2, height / 2);
+    await expect(async () => {
+      await this.page.mouse.wheel(0, height / 4);
+      await this.getButton(name).waitFor({ timeout: SETTLE_DELAY_MS });
+    }).toPass({ intervals: [0] });
+  }
+
   /** Writes `screenshots/<width>/<name>-light.png` and `-dark.png`. */
   async takeScreenshots(name, { isLoading = false } = {}) {
     if (!isLoading)
