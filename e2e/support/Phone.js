@@ -64,12 +64,20 @@ class Phone {
 
   async chooseMember({ name, company }) {
     await this.tapButton('Member:');
-    await this.fillFields({ 'Name or company': company ?? name });
-    await this.page
-      .getByRole('dialog')
-      .getByRole('button', { name: company ?? name })
-      .click();
-    await expect(this.page.getByRole('dialog')).toBeHidden();
+    await this.chooseSearchResult(company ?? name);
+  }
+
+  /** Waits for the open sheet's rows to be filtered, since a click on a row that then moves is lost. */
+  async chooseSearchResult(query) {
+    const sheet = this.page.getByRole('dialog');
+    await sheet.getByRole('searchbox').fill(query);
+    const result = sheet.getByRole('button', { name: query });
+    await result.waitFor();
+    await expect(
+      sheet.getByRole('button').filter({ hasText: /\S/, hasNotText: query }),
+    ).toHaveCount(0);
+    await result.click();
+    await expect(sheet).toBeHidden();
   }
 
   /** Scrolls down until the button exists, since a long list renders only the rows near the screen. */

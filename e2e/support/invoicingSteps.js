@@ -1,13 +1,8 @@
-const { expect } = require('@playwright/test');
-
 async function openInvoiceForm(phone, { company }) {
-  const sheet = phone.page.getByRole('dialog');
   await phone.openTab('Desk');
   await phone.tapButton('New invoice');
   await phone.tapButton('Company:');
-  await sheet.getByRole('searchbox').fill(company);
-  await sheet.getByRole('button', { name: company }).click();
-  await expect(sheet).toBeHidden();
+  await phone.chooseSearchResult(company);
 }
 
 /** Fills the invoice form with 2 × 50.00 and 1 × 30.00. */
