@@ -2,6 +2,7 @@
 /** @import { ImportPreview, ImportSummary } from '../schema' */
 import { keepPreviousData } from '@tanstack/react-query';
 import { buildUploadRequest } from '../client/files';
+import { BULK_REQUEST_TIMEOUT_MS } from '../client/httpClient';
 import {
   TRANSIENT_QUERY,
   useApiMutation,
@@ -31,5 +32,6 @@ export function useImportMembers(options) {
   return useApiMutation('member:changed', file => ({
     ...buildUploadRequest('POST', '/desk/members/import', file),
     params: options,
+    timeoutMs: BULK_REQUEST_TIMEOUT_MS,
   }));
 }

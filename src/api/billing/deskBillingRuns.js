@@ -1,6 +1,7 @@
 /** @import { Mutation, Query } from '../client/requestHooks' */
 /** @import { BillingPreview, BillingRunRequest, BillingRunResponse } from '../schema' */
 import { keepPreviousData } from '@tanstack/react-query';
+import { BULK_REQUEST_TIMEOUT_MS } from '../client/httpClient';
 import {
   TRANSIENT_QUERY,
   useApiMutation,
@@ -17,7 +18,12 @@ const POLL_INTERVAL_MS = 700;
 export function useBillingPreview(data) {
   return useApiQuery({
     queryKey: [...BILLING_PREVIEWS_KEY, 'run', data],
-    request: { method: 'POST', url: '/desk/billing-runs/preview', data },
+    request: {
+      method: 'POST',
+      url: '/desk/billing-runs/preview',
+      data,
+      timeoutMs: BULK_REQUEST_TIMEOUT_MS,
+    },
     placeholderData: keepPreviousData,
     ...TRANSIENT_QUERY,
   });
@@ -29,6 +35,7 @@ export function useStartBillingRun() {
     method: 'POST',
     url: '/desk/billing-runs',
     data,
+    timeoutMs: BULK_REQUEST_TIMEOUT_MS,
   }));
 }
 

@@ -6,6 +6,8 @@ import {
 import { expireSession, useSessionStore } from '../../stores/sessionStore';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+// For a request whose duration grows with the number of members.
+export const BULK_REQUEST_TIMEOUT_MS = 60_000;
 // The statuses of a reverse proxy while the server is down.
 const PROXY_ERROR_STATUSES = [502, 503, 504];
 
@@ -67,10 +69,13 @@ export async function sendRequest(config) {
   }
 }
 
-/** Sends `config` as it is, with the timeout, and records the outcome in the connectivity store. */
-export async function sendAnonymousRequest(config) {
+/** Sends `config` as it is, aborts after `timeoutMs`, and records the outcome in the connectivity store. */
+export async function sendAnonymousRequest({
+  timeoutMs = REQUEST_TIMEOUT_MS,
+  ...config
+}) {
   // Android reports the expiry of axios's `timeout` as a network error.
-  const timeout = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const timeout = AbortSignal.timeout(timeoutMs);
   const signal = AbortSignal.any([timeout, config.signal].filter(Boolean));
   try {
     const response = await client.request({ ...config, signal });
