@@ -132,7 +132,20 @@ async def member(factory):
 
 @pytest.fixture
 async def staff(factory):
-    return await factory.create_member(name="Rosa Marín", company="Harbor Point", role=Role.STAFF)
+    """An admin."""
+    return await factory.create_member(
+        name="Rosa Marín", company="Harbor Point", role=Role.STAFF, permissions=["admin"]
+    )
+
+
+@pytest.fixture
+async def receptionist(factory):
+    return await factory.create_member(name="Theo Baptiste", role=Role.STAFF, permissions=[])
+
+
+@pytest.fixture
+async def bookkeeper(factory):
+    return await factory.create_member(name="Bea Lindqvist", role=Role.STAFF, permissions=["billing"])
 
 
 @pytest.fixture
@@ -148,6 +161,16 @@ async def member_client(factory, member):
 @pytest.fixture
 async def staff_client(factory, staff):
     return await factory.create_client(staff)
+
+
+@pytest.fixture
+async def receptionist_client(factory, receptionist):
+    return await factory.create_client(receptionist)
+
+
+@pytest.fixture
+async def bookkeeper_client(factory, bookkeeper):
+    return await factory.create_client(bookkeeper)
 
 
 @pytest.fixture

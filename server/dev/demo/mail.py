@@ -33,7 +33,10 @@ async def create_main_member_mail(context: DemoContext) -> None:
     scanned = await create_mail(context, member, 1380, MailType.CERTIFIED, "County Clerk's Office", SCAN)
     for file_name in SCAN_PAGES:
         await mail_photos.add_scan_page(
-            context.db, notice_id=scanned.id, renditions=await load_photo(file_name), now=context.now
+            context.db,
+            actor=context.build_actor(context.staff_member, context.now),
+            notice_id=scanned.id,
+            renditions=await load_photo(file_name),
         )
     await complete_action(context, scanned, MailCompletionRequest(**dict(SCAN)))
     forwarded = await create_mail(context, member, 8600, MailType.LETTER, "Alder Street Bank", FORWARD)
@@ -76,7 +79,9 @@ async def create_mail(
     notice.read = age > UNREAD_AGE
     if age < PHOTO_AGE:
         file_name = "mail-package.jpg" if mail_type == MailType.PACKAGE else "mail-letter.jpg"
-        await mail_photos.set_photo(context.db, notice_id=notice.id, renditions=await load_photo(file_name))
+        await mail_photos.set_photo(
+            context.db, actor=staff_actor, notice_id=notice.id, renditions=await load_photo(file_name)
+        )
     if action_request:
         member_actor = context.build_actor(member, staff_actor.now + REQUEST_DELAY)
         await mail_actions.request_action(

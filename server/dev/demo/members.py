@@ -3,9 +3,9 @@ from datetime import datetime
 from pathlib import Path
 
 from dev.demo.center import create_plans
-from dev.demo.context import HISTORY_MONTH_COUNT, NEW_MEMBER_EMAIL, DemoContext
+from dev.demo.context import HISTORY_MONTH_COUNT, NEW_MEMBER_EMAIL, STAFF_EMAIL, DemoContext
 from portico.core.dates import add_months
-from portico.models.member import Member, Role
+from portico.models.member import Member, Permission, Role
 from portico.models.session import SignInCode
 from portico.services.auth.sign_in_codes import MAX_FAILED_ATTEMPTS_PER_DAY
 from portico.services.common import members
@@ -24,6 +24,7 @@ async def seed_members(context: DemoContext) -> None:
             email=row["email"],
             name=row["name"],
             role=Role(row["role"]),
+            permissions=[Permission.ADMIN] if row["email"] == STAFF_EMAIL else [],
             now=context.now if is_new else opened_at,
         )
         member.title, member.bio = row["title"] or None, row["bio"] or None

@@ -21,6 +21,7 @@ async def pay_invoice(context: DemoContext, invoice: Invoice) -> None:
     context.db.add(
         Payment(
             invoice_id=invoice.id,
+            company_id=invoice.company_id,
             amount=invoice.total,
             currency=invoice.currency,
             method=method,

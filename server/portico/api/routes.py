@@ -1,4 +1,4 @@
-from fastapi import Depends, FastAPI
+from fastapi import FastAPI
 
 from portico.api.accounts import (
     center,
@@ -10,6 +10,7 @@ from portico.api.accounts import (
     desk_members,
     profile,
 )
+from portico.api.audit import desk_audit_events
 from portico.api.auth import sessions
 from portico.api.billing import (
     credit_notes,
@@ -21,7 +22,6 @@ from portico.api.billing import (
 )
 from portico.api.bookings import bookings, desk_bookings, desk_rooms, rooms
 from portico.api.common import health
-from portico.api.common.dependencies import require_detached_staff, require_staff
 from portico.api.community import chat, desk_reports, directory
 from portico.api.dashboards import desk_summary, home
 from portico.api.guests import desk_guests, guests
@@ -29,56 +29,71 @@ from portico.api.inbox import desk_mail_notices, desk_phone_messages, mail_notic
 from portico.api.notifications import push_tokens
 from portico.api.usage import desk_charges, desk_plans, desk_usage, usage
 
-ROOT_ROUTERS = (
-    home.router,
-    profile.router,
-    sessions.router,
+ROUTERS = (
+    # accounts
     center.router,
-    health.router,
+    profile.router,
+    profile.upload_router,
+    desk_center.router,
+    desk_center.upload_router,
+    desk_companies.router,
+    desk_companies.billing_router,
+    desk_member_export.router,
+    # Before the routes in which a member id would match "import".
+    desk_member_import.router,
+    desk_members.router,
+    desk_members.billing_router,
+    desk_effect_previews.router,
+    # audit
+    desk_audit_events.router,
+    desk_audit_events.billing_router,
+    desk_audit_events.admin_router,
+    # auth
+    sessions.router,
+    # billing
+    credit_notes.router,
     invoices.router,
     payments.router,
-    credit_notes.router,
-    usage.router,
-    rooms.router,
-    bookings.router,
-    phone_messages.router,
-    mail_notices.router,
-    directory.router,
-    chat.router,
-    guests.router,
-    push_tokens.router,
-    profile.upload_router,
-)
-DESK_ROUTERS = (
-    desk_summary.router,
-    desk_phone_messages.router,
-    desk_mail_notices.router,
-    desk_member_import.router,
-    desk_member_export.router,
-    desk_members.router,
-    desk_companies.router,
-    desk_effect_previews.router,
-    desk_charges.router,
-    desk_plans.router,
-    desk_usage.router,
-    desk_invoices.router,
     desk_billing_runs.router,
     desk_exports.router,
-    desk_rooms.router,
+    desk_invoices.router,
+    # bookings
+    bookings.router,
+    rooms.router,
     desk_bookings.router,
-    desk_guests.router,
+    desk_rooms.router,
+    desk_rooms.upload_router,
+    # common
+    health.router,
+    # community
+    chat.router,
+    directory.router,
     desk_reports.router,
-    desk_center.router,
+    # dashboards
+    home.router,
+    desk_summary.router,
+    # guests
+    guests.router,
+    desk_guests.router,
+    # inbox
+    mail_notices.router,
+    desk_mail_notices.router,
+    desk_mail_notices.upload_router,
+    phone_messages.router,
+    desk_phone_messages.router,
+    # notifications
+    push_tokens.router,
+    # usage
+    usage.router,
+    desk_charges.router,
+    desk_charges.billing_router,
+    desk_plans.router,
+    desk_plans.billing_router,
+    desk_usage.router,
+    desk_usage.billing_router,
 )
-DESK_UPLOAD_ROUTERS = (desk_mail_notices.upload_router, desk_rooms.upload_router, desk_center.upload_router)
 
 
 def register_routes(app: FastAPI) -> None:
-    for router in ROOT_ROUTERS:
+    for router in ROUTERS:
         app.include_router(router)
-    for router in DESK_ROUTERS:
-        app.include_router(router, prefix="/desk", tags=["Desk"], dependencies=[Depends(require_staff)])
-    for router in DESK_UPLOAD_ROUTERS:
-        app.include_router(
-            router, prefix="/desk", tags=["Desk"], dependencies=[Depends(require_detached_staff)]
-        )

@@ -58,6 +58,7 @@ class ErrorCode(StrEnum):
     MEMBER_NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
     NOT_FOUND = auto()
+    PERMISSION_REQUIRED = auto()
     PHOTO_FILE_TOO_LARGE = auto()
     PHOTO_TOO_LARGE = auto()
     SERVER_ERROR = auto()
@@ -77,6 +78,7 @@ class ErrorCode(StrEnum):
     IMPORT_TOO_MANY_ROWS = auto()
     IMPORT_UNREADABLE = auto()
     LAST_STAFF = auto()
+    PERMISSIONS_WITHOUT_STAFF_ROLE = auto()
     PLAN_REQUIRED = auto()
 
     # auth

@@ -1,6 +1,7 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import DateTime, Enum, Index, MetaData, Numeric, Text
@@ -46,6 +47,23 @@ class Versioned:
     """A record that a form edits; see services/common/versions.py."""
 
     version: Mapped[int] = mapped_column(default=1, server_default="1")
+
+
+class AuditKind(StrEnum):
+    MONEY = "money"
+    PEOPLE = "people"
+    RECEPTION = "reception"
+    SETTINGS = "settings"
+
+
+class Audited:
+    """A record that Desk writes; see services/audit/audit_log.py."""
+
+    audit_kind: ClassVar[AuditKind]
+    # The attributes that an audit event copies. Never list the text of a call, mail, chat or ticket.
+    audit_fields: ClassVar[tuple[str, ...]] = ()
+    # Like `audit_fields`, but erased when the person deletes their account.
+    personal_audit_fields: ClassVar[tuple[str, ...]] = ()
 
 
 def build_trigram_index(table_name: str, column_name: str) -> Index:

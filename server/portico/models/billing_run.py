@@ -7,13 +7,15 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.core.money import ZERO
-from portico.models.base import Base, Record
+from portico.models.base import Audited, AuditKind, Base, Record
 
 
-class BillingRun(Record):
+class BillingRun(Audited, Record):
     """Progress is committed with each batch of invoices, so an interrupted run resumes where it stopped."""
 
     __tablename__ = "billing_runs"
+    audit_kind = AuditKind.MONEY
+    audit_fields = ("month", "due_date")
 
     month: Mapped[date]
     due_date: Mapped[date]
@@ -34,7 +36,8 @@ class BillingRun(Record):
 IS_RUNNING = BillingRun.finished_at.is_(None)
 
 
-class SuggestionDismissal(Base):
+class SuggestionDismissal(Audited, Base):
     __tablename__ = "suggestion_dismissals"
+    audit_kind = AuditKind.MONEY
 
     key: Mapped[str] = mapped_column(primary_key=True)

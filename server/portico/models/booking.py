@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, column
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from portico.models.base import Base, Record, Versioned
+from portico.models.base import Audited, AuditKind, Base, Record, Versioned
 from portico.models.room import Room
 
 NO_OVERLAP_CONSTRAINT = "ex_bookings_no_overlap"
@@ -21,7 +21,7 @@ class BookingStatus(StrEnum):
     BLOCKED = "blocked"
 
 
-class Booking(Versioned, Record):
+class Booking(Audited, Versioned, Record):
     __tablename__ = "bookings"
     __table_args__ = (
         CheckConstraint('start < "end"', name="ordered_range"),
@@ -33,6 +33,8 @@ class Booking(Versioned, Record):
         ),
         Index(None, "member_id", "start", "id"),
     )
+    audit_kind = AuditKind.RECEPTION
+    audit_fields = ("start", "end")
 
     room_id: Mapped[UUID] = mapped_column(ForeignKey("rooms.id"))
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))

@@ -6,15 +6,28 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import CheckConstraint, ForeignKey, Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Base, Versioned
+from portico.models.base import Audited, AuditKind, Base, Versioned
 
 CENTER_ID = 1
 DEFAULT_PAYMENT_TERMS_DAYS = 14
 
 
-class Center(Versioned, Base):
+class Center(Audited, Versioned, Base):
     __tablename__ = "center"
     __table_args__ = (CheckConstraint(f"id = {CENTER_ID}", name="single_row"),)
+    audit_kind = AuditKind.SETTINGS
+    audit_fields = (
+        "name",
+        "legal_address",
+        "tax_id",
+        "contact_email",
+        "contact_phone",
+        "time_zone",
+        "currency",
+        "tax_percent",
+        "payment_terms_days",
+        "transfer_instructions",
+    )
 
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False, default=CENTER_ID)
     name: Mapped[str]

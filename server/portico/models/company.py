@@ -5,14 +5,17 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record, Versioned
+from portico.models.base import Audited, AuditKind, Record, Versioned
 
 
-class Company(Versioned, Record):
+class Company(Audited, Versioned, Record):
     """Owns invoices, credit and allowances. Every member belongs to one."""
 
     __tablename__ = "companies"
     __table_args__ = (Index(None, "sort_name", "id"),)
+    audit_kind = AuditKind.PEOPLE
+    audit_fields = ("purchase_order", "office_number", "end_date")
+    personal_audit_fields = ("name", "billing_address", "tax_id", "billing_email", "greeting", "note")
 
     name: Mapped[str]
     # Normalized name, for alphabetical order and search.

@@ -5,13 +5,13 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from portico.models.base import Record
+from portico.models.base import Audited, AuditKind, Record
 from portico.models.billing_document import BillingDocument
 from portico.models.invoice_line import InvoiceLine
 from portico.models.payment import Payment
 
 
-class CreditNote(BillingDocument):
+class CreditNote(Audited, BillingDocument):
     """Its totals are positive. Its lines keep the signs that they would have on an invoice."""
 
     __tablename__ = "credit_notes"
@@ -19,6 +19,8 @@ class CreditNote(BillingDocument):
         CheckConstraint("total > 0 AND total = subtotal + tax", name="valid_total"),
         Index(None, "company_id", "sequence"),
     )
+    audit_kind = AuditKind.MONEY
+    audit_fields = ("number", "total")
 
     # Loaded only on a newly issued credit note.
     lines: Mapped[list[InvoiceLine]] = relationship(lazy="raise")

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Audited, AuditKind, Record
 
 
 class GuestStatus(StrEnum):
@@ -14,9 +14,11 @@ class GuestStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
-class Guest(Record):
+class Guest(Audited, Record):
     __tablename__ = "guests"
     __table_args__ = (Index(None, "member_id", "expected_at", "id"), Index(None, "expected_at", "id"))
+    audit_kind = AuditKind.RECEPTION
+    audit_fields = ("expected_at",)
 
     # The host.
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))

@@ -7,7 +7,7 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, relationship
 
 from portico.core.money import ZERO
-from portico.models.base import build_trigram_index
+from portico.models.base import Audited, AuditKind, build_trigram_index
 from portico.models.billing_document import BillingDocument
 from portico.models.invoice_line import InvoiceLine
 
@@ -19,7 +19,7 @@ class InvoiceStatus(StrEnum):
     VOID = "void"
 
 
-class Invoice(BillingDocument):
+class Invoice(Audited, BillingDocument):
     __tablename__ = "invoices"
     __table_args__ = (
         CheckConstraint("total >= 0 AND total = subtotal + tax", name="valid_total"),
@@ -34,6 +34,8 @@ class Invoice(BillingDocument):
         ),
         build_trigram_index("invoices", "search_text"),
     )
+    audit_kind = AuditKind.MONEY
+    audit_fields = ("number", "total", "status", "void_reason")
 
     period_start: Mapped[date]
     period_end: Mapped[date]

@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, literal_column,
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record, Versioned, build_trigram_index
+from portico.models.base import Audited, AuditKind, Record, Versioned, build_trigram_index
 
 
 class MailType(StrEnum):
@@ -31,7 +31,7 @@ class MailAction(StrEnum):
 TYPE_NAMES = {MailType.LETTER: "Letter", MailType.PACKAGE: "Package", MailType.CERTIFIED: "Certified mail"}
 
 
-class MailNotice(Versioned, Record):
+class MailNotice(Audited, Versioned, Record):
     __tablename__ = "mail_notices"
     __table_args__ = (
         CheckConstraint("requested_action IS NULL OR status = 'waiting'", name="request_on_waiting_mail"),
@@ -53,6 +53,8 @@ class MailNotice(Versioned, Record):
         ),
         build_trigram_index("mail_notices", "search_text"),
     )
+    audit_kind = AuditKind.RECEPTION
+    audit_fields = ("type", "status")
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     type: Mapped[MailType]

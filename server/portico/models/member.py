@@ -2,10 +2,10 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, literal_column, true
+from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record, Versioned, build_trigram_index
+from portico.models.base import Audited, AuditKind, Record, Versioned, build_trigram_index
 
 UNIQUE_EMAIL_CONSTRAINT = "uq_members_email"
 
@@ -15,14 +15,25 @@ class Role(StrEnum):
     STAFF = "staff"
 
 
-class Member(Versioned, Record):
+class Permission(StrEnum):
+    """What a staff account may do beyond reception's work. An account with `admin` also has `billing`."""
+
+    BILLING = "billing"
+    ADMIN = "admin"
+
+
+class Member(Audited, Versioned, Record):
     __tablename__ = "members"
     __table_args__ = (
+        CheckConstraint("role = 'staff' OR permissions = '{}'", name="permissions_of_staff"),
         Index(None, "sort_name", "id"),
         build_trigram_index("members", "search_text"),
         build_trigram_index("members", "directory_text"),
         build_trigram_index("members", "email"),
     )
+    audit_kind = AuditKind.PEOPLE
+    audit_fields = ("role", "permissions", "active", "is_billing_contact", "end_date")
+    personal_audit_fields = ("name", "email", "phone", "company")
 
     email: Mapped[str] = mapped_column(unique=True)
     # An import recognizes the member by these too.
@@ -40,6 +51,7 @@ class Member(Versioned, Record):
     skills: Mapped[list[str]] = mapped_column(server_default="{}")
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"), index=True)
     role: Mapped[Role]
+    permissions: Mapped[list[str]] = mapped_column(server_default="{}")
     listed: Mapped[bool] = mapped_column(server_default=true())
     active: Mapped[bool] = mapped_column(server_default=true())
     notifications_enabled: Mapped[bool] = mapped_column(server_default=true())
@@ -59,6 +71,7 @@ class Member(Versioned, Record):
 
 # The role is a literal, because a bound parameter cannot match the partial index in a generic plan.
 IS_ACTIVE_STAFF = Member.active & (Member.role == literal_column(f"'{Role.STAFF}'"))
+IS_ACTIVE_ADMIN = IS_ACTIVE_STAFF & Member.permissions.contains([Permission.ADMIN])
 IS_INACTIVE = ~Member.active & Member.deleted_at.is_(None)
 
 Index("ix_members_active_staff", Member.id, postgresql_where=IS_ACTIVE_STAFF)

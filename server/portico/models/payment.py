@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Audited, AuditKind, Record
 
 ONE_PENDING_CONSTRAINT = "uq_payments_one_pending"
 
@@ -31,7 +31,7 @@ class PaymentMethod(StrEnum):
     CREDIT = "credit"
 
 
-class Payment(Record):
+class Payment(Audited, Record):
     __tablename__ = "payments"
     __table_args__ = (
         CheckConstraint("amount > 0", name="positive_amount"),
@@ -39,8 +39,11 @@ class Payment(Record):
         Index(None, "recheck_until", postgresql_where=text("recheck_until IS NOT NULL")),
         Index(None, "reversed_at", postgresql_where=text("reversed_at IS NOT NULL")),
     )
+    audit_kind = AuditKind.MONEY
+    audit_fields = ("amount", "method")
 
     invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     amount: Mapped[Decimal]
     currency: Mapped[str]
     method: Mapped[PaymentMethod] = mapped_column(server_default=PaymentMethod.CARD.value)

@@ -4,10 +4,10 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record, Versioned
+from portico.models.base import Audited, AuditKind, Record, Versioned
 
 
-class PhoneMessage(Versioned, Record):
+class PhoneMessage(Audited, Versioned, Record):
     __tablename__ = "phone_messages"
     __table_args__ = (
         Index(None, "member_id", "received_at", "id"),
@@ -20,6 +20,7 @@ class PhoneMessage(Versioned, Record):
             postgresql_where=text("replied_at IS NOT NULL AND reply_done_at IS NULL"),
         ),
     )
+    audit_kind = AuditKind.RECEPTION
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     caller_name: Mapped[str]

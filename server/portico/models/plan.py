@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import false
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Base, Record, Versioned
+from portico.models.base import Audited, AuditKind, Base, Record, Versioned
 
 
 class ServiceCode(StrEnum):
@@ -26,8 +26,10 @@ class Allowance(Base):
     unit_price: Mapped[Decimal]
 
 
-class Plan(Versioned, Record):
+class Plan(Audited, Versioned, Record):
     __tablename__ = "plans"
+    audit_kind = AuditKind.SETTINGS
+    audit_fields = ("name", "monthly_fee", "archived")
 
     name: Mapped[str]
     monthly_fee: Mapped[Decimal]

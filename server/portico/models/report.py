@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Audited, AuditKind, Record
 
 
 class ReportReason(StrEnum):
@@ -15,7 +15,7 @@ class ReportReason(StrEnum):
     OTHER = "other"
 
 
-class Report(Record):
+class Report(Audited, Record):
     """A reported chat message. It holds a copy, which outlives the message and both accounts."""
 
     __tablename__ = "reports"
@@ -23,6 +23,7 @@ class Report(Record):
         Index(None, "created_at", "id"),
         Index("ix_reports_open", "created_at", "id", postgresql_where=text("resolved_at IS NULL")),
     )
+    audit_kind = AuditKind.RECEPTION
 
     message_id: Mapped[UUID] = mapped_column(unique=True)
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))

@@ -3,12 +3,14 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record, Versioned
+from portico.models.base import Audited, AuditKind, Record, Versioned
 
 
-class Room(Versioned, Record):
+class Room(Audited, Versioned, Record):
     __tablename__ = "rooms"
     __table_args__ = (CheckConstraint("capacity > 0", name="positive_capacity"),)
+    audit_kind = AuditKind.SETTINGS
+    audit_fields = ("name", "capacity", "amenities", "active")
 
     name: Mapped[str]
     capacity: Mapped[int]

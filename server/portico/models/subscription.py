@@ -5,15 +5,17 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record, Versioned
+from portico.models.base import Audited, AuditKind, Record, Versioned
 
 UNIQUE_SUGGESTION_CONSTRAINT = "uq_pending_items_suggestion_key"
 
 
-class Subscription(Versioned, Record):
+class Subscription(Audited, Versioned, Record):
     """A member's plan, or a company's monthly item. It is a copy of its terms; only its dates change."""
 
     __tablename__ = "subscriptions"
+    audit_kind = AuditKind.MONEY
+    audit_fields = ("description", "quantity", "unit_price", "start_date", "end_date")
 
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     # These three are null for a monthly item.
@@ -31,10 +33,12 @@ class Subscription(Versioned, Record):
     cutoff_date: Mapped[date | None]
 
 
-class PendingItem(Versioned, Record):
+class PendingItem(Audited, Versioned, Record):
     """A charge that the company's next invoice takes once."""
 
     __tablename__ = "pending_items"
+    audit_kind = AuditKind.MONEY
+    audit_fields = ("description", "quantity", "unit_price")
 
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     description: Mapped[str]

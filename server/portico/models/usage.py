@@ -5,16 +5,18 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from portico.models.base import Record
+from portico.models.base import Audited, AuditKind, Record
 from portico.models.plan import ServiceCode
 
 
-class UsageEntry(Record):
+class UsageEntry(Audited, Record):
     __tablename__ = "usage_entries"
     __table_args__ = (
         CheckConstraint("quantity > 0", name="positive_quantity"),
         Index(None, "company_id", "month", "service_code", postgresql_include=["quantity"]),
     )
+    audit_kind = AuditKind.MONEY
+    audit_fields = ("service_code", "quantity")
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
     # The member's company at `occurred_at`.

@@ -64,14 +64,12 @@ def register_connection_handler(socket_server: socketio.AsyncServer, runtime: Ru
                 f"member has reached the limit of {MAX_SOCKETS_PER_MEMBER} open sockets",
                 {"code": ErrorCode.TOO_MANY_SOCKETS},
             )
-        await socket_server.enter_room(socket_id, member_channel)
+        channels = events.list_member_channels(actor.member)
         await socket_server.save_session(
-            socket_id, {"session_id": session_id, "member_id": actor.member.id, "role": actor.member.role}
+            socket_id, {"session_id": session_id, "member_id": actor.member.id, "channels": channels}
         )
-        await socket_server.enter_room(socket_id, events.CENTER_CHANNEL)
-        await socket_server.enter_room(socket_id, events.get_company_channel(actor.member.company_id))
-        if actor.is_staff:
-            await socket_server.enter_room(socket_id, events.STAFF_CHANNEL)
+        for channel in channels:
+            await socket_server.enter_room(socket_id, channel)
 
     socket_server.on("connect", handle_connect)
 

@@ -66,11 +66,23 @@ class Factory:
         return plan
 
     async def create_member(
-        self, *, plan=None, start_date=None, colleague=None, company="Fieldnote", **overrides
+        self,
+        *,
+        plan=None,
+        start_date=None,
+        colleague=None,
+        company="Fieldnote",
+        role=Role.MEMBER,
+        permissions=None,
+        **overrides,
     ):
         """Create the billing contact of a new company, or a plain member in the company of `colleague`."""
         member = members.build_member(
-            email=f"{uuid4().hex}@example.com", name="Maya Okafor", role=Role.MEMBER, now=self.now
+            email=f"{uuid4().hex}@example.com",
+            name="Maya Okafor",
+            role=role,
+            permissions=permissions,
+            now=self.now,
         )
         for field_name, value in overrides.items():
             setattr(member, field_name, value)

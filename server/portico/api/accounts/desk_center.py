@@ -1,13 +1,13 @@
-from fastapi import APIRouter
-
 from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database, DetachedActor
-from portico.api.common.photos import PhotoFile, create_photo_upload_router
+from portico.api.common.desk_routers import create_desk_router, create_desk_upload_router
+from portico.api.common.photos import PhotoFile
+from portico.models.member import Permission
 from portico.schemas.accounts.center import CenterChoices, CenterResponse, CenterUpdate
 from portico.services.accounts import center_logo, center_settings
 from portico.services.common import photos
 
-router = APIRouter(prefix="/center")
-upload_router = create_photo_upload_router("/center")
+router = create_desk_router("/center", permission=Permission.ADMIN)
+upload_router = create_desk_upload_router("/center", permission=Permission.ADMIN)
 
 
 @router.get("/choices")

@@ -1,6 +1,6 @@
-from fastapi import APIRouter
-
 from portico.api.common.dependencies import CompanyId, CurrentActor, Cursor, Database, SearchQuery
+from portico.api.common.desk_routers import create_desk_router
+from portico.models.member import Permission
 from portico.schemas.accounts.companies import (
     CompanyGroup,
     CompanyPage,
@@ -10,14 +10,19 @@ from portico.schemas.accounts.companies import (
 )
 from portico.services.accounts.companies import company_queries, company_todos, company_updates
 
-router = APIRouter()
+router = create_desk_router(permission=None)
+billing_router = create_desk_router(permission=Permission.BILLING)
 
 
 @router.get("/companies")
 async def list_companies(
-    db: Database, group: CompanyGroup = "all", query: SearchQuery = "", cursor: Cursor = None
+    db: Database,
+    actor: CurrentActor,
+    group: CompanyGroup = "all",
+    query: SearchQuery = "",
+    cursor: Cursor = None,
 ) -> CompanyPage:
-    return await company_queries.list_companies(db, group=group, query=query, cursor=cursor)
+    return await company_queries.list_companies(db, actor=actor, group=group, query=query, cursor=cursor)
 
 
 @router.get("/companies/{companyId}")
@@ -32,11 +37,11 @@ async def update_company(
     return await company_updates.update_company(db, actor=actor, company_id=company_id, request=body)
 
 
-@router.get("/company-todos")
+@billing_router.get("/company-todos")
 async def list_company_todos(db: Database, actor: CurrentActor, cursor: Cursor = None) -> CompanyTodoPage:
     return await company_todos.list_todos(db, actor=actor, cursor=cursor)
 
 
-@router.delete("/companies/{companyId}/todos", status_code=204)
+@billing_router.delete("/companies/{companyId}/todos", status_code=204)
 async def complete_company_todos(company_id: CompanyId, db: Database, actor: CurrentActor) -> None:
     await company_todos.complete_todos(db, actor=actor, company_id=company_id)

@@ -1,21 +1,16 @@
 """Each route takes the body of the write that it previews, and changes nothing."""
 
-from fastapi import APIRouter
-
 from portico.api.common.dependencies import CompanyId, CurrentActor, Database, MemberId
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.usage.desk_charges import SubscriptionId
+from portico.models.member import Permission
 from portico.schemas.accounts.companies import CompanyUpdate
-from portico.schemas.accounts.members import MemberUpdate, PlanStartRequest
+from portico.schemas.accounts.members import MemberUpdate
 from portico.schemas.billing.issuing import ChangePreview
 from portico.schemas.usage.charges import SubscriptionRequest, SubscriptionUpdate
 from portico.services.accounts.companies import effect_previews
 
-router = APIRouter()
-
-
-@router.post("/members/preview")
-async def preview_invitation(body: PlanStartRequest, db: Database, actor: CurrentActor) -> ChangePreview:
-    return await effect_previews.preview_plan_start(db, actor=actor, request=body)
+router = create_desk_router(permission=Permission.BILLING)
 
 
 @router.post("/members/{memberId}/preview")

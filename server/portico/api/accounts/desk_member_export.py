@@ -1,10 +1,10 @@
-from fastapi import APIRouter
-
 from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.downloads import CsvResponse, build_download_headers
+from portico.models.member import Permission
 from portico.services.accounts import member_export
 
-router = APIRouter()
+router = create_desk_router(permission=Permission.BILLING)
 
 
 @router.get("/exports/members", response_class=CsvResponse)

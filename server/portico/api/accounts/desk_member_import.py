@@ -1,8 +1,10 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, File, Query
+from fastapi import Depends, File, Query
 
 from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.api.common.desk_routers import create_desk_router
+from portico.models.member import Permission
 from portico.schemas.accounts.member_import import ImportPreview, ImportSummary, StartMonth
 from portico.services.accounts import member_import
 from portico.services.accounts.member_import import ImportOptions
@@ -11,7 +13,7 @@ from portico.services.accounts.member_import.table import MAX_FILE_BYTES
 MULTIPART_OVERHEAD_BYTES = 4096
 MAX_BODY_BYTES = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
 
-router = APIRouter(prefix="/members/import")
+router = create_desk_router("/members/import", permission=Permission.BILLING)
 
 FILE_DESCRIPTION = (
     "CSV with the columns email, name, company and plan. Optional: opening balance, phone, start date, "

@@ -1,5 +1,3 @@
-from fastapi import APIRouter
-
 from portico.api.common.dependencies import (
     CurrentActor,
     CurrentRuntime,
@@ -8,7 +6,9 @@ from portico.api.common.dependencies import (
     MemberId,
     SearchQuery,
 )
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
+from portico.models.member import Permission
 from portico.schemas.accounts.members import (
     DeskMemberOverview,
     DeskMemberPage,
@@ -16,12 +16,21 @@ from portico.schemas.accounts.members import (
     InvitationRequest,
     MemberGroup,
     MemberUpdate,
+    PlanStartRequest,
 )
 from portico.schemas.accounts.profile import ProfileResponse
-from portico.services.accounts import invitations, member_overview, member_search, member_updates
-from portico.services.auth import sessions, sign_in_codes
+from portico.schemas.billing.issuing import ChangePreview
+from portico.services.accounts import (
+    invitations,
+    member_overview,
+    member_search,
+    member_sign_ins,
+    member_updates,
+)
+from portico.services.accounts.companies import effect_previews
 
-router = APIRouter(prefix="/members")
+router = create_desk_router("/members", permission=None)
+billing_router = create_desk_router("/members", permission=Permission.BILLING)
 
 
 @router.get("")
@@ -29,6 +38,11 @@ async def list_desk_members(
     db: Database, group: MemberGroup = "active", query: SearchQuery = "", cursor: Cursor = None
 ) -> DeskMemberPage:
     return await member_search.list_members(db, group=group, query=query, cursor=cursor)
+
+
+@router.post("/preview")
+async def preview_invitation(body: PlanStartRequest, db: Database, actor: CurrentActor) -> ChangePreview:
+    return await effect_previews.preview_plan_start(db, actor=actor, request=body)
 
 
 @router.post("", status_code=201)
@@ -68,11 +82,11 @@ async def resend_invitation(
     )
 
 
-@router.delete("/{memberId}/sign-in-lock", status_code=204)
-async def clear_sign_in_lock(member_id: MemberId, db: Database) -> None:
-    await sign_in_codes.clear_lockout(db, member_id=member_id)
+@billing_router.delete("/{memberId}/sign-in-lock", status_code=204)
+async def clear_sign_in_lock(member_id: MemberId, db: Database, actor: CurrentActor) -> None:
+    await member_sign_ins.clear_lockout(db, actor=actor, member_id=member_id)
 
 
-@router.delete("/{memberId}/sessions", status_code=204)
-async def revoke_member_sessions(member_id: MemberId, db: Database) -> None:
-    await sessions.sign_out_member(db, member_id=member_id)
+@billing_router.delete("/{memberId}/sessions", status_code=204)
+async def revoke_member_sessions(member_id: MemberId, db: Database, actor: CurrentActor) -> None:
+    await member_sign_ins.sign_out_member(db, actor=actor, member_id=member_id)

@@ -41,7 +41,7 @@ async def revoke_session(db: Database, actor: CurrentActor) -> None:
 
 @router.delete("/sessions", status_code=204)
 async def revoke_own_sessions(db: Database, actor: CurrentActor) -> None:
-    await sessions.sign_out_member(db, member_id=actor.member.id)
+    await sessions.revoke_own_sessions(db, actor=actor)
 
 
 async def sign_in(runtime: Runtime, *, verified_email: str) -> SessionResponse:

@@ -1,10 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import Path
 
 from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
+from portico.models.member import Permission
 from portico.schemas.billing.billing_runs import (
     BillingPreview,
     BillingRunRequest,
@@ -13,7 +15,7 @@ from portico.schemas.billing.billing_runs import (
 )
 from portico.services.billing.runs import billing_runs, run_previews, suggestions
 
-router = APIRouter(prefix="/billing-runs")
+router = create_desk_router("/billing-runs", permission=Permission.BILLING)
 
 
 @router.post("/preview")
@@ -22,8 +24,8 @@ async def preview_billing_run(body: BillingRunRequest, db: Database, actor: Curr
 
 
 @router.post("/dismissals", status_code=204)
-async def dismiss_suggestion(body: DismissalRequest, db: Database) -> None:
-    await suggestions.dismiss_suggestion(db, key=body.key)
+async def dismiss_suggestion(body: DismissalRequest, db: Database, actor: CurrentActor) -> None:
+    await suggestions.dismiss_suggestion(db, actor=actor, key=body.key)
 
 
 @router.post("", status_code=202)

@@ -1,5 +1,3 @@
-from fastapi import APIRouter
-
 from portico.api.billing.invoices import InvoiceId
 from portico.api.billing.payments import PaymentId
 from portico.api.common.dependencies import (
@@ -10,7 +8,9 @@ from portico.api.common.dependencies import (
     MemberIdQuery,
     SearchQuery,
 )
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
+from portico.models.member import Permission
 from portico.schemas.billing.credit_notes import CreditNoteResponse
 from portico.schemas.billing.desk_invoices import (
     DeskInvoicePage,
@@ -24,7 +24,7 @@ from portico.schemas.billing.payments import ManualPaymentRequest, PaymentRespon
 from portico.services.billing.invoices import desk_invoice_queries, invoice_previews, issuing, voiding
 from portico.services.billing.payments import manual_payments
 
-router = APIRouter(prefix="/invoices")
+router = create_desk_router("/invoices", permission=Permission.BILLING)
 
 
 @router.post("/preview")

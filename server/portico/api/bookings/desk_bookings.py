@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import Path
 
 from portico.api.bookings.bookings import BookingId
 from portico.api.common.dependencies import CurrentActor, Cursor, Database, MemberId
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
 from portico.schemas.bookings.bookings import (
     BookingPage,
@@ -24,7 +25,7 @@ from portico.schemas.bookings.bookings import (
 from portico.schemas.common.fields import DateInput
 from portico.services.bookings import booking_previews, booking_queries, desk_bookings, room_blocks
 
-router = APIRouter()
+router = create_desk_router(permission=None)
 
 RoomBlockId = Annotated[UUID, Path(alias="blockId")]
 
@@ -98,5 +99,7 @@ async def create_room_blocks(
 
 
 @router.delete("/room-blocks/{blockId}", status_code=204)
-async def delete_room_block(block_id: RoomBlockId, db: Database, scope: UnblockScope = "single") -> None:
-    await room_blocks.delete_room_block(db, block_id=block_id, scope=scope)
+async def delete_room_block(
+    block_id: RoomBlockId, db: Database, actor: CurrentActor, scope: UnblockScope = "single"
+) -> None:
+    await room_blocks.delete_room_block(db, actor=actor, block_id=block_id, scope=scope)

@@ -6,8 +6,9 @@ from fastapi import Depends, Path, Query, Request, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.errors import AuthenticationError, ForbiddenError
-from portico.schemas.common.fields import TrimmedShortText, response_time_zone
+from portico.core.errors import AuthenticationError
+from portico.models.member import Permission
+from portico.schemas.common.fields import TrimmedShortText, is_billing_visible, response_time_zone
 from portico.services.auth import sessions
 from portico.services.common.actor import Actor
 from portico.services.common.runtime import Runtime
@@ -48,6 +49,7 @@ async def authenticate_request(runtime: CurrentRuntime, db: Database, credential
     session_id = decode_credentials(runtime, credentials)
     actor = await sessions.authenticate_session(db, session_id=session_id, now=runtime.adapters.clock())
     response_time_zone.set(actor.center.zone)
+    is_billing_visible.set(actor.has_permission(Permission.BILLING))
     return actor
 
 
@@ -60,15 +62,6 @@ CurrentActor = Annotated[Actor, Depends(authenticate_request)]
 # For a route that does slow work without a database connection. It takes this and CurrentRuntime in
 # place of CurrentActor and Database, and opens its own transaction.
 DetachedActor = Annotated[Actor, Depends(authenticate_in_own_transaction)]
-
-
-async def require_staff(actor: CurrentActor) -> None:
-    if not actor.is_staff:
-        raise ForbiddenError(f"member_id={actor.member.id} has role={actor.member.role}, expected staff")
-
-
-async def require_detached_staff(actor: DetachedActor) -> None:
-    await require_staff(actor)
 
 
 Cursor = Annotated[str | None, Query(description="The nextCursor of the previous page.")]

@@ -1,13 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import Path
 
 from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.desk_routers import create_desk_router
 from portico.schemas.community.reports import DeskReportPage, ReportResponse, ReportStatus
 from portico.services.community import reports
 
-router = APIRouter(prefix="/reports")
+router = create_desk_router("/reports", permission=None)
 
 ReportId = Annotated[UUID, Path(alias="reportId")]
 

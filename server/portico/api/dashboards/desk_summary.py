@@ -1,10 +1,9 @@
-from fastapi import APIRouter
-
 from portico.api.common.dependencies import CurrentActor, Database
+from portico.api.common.desk_routers import create_desk_router
 from portico.schemas.dashboards.desk_summary import DeskSummary
 from portico.services.dashboards import desk_summary
 
-router = APIRouter()
+router = create_desk_router(permission=None)
 
 
 @router.get("/summary")

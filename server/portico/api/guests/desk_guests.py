@@ -1,13 +1,14 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Body
+from fastapi import Body
 
 from portico.api.common.dependencies import CurrentActor, Cursor, Database
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.guests.guests import GuestId
 from portico.schemas.guests.guests import CheckInRequest, DeskGuestPage, GuestResponse
 from portico.services.guests import check_ins, guests
 
-router = APIRouter(prefix="/guests")
+router = create_desk_router("/guests", permission=None)
 
 OptionalCheckInBody = Annotated[CheckInRequest, Body(default_factory=CheckInRequest)]
 

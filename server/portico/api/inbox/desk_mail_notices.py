@@ -1,15 +1,15 @@
-from fastapi import APIRouter
-
 from portico.api.common.dependencies import (
     CurrentActor,
     CurrentRuntime,
     Cursor,
     Database,
+    DetachedActor,
     MemberIdQuery,
     SearchQuery,
 )
+from portico.api.common.desk_routers import create_desk_router, create_desk_upload_router
 from portico.api.common.idempotency import Idempotency
-from portico.api.common.photos import PhotoFile, PhotoId, create_photo_upload_router
+from portico.api.common.photos import PhotoFile, PhotoId
 from portico.api.inbox.mail_notices import MailNoticeId
 from portico.models.mail_notice import MailStatus
 from portico.schemas.inbox.mail_notices import (
@@ -24,8 +24,8 @@ from portico.services.common import photos
 from portico.services.inbox import mail_actions, mail_notices, mail_photos, mail_queries
 from portico.services.inbox.mail_queries import MailFilter
 
-router = APIRouter(prefix="/mail-notices")
-upload_router = create_photo_upload_router("/mail-notices")
+router = create_desk_router("/mail-notices", permission=None)
+upload_router = create_desk_upload_router("/mail-notices", permission=None)
 
 
 @router.get("")
@@ -62,8 +62,8 @@ async def update_mail_notice(
 
 
 @router.delete("/{mailNoticeId}", status_code=204)
-async def delete_mail_notice(notice_id: MailNoticeId, db: Database) -> None:
-    await mail_notices.delete_notice(db, notice_id=notice_id)
+async def delete_mail_notice(notice_id: MailNoticeId, db: Database, actor: CurrentActor) -> None:
+    await mail_notices.delete_notice(db, actor=actor, notice_id=notice_id)
 
 
 @router.post("/{mailNoticeId}/collect")
@@ -74,8 +74,10 @@ async def mark_mail_collected(
 
 
 @router.post("/{mailNoticeId}/reopen")
-async def undo_mail_collection(notice_id: MailNoticeId, db: Database) -> MailNoticeResponse:
-    return await mail_notices.undo_collection(db, notice_id=notice_id)
+async def undo_mail_collection(
+    notice_id: MailNoticeId, db: Database, actor: CurrentActor
+) -> MailNoticeResponse:
+    return await mail_notices.undo_collection(db, actor=actor, notice_id=notice_id)
 
 
 @router.post("/{mailNoticeId}/request/complete")
@@ -99,35 +101,35 @@ async def set_tracking_number(
 
 @upload_router.put("/{mailNoticeId}/photo")
 async def set_mail_photo(
-    notice_id: MailNoticeId, file: PhotoFile, runtime: CurrentRuntime
+    notice_id: MailNoticeId, file: PhotoFile, actor: DetachedActor, runtime: CurrentRuntime
 ) -> MailNoticeResponse:
     renditions = await photos.decode_photo(file)
     async with runtime.begin_transaction() as db:
-        return await mail_photos.set_photo(db, notice_id=notice_id, renditions=renditions)
+        return await mail_photos.set_photo(db, actor=actor, notice_id=notice_id, renditions=renditions)
 
 
 @upload_router.post("/{mailNoticeId}/scan-pages", status_code=201)
 async def add_scan_page(
-    notice_id: MailNoticeId, file: PhotoFile, runtime: CurrentRuntime
+    notice_id: MailNoticeId, file: PhotoFile, actor: DetachedActor, runtime: CurrentRuntime
 ) -> MailNoticeResponse:
     renditions = await photos.decode_photo(file)
     async with runtime.begin_transaction() as db:
-        return await mail_photos.add_scan_page(
-            db, notice_id=notice_id, renditions=renditions, now=runtime.adapters.clock()
-        )
+        return await mail_photos.add_scan_page(db, actor=actor, notice_id=notice_id, renditions=renditions)
 
 
 @upload_router.put("/{mailNoticeId}/photos/{photoId}")
 async def replace_scan_page(
-    notice_id: MailNoticeId, photo_id: PhotoId, file: PhotoFile, runtime: CurrentRuntime
+    notice_id: MailNoticeId, photo_id: PhotoId, file: PhotoFile, actor: DetachedActor, runtime: CurrentRuntime
 ) -> MailNoticeResponse:
     renditions = await photos.decode_photo(file)
     async with runtime.begin_transaction() as db:
         return await mail_photos.replace_scan_page(
-            db, notice_id=notice_id, photo_id=photo_id, renditions=renditions, now=runtime.adapters.clock()
+            db, actor=actor, notice_id=notice_id, photo_id=photo_id, renditions=renditions
         )
 
 
 @router.delete("/{mailNoticeId}/photos/{photoId}")
-async def delete_mail_photo(notice_id: MailNoticeId, photo_id: PhotoId, db: Database) -> MailNoticeResponse:
-    return await mail_photos.delete_photo(db, notice_id=notice_id, photo_id=photo_id)
+async def delete_mail_photo(
+    notice_id: MailNoticeId, photo_id: PhotoId, db: Database, actor: CurrentActor
+) -> MailNoticeResponse:
+    return await mail_photos.delete_photo(db, actor=actor, notice_id=notice_id, photo_id=photo_id)

@@ -1,6 +1,5 @@
-from fastapi import APIRouter
-
 from portico.api.common.dependencies import CurrentActor, Cursor, Database, MemberId, MemberIdQuery
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
 from portico.api.inbox.phone_messages import PhoneMessageId
 from portico.schemas.inbox.call_instructions import CallContext
@@ -14,7 +13,7 @@ from portico.schemas.inbox.phone_messages import (
 from portico.services.inbox import call_instructions, phone_messages
 from portico.services.inbox.phone_messages import PhoneMessageFilter
 
-router = APIRouter()
+router = create_desk_router(permission=None)
 
 
 @router.get("/phone-messages")
@@ -45,8 +44,8 @@ async def update_phone_message(
 
 
 @router.delete("/phone-messages/{phoneMessageId}", status_code=204)
-async def delete_phone_message(message_id: PhoneMessageId, db: Database) -> None:
-    await phone_messages.delete_message(db, message_id=message_id)
+async def delete_phone_message(message_id: PhoneMessageId, db: Database, actor: CurrentActor) -> None:
+    await phone_messages.delete_message(db, actor=actor, message_id=message_id)
 
 
 @router.post("/phone-messages/{phoneMessageId}/reply/done")
@@ -57,8 +56,8 @@ async def mark_reply_done(
 
 
 @router.post("/phone-messages/{phoneMessageId}/reply/reopen")
-async def reopen_reply(message_id: PhoneMessageId, db: Database) -> PhoneMessageResponse:
-    return await phone_messages.reopen_reply(db, message_id=message_id)
+async def reopen_reply(message_id: PhoneMessageId, db: Database, actor: CurrentActor) -> PhoneMessageResponse:
+    return await phone_messages.reopen_reply(db, actor=actor, message_id=message_id)
 
 
 @router.get("/members/{memberId}/call-context")

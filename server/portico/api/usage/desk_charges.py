@@ -1,10 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import Path
 
 from portico.api.common.dependencies import CompanyId, CurrentActor, Database
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
+from portico.models.member import Permission
 from portico.schemas.usage.charges import (
     PendingItemRequest,
     PendingItemResponse,
@@ -15,13 +17,14 @@ from portico.schemas.usage.charges import (
 )
 from portico.services.usage import company_charges
 
-router = APIRouter()
+router = create_desk_router(permission=None)
+billing_router = create_desk_router(permission=Permission.BILLING)
 
 SubscriptionId = Annotated[UUID, Path(alias="subscriptionId")]
 PendingItemId = Annotated[UUID, Path(alias="pendingItemId")]
 
 
-@router.post("/companies/{companyId}/subscriptions", status_code=201)
+@billing_router.post("/companies/{companyId}/subscriptions", status_code=201)
 async def create_monthly_item(
     company_id: CompanyId,
     body: SubscriptionRequest,
@@ -34,7 +37,7 @@ async def create_monthly_item(
     )
 
 
-@router.patch("/subscriptions/{subscriptionId}")
+@billing_router.patch("/subscriptions/{subscriptionId}")
 async def update_subscription(
     subscription_id: SubscriptionId, body: SubscriptionUpdate, db: Database, actor: CurrentActor
 ) -> SubscriptionResponse:
@@ -43,7 +46,7 @@ async def update_subscription(
     )
 
 
-@router.delete("/subscriptions/{subscriptionId}", status_code=204)
+@billing_router.delete("/subscriptions/{subscriptionId}", status_code=204)
 async def remove_subscription(subscription_id: SubscriptionId, db: Database, actor: CurrentActor) -> None:
     await company_charges.remove_subscription(db, actor=actor, subscription_id=subscription_id)
 
@@ -69,5 +72,5 @@ async def update_pending_item(
 
 
 @router.delete("/pending-items/{pendingItemId}", status_code=204)
-async def delete_pending_item(item_id: PendingItemId, db: Database) -> None:
-    await company_charges.delete_pending_item(db, item_id=item_id)
+async def delete_pending_item(item_id: PendingItemId, db: Database, actor: CurrentActor) -> None:
+    await company_charges.delete_pending_item(db, actor=actor, item_id=item_id)

@@ -1,20 +1,22 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path
+from fastapi import Depends, Path
 
 from portico.api.common.dependencies import CompanyId, CurrentActor, Cursor, Database, MemberId
+from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
 from portico.api.usage.usage import RequestedMonth, ServiceCodeQuery
 from portico.models.company import Company
-from portico.models.member import Member
+from portico.models.member import Member, Permission
 from portico.schemas.billing.issuing import NextInvoice
 from portico.schemas.usage.usage import PooledUsage, UsageEntryPage, UsageEntryRequest, UsageEntryResponse
 from portico.services.billing.invoices import invoice_previews
 from portico.services.common import members, records
 from portico.services.usage import pooled_usage, usage_entries
 
-router = APIRouter()
+router = create_desk_router(permission=None)
+billing_router = create_desk_router(permission=Permission.BILLING)
 
 
 async def get_path_member(db: Database, member_id: MemberId) -> Member:
@@ -44,7 +46,7 @@ async def list_member_usage_entries(
     )
 
 
-@router.get("/members/{memberId}/usage/next-invoice")
+@billing_router.get("/members/{memberId}/usage/next-invoice")
 async def get_member_next_invoice(db: Database, actor: CurrentActor, member: PathMember) -> NextInvoice:
     return await invoice_previews.preview_next_invoice(db, actor=actor, company_id=member.company_id)
 
@@ -79,5 +81,7 @@ async def record_usage(
 
 
 @router.delete("/usage-entries/{usageEntryId}", status_code=204)
-async def delete_usage_entry(db: Database, entry_id: Annotated[UUID, Path(alias="usageEntryId")]) -> None:
-    await usage_entries.delete_recorded_entry(db, entry_id=entry_id)
+async def delete_usage_entry(
+    db: Database, actor: CurrentActor, entry_id: Annotated[UUID, Path(alias="usageEntryId")]
+) -> None:
+    await usage_entries.delete_recorded_entry(db, actor=actor, entry_id=entry_id)

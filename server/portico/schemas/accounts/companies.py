@@ -10,6 +10,7 @@ from portico.schemas.billing.issuing import NextInvoice
 from portico.schemas.common.base import EditRequest, Page, ResponseSchema, VersionedResponse
 from portico.schemas.common.company_summary import CompanySummary
 from portico.schemas.common.fields import (
+    BillingOnly,
     DateInput,
     EmailAddress,
     Instant,
@@ -49,16 +50,16 @@ class CompanyRow(CompanySummary):
     # The name and plan of its first active member, billing contacts first.
     contact_name: str | None
     contact_plan_name: str | None
-    balance: Money
-    overdue_amount: Money
+    balance: BillingOnly[Money]
+    overdue_amount: BillingOnly[Money]
     # The earliest among its open invoices.
-    next_due_date: date | None
+    next_due_date: BillingOnly[date]
 
 
 class CompanyPage(Page[CompanyRow]):
     # These count the matches of `query`, whatever `group` is.
     company_count: int
-    overdue_count: int
+    overdue_count: BillingOnly[int]
     leaving_count: int
 
 
@@ -77,13 +78,13 @@ class CompanyResponse(CompanyRow, VersionedResponse):
     greeting: str | None
     note: str | None
     created_at: Instant
-    credit: Money
+    credit: BillingOnly[Money]
     members: list[CompanyMember]
-    subscriptions: list[SubscriptionResponse]
+    subscriptions: BillingOnly[list[SubscriptionResponse]]
     # Those that are not invoiced.
     pending_items: list[PendingItemResponse]
-    credit_notes: list[CreditNoteSummary]
-    next_invoice: NextInvoice
+    credit_notes: BillingOnly[list[CreditNoteSummary]]
+    next_invoice: BillingOnly[NextInvoice]
     usage: UsageResponse
 
 

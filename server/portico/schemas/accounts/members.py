@@ -3,10 +3,11 @@ from uuid import UUID
 
 from pydantic import MISSING, Field, model_validator
 
-from portico.models.member import Role
+from portico.models.member import Permission, Role
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import EditRequest, Page, RequestSchema
 from portico.schemas.common.fields import (
+    BillingOnly,
     DateInput,
     EmailAddress,
     EmailCode,
@@ -35,6 +36,7 @@ class InvitationRequest(PlanStartRequest):
     )
     phone: OptionalShortText = None
     role: Role = Role.MEMBER
+    permissions: list[Permission] | None = Field(default=None, description="Defaults to `billing` for staff.")
 
 
 class MemberUpdate(EditRequest):
@@ -54,6 +56,7 @@ class MemberUpdate(EditRequest):
     phone: OptionalShortText | MISSING = MISSING
     end_date: DateInput | MISSING | None = MISSING
     role: Role | None = None
+    permissions: list[Permission] | None = None
     active: bool | None = None
 
     @model_validator(mode="after")
@@ -65,6 +68,7 @@ class MemberUpdate(EditRequest):
 
 class DeskMemberSummary(MemberSummary):
     role: Role
+    permissions: list[Permission]
     active: bool
 
 
@@ -81,9 +85,9 @@ class DeskMemberOverview(DeskMemberResponse):
     is_sign_in_locked: bool
     # The member's own plan. The balance, invoices and services are the company's.
     plan_name: str | None
-    balance: Money
-    open_invoice_count: int
-    overdue_invoice_count: int
+    balance: BillingOnly[Money]
+    open_invoice_count: BillingOnly[int]
+    overdue_invoice_count: BillingOnly[int]
     top_services: list[ServiceUsage]
     # Bookings that have not started.
     future_booking_count: int

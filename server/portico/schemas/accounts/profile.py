@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from portico.models.member import Role
+from portico.models.member import Permission, Role
 from portico.schemas.common.base import EditRequest, RequestSchema, VersionedResponse
 from portico.schemas.common.fields import Instant, OptionalLongText, OptionalShortText, ShortText
 from portico.schemas.common.member_summary import MemberSummary
@@ -39,6 +39,7 @@ class ProfileResponse(MemberSummary, VersionedResponse):
     bio: str | None
     skills: list[str]
     role: Role
+    permissions: list[Permission]
     listed: bool
     notifications_enabled: bool
     plan_id: UUID | None

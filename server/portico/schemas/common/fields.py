@@ -3,7 +3,7 @@
 from contextvars import ContextVar
 from datetime import UTC, date, datetime
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, TypeVar
 from zoneinfo import ZoneInfo
 
 from pydantic import (
@@ -13,8 +13,10 @@ from pydantic import (
     EmailStr,
     Field,
     PlainSerializer,
+    SerializerFunctionWrapHandler,
     StringConstraints,
     WithJsonSchema,
+    WrapSerializer,
 )
 
 MAX_SHORT_TEXT_LENGTH = 200
@@ -28,6 +30,10 @@ NO_NUL_PATTERN = r"^[^\x00]*$"
 
 # The center's time zone. The transport layer sets it for each request and socket event.
 response_time_zone: ContextVar[ZoneInfo] = ContextVar("response_time_zone")
+# Whether the request's actor has the `billing` permission.
+is_billing_visible = ContextVar("is_billing_visible", default=False)
+
+ValueT = TypeVar("ValueT")
 
 
 def convert_blank_to_none(text: str | None) -> str | None:
@@ -36,6 +42,11 @@ def convert_blank_to_none(text: str | None) -> str | None:
 
 def convert_to_response_zone(instant: datetime) -> datetime:
     return instant.astimezone(response_time_zone.get())
+
+
+def serialize_for_billing(value: object, serialize: SerializerFunctionWrapHandler):  # type: ignore[no-untyped-def]  # noqa: ANN201
+    # A return annotation would replace the field's type in the OpenAPI document.
+    return serialize(value) if is_billing_visible.get() else None
 
 
 # Request fields
@@ -68,3 +79,9 @@ Money = Annotated[Decimal, PlainSerializer(lambda amount: f"{amount:.2f}", retur
 Quantity = Annotated[Decimal, PlainSerializer(float, return_type=float)]
 Month = Annotated[date, PlainSerializer(lambda month: f"{month:%Y-%m}", return_type=str)]
 Instant = Annotated[datetime, PlainSerializer(convert_to_response_zone)]
+# For a response that all staff get: a company's balance, credit, deposit or invoices.
+BillingOnly = Annotated[
+    ValueT | None,
+    WrapSerializer(serialize_for_billing),
+    Field(description="Null without the `billing` permission."),
+]

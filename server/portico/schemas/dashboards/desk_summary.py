@@ -1,6 +1,6 @@
 from portico.schemas.bookings.bookings import BookingResponse
 from portico.schemas.common.base import ResponseSchema
-from portico.schemas.common.fields import Instant, Money
+from portico.schemas.common.fields import BillingOnly, Instant, Money
 
 
 class DeskSummary(ResponseSchema):
@@ -12,11 +12,11 @@ class DeskSummary(ResponseSchema):
     expected_guest_count: int
     booking_count: int
     next_booking: BookingResponse | None
-    overdue_invoice_count: int
-    overdue_amount: Money
+    overdue_invoice_count: BillingOnly[int]
+    overdue_amount: BillingOnly[Money]
     open_reply_count: int
     mail_request_count: int
     flagged_mail_count: int
     open_report_count: int
-    company_todo_count: int
-    overpaid_invoice_count: int
+    company_todo_count: BillingOnly[int]
+    overpaid_invoice_count: BillingOnly[int]

@@ -8,6 +8,7 @@ from portico.models.member import Member, Role
 from portico.schemas.common.base import EditRequest
 from portico.services.accounts import staff_accounts, unclaimed_mail
 from portico.services.accounts.companies import company_todos, memberships
+from portico.services.audit import audit_log
 from portico.services.auth import sessions, sign_in_codes
 from portico.services.billing.invoices import issuing
 from portico.services.bookings import booking_changes, booking_erasure
@@ -28,7 +29,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     [member] = await locks.lock_members(db, Member.id == actor.member.id)
     if member.deleted_at:
         return
-    await staff_accounts.lock_and_check_not_last(db, member=member)
+    await staff_accounts.lock_and_check_not_last_admin(db, member=member)
     company = await locks.lock_company(db, company_id=member.company_id)
     await guests.erase_member_guests(db, member_id=member.id)
     await call_instructions.erase_member_instructions(db, member_id=member.id)
@@ -39,6 +40,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await conversations.erase_member_conversations(db, member_id=member.id)
     await usage_entries.erase_member_descriptions(db, member_id=member.id)
     await idempotency.erase_member_responses(db, member_id=member.id)
+    await audit_log.erase_personal_values(db, record_id=member.id)
     await sign_in_codes.delete_codes(db, email=member.email)
     await sessions.revoke_member_sessions(db, member_id=member.id)
     await booking_erasure.erase_member_titles(db, member_id=member.id)
@@ -72,6 +74,7 @@ async def retain_billing_email(db: AsyncSession, *, actor: Actor, member: Member
         company_todos.add_todo(db, actor=actor, company_id=company.id, reason=TodoReason.NO_BILLING_CONTACT)
     elif company.name == member.name and not await memberships.has_active_colleague(db, member):
         companies.set_name(company, DELETED_MEMBER_NAME)
+        await audit_log.erase_personal_values(db, record_id=company.id)
 
 
 async def erase_profile(db: AsyncSession, *, member: Member, now: datetime) -> None:
@@ -84,7 +87,7 @@ async def erase_profile(db: AsyncSession, *, member: Member, now: datetime) -> N
     member.title = member.bio = member.phone = member.last_signed_in_at = None
     member.skills = []
     member.previous_emails = []
-    member.role = Role.MEMBER
+    members.set_role(member, Role.MEMBER)
     member.active = member.listed = member.notifications_enabled = False
     member.deleted_at = now
     members.update_search_columns(member)

@@ -5,10 +5,12 @@ from sqlalchemy import exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters import Adapters
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent
 from portico.core.images import Renditions
 from portico.models.center import Center
 from portico.schemas.accounts.center import CenterResponse
+from portico.services.audit import audit_log
 from portico.services.common import events, locks, photos
 from portico.services.common.actor import Actor
 from portico.services.common.center import build_center_response
@@ -20,6 +22,8 @@ async def set_logo(
     """Replace the logo, or remove it if `renditions` is None."""
     center = await locks.lock_center(db)
     await photos.replace_photo(db, owner=center, renditions=renditions)
+    action = AuditAction.CENTER_LOGO_CHANGED if renditions else AuditAction.CENTER_LOGO_REMOVED
+    await audit_log.add_event(db, actor, action, center)
     events.publish_event(db, ChangeEvent.CENTER, channels=[events.CENTER_CHANNEL])
     return build_center_response(actor=replace(actor, center=center), adapters=adapters)
 

@@ -10,6 +10,7 @@ from portico.services.auth import sessions, sign_in_codes
 from portico.services.common import members
 from portico.services.common.actor import Actor
 from portico.services.common.runtime import get_runtime
+from portico.services.notifications import outbox
 
 
 class EmailCodeRequiredError(RuleError):
@@ -21,6 +22,7 @@ async def change_email(
     db: AsyncSession, *, actor: Actor, member: Member, email: str, code: str | None, public_url: str
 ) -> None:
     """Change the address of the locked `member`. The actor's own needs the `code` sent to `email`."""
+    notify_old_address(db, actor=actor, member=member, new_email=email)
     member.previous_emails = sorted({*member.previous_emails, member.email})
     member.email = email
     await members.flush_members(db)
@@ -30,6 +32,16 @@ async def change_email(
     await sessions.revoke_member_sessions(db, member_id=member.id)
     if member.active:
         invitations.queue_invitation(db, actor=actor, member=member, public_url=public_url)
+
+
+def notify_old_address(db: AsyncSession, *, actor: Actor, member: Member, new_email: str) -> None:
+    body = (
+        f"Hello {member.name},\n\n"
+        f"The address with which you sign in to Portico at {actor.center.name} is now {new_email}.\n\n"
+        "If you did not ask for this, tell the center at once."
+    )
+    email = outbox.EmailContent(f"Your e-mail address at {actor.center.name} has changed", body)
+    outbox.queue_email(db, member=member, address=member.email, email=email, now=actor.now)
 
 
 async def confirm_own_email(db: AsyncSession, *, actor: Actor, email: str, code: str | None) -> None:

@@ -5,11 +5,14 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent
 from portico.models.member import Member, Role
 from portico.models.plan import Plan
 from portico.schemas.accounts.members import InvitationRequest
 from portico.schemas.accounts.profile import ProfileResponse
+from portico.services.accounts import field_permissions
+from portico.services.audit import audit_log
 from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
 from portico.services.community import directory_changes
@@ -18,7 +21,7 @@ from portico.services.usage import plans, subscriptions
 
 FEATURES_BY_ROLE = {
     Role.MEMBER: "pay invoices, book rooms and see the calls and mail that reception takes for you",
-    Role.STAFF: "run the front desk: members, calls, mail, rooms and invoices",
+    Role.STAFF: "run the front desk: members, calls, mail, guests and rooms",
 }
 
 
@@ -32,9 +35,16 @@ class NewMember:
 async def invite_member(
     db: AsyncSession, *, actor: Actor, request: InvitationRequest, public_url: str
 ) -> ProfileResponse:
+    field_permissions.authorize_invitation(actor, request)
     await locks.lock_plans(db)
     plan = await plans.get_unarchived_plan(db, plan_id=request.plan_id) if request.plan_id else None
-    member = members.build_member(email=request.email, name=request.name, role=request.role, now=actor.now)
+    member = members.build_member(
+        email=request.email,
+        name=request.name,
+        role=request.role,
+        permissions=request.permissions,
+        now=actor.now,
+    )
     member.phone = request.phone
     if request.company_id:
         members.join_company(member, await locks.lock_company(db, company_id=request.company_id))
@@ -43,11 +53,16 @@ async def invite_member(
         db.add(members.start_company(member, name=request.company))
     new_member = NewMember(member, plan, request.start_date or actor.current_month)
     await add_members(db, actor=actor, new_members=[new_member], public_url=public_url)
+    await audit_log.add_event(
+        db, actor, AuditAction.MEMBER_INVITED, member, plan_name=plan.name if plan else None
+    )
     return ProfileResponse.model_validate(member)
 
 
 async def resend_invitation(db: AsyncSession, *, actor: Actor, member_id: UUID, public_url: str) -> None:
     member = await locks.lock_active_member(db, member_id=member_id)
+    field_permissions.authorize_account_change(actor, member)
+    await audit_log.add_event(db, actor, AuditAction.INVITATION_RESENT, member)
     queue_invitation(db, actor=actor, member=member, public_url=public_url)
 
 

@@ -10,7 +10,7 @@ from portico.services.common.members import SUMMARY_COLUMNS
 TRIGRAM_LENGTH = 3
 WORD_SEPARATORS = " -"
 
-SELECT_MEMBERS = select(*SUMMARY_COLUMNS, Member.role, Member.active)
+SELECT_MEMBERS = select(*SUMMARY_COLUMNS, Member.role, Member.permissions, Member.active)
 STATEMENTS_BY_GROUP = {
     "active": SELECT_MEMBERS.where(Member.active),
     "inactive": SELECT_MEMBERS.where(IS_INACTIVE),

@@ -5,14 +5,17 @@ from uuid import UUID
 from pydantic import MISSING
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import RuleError
 from portico.models.company import Company
-from portico.models.member import Member, Role
+from portico.models.member import Member, Permission, Role
+from portico.models.plan import Plan
 from portico.schemas.accounts.members import DeskMemberResponse, MemberUpdate
 from portico.schemas.common.base import EditRequest
-from portico.services.accounts import email_changes, staff_accounts
+from portico.services.accounts import email_changes, field_permissions, staff_accounts
 from portico.services.accounts.companies import company_todos, company_updates, memberships
+from portico.services.audit import audit_log
 from portico.services.auth import sessions
 from portico.services.bookings import desk_bookings
 from portico.services.common import events, locks, members, records
@@ -35,15 +38,17 @@ async def update_member(
         db, Member.company_id == (await members.get_member(db, member_id=member_id)).company_id
     )
     member = await locks.lock_member(db, member_id=member_id)
+    field_permissions.authorize_member_update(actor, member, request)
     advance_version(member, request)
+    old_values = audit_log.read_values(
+        member, plan_name=await find_plan_name(db, member), plan_start_date=None
+    )
     was_in_directory = directory_changes.is_in_directory(member)
-    if request.active is False or request.role == Role.MEMBER:
-        await staff_accounts.lock_and_check_not_last(db, member=member)
+    is_admin_revoked = request.permissions is not None and Permission.ADMIN not in request.permissions
+    if request.active is False or request.role == Role.MEMBER or is_admin_revoked:
+        await staff_accounts.lock_and_check_not_last_admin(db, member=member)
     await update_membership(db, actor=actor, member=member, request=request)
-    if request.role is not None and request.role != member.role:
-        # A client reconnects at once, and the handshake picks the channels of its new role.
-        await sessions.disconnect_member_sockets(db, member_id=member.id)
-        member.role = request.role
+    await update_rights(db, member=member, request=request)
 
     member.name = request.name or member.name
     if request.phone is not MISSING:
@@ -53,9 +58,31 @@ async def update_member(
         await email_changes.change_email(
             db, actor=actor, member=member, email=request.email, code=request.code, public_url=public_url
         )
+    await audit_log.add_event(
+        db,
+        actor,
+        AuditAction.MEMBER_UPDATED,
+        member,
+        old_values=old_values,
+        plan_name=await find_plan_name(db, member),
+        plan_start_date=request.plan_start_date,
+    )
     events.publish_change(db, ChangeEvent.MEMBER, member_id=member.id)
     directory_changes.publish_if_changed(db, member=member, was_in_directory=was_in_directory)
     return DeskMemberResponse.model_validate(member)
+
+
+async def find_plan_name(db: AsyncSession, member: Member) -> str | None:
+    return (await records.get_record(db, Plan, member.plan_id)).name if member.plan_id else None
+
+
+async def update_rights(db: AsyncSession, *, member: Member, request: MemberUpdate) -> None:
+    role = request.role or member.role
+    if role == member.role and request.permissions is None:
+        return
+    members.set_role(member, role, request.permissions)
+    # A client reconnects at once, joins the channels of its new rights and refetches everything.
+    await sessions.disconnect_member_sockets(db, member_id=member.id)
 
 
 async def update_membership(db: AsyncSession, *, actor: Actor, member: Member, request: MemberUpdate) -> None:

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ErrorCode
 from portico.core.errors import AuthenticationError, ForbiddenError
 from portico.models.center import CENTER_ID, Center
-from portico.models.member import Member, Role
+from portico.models.member import Member
 from portico.models.session import MemberSession
 from portico.schemas.auth.sessions import SessionResponse
 from portico.services.common import events, locks
@@ -76,16 +76,16 @@ async def authenticate_session(db: AsyncSession, *, session_id: UUID, now: datet
     return Actor(member=row.Member, session_id=session_id, center=row.Center, now=now)
 
 
-async def fetch_session_roles(
+async def fetch_session_channels(
     db: AsyncSession, *, session_ids: Sequence[UUID], now: datetime
-) -> dict[UUID, Role]:
-    """Return the member's role by session id, without the expired and revoked sessions."""
+) -> dict[UUID, list[str]]:
+    """Return the member's channels by session id, without the expired and revoked sessions."""
     statement = (
-        select(MemberSession.id, Member.role)
-        .join(Member)
+        select(MemberSession.id, Member)
+        .join_from(MemberSession, Member)
         .where(MemberSession.id.in_(session_ids), MemberSession.expires_at > now, Member.active)
     )
-    return {row.id: row.role for row in await db.execute(statement)}
+    return {row.id: events.list_member_channels(row.Member) for row in await db.execute(statement)}
 
 
 async def revoke_session(db: AsyncSession, *, actor: Actor) -> None:
@@ -97,10 +97,9 @@ async def revoke_other_sessions(db: AsyncSession, *, actor: Actor) -> None:
     await delete_sessions(db, is_own & (MemberSession.id != actor.session_id))
 
 
-async def sign_out_member(db: AsyncSession, *, member_id: UUID) -> None:
-    """Lock the member and revoke all of their sessions."""
-    await locks.lock_member(db, member_id=member_id)
-    await revoke_member_sessions(db, member_id=member_id)
+async def revoke_own_sessions(db: AsyncSession, *, actor: Actor) -> None:
+    await locks.lock_member(db, member_id=actor.member.id)
+    await revoke_member_sessions(db, member_id=actor.member.id)
 
 
 async def revoke_member_sessions(db: AsyncSession, *, member_id: UUID) -> None:
@@ -108,7 +107,7 @@ async def revoke_member_sessions(db: AsyncSession, *, member_id: UUID) -> None:
 
 
 async def disconnect_member_sockets(db: AsyncSession, *, member_id: UUID) -> None:
-    """Close sockets by session channel, which a socket joins before its handshake reads the role."""
+    """Close sockets by session channel, which a socket joins before its handshake reads the member."""
     for session_id in await db.scalars(select(MemberSession.id).where(MemberSession.member_id == member_id)):
         events.disconnect_channel(db, events.get_session_channel(session_id))
 

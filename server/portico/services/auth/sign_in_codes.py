@@ -4,20 +4,19 @@ import logging
 import secrets
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from pydantic import SecretStr
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters.email import Email, EmailDeliveryError, EmailRejectedError
-from portico.core.contract import ChangeEvent, ErrorCode
+from portico.core.contract import ErrorCode
 from portico.core.database import select_count
 from portico.core.errors import RateLimitError, RuleError
 from portico.models.member import Member
 from portico.models.session import SignInCode
 from portico.schemas.auth.sessions import CodeResponse
-from portico.services.common import email_health, events, locks
+from portico.services.common import email_health, locks
 from portico.services.common.runtime import Runtime, start_after_commit
 
 CODE_LIFETIME_MINUTES = 10
@@ -120,13 +119,6 @@ async def redeem_code(runtime: Runtime, *, email: str, code: str) -> None:
 async def is_locked_out(db: AsyncSession, *, email: str, now: datetime) -> bool:
     recent_codes = await list_recent_codes(db, email=email, now=now)
     return has_reached_attempt_limit(recent_codes) or has_reached_code_limit(recent_codes, now=now)
-
-
-async def clear_lockout(db: AsyncSession, *, member_id: UUID) -> None:
-    """Delete the codes that the limits count. The member then requests a new one."""
-    member = await locks.lock_member(db, member_id=member_id)
-    await delete_codes(db, email=member.email)
-    events.publish_change(db, ChangeEvent.MEMBER, member_id=member.id)
 
 
 async def delete_codes(db: AsyncSession, *, email: str) -> None:

@@ -59,7 +59,9 @@ async def issue_documents(
         )
     # One event for the batch, so that the phones of staff refetch once.
     events.publish_event(
-        db, ChangeEvent.INVOICE, channels=[*map(events.get_company_channel, recipients), events.STAFF_CHANNEL]
+        db,
+        ChangeEvent.INVOICE,
+        channels=[*map(events.get_company_channel, recipients), events.BILLING_STAFF_CHANNEL],
     )
     return issued
 

@@ -5,13 +5,15 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import DeepLink
 from portico.core.dates import get_day_bounds
 from portico.documents.formatting import format_date
 from portico.models.booking import Booking
 from portico.schemas.bookings.bookings import BookingResponse, CancellationScope, DeskBookingRequest
+from portico.services.audit import audit_log
 from portico.services.bookings import booking_changes, booking_queries
-from portico.services.common import locks, members
+from portico.services.common import locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.notifications import outbox
 from portico.services.notifications.outbox import EmailContent, PushContent
@@ -21,6 +23,8 @@ async def book_for_member(db: AsyncSession, *, actor: Actor, request: DeskBookin
     booking = await booking_changes.create_booking(
         db, actor=actor, member_id=request.member_id, request=request
     )
+    record = await records.get_record(db, Booking, booking.id)
+    await audit_log.add_event(db, actor, AuditAction.BOOKING_CREATED, record, room_name=booking.room.name)
     body = f"Reception booked {format_room_and_time(booking, actor)} for you."
     await notify_member(db, actor=actor, booking=booking, title="Room booked", body=body)
     return booking
@@ -35,6 +39,14 @@ async def cancel_for_member(
     )
     booking = await booking_queries.get_booking(db, booking_id=booking_id)
     if cancelled_bookings:
+        await audit_log.add_event(
+            db,
+            actor,
+            AuditAction.BOOKING_CANCELLED,
+            first_booking,
+            room_name=booking.room.name,
+            booking_count=len(cancelled_bookings),
+        )
         series_text = ", and the weekly bookings after it" if len(cancelled_bookings) > 1 else ""
         body = f"Reception cancelled your booking of {format_room_and_time(booking, actor)}{series_text}."
         await notify_member(db, actor=actor, booking=booking, title="Booking cancelled", body=body)
@@ -43,9 +55,18 @@ async def cancel_for_member(
 
 async def end_for_member(db: AsyncSession, *, actor: Actor, booking_id: UUID) -> BookingResponse:
     locked_booking = await locks.lock_record(db, Booking, booking_id)
+    old_values = audit_log.read_values(locked_booking)
     is_shortened = await booking_changes.end_running_booking(db, actor=actor, booking=locked_booking)
     booking = await booking_queries.get_booking(db, booking_id=booking_id)
     if is_shortened:
+        await audit_log.add_event(
+            db,
+            actor,
+            AuditAction.BOOKING_ENDED,
+            locked_booking,
+            old_values=old_values,
+            room_name=booking.room.name,
+        )
         body = f"Reception shortened your booking. You now have {format_room_and_time(booking, actor)}."
         await notify_member(db, actor=actor, booking=booking, title="Booking shortened", body=body)
     return booking

@@ -5,13 +5,15 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select, true
+from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ErrorCode
 from portico.core.errors import ConflictError, NotFoundError, RuleError
 from portico.core.pagination import AnyRow
 from portico.models.booking import IS_ROOM_BLOCK, Booking, BookingStatus, match_overlap
+from portico.models.room import Room
 from portico.schemas.bookings.bookings import (
     BookingPage,
     RoomBlockPreview,
@@ -19,6 +21,7 @@ from portico.schemas.bookings.bookings import (
     RoomBlockRequest,
     UnblockScope,
 )
+from portico.services.audit import audit_log
 from portico.services.bookings import rooms, slots
 from portico.services.bookings.booking_queries import SELECT_DESK_BOOKINGS, SORT_KEY
 from portico.services.common import locks
@@ -86,6 +89,10 @@ async def create_room_blocks(db: AsyncSession, *, actor: Actor, request: RoomBlo
     ]
     db.add_all(blocks)
     await db.flush()
+    for block in blocks:
+        await audit_log.add_event(
+            db, actor, AuditAction.ROOM_BLOCKED, block, room_name=block.room.name, reason=block.title
+        )
     rooms.publish_room_change(db)
     return BookingPage(items=blocks)
 
@@ -131,7 +138,7 @@ def resolve_range(request: RoomBlockRangeRequest, *, actor: Actor) -> tuple[date
     return max(start, slots.get_slot_start(actor.now, zone)), end
 
 
-async def delete_room_block(db: AsyncSession, *, block_id: UUID, scope: UnblockScope) -> None:
+async def delete_room_block(db: AsyncSession, *, actor: Actor, block_id: UUID, scope: UnblockScope) -> None:
     await locks.lock_room_set(db)
     block = await db.scalar(select(Booking).where(Booking.id == block_id, IS_ROOM_BLOCK))
     if block is None:
@@ -140,5 +147,7 @@ async def delete_room_block(db: AsyncSession, *, block_id: UUID, scope: UnblockS
     if scope == "all" and block.series_id:
         # The range is implied by `series_id`, but served by the index.
         is_in_scope = (Booking.series_id == block.series_id) & match_overlap(block.start, block.end)
-    await db.execute(delete(Booking).where(is_in_scope))
+    for row in (await db.execute(select(Booking, Room.name).join(Room).where(is_in_scope))).all():
+        await db.delete(row.Booking)
+        await audit_log.add_event(db, actor, AuditAction.ROOM_UNBLOCKED, row.Booking, room_name=row.name)
     rooms.publish_room_change(db)

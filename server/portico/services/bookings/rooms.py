@@ -5,12 +5,14 @@ from sqlalchemy import delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.core.images import Renditions
 from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking, match_overlap
 from portico.models.room import Room
 from portico.schemas.bookings.rooms import RoomPage, RoomRequest, RoomResponse
+from portico.services.audit import audit_log
 from portico.services.common import events, locks, photos
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
@@ -38,6 +40,7 @@ async def create_room(db: AsyncSession, *, actor: Actor, request: RoomRequest) -
     db.add(room)
     await db.flush()
     await copy_all_rooms_blocks(db, actor=actor, room=room)
+    await audit_log.add_event(db, actor, AuditAction.ROOM_CREATED, room)
     publish_room_change(db)
     return RoomResponse.model_validate(room)
 
@@ -60,13 +63,15 @@ async def copy_all_rooms_blocks(db: AsyncSession, *, actor: Actor, room: Room) -
     db.add_all([Booking(room=room, **block._asdict()) for block in await db.execute(statement)])
 
 
-async def update_room(db: AsyncSession, *, room_id: UUID, request: RoomRequest) -> RoomResponse:
+async def update_room(db: AsyncSession, *, actor: Actor, room_id: UUID, request: RoomRequest) -> RoomResponse:
     room = await locks.lock_room(db, room_id=room_id)
     advance_version(room, request)
+    old_values = audit_log.read_values(room)
     room.name = request.name
     room.capacity = request.capacity
     room.amenities = request.amenities
     room.active = request.active
+    await audit_log.add_event(db, actor, AuditAction.ROOM_UPDATED, room, old_values=old_values)
     publish_room_change(db)
     return RoomResponse.model_validate(room)
 
@@ -80,12 +85,17 @@ async def delete_room(db: AsyncSession, *, actor: Actor, room_id: UUID) -> None:
     await db.execute(delete(Booking).where(IS_ROOM_BLOCK, is_upcoming))
     room.deleted = True
     await photos.replace_photo(db, owner=room, renditions=None)
+    await audit_log.add_event(db, actor, AuditAction.ROOM_DELETED, room)
     publish_room_change(db)
 
 
-async def set_room_photo(db: AsyncSession, *, room_id: UUID, renditions: Renditions | None) -> RoomResponse:
+async def set_room_photo(
+    db: AsyncSession, *, actor: Actor, room_id: UUID, renditions: Renditions | None
+) -> RoomResponse:
     room = await locks.lock_room(db, room_id=room_id)
     await photos.replace_photo(db, owner=room, renditions=renditions)
+    action = AuditAction.ROOM_PHOTO_CHANGED if renditions else AuditAction.ROOM_PHOTO_REMOVED
+    await audit_log.add_event(db, actor, action, room)
     publish_room_change(db)
     return RoomResponse.model_validate(room)
 

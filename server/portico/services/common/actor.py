@@ -2,8 +2,14 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
+from portico.core.contract import ErrorCode
+from portico.core.errors import ForbiddenError
 from portico.models.center import Center
-from portico.models.member import Member, Role
+from portico.models.member import Member, Permission, Role
+
+
+class PermissionRequiredError(ForbiddenError):
+    code = ErrorCode.PERMISSION_REQUIRED
 
 
 @dataclass(frozen=True)
@@ -18,6 +24,13 @@ class Actor:
     @property
     def is_staff(self) -> bool:
         return self.member.role == Role.STAFF
+
+    def has_permission(self, permission: Permission) -> bool:
+        return permission in self.member.permissions
+
+    def require_permission(self, permission: Permission) -> None:
+        if not self.has_permission(permission):
+            raise PermissionRequiredError(f"member_id={self.member.id} lacks permission={permission}")
 
     @property
     def billed_company_id(self) -> UUID | None:

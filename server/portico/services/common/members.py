@@ -1,6 +1,6 @@
 """Member functions that the other services share."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
@@ -11,10 +11,10 @@ from sqlalchemy.orm import Bundle
 
 from portico.core.contract import ErrorCode
 from portico.core.database import translate_violation
-from portico.core.errors import ConflictError, NotFoundError
+from portico.core.errors import ConflictError, NotFoundError, RuleError
 from portico.core.search import match_all_words, normalize_search_text
 from portico.models.company import Company
-from portico.models.member import UNIQUE_EMAIL_CONSTRAINT, Member, Role
+from portico.models.member import UNIQUE_EMAIL_CONSTRAINT, Member, Permission, Role
 from portico.schemas.common.fields import MAX_SHORT_TEXT_LENGTH
 from portico.services.common import companies
 
@@ -32,9 +32,28 @@ class EmailTakenError(ConflictError):
     field = "email"
 
 
-def build_member(*, email: str, name: str, role: Role, now: datetime) -> Member:
+class PermissionsWithoutStaffRoleError(RuleError):
+    code = ErrorCode.PERMISSIONS_WITHOUT_STAFF_ROLE
+    field = "permissions"
+
+
+def build_member(
+    *, email: str, name: str, role: Role, now: datetime, permissions: Collection[Permission] | None = None
+) -> Member:
     """Return a member who has yet to join_company or to start_company."""
-    return Member(id=uuid4(), email=email, name=name, skills=[], role=role, active=True, created_at=now)
+    member = Member(id=uuid4(), email=email, name=name, skills=[], active=True, created_at=now)
+    set_role(member, role, permissions)
+    return member
+
+
+def set_role(member: Member, role: Role, permissions: Collection[Permission] | None = None) -> None:
+    """Without `permissions`, staff get `billing`."""
+    if permissions is None:
+        permissions = [Permission.BILLING] if role == Role.STAFF else []
+    if permissions and role != Role.STAFF:
+        raise PermissionsWithoutStaffRoleError(f"permissions must be empty for role={role}")
+    member.role = role
+    member.permissions = list(Permission if Permission.ADMIN in permissions else set(permissions))
 
 
 def start_company(member: Member, *, name: str | None) -> Company:

@@ -12,6 +12,7 @@ from portico.models.booking import Booking
 from portico.models.guest import Guest
 from portico.models.invoice import Invoice
 from portico.models.mail_notice import MailNotice
+from portico.models.member import Permission
 from portico.models.phone_message import PhoneMessage
 from portico.models.subscription import PendingItem, Subscription
 from portico.models.usage import UsageEntry
@@ -52,8 +53,8 @@ async def get_own_document(
 async def get_visible_document(
     db: AsyncSession, model: type[DocumentT], document_id: UUID, *, actor: Actor
 ) -> DocumentT:
-    """Like get_own_document, but staff get any company's."""
-    if actor.is_staff:
+    """Like get_own_document, but staff with `billing` get any company's."""
+    if actor.has_permission(Permission.BILLING):
         return await get_record(db, model, document_id)
     return await get_own_document(db, model, document_id, actor=actor)
 

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.core.pagination import fetch_page
@@ -19,6 +20,7 @@ from portico.schemas.community.reports import (
     ReportStatus,
     SubmittedReport,
 )
+from portico.services.audit import audit_log
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
 from portico.services.common.members import SUMMARY_COLUMNS
@@ -92,6 +94,7 @@ async def list_reports(
 async def resolve_report(db: AsyncSession, *, actor: Actor, report_id: UUID) -> ReportResponse:
     report = await get_reviewable_report(db, actor=actor, report_id=report_id)
     report.resolved_at = report.resolved_at or actor.now
+    await audit_log.add_event(db, actor, AuditAction.REPORT_RESOLVED, report)
     publish_report_change(db)
     return ReportResponse.model_validate(report)
 
@@ -99,6 +102,7 @@ async def resolve_report(db: AsyncSession, *, actor: Actor, report_id: UUID) -> 
 async def reopen_report(db: AsyncSession, *, actor: Actor, report_id: UUID) -> ReportResponse:
     report = await get_reviewable_report(db, actor=actor, report_id=report_id)
     report.resolved_at = None
+    await audit_log.add_event(db, actor, AuditAction.REPORT_REOPENED, report)
     publish_report_change(db)
     return ReportResponse.model_validate(report)
 

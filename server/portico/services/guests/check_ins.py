@@ -3,18 +3,21 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, DeepLink, ErrorCode
 from portico.core.errors import ConflictError
 from portico.models.guest import Guest, GuestStatus
 from portico.models.member import Member
 from portico.models.plan import ServiceCode
+from portico.models.usage import UsageEntry
 from portico.schemas.guests.guests import CheckInRequest, GuestResponse
+from portico.services.audit import audit_log
 from portico.services.common import events, locks
 from portico.services.common.actor import Actor
 from portico.services.guests import guest_prices
 from portico.services.notifications import outbox
 from portico.services.notifications.outbox import EmailContent, PushContent
-from portico.services.usage import added_overage, usage_entries
+from portico.services.usage import added_overage, invoiced_usage, usage_entries
 
 
 class GuestNotExpectedError(ConflictError):
@@ -51,6 +54,7 @@ async def check_in_guest(
         description=guest.name,
     )
     notify_host(db, actor=actor, host=host, guest=guest)
+    await audit_log.add_event(db, actor, AuditAction.GUEST_CHECKED_IN, guest)
     events.publish_change(db, ChangeEvent.GUEST, member_id=host.id)
     return GuestResponse.model_validate(guest)
 
@@ -72,9 +76,11 @@ async def undo_check_in(db: AsyncSession, *, actor: Actor, guest_id: UUID) -> Gu
         return GuestResponse.model_validate(guest)
     if actor.center.get_date(guest.checked_in_at) != actor.today:
         raise CheckInNotTodayError(f"guest_id={guest_id} checked in before {actor.today}")
+    await invoiced_usage.authorize_deletion(db, actor, UsageEntry.source_id == guest.id)
     guest.status = GuestStatus.EXPECTED
     guest.checked_in_at = None
     await usage_entries.delete_entries(db, source_id=guest.id)
     await outbox.withdraw_notifications(db, source_id=guest.id)
+    await audit_log.add_event(db, actor, AuditAction.CHECK_IN_UNDONE, guest)
     events.publish_change(db, ChangeEvent.GUEST, member_id=guest.member_id)
     return GuestResponse.model_validate(guest)

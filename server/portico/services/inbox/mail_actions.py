@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ErrorCode
 from portico.core.errors import ConflictError, RuleError
 from portico.models.mail_notice import MailAction, MailNotice, MailStatus
@@ -13,6 +14,7 @@ from portico.schemas.inbox.mail_notices import (
     MailNoticeResponse,
     TrackingNumberRequest,
 )
+from portico.services.audit import audit_log
 from portico.services.common import locks, members
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
@@ -96,6 +98,9 @@ async def complete_action(
     inbox_notifications.notify_completion(
         db, actor=actor, member=member, notice=notice, action=request.action
     )
+    await audit_log.add_event(
+        db, actor, AuditAction.MAIL_REQUEST_COMPLETED, notice, requested_action=request.action
+    )
     mail_notices.publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)
 
@@ -113,5 +118,6 @@ async def set_tracking_number(
         mail_notices.mark_unread(notice, now=actor.now)
         member = await members.get_member(db, member_id=notice.member_id)
         inbox_notifications.notify_tracking_number(db, actor=actor, member=member, notice=notice)
+    await audit_log.add_event(db, actor, AuditAction.TRACKING_NUMBER_CHANGED, notice)
     mail_notices.publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)

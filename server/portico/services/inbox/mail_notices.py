@@ -7,18 +7,21 @@ from uuid import UUID
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.core.search import normalize_search_text
 from portico.models.mail_notice import MailAction, MailNotice, MailStatus, MailType
 from portico.models.plan import ServiceCode
+from portico.models.usage import UsageEntry
 from portico.schemas.inbox.mail_notices import MailNoticeRequest, MailNoticeResponse
+from portico.services.audit import audit_log
 from portico.services.common import events, locks, photos
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
 from portico.services.inbox import cancelled_requests, inbox_notifications
 from portico.services.notifications import outbox
-from portico.services.usage import usage_entries
+from portico.services.usage import invoiced_usage, usage_entries
 
 
 class MailClosedError(ConflictError):
@@ -37,6 +40,7 @@ async def create_notice(db: AsyncSession, *, actor: Actor, request: MailNoticeRe
     await db.flush()
     await add_usage_entry(db, actor=actor, notice=notice)
     inbox_notifications.notify_mail(db, actor=actor, member=member, notice=notice)
+    await audit_log.add_event(db, actor, AuditAction.MAIL_LOGGED, notice)
     publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)
 
@@ -46,6 +50,9 @@ async def update_notice(
 ) -> MailNoticeResponse:
     notice = await locks.lock_record(db, MailNotice, notice_id, new_owner_id=request.member_id)
     advance_version(notice, request)
+    old_values = audit_log.read_values(notice)
+    if request.member_id != notice.member_id:
+        await invoiced_usage.authorize_deletion(db, actor, UsageEntry.source_id == notice.id)
     await usage_entries.delete_entries(db, source_id=notice.id)
     if (notice.type, notice.sender) != (request.type, request.sender):
         mark_unread(notice, now=actor.now)
@@ -54,6 +61,7 @@ async def update_notice(
     if request.member_id != notice.member_id:
         await reassign_notice(db, actor=actor, notice=notice, member_id=request.member_id)
     await add_usage_entry(db, actor=actor, notice=notice)
+    await audit_log.add_event(db, actor, AuditAction.MAIL_UPDATED, notice, old_values=old_values)
     return MailNoticeResponse.model_validate(notice)
 
 
@@ -80,12 +88,14 @@ async def reassign_notice(db: AsyncSession, *, actor: Actor, notice: MailNotice,
     publish_change(db, notice)
 
 
-async def delete_notice(db: AsyncSession, *, notice_id: UUID) -> None:
+async def delete_notice(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> None:
     notice = await locks.lock_record(db, MailNotice, notice_id)
+    await invoiced_usage.authorize_deletion(db, actor, UsageEntry.source_id == notice.id)
     await outbox.withdraw_notifications(db, source_id=notice.id)
     await usage_entries.delete_entries(db, source_id=notice.id)
     await db.delete(notice)
     await photos.delete_photos(db, photo_ids=[notice.photo_id, *notice.scan_photo_ids])
+    await audit_log.add_event(db, actor, AuditAction.MAIL_DELETED, notice)
     publish_change(db, notice)
 
 
@@ -118,17 +128,19 @@ async def mark_collected(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> 
         cancelled_requests.cancel_request(notice, now=actor.now)
         notice.status = MailStatus.COLLECTED
         notice.closed_at = actor.now
+        await audit_log.add_event(db, actor, AuditAction.MAIL_COLLECTED, notice)
         publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)
 
 
-async def undo_collection(db: AsyncSession, *, notice_id: UUID) -> MailNoticeResponse:
+async def undo_collection(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> MailNoticeResponse:
     notice = await locks.lock_record(db, MailNotice, notice_id)
     if notice.status != MailStatus.WAITING:
         check_status(notice, MailStatus.COLLECTED)
         notice.status = MailStatus.WAITING
         notice.closed_at = None
         cancelled_requests.restore_request(notice)
+        await audit_log.add_event(db, actor, AuditAction.MAIL_REOPENED, notice)
         publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)
 

@@ -1,16 +1,17 @@
 """A notice's photo and its scan pages."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ErrorCode
 from portico.core.errors import NotFoundError, RuleError
 from portico.core.images import Renditions
 from portico.models.mail_notice import MailAction, MailNotice
 from portico.schemas.inbox.mail_notices import MailNoticeResponse
+from portico.services.audit import audit_log
 from portico.services.common import locks, photos
 from portico.services.common.actor import Actor
 from portico.services.common.photos import PhotoSize
@@ -24,15 +25,18 @@ class TooManyScanPagesError(RuleError):
     code = ErrorCode.TOO_MANY_SCAN_PAGES
 
 
-async def set_photo(db: AsyncSession, *, notice_id: UUID, renditions: Renditions) -> MailNoticeResponse:
+async def set_photo(
+    db: AsyncSession, *, actor: Actor, notice_id: UUID, renditions: Renditions
+) -> MailNoticeResponse:
     notice = await locks.lock_record(db, MailNotice, notice_id)
     await photos.replace_photo(db, owner=notice, renditions=renditions)
+    await audit_log.add_event(db, actor, AuditAction.MAIL_PHOTOS_CHANGED, notice)
     mail_notices.publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)
 
 
 async def add_scan_page(
-    db: AsyncSession, *, notice_id: UUID, renditions: Renditions, now: datetime
+    db: AsyncSession, *, actor: Actor, notice_id: UUID, renditions: Renditions
 ) -> MailNoticeResponse:
     notice = await locks.lock_record(db, MailNotice, notice_id)
     page_ids = notice.scan_photo_ids
@@ -45,19 +49,21 @@ async def add_scan_page(
         raise TooManyScanPagesError(
             f"mail_notice_id={notice.id} is at the limit of {MAX_SCAN_PAGE_COUNT} pages"
         )
-    set_scan_pages(db, notice, [*page_ids, await photos.create_photo(db, renditions=renditions)], now=now)
+    await set_scan_pages(
+        db, notice, [*page_ids, await photos.create_photo(db, renditions=renditions)], actor=actor
+    )
     return MailNoticeResponse.model_validate(notice)
 
 
 async def replace_scan_page(
-    db: AsyncSession, *, notice_id: UUID, photo_id: UUID, renditions: Renditions, now: datetime
+    db: AsyncSession, *, actor: Actor, notice_id: UUID, photo_id: UUID, renditions: Renditions
 ) -> MailNoticeResponse:
     """Give the page a new id, because phones cache a photo by its URL."""
     notice = await locks.lock_record(db, MailNotice, notice_id)
     page_ids = list(notice.scan_photo_ids)
     if photo_id in page_ids:
         page_ids[page_ids.index(photo_id)] = await photos.create_photo(db, renditions=renditions)
-        set_scan_pages(db, notice, page_ids, now=now)
+        await set_scan_pages(db, notice, page_ids, actor=actor)
         await photos.delete_photos(db, photo_ids=[photo_id])
     # A retry after a lost response names the page that it has already replaced.
     elif not await photos.has_same_content(db, photo_ids=page_ids, renditions=renditions):
@@ -65,14 +71,17 @@ async def replace_scan_page(
     return MailNoticeResponse.model_validate(notice)
 
 
-def set_scan_pages(db: AsyncSession, notice: MailNotice, page_ids: list[UUID], *, now: datetime) -> None:
+async def set_scan_pages(db: AsyncSession, notice: MailNotice, page_ids: list[UUID], *, actor: Actor) -> None:
     notice.scan_photo_ids = page_ids
     if notice.scanned_at:
-        mail_notices.mark_unread(notice, now=now)
+        mail_notices.mark_unread(notice, now=actor.now)
+    await audit_log.add_event(db, actor, AuditAction.MAIL_PHOTOS_CHANGED, notice)
     mail_notices.publish_change(db, notice)
 
 
-async def delete_photo(db: AsyncSession, *, notice_id: UUID, photo_id: UUID) -> MailNoticeResponse:
+async def delete_photo(
+    db: AsyncSession, *, actor: Actor, notice_id: UUID, photo_id: UUID
+) -> MailNoticeResponse:
     """Delete the notice's photo or a scan page. Without its last page, the mail counts as not scanned."""
     notice = await locks.lock_record(db, MailNotice, notice_id)
     if photo_id == notice.photo_id:
@@ -84,6 +93,7 @@ async def delete_photo(db: AsyncSession, *, notice_id: UUID, photo_id: UUID) -> 
     else:
         raise NotFoundError(f"mail_notice_id={notice.id} has no photo_id={photo_id}")
     await photos.delete_photos(db, photo_ids=[photo_id])
+    await audit_log.add_event(db, actor, AuditAction.MAIL_PHOTOS_CHANGED, notice)
     mail_notices.publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)
 

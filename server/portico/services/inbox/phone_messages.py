@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.core.pagination import fetch_page
@@ -17,6 +18,7 @@ from portico.schemas.inbox.phone_messages import (
     PhoneMessageResponse,
     ReplyRequest,
 )
+from portico.services.audit import audit_log
 from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
@@ -76,6 +78,7 @@ async def create_message(
     db.add(message)
     await db.flush()
     inbox_notifications.notify_phone_message(db, actor=actor, member=member, message=message)
+    await audit_log.add_event(db, actor, AuditAction.CALL_LOGGED, message)
     publish_change(db, message)
     return PhoneMessageResponse.model_validate(message)
 
@@ -92,6 +95,7 @@ async def update_message(
     publish_change(db, message)
     if request.member_id != message.member_id:
         await reassign_message(db, actor=actor, message=message, member_id=request.member_id)
+    await audit_log.add_event(db, actor, AuditAction.CALL_UPDATED, message)
     return PhoneMessageResponse.model_validate(message)
 
 
@@ -105,10 +109,11 @@ async def reassign_message(db: AsyncSession, *, actor: Actor, message: PhoneMess
     publish_change(db, message)
 
 
-async def delete_message(db: AsyncSession, *, message_id: UUID) -> None:
+async def delete_message(db: AsyncSession, *, actor: Actor, message_id: UUID) -> None:
     message = await locks.lock_record(db, PhoneMessage, message_id)
     await outbox.withdraw_notifications(db, source_id=message.id)
     await db.delete(message)
+    await audit_log.add_event(db, actor, AuditAction.CALL_DELETED, message)
     publish_change(db, message)
 
 
@@ -143,13 +148,15 @@ async def mark_reply_done(
         raise ReplyChangedError(f"text is not the current reply to phone_message_id={message.id}")
     if message.reply_done_at is None:
         message.reply_done_at = actor.now
+        await audit_log.add_event(db, actor, AuditAction.REPLY_COMPLETED, message)
         publish_change(db, message)
     return PhoneMessageResponse.model_validate(message)
 
 
-async def reopen_reply(db: AsyncSession, *, message_id: UUID) -> PhoneMessageResponse:
+async def reopen_reply(db: AsyncSession, *, actor: Actor, message_id: UUID) -> PhoneMessageResponse:
     message = await locks.lock_record(db, PhoneMessage, message_id)
     message.reply_done_at = None
+    await audit_log.add_event(db, actor, AuditAction.REPLY_REOPENED, message)
     publish_change(db, message)
     return PhoneMessageResponse.model_validate(message)
 

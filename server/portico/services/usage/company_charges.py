@@ -1,18 +1,20 @@
 """The subscriptions and pending items that staff edit on a company's page."""
 
 from datetime import date
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.database import translate_violation
 from portico.core.dates import add_months
 from portico.core.errors import ConflictError, RuleError
 from portico.core.money import round_money
 from portico.models.invoice_line import InvoiceLine
-from portico.models.member import Member
+from portico.models.member import Member, Permission
 from portico.models.subscription import UNIQUE_SUGGESTION_CONSTRAINT, PendingItem, Subscription
 from portico.schemas.common.base import EditRequest
 from portico.schemas.usage.charges import (
@@ -24,6 +26,7 @@ from portico.schemas.usage.charges import (
     SubscriptionResponse,
     SubscriptionUpdate,
 )
+from portico.services.audit import audit_log
 from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
@@ -74,9 +77,10 @@ async def create_monthly_item(
     db: AsyncSession, *, actor: Actor, company_id: UUID, request: SubscriptionRequest
 ) -> SubscriptionResponse:
     company = await locks.lock_company(db, company_id=company_id)
-    return await save_subscription(
-        db, actor=actor, subscription=Subscription(company_id=company.id, **dict(request))
-    )
+    subscription = Subscription(company_id=company.id, **dict(request))
+    response = await save_subscription(db, actor=actor, subscription=subscription)
+    await audit_log.add_event(db, actor, AuditAction.MONTHLY_ITEM_CREATED, subscription)
+    return response
 
 
 async def update_subscription(
@@ -84,9 +88,14 @@ async def update_subscription(
 ) -> SubscriptionResponse:
     subscription = await lock_subscription(db, subscription_id=subscription_id)
     advance_version(subscription, request)
+    old_values = audit_log.read_values(subscription)
     for field_name, value in request.model_dump().items():
         setattr(subscription, field_name, value)
-    return await save_subscription(db, actor=actor, subscription=subscription)
+    response = await save_subscription(db, actor=actor, subscription=subscription)
+    await audit_log.add_event(
+        db, actor, AuditAction.SUBSCRIPTION_UPDATED, subscription, old_values=old_values
+    )
+    return response
 
 
 async def remove_subscription(db: AsyncSession, *, actor: Actor, subscription_id: UUID) -> None:
@@ -95,6 +104,7 @@ async def remove_subscription(db: AsyncSession, *, actor: Actor, subscription_id
     advance_version(subscription, EditRequest())
     subscription.end_date = subscription.start_date - subscriptions.ONE_DAY
     await update_member_plan(db, actor=actor, member_id=subscription.member_id)
+    await audit_log.add_event(db, actor, AuditAction.SUBSCRIPTION_REMOVED, subscription)
     events.publish_company_change(db, ChangeEvent.COMPANY, company_id=subscription.company_id)
 
 
@@ -171,33 +181,46 @@ async def create_pending_item(
     item = PendingItem(company_id=company.id, created_at=actor.now, suggestion_key=request.suggestion_key)
     duplicate_error = SuggestionAlreadyAddedError(f"suggestionKey={item.suggestion_key} has a pending item")
     with translate_violation(UNIQUE_SUGGESTION_CONSTRAINT, duplicate_error):
-        return await save_pending_item(db, actor=actor, item=item, request=request)
+        await save_pending_item(db, actor=actor, item=item, request=request)
+    await audit_log.add_event(db, actor, AuditAction.PENDING_ITEM_CREATED, item)
+    return build_item_response(item, actor)
 
 
 async def update_pending_item(
     db: AsyncSession, *, actor: Actor, item_id: UUID, request: PendingItemUpdate
 ) -> PendingItemResponse:
-    item = await lock_uninvoiced_item(db, item_id=item_id)
+    item = await lock_editable_item(db, actor=actor, item_id=item_id)
     advance_version(item, request)
-    return await save_pending_item(db, actor=actor, item=item, request=request)
+    old_values = audit_log.read_values(item)
+    await save_pending_item(db, actor=actor, item=item, request=request)
+    await audit_log.add_event(db, actor, AuditAction.PENDING_ITEM_UPDATED, item, old_values=old_values)
+    return build_item_response(item, actor)
 
 
-async def delete_pending_item(db: AsyncSession, *, item_id: UUID) -> None:
-    item = await lock_uninvoiced_item(db, item_id=item_id)
+async def delete_pending_item(db: AsyncSession, *, actor: Actor, item_id: UUID) -> None:
+    item = await lock_editable_item(db, actor=actor, item_id=item_id)
     await db.delete(item)
+    await audit_log.add_event(db, actor, AuditAction.PENDING_ITEM_DELETED, item)
     events.publish_company_change(db, ChangeEvent.COMPANY, company_id=item.company_id)
 
 
-async def lock_uninvoiced_item(db: AsyncSession, *, item_id: UUID) -> PendingItem:
+async def lock_editable_item(db: AsyncSession, *, actor: Actor, item_id: UUID) -> PendingItem:
     item = await locks.lock_company_record(db, PendingItem, item_id)
+    authorize_price(actor, item.unit_price)
     if await db.scalar(select(PendingItem.id).where(PendingItem.id == item_id, match_invoiced_items())):
         raise PendingItemInvoicedError(f"pending_item_id={item_id} is on a document that is not void")
     return item
 
 
+def authorize_price(actor: Actor, unit_price: Decimal) -> None:
+    if unit_price < 0:
+        actor.require_permission(Permission.BILLING)
+
+
 async def save_pending_item(
     db: AsyncSession, *, actor: Actor, item: PendingItem, request: ItemRequest
-) -> PendingItemResponse:
+) -> None:
+    authorize_price(actor, request.unit_price)
     item.description, item.quantity, item.unit_price = (
         request.description,
         request.quantity,
@@ -206,7 +229,6 @@ async def save_pending_item(
     db.add(item)
     await db.flush()
     events.publish_company_change(db, ChangeEvent.COMPANY, company_id=item.company_id)
-    return build_item_response(item, actor)
 
 
 def build_item_response(item: PendingItem, actor: Actor) -> PendingItemResponse:

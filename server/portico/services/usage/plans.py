@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.database import select_count
 from portico.core.errors import ConflictError, RuleError
@@ -11,6 +12,7 @@ from portico.core.money import ZERO
 from portico.models.member import Member
 from portico.models.plan import Allowance, Plan, ServiceCode
 from portico.schemas.usage.plans import AllowanceRequest, PlanPage, PlanRequest, PlanResponse
+from portico.services.audit import audit_log
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
@@ -59,9 +61,12 @@ async def get_unarchived_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
     return plan
 
 
-async def create_plan(db: AsyncSession, *, request: PlanRequest) -> PlanResponse:
+async def create_plan(db: AsyncSession, *, actor: Actor, request: PlanRequest) -> PlanResponse:
     await locks.lock_plans(db)
-    return await save_plan(db, plan=Plan(), request=request)
+    plan = Plan()
+    response = await save_plan(db, plan=plan, request=request)
+    await audit_log.add_event(db, actor, AuditAction.PLAN_CREATED, plan, allowances=response.allowances)
+    return response
 
 
 async def update_plan(db: AsyncSession, *, actor: Actor, plan_id: UUID, request: PlanRequest) -> PlanResponse:
@@ -69,9 +74,13 @@ async def update_plan(db: AsyncSession, *, actor: Actor, plan_id: UUID, request:
     plan = await records.get_record(db, Plan, plan_id)
     advance_version(plan, request)
     [old_plan] = (await list_plans(db, Plan.id == plan.id)).items
+    old_values = audit_log.read_values(plan, allowances=old_plan.allowances)
     new_plan = await save_plan(db, plan=plan, request=request)
     if new_plan.model_dump(include=TERM_FIELDS) != old_plan.model_dump(include=TERM_FIELDS):
         await subscriptions.apply_plan_edit(db, actor=actor, plan=plan)
+    await audit_log.add_event(
+        db, actor, AuditAction.PLAN_UPDATED, plan, old_values=old_values, allowances=new_plan.allowances
+    )
     return new_plan
 
 

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError, RuleError
 from portico.core.pagination import fetch_page
@@ -16,8 +17,10 @@ from portico.models.member import Member
 from portico.models.plan import ServiceCode
 from portico.models.usage import UsageEntry
 from portico.schemas.usage.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse
+from portico.services.audit import audit_log
 from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
+from portico.services.usage import invoiced_usage
 
 SORT_KEY = (UsageEntry.occurred_at, UsageEntry.id)
 
@@ -139,13 +142,15 @@ async def record_entry(db: AsyncSession, *, actor: Actor, request: UsageEntryReq
         source_id=None,
         description=request.description,
     )
-    await db.flush()
+    await audit_log.add_event(db, actor, AuditAction.USAGE_RECORDED, entry)
     return UsageEntryResponse(**vars(entry), member_name=member.name, recorded_by_name=actor.member.name)
 
 
-async def delete_recorded_entry(db: AsyncSession, *, entry_id: UUID) -> None:
+async def delete_recorded_entry(db: AsyncSession, *, actor: Actor, entry_id: UUID) -> None:
     entry = await locks.lock_record(db, UsageEntry, entry_id)
     if entry.source_id:
         raise AutomaticEntryError(f"usage_entry_id={entry_id} is deleted with source_id={entry.source_id}")
+    await invoiced_usage.authorize_deletion(db, actor, UsageEntry.id == entry.id)
     await db.delete(entry)
+    await audit_log.add_event(db, actor, AuditAction.USAGE_DELETED, entry)
     events.publish_company_change(db, ChangeEvent.USAGE, company_id=entry.company_id)

@@ -2,6 +2,8 @@
 
 import re
 from dataclasses import dataclass
+from fnmatch import fnmatchcase
+from uuid import uuid4
 
 from portico.app import create_http_app
 
@@ -24,6 +26,13 @@ class Operation:
     @property
     def is_desk(self):
         return self.path.startswith("/desk/")
+
+    @property
+    def is_write(self):
+        return self.method != "GET" and not self.path.endswith("/preview")
+
+    def matches_any(self, label_patterns):
+        return any(fnmatchcase(self.label, pattern) for pattern in label_patterns)
 
     @property
     def definition(self):
@@ -60,3 +69,12 @@ OPERATIONS = [
     for method in path_item
 ]
 PRIVATE_OPERATIONS = [operation for operation in OPERATIONS if operation.label not in PUBLIC_LABELS]
+
+
+async def list_accessible_labels(client, operations, *, refusal_status):
+    labels = set()
+    for operation in operations:
+        url = operation.path.format(**dict.fromkeys(operation.path_parameter_names, uuid4()))
+        if (await client.request(operation.method, url)).status_code != refusal_status:
+            labels.add(operation.label)
+    return labels

@@ -74,13 +74,13 @@ async def create_subscription(context):
     return await post_record(context.staff_client, path, DISCOUNT_ITEM | {"startDate": TOMORROW})
 
 
-async def create_pending_item(context):
+async def create_pending_item(context, unit_price="5.00"):
     path = f"/desk/companies/{context.owner.company_id}/pending-items"
-    return await post_record(context.staff_client, path, DISCOUNT_ITEM)
+    return await post_record(context.staff_client, path, DISCOUNT_ITEM | {"unitPrice": unit_price})
 
 
 async def create_credit_note(context):
-    await create_pending_item(context)
+    await create_pending_item(context, "-5.00")
     return await post_record(
         context.staff_client, "/desk/invoices", build_invoice_request(context.owner, lines=[])
     )
@@ -125,7 +125,10 @@ async def create_room_block(context):
 
 async def create_guest(context):
     body = {"name": "Marcus Webb", "expectedAt": "2027-01-20T14:30:00-05:00"}
-    return await post_record(context.owner_client, "/guests", body)
+    guest_id = await post_record(context.owner_client, "/guests", body)
+    if context.operation.label == "DELETE /desk/guests/{guestId}/check-in":
+        await context.staff_client.post(f"/desk/guests/{guest_id}/check-in")
+    return guest_id
 
 
 async def create_phone_message(context):
@@ -143,6 +146,9 @@ async def create_mail_notice(context):
     if context.operation.label == "POST /mail-notices/{mailNoticeId}/request":
         return notice_id
     mail_path = f"/mail-notices/{notice_id}"
+    if context.operation.path.endswith("/reopen"):
+        await context.staff_client.post(f"/desk{mail_path}/collect")
+        return notice_id
     if context.operation.path.endswith("/tracking-number"):
         await create_request(context.owner_client, mail_path, FORWARD)
         await complete_request(context.staff_client, mail_path, FORWARD)

@@ -1,29 +1,33 @@
-"""Generated from the OpenAPI document: a new route is private and owner-only unless it is listed."""
+"""Generated from the OpenAPI document, with the expectations of access_rules.py."""
 
+import re
 from dataclasses import replace
-from uuid import uuid4
 
 import pytest
 from fastapi.routing import iter_route_contexts
 
 from portico.app import create_http_app
-from tests.common.api.operations import OPENAPI_DOCUMENT, OPERATIONS, PRIVATE_OPERATIONS, PUBLIC_LABELS
+from tests.common.api.access_rules import (
+    BILLING_FIELDS_BY_LABEL,
+    EVERYONE_PATTERNS,
+    list_allowed_callers,
+    list_refused_callers,
+)
+from tests.common.api.operations import (
+    OPENAPI_DOCUMENT,
+    OPERATIONS,
+    PRIVATE_OPERATIONS,
+    PUBLIC_LABELS,
+    list_accessible_labels,
+)
 
 UNDOCUMENTED_PATHS = {"/", "/open/{deep_link:path}", "/openapi.json"}
-# Their ids name a record of the center, or select among the caller's own records.
-SHARED_LABELS = {
-    "GET /center/logos/{photoId}",
-    "GET /rooms/{roomId}/photos/{photoId}",
-    "GET /conversations/{memberId}/messages",
-    "DELETE /blocks/{memberId}",
-}
 
-DESK_OPERATIONS = [operation for operation in OPERATIONS if operation.is_desk]
 MEMBER_OPERATIONS = [operation for operation in PRIVATE_OPERATIONS if not operation.is_desk]
 OWNER_OPERATIONS = [
     operation
     for operation in MEMBER_OPERATIONS
-    if operation.path_parameter_names and operation.label not in SHARED_LABELS
+    if operation.path_parameter_names and not operation.matches_any(EVERYONE_PATTERNS)
 ]
 LIST_OPERATIONS = [
     operation
@@ -31,20 +35,40 @@ LIST_OPERATIONS = [
     if operation.method == "GET" and not operation.path_parameter_names
 ]
 NESTED_OPERATIONS = [operation for operation in OPERATIONS if len(operation.path_parameter_names) > 1]
+ALLOWED_CALLS = [
+    (operation, name) for operation in PRIVATE_OPERATIONS for name in list_allowed_callers(operation)
+]
+
+
+def remove_billing_fields(example):
+    field_names = BILLING_FIELDS_BY_LABEL.get(example.operation.label)
+    if not field_names:
+        return example
+    return replace(
+        example, body={name: value for name, value in example.body.items() if name not in field_names}
+    )
+
+
+async def create_caller_client(factory, caller_name, *, owner):
+    if caller_name == "owner":
+        return await factory.create_client(owner)
+    options_by_caller = {
+        "member": {},
+        "colleague": {"colleague": owner},
+        "billing_contact": {"colleague": owner},
+        "receptionist": {"role": "staff", "permissions": []},
+        "bookkeeper": {"role": "staff", "permissions": ["billing"]},
+        "admin": {"role": "staff", "permissions": ["admin"]},
+    }
+    caller = await factory.create_member(**options_by_caller[caller_name])
+    if caller_name == "billing_contact":
+        await factory.update_record(caller, is_billing_contact=True)
+    return await factory.create_client(caller)
 
 
 @pytest.fixture
 async def other_client(factory):
     return await factory.create_client(await factory.create_member())
-
-
-async def list_accessible_labels(client, operations, *, refusal_status):
-    labels = set()
-    for operation in operations:
-        url = operation.path.format(**dict.fromkeys(operation.path_parameter_names, uuid4()))
-        if (await client.request(operation.method, url)).status_code != refusal_status:
-            labels.add(operation.label)
-    return labels
 
 
 def test_only_listed_paths_are_missing_from_document():
@@ -63,17 +87,25 @@ async def test_revoked_token_reaches_only_public_routes(staff_client):
     assert await list_accessible_labels(staff_client, OPERATIONS, refusal_status=401) == PUBLIC_LABELS
 
 
-async def test_member_reaches_no_desk_route(member_client):
-    assert await list_accessible_labels(member_client, DESK_OPERATIONS, refusal_status=403) == set()
+@pytest.mark.parametrize(
+    "operation", [operation for operation in PRIVATE_OPERATIONS if list_refused_callers(operation)], ids=str
+)
+async def test_route_refuses_other_callers(operation, example, factory, member):
+    statuses = {
+        name: (await example.send(await create_caller_client(factory, name, owner=member))).status_code
+        for name in list_refused_callers(operation)
+    }
+
+    assert statuses == dict.fromkeys(statuses, 403 if operation.is_desk else 404)
 
 
-@pytest.mark.parametrize("operation", OWNER_OPERATIONS, ids=str)
-async def test_record_is_found_only_by_its_owner(example, other_client, member_client):
-    other_response = await example.send(other_client)
-    owner_response = await example.send(member_client)
+@pytest.mark.parametrize(("operation", "caller_name"), ALLOWED_CALLS, ids=str)
+async def test_route_accepts_allowed_caller(operation, caller_name, example, factory, member):
+    request = remove_billing_fields(example) if caller_name == "receptionist" else example
 
-    assert other_response.status_code == 404
-    assert owner_response.status_code == example.operation.success_status, owner_response.text
+    response = await request.send(await create_caller_client(factory, caller_name, owner=member))
+
+    assert response.status_code == operation.success_status, response.text
 
 
 @pytest.mark.parametrize("operation", NESTED_OPERATIONS, ids=str)
@@ -94,3 +126,20 @@ async def test_no_list_holds_record_of_another_member(examples, other_client):
 
         assert response.is_success, operation.label
         assert [record_id for record_id in owned_ids if record_id in response.text] == [], operation.label
+
+
+async def test_receptionist_reads_no_invoice_or_balance(factory, member, examples, receptionist_client):
+    invoice = await factory.create_invoice(member)
+    await factory.update_record(invoice, status="overdue")
+    owner_ids = {"companyId": member.company_id, "memberId": member.id}
+
+    for operation in PRIVATE_OPERATIONS:
+        if not operation.is_write:
+            example = await examples.create_request(operation)
+            response = await replace(example, path_parameters=example.path_parameters | owner_ids).send(
+                receptionist_client
+            )
+
+            assert not re.search(
+                r'INV-\d|"(balance|credit|deposit|overdueAmount)":"(?!0\.00)', response.text
+            ), operation.label

@@ -26,6 +26,7 @@ from portico.models.member import Member
 from portico.services.billing.payments.reconciliation import reconcile_payments
 from portico.services.billing.runs import billing_runs
 from portico.services.common.center import get_center
+from tests.common.api.operations import OPERATIONS, list_accessible_labels
 from tests.support.companies import list_amounts, send_json, update_member
 from tests.support.factory import Factory
 from tests.support.outbox import run_job_after
@@ -105,6 +106,20 @@ def get_charges(invoice):
     """Omit each line's `month`, which 1.0.0 left null for the next fee."""
     names = ("description", "quantity", "unitPrice", "amount")
     return [[line[name] for name in names] for line in invoice["lines"]], invoice["total"]
+
+
+async def test_existing_staff_reach_every_desk_route(staff_client):
+    desk_operations = [operation for operation in OPERATIONS if operation.is_desk]
+
+    labels = await list_accessible_labels(staff_client, desk_operations, refusal_status=403)
+
+    assert labels == {operation.label for operation in desk_operations}
+
+
+async def test_only_existing_staff_get_permissions(factory):
+    rights = {(member.role, *member.permissions) for member in await factory.list_records(Member)}
+
+    assert rights == {("member",), ("staff", "billing", "admin")}
 
 
 async def test_invoices_are_unchanged(staff_client):

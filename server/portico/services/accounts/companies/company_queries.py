@@ -10,7 +10,7 @@ from portico.core.pagination import AnySelect, fetch_page
 from portico.core.search import match_all_words
 from portico.models.company import Company
 from portico.models.invoice import IS_OPEN, IS_OVERDUE, Invoice
-from portico.models.member import Member
+from portico.models.member import Member, Permission
 from portico.models.plan import Plan
 from portico.models.subscription import Subscription
 from portico.schemas.accounts.companies import CompanyGroup, CompanyPage, CompanyResponse
@@ -70,8 +70,10 @@ def match_companies(query: str) -> ColumnElement[bool]:
 
 
 async def list_companies(
-    db: AsyncSession, *, group: CompanyGroup, query: str, cursor: str | None
+    db: AsyncSession, *, actor: Actor, group: CompanyGroup, query: str, cursor: str | None
 ) -> CompanyPage:
+    if group == "overdue":
+        actor.require_permission(Permission.BILLING)
     statement = select_companies().where(GROUP_CONDITIONS[group], match_companies(query))
     page = await fetch_page(
         db, statement, sort_key=(Company.sort_name, Company.id), cursor=cursor, descending=False

@@ -6,12 +6,14 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent
 from portico.core.pagination import fetch_page
 from portico.models.company import Company, CompanyTodo, TodoReason
 from portico.models.member import Member
 from portico.schemas.accounts.companies import CompanyTodoPage, CompanyTodoResponse
 from portico.services.accounts.companies import company_queries
+from portico.services.audit import audit_log
 from portico.services.billing.credit import credit_ledger
 from portico.services.common import events, locks
 from portico.services.common.actor import Actor
@@ -59,7 +61,7 @@ async def review_billing_contacts(db: AsyncSession, *, actor: Actor, company_id:
 
 async def has_open_amounts(db: AsyncSession, *, actor: Actor, company_id: UUID) -> bool:
     company = await company_queries.get_company(db, actor=actor, company_id=company_id)
-    return bool(company.balance or company.credit or company.next_invoice.lines)
+    return bool(company.balance or company.credit or (company.next_invoice and company.next_invoice.lines))
 
 
 async def list_todos(db: AsyncSession, *, actor: Actor, cursor: str | None) -> CompanyTodoPage:
@@ -93,4 +95,5 @@ async def complete_todos(db: AsyncSession, *, actor: Actor, company_id: UUID) ->
     await db.execute(
         delete(CompanyTodo).where(CompanyTodo.company_id == company.id, CompanyTodo.due_date <= actor.today)
     )
+    await audit_log.add_event(db, actor, AuditAction.COMPANY_REVIEWED, company)
     events.publish_event(db, ChangeEvent.COMPANY, channels=[events.STAFF_CHANNEL])

@@ -9,8 +9,10 @@ from sqlalchemy import Text, any_, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.dates import add_months
 from portico.core.money import ZERO
+from portico.models.base import Audited, AuditKind
 from portico.models.company import Company
 from portico.models.member import Member, Role
 from portico.models.plan import Plan
@@ -21,12 +23,19 @@ from portico.services.accounts.member_import import company_groups
 from portico.services.accounts.member_import.company_groups import CompanyGroup
 from portico.services.accounts.member_import.errors import InvalidRowsError, build_row_error
 from portico.services.accounts.member_import.rows import ImportRow, ParsedFile, parse_file
+from portico.services.audit import audit_log
 from portico.services.billing.invoices import issuing
 from portico.services.common import locks, members
 from portico.services.common.actor import Actor
 from portico.services.common.companies import Recipient
 
 MAX_LISTED_ERRORS = 200
+
+
+class MemberImport(Audited):
+    """The subject of an import's audit event. An import has no row of its own."""
+
+    audit_kind = AuditKind.PEOPLE
 
 
 @dataclass(frozen=True)
@@ -68,7 +77,9 @@ async def import_members(
         balances.append((Recipient(company, [contact]), group.opening_balance))
     await invitations.add_members(db, actor=actor, new_members=new_members, public_url=public_url)
     await issuing.issue_opening_balances(db, actor=actor, balances=balances)
-    return summarize_file(parsed_file, groups)
+    summary = summarize_file(parsed_file, groups)
+    await audit_log.add_event(db, actor, AuditAction.MEMBERS_IMPORTED, MemberImport(), **dict(summary))
+    return summary
 
 
 def build_new_member(row: ImportRow, now: datetime) -> NewMember:

@@ -45,6 +45,7 @@ async def allocate_credit(db: AsyncSession, *, company_id: UUID, credit: Decimal
             return
         payment = Payment(
             invoice_id=invoice.id,
+            company_id=company_id,
             amount=amount,
             currency=invoice.currency,
             method=PaymentMethod.CREDIT,

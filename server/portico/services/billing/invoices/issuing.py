@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ErrorCode
 from portico.core.errors import ConflictError, RuleError
 from portico.core.money import ZERO
@@ -13,6 +14,7 @@ from portico.models.invoice_line import LineKind
 from portico.schemas.billing.credit_notes import CreditNoteResponse
 from portico.schemas.billing.invoices import InvoiceResponse
 from portico.schemas.billing.issuing import InvoiceRequest
+from portico.services.audit import audit_log
 from portico.services.billing import drafts
 from portico.services.billing.credit import credit_notes
 from portico.services.billing.document_issuing import issue_documents
@@ -67,8 +69,12 @@ async def issue_invoice(
         db, drafts=[Draft(recipient, lines, charges.tax_percent)], dates=dates, now=actor.now
     )
     if issued.credit_notes:
-        return credit_notes.build_response(issued.credit_notes[0], issued.credit_notes[0].lines)
-    return await invoice_queries.load_invoice_response(db, issued.invoices[0])
+        [note] = issued.credit_notes
+        await audit_log.add_event(db, actor, AuditAction.CREDIT_NOTE_ISSUED, note)
+        return credit_notes.build_response(note, note.lines)
+    [invoice] = issued.invoices
+    await audit_log.add_event(db, actor, AuditAction.INVOICE_ISSUED, invoice)
+    return await invoice_queries.load_invoice_response(db, invoice)
 
 
 async def lock_recipient(

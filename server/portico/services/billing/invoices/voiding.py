@@ -3,12 +3,14 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.payment import Payment
 from portico.schemas.billing.desk_invoices import VoidInvoiceRequest
 from portico.schemas.billing.invoices import InvoiceHeader
+from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications
 from portico.services.billing.credit import credit_ledger
 from portico.services.billing.payments import payment_records
@@ -36,12 +38,14 @@ async def void_invoice(
             f"invoice_id={invoice_id} has status={invoice.status} and paid_amount={invoice.paid_amount}"
         )
     await payment_records.check_no_pending_payment(db, invoice_id=invoice_id)
+    old_values = audit_log.read_values(invoice)
     invoice.status = InvoiceStatus.VOID
     invoice.voided_at = actor.now
     invoice.void_reason = request.reason
     for payment in credit_ledger.list_credit_payments(payments):
         credit_ledger.return_payment(db, actor=actor, payment=payment, invoice=invoice)
     await credit_ledger.apply_credit(db, company_ids=[invoice.company_id], now=actor.now)
+    await audit_log.add_event(db, actor, AuditAction.INVOICE_VOIDED, invoice, old_values=old_values)
     recipient = await companies.get_recipient(db, company_id=invoice.company_id)
     billing_notifications.notify_invoice_voided(db, invoice=invoice, recipient=recipient, now=actor.now)
     events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)

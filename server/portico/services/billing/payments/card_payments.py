@@ -74,6 +74,7 @@ async def start_payment(
         raise BalanceChangedError(f"amount={request.amount} differs from balance={invoice.balance}")
     payment = Payment(
         invoice_id=invoice.id,
+        company_id=invoice.company_id,
         amount=invoice.balance,
         currency=invoice.currency,
         status=PaymentStatus.PENDING,

@@ -5,11 +5,13 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError, NotFoundError, RuleError
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.payment import Payment, PaymentMethod, PaymentStatus
 from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
+from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications
 from portico.services.billing.credit import credit_ledger
 from portico.services.billing.payments import payment_records
@@ -44,6 +46,7 @@ async def record_payment(
     payment = Payment(
         id=uuid4(),
         invoice_id=invoice_id,
+        company_id=invoice.company_id,
         amount=request.amount,
         currency=invoice.currency,
         method=PaymentMethod(request.method),
@@ -55,6 +58,7 @@ async def record_payment(
     )
     db.add(payment)
     await payment_records.apply_payment(db, payment=payment, invoice=invoice, now=actor.now)
+    await audit_log.add_event(db, actor, AuditAction.PAYMENT_RECORDED, payment)
     events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
     return PaymentResponse.model_validate(payment)
 
@@ -101,5 +105,6 @@ async def reverse_payment(
     billing_notifications.notify_payment_reversed(
         db, payment=payment, invoice=invoice, recipient=recipient, now=actor.now
     )
+    await audit_log.add_event(db, actor, AuditAction.PAYMENT_REVERSED, payment)
     events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
     return PaymentResponse.model_validate(payment)

@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ErrorCode
 from portico.core.database import select_count
 from portico.core.dates import add_months, get_month_end
@@ -18,6 +19,7 @@ from portico.models.billing_run import IS_RUNNING, BillingRun
 from portico.models.company import Company
 from portico.models.member import Member
 from portico.schemas.billing.billing_runs import BillingRunRequest, BillingRunResponse
+from portico.services.audit import audit_log
 from portico.services.billing import drafts
 from portico.services.billing.document_issuing import issue_documents
 from portico.services.billing.drafts import InvoiceDates
@@ -56,7 +58,7 @@ async def start_run(db: AsyncSession, *, actor: Actor, request: BillingRunReques
     center = await locks.lock_center(db)
     center.first_run_month = center.first_run_month or run.month
     center.last_run_month = max(center.last_run_month or run.month, run.month)
-    await db.flush()
+    await audit_log.add_event(db, actor, AuditAction.BILLING_RUN_STARTED, run)
     start_after_commit(db, lambda runtime: process_run(runtime, run.id))
     return BillingRunResponse.model_validate(run)
 

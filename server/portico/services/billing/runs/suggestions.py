@@ -15,6 +15,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
+from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent
 from portico.core.dates import add_months, get_day_bounds, get_month_end, list_months
 from portico.core.pagination import AnyRow, AnySelect
@@ -29,6 +30,7 @@ from portico.models.member import Member, Role
 from portico.models.subscription import PendingItem, Subscription
 from portico.models.usage import UsageEntry
 from portico.schemas.billing.billing_runs import Suggestion, SuggestionReason
+from portico.services.audit import audit_log
 from portico.services.common import events
 from portico.services.common.actor import Actor
 from portico.services.usage import account_loading, company_charges
@@ -54,8 +56,9 @@ async def list_suggestions(db: AsyncSession, *, actor: Actor, month: date) -> li
     )
 
 
-async def dismiss_suggestion(db: AsyncSession, *, key: str) -> None:
+async def dismiss_suggestion(db: AsyncSession, *, actor: Actor, key: str) -> None:
     await db.execute(insert(SuggestionDismissal).values(key=key).on_conflict_do_nothing())
+    await audit_log.add_event(db, actor, AuditAction.SUGGESTION_DISMISSED, SuggestionDismissal(key=key))
     events.publish_event(db, ChangeEvent.COMPANY, channels=[events.STAFF_CHANNEL])
 
 

@@ -1,0 +1,89 @@
+"""The activity log, and the history of one invoice or company."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle, aliased
+
+from portico.core.pagination import AnySelect, fetch_page
+from portico.models.audit_event import AuditEvent, AuditPersonalValues
+from portico.models.base import AuditKind
+from portico.models.company import Company
+from portico.models.invoice import Invoice
+from portico.models.member import Member, Permission
+from portico.schemas.audit.audit_events import AuditActorPage, AuditEventPage
+from portico.services.common import members, records
+from portico.services.common.actor import Actor
+
+SUBJECT = aliased(Member)
+SELECT_EVENTS: AnySelect = (
+    select(
+        AuditEvent.id,
+        AuditEvent.occurred_at,
+        AuditEvent.action,
+        AuditEvent.kind,
+        AuditEvent.record_id,
+        AuditEvent.member_id,
+        AuditEvent.company_id,
+        AuditEvent.invoice_id,
+        Bundle("actor", *members.SUMMARY_COLUMNS),
+        SUBJECT.name.label("member_name"),
+        SUBJECT.deleted_at.is_not(None).label("is_member_deleted"),
+        Company.name.label("company_name"),
+        Invoice.number.label("invoice_number"),
+        func.coalesce(
+            AuditEvent.new_values.concat(AuditPersonalValues.new_values), AuditEvent.new_values
+        ).label("new_values"),
+        func.coalesce(
+            AuditEvent.old_values.concat(AuditPersonalValues.old_values), AuditEvent.old_values
+        ).label("old_values"),
+    )
+    .join_from(AuditEvent, Member, Member.id == AuditEvent.actor_id)
+    .outerjoin(SUBJECT, SUBJECT.id == AuditEvent.member_id)
+    .outerjoin(Company, Company.id == AuditEvent.company_id)
+    .outerjoin(Invoice, Invoice.id == AuditEvent.invoice_id)
+    .outerjoin(AuditPersonalValues, AuditPersonalValues.event_id == AuditEvent.id)
+)
+
+
+async def list_events(
+    db: AsyncSession, *, kind: AuditKind | None, actor_id: UUID | None, cursor: str | None
+) -> AuditEventPage:
+    conditions = []
+    if kind:
+        conditions.append(AuditEvent.kind == kind)
+    if actor_id:
+        conditions.append(AuditEvent.actor_id == actor_id)
+    return await fetch_event_page(db, *conditions, cursor=cursor)
+
+
+async def list_actors(db: AsyncSession) -> AuditActorPage:
+    """List everyone who has an event, including those who are no longer staff."""
+    statement = select(*members.SUMMARY_COLUMNS).where(exists().where(AuditEvent.actor_id == Member.id))
+    return AuditActorPage(items=(await db.execute(statement.order_by(Member.sort_name))).all())
+
+
+async def list_invoice_events(db: AsyncSession, *, invoice_id: UUID, cursor: str | None) -> AuditEventPage:
+    invoice = await records.get_record(db, Invoice, invoice_id)
+    return await fetch_event_page(db, AuditEvent.invoice_id == invoice.id, cursor=cursor)
+
+
+async def list_company_events(
+    db: AsyncSession, *, actor: Actor, company_id: UUID, cursor: str | None
+) -> AuditEventPage:
+    company = await records.get_record(db, Company, company_id)
+    conditions = [AuditEvent.company_id == company.id]
+    if not actor.has_permission(Permission.BILLING):
+        conditions += [AuditEvent.kind != AuditKind.MONEY, AuditEvent.invoice_id.is_(None)]
+    return await fetch_event_page(db, *conditions, cursor=cursor)
+
+
+async def fetch_event_page(
+    db: AsyncSession, *conditions: ColumnElement[bool], cursor: str | None
+) -> AuditEventPage:
+    sort_key = (AuditEvent.occurred_at, AuditEvent.sequence)
+    page = await fetch_page(
+        db, SELECT_EVENTS.where(*conditions), sort_key=sort_key, cursor=cursor, descending=True
+    )
+    return AuditEventPage.model_validate(page)

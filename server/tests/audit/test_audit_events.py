@@ -1,0 +1,109 @@
+import pytest
+from sqlalchemy.exc import DBAPIError
+
+from portico.models.audit_event import AuditEvent
+from tests.support.responses import fetch_items
+
+PATH = "/desk/audit-events"
+
+
+async def list_actions(client, path):
+    return [event["action"] for event in await fetch_items(client, path)]
+
+
+async def test_event_names_actor_time_and_record(staff, staff_client, member):
+    await staff_client.patch(f"/desk/members/{member.id}", json={"name": "Ana Vega"})
+
+    [event] = await fetch_items(staff_client, PATH)
+    assert (event["actor"]["id"], event["occurredAt"], event["action"], event["recordId"]) == (
+        str(staff.id),
+        "2027-01-20T12:00:00-05:00",
+        "member_updated",
+        str(member.id),
+    )
+
+
+async def test_event_holds_old_and_new_value(staff_client):
+    await staff_client.patch("/desk/center", json={"paymentTermsDays": 30, "taxPercent": "16"})
+
+    [event] = await fetch_items(staff_client, PATH)
+    assert event["oldValues"] == {"paymentTermsDays": 14}
+    assert event["newValues"]["paymentTermsDays"] == 30
+
+
+async def test_refused_write_adds_no_event(staff, staff_client, member):
+    await staff_client.patch(f"/desk/members/{member.id}", json={"email": staff.email})
+
+    assert await fetch_items(staff_client, PATH) == []
+
+
+async def test_event_cannot_be_updated(factory, staff_client):
+    await staff_client.patch("/desk/center", json={"name": "Lakeside"})
+    [event] = await factory.list_records(AuditEvent)
+
+    with pytest.raises(DBAPIError, match="cannot be updated"):
+        await factory.update_record(event, old_values={})
+
+
+async def test_log_filters_by_kind(staff_client, member):
+    await staff_client.patch("/desk/center", json={"name": "Lakeside"})
+    await staff_client.patch(f"/desk/members/{member.id}", json={"name": "Ana Vega"})
+
+    assert await list_actions(staff_client, f"{PATH}?kind=settings") == ["center_updated"]
+
+
+async def test_log_filters_by_actor(staff_client, member, receptionist, receptionist_client):
+    await staff_client.patch("/desk/center", json={"name": "Lakeside"})
+    await receptionist_client.patch(f"/desk/members/{member.id}", json={"name": "Ana Vega"})
+
+    assert await list_actions(staff_client, f"{PATH}?actorId={receptionist.id}") == ["member_updated"]
+
+
+async def test_actors_are_those_with_events(staff_client, member, receptionist_client):
+    await receptionist_client.patch(f"/desk/members/{member.id}", json={"name": "Ana Vega"})
+
+    assert [actor["name"] for actor in await fetch_items(staff_client, f"{PATH}/actors")] == ["Theo Baptiste"]
+
+
+async def test_deleted_member_leaves_no_personal_value(factory, staff_client):
+    freelancer = await factory.create_member(name="Ines Roy", company="Ines Roy")
+    await staff_client.patch(f"/desk/members/{freelancer.id}", json={"phone": "555 0142"})
+    await staff_client.patch(f"/desk/companies/{freelancer.company_id}", json={"officeNumber": "7"})
+
+    await (await factory.create_client(freelancer)).delete("/me")
+
+    log_text = (await staff_client.get(PATH)).text
+    assert [value for value in ("Ines", "555 0142", freelancer.email) if value in log_text] == []
+    assert '"memberName":"Former member"' in log_text
+
+
+async def test_deleted_actor_shows_as_former_member(staff_client, member, receptionist_client):
+    await receptionist_client.patch(f"/desk/members/{member.id}", json={"name": "Ana Vega"})
+
+    await receptionist_client.delete("/me")
+
+    [event] = await fetch_items(staff_client, PATH)
+    assert event["actor"]["name"] == "Former member"
+
+
+async def test_invoice_history_holds_only_its_events(factory, bookkeeper_client, member):
+    await factory.create_invoice(member)
+    path = f"/desk/invoices/{(await factory.create_invoice(member)).id}"
+
+    await bookkeeper_client.post(f"{path}/payments", json={"amount": "10.00", "method": "cash"})
+
+    assert await list_actions(bookkeeper_client, f"{path}/audit-events") == [
+        "payment_recorded",
+        "invoice_issued",
+    ]
+
+
+async def test_company_history_omits_money_without_billing(
+    factory, member, receptionist_client, bookkeeper_client
+):
+    await factory.create_invoice(member)
+    await receptionist_client.patch(f"/desk/companies/{member.company_id}", json={"officeNumber": "7"})
+    path = f"/desk/companies/{member.company_id}/audit-events"
+
+    assert await list_actions(receptionist_client, path) == ["company_updated"]
+    assert await list_actions(bookkeeper_client, path) == ["company_updated", "invoice_issued"]
