@@ -16,6 +16,7 @@ const MESSAGES_BY_CODE = {
     "The center's system is unavailable right now. Try again in a moment.",
   not_found: 'This is no longer available.',
   forbidden: 'Only reception staff can do this.',
+  permission_required: "Your account can't do this. Ask an admin.",
   validation_failed: "Some details aren't valid. Check them and try again.",
   body_too_large:
     "That's too large to send: 1 MB at most, or 2 MB for an import.",

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { eraseDeskData } from '../api/client/cacheCleanup';
 import { useCurrentMember } from '../api/dashboards/home';
 import { useDeviceServices } from '../contexts/deviceServices';
+import { filterPermittedItems } from '../hooks/usePermissions';
 import PushListener from '../listeners/PushListener';
 import StartupScreen from '../screens/dashboards/StartupScreen';
 import { useTheme } from '../theme';
@@ -12,6 +13,18 @@ import { DESK_ROUTES, MEMBER_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+/** The navigator has only these routes, so a screen closes once `member` may no longer see it. */
+function listRoutes(member) {
+  const routes =
+    member.role === 'staff'
+      ? { ...MEMBER_ROUTES, ...DESK_ROUTES }
+      : MEMBER_ROUTES;
+  return filterPermittedItems(
+    Object.entries(routes).map(([name, route]) => ({ name, ...route })),
+    member,
+  );
+}
 
 export default function MainNavigator() {
   const theme = useTheme();
@@ -26,8 +39,6 @@ export default function MainNavigator() {
 
   if (!member) return <StartupScreen />;
 
-  const routes =
-    role === 'staff' ? { ...MEMBER_ROUTES, ...DESK_ROUTES } : MEMBER_ROUTES;
   return (
     <>
       <Stack.Navigator screenOptions={buildStackOptions(theme)}>
@@ -36,7 +47,7 @@ export default function MainNavigator() {
           component={TabNavigator}
           options={{ title: 'Portico', headerShown: false }}
         />
-        {Object.entries(routes).map(([name, { screen, title }]) => (
+        {listRoutes(member).map(({ name, screen, title }) => (
           <Stack.Screen
             key={name}
             name={name}

@@ -26,7 +26,7 @@ it('signs out once the account is deleted', async () => {
   );
 });
 
-it('tells the last staff account why it stays', async () => {
+it('tells the last admin why it stays', async () => {
   mockError('DELETE /me', 409, 'last_staff');
 
   await confirmDeletion();

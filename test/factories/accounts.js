@@ -12,7 +12,12 @@ export function buildMemberSummary(overrides) {
 }
 
 export function buildDeskMember(overrides) {
-  return buildMemberSummary({ role: 'member', active: true, ...overrides });
+  return buildMemberSummary({
+    role: 'member',
+    permissions: [],
+    active: true,
+    ...overrides,
+  });
 }
 
 export function buildMemberOverview(overrides) {

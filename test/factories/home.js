@@ -16,6 +16,7 @@ export function buildProfile(overrides) {
     skills: [],
     photoUrl: null,
     role: 'member',
+    permissions: [],
     listed: true,
     notificationsEnabled: true,
     planId: null,
@@ -69,4 +70,14 @@ export function buildHome(overrides) {
     topServices: [buildServiceUsage()],
     ...overrides,
   };
+}
+
+export function buildStaffHome({
+  permissions = ['billing', 'admin'],
+  ...overrides
+} = {}) {
+  return buildHome({
+    member: buildProfile({ role: 'staff', permissions }),
+    ...overrides,
+  });
 }

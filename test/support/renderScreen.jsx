@@ -11,7 +11,7 @@ import { HOME_KEY } from '../../src/api/dashboards/queryKeys';
 import UiProvider from '../../src/components/layout/UiProvider';
 import { DeviceServicesContext } from '../../src/contexts/deviceServices';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';
-import { buildHome } from '../factories/home';
+import { buildHome, buildStaffHome } from '../factories/home';
 import { mockResponse } from './mockApi';
 
 const Stack = createNativeStackNavigator();
@@ -71,6 +71,20 @@ export function setOffline() {
 /** Like renderScreen, for a screen that first loads its record. Resolves once the skeleton is gone. */
 export async function renderLoadedScreen(Component, options) {
   const view = renderScreen(Component, options);
+  await waitUntilLoaded();
+  return view;
+}
+
+/** Like renderScreen, signed in as staff with `permissions`, by default an admin's. */
+export function renderDeskScreen(Component, { permissions, ...options } = {}) {
+  return renderScreen(Component, {
+    home: buildStaffHome({ permissions }),
+    ...options,
+  });
+}
+
+export async function renderLoadedDeskScreen(Component, options) {
+  const view = renderDeskScreen(Component, options);
   await waitUntilLoaded();
   return view;
 }

@@ -4,7 +4,8 @@ export const ACCOUNT_MESSAGES = {
   email_taken: 'Someone with this address is already invited',
   member_not_found: 'This member has left or is no longer listed.',
   last_staff:
-    'The center needs one active staff account. Make someone else staff first.',
+    'The center needs one active admin. Make someone else an admin first.',
+  permissions_without_staff_role: 'Only staff can have these rights.',
   currency_fixed: "The currency can't change once an invoice exists",
   import_too_large: 'That file is larger than 2 MB. Split it in two.',
   import_too_many_rows: 'That file has more than 5,000 rows. Split it in two.',

@@ -8,7 +8,7 @@ import { isNotFound } from './httpClient';
 
 const STORAGE_KEY = 'portico.queryCache';
 // Increment when a cached response changes shape; a cache of another version is discarded.
-const CACHE_VERSION = 4;
+const CACHE_VERSION = 5;
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
 

@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { usePermittedItems } from '../../hooks/usePermissions';
 import { createStyleHook } from '../../theme';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `shortcuts` are `{ title, icon, routeName, params? }`, four to a row. `params` is the default for each. */
+/** `shortcuts` are `{ title, icon, routeName, params?, permission? }`, four to a row. `params` is the default for each. */
 export default function ShortcutGrid({ shortcuts, params }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const permittedShortcuts = usePermittedItems(shortcuts);
   return (
     <View style={styles.grid}>
-      {shortcuts.map(shortcut => (
+      {permittedShortcuts.map(shortcut => (
         <Touchable
           key={shortcut.routeName}
           requiresConnection

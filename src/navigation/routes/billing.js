@@ -31,12 +31,40 @@ export const BILLING_ROUTES = {
 };
 
 export const DESK_BILLING_ROUTES = {
-  DeskInvoices: { screen: DeskInvoicesScreen, title: 'Invoices' },
-  DeskInvoice: { screen: DeskInvoiceScreen, title: 'Invoice' },
-  RecordPayment: { screen: RecordPaymentScreen, title: 'Record payment' },
-  VoidInvoice: { screen: VoidInvoiceScreen, title: 'Void invoice' },
-  Export: { screen: ExportScreen, title: 'Export' },
-  NewInvoice: { screen: NewInvoiceScreen, title: 'New invoice' },
-  ReissueInvoice: { screen: ReissueInvoiceScreen, title: 'Reissue invoice' },
-  BillingRun: { screen: BillingRunScreen, title: 'Bill the month' },
+  DeskInvoices: {
+    screen: DeskInvoicesScreen,
+    title: 'Invoices',
+    permission: 'billing',
+  },
+  DeskInvoice: {
+    screen: DeskInvoiceScreen,
+    title: 'Invoice',
+    permission: 'billing',
+  },
+  RecordPayment: {
+    screen: RecordPaymentScreen,
+    title: 'Record payment',
+    permission: 'billing',
+  },
+  VoidInvoice: {
+    screen: VoidInvoiceScreen,
+    title: 'Void invoice',
+    permission: 'billing',
+  },
+  Export: { screen: ExportScreen, title: 'Export', permission: 'billing' },
+  NewInvoice: {
+    screen: NewInvoiceScreen,
+    title: 'New invoice',
+    permission: 'billing',
+  },
+  ReissueInvoice: {
+    screen: ReissueInvoiceScreen,
+    title: 'Reissue invoice',
+    permission: 'billing',
+  },
+  BillingRun: {
+    screen: BillingRunScreen,
+    title: 'Bill the month',
+    permission: 'billing',
+  },
 };

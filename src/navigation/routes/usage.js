@@ -14,7 +14,11 @@ export const USAGE_ROUTES = {
 export const DESK_USAGE_ROUTES = {
   DeskMemberUsage: { screen: DeskMemberUsageScreen, title: 'Services' },
   RecordUsage: { screen: RecordUsageScreen, title: 'Record usage' },
-  Plans: { screen: PlansScreen, title: 'Plans' },
-  PlanEditor: { screen: PlanEditorScreen, title: 'New plan' },
+  Plans: { screen: PlansScreen, title: 'Plans', permission: 'billing' },
+  PlanEditor: {
+    screen: PlanEditorScreen,
+    title: 'New plan',
+    permission: 'billing',
+  },
   DeskUsageEntries: { screen: DeskUsageEntriesScreen, title: 'Usage' },
 };

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import CenterSettingsScreen from '../../../src/screens/accounts/desk/CenterSettingsScreen';
-import { buildCenter, buildHome } from '../../factories/home';
+import { buildCenter, buildStaffHome } from '../../factories/home';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -19,7 +19,7 @@ const CHOICES = {
 
 async function renderForm(overrides, renderOptions) {
   mockResponse(CHOICES_ROUTE, { ...CHOICES, ...overrides });
-  const view = renderScreen(CenterSettingsScreen, renderOptions);
+  const view = renderDeskScreen(CenterSettingsScreen, renderOptions);
   await screen.findByText('Save settings');
   return view;
 }
@@ -27,7 +27,7 @@ async function renderForm(overrides, renderOptions) {
 it('shows the loaded content', async () => {
   mockResponse(CHOICES_ROUTE, CHOICES);
 
-  renderScreen(CenterSettingsScreen);
+  renderDeskScreen(CenterSettingsScreen);
 
   expect(await screen.findByText('New York')).toBeOnTheScreen();
 });
@@ -117,7 +117,7 @@ it.each([
   await renderForm(
     {},
     {
-      home: buildHome({ center: buildCenter({ logoUrl }) }),
+      home: buildStaffHome({ center: buildCenter({ logoUrl }) }),
       deviceServices: {
         photoPicker: { pickPhoto: async () => ({ uri: 'file:///logo.png' }) },
       },

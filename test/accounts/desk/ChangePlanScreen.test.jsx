@@ -6,7 +6,7 @@ import { buildPage } from '../../factories/page';
 import { buildPlan } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import {
   chooseDate,
   pressButton,
@@ -25,7 +25,7 @@ function renderForm() {
       { ...plan, id: 'plan-2', name: 'Founders', archived: true },
     ]),
   );
-  return renderLoadedScreen(ChangePlanScreen, {
+  return renderLoadedDeskScreen(ChangePlanScreen, {
     params: { memberId: 'member-2' },
   });
 }

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import CompanyMembersScreen from '../../../src/screens/accounts/desk/CompanyMembersScreen';
 import { mockCompany } from '../../support/mockRecords';
-import { renderLoadedScreen, renderScreen } from '../../support/renderScreen';
+import {
+  renderLoadedDeskScreen,
+  renderDeskScreen,
+} from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const params = { companyId: 'company-1' };
@@ -9,7 +12,7 @@ const params = { companyId: 'company-1' };
 it('marks a billing contact', async () => {
   mockCompany();
 
-  renderScreen(CompanyMembersScreen, { params });
+  renderDeskScreen(CompanyMembersScreen, { params });
 
   expect(await screen.findByText('Billing contact')).toBeOnTheScreen();
 });
@@ -19,7 +22,7 @@ it.each([
   ['Add person', { name: 'InviteMember', params }],
 ])('opens the screen behind %s', async (buttonName, expectedNavigation) => {
   mockCompany();
-  const { navigations } = await renderLoadedScreen(CompanyMembersScreen, {
+  const { navigations } = await renderLoadedDeskScreen(CompanyMembersScreen, {
     params,
   });
 

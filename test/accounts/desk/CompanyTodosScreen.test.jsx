@@ -2,7 +2,10 @@ import { screen } from '@testing-library/react-native';
 import CompanyTodosScreen from '../../../src/screens/accounts/desk/CompanyTodosScreen';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
-import { renderLoadedScreen, renderScreen } from '../../support/renderScreen';
+import {
+  renderLoadedDeskScreen,
+  renderDeskScreen,
+} from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const ROUTE = 'GET /desk/company-todos';
@@ -23,7 +26,7 @@ beforeEach(() => {
 });
 
 it('shows the cause, balance and credit', async () => {
-  await renderLoadedScreen(CompanyTodosScreen);
+  await renderLoadedDeskScreen(CompanyTodosScreen);
 
   expect(
     screen.getByText("Maya Okafor's last day has passed."),
@@ -34,7 +37,7 @@ it('shows the cause, balance and credit', async () => {
 
 it('removes a company that is marked done', async () => {
   const requests = mockResponse('DELETE /desk/companies/{companyId}/todos');
-  renderScreen(CompanyTodosScreen);
+  renderDeskScreen(CompanyTodosScreen);
   await pressButton('Mark done: Fieldnote');
   mockResponse(ROUTE, buildPage([]));
 

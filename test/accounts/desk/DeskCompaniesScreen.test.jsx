@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import DeskCompaniesScreen from '../../../src/screens/accounts/desk/DeskCompaniesScreen';
 import { buildCompanyPage, buildCompanyRow } from '../../factories/companies';
 import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -13,7 +13,7 @@ const ROUTE = 'GET /desk/companies';
 
 function renderList(overrides) {
   mockResponse(ROUTE, buildCompanyPage([buildCompanyRow(overrides)]));
-  return renderScreen(DeskCompaniesScreen);
+  return renderDeskScreen(DeskCompaniesScreen);
 }
 
 it.each([

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import DeskCompanyScreen from '../../../src/screens/accounts/desk/DeskCompanyScreen';
 import { buildSubscription } from '../../factories/companies';
 import { mockCompany } from '../../support/mockRecords';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const params = { companyId: 'company-1' };
@@ -16,7 +16,7 @@ const creditNote = {
 
 function renderCompany(overrides) {
   mockCompany({ creditNotes: [creditNote], ...overrides });
-  return renderScreen(DeskCompanyScreen, { params });
+  return renderDeskScreen(DeskCompanyScreen, { params });
 }
 
 it.each([

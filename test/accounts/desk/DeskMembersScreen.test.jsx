@@ -3,7 +3,7 @@ import DeskMembersScreen from '../../../src/screens/accounts/desk/DeskMembersScr
 import { buildDeskMember } from '../../factories/accounts';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -15,14 +15,14 @@ const ROUTE = 'GET /desk/members';
 it('shows the loaded content', async () => {
   mockResponse(ROUTE, buildPage([buildDeskMember()]));
 
-  renderScreen(DeskMembersScreen);
+  renderDeskScreen(DeskMembersScreen);
 
   expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
 
 it('opens the page of a member', async () => {
   mockResponse(ROUTE, buildPage([buildDeskMember()]));
-  const { navigations } = renderScreen(DeskMembersScreen);
+  const { navigations } = renderDeskScreen(DeskMembersScreen);
 
   await pressButton(/Maya Okafor/);
 
@@ -33,7 +33,7 @@ it('opens the page of a member', async () => {
 
 it('searches inactive members too', async () => {
   const requests = mockResponse(ROUTE, buildPage([]));
-  renderScreen(DeskMembersScreen);
+  renderDeskScreen(DeskMembersScreen);
 
   fillFields({ 'Name, company or e-mail': 'ma' });
 
@@ -45,7 +45,7 @@ it('searches inactive members too', async () => {
 
 it('says when nobody is inactive', async () => {
   mockResponse(ROUTE, buildPage([buildDeskMember()]));
-  renderScreen(DeskMembersScreen);
+  renderDeskScreen(DeskMembersScreen);
   await screen.findByText('Maya Okafor');
   mockResponse(ROUTE, buildPage([]));
 
@@ -56,7 +56,7 @@ it('says when nobody is inactive', async () => {
 
 it('invites staff from the staff list', async () => {
   mockResponse(ROUTE, buildPage([buildDeskMember()]));
-  const { navigations } = renderScreen(DeskMembersScreen);
+  const { navigations } = renderDeskScreen(DeskMembersScreen);
   await pressControl('tab', 'Staff');
 
   await pressButton('Invite');

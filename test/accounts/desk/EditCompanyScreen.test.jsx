@@ -3,7 +3,7 @@ import EditCompanyScreen from '../../../src/screens/accounts/desk/EditCompanyScr
 import { buildCompany } from '../../factories/companies';
 import { mockResponse } from '../../support/mockApi';
 import { mockCompany } from '../../support/mockRecords';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const params = { companyId: 'company-1' };
@@ -14,7 +14,7 @@ it('sends the edited details with their version', async () => {
     buildCompany(),
   );
   mockCompany({ billingEmail: 'old@example.com' });
-  const { isScreenOpen } = await renderLoadedScreen(EditCompanyScreen, {
+  const { isScreenOpen } = await renderLoadedDeskScreen(EditCompanyScreen, {
     params,
   });
   fillFields({ 'Purchase order': 'PO-77', 'Billing e-mail': '' });
@@ -32,7 +32,7 @@ it('sends the edited details with their version', async () => {
 
 it('refuses an invalid billing e-mail', async () => {
   mockCompany();
-  await renderLoadedScreen(EditCompanyScreen, { params });
+  await renderLoadedDeskScreen(EditCompanyScreen, { params });
   fillFields({ 'Billing e-mail': 'accounts' });
 
   await pressButton('Save changes');

@@ -3,7 +3,7 @@ import EditMemberScreen from '../../../src/screens/accounts/desk/EditMemberScree
 import { buildMemberOverview } from '../../factories/accounts';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
-import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -19,7 +19,7 @@ beforeEach(() => {
 
 it('sends the edited fields with their version', async () => {
   const requests = mockResponse(ROUTE, buildMemberOverview());
-  const { isScreenOpen } = await renderLoadedScreen(EditMemberScreen, {
+  const { isScreenOpen } = await renderLoadedDeskScreen(EditMemberScreen, {
     params,
   });
   fillFields({ Company: 'Faro' });
@@ -37,7 +37,7 @@ it('sends the edited fields with their version', async () => {
 
 it('keeps a taken address beside its error', async () => {
   mockError(ROUTE, 409, 'email_taken', 'email');
-  await renderLoadedScreen(EditMemberScreen, { params });
+  await renderLoadedDeskScreen(EditMemberScreen, { params });
   fillFields({ 'E-mail': 'ana@example.com' });
 
   await pressButton('Save changes');
@@ -47,7 +47,7 @@ it('keeps a taken address beside its error', async () => {
 });
 
 it('cannot save when offline', async () => {
-  await renderLoadedScreen(EditMemberScreen, { params });
+  await renderLoadedDeskScreen(EditMemberScreen, { params });
 
   setOffline();
 
@@ -57,7 +57,7 @@ it('cannot save when offline', async () => {
 describe("a change of one's own address", () => {
   async function editOwnAddress() {
     mockDeskMember({ id: 'member-1' });
-    const view = await renderLoadedScreen(EditMemberScreen, {
+    const view = await renderLoadedDeskScreen(EditMemberScreen, {
       params: { memberId: 'member-1' },
     });
     fillFields({ 'E-mail': 'Okafor@example.com' });
@@ -104,7 +104,7 @@ describe("a change of one's own address", () => {
 
 it('sends a phone number without renaming the company', async () => {
   const requests = mockResponse(ROUTE, buildMemberOverview());
-  await renderLoadedScreen(EditMemberScreen, { params });
+  await renderLoadedDeskScreen(EditMemberScreen, { params });
   fillFields({ Phone: '555 0142' });
 
   await pressButton('Save changes');

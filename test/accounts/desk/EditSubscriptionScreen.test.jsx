@@ -6,7 +6,7 @@ import {
 } from '../../factories/companies';
 import { mockResponse } from '../../support/mockApi';
 import { mockCompany } from '../../support/mockRecords';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import { chooseDate, pressButton } from '../../support/userActions';
 
 const PATH = '/desk/subscriptions/{subscriptionId}';
@@ -14,7 +14,7 @@ const PATH = '/desk/subscriptions/{subscriptionId}';
 function renderForm(overrides) {
   mockCompany({ subscriptions: [buildSubscription(overrides)] });
   mockResponse(`POST ${PATH}/preview`, buildChangePreview([]));
-  return renderLoadedScreen(EditSubscriptionScreen, {
+  return renderLoadedDeskScreen(EditSubscriptionScreen, {
     params: { companyId: 'company-1', subscriptionId: 'subscription-1' },
   });
 }

@@ -4,7 +4,7 @@ import MemberEndDateScreen from '../../../src/screens/accounts/desk/MemberEndDat
 import { buildMemberOverview } from '../../factories/accounts';
 import { buildChangePreview, buildCompany } from '../../factories/companies';
 import { mockResponse } from '../../support/mockApi';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import { chooseDate, pressButton } from '../../support/userActions';
 
 describe.each([
@@ -31,7 +31,7 @@ describe.each([
       buildChangePreview(),
     );
     const writeRequests = mockResponse(`PATCH ${path}`, buildRecord());
-    await renderLoadedScreen(Component, { params });
+    await renderLoadedDeskScreen(Component, { params });
     return { previewRequests, writeRequests };
   }
 

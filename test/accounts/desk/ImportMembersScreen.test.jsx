@@ -8,7 +8,7 @@ import {
   mockPendingResponse,
   mockResponse,
 } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { pressButton, pressControl } from '../../support/userActions';
 
 const PREVIEW_ROUTE = 'POST /desk/members/import/preview';
@@ -22,7 +22,7 @@ const FILE = {
 };
 
 async function chooseFile(file = FILE) {
-  const view = renderScreen(ImportMembersScreen, {
+  const view = renderDeskScreen(ImportMembersScreen, {
     deviceServices: { documentPicker: { pickDocument: async () => file } },
   });
   await pressButton('Choose a CSV file');

@@ -10,7 +10,7 @@ import {
   mockResponse,
 } from '../../support/mockApi';
 import { mockCompany } from '../../support/mockRecords';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -21,7 +21,7 @@ const ROUTE = 'POST /desk/members';
 const PREVIEW_ROUTE = 'POST /desk/members/preview';
 
 async function fillForm(params) {
-  const view = await renderLoadedScreen(InviteMemberScreen, { params });
+  const view = await renderLoadedDeskScreen(InviteMemberScreen, { params });
   fillFields({ 'E-mail': 'ben@example.com', Name: 'Ben Ortiz' });
   return view;
 }

@@ -4,7 +4,7 @@ import MemberSearch from '../../../src/components/accounts/members/MemberSearch'
 import { buildDeskMember } from '../../factories/accounts';
 import { buildPage } from '../../factories/page';
 import { mockRoute } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import { fillFields } from '../../support/userActions';
 
 it('finds a deactivated member, who cannot be selected', async () => {
@@ -12,7 +12,7 @@ it('finds a deactivated member, who cannot be selected', async () => {
   mockRoute('GET /desk/members', ({ query }) =>
     HttpResponse.json(buildPage(query.group === 'all' ? [member] : [])),
   );
-  renderScreen(MemberSearch);
+  renderDeskScreen(MemberSearch);
 
   fillFields({ 'Name or company': 'maya' });
 

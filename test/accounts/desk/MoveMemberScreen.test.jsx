@@ -9,7 +9,7 @@ import {
 } from '../../factories/companies';
 import { mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const faro = { id: 'company-2', name: 'Faro' };
@@ -20,7 +20,7 @@ async function chooseCompany(name) {
     'GET /desk/companies',
     buildCompanyPage([buildCompanyRow(faro), buildCompanyRow()]),
   );
-  await renderLoadedScreen(MoveMemberScreen, {
+  await renderLoadedDeskScreen(MoveMemberScreen, {
     params: { memberId: 'member-2' },
   });
   await pressButton(/^Move to:/);

@@ -7,7 +7,7 @@ import {
 } from '../../factories/companies';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockCompany } from '../../support/mockRecords';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const ROUTE = 'POST /desk/companies/{companyId}/subscriptions';
@@ -16,7 +16,7 @@ const SUBMIT_TITLE = 'Add monthly item';
 
 async function fillForm(overrides) {
   mockCompany();
-  await renderLoadedScreen(NewMonthlyItemScreen, {
+  await renderLoadedDeskScreen(NewMonthlyItemScreen, {
     params: { companyId: 'company-1' },
   });
   fillFields({ Description: 'Locker', 'Unit price': '28', ...overrides });

@@ -3,7 +3,7 @@ import PendingItemEditorScreen from '../../../src/screens/accounts/desk/PendingI
 import { buildPendingItem } from '../../factories/companies';
 import { mockResponse } from '../../support/mockApi';
 import { mockCompany } from '../../support/mockRecords';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const CREATE_ROUTE = 'POST /desk/companies/{companyId}/pending-items';
@@ -11,7 +11,7 @@ const ITEM_PATH = '/desk/pending-items/{pendingItemId}';
 
 function renderForm(params) {
   mockCompany();
-  return renderLoadedScreen(PendingItemEditorScreen, {
+  return renderLoadedDeskScreen(PendingItemEditorScreen, {
     params: { companyId: 'company-1', ...params },
   });
 }

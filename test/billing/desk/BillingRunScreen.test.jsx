@@ -12,7 +12,7 @@ import {
   mockError,
   mockResponse,
 } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const PREVIEW_ROUTE = 'POST /desk/billing-runs/preview';
@@ -21,7 +21,7 @@ let startRequests;
 
 function renderPreview(overrides) {
   const requests = mockResponse(PREVIEW_ROUTE, buildBillingPreview(overrides));
-  renderScreen(BillingRunScreen);
+  renderDeskScreen(BillingRunScreen);
   return requests;
 }
 
@@ -38,7 +38,7 @@ beforeEach(() => {
 it('shows the loaded content', async () => {
   mockResponse(PREVIEW_ROUTE, buildBillingPreview());
 
-  renderScreen(BillingRunScreen);
+  renderDeskScreen(BillingRunScreen);
 
   expect(await screen.findByText('2 invoices · due Feb 24')).toBeOnTheScreen();
 });
@@ -228,7 +228,7 @@ describe('Possibly missing', () => {
       PREVIEW_ROUTE,
       buildBillingPreview({ suggestions: [buildSuggestion()] }),
     );
-    ({ navigations } = renderScreen(BillingRunScreen));
+    ({ navigations } = renderDeskScreen(BillingRunScreen));
   });
 
   it('opens a suggestion as a pending item', async () => {

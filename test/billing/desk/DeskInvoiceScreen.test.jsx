@@ -3,7 +3,7 @@ import DeskInvoiceScreen from '../../../src/screens/billing/desk/DeskInvoiceScre
 import { buildDeskInvoice, buildPayment } from '../../factories/billing';
 import { buildInvoiceLine, buildOverageLine } from '../../factories/invoicing';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const route = 'GET /desk/invoices/{invoiceId}';
@@ -13,7 +13,7 @@ const params = { invoiceId: 'invoice-1' };
 
 async function renderInvoice(overrides) {
   mockResponse(route, buildDeskInvoice(overrides));
-  const result = renderScreen(DeskInvoiceScreen, { params });
+  const result = renderDeskScreen(DeskInvoiceScreen, { params });
   await screen.findByText('Charges');
   return result;
 }
@@ -29,7 +29,7 @@ async function openReverseDialog(method) {
 it('shows the loaded content', async () => {
   mockResponse(route, buildDeskInvoice());
 
-  renderScreen(DeskInvoiceScreen, { params });
+  renderDeskScreen(DeskInvoiceScreen, { params });
 
   expect(await screen.findByText('Addressed to Maya Okafor')).toBeOnTheScreen();
 });

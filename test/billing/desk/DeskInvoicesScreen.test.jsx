@@ -4,7 +4,7 @@ import { buildDeskInvoice } from '../../factories/billing';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
 import { mockCompany, mockDeskMember } from '../../support/mockRecords';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -21,7 +21,7 @@ beforeEach(() => {
 it('shows the loaded content', async () => {
   mockResponse(route, page);
 
-  renderScreen(DeskInvoicesScreen);
+  renderDeskScreen(DeskInvoicesScreen);
 
   expect(await screen.findByText('Fieldnote')).toBeOnTheScreen();
 });
@@ -29,7 +29,7 @@ it('shows the loaded content', async () => {
 it('starts with the status and member of its route', async () => {
   const requests = mockResponse(route, buildPage([]));
 
-  renderScreen(DeskInvoicesScreen, {
+  renderDeskScreen(DeskInvoicesScreen, {
     params: { status: 'overdue', memberId: 'member-2' },
   });
 
@@ -42,7 +42,7 @@ it('starts with the status and member of its route', async () => {
 
 it('filters by the chosen status', async () => {
   const requests = mockResponse(route, page);
-  renderScreen(DeskInvoicesScreen);
+  renderDeskScreen(DeskInvoicesScreen);
 
   await pressControl('radio', 'Void');
 
@@ -51,7 +51,7 @@ it('filters by the chosen status', async () => {
 
 it('says when a search finds nothing', async () => {
   const requests = mockResponse(route, buildPage([]));
-  renderScreen(DeskInvoicesScreen);
+  renderDeskScreen(DeskInvoicesScreen);
   await screen.findByText('No invoices');
 
   fillFields({ 'Number, name or company': '142' });
@@ -66,7 +66,7 @@ it('flags an overpaid invoice', async () => {
     buildPage([buildDeskInvoice({ status: 'paid', isOverpaid: true })]),
   );
 
-  renderScreen(DeskInvoicesScreen);
+  renderDeskScreen(DeskInvoicesScreen);
 
   expect(
     await screen.findByRole('button', { name: 'Overpaid' }),
@@ -75,7 +75,7 @@ it('flags an overpaid invoice', async () => {
 
 it('opens an invoice', async () => {
   mockResponse(route, page);
-  const { navigations } = renderScreen(DeskInvoicesScreen);
+  const { navigations } = renderDeskScreen(DeskInvoicesScreen);
 
   await pressButton('Fieldnote');
 
@@ -86,7 +86,7 @@ it('opens an invoice', async () => {
 
 it('includes overdue invoices under Unpaid', async () => {
   const requests = mockResponse('GET /desk/invoices', buildPage([]));
-  renderScreen(DeskInvoicesScreen);
+  renderDeskScreen(DeskInvoicesScreen);
 
   await pressControl('radio', 'Unpaid');
 
@@ -98,7 +98,7 @@ it('lists the invoices of the company in its route', async () => {
   mockCompany();
   const requests = mockResponse(route, page);
 
-  renderScreen(DeskInvoicesScreen, { params: { companyId: 'company-1' } });
+  renderDeskScreen(DeskInvoicesScreen, { params: { companyId: 'company-1' } });
 
   await screen.findByText('February 2027');
   expect(requests[0].query.companyId).toBe('company-1');

@@ -2,12 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import ExportScreen from '../../../src/screens/billing/desk/ExportScreen';
 import { createFakeFileSharing } from '../../fakes/fakeFileSharing';
 import { API_URL } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { pressButton, pressControl } from '../../support/userActions';
 
 function renderExport() {
   const fileSharing = createFakeFileSharing();
-  renderScreen(ExportScreen, { deviceServices: { fileSharing } });
+  renderDeskScreen(ExportScreen, { deviceServices: { fileSharing } });
   return fileSharing;
 }
 

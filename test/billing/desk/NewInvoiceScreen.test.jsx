@@ -10,7 +10,7 @@ import {
 } from '../../factories/invoicing';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockCompany, mockDeskMember } from '../../support/mockRecords';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 let previewRequests;
@@ -33,7 +33,7 @@ beforeEach(() => {
     'POST /desk/invoices/preview',
     buildInvoicePreview(),
   );
-  renderScreen(NewInvoiceScreen);
+  renderDeskScreen(NewInvoiceScreen);
 });
 
 it('previews a line typed with decimal commas', async () => {
@@ -159,7 +159,7 @@ it.each([{ companyId: 'company-1' }, { memberId: 'member-2' }])(
     mockCompany();
     mockDeskMember();
 
-    renderScreen(NewInvoiceScreen, { params });
+    renderDeskScreen(NewInvoiceScreen, { params });
 
     expect(
       await screen.findByRole('button', { name: 'Company: Fieldnote' }),

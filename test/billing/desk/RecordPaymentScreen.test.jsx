@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import RecordPaymentScreen from '../../../src/screens/billing/desk/RecordPaymentScreen';
 import { buildDeskInvoice, buildPayment } from '../../factories/billing';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -19,7 +19,7 @@ beforeEach(() => {
 
 it('records the full balance as of today by default', async () => {
   const requests = mockResponse(route, buildPayment());
-  const { isScreenOpen } = await renderLoadedScreen(RecordPaymentScreen, {
+  const { isScreenOpen } = await renderLoadedDeskScreen(RecordPaymentScreen, {
     params,
   });
 
@@ -36,7 +36,7 @@ it('records the full balance as of today by default', async () => {
 
 it('records a partial check typed with a decimal comma', async () => {
   const requests = mockResponse(route, buildPayment());
-  const { isScreenOpen } = await renderLoadedScreen(RecordPaymentScreen, {
+  const { isScreenOpen } = await renderLoadedDeskScreen(RecordPaymentScreen, {
     params,
   });
   await pressControl('radio', 'Check');
@@ -57,7 +57,7 @@ it.each([
   ['200', "That's more than the amount due"],
 ])('keeps the amount %s and shows its error', async (amount, expectedError) => {
   mockError(route, 422, 'amount_exceeds_balance', 'amount');
-  await renderLoadedScreen(RecordPaymentScreen, { params });
+  await renderLoadedDeskScreen(RecordPaymentScreen, { params });
   fillFields({ Amount: amount });
 
   await pressButton(SUBMIT_TITLE);
@@ -67,7 +67,7 @@ it.each([
 });
 
 it('cannot be submitted offline', async () => {
-  await renderLoadedScreen(RecordPaymentScreen, { params });
+  await renderLoadedDeskScreen(RecordPaymentScreen, { params });
 
   setOffline();
 

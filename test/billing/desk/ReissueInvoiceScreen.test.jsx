@@ -9,7 +9,7 @@ import {
 } from '../../factories/invoicing';
 import { mockResponse } from '../../support/mockApi';
 import { mockCompany } from '../../support/mockRecords';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 it.each([
@@ -30,7 +30,7 @@ it.each([
     mockCompany();
     mockResponse('POST /desk/invoices/preview', buildInvoicePreview());
     const requests = mockResponse('POST /desk/invoices', buildInvoice());
-    const { isScreenOpen } = renderScreen(ReissueInvoiceScreen, {
+    const { isScreenOpen } = renderDeskScreen(ReissueInvoiceScreen, {
       params: { invoiceId: 'invoice-1' },
     });
     await screen.findByRole('button', {

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import VoidInvoiceScreen from '../../../src/screens/billing/desk/VoidInvoiceScreen';
 import { buildDeskInvoice } from '../../factories/billing';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const route = 'POST /desk/invoices/{invoiceId}/void';
@@ -15,7 +15,7 @@ beforeEach(() => {
 
 it('voids the invoice with its reason', async () => {
   const requests = mockResponse(route, buildDeskInvoice({ status: 'void' }));
-  const { isScreenOpen } = await renderLoadedScreen(VoidInvoiceScreen, {
+  const { isScreenOpen } = await renderLoadedDeskScreen(VoidInvoiceScreen, {
     params,
   });
   fillFields({ Reason: 'Wrong period' });
@@ -27,7 +27,7 @@ it('voids the invoice with its reason', async () => {
 });
 
 it('requires a reason', async () => {
-  await renderLoadedScreen(VoidInvoiceScreen, { params });
+  await renderLoadedDeskScreen(VoidInvoiceScreen, { params });
 
   await pressButton(SUBMIT_TITLE);
 
@@ -36,7 +36,7 @@ it('requires a reason', async () => {
 
 it('explains a refusal', async () => {
   mockError(route, 409, 'invoice_not_voidable');
-  await renderLoadedScreen(VoidInvoiceScreen, { params });
+  await renderLoadedDeskScreen(VoidInvoiceScreen, { params });
   fillFields({ Reason: 'Wrong period' });
 
   await pressButton(SUBMIT_TITLE);
@@ -47,7 +47,7 @@ it('explains a refusal', async () => {
 });
 
 it('cannot be submitted offline', async () => {
-  await renderLoadedScreen(VoidInvoiceScreen, { params });
+  await renderLoadedDeskScreen(VoidInvoiceScreen, { params });
 
   setOffline();
 
@@ -62,7 +62,7 @@ it('says that the credit on the invoice is returned', async () => {
     buildDeskInvoice({ paidAmount: '34.80' }),
   );
 
-  await renderLoadedScreen(VoidInvoiceScreen, { params });
+  await renderLoadedDeskScreen(VoidInvoiceScreen, { params });
 
   expect(screen.getByText(/\$34\.80 goes back/)).toBeOnTheScreen();
 });

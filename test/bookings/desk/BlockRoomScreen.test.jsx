@@ -9,7 +9,7 @@ import {
 } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -22,7 +22,7 @@ const booking = buildBooking({ member: buildMemberSummary() });
 const blocks = buildPage([buildBooking({ status: 'blocked' })]);
 
 async function fillForm(roomTitle) {
-  renderScreen(BlockRoomScreen, { params });
+  renderDeskScreen(BlockRoomScreen, { params });
   await pressButton(/^Room:/);
   await pressControl('radio', roomTitle);
   fillFields({ Reason: 'Painting' });
@@ -51,7 +51,7 @@ beforeEach(() => {
 it('shows the loaded content', async () => {
   mockResponse('GET /rooms', buildPage([buildRoom()]));
 
-  renderScreen(BlockRoomScreen, { params });
+  renderDeskScreen(BlockRoomScreen, { params });
 
   expect(await screen.findByText('Whole days')).toBeOnTheScreen();
 });

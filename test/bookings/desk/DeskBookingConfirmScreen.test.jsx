@@ -8,7 +8,7 @@ import {
 } from '../../factories/bookings';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember, mockRoom } from '../../support/mockRecords';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const memberId = 'member-2';
@@ -19,7 +19,7 @@ function renderForm(params) {
     'POST /desk/members/{memberId}/bookings/preview',
     buildBookingPreview(buildOverage('2027-02')),
   );
-  return renderLoadedScreen(DeskBookingConfirmScreen, {
+  return renderLoadedDeskScreen(DeskBookingConfirmScreen, {
     params: { roomId: 'room-1', range, ...params },
   });
 }

@@ -11,14 +11,14 @@ import {
 } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { pressButton, pressControl } from '../../support/userActions';
 
 const booking = buildBooking({ member: buildMemberSummary() });
 
 function renderBookings(bookings) {
   mockResponse('GET /desk/bookings', buildPage(bookings));
-  renderScreen(DeskBookingsScreen);
+  renderDeskScreen(DeskBookingsScreen);
 }
 
 beforeEach(() => {
@@ -29,7 +29,7 @@ beforeEach(() => {
 it('shows the loaded content', async () => {
   mockResponse('GET /desk/bookings', buildPage([booking]));
 
-  renderScreen(DeskBookingsScreen);
+  renderDeskScreen(DeskBookingsScreen);
 
   expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
@@ -101,7 +101,7 @@ it('offers only blocks after the last bookable date', async () => {
 
 it('lists the bookings of a past day', async () => {
   const requests = mockResponse('GET /desk/bookings', buildPage([]));
-  renderScreen(DeskBookingsScreen);
+  renderDeskScreen(DeskBookingsScreen);
   await pressButton('Choose a date');
 
   await pressButton(/ 3 February 2027/);

@@ -4,7 +4,7 @@ import { buildBooking, buildRoom } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const route = 'GET /desk/members/{memberId}/bookings';
@@ -19,19 +19,21 @@ beforeEach(() => {
 it('shows the loaded content', async () => {
   mockResponse(route, buildPage([buildBooking()]));
 
-  renderScreen(DeskMemberBookingsScreen, { params });
+  renderDeskScreen(DeskMemberBookingsScreen, { params });
 
   expect(await screen.findByText('Planning')).toBeOnTheScreen();
 });
 
 it('names the member in the empty state', async () => {
-  renderScreen(DeskMemberBookingsScreen, { params });
+  renderDeskScreen(DeskMemberBookingsScreen, { params });
 
   expect(await screen.findByText(/by or for Maya Okafor/)).toBeOnTheScreen();
 });
 
 it('starts a booking for the member', async () => {
-  const { navigations } = renderScreen(DeskMemberBookingsScreen, { params });
+  const { navigations } = renderDeskScreen(DeskMemberBookingsScreen, {
+    params,
+  });
   await pressButton('New booking');
 
   await pressButton(/^Studio/);

@@ -7,7 +7,7 @@ import {
 } from '../../factories/bookings';
 import { mockResponse } from '../../support/mockApi';
 import { mockRoom } from '../../support/mockRecords';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const params = { roomId: 'room-1', date: TOMORROW, memberId: 'member-2' };
@@ -19,14 +19,14 @@ beforeEach(() => {
 it('shows the loaded content', async () => {
   mockResponse('GET /availability', buildAvailability());
 
-  renderScreen(DeskRoomDayScreen, { params });
+  renderDeskScreen(DeskRoomDayScreen, { params });
 
   expect(await screen.findByText('08:00')).toBeOnTheScreen();
 });
 
 it('continues with the member and a single slot', async () => {
   mockResponse('GET /availability', buildAvailability());
-  const { navigations } = renderScreen(DeskRoomDayScreen, { params });
+  const { navigations } = renderDeskScreen(DeskRoomDayScreen, { params });
   await pressButton('10:00–10:30, free');
 
   await pressButton('Continue');

@@ -3,12 +3,12 @@ import DeskRoomsScreen from '../../../src/screens/bookings/desk/DeskRoomsScreen'
 import { buildRoom } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 
 it('shows the loaded content', async () => {
   mockResponse('GET /desk/rooms', buildPage([buildRoom({ active: false })]));
 
-  renderScreen(DeskRoomsScreen);
+  renderDeskScreen(DeskRoomsScreen);
 
   expect(await screen.findByText('Inactive')).toBeOnTheScreen();
 });
@@ -16,7 +16,7 @@ it('shows the loaded content', async () => {
 it('asks for the first room', async () => {
   mockResponse('GET /desk/rooms', buildPage([]));
 
-  renderScreen(DeskRoomsScreen);
+  renderDeskScreen(DeskRoomsScreen);
 
   expect(await screen.findByText(/^Add your first room/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import RoomEditorScreen from '../../../src/screens/bookings/desk/RoomEditorScree
 import { buildRoom } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const room = buildRoom({ photoUrl: '/rooms/room-1/photos/1' });
@@ -15,7 +15,7 @@ beforeEach(() => {
 
 it('creates a room with a list of amenities', async () => {
   const requests = mockResponse('POST /desk/rooms', buildRoom());
-  await renderLoadedScreen(RoomEditorScreen);
+  await renderLoadedDeskScreen(RoomEditorScreen);
   fillFields({
     Name: 'Studio',
     Capacity: '6',
@@ -34,7 +34,7 @@ it('creates a room with a list of amenities', async () => {
 });
 
 it('refuses a capacity of zero', async () => {
-  await renderLoadedScreen(RoomEditorScreen, { params });
+  await renderLoadedDeskScreen(RoomEditorScreen, { params });
   fillFields({ Capacity: '0' });
 
   await pressButton('Save room');
@@ -48,7 +48,7 @@ it('reports a saved room and its failed photo apart', async () => {
   mockResponse('POST /desk/rooms', buildRoom());
   mockError('PUT /desk/rooms/{roomId}/photo', 500, 'server_error');
   const photoPicker = { pickPhoto: async () => ({ uri: 'file:///photo.jpg' }) };
-  await renderLoadedScreen(RoomEditorScreen, {
+  await renderLoadedDeskScreen(RoomEditorScreen, {
     deviceServices: { photoPicker },
   });
   fillFields({ Name: 'Studio', Capacity: '6' });
@@ -65,7 +65,7 @@ it('reports a saved room and its failed photo apart', async () => {
 it('deletes a removed photo on saving', async () => {
   mockResponse('PUT /desk/rooms/{roomId}', room);
   const requests = mockResponse('DELETE /desk/rooms/{roomId}/photo');
-  await renderLoadedScreen(RoomEditorScreen, { params });
+  await renderLoadedDeskScreen(RoomEditorScreen, { params });
   await pressButton('Remove photo');
 
   await pressButton('Save room');
@@ -76,7 +76,7 @@ it('deletes a removed photo on saving', async () => {
 
 it('closes a changed form after deleting the room', async () => {
   mockResponse('DELETE /desk/rooms/{roomId}');
-  const { isScreenOpen } = await renderLoadedScreen(RoomEditorScreen, {
+  const { isScreenOpen } = await renderLoadedDeskScreen(RoomEditorScreen, {
     params,
   });
   fillFields({ Name: 'Old studio' });
@@ -89,7 +89,7 @@ it('closes a changed form after deleting the room', async () => {
 
 it('explains that a room with bookings cannot be deleted', async () => {
   mockError('DELETE /desk/rooms/{roomId}', 409, 'room_has_bookings');
-  await renderLoadedScreen(RoomEditorScreen, { params });
+  await renderLoadedDeskScreen(RoomEditorScreen, { params });
   await pressButton('Delete room');
 
   await pressButton('Delete for good');
@@ -100,7 +100,7 @@ it('explains that a room with bookings cannot be deleted', async () => {
 it.each(['Save room', 'Delete room'])(
   'disables %s when offline',
   async name => {
-    await renderLoadedScreen(RoomEditorScreen, { params });
+    await renderLoadedDeskScreen(RoomEditorScreen, { params });
 
     setOffline();
 

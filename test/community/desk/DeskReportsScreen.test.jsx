@@ -3,7 +3,7 @@ import DeskReportsScreen from '../../../src/screens/community/desk/DeskReportsSc
 import { buildReport } from '../../factories/community';
 import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const RESOLVE_ROUTE = 'POST /desk/reports/{reportId}/resolve';
@@ -12,7 +12,7 @@ const REPORTS = buildPage([buildReport()]);
 it('shows the loaded content', async () => {
   mockResponse('GET /desk/reports', REPORTS);
 
-  renderScreen(DeskReportsScreen);
+  renderDeskScreen(DeskReportsScreen);
 
   expect(await screen.findByText('Buy now!')).toBeOnTheScreen();
 });
@@ -20,7 +20,7 @@ it('shows the loaded content', async () => {
 it('shows the empty state after the last report is resolved', async () => {
   mockResponse('GET /desk/reports', REPORTS);
   const requests = mockResponse(RESOLVE_ROUTE, buildReport());
-  renderScreen(DeskReportsScreen);
+  renderDeskScreen(DeskReportsScreen);
   await screen.findByText('Buy now!');
   mockResponse('GET /desk/reports', buildPage([]));
 
@@ -33,7 +33,7 @@ it('shows the empty state after the last report is resolved', async () => {
 it('shows why resolving failed', async () => {
   mockResponse('GET /desk/reports', REPORTS);
   mockError(RESOLVE_ROUTE, 500, 'server_error');
-  renderScreen(DeskReportsScreen);
+  renderDeskScreen(DeskReportsScreen);
 
   await pressButton(/^Resolve:/);
 
@@ -42,7 +42,7 @@ it('shows why resolving failed', async () => {
 
 it("opens the sender's Desk page", async () => {
   mockResponse('GET /desk/reports', REPORTS);
-  const { navigations } = renderScreen(DeskReportsScreen);
+  const { navigations } = renderDeskScreen(DeskReportsScreen);
 
   await pressButton(/^View sender/);
 
@@ -58,7 +58,7 @@ it('undoes Resolve', async () => {
     'POST /desk/reports/{reportId}/reopen',
     buildReport(),
   );
-  renderScreen(DeskReportsScreen);
+  renderDeskScreen(DeskReportsScreen);
   await pressButton(/^Resolve:/);
 
   await pressButton('Undo');

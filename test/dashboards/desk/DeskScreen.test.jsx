@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import DeskScreen from '../../../src/screens/dashboards/desk/DeskScreen';
 import { buildDeskSummary } from '../../factories/deskSummary';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 it('shows the loaded content', async () => {
   mockResponse('GET /desk/summary', buildDeskSummary());
 
-  renderScreen(DeskScreen);
+  renderDeskScreen(DeskScreen);
 
   expect(
     await screen.findByText('Oldest arrived 6 days ago'),
@@ -27,7 +27,7 @@ it.each([
   ],
 ])('opens the screen behind %s', async (buttonName, expectedNavigation) => {
   mockResponse('GET /desk/summary', buildDeskSummary());
-  const { navigations } = renderScreen(DeskScreen);
+  const { navigations } = renderDeskScreen(DeskScreen);
 
   await pressButton(buttonName);
 
@@ -65,7 +65,7 @@ it.each([
   'links a positive %s to its list',
   async (countField, buttonName, name, params) => {
     mockResponse('GET /desk/summary', buildDeskSummary({ [countField]: 2 }));
-    const { navigations } = renderScreen(DeskScreen);
+    const { navigations } = renderDeskScreen(DeskScreen);
 
     await pressButton(buttonName);
 
@@ -76,7 +76,7 @@ it.each([
 it('hides Needs attention when every count is zero', async () => {
   mockResponse('GET /desk/summary', buildDeskSummary());
 
-  renderScreen(DeskScreen);
+  renderDeskScreen(DeskScreen);
 
   await screen.findByText('9 bookings');
   expect(screen.queryByText('Needs attention')).not.toBeOnTheScreen();
@@ -84,7 +84,7 @@ it('hides Needs attention when every count is zero', async () => {
 
 it('keeps Log call usable when the summary fails', async () => {
   mockError('GET /desk/summary', 500, 'server_error');
-  const { navigations } = renderScreen(DeskScreen);
+  const { navigations } = renderDeskScreen(DeskScreen);
   await screen.findByText("We couldn't load this");
 
   await pressButton('Log call');
@@ -95,7 +95,7 @@ it('keeps Log call usable when the summary fails', async () => {
 it.each(['Log call', 'New invoice'])('disables %s when offline', name => {
   setOffline();
 
-  renderScreen(DeskScreen);
+  renderDeskScreen(DeskScreen);
 
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });

@@ -4,7 +4,7 @@ import { buildMemberSummary } from '../../factories/accounts';
 import { buildGuest } from '../../factories/guests';
 import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const CHECK_IN_ROUTE = 'POST /desk/guests/{guestId}/check-in';
@@ -17,13 +17,13 @@ const guestPage = buildPage([guest]);
 
 function renderGuests(page = guestPage) {
   mockResponse('GET /desk/guests', page);
-  renderScreen(DeskGuestsScreen);
+  renderDeskScreen(DeskGuestsScreen);
 }
 
 it('shows the loaded content', async () => {
   mockResponse('GET /desk/guests', guestPage);
 
-  renderScreen(DeskGuestsScreen);
+  renderDeskScreen(DeskGuestsScreen);
 
   expect(await screen.findByText('Visiting Maya Okafor')).toBeOnTheScreen();
 });

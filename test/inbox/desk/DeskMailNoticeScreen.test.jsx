@@ -19,7 +19,10 @@ import {
   mockResponse,
 } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
-import { renderLoadedScreen, renderScreen } from '../../support/renderScreen';
+import {
+  renderLoadedDeskScreen,
+  renderDeskScreen,
+} from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const route = 'GET /desk/mail-notices/{mailNoticeId}';
@@ -34,7 +37,7 @@ const startedScan = { requestedAction: 'scan', scanPageUrls: [PHOTO_URL] };
 
 function openNotice(overrides) {
   mockResponse(route, buildDeskMailNotice(overrides));
-  return renderScreen(DeskMailNoticeScreen, renderOptions);
+  return renderDeskScreen(DeskMailNoticeScreen, renderOptions);
 }
 
 beforeEach(() => mockDeskMember(member));
@@ -42,7 +45,7 @@ beforeEach(() => mockDeskMember(member));
 it('shows the loaded content', async () => {
   mockResponse(route, buildDeskMailNotice());
 
-  renderScreen(DeskMailNoticeScreen, { ...renderOptions });
+  renderDeskScreen(DeskMailNoticeScreen, { ...renderOptions });
 
   expect(await screen.findByText('Ana Díaz')).toBeOnTheScreen();
 });
@@ -164,7 +167,7 @@ describe('forwarding', () => {
       forwardAddress: '7 Elm Street',
     });
     mockResponse('GET /desk/mail-notices/{mailNoticeId}', notice);
-    await renderLoadedScreen(MarkForwardedScreen, {
+    await renderLoadedDeskScreen(MarkForwardedScreen, {
       params: { noticeId: notice.id },
     });
     fillFields({ 'Tracking number': '1Z999' });
@@ -217,7 +220,7 @@ describe('the tracking number of forwarded mail', () => {
       'PUT /desk/mail-notices/{mailNoticeId}/tracking-number',
       notice,
     );
-    await renderLoadedScreen(EditTrackingNumberScreen, renderOptions);
+    await renderLoadedDeskScreen(EditTrackingNumberScreen, renderOptions);
     fillFields({ 'Tracking number': '1Z888' });
 
     await pressButton('Save');

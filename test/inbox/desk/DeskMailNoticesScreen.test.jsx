@@ -3,21 +3,21 @@ import DeskMailNoticesScreen from '../../../src/screens/inbox/desk/DeskMailNotic
 import { buildDeskMailNotice } from '../../factories/inbox';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
-import { renderScreen, setOffline } from '../../support/renderScreen';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const route = 'GET /desk/mail-notices';
 
 async function openLog(overrides) {
   mockResponse(route, buildPage([buildDeskMailNotice(overrides)]));
-  renderScreen(DeskMailNoticesScreen);
+  renderDeskScreen(DeskMailNoticesScreen);
   await screen.findByText('Ana Díaz');
 }
 
 it('shows the loaded content', async () => {
   mockResponse(route, buildPage([buildDeskMailNotice()]));
 
-  renderScreen(DeskMailNoticesScreen);
+  renderDeskScreen(DeskMailNoticesScreen);
 
   expect(await screen.findByText('Ana Díaz')).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ it.each([
 
 it('searches within the selected status', async () => {
   const requests = mockResponse(route, buildPage([buildDeskMailNotice()]));
-  renderScreen(DeskMailNoticesScreen, { params: { status: 'closed' } });
+  renderDeskScreen(DeskMailNoticesScreen, { params: { status: 'closed' } });
 
   fillFields({ 'Member, company or sender': 'bank' });
 

@@ -5,7 +5,7 @@ import { OPEN_REPLY, buildDeskPhoneMessage } from '../../factories/inbox';
 import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton, pressControl } from '../../support/userActions';
 
 const route = 'GET /desk/phone-messages';
@@ -13,13 +13,13 @@ const doneRoute = 'POST /desk/phone-messages/{phoneMessageId}/reply/done';
 
 function openLog(message) {
   mockResponse(route, buildPage([message]));
-  return renderScreen(DeskPhoneMessagesScreen);
+  return renderDeskScreen(DeskPhoneMessagesScreen);
 }
 
 it('shows the loaded content', async () => {
   mockResponse(route, buildPage([buildDeskPhoneMessage()]));
 
-  renderScreen(DeskPhoneMessagesScreen);
+  renderDeskScreen(DeskPhoneMessagesScreen);
 
   expect(await screen.findByText('Ana Díaz')).toBeOnTheScreen();
 });
@@ -39,7 +39,9 @@ it("filters one member's calls by segment", async () => {
   const member = buildMemberSummary();
   const requests = mockResponse(route, buildPage([]));
   mockDeskMember(member);
-  renderScreen(DeskPhoneMessagesScreen, { params: { memberId: member.id } });
+  renderDeskScreen(DeskPhoneMessagesScreen, {
+    params: { memberId: member.id },
+  });
 
   await pressControl('tab', 'Replies');
 

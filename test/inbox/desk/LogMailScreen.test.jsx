@@ -8,7 +8,7 @@ import {
 } from '../../factories/inbox';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
-import { renderLoadedScreen } from '../../support/renderScreen';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const logRoute = 'POST /desk/mail-notices';
@@ -21,14 +21,14 @@ let logRequests;
 
 function renderEditor(savedNotice) {
   mockResponse('GET /desk/mail-notices/{mailNoticeId}', savedNotice);
-  return renderLoadedScreen(EditMailScreen, {
+  return renderLoadedDeskScreen(EditMailScreen, {
     params: { noticeId: savedNotice.id },
     deviceServices,
   });
 }
 
 async function takePhoto() {
-  const view = await renderLoadedScreen(LogMailScreen, {
+  const view = await renderLoadedDeskScreen(LogMailScreen, {
     params: { memberId: notice.memberId },
     deviceServices,
   });
@@ -160,7 +160,7 @@ it('stays open when an edit is not saved', async () => {
 it('promises no notification when notifications are off', async () => {
   mockDeskMember({ ...notice.member, notificationsEnabled: false });
 
-  await renderLoadedScreen(LogMailScreen, {
+  await renderLoadedDeskScreen(LogMailScreen, {
     params: { memberId: notice.memberId },
   });
 

@@ -7,7 +7,7 @@ import {
 } from '../../factories/inbox';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
-import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
 import {
   chooseMember,
   fillFields,
@@ -18,7 +18,7 @@ const contextRoute = 'GET /desk/members/{memberId}/call-context';
 const message = buildDeskPhoneMessage();
 
 async function submitCall() {
-  const view = await renderLoadedScreen(LogPhoneMessageScreen, {
+  const view = await renderLoadedDeskScreen(LogPhoneMessageScreen, {
     params: { memberId: message.memberId },
   });
   fillFields({ Caller: 'Marcus Webb', Message: 'Please call back.' });
@@ -36,7 +36,7 @@ it("shows the chosen member's room and instructions", async () => {
     instructions: buildCallInstructions({ text: 'Put the bank through' }),
     location: { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' },
   });
-  await renderLoadedScreen(LogPhoneMessageScreen);
+  await renderLoadedDeskScreen(LogPhoneMessageScreen);
 
   await chooseMember();
 
@@ -77,7 +77,7 @@ it('keeps the message when saving fails', async () => {
 });
 
 it('cannot save when offline', async () => {
-  await renderLoadedScreen(LogPhoneMessageScreen);
+  await renderLoadedDeskScreen(LogPhoneMessageScreen);
 
   setOffline();
 
@@ -88,7 +88,7 @@ it('cannot save when offline', async () => {
 
 describe('editing', () => {
   it('does not promise a notification for the same member', async () => {
-    await renderLoadedScreen(EditPhoneMessageScreen, {
+    await renderLoadedDeskScreen(EditPhoneMessageScreen, {
       params: { messageId: message.id },
     });
 
@@ -99,7 +99,7 @@ describe('editing', () => {
 
   it('keeps the edit when saving fails', async () => {
     mockError('PUT /desk/phone-messages/{phoneMessageId}', 500, 'server_error');
-    await renderLoadedScreen(EditPhoneMessageScreen, {
+    await renderLoadedDeskScreen(EditPhoneMessageScreen, {
       params: { messageId: message.id },
     });
     fillFields({ Message: 'Call before noon.' });
@@ -117,7 +117,7 @@ describe('editing', () => {
       'PUT /desk/phone-messages/{phoneMessageId}',
       message,
     );
-    await renderLoadedScreen(EditPhoneMessageScreen, {
+    await renderLoadedDeskScreen(EditPhoneMessageScreen, {
       params: { messageId: message.id },
     });
     mockDeskMember();

@@ -4,7 +4,7 @@ import PlanEditorScreen from '../../../src/screens/usage/desk/PlanEditorScreen';
 import { buildPage } from '../../factories/page';
 import { buildPlan } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';
-import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
 
 const params = { planId: 'plan-1' };
@@ -15,7 +15,7 @@ beforeEach(() => {
 
 it('creates a plan with four allowances', async () => {
   const requests = mockResponse('POST /desk/plans', buildPlan());
-  const { isScreenOpen } = await renderLoadedScreen(PlanEditorScreen);
+  const { isScreenOpen } = await renderLoadedDeskScreen(PlanEditorScreen);
   fillFields({ Name: 'Flex', 'Monthly fee': '120' });
   for (const { name, unit } of Object.values(SERVICES)) {
     fillFields({
@@ -38,7 +38,7 @@ it('creates a plan with four allowances', async () => {
 
 it('saves blank allowance fields as zero', async () => {
   const requests = mockResponse('POST /desk/plans', buildPlan());
-  await renderLoadedScreen(PlanEditorScreen);
+  await renderLoadedDeskScreen(PlanEditorScreen);
   fillFields({
     Name: 'Flex',
     'Monthly fee': '120',
@@ -56,7 +56,7 @@ it('saves blank allowance fields as zero', async () => {
 
 it('saves an edit to the given plan', async () => {
   const requests = mockResponse('PUT /desk/plans/{planId}', buildPlan());
-  const { isScreenOpen } = await renderLoadedScreen(PlanEditorScreen, {
+  const { isScreenOpen } = await renderLoadedDeskScreen(PlanEditorScreen, {
     params,
   });
   fillFields({ 'Monthly fee': '500' });
@@ -77,7 +77,7 @@ it.each([
   ['Guest passes included', '2.5', 'Enter a whole number'],
   ['Copies included', '999999', 'Must be under 100,000'],
 ])('shows a field error when %s is %s', async (label, text, expectedText) => {
-  await renderLoadedScreen(PlanEditorScreen, { params });
+  await renderLoadedDeskScreen(PlanEditorScreen, { params });
   fillFields({ [label]: text });
 
   await pressButton('Save plan');
@@ -87,7 +87,7 @@ it.each([
 
 it('says that the name is taken', async () => {
   mockError('PUT /desk/plans/{planId}', 409, 'plan_name_taken', 'name');
-  await renderLoadedScreen(PlanEditorScreen, { params });
+  await renderLoadedDeskScreen(PlanEditorScreen, { params });
 
   await pressButton('Save plan');
 
@@ -97,7 +97,7 @@ it('says that the name is taken', async () => {
 });
 
 it('disables saving offline', async () => {
-  await renderLoadedScreen(PlanEditorScreen, { params });
+  await renderLoadedDeskScreen(PlanEditorScreen, { params });
 
   setOffline();
 
@@ -107,7 +107,7 @@ it('disables saving offline', async () => {
 });
 
 it('says who is affected by an edit, and from when', async () => {
-  await renderLoadedScreen(PlanEditorScreen, { params });
+  await renderLoadedDeskScreen(PlanEditorScreen, { params });
 
   expect(screen.getByText('3 members are on this plan')).toBeOnTheScreen();
   expect(screen.getByText(/^Changes apply from February 1/)).toBeOnTheScreen();
@@ -115,7 +115,7 @@ it('says who is affected by an edit, and from when', async () => {
 
 it('archives a plan', async () => {
   const requests = mockResponse('PUT /desk/plans/{planId}', buildPlan());
-  await renderLoadedScreen(PlanEditorScreen, { params });
+  await renderLoadedDeskScreen(PlanEditorScreen, { params });
   fireEvent(screen.getByLabelText('Archived'), 'valueChange', true);
 
   await pressButton('Save plan');

@@ -3,13 +3,13 @@ import PlansScreen from '../../../src/screens/usage/desk/PlansScreen';
 import { buildPage } from '../../factories/page';
 import { buildPlan } from '../../factories/usage';
 import { mockResponse } from '../../support/mockApi';
-import { renderScreen } from '../../support/renderScreen';
+import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 it('shows the loaded content', async () => {
   mockResponse('GET /desk/plans', buildPage([buildPlan()]));
 
-  renderScreen(PlansScreen);
+  renderDeskScreen(PlansScreen);
 
   expect(await screen.findByText('$470.00 a month')).toBeOnTheScreen();
 });
@@ -17,7 +17,7 @@ it('shows the loaded content', async () => {
 it('explains plans when there are none', async () => {
   mockResponse('GET /desk/plans', buildPage([]));
 
-  renderScreen(PlansScreen);
+  renderDeskScreen(PlansScreen);
 
   expect(await screen.findByText('No plans yet')).toBeOnTheScreen();
 });
@@ -25,7 +25,7 @@ it('explains plans when there are none', async () => {
 it('opens a plan in the editor', async () => {
   const plan = buildPlan();
   mockResponse('GET /desk/plans', buildPage([plan]));
-  const { navigations } = renderScreen(PlansScreen);
+  const { navigations } = renderDeskScreen(PlansScreen);
 
   await pressButton(/^Private Office/);
 

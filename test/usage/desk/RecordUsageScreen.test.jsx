@@ -4,7 +4,7 @@ import { buildMemberSummary } from '../../factories/accounts';
 import { buildUsage, buildUsageEntry } from '../../factories/usage';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
-import { renderLoadedScreen, setOffline } from '../../support/renderScreen';
+import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
@@ -17,7 +17,7 @@ let view;
 beforeEach(async () => {
   mockDeskMember();
   mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
-  view = await renderLoadedScreen(RecordUsageScreen, {
+  view = await renderLoadedDeskScreen(RecordUsageScreen, {
     params: { memberId: member.id },
   });
 });
