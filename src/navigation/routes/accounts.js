@@ -8,6 +8,7 @@ import DeskCompaniesScreen from '../../screens/accounts/desk/DeskCompaniesScreen
 import DeskCompanyScreen from '../../screens/accounts/desk/DeskCompanyScreen';
 import DeskMemberScreen from '../../screens/accounts/desk/DeskMemberScreen';
 import DeskMembersScreen from '../../screens/accounts/desk/DeskMembersScreen';
+import DeskSettingsScreen from '../../screens/accounts/desk/DeskSettingsScreen';
 import EditCompanyScreen from '../../screens/accounts/desk/EditCompanyScreen';
 import EditMemberScreen from '../../screens/accounts/desk/EditMemberScreen';
 import EditSubscriptionScreen from '../../screens/accounts/desk/EditSubscriptionScreen';
@@ -76,6 +77,7 @@ export const DESK_ACCOUNT_ROUTES = {
     title: 'Import members',
     permission: 'billing',
   },
+  DeskSettings: { screen: DeskSettingsScreen, title: 'Desk settings' },
   CenterSettings: {
     screen: CenterSettingsScreen,
     title: 'Center settings',

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import openApi from '../../../server/openapi.json';
 import { listOutdatedKeys } from '../../../src/api/changeEvents';
 import { getErrorMessage } from '../../../src/api/errorMessages';
+import { SENTENCES_BY_ACTION } from '../../../src/components/audit/auditSentences';
 import { buildPublicProfile } from '../../factories/community';
 import {
   mockError,
@@ -16,7 +17,8 @@ import {
   setUpSignedInPhone,
 } from '../../support/renderApp';
 
-const { ChangeEvent, DeepLink, ErrorCode } = openApi.components.schemas;
+const { AuditAction, ChangeEvent, DeepLink, ErrorCode } =
+  openApi.components.schemas;
 // These name a defect or a retried handshake, about which a user can do nothing more specific.
 const CODES_WITH_GENERIC_MESSAGE = [
   'bad_request',
@@ -46,6 +48,12 @@ it('has a message for every error code', () => {
   );
 
   expect(codes.sort()).toEqual(CODES_WITH_GENERIC_MESSAGE);
+});
+
+it('has a sentence for every audit action', () => {
+  expect(Object.keys(SENTENCES_BY_ACTION).sort()).toEqual(
+    [...AuditAction.enum].sort(),
+  );
 });
 
 it.each(ChangeEvent.enum)('refetches a query on %s', eventName => {

@@ -1,0 +1,19 @@
+// Each function returns the `link` of an event's row, or null if the record is deleted.
+
+export function buildMemberLink({ memberId, isMemberDeleted }) {
+  return memberId && !isMemberDeleted
+    ? { routeName: 'DeskMember', params: { memberId } }
+    : null;
+}
+
+export function buildCompanyLink({ companyId }) {
+  return { routeName: 'DeskCompany', params: { companyId } };
+}
+
+export function buildInvoiceLink({ invoiceId }) {
+  return {
+    routeName: 'DeskInvoice',
+    params: { invoiceId },
+    permission: 'billing',
+  };
+}
