@@ -5,7 +5,7 @@ const {
   chooseCsvFile,
   chooseDate,
   openCompanyPage,
-  openDeskScreen,
+  openDeskPage,
   openMemberPage,
   openPeopleList,
 } = require('../support/memberSteps');
@@ -78,7 +78,7 @@ test('staff invite a firm of two and add a monthly item', async ({
 }) => {
   const suffix = randomUUID().slice(0, 6);
   const company = `Alder ${suffix}`;
-  const phone = await openDeskScreen(openPhone, 'Clients');
+  const phone = await openDeskPage(openPhone, 'Clients');
   await phone.tapButton('Invite a member');
   await phone.fillFields({
     Company: company,
@@ -121,7 +121,7 @@ test('a last day shows its effect before it is saved', async ({
   openPhone,
 }) => {
   const member = await createMember();
-  const phone = await openDeskScreen(openPhone, 'Clients');
+  const phone = await openDeskPage(openPhone, 'Clients');
   await openCompanyPage(phone, member);
   await phone.tapButton('More actions');
   await phone.tapButton('Set a last day');

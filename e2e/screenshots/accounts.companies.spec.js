@@ -9,6 +9,7 @@ const { test } = require('../support/fixtures');
 const {
   chooseDate,
   openCompanyPage,
+  openDeskPage,
   openDeskScreen,
 } = require('../support/memberSteps');
 const { holdNextRequest } = require('../support/networkSteps');
@@ -51,7 +52,7 @@ async function createFirm(overrides, parkingPrice = '30.00') {
 }
 
 async function openCompany(openPhone, member) {
-  const phone = await openDeskScreen(openPhone, 'Clients');
+  const phone = await openDeskPage(openPhone, 'Clients');
   await openCompanyPage(phone, member);
   return phone;
 }
@@ -72,7 +73,7 @@ function failRequests({ page }, path) {
 }
 
 test('clients', async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Clients');
+  const phone = await openDeskPage(openPhone, 'Clients');
   await phone.takeScreenshots('companies-list');
   for (const group of ['Overdue', 'Leaving', 'Former']) {
     await phone.chooseOption(group);
@@ -112,7 +113,7 @@ test('company without charges', async ({ openPhone }) => {
 
 test('company that is loading', async ({ openPhone }) => {
   const { company, companyId } = await createMember();
-  const phone = await openDeskScreen(openPhone, 'Clients');
+  const phone = await openDeskPage(openPhone, 'Clients');
   await holdNextRequest(phone, `/desk/companies/${companyId}`);
   await phone.fillFields({ 'Company, person or office': company });
   await phone.getControl('radio', /^All 1$/).waitFor();
@@ -227,7 +228,8 @@ test.describe('billing contact', () => {
 });
 
 test('invitation to a company', async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Invite');
+  const phone = await openDeskPage(openPhone, 'Clients');
+  await phone.tapButton('Invite a member');
   await phone.fillFields({ Company: 'North' });
   await phone.getButton('Northlight').waitFor();
   await phone.takeScreenshots('companies-invite-suggestions');

@@ -1,7 +1,11 @@
 const { MAIN_MEMBER, NEW_MEMBER, createMember } = require('../support/api');
 const { createColleague, recordCopies } = require('../support/billingRecords');
 const { test } = require('../support/fixtures');
-const { openCompanyPage, openDeskScreen } = require('../support/memberSteps');
+const {
+  openCompanyPage,
+  openDeskPage,
+  openDeskScreen,
+} = require('../support/memberSteps');
 
 test('services', async ({ openPhone }) => {
   const phone = await openPhone(MAIN_MEMBER);
@@ -44,7 +48,7 @@ test('pooled services', async ({ openPhone }) => {
 });
 
 test("a company's services on Desk", async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Clients');
+  const phone = await openDeskPage(openPhone, 'Clients');
   await openCompanyPage(phone, { company: 'Keel Capital' });
   await phone.tapButton('Usage');
   await phone.takeScreenshots('invoicing-services-staff');

@@ -7,10 +7,14 @@ async function openDeskScreen(openPhone, shortcutName) {
   return phone;
 }
 
-async function openPeopleList(openPhone) {
-  const phone = await openDeskScreen(openPhone, 'Clients');
-  await phone.tapButton('People');
+async function openDeskPage(openPhone, pageTitle) {
+  const phone = await openPhone(STAFF);
+  await phone.openTab(pageTitle);
   return phone;
+}
+
+function openPeopleList(openPhone) {
+  return openDeskScreen(openPhone, 'Search');
 }
 
 /** Opens the page of the company named `company` from the Clients list. */
@@ -59,6 +63,7 @@ module.exports = {
   chooseCsvFile,
   chooseDate,
   openCompanyPage,
+  openDeskPage,
   openDeskScreen,
   openMemberPage,
   openPeopleList,

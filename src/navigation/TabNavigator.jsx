@@ -30,9 +30,12 @@ export default function TabNavigator() {
     Inbox: home.unreadPhoneMessageCount + home.unreadMailNoticeCount,
     Community: home.unreadChatMessageCount,
   };
-  const tabs = home.member.role === 'staff' ? [...TABS, DESK_TAB] : TABS;
+  const isStaff = home.member.role === 'staff';
+  const tabs = isStaff ? [...TABS, DESK_TAB] : TABS;
   return (
     <Tab.Navigator
+      initialRouteName={isStaff ? 'Desk' : 'Home'}
+      backBehavior="initialRoute"
       tabBar={props => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >

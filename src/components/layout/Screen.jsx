@@ -6,6 +6,7 @@ import { useIsOnline } from '../../stores/connectivityStore';
 import { createStyleHook } from '../../theme';
 import { sizes, spacing } from '../../theme/metrics';
 import { DataAgeContext, useOldestUpdate } from './dataAge';
+import FixedHeader from './FixedHeader';
 import { FooterHeightContext } from './footerHeight';
 import OfflineBanner from './OfflineBanner';
 
@@ -23,7 +24,7 @@ export default function Screen({ header, footer, style, children }) {
     <View style={[styles.screen, style]}>
       {!isOnline && <OfflineBanner updatedAt={updatedAt} />}
       <DataAgeContext value={setAgeReports}>
-        {header && <View style={styles.header}>{header}</View>}
+        {header && <FixedHeader>{header}</FixedHeader>}
         <FooterHeightContext value={footer ? footerHeight : 0}>
           {children}
         </FooterHeightContext>
@@ -49,12 +50,6 @@ export default function Screen({ header, footer, style, children }) {
 
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
   footer: {
     gap: spacing.md,
     paddingTop: spacing.md,

@@ -4,7 +4,6 @@ import ChangePlanScreen from '../../screens/accounts/desk/ChangePlanScreen';
 import CompanyEndDateScreen from '../../screens/accounts/desk/CompanyEndDateScreen';
 import CompanyMembersScreen from '../../screens/accounts/desk/CompanyMembersScreen';
 import CompanyTodosScreen from '../../screens/accounts/desk/CompanyTodosScreen';
-import DeskCompaniesScreen from '../../screens/accounts/desk/DeskCompaniesScreen';
 import DeskCompanyScreen from '../../screens/accounts/desk/DeskCompanyScreen';
 import DeskMemberScreen from '../../screens/accounts/desk/DeskMemberScreen';
 import DeskMembersScreen from '../../screens/accounts/desk/DeskMembersScreen';
@@ -28,7 +27,6 @@ export const ACCOUNT_ROUTES = {
 };
 
 export const DESK_ACCOUNT_ROUTES = {
-  DeskCompanies: { screen: DeskCompaniesScreen, title: 'Clients' },
   DeskCompany: { screen: DeskCompanyScreen, title: 'Company' },
   CompanyMembers: { screen: CompanyMembersScreen, title: 'People' },
   EditCompany: { screen: EditCompanyScreen, title: 'Edit company' },

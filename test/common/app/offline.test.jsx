@@ -198,9 +198,8 @@ describe('a request without an answer for 15 s', () => {
 
 it("erases a demoted staff member's Desk data", async () => {
   const home = buildMemberHome('Rosa', { role: 'staff' });
-  renderApp(await setUpSignedInPhone(home));
   mockResponse('GET /desk/summary', buildDeskSummary());
-  await openTab('Desk');
+  renderApp(await setUpSignedInPhone(home));
   await waitUntilStored('desk-summary');
   mockResponse('GET /home', {
     ...home,

@@ -20,7 +20,6 @@ it.each([
   ['3 not read yet', { name: 'DeskPhoneMessages' }],
   ['2 still to arrive', { name: 'DeskGuests' }],
   ['9 bookings', { name: 'DeskBookings' }],
-  ['Clients', { name: 'DeskCompanies' }],
   [
     '$1,218.00 to collect',
     { name: 'DeskInvoices', params: { status: 'overdue' } },

@@ -1,19 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
 import { useNextInvoice } from '../../../api/usage/usage';
 import { formatMoney, isPositiveAmount } from '../../../lib/money';
-import { spacing } from '../../../theme/metrics';
-import Caption from '../../ui/Caption';
-import Card from '../../ui/Card';
-import CellRow from '../../ui/CellRow';
-import Column from '../../ui/Column';
-import Icon from '../../ui/Icon';
-import Row from '../../ui/Row';
-import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import FigureCard from '../../ui/FigureCard';
 import NextInvoiceSheet from '../../usage/NextInvoiceSheet';
 
 /** The next invoice so far, which opens its lines, and the company's credit if it has any. */
@@ -23,27 +14,22 @@ export default function StatementFigures({ credit }) {
   const chargesQuery = useNextInvoice();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const total = chargesQuery.data?.total;
+  const figures = [
+    {
+      value: total ? formatMoney(total, currency) : '–',
+      label: 'Next invoice so far',
+      icon: ChevronRight,
+      onPress: () => setIsSheetOpen(true),
+    },
+    isPositiveAmount(credit) && {
+      value: formatMoney(credit, currency),
+      label: 'Unused credit',
+      color: 'success',
+    },
+  ];
   return (
-    <Card>
-      <CellRow minWidth="minRowText">
-        <Touchable onPress={() => setIsSheetOpen(true)}>
-          <Row justify="space-between">
-            <Text variant="heading">
-              {total ? formatMoney(total, currency) : '–'}
-            </Text>
-            <Icon icon={ChevronRight} />
-          </Row>
-          <Caption style={styles.label}>Next invoice so far</Caption>
-        </Touchable>
-        {isPositiveAmount(credit) && (
-          <Column accessible>
-            <Text variant="heading" color="success">
-              {formatMoney(credit, currency)}
-            </Text>
-            <Caption style={styles.label}>Unused credit</Caption>
-          </Column>
-        )}
-      </CellRow>
+    <>
+      <FigureCard figures={figures.filter(Boolean)} />
       {isSheetOpen && (
         <NextInvoiceSheet
           chargesQuery={chargesQuery}
@@ -51,8 +37,6 @@ export default function StatementFigures({ credit }) {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ label: { marginTop: spacing.xxs } });

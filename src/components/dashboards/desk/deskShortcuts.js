@@ -8,12 +8,8 @@ import Layers from 'lucide-react-native/icons/layers';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import Ticket from 'lucide-react-native/icons/ticket';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 
 export const DESK_SHORTCUTS = [
-  { title: 'Clients', icon: Users, routeName: 'DeskCompanies' },
-  { title: 'Invite', icon: UserPlus, routeName: 'InviteMember' },
   {
     title: 'Invoices',
     icon: FileText,

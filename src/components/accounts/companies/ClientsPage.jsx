@@ -1,24 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useCompanies } from '../../../api/accounts/deskCompanies';
-import CompanyBalanceRow from '../../../components/accounts/companies/CompanyBalanceRow';
-import NoMatchingCompany from '../../../components/accounts/companies/NoMatchingCompany';
-import HeaderAction from '../../../components/layout/HeaderAction';
-import QueryList from '../../../components/layout/QueryList';
-import Screen from '../../../components/layout/Screen';
-import Button from '../../../components/ui/Button';
-import Column from '../../../components/ui/Column';
-import EmptyState from '../../../components/ui/EmptyState';
-import FilterChips from '../../../components/ui/FilterChips';
-import IconButton from '../../../components/ui/IconButton';
-import Row from '../../../components/ui/Row';
-import SearchField from '../../../components/ui/SearchField';
 import { createStyleHook } from '../../../theme';
 import { radii, sizes } from '../../../theme/metrics';
+import FixedHeader from '../../layout/FixedHeader';
+import QueryList from '../../layout/QueryList';
+import Column from '../../ui/Column';
+import EmptyState from '../../ui/EmptyState';
+import FilterChips from '../../ui/FilterChips';
+import IconButton from '../../ui/IconButton';
+import Row from '../../ui/Row';
+import SearchField from '../../ui/SearchField';
+import CompanyBalanceRow from './CompanyBalanceRow';
+import NoMatchingCompany from './NoMatchingCompany';
 
 const GROUPS = [
   { value: 'all', label: 'All', countField: 'companyCount' },
@@ -53,50 +51,39 @@ function buildGroupOptions(page) {
   }));
 }
 
-export default function DeskCompaniesScreen({ navigation }) {
+export default function ClientsPage() {
   const styles = useStyles();
+  const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [group, setGroup] = useState('all');
   const companiesQuery = useCompanies(searchText, group);
   const emptyStateProps = !searchText && EMPTY_STATES_BY_GROUP[group];
   return (
-    <Screen
-      header={
-        <>
-          <Row>
-            <Column fill>
-              <SearchField
-                placeholder="Company, person or office"
-                onSearch={setSearchText}
-              />
-            </Column>
-            <IconButton
-              icon={UserPlus}
-              label="Invite a member"
-              color="onPrimary"
-              requiresConnection
-              style={styles.inviteButton}
-              onPress={() => navigation.navigate('InviteMember')}
+    <>
+      <FixedHeader>
+        <Row>
+          <Column fill>
+            <SearchField
+              placeholder="Company, person or office"
+              onSearch={setSearchText}
             />
-          </Row>
-          <FilterChips
-            label="Companies"
-            options={buildGroupOptions(companiesQuery.data)}
-            value={group}
-            onChange={setGroup}
+          </Column>
+          <IconButton
+            icon={UserPlus}
+            label="Invite a member"
+            color="onPrimary"
+            requiresConnection
+            style={styles.inviteButton}
+            onPress={() => navigation.navigate('InviteMember')}
           />
-        </>
-      }
-    >
-      <HeaderAction>
-        <Button
-          title="People"
-          variant="text"
-          icon={Users}
-          compact
-          onPress={() => navigation.navigate('DeskMembers')}
+        </Row>
+        <FilterChips
+          label="Companies"
+          options={buildGroupOptions(companiesQuery.data)}
+          value={group}
+          onChange={setGroup}
         />
-      </HeaderAction>
+      </FixedHeader>
       <QueryList
         // Another search or group starts at the top.
         key={`${group}:${searchText}`}
@@ -117,7 +104,7 @@ export default function DeskCompaniesScreen({ navigation }) {
           )
         }
       />
-    </Screen>
+    </>
   );
 }
 

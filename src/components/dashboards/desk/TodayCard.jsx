@@ -4,13 +4,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useCenter } from '../../api/dashboards/home';
-import { useToday } from '../../hooks/useCenterTime';
-import { formatDayDistance, formatTime } from '../../lib/dates';
-import { formatMoney } from '../../lib/money';
-import { formatCount } from '../../lib/text';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
+import { useCenter } from '../../../api/dashboards/home';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatDayDistance, formatTime } from '../../../lib/dates';
+import { formatMoney } from '../../../lib/money';
+import { formatCount } from '../../../lib/text';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
 
 export default function TodayCard({ summary }) {
   const navigation = useNavigation();

@@ -5,11 +5,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Reply from 'lucide-react-native/icons/reply';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { formatCount } from '../../lib/text';
-import Icon from '../ui/Icon';
-import ListRow from '../ui/ListRow';
-import RowGroup from '../ui/RowGroup';
-import SectionLabel from '../ui/SectionLabel';
+import { formatCount } from '../../../lib/text';
+import Icon from '../../ui/Icon';
+import ListRow from '../../ui/ListRow';
+import RowGroup from '../../ui/RowGroup';
+import SectionLabel from '../../ui/SectionLabel';
 
 // The most urgent first.
 const QUEUES = [
