@@ -16,6 +16,9 @@ export function buildDeskMember(overrides) {
     role: 'member',
     permissions: [],
     active: true,
+    companyId: 'company-1',
+    officeNumber: null,
+    lastDay: null,
     ...overrides,
   });
 }

@@ -77,3 +77,13 @@ async def test_group_filters_members_and_omits_deleted(staff_client, factory, pa
     response = await staff_client.get("/desk/members", params=params)
 
     assert [member["name"] for member in response.json()["items"]] == expected_names
+
+
+async def test_row_has_office_number_and_last_day_of_company(staff_client, member):
+    changes = {"officeNumber": "204", "endDate": "2027-01-31"}
+    await staff_client.patch(f"/desk/companies/{member.company_id}", json=changes)
+
+    response = await staff_client.get("/desk/members", params={"query": member.name})
+
+    [row] = response.json()["items"]
+    assert (row["officeNumber"], row["lastDay"]) == ("204", "2027-01-31")

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../lib/text';
 import Avatar from './Avatar';
 import ListRow from './ListRow';
 
@@ -6,7 +7,7 @@ export default function MemberRow({ member, ...rowProps }) {
     <ListRow
       leading={<Avatar member={member} />}
       title={member.name}
-      subtitle={member.company}
+      subtitle={joinDetails(member.company, member.officeNumber)}
       {...rowProps}
     />
   );

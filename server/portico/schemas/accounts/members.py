@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Literal, Self
 from uuid import UUID
 
@@ -72,7 +73,13 @@ class DeskMemberSummary(MemberSummary):
     active: bool
 
 
-class DeskMemberPage(Page[DeskMemberSummary]):
+class DeskMemberRow(DeskMemberSummary):
+    company_id: UUID
+    office_number: str | None
+    last_day: date | None = Field(description="The earlier of the member's and the company's end dates.")
+
+
+class DeskMemberPage(Page[DeskMemberRow]):
     pass
 
 

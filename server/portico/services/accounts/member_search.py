@@ -3,14 +3,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.pagination import fetch_page
 from portico.core.search import match_all_words, normalize_search_text
+from portico.models.company import Company
 from portico.models.member import IS_ACTIVE_STAFF, IS_INACTIVE, Member
 from portico.schemas.accounts.members import DeskMemberPage, MemberGroup
-from portico.services.common.members import SUMMARY_COLUMNS
+from portico.services.common.members import LAST_DAY, SUMMARY_COLUMNS
 
 TRIGRAM_LENGTH = 3
 WORD_SEPARATORS = " -"
 
-SELECT_MEMBERS = select(*SUMMARY_COLUMNS, Member.role, Member.permissions, Member.active)
+SELECT_MEMBERS = select(
+    *SUMMARY_COLUMNS,
+    Member.role,
+    Member.permissions,
+    Member.active,
+    Member.company_id,
+    Company.office_number,
+    LAST_DAY.label("last_day"),
+).join_from(Member, Company)
 STATEMENTS_BY_GROUP = {
     "active": SELECT_MEMBERS.where(Member.active),
     "inactive": SELECT_MEMBERS.where(IS_INACTIVE),

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -21,6 +21,8 @@ from portico.services.common import companies
 SUMMARY_COLUMNS = (Member.id, Member.name, Member.company, Member.photo_id)
 # Selects a nested `member` that validates as MemberSummary.
 MEMBER_SUMMARY: Bundle[Any] = Bundle("member", *SUMMARY_COLUMNS)
+# Needs a join to Company. Null if neither has an end date.
+LAST_DAY = func.least(Member.end_date, Company.end_date)
 
 
 class MemberNotFoundError(NotFoundError):
