@@ -1,4 +1,5 @@
 import { ACCOUNT_KEYS_BY_EVENT } from './accounts/queryKeys';
+import { AUDIT_KEYS_BY_EVENT } from './audit/queryKeys';
 import { BILLING_KEYS_BY_EVENT } from './billing/queryKeys';
 import { BOOKING_KEYS_BY_EVENT } from './bookings/queryKeys';
 import { COMMUNITY_KEYS_BY_EVENT } from './community/queryKeys';
@@ -10,6 +11,7 @@ import { USAGE_KEYS_BY_EVENT } from './usage/queryKeys';
 // Each area lists which of its own query keys a change event outdates.
 const KEY_TABLES = [
   ACCOUNT_KEYS_BY_EVENT,
+  AUDIT_KEYS_BY_EVENT,
   BILLING_KEYS_BY_EVENT,
   BOOKING_KEYS_BY_EVENT,
   COMMUNITY_KEYS_BY_EVENT,

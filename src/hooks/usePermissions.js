@@ -11,7 +11,9 @@ export function usePermittedItems(items) {
 }
 
 export function filterPermittedItems(items, member) {
-  return items.filter(
-    ({ permission }) => !permission || member.permissions.includes(permission),
-  );
+  return items.filter(item => isPermitted(item, member));
+}
+
+export function isPermitted({ permission }, member) {
+  return !permission || member.permissions.includes(permission);
 }

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy.exc import DBAPIError
 
 from portico.models.audit_event import AuditEvent
+from tests.support.requests import build_mail_request
 from tests.support.responses import fetch_items
 
 PATH = "/desk/audit-events"
@@ -107,3 +108,24 @@ async def test_company_history_omits_money_without_billing(
 
     assert await list_actions(receptionist_client, path) == ["company_updated"]
     assert await list_actions(bookkeeper_client, path) == ["company_updated", "invoice_issued"]
+
+
+async def test_events_of_deleted_record_are_marked(staff_client, member):
+    await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
+    notice = await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
+
+    await staff_client.delete(f"/desk/mail-notices/{notice.json()['id']}")
+
+    assert [event["isRecordDeleted"] for event in await fetch_items(staff_client, PATH)] == [
+        True,
+        True,
+        False,
+    ]
+
+
+async def test_new_event_is_published_to_staff(sockets, staff, member, receptionist_client):
+    socket = await sockets.connect_member(staff)
+
+    await receptionist_client.post(f"/desk/members/{member.id}/invitation")
+
+    assert await socket.wait_for_event("audit-event:changed") == {}

@@ -1,4 +1,5 @@
 import { ACCOUNT_ROUTES, DESK_ACCOUNT_ROUTES } from './accounts';
+import { DESK_AUDIT_ROUTES } from './audit';
 import { BILLING_ROUTES, DESK_BILLING_ROUTES } from './billing';
 import { BOOKING_ROUTES, DESK_BOOKING_ROUTES } from './bookings';
 import { COMMUNITY_ROUTES, DESK_COMMUNITY_ROUTES } from './community';
@@ -20,6 +21,7 @@ export const MEMBER_ROUTES = {
 /** The navigator has these only for staff. */
 export const DESK_ROUTES = {
   ...DESK_ACCOUNT_ROUTES,
+  ...DESK_AUDIT_ROUTES,
   ...DESK_BILLING_ROUTES,
   ...DESK_BOOKING_ROUTES,
   ...DESK_COMMUNITY_ROUTES,

@@ -1,5 +1,4 @@
 import { useCreditNote } from '../../api/billing/invoices';
-import { useCurrentMember } from '../../api/dashboards/home';
 import CompanyLinkCard from '../../components/billing/invoices/CompanyLinkCard';
 import DownloadPdfButton from '../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../components/billing/invoices/InvoiceChargesCard';
@@ -15,18 +14,20 @@ import Row from '../../components/ui/Row';
 import SectionLabel from '../../components/ui/SectionLabel';
 import Skeleton from '../../components/ui/Skeleton';
 import Text from '../../components/ui/Text';
+import { useHasPermission } from '../../hooks/usePermissions';
 import { useScreenTitle } from '../../hooks/useScreenTitle';
 import { formatDate } from '../../lib/dates';
 import { sizes } from '../../theme/metrics';
 
 export default function CreditNoteScreen({ navigation, route }) {
-  const isStaff = useCurrentMember().role === 'staff';
+  // Other staff can open only their own company's credit notes, as any member does.
+  const hasBilling = useHasPermission('billing');
   const creditNoteQuery = useCreditNote(route.params.creditNoteId);
   const companyId = creditNoteQuery.data?.companyId;
   useScreenTitle(creditNoteQuery.data?.number);
 
   function openUsage(params) {
-    if (isStaff)
+    if (hasBilling)
       navigation.navigate('DeskUsageEntries', { ...params, companyId });
     else navigation.navigate('UsageEntries', params);
   }
@@ -39,7 +40,7 @@ export default function CreditNoteScreen({ navigation, route }) {
       >
         {creditNote => (
           <>
-            {isStaff && (
+            {hasBilling && (
               <CompanyLinkCard
                 company={{ id: companyId, name: creditNote.billToCompany }}
               />

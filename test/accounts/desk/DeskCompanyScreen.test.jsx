@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import DeskCompanyScreen from '../../../src/screens/accounts/desk/DeskCompanyScreen';
 import { buildSubscription } from '../../factories/companies';
+import { buildPage } from '../../factories/page';
+import { mockResponse } from '../../support/mockApi';
 import { mockCompany } from '../../support/mockRecords';
 import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
@@ -18,6 +20,10 @@ function renderCompany(overrides) {
   mockCompany({ creditNotes: [creditNote], ...overrides });
   return renderDeskScreen(DeskCompanyScreen, { params });
 }
+
+beforeEach(() => {
+  mockResponse('GET /desk/companies/{companyId}/audit-events', buildPage([]));
+});
 
 it.each([
   ['Office 204 · Since March 2025', {}],

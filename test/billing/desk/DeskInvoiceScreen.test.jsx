@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import DeskInvoiceScreen from '../../../src/screens/billing/desk/DeskInvoiceScreen';
 import { buildDeskInvoice, buildPayment } from '../../factories/billing';
 import { buildInvoiceLine, buildOverageLine } from '../../factories/invoicing';
+import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
@@ -25,6 +26,10 @@ async function openReverseDialog(method) {
   });
   await pressButton(/^Reverse:/);
 }
+
+beforeEach(() => {
+  mockResponse('GET /desk/invoices/{invoiceId}/audit-events', buildPage([]));
+});
 
 it('shows the loaded content', async () => {
   mockResponse(route, buildDeskInvoice());

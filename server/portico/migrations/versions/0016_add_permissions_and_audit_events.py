@@ -41,7 +41,7 @@ def create_audit_events() -> None:
         sa.Column("actor_id", sa.Uuid(), sa.ForeignKey("members.id"), nullable=False),
         sa.Column("action", sa.String(32), nullable=False),
         sa.Column("kind", sa.String(32), nullable=False),
-        sa.Column("record_id", sa.Uuid()),
+        sa.Column("record_id", sa.Uuid(), index=True),
         sa.Column("member_id", sa.Uuid(), sa.ForeignKey("members.id")),
         sa.Column("company_id", sa.Uuid(), sa.ForeignKey("companies.id")),
         sa.Column("invoice_id", sa.Uuid(), sa.ForeignKey("invoices.id")),

@@ -17,6 +17,7 @@ class AuditEventResponse(ResponseSchema):
     action: AuditAction
     kind: AuditKind
     record_id: UUID | None
+    is_record_deleted: bool
     # Whom and what the record belongs to, under their current names.
     member_id: UUID | None
     member_name: str | None

@@ -11,11 +11,13 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.audit_actions import AuditAction
+from portico.core.contract import ChangeEvent
 from portico.models.audit_event import AuditEvent, AuditPersonalValues
 from portico.models.base import Audited, Record
 from portico.models.company import Company
 from portico.models.invoice import Invoice
 from portico.models.member import Member
+from portico.services.common import events
 from portico.services.common.actor import Actor
 
 Values = Mapping[str, object]
@@ -56,6 +58,7 @@ async def add_event(
         old_values=serialize_values(changed_values, other_names, actor),
     )
     db.add(event)
+    events.publish_event(db, ChangeEvent.AUDIT_EVENT, channels=[events.STAFF_CHANNEL])
     if personal_names:
         personal_values = AuditPersonalValues(
             event=event,

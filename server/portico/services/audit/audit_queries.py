@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased
 
+from portico.core.audit_actions import AuditAction
 from portico.core.pagination import AnySelect, fetch_page
 from portico.models.audit_event import AuditEvent, AuditPersonalValues
 from portico.models.base import AuditKind
@@ -17,6 +18,11 @@ from portico.services.common import members, records
 from portico.services.common.actor import Actor
 
 SUBJECT = aliased(Member)
+DELETION = aliased(AuditEvent)
+DELETION_ACTIONS = [action for action in AuditAction if action.endswith("_deleted")]
+IS_RECORD_DELETED = exists().where(
+    DELETION.record_id == AuditEvent.record_id, DELETION.action.in_(DELETION_ACTIONS)
+)
 SELECT_EVENTS: AnySelect = (
     select(
         AuditEvent.id,
@@ -24,6 +30,7 @@ SELECT_EVENTS: AnySelect = (
         AuditEvent.action,
         AuditEvent.kind,
         AuditEvent.record_id,
+        IS_RECORD_DELETED.label("is_record_deleted"),
         AuditEvent.member_id,
         AuditEvent.company_id,
         AuditEvent.invoice_id,

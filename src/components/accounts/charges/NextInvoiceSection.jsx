@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useCenter } from '../../../api/dashboards/home';
+import { useHasPermission } from '../../../hooks/usePermissions';
+import { isNegativeAmount } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
@@ -8,19 +11,29 @@ import NextInvoiceSheet from '../../usage/NextInvoiceSheet';
 import { formatUnits } from './chargeLabels';
 import ChargeRow from './ChargeRow';
 
-/** The pending items and overage of the next invoice, and a sheet with the whole of it. */
+/** The pending items and overage of the next invoice, and a sheet with the whole of it. Without `billing`, only the pending items. */
 export default function NextInvoiceSection({
   company: { id: companyId, pendingItems, nextInvoice },
 }) {
   const navigation = useNavigation();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const { currency, lines } = nextInvoice;
+  const hasBilling = useHasPermission('billing');
+  const { currency } = useCenter();
+  const lines = nextInvoice?.lines ?? [];
   const overageLines = lines.filter(line => line.serviceCode);
+
+  function openItem(item) {
+    navigation.navigate('PendingItemEditor', { companyId, itemId: item.id });
+  }
 
   return (
     <>
       <SectionLabel
-        title="Also on the next invoice"
+        title={
+          hasBilling
+            ? 'Also on the next invoice'
+            : 'Charges for the next invoice'
+        }
         actionTitle={lines.length > 0 && 'Preview'}
         onAction={() => setIsPreviewOpen(true)}
       />
@@ -32,11 +45,10 @@ export default function NextInvoiceSection({
             subtitle={joinDetails(formatUnits(item, currency), 'One time')}
             amount={item.amount}
             currency={currency}
-            onPress={() =>
-              navigation.navigate('PendingItemEditor', {
-                companyId,
-                itemId: item.id,
-              })
+            onPress={
+              hasBilling || !isNegativeAmount(item.unitPrice)
+                ? () => openItem(item)
+                : undefined
             }
           />
         ))}
@@ -51,8 +63,12 @@ export default function NextInvoiceSection({
         ))}
         {pendingItems.length + overageLines.length === 0 && (
           <ListRow
-            title="Nothing extra so far"
-            subtitle="Charges you add and usage beyond the plan appear here."
+            title={hasBilling ? 'Nothing extra so far' : 'None added so far'}
+            subtitle={
+              hasBilling
+                ? 'Charges you add and usage beyond the plan appear here.'
+                : 'Charges you add, such as postage, appear here.'
+            }
           />
         )}
       </RowGroup>

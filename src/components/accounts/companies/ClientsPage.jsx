@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useCompanies } from '../../../api/accounts/deskCompanies';
+import { usePermittedItems } from '../../../hooks/usePermissions';
 import { createStyleHook } from '../../../theme';
 import { radii, sizes } from '../../../theme/metrics';
 import FixedHeader from '../../layout/FixedHeader';
@@ -20,7 +21,12 @@ import NoMatchingCompany from './NoMatchingCompany';
 
 const GROUPS = [
   { value: 'all', label: 'All', countField: 'companyCount' },
-  { value: 'overdue', label: 'Overdue', countField: 'overdueCount' },
+  {
+    value: 'overdue',
+    label: 'Overdue',
+    countField: 'overdueCount',
+    permission: 'billing',
+  },
   { value: 'leaving', label: 'Leaving', countField: 'leavingCount' },
   { value: 'former', label: 'Former' },
 ];
@@ -44,8 +50,8 @@ const EMPTY_STATES_BY_GROUP = {
   },
 };
 
-function buildGroupOptions(page) {
-  return GROUPS.map(({ value, label, countField }) => ({
+function buildGroupOptions(groups, page) {
+  return groups.map(({ value, label, countField }) => ({
     value,
     label: page?.[countField] ? `${label} ${page[countField]}` : label,
   }));
@@ -56,6 +62,7 @@ export default function ClientsPage() {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [group, setGroup] = useState('all');
+  const groups = usePermittedItems(GROUPS);
   const companiesQuery = useCompanies(searchText, group);
   const emptyStateProps = !searchText && EMPTY_STATES_BY_GROUP[group];
   return (
@@ -79,7 +86,7 @@ export default function ClientsPage() {
         </Row>
         <FilterChips
           label="Companies"
-          options={buildGroupOptions(companiesQuery.data)}
+          options={buildGroupOptions(groups, companiesQuery.data)}
           value={group}
           onChange={setGroup}
         />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import DetailRow from '../../ui/DetailRow';
 import ListRow from '../../ui/ListRow';
 import NoteBox from '../../ui/NoteBox';
@@ -16,6 +17,7 @@ const LABELS_BY_FIELD = {
 
 export default function CompanyDetailsSection({ company }) {
   const navigation = useNavigation();
+  const hasBilling = useHasPermission('billing');
   const filledFields = Object.keys(LABELS_BY_FIELD).filter(
     name => company[name],
   );
@@ -23,7 +25,7 @@ export default function CompanyDetailsSection({ company }) {
     <>
       <SectionLabel
         title="Billing details"
-        actionTitle="Edit"
+        actionTitle={hasBilling && 'Edit'}
         aria-label="Edit billing details"
         requiresConnection
         onAction={() =>

@@ -4,6 +4,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
+import { usePermittedItems } from '../../../hooks/usePermissions';
 import HeaderAction from '../../layout/HeaderAction';
 import BottomSheet from '../../ui/BottomSheet';
 import IconButton from '../../ui/IconButton';
@@ -14,16 +15,22 @@ import RowGroup from '../../ui/RowGroup';
 export default function CompanyMenu({ company }) {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const actions = [
+  const actions = usePermittedItems([
     { title: 'Edit company', icon: Pencil, routeName: 'EditCompany' },
-    { title: 'New invoice', icon: FilePlus, routeName: 'NewInvoice' },
+    {
+      title: 'New invoice',
+      icon: FilePlus,
+      routeName: 'NewInvoice',
+      permission: 'billing',
+    },
     {
       title: company.endDate ? 'Change or clear last day' : 'Set a last day',
       icon: CalendarOff,
       tone: 'warning',
       routeName: 'CompanyEndDate',
+      permission: 'billing',
     },
-  ];
+  ]);
 
   function openRoute(routeName) {
     setIsOpen(false);

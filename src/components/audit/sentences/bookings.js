@@ -1,6 +1,6 @@
 import { formatTimeRange } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
-import { buildMemberLink } from '../recordLinks';
+import { buildMemberLink, buildRecordLink } from '../recordLinks';
 
 export const BOOKING_SENTENCES = {
   booking_cancelled: (event, format) => {
@@ -21,10 +21,7 @@ export const BOOKING_SENTENCES = {
     ),
   room_blocked: (event, format) => describeBlock('blocked', event, format),
   room_created: event => describeRoom('added the room', event),
-  room_deleted: ({ newValues }) => ({
-    text: 'deleted the room',
-    name: newValues.name,
-  }),
+  room_deleted: event => describeRoom('deleted the room', event),
   room_photo_changed: event => describeRoom('changed the photo of', event),
   room_photo_removed: event => describeRoom('removed the photo of', event),
   room_unblocked: (event, format) => describeBlock('unblocked', event, format),
@@ -52,11 +49,14 @@ function describeBlock(text, { newValues }, format) {
   };
 }
 
-function describeRoom(text, { newValues, recordId }) {
+function describeRoom(text, event) {
   return {
     text,
-    name: newValues.name,
-    link: { routeName: 'RoomEditor', params: { roomId: recordId } },
+    name: event.newValues.name,
+    link: buildRecordLink(event, {
+      routeName: 'RoomEditor',
+      params: { roomId: event.recordId },
+    }),
   };
 }
 

@@ -1,4 +1,4 @@
-import { buildMemberLink } from '../recordLinks';
+import { buildMemberLink, buildRecordLink } from '../recordLinks';
 
 const MAIL_NOUNS = {
   letter: 'a letter',
@@ -16,7 +16,7 @@ export const INBOX_SENTENCES = {
   call_logged: event => describeCall('logged a call for', event),
   call_updated: event => describeCall('corrected a call for', event),
   mail_collected: event => describeMail('handed over', event),
-  mail_deleted: event => ({ ...describeMail('deleted', event), link: null }),
+  mail_deleted: event => describeMail('deleted', event),
   mail_logged: event => describeMail('logged', event),
   mail_photos_changed: event => describeMail('changed the photos of', event),
   mail_reopened: event => describeMail('reopened', event),
@@ -37,8 +37,9 @@ function describeMail(verb, event) {
   return {
     text: `${verb} ${MAIL_NOUNS[event.newValues.type]} for`,
     name: event.memberName,
-    link: event.isMemberDeleted
-      ? null
-      : { routeName: 'DeskMailNotice', params: { noticeId: event.recordId } },
+    link: buildRecordLink(event, {
+      routeName: 'DeskMailNotice',
+      params: { noticeId: event.recordId },
+    }),
   };
 }

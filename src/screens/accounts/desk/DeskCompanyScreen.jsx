@@ -12,19 +12,31 @@ import CompanyMembersCard from '../../../components/accounts/companies/CompanyMe
 import CompanyMenu from '../../../components/accounts/companies/CompanyMenu';
 import CompanyTotalsCard from '../../../components/accounts/companies/CompanyTotalsCard';
 import CreditNoteSection from '../../../components/accounts/companies/CreditNoteSection';
+import HistorySection from '../../../components/audit/HistorySection';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import ShortcutGrid from '../../../components/ui/ShortcutGrid';
 import Skeleton from '../../../components/ui/Skeleton';
 import TopServicesCard from '../../../components/usage/TopServicesCard';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import { formatMonthName } from '../../../lib/dates';
 import { sizes } from '../../../theme/metrics';
 
 const SHORTCUTS = [
   { title: 'Add charge', icon: Plus, routeName: 'PendingItemEditor' },
-  { title: 'Add person', icon: UserPlus, routeName: 'InviteMember' },
-  { title: 'Invoices', icon: FileText, routeName: 'DeskInvoices' },
+  {
+    title: 'Add person',
+    icon: UserPlus,
+    routeName: 'InviteMember',
+    permission: 'billing',
+  },
+  {
+    title: 'Invoices',
+    icon: FileText,
+    routeName: 'DeskInvoices',
+    permission: 'billing',
+  },
 ];
 const USAGE_SHORTCUT = {
   title: 'Usage',
@@ -57,10 +69,11 @@ function CompanyOverview({ company }) {
   // The usage screen opens a company through any of its members. All of them may have deleted their accounts.
   const [member] = company.members;
   const usageParams = member && { memberId: member.id };
+  const hasBilling = useHasPermission('billing');
   return (
     <>
       <CompanyHeader company={company} />
-      <CompanyTotalsCard company={company} />
+      {hasBilling && <CompanyTotalsCard company={company} />}
       <ShortcutGrid
         shortcuts={
           member
@@ -70,7 +83,7 @@ function CompanyOverview({ company }) {
         params={{ companyId: company.id }}
       />
       <CompanyMembersCard company={company} />
-      <SubscriptionSection company={company} />
+      {hasBilling && <SubscriptionSection company={company} />}
       <NextInvoiceSection company={company} />
       <SectionLabel title={`${formatMonthName(company.usage.month)} usage`} />
       <TopServicesCard
@@ -79,8 +92,9 @@ function CompanyOverview({ company }) {
           member && (() => navigation.navigate('DeskMemberUsage', usageParams))
         }
       />
-      <CreditNoteSection creditNotes={company.creditNotes} />
+      {hasBilling && <CreditNoteSection creditNotes={company.creditNotes} />}
       <CompanyDetailsSection company={company} />
+      <HistorySection record={{ companyId: company.id }} />
     </>
   );
 }

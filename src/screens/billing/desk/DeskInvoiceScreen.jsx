@@ -2,6 +2,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import { useState } from 'react';
 import { useDeskInvoice } from '../../../api/billing/deskInvoices';
+import HistorySection from '../../../components/audit/HistorySection';
 import CompanyLinkCard from '../../../components/billing/invoices/CompanyLinkCard';
 import DownloadPdfButton from '../../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../../components/billing/invoices/InvoiceChargesCard';
@@ -110,6 +111,7 @@ export default function DeskInvoiceScreen({ navigation, route }) {
                 })
               }
             />
+            <HistorySection record={{ invoiceId }} />
             <DownloadPdfButton invoice={invoice} />
             {invoice.isVoidable && (
               <Button
