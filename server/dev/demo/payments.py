@@ -1,10 +1,12 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from dev.demo.context import DemoContext
-from portico.models.invoice import Invoice, InvoiceStatus
+from portico.models.invoice import Invoice
 from portico.models.payment import Payment, PaymentMethod, PaymentStatus
 from portico.schemas.billing.desk_invoices import VoidInvoiceRequest
+from portico.schemas.billing.payments import ManualPaymentRequest
 from portico.services.billing.invoices import voiding
+from portico.services.billing.payments import manual_payments, settlement
 
 METHOD_WEIGHTS = {PaymentMethod.CARD: 6, PaymentMethod.TRANSFER: 3, PaymentMethod.CHECK: 1}
 REFERENCE_FORMATS = {
@@ -18,23 +20,29 @@ async def pay_invoice(context: DemoContext, invoice: Invoice) -> None:
     paid_on = invoice.issued_at + timedelta(days=context.random.randint(1, 12))
     paid_at = min(context.get_instant(paid_on, "10:15"), context.now)
     [method] = context.random.choices(list(METHOD_WEIGHTS), list(METHOD_WEIGHTS.values()))
-    context.db.add(
-        Payment(
-            invoice_id=invoice.id,
-            company_id=invoice.company_id,
-            amount=invoice.total,
-            currency=invoice.currency,
-            method=method,
-            status=PaymentStatus.SUCCEEDED,
-            provider_payment_id=REFERENCE_FORMATS[method].format(context.random.getrandbits(24)),
-            created_at=paid_at,
-            settled_at=paid_at,
-            recorded_by=None if method == PaymentMethod.CARD else context.staff_member.id,
-        )
+    reference = REFERENCE_FORMATS[method].format(context.random.getrandbits(24))
+    if method == PaymentMethod.CARD:
+        await pay_by_card(context, invoice, charge_id=reference, paid_at=paid_at)
+        return
+    request = ManualPaymentRequest(amount=invoice.balance, method=method.value, reference=reference)
+    actor = context.build_actor(context.staff_member, paid_at)
+    await manual_payments.record_payment(context.db, actor=actor, invoice_id=invoice.id, request=request)
+
+
+async def pay_by_card(context: DemoContext, invoice: Invoice, *, charge_id: str, paid_at: datetime) -> None:
+    payment = Payment(
+        invoice_id=invoice.id,
+        company_id=invoice.company_id,
+        amount=invoice.balance,
+        currency=invoice.currency,
+        method=PaymentMethod.CARD,
+        status=PaymentStatus.SUCCEEDED,
+        provider_payment_id=charge_id,
+        created_at=paid_at,
+        settled_at=paid_at,
     )
-    invoice.paid_amount = invoice.total
-    invoice.status = InvoiceStatus.PAID
-    await context.db.flush()
+    context.db.add(payment)
+    await settlement.apply_charge(context.db, payment=payment, invoice=invoice, now=paid_at)
 
 
 async def void_invoice(context: DemoContext, invoice: Invoice) -> None:

@@ -17,7 +17,9 @@ from portico.api.billing import (
     desk_billing_runs,
     desk_exports,
     desk_invoices,
+    desk_money_movements,
     invoices,
+    money_movements,
     payments,
 )
 from portico.api.bookings import bookings, desk_bookings, desk_rooms, rooms
@@ -53,10 +55,12 @@ ROUTERS = (
     # billing
     credit_notes.router,
     invoices.router,
+    money_movements.router,
     payments.router,
     desk_billing_runs.router,
     desk_exports.router,
     desk_invoices.router,
+    desk_money_movements.router,
     # bookings
     bookings.router,
     rooms.router,

@@ -22,6 +22,8 @@ class AuditAction(StrEnum):
     CREDIT_NOTE_ISSUED = auto()
     INVOICE_ISSUED = auto()
     INVOICE_VOIDED = auto()
+    MOVEMENT_RECORDED = auto()
+    MOVEMENT_REVERSED = auto()
     PAYMENT_RECORDED = auto()
     PAYMENT_REVERSED = auto()
     SUGGESTION_DISMISSED = auto()

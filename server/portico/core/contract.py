@@ -39,6 +39,7 @@ class DeepLink(StrEnum):
     CREDIT_NOTE = "credit-notes/{id}"
     INVOICE = "invoices/{id}"
     MAIL_NOTICE = "mail-notices/{id}"
+    MONEY_MOVEMENT = "money-movements/{id}"
     PAYMENT = "payments/{id}"
     PHONE_MESSAGE = "phone-messages/{id}"
 
@@ -97,16 +98,23 @@ class ErrorCode(StrEnum):
 
     # billing
     AMOUNT_EXCEEDS_BALANCE = auto()
+    AMOUNT_EXCEEDS_CREDIT = auto()
+    AMOUNT_EXCEEDS_DEPOSIT = auto()
     BALANCE_CHANGED = auto()
     CARD_FORM_UNAVAILABLE = auto()
     CARDS_NOT_ACCEPTED = auto()
+    CREDIT_ALREADY_REFUNDED = auto()
+    CREDIT_NOTE_TOO_LARGE = auto()
+    DEPOSIT_ALREADY_RELEASED = auto()
     EMPTY_INVOICE = auto()
     FUTURE_PAYMENT_DATE = auto()
     INVALID_PERIOD = auto()
+    INVOICE_NOT_CREDITABLE = auto()
     INVOICE_NOT_PAYABLE = auto()
     INVOICE_NOT_VOIDABLE = auto()
     MONTH_TOO_FAR_AHEAD = auto()
     NEGATIVE_TOTAL = auto()
+    PAYMENT_DATE_TOO_EARLY = auto()
     PAYMENT_NOT_REVERSIBLE = auto()
     PAYMENT_PENDING = auto()
     PDF_UNAVAILABLE = auto()

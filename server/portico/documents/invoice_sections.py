@@ -91,8 +91,6 @@ def build_totals(document: InvoiceDocument) -> Flowable:
         "Paid": invoice.paid_amount,
         "Amount due": invoice.balance,
     }
-    if invoice.overpaid_amount:
-        amounts_by_label["Overpaid"] = invoice.overpaid_amount
     return shared_sections.build_totals(document, amounts_by_label, bold_row_indexes=(2, 4))
 
 

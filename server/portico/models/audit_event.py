@@ -20,7 +20,6 @@ class AuditEvent(Record):
         Index(None, "actor_id", "occurred_at", "sequence"),
         Index(None, "record_id"),
         Index(None, "company_id", postgresql_where=text("company_id IS NOT NULL")),
-        Index(None, "invoice_id", postgresql_where=text("invoice_id IS NOT NULL")),
     )
 
     # Orders the events of one instant.

@@ -20,7 +20,11 @@ class CreditNote(Audited, BillingDocument):
         Index(None, "company_id", "sequence"),
     )
     audit_kind = AuditKind.MONEY
-    audit_fields = ("number", "total")
+    audit_fields = ("number", "total", "reason")
+
+    # Set if staff issued it against an invoice, and null if the pricing formula did.
+    invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"), index=True)
+    reason: Mapped[str | None]
 
     # Loaded only on a newly issued credit note.
     lines: Mapped[list[InvoiceLine]] = relationship(lazy="raise")
@@ -33,8 +37,9 @@ class CreditEntry(Record):
 
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     amount: Mapped[Decimal]
-    # What added the credit, or the `credit` payment that spent or returned it.
+    # What added or took the credit. `payment_id` is a `credit` payment.
     credit_note_id: Mapped[UUID | None] = mapped_column(ForeignKey("credit_notes.id"))
+    movement_id: Mapped[UUID | None] = mapped_column(ForeignKey("money_movements.id"))
     payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"))
     created_at: Mapped[datetime]
 

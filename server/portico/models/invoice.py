@@ -2,7 +2,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, case, literal_column, text
+from sqlalchemy import CheckConstraint, ColumnElement, Index, case, literal_column
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, relationship
 
@@ -23,15 +23,10 @@ class Invoice(Audited, BillingDocument):
     __tablename__ = "invoices"
     __table_args__ = (
         CheckConstraint("total >= 0 AND total = subtotal + tax", name="valid_total"),
-        CheckConstraint("paid_amount >= 0", name="valid_paid_amount"),
+        CheckConstraint("paid_amount BETWEEN 0 AND total", name="valid_paid_amount"),
         Index(None, "company_id", "sequence"),
         Index(None, "status", "sequence"),
         Index(None, "issued_at", "sequence"),
-        Index(
-            "ix_invoices_overpaid",
-            "sequence",
-            postgresql_where=text("paid_amount > total OR (status = 'void' AND paid_amount > 0)"),
-        ),
         build_trigram_index("invoices", "search_text"),
     )
     audit_kind = AuditKind.MONEY
@@ -63,20 +58,17 @@ class Invoice(Audited, BillingDocument):
         return case((IS_OPEN, cls.total - cls.paid_amount), else_=ZERO)
 
     def add_paid_amount(self, amount: Decimal) -> None:
-        """Mark an open invoice paid once nothing is due. A void one stays void."""
+        """Mark an open invoice paid once nothing is due."""
         self.paid_amount += amount
-        if self.is_open and self.balance <= 0:
+        if self.is_open and self.balance == 0:
             self.status = InvoiceStatus.PAID
 
-    @property
-    def overpaid_amount(self) -> Decimal:
-        payable_amount = ZERO if self.status == InvoiceStatus.VOID else self.total
-        return max(self.paid_amount - payable_amount, ZERO)
+    def subtract_paid_amount(self, amount: Decimal, today: date) -> None:
+        self.paid_amount -= amount
+        if self.status == InvoiceStatus.PAID and self.paid_amount < self.total:
+            self.status = InvoiceStatus.OVERDUE if today > self.due_date else InvoiceStatus.UNPAID
 
 
 IS_OPEN = (Invoice.status == InvoiceStatus.UNPAID) | (Invoice.status == InvoiceStatus.OVERDUE)
-# Literals, because a prepared statement cannot match a bound parameter to a partial index.
-IS_OVERPAID = (Invoice.paid_amount > Invoice.total) | (
-    (Invoice.status == literal_column("'void'")) & (Invoice.paid_amount > literal_column("0"))
-)
+# A literal, because a prepared statement cannot match a bound parameter to a partial index.
 IS_OVERDUE = Invoice.status == literal_column("'overdue'")

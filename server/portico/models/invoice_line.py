@@ -16,6 +16,8 @@ class LineKind(StrEnum):
     PENDING_ITEM = "pending_item"
     TYPED = "typed"
     OPENING_BALANCE = "opening_balance"
+    # The line of a staff credit note.
+    STAFF_CREDIT = "staff_credit"
 
 
 class InvoiceLine(Record):
@@ -40,6 +42,8 @@ class InvoiceLine(Record):
     month: Mapped[date | None]
     # Of overage.
     service_code: Mapped[ServiceCode | None]
+    # Of a staff credit.
+    credited_line_id: Mapped[UUID | None]
     description: Mapped[str]
     # Whose plan a fee is, and the days of a prorated one.
     detail: Mapped[str | None]

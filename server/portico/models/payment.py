@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from portico.core.money import ZERO
 from portico.models.base import Audited, AuditKind, Record
 
 ONE_PENDING_CONSTRAINT = "uq_payments_one_pending"
@@ -45,6 +46,10 @@ class Payment(Audited, Record):
     invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     amount: Mapped[Decimal]
+    # The part of a late card charge that the invoice no longer needed, which became credit.
+    excess_amount: Mapped[Decimal] = mapped_column(default=ZERO, server_default="0")
+    # The money that it is a part of. Null for a `credit` payment, and until a card payment succeeds.
+    movement_id: Mapped[UUID | None] = mapped_column(ForeignKey("money_movements.id"), index=True)
     currency: Mapped[str]
     method: Mapped[PaymentMethod] = mapped_column(server_default=PaymentMethod.CARD.value)
     status: Mapped[PaymentStatus]

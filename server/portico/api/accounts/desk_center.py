@@ -11,8 +11,8 @@ upload_router = create_desk_upload_router("/center", permission=Permission.ADMIN
 
 
 @router.get("/choices")
-async def list_center_choices(actor: CurrentActor) -> CenterChoices:
-    return center_settings.list_choices(actor=actor)
+async def list_center_choices(db: Database, actor: CurrentActor) -> CenterChoices:
+    return await center_settings.list_choices(db, actor=actor)
 
 
 @router.patch("")

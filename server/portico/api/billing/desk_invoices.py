@@ -11,7 +11,12 @@ from portico.api.common.dependencies import (
 from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
 from portico.models.member import Permission
-from portico.schemas.billing.credit_notes import CreditNoteResponse
+from portico.schemas.billing.credit_notes import (
+    CreditAmountRequest,
+    CreditNotePreview,
+    CreditNoteRequest,
+    CreditNoteResponse,
+)
 from portico.schemas.billing.desk_invoices import (
     DeskInvoicePage,
     DeskInvoiceResponse,
@@ -21,6 +26,7 @@ from portico.schemas.billing.desk_invoices import (
 from portico.schemas.billing.invoices import InvoiceHeader, InvoiceResponse
 from portico.schemas.billing.issuing import InvoicePreview, InvoicePreviewRequest, InvoiceRequest
 from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
+from portico.services.billing.credit import staff_credit_notes
 from portico.services.billing.invoices import desk_invoice_queries, invoice_previews, issuing, voiding
 from portico.services.billing.payments import manual_payments
 
@@ -89,3 +95,22 @@ async def reverse_payment(
     return await manual_payments.reverse_payment(
         db, actor=actor, invoice_id=invoice_id, payment_id=payment_id
     )
+
+
+@router.post("/{invoiceId}/credit-notes/preview")
+async def preview_credit_note(
+    invoice_id: InvoiceId, body: CreditAmountRequest, db: Database
+) -> CreditNotePreview:
+    return await staff_credit_notes.preview_credit_note(db, invoice_id=invoice_id, request=body)
+
+
+@router.post("/{invoiceId}/credit-notes", status_code=201)
+async def issue_credit_note(
+    invoice_id: InvoiceId,
+    body: CreditNoteRequest,
+    db: Database,
+    actor: CurrentActor,
+    idempotency: Idempotency,
+) -> CreditNoteResponse:
+    note = await staff_credit_notes.issue_credit_note(db, actor=actor, invoice_id=invoice_id, request=body)
+    return idempotency.store_response(note)

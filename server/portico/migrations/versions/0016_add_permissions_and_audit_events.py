@@ -51,7 +51,6 @@ def create_audit_events() -> None:
         sa.Index(None, "kind", "occurred_at", "sequence"),
         sa.Index(None, "actor_id", "occurred_at", "sequence"),
         sa.Index(None, "company_id", postgresql_where=sa.text("company_id IS NOT NULL")),
-        sa.Index(None, "invoice_id", postgresql_where=sa.text("invoice_id IS NOT NULL")),
     )
     op.execute("""
         CREATE FUNCTION refuse_audit_update() RETURNS trigger LANGUAGE plpgsql

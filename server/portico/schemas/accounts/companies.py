@@ -79,6 +79,7 @@ class CompanyResponse(CompanyRow, VersionedResponse):
     note: str | None
     created_at: Instant
     credit: BillingOnly[Money]
+    deposit: BillingOnly[Money]
     members: list[CompanyMember]
     subscriptions: BillingOnly[list[SubscriptionResponse]]
     # Those that are not invoiced.
@@ -98,6 +99,7 @@ class CompanyTodoResponse(CompanySummary):
     causes: list[TodoCause]
     balance: Money
     credit: Money
+    deposit: Money
 
 
 class CompanyTodoPage(Page[CompanyTodoResponse]):

@@ -7,7 +7,7 @@ from portico.schemas.common.fields import ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 # "open" is unpaid or overdue.
-InvoiceFilter = Literal["open", "unpaid", "overdue", "paid", "void", "overpaid"]
+InvoiceFilter = Literal["open", "unpaid", "overdue", "paid", "void"]
 
 
 class VoidInvoiceRequest(RequestSchema):
@@ -17,7 +17,6 @@ class VoidInvoiceRequest(RequestSchema):
 class DeskInvoiceSummary(InvoiceSummary):
     company_id: UUID
     member: MemberSummary
-    is_overpaid: bool
 
 
 class DeskInvoicePage(Page[DeskInvoiceSummary]):

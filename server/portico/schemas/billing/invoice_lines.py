@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from portico.models.invoice_line import LineKind
 from portico.models.plan import ServiceCode
 from portico.schemas.common.base import RequestSchema, ResponseSchema
@@ -11,6 +13,8 @@ class InvoiceLineRequest(RequestSchema):
 
 
 class InvoiceLineResponse(ResponseSchema):
+    # Null in a preview.
+    id: UUID | None = None
     kind: LineKind
     description: str
     # Whose plan a fee is, and its month or days.

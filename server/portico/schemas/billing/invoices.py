@@ -35,7 +35,6 @@ class InvoiceHeader(InvoiceSummary):
     subtotal: Money
     tax: Money
     balance: Money
-    overpaid_amount: Money
     voided_at: Instant | None
     void_reason: str | None
 
@@ -67,5 +66,6 @@ class StatementPage(Page[InvoiceSummary], BalanceSummary):
 
     billing_contacts: list[MemberSummary]
     credit: Money
+    deposit: Money
     # Newest first.
     credit_notes: list[CreditNoteSummary]

@@ -32,7 +32,11 @@ class ManualPaymentRequest(RequestSchema):
 class PaymentResponse(ResponseSchema):
     id: UUID
     invoice_id: UUID
+    # The received money that it is a part of.
+    movement_id: UUID | None
     amount: Money
+    # The part of a late card charge that became credit.
+    excess_amount: Money
     currency: str
     method: PaymentMethod
     status: PaymentStatus

@@ -19,4 +19,3 @@ class DeskSummary(ResponseSchema):
     flagged_mail_count: int
     open_report_count: int
     company_todo_count: BillingOnly[int]
-    overpaid_invoice_count: BillingOnly[int]

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters import Adapters
@@ -11,6 +11,7 @@ from portico.core.database import translate_violation
 from portico.core.errors import ConflictError
 from portico.models.center import Center
 from portico.models.member import IS_ACTIVE_ADMIN, Member, Permission, Role
+from portico.models.money_movement import MoneyMovement
 from portico.schemas.accounts.center import CenterChoices, CenterResponse, CenterSetup, CenterUpdate
 from portico.services.audit import audit_log
 from portico.services.common import events, locks, members
@@ -49,9 +50,13 @@ async def create_center(db: AsyncSession, *, setup: CenterSetup, now: datetime) 
     db.add(staff)
 
 
-def list_choices(*, actor: Actor) -> CenterChoices:
+async def is_currency_fixed(db: AsyncSession, center: Center) -> bool:
+    return center.has_invoices or bool(await db.scalar(select(exists(MoneyMovement.id))))
+
+
+async def list_choices(db: AsyncSession, *, actor: Actor) -> CenterChoices:
     return CenterChoices(
-        is_currency_fixed=actor.center.has_invoices,
+        is_currency_fixed=await is_currency_fixed(db, actor.center),
         time_zones=regions.list_time_zones(),
         currency_names=regions.get_currency_names(),
     )
@@ -63,8 +68,8 @@ async def update_center(
     center = await locks.lock_center(db)
     advance_version(center, request)
     changes = request.model_dump()
-    if center.has_invoices and changes.get("currency", center.currency) != center.currency:
-        raise CurrencyFixedError(f"currency={center.currency} cannot change once an invoice exists")
+    if changes.get("currency", center.currency) != center.currency and await is_currency_fixed(db, center):
+        raise CurrencyFixedError(f"currency={center.currency} cannot change after an invoice or a payment")
     old_values = audit_log.read_values(center)
     for field_name, value in changes.items():
         setattr(center, field_name, value)

@@ -13,6 +13,7 @@ from portico.models.base import AuditKind
 from portico.models.company import Company
 from portico.models.invoice import Invoice
 from portico.models.member import Member, Permission
+from portico.models.payment import Payment
 from portico.schemas.audit.audit_events import AuditActorPage, AuditEventPage
 from portico.services.common import members, records
 from portico.services.common.actor import Actor
@@ -73,7 +74,9 @@ async def list_actors(db: AsyncSession) -> AuditActorPage:
 
 async def list_invoice_events(db: AsyncSession, *, invoice_id: UUID, cursor: str | None) -> AuditEventPage:
     invoice = await records.get_record(db, Invoice, invoice_id)
-    return await fetch_event_page(db, AuditEvent.invoice_id == invoice.id, cursor=cursor)
+    movement_ids = select(Payment.movement_id).where(Payment.invoice_id == invoice.id)
+    is_related = (AuditEvent.invoice_id == invoice.id) | AuditEvent.record_id.in_(movement_ids)
+    return await fetch_event_page(db, AuditEvent.company_id == invoice.company_id, is_related, cursor=cursor)
 
 
 async def list_company_events(

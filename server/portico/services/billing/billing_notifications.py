@@ -51,6 +51,8 @@ def notify_payment_received(
     description = format_payment(payment, invoice)
     push = PushContent("Payment received", f"Receipt for your {description}", DeepLink.PAYMENT, payment.id)
     details = f"We received your {description}. Thank you."
+    if payment.excess_amount:
+        details += f"\n{format_money(payment.excess_amount, payment.currency)} of it is kept as credit."
     if payment.provider_payment_id:
         details += f"\nReference: {payment.provider_payment_id}"
     queue_push_and_email(db, push=push, details=details, invoice=invoice, recipient=recipient, now=now)
@@ -67,15 +69,6 @@ def notify_payment_failed(
         explanation = "This wasn't a problem with your card."
     push = PushContent("Payment failed", summary, DeepLink.INVOICE, invoice.id)
     details = f"{summary}.\n{explanation}"
-    queue_push_and_email(db, push=push, details=details, invoice=invoice, recipient=recipient, now=now)
-
-
-def notify_payment_reversed(
-    db: AsyncSession, *, payment: Payment, invoice: Invoice, recipient: Recipient, now: datetime
-) -> None:
-    summary = f"Your {format_payment(payment, invoice)} was reversed"
-    push = PushContent("Payment reversed", summary, DeepLink.INVOICE, invoice.id)
-    details = f"{summary} by reception, so its receipt no longer applies."
     queue_push_and_email(db, push=push, details=details, invoice=invoice, recipient=recipient, now=now)
 
 
@@ -139,9 +132,6 @@ def format_payment(payment: Payment, invoice: Invoice) -> str:
 
 
 def format_balance(invoice: Invoice) -> str:
-    if invoice.overpaid_amount:
-        overpaid_amount = format_money(invoice.overpaid_amount, invoice.currency)
-        return f"This invoice is overpaid by {overpaid_amount}. Ask reception about a refund."
     if not invoice.is_open:
         return "There is nothing to pay on this invoice."
     return (

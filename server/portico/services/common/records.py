@@ -13,6 +13,7 @@ from portico.models.guest import Guest
 from portico.models.invoice import Invoice
 from portico.models.mail_notice import MailNotice
 from portico.models.member import Permission
+from portico.models.money_movement import MoneyMovement
 from portico.models.phone_message import PhoneMessage
 from portico.models.subscription import PendingItem, Subscription
 from portico.models.usage import UsageEntry
@@ -20,8 +21,8 @@ from portico.services.common.actor import Actor
 
 RecordT = TypeVar("RecordT", bound=Record)
 OwnedRecordT = TypeVar("OwnedRecordT", Booking, Guest, MailNotice, PhoneMessage, UsageEntry)
-CompanyRecordT = TypeVar("CompanyRecordT", Invoice, PendingItem, Subscription)
-DocumentT = TypeVar("DocumentT", bound=BillingDocument)
+CompanyRecordT = TypeVar("CompanyRecordT", Invoice, MoneyMovement, PendingItem, Subscription)
+DocumentT = TypeVar("DocumentT", bound=BillingDocument | MoneyMovement)
 
 
 async def get_record(db: AsyncSession, model: type[RecordT], record_id: UUID) -> RecordT:
@@ -43,7 +44,7 @@ async def get_own_record(
 async def get_own_document(
     db: AsyncSession, model: type[DocumentT], document_id: UUID, *, actor: Actor
 ) -> DocumentT:
-    """Return an invoice or a credit note of the company whose billing contact the actor is."""
+    """Return a record of the company whose billing contact the actor is."""
     document = await get_record(db, model, document_id)
     if document.company_id != actor.billed_company_id:
         raise build_not_found_error(model, document_id)

@@ -6,7 +6,7 @@ from portico.core.dates import get_day_bounds
 from portico.models.booking import Booking, match_confirmed_overlap
 from portico.models.company import CompanyTodo
 from portico.models.guest import Guest, GuestStatus
-from portico.models.invoice import IS_OVERDUE, IS_OVERPAID, Invoice
+from portico.models.invoice import IS_OVERDUE, Invoice
 from portico.models.mail_notice import HAS_REQUESTED_ACTION, IS_FLAGGED, IS_WAITING, MailNotice
 from portico.models.member import Member
 from portico.models.phone_message import HAS_OPEN_REPLY, PhoneMessage
@@ -39,7 +39,6 @@ async def get_desk_summary(db: AsyncSession, *, actor: Actor) -> DeskSummary:
         select(func.count(CompanyTodo.company_id.distinct()))
         .where(CompanyTodo.due_date <= actor.today)
         .label("company_todo_count"),
-        select_count(IS_OVERPAID).label("overpaid_invoice_count"),
         select_count(IS_REPORT_OPEN, reports.match_reviewable_report(actor)).label("open_report_count"),
     )
     summary_row = (await db.execute(statement)).one()

@@ -8,11 +8,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Date, SQLColumnExpression, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from portico.core.pagination import AnyRow, AnySelect
 from portico.models.company import Company
 from portico.models.invoice import Invoice, InvoiceStatus
-from portico.models.invoice_line import InvoiceLine
+from portico.models.invoice_line import InvoiceLine, LineKind
 from portico.models.member import Member
 from portico.models.plan import Allowance
 from portico.models.subscription import PendingItem, Subscription
@@ -30,6 +31,14 @@ EFFECTIVE_END_DATE = func.least(
     Subscription.end_date, Subscription.cutoff_date, Member.end_date, Company.end_date, type_=Date
 )
 USED_QUANTITY = func.sum(UsageEntry.quantity)
+# A line's company, then the fields of its Source.
+SOURCE_KEY = (
+    InvoiceLine.company_id,
+    InvoiceLine.kind,
+    InvoiceLine.source_id,
+    InvoiceLine.month,
+    InvoiceLine.service_code,
+)
 
 Accounts = Mapping[UUID, CompanyAccount]
 
@@ -40,6 +49,7 @@ async def fetch_accounts(db: AsyncSession, *, company_ids: Iterable[UUID], curre
     await load_pending_items(db, accounts)
     await load_used_quantities(db, accounts, select_chargeable_usage(accounts))
     await load_billed_amounts(db, accounts)
+    await load_staff_credits(db, accounts)
     return accounts
 
 
@@ -55,6 +65,7 @@ async def fetch_month_accounts(
     await load_subscriptions(db, accounts)
     await load_used_quantities(db, accounts, select_usage(accounts).where(UsageEntry.month == month))
     await load_billed_amounts(db, accounts, InvoiceLine.month == month)
+    await load_staff_credits(db, accounts)
     return accounts
 
 
@@ -143,20 +154,35 @@ async def load_used_quantities(db: AsyncSession, accounts: Accounts, statement: 
 
 
 async def load_billed_amounts(db: AsyncSession, accounts: Accounts, *conditions: ColumnElement[bool]) -> None:
-    key = (
-        InvoiceLine.company_id,
-        InvoiceLine.kind,
-        InvoiceLine.source_id,
-        InvoiceLine.month,
-        InvoiceLine.service_code,
-    )
     net_quantity = func.sum(InvoiceLine.quantity * func.sign(InvoiceLine.amount))
-    statement = select_billed_lines(*key, func.sum(InvoiceLine.amount), net_quantity).where(
+    statement = select_billed_lines(*SOURCE_KEY, func.sum(InvoiceLine.amount), net_quantity).where(
         InvoiceLine.company_id.in_(accounts), *conditions
     )
-    for company_id, *source_fields, amount, quantity in (await db.execute(statement.group_by(*key))).all():
+    for company_id, *source_fields, amount, quantity in (
+        await db.execute(statement.group_by(*SOURCE_KEY))
+    ).all():
         account, source = accounts[company_id], Source(*source_fields)
         account.billed_amounts[source], account.billed_quantities[source] = amount, quantity
+
+
+async def load_staff_credits(db: AsyncSession, accounts: Accounts) -> None:
+    """Call after load_billed_amounts, which shows the few companies that have a staff credit note."""
+    company_ids = [
+        company_id
+        for company_id, account in accounts.items()
+        if any(source.kind == LineKind.STAFF_CREDIT for source in account.billed_amounts)
+    ]
+    if not company_ids:
+        return
+    credit_line = aliased(InvoiceLine)
+    statement: AnySelect = (
+        select(*SOURCE_KEY, -func.sum(credit_line.amount))
+        .join(credit_line, credit_line.credited_line_id == InvoiceLine.id)
+        .where(credit_line.company_id.in_(company_ids))
+        .group_by(*SOURCE_KEY)
+    )
+    for company_id, *source_fields, amount in await db.execute(statement):
+        accounts[company_id].staff_credits[Source(*source_fields)] = amount
 
 
 def select_billed_lines(*columns: SQLColumnExpression[Any]) -> AnySelect:

@@ -69,6 +69,8 @@ class CompanyAccount:
     billed_amounts: dict[Source, Decimal] = field(default_factory=dict)
     # The net quantity on the same lines. It words an overage line, and prices nothing.
     billed_quantities: dict[Source, Decimal] = field(default_factory=dict)
+    # What staff credit notes have credited of the lines that they name. It is no part of `billed_amounts`.
+    staff_credits: dict[Source, Decimal] = field(default_factory=dict)
 
     @property
     def billed_fee_months(self) -> set[date]:

@@ -35,6 +35,7 @@ class LineDraft:
     source_id: UUID | None = None
     month: date | None = None
     service_code: ServiceCode | None = None
+    credited_line_id: UUID | None = None
 
 
 def sum_amounts(lines: Iterable[LineDraft]) -> Decimal:

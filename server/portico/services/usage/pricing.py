@@ -48,7 +48,19 @@ def calculate_due_amounts(
         )
     for item in account.pending_items:
         amounts[Source(LineKind.PENDING_ITEM, item.id)] = item.quantity * item.unit_price
+    amounts |= offset_staff_credits(account, amounts)
     return {source: round_money(amount, account.currency) for source, amount in amounts.items()}
+
+
+def offset_staff_credits(
+    account: CompanyAccount, due_amounts: Mapping[Source, Decimal]
+) -> dict[Source, Decimal]:
+    """Raise each amount that fell below what was billed by what staff have already credited of it."""
+    return {
+        source: min(due_amounts[source] + credited_amount, account.billed_amounts[source])
+        for source, credited_amount in account.staff_credits.items()
+        if source in due_amounts and due_amounts[source] < account.billed_amounts[source]
+    }
 
 
 def calculate_fee(terms: SubscriptionTerms, month: date) -> Decimal:

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from dev.fake_gateway import DECLINED_TOKEN
 from tests.support.billing import fetch_invoice, pay_invoice, record_payment, reverse_payment, void_invoice
 from tests.support.responses import get_error
 
@@ -99,8 +100,10 @@ async def test_concurrent_reversals_subtract_once(staff_client, invoice, member_
     assert (await fetch_invoice(member_client, invoice))["paidAmount"] == "100.00"
 
 
-async def test_card_payment_is_not_reversible(member_client, invoice, staff_client):
-    response = await reverse_payment(staff_client, (await pay_invoice(member_client, invoice)).json())
+async def test_declined_payment_is_not_reversible(member_client, invoice, staff_client):
+    payment = (await pay_invoice(member_client, invoice, DECLINED_TOKEN)).json()
+
+    response = await reverse_payment(staff_client, payment)
 
     assert get_error(response) == (409, "payment_not_reversible")
 

@@ -5,7 +5,8 @@ import pytest
 from dev.fake_gateway import DECLINED_TOKEN
 from portico.services.billing.payments.card_payments import run_charge
 from portico.services.billing.payments.reconciliation import reconcile_payments
-from tests.support.billing import fetch_invoice, list_desk_numbers, pay_invoice, reverse_payment, void_invoice
+from tests.support.billing import fetch_invoice, pay_invoice, reverse_payment, void_invoice
+from tests.support.credit import fetch_totals
 
 
 async def reconcile_payments_after(runtime, **duration):
@@ -161,29 +162,27 @@ async def test_late_success_is_recorded_once(missing_payment, runtime, member_cl
     assert (await fetch_invoice(member_client, invoice))["paidAmount"] == "150.80"
 
 
-async def test_late_success_after_retry_flags_invoice(
-    missing_payment, runtime, member_client, invoice, staff_client
+async def test_late_success_after_retry_is_credit(
+    missing_payment, runtime, member_client, invoice, staff_client, member
 ):
     await pay_invoice(member_client, invoice)
 
     await approve_late_charge(runtime)
 
-    assert await list_desk_numbers(staff_client, status="overpaid") == ["INV-00001"]
+    assert await fetch_totals(staff_client, member) == ("0.00", "150.80", "0.00")
 
 
-async def test_late_success_flags_void_invoice(
-    missing_payment, runtime, staff_client, invoice, member_client
+async def test_late_success_on_void_invoice_is_credit(
+    missing_payment, runtime, staff_client, invoice, member
 ):
     await void_invoice(staff_client, invoice)
 
     await approve_late_charge(runtime)
 
-    details = await fetch_invoice(member_client, invoice)
-    assert (details["status"], details["overpaidAmount"]) == ("void", "150.80")
-    assert await list_desk_numbers(staff_client, status="overpaid") == ["INV-00001"]
+    assert await fetch_totals(staff_client, member) == ("0.00", "150.80", "0.00")
 
 
-async def test_reversing_refunded_card_payment_clears_flag(
+async def test_reversing_late_success_leaves_invoice_paid(
     missing_payment, runtime, member_client, invoice, staff_client
 ):
     await pay_invoice(member_client, invoice)
@@ -191,5 +190,5 @@ async def test_reversing_refunded_card_payment_clears_flag(
 
     await reverse_payment(staff_client, missing_payment)
 
-    details = await fetch_invoice(member_client, invoice)
-    assert (details["status"], details["overpaidAmount"]) == ("paid", "0.00")
+    statement = (await member_client.get("/invoices")).json()
+    assert (statement["balance"], statement["credit"]) == ("0.00", "0.00")

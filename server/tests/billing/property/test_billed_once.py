@@ -1,5 +1,7 @@
 """After any operations, each day of a subscription, unit of overage and pending item is billed once.
 
+After each one, for each company: invoices - credit notes - money in + money out = balance - credit - deposit.
+
 FUZZ_EXAMPLES sets the number of seeds.
 """
 
@@ -8,10 +10,11 @@ import os
 import pytest
 
 from tests.billing.property.model import FIRST_DAY, LAST_DAY, get_month, list_days
+from tests.billing.property.money_scenario import MoneyScenario
 from tests.billing.property.scenario import Scenario
 
 SEED_COUNT = int(os.environ.get("FUZZ_EXAMPLES") or 5)
-OPERATION_COUNT = 80
+OPERATION_COUNT = 110
 WEIGHTS_BY_OPERATION = {
     Scenario.advance_clock: 5,
     Scenario.invite_member: 2,
@@ -31,6 +34,13 @@ WEIGHTS_BY_OPERATION = {
     Scenario.issue_invoice: 2,
     Scenario.void_invoice: 3,
     Scenario.bill_random_month: 4,
+    MoneyScenario.receive_payment: 3,
+    MoneyScenario.pay_invoice: 2,
+    MoneyScenario.hold_deposit: 2,
+    MoneyScenario.release_deposit: 2,
+    MoneyScenario.refund_credit: 2,
+    MoneyScenario.reverse_movement: 4,
+    MoneyScenario.issue_credit_note: 4,
 }
 
 
@@ -38,11 +48,12 @@ WEIGHTS_BY_OPERATION = {
 async def test_billed_amounts_equal_due_amounts(factory, staff, runtime, monkeypatch, seed):
     # Rendering each e-mail's PDF would take most of the time.
     monkeypatch.setattr(runtime, "start_delivery", lambda _medium: None)
-    scenario = Scenario(factory, staff, seed)
+    scenario = MoneyScenario(factory, staff, seed)
     await scenario.create_records()
     operations, weights = zip(*WEIGHTS_BY_OPERATION.items(), strict=True)
     for apply_operation in scenario.random.choices(operations, weights, k=OPERATION_COUNT):
         await apply_operation(scenario)
+        await scenario.check_ledger()
 
     # The last run takes every month from that of the first run on; each earlier month needs its own.
     for month in sorted(set(map(get_month, list_days(FIRST_DAY, scenario.first_run_month or FIRST_DAY)))):
@@ -50,3 +61,5 @@ async def test_billed_amounts_equal_due_amounts(factory, staff, runtime, monkeyp
     await scenario.bill_month(get_month(LAST_DAY))
 
     await scenario.check_amounts(lambda *_key: True)
+    await scenario.check_ledger()
+    await scenario.check_reported_totals()

@@ -48,9 +48,9 @@ EVERYONE_PATTERNS = [
     "GET /conversations/{memberId}/messages",
     "DELETE /blocks/{memberId}",
 ]
-BILLING_CONTACT_PATTERNS = ["* /credit-notes/*", "* /invoices/*", "* /payments/*"]
+BILLING_CONTACT_PATTERNS = ["* /credit-notes/*", "* /invoices/*", "* /money-movements/*", "* /payments/*"]
 ANY_STAFF_PATTERNS = ["GET /mail-notices/*/photos/*", "GET /members/*", "PUT /blocks/{memberId}"]
-BILLING_STAFF_PATTERNS = ["GET /credit-notes/*", "GET /*/pdf"]
+BILLING_STAFF_PATTERNS = ["GET /credit-notes/*", "GET /money-movements/*", "GET /*/pdf"]
 
 # The callers other than the owner. `colleague` and `billing_contact` are in the owner's company.
 CALLER_NAMES = ["member", "colleague", "billing_contact", "receptionist", "bookkeeper", "admin"]

@@ -41,6 +41,7 @@ EXAMPLE_VALUES = {
     "skills": ["Packaging"],
     "skippedDates": ["2027-01-28"],
     "startTime": "16:00",
+    "subtotal": "40.00",
     "taxPercent": "16.5",
     "text": REPLY_TEXT,
     "timeZone": "America/New_York",

@@ -18,6 +18,7 @@ from tests.support.times import TOMORROW
 
 REPLY_TEXT = "I will call back."
 DISCOUNT_ITEM = {"description": "Discount", "quantity": 1, "unitPrice": "-5.00"}
+FUNDING_PATHS = {"deposit-releases": "deposits", "refunds": "payments"}
 PHOTO_PARENT_MODELS = {"memberId": Member, "roomId": Room, "mailNoticeId": MailNotice}
 
 
@@ -66,7 +67,12 @@ async def create_plan(context):
 
 
 async def create_company(context):
-    return (await context.factory.create_member(plan=await context.factory.create_plan())).company_id
+    """Create a company, with a deposit or with credit if the operation pays out of it."""
+    company_id = (await context.factory.create_member(plan=await context.factory.create_plan())).company_id
+    if funding_path := FUNDING_PATHS.get(context.operation.path.rpartition("/")[2]):
+        body = {"amount": "940.00", "method": "cash"}
+        await post_record(context.staff_client, f"/desk/companies/{company_id}/{funding_path}", body)
+    return company_id
 
 
 async def create_subscription(context):
@@ -90,8 +96,18 @@ async def create_invoice(context):
     return (await context.factory.create_invoice(context.owner)).id
 
 
+async def create_line(context):
+    path = f"/desk/invoices/{await context.get_or_create_record_id('invoiceId')}"
+    return (await context.staff_client.get(path)).json()["lines"][0]["id"]
+
+
 async def create_payment(context):
     path = f"/desk/invoices/{await context.get_or_create_record_id('invoiceId')}/payments"
+    return await post_record(context.staff_client, path, {"amount": "10.00", "method": "cash"})
+
+
+async def create_movement(context):
+    path = f"/desk/companies/{context.owner.company_id}/payments"
     return await post_record(context.staff_client, path, {"amount": "10.00", "method": "cash"})
 
 
@@ -181,8 +197,10 @@ RECORD_BUILDERS = {
     "creditNoteId": create_credit_note,
     "guestId": create_guest,
     "invoiceId": create_invoice,
+    "lineId": create_line,
     "mailNoticeId": create_mail_notice,
     "memberId": create_partner,
+    "movementId": create_movement,
     "paymentId": create_payment,
     "pendingItemId": create_pending_item,
     "phoneMessageId": create_phone_message,

@@ -40,6 +40,7 @@ OPTIONAL_VALUES = {
     "excludedCompanyIds": [str(uuid4())],
     "group": "all",
     "kind": "money",
+    "paidOn": "2027-01-20",
     "period": "past",
     "permissions": ["billing"],
     "role": "staff",

@@ -14,6 +14,7 @@ rows, and after it had resumed the unfinished run.
 
 import asyncio
 import json
+from decimal import Decimal
 from pathlib import Path
 
 import pytest
@@ -23,11 +24,12 @@ from dev import databases
 from portico import migrations
 from portico.core.database import create_engine, open_connection
 from portico.models.member import Member
+from portico.models.payment import Payment
 from portico.services.billing.payments.reconciliation import reconcile_payments
 from portico.services.billing.runs import billing_runs
 from portico.services.common.center import get_center
 from tests.common.api.operations import OPERATIONS, list_accessible_labels
-from tests.support.companies import list_amounts, send_json, update_member
+from tests.support.companies import bill_month, list_amounts, send_json, update_member
 from tests.support.factory import Factory
 from tests.support.outbox import run_job_after
 from tests.support.processes import create_empty_database
@@ -40,6 +42,8 @@ RELEASE_ROWS = (DIRECTORY / "release_rows.sql").read_text(encoding="utf-8")
 RESPONSES = json.loads((DIRECTORY / "release_responses.json").read_text(encoding="utf-8"))
 MEMBERS = {invoice["member"]["name"]: invoice["member"] for invoice in RESPONSES["invoices"]}
 INACTIVE_MEMBER = MEMBERS["Gina Rossi"]
+[OVERPAID_INVOICE] = [invoice for invoice in RESPONSES["invoices"] if invoice["overpaidAmount"] != "0.00"]
+CHANGED_FIELD_NAMES = {"isOverpaid", "overpaidAmount", "reversiblePaymentIds"}
 # Migrations read the database's clock. A schema that precedes pg_catalog overrides its now().
 SET_DATABASE_CLOCK = """
     CREATE SCHEMA fake_clock;
@@ -94,6 +98,12 @@ def remove_new_fields(value, released_value):
     return value
 
 
+def remove_overpayment(invoice):
+    """Omit what concerns an overpayment, which has become credit, and a card payment's reversal."""
+    fields = {name: value for name, value in invoice.items() if name not in CHANGED_FIELD_NAMES}
+    return fields | {"paidAmount": min(invoice["paidAmount"], invoice["total"], key=Decimal)}
+
+
 async def check_response(client, path, released_body):
     assert remove_new_fields(await send_json(client, "GET", path), released_body) == released_body, path
 
@@ -124,12 +134,48 @@ async def test_only_existing_staff_get_permissions(factory):
 
 async def test_invoices_are_unchanged(staff_client):
     for invoice in RESPONSES["invoices"]:
-        await check_response(staff_client, f"/desk/invoices/{invoice['id']}", invoice)
+        await check_response(staff_client, f"/desk/invoices/{invoice['id']}", remove_overpayment(invoice))
 
 
 async def test_statements_are_unchanged(factory):
     for email, statement in RESPONSES["statements"].items():
-        await check_response(await factory.create_client(Member(email=email)), "/invoices", statement)
+        expected_statement = statement | {"items": list(map(remove_overpayment, statement["items"]))}
+        await check_response(
+            await factory.create_client(Member(email=email)), "/invoices", expected_statement
+        )
+
+
+async def test_overpayment_becomes_credit(factory):
+    client = await factory.create_client(Member(email="ben@example.com"))
+
+    await check_response(client, "/invoices", {"credit": OVERPAID_INVOICE["overpaidAmount"]})
+
+
+async def test_overpayment_pays_open_invoice_with_next_run(factory, staff_client):
+    client = await factory.create_client(Member(email="ben@example.com"))
+
+    await bill_month(staff_client, "2027-03")
+
+    credit_payments = [
+        payment for payment in await factory.list_records(Payment) if payment.method == "credit"
+    ]
+    paid_amount = sum(
+        payment.amount
+        for payment in credit_payments
+        if str(payment.company_id) == OVERPAID_INVOICE["memberId"]
+    )
+    assert str(paid_amount) == OVERPAID_INVOICE["overpaidAmount"]
+    await check_response(client, "/invoices", {"credit": "0.00"})
+
+
+async def test_stranded_credit_reaches_former_member(staff_client):
+    path = f"/desk/companies/{INACTIVE_MEMBER['id']}"
+    old_balance = Decimal((await send_json(staff_client, "GET", path))["balance"])
+
+    await bill_month(staff_client, "2027-02")
+
+    company = await send_json(staff_client, "GET", path)
+    assert Decimal(company["credit"]) + old_balance - Decimal(company["balance"]) == Decimal("46.40")
 
 
 async def test_balances_are_unchanged(staff_client):

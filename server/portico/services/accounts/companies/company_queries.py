@@ -14,7 +14,7 @@ from portico.models.member import Member, Permission
 from portico.models.plan import Plan
 from portico.models.subscription import Subscription
 from portico.schemas.accounts.companies import CompanyGroup, CompanyPage, CompanyResponse
-from portico.services.billing.credit import credit_ledger, credit_notes
+from portico.services.billing.credit import credit_ledger, credit_notes, movement_queries
 from portico.services.billing.invoices import invoice_previews
 from portico.services.common import records
 from portico.services.common.actor import Actor
@@ -96,6 +96,7 @@ async def get_company(db: AsyncSession, *, actor: Actor, company_id: UUID) -> Co
     return CompanyResponse(
         **row._asdict(),
         credit=await credit_ledger.get_credit(db, company_id=company_id),
+        deposit=await movement_queries.get_deposit(db, company_id=company_id),
         members=(await db.scalars(select_members.order_by(~Member.active, Member.sort_name))).all(),
         subscriptions=await company_charges.list_current_subscriptions(
             db, actor=actor, company_id=company_id

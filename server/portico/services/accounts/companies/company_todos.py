@@ -14,7 +14,7 @@ from portico.models.member import Member
 from portico.schemas.accounts.companies import CompanyTodoPage, CompanyTodoResponse
 from portico.services.accounts.companies import company_queries
 from portico.services.audit import audit_log
-from portico.services.billing.credit import credit_ledger
+from portico.services.billing.credit import credit_ledger, movement_queries
 from portico.services.common import events, locks
 from portico.services.common.actor import Actor
 
@@ -61,7 +61,12 @@ async def review_billing_contacts(db: AsyncSession, *, actor: Actor, company_id:
 
 async def has_open_amounts(db: AsyncSession, *, actor: Actor, company_id: UUID) -> bool:
     company = await company_queries.get_company(db, actor=actor, company_id=company_id)
-    return bool(company.balance or company.credit or (company.next_invoice and company.next_invoice.lines))
+    return bool(
+        company.balance
+        or company.credit
+        or company.deposit
+        or (company.next_invoice and company.next_invoice.lines)
+    )
 
 
 async def list_todos(db: AsyncSession, *, actor: Actor, cursor: str | None) -> CompanyTodoPage:
@@ -84,6 +89,7 @@ async def list_todos(db: AsyncSession, *, actor: Actor, cursor: str | None) -> C
             **company._asdict(),
             causes=(await db.execute(select_causes.where(CompanyTodo.company_id == company.id))).all(),
             credit=await credit_ledger.get_credit(db, company_id=company.id),
+            deposit=await movement_queries.get_deposit(db, company_id=company.id),
         )
         for company in page.items
     ]

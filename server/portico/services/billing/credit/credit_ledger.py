@@ -5,14 +5,22 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.contract import ErrorCode
+from portico.core.errors import ConflictError
 from portico.core.money import ZERO
 from portico.models.credit import CreditEntry, CreditNote
-from portico.models.invoice import IS_OPEN, Invoice
-from portico.models.payment import IS_PENDING, Payment, PaymentMethod, PaymentStatus
+from portico.models.invoice import Invoice
+from portico.models.money_movement import MoneyMovement
+from portico.models.payment import Payment, PaymentMethod
+from portico.services.billing.credit import allocations
 from portico.services.common.actor import Actor
+
+
+class CreditAlreadyRefundedError(ConflictError):
+    code = ErrorCode.CREDIT_ALREADY_REFUNDED
 
 
 async def get_credit(db: AsyncSession, *, company_id: UUID | None) -> Decimal:
@@ -26,36 +34,39 @@ def add_credit_note(db: AsyncSession, *, note: CreditNote, now: datetime) -> Non
     db.add(CreditEntry(company_id=note.company_id, amount=note.total, credit_note_id=note.id, created_at=now))
 
 
-async def apply_credit(db: AsyncSession, *, company_ids: Collection[UUID], now: datetime) -> None:
-    """Pay each company's open invoices from its credit, oldest due first."""
-    credit_sum = func.sum(CreditEntry.amount)
-    statement = select(CreditEntry.company_id, credit_sum).where(CreditEntry.company_id.in_(company_ids))
-    for company_id, credit in (
-        await db.execute(statement.group_by(CreditEntry.company_id).having(credit_sum > 0))
-    ).all():
-        await allocate_credit(db, company_id=company_id, credit=credit, now=now)
-
-
-async def allocate_credit(db: AsyncSession, *, company_id: UUID, credit: Decimal, now: datetime) -> None:
-    has_pending_payment = exists().where(Payment.invoice_id == Invoice.id, IS_PENDING)
-    statement = select(Invoice).where(Invoice.company_id == company_id, IS_OPEN, ~has_pending_payment)
-    for invoice in (await db.scalars(statement.order_by(Invoice.due_date, Invoice.sequence))).all():
-        amount = min(credit, invoice.balance)
-        if amount == 0:
-            return
-        payment = Payment(
-            invoice_id=invoice.id,
-            company_id=company_id,
-            amount=amount,
-            currency=invoice.currency,
-            method=PaymentMethod.CREDIT,
-            status=PaymentStatus.SUCCEEDED,
-            created_at=now,
-            settled_at=now,
+def add_movement_entry(db: AsyncSession, *, movement: MoneyMovement, amount: Decimal, now: datetime) -> None:
+    if amount:
+        db.add(
+            CreditEntry(
+                company_id=movement.company_id, amount=amount, movement_id=movement.id, created_at=now
+            )
         )
-        db.add(CreditEntry(company_id=company_id, amount=-amount, payment=payment, created_at=now))
-        invoice.add_paid_amount(amount)
-        credit -= amount
+
+
+async def apply_credit(db: AsyncSession, *, company_ids: Collection[UUID], now: datetime) -> None:
+    """Pay each company's open invoices from its credit."""
+    credit_sum = func.sum(CreditEntry.amount)
+    statement = (
+        select(CreditEntry.company_id, credit_sum)
+        .where(CreditEntry.company_id.in_(company_ids))
+        .group_by(CreditEntry.company_id)
+        .having(credit_sum > 0)
+    )
+    for company_id, credit in (await db.execute(statement)).all():
+        await pay_from_credit(db, Invoice.company_id == company_id, amount=credit, now=now)
+
+
+async def pay_from_credit(
+    db: AsyncSession, condition: ColumnElement[bool], *, amount: Decimal, now: datetime
+) -> None:
+    """Spend up to `amount` on the invoices that match `condition`."""
+    for allocation in await allocations.split_amount(db, condition, amount=amount):
+        payment = allocations.pay_invoice(db, allocation, method=PaymentMethod.CREDIT, now=now)
+        db.add(
+            CreditEntry(
+                company_id=payment.company_id, amount=-payment.amount, payment=payment, created_at=now
+            )
+        )
 
 
 def list_credit_payments(payments: Iterable[Payment]) -> list[Payment]:
@@ -64,12 +75,35 @@ def list_credit_payments(payments: Iterable[Payment]) -> list[Payment]:
     ]
 
 
-def return_payment(db: AsyncSession, *, actor: Actor, payment: Payment, invoice: Invoice) -> None:
-    """Reverse a `credit` payment on an invoice that is being voided."""
-    payment.reversed_at, payment.reversed_by = actor.now, actor.member.id
-    invoice.paid_amount -= payment.amount
+async def return_payment(db: AsyncSession, *, actor: Actor, payment: Payment) -> None:
+    """Turn a `credit` payment back into credit."""
+    await allocations.undo_payment(db, actor=actor, payment=payment)
     db.add(
         CreditEntry(
-            company_id=invoice.company_id, amount=payment.amount, payment=payment, created_at=actor.now
+            company_id=payment.company_id, amount=payment.amount, payment=payment, created_at=actor.now
         )
     )
+
+
+async def cover_deficit(db: AsyncSession, *, actor: Actor, company_id: UUID) -> None:
+    """Return `credit` payments, newest first, until a reversal no longer leaves the credit negative."""
+    credit = await get_credit(db, company_id=company_id)
+    statement = (
+        select(Payment)
+        .join(Invoice)
+        .where(
+            Payment.company_id == company_id,
+            Payment.method == PaymentMethod.CREDIT,
+            Payment.reversed_at.is_(None),
+        )
+        .order_by(Payment.created_at.desc(), Invoice.due_date.desc(), Invoice.sequence.desc())
+        .limit(1)
+    )
+    while credit < 0:
+        payment = await db.scalar(statement)
+        if payment is None:
+            raise CreditAlreadyRefundedError(
+                f"the reversal leaves company_id={company_id} with credit={credit}"
+            )
+        await return_payment(db, actor=actor, payment=payment)
+        credit += payment.amount

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Bundle
 
 from portico.core.pagination import fetch_page
 from portico.core.search import match_all_words
-from portico.models.invoice import IS_OPEN, IS_OVERPAID, Invoice, InvoiceStatus
+from portico.models.invoice import IS_OPEN, Invoice, InvoiceStatus
 from portico.models.member import Member
 from portico.schemas.billing.desk_invoices import DeskInvoicePage, DeskInvoiceResponse, InvoiceFilter
 from portico.services.billing.invoices import invoice_queries, voiding
@@ -21,7 +21,6 @@ INVOICE_NUMBER_PATTERN = re.compile(r"(?:inv)?[ #-]*([0-9]{1,9})", re.IGNORECASE
 FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
     **{status: Invoice.status == status for status in InvoiceStatus},
     "open": IS_OPEN,
-    "overpaid": IS_OVERPAID,
 }
 # The name and company are the invoice's, which outlive a deleted account.
 BILLED_MEMBER: Bundle[Any] = Bundle(
@@ -42,9 +41,9 @@ async def list_invoices(
     query: str,
     cursor: str | None,
 ) -> DeskInvoicePage:
-    statement = select(
-        *invoice_queries.SUMMARY_COLUMNS, Invoice.company_id, IS_OVERPAID.label("is_overpaid"), BILLED_MEMBER
-    ).join_from(Invoice, Member)
+    statement = select(*invoice_queries.SUMMARY_COLUMNS, Invoice.company_id, BILLED_MEMBER).join_from(
+        Invoice, Member
+    )
     if status:
         statement = statement.where(FILTER_CONDITIONS[status])
     if member_id:
@@ -77,8 +76,6 @@ async def get_invoice(db: AsyncSession, *, invoice_id: UUID) -> DeskInvoiceRespo
     return DeskInvoiceResponse(
         **dict(invoice_queries.build_invoice_response(invoice, lines, payments)),
         member=member,
-        is_voidable=voiding.is_voidable(invoice, payments),
-        reversible_payment_ids=[
-            payment.id for payment in payments if manual_payments.is_reversible(payment, invoice)
-        ],
+        is_voidable=await voiding.is_voidable(db, invoice, payments),
+        reversible_payment_ids=[payment.id for payment in payments if manual_payments.is_reversible(payment)],
     )

@@ -12,7 +12,7 @@ from portico.models.invoice import IS_OPEN, IS_OVERDUE, Invoice
 from portico.models.invoice_line import InvoiceLine
 from portico.models.payment import Payment, PaymentStatus
 from portico.schemas.billing.invoices import BalanceSummary, InvoiceHeader, InvoiceResponse, StatementPage
-from portico.services.billing.credit import credit_ledger, credit_notes
+from portico.services.billing.credit import credit_ledger, credit_notes, movement_queries
 from portico.services.billing.payments import payment_records
 from portico.services.common import companies, records
 from portico.services.common.actor import Actor
@@ -61,6 +61,7 @@ async def list_own_invoices(db: AsyncSession, *, actor: Actor, cursor: str | Non
         **dict(await get_balance(db, company_id=company_id)),
         billing_contacts=[contact for contact in recipient.contacts if contact.active],
         credit=await credit_ledger.get_credit(db, company_id=company_id),
+        deposit=await movement_queries.get_deposit(db, company_id=company_id),
         credit_notes=await credit_notes.list_credit_notes(db, company_id=company_id),
     )
 

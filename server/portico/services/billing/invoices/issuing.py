@@ -71,7 +71,7 @@ async def issue_invoice(
     if issued.credit_notes:
         [note] = issued.credit_notes
         await audit_log.add_event(db, actor, AuditAction.CREDIT_NOTE_ISSUED, note)
-        return credit_notes.build_response(note, note.lines)
+        return await credit_notes.load_response(db, note)
     [invoice] = issued.invoices
     await audit_log.add_event(db, actor, AuditAction.INVOICE_ISSUED, invoice)
     return await invoice_queries.load_invoice_response(db, invoice)

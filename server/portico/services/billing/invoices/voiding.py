@@ -12,7 +12,7 @@ from portico.schemas.billing.desk_invoices import VoidInvoiceRequest
 from portico.schemas.billing.invoices import InvoiceHeader
 from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications
-from portico.services.billing.credit import credit_ledger
+from portico.services.billing.credit import credit_ledger, credit_notes
 from portico.services.billing.payments import payment_records
 from portico.services.common import companies, events, locks
 from portico.services.common.actor import Actor
@@ -22,10 +22,12 @@ class InvoiceNotVoidableError(ConflictError):
     code = ErrorCode.INVOICE_NOT_VOIDABLE
 
 
-def is_voidable(invoice: Invoice, payments: Sequence[Payment]) -> bool:
-    """Allow a void while only credit has paid the invoice."""
+async def is_voidable(db: AsyncSession, invoice: Invoice, payments: Sequence[Payment]) -> bool:
+    """Allow a void while only credit has paid the invoice, and no credit note corrects it."""
     credit_amount = sum(payment.amount for payment in credit_ledger.list_credit_payments(payments))
-    return invoice.status != InvoiceStatus.VOID and invoice.paid_amount == credit_amount
+    if invoice.status == InvoiceStatus.VOID or invoice.paid_amount != credit_amount:
+        return False
+    return not await credit_notes.has_credit_note(db, invoice_id=invoice.id)
 
 
 async def void_invoice(
@@ -33,9 +35,9 @@ async def void_invoice(
 ) -> InvoiceHeader:
     invoice = await locks.lock_company_record(db, Invoice, invoice_id)
     payments = await payment_records.list_payments(db, invoice_id=invoice_id)
-    if not is_voidable(invoice, payments):
+    if not await is_voidable(db, invoice, payments):
         raise InvoiceNotVoidableError(
-            f"invoice_id={invoice_id} has status={invoice.status} and paid_amount={invoice.paid_amount}"
+            f"invoice_id={invoice_id} is void, or has a received payment or a credit note"
         )
     await payment_records.check_no_pending_payment(db, invoice_id=invoice_id)
     old_values = audit_log.read_values(invoice)
@@ -43,7 +45,7 @@ async def void_invoice(
     invoice.voided_at = actor.now
     invoice.void_reason = request.reason
     for payment in credit_ledger.list_credit_payments(payments):
-        credit_ledger.return_payment(db, actor=actor, payment=payment, invoice=invoice)
+        await credit_ledger.return_payment(db, actor=actor, payment=payment)
     await credit_ledger.apply_credit(db, company_ids=[invoice.company_id], now=actor.now)
     await audit_log.add_event(db, actor, AuditAction.INVOICE_VOIDED, invoice, old_values=old_values)
     recipient = await companies.get_recipient(db, company_id=invoice.company_id)

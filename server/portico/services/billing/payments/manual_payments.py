@@ -1,24 +1,34 @@
-"""Records and reverses payments for staff."""
+"""Records received money for staff, on one invoice or on all that a company owes."""
 
-from datetime import date, datetime, time
-from uuid import UUID, uuid4
+from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.audit_actions import AuditAction
-from portico.core.contract import ChangeEvent, ErrorCode
-from portico.core.errors import ConflictError, NotFoundError, RuleError
-from portico.models.invoice import Invoice, InvoiceStatus
-from portico.models.payment import Payment, PaymentMethod, PaymentStatus
+from portico.core.contract import ErrorCode
+from portico.core.errors import NotFoundError, RuleError
+from portico.models.company import Company
+from portico.models.invoice import Invoice
+from portico.models.money_movement import MoneyMovement, MovementKind
+from portico.models.payment import Payment, PaymentMethod
+from portico.schemas.billing.money_movements import (
+    AllocationPreview,
+    AmountRequest,
+    MoneyMovementResponse,
+    PaymentPreview,
+)
 from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
 from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications
-from portico.services.billing.credit import credit_ledger
+from portico.services.billing.credit import allocations, desk_movements, money_movements
+from portico.services.billing.credit.allocations import Allocation
+from portico.services.billing.credit.money_movements import NotReversibleError
 from portico.services.billing.payments import payment_records
-from portico.services.common import companies, events, locks
+from portico.services.common import companies, locks, records
 from portico.services.common.actor import Actor
 
-BACKDATED_PAYMENT_TIME = time(12)
+MAX_DAYS_BEFORE_INVOICE = 60
 
 
 class AmountExceedsBalanceError(RuleError):
@@ -26,13 +36,9 @@ class AmountExceedsBalanceError(RuleError):
     field = "amount"
 
 
-class FuturePaymentDateError(RuleError):
-    code = ErrorCode.FUTURE_PAYMENT_DATE
+class PaymentDateTooEarlyError(RuleError):
+    code = ErrorCode.PAYMENT_DATE_TOO_EARLY
     field = "receivedOn"
-
-
-class PaymentNotReversibleError(ConflictError):
-    code = ErrorCode.PAYMENT_NOT_REVERSIBLE
 
 
 async def record_payment(
@@ -43,68 +49,96 @@ async def record_payment(
     await payment_records.check_no_pending_payment(db, invoice_id=invoice_id)
     if request.amount > invoice.balance:
         raise AmountExceedsBalanceError(f"amount={request.amount} exceeds balance={invoice.balance}")
-    payment = Payment(
-        id=uuid4(),
-        invoice_id=invoice_id,
-        company_id=invoice.company_id,
-        amount=request.amount,
-        currency=invoice.currency,
-        method=PaymentMethod(request.method),
-        status=PaymentStatus.SUCCEEDED,
-        provider_payment_id=request.reference,
-        created_at=actor.now,
-        settled_at=get_settlement_time(actor, request.received_on or actor.today),
-        recorded_by=actor.member.id,
+    earliest_date = invoice.issued_at - timedelta(days=MAX_DAYS_BEFORE_INVOICE)
+    if request.received_on and request.received_on < earliest_date:
+        raise PaymentDateTooEarlyError(f"receivedOn={request.received_on} is before {earliest_date}")
+    movement = await insert_payment_movement(db, actor=actor, company_id=invoice.company_id, request=request)
+    payment = pay_from_movement(
+        db, Allocation(invoice, request.amount), actor=actor, movement=movement, request=request
     )
-    db.add(payment)
-    await payment_records.apply_payment(db, payment=payment, invoice=invoice, now=actor.now)
+    await money_movements.post_movement(db, movement=movement, now=actor.now)
+    recipient = await companies.get_recipient(db, company_id=invoice.company_id)
+    billing_notifications.notify_payment_received(
+        db, payment=payment, invoice=invoice, recipient=recipient, now=actor.now
+    )
     await audit_log.add_event(db, actor, AuditAction.PAYMENT_RECORDED, payment)
-    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
     return PaymentResponse.model_validate(payment)
 
 
-def get_settlement_time(actor: Actor, received_on: date) -> datetime:
-    if received_on > actor.today:
-        raise FuturePaymentDateError(f"receivedOn={received_on} is after today={actor.today}")
-    if received_on == actor.today:
-        return actor.now
-    return datetime.combine(received_on, BACKDATED_PAYMENT_TIME, actor.center.zone)
+async def preview_company_payment(
+    db: AsyncSession, *, actor: Actor, company_id: UUID, request: AmountRequest
+) -> PaymentPreview:
+    company = await records.get_record(db, Company, company_id)
+    parts = await allocations.split_amount(db, Invoice.company_id == company.id, amount=request.amount)
+    return PaymentPreview(
+        amount=request.amount,
+        currency=actor.center.currency,
+        allocations=[
+            AllocationPreview(
+                invoice_id=part.invoice.id,
+                invoice_number=part.invoice.number,
+                period_start=part.invoice.period_start,
+                period_end=part.invoice.period_end,
+                amount=part.amount,
+                remaining_balance=part.invoice.balance - part.amount,
+            )
+            for part in parts
+        ],
+        credit_amount=request.amount - sum(part.amount for part in parts),
+    )
 
 
-def is_reversible(payment: Payment, invoice: Invoice) -> bool:
-    """Allow reversing a card payment only to record the refund of an overpayment."""
-    if (
-        payment.status != PaymentStatus.SUCCEEDED
-        or payment.reversed_at
-        or payment.method == PaymentMethod.CREDIT
-    ):
-        return False
-    return payment.method != PaymentMethod.CARD or invoice.overpaid_amount > 0
+async def record_company_payment(
+    db: AsyncSession, *, actor: Actor, company_id: UUID, request: ManualPaymentRequest
+) -> MoneyMovementResponse:
+    await locks.lock_company(db, company_id=company_id)
+    movement = await insert_payment_movement(db, actor=actor, company_id=company_id, request=request)
+    for part in await allocations.split_amount(db, Invoice.company_id == company_id, amount=request.amount):
+        pay_from_movement(db, part, actor=actor, movement=movement, request=request)
+    return await desk_movements.complete_recording(db, actor=actor, movement=movement)
+
+
+async def insert_payment_movement(
+    db: AsyncSession, *, actor: Actor, company_id: UUID, request: ManualPaymentRequest
+) -> MoneyMovement:
+    movement = money_movements.build_received_movement(
+        actor, company_id=company_id, kind=MovementKind.PAYMENT, request=request
+    )
+    await money_movements.insert_movement(db, movement)
+    return movement
+
+
+def pay_from_movement(
+    db: AsyncSession,
+    allocation: Allocation,
+    *,
+    actor: Actor,
+    movement: MoneyMovement,
+    request: ManualPaymentRequest,
+) -> Payment:
+    payment = allocations.pay_invoice(db, allocation, method=PaymentMethod(request.method), now=actor.now)
+    payment.movement_id = movement.id
+    payment.provider_payment_id = movement.reference
+    payment.settled_at = movement.occurred_at
+    payment.recorded_by = movement.recorded_by
+    return payment
+
+
+def is_reversible(payment: Payment) -> bool:
+    return payment.movement_id is not None and payment.reversed_at is None
 
 
 async def reverse_payment(
     db: AsyncSession, *, actor: Actor, invoice_id: UUID, payment_id: UUID
 ) -> PaymentResponse:
+    """Reverse all of the received money that the payment is a part of."""
     invoice = await locks.lock_company_record(db, Invoice, invoice_id)
     payment = await db.get(Payment, payment_id)
-    if payment is None or payment.invoice_id != invoice_id:
+    if payment is None or payment.invoice_id != invoice.id:
         raise NotFoundError(f"payment_id={payment_id} does not exist on invoice_id={invoice_id}")
-    if not is_reversible(payment, invoice):
-        raise PaymentNotReversibleError(
-            f"payment_id={payment_id} has method={payment.method}, status={payment.status} "
-            f"and reversed_at={payment.reversed_at}"
+    if payment.movement_id is None:
+        raise NotReversibleError(
+            f"payment_id={payment_id} has method={payment.method} and status={payment.status}"
         )
-    await payment_records.check_no_pending_payment(db, invoice_id=invoice_id)
-    payment.reversed_at = actor.now
-    payment.reversed_by = actor.member.id
-    invoice.paid_amount -= payment.amount
-    if invoice.status == InvoiceStatus.PAID and invoice.paid_amount < invoice.total:
-        invoice.status = InvoiceStatus.OVERDUE if actor.today > invoice.due_date else InvoiceStatus.UNPAID
-    await credit_ledger.apply_credit(db, company_ids=[invoice.company_id], now=actor.now)
-    recipient = await companies.get_recipient(db, company_id=invoice.company_id)
-    billing_notifications.notify_payment_reversed(
-        db, payment=payment, invoice=invoice, recipient=recipient, now=actor.now
-    )
-    await audit_log.add_event(db, actor, AuditAction.PAYMENT_REVERSED, payment)
-    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
+    await desk_movements.reverse_movement(db, actor=actor, movement_id=payment.movement_id)
     return PaymentResponse.model_validate(payment)

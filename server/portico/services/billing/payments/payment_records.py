@@ -1,7 +1,6 @@
 """What card payments and the payments that staff record share."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -12,8 +11,7 @@ from portico.core.errors import ConflictError
 from portico.models.invoice import Invoice
 from portico.models.payment import IS_PENDING, Payment
 from portico.schemas.billing.payments import PaymentResponse
-from portico.services.billing import billing_notifications
-from portico.services.common import companies, records
+from portico.services.common import records
 from portico.services.common.actor import Actor
 
 
@@ -49,12 +47,3 @@ def check_payable(invoice: Invoice) -> None:
 async def check_no_pending_payment(db: AsyncSession, *, invoice_id: UUID) -> None:
     if await db.scalar(select(exists().where(Payment.invoice_id == invoice_id, IS_PENDING))):
         raise PaymentPendingError(f"invoice_id={invoice_id} has a pending payment")
-
-
-async def apply_payment(db: AsyncSession, *, payment: Payment, invoice: Invoice, now: datetime) -> None:
-    """Add a succeeded payment to its locked invoice and queue the receipt."""
-    invoice.add_paid_amount(payment.amount)
-    recipient = await companies.get_recipient(db, company_id=invoice.company_id)
-    billing_notifications.notify_payment_received(
-        db, payment=payment, invoice=invoice, recipient=recipient, now=now
-    )

@@ -7,11 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters.payment_gateway import Charge
 from portico.core.contract import ChangeEvent
+from portico.core.money import ZERO
 from portico.models.invoice import Invoice
+from portico.models.money_movement import MoneyMovement, MovementKind
 from portico.models.payment import Payment, PaymentStatus
 from portico.services.billing import billing_notifications
-from portico.services.billing.credit import credit_ledger
-from portico.services.billing.payments import payment_records
+from portico.services.billing.credit import credit_ledger, money_movements
 from portico.services.common import companies, events, locks
 from portico.services.common.runtime import Runtime
 
@@ -58,10 +59,32 @@ async def record_result(
     if payment.status == PaymentStatus.FAILED:
         await credit_ledger.apply_credit(db, company_ids=[invoice.company_id], now=now)
     if payment.status == PaymentStatus.SUCCEEDED:
-        await payment_records.apply_payment(db, payment=payment, invoice=invoice, now=now)
+        await apply_charge(db, payment=payment, invoice=invoice, now=now)
     elif should_notify_failure:
         recipient = await companies.get_recipient(db, company_id=invoice.company_id)
         billing_notifications.notify_payment_failed(
             db, payment=payment, invoice=invoice, recipient=recipient, now=now
         )
     events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
+
+
+async def apply_charge(db: AsyncSession, *, payment: Payment, invoice: Invoice, now: datetime) -> None:
+    """Pay the locked invoice with a succeeded card payment, and keep what it does not need as credit."""
+    movement = MoneyMovement(
+        company_id=invoice.company_id,
+        kind=MovementKind.PAYMENT,
+        amount=payment.amount,
+        currency=payment.currency,
+        method=payment.method,
+        reference=payment.provider_payment_id,
+        occurred_at=now,
+    )
+    await money_movements.insert_movement(db, movement)
+    payment.movement_id = movement.id
+    payment.excess_amount = max(ZERO, payment.amount - invoice.balance)
+    invoice.add_paid_amount(payment.amount - payment.excess_amount)
+    await money_movements.post_movement(db, movement=movement, now=now)
+    recipient = await companies.get_recipient(db, company_id=invoice.company_id)
+    billing_notifications.notify_payment_received(
+        db, payment=payment, invoice=invoice, recipient=recipient, now=now
+    )

@@ -1,0 +1,55 @@
+"""Pays invoices from an amount of credit or of received money. A caller holds the company's lock."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+
+from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.models.invoice import IS_OPEN, Invoice
+from portico.models.payment import IS_PENDING, Payment, PaymentMethod, PaymentStatus
+from portico.services.common.actor import Actor
+
+
+@dataclass(frozen=True)
+class Allocation:
+    invoice: Invoice
+    amount: Decimal
+
+
+async def split_amount(
+    db: AsyncSession, condition: ColumnElement[bool], *, amount: Decimal
+) -> list[Allocation]:
+    """Split `amount` over the matching open invoices, oldest due first. Skip one that a card is paying."""
+    has_pending_payment = exists().where(Payment.invoice_id == Invoice.id, IS_PENDING)
+    statement = select(Invoice).where(condition, IS_OPEN, ~has_pending_payment)
+    allocations = []
+    for invoice in await db.scalars(statement.order_by(Invoice.due_date, Invoice.sequence)):
+        if allocated_amount := min(amount, invoice.balance):
+            allocations.append(Allocation(invoice, allocated_amount))
+            amount -= allocated_amount
+    return allocations
+
+
+def pay_invoice(db: AsyncSession, allocation: Allocation, *, method: PaymentMethod, now: datetime) -> Payment:
+    invoice = allocation.invoice
+    payment = Payment(
+        invoice_id=invoice.id,
+        company_id=invoice.company_id,
+        amount=allocation.amount,
+        currency=invoice.currency,
+        method=method,
+        status=PaymentStatus.SUCCEEDED,
+        created_at=now,
+        settled_at=now,
+    )
+    db.add(payment)
+    invoice.add_paid_amount(payment.amount)
+    return payment
+
+
+async def undo_payment(db: AsyncSession, *, actor: Actor, payment: Payment) -> None:
+    payment.reversed_at, payment.reversed_by = actor.now, actor.member.id
+    invoice = await db.get_one(Invoice, payment.invoice_id)
+    invoice.subtract_paid_amount(payment.amount - payment.excess_amount, actor.today)

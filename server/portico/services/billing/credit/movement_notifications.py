@@ -1,0 +1,69 @@
+"""The push and e-mail about money that is not a payment on one invoice."""
+
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.contract import DeepLink
+from portico.core.money import format_money
+from portico.models.invoice import Invoice
+from portico.models.money_movement import MovementKind
+from portico.schemas.billing.money_movements import MoneyMovementResponse
+from portico.services.billing import billing_notifications
+from portico.services.common import companies
+from portico.services.notifications.outbox import EmailContent, PushContent
+
+TITLES_BY_KIND = {
+    MovementKind.PAYMENT: "Payment received",
+    MovementKind.DEPOSIT: "Deposit received",
+    MovementKind.DEPOSIT_RELEASE: "Deposit released",
+    MovementKind.REFUND: "Refund sent",
+}
+
+
+async def notify_recorded(db: AsyncSession, *, movement: MoneyMovementResponse, now: datetime) -> None:
+    title = TITLES_BY_KIND[movement.kind]
+    summary = f"{title}: {format_money(movement.amount, movement.currency)}"
+    details = [
+        f"{part.invoice_number}: {format_money(part.amount, movement.currency)}"
+        for part in movement.allocations
+    ]
+    if movement.credit_amount > 0:
+        details.append(f"Added to your credit: {format_money(movement.credit_amount, movement.currency)}")
+    if movement.reference:
+        details.append(f"Reference: {movement.reference}")
+    push = PushContent(title, summary, DeepLink.MONEY_MOVEMENT, movement.id)
+    await notify_company(db, movement=movement, push=push, body="\n".join([summary, *details]), now=now)
+
+
+async def notify_reversed(db: AsyncSession, *, movement: MoneyMovementResponse, now: datetime) -> None:
+    name = movement.kind.replace("_", " ")
+    numbers = ", ".join(part.invoice_number for part in movement.allocations)
+    words = [
+        format_money(movement.amount, movement.currency),
+        movement.method,
+        name,
+        numbers and f"on {numbers}",
+    ]
+    summary = f"Your {' '.join(filter(None, words))} was reversed"
+    push = PushContent(f"{name.capitalize()} reversed", summary, DeepLink.MONEY_MOVEMENT, movement.id)
+    body = f"{summary} by reception, so its receipt no longer applies."
+    for part in movement.allocations:
+        invoice = await db.get_one(Invoice, part.invoice_id)
+        body += f"\n\n{invoice.number}\n{billing_notifications.format_balance(invoice)}"
+    await notify_company(db, movement=movement, push=push, body=body, now=now)
+
+
+async def notify_company(
+    db: AsyncSession, *, movement: MoneyMovementResponse, push: PushContent, body: str, now: datetime
+) -> None:
+    recipient = await companies.get_recipient(db, company_id=movement.company_id)
+    billing_notifications.notify_recipient(
+        db,
+        recipient,
+        push=push,
+        email=EmailContent(push.body, body),
+        deep_link=push.path,
+        source_id=movement.id,
+        now=now,
+    )

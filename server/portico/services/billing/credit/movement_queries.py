@@ -1,0 +1,72 @@
+"""Reads money movements, and the deposit that they add up to."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import case, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.money import ZERO
+from portico.core.pagination import fetch_page
+from portico.models.invoice import Invoice
+from portico.models.money_movement import MoneyMovement, MovementKind
+from portico.models.payment import Payment
+from portico.schemas.billing.money_movements import (
+    MoneyMovementPage,
+    MoneyMovementResponse,
+    MoneyMovementSummary,
+)
+from portico.services.common import records
+from portico.services.common.actor import Actor
+
+
+async def get_deposit(db: AsyncSession, *, company_id: UUID | None) -> Decimal:
+    signs = {MovementKind.DEPOSIT: 1, MovementKind.DEPOSIT_RELEASE: -1}
+    statement = select(func.sum(MoneyMovement.amount * case(signs, value=MoneyMovement.kind))).where(
+        MoneyMovement.company_id == company_id,
+        MoneyMovement.kind.in_(signs),
+        MoneyMovement.reversed_at.is_(None),
+    )
+    return await db.scalar(statement) or ZERO
+
+
+async def list_movements(
+    db: AsyncSession, *, company_id: UUID | None, cursor: str | None
+) -> MoneyMovementPage:
+    statement = select(MoneyMovement.__table__).where(MoneyMovement.company_id == company_id)
+    sort_key = (MoneyMovement.occurred_at, MoneyMovement.id)
+    page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=True)
+    return MoneyMovementPage.model_validate(page)
+
+
+async def get_visible_movement(db: AsyncSession, *, actor: Actor, movement_id: UUID) -> MoneyMovementResponse:
+    return await load_response(
+        db, await records.get_visible_document(db, MoneyMovement, movement_id, actor=actor)
+    )
+
+
+async def load_response(db: AsyncSession, movement: MoneyMovement) -> MoneyMovementResponse:
+    statement = (
+        select(
+            Payment.invoice_id,
+            Invoice.number.label("invoice_number"),
+            Invoice.period_start,
+            Invoice.period_end,
+            (Payment.amount - Payment.excess_amount).label("amount"),
+        )
+        .join(Invoice)
+        .where(Payment.movement_id == movement.id, Payment.amount > Payment.excess_amount)
+        .order_by(Invoice.due_date, Invoice.sequence)
+    )
+    allocations = (await db.execute(statement)).all()
+    credit_amounts = {
+        MovementKind.PAYMENT: movement.amount - sum(allocation.amount for allocation in allocations),
+        MovementKind.DEPOSIT: ZERO,
+        MovementKind.DEPOSIT_RELEASE: movement.amount,
+        MovementKind.REFUND: -movement.amount,
+    }
+    return MoneyMovementResponse(
+        **dict(MoneyMovementSummary.model_validate(movement)),
+        allocations=allocations,
+        credit_amount=credit_amounts[movement.kind],
+    )
