@@ -31,12 +31,12 @@ async function openOwnBooking(openPhone, fields) {
 
 test('Check 7: Room booking uses allowance', async ({ openPhone }) => {
   const phone = await openPhone(await createMember());
-  await openRoomDay(phone, { roomName: 'Boardroom', date: '2027-02-22' });
+  await openRoomDay(phone, { roomName: 'Huddle', date: '2027-02-22' });
 
   await tapRange(phone, { start: '10:00', end: '12:00' });
   await phone.tapButton('Reserve');
 
-  await expect(phone.getText('10:00–12:00 · Boardroom')).toBeVisible();
+  await expect(phone.getText('10:00–12:00 · Huddle')).toBeVisible();
   await phone.goBack();
   await openServices(phone);
   await expect(phone.getText('2 h used')).toBeVisible();
@@ -44,7 +44,7 @@ test('Check 7: Room booking uses allowance', async ({ openPhone }) => {
 });
 
 test('Check 8: Booking conflict', async ({ openPhone }) => {
-  const roomDay = { roomName: 'Boardroom', date: '2027-02-23' };
+  const roomDay = { roomName: 'Huddle', date: '2027-02-23' };
   const phone = await openPhone(await createMember());
   await openRoomDay(phone, roomDay);
   await tapRange(phone, { start: '10:30', end: '11:30' });
@@ -61,7 +61,7 @@ test('Check 8: Booking conflict', async ({ openPhone }) => {
 });
 
 test('Check 9: Cancel booking', async ({ openPhone }) => {
-  const roomDay = { roomName: 'Boardroom', date: '2027-02-24' };
+  const roomDay = { roomName: 'Huddle', date: '2027-02-24' };
   const member = await createMember();
   await createBooking(member, { ...roomDay, start: '10:00', end: '12:00' });
   const phone = await openPhone(member);
@@ -81,7 +81,7 @@ test('dragging over slots opens Booking confirm with that range', async ({
   openPhone,
 }) => {
   const phone = await openPhone(await createMember());
-  await openRoomDay(phone, { roomName: 'Boardroom', date: '2027-02-25' });
+  await openRoomDay(phone, { roomName: 'Huddle', date: '2027-02-25' });
   await phone.getButton('09:00–').hover();
   const lastSlot = await phone.getButton('10:00–').boundingBox();
 
@@ -215,12 +215,12 @@ test("a room added on Desk appears on a member's open Book tab", async ({
 test("a phone in Tokyo books in the center's time", async ({ openPhone }) => {
   const member = await createMember();
   const phone = await openPhone(member, { timezoneId: 'Asia/Tokyo' });
-  await openRoomDay(phone, { roomName: 'Lounge', date: '2027-02-21' });
+  await openRoomDay(phone, { roomName: 'Lounge', date: '2027-02-20' });
 
   await tapRange(phone, { start: '10:00', end: '11:00' });
   await phone.tapButton('Reserve');
 
   await expect(phone.getText('10:00–11:00 · Lounge')).toBeVisible();
   const { items } = await callApi(member, 'GET /bookings');
-  expect(items[0].start).toBe('2027-02-21T10:00:00-05:00');
+  expect(items[0].start).toBe('2027-02-20T10:00:00-05:00');
 });

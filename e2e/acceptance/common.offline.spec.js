@@ -24,7 +24,7 @@ async function restartOffline(phone, cachedText) {
 
 test('Check 12: Offline mode', async ({ openPhone }) => {
   const phone = await openPhone(await createMember());
-  await openRoomDay(phone, { roomName: ROOM_NAME, date: '2027-02-28' });
+  await openRoomDay(phone, { roomName: ROOM_NAME, date: '2027-02-26' });
   await expect(phone.getButton('19:00–')).toBeAttached();
   await phone.goBack();
   await phone.openTab('Home');

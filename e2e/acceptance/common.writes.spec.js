@@ -123,7 +123,7 @@ test('Reserve refuses a price that rose after it was shown', async ({
   await holdNextRequest(phone, '/bookings/preview');
   await createBooking(member, {
     roomName,
-    date: '2027-02-28',
+    date: '2027-02-26',
     start: '08:00',
     end: '16:00',
   });

@@ -15,6 +15,7 @@ export function buildRoom(overrides) {
     amenities: ['Screen'],
     photoUrl: null,
     active: true,
+    hoursMultiplier: 1,
     ...overrides,
   };
 }
@@ -56,6 +57,7 @@ export function buildBooking(overrides) {
     ...buildRange('10:00', '12:00'),
     status: 'confirmed',
     hours: 2,
+    hoursMultiplier: 1,
     seriesId: null,
     ...overrides,
   };

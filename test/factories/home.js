@@ -38,6 +38,7 @@ export function buildCenter(overrides) {
     currency: 'USD',
     taxPercent: 16,
     paymentTermsDays: 14,
+    closedWeekdays: [],
     transferInstructions: null,
     acceptsCards: true,
     logoUrl: null,

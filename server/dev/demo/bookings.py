@@ -4,10 +4,12 @@ from pathlib import Path
 
 from dev.demo.context import DemoContext
 from portico.core.images import Renditions
+from portico.models.center import Weekday
 from portico.models.member import Member
 from portico.models.room import Room
 from portico.schemas.bookings.bookings import BookingRequest, RoomBlockRequest, SeriesRequest
-from portico.services.bookings import booking_changes, room_blocks
+from portico.schemas.bookings.rooms import RoomRequest
+from portico.services.bookings import booking_changes, room_blocks, rooms
 from portico.services.common import photos
 
 PHOTO_DIRECTORY = Path(__file__).parent / "photos"
@@ -53,6 +55,20 @@ async def seed_bookings(context: DemoContext) -> None:
     )
     await create_weekly_series(context, rooms_by_name["Lounge"])
     await create_room_block(context, rooms_by_name["Huddle"])
+    # These come last, because the bookings above can fall on any weekday and keep a multiplier of 1.
+    await double_hours_multiplier(context, rooms_by_name["Boardroom"])
+    context.center.closed_weekdays = [Weekday.SUNDAY]
+
+
+async def double_hours_multiplier(context: DemoContext, room: Room) -> None:
+    request = RoomRequest(
+        name=room.name,
+        capacity=room.capacity,
+        amenities=room.amenities,
+        hours_multiplier=2 * room.hours_multiplier,
+    )
+    actor = context.build_actor(context.staff_member, context.now)
+    await rooms.update_room(context.db, actor=actor, room_id=room.id, request=request)
 
 
 async def create_weekly_series(context: DemoContext, room: Room) -> None:

@@ -32,6 +32,7 @@ class AuditAction(StrEnum):
     BOOKING_CANCELLED = auto()
     BOOKING_CREATED = auto()
     BOOKING_ENDED = auto()
+    BOOKING_MOVED = auto()
     ROOM_BLOCKED = auto()
     ROOM_CREATED = auto()
     ROOM_DELETED = auto()

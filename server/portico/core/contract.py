@@ -132,6 +132,7 @@ class ErrorCode(StrEnum):
     BOOKING_SERIES_EMPTY = auto()
     BOOKING_STARTED = auto()
     BOOKING_TOO_FAR_AHEAD = auto()
+    CENTER_CLOSED = auto()
     ROOM_BLOCK_CONFLICT = auto()
     ROOM_BLOCK_ORDER = auto()
     ROOM_HAS_BOOKINGS = auto()

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from portico.models.base import Audited, AuditKind, Base, Record, Versioned
-from portico.models.room import Room
+from portico.models.room import DEFAULT_HOURS_MULTIPLIER, Room
 
 NO_OVERLAP_CONSTRAINT = "ex_bookings_no_overlap"
 
@@ -42,7 +42,10 @@ class Booking(Audited, Versioned, Record):
     start: Mapped[datetime]
     end: Mapped[datetime]
     status: Mapped[BookingStatus]
+    # The room hours that it uses: its duration times `hours_multiplier`.
     hours: Mapped[Decimal]
+    # The room's multiplier when the booking was made, or was moved into that room.
+    hours_multiplier: Mapped[Decimal] = mapped_column(default=DEFAULT_HOURS_MULTIPLIER, server_default="1")
     # Shared by the bookings of one weekly series, or by the rows of one all-rooms block.
     series_id: Mapped[UUID | None]
 

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from decimal import Decimal
+from enum import StrEnum, auto
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -10,6 +11,18 @@ from portico.models.base import Audited, AuditKind, Base, Versioned
 
 CENTER_ID = 1
 DEFAULT_PAYMENT_TERMS_DAYS = 14
+
+
+class Weekday(StrEnum):
+    """In the order of `date.weekday`."""
+
+    MONDAY = auto()
+    TUESDAY = auto()
+    WEDNESDAY = auto()
+    THURSDAY = auto()
+    FRIDAY = auto()
+    SATURDAY = auto()
+    SUNDAY = auto()
 
 
 class Center(Audited, Versioned, Base):
@@ -23,6 +36,7 @@ class Center(Audited, Versioned, Base):
         "contact_email",
         "contact_phone",
         "time_zone",
+        "closed_weekdays",
         "currency",
         "tax_percent",
         "payment_terms_days",
@@ -38,6 +52,8 @@ class Center(Audited, Versioned, Base):
     # The logo.
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"))
     time_zone: Mapped[str]
+    # Values of Weekday.
+    closed_weekdays: Mapped[list[str]] = mapped_column(default=list, server_default="{}")
     currency: Mapped[str]
     tax_percent: Mapped[Decimal] = mapped_column(Numeric(6, 3))
     payment_terms_days: Mapped[int] = mapped_column(default=DEFAULT_PAYMENT_TERMS_DAYS)
@@ -55,6 +71,9 @@ class Center(Audited, Versioned, Base):
     @property
     def has_invoices(self) -> bool:
         return self.last_invoice_sequence > 0
+
+    def is_closed_on(self, day: date) -> bool:
+        return list(Weekday)[day.weekday()] in self.closed_weekdays
 
     def get_date(self, instant: datetime) -> date:
         return instant.astimezone(self.zone).date()

@@ -1,4 +1,5 @@
 from datetime import date, timedelta
+from decimal import Decimal
 from io import BytesIO
 
 import pytest
@@ -67,4 +68,4 @@ def test_every_listed_slot_is_valid_half_hour(day, zone):
     for slot in slots.list_slots(day, zone):
         slots.check_bookable_range(slot.start, slot.end, zone=zone, now=slot.start - timedelta(days=1))
 
-        assert slots.calculate_hours(slot.start, slot.end) == 0.5
+        assert slots.calculate_used_hours(slot.start, slot.end, Decimal(1)) == 0.5

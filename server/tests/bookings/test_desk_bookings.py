@@ -1,35 +1,10 @@
 import pytest
 
-from portico.core.pagination import PAGE_SIZE
-from tests.support.bookings import book_for_member, create_room_block, create_series, fetch_used_hours
+from tests.support.bookings import book_for_member, create_series, fetch_used_hours
 from tests.support.push import create_push_token
 from tests.support.requests import build_range
 from tests.support.responses import fetch_items, get_error
 from tests.support.times import TOMORROW
-
-
-async def test_day_list_names_who_booked_each_room(staff_client, member, factory):
-    await factory.create_booking(start="11:00", end="12:00", room=await factory.create_room(name="Lounge"))
-    await factory.create_booking(member=member)
-    await factory.create_booking(day="2027-01-22")
-
-    items = await fetch_items(staff_client, f"/desk/bookings?date={TOMORROW}")
-
-    names = [(item["room"]["name"], item["member"]["name"]) for item in items]
-    assert names == [("Studio", "Ana Díaz"), ("Lounge", "Maya Okafor")]
-
-
-async def test_day_list_continues_after_cursor(staff_client, factory):
-    rooms = [await factory.create_room() for _ in range(PAGE_SIZE + 1)]
-    await create_room_block(staff_client, None)
-    first_page = (await staff_client.get("/desk/bookings", params={"date": TOMORROW})).json()
-
-    response = await staff_client.get(
-        "/desk/bookings", params={"date": TOMORROW, "cursor": first_page["nextCursor"]}
-    )
-
-    items = first_page["items"] + response.json()["items"]
-    assert sorted(item["roomId"] for item in items) == sorted(str(room.id) for room in rooms)
 
 
 async def test_member_list_holds_only_that_member(staff_client, member, factory):

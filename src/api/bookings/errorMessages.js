@@ -14,6 +14,8 @@ export const BOOKING_MESSAGES = {
   booking_outside_hours: 'Rooms can be booked from 08:00 to 20:00.',
   booking_duration: 'A booking lasts from 30 minutes to 8 hours.',
   booking_misaligned: 'A booking starts and ends on the hour or half hour.',
+  center_closed:
+    'The center is closed on that day. Pick another, or ask reception.',
   room_inactive: "This room can't be booked at the moment.",
   room_has_bookings:
     "This room has upcoming bookings, so it can't be deleted. Turn off Active to stop new ones.",

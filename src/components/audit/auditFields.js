@@ -22,10 +22,17 @@ const FIELDS = {
   monthlyFee: { label: 'Monthly fee', formatValue: formatAmount },
   startDate: { label: 'First day', formatValue: formatDay },
   endDate: { label: 'Last day', formatValue: formatDay },
+  roomName: { label: 'Room' },
+  start: {
+    label: 'Start',
+    formatValue: (start, format) =>
+      `${format.date(start)}, ${formatTime(start)}`,
+  },
   end: { label: 'End', formatValue: formatTime },
   type: { label: 'Type', formatValue: capitalizeText },
   capacity: { label: 'Seats' },
   amenities: { label: 'Amenities', formatValue: names => names.join(', ') },
+  hoursMultiplier: { label: 'Hours multiplier', formatValue: Number },
   officeNumber: { label: 'Office' },
   purchaseOrder: { label: 'Purchase order' },
   billingAddress: { label: 'Billing address' },
@@ -37,6 +44,10 @@ const FIELDS = {
   contactEmail: { label: 'Contact e-mail' },
   contactPhone: { label: 'Contact phone' },
   timeZone: { label: 'Time zone' },
+  closedWeekdays: {
+    label: 'Closed on',
+    formatValue: weekdays => weekdays.map(capitalizeText).join(', '),
+  },
   currency: { label: 'Currency' },
   taxPercent: { label: 'Tax', formatValue: percent => `${Number(percent)}%` },
   paymentTermsDays: { label: 'Days to pay' },

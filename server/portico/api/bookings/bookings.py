@@ -9,19 +9,25 @@ from portico.schemas.bookings.bookings import (
     BookingPage,
     BookingPeriod,
     BookingPreview,
-    BookingRangeRequest,
+    BookingPreviewRequest,
     BookingRequest,
     BookingResponse,
     CancellationScope,
     FollowingBookings,
-    MonthOverage,
+    MovePreview,
     MoveRequest,
     RoomRangeRequest,
     SeriesPreview,
     SeriesRangeRequest,
     SeriesRequest,
 )
-from portico.services.bookings import booking_calendar, booking_changes, booking_previews, booking_queries
+from portico.services.bookings import (
+    booking_calendar,
+    booking_changes,
+    booking_moves,
+    booking_previews,
+    booking_queries,
+)
 
 router = APIRouter(prefix="/bookings", tags=["Bookings"])
 
@@ -42,7 +48,7 @@ async def list_bookings(
 
 
 @router.post("/preview")
-async def preview_booking(body: BookingRangeRequest, db: Database, actor: CurrentActor) -> BookingPreview:
+async def preview_booking(body: BookingPreviewRequest, db: Database, actor: CurrentActor) -> BookingPreview:
     return await booking_previews.preview_booking(db, actor=actor, member_id=actor.member.id, request=body)
 
 
@@ -76,15 +82,21 @@ async def get_booking(booking_id: BookingId, db: Database, actor: CurrentActor) 
 @router.post("/{bookingId}/move/preview")
 async def preview_booking_move(
     booking_id: BookingId, body: RoomRangeRequest, db: Database, actor: CurrentActor
-) -> MonthOverage:
-    return await booking_previews.preview_move(db, actor=actor, booking_id=booking_id, request=body)
+) -> MovePreview:
+    booking = await booking_queries.get_own_confirmed_booking(db, actor=actor, booking_id=booking_id)
+    return await booking_previews.preview_move(db, actor=actor, booking=booking, request=body)
 
 
 @router.post("/{bookingId}/move")
 async def move_booking(
     booking_id: BookingId, body: MoveRequest, db: Database, actor: CurrentActor
 ) -> BookingResponse:
-    return await booking_changes.move_booking(db, actor=actor, booking_id=booking_id, request=body)
+    return await booking_moves.move_own_booking(db, actor=actor, booking_id=booking_id, request=body)
+
+
+@router.post("/{bookingId}/end")
+async def end_booking(booking_id: BookingId, db: Database, actor: CurrentActor) -> BookingResponse:
+    return await booking_moves.end_own_booking(db, actor=actor, booking_id=booking_id)
 
 
 @router.get("/{bookingId}/following")

@@ -11,19 +11,29 @@ from portico.schemas.bookings.bookings import (
     BookingPage,
     BookingPeriod,
     BookingPreview,
-    BookingRangeRequest,
+    BookingPreviewRequest,
     BookingResponse,
     CancellationScope,
-    DeskBookingPage,
     DeskBookingRequest,
+    DeskBookingResponse,
     FollowingBookings,
+    MovePreview,
+    MoveRequest,
     RoomBlockPreview,
     RoomBlockRangeRequest,
     RoomBlockRequest,
+    RoomBoard,
+    RoomRangeRequest,
     UnblockScope,
 )
 from portico.schemas.common.fields import DateInput
-from portico.services.bookings import booking_previews, booking_queries, desk_bookings, room_blocks
+from portico.services.bookings import (
+    booking_previews,
+    booking_queries,
+    desk_bookings,
+    room_blocks,
+    room_board,
+)
 
 router = create_desk_router(permission=None)
 
@@ -31,10 +41,28 @@ RoomBlockId = Annotated[UUID, Path(alias="blockId")]
 
 
 @router.get("/bookings")
-async def list_desk_bookings(
-    date: DateInput, db: Database, actor: CurrentActor, cursor: Cursor = None
-) -> DeskBookingPage:
-    return await booking_queries.list_day_bookings(db, actor=actor, day=date, cursor=cursor)
+async def list_desk_bookings(date: DateInput, db: Database, actor: CurrentActor) -> RoomBoard:
+    return await room_board.get_room_board(db, actor=actor, day=date)
+
+
+@router.get("/bookings/{bookingId}")
+async def get_member_booking(booking_id: BookingId, db: Database) -> DeskBookingResponse:
+    return await booking_queries.get_confirmed_booking(db, booking_id=booking_id)
+
+
+@router.post("/bookings/{bookingId}/move/preview")
+async def preview_member_booking_move(
+    booking_id: BookingId, body: RoomRangeRequest, db: Database, actor: CurrentActor
+) -> MovePreview:
+    booking = await booking_queries.get_confirmed_booking(db, booking_id=booking_id)
+    return await booking_previews.preview_move(db, actor=actor, booking=booking, request=body)
+
+
+@router.post("/bookings/{bookingId}/move")
+async def move_member_booking(
+    booking_id: BookingId, body: MoveRequest, db: Database, actor: CurrentActor
+) -> BookingResponse:
+    return await desk_bookings.move_for_member(db, actor=actor, booking_id=booking_id, request=body)
 
 
 @router.get("/bookings/{bookingId}/following")
@@ -71,7 +99,7 @@ async def list_member_bookings(
 
 @router.post("/members/{memberId}/bookings/preview")
 async def preview_member_booking(
-    member_id: MemberId, body: BookingRangeRequest, db: Database, actor: CurrentActor
+    member_id: MemberId, body: BookingPreviewRequest, db: Database, actor: CurrentActor
 ) -> BookingPreview:
     return await booking_previews.preview_booking(db, actor=actor, member_id=member_id, request=body)
 

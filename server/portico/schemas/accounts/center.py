@@ -6,6 +6,7 @@ from pydantic import MISSING, AfterValidator, BaseModel, Field, computed_field
 from pydantic_core import PydanticCustomError
 
 from portico.core import regions
+from portico.models.center import Weekday
 from portico.schemas.common.base import EditRequest, ResponseSchema, VersionedResponse
 from portico.schemas.common.fields import (
     EmailAddress,
@@ -30,7 +31,13 @@ def check_currency(code: str) -> str:
     return code
 
 
+def sort_weekdays(weekdays: list[Weekday]) -> list[Weekday]:
+    return [weekday for weekday in Weekday if weekday in weekdays]
+
+
 TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
+# At least one weekday stays open.
+ClosedWeekdays = Annotated[list[Weekday], Field(max_length=len(Weekday) - 1), AfterValidator(sort_weekdays)]
 CurrencyCode = Annotated[str, AfterValidator(str.upper), AfterValidator(check_currency)]
 TaxPercent = Annotated[Decimal, Field(ge=0, le=100, decimal_places=3)]
 PaymentTermsDays = Annotated[int, Field(ge=0, le=MAX_PAYMENT_TERMS_DAYS)]
@@ -56,6 +63,7 @@ class CenterUpdate(EditRequest):
     contact_email: EmailAddress | MISSING | None = MISSING
     contact_phone: OptionalShortText | MISSING = MISSING
     time_zone: TimeZoneName | MISSING = MISSING
+    closed_weekdays: ClosedWeekdays | MISSING = MISSING
     currency: CurrencyCode | MISSING = MISSING
     tax_percent: TaxPercent | MISSING = MISSING
     payment_terms_days: PaymentTermsDays | MISSING = MISSING
@@ -69,6 +77,7 @@ class CenterDetails(VersionedResponse):
     contact_email: str | None
     contact_phone: str | None
     time_zone: str
+    closed_weekdays: list[Weekday]
     currency: str
     tax_percent: Quantity
     payment_terms_days: int

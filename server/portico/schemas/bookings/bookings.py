@@ -31,6 +31,12 @@ class BookingRangeRequest(RequestSchema):
     end: InstantInput
 
 
+class BookingPreviewRequest(BookingRangeRequest):
+    """Without `roomId`, the hours multiplier is 1."""
+
+    room_id: UUID | None = None
+
+
 class RoomRangeRequest(BookingRangeRequest):
     room_id: UUID
 
@@ -83,6 +89,10 @@ class MonthOverage(ResponseSchema):
     overage_amount: Money
 
 
+class MovePreview(MonthOverage):
+    hours: Quantity
+
+
 class BookingPreview(MonthOverage):
     hours: Quantity
     # The later dates, a week apart, through which the booking can repeat.
@@ -118,6 +128,7 @@ class BookingResponse(VersionedResponse):
     end: Instant
     status: BookingStatus
     hours: Quantity
+    hours_multiplier: Quantity
     series_id: UUID | None
 
 
@@ -129,8 +140,19 @@ class DeskBookingResponse(BookingResponse):
     member: MemberSummary
 
 
-class DeskBookingPage(Page[DeskBookingResponse]):
-    pass
+class BoardRoom(ResponseSchema):
+    id: UUID
+    name: str
+    is_bookable: bool
+
+
+class RoomBoard(Page[DeskBookingResponse]):
+    """One page with all of a day's confirmed bookings and room blocks, earliest first."""
+
+    slots: list[Slot]
+    last_bookable_date: date
+    # The bookable rooms, and any other that has an item.
+    rooms: list[BoardRoom]
 
 
 class RoomBlockPreview(ResponseSchema):

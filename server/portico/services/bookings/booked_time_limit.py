@@ -1,4 +1,4 @@
-"""Keeps one member from holding the center's rooms."""
+"""Keeps one member from holding the center's rooms. It counts duration, whatever the hours multiplier."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -1,7 +1,8 @@
-"""Creates, moves and cancels bookings."""
+"""Creates and cancels bookings."""
 
 from collections.abc import Sequence
 from datetime import date, datetime
+from decimal import Decimal
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, func, select
@@ -22,14 +23,11 @@ from portico.schemas.bookings.bookings import (
     BookingRequest,
     BookingResponse,
     CancellationScope,
-    MoveRequest,
-    RoomRangeRequest,
     SeriesRequest,
 )
-from portico.services.bookings import booked_time_limit, booking_queries, slots
+from portico.services.bookings import booked_time_limit, booking_queries, rooms, slots
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
-from portico.services.common.versions import advance_version
 from portico.services.usage import added_overage, usage_entries
 from portico.services.usage.added_overage import UsageChange
 
@@ -48,12 +46,8 @@ class BookingStartedError(ConflictError):
     code = ErrorCode.BOOKING_STARTED
 
 
-class BookingNotRunningError(ConflictError):
-    code = ErrorCode.BOOKING_NOT_RUNNING
-
-
-class BookingCancelledError(ConflictError):
-    code = ErrorCode.BOOKING_CANCELLED
+class CenterClosedError(RuleError):
+    code = ErrorCode.CENTER_CLOSED
 
 
 class RoomInactiveError(ConflictError):
@@ -65,15 +59,19 @@ async def create_booking(
 ) -> BookingResponse:
     member = await locks.lock_active_member(db, member_id=member_id)
     slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
+    check_center_open(request.start, actor=actor)
     added_time = request.end - request.start
     await booked_time_limit.check_added_time(db, actor=actor, member_id=member.id, added_time=added_time)
-    changes = [build_usage_change(request)]
+    hours_multiplier = await rooms.get_hours_multiplier(db, room_id=request.room_id)
+    changes = [build_usage_change(request, hours_multiplier)]
     await added_overage.check_charge(
         db, actor=actor, member_id=member.id, changes=changes, expected_amount=request.expected_amount
     )
     room = await locks.lock_room(db, room_id=request.room_id)
     check_room_active(room)
-    booking = build_booking(request, member=member, room=room, title=request.title)
+    booking = build_booking(
+        request, member=member, room=room, hours_multiplier=hours_multiplier, title=request.title
+    )
     await save_bookings(db, actor=actor, bookings=[booking], room=room)
     return BookingResponse.model_validate(booking)
 
@@ -86,10 +84,12 @@ async def create_series(db: AsyncSession, *, actor: Actor, request: SeriesReques
     ]
     if not time_ranges:
         raise slots.EmptySeriesError(f"skippedDates covers every date through {request.last_date}")
+    check_center_open(request.start, actor=actor)
     member = await locks.lock_active_member(db, member_id=actor.member.id)
     added_time = (request.end - request.start) * len(time_ranges)
     await booked_time_limit.check_added_time(db, actor=actor, member_id=member.id, added_time=added_time)
-    changes = [build_usage_change(time_range) for time_range in time_ranges]
+    hours_multiplier = await rooms.get_hours_multiplier(db, room_id=request.room_id)
+    changes = [build_usage_change(time_range, hours_multiplier) for time_range in time_ranges]
     await added_overage.check_charge(
         db, actor=actor, member_id=member.id, changes=changes, expected_amount=request.expected_amount
     )
@@ -97,21 +97,23 @@ async def create_series(db: AsyncSession, *, actor: Actor, request: SeriesReques
     check_room_active(room)
     series_id = uuid4()
     series = [
-        build_booking(time_range, member=member, room=room, title=request.title, series_id=series_id)
+        build_booking(
+            time_range,
+            member=member,
+            room=room,
+            hours_multiplier=hours_multiplier,
+            title=request.title,
+            series_id=series_id,
+        )
         for time_range in time_ranges
     ]
     await save_bookings(db, actor=actor, bookings=series, room=room)
     return BookingPage(items=series)
 
 
-def build_usage_change(time_range: Slot | BookingRangeRequest) -> UsageChange:
-    hours = slots.calculate_hours(time_range.start, time_range.end)
+def build_usage_change(time_range: Slot | BookingRangeRequest, hours_multiplier: Decimal) -> UsageChange:
+    hours = slots.calculate_used_hours(time_range.start, time_range.end, hours_multiplier)
     return UsageChange(ServiceCode.ROOM_HOURS, time_range.start, hours)
-
-
-def list_move_changes(booking: Booking | BookingResponse, request: RoomRangeRequest) -> list[UsageChange]:
-    """Return the hours that the move takes, then those that it gives back."""
-    return [build_usage_change(request), UsageChange(ServiceCode.ROOM_HOURS, booking.start, -booking.hours)]
 
 
 def build_booking(
@@ -119,6 +121,7 @@ def build_booking(
     *,
     member: Member,
     room: Room,
+    hours_multiplier: Decimal,
     title: str | None,
     series_id: UUID | None = None,
 ) -> Booking:
@@ -129,9 +132,17 @@ def build_booking(
         start=time_range.start,
         end=time_range.end,
         status=BookingStatus.CONFIRMED,
-        hours=slots.calculate_hours(time_range.start, time_range.end),
+        hours=slots.calculate_used_hours(time_range.start, time_range.end, hours_multiplier),
+        hours_multiplier=hours_multiplier,
         series_id=series_id,
     )
+
+
+def check_center_open(start: datetime, *, actor: Actor) -> None:
+    """Staff can book on a closed weekday."""
+    day = actor.center.get_date(start)
+    if actor.center.is_closed_on(day) and not actor.is_staff:
+        raise CenterClosedError(f"date={day} is on one of closed_weekdays={actor.center.closed_weekdays}")
 
 
 def check_room_active(room: Room) -> None:
@@ -148,6 +159,10 @@ async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Bo
         await db.flush()
     await check_before_last_day(db, actor=actor, member_id=bookings[-1].member_id, start=bookings[-1].start)
     for booking in bookings:
+        publish_booking_change(db, actor=actor, booking=booking)
+        # With a multiplier of 0, a booking uses nothing.
+        if not booking.hours:
+            continue
         await usage_entries.add_entry(
             db,
             actor=actor,
@@ -158,7 +173,6 @@ async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Bo
             source_id=booking.id,
             description=f"{booking.title} · {room.name}",
         )
-        publish_booking_change(db, actor=actor, booking=booking)
 
 
 async def check_before_last_day(db: AsyncSession, *, actor: Actor, member_id: UUID, start: datetime) -> date:
@@ -172,73 +186,6 @@ async def check_before_last_day(db: AsyncSession, *, actor: Actor, member_id: UU
     if actor.center.get_date(start) > end_date and start > actor.now:
         raise BookingAfterEndDateError(f"start={start.isoformat()} is after end_date={end_date}")
     return end_date
-
-
-async def move_booking(
-    db: AsyncSession, *, actor: Actor, booking_id: UUID, request: MoveRequest
-) -> BookingResponse:
-    booking = await locks.lock_own_record(db, Booking, booking_id, actor=actor)
-    check_not_room_block(booking)
-    if booking.status == BookingStatus.CANCELLED:
-        raise BookingCancelledError(f"booking_id={booking_id} is cancelled")
-    check_move(booking, request, actor=actor)
-    added_time = (request.end - request.start) - (booking.end - booking.start)
-    await booked_time_limit.check_added_time(
-        db, actor=actor, member_id=booking.member_id, added_time=added_time
-    )
-    changes = list_move_changes(booking, request)
-    await added_overage.check_charge(
-        db, actor=actor, member_id=booking.member_id, changes=changes, expected_amount=request.expected_amount
-    )
-    rooms = await locks.lock_rooms(db, Room.id.in_([booking.room_id, request.room_id]))
-    room = next((room for room in rooms if room.id == request.room_id), None)
-    if room is None:
-        raise records.build_not_found_error(Room, request.room_id)
-    is_within_old_range = (
-        room.id == booking.room_id and booking.start <= request.start < request.end <= booking.end
-    )
-    if not is_within_old_range:
-        check_room_active(room)
-    advance_version(booking, request)
-    await reschedule_booking(
-        db, actor=actor, booking=booking, room=room, start=request.start, end=request.end
-    )
-    return BookingResponse.model_validate(booking)
-
-
-async def end_running_booking(db: AsyncSession, *, actor: Actor, booking: Booking) -> bool:
-    """End the locked `booking` with the current slot. Return False if it already ends then."""
-    if booking.status != BookingStatus.CONFIRMED or not booking.start <= actor.now < booking.end:
-        raise BookingNotRunningError(f"booking_id={booking.id} is not running at {actor.now.isoformat()}")
-    end = slots.get_slot_start(actor.now, actor.center.zone) + slots.SLOT_DURATION
-    if end >= booking.end:
-        return False
-    room = await locks.lock_room(db, room_id=booking.room_id)
-    booking.version += 1
-    await reschedule_booking(db, actor=actor, booking=booking, room=room, start=booking.start, end=end)
-    return True
-
-
-async def reschedule_booking(
-    db: AsyncSession, *, actor: Actor, booking: Booking, room: Room, start: datetime, end: datetime
-) -> None:
-    await release_booking(db, actor=actor, booking=booking)
-    booking.room, booking.start, booking.end = room, start, end
-    booking.hours = slots.calculate_hours(start, end)
-    await save_bookings(db, actor=actor, bookings=[booking], room=room)
-
-
-def check_move(booking: Booking | BookingResponse, request: RoomRangeRequest, *, actor: Actor) -> None:
-    """Allow a running booking only to be extended."""
-    if booking.start > actor.now:
-        slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
-        return
-    keeps_start = (request.room_id, request.start) == (booking.room_id, booking.start)
-    if not (keeps_start and actor.now < booking.end <= request.end):
-        raise BookingStartedError(
-            f"booking_id={booking.id} has started; it can only be extended, until it ends"
-        )
-    slots.check_hours_and_duration(request.start, request.end, zone=actor.center.zone)
 
 
 async def cancel_own_booking(

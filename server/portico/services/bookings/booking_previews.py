@@ -8,26 +8,35 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.money import ZERO
 from portico.models.booking import Booking, match_overlap
+from portico.models.room import DEFAULT_HOURS_MULTIPLIER
 from portico.schemas.bookings.bookings import (
     BookingPreview,
-    BookingRangeRequest,
+    BookingPreviewRequest,
+    BookingResponse,
     MonthOverage,
+    MovePreview,
     Occurrence,
     RoomRangeRequest,
     SeriesPreview,
     SeriesRangeRequest,
 )
-from portico.services.bookings import booking_changes, booking_queries, slots
+from portico.services.bookings import booking_changes, booking_moves, rooms, slots
 from portico.services.common.actor import Actor
 from portico.services.usage import added_overage
 from portico.services.usage.added_overage import UsageChange
 
 
 async def preview_booking(
-    db: AsyncSession, *, actor: Actor, member_id: UUID, request: BookingRangeRequest
+    db: AsyncSession, *, actor: Actor, member_id: UUID, request: BookingPreviewRequest
 ) -> BookingPreview:
     slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
-    change = booking_changes.build_usage_change(request)
+    booking_changes.check_center_open(request.start, actor=actor)
+    hours_multiplier = (
+        await rooms.get_hours_multiplier(db, room_id=request.room_id)
+        if request.room_id
+        else DEFAULT_HOURS_MULTIPLIER
+    )
+    change = booking_changes.build_usage_change(request, hours_multiplier)
     [overage] = await preview_months(db, actor=actor, member_id=member_id, changes=[change])
     end_date = await booking_changes.check_before_last_day(
         db, actor=actor, member_id=member_id, start=request.start
@@ -38,19 +47,21 @@ async def preview_booking(
 
 
 async def preview_move(
-    db: AsyncSession, *, actor: Actor, booking_id: UUID, request: RoomRangeRequest
-) -> MonthOverage:
-    booking = await booking_queries.get_own_confirmed_booking(db, actor=actor, booking_id=booking_id)
-    booking_changes.check_move(booking, request, actor=actor)
-    changes = booking_changes.list_move_changes(booking, request)
-    new_month, *_ = await preview_months(db, actor=actor, member_id=actor.member.id, changes=changes)
-    return new_month
+    db: AsyncSession, *, actor: Actor, booking: BookingResponse, request: RoomRangeRequest
+) -> MovePreview:
+    booking_moves.check_move(booking, request, actor=actor)
+    hours_multiplier = await booking_moves.get_move_multiplier(db, booking=booking, room_id=request.room_id)
+    changes = booking_moves.list_move_changes(booking, request, hours_multiplier)
+    new_month, *_ = await preview_months(db, actor=actor, member_id=booking.member_id, changes=changes)
+    return MovePreview(**dict(new_month), hours=changes[0].quantity)
 
 
 async def preview_series(db: AsyncSession, *, actor: Actor, request: SeriesRangeRequest) -> SeriesPreview:
     occurrences = await list_occurrences(db, actor=actor, request=request)
+    booking_changes.check_center_open(request.start, actor=actor)
+    hours_multiplier = await rooms.get_hours_multiplier(db, room_id=request.room_id)
     changes = [
-        booking_changes.build_usage_change(occurrence)
+        booking_changes.build_usage_change(occurrence, hours_multiplier)
         for occurrence in occurrences
         if not occurrence.is_taken
     ]

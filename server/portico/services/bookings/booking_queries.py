@@ -1,13 +1,11 @@
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.dates import get_day_bounds
 from portico.core.errors import NotFoundError
 from portico.core.pagination import fetch_page
-from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking, match_overlap
+from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking
 from portico.models.member import Member
 from portico.models.room import Room
 from portico.schemas.bookings.bookings import (
@@ -15,7 +13,7 @@ from portico.schemas.bookings.bookings import (
     BookingPeriod,
     BookingResponse,
     CancellationScope,
-    DeskBookingPage,
+    DeskBookingResponse,
     FollowingBookings,
 )
 from portico.services.bookings.rooms import ROOM_SUMMARY
@@ -64,6 +62,13 @@ async def get_own_confirmed_booking(db: AsyncSession, *, actor: Actor, booking_i
     return booking
 
 
+async def get_confirmed_booking(db: AsyncSession, *, booking_id: UUID) -> DeskBookingResponse:
+    row = (await db.execute(SELECT_DESK_BOOKINGS.where(Booking.id == booking_id, IS_CONFIRMED))).first()
+    if row is None:
+        raise NotFoundError(f"booking_id={booking_id} is not a confirmed booking")
+    return DeskBookingResponse.model_validate(row)
+
+
 async def get_own_following_bookings(
     db: AsyncSession, *, actor: Actor, booking_id: UUID
 ) -> FollowingBookings:
@@ -94,12 +99,3 @@ async def list_member_bookings(
     sort_key = (Booking.start <= actor.now, *SORT_KEY) if is_past else SORT_KEY
     page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=is_past)
     return BookingPage.model_validate(page)
-
-
-async def list_day_bookings(
-    db: AsyncSession, *, actor: Actor, day: date, cursor: str | None
-) -> DeskBookingPage:
-    """List the confirmed bookings and the room blocks, earliest first."""
-    statement = SELECT_DESK_BOOKINGS.where(match_overlap(*get_day_bounds(day, actor.center.zone)))
-    page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=False)
-    return DeskBookingPage.model_validate(page)

@@ -1,4 +1,4 @@
-"""Bookings that staff create, end or cancel for a member, who is always notified."""
+"""Bookings that staff create, move, end or cancel for a member, who is always notified."""
 
 from datetime import date, datetime
 from uuid import UUID
@@ -10,9 +10,14 @@ from portico.core.contract import DeepLink
 from portico.core.dates import get_day_bounds
 from portico.documents.formatting import format_date
 from portico.models.booking import Booking
-from portico.schemas.bookings.bookings import BookingResponse, CancellationScope, DeskBookingRequest
+from portico.schemas.bookings.bookings import (
+    BookingResponse,
+    CancellationScope,
+    DeskBookingRequest,
+    MoveRequest,
+)
 from portico.services.audit import audit_log
-from portico.services.bookings import booking_changes, booking_queries
+from portico.services.bookings import booking_changes, booking_moves, booking_queries
 from portico.services.common import locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.notifications import outbox
@@ -27,6 +32,35 @@ async def book_for_member(db: AsyncSession, *, actor: Actor, request: DeskBookin
     await audit_log.add_event(db, actor, AuditAction.BOOKING_CREATED, record, room_name=booking.room.name)
     body = f"Reception booked {format_room_and_time(booking, actor)} for you."
     await notify_member(db, actor=actor, booking=booking, title="Room booked", body=body)
+    return booking
+
+
+async def move_for_member(
+    db: AsyncSession, *, actor: Actor, booking_id: UUID, request: MoveRequest
+) -> BookingResponse:
+    locked_booking = await locks.lock_record(db, Booking, booking_id)
+    old_booking = await booking_queries.get_booking(db, booking_id=booking_id)
+    old_values = audit_log.read_values(locked_booking, room_name=old_booking.room.name)
+    booking = await booking_moves.move_booking(db, actor=actor, booking=locked_booking, request=request)
+    if (booking.room_id, booking.start, booking.end) == (
+        old_booking.room_id,
+        old_booking.start,
+        old_booking.end,
+    ):
+        return booking
+    await audit_log.add_event(
+        db,
+        actor,
+        AuditAction.BOOKING_MOVED,
+        locked_booking,
+        old_values=old_values,
+        room_name=booking.room.name,
+    )
+    body = (
+        f"Reception changed your booking of {format_room_and_time(old_booking, actor)}. "
+        f"You now have {format_room_and_time(booking, actor)}."
+    )
+    await notify_member(db, actor=actor, booking=booking, title="Booking changed", body=body)
     return booking
 
 
@@ -56,7 +90,7 @@ async def cancel_for_member(
 async def end_for_member(db: AsyncSession, *, actor: Actor, booking_id: UUID) -> BookingResponse:
     locked_booking = await locks.lock_record(db, Booking, booking_id)
     old_values = audit_log.read_values(locked_booking)
-    is_shortened = await booking_changes.end_running_booking(db, actor=actor, booking=locked_booking)
+    is_shortened = await booking_moves.end_running_booking(db, actor=actor, booking=locked_booking)
     booking = await booking_queries.get_booking(db, booking_id=booking_id)
     if is_shortened:
         await audit_log.add_event(

@@ -1,3 +1,4 @@
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -10,10 +11,11 @@ from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.core.images import Renditions
 from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking, match_overlap
-from portico.models.room import Room
+from portico.models.member import Permission
+from portico.models.room import DEFAULT_HOURS_MULTIPLIER, Room
 from portico.schemas.bookings.rooms import RoomPage, RoomRequest, RoomResponse
 from portico.services.audit import audit_log
-from portico.services.common import events, locks, photos
+from portico.services.common import events, locks, photos, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
 
@@ -34,9 +36,26 @@ async def list_active_rooms(db: AsyncSession) -> RoomPage:
     return RoomPage(items=(await db.execute(SELECT_ROOMS.where(Room.active))).all())
 
 
+async def get_hours_multiplier(db: AsyncSession, *, room_id: UUID) -> Decimal:
+    """Read without a lock: a booking is priced under its company's lock, which precedes the room's."""
+    hours_multiplier = await db.scalar(select(Room.hours_multiplier).where(Room.id == room_id, ~Room.deleted))
+    if hours_multiplier is None:
+        raise records.build_not_found_error(Room, room_id)
+    return hours_multiplier
+
+
+def apply_request(room: Room, request: RoomRequest, *, actor: Actor) -> None:
+    values = request.model_dump()
+    if values.get("hours_multiplier", room.hours_multiplier) != room.hours_multiplier:
+        actor.require_permission(Permission.BILLING)
+    for field_name, value in values.items():
+        setattr(room, field_name, value)
+
+
 async def create_room(db: AsyncSession, *, actor: Actor, request: RoomRequest) -> RoomResponse:
     await locks.lock_room_set(db)
-    room = Room(**request.model_dump())
+    room = Room(hours_multiplier=DEFAULT_HOURS_MULTIPLIER)
+    apply_request(room, request, actor=actor)
     db.add(room)
     await db.flush()
     await copy_all_rooms_blocks(db, actor=actor, room=room)
@@ -67,10 +86,7 @@ async def update_room(db: AsyncSession, *, actor: Actor, room_id: UUID, request:
     room = await locks.lock_room(db, room_id=room_id)
     advance_version(room, request)
     old_values = audit_log.read_values(room)
-    room.name = request.name
-    room.capacity = request.capacity
-    room.amenities = request.amenities
-    room.active = request.active
+    apply_request(room, request, actor=actor)
     await audit_log.add_event(db, actor, AuditAction.ROOM_UPDATED, room, old_values=old_values)
     publish_room_change(db)
     return RoomResponse.model_validate(room)

@@ -1,7 +1,7 @@
 """Opening hours and the rules for a booking's time range."""
 
 from datetime import date, datetime, time, timedelta
-from decimal import Decimal
+from decimal import ROUND_HALF_UP, Decimal
 from zoneinfo import ZoneInfo
 
 from portico.core.contract import ErrorCode
@@ -15,6 +15,7 @@ SLOT_DURATION = timedelta(minutes=30)
 MAX_DURATION = timedelta(hours=8)
 BOOKING_WINDOW = timedelta(days=60)
 WEEK = timedelta(weeks=1)
+HOURS_PRECISION = Decimal("0.01")
 
 
 class BookingMisalignedError(RuleError):
@@ -51,8 +52,9 @@ def list_slots(day: date, zone: ZoneInfo) -> list[Slot]:
     return [Slot(start=start, end=start + SLOT_DURATION) for start in starts]
 
 
-def calculate_hours(start: datetime, end: datetime) -> Decimal:
-    return Decimal((end - start) // timedelta(minutes=1)) / 60
+def calculate_used_hours(start: datetime, end: datetime, hours_multiplier: Decimal) -> Decimal:
+    minute_count = (end - start) // timedelta(minutes=1)
+    return (hours_multiplier * minute_count / 60).quantize(HOURS_PRECISION, ROUND_HALF_UP)
 
 
 def get_slot_start(instant: datetime, zone: ZoneInfo) -> datetime:

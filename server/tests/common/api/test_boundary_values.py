@@ -28,6 +28,8 @@ VALUES_BY_PATTERN = {
 }
 # A valid value for each optional input that the example requests omit.
 OPTIONAL_VALUES = {
+    "closedWeekdays": ["sunday"],
+    "hoursMultiplier": "1.5",
     **dict.fromkeys(["active", "includePlanFee", "listed", "notificationsEnabled"], True),
     **dict.fromkeys(["callerNumber", "contactPhone", "cursor", "forwardAddress", "legalAddress"], "Faro"),
     **dict.fromkeys(["reference", "taxId", "trackingNumber", "transferInstructions"], "Faro"),

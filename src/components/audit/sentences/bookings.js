@@ -19,6 +19,12 @@ export const BOOKING_SENTENCES = {
       event,
       format,
     ),
+  booking_moved: (event, format) =>
+    describeBooking(
+      `changed the ${event.newValues.roomName} booking of`,
+      event,
+      format,
+    ),
   room_blocked: (event, format) => describeBlock('blocked', event, format),
   room_created: event => describeRoom('added the room', event),
   room_deleted: event => describeRoom('deleted the room', event),
