@@ -1,4 +1,4 @@
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { create } from 'zustand';
 import Avatar from '../../src/components/ui/Avatar';
 import Button from '../../src/components/ui/Button';
@@ -31,7 +31,7 @@ export function FakeGoogleAccountDialog() {
       visible={Boolean(resolve)}
       onRequestClose={() => finishRequest(null)}
     >
-      <View style={styles.backdrop}>
+      <ScrollView contentContainerStyle={styles.backdrop}>
         <RowGroup>
           {demoLogins.map(({ email, name, description }) => (
             <ListRow
@@ -48,14 +48,14 @@ export function FakeGoogleAccountDialog() {
           variant="outline"
           onPress={() => finishRequest(null)}
         />
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   backdrop: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.lg,

@@ -8,7 +8,7 @@ const {
 } = require('../support/bookingSteps');
 const { test, expect } = require('../support/fixtures');
 const { pickPhoto } = require('../support/inboxSteps');
-const { openDeskScreen } = require('../support/memberSteps');
+const { openDeskSetting } = require('../support/memberSteps');
 
 const LONG_PRESS_MS = 500;
 
@@ -201,7 +201,7 @@ test("a room added on Desk appears on a member's open Book tab", async ({
 }) => {
   const phone = await openPhone(await createMember());
   await phone.openTab('Book');
-  const deskPhone = await openDeskScreen(openPhone, 'Rooms');
+  const deskPhone = await openDeskSetting(openPhone, 'Rooms');
 
   await deskPhone.tapButton('Add room');
   await deskPhone.fillFields({ Name: 'Garden room', Capacity: '4' });

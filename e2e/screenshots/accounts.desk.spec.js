@@ -1,6 +1,5 @@
 const {
   MAIN_MEMBER,
-  STAFF,
   callApi,
   createInvoice,
   createMember,
@@ -8,6 +7,7 @@ const {
 const { test } = require('../support/fixtures');
 const {
   chooseCsvFile,
+  openDeskSetting,
   openMemberPage,
   openPeopleList,
 } = require('../support/memberSteps');
@@ -104,9 +104,7 @@ test('import', async ({ openPhone }) => {
 });
 
 test('center settings', async ({ openPhone }) => {
-  const phone = await openPhone(STAFF);
-  await phone.openTab('Desk');
-  await phone.tapButton('Center');
+  const phone = await openDeskSetting(openPhone, 'Center settings');
   await phone.takeScreenshots('members-center');
   await phone.getButton(/ logo$/).scrollIntoViewIfNeeded();
   await phone.takeScreenshots('members-center-logo');

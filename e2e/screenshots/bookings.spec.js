@@ -1,7 +1,11 @@
 const { MAIN_MEMBER, NEW_MEMBER, STAFF, callApi } = require('../support/api');
 const { tapRange } = require('../support/bookingSteps');
 const { test } = require('../support/fixtures');
-const { openPeopleList, openMemberPage } = require('../support/memberSteps');
+const {
+  openDeskSetting,
+  openMemberPage,
+  openPeopleList,
+} = require('../support/memberSteps');
 
 const LONG_NAME =
   'Maximiliane Featherstonehaugh-Cholmondeley Conference Center';
@@ -154,9 +158,7 @@ test('a room with a long name and no photo', async ({ openPhone }) => {
 });
 
 test('editing rooms', async ({ openPhone }) => {
-  const phone = await openPhone(STAFF);
-  await phone.openTab('Desk');
-  await phone.tapButton('Rooms');
+  const phone = await openDeskSetting(openPhone, 'Rooms');
   await phone.takeScreenshots('booking-desk-rooms');
   await phone.tapButton('Add room');
   await phone.tapButton('Save room');

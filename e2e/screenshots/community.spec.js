@@ -1,7 +1,6 @@
 const {
   MAIN_MEMBER,
   NEW_MEMBER,
-  STAFF,
   callApi,
   createMember,
 } = require('../support/api');
@@ -12,6 +11,7 @@ const {
   sendMessage,
 } = require('../support/communitySteps');
 const { test } = require('../support/fixtures');
+const { openDeskSetting } = require('../support/memberSteps');
 
 test('directory', async ({ openPhone }) => {
   const phone = await openPhone(MAIN_MEMBER);
@@ -96,8 +96,6 @@ test('blocked members', async ({ openPhone }) => {
 });
 
 test('desk reports', async ({ openPhone }) => {
-  const phone = await openPhone(STAFF);
-  await phone.openTab('Desk');
-  await phone.tapButton('Reports');
+  const phone = await openDeskSetting(openPhone, 'Reported messages');
   await phone.takeScreenshots('community-desk-reports');
 });

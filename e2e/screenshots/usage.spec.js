@@ -5,6 +5,7 @@ const {
   openCompanyPage,
   openDeskPage,
   openDeskScreen,
+  openDeskSetting,
 } = require('../support/memberSteps');
 
 test('services', async ({ openPhone }) => {
@@ -66,7 +67,7 @@ test('record usage', async ({ openPhone }) => {
 });
 
 test('plans', async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Plans');
+  const phone = await openDeskSetting(openPhone, 'Plans');
   await phone.takeScreenshots('invoicing-plans');
   await phone.tapButton('Private Office');
   await phone.takeScreenshots('invoicing-plan-editor');

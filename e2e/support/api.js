@@ -3,7 +3,7 @@ const { randomUUID } = require('node:crypto');
 const demoLogins = require('../../dev/demoLogins.json');
 const { API_URL } = require('./environment');
 
-const [MAIN_MEMBER, NEW_MEMBER, STAFF, UNINVITED] = demoLogins;
+const [MAIN_MEMBER, NEW_MEMBER, STAFF, RECEPTIONIST, UNINVITED] = demoLogins;
 
 async function sendRequest(token, route, body) {
   const [method, path] = route.split(' ');
@@ -86,6 +86,7 @@ function readLastEmail({ email }) {
 module.exports = {
   MAIN_MEMBER,
   NEW_MEMBER,
+  RECEPTIONIST,
   STAFF,
   UNINVITED,
   callApi,

@@ -7,6 +7,14 @@ async function openDeskScreen(openPhone, shortcutName) {
   return phone;
 }
 
+/** Opens one of the screens behind the Desk's gear. */
+async function openDeskSetting(openPhone, title) {
+  const phone = await openDeskScreen(openPhone, 'Desk settings');
+  await phone.getText('What members can book').waitFor();
+  await phone.tapButton(title);
+  return phone;
+}
+
 async function openDeskPage(openPhone, pageTitle) {
   const phone = await openPhone(STAFF);
   await phone.openTab(pageTitle);
@@ -65,6 +73,7 @@ module.exports = {
   openCompanyPage,
   openDeskPage,
   openDeskScreen,
+  openDeskSetting,
   openMemberPage,
   openPeopleList,
 };

@@ -1,11 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { eraseDeskData } from '../api/client/cacheCleanup';
 import { useCurrentMember } from '../api/dashboards/home';
-import { useDeviceServices } from '../contexts/deviceServices';
 import { filterPermittedItems } from '../hooks/usePermissions';
 import PushListener from '../listeners/PushListener';
+import { useRightsListener } from '../listeners/useRightsListener';
 import StartupScreen from '../screens/dashboards/StartupScreen';
 import { useTheme } from '../theme';
 import { buildStackOptions } from '../theme/libraryThemes';
@@ -29,13 +26,7 @@ function listRoutes(member) {
 export default function MainNavigator() {
   const theme = useTheme();
   const member = useCurrentMember();
-  const queryClient = useQueryClient();
-  const { fileSharing } = useDeviceServices();
-  const role = member?.role;
-
-  useEffect(() => {
-    if (role === 'member') eraseDeskData(queryClient, fileSharing);
-  }, [fileSharing, queryClient, role]);
+  useRightsListener();
 
   if (!member) return <StartupScreen />;
 

@@ -10,7 +10,11 @@ import {
   buildUsageShare,
 } from '../factories/usage';
 import { mockResponse } from '../support/mockApi';
-import { renderLoadedScreen, renderScreen } from '../support/renderScreen';
+import {
+  renderDeskScreen,
+  renderLoadedScreen,
+  renderScreen,
+} from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 function mockOverage(overageAmount, unbilledAmount, month = '2027-02') {
@@ -94,7 +98,7 @@ it("opens the staff view from an overage line of a member's next invoice", async
     'GET /desk/members/{memberId}/usage/next-invoice',
     buildNextInvoice({ lines: [buildOverageLine()] }),
   );
-  const { navigations } = renderScreen(DeskMemberUsageScreen, {
+  const { navigations } = renderDeskScreen(DeskMemberUsageScreen, {
     params: { memberId: 'member-2' },
   });
   await pressButton(/^Next invoice so far/);

@@ -2,6 +2,7 @@
 
 from sqlalchemy import delete
 
+from dev.demo.activity import seed_activity
 from dev.demo.billing import seed_invoices
 from dev.demo.bookings import load_photo, seed_bookings
 from dev.demo.center import create_center
@@ -27,6 +28,7 @@ SEED_STEPS = (
     seed_guests,
     seed_invoices,
     seed_usage,
+    seed_activity,
     seed_chats,
 )
 

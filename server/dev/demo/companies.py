@@ -33,14 +33,15 @@ async def seed_companies(context: DemoContext) -> None:
 
 
 async def create_monthly_items(context: DemoContext) -> None:
-    actor = context.build_actor(context.staff_member, context.now)
     month = context.current_month
+    start_date = add_months(month, 1 - HISTORY_MONTH_COUNT)
+    actor = context.build_actor(context.staff_member, context.get_instant(start_date, "00:00"))
     for company_name, description, quantity, unit_price, end_offset in MONTHLY_ITEMS:
         request = SubscriptionRequest(
             description=description,
             quantity=quantity,
             unit_price=unit_price,
-            start_date=add_months(month, 1 - HISTORY_MONTH_COUNT),
+            start_date=start_date,
             end_date=None if end_offset is None else get_month_end(add_months(month, end_offset)),
         )
         await company_charges.create_monthly_item(

@@ -35,11 +35,15 @@ export function reconcileRecords(queryClient, listQuery) {
   }
 }
 
-/** Call when the member is not staff. */
+/**
+ * Call when the member's rights have changed. Only their own main lists stay, because staff also
+ * read records outside /desk, such as a credit note. The queries on screen reload, which a static one cannot.
+ */
 export function eraseDeskData(queryClient, fileSharing) {
-  const filters = { predicate: query => Boolean(query.meta?.isDesk) };
-  if (queryClient.getQueriesData(filters).length === 0) return;
-  queryClient.removeQueries(filters);
+  queryClient.resetQueries({
+    predicate: query =>
+      query.meta?.isDesk || !(query.meta?.isEssential || query.isStatic()),
+  });
   fileSharing.deleteSavedFiles();
   Image.clearDiskCache();
 }

@@ -28,6 +28,11 @@ export const NOT_FOUND_ERROR = { code: 'not_found', status: 404 };
 export function isNotFound(error) {
   return error?.status === NOT_FOUND_ERROR.status;
 }
+
+export function isForbidden(error) {
+  return error.status === 403;
+}
+
 /** True if sending the same request again cannot succeed. */
 export function isRefused(error) {
   return error.status < 500 && !RETRYABLE_STATUSES.includes(error.status);

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '../../stores/sessionStore';
+import { HOME_KEY } from '../dashboards/queryKeys';
 import { reconcileRecords, removeCachedPhotos } from './cacheCleanup';
 import { serializeCache } from './cacheSerializer';
-import { isNotFound } from './httpClient';
+import { isForbidden, isNotFound } from './httpClient';
+import { invalidateKeys } from './requestHooks';
 
 const STORAGE_KEY = 'portico.queryCache';
 // Increment when a cached response changes shape; a cache of another version is discarded.
@@ -15,11 +17,18 @@ const STALE_TIME_MS = 30_000;
 export function createQueryClient() {
   const queryCache = new QueryCache({
     onSuccess: (_data, query) => reconcileRecords(queryClient, query),
-    onError: (error, query) =>
-      isNotFound(error) && removeCachedPhotos(query.state.data),
+    onError: (error, query) => {
+      if (isNotFound(error)) removeCachedPhotos(query.state.data);
+      if (query.queryKey[0] !== HOME_KEY[0])
+        reloadMemberIfForbidden(queryClient, error);
+    },
+  });
+  const mutationCache = new MutationCache({
+    onError: error => reloadMemberIfForbidden(queryClient, error),
   });
   const queryClient = new QueryClient({
     queryCache,
+    mutationCache,
     defaultOptions: {
       queries: { staleTime: STALE_TIME_MS, gcTime: MAX_AGE_MS, retry: false },
       // An action fails at once while offline; it is never queued and sent later.
@@ -27,6 +36,11 @@ export function createQueryClient() {
     },
   });
   return queryClient;
+}
+
+/** The app omits what the member may not do, so a 403 suggests that their rights have changed. */
+function reloadMemberIfForbidden(queryClient, error) {
+  if (isForbidden(error)) invalidateKeys(queryClient, [HOME_KEY]);
 }
 
 export function createPersistOptions(memberId) {

@@ -29,9 +29,9 @@ export function useCompanyUsageEntries(companyId, month, serviceCode) {
 }
 
 /** @returns {Query<NextInvoice>} */
-export function useMemberNextInvoice(memberId) {
+export function useMemberNextInvoice(memberId, { enabled }) {
   const url = `/desk/members/${memberId}/usage/next-invoice`;
-  return useApiQuery(buildUsageQuery(url, {}));
+  return useApiQuery({ ...buildUsageQuery(url, {}), enabled });
 }
 
 /** @returns {Mutation<UsageEntryResponse, UsageEntryRequest>} */

@@ -13,10 +13,13 @@ import EditMemberScreen from '../../screens/accounts/desk/EditMemberScreen';
 import EditSubscriptionScreen from '../../screens/accounts/desk/EditSubscriptionScreen';
 import ImportMembersScreen from '../../screens/accounts/desk/ImportMembersScreen';
 import InviteMemberScreen from '../../screens/accounts/desk/InviteMemberScreen';
+import InviteStaffScreen from '../../screens/accounts/desk/InviteStaffScreen';
 import MemberEndDateScreen from '../../screens/accounts/desk/MemberEndDateScreen';
 import MoveMemberScreen from '../../screens/accounts/desk/MoveMemberScreen';
 import NewMonthlyItemScreen from '../../screens/accounts/desk/NewMonthlyItemScreen';
 import PendingItemEditorScreen from '../../screens/accounts/desk/PendingItemEditorScreen';
+import StaffRightsScreen from '../../screens/accounts/desk/StaffRightsScreen';
+import StaffScreen from '../../screens/accounts/desk/StaffScreen';
 import EditProfileScreen from '../../screens/accounts/EditProfileScreen';
 import SettingsScreen from '../../screens/accounts/SettingsScreen';
 
@@ -76,6 +79,17 @@ export const DESK_ACCOUNT_ROUTES = {
     permission: 'billing',
   },
   DeskSettings: { screen: DeskSettingsScreen, title: 'Desk settings' },
+  Staff: { screen: StaffScreen, title: 'Staff', permission: 'admin' },
+  InviteStaff: {
+    screen: InviteStaffScreen,
+    title: 'Invite staff',
+    permission: 'admin',
+  },
+  StaffRights: {
+    screen: StaffRightsScreen,
+    title: 'Staff rights',
+    permission: 'admin',
+  },
   CenterSettings: {
     screen: CenterSettingsScreen,
     title: 'Center settings',

@@ -61,7 +61,5 @@ it('invites staff from the staff list', async () => {
 
   await pressButton('Invite');
 
-  expect(navigations).toEqual([
-    { name: 'InviteMember', params: { role: 'staff' } },
-  ]);
+  expect(navigations).toEqual([{ name: 'InviteStaff' }]);
 });

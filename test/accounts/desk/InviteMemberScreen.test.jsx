@@ -88,7 +88,6 @@ it('joins a suggested company', async () => {
     email: 'ben@example.com',
     name: 'Ben Ortiz',
     phone: '555 0142',
-    role: 'member',
     planId: null,
     startDate: '2027-02-10',
   });

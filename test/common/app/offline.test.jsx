@@ -7,6 +7,7 @@ import InvoiceDetailScreen from '../../../src/screens/billing/InvoiceDetailScree
 import { buildInvoice, buildStatement } from '../../factories/billing';
 import { buildDeskSummary } from '../../factories/deskSummary';
 import {
+  mockError,
   mockNetworkError,
   mockPendingResponse,
   mockResponse,
@@ -205,6 +206,7 @@ it("erases a demoted staff member's Desk data", async () => {
     ...home,
     member: { ...home.member, role: 'member' },
   });
+  mockError('GET /desk/summary', 403, 'forbidden');
 
   await emitSocketEvent('member:changed');
 

@@ -38,8 +38,9 @@ async def update_member(
         db, Member.company_id == (await members.get_member(db, member_id=member_id)).company_id
     )
     member = await locks.lock_member(db, member_id=member_id)
-    field_permissions.authorize_member_update(actor, member, request)
+    # First, so that a colleague's edit of a restricted field is a conflict rather than a refusal.
     advance_version(member, request)
+    field_permissions.authorize_member_update(actor, member, request)
     old_values = audit_log.read_values(
         member, plan_name=await find_plan_name(db, member), plan_start_date=None
     )

@@ -121,6 +121,24 @@ async def test_company_field_needs_billing(receptionist_client, member, changes)
     assert get_error(response) == REFUSAL
 
 
+@pytest.mark.parametrize(
+    ("path", "field_name"),
+    [("/desk/members/{member.id}", "email"), ("/desk/companies/{member.company_id}", "billingEmail")],
+)
+async def test_outdated_restricted_field_is_version_conflict(
+    receptionist_client, bookkeeper_client, member, path, field_name
+):
+    url = path.format(member=member)
+    record = (await receptionist_client.get(url)).json()
+    await bookkeeper_client.patch(url, json={field_name: "new@example.com"})
+
+    response = await receptionist_client.patch(
+        url, json={field_name: record[field_name], "version": record["version"]}
+    )
+
+    assert get_error(response) == (409, "version_conflict")
+
+
 @pytest.mark.parametrize(("start_date", "expected_status"), [("2026-12-31", 403), ("2027-01-01", 201)])
 async def test_start_before_this_month_needs_billing(receptionist_client, start_date, expected_status):
     response = await receptionist_client.post("/desk/members", json=INVITATION | {"startDate": start_date})

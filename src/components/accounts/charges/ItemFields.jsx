@@ -1,4 +1,5 @@
 import { useCenter } from '../../../api/dashboards/home';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import { SIGNED_KEYBOARD_TYPE } from '../../billing/invoices/InvoiceLineFields';
 import Caption from '../../ui/Caption';
 import CellRow from '../../ui/CellRow';
@@ -8,6 +9,7 @@ import TextField from '../../ui/TextField';
 /** The fields of lineSchema, for a monthly item or a pending item. */
 export default function ItemFields({ placeholder }) {
   const { currency } = useCenter();
+  const hasBilling = useHasPermission('billing');
   return (
     <>
       <TextField
@@ -28,12 +30,13 @@ export default function ItemFields({ placeholder }) {
           <TextField
             name="unitPrice"
             label="Unit price"
-            keyboardType={SIGNED_KEYBOARD_TYPE}
+            keyboardType={hasBilling ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
             returnKeyType="done"
           />
         </CellRow>
         <Caption>
-          In {currency}, before tax. A negative price is a discount.
+          In {currency}, before tax.
+          {hasBilling && ' A negative price is a discount.'}
         </Caption>
       </Column>
     </>

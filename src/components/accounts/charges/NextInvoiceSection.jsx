@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCenter } from '../../../api/dashboards/home';
-import { useHasPermission } from '../../../hooks/usePermissions';
 import { isNegativeAmount } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
 import ListRow from '../../ui/ListRow';
@@ -17,7 +16,7 @@ export default function NextInvoiceSection({
 }) {
   const navigation = useNavigation();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const hasBilling = useHasPermission('billing');
+  const hasBilling = nextInvoice !== null;
   const { currency } = useCenter();
   const lines = nextInvoice?.lines ?? [];
   const overageLines = lines.filter(line => line.serviceCode);

@@ -3,8 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useCompanies } from '../../../api/accounts/deskCompanies';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../lib/validation';
 import RefreshError from '../../layout/RefreshError';
+import Callout from '../../ui/Callout';
 import Column from '../../ui/Column';
 import Field from '../../ui/Field';
 import Icon from '../../ui/Icon';
@@ -72,12 +74,21 @@ export default function InvitationCompanyField() {
 
 function CompanySuggestions({ searchText, onSelect }) {
   const companiesQuery = useCompanies(searchText, 'all');
+  const hasBilling = useHasPermission('billing');
   const companies = companiesQuery.data?.items ?? [];
   if (companies.length === 0)
     return (
       <RefreshError
         query={companiesQuery}
         title="We couldn't look for this company"
+      />
+    );
+  if (!hasBilling)
+    return (
+      <Callout
+        tone="info"
+        title={`Are they joining ${companies[0].name}?`}
+        message="Then ask billing staff or an admin to invite them, so that they share its invoice."
       />
     );
   return (

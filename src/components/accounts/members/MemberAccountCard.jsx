@@ -3,21 +3,27 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {
   useResendInvitation,
   useRevokeMemberSessions,
 } from '../../../api/accounts/deskMembers';
 import { showErrorToast } from '../../../hooks/toasts';
 import { useToday } from '../../../hooks/useCenterTime';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import { useWrite } from '../../../hooks/useWrite';
 import { formatDate, formatDayDistance } from '../../../lib/dates';
 import SignOutEverywhereRow from '../../auth/SignOutEverywhereRow';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
+import { getStaffLevel } from '../staff/staffLevels';
+import { useAccountRights } from '../staff/useAccountRights';
 
 export default function MemberAccountCard({ overview }) {
   const navigation = useNavigation();
   const today = useToday();
+  const isAdmin = useHasPermission('admin');
+  const { canManage } = useAccountRights(overview);
   const resendInvitation = useResendInvitation(overview.id);
   const revokeSessions = useRevokeMemberSessions(overview.id);
   const { startWrite, isPending } = useWrite();
@@ -28,25 +34,26 @@ export default function MemberAccountCard({ overview }) {
     onError: showErrorToast,
   };
 
+  function buildLinkProps(routeName) {
+    return {
+      requiresConnection: true,
+      onPress: () => navigation.navigate(routeName, { memberId: overview.id }),
+    };
+  }
+
   return (
     <RowGroup>
       <ListRow
         icon={Pencil}
         title="Edit details"
         subtitle={`Joined ${formatDate(overview.createdAt, 'MMM d, yyyy')}`}
-        requiresConnection
-        onPress={() =>
-          navigation.navigate('EditMember', { memberId: overview.id })
-        }
+        {...buildLinkProps('EditMember')}
       />
       <ListRow
         icon={Layers}
-        title="Change plan"
+        title={canManage ? 'Change plan' : 'Plan'}
         subtitle={overview.planName ?? 'No plan'}
-        requiresConnection
-        onPress={() =>
-          navigation.navigate('ChangePlan', { memberId: overview.id })
-        }
+        {...(canManage && buildLinkProps('ChangePlan'))}
       />
       <ListRow
         icon={CalendarOff}
@@ -56,11 +63,16 @@ export default function MemberAccountCard({ overview }) {
             ? formatDate(overview.endDate, 'MMM d, yyyy')
             : 'Not set'
         }
-        requiresConnection
-        onPress={() =>
-          navigation.navigate('MemberEndDate', { memberId: overview.id })
-        }
+        {...(canManage && buildLinkProps('MemberEndDate'))}
       />
+      {isAdmin && (
+        <ListRow
+          icon={ShieldCheck}
+          title="Staff rights"
+          subtitle={getStaffLevel(overview).label}
+          {...buildLinkProps('StaffRights')}
+        />
+      )}
       {overview.active && (
         <ListRow
           icon={Send}
@@ -76,7 +88,7 @@ export default function MemberAccountCard({ overview }) {
           onPress={() => startWrite(invitationWrite)}
         />
       )}
-      {overview.active && (
+      {overview.active && canManage && (
         <SignOutEverywhereRow
           mutation={revokeSessions}
           message={`${overview.name} is signed out on every phone, and can sign in again with a new code.`}

@@ -25,7 +25,12 @@ import TopServicesCard from '../../usage/TopServicesCard';
 const SHORTCUTS = [
   { title: 'Log call', icon: PhoneIncoming, routeName: 'LogPhoneMessage' },
   { title: 'Log mail', icon: PackagePlus, routeName: 'LogMail' },
-  { title: 'New invoice', icon: FilePlus, routeName: 'NewInvoice' },
+  {
+    title: 'New invoice',
+    icon: FilePlus,
+    routeName: 'NewInvoice',
+    permission: 'billing',
+  },
   { title: 'Add usage', icon: Printer, routeName: 'RecordUsage' },
 ];
 
@@ -49,6 +54,7 @@ function describeBookings({ futureBookingCount, nextBookingStart }, today) {
 export default function MemberActivity({ overview }) {
   const navigation = useNavigation();
   const today = useToday();
+  const hasBilling = overview.balance !== null;
   const { currency } = useCenter();
 
   function openRoute(routeName) {
@@ -57,12 +63,14 @@ export default function MemberActivity({ overview }) {
 
   return (
     <>
-      <SummaryCard
-        label="Company balance"
-        amount={overview.balance}
-        currency={currency}
-        caption={overview.planName ?? 'No plan'}
-      />
+      {hasBilling && (
+        <SummaryCard
+          label="Company balance"
+          amount={overview.balance}
+          currency={currency}
+          caption={overview.planName ?? 'No plan'}
+        />
+      )}
       {overview.active && (
         <ShortcutGrid
           shortcuts={SHORTCUTS}
@@ -70,13 +78,15 @@ export default function MemberActivity({ overview }) {
         />
       )}
       <RowGroup>
-        <ListRow
-          icon={ReceiptText}
-          tone={overview.overdueInvoiceCount > 0 ? 'error' : 'primary'}
-          title="Invoices"
-          subtitle={describeInvoices(overview)}
-          onPress={() => openRoute('DeskInvoices')}
-        />
+        {hasBilling && (
+          <ListRow
+            icon={ReceiptText}
+            tone={overview.overdueInvoiceCount > 0 ? 'error' : 'primary'}
+            title="Invoices"
+            subtitle={describeInvoices(overview)}
+            onPress={() => openRoute('DeskInvoices')}
+          />
+        )}
         <ListRow
           icon={CalendarDays}
           tone="success"

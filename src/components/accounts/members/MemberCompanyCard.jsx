@@ -9,9 +9,11 @@ import { getFirstName } from '../../../lib/text';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SwitchRow from '../../ui/SwitchRow';
+import { useAccountRights } from '../staff/useAccountRights';
 
 export default function MemberCompanyCard({ member }) {
   const navigation = useNavigation();
+  const { canManage } = useAccountRights(member);
   return (
     <RowGroup>
       <ListRow
@@ -22,15 +24,17 @@ export default function MemberCompanyCard({ member }) {
           navigation.navigate('DeskCompany', { companyId: member.companyId })
         }
       />
-      <BillingContactSwitch member={member} />
-      <ListRow
-        icon={ArrowRightLeft}
-        title="Move to another company"
-        requiresConnection
-        onPress={() =>
-          navigation.navigate('MoveMember', { memberId: member.id })
-        }
-      />
+      {canManage && <BillingContactSwitch member={member} />}
+      {canManage && (
+        <ListRow
+          icon={ArrowRightLeft}
+          title="Move to another company"
+          requiresConnection
+          onPress={() =>
+            navigation.navigate('MoveMember', { memberId: member.id })
+          }
+        />
+      )}
     </RowGroup>
   );
 }

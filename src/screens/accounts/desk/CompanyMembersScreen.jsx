@@ -10,22 +10,26 @@ import Caption from '../../../components/ui/Caption';
 import EmptyState from '../../../components/ui/EmptyState';
 import MemberRow from '../../../components/ui/MemberRow';
 import RowActions from '../../../components/ui/RowActions';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { formatDate } from '../../../lib/dates';
 
 export default function CompanyMembersScreen({ navigation, route }) {
   const { companyId } = route.params;
   const companyQuery = useCompany(companyId);
+  const hasBilling = useHasPermission('billing');
   useScreenTitle(companyQuery.data?.name);
   return (
     <Screen
       footer={
-        <Button
-          title="Add person"
-          icon={UserPlus}
-          requiresConnection
-          onPress={() => navigation.navigate('InviteMember', { companyId })}
-        />
+        hasBilling && (
+          <Button
+            title="Add person"
+            icon={UserPlus}
+            requiresConnection
+            onPress={() => navigation.navigate('InviteMember', { companyId })}
+          />
+        )
       }
     >
       <QueryList

@@ -19,7 +19,6 @@ import SectionLabel from '../../../components/ui/SectionLabel';
 import ShortcutGrid from '../../../components/ui/ShortcutGrid';
 import Skeleton from '../../../components/ui/Skeleton';
 import TopServicesCard from '../../../components/usage/TopServicesCard';
-import { useHasPermission } from '../../../hooks/usePermissions';
 import { formatMonthName } from '../../../lib/dates';
 import { sizes } from '../../../theme/metrics';
 
@@ -69,7 +68,7 @@ function CompanyOverview({ company }) {
   // The usage screen opens a company through any of its members. All of them may have deleted their accounts.
   const [member] = company.members;
   const usageParams = member && { memberId: member.id };
-  const hasBilling = useHasPermission('billing');
+  const hasBilling = company.balance !== null;
   return (
     <>
       <CompanyHeader company={company} />

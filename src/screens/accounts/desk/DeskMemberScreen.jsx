@@ -7,6 +7,7 @@ import MemberAccountCard from '../../../components/accounts/members/MemberAccoun
 import MemberActivity from '../../../components/accounts/members/MemberActivity';
 import MemberCompanyCard from '../../../components/accounts/members/MemberCompanyCard';
 import MemberHeader from '../../../components/accounts/members/MemberHeader';
+import { useAccountRights } from '../../../components/accounts/staff/useAccountRights';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
 import Callout from '../../../components/ui/Callout';
@@ -29,41 +30,52 @@ export default function DeskMemberScreen({ route }) {
           />
         }
       >
-        {overview => (
-          <>
-            <MemberHeader member={overview} />
-            {overview.active && overview.isSignInLocked && (
-              <SignInLockCallout member={overview} />
-            )}
-            <MemberActivity overview={overview} />
-            <SectionLabel title="Company" />
-            <MemberCompanyCard member={overview} />
-            <SectionLabel title="Account" />
-            <MemberAccountCard overview={overview} />
-            <ActivationButton overview={overview} />
-          </>
-        )}
+        {overview => <MemberOverview overview={overview} />}
       </QueryContent>
     </Screen>
   );
 }
 
-function SignInLockCallout({ member }) {
+function MemberOverview({ overview }) {
+  const { canEdit, canManage } = useAccountRights(overview);
+  return (
+    <>
+      <MemberHeader member={overview} />
+      {overview.active && overview.isSignInLocked && (
+        <SignInLockCallout member={overview} canUnlock={canManage} />
+      )}
+      <MemberActivity overview={overview} />
+      <SectionLabel title="Company" />
+      <MemberCompanyCard member={overview} />
+      {canEdit && (
+        <>
+          <SectionLabel title="Account" />
+          <MemberAccountCard overview={overview} />
+        </>
+      )}
+      {canManage && <ActivationButton overview={overview} />}
+    </>
+  );
+}
+
+function SignInLockCallout({ member, canUnlock }) {
   const clearLock = useClearSignInLock(member.id);
 
   return (
     <Callout
       tone="warning"
       title="Sign-in is locked"
-      message="This address asked for too many codes, or entered too many wrong ones."
+      message={`This address asked for too many codes, or entered too many wrong ones.${canUnlock ? '' : ' Ask an admin to unlock it.'}`}
     >
-      <MutationButton
-        title="Unlock sign-in"
-        variant="outline"
-        compact
-        mutation={clearLock}
-        successMessage={`${getFirstName(member.name)} can ask for a new code`}
-      />
+      {canUnlock && (
+        <MutationButton
+          title="Unlock sign-in"
+          variant="outline"
+          compact
+          mutation={clearLock}
+          successMessage={`${getFirstName(member.name)} can ask for a new code`}
+        />
+      )}
     </Callout>
   );
 }

@@ -13,6 +13,7 @@ import EmptyState from '../../../components/ui/EmptyState';
 import MemberRow from '../../../components/ui/MemberRow';
 import SearchField from '../../../components/ui/SearchField';
 import SegmentedControl from '../../../components/ui/SegmentedControl';
+import { useHasPermission } from '../../../hooks/usePermissions';
 
 const GROUP_OPTIONS = [
   { value: 'all', label: 'All' },
@@ -35,7 +36,9 @@ export default function DeskMembersScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   const [group, setGroup] = useState('all');
   const membersQuery = useDeskMembers(searchText, group);
-  const invitedRole = group === 'staff' ? 'staff' : 'member';
+  const hasBilling = useHasPermission('billing');
+  const isAdmin = useHasPermission('admin');
+  const isStaffGroup = group === 'staff';
   return (
     <Screen
       header={
@@ -53,21 +56,26 @@ export default function DeskMembersScreen({ navigation }) {
       }
       footer={
         // While searching, the results get the space above the keyboard.
-        !searchText && (
+        !searchText &&
+        (isAdmin || !isStaffGroup) && (
           <CellRow>
-            <Button
-              title="Import"
-              variant="tonal"
-              icon={FileUp}
-              requiresConnection
-              onPress={() => navigation.navigate('ImportMembers')}
-            />
+            {hasBilling && (
+              <Button
+                title="Import"
+                variant="tonal"
+                icon={FileUp}
+                requiresConnection
+                onPress={() => navigation.navigate('ImportMembers')}
+              />
+            )}
             <Button
               title="Invite"
               icon={UserPlus}
               requiresConnection
               onPress={() =>
-                navigation.navigate('InviteMember', { role: invitedRole })
+                navigation.navigate(
+                  isStaffGroup ? 'InviteStaff' : 'InviteMember',
+                )
               }
             />
           </CellRow>

@@ -5,6 +5,7 @@ import FormScreen from '../../../components/layout/FormScreen';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import TextField, { EMAIL_INPUT_PROPS } from '../../../components/ui/TextField';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import {
   MAX_LONG_TEXT_LENGTH,
   buildOptionalText,
@@ -34,6 +35,7 @@ export default function EditCompanyScreen({ route }) {
 
 function EditCompanyForm({ company }) {
   const updateCompany = useUpdateCompany(company.id);
+  const hasBilling = useHasPermission('billing');
   const form = useApiForm({
     schema,
     defaultValues: buildTextValues(schema, company),
@@ -48,12 +50,14 @@ function EditCompanyForm({ company }) {
 
   return (
     <FormScreen form={form} submitTitle="Save changes">
-      <TextField
-        name="name"
-        label="Company name"
-        autoCapitalize="words"
-        nextField="officeNumber"
-      />
+      {hasBilling && (
+        <TextField
+          name="name"
+          label="Company name"
+          autoCapitalize="words"
+          nextField="officeNumber"
+        />
+      )}
       <TextField
         name="officeNumber"
         label="Office number"
@@ -75,6 +79,14 @@ function EditCompanyForm({ company }) {
         hint="Only staff see this."
         multiline
       />
+      {hasBilling && <BillingFields />}
+    </FormScreen>
+  );
+}
+
+function BillingFields() {
+  return (
+    <>
       <SectionLabel title="On new invoices" />
       <TextField
         name="billingAddress"
@@ -106,6 +118,6 @@ function EditCompanyForm({ company }) {
         {...EMAIL_INPUT_PROPS}
         returnKeyType="done"
       />
-    </FormScreen>
+    </>
   );
 }

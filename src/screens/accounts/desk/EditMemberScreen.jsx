@@ -6,6 +6,7 @@ import AccountFields, {
 } from '../../../components/accounts/members/AccountFields';
 import EmailCodeField from '../../../components/accounts/members/EmailCodeField';
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
+import { useAccountRights } from '../../../components/accounts/staff/useAccountRights';
 import { CODE_LENGTH } from '../../../components/auth/CodeField';
 import FormScreen from '../../../components/layout/FormScreen';
 import TextField from '../../../components/ui/TextField';
@@ -39,14 +40,14 @@ export default function EditMemberScreen({ route }) {
   );
 }
 
-function EditMemberForm({
-  member: { id, email, name, phone, company, role, version },
-}) {
+function EditMemberForm({ member }) {
+  const { id, email, name, phone, company, version } = member;
+  const { canManage } = useAccountRights(member);
   const updateMember = useUpdateMember(id);
   const isOwnAccount = useCurrentMember().id === id;
   const form = useApiForm({
     schema: buildSchema(newEmail => isOwnAccount && newEmail !== email),
-    defaultValues: { email, name, phone: phone ?? '', company, role, code: '' },
+    defaultValues: { email, name, phone: phone ?? '', company, code: '' },
     version,
     onSubmit: saveMember,
   });
@@ -68,15 +69,20 @@ function EditMemberForm({
           <EmailCodeField savedEmail={email} />
         </AccountFields>
       ) : (
-        <AccountFields emailHint="A new address signs them out and gets an invitation." />
+        <AccountFields
+          showsEmail={canManage}
+          emailHint="A new address signs them out and gets an invitation."
+        />
       )}
-      <TextField
-        name="company"
-        label="Company"
-        hint="Changing this renames the company for everyone in it. To move only this person, use Move on their page."
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+      {canManage && (
+        <TextField
+          name="company"
+          label="Company"
+          hint="Changing this renames the company for everyone in it. To move only this person, use Move on their page."
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
+      )}
     </FormScreen>
   );
 }

@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useInviteMember } from '../../../api/accounts/deskMembers';
-import { useCenter } from '../../../api/dashboards/home';
 import EffectPreview from '../../../components/accounts/charges/EffectPreview';
 import { useChangePrice } from '../../../components/accounts/charges/useChangePrice';
 import CompanyLoader from '../../../components/accounts/companies/CompanyLoader';
@@ -17,6 +16,8 @@ import SwitchField from '../../../components/ui/SwitchField';
 import PlanField from '../../../components/usage/PlanField';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useCenterTime';
+import { useHasPermission } from '../../../hooks/usePermissions';
+import { getMonthPeriod } from '../../../lib/dates';
 import { buildOptionalText } from '../../../lib/validation';
 
 const schema = accountSchema.extend({
@@ -28,8 +29,7 @@ const schema = accountSchema.extend({
 });
 
 export default function InviteMemberScreen({ route }) {
-  const { role = 'member', companyId } = route.params ?? {};
-  const center = useCenter();
+  const companyId = route.params?.companyId;
   const today = useToday();
   const [lastInvitation, setLastInvitation] = useState(null);
   return (
@@ -39,12 +39,11 @@ export default function InviteMemberScreen({ route }) {
           // Each colleague gets a new form, scrolled to the top.
           key={lastInvitation?.memberId}
           defaultValues={{
-            company: role === 'staff' ? center.name : '',
+            company: '',
             existingCompany: company && { id: company.id, name: company.name },
             email: '',
             name: '',
             phone: '',
-            role,
             planId: null,
             startDate: today,
             staysOpen: false,
@@ -61,6 +60,8 @@ export default function InviteMemberScreen({ route }) {
 function InvitationForm({ defaultValues, onContinue }) {
   const navigation = useNavigation();
   const inviteMember = useInviteMember();
+  const hasBilling = useHasPermission('billing');
+  const { periodStart: monthStart } = getMonthPeriod(useToday());
   const continuationRef = useRef(null);
   const form = useApiForm({
     schema,
@@ -111,17 +112,20 @@ function InvitationForm({ defaultValues, onContinue }) {
         <DateField
           name="startDate"
           label="Start date"
+          minDate={hasBilling ? undefined : monthStart}
           hint="Part of a month is charged by the day."
         />
       )}
       <EffectPreview price={price} />
-      <SwitchField
-        name="staysOpen"
-        label="Invite a colleague next"
-        describeValue={() =>
-          'Keeps the company and start date for the next person'
-        }
-      />
+      {hasBilling && (
+        <SwitchField
+          name="staysOpen"
+          label="Invite a colleague next"
+          describeValue={() =>
+            'Keeps the company and start date for the next person'
+          }
+        />
+      )}
     </FormScreen>
   );
 }

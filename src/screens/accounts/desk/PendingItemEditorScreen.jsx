@@ -13,9 +13,15 @@ import QueryScreen from '../../../components/layout/QueryScreen';
 import Callout from '../../../components/ui/Callout';
 import ConfirmButton from '../../../components/ui/ConfirmButton';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
-import { formatMoney } from '../../../lib/money';
+import { formatMoney, isNegativeAmount } from '../../../lib/money';
 import { buildTextValues } from '../../../lib/validation';
+
+const chargeOnlySchema = lineSchema.refine(
+  ({ unitPrice }) => !isNegativeAmount(unitPrice),
+  { path: ['unitPrice'], message: 'Only billing staff can give a discount' },
+);
 
 /** Edits the item with `itemId`, or creates one. The other parameters are those of a billing run's suggestion. */
 export default function PendingItemEditorScreen({ route }) {
@@ -39,7 +45,7 @@ export default function PendingItemEditorScreen({ route }) {
 function PendingItemForm({ company, item }) {
   const saveItem = useSavePendingItem(company.id, item.id);
   const form = useApiForm({
-    schema: lineSchema,
+    schema: useHasPermission('billing') ? lineSchema : chargeOnlySchema,
     defaultValues: buildTextValues(lineSchema, {
       ...item,
       quantity: item.quantity ?? 1,

@@ -7,18 +7,21 @@ import {
 import Button from '../../../components/ui/Button';
 import MonthlyUsage from '../../../components/usage/MonthlyUsage';
 import { useCurrentMonth } from '../../../hooks/useCenterTime';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 
 export default function DeskMemberUsageScreen({ navigation, route }) {
   const { memberId } = route.params;
   const [month, setMonth] = useState(useCurrentMonth());
   const usageQuery = useMemberUsage(memberId, month);
+  const hasBilling = useHasPermission('billing');
+  const chargesQuery = useMemberNextInvoice(memberId, { enabled: hasBilling });
   useScreenTitle(usageQuery.data?.company.name);
   return (
     <MonthlyUsage
       month={month}
       usageQuery={usageQuery}
-      chargesQuery={useMemberNextInvoice(memberId)}
+      chargesQuery={hasBilling && chargesQuery}
       footer={
         <Button
           title="Record usage"

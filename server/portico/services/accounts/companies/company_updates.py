@@ -23,8 +23,9 @@ async def update_company(
         db, Member.company_id == company_id, Member.deleted_at.is_(None)
     )
     company = await locks.lock_company(db, company_id=company_id)
-    field_permissions.authorize_company_update(actor, company, request)
+    # First, so that a colleague's edit of a restricted field is a conflict rather than a refusal.
     advance_version(company, request)
+    field_permissions.authorize_company_update(actor, company, request)
     old_values = audit_log.read_values(company)
     for field_name, value in request.model_dump().items():
         setattr(company, field_name, value)
