@@ -26,11 +26,11 @@ async function pickPhoto(phone, fileName) {
 }
 
 function openCallLog(phone) {
-  return phone.tapButton(/calls? logged/);
+  return phone.tapButton(/^\d+ Calls$/);
 }
 
 function openMailLog(phone) {
-  return phone.tapButton(/mail items? waiting/);
+  return phone.tapButton(/^\d+ Mail$/);
 }
 
 function searchMailLog(phone, searchText) {

@@ -21,8 +21,10 @@ async function openDeskPage(openPhone, pageTitle) {
   return phone;
 }
 
-function openPeopleList(openPhone) {
-  return openDeskScreen(openPhone, 'Search');
+async function openPeopleList(openPhone) {
+  const phone = await openDeskScreen(openPhone, 'Search');
+  await phone.tapButton('All people');
+  return phone;
 }
 
 /** Opens the page of the company named `company` from the Clients list. */

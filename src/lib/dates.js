@@ -90,6 +90,14 @@ export function formatDayDistance(date, today) {
   return dayCount > 0 ? `in ${dayCount} days` : `${-dayCount} days ago`;
 }
 
+/** Returns the time since `instant`: "40 min", "5 h" or "3 days". */
+export function formatElapsedTime(instant, nowMs) {
+  const minutes = Math.floor((nowMs - Date.parse(instant)) / MS_PER_MINUTE);
+  if (minutes < 60) return `${Math.max(minutes, 1)}\u00a0min`;
+  const hours = Math.floor(minutes / 60);
+  return hours < 48 ? `${hours}\u00a0h` : `${Math.floor(hours / 24)}\u00a0days`;
+}
+
 export function formatDayAndTimeRange(range, today) {
   return `${formatRelativeDay(range.start, today)}, ${formatTimeRange(range)}`;
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useDeskTodos } from '../api/dashboards/deskHub';
 import CountBadge from '../components/ui/CountBadge';
 import Icon from '../components/ui/Icon';
 import Text from '../components/ui/Text';
@@ -18,48 +19,63 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
     >
       {state.routes.map((route, index) => {
         const { icon, tabBarBadge } = descriptors[route.key].options;
-        const isSelected = index === state.index;
-        return (
-          <Touchable
+        const tabProps = {
+          name: route.name,
+          icon,
+          isSelected: index === state.index,
+          onPress: () => navigation.navigate(route.name, route.params),
+        };
+        return route.name === 'Desk' ? (
+          <DeskTab key={route.key} {...tabProps} />
+        ) : (
+          <Tab
             key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={
-              tabBarBadge ? `${route.name}, ${tabBarBadge} unread` : route.name
-            }
-            // The label cannot scale, so iOS enlarges it on a long press.
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={route.name}
-            onPress={() => navigation.navigate(route.name, route.params)}
-            style={styles.tab}
-          >
-            <View
-              collapsable={false}
-              style={[styles.disc, isSelected && styles.selectedDisc]}
-            >
-              <Icon
-                icon={icon}
-                color={isSelected ? 'onPrimary' : 'textMuted'}
-              />
-              <CountBadge
-                count={tabBarBadge}
-                variant="alert"
-                style={styles.badge}
-              />
-            </View>
-            <Text
-              variant="micro"
-              weight={isSelected ? 'bold' : 'medium'}
-              color={isSelected ? 'primary' : 'textMuted'}
-              numberOfLines={1}
-              allowFontScaling={false}
-            >
-              {route.name}
-            </Text>
-          </Touchable>
+            count={tabBarBadge}
+            countLabel="unread"
+            {...tabProps}
+          />
         );
       })}
     </View>
+  );
+}
+
+/** A component of its own, so that a member's cache never holds a Desk query. */
+function DeskTab(tabProps) {
+  const count = useDeskTodos().data?.todoCount;
+  return <Tab count={count} countLabel="to do" {...tabProps} />;
+}
+
+function Tab({ name, icon, count, countLabel, isSelected, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={count ? `${name}, ${count} ${countLabel}` : name}
+      // The label cannot scale, so iOS enlarges it on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View
+        collapsable={false}
+        style={[styles.disc, isSelected && styles.selectedDisc]}
+      >
+        <Icon icon={icon} color={isSelected ? 'onPrimary' : 'textMuted'} />
+        <CountBadge count={count} variant="alert" style={styles.badge} />
+      </View>
+      <Text
+        variant="micro"
+        weight={isSelected ? 'bold' : 'medium'}
+        color={isSelected ? 'primary' : 'textMuted'}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {name}
+      </Text>
+    </Touchable>
   );
 }
 

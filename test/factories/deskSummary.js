@@ -1,6 +1,5 @@
 export function buildDeskSummary(overrides) {
   return {
-    companyTodoCount: 0,
     waitingMailCount: 7,
     oldestWaitingMailAt: '2027-02-04T11:00:00-05:00',
     callCount: 12,
@@ -15,7 +14,6 @@ export function buildDeskSummary(overrides) {
     mailRequestCount: 0,
     flaggedMailCount: 0,
     openReportCount: 0,
-    overpaidInvoiceCount: 0,
     ...overrides,
   };
 }

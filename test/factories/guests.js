@@ -1,3 +1,5 @@
+import { buildMemberSummary } from './accounts';
+
 export function buildGuest(overrides) {
   return {
     id: 'guest-1',
@@ -8,4 +10,13 @@ export function buildGuest(overrides) {
     checkedInAt: null,
     ...overrides,
   };
+}
+
+export function buildDeskGuest(overrides) {
+  return buildGuest({
+    member: buildMemberSummary(),
+    isWalkIn: false,
+    overageAmount: '12.00',
+    ...overrides,
+  });
 }

@@ -26,10 +26,10 @@ export function fillFields(valuesByLabel) {
 }
 
 /** Picks a member in a Desk form's member field, and returns that member. */
-export async function chooseMember() {
+export async function chooseMember(label = 'Member') {
   const member = buildDeskMember();
   mockResponse('GET /desk/members', buildPage([member]));
-  await pressButton(/^Member:/);
+  await pressButton(new RegExp(`^${label}:`));
   await pressButton(member.name);
   return member;
 }

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from dev.demo.context import DemoContext
 from portico.models.member import Member
-from portico.schemas.guests.guests import CheckInRequest, GuestRequest
+from portico.schemas.guests.guests import CheckInRequest, GuestRequest, WalkInRequest
 from portico.services.guests import check_ins, guests
 
 # Each row is a name, a day offset from today and a time.
@@ -20,6 +20,12 @@ async def seed_guests(context: DemoContext) -> None:
         await create_guest(context, context.main_member, *visit)
     for host, visit in zip(context.other_members, OTHER_GUESTS, strict=False):
         await create_guest(context, host, *visit)
+    arrived_at = context.get_instant(context.today - timedelta(days=1), "15:20")
+    await check_ins.create_walk_in(
+        context.db,
+        actor=context.build_actor(context.staff_member, arrived_at),
+        request=WalkInRequest(member_id=context.other_members[0].id, name="Tomas Brandt"),
+    )
 
 
 async def create_guest(

@@ -18,7 +18,7 @@ LOCKED_MEMBER_EMAIL = "tomas@meridian.example"
 async def seed_members(context: DemoContext) -> None:
     plans_by_name = await create_plans(context.db)
     opened_at = context.get_instant(add_months(context.current_month, 1 - HISTORY_MONTH_COUNT), "00:00")
-    for row in csv.DictReader(MEMBERS_CSV.splitlines()):
+    for index, row in enumerate(csv.DictReader(MEMBERS_CSV.splitlines())):
         is_new = row["email"] == NEW_MEMBER_EMAIL
         member = members.build_member(
             email=row["email"],
@@ -29,6 +29,7 @@ async def seed_members(context: DemoContext) -> None:
         )
         member.title, member.bio = row["title"] or None, row["bio"] or None
         member.skills = row["skills"].split(";") if row["skills"] else []
+        member.phone = f"+1 207 555 01{index:02}"
         member.last_signed_in_at = None if is_new else opened_at
         await context.add_member(member, company_name=row["company"])
         if plan := plans_by_name.get(row["plan"]):

@@ -14,6 +14,8 @@ MAIN_MEMBER_PHONE_MESSAGES = (
     (1056, "Priya Raman", "0163", "Asks to move the workshop to next week."),
     (1341, "Fenwick Print", "0182", "The brochure proofs arrive on Thursday."),
     (7080, "Dana Whitfield", "0125", "Would like a quote for a two-day strategy retreat."),
+    (8600, "Marcus Webb", "0147", "Has two questions about the draft contract."),
+    (10150, "Marcus Webb", "0147", "Liked the proposal and will call again."),
 )
 OTHER_PHONE_MESSAGES = (
     (21, "Olive & Rye Bakery", "0134", "Loves the second label design and asks about printing costs."),

@@ -2,9 +2,11 @@ import asyncio
 import logging
 from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager
+from typing import Any
 
 import asyncpg
-from sqlalchemy import Select, SQLColumnExpression, event, func, select, text
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, event, func, select, text
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.exc import DBAPIError, DisconnectionError, IntegrityError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -194,6 +196,13 @@ async def terminate_stalled_transactions(engine: AsyncEngine) -> None:
             await connection.execute(
                 TERMINATE_STALLED_TRANSACTIONS, {"timeout_seconds": IDLE_TRANSACTION_TIMEOUT_SECONDS}
             )
+
+
+def aggregate_first(
+    value: SQLColumnExpression[Any], *ordering: SQLColumnExpression[Any]
+) -> ColumnElement[Any]:
+    """Build the aggregate that returns `value` of a group's first row by `ordering`."""
+    return func.array_agg(aggregate_order_by(value, *ordering))[1]
 
 
 def select_count(*conditions: SQLColumnExpression[bool]) -> Select[int]:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Audited, AuditKind, Record
@@ -26,3 +26,5 @@ class Guest(Audited, Record):
     expected_at: Mapped[datetime]
     status: Mapped[GuestStatus] = mapped_column(default=GuestStatus.EXPECTED)
     checked_in_at: Mapped[datetime | None]
+    # Added by staff on arrival, not announced by the host.
+    is_walk_in: Mapped[bool] = mapped_column(server_default=false())

@@ -6,6 +6,10 @@ FORWARD = {"action": "forward", "forwardAddress": "48 Juniper Lane"}
 DISCARD = {"action": "discard"}
 
 
+async def fetch_call_context(staff_client, member):
+    return (await staff_client.get(f"/desk/members/{member.id}/call-context")).json()
+
+
 async def log_call(staff_client, member, **overrides):
     """Log a call, and return the path of its phone message."""
     response = await staff_client.post(

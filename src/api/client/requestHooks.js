@@ -84,6 +84,23 @@ export function useListItem(listOptions, id, fieldName = 'items') {
     : query;
 }
 
+/** Returns the state of several `queries` as one, for RefreshError and QueryFallback. `data` is the oldest that has loaded. */
+export function combineQueries(queries) {
+  const loadedQueries = queries.filter(query => query.data !== undefined);
+  const [oldestQuery] = loadedQueries.sort(
+    (first, second) => first.dataUpdatedAt - second.dataUpdatedAt,
+  );
+  const error = queries.find(query => query.isError)?.error;
+  return {
+    data: oldestQuery?.data,
+    dataUpdatedAt: oldestQuery?.dataUpdatedAt,
+    error,
+    isError: Boolean(error),
+    isFetching: queries.some(query => query.isFetching),
+    refetch: () => Promise.all(queries.map(query => query.refetch())),
+  };
+}
+
 function mergePages({ pages }) {
   return { ...pages[0], items: pages.flatMap(page => page.items) };
 }

@@ -51,12 +51,12 @@ export function useDeletePhoneMessage() {
   }));
 }
 
-/** @returns {Mutation<PhoneMessageResponse, DeskPhoneMessage>} */
+/** @returns {Mutation<PhoneMessageResponse, { messageId: string, replyText: string }>} */
 export function useMarkReplyDone() {
-  return useApiMutation('phone-message:changed', message => ({
+  return useApiMutation('phone-message:changed', reply => ({
     method: 'POST',
-    url: `/desk/phone-messages/${message.id}/reply/done`,
-    data: { text: message.replyText },
+    url: `/desk/phone-messages/${reply.messageId}/reply/done`,
+    data: { text: reply.replyText },
   }));
 }
 
@@ -68,11 +68,15 @@ export function useReopenReply() {
   }));
 }
 
-/** @returns {Query<CallContext>} */
+/**
+ * Disabled without a `memberId`.
+ * @returns {Query<CallContext>}
+ */
 export function useCallContext(memberId) {
   return useApiQuery({
     queryKey: [...CALL_INSTRUCTIONS_KEY, memberId],
     request: { url: `/desk/members/${memberId}/call-context` },
+    enabled: Boolean(memberId),
     ...TRANSIENT_QUERY,
   });
 }

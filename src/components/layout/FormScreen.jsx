@@ -21,6 +21,7 @@ export default function FormScreen({
   price,
   confirmation,
   footer,
+  caretClearance,
   children,
 }) {
   // Captured when the dialog opens, so that a refetch cannot change what is being confirmed.
@@ -59,6 +60,7 @@ export default function FormScreen({
         <FormFieldsContext value={form.fieldsByName}>
           <ScrollContent
             gap="field"
+            caretClearance={caretClearance}
             pointerEvents={form.isPending ? 'none' : 'auto'}
           >
             {children}

@@ -5,9 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme/metrics';
 import { FooterHeightContext } from './footerHeight';
 
-// Room below the caret for the rest of its field and an error line.
-const CARET_CLEARANCE = 2 * spacing.lg;
-
 /** Returns the padding of a screen's scrolling content. */
 export function useContentPadding() {
   const insets = useSafeAreaInsets();
@@ -21,6 +18,7 @@ export function useContentPadding() {
 /** A screen's scrolling area. `gap` names the spacing between its children; `hero` precedes them, edge to edge. */
 export default function ScrollContent({
   gap = 'md',
+  caretClearance = sizes.caretClearance,
   hero,
   children,
   ...props
@@ -30,7 +28,7 @@ export default function ScrollContent({
   return (
     <KeyboardAwareScrollView
       // A form without a footer has its button below the field.
-      bottomOffset={CARET_CLEARANCE + Math.max(footerHeight, sizes.button)}
+      bottomOffset={caretClearance + Math.max(footerHeight, sizes.button)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

@@ -7,8 +7,15 @@ import Icon from './Icon';
 import Row from './Row';
 import { useInputFrameStyle } from './useInputFrameStyle';
 
-/** A framed TextInput. Forms use it through TextField. */
-export default function Input({ icon, trailing, hasError, onBlur, ...props }) {
+/** A framed TextInput. Forms use it through TextField. A `compact` multiline input starts with one line. */
+export default function Input({
+  icon,
+  trailing,
+  hasError,
+  compact = false,
+  onBlur,
+  ...props
+}) {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -28,7 +35,11 @@ export default function Input({ icon, trailing, hasError, onBlur, ...props }) {
         keyboardAppearance={colorScheme}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          props.multiline && !compact && styles.tall,
+        ]}
         {...props}
       />
       {trailing}
@@ -52,7 +63,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   multiline: {
     ...typography.body,
-    minHeight: sizes.multilineInput,
     textAlignVertical: 'top',
   },
+  tall: { minHeight: sizes.multilineInput },
 }));

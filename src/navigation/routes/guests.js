@@ -1,5 +1,6 @@
 import AnnounceGuestScreen from '../../screens/guests/AnnounceGuestScreen';
 import DeskGuestsScreen from '../../screens/guests/desk/DeskGuestsScreen';
+import WalkInScreen from '../../screens/guests/desk/WalkInScreen';
 import GuestsScreen from '../../screens/guests/GuestsScreen';
 
 export const GUEST_ROUTES = {
@@ -8,5 +9,6 @@ export const GUEST_ROUTES = {
 };
 
 export const DESK_GUEST_ROUTES = {
-  DeskGuests: { screen: DeskGuestsScreen, title: "Today's guests" },
+  DeskGuests: { screen: DeskGuestsScreen, title: 'Guests' },
+  WalkIn: { screen: WalkInScreen, title: 'Walk-in guest' },
 };

@@ -3,6 +3,7 @@ import { DESK_AUDIT_ROUTES } from './audit';
 import { BILLING_ROUTES, DESK_BILLING_ROUTES } from './billing';
 import { BOOKING_ROUTES, DESK_BOOKING_ROUTES } from './bookings';
 import { COMMUNITY_ROUTES, DESK_COMMUNITY_ROUTES } from './community';
+import { DESK_DASHBOARD_ROUTES } from './dashboards';
 import { DESK_GUEST_ROUTES, GUEST_ROUTES } from './guests';
 import { DESK_INBOX_ROUTES, INBOX_ROUTES } from './inbox';
 import { DESK_USAGE_ROUTES, USAGE_ROUTES } from './usage';
@@ -25,6 +26,7 @@ export const DESK_ROUTES = {
   ...DESK_BILLING_ROUTES,
   ...DESK_BOOKING_ROUTES,
   ...DESK_COMMUNITY_ROUTES,
+  ...DESK_DASHBOARD_ROUTES,
   ...DESK_GUEST_ROUTES,
   ...DESK_INBOX_ROUTES,
   ...DESK_USAGE_ROUTES,

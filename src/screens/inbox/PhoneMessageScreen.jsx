@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Reply from 'lucide-react-native/icons/reply';
 import {
   useMarkPhoneMessageRead,
   usePhoneMessage,
 } from '../../api/inbox/phoneMessages';
-import CallBackButton from '../../components/inbox/phoneMessages/CallBackButton';
+import DialButton from '../../components/inbox/phoneMessages/DialButton';
 import PhoneMessageCard from '../../components/inbox/phoneMessages/PhoneMessageCard';
 import ReplyNote from '../../components/inbox/phoneMessages/ReplyNote';
 import { useMarkReadOnOpen } from '../../components/inbox/useMarkReadOnOpen';
@@ -69,7 +70,9 @@ function PhoneMessageActions({ message }) {
           navigation.navigate('PhoneMessageReply', { messageId: message.id })
         }
       />
-      {dialUrl && <CallBackButton dialUrl={dialUrl} />}
+      {dialUrl && (
+        <DialButton title="Call back" icon={Phone} dialUrl={dialUrl} />
+      )}
     </CellRow>
   );
 }

@@ -5,13 +5,13 @@ import { AppState } from 'react-native';
 import { HOME_KEY } from '../../../src/api/dashboards/queryKeys';
 import InvoiceDetailScreen from '../../../src/screens/billing/InvoiceDetailScreen';
 import { buildInvoice, buildStatement } from '../../factories/billing';
-import { buildDeskSummary } from '../../factories/deskSummary';
 import {
   mockError,
   mockNetworkError,
   mockPendingResponse,
   mockResponse,
 } from '../../support/mockApi';
+import { mockDeskHub } from '../../support/mockDeskHub';
 import {
   buildMemberHome,
   emitNativeEvent,
@@ -199,7 +199,7 @@ describe('a request without an answer for 15 s', () => {
 
 it("erases a demoted staff member's Desk data", async () => {
   const home = buildMemberHome('Rosa', { role: 'staff' });
-  mockResponse('GET /desk/summary', buildDeskSummary());
+  mockDeskHub();
   renderApp(await setUpSignedInPhone(home));
   await waitUntilStored('desk-summary');
   mockResponse('GET /home', {

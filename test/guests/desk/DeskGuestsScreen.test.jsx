@@ -1,35 +1,44 @@
 import { screen } from '@testing-library/react-native';
 import DeskGuestsScreen from '../../../src/screens/guests/desk/DeskGuestsScreen';
-import { buildMemberSummary } from '../../factories/accounts';
-import { buildGuest } from '../../factories/guests';
+import { buildDeskGuest, buildGuest } from '../../factories/guests';
 import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderDeskScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressControl } from '../../support/userActions';
 
 const CHECK_IN_ROUTE = 'POST /desk/guests/{guestId}/check-in';
 const UNDO_ROUTE = 'DELETE /desk/guests/{guestId}/check-in';
-const guest = buildGuest({
-  member: buildMemberSummary(),
-  overageAmount: '12.00',
-});
-const guestPage = buildPage([guest]);
+const guest = buildDeskGuest();
 
-function renderGuests(page = guestPage) {
-  mockResponse('GET /desk/guests', page);
+function renderGuests(guests = [guest]) {
+  const page = { ...buildPage(guests), guestCount: guests.length };
+  const requests = mockResponse('GET /desk/guests', page);
   renderDeskScreen(DeskGuestsScreen);
+  return requests;
 }
 
-it('shows the loaded content', async () => {
-  mockResponse('GET /desk/guests', guestPage);
+it('names the host and their company', async () => {
+  renderGuests();
 
-  renderDeskScreen(DeskGuestsScreen);
+  expect(
+    await screen.findByText('Visiting Maya Okafor · Fieldnote'),
+  ).toBeOnTheScreen();
+});
 
-  expect(await screen.findByText('Visiting Maya Okafor')).toBeOnTheScreen();
+it("lists another day's guests without Check in", async () => {
+  const requests = renderGuests([
+    buildDeskGuest({ expectedAt: '2027-02-11T10:00:00-05:00' }),
+  ]);
+
+  await pressControl('radio', 'Thursday, February 11');
+
+  await screen.findByText('Tomorrow · 1 guest');
+  expect(requests.at(-1).query).toEqual({ date: '2027-02-11' });
+  expect(screen.queryByText('Check in')).not.toBeOnTheScreen();
 });
 
 it('has an empty state', async () => {
-  renderGuests(buildPage([]));
+  renderGuests([]);
 
   expect(await screen.findByText('No guests today')).toBeOnTheScreen();
 });
@@ -78,7 +87,7 @@ it('undoes an earlier check-in from its row', async () => {
     checkedInAt: '2027-02-10T08:00:00-05:00',
     overageAmount: null,
   };
-  renderGuests(buildPage([{ ...guest, ...checkIn }]));
+  renderGuests([buildDeskGuest(checkIn)]);
   await pressButton('Undo check-in of Marcus Webb');
 
   await pressButton('Mark as not arrived');

@@ -1,10 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import EditPhoneMessageScreen from '../../../src/screens/inbox/desk/EditPhoneMessageScreen';
 import LogPhoneMessageScreen from '../../../src/screens/inbox/desk/LogPhoneMessageScreen';
+import { buildDeskMember } from '../../factories/accounts';
+import {
+  buildCallContext,
+  buildKnownCaller,
+} from '../../factories/callContext';
 import {
   buildCallInstructions,
   buildDeskPhoneMessage,
 } from '../../factories/inbox';
+import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
 import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
@@ -17,10 +23,14 @@ import {
 const contextRoute = 'GET /desk/members/{memberId}/call-context';
 const message = buildDeskPhoneMessage();
 
-async function submitCall() {
-  const view = await renderLoadedDeskScreen(LogPhoneMessageScreen, {
+function renderForm() {
+  return renderLoadedDeskScreen(LogPhoneMessageScreen, {
     params: { memberId: message.memberId },
   });
+}
+
+async function submitCall() {
+  const view = await renderForm();
   fillFields({ Caller: 'Marcus Webb', Message: 'Please call back.' });
   await pressButton('Save and notify Ana');
   return view;
@@ -28,20 +38,87 @@ async function submitCall() {
 
 beforeEach(() => {
   mockDeskMember(message.member);
+  mockResponse(contextRoute, buildCallContext());
   mockResponse('GET /desk/phone-messages/{phoneMessageId}', message);
 });
 
-it("shows the chosen member's room and instructions", async () => {
-  mockResponse(contextRoute, {
-    instructions: buildCallInstructions({ text: 'Put the bank through' }),
-    location: { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' },
-  });
+it.each([
+  ['“Fieldnote, hello”', { greeting: 'Fieldnote, hello' }],
+  [
+    'Put the bank through',
+    { instructions: buildCallInstructions({ text: 'Put the bank through' }) },
+  ],
+  [
+    'In Studio until 12:30',
+    { location: { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' } },
+  ],
+  [
+    '555 0177',
+    {
+      colleagues: [
+        {
+          id: 'member-3',
+          name: 'Luis Vega',
+          phone: '555 0177',
+          location: null,
+        },
+      ],
+    },
+  ],
+])('shows %s after the member search', async (expectedText, context) => {
+  mockResponse('GET /desk/members', buildPage([buildDeskMember()]));
+  mockResponse(contextRoute, buildCallContext(context));
   await renderLoadedDeskScreen(LogPhoneMessageScreen);
 
-  await chooseMember();
+  await pressButton('Maya Okafor');
 
-  expect(await screen.findByText('In Studio until 12:30')).toBeOnTheScreen();
-  expect(screen.getByText('Put the bank through')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('logs a known caller and a quick message without typing', async () => {
+  mockResponse(
+    contextRoute,
+    buildCallContext({ callers: [buildKnownCaller()] }),
+  );
+  const requests = mockResponse('POST /desk/phone-messages', message);
+  await renderForm();
+  await pressButton('3 calls, last yesterday');
+  await pressButton('Will call again');
+
+  await pressButton('Save and notify Ana');
+
+  await screen.findByText(/^Call logged/);
+  expect(requests[0].body).toMatchObject({
+    callerName: 'Marcus Webb',
+    callerNumber: '+1 202 555 0147',
+    text: 'Will call again',
+  });
+});
+
+it('narrows the known callers by the typed name', async () => {
+  const callers = [
+    buildKnownCaller(),
+    buildKnownCaller({ name: 'Priya Raman' }),
+  ];
+  mockResponse(contextRoute, buildCallContext({ callers }));
+  await renderForm();
+
+  fillFields({ Caller: 'pri' });
+
+  expect(await screen.findByText('Priya Raman')).toBeOnTheScreen();
+  expect(screen.queryByText('Marcus Webb')).not.toBeOnTheScreen();
+});
+
+it('keeps the caller when the member is changed', async () => {
+  mockResponse('GET /desk/members', buildPage([buildDeskMember()]));
+  await renderForm();
+  fillFields({ Caller: 'Marcus Webb' });
+  await pressButton('Change member');
+
+  await pressButton('Maya Okafor');
+
+  await screen.findByText('Save and notify Maya');
+  expect(screen.getByLabelText('Caller')).toHaveDisplayValue('Marcus Webb');
 });
 
 it('logs the call even if the instructions fail to load', async () => {
@@ -60,10 +137,6 @@ it('logs the call even if the instructions fail to load', async () => {
 });
 
 it('keeps the message when saving fails', async () => {
-  mockResponse(contextRoute, {
-    instructions: buildCallInstructions(),
-    location: null,
-  });
   mockError('POST /desk/phone-messages', 500, 'server_error');
 
   await submitCall();
@@ -77,12 +150,12 @@ it('keeps the message when saving fails', async () => {
 });
 
 it('cannot save when offline', async () => {
-  await renderLoadedDeskScreen(LogPhoneMessageScreen);
+  await renderForm();
 
   setOffline();
 
   expect(
-    await screen.findByRole('button', { name: 'Save and notify' }),
+    await screen.findByRole('button', { name: 'Save and notify Ana' }),
   ).toBeDisabled();
 });
 

@@ -2,7 +2,7 @@ from portico.api.common.dependencies import CurrentActor, Cursor, Database, Memb
 from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
 from portico.api.inbox.phone_messages import PhoneMessageId
-from portico.schemas.inbox.call_instructions import CallContext
+from portico.schemas.inbox.call_context import CallContext
 from portico.schemas.inbox.phone_messages import (
     DeskPhoneMessage,
     DeskPhoneMessagePage,
@@ -10,7 +10,7 @@ from portico.schemas.inbox.phone_messages import (
     PhoneMessageResponse,
     ReplyRequest,
 )
-from portico.services.inbox import call_instructions, phone_messages
+from portico.services.inbox import call_context, phone_messages
 from portico.services.inbox.phone_messages import PhoneMessageFilter
 
 router = create_desk_router(permission=None)
@@ -62,4 +62,4 @@ async def reopen_reply(message_id: PhoneMessageId, db: Database, actor: CurrentA
 
 @router.get("/members/{memberId}/call-context")
 async def get_call_context(member_id: MemberId, db: Database, actor: CurrentActor) -> CallContext:
-    return await call_instructions.get_call_context(db, actor=actor, member_id=member_id)
+    return await call_context.get_call_context(db, actor=actor, member_id=member_id)

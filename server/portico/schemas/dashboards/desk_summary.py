@@ -18,4 +18,3 @@ class DeskSummary(ResponseSchema):
     mail_request_count: int
     flagged_mail_count: int
     open_report_count: int
-    company_todo_count: BillingOnly[int]

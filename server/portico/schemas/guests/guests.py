@@ -26,6 +26,20 @@ class CheckInRequest(RequestSchema):
     expected_amount: ShownAmount = None
 
 
+class WalkInPreviewRequest(RequestSchema):
+    member_id: UUID
+
+
+class WalkInRequest(RequestSchema):
+    member_id: UUID
+    name: ShortText
+    expected_amount: ShownAmount = None
+
+
+class WalkInPreview(ResponseSchema):
+    overage_amount: Money
+
+
 class GuestPreview(ResponseSchema):
     # What one more guest costs if the member's other expected guests of that month all check in.
     overage_amount: Money
@@ -46,9 +60,10 @@ class GuestPage(Page[GuestResponse]):
 
 class DeskGuest(GuestResponse):
     member: MemberSummary
-    # What a check-in would cost the host now. Null once the guest has arrived.
+    is_walk_in: bool
+    # What a check-in would cost the host now. Null unless the guest is expected today.
     overage_amount: Money | None = None
 
 
 class DeskGuestPage(Page[DeskGuest]):
-    pass
+    guest_count: int

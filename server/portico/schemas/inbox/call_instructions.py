@@ -1,7 +1,7 @@
 from datetime import date
 
-from portico.schemas.common.base import EditRequest, ResponseSchema, VersionedResponse
-from portico.schemas.common.fields import DateInput, Instant, LongText
+from portico.schemas.common.base import EditRequest, VersionedResponse
+from portico.schemas.common.fields import DateInput, LongText
 
 
 class CallInstructionsRequest(EditRequest):
@@ -14,15 +14,3 @@ class CallInstructionsResponse(VersionedResponse):
 
     text: str | None = None
     until_date: date | None = None
-
-
-class MemberLocation(ResponseSchema):
-    room_name: str
-    until: Instant
-
-
-class CallContext(ResponseSchema):
-    """What reception needs in order to answer a member's call."""
-
-    instructions: CallInstructionsResponse
-    location: MemberLocation | None

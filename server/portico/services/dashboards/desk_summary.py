@@ -4,7 +4,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.database import select_count
 from portico.core.dates import get_day_bounds
 from portico.models.booking import Booking, match_confirmed_overlap
-from portico.models.company import CompanyTodo
 from portico.models.guest import Guest, GuestStatus
 from portico.models.invoice import IS_OVERDUE, Invoice
 from portico.models.mail_notice import HAS_REQUESTED_ACTION, IS_FLAGGED, IS_WAITING, MailNotice
@@ -15,14 +14,14 @@ from portico.schemas.dashboards.desk_summary import DeskSummary
 from portico.services.bookings import booking_queries
 from portico.services.common.actor import Actor
 from portico.services.community import reports
-from portico.services.guests import guests
+from portico.services.guests import desk_guests
 
 
 async def get_desk_summary(db: AsyncSession, *, actor: Actor) -> DeskSummary:
     day_start, day_end = get_day_bounds(actor.today, actor.center.zone)
     is_booked_today = match_confirmed_overlap(day_start, day_end)
     is_received_today = (PhoneMessage.received_at >= day_start) & (PhoneMessage.received_at < day_end)
-    guest_count = select_count(guests.match_todays_guests(actor)).join_from(Guest, Member)
+    guest_count = select_count(desk_guests.match_desk_guests(actor, actor.today)).join_from(Guest, Member)
     statement = select(
         select_count(IS_WAITING).label("waiting_mail_count"),
         select(func.min(MailNotice.received_at)).where(IS_WAITING).label("oldest_waiting_mail_at"),
@@ -36,9 +35,6 @@ async def get_desk_summary(db: AsyncSession, *, actor: Actor) -> DeskSummary:
         select_count(is_booked_today).label("booking_count"),
         select_count(IS_OVERDUE).label("overdue_invoice_count"),
         select(func.coalesce(func.sum(Invoice.balance), 0)).where(IS_OVERDUE).label("overdue_amount"),
-        select(func.count(CompanyTodo.company_id.distinct()))
-        .where(CompanyTodo.due_date <= actor.today)
-        .label("company_todo_count"),
         select_count(IS_REPORT_OPEN, reports.match_reviewable_report(actor)).label("open_report_count"),
     )
     summary_row = (await db.execute(statement)).one()

@@ -10,7 +10,7 @@ from portico.models.guest import Guest, GuestStatus
 from portico.models.member import Member
 from portico.models.plan import ServiceCode
 from portico.models.usage import UsageEntry
-from portico.schemas.guests.guests import CheckInRequest, GuestResponse
+from portico.schemas.guests.guests import CheckInRequest, GuestResponse, WalkInRequest
 from portico.services.audit import audit_log
 from portico.services.common import events, locks
 from portico.services.common.actor import Actor
@@ -37,9 +37,28 @@ async def check_in_guest(
     if guest.status == GuestStatus.CANCELLED or actor.center.get_date(guest.expected_at) != actor.today:
         raise GuestNotExpectedError(f"guest_id={guest_id} is not expected on {actor.today}")
     host = await locks.lock_active_member(db, member_id=guest.member_id)
+    return await record_arrival(
+        db, actor=actor, host=host, guest=guest, expected_amount=request.expected_amount
+    )
+
+
+async def create_walk_in(db: AsyncSession, *, actor: Actor, request: WalkInRequest) -> GuestResponse:
+    host = await locks.lock_active_member(db, member_id=request.member_id)
+    guest = Guest(member_id=host.id, name=request.name, expected_at=actor.now, is_walk_in=True)
+    db.add(guest)
+    await db.flush()
+    return await record_arrival(
+        db, actor=actor, host=host, guest=guest, expected_amount=request.expected_amount
+    )
+
+
+async def record_arrival(
+    db: AsyncSession, *, actor: Actor, host: Member, guest: Guest, expected_amount: Decimal | None
+) -> GuestResponse:
+    """Use a guest pass of `host`, who must be locked, and notify them."""
     changes = [guest_prices.build_pass_change(actor.now)]
     await added_overage.check_charge(
-        db, actor=actor, member_id=host.id, changes=changes, expected_amount=request.expected_amount
+        db, actor=actor, member_id=host.id, changes=changes, expected_amount=expected_amount
     )
     guest.status = GuestStatus.ARRIVED
     guest.checked_in_at = actor.now
@@ -71,14 +90,19 @@ def notify_host(db: AsyncSession, *, actor: Actor, host: Member, guest: Guest) -
 
 
 async def undo_check_in(db: AsyncSession, *, actor: Actor, guest_id: UUID) -> GuestResponse:
+    """An announced guest is expected again. A walk-in is deleted, since the host may be the wrong one."""
     guest = await locks.lock_record(db, Guest, guest_id)
     if guest.checked_in_at is None:
         return GuestResponse.model_validate(guest)
     if actor.center.get_date(guest.checked_in_at) != actor.today:
         raise CheckInNotTodayError(f"guest_id={guest_id} checked in before {actor.today}")
     await invoiced_usage.authorize_deletion(db, actor, UsageEntry.source_id == guest.id)
-    guest.status = GuestStatus.EXPECTED
     guest.checked_in_at = None
+    if guest.is_walk_in:
+        guest.status = GuestStatus.CANCELLED
+        await db.delete(guest)
+    else:
+        guest.status = GuestStatus.EXPECTED
     await usage_entries.delete_entries(db, source_id=guest.id)
     await outbox.withdraw_notifications(db, source_id=guest.id)
     await audit_log.add_event(db, actor, AuditAction.CHECK_IN_UNDONE, guest)

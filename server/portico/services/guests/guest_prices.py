@@ -12,8 +12,14 @@ from portico.core.dates import get_day_bounds, get_month_end
 from portico.models.guest import Guest, GuestStatus
 from portico.models.member import Member
 from portico.models.plan import ServiceCode
-from portico.schemas.guests.guests import GuestPreview, GuestPreviewRequest
+from portico.schemas.guests.guests import (
+    GuestPreview,
+    GuestPreviewRequest,
+    WalkInPreview,
+    WalkInPreviewRequest,
+)
 from portico.schemas.usage.usage import UsageResponse
+from portico.services.common import members
 from portico.services.common.actor import Actor
 from portico.services.usage import added_overage, monthly_usage
 from portico.services.usage.added_overage import UsageChange
@@ -43,6 +49,12 @@ async def calculate_check_in_amounts(
     return {
         host.id: price_passes(usage_by_company[host.company_id], 1, actor.center.currency) for host in hosts
     }
+
+
+async def preview_walk_in(db: AsyncSession, *, actor: Actor, request: WalkInPreviewRequest) -> WalkInPreview:
+    host = await members.get_member(db, member_id=request.member_id)
+    amounts_by_host_id = await calculate_check_in_amounts(db, actor=actor, host_ids=[host.id])
+    return WalkInPreview(overage_amount=amounts_by_host_id[host.id])
 
 
 async def preview_guest(db: AsyncSession, *, actor: Actor, request: GuestPreviewRequest) -> GuestPreview:

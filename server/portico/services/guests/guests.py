@@ -9,9 +9,8 @@ from portico.core.dates import get_day_bounds
 from portico.core.errors import ConflictError, RuleError
 from portico.core.pagination import fetch_page
 from portico.models.guest import Guest, GuestStatus
-from portico.models.member import Member
-from portico.schemas.guests.guests import DeskGuestPage, GuestPage, GuestPeriod, GuestRequest, GuestResponse
-from portico.services.common import events, locks, members, shown_amounts
+from portico.schemas.guests.guests import GuestPage, GuestPeriod, GuestRequest, GuestResponse
+from portico.services.common import events, locks, shown_amounts
 from portico.services.common.actor import Actor
 from portico.services.guests import guest_prices
 
@@ -89,28 +88,6 @@ async def list_own_guests(
 def match_day_guests(actor: Actor, day: date) -> ColumnElement[bool]:
     day_start, day_end = get_day_bounds(day, actor.center.zone)
     return (Guest.expected_at >= day_start) & (Guest.expected_at < day_end) & IS_NOT_CANCELLED
-
-
-def match_todays_guests(actor: Actor) -> ColumnElement[bool]:
-    """Match the guests on Desk's list. The statement must join Member, the host."""
-    return match_day_guests(actor, actor.today) & Member.active
-
-
-async def list_todays_guests(db: AsyncSession, *, actor: Actor, cursor: str | None) -> DeskGuestPage:
-    statement = (
-        select(Guest.__table__, members.MEMBER_SUMMARY)
-        .join_from(Guest, Member)
-        .where(match_todays_guests(actor))
-    )
-    rows = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=False)
-    page = DeskGuestPage.model_validate(rows)
-    expected_guests = [guest for guest in page.items if guest.status == GuestStatus.EXPECTED]
-    amounts_by_host_id = await guest_prices.calculate_check_in_amounts(
-        db, actor=actor, host_ids={guest.member_id for guest in expected_guests}
-    )
-    for guest in expected_guests:
-        guest.overage_amount = amounts_by_host_id[guest.member_id]
-    return page
 
 
 async def cancel_guest(db: AsyncSession, *, actor: Actor, guest_id: UUID) -> GuestResponse:

@@ -1,20 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent, ErrorCode
-from portico.core.dates import get_day_bounds
 from portico.core.errors import RuleError
-from portico.models.booking import IS_CONFIRMED, Booking
 from portico.models.call_instructions import CallInstructions
-from portico.models.room import Room
 from portico.schemas.common.base import EditRequest
 from portico.schemas.inbox.call_instructions import (
-    CallContext,
     CallInstructionsRequest,
     CallInstructionsResponse,
-    MemberLocation,
 )
 from portico.services.common import events, locks
 from portico.services.common.actor import Actor
@@ -62,31 +57,3 @@ async def lock_for_edit(db: AsyncSession, *, actor: Actor, request: EditRequest)
 
 async def erase_member_instructions(db: AsyncSession, *, member_id: UUID) -> None:
     await db.execute(delete(CallInstructions).where(CallInstructions.member_id == member_id))
-
-
-async def get_call_context(db: AsyncSession, *, actor: Actor, member_id: UUID) -> CallContext:
-    return CallContext(
-        instructions=await get_instructions(db, actor=actor, member_id=member_id),
-        location=await find_location(db, actor=actor, member_id=member_id),
-    )
-
-
-async def find_location(db: AsyncSession, *, actor: Actor, member_id: UUID) -> MemberLocation | None:
-    """Return the room of the member's running booking. Back-to-back bookings of that room count as one."""
-    day_start, day_end = get_day_bounds(actor.today, actor.center.zone)
-    statement = (
-        select(Room.name, Booking.room_id, Booking.start, Booking.end)
-        .join_from(Booking, Room)
-        .where(Booking.member_id == member_id, Booking.start.between(day_start, day_end))
-        .where(IS_CONFIRMED, Booking.end > actor.now)
-        .order_by(Booking.start)
-    )
-    bookings = (await db.execute(statement)).all()
-    if not bookings or bookings[0].start > actor.now:
-        return None
-    running_booking, *later_bookings = bookings
-    until = running_booking.end
-    for booking in later_bookings:
-        if booking.room_id == running_booking.room_id and booking.start == until:
-            until = booking.end
-    return MemberLocation(room_name=running_booking.name, until=until)

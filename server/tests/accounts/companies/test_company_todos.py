@@ -81,4 +81,4 @@ async def test_completing_todos_keeps_later_ones(staff_client, contact, clock):
 async def test_desk_summary_counts_each_company_once(staff_client, contact):
     await update_member(staff_client, contact, isBillingContact=False, endDate="2027-01-10")
 
-    assert (await send_json(staff_client, "GET", "/desk/summary"))["companyTodoCount"] == 1
+    assert (await send_json(staff_client, "GET", "/desk/todos"))["todoCount"] == 1

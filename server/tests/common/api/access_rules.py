@@ -19,7 +19,10 @@ RECEPTION_PATTERNS = [
     # community
     "* /desk/reports*",
     # dashboards
+    "GET /desk/agenda",
+    "GET /desk/search",
     "GET /desk/summary",
+    "GET /desk/todos",
     # guests
     "* /desk/guests*",
     # inbox

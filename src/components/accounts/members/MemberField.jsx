@@ -1,39 +1,29 @@
 import { useFormField } from '../../../hooks/useFormField';
 import { buildRequiredChoice } from '../../../lib/validation';
 import Avatar from '../../ui/Avatar';
-import BottomSheet from '../../ui/BottomSheet';
 import PickerField from '../../ui/PickerField';
-import MemberSearch from './MemberSearch';
+import MemberSheet from './MemberSheet';
 
 export const memberSchema = buildRequiredChoice('Choose a member');
 
 /** The `member` value of a Desk form: a member summary, or null. */
-export default function MemberField() {
-  const { field, fieldState } = useFormField(
-    'member',
-    'Member',
-    ({ name }) => name,
-  );
+export function useMemberField() {
+  return useFormField('member', 'Member', ({ name }) => name);
+}
+
+export default function MemberField({ label = 'Member' }) {
+  const { field, fieldState } = useMemberField();
   const member = field.value;
   return (
     <PickerField
-      label="Member"
+      label={label}
       placeholder="Choose a member"
       leading={member && <Avatar member={member} />}
       title={member?.name}
       subtitle={member?.company}
       error={fieldState.error}
     >
-      {sheet => (
-        <BottomSheet title="Choose a member" tall {...sheet}>
-          <MemberSearch
-            onSelect={selectedMember => {
-              field.onChange(selectedMember);
-              sheet.onClose();
-            }}
-          />
-        </BottomSheet>
-      )}
+      {sheet => <MemberSheet onSelect={field.onChange} {...sheet} />}
     </PickerField>
   );
 }

@@ -1,3 +1,5 @@
+import Check from 'lucide-react-native/icons/check';
+import Phone from 'lucide-react-native/icons/phone';
 import { hasOpenReply } from '../../../lib/phoneMessages';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
 import { getFirstName } from '../../../lib/text';
@@ -7,7 +9,7 @@ import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 import DeskLogRow from '../DeskLogRow';
 import ReadBadge from '../ReadBadge';
-import CallBackButton from './CallBackButton';
+import DialButton from './DialButton';
 import MarkReplyDoneButton from './MarkReplyDoneButton';
 import ReplyNote from './ReplyNote';
 
@@ -41,11 +43,20 @@ function OpenReply({ message }) {
       )}
       <ReplyNote message={message} />
       <Row wrap>
-        <MarkReplyDoneButton message={message} />
+        <MarkReplyDoneButton
+          title="Mark done"
+          aria-label={`Mark done: ${message.member.name}`}
+          variant="outline"
+          icon={Check}
+          messageId={message.id}
+          replyText={message.replyText}
+          isChanged={Boolean(message.previousReplyText)}
+        />
         {dialUrl && (
-          <CallBackButton
+          <DialButton
             dialUrl={dialUrl}
             title="Call"
+            icon={Phone}
             variant="outline"
             compact
           />

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import { useMemo } from 'react';
 import {
   useMarkReplyDone,
   useReopenReply,
@@ -7,30 +7,34 @@ import ConfirmButton from '../../ui/ConfirmButton';
 import MutationButton from '../../ui/MutationButton';
 
 /** Asks first if the reply was edited, because staff may have acted on the previous text. */
-export default function MarkReplyDoneButton({ message }) {
+export default function MarkReplyDoneButton({
+  messageId,
+  replyText,
+  isChanged,
+  ...buttonProps
+}) {
   const markDone = useMarkReplyDone();
   const reopenReply = useReopenReply();
-  const buttonProps = {
-    title: 'Mark done',
-    'aria-label': `Mark done: ${message.member.name}`,
-    variant: 'outline',
-    icon: Check,
-    compact: true,
-  };
+  // MutationButton compares its variables by identity.
+  const reply = useMemo(
+    () => ({ messageId, replyText }),
+    [messageId, replyText],
+  );
   const mutationProps = {
     mutation: markDone,
-    variables: message,
+    variables: reply,
     successMessage: 'Marked as done',
   };
 
-  if (message.previousReplyText) {
+  if (isChanged) {
     return (
       <ConfirmButton
+        compact
         {...buttonProps}
         dialog={{
           ...mutationProps,
           title: 'This reply has changed',
-          message: `It now says: “${message.replyText}”`,
+          message: `It now says: “${replyText}”`,
           confirmTitle: 'I passed on the new reply',
           confirmVariant: 'primary',
           closeTitle: 'Not yet',
@@ -40,9 +44,10 @@ export default function MarkReplyDoneButton({ message }) {
   }
   return (
     <MutationButton
+      compact
       {...buttonProps}
       {...mutationProps}
-      undo={() => reopenReply.mutateAsync(message.id)}
+      undo={() => reopenReply.mutateAsync(messageId)}
     />
   );
 }

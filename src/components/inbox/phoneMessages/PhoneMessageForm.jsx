@@ -1,24 +1,26 @@
-import DoorClosed from 'lucide-react-native/icons/door-closed';
-import Headset from 'lucide-react-native/icons/headset';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useCallContext } from '../../../api/inbox/deskPhoneMessages';
 import { useApiForm } from '../../../hooks/useApiForm';
-import { formatTime } from '../../../lib/dates';
-import { describeInstructions } from '../../../lib/phoneMessages';
+import { getFirstName } from '../../../lib/text';
 import {
   MAX_LONG_TEXT_LENGTH,
   buildOptionalText,
   buildRequiredText,
 } from '../../../lib/validation';
+import { sizes } from '../../../theme/metrics';
 import MemberField, { memberSchema } from '../../accounts/members/MemberField';
 import FormScreen from '../../layout/FormScreen';
 import RefreshError from '../../layout/RefreshError';
 import Column from '../../ui/Column';
-import NoteBox from '../../ui/NoteBox';
 import TextField from '../../ui/TextField';
+import TextSuggestions from '../../ui/TextSuggestions';
 import NotificationsOffCallout from '../NotificationsOffCallout';
 import { useLogSubmitTitle } from '../useLogSubmitTitle';
+import CallContextCard from './CallContextCard';
+import CallerSuggestions from './CallerSuggestions';
+
+const QUICK_MESSAGES = ['Please call back', 'Will call again', 'Urgent'];
 
 const schema = z.object({
   member: memberSchema,
@@ -45,6 +47,7 @@ export default function PhoneMessageForm({
     onSubmit: saveMessage,
   });
   const selectedMember = useWatch({ control: form.control, name: 'member' });
+  const contextQuery = useCallContext(message ? null : selectedMember.id);
   const submitTitle = useLogSubmitTitle(form, message);
 
   async function saveMessage({ member, ...call }) {
@@ -53,18 +56,31 @@ export default function PhoneMessageForm({
   }
 
   return (
-    <FormScreen form={form} submitTitle={submitTitle}>
-      <MemberField />
-      <NotificationsOffCallout member={selectedMember} />
-      {selectedMember && !message && (
-        <CallContextNotes memberId={selectedMember.id} />
+    <FormScreen
+      form={form}
+      submitTitle={submitTitle}
+      caretClearance={sizes.suggestionClearance}
+    >
+      {message ? (
+        <MemberField />
+      ) : (
+        <CallContextCard context={contextQuery.data} />
       )}
-      <TextField
-        name="callerName"
-        label="Caller"
-        autoCapitalize="words"
-        nextField="callerNumber"
+      <RefreshError
+        query={contextQuery}
+        title="We couldn't load their instructions"
       />
+      <NotificationsOffCallout member={selectedMember} />
+      <Column gap="sm">
+        <TextField
+          name="callerName"
+          label="Caller"
+          autoCapitalize="words"
+          autoCorrect={false}
+          nextField="callerNumber"
+        />
+        <CallerSuggestions callers={contextQuery.data?.callers ?? []} />
+      </Column>
       <TextField
         name="callerNumber"
         label="Number"
@@ -72,38 +88,16 @@ export default function PhoneMessageForm({
         inputMode="tel"
         nextField="text"
       />
-      <TextField name="text" label="Message" multiline />
+      <Column gap="sm">
+        <TextField
+          name="text"
+          label="Message"
+          placeholder={`What should ${getFirstName(selectedMember.name)} know?`}
+          multiline
+          compact
+        />
+        <TextSuggestions name="text" suggestions={QUICK_MESSAGES} />
+      </Column>
     </FormScreen>
-  );
-}
-
-/** Where the member is and how they want their calls handled. Renders nothing if neither is known. */
-function CallContextNotes({ memberId }) {
-  const contextQuery = useCallContext(memberId);
-  const { instructions, location } = contextQuery.data ?? {};
-  if (!location && !instructions?.text)
-    return (
-      <RefreshError
-        query={contextQuery}
-        title="We couldn't load their instructions"
-      />
-    );
-  return (
-    <Column gap="sm">
-      {location && (
-        <NoteBox
-          icon={DoorClosed}
-          tone="warning"
-          label={`In ${location.roomName} until ${formatTime(location.until)}`}
-        />
-      )}
-      {instructions.text && (
-        <NoteBox
-          icon={Headset}
-          label={describeInstructions(instructions)}
-          text={instructions.text}
-        />
-      )}
-    </Column>
   );
 }

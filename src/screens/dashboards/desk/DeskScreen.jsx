@@ -29,7 +29,7 @@ export default function DeskScreen({ navigation }) {
             icon={Search}
             label="Search"
             raised
-            onPress={() => navigation.navigate('DeskMembers')}
+            onPress={() => navigation.navigate('DeskSearch')}
           />
           <IconButton
             icon={Settings}

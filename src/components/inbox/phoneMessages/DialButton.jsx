@@ -1,21 +1,13 @@
-import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import { showErrorToast } from '../../../hooks/toasts';
 import Button from '../../ui/Button';
 
-export default function CallBackButton({ dialUrl, ...buttonProps }) {
+export default function DialButton({ dialUrl, ...buttonProps }) {
   function openDialer() {
     Linking.openURL(dialUrl).catch(() =>
       showErrorToast({ code: 'dialer_unavailable' }),
     );
   }
 
-  return (
-    <Button
-      title="Call back"
-      icon={Phone}
-      onPress={openDialer}
-      {...buttonProps}
-    />
-  );
+  return <Button onPress={openDialer} {...buttonProps} />;
 }

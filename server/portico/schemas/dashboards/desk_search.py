@@ -1,0 +1,13 @@
+from portico.schemas.accounts.companies import CompanyPage
+from portico.schemas.accounts.members import DeskMemberPage
+from portico.schemas.billing.desk_invoices import DeskInvoicePage
+from portico.schemas.common.base import ResponseSchema
+from portico.schemas.common.fields import BillingOnly
+
+
+class DeskSearchResults(ResponseSchema):
+    """The first page of each list. A `nextCursor` continues on that list's own route."""
+
+    members: DeskMemberPage
+    companies: CompanyPage
+    invoices: BillingOnly[DeskInvoicePage]

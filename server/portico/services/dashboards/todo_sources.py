@@ -1,0 +1,104 @@
+"""One statement for each source of Desk's to-do list. All of them select the fields of DeskTodo."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import DateTime, SQLColumnExpression, case, cast, func, literal, null, select
+
+from portico.core.database import aggregate_first
+from portico.core.pagination import AnySelect
+from portico.models.company import Company, CompanyTodo
+from portico.models.mail_notice import HAS_REQUESTED_ACTION, IS_FLAGGED, MailNotice
+from portico.models.member import Member
+from portico.models.phone_message import HAS_OPEN_REPLY, PhoneMessage
+from portico.models.report import IS_REPORT_OPEN, Report
+from portico.schemas.dashboards.desk_todos import TodoKind
+from portico.services.common.actor import Actor
+from portico.services.community import reports
+
+DEFAULT_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
+    "record_count": literal(1),
+    "member_id": Member.id,
+    "name": Member.name,
+    "phone": null(),
+    "subject": null(),
+    "text": null(),
+}
+
+
+def select_todo_columns(
+    *,
+    kind: SQLColumnExpression[Any],
+    record_id: SQLColumnExpression[UUID],
+    waiting_since: SQLColumnExpression[datetime | None],
+    **overrides: SQLColumnExpression[Any],
+) -> AnySelect:
+    """Select the columns in the one order that a union needs. `overrides` replace DEFAULT_COLUMNS."""
+    required_columns = {"kind": kind, "record_id": record_id, "waiting_since": waiting_since}
+    columns = required_columns | DEFAULT_COLUMNS | overrides
+    return select(*(column.label(name) for name, column in columns.items()))
+
+
+def select_unread_certified_mail(actor: Actor) -> AnySelect:
+    return select_todo_columns(
+        kind=literal(TodoKind.CERTIFIED_MAIL.value),
+        record_id=MailNotice.id,
+        waiting_since=func.coalesce(MailNotice.marked_unread_at, MailNotice.received_at),
+        phone=Member.phone,
+        subject=MailNotice.sender,
+    ).where(Member.id == MailNotice.member_id, IS_FLAGGED)
+
+
+def select_open_replies(actor: Actor) -> AnySelect:
+    is_first_reply = PhoneMessage.previous_reply_text.is_(None)
+    return select_todo_columns(
+        kind=case((is_first_reply, TodoKind.REPLY.value), else_=TodoKind.CHANGED_REPLY.value),
+        record_id=PhoneMessage.id,
+        waiting_since=PhoneMessage.replied_at,
+        subject=PhoneMessage.caller_name,
+        text=PhoneMessage.reply_text,
+    ).where(Member.id == PhoneMessage.member_id, HAS_OPEN_REPLY)
+
+
+def select_mail_requests(actor: Actor) -> AnySelect:
+    """Group by member and action. `subject` is the mail type, or null if the types differ."""
+    return (
+        select_todo_columns(
+            kind=MailNotice.requested_action,
+            record_id=aggregate_first(MailNotice.id, MailNotice.received_at, MailNotice.id),
+            # A request from 1.0.0 has no `requested_at`.
+            waiting_since=func.min(func.coalesce(MailNotice.requested_at, MailNotice.received_at)),
+            record_count=func.count(),
+            subject=case((func.count(MailNotice.type.distinct()) == 1, func.min(MailNotice.type))),
+        )
+        .where(Member.id == MailNotice.member_id, HAS_REQUESTED_ACTION)
+        .group_by(Member.id, MailNotice.requested_action)
+    )
+
+
+def select_open_reports(actor: Actor) -> AnySelect:
+    return select_todo_columns(
+        kind=literal(TodoKind.REPORT.value),
+        record_id=Report.id,
+        waiting_since=Report.created_at,
+        subject=Report.reason,
+    ).where(Member.id == Report.sender_id, IS_REPORT_OPEN, reports.match_reviewable_report(actor))
+
+
+def select_company_reviews(actor: Actor) -> AnySelect:
+    """Group by company. `subject` is the reason of its oldest to-do."""
+    first_due_date = cast(func.min(CompanyTodo.due_date), DateTime)
+    utc_offset = actor.now.astimezone(actor.center.zone).utcoffset()
+    return (
+        select_todo_columns(
+            kind=literal(TodoKind.COMPANY_REVIEW.value),
+            record_id=Company.id,
+            waiting_since=func.timezone("UTC", first_due_date - utc_offset),
+            member_id=null(),
+            name=Company.name,
+            subject=aggregate_first(CompanyTodo.reason, CompanyTodo.due_date),
+        )
+        .where(Company.id == CompanyTodo.company_id, CompanyTodo.due_date <= actor.today)
+        .group_by(Company.id)
+    )

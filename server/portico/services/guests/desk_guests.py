@@ -1,0 +1,44 @@
+from datetime import date
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.database import select_count
+from portico.core.pagination import fetch_page
+from portico.models.guest import Guest, GuestStatus
+from portico.models.member import Member
+from portico.schemas.guests.guests import DeskGuest, DeskGuestPage
+from portico.services.common import members
+from portico.services.common.actor import Actor
+from portico.services.guests import guest_prices, guests
+
+SELECT_DESK_GUESTS = select(Guest.__table__, members.MEMBER_SUMMARY).join_from(Guest, Member)
+
+
+def match_desk_guests(actor: Actor, day: date) -> ColumnElement[bool]:
+    """The statement must join Member, the host."""
+    return guests.match_day_guests(actor, day) & Member.active
+
+
+async def list_day_guests(db: AsyncSession, *, actor: Actor, day: date, cursor: str | None) -> DeskGuestPage:
+    is_listed = match_desk_guests(actor, day)
+    rows = await fetch_page(
+        db, SELECT_DESK_GUESTS.where(is_listed), sort_key=guests.SORT_KEY, cursor=cursor, descending=False
+    )
+    guest_count = await db.scalar(select_count(is_listed).join_from(Guest, Member))
+    page = DeskGuestPage(items=rows.items, next_cursor=rows.next_cursor, guest_count=guest_count)
+    if day == actor.today:
+        await set_check_in_amounts(db, actor=actor, todays_guests=page.items)
+    return page
+
+
+async def set_check_in_amounts(db: AsyncSession, *, actor: Actor, todays_guests: list[DeskGuest]) -> None:
+    """Set `overage_amount` on each guest who is still expected."""
+    expected_guests = [guest for guest in todays_guests if guest.status == GuestStatus.EXPECTED]
+    if not expected_guests:
+        return
+    amounts_by_host_id = await guest_prices.calculate_check_in_amounts(
+        db, actor=actor, host_ids={guest.member_id for guest in expected_guests}
+    )
+    for guest in expected_guests:
+        guest.overage_amount = amounts_by_host_id[guest.member_id]

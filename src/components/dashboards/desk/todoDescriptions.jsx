@@ -1,0 +1,117 @@
+import BadgeAlert from 'lucide-react-native/icons/badge-alert';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Flag from 'lucide-react-native/icons/flag';
+import Reply from 'lucide-react-native/icons/reply';
+import { buildDialUrl } from '../../../lib/phoneNumbers';
+import { formatCount, joinDetails } from '../../../lib/text';
+import { REPORT_REASON_LABELS } from '../../community/reportReasons';
+import { MAIL_ACTIONS } from '../../inbox/mail/mailLabels';
+import DialButton from '../../inbox/phoneMessages/DialButton';
+import MarkReplyDoneButton from '../../inbox/phoneMessages/MarkReplyDoneButton';
+
+const MAIL_NOUNS_BY_TYPE = {
+  letter: 'letter',
+  package: 'package',
+  certified: 'certified letter',
+};
+const REVIEW_LABELS_BY_REASON = {
+  end_date_passed: 'A last day has passed',
+  plan_holder_deleted: 'A plan holder deleted their account',
+  no_billing_contact: 'No active billing contact',
+};
+
+/**
+ * For each kind, maps a DeskTodo and its formatted age to
+ * `{ icon, tone?, title, subtitle, routeName, params?, action? }`. `action` is a button that acts in place.
+ */
+export const TODO_DESCRIBERS = {
+  certified_mail: describeCertifiedMail,
+  reply: describeReply,
+  changed_reply: describeReply,
+  scan: describeMailRequests,
+  forward: describeMailRequests,
+  discard: describeMailRequests,
+  report: describeReport,
+  company_review: describeCompanyReview,
+};
+
+function describeCertifiedMail({ recordId, name, phone, subject }, age) {
+  const dialUrl = buildDialUrl(phone);
+  return {
+    icon: BadgeAlert,
+    tone: 'error',
+    title: `Certified letter unread for ${age}`,
+    subtitle: joinDetails(name, subject),
+    routeName: 'DeskMailNotice',
+    params: { noticeId: recordId },
+    action: dialUrl && (
+      <DialButton
+        title="Call"
+        aria-label={`Call ${name}`}
+        variant="tonal"
+        compact
+        dialUrl={dialUrl}
+      />
+    ),
+  };
+}
+
+function describeReply({ kind, recordId, memberId, name, subject, text }) {
+  const isChanged = kind === 'changed_reply';
+  return {
+    icon: Reply,
+    tone: isChanged ? 'warning' : 'info',
+    title: `Tell ${subject}`,
+    subtitle: `${name}${isChanged ? ' now says' : ''}: “${text}”`,
+    routeName: 'DeskPhoneMessages',
+    params: { status: 'replied', memberId },
+    action: (
+      <MarkReplyDoneButton
+        title="Done"
+        aria-label={`Done: tell ${subject}`}
+        variant="tonal"
+        messageId={recordId}
+        replyText={text}
+        isChanged={isChanged}
+      />
+    ),
+  };
+}
+
+function describeMailRequests(todo, age) {
+  const { icon, label } = MAIL_ACTIONS[todo.kind];
+  const noun = MAIL_NOUNS_BY_TYPE[todo.subject] ?? 'item';
+  const link =
+    todo.recordCount === 1
+      ? { routeName: 'DeskMailNotice', params: { noticeId: todo.recordId } }
+      : {
+          routeName: 'DeskMailNotices',
+          params: { status: 'requested', memberId: todo.memberId },
+        };
+  return {
+    icon,
+    tone: 'warning',
+    title: `${label} ${formatCount(todo.recordCount, noun)}`,
+    subtitle: `${todo.name} · ${age} ago`,
+    ...link,
+  };
+}
+
+function describeReport({ name, subject }) {
+  return {
+    icon: Flag,
+    tone: 'error',
+    title: 'Review a reported message',
+    subtitle: `From ${name} · ${REPORT_REASON_LABELS[subject]}`,
+    routeName: 'DeskReports',
+  };
+}
+
+function describeCompanyReview({ name, subject }) {
+  return {
+    icon: Building2,
+    title: `Review ${name}`,
+    subtitle: REVIEW_LABELS_BY_REASON[subject],
+    routeName: 'CompanyTodos',
+  };
+}
