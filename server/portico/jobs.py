@@ -8,7 +8,7 @@ from portico import notification_delivery, retention
 from portico.core.clock import get_system_time
 from portico.core.database import terminate_stalled_transactions
 from portico.core.job_lock import JobLock
-from portico.services.billing.invoices import overdue
+from portico.services.billing.invoices import overdue, reminders
 from portico.services.billing.payments import reconciliation
 from portico.services.billing.runs import billing_runs
 from portico.services.bookings import booking_reminders
@@ -24,6 +24,7 @@ SCHEDULE = (
     (booking_reminders.send_booking_reminders, timedelta(minutes=1)),
     (mail_reminders.send_mail_reminders, timedelta(minutes=5)),
     (overdue.mark_overdue_invoices, timedelta(hours=1)),
+    (reminders.send_scheduled_reminders, timedelta(hours=1)),
     (retention.delete_expired_records, timedelta(hours=1)),
 )
 

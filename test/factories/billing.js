@@ -32,6 +32,8 @@ export function buildDeskInvoice(overrides) {
   return buildInvoice({
     member: buildMemberSummary(),
     isOverpaid: false,
+    remindedOn: null,
+    resentOn: null,
     isVoidable: true,
     reversiblePaymentIds: [],
     ...overrides,

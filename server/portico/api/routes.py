@@ -18,6 +18,7 @@ from portico.api.billing import (
     desk_exports,
     desk_invoices,
     desk_money_movements,
+    desk_reminders,
     invoices,
     money_movements,
     payments,
@@ -61,6 +62,7 @@ ROUTERS = (
     desk_exports.router,
     desk_invoices.router,
     desk_money_movements.router,
+    desk_reminders.router,
     # bookings
     bookings.router,
     rooms.router,

@@ -21,11 +21,13 @@ class AuditAction(StrEnum):
     BILLING_RUN_STARTED = auto()
     CREDIT_NOTE_ISSUED = auto()
     INVOICE_ISSUED = auto()
+    INVOICE_RESENT = auto()
     INVOICE_VOIDED = auto()
     MOVEMENT_RECORDED = auto()
     MOVEMENT_REVERSED = auto()
     PAYMENT_RECORDED = auto()
     PAYMENT_REVERSED = auto()
+    REMINDER_SENT = auto()
     SUGGESTION_DISMISSED = auto()
 
     # bookings

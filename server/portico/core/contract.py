@@ -97,6 +97,8 @@ class ErrorCode(StrEnum):
     TOO_MANY_CODES = auto()
 
     # billing
+    ALREADY_REMINDED = auto()
+    ALREADY_RESENT = auto()
     AMOUNT_EXCEEDS_BALANCE = auto()
     AMOUNT_EXCEEDS_CREDIT = auto()
     AMOUNT_EXCEEDS_DEPOSIT = auto()
@@ -112,8 +114,11 @@ class ErrorCode(StrEnum):
     INVOICE_NOT_CREDITABLE = auto()
     INVOICE_NOT_PAYABLE = auto()
     INVOICE_NOT_VOIDABLE = auto()
+    INVOICE_VOID = auto()
     MONTH_TOO_FAR_AHEAD = auto()
     NEGATIVE_TOTAL = auto()
+    NO_BILLING_RECIPIENT = auto()
+    NOTHING_OVERDUE = auto()
     PAYMENT_DATE_TOO_EARLY = auto()
     PAYMENT_NOT_REVERSIBLE = auto()
     PAYMENT_PENDING = auto()

@@ -39,6 +39,9 @@ class Invoice(Audited, BillingDocument):
     status: Mapped[InvoiceStatus]
     voided_at: Mapped[datetime | None]
     void_reason: Mapped[str | None]
+    # The last reminder, scheduled or from staff, and the last time that staff resent the invoice.
+    reminded_on: Mapped[date | None]
+    resent_on: Mapped[date | None]
     # Normalized bill-to name and company.
     search_text: Mapped[str]
     # Loaded only on a newly issued invoice.

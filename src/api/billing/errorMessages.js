@@ -12,6 +12,12 @@ export const BILLING_MESSAGES = {
   payment_not_reversible:
     'This payment is already reversed, or no longer can be.',
   invoice_not_voidable: 'This invoice has a payment or is already void.',
+  invoice_void: "This invoice is void, so it can't be sent again.",
+  already_reminded: 'A reminder already went out today. Try again tomorrow.',
+  already_resent: 'This invoice was already resent today. Try again tomorrow.',
+  nothing_overdue: 'This company no longer has an overdue invoice.',
+  no_billing_recipient:
+    'Nothing was sent: this company has no billing contact or billing e-mail. Add one on its page.',
   negative_total:
     "The discounts are larger than the charges. The total can't be negative.",
   due_date_in_past: 'Choose today or a later date',

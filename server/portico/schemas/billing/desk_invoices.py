@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Literal
 from uuid import UUID
 
@@ -25,5 +26,7 @@ class DeskInvoicePage(Page[DeskInvoiceSummary]):
 
 class DeskInvoiceResponse(InvoiceResponse):
     member: MemberSummary
+    reminded_on: date | None
+    resent_on: date | None
     is_voidable: bool
     reversible_payment_ids: list[UUID]

@@ -1,7 +1,7 @@
 """The pushes and e-mails about invoices and payments. The e-mail is sent whatever the member's toggle."""
 
 from dataclasses import replace
-from datetime import datetime
+from datetime import date, datetime
 from functools import partial
 from uuid import UUID
 
@@ -18,20 +18,23 @@ from portico.services.notifications import outbox
 from portico.services.notifications.outbox import EmailContent, PushContent
 
 
-def notify_invoice_issued(db: AsyncSession, *, invoice: Invoice, recipient: Recipient, now: datetime) -> None:
+def notify_invoice_issued(
+    db: AsyncSession, *, invoice: Invoice, recipient: Recipient, now: datetime, title: str = "New invoice"
+) -> None:
     summary = f"Invoice {invoice.number} for {format_money(invoice.total, invoice.currency)}"
-    push = PushContent("New invoice", summary, DeepLink.INVOICE, invoice.id)
+    push = PushContent(title, summary, DeepLink.INVOICE, invoice.id)
     details = f"Your invoice for {format_period(invoice.period_start, invoice.period_end)} is attached."
     queue_push_and_email(
         db, push=push, details=details, invoice=invoice, recipient=recipient, now=now, attach_pdf=True
     )
 
 
-def notify_invoice_overdue(
-    db: AsyncSession, *, invoice: Invoice, recipient: Recipient, now: datetime
+def notify_payment_due(
+    db: AsyncSession, *, invoice: Invoice, recipient: Recipient, today: date, now: datetime
 ) -> None:
-    summary = f"Invoice {invoice.number} was due on {format_date(invoice.due_date)}"
-    push = PushContent("Invoice overdue", summary, DeepLink.INVOICE, invoice.id)
+    title, verb = ("Invoice overdue", "was") if invoice.due_date < today else ("Payment reminder", "is")
+    summary = f"Invoice {invoice.number} {verb} due on {format_date(invoice.due_date)}"
+    push = PushContent(title, summary, DeepLink.INVOICE, invoice.id)
     details = f"{summary}. If you have already paid it, let reception know."
     queue_push_and_email(
         db, push=push, details=details, invoice=invoice, recipient=recipient, now=now, attach_pdf=True

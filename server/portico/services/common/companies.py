@@ -23,6 +23,11 @@ class Recipient:
     company: Company
     contacts: Sequence[Member]
 
+    @property
+    def addresses(self) -> set[str]:
+        addresses = [self.company.billing_email, *(contact.email for contact in self.contacts)]
+        return {address for address in addresses if address}
+
 
 def build_company(*, name: str, first_member_id: UUID, now: datetime) -> Company:
     company = Company(id=uuid4(), first_member_id=first_member_id, created_at=now)

@@ -67,8 +67,12 @@ async def create_plan(context):
 
 
 async def create_company(context):
-    """Create a company, with a deposit or with credit if the operation pays out of it."""
-    company_id = (await context.factory.create_member(plan=await context.factory.create_plan())).company_id
+    """Create a company, with the deposit, credit or overdue invoice that the operation needs."""
+    member = await context.factory.create_member(plan=await context.factory.create_plan())
+    company_id = member.company_id
+    if context.operation.path.endswith("/remind"):
+        invoice = await context.factory.create_invoice(member)
+        await context.factory.update_record(invoice, due_date=invoice.period_start)
     if funding_path := FUNDING_PATHS.get(context.operation.path.rpartition("/")[2]):
         body = {"amount": "940.00", "method": "cash"}
         await post_record(context.staff_client, f"/desk/companies/{company_id}/{funding_path}", body)

@@ -25,6 +25,7 @@ from portico import migrations
 from portico.core.database import create_engine, open_connection
 from portico.models.member import Member
 from portico.models.payment import Payment
+from portico.services.billing.invoices.reminders import send_scheduled_reminders
 from portico.services.billing.payments.reconciliation import reconcile_payments
 from portico.services.billing.runs import billing_runs
 from portico.services.common.center import get_center
@@ -272,3 +273,11 @@ async def test_plan_edit_bills_no_former_member(staff_client):
         await send_json(staff_client, "PUT", f"/desk/plans/{plan['id']}", body)
 
     assert await fetch_next_invoice(staff_client, INACTIVE_MEMBER["id"]) == next_invoice
+
+
+@pytest.mark.usefixtures("factory")
+async def test_upgrade_sends_no_reminder_backlog(runtime, email_sender):
+    await send_scheduled_reminders(runtime)
+
+    await runtime.tasks.wait_until_idle()
+    assert [email.subject for email in email_sender.emails if "was due" in email.subject] == []

@@ -29,6 +29,10 @@ export const BILLING_SENTENCES = {
     ...describeInvoice('issued', event, format),
     details: [event.companyName],
   }),
+  invoice_resent: (event, format) => ({
+    ...describeInvoice('resent', event, format),
+    details: [event.companyName],
+  }),
   invoice_voided: (event, format) => ({
     ...describeInvoice('voided', event, format),
     details: [event.newValues.voidReason],
@@ -37,6 +41,12 @@ export const BILLING_SENTENCES = {
     describePayment('recorded', event, format),
   payment_reversed: (event, format) =>
     describePayment('reversed', event, format),
+  reminder_sent: (event) => ({
+    text: 'sent a reminder for',
+    name: event.invoiceNumber,
+    details: [event.companyName],
+    link: buildInvoiceLink(event),
+  }),
   suggestion_dismissed: () => ({ text: 'dismissed a possibly missing charge' }),
 };
 

@@ -76,6 +76,8 @@ async def get_invoice(db: AsyncSession, *, invoice_id: UUID) -> DeskInvoiceRespo
     return DeskInvoiceResponse(
         **dict(invoice_queries.build_invoice_response(invoice, lines, payments)),
         member=member,
+        reminded_on=invoice.reminded_on,
+        resent_on=invoice.resent_on,
         is_voidable=await voiding.is_voidable(db, invoice, payments),
         reversible_payment_ids=[payment.id for payment in payments if manual_payments.is_reversible(payment)],
     )
