@@ -1,4 +1,10 @@
-const { STAFF, callApi, createMember } = require('../support/api');
+const {
+  RECEPTIONIST,
+  STAFF,
+  callApi,
+  createMember,
+  readLastEmail,
+} = require('../support/api');
 const { test, expect } = require('../support/fixtures');
 const { tapPush, waitForPushes } = require('../support/pushSteps');
 
@@ -15,8 +21,7 @@ test('checking a guest in notifies the host and uses a pass', async ({
   await expect(memberPhone.getText(guestName)).toBeVisible();
   await memberPhone.goBack();
   const staffPhone = await openPhone(STAFF);
-  await staffPhone.openTab('Desk');
-  await staffPhone.tapButton('Guests');
+  await staffPhone.tapButton(/^\d+ Guests$/);
 
   await staffPhone.tapButton(`Check in ${guestName}`);
 
@@ -28,4 +33,22 @@ test('checking a guest in notifies the host and uses a pass', async ({
   expect(services).toContainEqual(
     expect.objectContaining({ serviceCode: 'guest_passes', used: 1 }),
   );
+});
+
+test('a walk-in guest is checked in, and the host is notified', async ({
+  openPhone,
+}) => {
+  const member = await createMember();
+  const phone = await openPhone(RECEPTIONIST);
+  await phone.tapButton('Walk-in');
+  await phone.fillFields({ "Guest's name": 'Lena Fox' });
+  await phone.tapButton('Visiting:');
+  await phone.chooseSearchResult(member.company);
+
+  await phone.tapButton('Check in and notify Zoe');
+
+  await expect(phone.getText('Lena Fox is checked in')).toBeVisible();
+  await expect
+    .poll(() => readLastEmail(member))
+    .toContain('Your guest Lena Fox has arrived');
 });

@@ -1,4 +1,5 @@
 const { STAFF, createMember } = require('../support/api');
+const { startCall } = require('../support/callSteps');
 const { test, expect } = require('../support/fixtures');
 const {
   createMailNotice,
@@ -73,8 +74,7 @@ test("Log call shows the member's call instructions", async ({ openPhone }) => {
   });
   await memberPhone.tapButton('Save instructions');
 
-  await staffPhone.tapButton('Log call');
-  await staffPhone.chooseMember(member);
+  await startCall(staffPhone, member);
 
   await expect(staffPhone.getText('Put the bank through')).toBeVisible();
 });
@@ -86,8 +86,7 @@ test('a logged call is unread until the member opens it', async ({
     openPhone,
     'Tess Cole',
   );
-  await staffPhone.tapButton('Log call');
-  await staffPhone.chooseMember(member);
+  await startCall(staffPhone, member);
   await staffPhone.fillFields({
     Caller: 'Marcus Webb',
     Message: 'Please call back.',

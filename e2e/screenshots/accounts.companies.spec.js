@@ -246,7 +246,9 @@ test('to-dos', async ({ openPhone }) => {
   await callApi(STAFF, `PATCH /desk/companies/${companyId}`, {
     endDate: '2027-02-08',
   });
-  const phone = await openDeskScreen(openPhone, /to review$/);
+  const phone = await openDeskScreen(openPhone, 'Show all');
+  await phone.scrollToButton(/A last day has passed/);
+  await phone.tapButton(/A last day has passed/);
   await phone.takeScreenshots('companies-todos');
   await phone.tapButton('Mark done');
   await phone.takeScreenshots('companies-todos-done');

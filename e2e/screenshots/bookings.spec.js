@@ -12,7 +12,7 @@ const LONG_NAME =
 
 async function openDeskBookings(phone) {
   await phone.openTab('Desk');
-  await phone.tapButton(/^\d+ bookings/);
+  await phone.tapButton(/^\d+ Bookings$/);
 }
 
 /** Overrides fields of every item in a list response, which leaves the demo center unchanged. */

@@ -5,8 +5,8 @@ const { test } = require('../support/fixtures');
 test('sheet and discard prompt', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
   await phone.openTab('Desk');
-  await phone.tapButton('Log call');
-  await phone.tapButton('Member:');
+  await phone.tapButton('Walk-in');
+  await phone.tapButton('Visiting:');
   await phone.takeScreenshots('state-sheet');
   await phone.tapButton(/Ana Díaz/);
   await phone.goBack();

@@ -1,4 +1,4 @@
-const { MAIN_MEMBER, NEW_MEMBER, STAFF } = require('../support/api');
+const { MAIN_MEMBER, NEW_MEMBER } = require('../support/api');
 const { API_URL } = require('../support/environment');
 const { test } = require('../support/fixtures');
 
@@ -16,14 +16,6 @@ test('home of a new member', async ({ openPhone }) => {
   const phone = await openPhone(NEW_MEMBER);
   await phone.openTab('Home');
   await phone.takeScreenshots('home-empty');
-});
-
-test('desk', async ({ openPhone }) => {
-  const phone = await openPhone(STAFF);
-  await phone.openTab('Desk');
-  await phone.takeScreenshots('desk');
-  await phone.getButton('Center').scrollIntoViewIfNeeded();
-  await phone.takeScreenshots('desk-manage');
 });
 
 test('loading and error states', async ({ openPhone }) => {

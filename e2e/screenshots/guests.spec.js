@@ -27,9 +27,24 @@ test('announcing a guest', async ({ openPhone }) => {
   await phone.takeScreenshots('guests-announce-error');
 });
 
-test("today's guests", async ({ openPhone }) => {
+test("the Desk's guests", async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
-  await phone.openTab('Desk');
-  await phone.tapButton('Guests');
+  await phone.tapButton(/^\d+ Guests$/);
   await phone.takeScreenshots('desk-guests');
+  await phone.chooseOption('Thursday');
+  await phone.takeScreenshots('desk-guests-empty');
+  await phone.chooseOption('Friday');
+  await phone.takeScreenshots('desk-guests-other-day');
+});
+
+test('walk-in', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await phone.tapButton('Walk-in');
+  await phone.tapButton(/^Check in$/);
+  await phone.takeScreenshots('desk-walk-in-errors');
+  await phone.fillFields({ "Guest's name": 'Lena Fox' });
+  await phone.tapButton('Visiting:');
+  await phone.chooseSearchResult(MAIN_MEMBER.name);
+  await phone.getButton('Check in and notify').waitFor();
+  await phone.takeScreenshots('desk-walk-in');
 });

@@ -1,4 +1,4 @@
-const { MAIN_MEMBER, STAFF, callApi, createMember } = require('../support/api');
+const { STAFF, callApi, createMember } = require('../support/api');
 const { test } = require('../support/fixtures');
 const {
   createMailNotice,
@@ -13,26 +13,6 @@ let phone;
 test.beforeEach(async ({ openPhone }) => {
   phone = await openPhone(STAFF);
   await phone.openTab('Desk');
-});
-
-test('log call', async () => {
-  // The demo booking starts at 11:00, later than the test clock.
-  await phone.page.route('**/call-context', async route => {
-    const response = await route.fetch();
-    const location = { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' };
-    await route.fulfill({
-      response,
-      json: { ...(await response.json()), location },
-    });
-  });
-  await phone.tapButton('Log call');
-  await phone.tapButton('Member:');
-  await phone.takeScreenshots('inbox-desk-member-picker');
-  await phone.tapButton('Close');
-  await phone.chooseMember(MAIN_MEMBER);
-  await phone.takeScreenshots('inbox-desk-log-call');
-  await phone.tapButton('Save and notify');
-  await phone.takeScreenshots('inbox-desk-log-call-errors');
 });
 
 test('call log', async () => {
