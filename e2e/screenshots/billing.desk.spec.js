@@ -12,7 +12,7 @@ test('invoice list and export', async ({ openPhone }) => {
   await phone.openTab('Desk');
   await phone.tapButton('Invoices');
   await phone.takeScreenshots('billing-desk-invoices');
-  await phone.chooseOption('Overpaid');
+  await phone.page.getByRole('searchbox').last().fill('No such invoice');
   await phone.takeScreenshots('billing-desk-invoices-empty');
   await phone.goBack();
   await phone.tapButton('Export');

@@ -1,4 +1,4 @@
-// These states are stubbed: they need a late charge, or would show in the other screenshots.
+// These states are stubbed: they would show in the other screenshots.
 const { MAIN_MEMBER, STAFF } = require('../support/api');
 const { openInvoice } = require('../support/billingSteps');
 const { test } = require('../support/fixtures');
@@ -43,31 +43,6 @@ function patchResponses(phone, url, buildOverrides) {
   });
 }
 
-function buildOverpayment({ id, total, currency }) {
-  const payments = [
-    ['card', 'ch_4F2A91', '2027-02-10T09:12:00-05:00'],
-    ['transfer', 'ACH 481207', '2027-02-09T12:00:00-05:00'],
-  ].map(([method, providerPaymentId, settledAt]) => ({
-    id: `${id}-${method}`,
-    amount: total,
-    currency,
-    method,
-    status: 'succeeded',
-    providerPaymentId,
-    settledAt,
-  }));
-  return {
-    status: 'paid',
-    balance: '0.00',
-    overpaidAmount: total,
-    voidedAt: null,
-    payments,
-    hasPendingPayment: false,
-    isVoidable: false,
-    reversiblePaymentIds: payments.map(payment => payment.id),
-  };
-}
-
 function applyExtremeValues(record) {
   return {
     ...record,
@@ -86,24 +61,6 @@ async function patchExtremeInvoices(phone) {
     ),
   }));
 }
-
-test('overpaid invoice', async ({ openPhone }) => {
-  const phone = await openPhone(MAIN_MEMBER);
-  await patchResponses(phone, INVOICE_URL, buildOverpayment);
-  await openInvoice(phone);
-  await phone.takeScreenshots('billing-overpaid');
-});
-
-test('overpaid invoice on Desk', async ({ openPhone }) => {
-  const phone = await openPhone(STAFF);
-  await patchResponses(phone, INVOICE_URL, buildOverpayment);
-  await phone.openTab('Desk');
-  await phone.tapButton('Invoices');
-  await phone.tapButton(/INV-/);
-  await phone.takeScreenshots('billing-overpaid-desk');
-  await phone.tapButton('Reverse: Card');
-  await phone.takeScreenshots('billing-overpaid-reverse');
-});
 
 test('seven-digit invoice', async ({ openPhone }) => {
   const phone = await openPhone(MAIN_MEMBER);

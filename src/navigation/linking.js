@@ -13,7 +13,7 @@ const TAB_PATHS = {
 const STACK_PATHS = Object.fromEntries(
   Object.entries(MEMBER_ROUTES)
     .filter(([, { path }]) => path)
-    .map(([name, { path }]) => [name, path]),
+    .map(([name, { path, alias }]) => [name, { path, alias }]),
 );
 
 // The default action reuses an open screen of the same name, which would keep another record's state.

@@ -60,7 +60,6 @@ it.each([
   ['Purchase order PO-77', { purchaseOrder: 'PO-77' }],
   ['Ana Díaz · February 2027', { lines: [buildFeeLine()] }],
   ['Dec 1, 2026', { issuedAt: '2026-12-01' }],
-  ['Overpaid by $150.80', { status: 'paid', overpaidAmount: '150.80' }],
   [
     'Voided Feb 3: Wrong period',
     {

@@ -18,7 +18,6 @@ export function buildInvoice(overrides) {
     paidAmount: '0.00',
     balance: '150.80',
     status: 'unpaid',
-    overpaidAmount: '0.00',
     voidedAt: null,
     voidReason: null,
     payments: [],
@@ -31,7 +30,6 @@ export function buildInvoice(overrides) {
 export function buildDeskInvoice(overrides) {
   return buildInvoice({
     member: buildMemberSummary(),
-    isOverpaid: false,
     remindedOn: null,
     resentOn: null,
     isVoidable: true,
@@ -44,6 +42,7 @@ export function buildStatement(invoices, overrides) {
   return {
     billingContacts: [],
     credit: '0.00',
+    deposit: '0.00',
     creditNotes: [],
     ...buildPage(invoices),
     ...ZERO_BALANCE,
@@ -59,6 +58,9 @@ export function buildCreditNote(overrides) {
     companyId: 'company-1',
     billToCompany: 'Northlight',
     issuedAt: '2027-02-03',
+    invoiceId: null,
+    invoiceNumber: null,
+    reason: null,
     pdfUrl: '/credit-notes/credit-note-1/pdf',
     ...overrides,
   };
@@ -68,7 +70,9 @@ export function buildPayment(overrides) {
   return {
     id: 'payment-1',
     invoiceId: 'invoice-1',
+    movementId: 'movement-1',
     amount: '150.80',
+    excessAmount: '0.00',
     currency: 'USD',
     method: 'card',
     status: 'succeeded',
@@ -78,6 +82,34 @@ export function buildPayment(overrides) {
     createdAt: '2027-02-10T09:41:00-05:00',
     settledAt: '2027-02-10T09:41:02-05:00',
     reversedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildAllocation(overrides) {
+  return {
+    invoiceId: 'invoice-1',
+    invoiceNumber: 'INV-00142',
+    periodStart: '2027-02-01',
+    periodEnd: '2027-02-28',
+    amount: '150.80',
+    ...overrides,
+  };
+}
+
+export function buildMovement(overrides) {
+  return {
+    id: 'movement-1',
+    companyId: 'company-1',
+    kind: 'payment',
+    amount: '150.80',
+    currency: 'USD',
+    method: 'transfer',
+    reference: 'TR-88214',
+    occurredAt: '2027-02-10T09:41:00-05:00',
+    reversedAt: null,
+    allocations: [buildAllocation()],
+    creditAmount: '0.00',
     ...overrides,
   };
 }

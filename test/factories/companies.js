@@ -80,6 +80,7 @@ export function buildCompany(overrides) {
     note: null,
     createdAt: '2025-03-01T09:00:00-05:00',
     credit: '0.00',
+    deposit: '0.00',
     members: [buildCompanyMember()],
     subscriptions: [buildSubscription()],
     pendingItems: [buildPendingItem()],

@@ -1,5 +1,6 @@
 export function buildInvoiceLine(overrides) {
   return {
+    id: null,
     kind: 'typed',
     detail: null,
     description: 'Day office',

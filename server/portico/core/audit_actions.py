@@ -26,7 +26,6 @@ class AuditAction(StrEnum):
     MOVEMENT_RECORDED = auto()
     MOVEMENT_REVERSED = auto()
     PAYMENT_RECORDED = auto()
-    PAYMENT_REVERSED = auto()
     REMINDER_SENT = auto()
     SUGGESTION_DISMISSED = auto()
 

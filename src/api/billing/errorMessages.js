@@ -8,16 +8,25 @@ export const BILLING_MESSAGES = {
   card_form_unavailable:
     "The card provider isn't answering. Try again in a moment.",
   amount_exceeds_balance: "That's more than the amount due",
+  amount_exceeds_credit: "That's more than the company's credit",
+  amount_exceeds_deposit: "That's more than the deposit held",
+  credit_already_refunded:
+    'Some of this money has been refunded. Reverse that refund first.',
+  deposit_already_released:
+    'This deposit has been released. Reverse the release first.',
+  credit_note_too_large: "That's more than is left to credit",
+  invoice_not_creditable: "This invoice is void, so it can't be credited.",
+  payment_date_too_early: "That's more than 60 days before the invoice",
   future_payment_date: 'Choose today or an earlier date',
-  payment_not_reversible:
-    'This payment is already reversed, or no longer can be.',
-  invoice_not_voidable: 'This invoice has a payment or is already void.',
   invoice_void: "This invoice is void, so it can't be sent again.",
   already_reminded: 'A reminder already went out today. Try again tomorrow.',
   already_resent: 'This invoice was already resent today. Try again tomorrow.',
   nothing_overdue: 'This company no longer has an overdue invoice.',
   no_billing_recipient:
     'Nothing was sent: this company has no billing contact or billing e-mail. Add one on its page.',
+  payment_not_reversible: 'This has already been reversed.',
+  invoice_not_voidable:
+    'This invoice has a payment or a credit note, or is already void.',
   negative_total:
     "The discounts are larger than the charges. The total can't be negative.",
   due_date_in_past: 'Choose today or a later date',

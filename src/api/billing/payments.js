@@ -61,5 +61,6 @@ export function usePayment(paymentId) {
   return useApiQuery({
     queryKey: [...PAYMENTS_KEY, paymentId],
     request: { url: `/payments/${paymentId}` },
+    enabled: Boolean(paymentId),
   });
 }

@@ -26,7 +26,8 @@ export const BILLING_ROUTES = {
   Receipt: {
     screen: ReceiptScreen,
     title: 'Receipt',
-    path: 'payments/:paymentId',
+    path: 'money-movements/:movementId',
+    alias: ['payments/:paymentId'],
   },
 };
 

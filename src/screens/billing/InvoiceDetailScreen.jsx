@@ -4,7 +4,6 @@ import { useCenter } from '../../api/dashboards/home';
 import DownloadPdfButton from '../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../components/billing/invoices/InvoiceChargesCard';
 import InvoiceSummaryCard from '../../components/billing/invoices/InvoiceSummaryCard';
-import OverpaidCallout from '../../components/billing/invoices/OverpaidCallout';
 import PaymentHistory from '../../components/billing/payments/PaymentHistory';
 import PendingPaymentCallout from '../../components/billing/payments/PendingPaymentCallout';
 import QueryContent from '../../components/layout/QueryContent';
@@ -60,10 +59,6 @@ export default function InvoiceDetailScreen({ navigation, route }) {
               companyName={invoice.billToCompany}
             />
             {invoice.hasPendingPayment && <PendingPaymentCallout />}
-            <OverpaidCallout
-              invoice={invoice}
-              message="Ask reception about a refund."
-            />
             {isOpen && (transferInstructions || !acceptsCards) && (
               <Callout
                 tone="info"

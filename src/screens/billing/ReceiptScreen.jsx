@@ -1,12 +1,9 @@
-import { useInvoice } from '../../api/billing/invoices';
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useMovement } from '../../api/billing/moneyMovements';
 import { usePayment } from '../../api/billing/payments';
-import { useHome } from '../../api/dashboards/home';
-import DownloadPdfButton from '../../components/billing/invoices/DownloadPdfButton';
-import {
-  PAYMENT_METHODS,
-  formatPaymentDate,
-  getPaymentOutcome,
-} from '../../components/billing/payments/paymentLabels';
+import { getMovementTitle } from '../../components/billing/movements/movementLabels';
+import { PAYMENT_METHODS } from '../../components/billing/payments/paymentLabels';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Amount from '../../components/ui/Amount';
@@ -14,66 +11,51 @@ import Button from '../../components/ui/Button';
 import DetailRow from '../../components/ui/DetailRow';
 import IconHeading from '../../components/ui/IconHeading';
 import RowGroup from '../../components/ui/RowGroup';
-import Text from '../../components/ui/Text';
 import { formatDate } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 
+/** Takes a `movementId`, or the `paymentId` of one of the movement's payments. */
 export default function ReceiptScreen({ navigation, route }) {
   const paymentQuery = usePayment(route.params.paymentId);
-  const invoice = useInvoice(paymentQuery.data?.invoiceId).data;
+  const movementId = route.params.movementId ?? paymentQuery.data?.movementId;
+  const movementQuery = useMovement(movementId);
   return (
-    <Screen
-      footer={
-        <>
-          {invoice && <DownloadPdfButton invoice={invoice} />}
-          <Button title="Done" onPress={navigation.goBack} />
-        </>
-      }
-    >
-      <QueryContent query={paymentQuery}>
-        {payment => <Receipt payment={payment} invoice={invoice} />}
+    <Screen footer={<Button title="Done" onPress={navigation.goBack} />}>
+      <QueryContent query={paymentQuery.isError ? paymentQuery : movementQuery}>
+        {movement => <Receipt movement={movement} />}
       </QueryContent>
     </Screen>
   );
 }
 
-function describeOutcome({ status, reversedAt }) {
-  if (reversedAt) return `Reception reversed it on ${formatDate(reversedAt)}.`;
-  if (status === 'pending') return "There's no need to pay again.";
-  return status === 'failed'
-    ? "You weren't charged."
-    : 'We e-mailed you a copy.';
-}
-
-function Receipt({ payment, invoice }) {
-  const { balance } = useHome().data;
-  const { label, tone, icon } = getPaymentOutcome(payment);
+function Receipt({ movement }) {
+  const { amount, currency, method, reference, reversedAt } = movement;
   return (
     <>
-      <IconHeading icon={icon} tone={tone} filled title={`Payment ${label}`}>
-        <Amount
-          amount={payment.amount}
-          currency={payment.currency}
-          align="center"
-        />
-        <Text color="textMuted" align="center">
-          {describeOutcome(payment)}
-        </Text>
+      <IconHeading
+        icon={reversedAt ? Undo2 : Check}
+        tone={reversedAt ? 'neutral' : 'success'}
+        filled
+        title={getMovementTitle(movement)}
+      >
+        <Amount amount={amount} currency={currency} align="center" />
       </IconHeading>
       <RowGroup>
-        {invoice && <DetailRow label="Invoice" value={invoice.number} />}
-        <DetailRow label="Date" value={formatPaymentDate(payment)} />
         <DetailRow
-          label="Method"
-          value={PAYMENT_METHODS[payment.method].label}
+          label="Date"
+          value={formatDate(movement.occurredAt, 'MMM d, yyyy')}
         />
-        {payment.providerPaymentId && (
-          <DetailRow label="Reference" value={payment.providerPaymentId} />
+        {method && (
+          <DetailRow label="Method" value={PAYMENT_METHODS[method].label} />
         )}
-        <DetailRow
-          label="Balance now"
-          value={formatMoney(balance, payment.currency)}
-        />
+        {reference && <DetailRow label="Reference" value={reference} />}
+        {movement.allocations.map(allocation => (
+          <DetailRow
+            key={allocation.invoiceId}
+            label={allocation.invoiceNumber}
+            value={formatMoney(allocation.amount, currency)}
+          />
+        ))}
       </RowGroup>
     </>
   );

@@ -20,6 +20,7 @@ beforeEach(() => {
         causes: [{ reason: 'end_date_passed', memberName: 'Maya Okafor' }],
         balance: '150.80',
         credit: '12.00',
+        deposit: '0.00',
       },
     ]),
   );

@@ -74,12 +74,6 @@ describe.each([
   });
 });
 
-it('shows the overpaid amount', async () => {
-  await renderInvoice({ status: 'paid', overpaidAmount: '50.00' });
-
-  expect(screen.getByText('Overpaid by $50.00')).toBeOnTheScreen();
-});
-
 it('reverses a payment after confirmation', async () => {
   const requests = mockResponse(reverseRoute, buildPayment());
   await openReverseDialog('cash');

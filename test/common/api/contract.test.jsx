@@ -36,6 +36,7 @@ const ROUTES_BY_DEEP_LINK = {
   guests: 'GET /guests',
   'invoices/{id}': 'GET /invoices/{id}',
   'mail-notices/{id}': 'GET /mail-notices/{id}',
+  'money-movements/{id}': 'GET /money-movements/{id}',
   'payments/{id}': 'GET /payments/{id}',
   'phone-messages/{id}': 'GET /phone-messages/{id}',
 };

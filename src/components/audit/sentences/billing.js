@@ -8,6 +8,12 @@ const PAYMENT_NOUNS = {
   transfer: 'transfer',
 };
 
+const MOVEMENT_PHRASES = {
+  deposit: 'deposit from',
+  deposit_release: 'deposit release for',
+  refund: 'refund to',
+};
+
 export const BILLING_SENTENCES = {
   billing_run_started: ({ newValues }, format) => ({
     text: 'started billing',
@@ -18,7 +24,7 @@ export const BILLING_SENTENCES = {
     text: 'issued credit note',
     name: newValues.number,
     suffix: `, ${format.money(newValues.total)}`,
-    details: [companyName],
+    details: [companyName, newValues.reason],
     link: {
       routeName: 'CreditNote',
       params: { creditNoteId: recordId },
@@ -37,14 +43,20 @@ export const BILLING_SENTENCES = {
     ...describeInvoice('voided', event, format),
     details: [event.newValues.voidReason],
   }),
-  payment_recorded: (event, format) =>
-    describePayment('recorded', event, format),
-  payment_reversed: (event, format) =>
-    describePayment('reversed', event, format),
   reminder_sent: (event) => ({
     text: 'sent a reminder for',
     name: event.invoiceNumber,
     details: [event.companyName],
+    link: buildInvoiceLink(event),
+  }),
+  movement_recorded: (event, format) =>
+    describeMovement('recorded', event, format),
+  movement_reversed: (event, format) =>
+    describeMovement('reversed', event, format),
+  payment_recorded: (event, format) => ({
+    text: `recorded ${describeMoney(event.newValues, format)}`,
+    name: event.companyName,
+    details: [event.invoiceNumber],
     link: buildInvoiceLink(event),
   }),
   suggestion_dismissed: () => ({ text: 'dismissed a possibly missing charge' }),
@@ -59,12 +71,19 @@ function describeInvoice(verb, event, format) {
   };
 }
 
-function describePayment(verb, event, format) {
-  const { amount, method } = event.newValues;
+function describeMovement(verb, { newValues, companyName, recordId }, format) {
   return {
-    text: `${verb} a ${format.money(amount)} ${PAYMENT_NOUNS[method] ?? 'payment'} from`,
-    name: event.companyName,
-    details: [event.invoiceNumber],
-    link: buildInvoiceLink(event),
+    text: `${verb} ${describeMoney(newValues, format)}`,
+    name: companyName,
+    link: {
+      routeName: 'Receipt',
+      params: { movementId: recordId },
+      permission: 'billing',
+    },
   };
+}
+
+function describeMoney({ kind, amount, method }, format) {
+  const phrase = MOVEMENT_PHRASES[kind] ?? `${PAYMENT_NOUNS[method]} from`;
+  return `a ${format.money(amount)} ${phrase}`;
 }

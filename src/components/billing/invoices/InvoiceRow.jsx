@@ -25,9 +25,7 @@ export default function InvoiceRow({ invoice, company, onPress }) {
           <Text variant="rowTitle">
             {formatMoney(invoice.total, invoice.currency)}
           </Text>
-          <InvoiceStatusBadge
-            status={invoice.isOverpaid ? 'overpaid' : invoice.status}
-          />
+          <InvoiceStatusBadge status={invoice.status} />
         </Column>
       }
       onPress={onPress}

@@ -4,7 +4,6 @@ const BADGES_BY_STATUS = {
   unpaid: { label: 'Unpaid', tone: 'neutral' },
   overdue: { label: 'Overdue', tone: 'error' },
   paid: { label: 'Paid', tone: 'success' },
-  overpaid: { label: 'Overpaid', tone: 'info' },
   void: { label: 'Void', tone: 'neutral' },
 };
 

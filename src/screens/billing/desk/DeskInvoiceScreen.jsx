@@ -7,7 +7,6 @@ import CompanyLinkCard from '../../../components/billing/invoices/CompanyLinkCar
 import DownloadPdfButton from '../../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../../components/billing/invoices/InvoiceChargesCard';
 import InvoiceSummaryCard from '../../../components/billing/invoices/InvoiceSummaryCard';
-import OverpaidCallout from '../../../components/billing/invoices/OverpaidCallout';
 import PaymentHistory from '../../../components/billing/payments/PaymentHistory';
 import ReversePaymentDialog from '../../../components/billing/payments/ReversePaymentDialog';
 import QueryContent from '../../../components/layout/QueryContent';
@@ -93,10 +92,6 @@ export default function DeskInvoiceScreen({ navigation, route }) {
                 message="You can change this invoice again once the bank answers."
               />
             )}
-            <OverpaidCallout
-              invoice={invoice}
-              message="A card payment arrived late. Refund the extra payment, then reverse it below."
-            />
             <PaymentHistory
               payments={invoice.payments}
               getAction={getPaymentAction}

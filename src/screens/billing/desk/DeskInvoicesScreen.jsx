@@ -20,7 +20,6 @@ const STATUSES = [
   { value: 'open', label: 'Unpaid' },
   { value: 'overdue', label: 'Overdue' },
   { value: 'paid', label: 'Paid' },
-  { value: 'overpaid', label: 'Overpaid' },
   { value: 'void', label: 'Void' },
 ];
 
