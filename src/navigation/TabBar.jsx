@@ -4,14 +4,17 @@ import CountBadge from '../components/ui/CountBadge';
 import Icon from '../components/ui/Icon';
 import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
+import { useToastClearance } from '../hooks/useToastClearance';
 import { createStyleHook } from '../theme';
-import { radii, sizes, spacing } from '../theme/metrics';
+import { READABLE_COLUMN, radii, sizes, spacing } from '../theme/metrics';
 
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const updateToastClearance = useToastClearance();
   return (
     <View
       role="tablist"
+      onLayout={updateToastClearance}
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom, spacing.sm) },
@@ -81,6 +84,7 @@ function Tab({ name, icon, count, countLabel, isSelected, onPress }) {
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   bar: {
+    ...READABLE_COLUMN,
     flexDirection: 'row',
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.xs,

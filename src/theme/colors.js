@@ -8,9 +8,10 @@ const sharedColors = {
   onGradient: '#ffffff',
   // The page of a PDF, in both themes.
   paper: '#ffffff',
-  gradientMotif: 'rgba(255, 255, 255, 0.14)',
+  gradientMotif: 'rgba(255, 255, 255, 0.11)',
   // Text and icons on a white element that sits on the gradient.
   brand: brand.color,
+  brandAlert: '#9f1239',
 };
 
 export const lightColors = {
@@ -34,6 +35,7 @@ export const lightColors = {
   info: '#1d4ed8',
   infoContainer: '#dbeafe',
   backdrop: 'rgba(15, 23, 42, 0.45)',
+  ripple: 'rgba(15, 23, 42, 0.12)',
 };
 
 export const darkColors = {
@@ -57,12 +59,12 @@ export const darkColors = {
   info: '#93c5fd',
   infoContainer: '#172a4d',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  ripple: 'rgba(255, 255, 255, 0.16)',
 };
 
 export const gradients = {
-  full: brand.gradient,
-  violet: brand.gradient.slice(0, 2),
-  teal: brand.gradient.slice(1),
+  brand: brand.gradient,
+  alert: ['#be123c', '#b3194f', '#86198f'],
 };
 
 export const lightShadows = {
@@ -70,6 +72,7 @@ export const lightShadows = {
   // Falls only below a row, so that it does not tint the row above.
   lastRow: '0 10px 14px -6px rgba(100, 80, 220, 0.08)',
   raised: '0 8px 16px rgba(100, 80, 220, 0.24)',
+  alert: '0 8px 16px rgba(190, 18, 60, 0.24)',
   tabBar: '0 -4px 16px rgba(15, 23, 42, 0.07)',
 };
 

@@ -64,6 +64,13 @@ export const sizes = {
   suggestionClearance: 104,
 };
 
+/** The style that centers content on a screen wider than a phone. */
+export const READABLE_COLUMN = {
+  width: '100%',
+  maxWidth: 640,
+  alignSelf: 'center',
+};
+
 export const opacities = { pressed: 0.65, disabled: 0.5 };
 
 // The cap on text scaling where the container cannot grow, such as a tab or a badge.

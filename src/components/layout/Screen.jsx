@@ -4,9 +4,10 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../stores/connectivityStore';
 import { createStyleHook } from '../../theme';
-import { sizes, spacing } from '../../theme/metrics';
+import { READABLE_COLUMN } from '../../theme/metrics';
 import { DataAgeContext, useOldestUpdate } from './dataAge';
 import FixedHeader from './FixedHeader';
+import Footer from './Footer';
 import { FooterHeightContext } from './footerHeight';
 import OfflineBanner from './OfflineBanner';
 
@@ -31,17 +32,7 @@ export default function Screen({ header, footer, style, children }) {
       </DataAgeContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={({ nativeEvent }) =>
-              setFooterHeight(nativeEvent.layout.height - insets.bottom)
-            }
-            style={[
-              styles.footer,
-              { paddingBottom: insets.bottom + spacing.md },
-            ]}
-          >
-            {footer}
-          </View>
+          <Footer onHeightChange={setFooterHeight}>{footer}</Footer>
         </KeyboardStickyView>
       )}
     </View>
@@ -49,13 +40,5 @@ export default function Screen({ header, footer, style, children }) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  footer: {
-    gap: spacing.md,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    borderTopWidth: sizes.border,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
+  screen: { ...READABLE_COLUMN, flex: 1, backgroundColor: colors.background },
 }));

@@ -2,7 +2,7 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../../theme/metrics';
+import { READABLE_COLUMN, sizes, spacing } from '../../theme/metrics';
 import { FooterHeightContext } from './footerHeight';
 
 /** Returns the padding of a screen's scrolling content. */
@@ -42,5 +42,5 @@ export default function ScrollContent({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { ...READABLE_COLUMN, flexGrow: 1 },
 });

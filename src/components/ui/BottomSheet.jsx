@@ -8,7 +8,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme';
-import { radii, sizes, spacing } from '../../theme/metrics';
+import { READABLE_COLUMN, radii, sizes, spacing } from '../../theme/metrics';
 import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
@@ -91,6 +91,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
+    ...READABLE_COLUMN,
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

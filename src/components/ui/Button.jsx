@@ -12,6 +12,7 @@ const CONTENT_COLORS = {
   text: 'primary',
   danger: 'error',
   inverse: 'brand',
+  inverseAlert: 'brandAlert',
 };
 
 /** `children` follow the title. While `loading`, the button shows a spinner and ignores taps. */
@@ -83,6 +84,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
   },
   danger: { backgroundColor: colors.errorContainer },
   inverse: { backgroundColor: colors.onGradient },
+  inverseAlert: { backgroundColor: colors.onGradient },
   muted: { backgroundColor: colors.surfaceMuted, boxShadow: 'none' },
   faded: { opacity: opacities.disabled },
 }));

@@ -3,7 +3,7 @@ import { Keyboard, ScrollView } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyleHook } from '../../theme';
-import { radii, spacing } from '../../theme/metrics';
+import { READABLE_COLUMN, radii, spacing } from '../../theme/metrics';
 import Button from './Button';
 import Column from './Column';
 import ErrorCallout from './ErrorCallout';
@@ -29,6 +29,7 @@ export default function ConfirmDialog({
         visible
         dismissable={closesOnBackdrop}
         onDismiss={onClose}
+        style={styles.frame}
         contentContainerStyle={styles.dialog}
       >
         <ScrollView role="alertdialog" contentContainerStyle={styles.content}>
@@ -48,9 +49,10 @@ export default function ConfirmDialog({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  frame: { paddingHorizontal: spacing.lg },
   dialog: {
+    ...READABLE_COLUMN,
     maxHeight: '90%',
-    marginHorizontal: spacing.lg,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },

@@ -7,12 +7,13 @@ import { radii, spacing } from '../../theme/metrics';
 
 const GRADIENT_START = { x: 0, y: 0.2 };
 const GRADIENT_END = { x: 1, y: 0.8 };
-const RISING_ARCHES_PATH =
-  'M0 130V92a22 22 0 0 1 44 0v38ZM56 130V58a22 22 0 0 1 44 0v72ZM112 130V22a22 22 0 0 1 44 0v108Z';
+const NESTED_ARCHES_PATH =
+  'M7 130V92a92 92 0 0 1 184 0v38M31 130V92a68 68 0 0 1 136 0v38M55 130V92a44 44 0 0 1 88 0v38M79 130V92a20 20 0 0 1 40 0v38';
+const ARCH_STROKE_WIDTH = 13;
 
-/** The brand's gradient with its motif of rising arches. */
+/** A gradient of the theme, with the motif of nested arches at its right edge. */
 export default function GradientSurface({
-  gradient = 'full',
+  tone = 'brand',
   style,
   motifStyle,
   children,
@@ -20,9 +21,9 @@ export default function GradientSurface({
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={[styles.surface, style]}>
+    <View style={[styles.surface, tone === 'alert' && styles.alert, style]}>
       <LinearGradient
-        colors={gradients[gradient]}
+        colors={gradients[tone]}
         start={GRADIENT_START}
         end={GRADIENT_END}
         style={StyleSheet.absoluteFill}
@@ -31,10 +32,15 @@ export default function GradientSurface({
         <Svg
           width="100%"
           height="100%"
-          viewBox="0 0 156 130"
+          viewBox="0 -7 160 137"
           preserveAspectRatio="xMaxYMax meet"
         >
-          <Path d={RISING_ARCHES_PATH} fill={colors.gradientMotif} />
+          <Path
+            d={NESTED_ARCHES_PATH}
+            fill="none"
+            stroke={colors.gradientMotif}
+            strokeWidth={ARCH_STROKE_WIDTH}
+          />
         </Svg>
       </View>
       {children}
@@ -49,11 +55,12 @@ const useStyles = createStyleHook(({ shadows }) => ({
     overflow: 'hidden',
     boxShadow: shadows.raised,
   },
+  alert: { boxShadow: shadows.alert },
   motif: {
     position: 'absolute',
-    top: spacing.field,
-    right: spacing.card,
+    top: -spacing.gutter,
+    right: 0,
     bottom: 0,
-    width: '48%',
+    width: '60%',
   },
 }));

@@ -7,6 +7,9 @@ import {
   typography,
 } from '../../theme/typography';
 
+// An amount of money on its own, such as -$1,200.00 or CHF 12.00.
+const AMOUNT_PATTERN = /^[+−-]?([A-Z]{3}\s|[A-Z]{0,2}[^\w\s-])[\d.,]+$/;
+
 /**
  * `variant`, `color` and `weight` name entries of the theme's typography, colors and fontFamilies.
  * `compact` text grows less with the phone's text size, for places that cannot grow.
@@ -33,6 +36,7 @@ export default function Text({
         typography[variant],
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
+        isAmount(props.children) && styles.tabular,
         style,
       ]}
       {...props}
@@ -40,7 +44,12 @@ export default function Text({
   );
 }
 
+function isAmount(content) {
+  return typeof content === 'string' && AMOUNT_PATTERN.test(content);
+}
+
 const styles = StyleSheet.create({
   // Lets text wrap inside a row.
   text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
 });

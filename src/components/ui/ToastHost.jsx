@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
+import { useBottomBarStore } from '../../stores/bottomBarStore';
 import { createStyleHook } from '../../theme';
-import { radii, sizes, spacing } from '../../theme/metrics';
+import { READABLE_COLUMN, radii, sizes, spacing } from '../../theme/metrics';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -21,11 +23,20 @@ const TOAST_TYPES = {
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const barHeight = useBottomBarStore(state => state.height);
   return (
     <ToastMessage
       config={TOAST_TYPES}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      topOffset={insets.top + spacing.sm}
+      position="bottom"
+      bottomOffset={
+        Math.max(keyboardHeight, insets.bottom) +
+        Math.max(barHeight - insets.bottom, 0) +
+        spacing.md
+      }
+      // The library avoids the keyboard only on iOS, and ignores a footer above it.
+      avoidKeyboard={false}
     />
   );
 }
@@ -56,9 +67,9 @@ function ToastCard({ icon, message, onUndo }) {
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
-  // Narrow enough to leave the header's back button uncovered.
   card: {
-    maxWidth: '72%',
+    maxWidth: READABLE_COLUMN.maxWidth,
+    marginHorizontal: spacing.gutter,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
     borderRadius: radii.button,

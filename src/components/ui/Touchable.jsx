@@ -1,7 +1,10 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { useIsOnline } from '../../stores/connectivityStore';
 import { recordTap, useIsTapGuarded } from '../../stores/tapGuardStore';
+import { useTheme } from '../../theme';
 import { opacities } from '../../theme/metrics';
+
+const HAS_RIPPLE = Platform.OS === 'android';
 
 /** The one mechanism that disables an action offline: a control sets `requiresConnection`. */
 export function useIsDisabled({
@@ -25,6 +28,7 @@ export default function Touchable({
   disabledStyle = styles.disabled,
   ...props
 }) {
+  const { colors } = useTheme();
   const isDisabled = useIsDisabled({ disabled, requiresConnection });
   const isGuarded = useIsTapGuarded(isAction);
 
@@ -38,9 +42,11 @@ export default function Touchable({
       role="button"
       disabled={isDisabled || isGuarded}
       onPress={handlePress}
+      android_ripple={{ color: colors.ripple, foreground: true }}
       style={({ pressed }) => [
+        StyleSheet.flatten(style)?.borderRadius > 0 && styles.rounded,
         style,
-        pressed && styles.pressed,
+        pressed && !HAS_RIPPLE && styles.pressed,
         isDisabled && disabledStyle,
       ]}
       {...props}
@@ -49,6 +55,8 @@ export default function Touchable({
 }
 
 const styles = StyleSheet.create({
+  // The ripple is a rectangle unless its view clips it.
+  rounded: { overflow: 'hidden' },
   pressed: { opacity: opacities.pressed },
   disabled: { opacity: opacities.disabled },
 });

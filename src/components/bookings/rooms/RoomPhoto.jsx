@@ -20,7 +20,7 @@ export default function RoomPhoto({ room, variant }) {
       />
     );
   return (
-    <LinearGradient colors={gradients.full} style={style}>
+    <LinearGradient colors={gradients.brand} style={style}>
       <Icon
         icon={DoorOpen}
         color="onGradient"
