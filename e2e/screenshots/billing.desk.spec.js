@@ -33,12 +33,14 @@ test('record, reverse and void', async ({ openPhone }) => {
   await phone.tapButton('Reverse:');
   await phone.takeScreenshots('billing-desk-reverse');
   await phone.tapButton('Reverse payment');
+  await phone.tapButton('More actions');
   await phone.tapButton('Void invoice');
   await phone.fillFields({ Reason: 'Billed to the wrong company' });
   await phone.takeScreenshots('billing-desk-void');
   await phone.tapButton('Void INV-');
   await phone.getText(/^Voided/).scrollIntoViewIfNeeded();
   await phone.takeScreenshots('billing-desk-invoice-void');
+  await phone.tapButton('More actions');
   await phone.tapButton('Correct and reissue');
   await phone.takeScreenshots('billing-desk-reissue');
 });

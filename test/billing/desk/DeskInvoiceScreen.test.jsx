@@ -19,6 +19,12 @@ async function renderInvoice(overrides) {
   return result;
 }
 
+async function openMenu(overrides) {
+  const result = await renderInvoice(overrides);
+  await pressButton('More actions');
+  return result;
+}
+
 async function openReverseDialog(method) {
   await renderInvoice({
     payments: [buildPayment({ method })],
@@ -40,11 +46,11 @@ it('shows the loaded content', async () => {
 });
 
 describe.each([
-  ['Record payment', 'RecordPayment'],
-  ['Void invoice', 'VoidInvoice'],
-])('%s', (name, routeName) => {
+  ['Record payment', 'RecordPayment', renderInvoice],
+  ['Void invoice', 'VoidInvoice', openMenu],
+])('%s', (name, routeName, showAction) => {
   it('opens its form', async () => {
-    const { navigations } = await renderInvoice();
+    const { navigations } = await showAction();
 
     await pressButton(name);
 
@@ -53,20 +59,20 @@ describe.each([
     ]);
   });
 
-  it('is hidden on a paid invoice', async () => {
-    await renderInvoice({ status: 'paid', isVoidable: false });
+  it('is hidden on a void invoice', async () => {
+    await showAction({ status: 'void', isVoidable: false });
 
     expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen();
   });
 
   it('is disabled while a card payment is pending', async () => {
-    await renderInvoice({ hasPendingPayment: true });
+    await showAction({ hasPendingPayment: true });
 
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
   it('is disabled offline', async () => {
-    await renderInvoice();
+    await showAction();
 
     setOffline();
 
@@ -94,9 +100,7 @@ it('explains a refused reversal', async () => {
   await pressButton('Reverse payment');
 
   expect(
-    await screen.findByText(
-      'This payment is already reversed, or no longer can be.',
-    ),
+    await screen.findByText('This has already been reversed.'),
   ).toBeOnTheScreen();
 });
 
@@ -109,7 +113,6 @@ it('warns that reversing a card payment refunds nothing', async () => {
 it.each([
   ['Fieldnote', 'DeskCompany', { companyId: 'company-1' }],
   [/See usage/, 'DeskUsageEntries', { companyId: 'company-1' }],
-  ['Correct and reissue', 'ReissueInvoice', params],
 ])(
   'navigates from %s on a void invoice to %s',
   async (buttonName, name, expectedParams) => {
@@ -124,8 +127,16 @@ it.each([
   },
 );
 
+it('offers to reissue a void invoice', async () => {
+  const { navigations } = await openMenu({ status: 'void' });
+
+  await pressButton('Correct and reissue');
+
+  expect(navigations).toEqual([{ name: 'ReissueInvoice', params }]);
+});
+
 it('offers no reissue of an opening balance', async () => {
-  await renderInvoice({
+  await openMenu({
     status: 'void',
     lines: [buildInvoiceLine({ kind: 'opening_balance' })],
   });

@@ -1,11 +1,11 @@
 import Banknote from 'lucide-react-native/icons/banknote';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import { useState } from 'react';
 import { useDeskInvoice } from '../../../api/billing/deskInvoices';
 import HistorySection from '../../../components/audit/HistorySection';
 import CompanyLinkCard from '../../../components/billing/invoices/CompanyLinkCard';
 import DownloadPdfButton from '../../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../../components/billing/invoices/InvoiceChargesCard';
+import InvoiceMenu from '../../../components/billing/invoices/InvoiceMenu';
 import InvoiceSummaryCard from '../../../components/billing/invoices/InvoiceSummaryCard';
 import PaymentHistory from '../../../components/billing/payments/PaymentHistory';
 import ReversePaymentDialog from '../../../components/billing/payments/ReversePaymentDialog';
@@ -16,11 +16,7 @@ import Callout from '../../../components/ui/Callout';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import Skeleton from '../../../components/ui/Skeleton';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
-import {
-  getBilledCompany,
-  isInvoiceOpen,
-  isInvoiceReissuable,
-} from '../../../lib/invoices';
+import { getBilledCompany, isInvoiceOpen } from '../../../lib/invoices';
 import { sizes } from '../../../theme/metrics';
 
 export default function DeskInvoiceScreen({ navigation, route }) {
@@ -45,30 +41,17 @@ export default function DeskInvoiceScreen({ navigation, route }) {
     );
   }
 
-  function renderMainAction() {
-    if (isInvoiceOpen(invoice))
-      return (
-        <Button
-          title="Record payment"
-          icon={Banknote}
-          onPress={() => navigation.navigate('RecordPayment', { invoiceId })}
-          {...actionProps}
-        />
-      );
-    return (
-      isInvoiceReissuable(invoice) && (
-        <Button
-          title="Correct and reissue"
-          icon={FilePlus}
-          onPress={() => navigation.navigate('ReissueInvoice', { invoiceId })}
-          {...actionProps}
-        />
-      )
-    );
-  }
+  const recordButton = invoice && isInvoiceOpen(invoice) && (
+    <Button
+      title="Record payment"
+      icon={Banknote}
+      onPress={() => navigation.navigate('RecordPayment', { invoiceId })}
+      {...actionProps}
+    />
+  );
 
   return (
-    <Screen footer={invoice && renderMainAction()}>
+    <Screen footer={recordButton}>
       <QueryContent
         query={invoiceQuery}
         skeleton={
@@ -108,19 +91,10 @@ export default function DeskInvoiceScreen({ navigation, route }) {
             />
             <HistorySection record={{ invoiceId }} />
             <DownloadPdfButton invoice={invoice} />
-            {invoice.isVoidable && (
-              <Button
-                title="Void invoice"
-                variant="danger"
-                onPress={() =>
-                  navigation.navigate('VoidInvoice', { invoiceId })
-                }
-                {...actionProps}
-              />
-            )}
           </>
         )}
       </QueryContent>
+      {invoice && <InvoiceMenu invoice={invoice} />}
       {paymentToReverse && (
         <ReversePaymentDialog
           payment={paymentToReverse}

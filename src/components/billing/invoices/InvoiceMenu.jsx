@@ -1,0 +1,31 @@
+import Ban from 'lucide-react-native/icons/ban';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import { isInvoiceReissuable } from '../../../lib/invoices';
+import ScreenMenu from '../../layout/ScreenMenu';
+
+export default function InvoiceMenu({ invoice }) {
+  const actions = [
+    isInvoiceReissuable(invoice) && {
+      title: 'Correct and reissue',
+      icon: FilePlus,
+      routeName: 'ReissueInvoice',
+    },
+    invoice.isVoidable && {
+      title: 'Void invoice',
+      subtitle: invoice.hasPendingPayment
+        ? 'Not while a card payment is pending'
+        : 'Cancel it, so that it can be reissued',
+      icon: Ban,
+      tone: 'error',
+      disabled: invoice.hasPendingPayment,
+      routeName: 'VoidInvoice',
+    },
+  ];
+  return (
+    <ScreenMenu
+      title={invoice.number}
+      actions={actions}
+      params={{ invoiceId: invoice.id }}
+    />
+  );
+}
