@@ -1,6 +1,15 @@
-import { formatDate, getDatePart } from './dates';
+import {
+  countDaysBetween,
+  formatDate,
+  formatTime,
+  formatTimeRange,
+  getDatePart,
+  shiftDate,
+} from './dates';
+import { SLOT_DURATION_MS } from './slots';
+import { formatCount } from './text';
 
-const SLOT_DURATION_MS = 30 * 60_000;
+const DAYS_PER_WEEK = 7;
 
 /** Returns 'cancelled', 'finished', 'running' or 'upcoming'. `now` is a timestamp in milliseconds. */
 export function getBookingPhase(booking, now) {
@@ -29,4 +38,31 @@ export function listTakenDates(seriesPreview) {
 
 export function formatDateList(dates) {
   return dates.map(date => formatDate(date)).join(', ');
+}
+
+export function formatDuration(hours) {
+  return hours < 1 ? `${hours * 60} minutes` : formatCount(hours, 'hour');
+}
+
+/**
+ * Returns the first date, in whole weeks from the booking's own, on which its start time is still to come.
+ * `centerTime` is `YYYY-MM-DDTHH:mm`.
+ */
+export function getNextOccurrenceDate(booking, centerTime) {
+  const elapsedDayCount = Math.max(
+    0,
+    countDaysBetween(booking.start, centerTime),
+  );
+  const weekCount = Math.ceil(elapsedDayCount / DAYS_PER_WEEK);
+  const date = shiftDate(booking.start, weekCount * DAYS_PER_WEEK);
+  const hasPassed = `${date}T${formatTime(booking.start)}` <= centerTime;
+  return hasPassed ? shiftDate(date, DAYS_PER_WEEK) : date;
+}
+
+export function formatBlockRange({ start, end }) {
+  if (getDatePart(start) === getDatePart(end))
+    return formatTimeRange({ start, end });
+  return [start, end]
+    .map(instant => `${formatDate(instant)}, ${formatTime(instant)}`)
+    .join(' to ');
 }

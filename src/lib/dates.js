@@ -53,6 +53,12 @@ export function getMonthPeriod(date) {
   };
 }
 
+/** `month` is `YYYY-MM`. */
+export function listMonthDates(month) {
+  const length = endOfMonth(parseISO(month)).getDate();
+  return Array.from({ length }, (_, index) => shiftDate(month, index));
+}
+
 /** `pattern` is a date-fns pattern without time fields. `date` can also be a `YYYY-MM` month. */
 export function formatDate(date, pattern = 'MMM d') {
   return format(parseDate(date), pattern);

@@ -2,45 +2,71 @@
 // also has a `stage`: 'awaitingEnd', 'complete', or 'truncated' at the maximum length.
 import { formatTime } from './dates';
 
-/**
- * Combines the availability response into one room's day. `now` is a timestamp in milliseconds.
- * The slots of the booking with `movedBookingId` count as free.
- */
-export function buildRoomDay(availability, roomId, now, movedBookingId) {
+export const SLOT_DURATION_MS = 30 * 60_000;
+export const SLOTS_PER_HOUR = 2;
+
+/** Combines the availability response into one room's day. The slots of `movedBooking` count as free. */
+export function buildRoomDay(availability, roomId, now, movedBooking) {
   const roomRanges =
     availability.rooms.find(room => room.roomId === roomId)?.bookedRanges ?? [];
   const ranges = roomRanges.filter(
-    range => range.ownBookingId !== movedBookingId,
+    range =>
+      roomId !== movedBooking?.roomId || range.start !== movedBooking.start,
   );
-  const slots = availability.slots.map(slot => ({
-    ...slot,
-    status: getSlotStatus(slot, ranges, now),
-  }));
-  const bookedRanges = ranges
-    .filter(range => slots.some(slot => isOverlapping(slot, range)))
-    .map(range => clipRange(slots, range));
-  return { slots, bookedRanges, maxSlotCount: availability.maxSlotCount };
-}
-
-/** Limits a range, which can span several days, to the slots that it overlaps. */
-function clipRange(slots, range) {
-  const indexes = {
-    firstIndex: slots.findIndex(slot => isOverlapping(slot, range)),
-    lastIndex: slots.findLastIndex(slot => isOverlapping(slot, range)),
+  return {
+    ...applyBookedRanges(availability.slots, ranges, now),
+    maxSlotCount: availability.maxSlotCount,
   };
-  return { ...range, ...indexes, ...getSelectedRange({ slots }, indexes) };
 }
 
-function isOverlapping(first, second) {
-  return (
-    Date.parse(first.start) < Date.parse(second.end) &&
-    Date.parse(second.start) < Date.parse(first.end)
-  );
+/**
+ * Returns the `slots` with their status, and the `bookedRanges` limited to those slots, since a range
+ * can span several days. `now` is a timestamp in milliseconds.
+ */
+export function applyBookedRanges(daySlots, ranges, now) {
+  const bookedRanges = ranges
+    .map(range => ({ ...range, ...selectOverlappedSlots(daySlots, range) }))
+    .filter(range => countSlots(range) > 0)
+    .map(range => ({
+      ...range,
+      ...getSelectedRange({ slots: daySlots }, range),
+    }));
+  const slots = daySlots.map((slot, index) => ({
+    ...slot,
+    status: getSlotStatus(slot, index, bookedRanges, now),
+  }));
+  return { slots, bookedRanges };
 }
 
-function getSlotStatus(slot, bookedRanges, now) {
-  if (bookedRanges.some(range => isOverlapping(slot, range))) return 'booked';
+/** Returns the time from the first slot's start to `timestamp`, as a fractional number of slots. */
+export function getSlotOffset(slots, timestamp) {
+  return (timestamp - Date.parse(slots[0].start)) / SLOT_DURATION_MS;
+}
+
+function selectOverlappedSlots(slots, { start, end }) {
+  const startOffset = getSlotOffset(slots, Date.parse(start));
+  const endOffset = getSlotOffset(slots, Date.parse(end));
+  return {
+    firstIndex: Math.max(0, Math.floor(startOffset)),
+    lastIndex: Math.min(slots.length, Math.ceil(endOffset)) - 1,
+  };
+}
+
+function getSlotStatus(slot, index, bookedRanges, now) {
+  if (bookedRanges.some(range => containsIndex(range, index))) return 'booked';
   return Date.parse(slot.start) <= now ? 'past' : 'free';
+}
+
+/** Returns one selection for each run of consecutive free slots. */
+export function listFreeSelections({ slots }) {
+  const selections = [];
+  for (const [index, slot] of slots.entries()) {
+    if (slot.status !== 'free') continue;
+    const previous = selections.at(-1);
+    if (previous?.lastIndex === index - 1) previous.lastIndex = index;
+    else selections.push({ firstIndex: index, lastIndex: index });
+  }
+  return selections;
 }
 
 /** Selects from `anchorIndex` toward `targetIndex`, stopping at an unavailable slot or the maximum length. */

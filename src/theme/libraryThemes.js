@@ -33,6 +33,7 @@ export function buildCalendarTheme({ colors }) {
     dayTextColor: colors.text,
     todayTextColor: colors.primary,
     textDisabledColor: colors.inputBorder,
+    textInactiveColor: colors.textMuted,
     textSectionTitleColor: colors.textMuted,
     selectedDayBackgroundColor: colors.primary,
     selectedDayTextColor: colors.onPrimary,

@@ -13,6 +13,7 @@ export const spacing = {
 
 export const radii = {
   mark: 3,
+  boardTile: 8,
   input: 12,
   button: 14,
   card: 16,
@@ -51,6 +52,7 @@ export const sizes = {
   emptyState: 320,
   slot: 44,
   timeLabel: 50,
+  minBoardColumn: 72,
   sheetHandle: 40,
   sheetDismissDistance: 96,
   // The narrowest that a flexible cell gets before its row wraps.

@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, FollowingBookings, MonthOverage, MoveRequest, SeriesPreview, SeriesRequest } from '../schema' */
+/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, FollowingBookings, MovePreview, MoveRequest, SeriesPreview, SeriesRequest } from '../schema' */
 import {
   TRANSIENT_QUERY,
   useApiMutation,
@@ -17,6 +17,11 @@ export function usePreviewQuery(url, data, options) {
   });
 }
 
+/** With `isDesk`, staff act on any member's booking. */
+function getBookingUrl(bookingId, isDesk) {
+  return `${isDesk ? '/desk' : ''}/bookings/${bookingId}`;
+}
+
 /** @param {'upcoming' | 'past'} period */
 export function buildBookingsQuery(period) {
   return {
@@ -32,16 +37,14 @@ export function useBookings(period) {
 }
 
 /** @returns {Query<BookingResponse>} */
-export function useBooking(bookingId) {
-  return useApiQuery({
-    queryKey: [...BOOKINGS_KEY, bookingId],
-    request: { url: `/bookings/${bookingId}` },
-  });
+export function useBooking(bookingId, { isDesk }) {
+  const url = getBookingUrl(bookingId, isDesk);
+  return useApiQuery({ queryKey: [...BOOKINGS_KEY, url], request: { url } });
 }
 
 /** @returns {Query<BookingPreview>} */
-export function useBookingPreview(range) {
-  return usePreviewQuery('/bookings/preview', range);
+export function useBookingPreview(roomRange) {
+  return usePreviewQuery('/bookings/preview', roomRange);
 }
 
 /**
@@ -54,17 +57,20 @@ export function useSeriesPreview(series) {
   });
 }
 
-/** @returns {Query<MonthOverage>} */
-export function useMovePreview(bookingId, roomRange) {
-  return usePreviewQuery(`/bookings/${bookingId}/move/preview`, roomRange);
+/** @returns {Query<MovePreview>} */
+export function useMovePreview(bookingId, roomRange, { isDesk }) {
+  return usePreviewQuery(
+    `${getBookingUrl(bookingId, isDesk)}/move/preview`,
+    roomRange,
+  );
 }
 
 /**
- * Disabled for a booking that is not in a series. `isDesk` reads another member's.
+ * Disabled for a booking that is not in a series.
  * @returns {Query<FollowingBookings>}
  */
 export function useFollowingBookings(booking, { isDesk }) {
-  const url = `${isDesk ? '/desk' : ''}/bookings/${booking.id}/following`;
+  const url = `${getBookingUrl(booking.id, isDesk)}/following`;
   return useApiQuery({
     queryKey: [...BOOKING_PREVIEWS_KEY, url],
     request: { url },
@@ -92,19 +98,27 @@ export function useCreateSeries() {
 }
 
 /** @returns {Mutation<BookingResponse, MoveRequest>} */
-export function useMoveBooking(bookingId) {
+export function useMoveBooking(bookingId, { isDesk }) {
   return useApiMutation('booking:changed', data => ({
     method: 'POST',
-    url: `/bookings/${bookingId}/move`,
+    url: `${getBookingUrl(bookingId, isDesk)}/move`,
     data,
   }));
 }
 
+/** @returns {Mutation<BookingResponse, string>} */
+export function useEndBooking({ isDesk }) {
+  return useApiMutation('booking:changed', bookingId => ({
+    method: 'POST',
+    url: `${getBookingUrl(bookingId, isDesk)}/end`,
+  }));
+}
+
 /** @returns {Mutation<BookingResponse, { bookingId: string, scope: 'single' | 'following' }>} */
-export function useCancelBooking() {
+export function useCancelBooking({ isDesk }) {
   return useApiMutation('booking:changed', ({ bookingId, scope }) => ({
     method: 'POST',
-    url: `/bookings/${bookingId}/cancel`,
+    url: `${getBookingUrl(bookingId, isDesk)}/cancel`,
     params: { scope },
   }));
 }

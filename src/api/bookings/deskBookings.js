@@ -1,13 +1,17 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingPage, DeskBookingRequest, RoomBlockPreview, RoomBlockRequest } from '../schema' */
-import { useApiMutation, usePagedQuery } from '../client/requestHooks';
+/** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingRequest, RoomBlockPreview, RoomBlockRequest, RoomBoard } from '../schema' */
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from '../client/requestHooks';
 import { usePreviewQuery } from './bookings';
 import { BOOKINGS_KEY } from './queryKeys';
 
-/** @returns {PagedQuery<DeskBookingPage>} */
-export function useDeskBookings(date) {
-  return usePagedQuery({
-    queryKey: [...BOOKINGS_KEY, 'desk', date],
+/** @returns {Query<RoomBoard>} */
+export function useRoomBoard(date) {
+  return useApiQuery({
+    queryKey: [...BOOKINGS_KEY, 'board', date],
     request: { url: '/desk/bookings', params: { date } },
   });
 }
@@ -24,10 +28,14 @@ export function useMemberBookings(memberId, period) {
  * Disabled while `memberId` is undefined.
  * @returns {Query<BookingPreview>}
  */
-export function useMemberBookingPreview(memberId, range) {
-  return usePreviewQuery(`/desk/members/${memberId}/bookings/preview`, range, {
-    enabled: memberId !== undefined,
-  });
+export function useMemberBookingPreview(memberId, roomRange) {
+  return usePreviewQuery(
+    `/desk/members/${memberId}/bookings/preview`,
+    roomRange,
+    {
+      enabled: memberId !== undefined,
+    },
+  );
 }
 
 /** @returns {Mutation<BookingResponse, DeskBookingRequest>} */
@@ -36,23 +44,6 @@ export function useCreateMemberBooking() {
     method: 'POST',
     url: '/desk/bookings',
     data,
-  }));
-}
-
-/** @returns {Mutation<BookingResponse, { bookingId: string, scope: 'single' | 'following' }>} */
-export function useCancelMemberBooking() {
-  return useApiMutation('booking:changed', ({ bookingId, scope }) => ({
-    method: 'POST',
-    url: `/desk/bookings/${bookingId}/cancel`,
-    params: { scope },
-  }));
-}
-
-/** @returns {Mutation<BookingResponse, string>} */
-export function useEndMemberBooking() {
-  return useApiMutation('booking:changed', bookingId => ({
-    method: 'POST',
-    url: `/desk/bookings/${bookingId}/end`,
   }));
 }
 

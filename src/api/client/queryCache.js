@@ -10,7 +10,7 @@ import { invalidateKeys } from './requestHooks';
 
 const STORAGE_KEY = 'portico.queryCache';
 // Increment when a cached response changes shape; a cache of another version is discarded.
-const CACHE_VERSION = 5;
+const CACHE_VERSION = 6;
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
 

@@ -7,13 +7,12 @@ import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
 
-export default function BookingRow({ booking, leading, trailing }) {
+export default function BookingRow({ booking, ...rowProps }) {
   return (
     <ListRow
-      leading={leading}
       title={booking.title}
       subtitle={joinDetails(formatTimeRange(booking), booking.room.name)}
-      trailing={trailing}
+      {...rowProps}
     >
       {booking.seriesId && (
         <Row gap="xs">

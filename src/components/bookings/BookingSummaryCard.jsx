@@ -5,6 +5,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useWindowDimensions } from 'react-native';
 import { useRoom } from '../../api/bookings/rooms';
 import { useToday } from '../../hooks/useCenterTime';
+import { formatDuration } from '../../lib/bookings';
 import {
   countHours,
   formatDate,
@@ -13,18 +14,20 @@ import {
 } from '../../lib/dates';
 import { capitalizeText, formatCount } from '../../lib/text';
 import QueryFallback from '../layout/QueryFallback';
+import Caption from '../ui/Caption';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
-import { describeRoom } from './rooms/roomLabels';
+import { describeMultiplier, describeRoom } from './rooms/roomLabels';
 import RoomPhoto from './rooms/RoomPhoto';
 
 // In a shorter window, the photo would push the allowance warning out of view.
 const MIN_WINDOW_HEIGHT_FOR_PHOTO = 780;
 
-/** With `lastDate`, describes a weekly series. */
+/** `usedHours` is undefined until the preview has loaded. With `lastDate`, describes a weekly series. */
 export default function BookingSummaryCard({
   roomId,
   range,
+  usedHours,
   lastDate,
   showsPhoto = false,
 }) {
@@ -33,8 +36,11 @@ export default function BookingSummaryCard({
   const today = useToday();
   const { height } = useWindowDimensions();
   const hasPhoto = showsPhoto && height >= MIN_WINDOW_HEIGHT_FOR_PHOTO;
-  const usageText = `Uses ${formatCount(countHours(range), 'room hour')}`;
   if (!room) return <QueryFallback query={roomQuery} />;
+  const usageText =
+    usedHours === undefined
+      ? formatDuration(countHours(range))
+      : `Uses ${formatCount(usedHours, 'room hour')}`;
   return (
     <RowGroup header={hasPhoto && <RoomPhoto room={room} variant="card" />}>
       <ListRow
@@ -59,7 +65,11 @@ export default function BookingSummaryCard({
         icon={Clock}
         title={formatTimeRange(range)}
         subtitle={lastDate ? `${usageText} each week` : usageText}
-      />
+      >
+        {room.hoursMultiplier !== 1 && (
+          <Caption>{describeMultiplier(room)}</Caption>
+        )}
+      </ListRow>
     </RowGroup>
   );
 }

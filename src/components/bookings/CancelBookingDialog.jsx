@@ -1,4 +1,7 @@
-import { useFollowingBookings } from '../../api/bookings/bookings';
+import {
+  useCancelBooking,
+  useFollowingBookings,
+} from '../../api/bookings/bookings';
 import { formatDateList } from '../../lib/bookings';
 import { formatDate, formatTimeRange } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
@@ -11,6 +14,10 @@ const FOLLOWING_CHOICE = {
 };
 
 function describeReturnedHours(hours, member) {
+  if (hours === 0)
+    return member
+      ? `${member.name} is notified.`
+      : 'Your room hours stay as they are.';
   const subject = member ? `${member.name} is notified and gets` : 'You get';
   return `${subject} ${formatCount(hours, 'room hour')} back.`;
 }
@@ -24,15 +31,10 @@ function describeFollowingBookings({ data, isError }, member) {
 }
 
 /** `member` is given when staff cancel on that member's behalf. */
-export default function CancelBookingDialog({
-  booking,
-  member,
-  cancelBooking,
-  onClose,
-}) {
-  const followingQuery = useFollowingBookings(booking, {
-    isDesk: Boolean(member),
-  });
+export default function CancelBookingDialog({ booking, member, onClose }) {
+  const isDesk = Boolean(member);
+  const cancelBooking = useCancelBooking({ isDesk });
+  const followingQuery = useFollowingBookings(booking, { isDesk });
   const isSingle = !booking.seriesId || followingQuery.data?.dates.length <= 1;
   const message = `${booking.room.name} on ${formatDate(booking.start)}, ${formatTimeRange(booking)} becomes free for others. ${describeReturnedHours(booking.hours, member)}`;
   const seriesProps = !isSingle && {

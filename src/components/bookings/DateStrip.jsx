@@ -10,6 +10,7 @@ import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import { useClosedDays } from './useClosedDays';
 
 /** Returns how many day tiles fit beside the calendar button. */
 function useDayCount() {
@@ -31,6 +32,7 @@ export default function DateStrip({
 }) {
   const styles = useStyles();
   const today = useToday();
+  const { isClosedOn } = useClosedDays();
   const dayCount = useDayCount();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const firstDayOffset =
@@ -46,6 +48,7 @@ export default function DateStrip({
           key={day}
           day={day}
           isSelected={day === date}
+          isClosed={isClosedOn(day)}
           disabled={day > maxDate}
           onPress={() => onChange(day)}
         />
@@ -63,6 +66,7 @@ export default function DateStrip({
         date={date}
         minDate={allowsPast ? undefined : today}
         maxDate={maxDate}
+        isClosedOn={isClosedOn}
         onChange={onChange}
         onClose={() => setIsCalendarOpen(false)}
       />
@@ -70,21 +74,32 @@ export default function DateStrip({
   );
 }
 
-function DayTile({ day, isSelected, ...props }) {
+function DayTile({ day, isSelected, isClosed, ...props }) {
   const styles = useStyles();
+  const dayName = formatDate(day, 'EEEE, MMMM d');
+  const numberColor = isClosed ? 'textMuted' : 'text';
   const captionColor = isSelected ? 'onPrimary' : 'textMuted';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={formatDate(day, 'EEEE, MMMM d')}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      aria-label={isClosed ? `${dayName}, closed` : dayName}
+      style={[
+        styles.tile,
+        isClosed && styles.closedTile,
+        isSelected && styles.selectedTile,
+      ]}
       {...props}
     >
       <Text variant="micro" color={captionColor} compact>
         {formatDate(day, 'EEE')}
       </Text>
-      <Text variant="heading" color={isSelected ? 'onPrimary' : 'text'} compact>
+      <Text
+        variant="heading"
+        color={isSelected ? 'onPrimary' : numberColor}
+        compact
+        style={isClosed && styles.closedNumber}
+      >
         {formatDate(day, 'd')}
       </Text>
       <Text variant="micro" color={captionColor} compact>
@@ -104,6 +119,8 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  closedTile: { backgroundColor: colors.surfaceMuted, boxShadow: 'none' },
+  closedNumber: { textDecorationLine: 'line-through' },
   selectedTile: { backgroundColor: colors.primary },
   calendarTile: { backgroundColor: colors.primaryContainer },
 }));

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { buildCalendarFile } from '../../api/bookings/bookings';
-import { getBookingPhase } from '../../lib/bookings';
+import { useCenterTime } from '../../hooks/useCenterTime';
+import {
+  canEndEarly,
+  getBookingPhase,
+  getNextOccurrenceDate,
+} from '../../lib/bookings';
 import { useNow } from '../../stores/clockStore';
 import { spacing } from '../../theme/metrics';
 import Button from '../ui/Button';
@@ -12,9 +17,18 @@ import BookingBadge from './BookingBadge';
 import BookingRow from './BookingRow';
 import RoomPhoto from './rooms/RoomPhoto';
 
-export default function OwnBookingCard({ booking, onExtend, onCancel }) {
+export default function OwnBookingCard({
+  booking,
+  isRoomBookable,
+  onExtend,
+  onEnd,
+  onCancel,
+}) {
   const navigation = useNavigation();
-  const phase = getBookingPhase(booking, useNow());
+  const now = useNow();
+  const centerTime = useCenterTime();
+  const phase = getBookingPhase(booking, now);
+  const isOver = phase === 'finished' || phase === 'cancelled';
   const buildActionProps = title => ({
     title,
     'aria-label': `${title} ${booking.title}`,
@@ -23,6 +37,16 @@ export default function OwnBookingCard({ booking, onExtend, onCancel }) {
     requiresConnection: true,
     style: styles.action,
   });
+
+  function bookAgain() {
+    navigation.navigate('RoomDay', {
+      roomId: booking.roomId,
+      date: getNextOccurrenceDate(booking, centerTime),
+      range: { start: booking.start, end: booking.end },
+      title: booking.title,
+    });
+  }
+
   return (
     <RowGroup>
       <BookingRow
@@ -31,7 +55,12 @@ export default function OwnBookingCard({ booking, onExtend, onCancel }) {
         trailing={<BookingBadge phase={phase} />}
       />
       {phase === 'running' && (
-        <Button {...buildActionProps('Extend')} onPress={onExtend} />
+        <Row gap="xxs" wrap>
+          <Button {...buildActionProps('Extend')} onPress={onExtend} />
+          {canEndEarly(booking, now) && (
+            <Button {...buildActionProps('End early')} onPress={onEnd} />
+          )}
+        </Row>
       )}
       {phase === 'upcoming' && (
         <Row gap="xxs" wrap>
@@ -47,6 +76,9 @@ export default function OwnBookingCard({ booking, onExtend, onCancel }) {
           />
           <Button {...buildActionProps('Cancel')} onPress={onCancel} />
         </Row>
+      )}
+      {isOver && isRoomBookable && (
+        <Button {...buildActionProps('Book again')} onPress={bookAgain} />
       )}
     </RowGroup>
   );

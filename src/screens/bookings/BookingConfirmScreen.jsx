@@ -40,7 +40,7 @@ export default function BookingConfirmScreen({ navigation, route }) {
     errorHandlers: { booking_conflict: handleConflict },
   });
   const lastDate = useWatch({ control: form.control, name: 'lastDate' });
-  const previewQuery = useBookingPreview(range);
+  const previewQuery = useBookingPreview(roomRange);
   const seriesQuery = useSeriesPreview({ ...roomRange, lastDate });
   const repeatDates = previewQuery.data?.repeatDates ?? [];
   const price = useOveragePrice(lastDate ? seriesQuery : previewQuery);
@@ -84,6 +84,7 @@ export default function BookingConfirmScreen({ navigation, route }) {
       <BookingSummaryCard
         roomId={roomId}
         range={range}
+        usedHours={previewQuery.data?.hours}
         lastDate={lastDate}
         // A series needs the space for its warnings.
         showsPhoto={!lastDate}

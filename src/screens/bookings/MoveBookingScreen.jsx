@@ -7,15 +7,17 @@ import QueryScreen from '../../components/layout/QueryScreen';
 import PickerField from '../../components/ui/PickerField';
 import { getDatePart } from '../../lib/dates';
 
+/** With `isDesk`, staff move a member's booking. The params are passed on to MoveConfirm. */
 export default function MoveBookingScreen({ route }) {
+  const { bookingId, isDesk } = route.params;
   return (
-    <QueryScreen query={useBooking(route.params.bookingId)}>
-      {booking => <MoveSchedule booking={booking} />}
+    <QueryScreen query={useBooking(bookingId, { isDesk })}>
+      {booking => <MoveSchedule booking={booking} params={route.params} />}
     </QueryScreen>
   );
 }
 
-function MoveSchedule({ booking }) {
+function MoveSchedule({ booking, params }) {
   const navigation = useNavigation();
   const [room, setRoom] = useState(booking.room);
   return (
@@ -23,7 +25,7 @@ function MoveSchedule({ booking }) {
       roomId={room.id}
       initialDate={getDatePart(booking.start)}
       movedBooking={booking}
-      showsAllowance
+      showsAllowance={!params.isDesk}
       header={
         <PickerField label="Room" title={room.name}>
           {sheet => <RoomSheet onSelect={setRoom} {...sheet} />}
@@ -31,7 +33,7 @@ function MoveSchedule({ booking }) {
       }
       onContinue={range =>
         navigation.navigate('MoveConfirm', {
-          bookingId: booking.id,
+          ...params,
           roomId: room.id,
           range,
         })

@@ -13,12 +13,13 @@ import Screen from '../../components/layout/Screen';
 import SubmitFooter from '../../components/layout/SubmitFooter';
 import Footnote from '../../components/ui/Footnote';
 import ListRow from '../../components/ui/ListRow';
+import MemberRow from '../../components/ui/MemberRow';
 import RowGroup from '../../components/ui/RowGroup';
 import { showErrorToast } from '../../hooks/toasts';
 import { useToday } from '../../hooks/useCenterTime';
 import { useOveragePrice } from '../../hooks/useOveragePrice';
 import { useWrite } from '../../hooks/useWrite';
-import { countHours, formatDayAndTimeRange } from '../../lib/dates';
+import { formatDayAndTimeRange } from '../../lib/dates';
 import { formatCount, joinDetails } from '../../lib/text';
 
 /** The booking's own room can be inactive, and the room list then lacks it. */
@@ -30,14 +31,21 @@ function useTargetRoom(bookingQuery, roomId) {
     : { ...bookingQuery, data: booking?.room };
 }
 
+/** With `isDesk`, staff change a member's booking. */
 export default function MoveConfirmScreen({ navigation, route }) {
-  const { bookingId, roomId, range } = route.params;
+  const {
+    bookingId,
+    roomId,
+    range,
+    isDesk,
+    returnRouteName = 'MyBookings',
+  } = route.params;
   const roomRange = { roomId, ...range };
-  const bookingQuery = useBooking(bookingId);
+  const bookingQuery = useBooking(bookingId, { isDesk });
   const booking = bookingQuery.data;
   const roomQuery = useTargetRoom(bookingQuery, roomId);
-  const previewQuery = useMovePreview(bookingId, roomRange);
-  const moveBooking = useMoveBooking(bookingId);
+  const previewQuery = useMovePreview(bookingId, roomRange, { isDesk });
+  const moveBooking = useMoveBooking(bookingId, { isDesk });
   const price = useOveragePrice(previewQuery);
   const { startWrite, isPending, error, setError } = useWrite();
 
@@ -57,7 +65,8 @@ export default function MoveConfirmScreen({ navigation, route }) {
       title: 'Change booking',
       send: () => moveBooking.mutateAsync(move),
       successMessage: 'Booking changed',
-      onSuccess: () => navigation.popTo('MyBookings'),
+      onSuccess: () =>
+        navigation.popTo(returnRouteName, undefined, { merge: true }),
       onError: handleError,
     });
   }
@@ -66,7 +75,7 @@ export default function MoveConfirmScreen({ navigation, route }) {
     <Screen
       footer={
         <SubmitFooter
-          title="Save change"
+          title={isDesk ? 'Save and notify' : 'Save change'}
           loading={isPending}
           error={error}
           price={price}
@@ -77,12 +86,16 @@ export default function MoveConfirmScreen({ navigation, route }) {
       <QueryContent query={roomQuery} gap="field">
         {room => (
           <>
-            <RowGroup header={<RoomPhoto room={room} variant="hero" />}>
+            <RowGroup
+              header={!isDesk && <RoomPhoto room={room} variant="hero" />}
+            >
+              {booking?.member && <MemberRow member={booking.member} />}
               <RangeRow
                 label="New"
                 icon={CalendarCheck}
                 room={room}
                 range={range}
+                usedHours={previewQuery.data?.hours}
               />
               {booking && (
                 <RangeRow
@@ -91,11 +104,15 @@ export default function MoveConfirmScreen({ navigation, route }) {
                   tone="neutral"
                   room={booking.room}
                   range={booking}
+                  usedHours={booking.hours}
                 />
               )}
             </RowGroup>
-            <OverageCallout overage={previewQuery.data} />
-            <Footnote>If the new time is taken, you keep the old one.</Footnote>
+            <OverageCallout
+              overage={previewQuery.data}
+              possessive={isDesk ? 'their' : 'your'}
+            />
+            <Footnote>If the new time is taken, the old one is kept.</Footnote>
           </>
         )}
       </QueryContent>
@@ -103,7 +120,7 @@ export default function MoveConfirmScreen({ navigation, route }) {
   );
 }
 
-function RangeRow({ label, room, range, ...tileProps }) {
+function RangeRow({ label, room, range, usedHours, ...tileProps }) {
   const today = useToday();
   return (
     <ListRow
@@ -111,7 +128,7 @@ function RangeRow({ label, room, range, ...tileProps }) {
       title={`${label}: ${formatDayAndTimeRange(range, today)}`}
       subtitle={joinDetails(
         room.name,
-        formatCount(countHours(range), 'room hour'),
+        usedHours !== undefined && formatCount(usedHours, 'room hour'),
       )}
     />
   );

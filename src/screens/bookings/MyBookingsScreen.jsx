@@ -1,16 +1,21 @@
 import { useState } from 'react';
-import { useBookings, useCancelBooking } from '../../api/bookings/bookings';
+import { useBookings } from '../../api/bookings/bookings';
+import { useRooms } from '../../api/bookings/rooms';
 import BookingPeriodList from '../../components/bookings/BookingPeriodList';
 import CancelBookingDialog from '../../components/bookings/CancelBookingDialog';
-import ExtendBookingSheet from '../../components/bookings/ExtendBookingSheet';
+import EndBookingDialog from '../../components/bookings/EndBookingDialog';
+import ExtendOptions from '../../components/bookings/ExtendOptions';
 import OwnBookingCard from '../../components/bookings/OwnBookingCard';
+import BottomSheet from '../../components/ui/BottomSheet';
 
 export default function MyBookingsScreen({ navigation }) {
   const [period, setPeriod] = useState('upcoming');
   const [bookingToCancel, setBookingToCancel] = useState(null);
   const [bookingToExtend, setBookingToExtend] = useState(null);
+  const [bookingToEnd, setBookingToEnd] = useState(null);
   const bookingsQuery = useBookings(period);
-  const cancelBooking = useCancelBooking();
+  const activeRooms = useRooms().data?.items ?? [];
+  const closeExtendSheet = () => setBookingToExtend(null);
 
   return (
     <>
@@ -22,7 +27,11 @@ export default function MyBookingsScreen({ navigation }) {
         renderItem={booking => (
           <OwnBookingCard
             booking={booking}
+            isRoomBookable={activeRooms.some(
+              room => room.id === booking.roomId,
+            )}
             onExtend={() => setBookingToExtend(booking)}
+            onEnd={() => setBookingToEnd(booking)}
             onCancel={() => setBookingToCancel(booking)}
           />
         )}
@@ -35,15 +44,19 @@ export default function MyBookingsScreen({ navigation }) {
       {bookingToCancel && (
         <CancelBookingDialog
           booking={bookingToCancel}
-          cancelBooking={cancelBooking}
           onClose={() => setBookingToCancel(null)}
         />
       )}
-      {bookingToExtend && (
-        <ExtendBookingSheet
-          booking={bookingToExtend}
-          onClose={() => setBookingToExtend(null)}
+      {bookingToEnd && (
+        <EndBookingDialog
+          booking={bookingToEnd}
+          onClose={() => setBookingToEnd(null)}
         />
+      )}
+      {bookingToExtend && (
+        <BottomSheet title="Extend booking" visible onClose={closeExtendSheet}>
+          <ExtendOptions booking={bookingToExtend} onClose={closeExtendSheet} />
+        </BottomSheet>
       )}
     </>
   );

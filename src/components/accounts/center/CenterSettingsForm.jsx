@@ -13,6 +13,7 @@ import SectionLabel from '../../ui/SectionLabel';
 import SelectField from '../../ui/SelectField';
 import TextField, { EMAIL_INPUT_PROPS } from '../../ui/TextField';
 import { centerSchema } from './centerSchema';
+import ClosedWeekdaysField from './ClosedWeekdaysField';
 import LogoField from './LogoField';
 
 function buildTimeZoneOption(timeZone) {
@@ -33,6 +34,7 @@ export default function CenterSettingsForm({ choices }) {
     schema: centerSchema,
     defaultValues: {
       ...buildTextValues(centerSchema, center),
+      closedWeekdays: center.closedWeekdays,
       logo: center.logoUrl,
     },
     version: center.version,
@@ -80,6 +82,7 @@ export default function CenterSettingsForm({ choices }) {
         searchPlaceholder="Nearest large city"
         options={choices.timeZones.map(buildTimeZoneOption)}
       />
+      <ClosedWeekdaysField />
       <SectionLabel title="On new invoices" />
       <LogoField />
       <TextField name="legalAddress" label="Legal address" optional multiline />

@@ -8,12 +8,25 @@ import {
 
 const MAX_PAYMENT_TERMS_DAYS = 365;
 
+export const WEEKDAYS = [
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+  'sunday',
+];
+
 export const centerSchema = z.object({
   name: buildRequiredText("Enter the center's name"),
   contactEmail: optionalEmailSchema,
   contactPhone: buildOptionalText(),
   logo: z.any(),
   timeZone: z.string(),
+  closedWeekdays: z
+    .array(z.string())
+    .max(WEEKDAYS.length - 1, 'Leave at least one day open'),
   legalAddress: buildOptionalText(MAX_LONG_TEXT_LENGTH),
   taxId: buildOptionalText(),
   currency: z.string(),

@@ -2,23 +2,15 @@ import { formatTimeRange } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import Caption from '../../ui/Caption';
 import MemberRow from '../../ui/MemberRow';
-import DeskBookingAction from './DeskBookingAction';
 
-export default function DeskBookingRow({ booking, onCancel }) {
-  const { member } = booking;
+export default function DeskBookingRow({ booking, onPress }) {
   return (
     <MemberRow
-      member={member}
+      member={booking.member}
       subtitle={joinDetails(formatTimeRange(booking), booking.room.name)}
-      trailing={
-        <DeskBookingAction
-          booking={booking}
-          member={member}
-          onCancel={onCancel}
-        />
-      }
+      onPress={onPress}
     >
-      <Caption>{booking.title}</Caption>
+      <Caption>{joinDetails(booking.member.company, booking.title)}</Caption>
     </MemberRow>
   );
 }

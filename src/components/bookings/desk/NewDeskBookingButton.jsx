@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import Button from '../../ui/Button';
 import RoomSheet from '../rooms/RoomSheet';
@@ -15,6 +16,7 @@ export default function NewDeskBookingButton({
     <>
       <Button
         title="New booking"
+        icon={Plus}
         requiresConnection
         onPress={() => setIsSheetOpen(true)}
         {...buttonProps}

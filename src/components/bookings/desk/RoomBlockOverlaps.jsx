@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useRoomBlockPreview } from '../../../api/bookings/deskBookings';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatRelativeDay, formatTime, getDatePart } from '../../../lib/dates';
@@ -8,13 +8,25 @@ import Column from '../../ui/Column';
 import Footnote from '../../ui/Footnote';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
-import { useDeskBookingRows } from './useDeskBookingRows';
+import DeskBookingActions from './DeskBookingActions';
+import DeskBookingRow from './DeskBookingRow';
+import RoomBlockRow from './RoomBlockRow';
 
-/** The bookings and blocks in `blockRange`, each with its action. `blockRange` is null until it is valid. */
+/** The bookings and blocks in `blockRange`, each of which opens its actions. `blockRange` is null until it is valid. */
 export default function RoomBlockOverlaps({ blockRange }) {
   const previewQuery = useRoomBlockPreview(blockRange);
   const preview = previewQuery.data;
-  const { renderRow, dialogs } = useDeskBookingRows();
+  const [selectedBooking, setSelectedBooking] = useState(null);
+
+  function renderRow(booking) {
+    const handlePress = () => setSelectedBooking(booking);
+    return booking.status === 'blocked' ? (
+      <RoomBlockRow block={booking} onPress={handlePress} />
+    ) : (
+      <DeskBookingRow booking={booking} onPress={handlePress} />
+    );
+  }
+
   return (
     <>
       <RefreshError query={previewQuery} title="We couldn't check that time" />
@@ -31,7 +43,12 @@ export default function RoomBlockOverlaps({ blockRange }) {
       {preview?.conflictCount > 0 && (
         <ConflictList preview={preview} renderRow={renderRow} />
       )}
-      {dialogs}
+      {selectedBooking && (
+        <DeskBookingActions
+          booking={selectedBooking}
+          onClose={() => setSelectedBooking(null)}
+        />
+      )}
     </>
   );
 }

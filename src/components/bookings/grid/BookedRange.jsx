@@ -1,6 +1,6 @@
 import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Defs, Pattern, Rect, Svg } from 'react-native-svg';
+import { Defs, Path, Pattern, Rect, Svg } from 'react-native-svg';
 import { formatTimeRange } from '../../../lib/dates';
 import { countSlots } from '../../../lib/slots';
 import { joinDetails } from '../../../lib/text';
@@ -12,6 +12,9 @@ import Touchable from '../../ui/Touchable';
 import { getRangeStyle } from './gridLayout';
 
 const LINES_PER_SLOT = 2;
+const STRIPE_TILE_SIZE = 20;
+// Drawn diagonally within the tile, because react-native-svg ignores `patternTransform` on iOS.
+const STRIPE_PATH = 'M0 0H9L0 9Z M20 0V9L9 20H0Z';
 
 export default function BookedRange({ range }) {
   const styles = useStyles();
@@ -86,16 +89,11 @@ function Stripes() {
       <Defs>
         <Pattern
           id={patternId}
-          width={spacing.card}
-          height={spacing.card}
+          width={STRIPE_TILE_SIZE}
+          height={STRIPE_TILE_SIZE}
           patternUnits="userSpaceOnUse"
-          patternTransform="rotate(45)"
         >
-          <Rect
-            width={spacing.label}
-            height={spacing.card}
-            fill={colors.divider}
-          />
+          <Path d={STRIPE_PATH} fill={colors.divider} />
         </Pattern>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${patternId})`} />

@@ -2,8 +2,14 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../../api/bookings/rooms';
 import { useUsage } from '../../../api/usage/usage';
-import { formatMonthName, getMonthPart } from '../../../lib/dates';
 import {
+  countHours,
+  formatMonthName,
+  getDatePart,
+  getMonthPart,
+} from '../../../lib/dates';
+import {
+  SLOTS_PER_HOUR,
   buildRoomDay,
   findFreeSelection,
   getFirstVisibleIndex,
@@ -15,19 +21,29 @@ import QueryContent from '../../layout/QueryContent';
 import Screen from '../../layout/Screen';
 import Caption from '../../ui/Caption';
 import Skeleton from '../../ui/Skeleton';
+import ClosedDayState from '../ClosedDayState';
 import DateStrip from '../DateStrip';
+import { useClosedDays } from '../useClosedDays';
 import { useSelectedDate } from '../useSelectedDate';
 import DayGrid from './DayGrid';
 import SelectionFooter from './SelectionFooter';
 import { useGridScroll } from './useGridScroll';
 
+function buildInitialChoice(movedBooking, initialRange) {
+  if (movedBooking) return { range: movedBooking };
+  if (!initialRange) return null;
+  const isOneSlot = countHours(initialRange) * SLOTS_PER_HOUR === 1;
+  return { range: initialRange, stage: isOneSlot ? 'awaitingEnd' : 'complete' };
+}
+
 /**
- * A screen on which to select a range in a room; `onContinue` receives it. The slots of `movedBooking`
- * count as free, and its times are selected at first.
+ * A screen on which to select a range in a room; `onContinue` receives it. The times of `initialRange` or
+ * `movedBooking` are selected at first, and the slots of `movedBooking` count as free.
  */
 export default function RoomSchedule({
   roomId,
   initialDate,
+  initialRange,
   movedBooking,
   showsAllowance = false,
   header,
@@ -36,11 +52,18 @@ export default function RoomSchedule({
   const now = useNow();
   const gridScroll = useGridScroll();
   const [date, setDate] = useSelectedDate(initialDate);
-  const [choice, setChoice] = useState(movedBooking && { range: movedBooking });
+  const [choice, setChoice] = useState(() =>
+    buildInitialChoice(movedBooking, initialRange),
+  );
+  const { canBookOn } = useClosedDays();
+  // A booking on a closed day can still be shortened.
+  const showsGrid =
+    canBookOn(date) ||
+    (movedBooking && getDatePart(movedBooking.start) === date);
   const availabilityQuery = useAvailability(date);
   const availability = availabilityQuery.data;
   const roomDay =
-    availability && buildRoomDay(availability, roomId, now, movedBooking?.id);
+    availability && buildRoomDay(availability, roomId, now, movedBooking);
   const freeSelection =
     roomDay && choice ? findFreeSelection(roomDay, choice.range) : null;
   const selection = freeSelection && { ...freeSelection, stage: choice.stage };
@@ -75,35 +98,41 @@ export default function RoomSchedule({
         </>
       }
       footer={
-        <SelectionFooter
-          range={range}
-          stage={selection?.stage}
-          onContinue={() => onContinue(range)}
-        >
-          {showsAllowance && <AllowanceCaption date={date} />}
-        </SelectionFooter>
+        showsGrid && (
+          <SelectionFooter
+            range={range}
+            stage={selection?.stage}
+            onContinue={() => onContinue(range)}
+          >
+            {showsAllowance && <AllowanceCaption date={date} />}
+          </SelectionFooter>
+        )
       }
     >
-      <QueryContent
-        {...gridScroll.scrollProps}
-        style={styles.grid}
-        query={availabilityQuery}
-        skeleton={<Skeleton rowCount={8} />}
-      >
-        {() => (
-          <DayGrid
-            key={date}
-            roomDay={roomDay}
-            selection={selection}
-            gridScroll={gridScroll}
-            onChange={changeSelection}
-            onComplete={finalSelection =>
-              onContinue(getSelectedRange(roomDay, finalSelection))
-            }
-            onLayout={scrollToFirstSlot}
-          />
-        )}
-      </QueryContent>
+      {showsGrid ? (
+        <QueryContent
+          {...gridScroll.scrollProps}
+          style={styles.grid}
+          query={availabilityQuery}
+          skeleton={<Skeleton rowCount={8} />}
+        >
+          {() => (
+            <DayGrid
+              key={date}
+              roomDay={roomDay}
+              selection={selection}
+              gridScroll={gridScroll}
+              onChange={changeSelection}
+              onComplete={finalSelection =>
+                onContinue(getSelectedRange(roomDay, finalSelection))
+              }
+              onLayout={scrollToFirstSlot}
+            />
+          )}
+        </QueryContent>
+      ) : (
+        <ClosedDayState date={date} onDateChange={setDate} />
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import { StyleSheet } from 'react-native';
 import { createStyleHook } from '../../../theme';
 import { gradients } from '../../../theme/colors';
-import { radii, sizes } from '../../../theme/metrics';
+import { radii, sizes, spacing } from '../../../theme/metrics';
 import Icon from '../../ui/Icon';
 import Photo from '../../ui/Photo';
 
-/** `variant` is 'thumbnail', or 'card' or 'hero' for the top of a card. */
+/** `variant` is 'thumbnail', or for the top of a card 'card', 'hero' or 'cover', which fills its parent. */
 export default function RoomPhoto({ room, variant }) {
   const styles = useStyles();
   const isThumbnail = variant === 'thumbnail';
@@ -20,7 +21,7 @@ export default function RoomPhoto({ room, variant }) {
       />
     );
   return (
-    <LinearGradient colors={gradients.brand} style={style}>
+    <LinearGradient colors={gradients.brand} style={[style, variant === 'cover' && styles.iconInCorner]}>
       <Icon
         icon={DoorOpen}
         color="onGradient"
@@ -46,5 +47,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.input,
   },
   card: { height: sizes.cardPhoto },
+  cover: StyleSheet.absoluteFill,
+  // Clear of the text over a cover.
+  iconInCorner: { alignItems: 'flex-end', justifyContent: 'flex-start', padding: spacing.card },
   hero: { height: sizes.heroPhoto },
 }));

@@ -1,6 +1,7 @@
+import { joinDetails } from '../../../lib/text';
 import Badge from '../../ui/Badge';
 import ListRow from '../../ui/ListRow';
-import { describeRoom } from './roomLabels';
+import { describeRoom, formatMultiplier } from './roomLabels';
 import RoomPhoto from './RoomPhoto';
 
 export default function RoomRow({ room, onPress }) {
@@ -8,7 +9,7 @@ export default function RoomRow({ room, onPress }) {
     <ListRow
       leading={<RoomPhoto room={room} variant="thumbnail" />}
       title={room.name}
-      subtitle={describeRoom(room)}
+      subtitle={joinDetails(describeRoom(room), formatMultiplier(room))}
       trailing={
         room.active ? undefined : <Badge label="Inactive" tone="neutral" />
       }

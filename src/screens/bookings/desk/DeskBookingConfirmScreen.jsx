@@ -52,7 +52,10 @@ function DeskBookingForm({ roomId, range, defaultValues }) {
     errorHandlers: { booking_conflict: returnToGrid },
   });
   const selectedMember = useWatch({ control: form.control, name: 'member' });
-  const previewQuery = useMemberBookingPreview(selectedMember?.id, range);
+  const previewQuery = useMemberBookingPreview(selectedMember?.id, {
+    roomId,
+    ...range,
+  });
   const submitTitle = useNotifyTitle(form);
   const price = useOveragePrice(previewQuery);
 
@@ -83,7 +86,11 @@ function DeskBookingForm({ roomId, range, defaultValues }) {
       form={form}
       submitTitle={submitTitle}
     >
-      <BookingSummaryCard roomId={roomId} range={range} />
+      <BookingSummaryCard
+        roomId={roomId}
+        range={range}
+        usedHours={previewQuery.data?.hours}
+      />
       <MemberField />
       <OverageCallout overage={previewQuery.data} possessive="their" />
       <TextField

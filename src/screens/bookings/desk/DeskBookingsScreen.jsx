@@ -1,89 +1,109 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDeskBookings } from '../../../api/bookings/deskBookings';
+import { useRoomBoard } from '../../../api/bookings/deskBookings';
+import RoomBoard from '../../../components/bookings/board/RoomBoard';
 import DateStrip from '../../../components/bookings/DateStrip';
+import DeskBookingActions from '../../../components/bookings/desk/DeskBookingActions';
 import NewDeskBookingButton from '../../../components/bookings/desk/NewDeskBookingButton';
-import OccupancyCard from '../../../components/bookings/desk/OccupancyCard';
-import { useDeskBookingRows } from '../../../components/bookings/desk/useDeskBookingRows';
-import { useLastBookableDate } from '../../../components/bookings/useLastBookableDate';
-import QueryList from '../../../components/layout/QueryList';
+import { useClosedDays } from '../../../components/bookings/useClosedDays';
+import HeaderAction from '../../../components/layout/HeaderAction';
+import QueryContent from '../../../components/layout/QueryContent';
+import RefreshError from '../../../components/layout/RefreshError';
 import Screen from '../../../components/layout/Screen';
 import Button from '../../../components/ui/Button';
 import Callout from '../../../components/ui/Callout';
-import CellRow from '../../../components/ui/CellRow';
+import Column from '../../../components/ui/Column';
 import EmptyState from '../../../components/ui/EmptyState';
+import Skeleton from '../../../components/ui/Skeleton';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatDate } from '../../../lib/dates';
-import { spacing } from '../../../theme/metrics';
+import { sizes, spacing } from '../../../theme/metrics';
 
-export default function DeskBookingsScreen({ navigation }) {
+export default function DeskBookingsScreen({ navigation, route }) {
   const today = useToday();
-  const [date, setDate] = useState(today);
-  const bookingsQuery = useDeskBookings(date);
-  const lastBookableDate = useLastBookableDate();
-  const { renderRow, dialogs } = useDeskBookingRows();
+  const { isClosedOn } = useClosedDays();
+  const [date, setDate] = useState(route.params?.date ?? today);
+  const [selectedBooking, setSelectedBooking] = useState(null);
+  const boardQuery = useRoomBoard(date);
+  const board = boardQuery.data;
   const isPast = date < today;
   // Such a day stays selectable, because it can have blocks.
-  const isTooFarAhead = date > lastBookableDate;
+  const isTooFarAhead = date > board?.lastBookableDate;
   const bookableDate = isPast ? today : date;
 
-  function renderHeader() {
-    if (isPast) return undefined;
-    if (!isTooFarAhead) return <OccupancyCard date={date} />;
+  function getNotice() {
+    if (isPast)
+      return board.items.length === 0 && 'No room was booked on this day.';
+    if (isTooFarAhead)
+      return `Rooms can be booked until ${formatDate(board.lastBookableDate)}. You can already block a room on this day.`;
     return (
-      <Callout
-        tone="info"
-        message={`Rooms can be booked until ${formatDate(lastBookableDate)}. You can already block a room on this day.`}
-      />
+      isClosedOn(date) &&
+      `Closed on ${formatDate(date, 'EEEE')}s. Only staff can book.`
     );
   }
 
+  const notice = board && getNotice();
   return (
     <Screen
       header={<DateStrip date={date} allowsPast onChange={setDate} />}
       footer={
-        <CellRow>
-          <Button
-            title="Block a room"
-            variant="outline"
-            requiresConnection
-            style={styles.footerButton}
-            onPress={() =>
-              navigation.navigate('BlockRoom', { date: bookableDate })
-            }
-          />
-          <NewDeskBookingButton
-            date={bookableDate}
-            disabled={isTooFarAhead}
-            style={styles.footerButton}
-          />
-        </CellRow>
+        <NewDeskBookingButton date={bookableDate} disabled={isTooFarAhead} />
       }
     >
-      <QueryList
-        key={date}
-        query={bookingsQuery}
-        header={renderHeader()}
-        renderItem={renderRow}
-        emptyState={
-          <EmptyState
-            icon={CalendarDays}
-            title="No bookings"
-            message={
-              isPast
-                ? 'No room was booked on this day.'
-                : 'Every room is free on this day.'
-            }
+      <HeaderAction>
+        <Button
+          title="Block a room"
+          variant="text"
+          compact
+          requiresConnection
+          onPress={() =>
+            navigation.navigate('BlockRoom', { date: bookableDate })
+          }
+        />
+      </HeaderAction>
+      {board?.rooms.length > 0 ? (
+        <Column fill gap="sm" style={styles.content}>
+          <RefreshError query={boardQuery} />
+          {notice && <Callout tone="info" message={notice} />}
+          <RoomBoard
+            key={date}
+            board={board}
+            isDayBookable={!isTooFarAhead}
+            onRefresh={boardQuery.refetch}
+            onBookingPress={setSelectedBooking}
           />
-        }
-      />
-      {dialogs}
+        </Column>
+      ) : (
+        <QueryContent
+          query={boardQuery}
+          skeleton={
+            <Skeleton blockHeights={[sizes.slot, 2 * sizes.cardForm]} />
+          }
+        >
+          {() => (
+            <EmptyState
+              icon={DoorOpen}
+              title="No rooms to book"
+              message="Add a room or make one active, and it shows up here."
+              action={{
+                title: 'Open Rooms',
+                onPress: () => navigation.navigate('DeskRooms'),
+              }}
+            />
+          )}
+        </QueryContent>
+      )}
+      {selectedBooking && (
+        <DeskBookingActions
+          booking={selectedBooking}
+          onClose={() => setSelectedBooking(null)}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // Keeps both titles on one line on a narrow phone.
-  footerButton: { paddingHorizontal: spacing.sm },
+  content: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
 });

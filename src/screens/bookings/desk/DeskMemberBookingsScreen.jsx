@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import {
-  useCancelMemberBooking,
-  useMemberBookings,
-} from '../../../api/bookings/deskBookings';
+import { useMemberBookings } from '../../../api/bookings/deskBookings';
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
+import BookingBadge from '../../../components/bookings/BookingBadge';
 import BookingPeriodList from '../../../components/bookings/BookingPeriodList';
 import BookingRow from '../../../components/bookings/BookingRow';
-import CancelBookingDialog from '../../../components/bookings/CancelBookingDialog';
-import DeskBookingAction from '../../../components/bookings/desk/DeskBookingAction';
+import DeskBookingActions from '../../../components/bookings/desk/DeskBookingActions';
 import NewDeskBookingButton from '../../../components/bookings/desk/NewDeskBookingButton';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
+import { getBookingPhase } from '../../../lib/bookings';
 import { getFirstName } from '../../../lib/text';
+import { useNow } from '../../../stores/clockStore';
 
 export default function DeskMemberBookingsScreen({ route }) {
   return (
@@ -22,10 +21,25 @@ export default function DeskMemberBookingsScreen({ route }) {
 
 function MemberBookings({ member }) {
   const [period, setPeriod] = useState('upcoming');
-  const [bookingToCancel, setBookingToCancel] = useState(null);
+  const [selectedBooking, setSelectedBooking] = useState(null);
   const bookingsQuery = useMemberBookings(member.id, period);
-  const cancelBooking = useCancelMemberBooking();
+  const now = useNow();
   useScreenTitle(`${getFirstName(member.name)}'s bookings`);
+
+  function renderRow(booking) {
+    const phase = getBookingPhase(booking, now);
+    return (
+      <BookingRow
+        booking={booking}
+        trailing={
+          phase === 'upcoming' ? undefined : <BookingBadge phase={phase} />
+        }
+        onPress={
+          period === 'upcoming' ? () => setSelectedBooking(booking) : undefined
+        }
+      />
+    );
+  }
 
   return (
     <>
@@ -33,27 +47,15 @@ function MemberBookings({ member }) {
         period={period}
         onPeriodChange={setPeriod}
         query={bookingsQuery}
-        renderItem={booking => (
-          <BookingRow
-            booking={booking}
-            trailing={
-              <DeskBookingAction
-                booking={booking}
-                member={member}
-                onCancel={() => setBookingToCancel(booking)}
-              />
-            }
-          />
-        )}
+        renderItem={renderRow}
         emptyMessage={`Rooms booked by or for ${member.name} show up here.`}
         footer={<NewDeskBookingButton memberId={member.id} />}
       />
-      {bookingToCancel && (
-        <CancelBookingDialog
-          booking={bookingToCancel}
-          cancelBooking={cancelBooking}
+      {selectedBooking && (
+        <DeskBookingActions
+          booking={selectedBooking}
           member={member}
-          onClose={() => setBookingToCancel(null)}
+          onClose={() => setSelectedBooking(null)}
         />
       )}
     </>

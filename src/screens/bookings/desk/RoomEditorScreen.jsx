@@ -11,14 +11,17 @@ import PhotoField from '../../../components/ui/PhotoField';
 import SwitchField from '../../../components/ui/SwitchField';
 import TextField from '../../../components/ui/TextField';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useHasPermission } from '../../../hooks/usePermissions';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { runWrite } from '../../../hooks/useWrite';
 import {
   MAX_SHORT_TEXT_LENGTH,
   buildRequiredText,
+  decimalSchema,
 } from '../../../lib/validation';
 
 const MAX_AMENITY_COUNT = 20;
+const MAX_HOURS_MULTIPLIER = 10;
 
 function parseAmenities(text) {
   return text
@@ -47,6 +50,10 @@ const schema = z.object({
           `Use at most ${MAX_SHORT_TEXT_LENGTH} characters for each`,
         ),
     ),
+  hoursMultiplier: decimalSchema.refine(
+    text => Number(text) >= 0 && Number(text) <= MAX_HOURS_MULTIPLIER,
+    `Enter a number from 0 to ${MAX_HOURS_MULTIPLIER}`,
+  ),
   photo: z.any(),
   active: z.boolean(),
 });
@@ -56,6 +63,7 @@ function buildDefaultValues(room) {
     name: room?.name ?? '',
     capacity: String(room?.capacity ?? ''),
     amenities: room?.amenities.join(', ') ?? '',
+    hoursMultiplier: String(room?.hoursMultiplier ?? 1),
     photo: room?.photoUrl ?? null,
     active: room?.active ?? true,
   };
@@ -74,6 +82,7 @@ export default function RoomEditorScreen({ route }) {
 }
 
 function RoomForm({ room }) {
+  const canSetMultiplier = useHasPermission('billing');
   const saveRoom = useSaveRoom(room?.id);
   const savePhoto = useSaveRoomPhoto();
   const form = useApiForm({
@@ -119,6 +128,14 @@ function RoomForm({ room }) {
         hint="Separate them with commas."
         returnKeyType="done"
       />
+      {canSetMultiplier && (
+        <TextField
+          name="hoursMultiplier"
+          label="Hours multiplier"
+          hint="At 2, an hour here uses 2 room hours; at 0, none. Existing bookings keep theirs."
+          inputMode="decimal"
+        />
+      )}
       <SwitchField
         name="active"
         label="Active"

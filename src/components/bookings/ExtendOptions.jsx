@@ -1,39 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useAvailability } from '../../api/bookings/rooms';
+import { formatDuration } from '../../lib/bookings';
 import { countHours, formatTime, getDatePart } from '../../lib/dates';
 import { buildRoomDay, listLaterEnds } from '../../lib/slots';
-import { formatCount } from '../../lib/text';
 import { useNow } from '../../stores/clockStore';
 import QueryFallback from '../layout/QueryFallback';
-import BottomSheet from '../ui/BottomSheet';
 import EmptyState from '../ui/EmptyState';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
 
-/** Offers later ends for a running booking, whose start can no longer be selected on the grid. */
-export default function ExtendBookingSheet({ booking, onClose }) {
+/**
+ * The content of a sheet that offers later ends, since the start of a running booking can no longer be
+ * selected on the grid. `moveParams` are further params of the MoveConfirm route.
+ */
+export default function ExtendOptions({ booking, moveParams, onClose }) {
   const navigation = useNavigation();
+  const now = useNow();
+  const availabilityQuery = useAvailability(getDatePart(booking.start));
 
   function openConfirmation(end) {
     onClose();
     navigation.navigate('MoveConfirm', {
+      ...moveParams,
       bookingId: booking.id,
       roomId: booking.roomId,
       range: { start: booking.start, end },
     });
   }
 
-  return (
-    <BottomSheet title="Extend booking" visible onClose={onClose}>
-      <EndOptions booking={booking} onSelect={openConfirmation} />
-    </BottomSheet>
-  );
-}
-
-function EndOptions({ booking, onSelect }) {
-  const now = useNow();
-  const availabilityQuery = useAvailability(getDatePart(booking.start));
   if (!availabilityQuery.data)
     return <QueryFallback query={availabilityQuery} />;
   const ends = listLaterEnds(
@@ -55,8 +50,8 @@ function EndOptions({ booking, onSelect }) {
         <ListRow
           key={end}
           title={`Until ${formatTime(end)}`}
-          subtitle={`Adds ${formatCount(countHours({ start: booking.end, end }), 'room hour')}`}
-          onPress={() => onSelect(end)}
+          subtitle={`Adds ${formatDuration(countHours({ start: booking.end, end }))}`}
+          onPress={() => openConfirmation(end)}
         />
       ))}
     </RowGroup>
