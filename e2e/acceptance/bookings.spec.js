@@ -1,8 +1,14 @@
 const { readFile } = require('node:fs/promises');
-const { callApi, createBooking, createMember } = require('../support/api');
+const {
+  STAFF,
+  callApi,
+  createBooking,
+  createMember,
+} = require('../support/api');
 const {
   dragHandle,
   getHandlePosition,
+  openDeskBookings,
   openRoomDay,
   tapRange,
 } = require('../support/bookingSteps');
@@ -223,4 +229,47 @@ test("a phone in Tokyo books in the center's time", async ({ openPhone }) => {
   await expect(phone.getText('10:00–11:00 · Lounge')).toBeVisible();
   const { items } = await callApi(member, 'GET /bookings');
   expect(items[0].start).toBe('2027-02-20T10:00:00-05:00');
+});
+
+test('a filtered time books with the multiplied hours', async ({
+  openPhone,
+}) => {
+  const member = await createMember();
+  const phone = await openPhone(member);
+  await phone.openTab('Book');
+  await phone.tapButton('Choose a date');
+  await phone.tapButton(/ 22 February 2027/);
+  await phone.tapButton('Length:');
+  await phone.chooseOption('2 hours');
+
+  await phone.tapButton('08:00–20:00 in Boardroom');
+  await phone.tapButton('Continue');
+  await expect(phone.getText('Uses 4 room hours')).toBeVisible();
+  await phone.tapButton('Reserve');
+
+  await expect(phone.getText('08:00–10:00 · Boardroom')).toBeVisible();
+  expect((await callApi(member, 'GET /bookings')).items[0].hours).toBe(4);
+});
+
+test('staff book the tapped slot of the board, then extend it', async ({
+  openPhone,
+}) => {
+  const member = await createMember();
+  const phone = await openPhone(STAFF);
+  await openDeskBookings(phone);
+  await phone.tapButton('Choose a date');
+  await phone.tapButton(/ 23 February 2027/);
+
+  await phone
+    .getButton('Boardroom, 08:00–20:00, free')
+    .click({ position: { x: 20, y: 110 } });
+  await phone.tapButton('Until 10:00');
+  await phone.chooseMember(member);
+  await phone.tapButton('Save');
+  await phone.tapButton('Boardroom, 09:00–10:00');
+  await phone.tapButton('Extend');
+  await phone.tapButton('Until 11:00');
+  await phone.tapButton('Save and notify');
+
+  await expect(phone.getButton('Boardroom, 09:00–11:00')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 const { MAIN_MEMBER, NEW_MEMBER, STAFF, callApi } = require('../support/api');
-const { tapRange } = require('../support/bookingSteps');
+const { openDeskBookings, tapRange } = require('../support/bookingSteps');
 const { test } = require('../support/fixtures');
 const {
   openDeskSetting,
@@ -10,11 +10,6 @@ const {
 const LONG_NAME =
   'Maximiliane Featherstonehaugh-Cholmondeley Conference Center';
 
-async function openDeskBookings(phone) {
-  await phone.openTab('Desk');
-  await phone.tapButton(/^\d+ Bookings$/);
-}
-
 /** Overrides fields of every item in a list response, which leaves the demo center unchanged. */
 function rewriteItems(phone, urlPattern, overrides) {
   return phone.page.route(urlPattern, async route => {
@@ -23,6 +18,25 @@ function rewriteItems(phone, urlPattern, overrides) {
     const items = page.items.map(item => ({ ...item, ...overrides }));
     await route.fulfill({ response, json: { ...page, items } });
   });
+}
+
+/** Books every slot of 20 rooms, the last of which has a long name. */
+function fillBoard(board) {
+  const rooms = Array.from({ length: 20 }, (_, index) => ({
+    id: `room-${index}`,
+    name: index === 19 ? LONG_NAME : `Room ${index + 1}`,
+    isBookable: true,
+  }));
+  const items = rooms.flatMap((room, roomIndex) =>
+    board.slots.map((slot, slotIndex) => ({
+      ...board.items[(roomIndex + slotIndex) % board.items.length],
+      ...slot,
+      id: `${room.id}-${slotIndex}`,
+      roomId: room.id,
+      room,
+    })),
+  );
+  return { ...board, rooms, items };
 }
 
 test('booking a room', async ({ openPhone }) => {
@@ -38,6 +52,23 @@ test('booking a room', async ({ openPhone }) => {
   await phone.takeScreenshots('booking-confirm');
   await phone.goBack();
   await phone.takeScreenshots('booking-grid');
+});
+
+test('finding a room', async ({ openPhone }) => {
+  const phone = await openPhone(MAIN_MEMBER);
+  await phone.openTab('Book');
+  await phone.tapButton('Length:');
+  await phone.chooseOption('2 hours');
+  await phone.tapButton('People:');
+  await phone.chooseOption('6+');
+  await phone.takeScreenshots('booking-rooms-filtered');
+  await phone.tapButton('Start:');
+  await phone.takeScreenshots('booking-rooms-start');
+  await phone.chooseOption('16:00');
+  await phone.takeScreenshots('booking-rooms-no-match');
+  await phone.tapButton('Choose a date');
+  await phone.tapButton(/ 14 February 2027/);
+  await phone.takeScreenshots('booking-rooms-closed');
 });
 
 test('repeating a booking', async ({ openPhone }) => {
@@ -86,6 +117,7 @@ test('extending a running booking', async ({ openPhone }) => {
   await phone.page.clock.setSystemTime('2027-02-10T12:10:00-05:00');
   await phone.page.reload();
   await phone.tapButton('Next booking');
+  await phone.takeScreenshots('booking-running');
   await phone.tapButton('Extend');
   await phone.takeScreenshots('booking-extend');
 });
@@ -94,10 +126,12 @@ test('bookings on Desk', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
   await openDeskBookings(phone);
   await phone.takeScreenshots('booking-desk-day');
-  await phone.tapButton('Cancel');
+  await phone.tapButton('Studio, 11:00–12:30');
+  await phone.takeScreenshots('booking-desk-actions');
+  await phone.tapButton('Cancel booking');
   await phone.takeScreenshots('booking-desk-cancel');
   await phone.tapButton('Keep booking');
-  await phone.tapButton('Unblock Huddle');
+  await phone.tapButton('Huddle, 14:30–16:30');
   await phone.takeScreenshots('booking-desk-unblock');
   await phone.tapButton('Keep blocked');
   await phone.tapButton('New booking');
@@ -107,6 +141,40 @@ test('bookings on Desk', async ({ openPhone }) => {
   await tapRange(phone, { start: '11:00', end: '13:00' });
   await phone.chooseMember({ name: 'Ana Díaz' });
   await phone.takeScreenshots('booking-desk-confirm');
+});
+
+test('changing a booking on the board', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await openDeskBookings(phone);
+  await phone.tapButton('Studio, 09:30–11:00');
+  await phone.takeScreenshots('booking-desk-running');
+  await phone.tapButton('Close');
+  await phone.tapButton('Studio, 11:00–12:30');
+  await phone.tapButton('Move');
+  await phone.takeScreenshots('booking-desk-move');
+  await tapRange(phone, { start: '11:00', end: '14:30' });
+  await phone.takeScreenshots('booking-desk-move-confirm');
+});
+
+test('the board on a closed day', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await openDeskBookings(phone);
+  await phone.tapButton('Choose a date');
+  await phone.tapButton(/ 14 February 2027/);
+  await phone.takeScreenshots('booking-desk-closed');
+});
+
+test('a board of 20 full rooms', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await phone.page.route(/\/desk\/bookings\?/, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: fillBoard(await response.json()) });
+  });
+  await openDeskBookings(phone);
+  await phone.getButton('Room 1, 09:00').hover();
+  await phone.page.mouse.wheel(2000, 0);
+  await phone.getButton(`${LONG_NAME}, 19:30`).scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('booking-desk-full');
 });
 
 test('blocking a room', async ({ openPhone }) => {
@@ -126,7 +194,7 @@ test('a past day and an all-rooms block on Desk', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
   await rewriteItems(phone, /\/desk\/bookings\?/, { seriesId: 'series-1' });
   await openDeskBookings(phone);
-  await phone.tapButton('Unblock Huddle');
+  await phone.tapButton('Huddle, 14:30–16:30');
   await phone.takeScreenshots('booking-desk-unblock-all');
   await phone.tapButton('Keep blocked');
   await phone.tapButton('Choose a date');

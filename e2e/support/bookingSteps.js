@@ -6,6 +6,11 @@ async function openRoomDay(phone, { roomName, date }) {
   await phone.tapButton(roomName);
 }
 
+async function openDeskBookings(phone) {
+  await phone.openTab('Desk');
+  await phone.tapButton(/^\d+ Bookings$/);
+}
+
 /** Taps the rows of the times `start` and `end`. */
 async function tapRange(phone, { start, end }) {
   await phone.tapButton(`${start}–`);
@@ -29,4 +34,10 @@ async function dragHandle(phone, { time, slotCount }) {
   await phone.page.mouse.up();
 }
 
-module.exports = { dragHandle, getHandlePosition, openRoomDay, tapRange };
+module.exports = {
+  dragHandle,
+  getHandlePosition,
+  openDeskBookings,
+  openRoomDay,
+  tapRange,
+};

@@ -66,7 +66,11 @@ export const gradients = {
   brand: brand.gradient,
   alert: ['#be123c', '#b3194f', '#86198f'],
   // Darkens a photo behind white text.
-  photoScrim: ['rgba(15, 23, 42, 0)', 'rgba(15, 23, 42, 0.5)', 'rgba(15, 23, 42, 0.82)'],
+  photoScrim: [
+    'rgba(15, 23, 42, 0)',
+    'rgba(15, 23, 42, 0.5)',
+    'rgba(15, 23, 42, 0.82)',
+  ],
 };
 
 export const lightShadows = {

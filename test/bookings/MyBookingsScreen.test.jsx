@@ -10,8 +10,9 @@ import {
 } from '../factories/bookings';
 import { buildPage } from '../factories/page';
 import { API_URL, mockError, mockResponse } from '../support/mockApi';
+import { mockRoom } from '../support/mockRecords';
 import { renderScreen, setOffline } from '../support/renderScreen';
-import { pressButton } from '../support/userActions';
+import { pressButton, pressControl } from '../support/userActions';
 
 const CANCEL_ROUTE = 'POST /bookings/{bookingId}/cancel';
 const FOLLOWING_ROUTE = 'GET /bookings/{bookingId}/following';
@@ -31,6 +32,7 @@ function renderRunningBooking({ nextStart }) {
 }
 
 beforeEach(() => {
+  mockRoom();
   mockResponse(FOLLOWING_ROUTE, buildFollowingBookings());
 });
 
@@ -167,3 +169,51 @@ it.each(['Change Planning', 'Cancel Planning'])(
     expect(screen.getByRole('button', { name })).toBeDisabled();
   },
 );
+
+it('ends a running booking early', async () => {
+  mockResponse(
+    'POST /bookings/{bookingId}/end',
+    buildBooking(buildRange('09:00', '10:00', TODAY)),
+  );
+  renderBookings([buildBooking(buildRange('09:00', '12:00', TODAY))]);
+  await pressButton('End early Planning');
+
+  await pressButton('End booking');
+
+  expect(
+    await screen.findByText('The booking ends at 10:00'),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['2027-01-29', '09:00', '2027-02-12'],
+  ['2027-02-03', '14:00', TODAY],
+  ['2027-02-03', '09:00', '2027-02-17'],
+])('books %s at %s again on %s', async (date, start, expectedDate) => {
+  const range = buildRange(start, '15:00', date);
+  const { navigations } = renderBookings([buildBooking(range)]);
+  await pressControl('tab', 'Past');
+
+  await pressButton('Book again Planning');
+
+  expect(navigations).toEqual([
+    {
+      name: 'RoomDay',
+      params: {
+        roomId: 'room-1',
+        date: expectedDate,
+        range,
+        title: 'Planning',
+      },
+    },
+  ]);
+});
+
+it('omits Book again for a room that is no longer active', async () => {
+  renderBookings([buildBooking({ status: 'cancelled', roomId: 'room-2' })]);
+
+  await pressControl('tab', 'Past');
+
+  await screen.findByText('Planning');
+  expect(screen.queryByText('Book again')).not.toBeOnTheScreen();
+});

@@ -122,3 +122,13 @@ it("shows a block's whole reason on a tap", async () => {
 
   expect(screen.getByText(blockReason)).toBeOnTheScreen();
 });
+
+it('opens with a tapped time as the start', async () => {
+  const { navigations } = renderScreen(RoomDayScreen, {
+    params: { ...params, range: buildRange('13:30', '14:00') },
+  });
+
+  await pressButton('Until 15:00');
+
+  expect(navigations[0].params.range).toEqual(buildRange('13:30', '15:00'));
+});

@@ -93,3 +93,15 @@ export function buildSeriesPreview(takenDates) {
 export function buildFollowingBookings(overrides) {
   return { dates: [TOMORROW, ...REPEAT_DATES], hours: 8, ...overrides };
 }
+
+export function buildRoomBoard(items, { date = TOMORROW, ...overrides } = {}) {
+  const { slots, lastBookableDate } = buildAvailability([], date);
+  return {
+    items,
+    nextCursor: null,
+    slots,
+    lastBookableDate,
+    rooms: [{ id: 'room-1', name: 'Studio', isBookable: true }],
+    ...overrides,
+  };
+}

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useToday } from '../../hooks/useCenterTime';
 import { countDaysBetween, formatDate, shiftDate } from '../../lib/dates';
 import { createStyleHook } from '../../theme';
-import { radii, sizes, spacing } from '../../theme/metrics';
+import { READABLE_COLUMN, radii, sizes, spacing } from '../../theme/metrics';
 import CalendarSheet from '../ui/CalendarSheet';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
@@ -14,7 +14,7 @@ import { useClosedDays } from './useClosedDays';
 
 /** Returns how many day tiles fit beside the calendar button. */
 function useDayCount() {
-  const { width } = useWindowDimensions();
+  const width = Math.min(useWindowDimensions().width, READABLE_COLUMN.maxWidth);
   return (
     Math.floor(
       (width - 2 * spacing.gutter + spacing.label) /

@@ -50,6 +50,18 @@ it('sends the edited settings with their version', async () => {
   });
 });
 
+it('sends the closed weekdays', async () => {
+  const requests = mockResponse(UPDATE_ROUTE, buildCenter());
+  await renderForm();
+  await pressControl('checkbox', 'Closed on Sunday');
+  await pressControl('checkbox', 'Closed on Saturday');
+
+  await pressButton('Save settings');
+
+  await screen.findByText('Settings saved');
+  expect(requests[0].body.closedWeekdays).toEqual(['saturday', 'sunday']);
+});
+
 it('has no currency picker once an invoice exists', async () => {
   await renderForm({ isCurrencyFixed: true });
 

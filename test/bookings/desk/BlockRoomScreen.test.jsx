@@ -112,7 +112,8 @@ it('cancels a conflicting booking without leaving the form', async () => {
   mockPreview({ conflicts: [booking], conflictCount: 1 });
   mockResponse('POST /desk/bookings/{bookingId}/cancel', booking);
   await fillForm('Studio');
-  await pressButton('Cancel Planning for Maya Okafor');
+  await pressButton(/Maya Okafor/);
+  await pressButton('Cancel booking');
   mockPreview();
 
   await pressButton('Cancel booking');

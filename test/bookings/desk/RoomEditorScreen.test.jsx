@@ -29,6 +29,7 @@ it('creates a room with a list of amenities', async () => {
     name: 'Studio',
     capacity: 6,
     amenities: ['Screen', 'Daylight'],
+    hoursMultiplier: '1',
     active: true,
   });
 });
@@ -42,6 +43,23 @@ it('refuses a capacity of zero', async () => {
   expect(
     await screen.findByText('Enter a number from 1 to 999'),
   ).toBeOnTheScreen();
+});
+
+it('refuses a multiplier above 10', async () => {
+  await renderLoadedDeskScreen(RoomEditorScreen, { params });
+  fillFields({ 'Hours multiplier': '10,5' });
+
+  await pressButton('Save room');
+
+  expect(
+    await screen.findByText('Enter a number from 0 to 10'),
+  ).toBeOnTheScreen();
+});
+
+it('leaves out the multiplier without the billing permission', async () => {
+  await renderLoadedDeskScreen(RoomEditorScreen, { params, permissions: [] });
+
+  expect(screen.queryByLabelText('Hours multiplier')).not.toBeOnTheScreen();
 });
 
 it('reports a saved room and its failed photo apart', async () => {

@@ -1,9 +1,5 @@
 import { useRef, useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
@@ -37,7 +33,10 @@ export default function RoomBoard({
     scrollX.set(contentOffset.x);
   });
   const [cardWidth, setCardWidth] = useState(0);
-  const columnWidth = Math.max(sizes.minBoardColumn, (cardWidth - sizes.timeLabel) / board.rooms.length);
+  const columnWidth = Math.max(
+    sizes.minBoardColumn,
+    (cardWidth - sizes.timeLabel) / board.rooms.length,
+  );
   const nowOffset = getSlotOffset(board.slots, now);
   const showsNow = nowOffset >= 0 && nowOffset <= board.slots.length;
 
@@ -51,7 +50,11 @@ export default function RoomBoard({
   }
 
   return (
-    <Card padded={false} style={styles.card} onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}>
+    <Card
+      padded={false}
+      style={styles.card}
+      onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
+    >
       <RoomNames
         rooms={board.rooms}
         columnWidth={columnWidth}

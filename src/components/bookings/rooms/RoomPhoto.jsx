@@ -21,7 +21,10 @@ export default function RoomPhoto({ room, variant }) {
       />
     );
   return (
-    <LinearGradient colors={gradients.brand} style={[style, variant === 'cover' && styles.iconInCorner]}>
+    <LinearGradient
+      colors={gradients.brand}
+      style={[style, variant === 'cover' && styles.iconInCorner]}
+    >
       <Icon
         icon={DoorOpen}
         color="onGradient"
@@ -49,6 +52,10 @@ const useStyles = createStyleHook(({ colors }) => ({
   card: { height: sizes.cardPhoto },
   cover: StyleSheet.absoluteFill,
   // Clear of the text over a cover.
-  iconInCorner: { alignItems: 'flex-end', justifyContent: 'flex-start', padding: spacing.card },
+  iconInCorner: {
+    alignItems: 'flex-end',
+    justifyContent: 'flex-start',
+    padding: spacing.card,
+  },
   hero: { height: sizes.heroPhoto },
 }));
