@@ -47,6 +47,8 @@ Test cards (any expiry and security code):
   ${testCards.approved}         Approved
   ${testCards.declined}         Declined
   ${testCards.slow}         Approved after 40 s
+  ${testCards.challenge}         The bank asks for confirmation (3-D Secure)
+  ${testCards.stalled}         Stays pending
 `);
 }
 

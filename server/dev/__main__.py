@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import datetime
+from pathlib import Path
 
 import click
 import uvicorn
@@ -13,12 +14,17 @@ from dev.demo import seed_demo_center
 from portico.core.clock import Clock, get_system_time
 from portico.core.errors import StartupError
 
+# Holds the fake gateway's charges, in one file per database.
+CHARGES_DIRECTORY = Path(__file__).parent / ".charges"
 
-async def prepare_demo_database(database_url: str, clock: Clock, *, reset: bool) -> None:
+
+async def prepare_demo_database(database_url: str, clock: Clock, charges_path: Path, *, reset: bool) -> None:
+    charges_path.parent.mkdir(exist_ok=True)
     if reset:
         await databases.drop_database(database_url)
+        await asyncio.to_thread(charges_path.unlink, missing_ok=True)
     await databases.prepare_database(database_url)
-    runtime = create_dev_app(database_url, clock).state.runtime
+    runtime = create_dev_app(database_url, clock, charges_path).state.runtime
     await seed_demo_center(runtime)
     await runtime.close()
 
@@ -33,10 +39,11 @@ def main(host: str, port: int, database_name: str | None, reset: bool, start_tim
     database_url = databases.get_database_url(database_name)
     clock = create_shifted_clock(start_time) if start_time else get_system_time
     try:
-        asyncio.run(prepare_demo_database(database_url, clock, reset=reset))
+        charges_path = CHARGES_DIRECTORY / f"{databases.get_database_name(database_url)}.jsonl"
+        asyncio.run(prepare_demo_database(database_url, clock, charges_path, reset=reset))
     except StartupError as error:
         raise click.ClickException(str(error)) from None
-    uvicorn.run(create_dev_app(database_url, clock), host=host, port=port, log_level="warning")
+    uvicorn.run(create_dev_app(database_url, clock, charges_path), host=host, port=port, log_level="warning")
 
 
 if __name__ == "__main__":

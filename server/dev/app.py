@@ -1,8 +1,11 @@
+from pathlib import Path
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.console_email import ConsoleEmailSender
 from dev.console_push import ConsolePushSender
+from dev.fake_bank import register_challenge_routes
 from dev.fake_gateway import FakePaymentGateway
 from dev.fake_google import FakeGoogleVerifier
 from portico.adapters import Adapters
@@ -18,14 +21,15 @@ def build_dev_settings(database_url: str) -> Settings:
     return Settings(database_url=database_url, secret_key=DEV_SECRET_KEY)
 
 
-def create_dev_app(database_url: str, clock: Clock) -> FastAPI:
+def create_dev_app(database_url: str, clock: Clock, charges_path: Path | None = None) -> FastAPI:
     email_sender, push_sender = ConsoleEmailSender(), ConsolePushSender()
+    payment_gateway = FakePaymentGateway(charges_path)
     adapters = Adapters(
         clock=clock,
         email_sender=email_sender,
         push_sender=push_sender,
         google_verifier=FakeGoogleVerifier(),
-        payment_gateway=FakePaymentGateway(),
+        payment_gateway=payment_gateway,
     )
     app = create_app(build_dev_settings(database_url), adapters)
     app.add_middleware(
@@ -33,4 +37,5 @@ def create_dev_app(database_url: str, clock: Clock) -> FastAPI:
     )
     app.add_api_route("/dev/last-email", email_sender.get_last_body, include_in_schema=False)
     app.add_api_route("/dev/pushes", push_sender.list_pushes, include_in_schema=False)
+    register_challenge_routes(app, payment_gateway)
     return app

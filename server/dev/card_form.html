@@ -128,6 +128,8 @@
         '4242 4242 4242 4242': 'tok_approved',
         '4000 0000 0000 9995': 'tok_declined',
         '4000 0000 0000 0077': 'tok_slow',
+        '4000 0000 0000 3220': 'tok_challenge',
+        '4000 0000 0000 0119': 'tok_stalled',
       };
       const inputs = [...document.querySelectorAll('input')];
       const numberInput = document.getElementById('number');

@@ -1,6 +1,7 @@
 """The set-up steps and start-up checks of the commands. Each failure is a StartupError."""
 
 import asyncio
+import inspect
 import pkgutil
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -16,7 +17,13 @@ from portico.core.errors import StartupError
 from portico.schemas.accounts.center import CenterSetup
 from portico.services.accounts import center_settings, staff_accounts
 
-GATEWAY_METHOD_NAMES = ("render_card_form", "create_charge", "get_charge")
+# Each method also takes one positional argument.
+GATEWAY_KEYWORDS_BY_METHOD = {
+    "render_card_form": (),
+    "create_charge": (),
+    "get_charge": ("provider_payment_id", "created_at"),
+    "cancel_charge": ("provider_payment_id", "created_at"),
+}
 
 
 async def migrate_database(database_url: str) -> None:
@@ -91,7 +98,22 @@ def load_payment_gateway(import_path: str | None) -> PaymentGateway | None:
     # The operator's module and constructor can raise anything.
     except Exception as error:
         raise StartupError(f"PAYMENT_GATEWAY={import_path} failed to load: {error!r}") from None
-    missing_names = [name for name in GATEWAY_METHOD_NAMES if not callable(getattr(gateway, name, None))]
-    if missing_names:
-        raise StartupError(f"PAYMENT_GATEWAY={import_path} does not implement {', '.join(missing_names)}")
+    missing_signatures = [
+        f"{name}({', '.join(['...', *keywords])})"
+        for name, keywords in GATEWAY_KEYWORDS_BY_METHOD.items()
+        if not has_method(gateway, name, keywords)
+    ]
+    if missing_signatures:
+        raise StartupError(
+            f"PAYMENT_GATEWAY={import_path} does not implement {', '.join(missing_signatures)}; "
+            'for the action step, see "Upgrade from 1.0.0" in docs/payment-adapter.md'
+        )
     return gateway
+
+
+def has_method(gateway: object, name: str, keywords: tuple[str, ...]) -> bool:
+    try:
+        inspect.signature(getattr(gateway, name)).bind(None, **dict.fromkeys(keywords))
+    except (AttributeError, TypeError):
+        return False
+    return True

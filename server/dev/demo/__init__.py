@@ -12,6 +12,7 @@ from dev.demo.context import DemoContext
 from dev.demo.guests import seed_guests
 from dev.demo.mail import seed_mail
 from dev.demo.members import seed_members
+from dev.demo.payments import seed_stalled_payment
 from dev.demo.phone_messages import seed_phone_messages
 from dev.demo.usage import seed_usage
 from portico.models.center import CENTER_ID, Center
@@ -27,6 +28,7 @@ SEED_STEPS = (
     seed_mail,
     seed_guests,
     seed_invoices,
+    seed_stalled_payment,
     seed_usage,
     seed_activity,
     seed_chats,

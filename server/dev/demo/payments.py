@@ -1,13 +1,18 @@
 from datetime import datetime, timedelta
 
+from sqlalchemy import select
+
 from dev.demo.context import DemoContext
-from portico.models.invoice import Invoice
+from dev.fake_gateway import STALLED_TOKEN
+from portico.models.invoice import IS_OPEN, Invoice
 from portico.models.payment import Payment, PaymentMethod, PaymentStatus
 from portico.schemas.billing.desk_invoices import VoidInvoiceRequest
-from portico.schemas.billing.payments import ManualPaymentRequest
+from portico.schemas.billing.payments import CardPaymentRequest, ManualPaymentRequest
 from portico.services.billing.invoices import voiding
-from portico.services.billing.payments import manual_payments, settlement
+from portico.services.billing.payments import card_payments, manual_payments, settlement
+from portico.services.common.runtime import get_runtime
 
+STALLED_PAYER_EMAIL = "quinn@looproad.example"
 METHOD_WEIGHTS = {PaymentMethod.CARD: 6, PaymentMethod.TRANSFER: 3, PaymentMethod.CHECK: 1}
 REFERENCE_FORMATS = {
     PaymentMethod.CARD: "ch_{:06X}",
@@ -49,3 +54,16 @@ async def void_invoice(context: DemoContext, invoice: Invoice) -> None:
     actor = context.build_actor(context.staff_member, context.get_instant(invoice.issued_at, "09:30"))
     request = VoidInvoiceRequest(reason="Issued by mistake")
     await voiding.void_invoice(context.db, actor=actor, invoice_id=invoice.id, request=request)
+
+
+async def seed_stalled_payment(context: DemoContext) -> None:
+    member = context.members_by_email[STALLED_PAYER_EMAIL]
+    statement = select(Invoice).where(Invoice.company_id == member.company_id, IS_OPEN)
+    invoice = (await context.db.scalars(statement.order_by(Invoice.sequence).limit(1))).one()
+    await card_payments.start_payment(
+        context.db,
+        gateway=card_payments.get_gateway(get_runtime(context.db)),
+        actor=context.build_actor(member, context.now - timedelta(hours=2)),
+        invoice_id=invoice.id,
+        request=CardPaymentRequest(amount=invoice.balance, card_token=STALLED_TOKEN),
+    )

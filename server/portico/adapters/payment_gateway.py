@@ -1,17 +1,42 @@
 """The interface that an operator's payment adapter implements."""
 
 from dataclasses import dataclass, field
+from datetime import datetime
 from decimal import Decimal
+from ipaddress import ip_address
 from typing import Annotated, Literal, Protocol
 from uuid import UUID
 
-from pydantic import ConfigDict, StringConstraints, TypeAdapter, ValidationError, with_config
+from pydantic import (
+    AfterValidator,
+    AnyHttpUrl,
+    ConfigDict,
+    StringConstraints,
+    TypeAdapter,
+    ValidationError,
+    with_config,
+)
 
 CARD_FORM_TIMEOUT_SECONDS = 10
 CHARGE_TIMEOUT_SECONDS = 30
 
 # PostgreSQL cannot store a NUL character.
 StorableText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
+
+
+def is_local_host(host: str) -> bool:
+    try:
+        return ip_address(host.strip("[]")).is_private
+    except ValueError:
+        return host == "localhost"
+
+
+def normalize_action_url(value: str) -> str:
+    """Require https, except for a provider's emulator on the local network."""
+    url = AnyHttpUrl(value)
+    if url.scheme != "https" and not is_local_host(url.host or ""):
+        raise ValueError("expected an https URL")
+    return str(url)
 
 
 @dataclass(frozen=True)
@@ -28,6 +53,8 @@ class ChargeRequest:
     amount: Decimal
     currency: str
     card_token: str = field(repr=False)
+    # Where the provider redirects the member after the page at `action_url`.
+    return_url: str
 
 
 @with_config(ConfigDict(revalidate_instances="always", coerce_numbers_to_str=True))
@@ -36,6 +63,8 @@ class Charge:
     status: Literal["pending", "succeeded", "failed"]
     provider_payment_id: StorableText | None = None
     failure_reason: StorableText | None = None
+    # Set while a pending charge waits for the member, as in 3-D Secure. It can hold a secret.
+    action_url: Annotated[str, AfterValidator(normalize_action_url)] | None = field(default=None, repr=False)
 
 
 class PaymentGateway(Protocol):
@@ -48,8 +77,21 @@ class PaymentGateway(Protocol):
         Return a failed charge only for a definite decline; raise when the outcome is unknown.
         """
 
-    async def get_charge(self, payment_id: UUID) -> Charge | None:
-        """Return the charge for `payment_id`, or None if the provider has none."""
+    async def get_charge(
+        self, payment_id: UUID, *, provider_payment_id: str | None, created_at: datetime
+    ) -> Charge | None:
+        """Return the charge for `payment_id`, or None if the provider has none.
+
+        `provider_payment_id` is None if the result of `create_charge` was lost.
+        """
+
+    async def cancel_charge(
+        self, payment_id: UUID, *, provider_payment_id: str | None, created_at: datetime
+    ) -> Charge:
+        """Cancel a charge that has an `action_url`, and return its state afterwards.
+
+        A cancelled charge is failed. One that can no longer be cancelled is returned as it is.
+        """
 
 
 class InvalidChargeError(Exception):

@@ -26,6 +26,7 @@ class AuditAction(StrEnum):
     MOVEMENT_RECORDED = auto()
     MOVEMENT_REVERSED = auto()
     PAYMENT_RECORDED = auto()
+    PAYMENT_RESOLVED = auto()
     REMINDER_SENT = auto()
     SUGGESTION_DISMISSED = auto()
 

@@ -7,6 +7,7 @@ from pydantic import Field, HttpUrl, RedisDsn, SecretStr, ValidationError, field
 from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from portico.core.contract import LINK_PAGE_PREFIX
 from portico.core.errors import StartupError
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -40,6 +41,10 @@ class Settings(DatabaseSettings):
         if public_url.scheme != "https" and public_url.host not in LOOPBACK_HOSTS:
             raise ValueError("expected https, because requests carry session tokens")
         return public_url
+
+    def build_link_url(self, deep_link: str) -> str:
+        """Return the URL of the web page that opens `deep_link` in the app."""
+        return f"{str(self.public_url).rstrip('/')}{LINK_PAGE_PREFIX}/{deep_link}"
 
 
 class ProductionSettings(Settings):

@@ -21,6 +21,11 @@ class PaymentStatus(StrEnum):
 class FailureKind(StrEnum):
     DECLINED = "declined"
     PROVIDER_UNAVAILABLE = "provider_unavailable"
+    # The member cancelled the action step, or let it time out.
+    CANCELLED = "cancelled"
+    EXPIRED = "expired"
+    # Staff found no charge in the provider's dashboard.
+    NOT_CHARGED = "not_charged"
 
 
 class PaymentMethod(StrEnum):
@@ -37,6 +42,7 @@ class Payment(Audited, Record):
     __table_args__ = (
         CheckConstraint("amount > 0", name="positive_amount"),
         Index(ONE_PENDING_CONSTRAINT, "invoice_id", unique=True, postgresql_where=text("status = 'pending'")),
+        Index(None, "contradicted_at", postgresql_where=text("contradicted_at IS NOT NULL")),
         Index(None, "recheck_until", postgresql_where=text("recheck_until IS NOT NULL")),
         Index(None, "reversed_at", postgresql_where=text("reversed_at IS NOT NULL")),
     )
@@ -55,24 +61,27 @@ class Payment(Audited, Record):
     status: Mapped[PaymentStatus]
     # The gateway's charge id, or the check number or transfer reference that staff entered.
     provider_payment_id: Mapped[str | None]
+    # Set only while a pending payment waits for `started_by`, the one member who may see it.
+    action_url: Mapped[str | None]
+    started_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    failure_kind: Mapped[FailureKind | None]
     failure_reason: Mapped[str | None]
     created_at: Mapped[datetime]
     settled_at: Mapped[datetime | None] = mapped_column(index=True)
-    # Set on a payment that failed because the gateway had no such charge. It stays set after it passes.
+    # Set while the status is not the gateway's own result. It stays set after it passes.
     recheck_until: Mapped[datetime | None]
+    # When the gateway reported the failure of a payment that staff had recorded as charged.
+    contradicted_at: Mapped[datetime | None]
     recorded_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     reversed_at: Mapped[datetime | None]
     reversed_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
 
     @property
-    def is_provisionally_failed(self) -> bool:
+    def is_provisional(self) -> bool:
         return self.recheck_until is not None
 
-    @property
-    def failure_kind(self) -> FailureKind | None:
-        if self.status != PaymentStatus.FAILED:
-            return None
-        return FailureKind.PROVIDER_UNAVAILABLE if self.is_provisionally_failed else FailureKind.DECLINED
+    def get_action_url(self, member_id: UUID) -> str | None:
+        return self.action_url if self.started_by == member_id else None
 
 
 # A literal, because a prepared statement cannot match a bound parameter to a partial index.

@@ -1,4 +1,5 @@
 from dev.fake_gateway import APPROVED_TOKEN
+from portico.services.billing.payments.reconciliation import reconcile_payments
 from tests.support.requests import build_payment_request
 
 
@@ -28,3 +29,9 @@ def void_invoice(staff_client, invoice, reason="Issued twice"):
 async def list_desk_numbers(staff_client, **params):
     page = (await staff_client.get("/desk/invoices", params=params)).json()
     return [invoice["number"] for invoice in page["items"]]
+
+
+async def reconcile_payments_after(runtime, **duration):
+    runtime.adapters.clock.advance_time(**duration)
+    await reconcile_payments(runtime)
+    await runtime.tasks.wait_until_idle()

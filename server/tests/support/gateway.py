@@ -25,10 +25,19 @@ class FakeUnreliableGateway(FakePaymentGateway):
             raise TimeoutError
         return charge
 
-    async def get_charge(self, payment_id):
+    async def get_charge(self, payment_id, **lookup_fields):
         if not self.is_reachable:
             raise ConnectionError
-        return await super().get_charge(payment_id)
+        return await super().get_charge(payment_id, **lookup_fields)
+
+    async def cancel_charge(self, payment_id, **lookup_fields):
+        if not self.is_reachable:
+            raise ConnectionError
+        return await super().cancel_charge(payment_id, **lookup_fields)
 
     async def process_dropped_request(self):
         await super().create_charge(self.charge_requests[0])
+
+
+def list_charge_statuses(gateway):
+    return [record.charge.status for record in gateway.records.values()]

@@ -25,10 +25,10 @@ from portico.schemas.billing.desk_invoices import (
 )
 from portico.schemas.billing.invoices import InvoiceHeader, InvoiceResponse
 from portico.schemas.billing.issuing import InvoicePreview, InvoicePreviewRequest, InvoiceRequest
-from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
+from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse, PaymentResultRequest
 from portico.services.billing.credit import staff_credit_notes
 from portico.services.billing.invoices import desk_invoice_queries, invoice_previews, issuing, voiding
-from portico.services.billing.payments import manual_payments
+from portico.services.billing.payments import manual_payments, stalled_payments
 
 router = create_desk_router("/invoices", permission=Permission.BILLING)
 
@@ -60,8 +60,8 @@ async def list_desk_invoices(
 
 
 @router.get("/{invoiceId}")
-async def get_desk_invoice(invoice_id: InvoiceId, db: Database) -> DeskInvoiceResponse:
-    return await desk_invoice_queries.get_invoice(db, invoice_id=invoice_id)
+async def get_desk_invoice(invoice_id: InvoiceId, db: Database, actor: CurrentActor) -> DeskInvoiceResponse:
+    return await desk_invoice_queries.get_invoice(db, actor=actor, invoice_id=invoice_id)
 
 
 @router.post("/{invoiceId}/void", status_code=200)
@@ -114,3 +114,18 @@ async def issue_credit_note(
 ) -> CreditNoteResponse:
     note = await staff_credit_notes.issue_credit_note(db, actor=actor, invoice_id=invoice_id, request=body)
     return idempotency.store_response(note)
+
+
+@router.post("/{invoiceId}/payments/{paymentId}/resolve", status_code=200)
+async def resolve_payment(
+    invoice_id: InvoiceId,
+    payment_id: PaymentId,
+    body: PaymentResultRequest,
+    db: Database,
+    actor: CurrentActor,
+    idempotency: Idempotency,
+) -> PaymentResponse:
+    payment = await stalled_payments.resolve_payment(
+        db, actor=actor, invoice_id=invoice_id, payment_id=payment_id, request=body
+    )
+    return idempotency.store_response(payment)

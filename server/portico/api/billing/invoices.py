@@ -6,7 +6,7 @@ from fastapi import APIRouter, Path
 from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Cursor, Database, DetachedActor
 from portico.api.common.downloads import PdfResponse, build_download_headers
 from portico.models.invoice import Invoice
-from portico.schemas.billing.invoices import InvoiceResponse, StatementPage
+from portico.schemas.billing.invoices import OwnInvoiceResponse, StatementPage
 from portico.services.billing import pdf_rendering
 from portico.services.billing.invoices import invoice_queries
 
@@ -21,7 +21,7 @@ async def get_statement(db: Database, actor: CurrentActor, cursor: Cursor = None
 
 
 @router.get("/{invoiceId}")
-async def get_invoice(invoice_id: InvoiceId, db: Database, actor: CurrentActor) -> InvoiceResponse:
+async def get_invoice(invoice_id: InvoiceId, db: Database, actor: CurrentActor) -> OwnInvoiceResponse:
     return await invoice_queries.get_own_invoice(db, actor=actor, invoice_id=invoice_id)
 
 

@@ -6,8 +6,13 @@ from fastapi import APIRouter, Path
 from portico.api.billing.invoices import InvoiceId
 from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database, DetachedActor
 from portico.api.common.idempotency import Idempotency
-from portico.schemas.billing.payments import CardFormResponse, CardPaymentRequest, PaymentResponse
-from portico.services.billing.payments import card_payments, payment_records
+from portico.schemas.billing.payments import (
+    CardFormResponse,
+    CardPaymentRequest,
+    OwnPaymentResponse,
+    PaymentResponse,
+)
+from portico.services.billing.payments import card_payments, payment_actions, payment_records
 
 router = APIRouter(tags=["Billing"])
 
@@ -38,5 +43,19 @@ async def start_payment(
 
 
 @router.get("/payments/{paymentId}")
-async def get_payment(payment_id: PaymentId, db: Database, actor: CurrentActor) -> PaymentResponse:
+async def get_payment(payment_id: PaymentId, db: Database, actor: CurrentActor) -> OwnPaymentResponse:
     return await payment_records.get_own_payment(db, actor=actor, payment_id=payment_id)
+
+
+@router.post("/payments/{paymentId}/refresh")
+async def refresh_payment(
+    payment_id: PaymentId, runtime: CurrentRuntime, actor: DetachedActor
+) -> OwnPaymentResponse:
+    return await payment_actions.refresh_payment(runtime, actor=actor, payment_id=payment_id)
+
+
+@router.post("/payments/{paymentId}/cancel")
+async def cancel_payment(
+    payment_id: PaymentId, runtime: CurrentRuntime, actor: DetachedActor
+) -> OwnPaymentResponse:
+    return await payment_actions.cancel_payment(runtime, actor=actor, payment_id=payment_id)

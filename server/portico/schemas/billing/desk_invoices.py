@@ -30,3 +30,7 @@ class DeskInvoiceResponse(InvoiceResponse):
     resent_on: date | None
     is_voidable: bool
     reversible_payment_ids: list[UUID]
+    # The pending payment, once staff can record its result.
+    stalled_payment_id: UUID | None
+    # The gateway reports a failure for a payment that staff recorded as charged and have not reversed.
+    has_contradicted_payment: bool

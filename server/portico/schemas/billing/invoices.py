@@ -50,6 +50,11 @@ class InvoiceResponse(InvoiceHeader):
         return f"/invoices/{self.id}/pdf"
 
 
+class OwnInvoiceResponse(InvoiceResponse):
+    # The pending payment, if it waits for an action of the requesting member.
+    action_payment_id: UUID | None
+
+
 class BalanceSummary(ResponseSchema):
     balance: Money
     open_invoice_count: int

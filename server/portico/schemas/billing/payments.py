@@ -29,6 +29,12 @@ class ManualPaymentRequest(RequestSchema):
     received_on: DateInput | None = None
 
 
+class PaymentResultRequest(RequestSchema):
+    status: Literal["succeeded", "failed"]
+    # The provider's charge id; used if the payment has none.
+    reference: OptionalShortText = None
+
+
 class PaymentResponse(ResponseSchema):
     id: UUID
     invoice_id: UUID
@@ -46,3 +52,9 @@ class PaymentResponse(ResponseSchema):
     created_at: Instant
     settled_at: Instant | None
     reversed_at: Instant | None
+
+
+class OwnPaymentResponse(PaymentResponse):
+    # The page to show until it navigates to `return_url`. Only the member who started the payment gets it.
+    action_url: str | None
+    return_url: str

@@ -15,6 +15,8 @@ class TodoKind(StrEnum):
     FORWARD = auto()
     DISCARD = auto()
     REPORT = auto()
+    STALLED_PAYMENT = auto()
+    CONTRADICTED_PAYMENT = auto()
     COMPANY_REVIEW = auto()
 
 

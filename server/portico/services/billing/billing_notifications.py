@@ -67,9 +67,12 @@ def notify_payment_failed(
     if payment.failure_kind == FailureKind.DECLINED:
         summary = f"Your {format_payment(payment, invoice)} was declined"
         explanation = f"Reason: {payment.failure_reason or 'The bank gave no reason'}"
-    else:
+    elif payment.failure_kind == FailureKind.PROVIDER_UNAVAILABLE:
         summary = f"Your {format_payment(payment, invoice)} didn't reach the card provider"
         explanation = "This wasn't a problem with your card."
+    else:
+        summary = f"Your {format_payment(payment, invoice)} didn't go through"
+        explanation = f"{payment.failure_reason}."
     push = PushContent("Payment failed", summary, DeepLink.INVOICE, invoice.id)
     details = f"{summary}.\n{explanation}"
     queue_push_and_email(db, push=push, details=details, invoice=invoice, recipient=recipient, now=now)

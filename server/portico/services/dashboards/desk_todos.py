@@ -15,6 +15,8 @@ SOURCES: list[tuple[Callable[[Actor], AnySelect], Permission | None]] = [
     (todo_sources.select_open_replies, None),
     (todo_sources.select_mail_requests, None),
     (todo_sources.select_open_reports, None),
+    (todo_sources.select_stalled_payments, Permission.BILLING),
+    (todo_sources.select_contradicted_payments, Permission.BILLING),
     (todo_sources.select_company_reviews, Permission.BILLING),
 ]
 

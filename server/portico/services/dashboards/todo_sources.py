@@ -9,11 +9,14 @@ from sqlalchemy import DateTime, SQLColumnExpression, case, cast, func, literal,
 from portico.core.database import aggregate_first
 from portico.core.pagination import AnySelect
 from portico.models.company import Company, CompanyTodo
+from portico.models.invoice import Invoice
 from portico.models.mail_notice import HAS_REQUESTED_ACTION, IS_FLAGGED, MailNotice
 from portico.models.member import Member
+from portico.models.payment import IS_PENDING, Payment
 from portico.models.phone_message import HAS_OPEN_REPLY, PhoneMessage
 from portico.models.report import IS_REPORT_OPEN, Report
 from portico.schemas.dashboards.desk_todos import TodoKind
+from portico.services.billing.payments.stalled_payments import STALL_TIMEOUT
 from portico.services.common.actor import Actor
 from portico.services.community import reports
 
@@ -84,6 +87,34 @@ def select_open_reports(actor: Actor) -> AnySelect:
         waiting_since=Report.created_at,
         subject=Report.reason,
     ).where(Member.id == Report.sender_id, IS_REPORT_OPEN, reports.match_reviewable_report(actor))
+
+
+def select_stalled_payments(actor: Actor) -> AnySelect:
+    return select_payment_todos(TodoKind.STALLED_PAYMENT, waiting_since=Payment.created_at).where(
+        IS_PENDING, Payment.created_at <= actor.now - STALL_TIMEOUT
+    )
+
+
+def select_contradicted_payments(actor: Actor) -> AnySelect:
+    return select_payment_todos(TodoKind.CONTRADICTED_PAYMENT, waiting_since=Payment.contradicted_at).where(
+        Payment.contradicted_at.is_not(None), Payment.reversed_at.is_(None)
+    )
+
+
+def select_payment_todos(kind: TodoKind, *, waiting_since: SQLColumnExpression[datetime | None]) -> AnySelect:
+    """Group by invoice, which is the record. `subject` is its number."""
+    return (
+        select_todo_columns(
+            kind=literal(kind.value),
+            record_id=Invoice.id,
+            waiting_since=func.min(waiting_since),
+            member_id=null(),
+            name=Company.name,
+            subject=Invoice.number,
+        )
+        .where(Invoice.id == Payment.invoice_id, Company.id == Payment.company_id)
+        .group_by(Invoice.id, Company.id)
+    )
 
 
 def select_company_reviews(actor: Actor) -> AnySelect:

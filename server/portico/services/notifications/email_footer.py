@@ -1,6 +1,5 @@
 """Builds an e-mail's footer at delivery, because a member can lose access while the e-mail is queued."""
 
-from portico.core.contract import LINK_PAGE_PREFIX
 from portico.models.center import Center
 from portico.models.invoice import Invoice
 from portico.models.notification import Notification
@@ -15,7 +14,7 @@ async def build_footer(runtime: Runtime, *, notification: Notification, can_sign
     is_payment_due = invoice is not None and invoice.is_open
     if not can_sign_in:
         return f"{format_contact_instructions(center, is_payment_due=is_payment_due)}\n\n{center.name}"
-    url = f"{str(runtime.settings.public_url).rstrip('/')}{LINK_PAGE_PREFIX}/{notification.deep_link}"
+    url = runtime.settings.build_link_url(notification.deep_link or "")
     purpose = "To see how to pay" if is_payment_due else "To see it in Portico"
     return f"{purpose}, open this link on your phone:\n{url}\n\n{center.name}"
 

@@ -22,8 +22,8 @@ async def later_invoice(pending_payment, factory, member, member_client, clock):
 
 def stub_lookup(gateway, payment, get_result):
     get_charge = gateway.get_charge
-    gateway.get_charge = lambda payment_id: (
-        get_result() if str(payment_id) == payment["id"] else get_charge(payment_id)
+    gateway.get_charge = lambda payment_id, **lookup_fields: (
+        get_result() if str(payment_id) == payment["id"] else get_charge(payment_id, **lookup_fields)
     )
 
 
@@ -51,6 +51,9 @@ async def test_integer_provider_id_is_stored_as_text(member_client, invoice, gat
         (Charge("paid"), "Charge.status"),
         (Charge("succeeded", "ch_\x00"), "Charge.provider_payment_id"),
         (Charge("failed", "ch_1", {"code": 51}), "Charge.failure_reason of type dict"),
+        (Charge("pending", "ch_1", action_url="javascript:alert(1)"), "Charge.action_url"),
+        (Charge("pending", "ch_1", action_url="http://bank.test/3ds"), "Charge.action_url"),
+        (Charge("pending", "ch_1", action_url="/3ds"), "Charge.action_url"),
     ],
 )
 async def test_invalid_charge_is_logged_by_field(

@@ -5,14 +5,14 @@ import pytest
 from dev.fake_gateway import DECLINED_TOKEN
 from portico.services.billing.payments.card_payments import run_charge
 from portico.services.billing.payments.reconciliation import reconcile_payments
-from tests.support.billing import fetch_invoice, pay_invoice, reverse_payment, void_invoice
+from tests.support.billing import (
+    fetch_invoice,
+    pay_invoice,
+    reconcile_payments_after,
+    reverse_payment,
+    void_invoice,
+)
 from tests.support.credit import fetch_totals
-
-
-async def reconcile_payments_after(runtime, **duration):
-    runtime.adapters.clock.advance_time(**duration)
-    await reconcile_payments(runtime)
-    await runtime.tasks.wait_until_idle()
 
 
 @pytest.fixture

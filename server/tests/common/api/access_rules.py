@@ -51,7 +51,7 @@ EVERYONE_PATTERNS = [
     "GET /conversations/{memberId}/messages",
     "DELETE /blocks/{memberId}",
 ]
-BILLING_CONTACT_PATTERNS = ["* /credit-notes/*", "* /invoices/*", "* /money-movements/*", "* /payments/*"]
+BILLING_CONTACT_PATTERNS = ["* /credit-notes/*", "* /invoices/*", "* /money-movements/*", "GET /payments/*"]
 ANY_STAFF_PATTERNS = ["GET /mail-notices/*/photos/*", "GET /members/*", "PUT /blocks/{memberId}"]
 BILLING_STAFF_PATTERNS = ["GET /credit-notes/*", "GET /money-movements/*", "GET /*/pdf"]
 

@@ -49,7 +49,11 @@ EXAMPLE_VALUES = {
     "type": "letter",
     "unitPrice": "30.00",
 }
-OVERRIDES_BY_SCHEMA = {"ReportRequest": {"reason": "spam"}, "MemberUpdate": {"companyId": None}}
+OVERRIDES_BY_SCHEMA = {
+    "PaymentResultRequest": {"status": "succeeded"},
+    "ReportRequest": {"reason": "spam"},
+    "MemberUpdate": {"companyId": None},
+}
 
 
 @dataclass(frozen=True)

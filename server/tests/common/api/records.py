@@ -4,10 +4,13 @@ from dataclasses import dataclass, field
 
 import httpx
 
+from dev.fake_gateway import CHALLENGE_TOKEN
 from portico.models.mail_notice import MailNotice
 from portico.models.member import Member
+from portico.models.payment import Payment
 from portico.models.photo import Photo
 from portico.models.room import Room
+from portico.services.billing.payments.stalled_payments import STALL_TIMEOUT
 from tests.common.api.operations import Operation
 from tests.support.chat import create_chat_message
 from tests.support.factory import Factory
@@ -105,7 +108,20 @@ async def create_line(context):
     return (await context.staff_client.get(path)).json()["lines"][0]["id"]
 
 
+async def create_card_payment(context):
+    """Create a payment whose challenge has been open for long enough that staff can resolve it."""
+    path = f"/invoices/{await context.get_or_create_record_id('invoiceId')}/payments"
+    body = {"amount": "150.80", "cardToken": CHALLENGE_TOKEN}
+    payment_id = await post_record(context.owner_client, path, body)
+    await context.factory.update_record(
+        Payment(id=payment_id), created_at=context.factory.now - STALL_TIMEOUT
+    )
+    return payment_id
+
+
 async def create_payment(context):
+    if context.operation.path.endswith(("/cancel", "/refresh", "/resolve")):
+        return await create_card_payment(context)
     path = f"/desk/invoices/{await context.get_or_create_record_id('invoiceId')}/payments"
     return await post_record(context.staff_client, path, {"amount": "10.00", "method": "cash"})
 

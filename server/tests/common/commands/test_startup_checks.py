@@ -6,6 +6,7 @@ from click.testing import CliRunner
 from dev import databases
 from portico.cli import cli
 from portico.core.database import open_connection
+from portico.core.errors import StartupError
 from portico.installation import load_payment_gateway
 from tests.support.processes import build_environment, build_init_arguments
 from tests.support.smtp import find_free_port
@@ -126,3 +127,20 @@ def test_payment_gateway_loads_from_import_path():
     gateway = load_payment_gateway("tests.support.gateway:FakeUnreliableGateway")
 
     assert type(gateway).__name__ == "FakeUnreliableGateway"
+
+
+class FakeReleasedGateway:
+    """The interface of 1.0.0."""
+
+    async def render_card_form(self, request): ...
+
+    async def create_charge(self, request): ...
+
+    async def get_charge(self, payment_id): ...
+
+
+def test_gateway_without_action_step_is_refused():
+    expected_pattern = r"get_charge\(.*created_at\), cancel_charge\(.*Upgrade from 1\.0\.0"
+
+    with pytest.raises(StartupError, match=expected_pattern):
+        load_payment_gateway(f"{__name__}:FakeReleasedGateway")

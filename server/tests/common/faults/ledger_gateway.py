@@ -1,32 +1,28 @@
 import asyncio
 import os
+from dataclasses import replace
 from pathlib import Path
 
-from portico.adapters.payment_gateway import Charge
+from dev.fake_gateway import APPROVED_TOKEN, FakePaymentGateway
 
 LEDGER_VARIABLE = "TEST_LEDGER_PATH"
 UNANSWERED_TOKEN = "tok_unanswered"
 
 
-class FakeLedgerGateway:
-    """Appends each charge's payment id to a file, which outlives the server and shows a repeated charge."""
+class FakeLedgerGateway(FakePaymentGateway):
+    """Appends each request's payment id to a file, which outlives the server and shows a repeated charge."""
 
-    def __init__(self):
-        self._ledger_path = Path(os.environ[LEDGER_VARIABLE])
-
-    async def render_card_form(self, _request):
-        return "<form></form>"
+    def __init__(self, ledger_path=None):
+        self._ledger_path = ledger_path or Path(os.environ[LEDGER_VARIABLE])
+        super().__init__(self._ledger_path.with_suffix(".jsonl"))
 
     async def create_charge(self, request):
         with self._ledger_path.open("a") as ledger:
             ledger.write(f"{request.payment_id}\n")
         if request.card_token == UNANSWERED_TOKEN:
+            await super().create_charge(replace(request, card_token=APPROVED_TOKEN))
             await asyncio.Event().wait()
-        return await self.get_charge(request.payment_id)
-
-    async def get_charge(self, payment_id):
-        is_charged = str(payment_id) in self._ledger_path.read_text()
-        return Charge("succeeded", f"ch_{payment_id.hex}") if is_charged else None
+        return await super().create_charge(request)
 
 
 async def list_charges(ledger_path):

@@ -1,13 +1,14 @@
 from datetime import timedelta
 from decimal import Decimal
 
+from dev.fake_gateway import CHALLENGE_TOKEN
 from portico.adapters.payment_gateway import CHARGE_TIMEOUT_SECONDS
 from portico.core.database import open_connection
 from portico.models.billing_run import BillingRun
 from portico.models.invoice import Invoice
 from portico.models.payment import Payment
 from portico.services.billing.runs.run_lines import BATCH_SIZE
-from tests.common.faults.ledger_gateway import UNANSWERED_TOKEN, list_charges
+from tests.common.faults.ledger_gateway import UNANSWERED_TOKEN, FakeLedgerGateway, list_charges
 from tests.support.requests import build_payment_request
 from tests.support.waiting import SELECT_IS_BLOCKING, wait_until
 
@@ -51,6 +52,26 @@ async def test_charge_interrupted_by_kill_is_settled_once(deployment, server, fa
     paid_invoice = await wait_for_record(factory, Invoice, lambda record: record.status == "paid")
     assert payment.status == "pending"
     assert paid_invoice.paid_amount == invoice.total
+    assert await list_charges(ledger_path) == [str(payment.id)]
+
+
+async def test_challenge_interrupted_by_kill_is_settled_once(
+    deployment, server, factory, member, ledger_path
+):
+    invoice = await factory.create_invoice(member)
+    client = await deployment.create_client(server, member)
+    await client.post(
+        f"/invoices/{invoice.id}/payments", json=build_payment_request(invoice, CHALLENGE_TOKEN)
+    )
+    payment = await wait_for_record(factory, Payment, lambda record: record.action_url)
+
+    await server.kill()
+    FakeLedgerGateway(ledger_path).approve_challenge(payment.id)
+    client = await deployment.create_client(await deployment.start_server(), member)
+    await client.post(f"/payments/{payment.id}/refresh")
+
+    [paid_invoice] = await factory.list_records(Invoice)
+    assert (paid_invoice.status, paid_invoice.paid_amount) == ("paid", invoice.total)
     assert await list_charges(ledger_path) == [str(payment.id)]
 
 

@@ -14,8 +14,9 @@ from portico.models.invoice import IS_OPEN, Invoice, InvoiceStatus
 from portico.models.member import Member
 from portico.schemas.billing.desk_invoices import DeskInvoicePage, DeskInvoiceResponse, InvoiceFilter
 from portico.services.billing.invoices import invoice_queries, voiding
-from portico.services.billing.payments import manual_payments, payment_records
+from portico.services.billing.payments import manual_payments, payment_records, stalled_payments
 from portico.services.common import members, records
+from portico.services.common.actor import Actor
 
 INVOICE_NUMBER_PATTERN = re.compile(r"(?:inv)?[ #-]*([0-9]{1,9})", re.IGNORECASE)
 FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
@@ -65,7 +66,7 @@ async def match_name_or_number(db: AsyncSession, *, query: str) -> ColumnElement
     return matches_name
 
 
-async def get_invoice(db: AsyncSession, *, invoice_id: UUID) -> DeskInvoiceResponse:
+async def get_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) -> DeskInvoiceResponse:
     statement = select(Invoice, BILLED_MEMBER).join_from(Invoice, Member).where(Invoice.id == invoice_id)
     row = (await db.execute(statement)).first()
     if row is None:
@@ -73,11 +74,18 @@ async def get_invoice(db: AsyncSession, *, invoice_id: UUID) -> DeskInvoiceRespo
     invoice, member = row
     lines = await invoice_queries.list_lines(db, invoice_id=invoice_id)
     payments = await payment_records.list_payments(db, invoice_id=invoice_id)
+    stalled_payment_ids = (
+        payment.id for payment in payments if stalled_payments.is_stalled(payment, actor.now)
+    )
     return DeskInvoiceResponse(
         **dict(invoice_queries.build_invoice_response(invoice, lines, payments)),
         member=member,
         reminded_on=invoice.reminded_on,
         resent_on=invoice.resent_on,
+        stalled_payment_id=next(stalled_payment_ids, None),
+        has_contradicted_payment=any(
+            payment.contradicted_at and not payment.reversed_at for payment in payments
+        ),
         is_voidable=await voiding.is_voidable(db, invoice, payments),
         reversible_payment_ids=[payment.id for payment in payments if manual_payments.is_reversible(payment)],
     )

@@ -11,7 +11,13 @@ from portico.core.pagination import fetch_page
 from portico.models.invoice import IS_OPEN, IS_OVERDUE, Invoice
 from portico.models.invoice_line import InvoiceLine
 from portico.models.payment import Payment, PaymentStatus
-from portico.schemas.billing.invoices import BalanceSummary, InvoiceHeader, InvoiceResponse, StatementPage
+from portico.schemas.billing.invoices import (
+    BalanceSummary,
+    InvoiceHeader,
+    InvoiceResponse,
+    OwnInvoiceResponse,
+    StatementPage,
+)
 from portico.services.billing.credit import credit_ledger, credit_notes, movement_queries
 from portico.services.billing.payments import payment_records
 from portico.services.common import companies, records
@@ -66,9 +72,14 @@ async def list_own_invoices(db: AsyncSession, *, actor: Actor, cursor: str | Non
     )
 
 
-async def get_own_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) -> InvoiceResponse:
-    return await load_invoice_response(
-        db, await records.get_own_document(db, Invoice, invoice_id, actor=actor)
+async def get_own_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) -> OwnInvoiceResponse:
+    invoice = await records.get_own_document(db, Invoice, invoice_id, actor=actor)
+    lines = await list_lines(db, invoice_id=invoice_id)
+    payments = await payment_records.list_payments(db, invoice_id=invoice_id)
+    action_payment_ids = (payment.id for payment in payments if payment.get_action_url(actor.member.id))
+    return OwnInvoiceResponse(
+        **dict(build_invoice_response(invoice, lines, payments)),
+        action_payment_id=next(action_payment_ids, None),
     )
 
 

@@ -22,7 +22,11 @@ from portico.models.invoice import Invoice
 from portico.models.payment import ONE_PENDING_CONSTRAINT, Payment, PaymentStatus
 from portico.schemas.billing.payments import CardFormResponse, CardPaymentRequest, PaymentResponse
 from portico.services.billing.payments import settlement
-from portico.services.billing.payments.payment_records import PaymentPendingError, check_payable
+from portico.services.billing.payments.payment_records import (
+    PaymentPendingError,
+    build_return_url,
+    check_payable,
+)
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
 from portico.services.common.runtime import Runtime, start_after_commit
@@ -78,6 +82,7 @@ async def start_payment(
         amount=invoice.balance,
         currency=invoice.currency,
         status=PaymentStatus.PENDING,
+        started_by=actor.member.id,
         created_at=actor.now,
     )
     db.add(payment)
@@ -90,6 +95,7 @@ async def start_payment(
         amount=payment.amount,
         currency=payment.currency,
         card_token=request.card_token,
+        return_url=build_return_url(db, invoice_id=invoice.id),
     )
     events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
     start_after_commit(db, lambda runtime: run_charge(runtime, gateway, charge_request))
@@ -104,6 +110,6 @@ async def run_charge(runtime: Runtime, gateway: PaymentGateway, request: ChargeR
     except Exception as error:
         logger.warning("create_charge raised %s for payment_id=%s", describe_error(error), request.payment_id)
         return
-    await settlement.settle_payment(
+    await settlement.record_charge(
         runtime, invoice_id=request.invoice_id, payment_id=request.payment_id, charge=charge
     )

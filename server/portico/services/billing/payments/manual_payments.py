@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.audit_actions import AuditAction
 from portico.core.contract import ErrorCode
-from portico.core.errors import NotFoundError, RuleError
+from portico.core.errors import RuleError
 from portico.models.company import Company
 from portico.models.invoice import Invoice
 from portico.models.money_movement import MoneyMovement, MovementKind
@@ -133,9 +133,7 @@ async def reverse_payment(
 ) -> PaymentResponse:
     """Reverse all of the received money that the payment is a part of."""
     invoice = await locks.lock_company_record(db, Invoice, invoice_id)
-    payment = await db.get(Payment, payment_id)
-    if payment is None or payment.invoice_id != invoice.id:
-        raise NotFoundError(f"payment_id={payment_id} does not exist on invoice_id={invoice_id}")
+    payment = await payment_records.get_invoice_payment(db, invoice_id=invoice.id, payment_id=payment_id)
     if payment.movement_id is None:
         raise NotReversibleError(
             f"payment_id={payment_id} has method={payment.method} and status={payment.status}"

@@ -6,13 +6,14 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.contract import ErrorCode
-from portico.core.errors import ConflictError
+from portico.core.contract import DeepLink, ErrorCode
+from portico.core.errors import ConflictError, NotFoundError
 from portico.models.invoice import Invoice
 from portico.models.payment import IS_PENDING, Payment
-from portico.schemas.billing.payments import PaymentResponse
+from portico.schemas.billing.payments import OwnPaymentResponse, PaymentResponse
 from portico.services.common import records
 from portico.services.common.actor import Actor
+from portico.services.common.runtime import get_runtime
 
 
 class InvoiceNotPayableError(ConflictError):
@@ -23,7 +24,7 @@ class PaymentPendingError(ConflictError):
     code = ErrorCode.PAYMENT_PENDING
 
 
-async def get_own_payment(db: AsyncSession, *, actor: Actor, payment_id: UUID) -> PaymentResponse:
+async def get_own_payment(db: AsyncSession, *, actor: Actor, payment_id: UUID) -> OwnPaymentResponse:
     payment = await db.scalar(
         select(Payment)
         .join(Invoice)
@@ -31,7 +32,23 @@ async def get_own_payment(db: AsyncSession, *, actor: Actor, payment_id: UUID) -
     )
     if payment is None:
         raise records.build_not_found_error(Payment, payment_id)
-    return PaymentResponse.model_validate(payment)
+    return OwnPaymentResponse(
+        **dict(PaymentResponse.model_validate(payment)),
+        action_url=payment.get_action_url(actor.member.id),
+        return_url=build_return_url(db, invoice_id=payment.invoice_id),
+    )
+
+
+def build_return_url(db: AsyncSession, *, invoice_id: UUID) -> str:
+    """Return the invoice's link page, because a bank's app can end the action step in a browser."""
+    return get_runtime(db).settings.build_link_url(DeepLink.INVOICE.format(id=invoice_id))
+
+
+async def get_invoice_payment(db: AsyncSession, *, invoice_id: UUID, payment_id: UUID) -> Payment:
+    payment = await db.get(Payment, payment_id)
+    if payment is None or payment.invoice_id != invoice_id:
+        raise NotFoundError(f"payment_id={payment_id} does not exist on invoice_id={invoice_id}")
+    return payment
 
 
 async def list_payments(db: AsyncSession, *, invoice_id: UUID) -> Sequence[Payment]:

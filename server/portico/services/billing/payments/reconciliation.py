@@ -1,29 +1,25 @@
-"""Settles card payments whose charge request got no response."""
+"""Settles the card payments that their charge request left pending."""
 
 import asyncio
-import logging
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import select
 
 from portico.adapters.payment_gateway import (
     CHARGE_TIMEOUT_SECONDS,
     PaymentGateway,
-    describe_error,
-    validate_charge,
 )
-from portico.models.payment import IS_PENDING, Payment
-from portico.services.billing.payments import settlement
+from portico.models.payment import IS_PENDING, FailureKind, Payment
+from portico.services.billing.payments import charge_updates
 from portico.services.common.runtime import Runtime
 
-MISSING_CHARGE_TIMEOUT = timedelta(minutes=5)
+ACTION_TIMEOUT = timedelta(minutes=15)
 MAX_CONCURRENT_LOOKUPS_PER_RUN = 10
-
-logger = logging.getLogger(__name__)
 
 
 async def reconcile_payments(runtime: Runtime) -> None:
-    """Look up the pending payments that timed out, then recheck those that failed for a missing charge.
+    """Look up the pending payments that timed out, then recheck those with a provisional result.
 
     Each payment has its own task, so a lookup that fails or hangs delays neither the others nor the next run.
     """
@@ -50,18 +46,14 @@ async def reconcile_payments(runtime: Runtime) -> None:
 async def reconcile_payment(
     runtime: Runtime, gateway: PaymentGateway, payment: Payment, semaphore: asyncio.Semaphore
 ) -> None:
-    try:
-        async with semaphore:
-            result = await asyncio.wait_for(gateway.get_charge(payment.id), CHARGE_TIMEOUT_SECONDS)
-        charge = None if result is None else validate_charge(result)
-    except Exception as error:
-        logger.warning("get_charge raised %s for payment_id=%s", describe_error(error), payment.id)
-        return
-    if charge:
-        await settlement.settle_payment(
-            runtime, invoice_id=payment.invoice_id, payment_id=payment.id, charge=charge
-        )
-    elif runtime.adapters.clock() - payment.created_at >= MISSING_CHARGE_TIMEOUT:
-        await settlement.fail_payment_provisionally(
-            runtime, invoice_id=payment.invoice_id, payment_id=payment.id
-        )
+    async with semaphore:
+        await charge_updates.refresh_charge(runtime, gateway, payment)
+        if payment.action_url and runtime.adapters.clock() - payment.created_at >= ACTION_TIMEOUT:
+            await expire_action(runtime, gateway, payment_id=payment.id)
+
+
+async def expire_action(runtime: Runtime, gateway: PaymentGateway, *, payment_id: UUID) -> None:
+    async with runtime.begin_transaction() as db:
+        payment = await db.get_one(Payment, payment_id)
+    if payment.action_url:
+        await charge_updates.cancel_charge(runtime, gateway, payment, FailureKind.EXPIRED)

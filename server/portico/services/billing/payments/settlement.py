@@ -10,62 +10,118 @@ from portico.core.contract import ChangeEvent
 from portico.core.money import ZERO
 from portico.models.invoice import Invoice
 from portico.models.money_movement import MoneyMovement, MovementKind
-from portico.models.payment import Payment, PaymentStatus
+from portico.models.payment import FailureKind, Payment, PaymentStatus
 from portico.services.billing import billing_notifications
 from portico.services.billing.credit import credit_ledger, money_movements
 from portico.services.common import companies, events, locks
 from portico.services.common.runtime import Runtime
 
 RECHECK_DURATION = timedelta(hours=24)
-MISSING_CHARGE_REASON = "The payment didn't reach the card provider"
+# A decline has the gateway's own reason.
+REASONS_BY_FAILURE_KIND = {
+    FailureKind.PROVIDER_UNAVAILABLE: "The payment didn't reach the card provider",
+    FailureKind.CANCELLED: "The bank's confirmation was cancelled",
+    FailureKind.EXPIRED: "It wasn't confirmed with the bank in time",
+    FailureKind.NOT_CHARGED: "Reception found no charge at the card provider",
+}
 
 
-async def settle_payment(runtime: Runtime, *, invoice_id: UUID, payment_id: UUID, charge: Charge) -> None:
-    """Record the gateway's result, which also replaces a provisional failure."""
-    if charge.status == "pending":
-        return
-    async with runtime.begin_transaction() as db:
-        invoice = await locks.lock_company_record(db, Invoice, invoice_id)
-        payment = await db.get_one(Payment, payment_id)
-        if payment.status == PaymentStatus.PENDING or payment.is_provisionally_failed:
-            await record_result(
-                db, payment=payment, invoice=invoice, charge=charge, now=runtime.adapters.clock()
-            )
-            payment.recheck_until = None
-
-
-async def fail_payment_provisionally(runtime: Runtime, *, invoice_id: UUID, payment_id: UUID) -> None:
-    """Fail a pending payment for which the gateway has no charge, and have the reconciler recheck it."""
+async def record_charge(
+    runtime: Runtime,
+    *,
+    invoice_id: UUID,
+    payment_id: UUID,
+    charge: Charge,
+    failure_kind: FailureKind = FailureKind.DECLINED,
+) -> None:
+    """Record the gateway's answer. Its final result also replaces a provisional one."""
     now = runtime.adapters.clock()
     async with runtime.begin_transaction() as db:
         invoice = await locks.lock_company_record(db, Invoice, invoice_id)
         payment = await db.get_one(Payment, payment_id)
-        if payment.status == PaymentStatus.PENDING:
-            charge = Charge(status="failed", failure_reason=MISSING_CHARGE_REASON)
-            # Set first, because the notification's failure_kind derives from it.
-            payment.recheck_until = now + RECHECK_DURATION
-            await record_result(db, payment=payment, invoice=invoice, charge=charge, now=now)
+        if charge.status == "pending":
+            if payment.status == PaymentStatus.PENDING:
+                record_progress(db, payment=payment, charge=charge)
+        elif payment.status == PaymentStatus.SUCCEEDED and payment.is_provisional:
+            # A reversal can take back credit that is spent, so it is left to staff.
+            payment.contradicted_at = now if charge.status == "failed" else None
+            payment.recheck_until = None
+        elif payment.status == PaymentStatus.PENDING or payment.is_provisional:
+            payment.recheck_until = None
+            await record_result(
+                db, payment=payment, invoice=invoice, charge=charge, failure_kind=failure_kind, now=now
+            )
+
+
+def record_progress(db: AsyncSession, *, payment: Payment, charge: Charge) -> None:
+    if bool(payment.action_url) != bool(charge.action_url):
+        events.publish_company_change(db, ChangeEvent.INVOICE, company_id=payment.company_id)
+    payment.provider_payment_id = charge.provider_payment_id or payment.provider_payment_id
+    payment.action_url = charge.action_url
+
+
+async def record_missing_charge(runtime: Runtime, *, invoice_id: UUID, payment_id: UUID) -> None:
+    """Fail a pending payment, unless the gateway has reported its charge before, which can still succeed."""
+    async with runtime.begin_transaction() as db:
+        invoice = await locks.lock_company_record(db, Invoice, invoice_id)
+        payment = await db.get_one(Payment, payment_id)
+        if payment.status == PaymentStatus.PENDING and not (
+            payment.provider_payment_id or payment.action_url
+        ):
+            await record_provisional_result(
+                db,
+                payment=payment,
+                invoice=invoice,
+                charge=Charge("failed"),
+                failure_kind=FailureKind.PROVIDER_UNAVAILABLE,
+                now=runtime.adapters.clock(),
+            )
+
+
+async def record_provisional_result(
+    db: AsyncSession,
+    *,
+    payment: Payment,
+    invoice: Invoice,
+    charge: Charge,
+    failure_kind: FailureKind,
+    now: datetime,
+) -> None:
+    """Record a result that the gateway did not give, and have the reconciler recheck it."""
+    payment.recheck_until = now + RECHECK_DURATION
+    await record_result(
+        db, payment=payment, invoice=invoice, charge=charge, failure_kind=failure_kind, now=now
+    )
 
 
 async def record_result(
-    db: AsyncSession, *, payment: Payment, invoice: Invoice, charge: Charge, now: datetime
+    db: AsyncSession,
+    *,
+    payment: Payment,
+    invoice: Invoice,
+    charge: Charge,
+    failure_kind: FailureKind,
+    now: datetime,
 ) -> None:
-    # A provisional failure has been notified already.
-    should_notify_failure = payment.status == PaymentStatus.PENDING
+    # A provisional failure has been notified already, and a member knows of their own cancellation.
+    should_notify_failure = payment.status == PaymentStatus.PENDING and failure_kind != FailureKind.CANCELLED
     payment.status = PaymentStatus(charge.status)
-    payment.provider_payment_id = charge.provider_payment_id
-    payment.failure_reason = charge.failure_reason
+    payment.provider_payment_id = charge.provider_payment_id or payment.provider_payment_id
+    payment.action_url = None
     payment.settled_at = now
-    if payment.status == PaymentStatus.FAILED:
-        await credit_ledger.apply_credit(db, company_ids=[invoice.company_id], now=now)
+    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
     if payment.status == PaymentStatus.SUCCEEDED:
+        payment.failure_kind = payment.failure_reason = None
         await apply_charge(db, payment=payment, invoice=invoice, now=now)
-    elif should_notify_failure:
+        return
+    payment.failure_kind = failure_kind
+    payment.failure_reason = REASONS_BY_FAILURE_KIND.get(failure_kind, charge.failure_reason)
+    await credit_ledger.apply_credit(db, company_ids=[invoice.company_id], now=now)
+    if should_notify_failure:
         recipient = await companies.get_recipient(db, company_id=invoice.company_id)
         billing_notifications.notify_payment_failed(
             db, payment=payment, invoice=invoice, recipient=recipient, now=now
         )
-    events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
 
 
 async def apply_charge(db: AsyncSession, *, payment: Payment, invoice: Invoice, now: datetime) -> None:
