@@ -1,4 +1,5 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle } from 'react';
+import { useFrameMessages } from './useFrameMessages';
 
 const BRIDGE_SCRIPT = `<script>
   window.ReactNativeWebView = { postMessage: data => parent.postMessage(data, '*') };
@@ -6,20 +7,11 @@ const BRIDGE_SCRIPT = `<script>
 
 /** Shows the card form in an iframe, with the bridge that a WebView provides. */
 export default function FakeCardFormView({ ref, html, height, onMessage }) {
-  const frameRef = useRef(null);
+  const frameRef = useFrameMessages(onMessage);
 
   useImperativeHandle(ref, () => ({
     submitCard: () => frameRef.current.contentWindow.submitCard(),
   }));
-
-  useEffect(() => {
-    function handleMessage(event) {
-      if (event.source === frameRef.current?.contentWindow)
-        onMessage(event.data);
-    }
-    window.addEventListener('message', handleMessage);
-    return () => window.removeEventListener('message', handleMessage);
-  }, [onMessage]);
 
   return (
     <iframe

@@ -1,6 +1,7 @@
 import FakeCardFormView from './FakeCardFormView';
 import { fakeDocumentPicker, fakePhotoPicker } from './fakeFilePickers';
 import { fakeFileSharing } from './fakeFileSharing';
+import FakePaymentActionView from './FakePaymentActionView';
 import { fakePush } from './fakePush';
 import { fakeTokenStore } from './fakeTokenStore';
 
@@ -12,4 +13,5 @@ export const browserServices = {
   documentPicker: fakeDocumentPicker,
   push: fakePush,
   CardFormView: FakeCardFormView,
+  PaymentActionView: FakePaymentActionView,
 };

@@ -1,7 +1,8 @@
 const testCards = require('../../dev/testCards.json');
-const { createInvoice, createMember } = require('../support/api');
+const { callApi, createInvoice, createMember } = require('../support/api');
 const {
   downloadFile,
+  getBankButton,
   openInvoice,
   submitCard,
 } = require('../support/billingSteps');
@@ -17,11 +18,13 @@ test('Check 2: Empty billing', async ({ openPhone }) => {
 });
 
 test.describe('with an unpaid invoice of 150.80', () => {
+  let member;
+  let invoice;
   let phone;
 
   test.beforeEach(async ({ openPhone }) => {
-    const member = await createMember();
-    await createInvoice(member);
+    member = await createMember();
+    invoice = await createInvoice(member);
     phone = await openPhone(member);
     await openInvoice(phone);
     await phone.tapButton('Pay $150.80');
@@ -42,6 +45,27 @@ test.describe('with an unpaid invoice of 150.80', () => {
     await expect(phone.getText(/Insufficient funds/)).toBeVisible();
     await phone.goBack();
     await expect(phone.getText('Unpaid')).toBeVisible();
+  });
+
+  test('an approved challenge pays the invoice', async () => {
+    await submitCard(phone, testCards.challenge);
+
+    await getBankButton(phone, 'Approve').click();
+
+    await expect(phone.getText('Payment received')).toBeVisible();
+  });
+
+  test('a challenge resumes after a restart of the app', async () => {
+    await submitCard(phone, testCards.challenge);
+    await getBankButton(phone, 'Approve').waitFor();
+
+    await phone.page.goto('/');
+    await phone.tapButton('Pay now');
+    await getBankButton(phone, 'Approve').click();
+
+    await expect(phone.getText('Payment received')).toBeVisible();
+    const { payments } = await callApi(member, `GET /invoices/${invoice.id}`);
+    expect(payments.map(({ status }) => status)).toEqual(['succeeded']);
   });
 
   test('a retry after a decline pays the invoice', async () => {

@@ -8,11 +8,18 @@ async function openInvoice(phone, number = 'INV-') {
 
 /** Fills and submits the open Payment screen. */
 async function submitCard(phone, cardNumber) {
-  const form = phone.page.frameLocator('iframe');
+  const form = phone.page.getByTitle('Card details').contentFrame();
   await form.getByLabel('Card number').fill(cardNumber);
   await form.getByLabel('Expiry').fill('0829');
   await form.getByLabel('Security code').fill('123');
   await phone.tapButton(/^(Pay \$|Try again)/);
+}
+
+function getBankButton(phone, name) {
+  return phone.page
+    .getByTitle('Your bank')
+    .contentFrame()
+    .getByRole('button', { name });
 }
 
 async function openDeskInvoice(phone, { number }) {
@@ -37,4 +44,10 @@ async function downloadFile(phone, buttonName) {
   };
 }
 
-module.exports = { downloadFile, openDeskInvoice, openInvoice, submitCard };
+module.exports = {
+  downloadFile,
+  getBankButton,
+  openDeskInvoice,
+  openInvoice,
+  submitCard,
+};

@@ -1,6 +1,10 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WebView } from 'react-native-webview';
+import PaymentWebView from './PaymentWebView';
+
+function normalizeUrl(url) {
+  return new URL(url).href.split('#')[0];
+}
 
 /** Shows the payment gateway's page. `onMessage` receives each string that the page posts. */
 export default function CardFormView({
@@ -9,6 +13,8 @@ export default function CardFormView({
   baseUrl,
   height,
   onMessage,
+  onOpenUrl,
+  onTerminate,
 }) {
   const webViewRef = useRef(null);
 
@@ -17,16 +23,23 @@ export default function CardFormView({
       webViewRef.current.injectJavaScript('window.submitCard(); true;'),
   }));
 
+  // iOS reports the load of `html` as a navigation to `baseUrl`. Any other page would replace the form.
+  function shouldLoadPage(url) {
+    const isForm = normalizeUrl(url) === normalizeUrl(baseUrl);
+    if (!isForm) onOpenUrl(url);
+    return isForm;
+  }
+
   return (
     <View style={{ height }}>
-      <WebView
+      <PaymentWebView
         ref={webViewRef}
         source={{ html, baseUrl }}
-        // An HTML source requires the wildcard.
-        originWhitelist={['*']}
+        shouldLoadPage={shouldLoadPage}
         onMessage={event => onMessage(event.nativeEvent.data)}
+        onOpenUrl={onOpenUrl}
+        onTerminate={onTerminate}
         scrollEnabled={false}
-        incognito
         style={styles.webView}
       />
     </View>

@@ -1,6 +1,7 @@
 import CardFormView from './CardFormView';
 import { documentPicker } from './documentPicker';
 import { fileSharing } from './fileSharing';
+import PaymentActionView from './PaymentActionView';
 import { photoPicker } from './photoPicker';
 import { push } from './push';
 import { tokenStore } from './tokenStore';
@@ -13,4 +14,5 @@ export const phoneServices = {
   documentPicker,
   push,
   CardFormView,
+  PaymentActionView,
 };

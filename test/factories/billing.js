@@ -22,6 +22,7 @@ export function buildInvoice(overrides) {
     voidReason: null,
     payments: [],
     hasPendingPayment: false,
+    actionPaymentId: null,
     pdfUrl: '/invoices/invoice-1/pdf',
     ...overrides,
   };
@@ -34,6 +35,8 @@ export function buildDeskInvoice(overrides) {
     resentOn: null,
     isVoidable: true,
     reversiblePaymentIds: [],
+    stalledPaymentId: null,
+    hasContradictedPayment: false,
     ...overrides,
   });
 }
@@ -77,6 +80,8 @@ export function buildPayment(overrides) {
     method: 'card',
     status: 'succeeded',
     providerPaymentId: 'ch_8F21C4',
+    actionUrl: null,
+    returnUrl: 'https://portico.test/open/invoices/invoice-1',
     failureKind: null,
     failureReason: null,
     createdAt: '2027-02-10T09:41:00-05:00',

@@ -2,7 +2,7 @@ import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 /** A test posts the page's messages by firing `message` on this view. */
-export default function FakeCardFormView({ ref, onMessage }) {
+export default function FakeCardFormView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ submitCard: jest.fn() }));
-  return <View aria-label="Card details" onMessage={onMessage} />;
+  return <View aria-label="Card details" {...props} />;
 }

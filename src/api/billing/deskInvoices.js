@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { CreditNoteResponse, DeskInvoicePage, DeskInvoiceResponse, InvoiceHeader, InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse, ManualPaymentRequest, PaymentResponse, VoidInvoiceRequest } from '../schema' */
+/** @import { CreditNoteResponse, DeskInvoicePage, DeskInvoiceResponse, InvoiceHeader, InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse, ManualPaymentRequest, PaymentResponse, PaymentResultRequest, VoidInvoiceRequest } from '../schema' */
 import { keepPreviousData } from '@tanstack/react-query';
 import {
   TRANSIENT_QUERY,
@@ -42,6 +42,15 @@ export function useRecordPayment(invoiceId) {
   return useApiMutation('invoice:changed', data => ({
     method: 'POST',
     url: `/desk/invoices/${invoiceId}/payments`,
+    data,
+  }));
+}
+
+/** @returns {Mutation<PaymentResponse, PaymentResultRequest>} */
+export function useResolvePayment({ id, invoiceId }) {
+  return useApiMutation('invoice:changed', data => ({
+    method: 'POST',
+    url: `/desk/invoices/${invoiceId}/payments/${id}/resolve`,
     data,
   }));
 }

@@ -2,6 +2,14 @@ export const BILLING_MESSAGES = {
   balance_changed: 'The amount due has changed. Check it and pay again.',
   payment_failed:
     "The payment failed, and you weren't charged. Open the invoice to try again.",
+  payment_action_required:
+    'Your bank needs your confirmation. Open the invoice to continue.',
+  payment_not_cancelled:
+    "We couldn't cancel the payment, so it's still pending. Try again in a moment.",
+  payment_not_stalled: 'This payment no longer needs a result from you.',
+  payment_app_missing:
+    "That app isn't on this phone. Choose another way to confirm.",
+  card_form_reloaded: 'The form had to reload. Enter your card again.',
   payment_pending: 'A payment for this invoice is already being confirmed.',
   invoice_not_payable: 'This invoice no longer needs paying.',
   cards_not_accepted: "The center doesn't take cards in the app.",

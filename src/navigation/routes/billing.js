@@ -6,6 +6,7 @@ import ExportScreen from '../../screens/billing/desk/ExportScreen';
 import NewInvoiceScreen from '../../screens/billing/desk/NewInvoiceScreen';
 import RecordPaymentScreen from '../../screens/billing/desk/RecordPaymentScreen';
 import ReissueInvoiceScreen from '../../screens/billing/desk/ReissueInvoiceScreen';
+import ResolvePaymentScreen from '../../screens/billing/desk/ResolvePaymentScreen';
 import VoidInvoiceScreen from '../../screens/billing/desk/VoidInvoiceScreen';
 import InvoiceDetailScreen from '../../screens/billing/InvoiceDetailScreen';
 import PaymentScreen from '../../screens/billing/PaymentScreen';
@@ -45,6 +46,11 @@ export const DESK_BILLING_ROUTES = {
   RecordPayment: {
     screen: RecordPaymentScreen,
     title: 'Record payment',
+    permission: 'billing',
+  },
+  ResolvePayment: {
+    screen: ResolvePaymentScreen,
+    title: 'Card payment',
     permission: 'billing',
   },
   VoidInvoice: {

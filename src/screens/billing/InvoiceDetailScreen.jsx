@@ -38,9 +38,13 @@ export default function InvoiceDetailScreen({ navigation, route }) {
 
   const payButton = isOpen && acceptsCards && (
     <Button
-      title={`Pay ${formatMoney(invoice.balance, invoice.currency)}`}
+      title={
+        invoice.actionPaymentId
+          ? 'Continue payment'
+          : `Pay ${formatMoney(invoice.balance, invoice.currency)}`
+      }
       icon={CreditCard}
-      disabled={invoice.hasPendingPayment}
+      disabled={invoice.hasPendingPayment && !invoice.actionPaymentId}
       requiresConnection
       onPress={() => navigation.navigate('Payment', { invoiceId })}
     />
@@ -58,7 +62,9 @@ export default function InvoiceDetailScreen({ navigation, route }) {
               invoice={invoice}
               companyName={invoice.billToCompany}
             />
-            {invoice.hasPendingPayment && <PendingPaymentCallout />}
+            {invoice.hasPendingPayment && (
+              <PendingPaymentCallout invoice={invoice} />
+            )}
             {isOpen && (transferInstructions || !acceptsCards) && (
               <Callout
                 tone="info"

@@ -1,20 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import CardFormView from '../../../src/device/CardFormView';
+import { mockInjectJavaScript } from '../../fakes/FakeWebView';
 
-const mockInjectJavaScript = jest.fn();
-
-jest.mock('react-native-webview', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
-  function FakeWebView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({
-      injectJavaScript: mockInjectJavaScript,
-    }));
-    return <View aria-label="Web page" {...props} />;
-  }
-  return { WebView: FakeWebView };
-});
+jest.mock('react-native-webview', () => ({
+  WebView: require('../../fakes/FakeWebView').default,
+}));
 
 const source = { html: '<form></form>', baseUrl: 'https://portico.test' };
 
@@ -47,4 +38,26 @@ it("calls the page's submitCard", () => {
   expect(mockInjectJavaScript).toHaveBeenCalledWith(
     'window.submitCard(); true;',
   );
+});
+
+it.each([
+  { url: 'https://portico.test/', isTopFrame: true },
+  { url: 'https://provider.test/fields', isTopFrame: false },
+])('loads %j', request => {
+  render(<CardFormView {...source} height={200} />);
+
+  const webView = screen.getByLabelText('Web page');
+
+  expect(fireEvent(webView, 'shouldStartLoadWithRequest', request)).toBe(true);
+});
+
+it('opens a link outside the form', () => {
+  const onOpenUrl = jest.fn();
+  const url = 'https://provider.test/terms';
+  render(<CardFormView {...source} height={200} onOpenUrl={onOpenUrl} />);
+
+  const webView = screen.getByLabelText('Web page');
+
+  expect(fireEvent(webView, 'shouldStartLoadWithRequest', { url })).toBe(false);
+  expect(onOpenUrl).toHaveBeenCalledWith(url);
 });

@@ -50,6 +50,11 @@ it.each([
     { name: 'DeskReports' },
   ],
   [
+    'Check a card payment',
+    { kind: 'stalled_payment' },
+    { name: 'DeskInvoice', params: { invoiceId: 'record-1' } },
+  ],
+  [
     'No active billing contact',
     { kind: 'company_review', subject: 'no_billing_contact' },
     { name: 'CompanyTodos' },

@@ -43,7 +43,17 @@ export const BILLING_SENTENCES = {
     ...describeInvoice('voided', event, format),
     details: [event.newValues.voidReason],
   }),
-  reminder_sent: (event) => ({
+  payment_resolved: (event, format) => ({
+    text: `recorded a ${format.money(event.newValues.amount)} card payment from`,
+    name: event.companyName,
+    suffix:
+      event.newValues.status === 'succeeded'
+        ? ' as charged'
+        : ' as not charged',
+    details: [event.invoiceNumber],
+    link: buildInvoiceLink(event),
+  }),
+  reminder_sent: event => ({
     text: 'sent a reminder for',
     name: event.invoiceNumber,
     details: [event.companyName],

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useCardForm } from '../../../api/billing/payments';
 import { REQUEST_TIMEOUT_MS, getApiUrl } from '../../../api/client/httpClient';
 import { useDeviceServices } from '../../../contexts/deviceServices';
@@ -10,39 +11,64 @@ import Card from '../../ui/Card';
 import Column from '../../ui/Column';
 import ErrorCallout from '../../ui/ErrorCallout';
 import Skeleton from '../../ui/Skeleton';
+import { parseCardFormMessage } from './cardFormMessages';
+import { openPaymentLink } from './openPaymentLink';
 
-/** The payment gateway's card fields under the app's own button. Calls `onToken` with the card token. */
+/**
+ * The payment gateway's card fields under the app's own button. Calls `onSubmit` with `cardToken` and
+ * the `amount` at the time of the tap, which can be minutes earlier if the page runs a challenge.
+ */
 export default function CardForm({
   invoiceId,
+  amount,
   buttonTitle,
   isCharging,
   disabled,
-  onToken,
+  onSubmit,
 }) {
   const { CardFormView } = useDeviceServices();
   const formQuery = useCardForm(invoiceId);
   const viewRef = useRef(null);
+  const [reloadCount, setReloadCount] = useState(0);
   const [height, setHeight] = useState(sizes.cardForm);
-  const [tokenStatus, setTokenStatus] = useState('idle');
+  const [tokenRequest, setTokenRequest] = useState(null);
+  const [error, setError] = useState(null);
 
-  useTimeout(tokenStatus === 'requested', REQUEST_TIMEOUT_MS, () =>
-    setTokenStatus('timedOut'),
+  useTimeout(tokenRequest?.hasTimeout, REQUEST_TIMEOUT_MS, () =>
+    failTokenRequest('timeout'),
   );
 
   function requestToken() {
-    setTokenStatus('requested');
+    // React Native's Keyboard.dismiss closes only the keyboard of a TextInput.
+    KeyboardController.dismiss();
+    setError(null);
+    setTokenRequest({ amount, hasTimeout: true });
     viewRef.current.submitCard();
   }
 
+  function failTokenRequest(code) {
+    setTokenRequest(null);
+    setError({ code });
+  }
+
+  function reloadPage() {
+    setReloadCount(reloadCount + 1);
+    failTokenRequest('card_form_reloaded');
+  }
+
   function handleMessage(data) {
-    const message = JSON.parse(data);
-    if (message.type === 'resize') setHeight(message.height);
-    if (message.type === 'invalid') setTokenStatus('idle');
+    const message = parseCardFormMessage(data);
+    if (message?.type === 'resize') setHeight(message.height);
     // Only a tap on the button starts a charge.
-    if (message.type === 'token' && tokenStatus === 'requested') {
-      onToken(message.token);
-      setTokenStatus('idle');
-    }
+    else if (message && tokenRequest) handleTokenResponse(message);
+  }
+
+  function handleTokenResponse({ type, token }) {
+    setTokenRequest(
+      type === 'challenge' ? { ...tokenRequest, hasTimeout: false } : null,
+    );
+    if (type === 'token')
+      onSubmit({ amount: tokenRequest.amount, cardToken: token });
   }
 
   if (!formQuery.data)
@@ -56,18 +82,19 @@ export default function CardForm({
     <Card>
       <Column gap="field">
         <CardFormView
+          key={reloadCount}
           ref={viewRef}
           html={formQuery.data.html}
           baseUrl={getApiUrl()}
           height={height}
           onMessage={handleMessage}
+          onOpenUrl={openPaymentLink}
+          onTerminate={reloadPage}
         />
-        <ErrorCallout
-          error={tokenStatus === 'timedOut' && { code: 'timeout' }}
-        />
+        <ErrorCallout error={error} />
         <Button
           title={buttonTitle}
-          loading={tokenStatus === 'requested' || isCharging}
+          loading={tokenRequest !== null || isCharging}
           disabled={disabled}
           requiresConnection
           onPress={requestToken}

@@ -1,7 +1,6 @@
-import * as Haptics from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatPeriodName } from '../../../lib/dates';
 import { isInvoiceOpen } from '../../../lib/invoices';
 import { formatMoney } from '../../../lib/money';
@@ -15,28 +14,31 @@ import ErrorCallout from '../../ui/ErrorCallout';
 import Footnote from '../../ui/Footnote';
 import CardForm from './CardForm';
 import PendingPaymentCallout from './PendingPaymentCallout';
-import { useCardPayment } from './useCardPayment';
 
-const FAILURE_TITLES = {
-  declined: 'Your card was declined',
-  provider_unavailable: "The card provider didn't answer",
+const FAILURE_CALLOUTS = {
+  declined: { tone: 'error', title: 'Your card was declined' },
+  provider_unavailable: {
+    tone: 'error',
+    title: "The card provider didn't answer",
+  },
+  cancelled: { tone: 'info', title: 'Payment cancelled' },
+  expired: { tone: 'warning', title: 'The payment expired' },
+  not_charged: { tone: 'error', title: "The payment didn't go through" },
 };
+
 function describeFailure(failureReason) {
   const reason = failureReason?.replace(/\.$/, '') ?? 'The bank gave no reason';
   return `${reason}. You weren't charged.`;
 }
 
-export default function PaymentForm({ invoice, onPaid }) {
-  const { error, isCharging, isConfirming, chargeCard } = useCardPayment(
-    invoice,
-    handlePaid,
-  );
-  const failedPayment = error?.failedPayment;
-
-  function handlePaid(payment) {
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    onPaid(payment);
-  }
+/** `cardPayment` comes from useCardPayment. */
+export default function PaymentForm({
+  invoice,
+  cardPayment,
+  onCardFormLayout,
+}) {
+  const { error, isCharging, isConfirming, chargeCard } = cardPayment;
+  const failedPayment = error?.payment;
 
   if (!isInvoiceOpen(invoice) && !isCharging) {
     return (
@@ -57,28 +59,30 @@ export default function PaymentForm({ invoice, onPaid }) {
       </Column>
       {failedPayment && (
         <Callout
-          tone="error"
-          title={FAILURE_TITLES[failedPayment.failureKind]}
+          {...FAILURE_CALLOUTS[failedPayment.failureKind]}
           message={describeFailure(failedPayment.failureReason)}
         />
       )}
       {!failedPayment &&
         (isConfirming ? (
-          <PendingPaymentCallout />
+          <PendingPaymentCallout invoice={invoice} />
         ) : (
           <ErrorCallout error={error} />
         ))}
-      <CardForm
-        invoiceId={invoice.id}
-        buttonTitle={
-          failedPayment
-            ? 'Try again'
-            : `Pay ${formatMoney(invoice.balance, invoice.currency)}`
-        }
-        isCharging={isCharging}
-        disabled={isConfirming}
-        onToken={chargeCard}
-      />
+      <View onLayout={onCardFormLayout}>
+        <CardForm
+          invoiceId={invoice.id}
+          amount={invoice.balance}
+          buttonTitle={
+            failedPayment
+              ? 'Try again'
+              : `Pay ${formatMoney(invoice.balance, invoice.currency)}`
+          }
+          isCharging={isCharging}
+          disabled={isConfirming}
+          onSubmit={chargeCard}
+        />
+      </View>
       <Footnote icon={Lock}>The center never sees your card number.</Footnote>
     </>
   );

@@ -2,8 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import {
+  invalidateInvoices,
   useStartPayment,
-  waitUntilSettled,
+  waitForResultOrAction,
 } from '../../../api/billing/payments';
 import { ApiError } from '../../../api/client/httpClient';
 import { useTimeout } from '../../../hooks/useTimeout';
@@ -11,44 +12,66 @@ import { useWrite } from '../../../hooks/useWrite';
 
 const CHARGE_TIMEOUT_MS = 30_000;
 
+function buildPaymentError(payment) {
+  return new ApiError({
+    code: payment.actionUrl ? 'payment_action_required' : 'payment_failed',
+    status: 402,
+    message: `payment_id=${payment.id} has status=${payment.status}`,
+    payment,
+  });
+}
+
 /**
- * Charges a card as one write, which lasts until the bank's result. `isCharging` turns into
- * `isConfirming` after CHARGE_TIMEOUT_MS.
+ * Charges a card as one write, which lasts until the bank answers. `isCharging` turns into
+ * `isConfirming` after CHARGE_TIMEOUT_MS. If the bank asks for an action, `actionPaymentId` is set until
+ * `finishAction` receives the settled payment.
  */
 export function useCardPayment(invoice, onPaid) {
   const queryClient = useQueryClient();
   const startPayment = useStartPayment(invoice.id);
-  const { startWrite, pendingWrite, isPending, error } = useWrite();
+  const { startWrite, pendingWrite, isPending, error, setError } = useWrite();
   const [slowWrite, setSlowWrite] = useState(null);
+  const [actionPaymentId, setActionPaymentId] = useState(null);
+  const [settledPaymentIds, setSettledPaymentIds] = useState([]);
   const isCharging = isPending && pendingWrite !== slowWrite;
   useTimeout(isPending, CHARGE_TIMEOUT_MS, () => setSlowWrite(pendingWrite));
 
+  // Resumes an action. The id is copied because the invoice can lose it before the result is loaded.
+  const canResume =
+    invoice.actionPaymentId &&
+    !settledPaymentIds.includes(invoice.actionPaymentId);
+  if (canResume && !actionPaymentId && !isPending)
+    setActionPaymentId(invoice.actionPaymentId);
+
   async function sendPayment(request) {
-    const payment = await waitUntilSettled(
+    const payment = await waitForResultOrAction(
       queryClient,
       await startPayment.mutateAsync(request),
     );
     if (payment.status === 'succeeded') return payment;
-    throw new ApiError({
-      code: 'payment_failed',
-      status: 402,
-      message: `payment_id=${payment.id} failed`,
-      failedPayment: payment,
-    });
+    throw buildPaymentError(payment);
   }
 
-  function chargeCard(cardToken) {
-    const request = {
-      amount: invoice.balance,
-      cardToken,
-      idempotencyKey: randomUUID(),
-    };
+  function chargeCard(values) {
+    const request = { ...values, idempotencyKey: randomUUID() };
     startWrite({
       title: `Pay ${invoice.number}`,
       send: () => sendPayment(request),
       successMessage: `${invoice.number} is paid`,
       onSuccess: onPaid,
+      onError: writeError =>
+        writeError.code === 'payment_action_required'
+          ? setActionPaymentId(writeError.payment.id)
+          : setError(writeError),
     });
+  }
+
+  function finishAction(payment) {
+    invalidateInvoices(queryClient);
+    if (payment.status === 'succeeded') return onPaid(payment);
+    setSettledPaymentIds([...settledPaymentIds, payment.id]);
+    setActionPaymentId(null);
+    setError(buildPaymentError(payment));
   }
 
   return {
@@ -56,6 +79,8 @@ export function useCardPayment(invoice, onPaid) {
     isCharging,
     // The invoice also reports a payment that another phone started.
     isConfirming: !isCharging && (isPending || invoice.hasPendingPayment),
+    actionPaymentId,
     chargeCard,
+    finishAction,
   };
 }

@@ -1,5 +1,6 @@
 import BadgeAlert from 'lucide-react-native/icons/badge-alert';
 import Building2 from 'lucide-react-native/icons/building-2';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Flag from 'lucide-react-native/icons/flag';
 import Reply from 'lucide-react-native/icons/reply';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
@@ -32,6 +33,8 @@ export const TODO_DESCRIBERS = {
   forward: describeMailRequests,
   discard: describeMailRequests,
   report: describeReport,
+  stalled_payment: describeCardPayment,
+  contradicted_payment: describeCardPayment,
   company_review: describeCompanyReview,
 };
 
@@ -104,6 +107,20 @@ function describeReport({ name, subject }) {
     title: 'Review a reported message',
     subtitle: `From ${name} · ${REPORT_REASON_LABELS[subject]}`,
     routeName: 'DeskReports',
+  };
+}
+
+function describeCardPayment({ kind, recordId, name, subject }, age) {
+  return {
+    icon: CreditCard,
+    tone: 'warning',
+    title:
+      kind === 'stalled_payment'
+        ? 'Check a card payment'
+        : 'Reverse a failed card payment',
+    subtitle: joinDetails(name, subject, `${age} ago`),
+    routeName: 'DeskInvoice',
+    params: { invoiceId: recordId },
   };
 }
 

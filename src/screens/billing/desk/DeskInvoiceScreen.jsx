@@ -7,12 +7,12 @@ import DownloadPdfButton from '../../../components/billing/invoices/DownloadPdfB
 import InvoiceChargesCard from '../../../components/billing/invoices/InvoiceChargesCard';
 import InvoiceMenu from '../../../components/billing/invoices/InvoiceMenu';
 import InvoiceSummaryCard from '../../../components/billing/invoices/InvoiceSummaryCard';
+import CardPaymentCallout from '../../../components/billing/payments/CardPaymentCallout';
 import PaymentHistory from '../../../components/billing/payments/PaymentHistory';
 import ReversePaymentDialog from '../../../components/billing/payments/ReversePaymentDialog';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
 import Button from '../../../components/ui/Button';
-import Callout from '../../../components/ui/Callout';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import Skeleton from '../../../components/ui/Skeleton';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
@@ -68,13 +68,7 @@ export default function DeskInvoiceScreen({ navigation, route }) {
               subtitle={`Addressed to ${member.name}`}
             />
             <InvoiceSummaryCard invoice={invoice} />
-            {invoice.hasPendingPayment && (
-              <Callout
-                tone="info"
-                title="A card payment is being confirmed"
-                message="You can change this invoice again once the bank answers."
-              />
-            )}
+            <CardPaymentCallout invoice={invoice} />
             <PaymentHistory
               payments={invoice.payments}
               getAction={getPaymentAction}
