@@ -17,12 +17,16 @@ class FakeLedgerGateway(FakePaymentGateway):
         super().__init__(self._ledger_path.with_suffix(".jsonl"))
 
     async def create_charge(self, request):
+        is_unanswered = request.card_token == UNANSWERED_TOKEN
+        charge = await super().create_charge(
+            replace(request, card_token=APPROVED_TOKEN) if is_unanswered else request
+        )
+        # After the charge is stored, because a test kills the server as soon as this line appears.
         with self._ledger_path.open("a") as ledger:
             ledger.write(f"{request.payment_id}\n")
-        if request.card_token == UNANSWERED_TOKEN:
-            await super().create_charge(replace(request, card_token=APPROVED_TOKEN))
+        if is_unanswered:
             await asyncio.Event().wait()
-        return await super().create_charge(request)
+        return charge
 
 
 async def list_charges(ledger_path):
