@@ -28,7 +28,7 @@ async def seed_activity(context: DemoContext) -> None:
         context.db,
         actor=build_past_actor(context, receptionist, age_minutes=9),
         company_id=context.members_by_email[CLIENT_EMAIL].company_id,
-        request=CompanyUpdate(office_number="112"),
+        request=CompanyUpdate(office_number="202"),
     )
 
 

@@ -121,7 +121,7 @@ it.each([
   fillFields({ 'E-mail': 'ben@example.com', Name: 'Ben Ortiz' });
   await pressControl('radio', /^Reception/);
 
-  await pressButton('Send invitation');
+  await pressButton('Invite as a receptionist');
 
   await screen.findByText('Ben Ortiz is invited');
   expect(requests[0].body).toEqual({

@@ -42,7 +42,10 @@ function describeBooking(text, event, format) {
   return {
     text,
     name: event.memberName,
-    details: [formatRange(event.newValues, format)],
+    // A changed start is listed among the changes, with its day.
+    details: [
+      'start' in event.oldValues ? null : formatRange(event.newValues, format),
+    ],
     link: buildMemberLink(event),
   };
 }

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useInviteMember } from '../../../api/accounts/deskMembers';
 import { useCenter, useCurrentMember } from '../../../api/dashboards/home';
@@ -8,6 +9,7 @@ import StaffLevelField from '../../../components/accounts/staff/StaffLevelField'
 import {
   STAFF_LEVELS,
   buildRights,
+  getStaffLevel,
 } from '../../../components/accounts/staff/staffLevels';
 import FormScreen from '../../../components/layout/FormScreen';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -23,6 +25,8 @@ export default function InviteStaffScreen() {
     defaultValues: { email: '', name: '', phone: '', level: 'billing' },
     onSubmit: sendInvitation,
   });
+  const selectedLevel = useWatch({ control: form.control, name: 'level' });
+  const { noun } = getStaffLevel(buildRights(selectedLevel));
 
   async function sendInvitation({ level, ...account }) {
     // An admin can belong to a client's company, which new staff must not join.
@@ -39,7 +43,7 @@ export default function InviteStaffScreen() {
   }
 
   return (
-    <FormScreen form={form} submitTitle="Send invitation">
+    <FormScreen form={form} submitTitle={`Invite as ${noun}`}>
       <AccountFields emailHint="They sign in with this address." />
       <StaffLevelField
         levels={STAFF_LEVELS}

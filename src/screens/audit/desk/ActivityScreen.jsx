@@ -16,6 +16,7 @@ const KIND_OPTIONS = [
 export default function ActivityScreen() {
   const [kind, setKind] = useState(null);
   const [actor, setActor] = useState(null);
+  const [resetCount, setResetCount] = useState(0);
   const eventsQuery = useAuditEvents({ kind, actorId: actor?.id ?? null });
   const noMatchProps = {
     title: 'Nothing like that yet',
@@ -26,12 +27,15 @@ export default function ActivityScreen() {
   function clearFilters() {
     setKind(null);
     setActor(null);
+    setResetCount(resetCount + 1);
   }
 
   return (
     <Screen
       header={
         <FilterChips
+          // A reset scrolls back to the first chip.
+          key={resetCount}
           label="Kind of activity"
           options={KIND_OPTIONS}
           value={kind}
