@@ -5,7 +5,7 @@ const TAB_PATHS = {
   Home: 'home',
   Billing: 'billing',
   Book: 'book',
-  Inbox: 'inbox',
+  Inbox: 'inbox/:segment?',
   Community: 'community',
   Desk: 'desk',
 };

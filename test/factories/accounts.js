@@ -37,6 +37,7 @@ export function buildMemberOverview(overrides) {
     nextBookingStart: '2027-02-20T10:00:00-05:00',
     unreadCallCount: 0,
     waitingMailCount: 3,
+    standingMailAction: 'hold',
     ...overrides,
   };
 }

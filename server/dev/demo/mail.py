@@ -2,10 +2,19 @@ from datetime import timedelta
 
 from dev.demo.bookings import load_photo
 from dev.demo.context import DemoContext
+from portico.models.mail_instruction import StandingAction
 from portico.models.mail_notice import MailAction, MailNotice, MailType
 from portico.models.member import Member
-from portico.schemas.inbox.mail_notices import MailActionRequest, MailCompletionRequest, MailNoticeRequest
-from portico.services.inbox import mail_actions, mail_notices, mail_photos, mail_reminders
+from portico.schemas.inbox.mail_instructions import MailInstructionRequest
+from portico.schemas.inbox.mail_notices import MailActionRequest, MailCompletionRequest, MailLogRequest
+from portico.services.inbox import (
+    mail_actions,
+    mail_collection,
+    mail_instructions,
+    mail_notices,
+    mail_photos,
+    mail_reminders,
+)
 
 SCAN_PAGES = ("mail-scan-1.png", "mail-scan-2.png")
 UNREAD_AGE = timedelta(hours=2)
@@ -17,6 +26,10 @@ FORWARD = MailActionRequest(
     action=MailAction.FORWARD, forward_address="48 Juniper Lane\nBurlington, VT 05401"
 )
 DISCARD = MailActionRequest(action=MailAction.DISCARD)
+ALWAYS_SCAN = MailInstructionRequest(action=StandingAction.SCAN)
+ALWAYS_FORWARD = MailInstructionRequest(
+    action=StandingAction.FORWARD, forward_address="212 Larch Street\nPortsmouth, NH 03801"
+)
 TRACKING_NUMBER = "9400 1000 0000 0000 0142 07"
 
 
@@ -61,6 +74,19 @@ async def create_other_mail(context: DemoContext) -> None:
     await collect_mail(
         context, await create_mail(context, next(members), 7100, MailType.LETTER, "Harbor Power")
     )
+    await create_standing_requests(context, next(members), ALWAYS_SCAN, ["Tax Office", "Alder Street Bank"])
+    await create_standing_requests(
+        context, next(members), ALWAYS_FORWARD, ["Tax Office", "Coastal Mutual", "Harbor Power"]
+    )
+
+
+async def create_standing_requests(
+    context: DemoContext, member: Member, instruction: MailInstructionRequest, senders: list[str]
+) -> None:
+    actor = context.build_actor(member, context.now)
+    await mail_instructions.set_instruction(context.db, actor=actor, request=instruction)
+    for index, sender in enumerate(senders):
+        await create_mail(context, member, 1500 + 600 * index, MailType.LETTER, sender)
 
 
 async def create_mail(
@@ -73,8 +99,8 @@ async def create_mail(
 ) -> MailNotice:
     age = timedelta(minutes=age_minutes)
     staff_actor = context.build_actor(context.staff_member, context.now - age)
-    request = MailNoticeRequest(member_id=member.id, type=mail_type, sender=sender)
-    response = await mail_notices.create_notice(context.db, actor=staff_actor, request=request)
+    request = MailLogRequest(member_id=member.id, type=mail_type, sender=sender)
+    response = await mail_notices.create_notices(context.db, actor=staff_actor, request=request)
     notice = await context.db.get_one(MailNotice, response.id)
     notice.read = age > UNREAD_AGE
     if age < PHOTO_AGE:
@@ -98,4 +124,4 @@ async def complete_action(context: DemoContext, notice: MailNotice, request: Mai
 
 async def collect_mail(context: DemoContext, notice: MailNotice) -> None:
     actor = context.build_actor(context.staff_member, notice.received_at + HANDLING_DELAY)
-    await mail_notices.mark_collected(context.db, actor=actor, notice_id=notice.id)
+    await mail_collection.collect_notice(context.db, actor=actor, notice_id=notice.id)

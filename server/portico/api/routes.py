@@ -28,7 +28,13 @@ from portico.api.common import health
 from portico.api.community import chat, desk_reports, directory
 from portico.api.dashboards import desk_hub, home
 from portico.api.guests import desk_guests, guests
-from portico.api.inbox import desk_mail_notices, desk_phone_messages, mail_notices, phone_messages
+from portico.api.inbox import (
+    desk_mail_notices,
+    desk_phone_messages,
+    mail_instructions,
+    mail_notices,
+    phone_messages,
+)
 from portico.api.notifications import push_tokens
 from portico.api.usage import desk_charges, desk_plans, desk_usage, usage
 
@@ -82,6 +88,7 @@ ROUTERS = (
     guests.router,
     desk_guests.router,
     # inbox
+    mail_instructions.router,
     mail_notices.router,
     desk_mail_notices.router,
     desk_mail_notices.upload_router,

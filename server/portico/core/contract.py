@@ -40,6 +40,7 @@ class DeepLink(StrEnum):
     INVOICE = "invoices/{id}"
     MAIL_NOTICE = "mail-notices/{id}"
     MONEY_MOVEMENT = "money-movements/{id}"
+    MAIL_NOTICES = "inbox/mail"
     PAYMENT = "payments/{id}"
     PHONE_MESSAGE = "phone-messages/{id}"
 
@@ -166,8 +167,10 @@ class ErrorCode(StrEnum):
     # inbox
     FORWARD_ADDRESS_REQUIRED = auto()
     FORWARDED_MAIL_REASSIGNED = auto()
+    MAIL_BATCH_CHANGED = auto()
     MAIL_CLOSED = auto()
     MAIL_NOT_FORWARDED = auto()
+    MAIL_RECIPIENT_LEFT = auto()
     MAIL_REQUEST_CHANGED = auto()
     MAIL_REQUEST_EXISTS = auto()
     REPLY_CHANGED = auto()

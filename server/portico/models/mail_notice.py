@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, literal_column, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, false, literal_column, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -62,7 +62,7 @@ class MailNotice(Audited, Versioned, Record):
     # Normalized sender.
     search_text: Mapped[str] = mapped_column(server_default="")
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"), index=True)
-    received_at: Mapped[datetime]
+    received_at: Mapped[datetime] = mapped_column(index=True)
     status: Mapped[MailStatus] = mapped_column(default=MailStatus.WAITING)
     # When the mail was collected, forwarded or discarded.
     closed_at: Mapped[datetime | None]
@@ -78,7 +78,11 @@ class MailNotice(Audited, Versioned, Record):
     cancelled_at: Mapped[datetime | None]
     # The time of the latest request, whether or not it is open.
     requested_at: Mapped[datetime | None]
+    # Whether the member's standing instruction opened the latest request.
+    is_standing_request: Mapped[bool] = mapped_column(default=False, server_default=false())
     forward_address: Mapped[str | None]
+    # Shared by the notices that were forwarded together; the id of one of them.
+    parcel_id: Mapped[UUID | None]
     tracking_number: Mapped[str | None]
     # In page order. The member can see the pages once `scanned_at` is set.
     scan_photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")

@@ -1,7 +1,9 @@
 import pytest
 
 from tests.support.inbox import log_mail
+from tests.support.push import create_push_token
 from tests.support.requests import build_mail_request
+from tests.support.responses import fetch_items
 from tests.support.usage import fetch_service_usage
 
 
@@ -18,6 +20,22 @@ async def test_logged_mail_uses_one_mail_item(member_client, staff_client, membe
     await log_mail(staff_client, member)
 
     assert await fetch_used_mail_items(member_client) == 1
+
+
+async def test_count_logs_that_many_notices(member_client, staff_client, member):
+    await log_mail(staff_client, member, count=3)
+
+    assert len(await fetch_items(member_client, "/mail-notices")) == 3
+    assert await fetch_used_mail_items(member_client) == 3
+
+
+async def test_several_items_send_one_push(staff_client, member, factory, push_sender):
+    await create_push_token(factory, member)
+
+    await log_mail(staff_client, member, count=3)
+
+    [push] = push_sender.pushes
+    assert (push.body, push.deep_link) == ("Mail received: 3 packages", "inbox/mail")
 
 
 async def test_usage_follows_reassigned_mail_in_its_month(

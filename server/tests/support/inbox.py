@@ -38,3 +38,11 @@ def build_page_upload(width):
 
 def add_scan_page(staff_client, mail_path, width=100):
     return staff_client.post(f"/desk{mail_path}/scan-pages", files=build_page_upload(width))
+
+
+def build_batch_request(member, mail_paths):
+    return {"recipientId": str(member.id), "noticeIds": [path.split("/")[-1] for path in mail_paths]}
+
+
+async def fetch_notice_values(member_client, mail_paths, field_name):
+    return [(await member_client.get(path)).json()[field_name] for path in mail_paths]

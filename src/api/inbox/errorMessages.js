@@ -2,6 +2,10 @@ export const INBOX_MESSAGES = {
   dialer_unavailable: "This device can't make calls.",
   until_date_in_past: 'Choose today or a later date',
   reply_changed: 'The member just changed this reply. Read it again.',
+  mail_batch_changed:
+    'A colleague just changed one of these items, so nothing was done. Check the list again.',
+  mail_recipient_left:
+    "This member has left, so mail can't be logged for them.",
   mail_closed: 'This mail is no longer at reception.',
   mail_not_forwarded: 'Only forwarded mail has a tracking number.',
   mail_request_exists:

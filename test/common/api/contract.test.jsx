@@ -34,6 +34,7 @@ const ROUTES_BY_DEEP_LINK = {
   'chats/{id}': 'GET /conversations/{id}/messages',
   'credit-notes/{id}': 'GET /credit-notes/{id}',
   guests: 'GET /guests',
+  'inbox/mail': 'GET /mail-notices',
   'invoices/{id}': 'GET /invoices/{id}',
   'mail-notices/{id}': 'GET /mail-notices/{id}',
   'money-movements/{id}': 'GET /money-movements/{id}',

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import MISSING, Field, model_validator
 
+from portico.models.mail_instruction import StandingAction
 from portico.models.member import Permission, Role
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import EditRequest, Page, RequestSchema
@@ -101,3 +102,4 @@ class DeskMemberOverview(DeskMemberResponse):
     next_booking_start: Instant | None
     unread_call_count: int
     waiting_mail_count: int
+    standing_mail_action: StandingAction

@@ -1,18 +1,40 @@
-from typing import Self
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, computed_field, model_validator
 
 from portico.models.mail_notice import MailAction, MailStatus, MailType
 from portico.schemas.common.base import EditRequest, Page, RequestSchema, ResponseSchema, VersionedResponse
-from portico.schemas.common.fields import Instant, OptionalLongText, OptionalShortText
+from portico.schemas.common.fields import Instant, LongText, MoneyInput, OptionalLongText, OptionalShortText
 from portico.schemas.common.member_summary import MemberSummary
+
+MAX_LOGGED_COUNT = 20
+MAX_BATCH_SIZE = 1000
 
 
 class MailNoticeRequest(EditRequest):
     member_id: UUID
     type: MailType
     sender: OptionalShortText = None
+
+
+class MailLogRequest(MailNoticeRequest):
+    count: int = Field(default=1, ge=1, le=MAX_LOGGED_COUNT, description="The number of equal notices.")
+
+
+class MailBatchRequest(RequestSchema):
+    """Names each notice that staff saw, so that one logged in the meantime is left out."""
+
+    recipient_id: UUID
+    notice_ids: list[UUID] = Field(min_length=1, max_length=MAX_BATCH_SIZE)
+
+
+class ParcelRequest(MailBatchRequest):
+    forward_address: LongText = Field(description="Must equal the address of each notice's request.")
+    tracking_number: OptionalShortText = None
+    postage: Annotated[MoneyInput, Field(gt=0)] | None = Field(
+        default=None, description="Becomes one pending item of the recipient's company."
+    )
 
 
 class MailActionRequest(RequestSchema):
@@ -92,6 +114,23 @@ class DeskMailSummary(MailNoticeSummary, DeskMailFields):
 
 class DeskMailNotice(MailNoticeResponse, DeskMailFields):
     pass
+
+
+class MailBatch(ResponseSchema):
+    notices: list[MailNoticeSummary]
+
+
+class WaitingMailGroup(MemberSummary):
+    """A member with their waiting mail, newest first."""
+
+    office_number: str | None
+    notices: list[DeskMailSummary]
+
+
+class WaitingMailPage(Page[WaitingMailGroup]):
+    # These count the matches on all pages.
+    notice_count: int
+    member_count: int
 
 
 class MailNoticePage(Page[MailNoticeSummary]):

@@ -17,7 +17,7 @@ from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
 from portico.services.community import conversations, directory_changes, member_blocks
 from portico.services.guests import guests
-from portico.services.inbox import call_instructions, mail_notices, phone_messages
+from portico.services.inbox import call_instructions, mail_instructions, mail_notices, phone_messages
 from portico.services.notifications import outbox
 from portico.services.usage import subscriptions, usage_entries
 
@@ -36,6 +36,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await phone_messages.erase_member_messages(db, member_id=member.id)
     await unclaimed_mail.report_waiting_mail(db, actor=actor, member=member)
     await mail_notices.erase_member_notices(db, member_id=member.id)
+    await mail_instructions.erase_member_instruction(db, member_id=member.id)
     await member_blocks.erase_member_blocks(db, member_id=member.id)
     await conversations.erase_member_conversations(db, member_id=member.id)
     await usage_entries.erase_member_descriptions(db, member_id=member.id)

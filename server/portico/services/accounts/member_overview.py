@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.database import select_count
 from portico.models.booking import IS_CONFIRMED, Booking
 from portico.models.invoice import IS_OVERDUE, Invoice
+from portico.models.mail_instruction import STANDING_MAIL_ACTION
 from portico.models.mail_notice import IS_WAITING, MailNotice
 from portico.models.member import Member
 from portico.models.phone_message import PhoneMessage
@@ -30,6 +31,7 @@ async def get_overview(db: AsyncSession, *, actor: Actor, member_id: UUID) -> De
         select(func.min(Booking.start)).where(is_unstarted_booking).label("next_booking_start"),
         select_count(PhoneMessage.member_id == member_id, ~PhoneMessage.read).label("unread_call_count"),
         select_count(MailNotice.member_id == member_id, IS_WAITING).label("waiting_mail_count"),
+        STANDING_MAIL_ACTION,
     ).where(Member.id == member_id, Member.deleted_at.is_(None))
     row = (await db.execute(statement)).first()
     if row is None:

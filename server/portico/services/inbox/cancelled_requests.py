@@ -30,6 +30,7 @@ async def erase_request(db: AsyncSession, *, notice: MailNotice) -> None:
         await photos.delete_photos(db, photo_ids=notice.scan_photo_ids)
         notice.scan_photo_ids = []
     notice.requested_action = notice.requested_at = notice.forward_address = None
+    notice.is_standing_request = False
     notice.cancelled_action = notice.cancelled_at = None
 
 

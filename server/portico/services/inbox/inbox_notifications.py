@@ -1,12 +1,13 @@
 """The pushes and e-mails about phone messages and mail notices."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import DeepLink
 from portico.models.center import Center
-from portico.models.mail_notice import MailAction, MailNotice
+from portico.models.mail_notice import MailAction, MailNotice, MailType
 from portico.models.member import Member
 from portico.models.phone_message import PhoneMessage
 from portico.services.common.actor import Actor
@@ -18,6 +19,11 @@ COMPLETION_HEADLINES = {
     MailAction.FORWARD: "Mail forwarded",
     MailAction.DISCARD: "Mail discarded",
 }
+PLURAL_TYPE_NAMES = {
+    MailType.LETTER: "letters",
+    MailType.PACKAGE: "packages",
+    MailType.CERTIFIED: "certified items",
+}
 
 
 def notify_phone_message(db: AsyncSession, *, actor: Actor, member: Member, message: PhoneMessage) -> None:
@@ -27,28 +33,34 @@ def notify_phone_message(db: AsyncSession, *, actor: Actor, member: Member, mess
     outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
 
 
-def notify_mail(db: AsyncSession, *, actor: Actor, member: Member, notice: MailNotice) -> None:
-    push, email = build_mail_contents(actor.center, notice, f"Mail received: {notice.type}")
+def notify_mail(db: AsyncSession, *, actor: Actor, member: Member, notices: Sequence[MailNotice]) -> None:
+    """`notices` have the same type."""
+    mail_type = notices[0].type
+    summary = mail_type if len(notices) == 1 else f"{len(notices)} {PLURAL_TYPE_NAMES[mail_type]}"
+    push, email = build_mail_contents(actor.center, notices, f"Mail received: {summary}")
     outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
 
 
 def notify_completion(
-    db: AsyncSession, *, actor: Actor, member: Member, notice: MailNotice, action: MailAction
+    db: AsyncSession, *, actor: Actor, member: Member, notices: Sequence[MailNotice], action: MailAction
 ) -> None:
-    headline = f"{COMPLETION_HEADLINES[action]}: {notice.description}"
-    push, email = build_mail_contents(actor.center, notice, headline)
+    headline = f"{COMPLETION_HEADLINES[action]}: {describe_notices(notices)}"
+    push, email = build_mail_contents(actor.center, notices, headline)
     outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
 
 
-def notify_tracking_number(db: AsyncSession, *, actor: Actor, member: Member, notice: MailNotice) -> None:
-    push, email = build_mail_contents(actor.center, notice, f"New tracking number: {notice.description}")
+def notify_tracking_number(
+    db: AsyncSession, *, actor: Actor, member: Member, notices: Sequence[MailNotice]
+) -> None:
+    headline = f"New tracking number: {describe_notices(notices)}"
+    push, email = build_mail_contents(actor.center, notices, headline)
     outbox.queue_push(db, member=member, push=push, fallback_email=email, now=actor.now)
 
 
 def notify_unread_certified_mail(
     db: AsyncSession, *, center: Center, member: Member, notice: MailNotice, now: datetime
 ) -> None:
-    push, email = build_mail_contents(center, notice, f"{notice.description} is waiting for you")
+    push, email = build_mail_contents(center, [notice], f"{notice.description} is waiting for you")
     outbox.queue_push(db, member=member, push=push, now=now)
     outbox.queue_email(db, member=member, email=email, now=now, deep_link=push.path, source_id=notice.id)
 
@@ -56,19 +68,27 @@ def notify_unread_certified_mail(
 def notify_waiting_mail(
     db: AsyncSession, *, center: Center, member: Member, notice: MailNotice, now: datetime
 ) -> None:
-    push, email = build_mail_contents(center, notice, f"Still waiting at reception: {notice.description}")
+    push, email = build_mail_contents(center, [notice], f"Still waiting at reception: {notice.description}")
     outbox.queue_push(db, member=member, push=push, fallback_email=email, now=now)
 
 
+def describe_notices(notices: Sequence[MailNotice]) -> str:
+    return notices[0].description if len(notices) == 1 else f"{len(notices)} items"
+
+
 def build_mail_contents(
-    center: Center, notice: MailNotice, headline: str
+    center: Center, notices: Sequence[MailNotice], headline: str
 ) -> tuple[PushContent, EmailContent]:
+    """`notices` have the same address and tracking number. Several link to the member's mail list."""
+    is_single = len(notices) == 1
+    descriptions = dict.fromkeys(notice.description for notice in notices)
     details = {
-        "Item": notice.description,
-        "Forwarding address": notice.forward_address,
-        "Tracking number": notice.tracking_number,
+        "Item" if is_single else "Items": "; ".join(descriptions),
+        "Forwarding address": notices[0].forward_address,
+        "Tracking number": notices[0].tracking_number,
     }
-    return build_contents(center, notice, DeepLink.MAIL_NOTICE, headline, details)
+    deep_link = DeepLink.MAIL_NOTICE if is_single else DeepLink.MAIL_NOTICES
+    return build_contents(center, notices[0], deep_link, headline, details)
 
 
 def build_contents(

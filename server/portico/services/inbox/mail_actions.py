@@ -1,5 +1,6 @@
 """A member requests an action on waiting mail (scan, forward or discard), and staff complete it."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,18 +13,11 @@ from portico.schemas.inbox.mail_notices import (
     MailActionRequest,
     MailCompletionRequest,
     MailNoticeResponse,
-    TrackingNumberRequest,
 )
 from portico.services.audit import audit_log
 from portico.services.common import locks, members
 from portico.services.common.actor import Actor
-from portico.services.common.versions import advance_version
-from portico.services.inbox import cancelled_requests, inbox_notifications, mail_notices
-
-
-class AddressRequiredError(RuleError):
-    code = ErrorCode.FORWARD_ADDRESS_REQUIRED
-    field = "forwardAddress"
+from portico.services.inbox import cancelled_requests, inbox_notifications, mail_instructions, mail_notices
 
 
 class EmptyScanError(RuleError):
@@ -38,10 +32,6 @@ class ActionChangedError(ConflictError):
     code = ErrorCode.MAIL_REQUEST_CHANGED
 
 
-class MailNotForwardedError(ConflictError):
-    code = ErrorCode.MAIL_NOT_FORWARDED
-
-
 async def request_action(
     db: AsyncSession, *, actor: Actor, notice_id: UUID, request: MailActionRequest
 ) -> MailNoticeResponse:
@@ -53,10 +43,8 @@ async def request_action(
         cancelled_requests.restore_request(notice)
     else:
         await cancelled_requests.erase_request(db, notice=notice)
-    if request.action == MailAction.FORWARD:
-        if request.forward_address is None:
-            raise AddressRequiredError("forward_address is required for action=forward")
-        notice.forward_address = request.forward_address
+    notice.forward_address = mail_instructions.get_forward_address(request)
+    notice.is_standing_request = False
     notice.requested_action = request.action
     notice.requested_at = actor.now
     notice.read = True
@@ -76,48 +64,39 @@ async def complete_action(
     db: AsyncSession, *, actor: Actor, notice_id: UUID, request: MailCompletionRequest
 ) -> MailNoticeResponse:
     notice = await locks.lock_record(db, MailNotice, notice_id)
-    if (notice.requested_action, notice.forward_address) != (request.action, request.forward_address):
-        raise ActionChangedError(
-            f"mail_notice_id={notice.id} has no requested_action={request.action} with that address"
-        )
-    match request.action:
-        case MailAction.SCAN:
-            if not notice.scan_photo_ids:
-                raise EmptyScanError(f"mail_notice_id={notice.id} has no scan page")
-            notice.scanned_at = actor.now
-        case MailAction.FORWARD:
-            notice.status = MailStatus.FORWARDED
-            notice.closed_at = actor.now
-            notice.tracking_number = request.tracking_number
-        case MailAction.DISCARD:
-            notice.status = MailStatus.DISCARDED
-            notice.closed_at = actor.now
-    notice.requested_action = None
-    mail_notices.mark_unread(notice, now=actor.now)
-    member = await members.get_member(db, member_id=notice.member_id)
-    inbox_notifications.notify_completion(
-        db, actor=actor, member=member, notice=notice, action=request.action
-    )
-    await audit_log.add_event(
-        db, actor, AuditAction.MAIL_REQUEST_COMPLETED, notice, requested_action=request.action
-    )
-    mail_notices.publish_change(db, notice)
+    await complete_actions(db, actor=actor, notices=[notice], request=request)
     return MailNoticeResponse.model_validate(notice)
 
 
-async def set_tracking_number(
-    db: AsyncSession, *, actor: Actor, notice_id: UUID, request: TrackingNumberRequest
-) -> MailNoticeResponse:
-    notice = await locks.lock_record(db, MailNotice, notice_id)
-    if notice.status != MailStatus.FORWARDED:
-        raise MailNotForwardedError(f"mail_notice_id={notice.id} has status={notice.status}")
-    advance_version(notice, request)
-    is_new_number = request.tracking_number not in (None, notice.tracking_number)
-    notice.tracking_number = request.tracking_number
-    if is_new_number:
+async def complete_actions(
+    db: AsyncSession, *, actor: Actor, notices: Sequence[MailNotice], request: MailCompletionRequest
+) -> None:
+    """Send one notification for one member's locked `notices`. The first one's id is the `parcel_id`."""
+    for notice in notices:
+        if (notice.requested_action, notice.forward_address) != (request.action, request.forward_address):
+            raise ActionChangedError(
+                f"mail_notice_id={notice.id} has no requested_action={request.action} with that address"
+            )
+        match request.action:
+            case MailAction.SCAN:
+                if not notice.scan_photo_ids:
+                    raise EmptyScanError(f"mail_notice_id={notice.id} has no scan page")
+                notice.scanned_at = actor.now
+            case MailAction.FORWARD:
+                notice.status = MailStatus.FORWARDED
+                notice.closed_at = actor.now
+                notice.parcel_id = notices[0].id
+                notice.tracking_number = request.tracking_number
+            case MailAction.DISCARD:
+                notice.status = MailStatus.DISCARDED
+                notice.closed_at = actor.now
+        notice.requested_action = None
         mail_notices.mark_unread(notice, now=actor.now)
-        member = await members.get_member(db, member_id=notice.member_id)
-        inbox_notifications.notify_tracking_number(db, actor=actor, member=member, notice=notice)
-    await audit_log.add_event(db, actor, AuditAction.TRACKING_NUMBER_CHANGED, notice)
-    mail_notices.publish_change(db, notice)
-    return MailNoticeResponse.model_validate(notice)
+        await audit_log.add_event(
+            db, actor, AuditAction.MAIL_REQUEST_COMPLETED, notice, requested_action=request.action
+        )
+    member = await members.get_member(db, member_id=notices[0].member_id)
+    inbox_notifications.notify_completion(
+        db, actor=actor, member=member, notices=notices, action=request.action
+    )
+    mail_notices.publish_change(db, notices[0])

@@ -6,6 +6,7 @@ from dev.fake_gateway import APPROVED_TOKEN
 from tests.common.api.operations import Operation
 from tests.common.api.records import RECORD_BUILDERS, REPLY_TEXT, RecordContext
 from tests.support.images import build_photo_upload
+from tests.support.inbox import FORWARD
 from tests.support.invoicing import build_plan_request
 from tests.support.member_import import build_csv, build_upload
 from tests.support.requests import build_lines, build_range
@@ -36,6 +37,7 @@ EXAMPLE_VALUES = {
     "method": "cash",
     "month": "2027-01",
     "periodEnd": "2027-01-31",
+    "postage": "4.20",
     "query": "Faro",
     "serviceCode": "copies",
     "skills": ["Packaging"],
@@ -49,7 +51,10 @@ EXAMPLE_VALUES = {
     "type": "letter",
     "unitPrice": "30.00",
 }
+# A field that lists records gets one, from the builder with this name.
+BUILDER_NAMES_BY_LIST_FIELD = {"noticeIds": "mailNoticeId"}
 OVERRIDES_BY_SCHEMA = {
+    "ParcelRequest": {"forwardAddress": FORWARD["forwardAddress"]},
     "PaymentResultRequest": {"status": "succeeded"},
     "ReportRequest": {"reason": "spam"},
     "MemberUpdate": {"companyId": None},
@@ -93,6 +98,9 @@ class ExampleFactory:
 
 async def create_values(context, names):
     ids = {name: await context.get_or_create_record_id(name) for name in names if name in RECORD_BUILDERS}
+    for name, builder_name in BUILDER_NAMES_BY_LIST_FIELD.items():
+        if name in names:
+            ids[name] = [await context.get_or_create_record_id(builder_name)]
     return ids | {name: EXAMPLE_VALUES[name] for name in names if name in EXAMPLE_VALUES}
 
 

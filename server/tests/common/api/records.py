@@ -185,6 +185,9 @@ async def create_mail_notice(context):
     if context.operation.path.endswith("/reopen"):
         await context.staff_client.post(f"/desk{mail_path}/collect")
         return notice_id
+    if context.operation.path.endswith("/forward"):
+        await create_request(context.owner_client, mail_path, FORWARD)
+        return notice_id
     if context.operation.path.endswith("/tracking-number"):
         await create_request(context.owner_client, mail_path, FORWARD)
         await complete_request(context.staff_client, mail_path, FORWARD)
@@ -193,6 +196,10 @@ async def create_mail_notice(context):
     if context.operation.path.endswith("/complete"):
         await add_scan_page(context.staff_client, mail_path)
     return notice_id
+
+
+async def get_owner_id(context):
+    return context.owner.id
 
 
 async def create_photo(context):
@@ -226,6 +233,7 @@ RECORD_BUILDERS = {
     "phoneMessageId": create_phone_message,
     "photoId": create_photo,
     "planId": create_plan,
+    "recipientId": get_owner_id,
     "reportId": create_report,
     "roomId": create_room,
     "subscriptionId": create_subscription,

@@ -19,13 +19,12 @@ from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent
 from portico.core.dates import add_months, get_day_bounds, get_month_end, list_months
 from portico.core.pagination import AnyRow, AnySelect
-from portico.documents.formatting import format_date
 from portico.models.billing_run import SuggestionDismissal
 from portico.models.center import Center
 from portico.models.company import Company
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import InvoiceLine, LineKind
-from portico.models.mail_notice import TYPE_NAMES, MailNotice, MailStatus, MailType
+from portico.models.mail_notice import MailNotice, MailStatus
 from portico.models.member import Member, Role
 from portico.models.subscription import PendingItem, Subscription
 from portico.models.usage import UsageEntry
@@ -33,7 +32,7 @@ from portico.schemas.billing.billing_runs import Suggestion, SuggestionReason
 from portico.services.audit import audit_log
 from portico.services.common import events
 from portico.services.common.actor import Actor
-from portico.services.usage import account_loading, company_charges
+from portico.services.usage import account_loading, company_charges, postage
 from portico.services.usage.line_drafts import SERVICE_NAMES
 
 COMPARED_INVOICE_COUNT = 2
@@ -146,11 +145,11 @@ def normalize_description(description: str) -> str:
 
 
 async def list_missing_postage(db: AsyncSession, *, month: date, center: Center) -> list[Suggestion]:
-    """Leave the sender out of the description, which the member's billing contact sees on the invoice."""
+    """List one suggestion for each parcel."""
     start, _ = get_day_bounds(month, center.zone)
     _, end = get_day_bounds(get_month_end(month), center.zone)
     statement = (
-        select(COMPANY_SUMMARY, MailNotice.id.label("notice_id"), MailNotice.type, MailNotice.closed_at)
+        select(COMPANY_SUMMARY, MailNotice.parcel_id, MailNotice.type, MailNotice.closed_at)
         .join_from(MailNotice, UsageEntry, UsageEntry.source_id == MailNotice.id)
         .join(Company, Company.id == UsageEntry.company_id)
         .join(Member, Member.id == MailNotice.member_id)
@@ -158,22 +157,22 @@ async def list_missing_postage(db: AsyncSession, *, month: date, center: Center)
         .where(MailNotice.closed_at >= start, MailNotice.closed_at < end, ~match_typed_postage())
         .order_by(MailNotice.closed_at, MailNotice.id)
     )
-    reason = SuggestionReason.MISSING_POSTAGE
+    rows_by_parcel: dict[UUID, list[AnyRow]] = defaultdict(list)
+    for row in await db.execute(statement):
+        rows_by_parcel[row.parcel_id].append(row)
     return [
         Suggestion(
-            key=f"{reason}:{row.notice_id}",
-            company=row.company,
-            reason=reason,
-            description=describe_postage(row.type, center.get_date(row.closed_at)),
+            key=postage.build_suggestion_key(parcel_id),
+            company=rows[0].company,
+            reason=SuggestionReason.MISSING_POSTAGE,
+            description=postage.describe_postage(
+                [row.type for row in rows], center.get_date(rows[0].closed_at)
+            ),
             quantity=Decimal(1),
             unit_price=None,
         )
-        for row in await db.execute(statement)
+        for parcel_id, rows in rows_by_parcel.items()
     ]
-
-
-def describe_postage(mail_type: MailType, forwarded_on: date) -> str:
-    return f"Postage for {TYPE_NAMES[mail_type].lower()} forwarded {format_date(forwarded_on)}"
 
 
 def match_typed_postage() -> ColumnElement[bool]:
