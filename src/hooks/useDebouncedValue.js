@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 
 const DEBOUNCE_DELAY_MS = 200;
 
-export function useDebouncedValue(value) {
+export function useDebouncedValue(value, delayMs = DEBOUNCE_DELAY_MS) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [delayMs, value]);
 
   return debouncedValue;
 }

@@ -4,13 +4,13 @@ import { create } from 'zustand';
 
 export const TAP_GUARD_MS = 750;
 
-/** `recentTap` is `{ isAction }` for TAP_GUARD_MS after a tap, and otherwise null. */
+/** `recentTap` is `{ isAction, fixedRowKey }` for TAP_GUARD_MS after a tap, and otherwise null. */
 export const useTapGuardStore = create(() => ({ recentTap: null }));
 
 let expiryTimer;
 
-export function recordTap(isAction) {
-  useTapGuardStore.setState({ recentTap: { isAction } });
+export function recordTap(isAction, fixedRowKey) {
+  useTapGuardStore.setState({ recentTap: { isAction, fixedRowKey } });
   clearTimeout(expiryTimer);
   expiryTimer = setTimeout(
     () => useTapGuardStore.setState({ recentTap: null }),
@@ -18,15 +18,18 @@ export function recordTap(isAction) {
   );
 }
 
-/** An action is guarded just after a tap on any action, and after the tap that made it appear. */
-export function useIsTapGuarded(isAction) {
+/**
+ * An action is guarded just after a tap on any action, and after the tap that made it appear. Rows that
+ * a tap never moves pass a `fixedRowKey`, and are not guarded by a tap on one with another key.
+ */
+export function useIsTapGuarded(isAction, fixedRowKey) {
   const [tapBeforeMount] = useState(getRecentTap);
-  return useTapGuardStore(
-    ({ recentTap }) =>
-      isAction &&
-      recentTap !== null &&
-      (recentTap.isAction || recentTap === tapBeforeMount),
-  );
+  return useTapGuardStore(({ recentTap }) => {
+    if (!isAction || recentTap === null) return false;
+    if (fixedRowKey && recentTap.fixedRowKey)
+      return fixedRowKey === recentTap.fixedRowKey;
+    return recentTap.isAction || recentTap === tapBeforeMount;
+  });
 }
 
 function getRecentTap() {

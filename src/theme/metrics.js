@@ -43,6 +43,7 @@ export const sizes = {
   multilineInput: 116,
   button: 52,
   thumbnail: 64,
+  listRow: 68,
   ringInner: 72,
   ringOuter: 100,
   summaryCard: 150,

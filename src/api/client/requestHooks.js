@@ -131,16 +131,22 @@ export function invalidateKeys(queryClient, queryKeys) {
   });
 }
 
+/** Returns the state that a request shares with its retries. */
+export function createAttempt() {
+  return { key: randomUUID(), mayHaveSucceeded: false };
+}
+
 /**
  * Keeps one Idempotency-Key until a request with it is known to have succeeded. The server then
- * refuses a changed retry of a request whose response was lost.
+ * refuses a changed retry of a request whose response was lost. Requests of one mutation that can
+ * overlap each pass their own `attempt`.
  */
 function useIdempotentRequest() {
   const attemptRef = useRef(null);
 
-  return async function sendIdempotentRequest(request) {
-    attemptRef.current ??= { key: randomUUID(), mayHaveSucceeded: false };
-    const attempt = attemptRef.current;
+  return async function sendIdempotentRequest(config) {
+    attemptRef.current ??= createAttempt();
+    const { attempt = attemptRef.current, ...request } = config;
     const headers = { 'Idempotency-Key': attempt.key, ...request.headers };
     try {
       const body = await sendRequest({ ...request, headers });

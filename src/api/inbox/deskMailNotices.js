@@ -1,7 +1,8 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { DeskMailNotice, DeskMailNoticePage, MailCompletionRequest, MailNoticeRequest, MailNoticeResponse, TrackingNumberRequest } from '../schema' */
+/** @import { DeskMailNotice, DeskMailNoticePage, MailBatch, MailBatchRequest, MailCompletionRequest, MailLogRequest, MailNoticeRequest, MailNoticeResponse, MailRecipients, ParcelRequest, RecentSenders, TrackingNumberRequest, WaitingMailPage } from '../schema' */
 import { buildUploadRequest } from '../client/files';
 import {
+  TRANSIENT_QUERY,
   buildSearchOptions,
   useApiMutation,
   useApiQuery,
@@ -10,6 +11,8 @@ import {
 import { MAIL_NOTICES_KEY } from './queryKeys';
 
 const BASE_URL = '/desk/mail-notices';
+// Never refetched, because a row that moves could receive a tap that was meant for another.
+const FIXED_LIST_QUERY = { ...TRANSIENT_QUERY, staleTime: 'static' };
 
 /** @returns {PagedQuery<DeskMailNoticePage>} */
 export function useDeskMailNotices({ status, memberId, searchText }) {
@@ -21,6 +24,45 @@ export function useDeskMailNotices({ status, memberId, searchText }) {
   });
 }
 
+/** @returns {PagedQuery<WaitingMailPage>} */
+export function useWaitingMail({ memberId, searchText }) {
+  const params = { memberId, query: searchText };
+  return usePagedQuery({
+    queryKey: [...MAIL_NOTICES_KEY, 'waiting', params],
+    request: { url: `${BASE_URL}/waiting`, params },
+    ...buildSearchOptions(searchText),
+  });
+}
+
+/** @returns {Query<WaitingMailPage>} */
+export function useUncachedWaitingMail(memberId) {
+  return useApiQuery({
+    queryKey: [...MAIL_NOTICES_KEY, 'uncached-waiting', memberId],
+    request: { url: `${BASE_URL}/waiting`, params: { memberId } },
+    ...TRANSIENT_QUERY,
+  });
+}
+
+/** @returns {Query<MailRecipients>} */
+export function useMailRecipients({ memberId, searchText, enabled }) {
+  const params = { memberId, query: searchText };
+  return useApiQuery({
+    queryKey: [...MAIL_NOTICES_KEY, 'recipients', params],
+    request: { url: `${BASE_URL}/recipients`, params },
+    enabled,
+    ...FIXED_LIST_QUERY,
+  });
+}
+
+/** @returns {Query<RecentSenders>} */
+export function useRecentSenders() {
+  return useApiQuery({
+    queryKey: [...MAIL_NOTICES_KEY, 'recent-senders'],
+    request: { url: `${BASE_URL}/recent-senders` },
+    ...FIXED_LIST_QUERY,
+  });
+}
+
 /** @returns {Query<DeskMailNotice>} */
 export function useDeskMailNotice(noticeId) {
   return useApiQuery({
@@ -29,12 +71,16 @@ export function useDeskMailNotice(noticeId) {
   });
 }
 
-/** @returns {Mutation<MailNoticeResponse, MailNoticeRequest>} */
+/**
+ * Logs overlap, so each has its own `attempt`, from createAttempt.
+ * @returns {Mutation<MailNoticeResponse, MailLogRequest & { attempt: object }>}
+ */
 export function useLogMail() {
-  return useApiMutation('mail-notice:changed', data => ({
+  return useApiMutation('mail-notice:changed', ({ attempt, ...data }) => ({
     method: 'POST',
     url: BASE_URL,
     data,
+    attempt,
   }));
 }
 
@@ -68,6 +114,33 @@ export function useUndoMailCollection() {
   return useApiMutation('mail-notice:changed', noticeId => ({
     method: 'POST',
     url: `${BASE_URL}/${noticeId}/reopen`,
+  }));
+}
+
+/** @returns {Mutation<MailBatch, MailBatchRequest>} */
+export function useCollectMailBatch() {
+  return useApiMutation('mail-notice:changed', data => ({
+    method: 'POST',
+    url: `${BASE_URL}/collect`,
+    data,
+  }));
+}
+
+/** @returns {Mutation<MailBatch, MailBatchRequest>} */
+export function useReopenMailBatch() {
+  return useApiMutation('mail-notice:changed', data => ({
+    method: 'POST',
+    url: `${BASE_URL}/reopen`,
+    data,
+  }));
+}
+
+/** @returns {Mutation<MailBatch, ParcelRequest>} */
+export function useForwardParcel() {
+  return useApiMutation('mail-notice:changed', data => ({
+    method: 'POST',
+    url: `${BASE_URL}/forward`,
+    data,
   }));
 }
 

@@ -1,10 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { FormFieldsContext } from '../../hooks/useFormField';
 import Button from '../ui/Button';
 import ConfirmDialog from '../ui/ConfirmDialog';
+import DiscardPrompt from './DiscardPrompt';
 import Screen from './Screen';
 import ScrollContent from './ScrollContent';
 import SubmitFooter from './SubmitFooter';
@@ -81,39 +81,16 @@ export default function FormScreen({
           />
         </ConfirmDialog>
       )}
-      <DiscardPrompt form={form} />
-    </FormProvider>
-  );
-}
-
-function DiscardPrompt({ form }) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  // A write in flight reports its outcome on any screen.
-  usePreventRemove(form.isDirty && !form.isPending, ({ data }) =>
-    form.isClosing()
-      ? navigation.dispatch(data.action)
-      : setBlockedAction(data.action),
-  );
-
-  if (!blockedAction) return null;
-  return (
-    <ConfirmDialog
-      title="Discard changes?"
-      message={
-        form.error?.isOutcomeUnknown
-          ? "We don't know if what you entered was saved. Check before you enter it again."
-          : "What you entered hasn't been saved."
-      }
-      closeTitle="Keep editing"
-      onClose={() => setBlockedAction(null)}
-    >
-      <Button
-        title="Discard"
-        variant="danger"
-        onPress={() => navigation.dispatch(blockedAction)}
+      <DiscardPrompt
+        // A write in flight reports its outcome on any screen.
+        hasUnsavedInput={form.isDirty && !form.isPending}
+        message={
+          form.error?.isOutcomeUnknown
+            ? "We don't know if what you entered was saved. Check before you enter it again."
+            : "What you entered hasn't been saved."
+        }
+        isClosing={form.isClosing}
       />
-    </ConfirmDialog>
+    </FormProvider>
   );
 }

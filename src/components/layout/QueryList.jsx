@@ -13,6 +13,7 @@ import { useContentPadding } from './ScrollContent';
 /**
  * A FlashList of `items` with every state of their query: loading, error, empty, refresh and paging.
  * Consecutive items with the same `getSectionTitle(item)` share one card, unless `separateCards` is set.
+ * `getSectionKey` groups items without a title.
  */
 export default function QueryList({
   query,
@@ -20,6 +21,7 @@ export default function QueryList({
   getItemKey = item => item.id,
   renderItem,
   getSectionTitle,
+  getSectionKey = getSectionTitle,
   separateCards = false,
   header,
   footer,
@@ -53,7 +55,7 @@ export default function QueryList({
   return (
     <FlashList
       CellRendererComponent={FlashListCell}
-      data={buildCells(items, getSectionTitle)}
+      data={buildCells(items, getSectionKey, getSectionTitle)}
       keyExtractor={(cell, index) => getItemKey(cell.item, index)}
       renderItem={({ item: cell }) => (
         <ListCell {...cell} isSeparateCard={separateCards}>
@@ -91,13 +93,13 @@ export default function QueryList({
   );
 }
 
-function buildCells(items, getSectionTitle) {
-  const titles = items.map(item => getSectionTitle?.(item) ?? null);
+function buildCells(items, getSectionKey, getSectionTitle) {
+  const keys = items.map(item => getSectionKey?.(item) ?? null);
   return items.map((item, index) => ({
     item,
-    sectionTitle: titles[index],
-    isFirst: titles[index] !== titles[index - 1],
-    isLast: titles[index] !== titles[index + 1],
+    sectionTitle: getSectionTitle?.(item),
+    isFirst: keys[index] !== keys[index - 1],
+    isLast: keys[index] !== keys[index + 1],
   }));
 }
 

@@ -11,31 +11,33 @@ import PhotoSourceButtons from './PhotoSourceButtons';
 
 /** A form's optional photo. Its value is a stored `photoUrl`, a newly picked photo, or null. */
 export default function PhotoField({ name, label }) {
-  const styles = useStyles();
-  const {
-    field: { value, onChange },
-  } = useFormField(name, label, photo => photo && 'a new one');
+  const { field } = useFormField(name, label, photo => photo && 'a new one');
   return (
     <Field label={label} optional>
-      {value ? (
-        <View>
-          {value.uri ? (
-            <Image source={value.uri} alt={label} style={styles.photo} />
-          ) : (
-            <Photo photoUrl={value} alt={label} style={styles.photo} />
-          )}
-          <IconButton
-            icon={Trash}
-            label="Remove photo"
-            raised
-            onPress={() => onChange(null)}
-            style={styles.removeButton}
-          />
-        </View>
-      ) : (
-        <PhotoSourceButtons onPick={onChange} />
-      )}
+      <PhotoInput label={label} value={field.value} onChange={field.onChange} />
     </Field>
+  );
+}
+
+/** The control of a PhotoField, for use outside a form. */
+export function PhotoInput({ label, value, onChange }) {
+  const styles = useStyles();
+  if (!value) return <PhotoSourceButtons onPick={onChange} />;
+  return (
+    <View>
+      {value.uri ? (
+        <Image source={value.uri} alt={label} style={styles.photo} />
+      ) : (
+        <Photo photoUrl={value} alt={label} style={styles.photo} />
+      )}
+      <IconButton
+        icon={Trash}
+        label="Remove photo"
+        raised
+        onPress={() => onChange(null)}
+        style={styles.removeButton}
+      />
+    </View>
   );
 }
 

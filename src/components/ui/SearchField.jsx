@@ -7,7 +7,7 @@ import IconButton from './IconButton';
 import Input from './Input';
 
 /** Holds its own text, so a keystroke re-renders nothing else. `onSearch` is called after a pause. */
-export default function SearchField({ placeholder, onSearch, ...inputProps }) {
+export default function SearchField({ onSearch, ...inputProps }) {
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
 
@@ -15,25 +15,36 @@ export default function SearchField({ placeholder, onSearch, ...inputProps }) {
     onSearch(searchText);
   }, [onSearch, searchText]);
 
+  return <SearchInput value={text} onChangeText={setText} {...inputProps} />;
+}
+
+/** The input of a SearchField, for a screen that holds the text itself. */
+export function SearchInput({
+  placeholder,
+  value,
+  isClearable = value !== '',
+  onChangeText,
+  ...inputProps
+}) {
   return (
     <Input
       role="searchbox"
       aria-label={placeholder}
       placeholder={placeholder}
       icon={Search}
-      value={text}
-      onChangeText={setText}
+      value={value}
+      onChangeText={onChangeText}
       maxLength={MAX_SHORT_TEXT_LENGTH}
       returnKeyType="search"
       autoCapitalize="none"
       autoCorrect={false}
       trailing={
-        text !== '' && (
+        isClearable && (
           <IconButton
             icon={X}
             label="Clear search"
             color="textMuted"
-            onPress={() => setText('')}
+            onPress={() => onChangeText('')}
           />
         )
       }

@@ -23,6 +23,7 @@ export default function Touchable({
   disabled,
   requiresConnection = false,
   isAction = requiresConnection,
+  fixedRowKey,
   onPress,
   style,
   disabledStyle = styles.disabled,
@@ -30,10 +31,10 @@ export default function Touchable({
 }) {
   const { colors } = useTheme();
   const isDisabled = useIsDisabled({ disabled, requiresConnection });
-  const isGuarded = useIsTapGuarded(isAction);
+  const isGuarded = useIsTapGuarded(isAction, fixedRowKey);
 
   function handlePress() {
-    recordTap(isAction);
+    recordTap(isAction, fixedRowKey);
     onPress();
   }
 

@@ -10,6 +10,7 @@ import LogMailScreen from '../../screens/inbox/desk/LogMailScreen';
 import LogPhoneMessageScreen from '../../screens/inbox/desk/LogPhoneMessageScreen';
 import MarkForwardedScreen from '../../screens/inbox/desk/MarkForwardedScreen';
 import ForwardMailScreen from '../../screens/inbox/ForwardMailScreen';
+import MailInstructionScreen from '../../screens/inbox/MailInstructionScreen';
 import MailNoticeScreen from '../../screens/inbox/MailNoticeScreen';
 import MailPhotosScreen from '../../screens/inbox/MailPhotosScreen';
 import PhoneMessageReplyScreen from '../../screens/inbox/PhoneMessageReplyScreen';
@@ -30,6 +31,10 @@ export const INBOX_ROUTES = {
     screen: MailNoticeScreen,
     title: 'Mail',
     path: 'mail-notices/:noticeId',
+  },
+  MailInstruction: {
+    screen: MailInstructionScreen,
+    title: 'Mail instructions',
   },
   MailPhotos: { screen: MailPhotosScreen, title: 'Photo' },
   ForwardMail: { screen: ForwardMailScreen, title: 'Forward mail' },

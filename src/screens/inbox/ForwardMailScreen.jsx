@@ -4,6 +4,7 @@ import {
   useLastForwardAddress,
   useMailNotice,
 } from '../../api/inbox/mailNotices';
+import ForwardAddressField from '../../components/inbox/mail/ForwardAddressField';
 import {
   MAIL_TYPES,
   describeSender,
@@ -11,7 +12,6 @@ import {
 import FormScreen from '../../components/layout/FormScreen';
 import QueryScreen from '../../components/layout/QueryScreen';
 import NoteBox from '../../components/ui/NoteBox';
-import TextField from '../../components/ui/TextField';
 import { useApiForm } from '../../hooks/useApiForm';
 import { MAX_LONG_TEXT_LENGTH, buildRequiredText } from '../../lib/validation';
 
@@ -52,15 +52,7 @@ function ForwardMailForm({ notice, previousAddress }) {
         tone="warning"
         text={describeSender(notice)}
       />
-      <TextField
-        name="forwardAddress"
-        label="Address"
-        placeholder="Street, city, postal code and country"
-        hint="We'll tell you when it's on its way, with the tracking number if there is one."
-        autoComplete="street-address"
-        autoCapitalize="words"
-        multiline
-      />
+      <ForwardAddressField />
     </FormScreen>
   );
 }

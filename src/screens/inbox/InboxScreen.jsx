@@ -1,4 +1,5 @@
 import Headset from 'lucide-react-native/icons/headset';
+import Mailbox from 'lucide-react-native/icons/mailbox';
 import { StyleSheet } from 'react-native';
 import { useHome } from '../../api/dashboards/home';
 import MailNoticeList from '../../components/inbox/mail/MailNoticeList';
@@ -7,8 +8,23 @@ import TabScreen from '../../components/layout/TabScreen';
 import Button from '../../components/ui/Button';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 
+const ACTIONS_BY_SEGMENT = {
+  calls: {
+    title: 'Call instructions',
+    icon: Headset,
+    routeName: 'CallInstructions',
+  },
+  mail: {
+    title: 'Mail instructions',
+    icon: Mailbox,
+    routeName: 'MailInstruction',
+  },
+};
+
 export default function InboxScreen({ navigation, route }) {
-  const segment = route.params?.segment ?? 'calls';
+  // A deep link can name any segment.
+  const segment = route.params?.segment === 'mail' ? 'mail' : 'calls';
+  const action = ACTIONS_BY_SEGMENT[segment];
   const { unreadPhoneMessageCount, unreadMailNoticeCount } = useHome().data;
   const segments = [
     { value: 'calls', label: 'Phone messages', count: unreadPhoneMessageCount },
@@ -19,12 +35,12 @@ export default function InboxScreen({ navigation, route }) {
       title="Inbox"
       action={
         <Button
-          title="Call instructions"
+          title={action.title}
           variant="tonal"
-          icon={Headset}
+          icon={action.icon}
           compact
           style={styles.action}
-          onPress={() => navigation.navigate('CallInstructions')}
+          onPress={() => navigation.navigate(action.routeName)}
         />
       }
       header={

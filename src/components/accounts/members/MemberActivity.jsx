@@ -15,6 +15,7 @@ import {
   formatTime,
 } from '../../../lib/dates';
 import { formatCount, joinDetails } from '../../../lib/text';
+import { describeStandingAction } from '../../inbox/mail/mailLabels';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
@@ -105,7 +106,10 @@ export default function MemberActivity({ overview }) {
           icon={Package}
           tone="warning"
           title="Mail"
-          subtitle={`${overview.waitingMailCount || 'Nothing'} waiting`}
+          subtitle={joinDetails(
+            `${overview.waitingMailCount || 'Nothing'} waiting`,
+            describeStandingAction(overview),
+          )}
           onPress={() => openRoute('DeskMailNotices')}
         />
       </RowGroup>

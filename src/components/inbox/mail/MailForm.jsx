@@ -1,11 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import {
-  useDeleteMailPhoto,
-  useUploadMailPhoto,
-} from '../../../api/inbox/deskMailNotices';
+import { useUpdateMailNotice } from '../../../api/inbox/deskMailNotices';
 import { useApiForm } from '../../../hooks/useApiForm';
-import { runWrite } from '../../../hooks/useWrite';
 import { buildOptionalText } from '../../../lib/validation';
 import MemberField, { memberSchema } from '../../accounts/members/MemberField';
 import FormScreen from '../../layout/FormScreen';
@@ -15,12 +11,8 @@ import PhotoField from '../../ui/PhotoField';
 import TextField from '../../ui/TextField';
 import NotificationsOffCallout from '../NotificationsOffCallout';
 import { useLogSubmitTitle } from '../useLogSubmitTitle';
-import { MAIL_TYPES } from './mailLabels';
-
-const TYPE_OPTIONS = Object.entries(MAIL_TYPES).map(([value, mailType]) => ({
-  value,
-  ...mailType,
-}));
+import { MAIL_TYPES, buildOptions } from './mailLabels';
+import { useSaveMailPhoto } from './useSaveMailPhoto';
 
 const schema = z.object({
   member: memberSchema,
@@ -29,44 +21,33 @@ const schema = z.object({
   photo: z.any(),
 });
 
-/** Logs mail, or edits `notice` if one is given. The photo is a write of its own, so its failure loses no notice. */
-export default function MailForm({
-  notice,
-  initialMember = notice.member,
-  saveMutation,
-}) {
-  const uploadPhoto = useUploadMailPhoto();
-  const deletePhoto = useDeleteMailPhoto();
+export default function MailForm({ notice }) {
+  const updateNotice = useUpdateMailNotice(notice.id);
+  const savePhoto = useSaveMailPhoto();
   const form = useApiForm({
     schema,
     defaultValues: {
-      member: initialMember,
-      type: notice?.type ?? 'letter',
-      sender: notice?.sender ?? '',
-      photo: notice?.photoUrl ?? null,
+      member: notice.member,
+      type: notice.type,
+      sender: notice.sender ?? '',
+      photo: notice.photoUrl,
     },
-    version: notice?.version,
+    version: notice.version,
     onSubmit: saveMail,
   });
   const selectedMember = useWatch({ control: form.control, name: 'member' });
   const isReopening =
-    notice?.status === 'collected' && selectedMember.id !== notice.memberId;
+    notice.status === 'collected' && selectedMember.id !== notice.memberId;
   const submitTitle = useLogSubmitTitle(form, notice);
 
   async function saveMail({ member, photo, ...mail }) {
-    const { id: noticeId, photoUrl } = await saveMutation.mutateAsync({
+    const savedNotice = await updateNotice.mutateAsync({
       memberId: member.id,
       ...mail,
     });
-    if (form.getFieldState('photo').isDirty && (photo || photoUrl))
-      await runWrite({
-        title: `Save photo of the mail for ${member.name}`,
-        send: () =>
-          photo
-            ? uploadPhoto.mutateAsync({ noticeId, photo })
-            : deletePhoto.mutateAsync(photoUrl),
-      });
-    return `Mail ${notice ? 'saved' : 'logged'} for ${member.name}`;
+    if (form.getFieldState('photo').isDirty && (photo || savedNotice.photoUrl))
+      await savePhoto({ notice: savedNotice, member, photo });
+    return `Mail saved for ${member.name}`;
   }
 
   return (
@@ -79,7 +60,11 @@ export default function MailForm({
           message={`This mail is marked as collected by ${notice.member.name}. Saving marks it as waiting at reception again.`}
         />
       )}
-      <ChoiceField name="type" label="Type" options={TYPE_OPTIONS} />
+      <ChoiceField
+        name="type"
+        label="Type"
+        options={buildOptions(MAIL_TYPES)}
+      />
       <TextField
         name="sender"
         label="Sender"

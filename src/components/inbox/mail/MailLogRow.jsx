@@ -12,7 +12,11 @@ export default function MailLogRow({ notice }) {
   return (
     <DeskLogRow
       item={notice}
-      details={[MAIL_TYPES[notice.type].label, notice.sender]}
+      details={[
+        notice.member.company,
+        MAIL_TYPES[notice.type].label,
+        notice.sender,
+      ]}
       badge={notice.status !== 'waiting' && <MailStatusBadge notice={notice} />}
       footer={
         isAwaitingPickup && (

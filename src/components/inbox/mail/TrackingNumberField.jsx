@@ -6,7 +6,7 @@ export const trackingFormSchema = z.object({
   trackingNumber: buildOptionalText(),
 });
 
-export default function TrackingNumberField() {
+export default function TrackingNumberField({ nextField }) {
   return (
     <TextField
       name="trackingNumber"
@@ -15,7 +15,8 @@ export default function TrackingNumberField() {
       hint="Leave it empty for untracked post."
       autoCapitalize="characters"
       autoCorrect={false}
-      returnKeyType="done"
+      returnKeyType={nextField ? 'next' : 'done'}
+      nextField={nextField}
     />
   );
 }

@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Mail from 'lucide-react-native/icons/mail';
+import Mailbox from 'lucide-react-native/icons/mailbox';
 import Package from 'lucide-react-native/icons/package';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Shredder from 'lucide-react-native/icons/shredder';
@@ -17,10 +18,34 @@ export const MAIL_ACTIONS = {
   discard: { label: 'Discard', icon: Shredder },
 };
 
+export const STANDING_ACTIONS = {
+  hold: { label: 'Hold', icon: Mailbox },
+  scan: MAIL_ACTIONS.scan,
+  forward: MAIL_ACTIONS.forward,
+};
+
+// Holding is the default, so Desk does not mention it.
+const STANDING_ACTION_NOTES = {
+  scan: 'Always scans',
+  forward: 'Always forwards',
+};
+
+export function describeStandingAction({ standingMailAction }) {
+  return STANDING_ACTION_NOTES[standingMailAction];
+}
+
 export function describeSender({ sender }) {
   return sender ? `From ${sender}` : 'Sender not noted';
 }
 
 export function describeRequest({ requestedAction }) {
   return `${MAIL_ACTIONS[requestedAction].label} requested`;
+}
+
+/** Converts one of the tables above to the options of a choice. */
+export function buildOptions(labelsByValue) {
+  return Object.entries(labelsByValue).map(([value, labels]) => ({
+    value,
+    ...labels,
+  }));
 }

@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useDeskMailNotices } from '../../../api/inbox/deskMailNotices';
 import MailLogRow from '../../../components/inbox/mail/MailLogRow';
+import WaitingMailList from '../../../components/inbox/mail/WaitingMailList';
 import { useDeskLogFilter } from '../../../components/inbox/useDeskLogFilter';
 import QueryList from '../../../components/layout/QueryList';
 import Screen from '../../../components/layout/Screen';
@@ -55,6 +56,7 @@ export default function DeskMailNoticesScreen({ navigation }) {
     defaultStatus: 'waiting',
   });
   const [searchText, setSearchText] = useState('');
+  const List = status === 'waiting' ? WaitingMailList : MailLogList;
   return (
     <Screen
       header={
@@ -79,17 +81,20 @@ export default function DeskMailNoticesScreen({ navigation }) {
       }
     >
       {/* Remounted, or the previous segment's rows would stay until the next ones load. */}
-      <MailLogList
+      <List
         key={status}
         status={status}
         memberId={memberId}
         searchText={searchText}
+        emptyState={
+          <EmptyState {...EMPTY_STATES[searchText ? 'search' : status]} />
+        }
       />
     </Screen>
   );
 }
 
-function MailLogList({ status, memberId, searchText }) {
+function MailLogList({ status, memberId, searchText, emptyState }) {
   const today = useToday();
   const noticesQuery = useDeskMailNotices({ status, memberId, searchText });
   return (
@@ -97,9 +102,7 @@ function MailLogList({ status, memberId, searchText }) {
       query={noticesQuery}
       getSectionTitle={notice => formatRelativeDay(notice.receivedAt, today)}
       renderItem={notice => <MailLogRow notice={notice} />}
-      emptyState={
-        <EmptyState {...EMPTY_STATES[searchText ? 'search' : status]} />
-      }
+      emptyState={emptyState}
     />
   );
 }

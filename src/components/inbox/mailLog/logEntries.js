@@ -1,0 +1,44 @@
+import { formatCount } from '../../../lib/text';
+
+/**
+ * One tap on a recipient.
+ * @typedef {object} LogEntry
+ * @property {object} attempt Identifies the entry, and holds its Idempotency-Key.
+ * @property {'sending' | 'logged' | 'failed'} status
+ * @property {import('../../../api/schema').MailRecipient} member
+ * @property {string} type
+ * @property {number} count
+ * @property {string} sender
+ * @property {object | null} photo
+ * @property {object} [notice] The first notice, once logged.
+ * @property {Error} [error]
+ */
+
+/** The fields of a draft that describe one delivery. The type outlasts them. */
+export const BLANK_DETAILS = { count: 1, sender: '', photo: null };
+
+const TYPE_NOUNS = {
+  letter: 'letter',
+  package: 'package',
+  certified: 'certified item',
+};
+
+export function hasDetails({ count, sender, photo }) {
+  return count > 1 || sender.trim() !== '' || photo !== null;
+}
+
+export function countItems(entries) {
+  return entries.reduce((sum, entry) => sum + entry.count, 0);
+}
+
+export function describeItems({ type, count }) {
+  return count === 1 ? TYPE_NOUNS[type] : formatCount(count, TYPE_NOUNS[type]);
+}
+
+export function describeEntry(entry) {
+  return `${describeItems(entry)} for ${entry.member.name}`;
+}
+
+export function describeFailure({ attempt }) {
+  return attempt.mayHaveSucceeded ? 'Not confirmed' : 'Not logged';
+}
