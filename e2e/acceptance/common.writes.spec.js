@@ -11,7 +11,7 @@ const { test, expect } = require('../support/fixtures');
 const {
   createMailNotice,
   createPhoneMessage,
-} = require('../support/inboxSteps');
+openMailLog, searchMailLog } = require('../support/inboxSteps');
 const { openDeskMember } = require('../support/memberSteps');
 const {
   delayResponses,
@@ -90,12 +90,14 @@ test('a save that fails after Back can be sent again', async ({
   expect(await listCalls(member)).toHaveLength(1);
 });
 
-test('a double tap collects one item', async ({ openPhone }) => {
-  const member = await createMember();
-  await createMailNotice(member, 'Tax Office');
-  await createMailNotice(member, 'City Bank');
-  const phone = await openDeskMember(openPhone, member);
-  await phone.tapButton('Mail');
+test("a double tap collects one member's mail", async ({ openPhone }) => {
+  const members = [await createMember(), await createMember()];
+  const sender = members[0].id;
+  for (const member of members) await createMailNotice(member, sender);
+  const phone = await openPhone(STAFF);
+  await openMailLog(phone);
+  await searchMailLog(phone, sender);
+  await phone.getText('2 items for 2 members').waitFor();
   await delayResponses(phone, '**/collect', 50);
   await phone.getButton('Mark collected').click({ trial: true });
   const { x, y } = await phone.getButton('Mark collected').boundingBox();
@@ -106,8 +108,8 @@ test('a double tap collects one item', async ({ openPhone }) => {
   });
 
   await expect(phone.getButton('Undo')).toBeEnabled();
-  const { items } = await callApi(member, 'GET /mail-notices');
-  expect(items.filter(item => item.status === 'collected')).toHaveLength(1);
+  const { items } = await callApi(STAFF, `GET /desk/mail-notices?query=${sender}`);
+  expect(items).toHaveLength(1);
 });
 
 test('Reserve refuses a price that rose after it was shown', async ({

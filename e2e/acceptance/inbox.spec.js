@@ -8,6 +8,7 @@ const {
   openMailLog,
   pickPhoto,
   searchMailLog,
+  searchRecipients,
 } = require('../support/inboxSteps');
 const {
   tapPush,
@@ -45,10 +46,12 @@ test('Check 10: Mail notice', async ({ openPhone }) => {
   await expect(memberPhone.getText('No mail waiting')).toBeVisible();
 
   await staffPhone.tapButton('Log mail');
-  await staffPhone.chooseMember(member);
-  await staffPhone.chooseOption('Package');
+  await staffPhone.openTab('Package');
+  await staffPhone.tapButton('Add photo');
   await pickPhoto(staffPhone, 'mail-package.jpg');
-  await staffPhone.tapButton('Save and notify Iris');
+  await staffPhone.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await searchRecipients(staffPhone, member.company);
+  await staffPhone.tapButton('Log package for Iris Bell');
 
   const [push] = await waitForPushes(memberPhone);
   expect(push.body).toBe('Mail received: package');

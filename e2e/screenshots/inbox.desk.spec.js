@@ -26,23 +26,8 @@ test('call log', async () => {
   await phone.takeScreenshots('inbox-desk-edit-call');
 });
 
-test('log mail', async () => {
-  await phone.tapButton('Log mail');
-  await phone.takeScreenshots('inbox-desk-log-mail-empty');
-  await phone.chooseMember({ name: 'Quinn Avery' });
-  await phone.chooseOption('Package');
-  await pickPhoto(phone, 'mail-package.jpg');
-  await phone.takeScreenshots('inbox-desk-log-mail');
-  await phone.tapButton('Remove photo');
-  await pickPhoto(phone, '../members.csv');
-  await phone.tapButton('Save and notify');
-  await phone.getButton('OK').waitFor();
-  await phone.takeScreenshots('inbox-desk-upload-failed');
-});
-
 test('mail log', async () => {
   await openMailLog(phone);
-  await phone.takeScreenshots('inbox-desk-mail');
   await phone.openTab('Flagged');
   await phone.tapButton(/Zoning Board/);
   await phone.takeScreenshots('inbox-desk-flagged');
@@ -90,6 +75,7 @@ test('long names', async () => {
   await phone.tapButton('Keep it');
   await phone.goBack();
   await openMailLog(phone);
+  await searchMailLog(phone, member.company);
   await phone.takeScreenshots('inbox-desk-mail-long-names');
   await phone.tapButton(/Metropolitan/);
   await phone.takeScreenshots('inbox-desk-notice-long-names');

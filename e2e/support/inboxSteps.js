@@ -37,6 +37,10 @@ function searchMailLog(phone, searchText) {
   return phone.fillFields({ 'Member, company or sender': searchText });
 }
 
+function searchRecipients(phone, searchText) {
+  return phone.fillFields({ 'Name or company': searchText });
+}
+
 module.exports = {
   createMailNotice,
   createPhoneMessage,
@@ -44,4 +48,5 @@ module.exports = {
   openMailLog,
   pickPhoto,
   searchMailLog,
+  searchRecipients,
 };

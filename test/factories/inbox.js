@@ -79,3 +79,27 @@ export function buildMailNotice(overrides) {
 export function buildDeskMailNotice(overrides) {
   return buildMailNotice({ member: RECIPIENT, flagged: false, ...overrides });
 }
+
+export function buildMailRecipient(overrides) {
+  return {
+    ...RECIPIENT,
+    officeNumber: '204',
+    notificationsEnabled: true,
+    standingMailAction: 'hold',
+    lastDay: null,
+    hasLeft: false,
+    ...overrides,
+  };
+}
+
+/** A page with one member's `notices`, or an empty page. */
+export function buildWaitingMailPage(notices) {
+  const items =
+    notices.length > 0 ? [{ ...RECIPIENT, officeNumber: '204', notices }] : [];
+  return {
+    items,
+    nextCursor: null,
+    noticeCount: notices.length,
+    memberCount: items.length,
+  };
+}

@@ -39,8 +39,8 @@ class DeepLink(StrEnum):
     CREDIT_NOTE = "credit-notes/{id}"
     INVOICE = "invoices/{id}"
     MAIL_NOTICE = "mail-notices/{id}"
-    MONEY_MOVEMENT = "money-movements/{id}"
     MAIL_NOTICES = "inbox/mail"
+    MONEY_MOVEMENT = "money-movements/{id}"
     PAYMENT = "payments/{id}"
     PHONE_MESSAGE = "phone-messages/{id}"
 

@@ -22,7 +22,9 @@ export default function StickySearchLayout({
 }) {
   const styles = useStyles();
   const padding = useContentPadding();
-  const keyboardHeight = useKeyboardState(state => state.height);
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
   const scrollRef = useRef(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [fieldsHeight, setFieldsHeight] = useState(0);
