@@ -11,7 +11,9 @@ const { test, expect } = require('../support/fixtures');
 const {
   createMailNotice,
   createPhoneMessage,
-openMailLog, searchMailLog } = require('../support/inboxSteps');
+  openMailLog,
+  searchMailLog,
+} = require('../support/inboxSteps');
 const { openDeskMember } = require('../support/memberSteps');
 const {
   delayResponses,
@@ -108,7 +110,10 @@ test("a double tap collects one member's mail", async ({ openPhone }) => {
   });
 
   await expect(phone.getButton('Undo')).toBeEnabled();
-  const { items } = await callApi(STAFF, `GET /desk/mail-notices?query=${sender}`);
+  const { items } = await callApi(
+    STAFF,
+    `GET /desk/mail-notices?query=${sender}`,
+  );
   expect(items).toHaveLength(1);
 });
 

@@ -7,6 +7,7 @@ const {
   searchRecipients,
 } = require('../support/inboxSteps');
 const { delayResponses, dropNextResponse } = require('../support/networkSteps');
+const { startTapCounter } = require('../support/tapCounter');
 
 const PARCEL_COUNT = 10;
 const MAX_TAP_COUNT = 15;
@@ -25,10 +26,7 @@ test('ten parcels take at most 15 taps on a slow network', async ({
   );
   const phone = await openPhone(STAFF);
   await delayResponses(phone, '**/desk/mail-notices', RESPONSE_DELAY_MS);
-  await phone.page.evaluate(() => {
-    window.tapCount = 0;
-    window.addEventListener('pointerdown', () => window.tapCount++, true);
-  });
+  const getTapCount = await startTapCounter(phone);
   const searchInput = phone.page.getByRole('searchbox');
 
   await phone.tapButton('Log mail');
@@ -42,9 +40,7 @@ test('ten parcels take at most 15 taps on a slow network', async ({
   await expect(phone.getText('10 logged.')).toBeVisible();
   await phone.tapButton('Done');
 
-  const tapCount = await phone.page.evaluate(() => window.tapCount);
-  console.log('TAPS', tapCount);
-  expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
+  expect(await getTapCount()).toBeLessThanOrEqual(MAX_TAP_COUNT);
   for (const member of members)
     expect(await listMailTypes(member)).toEqual(['package']);
 });

@@ -1,10 +1,11 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useRecentSenders } from '../../../api/inbox/deskMailNotices';
 import { searchItems } from '../../../lib/search';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../lib/validation';
 import { createStyleHook } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import Caption from '../../ui/Caption';
+import ChipRow from '../../ui/ChipRow';
 import Column from '../../ui/Column';
 import Input from '../../ui/Input';
 import Row from '../../ui/Row';
@@ -44,49 +45,36 @@ export default function SenderFields({ mailLog, onSenderDone }) {
           onChange={photo => updateDraft({ photo })}
         />
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}
-      >
-        {recentSenders && senders.length === 0 && (
-          <Caption compact>Senders that you enter will appear here.</Caption>
-        )}
-        {searchItems(senders, draft.sender.trim(), sender => [sender]).map(
-          sender => (
-            <Touchable
-              key={sender}
-              aria-label={`From ${sender}`}
-              onPress={() => updateDraft({ sender })}
-              style={styles.chipTarget}
-            >
-              <View style={styles.chip}>
-                <Text variant="label" color="primary" compact>
-                  {sender}
-                </Text>
-              </View>
-            </Touchable>
-          ),
-        )}
-      </ScrollView>
+      <ChipRow keyboardShouldPersistTaps="always">
+        <Row style={styles.senders}>
+          {recentSenders && senders.length === 0 && (
+            <Caption compact>Senders that you enter will appear here.</Caption>
+          )}
+          {searchItems(senders, draft.sender.trim(), sender => [sender]).map(
+            sender => (
+              <Touchable
+                key={sender}
+                aria-label={`From ${sender}`}
+                onPress={() => updateDraft({ sender })}
+                style={styles.chipTarget}
+              >
+                <View style={styles.chip}>
+                  <Text variant="label" color="primary" compact>
+                    {sender}
+                  </Text>
+                </View>
+              </Touchable>
+            ),
+          )}
+        </Row>
+      </ChipRow>
     </>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   // A fixed height, so that the recipients stay in place when the senders load or change.
-  scrollView: {
-    height: sizes.touchTarget,
-    flexGrow: 0,
-    marginHorizontal: -spacing.gutter,
-  },
-  content: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-  },
+  senders: { height: sizes.touchTarget },
   chipTarget: { height: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     paddingHorizontal: spacing.gutter,

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { createStyleHook } from '../../../theme';
-import { sizes, spacing } from '../../../theme/metrics';
+import { READABLE_COLUMN, sizes, spacing } from '../../../theme/metrics';
 import { useContentPadding } from '../../layout/ScrollContent';
 
 const MIN_VISIBLE_ROW_COUNT = 2;
@@ -48,7 +48,10 @@ export default function StickySearchLayout({
       }
       style={{ marginBottom: keyboardHeight }}
       // Keeps the offset when the results are short.
-      contentContainerStyle={{ minHeight: viewportHeight + searchOffset }}
+      contentContainerStyle={[
+        READABLE_COLUMN,
+        { minHeight: viewportHeight + searchOffset },
+      ]}
     >
       <View
         onLayout={({ nativeEvent }) =>

@@ -38,7 +38,7 @@ export default function LogMailScreen({ navigation, route }) {
       header={
         <Column gap="sm">
           <MailLogStatus mailLog={mailLog} />
-          <Row gap="label" align="stretch" wrap>
+          <Row gap="xs" align="stretch" wrap>
             <View style={styles.types}>
               <SegmentedControl
                 options={buildOptions(MAIL_TYPES)}
