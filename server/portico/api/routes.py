@@ -26,7 +26,7 @@ from portico.api.billing import (
 from portico.api.bookings import bookings, desk_bookings, desk_rooms, rooms
 from portico.api.common import health
 from portico.api.community import chat, desk_reports, directory
-from portico.api.dashboards import desk_hub, home
+from portico.api.dashboards import desk_hub, desk_money, home
 from portico.api.guests import desk_guests, guests
 from portico.api.inbox import (
     desk_mail_notices,
@@ -83,6 +83,7 @@ ROUTERS = (
     desk_reports.router,
     # dashboards
     home.router,
+    desk_money.router,
     desk_hub.router,
     # guests
     guests.router,

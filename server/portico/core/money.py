@@ -33,6 +33,11 @@ def calculate_totals(amounts: Iterable[Decimal], tax_percent: Decimal, currency:
     return Totals(subtotal=subtotal, tax=tax, total=subtotal + tax)
 
 
+def calculate_percent(part: Decimal, whole: Decimal) -> int | None:
+    """Return None unless `whole` is positive."""
+    return int((100 * part / whole).to_integral_value(ROUND_HALF_UP)) if whole > 0 else None
+
+
 def format_money(amount: Decimal, currency: str) -> str:
     """Omit the decimals in a currency that has none, unless a unit price has a fraction."""
     is_whole = get_minor_unit(currency) == 1 and amount % 1 == 0

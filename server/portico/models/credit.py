@@ -18,6 +18,7 @@ class CreditNote(Audited, BillingDocument):
     __table_args__ = (
         CheckConstraint("total > 0 AND total = subtotal + tax", name="valid_total"),
         Index(None, "company_id", "sequence"),
+        Index(None, "issued_at"),
     )
     audit_kind = AuditKind.MONEY
     audit_fields = ("number", "total", "reason")

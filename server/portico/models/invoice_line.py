@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Record
@@ -28,6 +28,7 @@ class InvoiceLine(Record):
         CheckConstraint("num_nonnulls(invoice_id, credit_note_id) = 1", name="one_document"),
         UniqueConstraint("invoice_id", "line_index"),
         Index(None, "company_id", "month"),
+        Index(None, "kind", postgresql_where=text("kind = 'opening_balance'")),
     )
 
     invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"))
@@ -50,3 +51,7 @@ class InvoiceLine(Record):
     quantity: Mapped[Decimal]
     unit_price: Mapped[Decimal]
     amount: Mapped[Decimal]
+
+
+# A literal, because a prepared statement cannot match a bound parameter to a partial index.
+IS_OPENING_BALANCE = InvoiceLine.kind == literal_column("'opening_balance'")

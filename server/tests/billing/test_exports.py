@@ -5,6 +5,7 @@ import pytest
 from dev.fake_gateway import DECLINED_TOKEN
 from portico.documents.csv_rows import escape_formula
 from tests.support.billing import pay_invoice, record_payment, reverse_payment, void_invoice
+from tests.support.credit import post_credit_note, record_movement, reverse_movement
 from tests.support.files import read_csv_rows
 from tests.support.responses import get_error
 
@@ -145,6 +146,8 @@ async def test_credit_note_row_has_positive_amounts(staff_client):
             "Tax percent": "16",
             "Tax": "50.94",
             "Total": "369.33",
+            "Invoice": "",
+            "Reason": "",
         }
     ]
 
@@ -152,3 +155,68 @@ async def test_credit_note_row_has_positive_amounts(staff_client):
 @pytest.mark.usefixtures("credit_note")
 async def test_credit_note_after_period_is_omitted(staff_client):
     assert await export_rows(staff_client, "credit-notes", periodEnd="2027-01-19") == []
+
+
+def list_cells(rows, *headers):
+    return [tuple(row[header] for header in headers) for row in rows]
+
+
+async def test_staff_credit_note_row_names_invoice_and_reason(staff_client, invoice):
+    await post_credit_note(staff_client, invoice.id, "10.00")
+
+    rows = await export_rows(staff_client, "credit-notes")
+
+    assert list_cells(rows, "Invoice", "Reason") == [("INV-00001", "Broken screen")]
+
+
+@pytest.mark.usefixtures("credit_note")
+async def test_lines_have_kind_and_signed_amount(staff_client):
+    rows = await export_rows(staff_client, "invoice-lines")
+
+    assert list_cells(rows, "Document", "Kind", "Category", "Month", "Amount") == [
+        ("CN-00001", "fee", "plan", "2027-01", "-318.39"),
+        ("INV-00001", "fee", "plan", "2027-01", "470.00"),
+    ]
+
+
+@pytest.mark.usefixtures("invoice")
+async def test_part_of_payment_kept_as_credit_is_row_without_invoice(staff_client, member):
+    await reverse_movement(staff_client, await record_movement(staff_client, member, "payments", "200.00"))
+
+    rows = await export_rows(staff_client, "payments")
+
+    assert list_cells(rows, "Type", "Invoice", "Company", "Amount") == [
+        ("payment", "INV-00001", "Northlight", "150.80"),
+        ("payment", "", "Northlight", "49.20"),
+        ("reversal", "INV-00001", "Northlight", "-150.80"),
+        ("reversal", "", "Northlight", "-49.20"),
+    ]
+
+
+async def test_credit_payment_has_its_own_export(staff_client, invoice):
+    await post_credit_note(staff_client, invoice.id, "10.00")
+
+    rows = await export_rows(staff_client, "credit-payments")
+
+    assert list_cells(rows, "Invoice", "Amount") == [("INV-00001", "11.60")]
+    assert await export_rows(staff_client, "payments") == []
+
+
+async def test_deposit_release_is_negative_row(staff_client, member, clock):
+    await record_movement(staff_client, member, "deposits", "940.00")
+    clock.advance_time(days=1)
+    await record_movement(staff_client, member, "deposit-releases", "40.00")
+
+    rows = await export_rows(staff_client, "deposits")
+
+    assert list_cells(rows, "Type", "Method", "Amount") == [
+        ("deposit", "transfer", "940.00"),
+        ("deposit_release", "", "-40.00"),
+    ]
+
+
+async def test_payment_columns_keep_released_order(staff_client):
+    response = await staff_client.get("/desk/exports/payments", params=JANUARY)
+
+    header = response.content.decode("utf-8-sig").strip()
+    assert header == "Date,Type,Invoice,Member,Company,Method,Reference,Currency,Amount,Recorded by"

@@ -1,8 +1,18 @@
 import logging
 
+import httpx
+
 
 async def fetch_items(client, path):
     return (await client.get(path)).json()["items"]
+
+
+async def fetch_all_items(client, path):
+    page = (await client.get(path)).raise_for_status().json()
+    if page["nextCursor"] is None:
+        return page["items"]
+    next_path = httpx.URL(path).copy_set_param("cursor", page["nextCursor"])
+    return page["items"] + await fetch_all_items(client, next_path)
 
 
 def get_error(response):

@@ -20,6 +20,7 @@ from portico.schemas.billing.credit_notes import (
 from portico.schemas.billing.desk_invoices import (
     DeskInvoicePage,
     DeskInvoiceResponse,
+    DeskInvoiceTotals,
     InvoiceFilter,
     VoidInvoiceRequest,
 )
@@ -56,6 +57,20 @@ async def list_desk_invoices(
 ) -> DeskInvoicePage:
     return await desk_invoice_queries.list_invoices(
         db, status=status, member_id=member_id, company_id=company_id, query=query, cursor=cursor
+    )
+
+
+# Apart from the list, so that its pages do not wait for a sum over every invoice.
+@router.get("/totals")
+async def get_desk_invoice_totals(
+    db: Database,
+    status: InvoiceFilter | None = None,
+    member_id: MemberIdQuery = None,
+    company_id: CompanyIdQuery = None,
+    query: SearchQuery = "",
+) -> DeskInvoiceTotals:
+    return await desk_invoice_queries.get_totals(
+        db, status=status, member_id=member_id, company_id=company_id, query=query
     )
 
 

@@ -3,8 +3,9 @@ from typing import Literal
 from uuid import UUID
 
 from portico.schemas.billing.invoices import InvoiceResponse, InvoiceSummary
+from portico.schemas.billing.reports import ListTotals
 from portico.schemas.common.base import Page, RequestSchema
-from portico.schemas.common.fields import ShortText
+from portico.schemas.common.fields import Money, ShortText
 from portico.schemas.common.member_summary import MemberSummary
 
 # "open" is unpaid or overdue.
@@ -22,6 +23,12 @@ class DeskInvoiceSummary(InvoiceSummary):
 
 class DeskInvoicePage(Page[DeskInvoiceSummary]):
     pass
+
+
+class DeskInvoiceTotals(ListTotals):
+    """`total` omits void invoices, unless the list holds only those."""
+
+    balance: Money
 
 
 class DeskInvoiceResponse(InvoiceResponse):

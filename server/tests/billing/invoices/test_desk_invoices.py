@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from portico.models.invoice import InvoiceStatus
-from tests.support.billing import list_desk_numbers, record_payment
+from tests.support.billing import list_desk_numbers, record_payment, void_invoice
 
 
 @pytest.fixture
@@ -84,3 +84,22 @@ async def test_search_ignores_title_and_skills(invoice, member_client, staff_cli
     await member_client.patch("/me", json={"title": "Designer", "skills": ["Design"]})
 
     assert await list_desk_numbers(staff_client, query="design") == []
+
+
+@pytest.mark.parametrize(
+    ("params", "expected_totals"),
+    [
+        ({}, (3, "301.60", "100.80")),
+        ({"status": "open"}, (1, "150.80", "100.80")),
+        ({"status": "void"}, (1, "150.80", "0.00")),
+        ({"query": "nobody"}, (0, "0.00", "0.00")),
+    ],
+)
+async def test_totals_follow_filters(member, factory, staff_client, params, expected_totals):
+    await record_payment(staff_client, await factory.create_invoice(member))
+    await record_payment(staff_client, await factory.create_invoice(member), "50.00")
+    await void_invoice(staff_client, await factory.create_invoice(member))
+
+    totals = (await staff_client.get("/desk/invoices/totals", params=params)).json()
+
+    assert (totals["itemCount"], totals["total"], totals["balance"]) == expected_totals

@@ -4,7 +4,7 @@ import re
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -12,7 +12,12 @@ from portico.core.pagination import fetch_page
 from portico.core.search import match_all_words
 from portico.models.invoice import IS_OPEN, Invoice, InvoiceStatus
 from portico.models.member import Member
-from portico.schemas.billing.desk_invoices import DeskInvoicePage, DeskInvoiceResponse, InvoiceFilter
+from portico.schemas.billing.desk_invoices import (
+    DeskInvoicePage,
+    DeskInvoiceResponse,
+    DeskInvoiceTotals,
+    InvoiceFilter,
+)
 from portico.services.billing.invoices import invoice_queries, voiding
 from portico.services.billing.payments import manual_payments, payment_records, stalled_payments
 from portico.services.common import members, records
@@ -42,19 +47,50 @@ async def list_invoices(
     query: str,
     cursor: str | None,
 ) -> DeskInvoicePage:
-    statement = select(*invoice_queries.SUMMARY_COLUMNS, Invoice.company_id, BILLED_MEMBER).join_from(
-        Invoice, Member
+    statement = (
+        select(*invoice_queries.SUMMARY_COLUMNS, Invoice.company_id, BILLED_MEMBER)
+        .join_from(Invoice, Member)
+        .where(
+            await match_invoices(db, status=status, member_id=member_id, company_id=company_id, query=query)
+        )
     )
-    if status:
-        statement = statement.where(FILTER_CONDITIONS[status])
+    page = await fetch_page(db, statement, sort_key=[Invoice.sequence], cursor=cursor, descending=True)
+    return DeskInvoicePage.model_validate(page)
+
+
+async def get_totals(
+    db: AsyncSession,
+    *,
+    status: InvoiceFilter | None,
+    member_id: UUID | None,
+    company_id: UUID | None,
+    query: str,
+) -> DeskInvoiceTotals:
+    is_summed = true() if status == InvoiceStatus.VOID else Invoice.status != InvoiceStatus.VOID
+    statement = select(
+        func.count().label("item_count"),
+        func.coalesce(func.sum(Invoice.total).filter(is_summed), 0).label("total"),
+        func.coalesce(func.sum(Invoice.balance), 0).label("balance"),
+    ).where(await match_invoices(db, status=status, member_id=member_id, company_id=company_id, query=query))
+    return DeskInvoiceTotals.model_validate((await db.execute(statement)).one())
+
+
+async def match_invoices(
+    db: AsyncSession,
+    *,
+    status: InvoiceFilter | None,
+    member_id: UUID | None,
+    company_id: UUID | None,
+    query: str,
+) -> ColumnElement[bool]:
+    condition = FILTER_CONDITIONS[status] if status else true()
     if member_id:
         company_id = (await members.get_member(db, member_id=member_id)).company_id
     if company_id:
-        statement = statement.where(Invoice.company_id == company_id)
+        condition &= Invoice.company_id == company_id
     if query:
-        statement = statement.where(await match_name_or_number(db, query=query))
-    page = await fetch_page(db, statement, sort_key=[Invoice.sequence], cursor=cursor, descending=True)
-    return DeskInvoicePage.model_validate(page)
+        condition &= await match_name_or_number(db, query=query)
+    return condition
 
 
 async def match_name_or_number(db: AsyncSession, *, query: str) -> ColumnElement[bool]:
