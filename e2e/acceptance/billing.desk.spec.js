@@ -21,8 +21,9 @@ test("a recorded transfer pays the member's invoice and is exported", async ({
 
   await expect(memberPhone.getText('Paid')).toBeVisible();
   await staffPhone.page.goto('/');
-  await staffPhone.openTab('Desk');
+  await staffPhone.openTab('Money');
   await staffPhone.tapButton('Export');
+  await staffPhone.tapButton('Records:');
   await staffPhone.chooseOption('Payments');
   await staffPhone.chooseOption('This month');
   const { content } = await downloadFile(staffPhone, 'Export CSV');

@@ -29,7 +29,8 @@ for (const { unitPrices, expectedAmounts } of [
     openPhone,
   }) => {
     const phone = await openPhone(STAFF);
-    await phone.openTab('Desk');
+    await phone.openTab('Money');
+    await phone.tapButton('Invoices');
     await phone.tapButton('New invoice');
 
     for (const unitPrice of unitPrices) {

@@ -9,7 +9,7 @@ const { test } = require('../support/fixtures');
 
 test('invoice list and export', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
-  await phone.openTab('Desk');
+  await phone.openTab('Money');
   await phone.tapButton('Invoices');
   await phone.takeScreenshots('billing-desk-invoices');
   await phone.page.getByRole('searchbox').last().fill('No such invoice');

@@ -10,7 +10,7 @@ const {
   openInvoiceForm,
   openNextMonthBilling,
 } = require('../support/invoicingSteps');
-const { openDeskScreen } = require('../support/memberSteps');
+const { openDeskPage } = require('../support/memberSteps');
 
 /** A real run would invoice the members in the other screenshots. */
 function stubBillingRun(phone, progress) {
@@ -53,7 +53,8 @@ test('bill the month', async ({ openPhone }) => {
 });
 
 test('a month that is already billed', async ({ openPhone }) => {
-  const phone = await openDeskScreen(openPhone, 'Bill month');
+  const phone = await openDeskPage(openPhone, 'Money');
+  await phone.tapButton('Bill month');
   await phone.tapButton('Previous month');
   await phone.takeScreenshots('invoicing-run-empty');
 });

@@ -24,6 +24,7 @@ function getBankButton(phone, name) {
 
 async function openDeskInvoice(phone, { number }) {
   await phone.openTab('Desk');
+  await phone.openTab('Money');
   await phone.tapButton('Invoices');
   const invoiceRows = phone.page.getByRole('button', { name: /INV-/ });
   await phone.fillFields({ 'Number, name or company': number });

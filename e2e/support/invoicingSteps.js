@@ -1,5 +1,7 @@
 async function openInvoiceForm(phone, { company }) {
   await phone.openTab('Desk');
+  await phone.openTab('Money');
+  await phone.tapButton('Invoices');
   await phone.tapButton('New invoice');
   await phone.tapButton('Company:');
   await phone.chooseSearchResult(company);
@@ -19,6 +21,7 @@ async function fillInvoiceForm(phone, member) {
 
 async function openNextMonthBilling(phone) {
   await phone.openTab('Desk');
+  await phone.openTab('Money');
   await phone.tapButton('Bill month');
   await phone.tapButton('Next month');
 }

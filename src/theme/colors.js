@@ -2,6 +2,9 @@ import brand from './brand.json';
 
 const sharedColors = {
   accent: '#8b77ff',
+  chartSecondary: '#24799f',
+  chartWarning: '#f59e0b',
+  chartAlert: '#9f1239',
   overage: '#ef4444',
   alert: '#dc2626',
   onAlert: '#ffffff',

@@ -47,6 +47,7 @@ export const sizes = {
   ringInner: 72,
   ringOuter: 100,
   summaryCard: 150,
+  owedCard: 194,
   cardPhoto: 132,
   heroPhoto: 170,
   cardForm: 264,

@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { CreditNoteResponse, DeskInvoicePage, DeskInvoiceResponse, InvoiceHeader, InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse, ManualPaymentRequest, PaymentResponse, PaymentResultRequest, VoidInvoiceRequest } from '../schema' */
+/** @import { CreditNoteResponse, DeskInvoicePage, DeskInvoiceResponse, DeskInvoiceTotals, InvoiceHeader, InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse, ManualPaymentRequest, PaymentResponse, PaymentResultRequest, VoidInvoiceRequest } from '../schema' */
 import { keepPreviousData } from '@tanstack/react-query';
 import {
   TRANSIENT_QUERY,
@@ -16,6 +16,16 @@ export function useDeskInvoices({ status, companyId, memberId, searchText }) {
   return usePagedQuery({
     queryKey: [...INVOICES_KEY, 'desk', params],
     request: { url: '/desk/invoices', params },
+    ...buildSearchOptions(searchText),
+  });
+}
+
+/** @returns {Query<DeskInvoiceTotals>} */
+export function useDeskInvoiceTotals({ searchText, ...filters }) {
+  const params = { ...filters, query: searchText };
+  return useApiQuery({
+    queryKey: [...INVOICES_KEY, 'desk-totals', params],
+    request: { url: '/desk/invoices/totals', params },
     ...buildSearchOptions(searchText),
   });
 }

@@ -13,9 +13,12 @@ import {
 
 const route = 'GET /desk/invoices';
 const page = buildPage([buildDeskInvoice()]);
+const totalsRoute = 'GET /desk/invoices/totals';
+const totals = { itemCount: 40, total: '9000.00', balance: '700.00' };
 
 beforeEach(() => {
   mockDeskMember();
+  mockResponse(totalsRoute, totals);
 });
 
 it('shows the loaded content', async () => {
@@ -89,4 +92,16 @@ it('lists the invoices of the company in its route', async () => {
 
   await screen.findByText('February 2027');
   expect(requests[0].query.companyId).toBe('company-1');
+});
+
+it('shows the count and total of the filtered list', async () => {
+  mockResponse(route, page);
+  const requests = mockResponse(totalsRoute, totals);
+
+  renderDeskScreen(DeskInvoicesScreen, { params: { status: 'open' } });
+
+  expect(await screen.findByText('40 invoices')).toBeOnTheScreen();
+  expect(screen.getByText('$9,000.00')).toBeOnTheScreen();
+  expect(screen.getByText('$700.00 still owed')).toBeOnTheScreen();
+  expect(requests[0].query.status).toBe('open');
 });

@@ -11,6 +11,11 @@ function renderExport() {
   return fileSharing;
 }
 
+async function chooseRecords(label) {
+  await pressButton(/^Records:/);
+  await pressControl('radio', label);
+}
+
 it("shares last month's invoices by default", async () => {
   const { shareRemoteFile } = renderExport();
 
@@ -32,7 +37,7 @@ it.each([
   ['Last year', 'payments_2026-01-01_2026-12-31.csv'],
 ])('shares the payments of "%s" as %s', async (period, fileName) => {
   const { shareRemoteFile } = renderExport();
-  await pressControl('radio', 'Payments');
+  await chooseRecords('Payments');
   await pressControl('radio', period);
 
   await pressButton('Export CSV');
@@ -83,16 +88,22 @@ it("clears the end's error when the start is corrected", async () => {
   );
 });
 
-it('shares the credit notes', async () => {
+it.each([
+  ['Invoice lines', 'invoice-lines'],
+  ['Credit notes', 'credit-notes'],
+  ['Paid from credit', 'credit-payments'],
+  ['Refunds', 'refunds'],
+  ['Deposits', 'deposits'],
+])('shares "%s"', async (label, resource) => {
   const { shareRemoteFile } = renderExport();
-  await pressControl('radio', 'Credit notes');
+  await chooseRecords(label);
 
   await pressButton('Export CSV');
 
   await waitFor(() =>
     expect(shareRemoteFile).toHaveBeenCalledWith(
       expect.objectContaining({
-        uri: expect.stringContaining('/desk/exports/credit-notes?'),
+        uri: expect.stringContaining(`/desk/exports/${resource}?`),
       }),
     ),
   );

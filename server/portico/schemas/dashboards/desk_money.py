@@ -2,7 +2,6 @@ from datetime import date
 from typing import Literal
 from uuid import UUID
 
-from portico.models.money_movement import MovementKind
 from portico.models.payment import PaymentMethod
 from portico.schemas.billing.reports import AgeAmount, ListTotals, MoneyFigure, RevenueCategory
 from portico.schemas.common.base import Page, ResponseSchema
@@ -73,7 +72,7 @@ class BilledEntryPage(Page[BilledEntry], ListTotals):
 
 
 class MoneyEntry(ResponseSchema):
-    """A movement, with a `kind`, or a `credit` payment, with an invoice. A reversal shares its id."""
+    """A movement, or a `credit` payment with its invoice. A reversal shares its id."""
 
     id: UUID
     is_reversal: bool
@@ -81,7 +80,6 @@ class MoneyEntry(ResponseSchema):
     company_name: str
     method: PaymentMethod | None
     amount: Money
-    kind: MovementKind | None = None
     reference: str | None = None
     invoice_id: UUID | None = None
     invoice_number: str | None = None

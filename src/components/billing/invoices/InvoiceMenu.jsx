@@ -2,9 +2,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import { isInvoiceReissuable } from '../../../lib/invoices';
 import ScreenMenu from '../../layout/ScreenMenu';
+import { useReminderActions } from './useReminderActions';
 
 export default function InvoiceMenu({ invoice }) {
+  const reminderActions = useReminderActions(invoice);
   const actions = [
+    ...reminderActions,
     isInvoiceReissuable(invoice) && {
       title: 'Correct and reissue',
       icon: FilePlus,

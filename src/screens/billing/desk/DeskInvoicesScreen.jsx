@@ -4,16 +4,23 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useCompany } from '../../../api/accounts/deskCompanies';
 import { useDeskMember } from '../../../api/accounts/deskMembers';
-import { useDeskInvoices } from '../../../api/billing/deskInvoices';
+import {
+  useDeskInvoiceTotals,
+  useDeskInvoices,
+} from '../../../api/billing/deskInvoices';
+import { useCenter } from '../../../api/dashboards/home';
 import InvoiceRow from '../../../components/billing/invoices/InvoiceRow';
 import QueryList from '../../../components/layout/QueryList';
 import Screen from '../../../components/layout/Screen';
 import Button from '../../../components/ui/Button';
 import EmptyState from '../../../components/ui/EmptyState';
 import FilterChips from '../../../components/ui/FilterChips';
+import ListTotal from '../../../components/ui/ListTotal';
 import SearchField from '../../../components/ui/SearchField';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { getBilledCompany } from '../../../lib/invoices';
+import { formatMoney, isPositiveAmount } from '../../../lib/money';
+import { formatCount, joinDetails } from '../../../lib/text';
 
 const STATUSES = [
   { value: null, label: 'All' },
@@ -28,12 +35,12 @@ export default function DeskInvoicesScreen({ navigation, route }) {
   const isOneCompany = Boolean(companyId ?? memberId);
   const [status, setStatus] = useState(route.params?.status ?? null);
   const [searchText, setSearchText] = useState('');
-  const invoicesQuery = useDeskInvoices({
-    status,
-    companyId,
-    memberId,
-    searchText,
-  });
+  const filters = { status, companyId, memberId, searchText };
+  const invoicesQuery = useDeskInvoices(filters);
+  const totalsQuery = useDeskInvoiceTotals(filters);
+  const totals = totalsQuery.data;
+  const refetch = () =>
+    Promise.all([invoicesQuery.refetch(), totalsQuery.refetch()]);
   const company = useCompany(companyId).data;
   const member = useDeskMember(memberId).data;
   useScreenTitle(company?.name ?? member?.company);
@@ -83,13 +90,33 @@ export default function DeskInvoicesScreen({ navigation, route }) {
     >
       <QueryList
         key={status}
-        query={invoicesQuery}
+        query={{ ...invoicesQuery, refetch }}
+        header={
+          totals?.itemCount > 0 && (
+            <InvoiceTotals totals={totals} status={status} />
+          )
+        }
         renderItem={renderInvoice}
         emptyState={
           <NoInvoices status={status} isSearch={Boolean(searchText)} />
         }
       />
     </Screen>
+  );
+}
+
+function InvoiceTotals({ totals, status }) {
+  const { currency } = useCenter();
+  return (
+    <ListTotal
+      count={formatCount(totals.itemCount, 'invoice')}
+      total={formatMoney(totals.total, currency)}
+      caption={joinDetails(
+        isPositiveAmount(totals.balance) &&
+          `${formatMoney(totals.balance, currency)} still owed`,
+        !status && 'Total without voids',
+      )}
+    />
   );
 }
 

@@ -1,38 +1,22 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import FileMinus from 'lucide-react-native/icons/file-minus';
-import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useShareFile } from '../../../api/client/files';
 import { listExportPeriods } from '../../../components/billing/exportPeriods';
+import { EXPORT_RESOURCES } from '../../../components/billing/exportResources';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import SubmitFooter from '../../../components/layout/SubmitFooter';
 import Callout from '../../../components/ui/Callout';
 import CellRow from '../../../components/ui/CellRow';
-import ChoiceField from '../../../components/ui/ChoiceField';
 import DateField from '../../../components/ui/DateField';
 import Field from '../../../components/ui/Field';
 import FilterChips from '../../../components/ui/FilterChips';
+import SelectField from '../../../components/ui/SelectField';
 import ShareFileButton from '../../../components/ui/ShareFileButton';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useCenterTime';
-
-const RESOURCE_OPTIONS = [
-  { value: 'invoices', label: 'Invoices', icon: FileText },
-  { value: 'payments', label: 'Payments', icon: Banknote },
-  { value: 'credit-notes', label: 'Credit notes', icon: FileMinus },
-];
-const DESCRIPTIONS_BY_RESOURCE = {
-  invoices:
-    'One row for each invoice issued in the period, void ones included, with its tax, total and balance.',
-  payments:
-    'One row for each payment received in the period. A reversal is a negative row on the day it was made.',
-  'credit-notes':
-    'One row for each credit note issued in the period, with its tax and total.',
-};
 
 const MEMBERS_FILE = {
   path: '/desk/exports/members',
@@ -63,6 +47,9 @@ export default function ExportScreen() {
     onSuccess: () => {},
   });
   const values = useWatch({ control: form.control });
+  const { description } = EXPORT_RESOURCES.find(
+    ({ value }) => value === values.resource,
+  );
   const selectedPeriod = periods.find(
     ({ value }) =>
       value.periodStart === values.periodStart &&
@@ -97,10 +84,10 @@ export default function ExportScreen() {
         }
       >
         <ScrollContent gap="field">
-          <ChoiceField
+          <SelectField
             name="resource"
             label="Records"
-            options={RESOURCE_OPTIONS}
+            options={EXPORT_RESOURCES}
           />
           <Field label="Period">
             <FilterChips
@@ -117,7 +104,7 @@ export default function ExportScreen() {
           <Callout
             tone="info"
             title="A spreadsheet for your accountant"
-            message={DESCRIPTIONS_BY_RESOURCE[values.resource]}
+            message={description}
           />
           <ShareFileButton
             title="Export the member list"

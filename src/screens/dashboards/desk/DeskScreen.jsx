@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import ClientsPage from '../../../components/accounts/companies/ClientsPage';
 import TodayPage from '../../../components/dashboards/desk/TodayPage';
+import MoneyPage from '../../../components/dashboards/money/MoneyPage';
 import TabScreen from '../../../components/layout/TabScreen';
 import IconButton from '../../../components/ui/IconButton';
 import PageTabs from '../../../components/ui/PageTabs';
@@ -12,6 +13,7 @@ import { usePermittedItems } from '../../../hooks/usePermissions';
 const PAGES = [
   { title: 'Today', Page: TodayPage },
   { title: 'Clients', Page: ClientsPage },
+  { title: 'Money', Page: MoneyPage, permission: 'billing' },
 ];
 
 export default function DeskScreen({ navigation }) {
