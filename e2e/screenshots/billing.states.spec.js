@@ -3,6 +3,7 @@ const { MAIN_MEMBER, STAFF } = require('../support/api');
 const { openInvoice } = require('../support/billingSteps');
 const { test } = require('../support/fixtures');
 const { openNextMonthBilling } = require('../support/invoicingSteps');
+const { patchResponses } = require('../support/networkSteps');
 
 const INVOICE_URL = /\/invoices\/[\da-f-]{36}$/;
 const INVOICE_LIST_URL = /\/invoices(\?.*)?$/;
@@ -30,18 +31,6 @@ const LARGE_INVOICE = {
     },
   ],
 };
-
-/** Merges `buildOverrides(body)` into the server's responses to `url`. */
-function patchResponses(phone, url, buildOverrides) {
-  return phone.page.route(url, async route => {
-    const response = await route.fetch();
-    const body = await response.json();
-    await route.fulfill({
-      response,
-      json: { ...body, ...buildOverrides(body) },
-    });
-  });
-}
 
 function applyExtremeValues(record) {
   return {

@@ -29,4 +29,16 @@ function delayResponses({ page }, urlPattern, delayMs) {
   });
 }
 
-module.exports = { delayResponses, dropNextResponse, holdNextRequest };
+/** Merges `buildOverrides(body)` into the server's responses to `url`. */
+function patchResponses(phone, url, buildOverrides) {
+  return phone.page.route(url, async route => {
+    const response = await route.fetch();
+    const body = await response.json();
+    await route.fulfill({
+      response,
+      json: { ...body, ...buildOverrides(body) },
+    });
+  });
+}
+
+module.exports = { delayResponses, dropNextResponse, holdNextRequest, patchResponses };

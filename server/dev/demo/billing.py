@@ -12,14 +12,14 @@ from portico.models.invoice import Invoice, InvoiceStatus
 from portico.schemas.billing.billing_runs import BillingRunRequest
 from portico.schemas.billing.issuing import InvoiceRequest
 from portico.schemas.usage.charges import PendingItemRequest
-from portico.services.billing.invoices import issuing
+from portico.services.billing.invoices import issuing, reminders
 from portico.services.billing.runs import billing_runs
 from portico.services.common.actor import Actor
 
 # On the last two invoices, so next month's preview lists it as possibly missing.
 REPEATED_ITEM = PendingItemRequest(description="Storage cage", quantity=1, unit_price=40)
 UNINVOICED_ITEM = PendingItemRequest(description="Replacement key card", quantity=2, unit_price=15)
-LATE_PAYER_NAMES = ("Tidewater Freight", "Brightpath Tutoring")
+LATE_PAYER_NAMES_BY_MONTH_OFFSET = {-3: ("Meridian Travel",), -2: ("Saltmarsh Press",), -1: ("Tidewater Freight", "Brightpath Tutoring")}
 # Keeps the current month's invoices within their payment terms on any day of the month.
 MAX_CURRENT_INVOICE_AGE = timedelta(days=9)
 
@@ -38,7 +38,7 @@ async def seed_invoices(context: DemoContext) -> None:
             await set_leaver_end_date(context)
         await bill_month(context, actor)
         if month_offset < 0:
-            await settle_invoices(context, late_payer_names=LATE_PAYER_NAMES if month_offset == -1 else ())
+            await settle_invoices(context, late_payer_names=LATE_PAYER_NAMES_BY_MONTH_OFFSET.get(month_offset, ()))
     await add_pending_item(context, "Keel Capital", UNINVOICED_ITEM, context.now)
 
 
@@ -60,6 +60,8 @@ async def settle_invoices(context: DemoContext, *, late_payer_names: tuple[str, 
     for invoice in await context.db.scalars(statement.order_by(Invoice.bill_to_company)):
         if invoice.bill_to_company in late_payer_names:
             invoice.status = InvoiceStatus.OVERDUE
+            reminder_dates = [invoice.due_date + offset for offset in reminders.REMINDER_OFFSETS]
+            invoice.reminded_on = max((day for day in reminder_dates if day < context.today), default=None)
         else:
             await pay_invoice(context, invoice)
 
