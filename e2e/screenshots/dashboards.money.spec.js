@@ -8,7 +8,8 @@ const { enableAirplaneMode } = require('../support/offlineSteps');
 const OVERVIEW_URL = /\/desk\/money\?/;
 const DEBTORS_URL = /\/desk\/money\/debtors/;
 const LARGE_AMOUNT = '1432098.75';
-const LONG_NAME = 'Intercontinental Maritime Insurance and Reinsurance Partners';
+const LONG_NAME =
+  'Intercontinental Maritime Insurance and Reinsurance Partners';
 
 test('Money and the rows behind it', async ({ openPhone }) => {
   const phone = await openDeskPage(openPhone, 'Money');
@@ -34,9 +35,12 @@ test('Money and the rows behind it', async ({ openPhone }) => {
 
 test('Money while loading and after an error', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
-  const { promise: failure, resolve: failRequests } = Promise.withResolvers();
+  let failRequests;
+  const failure = new Promise(resolve => (failRequests = resolve));
   await phone.page.route(OVERVIEW_URL, route =>
-    failure.then(() => route.fulfill({ status: 500, json: { code: 'server_error' } })),
+    failure.then(() =>
+      route.fulfill({ status: 500, json: { code: 'server_error' } }),
+    ),
   );
   await phone.openTab('Money');
   await phone.takeScreenshots('money-loading', { isLoading: true });
@@ -57,7 +61,13 @@ test('Money with extreme values', async ({ openPhone }) => {
     hasEarlierMonths: true,
   }));
   await patchResponses(phone, DEBTORS_URL, ({ items }) => ({
-    items: items.with(0, { ...items[0], name: LONG_NAME, amount: LARGE_AMOUNT, contactName: null, contactPhone: null }),
+    items: items.with(0, {
+      ...items[0],
+      name: LONG_NAME,
+      amount: LARGE_AMOUNT,
+      contactName: null,
+      contactPhone: null,
+    }),
   }));
   await phone.openTab('Money');
   await phone.takeScreenshots('money-extreme');
@@ -71,11 +81,22 @@ test('Money before the first invoice', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
   await patchResponses(phone, OVERVIEW_URL, ({ months }) => ({
     owed: '0.00',
-    months: months.map(({ month }) => ({ month, billed: '0.00', collected: '0.00' })),
+    months: months.map(({ month }) => ({
+      month,
+      billed: '0.00',
+      collected: '0.00',
+    })),
     hasEarlierMonths: false,
   }));
-  await patchResponses(phone, /\/desk\/money\/breakdown/, () => ({ billedFigures: [], moneyFigures: [] }));
-  await patchResponses(phone, DEBTORS_URL, () => ({ items: [], itemCount: 0, nextCursor: null }));
+  await patchResponses(phone, /\/desk\/money\/breakdown/, () => ({
+    billedFigures: [],
+    moneyFigures: [],
+  }));
+  await patchResponses(phone, DEBTORS_URL, () => ({
+    items: [],
+    itemCount: 0,
+    nextCursor: null,
+  }));
   await phone.openTab('Money');
   await phone.takeScreenshots('money-empty');
   await phone.tapButton('Owed to you');

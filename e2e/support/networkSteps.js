@@ -41,4 +41,9 @@ function patchResponses(phone, url, buildOverrides) {
   });
 }
 
-module.exports = { delayResponses, dropNextResponse, holdNextRequest, patchResponses };
+module.exports = {
+  delayResponses,
+  dropNextResponse,
+  holdNextRequest,
+  patchResponses,
+};

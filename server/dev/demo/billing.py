@@ -19,7 +19,11 @@ from portico.services.common.actor import Actor
 # On the last two invoices, so next month's preview lists it as possibly missing.
 REPEATED_ITEM = PendingItemRequest(description="Storage cage", quantity=1, unit_price=40)
 UNINVOICED_ITEM = PendingItemRequest(description="Replacement key card", quantity=2, unit_price=15)
-LATE_PAYER_NAMES_BY_MONTH_OFFSET = {-3: ("Meridian Travel",), -2: ("Saltmarsh Press",), -1: ("Tidewater Freight", "Brightpath Tutoring")}
+LATE_PAYER_NAMES_BY_MONTH_OFFSET = {
+    -3: ("Meridian Travel",),
+    -2: ("Saltmarsh Press",),
+    -1: ("Tidewater Freight", "Brightpath Tutoring"),
+}
 # Keeps the current month's invoices within their payment terms on any day of the month.
 MAX_CURRENT_INVOICE_AGE = timedelta(days=9)
 
@@ -38,7 +42,9 @@ async def seed_invoices(context: DemoContext) -> None:
             await set_leaver_end_date(context)
         await bill_month(context, actor)
         if month_offset < 0:
-            await settle_invoices(context, late_payer_names=LATE_PAYER_NAMES_BY_MONTH_OFFSET.get(month_offset, ()))
+            await settle_invoices(
+                context, late_payer_names=LATE_PAYER_NAMES_BY_MONTH_OFFSET.get(month_offset, ())
+            )
     await add_pending_item(context, "Keel Capital", UNINVOICED_ITEM, context.now)
 
 

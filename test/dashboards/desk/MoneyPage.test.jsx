@@ -22,24 +22,32 @@ beforeEach(() => {
 });
 
 it.each([
-  [/^Owed to you.*\$700\.00/, 'Debtors', undefined],
-  [/^31–60 days.*\$100\.00/, 'Debtors', { age: 'up_to_60_days' }],
+  ['Owed to you', '$700.00', 'Debtors', undefined],
+  ['31–60 days', '$100.00', 'Debtors', { age: 'up_to_60_days' }],
   [
-    /^Billed in February.*\$1,160\.00/,
+    'Billed in February',
+    '$1,160.00',
     'BilledEntries',
     { figure: 'billed', month },
   ],
-  [/^Plans.*\$1,000\.00/, 'BilledEntries', { figure: 'plan', month }],
-  [/^Collected.*\$500\.00/, 'MoneyEntries', { figure: 'collected', month }],
-  [/^Refunded.*\$40\.00/, 'MoneyEntries', { figure: 'refunded', month }],
-  [/^Studio.*30 of 120 hours/, 'BookedTimes', { roomId: 'room-1', month }],
-])('opens the rows behind %s', async (buttonName, name, params) => {
-  const { navigations } = renderDeskScreen(MoneyPage);
+  ['Plans', '$1,000.00', 'BilledEntries', { figure: 'plan', month }],
+  ['Collected', '$500.00', 'MoneyEntries', { figure: 'collected', month }],
+  ['Refunded', '$40.00', 'MoneyEntries', { figure: 'refunded', month }],
+  ['Studio', '30 of 120 hours', 'BookedTimes', { roomId: 'room-1', month }],
+])(
+  'shows "%s" as %s and opens its rows',
+  async (label, value, name, params) => {
+    const { navigations } = renderDeskScreen(MoneyPage);
 
-  await pressButton(buttonName);
+    await pressButton(label);
 
-  expect(navigations).toEqual([{ name, params }]);
-});
+    expect(screen.getByRole('button', { name: label })).toHaveTextContent(
+      value,
+      { exact: false },
+    );
+    expect(navigations).toEqual([{ name, params }]);
+  },
+);
 
 it('gives a screen reader the figures of each month', async () => {
   renderDeskScreen(MoneyPage);
