@@ -45,7 +45,6 @@ test('five calls from known callers take at most 25 taps', async ({
   }
 
   await expect(phone.getButton('Log call')).toBeVisible();
-  console.log('TAPS', await getTapCount());
   expect(await getTapCount()).toBeLessThanOrEqual(25);
   const { items } = await callApi(member, 'GET /phone-messages');
   expect(items.slice(0, callers.length).reverse()).toMatchObject(
