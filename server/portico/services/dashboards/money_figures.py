@@ -80,7 +80,7 @@ async def get_breakdown(db: AsyncSession, *, actor: Actor, month: date) -> Month
         select(lines.c.category, func.sum(lines.c.amount)).group_by(lines.c.category),
         *(select(literal(figure), func.sum(rows.c.amount)) for figure, rows in rows_by_figure.items()),
     )
-    amounts = dict((await db.execute(statement)).all())
+    amounts: dict[str, Decimal | None] = dict((await db.execute(statement)).all())
     return MonthBreakdown(
         billed_figures=list_figures(amounts, [*RevenueCategory, "tax"]),
         money_figures=list_figures(amounts, list(MoneyFigure)),

@@ -66,7 +66,7 @@ async def get_totals(
     company_id: UUID | None,
     query: str,
 ) -> DeskInvoiceTotals:
-    is_summed = true() if status == InvoiceStatus.VOID else Invoice.status != InvoiceStatus.VOID
+    is_summed = true() if status == "void" else Invoice.status != InvoiceStatus.VOID
     statement = select(
         func.count().label("item_count"),
         func.coalesce(func.sum(Invoice.total).filter(is_summed), 0).label("total"),
