@@ -13,6 +13,7 @@ from portico.services.billing.payments import reconciliation
 from portico.services.billing.runs import billing_runs
 from portico.services.bookings import booking_reminders
 from portico.services.common.runtime import Runtime
+from portico.services.help import announcements
 from portico.services.inbox import mail_reminders
 
 STALL_CHECK_INTERVAL_SECONDS = 15
@@ -21,6 +22,7 @@ SCHEDULE = (
     (notification_delivery.deliver_due_notifications, timedelta(seconds=15)),
     (reconciliation.reconcile_payments, timedelta(seconds=15)),
     (billing_runs.resume_runs, timedelta(seconds=15)),
+    (announcements.withdraw_ended_announcements, timedelta(minutes=1)),
     (booking_reminders.send_booking_reminders, timedelta(minutes=1)),
     (mail_reminders.send_mail_reminders, timedelta(minutes=5)),
     (overdue.mark_overdue_invoices, timedelta(hours=1)),

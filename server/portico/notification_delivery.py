@@ -19,8 +19,9 @@ RECEIPT_DELAY = timedelta(minutes=15)
 PUSH_ATTEMPTS_BEFORE_FALLBACK = 5
 PUSH_BATCH_SIZE = 10
 RECEIPT_BATCH_SIZE = 300
-# Some mail providers refuse a fourth concurrent connection.
-EMAIL_BATCH_SIZE = 3
+# Some mail providers refuse a fourth concurrent connection. The third is left to sign-in codes, which
+# bypass the outbox.
+EMAIL_BATCH_SIZE = 2
 
 logger = logging.getLogger(__name__)
 

@@ -10,6 +10,7 @@ from dev.demo.chats import seed_chats
 from dev.demo.companies import seed_companies
 from dev.demo.context import DemoContext
 from dev.demo.guests import seed_guests
+from dev.demo.help import seed_help
 from dev.demo.mail import seed_mail
 from dev.demo.members import seed_members
 from dev.demo.payments import seed_stalled_payment
@@ -32,6 +33,7 @@ SEED_STEPS = (
     seed_usage,
     seed_activity,
     seed_chats,
+    seed_help,
 )
 
 

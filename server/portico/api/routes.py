@@ -28,6 +28,7 @@ from portico.api.common import health
 from portico.api.community import chat, desk_reports, directory
 from portico.api.dashboards import desk_hub, desk_money, home
 from portico.api.guests import desk_guests, guests
+from portico.api.help import announcements, desk_announcements, desk_tickets, tickets
 from portico.api.inbox import (
     desk_mail_notices,
     desk_phone_messages,
@@ -88,6 +89,12 @@ ROUTERS = (
     # guests
     guests.router,
     desk_guests.router,
+    # help
+    announcements.router,
+    tickets.router,
+    tickets.upload_router,
+    desk_announcements.router,
+    desk_tickets.router,
     # inbox
     mail_instructions.router,
     mail_notices.router,

@@ -51,6 +51,14 @@ class AuditAction(StrEnum):
     CHECK_IN_UNDONE = auto()
     GUEST_CHECKED_IN = auto()
 
+    # help
+    ANNOUNCEMENT_CREATED = auto()
+    ANNOUNCEMENT_ENDED = auto()
+    TICKET_ANSWERED = auto()
+    TICKET_READ = auto()
+    TICKET_REOPENED = auto()
+    TICKET_RESOLVED = auto()
+
     # inbox
     CALL_DELETED = auto()
     CALL_LOGGED = auto()

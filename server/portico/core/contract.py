@@ -10,6 +10,7 @@ class ChangeEvent(StrEnum):
     """A socket event that names what the app should refetch."""
 
     AUDIT_EVENT = "audit-event:changed"
+    ANNOUNCEMENT = "announcement:changed"
     AVAILABILITY = "availability:changed"
     BOOKING = "booking:changed"
     CALL_INSTRUCTIONS = "call-instructions:changed"
@@ -27,14 +28,17 @@ class ChangeEvent(StrEnum):
     PROFILE = "profile:changed"
     REPORT = "report:changed"
     ROOM = "room:changed"
+    TICKET = "ticket:changed"
     USAGE = "usage:changed"
 
 
 class DeepLink(StrEnum):
     """A path of the app that a push or an e-mail opens."""
 
+    ANNOUNCEMENTS = "announcements"
     BOOKINGS = "bookings"
     CHAT = "chats/{id}"
+    DESK_TICKET = "desk/tickets/{id}"
     GUESTS = "guests"
     CREDIT_NOTE = "credit-notes/{id}"
     INVOICE = "invoices/{id}"
@@ -43,6 +47,7 @@ class DeepLink(StrEnum):
     MONEY_MOVEMENT = "money-movements/{id}"
     PAYMENT = "payments/{id}"
     PHONE_MESSAGE = "phone-messages/{id}"
+    TICKET = "tickets/{id}"
 
 
 class ErrorCode(StrEnum):
@@ -163,6 +168,12 @@ class ErrorCode(StrEnum):
     GUEST_NOT_EXPECTED = auto()
     GUEST_TIME_PASSED = auto()
     GUEST_TOO_FAR_AHEAD = auto()
+
+    # help
+    ANNOUNCEMENT_END_PASSED = auto()
+    ANNOUNCEMENT_END_TOO_FAR = auto()
+    TICKET_CHANGED = auto()
+    TICKET_MEMBER_UNAVAILABLE = auto()
 
     # inbox
     FORWARD_ADDRESS_REQUIRED = auto()

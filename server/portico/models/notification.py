@@ -23,14 +23,14 @@ class Notification(Record):
     """
 
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "medium", "next_attempt_at"),)
+    __table_args__ = (Index(None, "medium", "is_urgent", "next_attempt_at"),)
 
     # Null for the copy that goes to a company's billing e-mail.
     member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), index=True)
     # The id of the record that the notification is about, by which it is withdrawn.
     source_id: Mapped[UUID | None] = mapped_column(index=True)
     medium: Mapped[Medium]
-    # Urgent rows are delivered first. A push is urgent, and stays so when it becomes an e-mail.
+    # Urgent rows are delivered first. A push to one member is urgent, and stays so when it becomes an e-mail.
     is_urgent: Mapped[bool] = mapped_column(server_default=false())
     push_title: Mapped[str | None]
     push_body: Mapped[str | None]

@@ -17,6 +17,7 @@ from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
 from portico.services.community import conversations, directory_changes, member_blocks
 from portico.services.guests import guests
+from portico.services.help import announcements, ticket_states
 from portico.services.inbox import call_instructions, mail_instructions, mail_notices, phone_messages
 from portico.services.notifications import outbox
 from portico.services.usage import subscriptions, usage_entries
@@ -39,6 +40,8 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await mail_instructions.erase_member_instruction(db, member_id=member.id)
     await member_blocks.erase_member_blocks(db, member_id=member.id)
     await conversations.erase_member_conversations(db, member_id=member.id)
+    await ticket_states.erase_member_tickets(db, member_id=member.id)
+    await announcements.erase_member_dismissals(db, member_id=member.id)
     await usage_entries.erase_member_descriptions(db, member_id=member.id)
     await idempotency.erase_member_responses(db, member_id=member.id)
     await audit_log.erase_personal_values(db, record_id=member.id)

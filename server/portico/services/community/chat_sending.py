@@ -1,25 +1,21 @@
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import DeepLink, ErrorCode
-from portico.core.database import select_count
-from portico.core.errors import ConflictError, RateLimitError, RuleError
+from portico.core.errors import ConflictError, RuleError
 from portico.models.chat import ChatMessage
 from portico.models.member import Member
 from portico.schemas.community.chat import ChatMessageRequest, ChatMessageResponse
 from portico.services.common import locks
 from portico.services.common.actor import Actor
 from portico.services.common.members import MemberNotFoundError
+from portico.services.common.message_rate import check_message_rate
 from portico.services.community import conversations, directory
 from portico.services.community.chat_messages import publish_to_both_sides
 from portico.services.notifications import outbox
 from portico.services.notifications.outbox import PushContent
-
-MAX_PUSH_BODY_LENGTH = 200
-MAX_MESSAGES_PER_MINUTE = 60
 
 
 class SelfMessageError(RuleError):
@@ -36,10 +32,6 @@ class RecipientUnavailableError(ConflictError):
 
 class ClientMessageIdReusedError(ConflictError):
     code = ErrorCode.CLIENT_MESSAGE_ID_REUSED
-
-
-class TooManyMessagesError(RateLimitError):
-    code = ErrorCode.TOO_MANY_MESSAGES
 
 
 async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRequest) -> ChatMessageResponse:
@@ -65,7 +57,7 @@ async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRe
     await db.flush()
     push = PushContent(
         title=actor.member.name,
-        body=request.text[:MAX_PUSH_BODY_LENGTH],
+        body=request.text[: outbox.MAX_PUSH_BODY_LENGTH],
         deep_link=DeepLink.CHAT,
         source_id=message.id,
         link_id=actor.member.id,
@@ -74,17 +66,6 @@ async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRe
     response = ChatMessageResponse.model_validate(message)
     publish_to_both_sides(db, "message:new", response)
     return response
-
-
-async def check_message_rate(db: AsyncSession, *, actor: Actor) -> None:
-    """Call with the actor locked, so that the limit holds across sockets and workers."""
-    statement = select_count(
-        ChatMessage.sender_id == actor.member.id, ChatMessage.sent_at > actor.now - timedelta(minutes=1)
-    )
-    if (await db.scalars(statement)).one() >= MAX_MESSAGES_PER_MINUTE:
-        raise TooManyMessagesError(
-            f"member_id={actor.member.id} is at the limit of {MAX_MESSAGES_PER_MINUTE} messages per minute"
-        )
 
 
 async def find_stored_message(

@@ -4,13 +4,16 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import case, delete, exists, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import DeepLink
 from portico.models.member import Member
-from portico.models.notification import Medium, Notification
+from portico.models.notification import Medium, Notification, PushToken
+from portico.models.session import MemberSession
 from portico.services.common.runtime import start_delivery_after_commit
+
+MAX_PUSH_BODY_LENGTH = 200
 
 
 @dataclass(frozen=True)
@@ -99,6 +102,34 @@ def queue_push_or_email(
         queue_push(db, member=member, push=push, now=now, fallback_email=email)
     else:
         queue_email(db, member=member, email=email, now=now, deep_link=push.path, source_id=push.source_id)
+
+
+async def queue_broadcast(db: AsyncSession, *, push: PushContent, email: EmailContent, now: datetime) -> None:
+    """Like queue_push_or_email for every active member, in one statement.
+
+    The rows are not urgent, so a notification that is queued later waits only for the batch in flight.
+    """
+    has_push_token = exists().where(
+        MemberSession.member_id == Member.id, PushToken.session_id == MemberSession.id
+    )
+    shared_values = {
+        "source_id": push.source_id,
+        "push_title": push.title,
+        "push_body": push.body,
+        "deep_link": push.path,
+        "email_subject": email.subject,
+        "email_body": email.body,
+        "next_attempt_at": now,
+    }
+    rows = select(
+        func.gen_random_uuid(),
+        Member.id,
+        case((Member.notifications_enabled & has_push_token, Medium.PUSH.value), else_=Medium.EMAIL.value),
+        *(literal(value) for value in shared_values.values()),
+    ).where(Member.active)
+    await db.execute(insert(Notification).from_select(["id", "member_id", "medium", *shared_values], rows))
+    start_delivery_after_commit(db, Medium.PUSH)
+    start_delivery_after_commit(db, Medium.EMAIL)
 
 
 async def withdraw_notifications(db: AsyncSession, *, source_id: UUID) -> None:

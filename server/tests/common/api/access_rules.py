@@ -25,6 +25,9 @@ RECEPTION_PATTERNS = [
     "GET /desk/todos",
     # guests
     "* /desk/guests*",
+    # help
+    "* /desk/announcements*",
+    "* /desk/tickets*",
     # inbox
     "* /desk/mail-notices*",
     "GET /desk/members/{memberId}/call-context",
@@ -46,13 +49,14 @@ BILLING_FIELDS_BY_LABEL = {
 # A record outside Desk is found only by its owner, and by those whose list it matches.
 # These ids name a record of the center, or select among the caller's own records.
 EVERYONE_PATTERNS = [
+    "* /announcements/{announcementId}/dismissal",
     "GET /center/logos/{photoId}",
     "GET /rooms/{roomId}/photos/{photoId}",
     "GET /conversations/{memberId}/messages",
     "DELETE /blocks/{memberId}",
 ]
 BILLING_CONTACT_PATTERNS = ["* /credit-notes/*", "* /invoices/*", "* /money-movements/*", "GET /payments/*"]
-ANY_STAFF_PATTERNS = ["GET /mail-notices/*/photos/*", "GET /members/*", "PUT /blocks/{memberId}"]
+ANY_STAFF_PATTERNS = ["GET /mail-notices/*/photos/*", "GET /members/*", "GET /tickets/*/photos/*", "PUT /blocks/{memberId}"]
 BILLING_STAFF_PATTERNS = ["GET /credit-notes/*", "GET /money-movements/*", "GET /*/pdf"]
 
 # The callers other than the owner. `colleague` and `billing_contact` are in the owner's company.

@@ -33,6 +33,7 @@ EXAMPLE_VALUES = {
     "idToken": "ana@example.com",
     "key": "suggestion",
     "lastDate": "2027-02-04",
+    "lastSequence": 1,
     "lines": build_lines([("2.00", "50.00")]),
     "method": "cash",
     "month": "2027-01",

@@ -14,6 +14,7 @@ from portico.services.billing.payments.stalled_payments import STALL_TIMEOUT
 from tests.common.api.operations import Operation
 from tests.support.chat import create_chat_message
 from tests.support.factory import Factory
+from tests.support.help import ANNOUNCEMENT, add_ticket_photo
 from tests.support.images import build_image
 from tests.support.inbox import FORWARD, SCAN, add_scan_page, complete_request, create_request
 from tests.support.requests import build_invoice_request, build_mail_request, build_phone_message_request
@@ -202,8 +203,19 @@ async def get_owner_id(context):
     return context.owner.id
 
 
+async def create_announcement(context):
+    return await post_record(context.staff_client, "/desk/announcements", ANNOUNCEMENT)
+
+
+async def create_ticket(context):
+    return await post_record(context.owner_client, "/tickets", {"text": "Faro"})
+
+
 async def create_photo(context):
     """Create the photo of the record that the path names first, or else the center's logo."""
+    if "ticketId" in context.ids:
+        photo_url = await add_ticket_photo(context.owner_client, f"/tickets/{context.ids['ticketId']}")
+        return photo_url.rpartition("/")[2]
     parent, parent_name = context.factory.center, context.operation.path_parameter_names[0]
     if parent_name in PHOTO_PARENT_MODELS:
         parent = PHOTO_PARENT_MODELS[parent_name](id=await context.get_or_create_record_id(parent_name))
@@ -216,6 +228,7 @@ async def create_photo(context):
 
 
 RECORD_BUILDERS = {
+    "announcementId": create_announcement,
     "billingRunId": create_billing_run,
     "blockId": create_room_block,
     "bookingId": create_booking,
@@ -237,5 +250,6 @@ RECORD_BUILDERS = {
     "reportId": create_report,
     "roomId": create_room,
     "subscriptionId": create_subscription,
+    "ticketId": create_ticket,
     "usageEntryId": create_usage_entry,
 }

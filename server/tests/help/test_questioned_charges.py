@@ -1,0 +1,121 @@
+import pytest
+
+from portico.models.invoice_line import InvoiceLine
+from tests.support.help import TICKET_TEXT, add_ticket_photo, create_ticket, resolve_ticket, send_reply
+from tests.support.push import create_push_token
+from tests.support.responses import fetch_items, get_error
+
+
+@pytest.fixture
+async def invoice(factory, member, overage_entry):
+    """Two typed lines, and 50.00 of overage."""
+    return await factory.create_invoice(member)
+
+
+@pytest.fixture
+async def line_id(factory, invoice):
+    [line] = [line for line in await factory.list_records(InvoiceLine) if line.kind == "overage"]
+    return str(line.id)
+
+
+@pytest.fixture
+async def ticket_path(member_client, line_id):
+    return await create_ticket(member_client, lineId=line_id)
+
+
+async def test_ticket_shows_line_and_its_usage(member_client, ticket_path):
+    charge = (await member_client.get(ticket_path)).json()["charge"]
+
+    assert (charge["line"]["amount"], charge["entryCount"], charge["memberCount"]) == ("50.00", 1, 1)
+
+
+@pytest.mark.parametrize("is_colleague", [True, False])
+async def test_only_billing_contact_can_question_line(factory, member, line_id, is_colleague):
+    client = await factory.create_client(
+        await factory.create_member(colleague=member if is_colleague else None)
+    )
+
+    response = await client.post("/tickets", json={"text": TICKET_TEXT, "lineId": line_id})
+
+    assert response.status_code == 404
+
+
+async def test_second_question_continues_first_ticket(member_client, line_id, ticket_path):
+    assert await create_ticket(member_client, lineId=line_id) == ticket_path
+
+
+@pytest.mark.parametrize("has_moved", [True, False])
+async def test_former_billing_contact_loses_ticket(
+    factory, member, staff, member_client, staff_client, ticket_path, has_moved
+):
+    photo_url = await add_ticket_photo(member_client, ticket_path)
+    await send_reply(staff_client, f"/desk{ticket_path}")
+
+    changes = {"company_id": staff.company_id} if has_moved else {"is_billing_contact": False}
+    await factory.update_record(member, **changes)
+
+    for path in (ticket_path, f"{ticket_path}/messages", photo_url):
+        assert (await member_client.get(path)).status_code == 404, path
+    assert await fetch_items(member_client, "/tickets") == []
+    assert (await member_client.get("/home")).json()["unreadTicketCount"] == 0
+
+
+async def test_reply_to_former_billing_contact_is_refused(factory, member, staff_client, ticket_path):
+    await factory.update_record(member, is_billing_contact=False)
+
+    response = await send_reply(staff_client, f"/desk{ticket_path}")
+
+    assert get_error(response) == (409, "ticket_member_unavailable")
+
+
+async def test_only_billing_staff_read_ticket(
+    member_client, receptionist_client, bookkeeper_client, ticket_path
+):
+    photo_url = await add_ticket_photo(member_client, ticket_path)
+
+    for path in (f"/desk{ticket_path}", f"/desk{ticket_path}/messages", photo_url):
+        assert (await bookkeeper_client.get(path)).status_code == 200, path
+        assert (await receptionist_client.get(path)).status_code == 404, path
+
+
+@pytest.mark.parametrize(
+    ("action", "body"),
+    [
+        ("messages", {"text": "Hello"}),
+        ("read", {"lastSequence": 1}),
+        ("resolve", {"lastSequence": 1}),
+        ("reopen", None),
+    ],
+)
+async def test_receptionist_cannot_change_ticket(receptionist_client, ticket_path, action, body):
+    response = await receptionist_client.post(f"/desk{ticket_path}/{action}", json=body)
+
+    assert response.status_code == 404
+
+
+@pytest.mark.usefixtures("ticket_path")
+async def test_receptionist_list_omits_ticket(receptionist_client):
+    page = (await receptionist_client.get("/desk/tickets")).json()
+
+    assert (page["items"], page["openCount"]) == ([], 0)
+
+
+async def test_company_history_shows_ticket_only_to_billing_staff(
+    member, receptionist_client, bookkeeper_client, ticket_path
+):
+    await resolve_ticket(bookkeeper_client, ticket_path)
+    history_path = f"/desk/companies/{member.company_id}/audit-events"
+
+    assert "ticket_resolved" in (await bookkeeper_client.get(history_path)).text
+    assert await fetch_items(receptionist_client, history_path) == []
+
+
+async def test_only_billing_staff_are_notified(
+    factory, member_client, receptionist, bookkeeper, line_id, push_sender
+):
+    await create_push_token(factory, receptionist)
+    bookkeeper_token = await create_push_token(factory, bookkeeper)
+
+    await create_ticket(member_client, lineId=line_id)
+
+    assert [push.tokens for push in push_sender.pushes] == [[bookkeeper_token.token]]
