@@ -5,6 +5,7 @@ import { BOOKING_KEYS_BY_EVENT } from './bookings/queryKeys';
 import { COMMUNITY_KEYS_BY_EVENT } from './community/queryKeys';
 import { DASHBOARD_KEYS_BY_EVENT } from './dashboards/queryKeys';
 import { GUEST_KEYS_BY_EVENT } from './guests/queryKeys';
+import { HELP_KEYS_BY_EVENT } from './help/queryKeys';
 import { INBOX_KEYS_BY_EVENT } from './inbox/queryKeys';
 import { USAGE_KEYS_BY_EVENT } from './usage/queryKeys';
 
@@ -17,6 +18,7 @@ const KEY_TABLES = [
   COMMUNITY_KEYS_BY_EVENT,
   DASHBOARD_KEYS_BY_EVENT,
   GUEST_KEYS_BY_EVENT,
+  HELP_KEYS_BY_EVENT,
   INBOX_KEYS_BY_EVENT,
   USAGE_KEYS_BY_EVENT,
 ];

@@ -5,6 +5,7 @@ import { BILLING_MESSAGES } from './billing/errorMessages';
 import { BOOKING_MESSAGES } from './bookings/errorMessages';
 import { COMMUNITY_MESSAGES } from './community/errorMessages';
 import { GUEST_MESSAGES } from './guests/errorMessages';
+import { HELP_MESSAGES } from './help/errorMessages';
 import { INBOX_MESSAGES } from './inbox/errorMessages';
 import { USAGE_MESSAGES } from './usage/errorMessages';
 
@@ -41,6 +42,7 @@ const MESSAGES_BY_CODE = {
   ...ACCOUNT_MESSAGES,
   ...GUEST_MESSAGES,
   ...COMMUNITY_MESSAGES,
+  ...HELP_MESSAGES,
   ...INBOX_MESSAGES,
 };
 

@@ -88,6 +88,16 @@ export function formatRelativeDay(date, today) {
   );
 }
 
+export function formatTimeOrDay(instant, today) {
+  return getDatePart(instant) === today
+    ? formatTime(instant)
+    : formatRelativeDay(instant, today);
+}
+
+export function formatDayAndTime(instant, today) {
+  return `${formatRelativeDay(instant, today)}, ${formatTime(instant)}`;
+}
+
 /** Returns a phrase that completes a sentence: "today", "in 5 days" or "6 days ago". */
 export function formatDayDistance(date, today) {
   const dayCount = countDaysBetween(today, date);

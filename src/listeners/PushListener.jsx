@@ -4,8 +4,18 @@ import { useDeviceServices } from '../contexts/deviceServices';
 import { useDeepLinkStore } from '../stores/deepLinkStore';
 import { usePushRegistration } from './usePushRegistration';
 
-function isChatOpen({ name, params }, deepLink) {
-  return name === 'Chat' && deepLink === `chats/${params.memberId}`;
+// A thread on screen shows its new message itself, so the push is not displayed.
+const THREAD_LINKS_BY_ROUTE = {
+  Chat: ({ memberId }) => `chats/${memberId}`,
+  DeskTicket: ({ ticketId }) => `desk/tickets/${ticketId}`,
+  Ticket: ({ ticketId }) => `tickets/${ticketId}`,
+};
+
+function isThreadOpen({ name, params }, deepLink) {
+  return (
+    name in THREAD_LINKS_BY_ROUTE &&
+    THREAD_LINKS_BY_ROUTE[name](params) === deepLink
+  );
 }
 
 /** Registers this phone for pushes, and opens the item of a tapped one. */
@@ -20,7 +30,7 @@ export default function PushListener() {
         onTap: deepLink =>
           useDeepLinkStore.setState({ pendingPath: `/${deepLink}` }),
         shouldDisplay: deepLink =>
-          !isChatOpen(navigation.getCurrentRoute(), deepLink),
+          !isThreadOpen(navigation.getCurrentRoute(), deepLink),
       }),
     [navigation, push],
   );

@@ -1,5 +1,5 @@
 import { StackActions, getActionFromState } from '@react-navigation/native';
-import { MEMBER_ROUTES } from './routes';
+import { DESK_ROUTES, MEMBER_ROUTES } from './routes';
 
 const TAB_PATHS = {
   Home: 'home',
@@ -11,7 +11,7 @@ const TAB_PATHS = {
 };
 
 const STACK_PATHS = Object.fromEntries(
-  Object.entries(MEMBER_ROUTES)
+  Object.entries({ ...MEMBER_ROUTES, ...DESK_ROUTES })
     .filter(([, { path }]) => path)
     .map(([name, { path, alias }]) => [name, { path, alias }]),
 );

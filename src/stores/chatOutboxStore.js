@@ -11,14 +11,21 @@ export const useChatOutboxStore = create(
   }),
 );
 
-export function useDraft(partnerId) {
-  return useChatOutboxStore(state => state.draftsByPartnerId[partnerId] ?? '');
+/** A chat's `threadId` is the partner's id. Tickets keep their drafts here too. */
+export function useDraft(threadId) {
+  return useChatOutboxStore(state => state.draftsByPartnerId[threadId] ?? '');
 }
 
-export function setDraft(partnerId, text) {
+export function setDraft(threadId, text) {
   useChatOutboxStore.setState(({ draftsByPartnerId }) => ({
-    draftsByPartnerId: { ...draftsByPartnerId, [partnerId]: text },
+    draftsByPartnerId: { ...draftsByPartnerId, [threadId]: text },
   }));
+}
+
+/** Keeps whatever was typed while `sentText` was in flight. */
+export function removeSentText(threadId, sentText) {
+  const draft = useChatOutboxStore.getState().draftsByPartnerId[threadId];
+  if (draft) setDraft(threadId, draft.replace(sentText, '').trimStart());
 }
 
 export function addUnsentMessage(message) {

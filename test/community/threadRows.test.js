@@ -1,8 +1,8 @@
-import { buildThreadRows } from '../../src/lib/threadRows';
+import { buildChatRows } from '../../src/lib/threadRows';
 import { buildChatMessage, buildOwnMessage } from '../factories/community';
 
 function getRowValues(messages, field) {
-  return buildThreadRows(messages, {
+  return buildChatRows(messages, {
     partnerId: 'member-2',
     today: '2027-02-11',
   }).map(row => row[field]);

@@ -9,8 +9,8 @@ LINK_PAGE_PREFIX = "/open"
 class ChangeEvent(StrEnum):
     """A socket event that names what the app should refetch."""
 
-    AUDIT_EVENT = "audit-event:changed"
     ANNOUNCEMENT = "announcement:changed"
+    AUDIT_EVENT = "audit-event:changed"
     AVAILABILITY = "availability:changed"
     BOOKING = "booking:changed"
     CALL_INSTRUCTIONS = "call-instructions:changed"

@@ -6,5 +6,5 @@ export const COMMUNITY_MESSAGES = {
   recipient_unavailable: "This member can't receive your messages.",
   message_deleted: 'This message was deleted too long ago to be reported.',
   too_many_messages:
-    'You can send 60 messages a minute. Wait a moment, then tap Retry.',
+    'You can send 60 messages a minute. Wait a moment, then try again.',
 };

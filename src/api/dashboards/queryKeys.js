@@ -8,6 +8,7 @@ export const DESK_SUMMARY_KEY = ['desk-summary'];
 export const DESK_TODOS_KEY = ['desk-todos'];
 
 export const DASHBOARD_KEYS_BY_EVENT = {
+  'announcement:changed': [HOME_KEY],
   'booking:changed': [
     HOME_KEY,
     DESK_MONTH_KEY,
@@ -35,5 +36,6 @@ export const DASHBOARD_KEYS_BY_EVENT = {
   'profile:changed': [HOME_KEY],
   'report:changed': [DESK_TODOS_KEY],
   'room:changed': [HOME_KEY, DESK_MONTH_KEY, DESK_SUMMARY_KEY, DESK_AGENDA_KEY],
+  'ticket:changed': [HOME_KEY, DESK_TODOS_KEY],
   'usage:changed': [HOME_KEY],
 };

@@ -4,6 +4,7 @@ import { BILLING_SENTENCES } from './sentences/billing';
 import { BOOKING_SENTENCES } from './sentences/bookings';
 import { COMMUNITY_SENTENCES } from './sentences/community';
 import { GUEST_SENTENCES } from './sentences/guests';
+import { HELP_SENTENCES } from './sentences/help';
 import { INBOX_SENTENCES } from './sentences/inbox';
 import { USAGE_SENTENCES } from './sentences/usage';
 
@@ -25,6 +26,7 @@ export const SENTENCES_BY_ACTION = {
   ...BOOKING_SENTENCES,
   ...COMMUNITY_SENTENCES,
   ...GUEST_SENTENCES,
+  ...HELP_SENTENCES,
   ...INBOX_SENTENCES,
   ...USAGE_SENTENCES,
 };

@@ -1,4 +1,5 @@
-import { createStyleHook } from '../../theme';
+import { ActivityIndicator } from 'react-native';
+import { createStyleHook, useTheme } from '../../theme';
 import { radii, sizes } from '../../theme/metrics';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -9,17 +10,26 @@ export default function IconButton({
   label,
   color = 'text',
   raised = false,
+  loading = false,
+  disabled,
   style,
   ...props
 }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
+      aria-busy={loading}
+      disabled={disabled || loading}
       style={[styles.button, raised && styles.raised, style]}
       {...props}
     >
-      <Icon icon={icon} color={color} />
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon icon={icon} color={color} />
+      )}
     </Touchable>
   );
 }

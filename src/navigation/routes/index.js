@@ -5,6 +5,7 @@ import { BOOKING_ROUTES, DESK_BOOKING_ROUTES } from './bookings';
 import { COMMUNITY_ROUTES, DESK_COMMUNITY_ROUTES } from './community';
 import { DESK_DASHBOARD_ROUTES } from './dashboards';
 import { DESK_GUEST_ROUTES, GUEST_ROUTES } from './guests';
+import { DESK_HELP_ROUTES, HELP_ROUTES } from './help';
 import { DESK_INBOX_ROUTES, INBOX_ROUTES } from './inbox';
 import { DESK_USAGE_ROUTES, USAGE_ROUTES } from './usage';
 
@@ -15,6 +16,7 @@ export const MEMBER_ROUTES = {
   ...BOOKING_ROUTES,
   ...COMMUNITY_ROUTES,
   ...GUEST_ROUTES,
+  ...HELP_ROUTES,
   ...INBOX_ROUTES,
   ...USAGE_ROUTES,
 };
@@ -28,6 +30,7 @@ export const DESK_ROUTES = {
   ...DESK_COMMUNITY_ROUTES,
   ...DESK_DASHBOARD_ROUTES,
   ...DESK_GUEST_ROUTES,
+  ...DESK_HELP_ROUTES,
   ...DESK_INBOX_ROUTES,
   ...DESK_USAGE_ROUTES,
 };

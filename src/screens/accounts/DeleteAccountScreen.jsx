@@ -23,7 +23,7 @@ function listConsequences({ planId, isBillingContact, email }) {
       icon: Eraser,
       title: 'Your data is erased',
       subtitle:
-        'Profile, e-mail address, photos, phone messages, mail notices, booking titles, guests and chats.',
+        'Profile, e-mail address, photos, phone messages, mail notices, booking titles, guests, chats and help requests.',
     },
     {
       icon: CalendarX,

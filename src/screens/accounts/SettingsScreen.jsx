@@ -2,6 +2,7 @@ import { useIsMutating } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -11,6 +12,7 @@ import { useCurrentMember } from '../../api/dashboards/home';
 import CenterContactCard from '../../components/accounts/profile/CenterContactCard';
 import ProfileCard from '../../components/accounts/profile/ProfileCard';
 import SignOutEverywhereRow from '../../components/auth/SignOutEverywhereRow';
+import HelpRow from '../../components/help/HelpRow';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import PushPermissionBanner from '../../components/notifications/PushPermissionBanner';
@@ -62,6 +64,14 @@ export default function SettingsScreen({ navigation }) {
           />
         </RowGroup>
         <SectionLabel title="Your center" />
+        <RowGroup>
+          <HelpRow />
+          <ListRow
+            icon={Megaphone}
+            title="Announcements"
+            onPress={() => navigation.navigate('Announcements')}
+          />
+        </RowGroup>
         <CenterContactCard />
         <SectionLabel title="Account" />
         <RowGroup>

@@ -1,22 +1,16 @@
-import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThread } from '../../api/community/chat';
 import { usePublicProfile } from '../../api/community/directory';
+import ChatComposer from '../../components/community/chat/ChatComposer';
 import ChatHeader from '../../components/community/chat/ChatHeader';
-import Composer from '../../components/community/chat/Composer';
-import MessageList from '../../components/community/chat/MessageList';
+import ChatMessageList from '../../components/community/chat/ChatMessageList';
 import MessagingGuard from '../../components/community/MessagingGuard';
 import QueryFallback from '../../components/layout/QueryFallback';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
-import { createStyleHook } from '../../theme';
-import { sizes, spacing } from '../../theme/metrics';
+import ThreadLayout from '../../components/threads/ThreadLayout';
 
 export default function ChatScreen({ route }) {
   const { memberId } = route.params;
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const partnerQuery = usePublicProfile(memberId);
   const threadQuery = useThread(memberId);
   const partner = partnerQuery.data;
@@ -26,25 +20,15 @@ export default function ChatScreen({ route }) {
     <Screen key={memberId}>
       {partner && <ChatHeader partner={partner} />}
       {partner && threadQuery.data ? (
-        <KeyboardAvoidingView
-          behavior="padding"
-          automaticOffset
-          // The keyboard covers the home indicator, so the footer's inset goes behind it.
-          keyboardVerticalOffset={-insets.bottom}
-          style={styles.content}
-        >
-          <MessageList partner={partner} threadQuery={threadQuery} />
-          <View
-            style={[
-              styles.footer,
-              { paddingBottom: insets.bottom + spacing.md },
-            ]}
-          >
+        <ThreadLayout
+          footer={
             <MessagingGuard member={partner}>
-              <Composer partnerId={partner.id} />
+              <ChatComposer partnerId={partner.id} />
             </MessagingGuard>
-          </View>
-        </KeyboardAvoidingView>
+          }
+        >
+          <ChatMessageList partner={partner} threadQuery={threadQuery} />
+        </ThreadLayout>
       ) : (
         <ScrollContent>
           <QueryFallback query={partner ? threadQuery : partnerQuery} />
@@ -53,15 +37,3 @@ export default function ChatScreen({ route }) {
     </Screen>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  content: { flex: 1 },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: sizes.border,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-}));

@@ -7,6 +7,8 @@ import { usePushPermission } from '../../api/notifications/pushTokens';
 import BalanceCard from '../../components/dashboards/BalanceCard';
 import NextBookingCard from '../../components/dashboards/NextBookingCard';
 import UnreadCard from '../../components/dashboards/UnreadCard';
+import HelpRow from '../../components/help/HelpRow';
+import HomeAnnouncements from '../../components/help/HomeAnnouncements';
 import QueryContent from '../../components/layout/QueryContent';
 import TabScreen from '../../components/layout/TabScreen';
 import PushPromptCard from '../../components/notifications/PushPromptCard';
@@ -49,6 +51,7 @@ export default function HomeScreen({ navigation }) {
       <QueryContent query={homeQuery}>
         {home => (
           <>
+            <HomeAnnouncements announcements={home.announcements} />
             <BalanceCard home={home} />
             {permission === 'requestable' && member.notificationsEnabled && (
               <PushPromptCard onAccept={requestPermission} />
@@ -70,7 +73,10 @@ export default function HomeScreen({ navigation }) {
                 segment="mail"
               />
             </CellRow>
-            <GuestsCard expectedCount={home.expectedGuestCount} />
+            <RowGroup>
+              <GuestsRow expectedCount={home.expectedGuestCount} />
+              <HelpRow />
+            </RowGroup>
             <SectionLabel
               title={`${formatMonthName(home.month)} services`}
               actionTitle="See all"
@@ -87,20 +93,18 @@ export default function HomeScreen({ navigation }) {
   );
 }
 
-function GuestsCard({ expectedCount }) {
+function GuestsRow({ expectedCount }) {
   const navigation = useNavigation();
   return (
-    <RowGroup>
-      <ListRow
-        icon={Ticket}
-        title="Your guests"
-        subtitle={
-          expectedCount > 0
-            ? `${expectedCount} expected`
-            : "Tell reception who's coming"
-        }
-        onPress={() => navigation.navigate('Guests')}
-      />
-    </RowGroup>
+    <ListRow
+      icon={Ticket}
+      title="Your guests"
+      subtitle={
+        expectedCount > 0
+          ? `${expectedCount} expected`
+          : "Tell reception who's coming"
+      }
+      onPress={() => navigation.navigate('Guests')}
+    />
   );
 }

@@ -1,21 +1,19 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useCenter, useCurrentMember } from '../../api/dashboards/home';
+import { useCurrentMember } from '../../api/dashboards/home';
 import { useAnnounceGuest, useGuestPreview } from '../../api/guests/guests';
-import ArrivalTimeField from '../../components/guests/ArrivalTimeField';
 import FormScreen from '../../components/layout/FormScreen';
 import Callout from '../../components/ui/Callout';
 import DateField from '../../components/ui/DateField';
 import TextField from '../../components/ui/TextField';
+import TimeField from '../../components/ui/TimeField';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useToday } from '../../hooks/useCenterTime';
+import { useNextFullHour, useToday } from '../../hooks/useCenterTime';
 import { useOveragePrice } from '../../hooks/useOveragePrice';
-import { getWallClockTime, shiftDate } from '../../lib/dates';
+import { shiftDate } from '../../lib/dates';
 import { buildRequiredText } from '../../lib/validation';
-import { useNow } from '../../stores/clockStore';
 
 const MAX_DAYS_AHEAD = 365;
-const MS_PER_HOUR = 3_600_000;
 
 // The time of day has the API field's name, so that the server's errors show beside it.
 const schema = z.object({
@@ -24,20 +22,14 @@ const schema = z.object({
   expectedAt: z.string(),
 });
 
-function useNextFullHour() {
-  const { utcOffsetMinutes } = useCenter();
-  const time = getWallClockTime(useNow() + MS_PER_HOUR, utcOffsetMinutes);
-  const [date, hour] = time.split(/[T:]/);
-  return { date, expectedAt: `${hour}:00` };
-}
-
 export default function AnnounceGuestScreen() {
   const today = useToday();
+  const nextHour = useNextFullHour();
   const { notificationsEnabled } = useCurrentMember();
   const announceGuest = useAnnounceGuest();
   const form = useApiForm({
     schema,
-    defaultValues: { name: '', ...useNextFullHour() },
+    defaultValues: { name: '', date: nextHour.date, expectedAt: nextHour.time },
     onSubmit: saveGuest,
   });
   const previewQuery = useGuestPreview(
@@ -69,7 +61,7 @@ export default function AnnounceGuestScreen() {
         minDate={today}
         maxDate={shiftDate(today, MAX_DAYS_AHEAD)}
       />
-      <ArrivalTimeField name="expectedAt" />
+      <TimeField name="expectedAt" label="Time" />
       <Callout
         tone="info"
         title={

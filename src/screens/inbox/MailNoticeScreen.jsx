@@ -8,11 +8,11 @@ import MailDetailsCard from '../../components/inbox/mail/MailDetailsCard';
 import MailRequestNote from '../../components/inbox/mail/MailRequestNote';
 import MailRequestOptions from '../../components/inbox/mail/MailRequestOptions';
 import ScanPageGrid from '../../components/inbox/mail/ScanPageGrid';
-import { useMarkReadOnOpen } from '../../components/inbox/useMarkReadOnOpen';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import MutationButton from '../../components/ui/MutationButton';
 import SectionLabel from '../../components/ui/SectionLabel';
+import { useMarkReadOnOpen } from '../../hooks/useMarkReadOnOpen';
 
 export default function MailNoticeScreen({ navigation, route }) {
   const { noticeId } = route.params;

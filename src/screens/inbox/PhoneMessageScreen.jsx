@@ -9,7 +9,6 @@ import {
 import DialButton from '../../components/inbox/phoneMessages/DialButton';
 import PhoneMessageCard from '../../components/inbox/phoneMessages/PhoneMessageCard';
 import ReplyNote from '../../components/inbox/phoneMessages/ReplyNote';
-import { useMarkReadOnOpen } from '../../components/inbox/useMarkReadOnOpen';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
@@ -17,6 +16,7 @@ import CellRow from '../../components/ui/CellRow';
 import Footnote from '../../components/ui/Footnote';
 import IconHeading from '../../components/ui/IconHeading';
 import SectionLabel from '../../components/ui/SectionLabel';
+import { useMarkReadOnOpen } from '../../hooks/useMarkReadOnOpen';
 import { hasOpenReply } from '../../lib/phoneMessages';
 import { buildDialUrl } from '../../lib/phoneNumbers';
 

@@ -11,8 +11,8 @@ import {
   mockResponse,
 } from '../../support/mockApi';
 import {
+  buildMemberHome,
   emitNativeEvent,
-  findGreeting,
   renderApp,
   setUpSignedInPhone,
 } from '../../support/renderApp';
@@ -30,9 +30,11 @@ const CODES_WITH_GENERIC_MESSAGE = [
 ];
 // The request with which the screen of each link loads its content.
 const ROUTES_BY_DEEP_LINK = {
+  announcements: 'GET /announcements',
   bookings: 'GET /bookings',
   'chats/{id}': 'GET /conversations/{id}/messages',
   'credit-notes/{id}': 'GET /credit-notes/{id}',
+  'desk/tickets/{id}': 'GET /desk/tickets/{id}',
   guests: 'GET /guests',
   'inbox/mail': 'GET /mail-notices',
   'invoices/{id}': 'GET /invoices/{id}',
@@ -40,6 +42,7 @@ const ROUTES_BY_DEEP_LINK = {
   'money-movements/{id}': 'GET /money-movements/{id}',
   'payments/{id}': 'GET /payments/{id}',
   'phone-messages/{id}': 'GET /phone-messages/{id}',
+  'tickets/{id}': 'GET /tickets/{id}',
 };
 
 it('has a message for every error code', () => {
@@ -64,7 +67,10 @@ it.each(ChangeEvent.enum)('refetches a query on %s', eventName => {
 
 it.each(DeepLink.enum)('opens the screen of the link %s', async deepLink => {
   mockPendingResponse('GET /*');
-  const deviceServices = await setUpSignedInPhone();
+  const role = deepLink.startsWith('desk/') ? 'staff' : 'member';
+  const deviceServices = await setUpSignedInPhone(
+    buildMemberHome('Ana', { role }),
+  );
   mockResponse('GET /members/{memberId}', buildPublicProfile());
   mockError(
     ROUTES_BY_DEEP_LINK[deepLink].replace('{id}', 'record-7'),
@@ -72,7 +78,7 @@ it.each(DeepLink.enum)('opens the screen of the link %s', async deepLink => {
     'server_error',
   );
   renderApp(deviceServices);
-  await findGreeting('Ana');
+  await screen.findByRole('tab', { name: 'Home' });
 
   await emitNativeEvent(Linking, 'url', {
     url: `portico://${deepLink.replace('{id}', 'record-7')}`,

@@ -9,8 +9,10 @@ router = create_desk_router("/announcements", permission=None)
 
 
 @router.get("")
-async def list_desk_announcements(db: Database, cursor: Cursor = None) -> DeskAnnouncementPage:
-    return await announcements.list_desk_announcements(db, cursor=cursor)
+async def list_desk_announcements(
+    db: Database, actor: CurrentActor, cursor: Cursor = None
+) -> DeskAnnouncementPage:
+    return await announcements.list_desk_announcements(db, actor=actor, cursor=cursor)
 
 
 @router.post("", status_code=201)

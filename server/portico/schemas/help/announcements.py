@@ -30,6 +30,7 @@ class AnnouncementPage(Page[AnnouncementResponse]):
 
 class DeskAnnouncement(AnnouncementResponse):
     author_name: str
+    has_ended: bool
 
 
 class DeskAnnouncementPage(Page[DeskAnnouncement]):

@@ -91,9 +91,12 @@ async def withdraw_ended_announcements(runtime: Runtime) -> None:
             await outbox.withdraw_notifications(db, source_id=announcement_id)
 
 
-async def list_desk_announcements(db: AsyncSession, *, cursor: str | None) -> DeskAnnouncementPage:
+async def list_desk_announcements(
+    db: AsyncSession, *, actor: Actor, cursor: str | None
+) -> DeskAnnouncementPage:
     """List the latest end first, so current announcements precede past ones."""
-    statement = select(Announcement.__table__, Member.name.label("author_name")).join_from(
+    has_ended = (~match_current(actor)).label("has_ended")
+    statement = select(Announcement.__table__, Member.name.label("author_name"), has_ended).join_from(
         Announcement, Member
     )
     sort_key = (Announcement.ends_at, Announcement.id)

@@ -8,9 +8,9 @@ import Screen from '../../layout/Screen';
 import Column from '../../ui/Column';
 import EmptyState from '../../ui/EmptyState';
 import IconButton from '../../ui/IconButton';
+import PhotoViewer from '../../ui/PhotoViewer';
 import Row from '../../ui/Row';
 import ShareFileButton from '../../ui/ShareFileButton';
-import PhotoViewer from './PhotoViewer';
 
 /** A screen with the scan page at `pageIndex`, or without an index, the notice's photo. */
 export default function MailPhotoPager({ notice, pageIndex }) {

@@ -1,9 +1,9 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from '../../../theme';
-import Column from '../../ui/Column';
-import EmptyState from '../../ui/EmptyState';
+import { useTheme } from '../../theme';
+import Column from './Column';
+import EmptyState from './EmptyState';
 import ZoomablePhoto from './ZoomablePhoto';
 
 /** One photo at full size, with its loading and error states. */

@@ -2,27 +2,27 @@ import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSendMessage } from '../../../api/community/chatOutbox';
 import { showErrorToast } from '../../../hooks/toasts';
-import { formatRelativeDay, formatTime } from '../../../lib/dates';
+import { formatTime } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import { removeUnsentMessage } from '../../../stores/chatOutboxStore';
 import { useIsSocketConnected } from '../../../stores/socketStore';
-import { sizes, spacing } from '../../../theme/metrics';
+import { sizes } from '../../../theme/metrics';
+import MessageBubble from '../../threads/MessageBubble';
+import MessageRow from '../../threads/MessageRow';
 import Button from '../../ui/Button';
 import Caption from '../../ui/Caption';
-import Column from '../../ui/Column';
 import Icon from '../../ui/Icon';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
-import MessageBubble from './MessageBubble';
 
 const READ_MARK = { label: 'Read', icon: CheckCheck, color: 'primary' };
 const SENT_MARK = { label: 'Sent', icon: Check, color: 'textMuted' };
 
-/** Takes the fields of a row from buildThreadRows. */
-export default memo(function MessageRow({
+/** Takes the fields of a row from buildChatRows. */
+export default memo(function ChatMessageRow({
   message,
   isOwn,
   separatorDate,
@@ -37,26 +37,12 @@ export default memo(function MessageRow({
   }
 
   return (
-    <Column
-      gap="label"
-      align={isOwn ? 'flex-end' : 'flex-start'}
-      style={styles.row}
-    >
-      {separatorDate && (
-        <Text
-          role="heading"
-          variant="caption"
-          color="textMuted"
-          style={styles.separator}
-        >
-          {formatRelativeDay(separatorDate, today)}
-        </Text>
-      )}
+    <MessageRow isOwn={isOwn} separatorDate={separatorDate} today={today}>
       <MessageBubble message={message} isOwn={isOwn} onPress={selectMessage} />
       {isGroupEnd && (
         <MessageStatus message={message} hasReadMark={hasReadMark} />
       )}
-    </Column>
+    </MessageRow>
   );
 });
 
@@ -109,8 +95,3 @@ function FailedSendActions({ message }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingBottom: spacing.label },
-  separator: { alignSelf: 'center', marginVertical: spacing.label },
-});

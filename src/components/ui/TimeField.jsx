@@ -1,13 +1,13 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useController } from 'react-hook-form';
+import { useFormField } from '../../hooks/useFormField';
 import { createStyleHook } from '../../theme';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import BottomSheet from '../ui/BottomSheet';
-import Card from '../ui/Card';
-import PickerField from '../ui/PickerField';
-import SectionLabel from '../ui/SectionLabel';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import BottomSheet from './BottomSheet';
+import Card from './Card';
+import PickerField from './PickerField';
+import SectionLabel from './SectionLabel';
+import Text from './Text';
+import Touchable from './Touchable';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) =>
   String(hour).padStart(2, '0'),
@@ -15,18 +15,18 @@ const HOURS = Array.from({ length: 24 }, (_, hour) =>
 const MINUTES = ['00', '15', '30', '45'];
 
 /** A form's time of day, as `HH:mm`. Choosing the minutes closes the sheet. */
-export default function ArrivalTimeField({ name }) {
-  const { field, fieldState } = useController({ name });
+export default function TimeField({ name, label }) {
+  const { field, fieldState } = useFormField(name, label);
   const [hour, minute] = field.value.split(':');
   return (
     <PickerField
-      label="Time"
+      label={label}
       title={field.value}
       icon={Clock}
       error={fieldState.error}
     >
       {sheet => (
-        <BottomSheet title="Arrival time" {...sheet}>
+        <BottomSheet title={label} {...sheet}>
           <OptionGrid
             title="Hour"
             options={HOURS}

@@ -1,14 +1,21 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { createStyleHook } from '../../../theme';
-import { radii, sizes, spacing } from '../../../theme/metrics';
-import Icon from '../../ui/Icon';
-import Row from '../../ui/Row';
-import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
 
 export const DELETED_MESSAGE_LABEL = 'Message deleted';
 
-export default function MessageBubble({ message, isOwn, onPress }) {
+/** A screen reader says `senderLabel` before the text. Without `onPress`, the text can be selected. */
+export default function MessageBubble({
+  message,
+  isOwn,
+  senderLabel = isOwn && 'You',
+  onPress,
+}) {
   const styles = useStyles();
   if (message.text === null) {
     const placeholder = (
@@ -24,17 +31,26 @@ export default function MessageBubble({ message, isOwn, onPress }) {
       </Touchable>
     );
   }
+  const Container = onPress ? Touchable : View;
+  const pressProps = onPress && {
+    disabled: Boolean(message.sendStatus),
+    disabledStyle: null,
+    onPress,
+    onLongPress: onPress,
+  };
   return (
-    <Touchable
-      aria-label={isOwn ? `You: ${message.text}` : message.text}
-      disabled={Boolean(message.sendStatus)}
-      disabledStyle={null}
-      onPress={onPress}
-      onLongPress={onPress}
+    <Container
+      accessible
+      aria-label={
+        senderLabel ? `${senderLabel}: ${message.text}` : message.text
+      }
       style={[styles.bubble, isOwn ? styles.own : styles.received]}
+      {...pressProps}
     >
-      <Text color={isOwn ? 'onPrimary' : 'text'}>{message.text}</Text>
-    </Touchable>
+      <Text color={isOwn ? 'onPrimary' : 'text'} selectable={!onPress}>
+        {message.text}
+      </Text>
+    </Container>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useIsOnline } from '../../stores/connectivityStore';
+import { useIsOnline } from '../stores/connectivityStore';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Calls `markRead` with the id of an unread item, as soon as it is visible and the app is online. */
 export function useMarkReadOnOpen(item, markRead) {

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Photo from '../../ui/Photo';
+import Photo from './Photo';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;

@@ -1,0 +1,95 @@
+import { getErrorMessage } from '../../api/errorMessages';
+import {
+  useMarkTicketRead,
+  useTicket,
+  useTicketMessages,
+} from '../../api/help/tickets';
+import { useToday } from '../../hooks/useCenterTime';
+import { useMarkReadOnOpen } from '../../hooks/useMarkReadOnOpen';
+import { useScreenTitle } from '../../hooks/useScreenTitle';
+import { buildThreadRows } from '../../lib/threadRows';
+import HeaderAction from '../layout/HeaderAction';
+import QueryFallback from '../layout/QueryFallback';
+import Screen from '../layout/Screen';
+import ScrollContent from '../layout/ScrollContent';
+import MessageList from '../threads/MessageList';
+import ThreadLayout from '../threads/ThreadLayout';
+import Badge from '../ui/Badge';
+import Footnote from '../ui/Footnote';
+import DeskTicketActions from './DeskTicketActions';
+import TicketComposer from './TicketComposer';
+import TicketDetails from './TicketDetails';
+import TicketMessageRow from './TicketMessageRow';
+
+const STATUS_BADGES = {
+  open: { label: 'Open', tone: 'info' },
+  resolved: { label: 'Resolved', tone: 'success' },
+};
+
+/** The screen of one ticket, as `side` sees it. */
+export default function TicketThread({ side, ticketId }) {
+  const ticketQuery = useTicket(side, ticketId);
+  const messagesQuery = useTicketMessages(side, ticketId);
+  const ticket = ticketQuery.data;
+  useScreenTitle(ticket?.charge && 'Question about a charge');
+
+  return (
+    <Screen>
+      {ticket && messagesQuery.data ? (
+        <LoadedThread
+          side={side}
+          ticket={ticket}
+          messagesQuery={messagesQuery}
+        />
+      ) : (
+        <ScrollContent>
+          <QueryFallback query={ticket ? messagesQuery : ticketQuery} />
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
+
+function LoadedThread({ side, ticket, messagesQuery }) {
+  const today = useToday();
+  const messages = [...messagesQuery.data.items].reverse();
+  const lastSequence = messages.at(-1).sequence;
+  const rows = buildThreadRows(messages, {
+    isOwnMessage: message => message.side === side,
+    today,
+  });
+  const markRead = useMarkTicketRead(side, ticket.id);
+  useMarkReadOnOpen({ id: lastSequence, read: ticket.read }, markRead.mutate);
+
+  const footer = (
+    <>
+      {side === 'desk' && ticket.status === 'open' && (
+        <DeskTicketActions ticket={ticket} lastSequence={lastSequence} />
+      )}
+      {ticket.canMemberRead ? (
+        <TicketComposer side={side} ticket={ticket} />
+      ) : (
+        <Footnote>
+          {getErrorMessage({ code: 'ticket_member_unavailable' })}
+        </Footnote>
+      )}
+    </>
+  );
+
+  return (
+    <ThreadLayout footer={footer}>
+      <HeaderAction>
+        <Badge {...STATUS_BADGES[ticket.status]} />
+      </HeaderAction>
+      <MessageList
+        query={messagesQuery}
+        rows={rows}
+        getRowKey={row => row.message.id}
+        renderRow={row => (
+          <TicketMessageRow row={row} charge={ticket.charge} today={today} />
+        )}
+        header={<TicketDetails side={side} ticket={ticket} />}
+      />
+    </ThreadLayout>
+  );
+}

@@ -1,0 +1,79 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { TextInput } from 'react-native';
+import { MAX_LONG_TEXT_LENGTH } from '../../lib/validation';
+import { setDraft, useDraft } from '../../stores/chatOutboxStore';
+import { createStyleHook, useTheme } from '../../theme';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { typography } from '../../theme/typography';
+import Callout from '../ui/Callout';
+import IconButton from '../ui/IconButton';
+import Row from '../ui/Row';
+
+/** Edits the stored draft of `threadId`. `onSend` gets the trimmed text, and clears the draft itself. */
+export default function Composer({
+  threadId,
+  placeholder = 'Message',
+  disabled = false,
+  leading,
+  sendButtonProps,
+  onSend,
+}) {
+  const styles = useStyles();
+  const { colors, colorScheme } = useTheme();
+  const draft = useDraft(threadId);
+  const text = draft.trim();
+  const isTooLong = text.length > MAX_LONG_TEXT_LENGTH;
+
+  return (
+    <>
+      {isTooLong && (
+        <Callout
+          tone="error"
+          message={`A message can have up to ${MAX_LONG_TEXT_LENGTH} characters.`}
+        />
+      )}
+      <Row align="flex-end">
+        {leading}
+        <TextInput
+          aria-label="Message"
+          placeholder={placeholder}
+          multiline
+          numberOfLines={draft === '' ? 1 : undefined}
+          editable={!disabled}
+          value={draft}
+          onChangeText={value => setDraft(threadId, value)}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          keyboardAppearance={colorScheme}
+          style={styles.input}
+        />
+        <IconButton
+          icon={ArrowUp}
+          label="Send"
+          color="onPrimary"
+          disabled={disabled || text === '' || isTooLong}
+          onPress={() => onSend(text)}
+          style={styles.sendButton}
+          {...sendButtonProps}
+        />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  input: {
+    ...typography.input,
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: sizes.multilineInput,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surfaceMuted,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  sendButton: { backgroundColor: colors.primary },
+}));
