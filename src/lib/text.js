@@ -22,3 +22,11 @@ export function getInitials(name) {
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Counts code points, so that it never splits a surrogate pair. */
+export function truncateText(text, maxLength) {
+  const characters = Array.from(text);
+  return characters.length > maxLength
+    ? `${characters.slice(0, maxLength).join('')}…`
+    : text;
+}

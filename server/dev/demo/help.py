@@ -2,7 +2,11 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import select
+
 from dev.demo.context import COLLEAGUE_EMAIL, MAIN_MEMBER_EMAIL, STAFF_EMAIL, DemoContext
+from portico.models.invoice import Invoice
+from portico.models.invoice_line import InvoiceLine, LineKind
 from portico.schemas.help.announcements import AnnouncementRequest
 from portico.schemas.help.tickets import (
     TicketMarkRequest,
@@ -46,6 +50,10 @@ OPEN_THREADS = (
     ),
     ((25, "maya@fieldnote.example", "The printer on the second floor is jammed again."),),
 )
+CHARGE_THREAD = (
+    (1_300, MAIN_MEMBER_EMAIL, "This is more than I expected. Could you check it against your records?"),
+    (1_240, STAFF_EMAIL, "Of course. I'll go through the log and get back to you."),
+)
 
 
 async def seed_help(context: DemoContext) -> None:
@@ -58,6 +66,17 @@ async def seed_help(context: DemoContext) -> None:
     await resolve_ticket(context, await create_ticket(context, RESOLVED_THREAD))
     for thread in OPEN_THREADS:
         await create_ticket(context, thread)
+    await create_ticket(context, CHARGE_THREAD, await get_last_overage_line_id(context))
+
+
+async def get_last_overage_line_id(context: DemoContext) -> UUID:
+    statement = (
+        select(InvoiceLine.id)
+        .join(Invoice)
+        .where(Invoice.company_id == context.main_member.company_id, InvoiceLine.kind == LineKind.OVERAGE)
+        .order_by(Invoice.sequence.desc(), InvoiceLine.line_index)
+    )
+    return (await context.db.scalars(statement.limit(1))).one()
 
 
 def build_sender(context: DemoContext, age_minutes: int, email: str) -> Actor:

@@ -1,6 +1,7 @@
 import pytest
 
 from portico.models.invoice_line import InvoiceLine
+from tests.support.companies import send_json
 from tests.support.help import TICKET_TEXT, add_ticket_photo, create_ticket, resolve_ticket, send_reply
 from tests.support.push import create_push_token
 from tests.support.responses import fetch_items, get_error
@@ -119,3 +120,37 @@ async def test_only_billing_staff_are_notified(
     await create_ticket(member_client, lineId=line_id)
 
     assert [push.tokens for push in push_sender.pushes] == [[bookkeeper_token.token]]
+
+
+@pytest.mark.usefixtures("ticket_path")
+async def test_ticket_is_todo_only_for_billing_staff(receptionist_client, bookkeeper_client, invoice):
+    [todo] = await fetch_items(bookkeeper_client, "/desk/todos")
+
+    assert (todo["kind"], todo["subject"]) == ("unread_ticket", invoice.number)
+    assert (await receptionist_client.get("/desk/todos")).json()["todoCount"] == 0
+
+
+def issue_credit_note(staff_client, invoice, line_id):
+    body = {"subtotal": "20.00", "reason": "Broken screen", "lineId": line_id}
+    return send_json(staff_client, "POST", f"/desk/invoices/{invoice.id}/credit-notes", body)
+
+
+@pytest.mark.parametrize("names_line", [True, False])
+async def test_credit_note_shows_in_thread(
+    member_client, staff_client, invoice, line_id, ticket_path, names_line
+):
+    await issue_credit_note(staff_client, invoice, line_id if names_line else None)
+
+    [message, _question] = await fetch_items(member_client, f"{ticket_path}/messages")
+    assert (message["side"], message["creditNote"]["total"]) == ("desk", "23.20")
+
+
+async def test_credit_note_for_another_line_stays_out_of_thread(
+    member_client, staff_client, invoice, ticket_path
+):
+    lines = (await member_client.get(f"/invoices/{invoice.id}")).json()["lines"]
+    other_line_id = next(line["id"] for line in lines if line["kind"] == "typed")
+
+    await issue_credit_note(staff_client, invoice, other_line_id)
+
+    assert len(await fetch_items(member_client, f"{ticket_path}/messages")) == 1

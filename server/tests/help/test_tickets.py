@@ -97,6 +97,12 @@ async def test_reply_reopens_ticket(member_client, staff_client, ticket_path, pr
     assert response.json()["status"] == "open"
 
 
+async def test_resolved_ticket_is_no_todo(staff_client, ticket_path):
+    await resolve_ticket(staff_client, ticket_path)
+
+    assert await fetch_items(staff_client, "/desk/todos") == []
+
+
 async def test_unseen_message_prevents_resolving(member_client, staff_client, ticket_path):
     await send_reply(member_client, ticket_path, "The scanner too.")
 

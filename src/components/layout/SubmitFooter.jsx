@@ -1,3 +1,4 @@
+import { truncateText } from '../../lib/text';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 import ErrorCallout from '../ui/ErrorCallout';
@@ -26,7 +27,9 @@ export default function SubmitFooter({
           tone="warning"
           title="Someone else just changed this"
           message={[
-            ...error.changes.map(shortenChange),
+            ...error.changes.map(change =>
+              truncateText(change, MAX_CHANGE_LENGTH),
+            ),
             'What you typed is kept. Check it, then save again.',
           ].join('\n')}
         />
@@ -61,10 +64,4 @@ function PriceLine({ query, describe }) {
       <Text variant="rowTitle">{value}</Text>
     </Row>
   );
-}
-
-function shortenChange(text) {
-  return text.length > MAX_CHANGE_LENGTH
-    ? `${text.slice(0, MAX_CHANGE_LENGTH)}…`
-    : text;
 }

@@ -1,12 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook } from '../../theme';
-import { sizes, spacing } from '../../theme/metrics';
+import Footer from '../layout/Footer';
 
 /** Shrinks `children`, a MessageList, so that its end and `footer` stay above the keyboard. */
 export default function ThreadLayout({ footer, children }) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -17,23 +15,9 @@ export default function ThreadLayout({ footer, children }) {
       style={styles.content}
     >
       {children}
-      <View
-        style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
-      >
-        {footer}
-      </View>
+      <Footer>{footer}</Footer>
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  content: { flex: 1 },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: sizes.border,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({ content: { flex: 1 } });

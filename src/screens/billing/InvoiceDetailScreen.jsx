@@ -25,6 +25,10 @@ export default function InvoiceDetailScreen({ navigation, route }) {
   const isOpen = Boolean(invoice) && isInvoiceOpen(invoice);
   useScreenTitle(invoice?.number);
 
+  function questionLine(lineId) {
+    navigation.navigate('QuestionCharge', { invoiceId, lineId });
+  }
+
   function getPaymentAction(payment) {
     return (
       payment.status === 'succeeded' &&
@@ -75,6 +79,7 @@ export default function InvoiceDetailScreen({ navigation, route }) {
             <SectionLabel title="Charges" />
             <InvoiceChargesCard
               invoice={invoice}
+              onQuestionLine={invoice.status !== 'void' && questionLine}
               onOpenUsage={params =>
                 navigation.navigate('UsageEntries', params)
               }

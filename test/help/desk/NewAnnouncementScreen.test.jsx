@@ -1,19 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import NewAnnouncementScreen from '../../../src/screens/help/desk/NewAnnouncementScreen';
 import { buildAnnouncement } from '../../factories/help';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderDeskScreen } from '../../support/renderScreen';
-import {
-  chooseDate,
-  fillFields,
-  pressButton,
-  pressControl,
-} from '../../support/userActions';
+import { chooseDate, fillFields, pressButton } from '../../support/userActions';
 
 beforeEach(() => {
   renderDeskScreen(NewAnnouncementScreen, { permissions: [] });
   fillFields({ Title: 'Fire drill', Message: 'Leave by the stairs.' });
 });
+
+function showEndFields() {
+  fireEvent(screen.getByLabelText('Choose when it ends'), 'valueChange', true);
+}
 
 async function sendAnnouncement() {
   await pressButton('Send to everyone');
@@ -40,7 +39,7 @@ it("sends a chosen end as the center's wall-clock time", async () => {
     'POST /desk/announcements',
     buildAnnouncement(),
   );
-  await pressControl('switch', /Choose when it ends/);
+  showEndFields();
   await chooseDate('End date', 12);
 
   await sendAnnouncement();
@@ -55,7 +54,7 @@ it('shows a refused end', async () => {
     'announcement_end_passed',
     'endsAt',
   );
-  await pressControl('switch', /Choose when it ends/);
+  showEndFields();
 
   await sendAnnouncement();
 

@@ -30,6 +30,7 @@ from portico.schemas.billing.payments import ManualPaymentRequest, PaymentRespon
 from portico.services.billing.credit import staff_credit_notes
 from portico.services.billing.invoices import desk_invoice_queries, invoice_previews, issuing, voiding
 from portico.services.billing.payments import manual_payments, stalled_payments
+from portico.services.help import ticket_messages
 
 router = create_desk_router("/invoices", permission=Permission.BILLING)
 
@@ -128,6 +129,9 @@ async def issue_credit_note(
     idempotency: Idempotency,
 ) -> CreditNoteResponse:
     note = await staff_credit_notes.issue_credit_note(db, actor=actor, invoice_id=invoice_id, request=body)
+    await ticket_messages.add_credit_note(
+        db, actor=actor, credit_note_id=note.id, invoice_id=invoice_id, line_id=body.line_id
+    )
     return idempotency.store_response(note)
 
 

@@ -14,6 +14,8 @@ class TodoKind(StrEnum):
     SCAN = auto()
     FORWARD = auto()
     DISCARD = auto()
+    TICKET = auto()
+    UNREAD_TICKET = auto()
     REPORT = auto()
     STALLED_PAYMENT = auto()
     CONTRADICTED_PAYMENT = auto()

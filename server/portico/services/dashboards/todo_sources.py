@@ -15,10 +15,12 @@ from portico.models.member import Member
 from portico.models.payment import IS_PENDING, Payment
 from portico.models.phone_message import HAS_OPEN_REPLY, PhoneMessage
 from portico.models.report import IS_REPORT_OPEN, Report
+from portico.models.ticket import IS_TICKET_OPEN, Ticket, TicketMessage, TicketSide
 from portico.schemas.dashboards.desk_todos import TodoKind
 from portico.services.billing.payments.stalled_payments import STALL_TIMEOUT
 from portico.services.common.actor import Actor
 from portico.services.community import reports
+from portico.services.help import ticket_access
 
 DEFAULT_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
     "record_count": literal(1),
@@ -77,6 +79,24 @@ def select_mail_requests(actor: Actor) -> AnySelect:
         )
         .where(Member.id == MailNotice.member_id, HAS_REQUESTED_ACTION)
         .group_by(Member.id, MailNotice.requested_action)
+    )
+
+
+def select_open_tickets(actor: Actor) -> AnySelect:
+    """`text` is the first message, and `subject` the number of a questioned invoice."""
+    is_unread = Ticket.unread_side == TicketSide.DESK
+    return select_todo_columns(
+        kind=case((is_unread, TodoKind.UNREAD_TICKET.value), else_=TodoKind.TICKET.value),
+        record_id=Ticket.id,
+        waiting_since=Ticket.last_message_at,
+        subject=select(Invoice.number).where(Invoice.id == Ticket.invoice_id).scalar_subquery(),
+        text=TicketMessage.text,
+    ).where(
+        Member.id == Ticket.member_id,
+        TicketMessage.ticket_id == Ticket.id,
+        TicketMessage.sequence == 1,
+        IS_TICKET_OPEN,
+        ticket_access.match_visible_ticket(actor, TicketSide.DESK),
     )
 
 

@@ -5,8 +5,9 @@ import pytest
 
 from portico.models.company import Company
 from portico.services.billing.invoices.reminders import send_scheduled_reminders
-from tests.support.billing import record_payment, void_invoice
+from tests.support.billing import fetch_invoice, record_payment, void_invoice
 from tests.support.companies import send_json
+from tests.support.help import create_ticket, resolve_ticket
 from tests.support.responses import get_error
 
 DUE_DATE = date(2027, 2, 3)
@@ -69,6 +70,18 @@ async def test_paid_invoice_gets_no_reminder(staff_client, invoice, list_reminde
 @pytest.mark.usefixtures("pending_payment")
 async def test_pending_payment_pauses_reminders(list_reminder_days):
     assert await list_reminder_days([1]) == []
+
+
+@pytest.mark.parametrize(("is_resolved", "expected_days"), [(False, []), (True, [1])])
+async def test_open_ticket_pauses_reminders(
+    member_client, staff_client, invoice, list_reminder_days, is_resolved, expected_days
+):
+    [line, _] = (await fetch_invoice(member_client, invoice))["lines"]
+    ticket_path = await create_ticket(member_client, lineId=line["id"])
+    if is_resolved:
+        await resolve_ticket(staff_client, ticket_path)
+
+    assert await list_reminder_days([1]) == expected_days
 
 
 async def test_staff_reminder_replaces_scheduled_one_of_that_day(

@@ -58,6 +58,7 @@ OVERRIDES_BY_SCHEMA = {
     "ParcelRequest": {"forwardAddress": FORWARD["forwardAddress"]},
     "PaymentResultRequest": {"status": "succeeded"},
     "ReportRequest": {"reason": "spam"},
+    "TicketRequest": {"lineId": None},
     "MemberUpdate": {"companyId": None},
 }
 

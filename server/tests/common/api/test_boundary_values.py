@@ -40,6 +40,7 @@ OPTIONAL_VALUES = {
     **dict.fromkeys(["dueDate", "planStartDate"], "2027-02-01"),
     "actorId": str(uuid4()),
     "age": "not_due",
+    "endsAt": "2027-02-01T12:00:00-05:00",
     "excludedCompanyIds": [str(uuid4())],
     "figure": "plan",
     "group": "all",

@@ -1,25 +1,44 @@
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../lib/money';
 import { spacing } from '../../../theme/metrics';
 import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
 import Divider from '../../ui/Divider';
+import IconButton from '../../ui/IconButton';
 import ListRow from '../../ui/ListRow';
 import Row from '../../ui/Row';
 import RowGroup from '../../ui/RowGroup';
 import Text from '../../ui/Text';
 
 /** The lines and totals of an invoice, a credit note or a preview. An overage line calls `onOpenUsage` with its month and service. */
-export default function InvoiceChargesCard({ invoice, onOpenUsage }) {
+export default function InvoiceChargesCard({
+  invoice,
+  onOpenUsage,
+  onQuestionLine,
+}) {
   return (
     <RowGroup>
       {invoice.lines.map((line, index) => (
-        <InvoiceLineRow
-          key={index}
-          line={line}
-          currency={invoice.currency}
-          onOpenUsage={onOpenUsage}
-        />
+        <Row key={index} gap="xxs">
+          <Column fill>
+            <InvoiceLineRow
+              line={line}
+              currency={invoice.currency}
+              onOpenUsage={onOpenUsage}
+            />
+          </Column>
+          {onQuestionLine && (
+            <IconButton
+              icon={MessageCircleQuestionMark}
+              label={`Question this charge: ${line.description}`}
+              color="primary"
+              requiresConnection
+              onPress={() => onQuestionLine(line.id)}
+              style={styles.questionButton}
+            />
+          )}
+        </Row>
       ))}
       <InvoiceTotals invoice={invoice} />
     </RowGroup>
@@ -75,4 +94,8 @@ function InvoiceTotals({
   );
 }
 
-const styles = StyleSheet.create({ totals: { padding: spacing.card } });
+const styles = StyleSheet.create({
+  totals: { padding: spacing.card },
+  // Takes the place of the row's end padding.
+  questionButton: { marginLeft: -spacing.card },
+});

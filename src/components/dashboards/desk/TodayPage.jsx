@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Printer from 'lucide-react-native/icons/printer';
@@ -26,6 +27,7 @@ const SHORTCUTS = [
   { title: 'Walk-in', icon: UserRoundCheck, routeName: 'WalkIn' },
   { title: 'Book', icon: CalendarPlus, routeName: 'DeskBookings' },
   { title: 'Usage', icon: Printer, routeName: 'RecordUsage' },
+  { title: 'Announce', icon: Megaphone, routeName: 'DeskAnnouncements' },
 ];
 const FIGURES = [
   { label: 'Mail', field: 'waitingMailCount', routeName: 'DeskMailNotices' },

@@ -2,14 +2,16 @@ import BadgeAlert from 'lucide-react-native/icons/badge-alert';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Flag from 'lucide-react-native/icons/flag';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Reply from 'lucide-react-native/icons/reply';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
-import { formatCount, joinDetails } from '../../../lib/text';
+import { formatCount, joinDetails, truncateText } from '../../../lib/text';
 import { REPORT_REASON_LABELS } from '../../community/reportReasons';
 import { MAIL_ACTIONS } from '../../inbox/mail/mailLabels';
 import DialButton from '../../inbox/phoneMessages/DialButton';
 import MarkReplyDoneButton from '../../inbox/phoneMessages/MarkReplyDoneButton';
 
+const MAX_TICKET_TITLE_LENGTH = 60;
 const MAIL_NOUNS_BY_TYPE = {
   letter: 'letter',
   package: 'package',
@@ -32,6 +34,8 @@ export const TODO_DESCRIBERS = {
   scan: describeMailRequests,
   forward: describeMailRequests,
   discard: describeMailRequests,
+  ticket: describeTicket,
+  unread_ticket: describeTicket,
   report: describeReport,
   stalled_payment: describeCardPayment,
   contradicted_payment: describeCardPayment,
@@ -97,6 +101,20 @@ function describeMailRequests(todo, age) {
     title: `${label} ${formatCount(todo.recordCount, noun)}`,
     subtitle: `${todo.name} · ${age} ago`,
     ...link,
+  };
+}
+
+function describeTicket({ kind, recordId, name, subject, text }, age) {
+  const isUnread = kind === 'unread_ticket';
+  return {
+    icon: LifeBuoy,
+    tone: isUnread ? 'primary' : 'neutral',
+    title: subject
+      ? `Question about ${subject}`
+      : truncateText(text.replace(/\s+/g, ' '), MAX_TICKET_TITLE_LENGTH),
+    subtitle: joinDetails(isUnread && 'New', name, `${age} ago`),
+    routeName: 'DeskTicket',
+    params: { ticketId: recordId },
   };
 }
 

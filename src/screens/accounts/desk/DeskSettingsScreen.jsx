@@ -3,6 +3,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
 import Layers from 'lucide-react-native/icons/layers';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Screen from '../../../components/layout/Screen';
@@ -57,6 +58,12 @@ const OTHER_LINKS = [
     icon: FileUp,
     routeName: 'ImportMembers',
     permission: 'billing',
+  },
+  {
+    title: 'Help requests',
+    subtitle: 'Open and resolved',
+    icon: LifeBuoy,
+    routeName: 'DeskTickets',
   },
   {
     title: 'Reported messages',

@@ -1,0 +1,25 @@
+const { createInvoice, createMember } = require('../support/api');
+const { test, expect } = require('../support/fixtures');
+const { openDeskSetting } = require('../support/memberSteps');
+
+test('a questioned charge is answered and resolved live', async ({
+  openPhone,
+}) => {
+  const member = await createMember();
+  const invoice = await createInvoice(member);
+  const memberPhone = await openPhone(member);
+  await memberPhone.openTab('Billing');
+  await memberPhone.tapButton('February 2027');
+  await memberPhone.tapButton('Question this charge: Parking');
+  await memberPhone.fillFields({ 'Your question': 'We have no car.' });
+  await memberPhone.tapButton('Send to reception');
+  const staffPhone = await openDeskSetting(openPhone, 'Help requests');
+  await staffPhone.tapButton(invoice.number);
+
+  await staffPhone.fillFields({ Message: 'That was for your visitor.' });
+  await staffPhone.tapButton('Send');
+  await staffPhone.tapButton('Mark resolved');
+
+  await expect(memberPhone.getText('That was for your visitor.')).toBeVisible();
+  await expect(memberPhone.getText('Resolved')).toBeVisible();
+});
