@@ -20,12 +20,12 @@ from portico.services.help import announcements, ticket_messages, ticket_states
 # Each row is the age in minutes, the duration in hours, the title and the text.
 ANNOUNCEMENTS = (
     (
-        17_000,
+        17_280,
         30,
-        "Fire drill on the first Tuesday",
+        "Fire drill tomorrow",
         "The alarm sounds at 11:00. Please leave by the stairs and meet in the courtyard.",
     ),
-    (6_000, 8, "Coffee and pastries in the lounge", "Come and meet this month's new members."),
+    (7_200, 8, "Coffee and pastries in the lounge", "Come and meet this month's new members."),
     (
         50,
         24,
@@ -35,9 +35,9 @@ ANNOUNCEMENTS = (
 )
 # Each message is the age in minutes, the sender and the text. The first sender opens the ticket.
 RESOLVED_THREAD = (
-    (7_300, MAIN_MEMBER_EMAIL, "My key card stopped opening the side door."),
-    (7_285, STAFF_EMAIL, "Sorry about that, Ana. I've renewed it, so it should work right away."),
-    (7_270, MAIN_MEMBER_EMAIL, "It does. Thank you!"),
+    (7_100, MAIN_MEMBER_EMAIL, "My key card stopped opening the side door."),
+    (7_085, STAFF_EMAIL, "Sorry about that, Ana. I've renewed it, so it should work right away."),
+    (7_070, MAIN_MEMBER_EMAIL, "It does. Thank you!"),
 )
 OPEN_THREADS = (
     (

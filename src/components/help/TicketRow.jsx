@@ -21,6 +21,7 @@ export default function TicketRow({ side, ticket }) {
     <ThreadPreviewRow
       leading={isDesk && <Avatar member={member} />}
       title={joinDetails(invoiceNumber, lineDescription) || ticket.text}
+      titleLineCount={2}
       subtitle={isDesk && joinDetails(member.name, member.company)}
       preview={formatPreview(ticket)}
       sentAt={ticket.lastMessage.sentAt}

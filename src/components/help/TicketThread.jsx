@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import {
   useMarkTicketRead,
@@ -8,6 +9,7 @@ import { useToday } from '../../hooks/useCenterTime';
 import { useMarkReadOnOpen } from '../../hooks/useMarkReadOnOpen';
 import { useScreenTitle } from '../../hooks/useScreenTitle';
 import { buildThreadRows } from '../../lib/threadRows';
+import { spacing } from '../../theme/metrics';
 import HeaderAction from '../layout/HeaderAction';
 import QueryFallback from '../layout/QueryFallback';
 import Screen from '../layout/Screen';
@@ -31,7 +33,7 @@ export default function TicketThread({ side, ticketId }) {
   const ticketQuery = useTicket(side, ticketId);
   const messagesQuery = useTicketMessages(side, ticketId);
   const ticket = ticketQuery.data;
-  useScreenTitle(ticket?.charge && 'Question about a charge');
+  useScreenTitle(ticket?.charge && 'Billing question');
 
   return (
     <Screen>
@@ -79,7 +81,9 @@ function LoadedThread({ side, ticket, messagesQuery }) {
   return (
     <ThreadLayout footer={footer}>
       <HeaderAction>
-        <Badge {...STATUS_BADGES[ticket.status]} />
+        <View style={styles.status}>
+          <Badge {...STATUS_BADGES[ticket.status]} />
+        </View>
       </HeaderAction>
       <MessageList
         query={messagesQuery}
@@ -93,3 +97,5 @@ function LoadedThread({ side, ticket, messagesQuery }) {
     </ThreadLayout>
   );
 }
+
+const styles = StyleSheet.create({ status: { paddingHorizontal: spacing.md } });

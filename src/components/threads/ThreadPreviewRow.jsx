@@ -13,6 +13,7 @@ import Touchable from '../ui/Touchable';
 export default function ThreadPreviewRow({
   leading,
   title,
+  titleLineCount = 1,
   subtitle,
   preview,
   sentAt,
@@ -30,11 +31,11 @@ export default function ThreadPreviewRow({
     >
       {leading}
       <Column fill gap="xxs">
-        <Row>
+        <Row align="baseline">
           <Text
             variant="rowTitle"
             weight={isUnread ? 'bold' : 'semibold'}
-            numberOfLines={1}
+            numberOfLines={titleLineCount}
             style={styles.fill}
           >
             {title}

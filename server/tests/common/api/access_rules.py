@@ -56,7 +56,12 @@ EVERYONE_PATTERNS = [
     "DELETE /blocks/{memberId}",
 ]
 BILLING_CONTACT_PATTERNS = ["* /credit-notes/*", "* /invoices/*", "* /money-movements/*", "GET /payments/*"]
-ANY_STAFF_PATTERNS = ["GET /mail-notices/*/photos/*", "GET /members/*", "GET /tickets/*/photos/*", "PUT /blocks/{memberId}"]
+ANY_STAFF_PATTERNS = [
+    "GET /mail-notices/*/photos/*",
+    "GET /members/*",
+    "GET /tickets/*/photos/*",
+    "PUT /blocks/{memberId}",
+]
 BILLING_STAFF_PATTERNS = ["GET /credit-notes/*", "GET /money-movements/*", "GET /*/pdf"]
 
 # The callers other than the owner. `colleague` and `billing_contact` are in the owner's company.
