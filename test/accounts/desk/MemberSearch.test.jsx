@@ -3,7 +3,7 @@ import { HttpResponse } from 'msw';
 import MemberSearch from '../../../src/components/accounts/members/MemberSearch';
 import { buildDeskMember } from '../../factories/accounts';
 import { buildPage } from '../../factories/page';
-import { mockRoute } from '../../support/mockApi';
+import { mockResponse, mockRoute } from '../../support/mockApi';
 import { renderDeskScreen } from '../../support/renderScreen';
 import { fillFields } from '../../support/userActions';
 
@@ -20,4 +20,15 @@ it('finds a deactivated member, who cannot be selected', async () => {
   expect(
     screen.queryByRole('button', { name: member.name }),
   ).not.toBeOnTheScreen();
+});
+
+it.each([
+  [{ officeNumber: '204' }, 'Fieldnote · 204'],
+  [{ lastDay: '2027-01-31' }, 'Left Jan 31'],
+])('shows %j', async (overrides, expectedText) => {
+  mockResponse('GET /desk/members', buildPage([buildDeskMember(overrides)]));
+
+  renderDeskScreen(MemberSearch);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
