@@ -57,8 +57,10 @@ test('Check 10: Mail notice', async ({ openPhone }) => {
   expect(push.body).toBe('Mail received: package');
   await expect(memberPhone.getButton(/Package.*Waiting/)).toBeVisible();
 
+  await staffPhone.tapButton('Done');
   await openMailLog(staffPhone);
   await searchMailLog(staffPhone, member.company);
+  await staffPhone.getText('1 item for 1 member').waitFor();
   await staffPhone.tapButton('Mark collected: Iris Bell');
 
   await expect(memberPhone.getButton(/Package.*Collected/)).toBeVisible();
