@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import PaymentScreen from '../../src/screens/billing/PaymentScreen';
 import { buildInvoice, buildPayment } from '../factories/billing';
 import FakeCardFormView from '../fakes/FakeCardFormView';
@@ -117,6 +119,21 @@ it('reports a decline that arrives after Back', async () => {
   );
 
   expect(await screen.findByText(/^The payment failed/)).toBeOnTheScreen();
+});
+
+it('scrolls the card form to the top when the keyboard opens', async () => {
+  mockResponse('GET /invoices/{invoiceId}', buildInvoice());
+  renderScreen(PaymentScreen, renderOptions);
+  fireEvent(await screen.findByLabelText('Card details'), 'layout', {
+    nativeEvent: { layout: { y: 120 } },
+  });
+  const [, handleShow] = KeyboardEvents.addListener.mock.calls.findLast(
+    ([eventName]) => eventName === 'keyboardDidShow',
+  );
+
+  handleShow();
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 120 });
 });
 
 describe('while the form makes a token', () => {

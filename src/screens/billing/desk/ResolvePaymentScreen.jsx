@@ -33,7 +33,7 @@ const CONFIRMATIONS = {
   succeeded: {
     title: 'Record it as charged?',
     message:
-      'The company gets a receipt. If the provider reports a failure within a day, the payment is reversed.',
+      'The company gets a receipt. If the provider reports a failure within a day, Desk asks you to reverse it.',
     confirmTitle: 'Record as charged',
   },
   failed: {
