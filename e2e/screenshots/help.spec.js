@@ -36,6 +36,13 @@ test('announcing', async ({ openPhone }) => {
   await phone.takeScreenshots('help-desk-announcement-confirm');
 });
 
+test('tickets as to-dos', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  await phone.tapButton('See all');
+  await phone.getButton('The printer').scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('help-desk-todos');
+});
+
 test('a questioned charge', async ({ openPhone }) => {
   const phone = await openPhone(MAIN_MEMBER);
   await phone.tapButton('Help');

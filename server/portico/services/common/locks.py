@@ -6,7 +6,7 @@ Transactions cannot deadlock as long as each takes its locks in this order:
 2. Members, in one call
 3. The set of staff accounts
 4. The set of plans
-5. Companies, in one call; the records of those members and companies; sign-in codes
+5. Companies, in one call; the records of those members and companies; an announcement; sign-in codes
 6. The set of rooms, then rooms, in one call
 7. A counter: the center's invoice sequence, or the quota of e-mails to unregistered addresses
 
@@ -29,6 +29,7 @@ from portico.models.chat import ChatMessage
 from portico.models.company import Company
 from portico.models.member import Member
 from portico.models.room import Room
+from portico.models.ticket import Ticket
 from portico.services.common.actor import Actor
 from portico.services.common.members import MemberNotFoundError
 from portico.services.common.records import (
@@ -139,6 +140,10 @@ async def lock_chat_message(db: AsyncSession, *, message_id: UUID) -> ChatMessag
     message = await get_record(db, ChatMessage, message_id)
     await lock_members(db, Member.id.in_([message.sender_id, message.recipient_id]))
     return await lock_row(db, ChatMessage, message_id)
+
+
+async def lock_tickets(db: AsyncSession, *conditions: SQLColumnExpression[bool]) -> Sequence[Ticket]:
+    return await lock_rows(db, select(Ticket).where(*conditions).order_by(Ticket.id))
 
 
 async def lock_room_set(db: AsyncSession) -> None:

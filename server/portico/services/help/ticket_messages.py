@@ -38,8 +38,8 @@ async def lock_or_add_line_ticket(db: AsyncSession, *, actor: Actor, line_id: UU
     line = await records.get_record(db, InvoiceLine, line_id)
     if line.invoice_id is None or line.company_id != actor.billed_company_id:
         raise records.build_not_found_error(InvoiceLine, line_id)
-    earlier_tickets = await locks.lock_rows(
-        db, select(Ticket).filter_by(member_id=actor.member.id, line_id=line.id)
+    earlier_tickets = await locks.lock_tickets(
+        db, Ticket.member_id == actor.member.id, Ticket.line_id == line.id
     )
     return earlier_tickets[0] if earlier_tickets else await add_ticket(db, actor=actor, line=line)
 
@@ -131,8 +131,7 @@ async def add_credit_note(
     The credit note sends its own notification.
     """
     is_answered = Ticket.line_id == line_id if line_id else IS_TICKET_OPEN
-    statement = select(Ticket).where(Ticket.invoice_id == invoice_id, is_answered).order_by(Ticket.id)
-    for ticket in await locks.lock_rows(db, statement):
+    for ticket in await locks.lock_tickets(db, Ticket.invoice_id == invoice_id, is_answered):
         message = TicketMessage(credit_note_id=credit_note_id)
         append_message(db, actor=actor, side=TicketSide.DESK, ticket=ticket, message=message)
 
