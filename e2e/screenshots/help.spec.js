@@ -38,7 +38,7 @@ test('announcing', async ({ openPhone }) => {
 
 test('tickets as to-dos', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
-  await phone.tapButton('See all');
+  await phone.tapButton('Show all');
   await phone.getButton('The printer').scrollIntoViewIfNeeded();
   await phone.takeScreenshots('help-desk-todos');
 });
