@@ -23,6 +23,7 @@ test('member list and invitation', async ({ openPhone }) => {
   await phone.goBack();
   await phone.openTab('Staff');
   await phone.takeScreenshots('members-list-staff');
+  await phone.openTab('All');
   await phone.tapButton('Invite');
   await phone.takeScreenshots('members-invite');
   await phone.tapButton('Plan:');
