@@ -40,6 +40,7 @@ test('five calls from known callers take at most 25 taps', async ({
   for (const { callerName } of callers) {
     await startCall(phone, member);
     await phone.tapButton(callerName);
+    await expect(phone.getButton('Please call back')).toBeInViewport();
     await phone.tapButton('Please call back');
     await phone.tapButton('Save and notify');
   }

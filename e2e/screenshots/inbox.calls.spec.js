@@ -2,20 +2,16 @@ const { MAIN_MEMBER, STAFF, callApi, createMember } = require('../support/api');
 const { startCall } = require('../support/callSteps');
 const { test } = require('../support/fixtures');
 const { createPhoneMessage } = require('../support/inboxSteps');
+const { patchResponses } = require('../support/networkSteps');
 
 const KEYBOARD_HEIGHT = 260;
 
 test('log call', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
   // The demo booking starts at 11:00, later than the test clock.
-  await phone.page.route('**/call-context', async route => {
-    const response = await route.fetch();
-    const location = { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' };
-    await route.fulfill({
-      response,
-      json: { ...(await response.json()), location },
-    });
-  });
+  await patchResponses(phone, '**/call-context', () => ({
+    location: { roomName: 'Studio', until: '2027-02-10T12:30:00-05:00' },
+  }));
   await phone.tapButton('Log call');
   await phone.takeScreenshots('inbox-desk-log-call-search');
   await phone.goBack();
@@ -29,8 +25,8 @@ test('log call', async ({ openPhone }) => {
   await phone.fillFields({ Caller: 'Mar' });
   await phone.getButton('Marcus Webb').scrollIntoViewIfNeeded();
   await phone.takeScreenshots('inbox-desk-log-call-keyboard');
-  await phone.tapButton('Marcus Webb');
   await phone.page.setViewportSize({ width, height });
+  await phone.tapButton('Marcus Webb');
   await phone.takeScreenshots('inbox-desk-log-call-known-caller');
 });
 

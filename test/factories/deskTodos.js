@@ -11,6 +11,7 @@ export function buildDeskTodo(overrides) {
     phone: null,
     subject: 'Priya Raman',
     text: 'Tuesday works',
+    isStandingRequest: false,
     ...overrides,
   };
 }

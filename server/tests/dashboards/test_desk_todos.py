@@ -74,6 +74,14 @@ async def test_mail_requests_are_grouped_by_member_and_action(staff_client, memb
     assert todos == [("scan", 3, "letter"), ("forward", 2, None)]
 
 
+async def test_request_from_standing_instruction_is_marked(staff_client, member_client, member):
+    await member_client.put("/mail-instruction", json=SCAN)
+
+    await log_mail(staff_client, member, type="letter")
+
+    assert await fetch_todos(staff_client, "kind", "isStandingRequest") == [("scan", True)]
+
+
 async def test_report_is_hidden_from_its_sender(staff_client, member_client, member, factory):
     sender = await factory.create_member(role="staff")
     message = await create_chat_message(factory, sender, member)

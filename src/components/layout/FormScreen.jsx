@@ -11,8 +11,8 @@ import SubmitFooter from './SubmitFooter';
 
 /**
  * A pushed form: scrolling fields, a pinned submit button, and a prompt before changes are discarded.
- * `form` comes from useApiForm. `footer` and `price` go to SubmitFooter. With a `confirmation`, which is
- * `{ title, message, confirmTitle }`, a dialog precedes the submission.
+ * `form` comes from useApiForm. `footer` and `price` go to SubmitFooter, and `scrollProps` to ScrollContent.
+ * With a `confirmation`, which is `{ title, message, confirmTitle }`, a dialog precedes the submission.
  */
 export default function FormScreen({
   form,
@@ -21,7 +21,7 @@ export default function FormScreen({
   price,
   confirmation,
   footer,
-  caretClearance,
+  scrollProps,
   children,
 }) {
   // Captured when the dialog opens, so that a refetch cannot change what is being confirmed.
@@ -60,7 +60,7 @@ export default function FormScreen({
         <FormFieldsContext value={form.fieldsByName}>
           <ScrollContent
             gap="field"
-            caretClearance={caretClearance}
+            {...scrollProps}
             pointerEvents={form.isPending ? 'none' : 'auto'}
           >
             {children}

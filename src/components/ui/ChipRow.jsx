@@ -17,5 +17,5 @@ export default function ChipRow(props) {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -60,6 +60,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   cell: {
     flexGrow: 1,
+    minWidth: sizes.button,
     minHeight: sizes.touchTarget,
     gap: spacing.xxs,
     paddingLeft: spacing.sm,

@@ -67,6 +67,12 @@ it.each([
   expect(navigations).toEqual([expectedNavigation]);
 });
 
+it('names the standing instruction behind a request', async () => {
+  renderTodo({ kind: 'scan', subject: 'letter', isStandingRequest: true });
+
+  expect(await screen.findByText('Ana Díaz · Always scans')).toBeOnTheScreen();
+});
+
 it('dials the member about unread certified mail', async () => {
   jest.spyOn(Linking, 'openURL').mockResolvedValue();
   renderTodo({ kind: 'certified_mail', phone: '+1 207 555 0142' });

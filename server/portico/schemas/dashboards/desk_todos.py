@@ -32,6 +32,7 @@ class DeskTodo(ResponseSchema):
     phone: str | None = Field(description="The number to call, if a call settles the to-do.")
     subject: str | None = Field(description="Depends on `kind`: a sender, a caller, a mail type or a reason.")
     text: str | None
+    is_standing_request: bool = Field(description="Whether a standing mail instruction opened every request.")
 
 
 class DeskTodoPage(Page[DeskTodo]):

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, SQLColumnExpression, case, cast, func, literal, null, select
+from sqlalchemy import DateTime, SQLColumnExpression, case, cast, false, func, literal, null, select
 
 from portico.core.database import aggregate_first
 from portico.core.pagination import AnySelect
@@ -29,6 +29,7 @@ DEFAULT_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
     "phone": null(),
     "subject": null(),
     "text": null(),
+    "is_standing_request": false(),
 }
 
 
@@ -75,6 +76,7 @@ def select_mail_requests(actor: Actor) -> AnySelect:
             # A request from 1.0.0 has no `requested_at`.
             waiting_since=func.min(func.coalesce(MailNotice.requested_at, MailNotice.received_at)),
             record_count=func.count(),
+            is_standing_request=func.bool_and(MailNotice.is_standing_request),
             subject=case((func.count(MailNotice.type.distinct()) == 1, func.min(MailNotice.type))),
         )
         .where(Member.id == MailNotice.member_id, HAS_REQUESTED_ACTION)

@@ -7,7 +7,10 @@ import Reply from 'lucide-react-native/icons/reply';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
 import { formatCount, joinDetails, truncateText } from '../../../lib/text';
 import { REPORT_REASON_LABELS } from '../../community/reportReasons';
-import { MAIL_ACTIONS } from '../../inbox/mail/mailLabels';
+import {
+  MAIL_ACTIONS,
+  describeStandingAction,
+} from '../../inbox/mail/mailLabels';
 import DialButton from '../../inbox/phoneMessages/DialButton';
 import MarkReplyDoneButton from '../../inbox/phoneMessages/MarkReplyDoneButton';
 
@@ -99,7 +102,12 @@ function describeMailRequests(todo, age) {
     icon,
     tone: 'warning',
     title: `${label} ${formatCount(todo.recordCount, noun)}`,
-    subtitle: `${todo.name} · ${age} ago`,
+    subtitle: joinDetails(
+      todo.name,
+      todo.isStandingRequest
+        ? describeStandingAction({ standingMailAction: todo.kind })
+        : `${age} ago`,
+    ),
     ...link,
   };
 }

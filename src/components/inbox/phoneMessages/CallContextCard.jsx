@@ -9,6 +9,7 @@ import MemberSheet from '../../accounts/members/MemberSheet';
 import Button from '../../ui/Button';
 import Caption from '../../ui/Caption';
 import Card from '../../ui/Card';
+import Column from '../../ui/Column';
 import Icon from '../../ui/Icon';
 import MemberRow from '../../ui/MemberRow';
 import Row from '../../ui/Row';
@@ -73,10 +74,12 @@ function Instructions({ instructions: { text, untilDate } }) {
   return (
     <Row align="flex-start" style={styles.note}>
       <Icon icon={Headset} color="text" />
-      <Text variant="label" weight="regular">
-        {text}
-        {untilDate && <Caption> Until {formatDate(untilDate)}</Caption>}
-      </Text>
+      <Column fill>
+        <Text variant="label" weight="regular">
+          {text}
+        </Text>
+        {untilDate && <Caption>Until {formatDate(untilDate)}</Caption>}
+      </Column>
     </Row>
   );
 }

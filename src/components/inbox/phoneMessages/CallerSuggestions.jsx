@@ -1,21 +1,19 @@
-import History from 'lucide-react-native/icons/history';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Keyboard, ScrollView } from 'react-native';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatDayDistance } from '../../../lib/dates';
 import { searchItems } from '../../../lib/search';
 import { createStyleHook } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import Caption from '../../ui/Caption';
+import ChipRow from '../../ui/ChipRow';
 import Column from '../../ui/Column';
-import Icon from '../../ui/Icon';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 
 const MAX_SUGGESTION_COUNT = 10;
 
 /** The `callers` who match the form's `callerName`. A tap fills that field and `callerNumber`. */
-export default function CallerSuggestions({ callers }) {
+export default function CallerSuggestions({ callers, onFill }) {
   const styles = useStyles();
   const today = useToday();
   const { setValue } = useFormContext();
@@ -30,27 +28,18 @@ export default function CallerSuggestions({ callers }) {
     const options = { shouldDirty: true, shouldValidate: true };
     setValue('callerName', caller.name, options);
     setValue('callerNumber', caller.number ?? '', options);
-    // Uncovers the quick messages.
-    Keyboard.dismiss();
+    onFill();
   }
 
   // One row fits above the keyboard of a small phone.
   return (
-    <ScrollView
-      horizontal
-      aria-label="Earlier callers"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow aria-label="Earlier callers">
       {matches.slice(0, MAX_SUGGESTION_COUNT).map(caller => (
         <Touchable
           key={caller.name}
           style={styles.suggestion}
           onPress={() => fillCaller(caller)}
         >
-          <Icon icon={History} />
           <Column style={styles.details}>
             <Text variant="rowTitle" numberOfLines={1}>
               {caller.name}
@@ -62,7 +51,7 @@ export default function CallerSuggestions({ callers }) {
           </Column>
         </Touchable>
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
@@ -74,14 +63,9 @@ function describeCalls({ callCount, lastCalledAt }, today) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  // Scrolls to the screen's edges, past the gutter.
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
   suggestion: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod/v3';
 import { useCallContext } from '../../../api/inbox/deskPhoneMessages';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -49,6 +51,13 @@ export default function PhoneMessageForm({
   const selectedMember = useWatch({ control: form.control, name: 'member' });
   const contextQuery = useCallContext(message ? null : selectedMember.id);
   const submitTitle = useLogSubmitTitle(form, message);
+  const scrollRef = useRef(null);
+
+  function revealQuickMessages() {
+    Keyboard.dismiss();
+    // In the next frame, the content no longer includes the suggestions.
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
 
   async function saveMessage({ member, ...call }) {
     await saveMutation.mutateAsync({ memberId: member.id, ...call });
@@ -59,7 +68,10 @@ export default function PhoneMessageForm({
     <FormScreen
       form={form}
       submitTitle={submitTitle}
-      caretClearance={sizes.suggestionClearance}
+      scrollProps={{
+        ref: scrollRef,
+        caretClearance: sizes.suggestionClearance,
+      }}
     >
       {message ? (
         <MemberField />
@@ -79,7 +91,10 @@ export default function PhoneMessageForm({
           autoCorrect={false}
           nextField="callerNumber"
         />
-        <CallerSuggestions callers={contextQuery.data?.callers ?? []} />
+        <CallerSuggestions
+          callers={contextQuery.data?.callers ?? []}
+          onFill={revealQuickMessages}
+        />
       </Column>
       <TextField
         name="callerNumber"

@@ -46,7 +46,9 @@ function PersonRow({ person: { name, phone, location } }) {
   return (
     <Row style={styles.row}>
       <Column accessible fill>
-        <Text variant="rowTitle">{name}</Text>
+        <Text variant="rowTitle" numberOfLines={1}>
+          {name}
+        </Text>
         {location ? (
           <Caption weight="semibold" color="warning">
             In {location.roomName} until {formatTime(location.until)}
