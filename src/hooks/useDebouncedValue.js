@@ -12,3 +12,9 @@ export function useDebouncedValue(value, delayMs = DEBOUNCE_DELAY_MS) {
 
   return debouncedValue;
 }
+
+/** Returns true until `value`, compared as JSON, has stopped changing. */
+export function useIsDebouncing(value) {
+  const serializedValue = JSON.stringify(value);
+  return useDebouncedValue(serializedValue) !== serializedValue;
+}

@@ -24,6 +24,11 @@ export function formatMoney(amount, currency) {
   return (Number.isInteger(value) ? integer : fractional).format(value);
 }
 
+/** Returns what precedes the digits in formatMoney, such as "$" or "MX$". */
+export function getCurrencyPrefix(currency) {
+  return formatMoney(0, currency).split(/[.0]/)[0];
+}
+
 export function formatSignedMoney(amount, currency) {
   return `${isPositiveAmount(amount) ? '+' : ''}${formatMoney(amount, currency)}`;
 }

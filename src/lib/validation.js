@@ -76,9 +76,15 @@ function normalizeDecimal(text) {
   return sign + [integerDigits, fractionDigits].filter(Boolean).join('.');
 }
 
-export const quantitySchema = decimalSchema
-  .refine(text => Number(text) > 0, 'Must be above 0')
-  .refine(text => Number(text) <= MAX_QUANTITY, 'Must be under 100,000');
+export const positiveDecimalSchema = decimalSchema.refine(
+  text => Number(text) > 0,
+  'Must be above 0',
+);
+
+export const quantitySchema = positiveDecimalSchema.refine(
+  text => Number(text) <= MAX_QUANTITY,
+  'Must be under 100,000',
+);
 
 export const amountSchema = decimalSchema.refine(
   text => Math.abs(Number(text)) <= MAX_AMOUNT,

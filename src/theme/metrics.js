@@ -41,6 +41,7 @@ export const sizes = {
   avatarLarge: 88,
   input: 50,
   multilineInput: 116,
+  amountInput: 280,
   button: 52,
   thumbnail: 64,
   listRow: 68,

@@ -72,3 +72,22 @@ it('says when the credit note is not available', async () => {
 
   expect(await screen.findByText('Nothing here now')).toBeOnTheScreen();
 });
+
+it.each([
+  ['member', 'InvoiceDetail'],
+  ['staff', 'DeskInvoice'],
+])('opens the corrected invoice for the role %s', async (role, name) => {
+  mockResponse(
+    route,
+    buildCreditNote({
+      invoiceId: 'invoice-1',
+      invoiceNumber: 'INV-00142',
+      reason: 'Broken screen',
+    }),
+  );
+  const { navigations } = renderAsRole(role);
+
+  await pressButton(/Corrects INV-00142.*Broken screen/);
+
+  expect(navigations).toEqual([{ name, params: { invoiceId: 'invoice-1' } }]);
+});

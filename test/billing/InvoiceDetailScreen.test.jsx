@@ -105,17 +105,19 @@ it('reopens a receipt from the payment history', async () => {
   mockResponse(route, buildInvoice({ payments: [buildPayment()] }));
   const { navigations } = renderScreen(InvoiceDetailScreen, { params });
 
-  await pressButton('View receipt: Card, $150.80');
+  await pressButton('View receipt');
 
   expect(navigations).toEqual([
-    { name: 'Receipt', params: { paymentId: 'payment-1' } },
+    { name: 'Receipt', params: { movementId: 'movement-1' } },
   ]);
 });
 
 it('offers no receipt for a payment from credit', async () => {
   mockResponse(
     route,
-    buildInvoice({ payments: [buildPayment({ method: 'credit' })] }),
+    buildInvoice({
+      payments: [buildPayment({ method: 'credit', movementId: null })],
+    }),
   );
 
   renderScreen(InvoiceDetailScreen, { params });

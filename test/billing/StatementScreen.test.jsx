@@ -95,6 +95,34 @@ it.each([
   },
 );
 
+it('shows the day on which an invoice was paid', async () => {
+  const invoice = buildInvoice({
+    status: 'paid',
+    lastPaidAt: '2027-01-09T12:00:00-05:00',
+  });
+  mockResponse('GET /invoices', buildStatement([invoice]));
+
+  renderScreen(StatementScreen);
+
+  expect(await screen.findByText('Paid Jan 9')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Payments', 'payments'],
+  ['Unused credit', 'credit'],
+  ['Deposit held', 'deposit'],
+])('opens the rows behind %s', async (buttonName, group) => {
+  mockResponse(
+    'GET /invoices',
+    buildStatement([], { credit: '34.80', deposit: '940.00' }),
+  );
+  const { navigations } = renderScreen(StatementScreen);
+
+  await pressButton(buttonName);
+
+  expect(navigations).toEqual([{ name: 'Ledger', params: { group } }]);
+});
+
 it('opens a credit note', async () => {
   mockResponse(
     'GET /invoices',

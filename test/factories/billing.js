@@ -16,11 +16,13 @@ export function buildInvoice(overrides) {
     periodEnd: '2027-02-28',
     issuedAt: '2027-02-01',
     paidAmount: '0.00',
+    lastPaidAt: null,
     balance: '150.80',
     status: 'unpaid',
     voidedAt: null,
     voidReason: null,
     payments: [],
+    creditNotes: [],
     hasPendingPayment: false,
     actionPaymentId: null,
     pdfUrl: '/invoices/invoice-1/pdf',
@@ -106,6 +108,9 @@ export function buildMovement(overrides) {
   return {
     id: 'movement-1',
     companyId: 'company-1',
+    companyName: 'Fieldnote',
+    number: 'RC-1A2B3C4D',
+    pdfUrl: '/money-movements/movement-1/pdf',
     kind: 'payment',
     amount: '150.80',
     currency: 'USD',
@@ -115,6 +120,33 @@ export function buildMovement(overrides) {
     reversedAt: null,
     allocations: [buildAllocation()],
     creditAmount: '0.00',
+    ...overrides,
+  };
+}
+
+export function buildPaymentPreview(overrides) {
+  return {
+    amount: '150.80',
+    currency: 'USD',
+    balance: '150.80',
+    remainingBalance: '0.00',
+    allocations: [buildAllocation({ remainingBalance: '0.00' })],
+    creditAmount: '0.00',
+    ...overrides,
+  };
+}
+
+export function buildCreditEntry(overrides) {
+  return {
+    id: 'entry-1',
+    amount: '46.40',
+    createdAt: '2027-02-03T09:00:00-05:00',
+    creditNoteId: null,
+    creditNoteNumber: null,
+    movementId: null,
+    movementKind: null,
+    invoiceId: null,
+    invoiceNumber: null,
     ...overrides,
   };
 }

@@ -48,6 +48,8 @@ export function buildPendingItem(overrides) {
     quantity: 1,
     unitPrice: '4.20',
     amount: '4.20',
+    createdAt: '2027-02-08T09:00:00-05:00',
+    creatorName: 'Rosa Marín',
     ...overrides,
   };
 }

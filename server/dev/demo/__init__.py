@@ -9,6 +9,7 @@ from dev.demo.center import create_center
 from dev.demo.chats import seed_chats
 from dev.demo.companies import seed_companies
 from dev.demo.context import DemoContext
+from dev.demo.credit import seed_credit
 from dev.demo.guests import seed_guests
 from dev.demo.help import seed_help
 from dev.demo.mail import seed_mail
@@ -29,6 +30,7 @@ SEED_STEPS = (
     seed_mail,
     seed_guests,
     seed_invoices,
+    seed_credit,
     seed_stalled_payment,
     seed_usage,
     seed_activity,

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from dev.demo.companies import add_pending_item, set_leaver_end_date
 from dev.demo.context import HISTORY_MONTH_COUNT, NEW_MEMBER_EMAIL, DemoContext
+from dev.demo.credit import transfer_round_amount
 from dev.demo.payments import pay_invoice, void_invoice
 from dev.demo.usage import record_last_month_overage
 from portico.core.dates import add_months, get_month_end
@@ -19,9 +20,11 @@ from portico.services.common.actor import Actor
 # On the last two invoices, so next month's preview lists it as possibly missing.
 REPEATED_ITEM = PendingItemRequest(description="Storage cage", quantity=1, unit_price=40)
 UNINVOICED_ITEM = PendingItemRequest(description="Replacement key card", quantity=2, unit_price=15)
+# Skips a month, then pays two invoices with one transfer.
+TRANSFER_PAYER_NAME = "Faro Studio"
 LATE_PAYER_NAMES_BY_MONTH_OFFSET = {
     -3: ("Meridian Travel",),
-    -2: ("Saltmarsh Press",),
+    -2: ("Saltmarsh Press", TRANSFER_PAYER_NAME),
     -1: ("Tidewater Freight", "Brightpath Tutoring"),
 }
 # Keeps the current month's invoices within their payment terms on any day of the month.
@@ -41,6 +44,8 @@ async def seed_invoices(context: DemoContext) -> None:
             await record_last_month_overage(context)
             await set_leaver_end_date(context)
         await bill_month(context, actor)
+        if month_offset == -1:
+            await transfer_round_amount(context, TRANSFER_PAYER_NAME, month.replace(day=8))
         if month_offset < 0:
             await settle_invoices(
                 context, late_payer_names=LATE_PAYER_NAMES_BY_MONTH_OFFSET.get(month_offset, ())

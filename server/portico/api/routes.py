@@ -13,6 +13,7 @@ from portico.api.accounts import (
 from portico.api.audit import desk_audit_events
 from portico.api.auth import sessions
 from portico.api.billing import (
+    credit_entries,
     credit_notes,
     desk_billing_runs,
     desk_exports,
@@ -61,6 +62,7 @@ ROUTERS = (
     # auth
     sessions.router,
     # billing
+    credit_entries.router,
     credit_notes.router,
     invoices.router,
     money_movements.router,

@@ -13,3 +13,7 @@ def format_period(start: date, end: date) -> str:
 def format_number(number: Decimal) -> str:
     """Group the thousands and drop trailing zeros."""
     return f"{number.normalize():,f}"
+
+
+def format_tax_id(tax_id: str | None) -> str | None:
+    return tax_id and f"Tax ID {tax_id}"

@@ -3,38 +3,35 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from reportlab.lib.colors import HexColor
-from reportlab.lib.enums import TA_RIGHT
-from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, KeepTogether
 
 from portico.documents import shared_sections
 from portico.documents.formatting import format_date, format_period
-from portico.documents.pdf_tables import ItemRow, build_item_table, build_panel
+from portico.documents.pdf_tables import ItemRow, build_item_table
 from portico.documents.pdf_text import (
-    HEADING,
+    ERROR_COLOR,
     LABEL,
     MUTED,
     MUTED_COLOR,
-    STRONG,
+    SUCCESS_COLOR,
     build_paragraph,
     build_text_lines,
 )
-from portico.documents.shared_sections import PdfDocument
+from portico.documents.shared_sections import ItemizedDocument
 from portico.models.center import Center
 from portico.models.invoice import Invoice, InvoiceStatus
-from portico.models.payment import Payment, PaymentStatus
+from portico.models.payment import Payment, PaymentMethod, PaymentStatus
 
 STATUS_COLORS = {
-    InvoiceStatus.UNPAID: HexColor("#854d0e"),
-    InvoiceStatus.OVERDUE: HexColor("#b91c1c"),
-    InvoiceStatus.PAID: HexColor("#166534"),
+    InvoiceStatus.UNPAID: MUTED_COLOR,
+    InvoiceStatus.OVERDUE: ERROR_COLOR,
+    InvoiceStatus.PAID: SUCCESS_COLOR,
     InvoiceStatus.VOID: MUTED_COLOR,
 }
 
 
 @dataclass(frozen=True)
-class InvoiceDocument(PdfDocument):
+class InvoiceDocument(ItemizedDocument):
     record: Invoice
     # Newest first.
     payments: Sequence[Payment]
@@ -68,11 +65,12 @@ def build_dates(invoice: Invoice) -> Flowable:
 
 def build_status_panel(document: InvoiceDocument) -> Flowable:
     invoice = document.record
-    content = [build_paragraph(describe_status(document), HEADING)]
-    if invoice.void_reason:
-        content.append(build_paragraph(invoice.void_reason, MUTED))
-    style = ParagraphStyle("status", STRONG, textColor=STATUS_COLORS[invoice.status], alignment=TA_RIGHT)
-    return build_panel(content, build_paragraph(invoice.status.upper(), style))
+    return shared_sections.build_status_panel(
+        describe_status(document),
+        invoice.void_reason,
+        status=invoice.status,
+        color=STATUS_COLORS[invoice.status],
+    )
 
 
 def describe_status(document: InvoiceDocument) -> str:
@@ -97,16 +95,30 @@ def build_totals(document: InvoiceDocument) -> Flowable:
 def build_payments(document: InvoiceDocument) -> Flowable | None:
     rows = [
         ItemRow(
-            " · ".join(filter(None, [payment.method.capitalize(), payment.provider_payment_id])),
+            describe_payment(payment),
             [
                 format_date(document.center.get_date(payment.settled_at)),
-                document.format_amount(payment.amount),
+                document.format_amount(payment.amount - payment.excess_amount),
             ],
+            describe_excess(document, payment),
         )
         for payment in reversed(document.payments)
         if payment.status == PaymentStatus.SUCCEEDED and payment.settled_at and not payment.reversed_at
     ]
     return build_item_table(["Payments received", "Date", "Amount"], rows) if rows else None
+
+
+def describe_payment(payment: Payment) -> str:
+    if payment.method == PaymentMethod.CREDIT:
+        return "From credit"
+    return " · ".join(filter(None, [payment.method.capitalize(), payment.provider_payment_id]))
+
+
+def describe_excess(document: InvoiceDocument, payment: Payment) -> str | None:
+    if not payment.excess_amount:
+        return None
+    excess, amount = map(document.format_amount, [payment.excess_amount, payment.amount])
+    return f"{excess} of the {amount} charged was kept as credit"
 
 
 def build_transfer_instructions(document: InvoiceDocument) -> Flowable | None:

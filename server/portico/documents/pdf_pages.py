@@ -44,7 +44,7 @@ def render_pdf(document: PdfDocument) -> bytes:
         pagesize=(PAGE_WIDTH, PAGE_HEIGHT),
         pageTemplates=[PageTemplate(frames=[frame], onPage=decorate_page)],
         title=document.title,
-        author=document.record.issuer_name,
+        author=document.issuer_name,
         subject="",
         creator="Portico",
         lang="en",

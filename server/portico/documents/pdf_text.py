@@ -33,6 +33,8 @@ MUTED_COLOR = HexColor("#5b6880")
 DIVIDER_COLOR = HexColor("#d5d9ea")
 PRIMARY_COLOR = HexColor("#6450dc")
 PRIMARY_CONTAINER_COLOR = HexColor("#f1efff")
+SUCCESS_COLOR = HexColor("#166534")
+ERROR_COLOR = HexColor("#b91c1c")
 
 BODY = ParagraphStyle("body", fontName=REGULAR_FONT.fontName, fontSize=9.5, leading=14, textColor=TEXT_COLOR)
 MUTED = ParagraphStyle("muted", BODY, textColor=MUTED_COLOR)

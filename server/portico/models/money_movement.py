@@ -42,3 +42,8 @@ class MoneyMovement(Audited, Record):
     recorded_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     reversed_at: Mapped[datetime | None]
     reversed_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+
+    @property
+    def number(self) -> str:
+        """Identify the receipt. It is no tax document, so it needs no gapless series."""
+        return f"RC-{self.id.hex[:8].upper()}"

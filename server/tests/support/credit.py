@@ -1,7 +1,13 @@
 """Records money for the company of a `member` record, through the routes."""
 
 from tests.support.companies import send_json
+from tests.support.requests import build_invoice_request, build_lines
 from tests.support.responses import fetch_items
+
+
+def issue_invoice(staff_client, member, subtotal):
+    body = build_invoice_request(member) | {"lines": build_lines([("1", subtotal)])}
+    return send_json(staff_client, "POST", "/desk/invoices", body)
 
 
 def post_movement(staff_client, member, path, amount, **fields):

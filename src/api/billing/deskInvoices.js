@@ -1,5 +1,5 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { CreditNoteResponse, DeskInvoicePage, DeskInvoiceResponse, DeskInvoiceTotals, InvoiceHeader, InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse, ManualPaymentRequest, PaymentResponse, PaymentResultRequest, VoidInvoiceRequest } from '../schema' */
+/** @import { CreditNoteResponse, DeskInvoicePage, DeskInvoiceResponse, DeskInvoiceTotals, InvoiceHeader, InvoicePreview, InvoicePreviewRequest, InvoiceRequest, InvoiceResponse, PaymentResponse, PaymentResultRequest, VoidInvoiceRequest } from '../schema' */
 import { keepPreviousData } from '@tanstack/react-query';
 import {
   TRANSIENT_QUERY,
@@ -47,29 +47,12 @@ export function useVoidInvoice(invoiceId) {
   }));
 }
 
-/** @returns {Mutation<PaymentResponse, ManualPaymentRequest>} */
-export function useRecordPayment(invoiceId) {
-  return useApiMutation('invoice:changed', data => ({
-    method: 'POST',
-    url: `/desk/invoices/${invoiceId}/payments`,
-    data,
-  }));
-}
-
 /** @returns {Mutation<PaymentResponse, PaymentResultRequest>} */
 export function useResolvePayment({ id, invoiceId }) {
   return useApiMutation('invoice:changed', data => ({
     method: 'POST',
     url: `/desk/invoices/${invoiceId}/payments/${id}/resolve`,
     data,
-  }));
-}
-
-/** @returns {Mutation<PaymentResponse, string>} */
-export function useReversePayment(invoiceId) {
-  return useApiMutation('invoice:changed', paymentId => ({
-    method: 'POST',
-    url: `/desk/invoices/${invoiceId}/payments/${paymentId}/reverse`,
   }));
 }
 

@@ -18,6 +18,9 @@ export const BILLING_MESSAGES = {
   amount_exceeds_balance: "That's more than the amount due",
   amount_exceeds_credit: "That's more than the company's credit",
   amount_exceeds_deposit: "That's more than the deposit held",
+  amount_not_whole: 'This currency has no decimals',
+  company_balance_changed:
+    "Nothing was recorded, because what this company owes just changed. Check that a colleague hasn't recorded this payment.",
   credit_already_refunded:
     'Some of this money has been refunded. Reverse that refund first.',
   deposit_already_released:

@@ -1,4 +1,4 @@
-import { truncateText } from '../../lib/text';
+import { capitalizeText, truncateText } from '../../lib/text';
 import Button from '../ui/Button';
 import Callout from '../ui/Callout';
 import ErrorCallout from '../ui/ErrorCallout';
@@ -10,7 +10,8 @@ import RefreshError from './RefreshError';
 const MAX_CHANGE_LENGTH = 120;
 /**
  * The button that sends a write, under its `error` and `children`. With a `price`, which is
- * `{ query, describe }`, the button waits for the query and shows the `{ label, value }` of its data.
+ * `{ query, describe, subject? }`, the button waits for the query and shows the `{ label, value }` of its
+ * data. `subject` names a figure that is not a price.
  */
 export default function SubmitFooter({
   error,
@@ -47,15 +48,18 @@ export default function SubmitFooter({
   );
 }
 
-function PriceLine({ query, describe }) {
+function PriceLine({ query, describe, subject = 'price' }) {
   if (query.isError && !query.data)
     return (
-      <RefreshError query={query} title="We couldn't work out the price" />
+      <RefreshError
+        query={query}
+        title={`We couldn't work out the ${subject}`}
+      />
     );
   const { label, value } = query.data
     ? describe(query.data)
     : {
-        label: 'Price',
+        label: capitalizeText(subject),
         value: query.isPaused ? 'Needs a connection' : 'Checking…',
       };
   return (

@@ -1,7 +1,9 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import { useCreditNote } from '../../api/billing/invoices';
 import CompanyLinkCard from '../../components/billing/invoices/CompanyLinkCard';
 import DownloadPdfButton from '../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../components/billing/invoices/InvoiceChargesCard';
+import { useOpenInvoice } from '../../components/billing/invoices/useOpenInvoice';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Amount from '../../components/ui/Amount';
@@ -10,7 +12,9 @@ import Caption from '../../components/ui/Caption';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import Footnote from '../../components/ui/Footnote';
+import ListRow from '../../components/ui/ListRow';
 import Row from '../../components/ui/Row';
+import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
 import Skeleton from '../../components/ui/Skeleton';
 import Text from '../../components/ui/Text';
@@ -23,6 +27,7 @@ export default function CreditNoteScreen({ navigation, route }) {
   // Other staff can open only their own company's credit notes, as any member does.
   const hasBilling = useHasPermission('billing');
   const creditNoteQuery = useCreditNote(route.params.creditNoteId);
+  const openInvoice = useOpenInvoice();
   const companyId = creditNoteQuery.data?.companyId;
   useScreenTitle(creditNoteQuery.data?.number);
 
@@ -46,9 +51,19 @@ export default function CreditNoteScreen({ navigation, route }) {
               />
             )}
             <CreditNoteSummaryCard creditNote={creditNote} />
+            {creditNote.invoiceId && (
+              <RowGroup>
+                <ListRow
+                  icon={FileText}
+                  title={`Corrects ${creditNote.invoiceNumber}`}
+                  subtitle={creditNote.reason}
+                  onPress={() => openInvoice(creditNote.invoiceId)}
+                />
+              </RowGroup>
+            )}
             <SectionLabel title="What is credited" />
             <InvoiceChargesCard invoice={creditNote} onOpenUsage={openUsage} />
-            <DownloadPdfButton invoice={creditNote} />
+            <DownloadPdfButton document={creditNote} />
             <Footnote>
               Credit pays open invoices first. The rest goes toward later ones.
             </Footnote>

@@ -1,6 +1,7 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useInvoice } from '../../api/billing/invoices';
 import { useCenter } from '../../api/dashboards/home';
+import CreditNoteSection from '../../components/billing/creditNotes/CreditNoteSection';
 import DownloadPdfButton from '../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../components/billing/invoices/InvoiceChargesCard';
 import InvoiceSummaryCard from '../../components/billing/invoices/InvoiceSummaryCard';
@@ -27,17 +28,6 @@ export default function InvoiceDetailScreen({ navigation, route }) {
 
   function questionLine(lineId) {
     navigation.navigate('QuestionCharge', { invoiceId, lineId });
-  }
-
-  function getPaymentAction(payment) {
-    return (
-      payment.status === 'succeeded' &&
-      payment.method !== 'credit' && {
-        title: 'View receipt',
-        onPress: () =>
-          navigation.navigate('Receipt', { paymentId: payment.id }),
-      }
-    );
   }
 
   const payButton = isOpen && acceptsCards && (
@@ -84,11 +74,9 @@ export default function InvoiceDetailScreen({ navigation, route }) {
                 navigation.navigate('UsageEntries', params)
               }
             />
-            <DownloadPdfButton invoice={invoice} />
-            <PaymentHistory
-              payments={invoice.payments}
-              getAction={getPaymentAction}
-            />
+            <DownloadPdfButton document={invoice} />
+            <CreditNoteSection creditNotes={invoice.creditNotes} />
+            <PaymentHistory payments={invoice.payments} />
           </>
         )}
       </QueryContent>

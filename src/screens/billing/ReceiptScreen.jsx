@@ -1,62 +1,52 @@
-import Check from 'lucide-react-native/icons/check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMovement } from '../../api/billing/moneyMovements';
 import { usePayment } from '../../api/billing/payments';
-import { getMovementTitle } from '../../components/billing/movements/movementLabels';
-import { PAYMENT_METHODS } from '../../components/billing/payments/paymentLabels';
+import DownloadPdfButton from '../../components/billing/invoices/DownloadPdfButton';
+import Receipt from '../../components/billing/movements/Receipt';
+import ReceiptMenu from '../../components/billing/movements/ReceiptMenu';
+import { getPaymentOutcome } from '../../components/billing/payments/paymentLabels';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
-import Amount from '../../components/ui/Amount';
 import Button from '../../components/ui/Button';
-import DetailRow from '../../components/ui/DetailRow';
-import IconHeading from '../../components/ui/IconHeading';
-import RowGroup from '../../components/ui/RowGroup';
-import { formatDate } from '../../lib/dates';
-import { formatMoney } from '../../lib/money';
+import EmptyState from '../../components/ui/EmptyState';
+import Skeleton from '../../components/ui/Skeleton';
+import { sizes } from '../../theme/metrics';
 
 /** Takes a `movementId`, or the `paymentId` of one of the movement's payments. */
 export default function ReceiptScreen({ navigation, route }) {
   const paymentQuery = usePayment(route.params.paymentId);
   const movementId = route.params.movementId ?? paymentQuery.data?.movementId;
   const movementQuery = useMovement(movementId);
+  const movement = movementQuery.data;
   return (
     <Screen footer={<Button title="Done" onPress={navigation.goBack} />}>
-      <QueryContent query={paymentQuery.isError ? paymentQuery : movementQuery}>
-        {movement => <Receipt movement={movement} />}
+      <QueryContent
+        query={movementId ? movementQuery : paymentQuery}
+        skeleton={<Skeleton blockHeights={[sizes.summaryCard]} rowCount={3} />}
+      >
+        {() =>
+          movement ? (
+            <>
+              <Receipt movement={movement} />
+              <DownloadPdfButton document={movement} />
+            </>
+          ) : (
+            <MissingReceipt payment={paymentQuery.data} />
+          )
+        }
       </QueryContent>
+      {movement && <ReceiptMenu movement={movement} />}
     </Screen>
   );
 }
 
-function Receipt({ movement }) {
-  const { amount, currency, method, reference, reversedAt } = movement;
+function MissingReceipt({ payment }) {
+  const { label, tone, icon } = getPaymentOutcome(payment);
   return (
-    <>
-      <IconHeading
-        icon={reversedAt ? Undo2 : Check}
-        tone={reversedAt ? 'neutral' : 'success'}
-        filled
-        title={getMovementTitle(movement)}
-      >
-        <Amount amount={amount} currency={currency} align="center" />
-      </IconHeading>
-      <RowGroup>
-        <DetailRow
-          label="Date"
-          value={formatDate(movement.occurredAt, 'MMM d, yyyy')}
-        />
-        {method && (
-          <DetailRow label="Method" value={PAYMENT_METHODS[method].label} />
-        )}
-        {reference && <DetailRow label="Reference" value={reference} />}
-        {movement.allocations.map(allocation => (
-          <DetailRow
-            key={allocation.invoiceId}
-            label={allocation.invoiceNumber}
-            value={formatMoney(allocation.amount, currency)}
-          />
-        ))}
-      </RowGroup>
-    </>
+    <EmptyState
+      icon={icon}
+      tone={tone}
+      title={`Payment ${label}`}
+      message="There's a receipt only once money has arrived."
+    />
   );
 }

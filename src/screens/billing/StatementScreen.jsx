@@ -2,24 +2,33 @@ import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useStatement } from '../../api/billing/invoices';
 import { useCurrentMember } from '../../api/dashboards/home';
+import CreditNoteRow from '../../components/billing/creditNotes/CreditNoteRow';
 import InvoiceRow from '../../components/billing/invoices/InvoiceRow';
 import BillingContactsCard from '../../components/billing/statement/BillingContactsCard';
-import CreditNoteRow from '../../components/billing/statement/CreditNoteRow';
 import StatementHeader from '../../components/billing/statement/StatementHeader';
 import QueryContent from '../../components/layout/QueryContent';
 import QueryList from '../../components/layout/QueryList';
 import TabScreen from '../../components/layout/TabScreen';
+import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Skeleton from '../../components/ui/Skeleton';
 import ServicesLinkCard from '../../components/usage/ServicesLinkCard';
 import { isInvoiceOpen } from '../../lib/invoices';
 import { sizes } from '../../theme/metrics';
 
-export default function StatementScreen() {
+export default function StatementScreen({ navigation }) {
   const statementQuery = useStatement();
   const { isBillingContact } = useCurrentMember();
+  const paymentsButton = isBillingContact && (
+    <Button
+      title="Payments"
+      variant="tonal"
+      compact
+      onPress={() => navigation.navigate('Ledger', { group: 'payments' })}
+    />
+  );
   return (
-    <TabScreen title="Billing">
+    <TabScreen title="Billing" action={paymentsButton}>
       {isBillingContact ? (
         <DocumentList statementQuery={statementQuery} />
       ) : (

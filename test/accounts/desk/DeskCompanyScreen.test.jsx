@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import DeskCompanyScreen from '../../../src/screens/accounts/desk/DeskCompanyScreen';
+import { buildCreditNote } from '../../factories/billing';
 import { buildSubscription } from '../../factories/companies';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
@@ -8,13 +9,7 @@ import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const params = { companyId: 'company-1' };
-const creditNote = {
-  id: 'credit-note-1',
-  number: 'CN-00001',
-  issuedAt: '2027-02-01',
-  currency: 'USD',
-  total: '58.00',
-};
+const creditNote = buildCreditNote({ number: 'CN-00001' });
 
 function renderCompany(overrides) {
   mockCompany({ creditNotes: [creditNote], ...overrides });
@@ -28,6 +23,8 @@ beforeEach(() => {
 it.each([
   ['Office 204 · Since March 2025', {}],
   ['$25.00', { credit: '25.00' }],
+  ['$940.00', { deposit: '940.00' }],
+  ['Feb 8 · Added by Rosa Marín', {}],
   ['Maya Okafor gets the invoices', {}],
   ['No active billing contact', { members: [], memberCount: 0 }],
   ['2 × $30.00 · Since Feb 3', {}],
@@ -47,7 +44,10 @@ it.each([
 
 it.each([
   ['Add charge', 'PendingItemEditor', params],
-  ['Add person', 'InviteMember', params],
+  ['Payment', 'RecordPayment', params],
+  ['Nothing due', 'DeskInvoices', { ...params, status: 'open' }],
+  ['Credit', 'DeskLedger', { ...params, group: 'credit' }],
+  ['Deposit', 'DeskLedger', { ...params, group: 'deposit' }],
   ['Invoices', 'DeskInvoices', params],
   ['Usage', 'DeskMemberUsage', { memberId: 'member-2' }],
   ['1 person', 'CompanyMembers', params],

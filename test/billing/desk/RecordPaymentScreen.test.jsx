@@ -1,77 +1,179 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import RecordPaymentScreen from '../../../src/screens/billing/desk/RecordPaymentScreen';
-import { buildDeskInvoice, buildPayment } from '../../factories/billing';
-import { mockError, mockResponse } from '../../support/mockApi';
-import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
+import {
+  buildAllocation,
+  buildDeskInvoice,
+  buildMovement,
+  buildPayment,
+  buildPaymentPreview,
+} from '../../factories/billing';
+import { buildCompanyPage, buildCompanyRow } from '../../factories/companies';
+import {
+  mockError,
+  mockPendingResponse,
+  mockResponse,
+} from '../../support/mockApi';
+import { mockCompany } from '../../support/mockRecords';
+import { renderDeskScreen, setOffline } from '../../support/renderScreen';
 import {
   fillFields,
   pressButton,
   pressControl,
 } from '../../support/userActions';
 
-const route = 'POST /desk/invoices/{invoiceId}/payments';
-const params = { invoiceId: 'invoice-1' };
-const SUBMIT_TITLE = 'Save and send receipt';
+const INVOICE_ROUTE = 'POST /desk/invoices/{invoiceId}/payments';
+const COMPANY_ROUTE = 'POST /desk/companies/{companyId}/payments';
+const PREVIEW_ROUTE = `${COMPANY_ROUTE}/preview`;
+
+async function renderForm(params) {
+  const view = renderDeskScreen(RecordPaymentScreen, { params });
+  await screen.findByText('Goes to');
+  return view;
+}
 
 beforeEach(() => {
+  mockCompany({ balance: '150.80' });
+  mockResponse(
+    'GET /desk/companies',
+    buildCompanyPage([
+      buildCompanyRow({
+        id: 'company-2',
+        name: 'Faro Studio',
+        balance: '893.20',
+      }),
+    ]),
+  );
   mockResponse('GET /desk/invoices/{invoiceId}', buildDeskInvoice());
+  mockResponse(PREVIEW_ROUTE, buildPaymentPreview());
 });
 
-it('records the full balance as of today by default', async () => {
-  const requests = mockResponse(route, buildPayment());
-  const { isScreenOpen } = await renderLoadedDeskScreen(RecordPaymentScreen, {
-    params,
+describe('for one invoice', () => {
+  beforeEach(() => renderForm({ invoiceId: 'invoice-1' }));
+
+  it('records the full balance as of today by default', async () => {
+    const requests = mockResponse(INVOICE_ROUTE, buildPayment());
+
+    await pressButton('Record $150.80');
+
+    expect(
+      await screen.findByText('$150.80 recorded on INV-00142'),
+    ).toBeOnTheScreen();
+    expect(requests[0].body).toEqual({
+      method: 'transfer',
+      amount: '150.80',
+      receivedOn: '2027-02-10',
+      reference: '',
+    });
   });
 
-  await pressButton(SUBMIT_TITLE);
+  it('records a partial check typed with a decimal comma', async () => {
+    const requests = mockResponse(INVOICE_ROUTE, buildPayment());
+    const allocations = [buildAllocation({ remainingBalance: '100.30' })];
+    mockResponse(PREVIEW_ROUTE, buildPaymentPreview({ allocations }));
+    await pressControl('tab', 'Check');
+    fillFields({ 'Amount received': '50,5', Reference: '1042' });
+    await screen.findByText('February 2027 · $100.30 left');
 
-  await waitFor(() => expect(isScreenOpen()).toBe(false));
-  expect(requests[0].body).toEqual({
-    method: 'transfer',
-    amount: '150.80',
-    receivedOn: '2027-02-10',
-    reference: '',
+    await pressButton('Record $50.50');
+
+    await screen.findByText(/recorded on/);
+    expect(requests[0].body).toMatchObject({
+      method: 'check',
+      amount: '50.5',
+      reference: '1042',
+    });
+  });
+
+  it('refuses an amount of zero', async () => {
+    fillFields({ 'Amount received': '0' });
+
+    await pressButton('Record payment');
+
+    expect(await screen.findByText('Must be above 0')).toBeOnTheScreen();
+  });
+
+  it('offers to record a larger amount for the whole company', async () => {
+    const requests = mockResponse(COMPANY_ROUTE, buildMovement());
+    mockResponse(PREVIEW_ROUTE, buildPaymentPreview({ creditAmount: '49.20' }));
+    fillFields({ 'Amount received': '200' });
+
+    await pressButton('Use for all invoices');
+    await screen.findByRole('button', {
+      name: 'Record $200.00',
+      disabled: false,
+    });
+    await pressButton('Record $200.00');
+
+    await screen.findByText(/recorded on/);
+    expect(requests).toMatchObject([{ body: { amount: '200' } }]);
+  });
+
+  it('cannot be submitted offline', () => {
+    setOffline();
+
+    expect(
+      screen.getByRole('button', { name: 'Record $150.80' }),
+    ).toBeDisabled();
   });
 });
 
-it('records a partial check typed with a decimal comma', async () => {
-  const requests = mockResponse(route, buildPayment());
-  const { isScreenOpen } = await renderLoadedDeskScreen(RecordPaymentScreen, {
-    params,
-  });
-  await pressControl('radio', 'Check');
-  fillFields({ Amount: '50,5', Reference: '1042' });
+describe('for a company', () => {
+  beforeEach(() => renderForm({ companyId: 'company-1' }));
 
-  await pressButton(SUBMIT_TITLE);
+  it('reports the split that was recorded, not the previewed one', async () => {
+    mockResponse(
+      COMPANY_ROUTE,
+      buildMovement({ allocations: [], creditAmount: '150.80' }),
+    );
 
-  await waitFor(() => expect(isScreenOpen()).toBe(false));
-  expect(requests[0].body).toMatchObject({
-    method: 'check',
-    amount: '50.5',
-    reference: '1042',
+    await pressButton('Record $150.80');
+
+    expect(
+      await screen.findByText('$150.80 recorded as credit'),
+    ).toBeOnTheScreen();
   });
+
+  it('sends the previewed balance, and explains that it has changed', async () => {
+    const requests = mockError(COMPANY_ROUTE, 409, 'company_balance_changed');
+
+    await pressButton('Record $150.80');
+
+    expect(await screen.findByText(/^Nothing was recorded/)).toBeOnTheScreen();
+    expect(requests[0].body.expectedBalance).toBe('150.80');
+  });
+
+  it('cannot be submitted while the split is of another amount', () => {
+    mockPendingResponse(PREVIEW_ROUTE);
+
+    fillFields({ 'Amount received': '20' });
+
+    expect(
+      screen.getByRole('button', { name: 'Record $20.00' }),
+    ).toBeDisabled();
+  });
+
+  it.each([
+    [{}, '$893.20'],
+    [{ 'Amount received': '20' }, '$20'],
+  ])(
+    'after typing %j, has the amount %s for another company',
+    async (typedValues, expectedAmount) => {
+      fillFields(typedValues);
+
+      await pressButton('Change');
+      await pressButton('Faro Studio');
+
+      expect(screen.getByLabelText('Amount received')).toHaveDisplayValue(
+        expectedAmount,
+      );
+    },
+  );
 });
 
-it.each([
-  ['0', 'Must be above 0'],
-  ['200', "That's more than the amount due"],
-])('keeps the amount %s and shows its error', async (amount, expectedError) => {
-  mockError(route, 422, 'amount_exceeds_balance', 'amount');
-  await renderLoadedDeskScreen(RecordPaymentScreen, { params });
-  fillFields({ Amount: amount });
+it('starts at the choice of a company without params', async () => {
+  renderDeskScreen(RecordPaymentScreen);
 
-  await pressButton(SUBMIT_TITLE);
+  await pressButton('Faro Studio');
 
-  expect(await screen.findByText(expectedError)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Amount')).toHaveDisplayValue(amount);
-});
-
-it('cannot be submitted offline', async () => {
-  await renderLoadedDeskScreen(RecordPaymentScreen, { params });
-
-  setOffline();
-
-  expect(
-    await screen.findByRole('button', { name: SUBMIT_TITLE }),
-  ).toBeDisabled();
+  expect(await screen.findByText('Record $893.20')).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ from portico.api.common.idempotency import Idempotency
 from portico.models.member import Permission
 from portico.schemas.billing.credit_notes import (
     CreditAmountRequest,
+    CreditLimits,
     CreditNotePreview,
     CreditNoteRequest,
     CreditNoteResponse,
@@ -27,7 +28,7 @@ from portico.schemas.billing.desk_invoices import (
 from portico.schemas.billing.invoices import InvoiceHeader, InvoiceResponse
 from portico.schemas.billing.issuing import InvoicePreview, InvoicePreviewRequest, InvoiceRequest
 from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse, PaymentResultRequest
-from portico.services.billing.credit import staff_credit_notes
+from portico.services.billing.credit import credit_limits, staff_credit_notes
 from portico.services.billing.invoices import desk_invoice_queries, invoice_previews, issuing, voiding
 from portico.services.billing.payments import manual_payments, stalled_payments
 from portico.services.help import ticket_messages
@@ -111,6 +112,11 @@ async def reverse_payment(
     return await manual_payments.reverse_payment(
         db, actor=actor, invoice_id=invoice_id, payment_id=payment_id
     )
+
+
+@router.get("/{invoiceId}/credit-limits")
+async def get_credit_limits(invoice_id: InvoiceId, db: Database) -> CreditLimits:
+    return await credit_limits.get_limits(db, invoice_id=invoice_id)
 
 
 @router.post("/{invoiceId}/credit-notes/preview")

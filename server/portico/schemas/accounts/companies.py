@@ -19,7 +19,7 @@ from portico.schemas.common.fields import (
     OptionalShortText,
     ShortText,
 )
-from portico.schemas.usage.charges import PendingItemResponse, SubscriptionResponse
+from portico.schemas.usage.charges import ListedPendingItem, SubscriptionResponse
 from portico.schemas.usage.usage import UsageResponse
 
 # A company is active while it has an active member, and leaving if it also has an end date.
@@ -83,7 +83,7 @@ class CompanyResponse(CompanyRow, VersionedResponse):
     members: list[CompanyMember]
     subscriptions: BillingOnly[list[SubscriptionResponse]]
     # Those that are not invoiced.
-    pending_items: list[PendingItemResponse]
+    pending_items: list[ListedPendingItem]
     credit_notes: BillingOnly[list[CreditNoteSummary]]
     next_invoice: BillingOnly[NextInvoice]
     usage: UsageResponse

@@ -18,6 +18,21 @@ class CreditNoteRequest(CreditAmountRequest):
     reason: ShortText
 
 
+class CreditableLine(ResponseSchema):
+    id: UUID
+    description: str
+    detail: str | None
+    max_subtotal: Money
+
+
+class CreditLimits(ResponseSchema):
+    """What is left to credit of an invoice, before tax."""
+
+    max_subtotal: Money
+    # Without those of which nothing is left.
+    lines: list[CreditableLine]
+
+
 class CreditNotePreview(ResponseSchema):
     currency: str
     subtotal: Money
@@ -34,6 +49,9 @@ class CreditNoteSummary(ResponseSchema):
     issued_at: date
     currency: str
     total: Money
+    # Null unless staff issued it against an invoice.
+    invoice_id: UUID | None
+    reason: str | None
 
 
 class CreditNoteHeader(CreditNoteSummary):
@@ -42,9 +60,6 @@ class CreditNoteHeader(CreditNoteSummary):
     tax_percent: Quantity
     subtotal: Money
     tax: Money
-    # Null unless staff issued it against an invoice.
-    invoice_id: UUID | None
-    reason: str | None
 
 
 class CreditNoteResponse(CreditNoteHeader):

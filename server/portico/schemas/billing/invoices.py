@@ -44,6 +44,8 @@ class InvoiceResponse(InvoiceHeader):
     # Every attempt, newest first.
     payments: list[PaymentResponse]
     has_pending_payment: bool
+    # Those that staff issued against it, newest first.
+    credit_notes: list[CreditNoteSummary]
 
     @computed_field
     def pdf_url(self) -> str:
@@ -66,7 +68,12 @@ class BalanceSummary(ResponseSchema):
     overdue_amount: Money
 
 
-class StatementPage(Page[InvoiceSummary], BalanceSummary):
+class StatementInvoice(InvoiceSummary):
+    # When the latest payment that counts toward `paid_amount` was made.
+    last_paid_at: Instant | None
+
+
+class StatementPage(Page[StatementInvoice], BalanceSummary):
     """Empty for a member who is no billing contact, but for `billingContacts`."""
 
     billing_contacts: list[MemberSummary]

@@ -1,18 +1,36 @@
 from datetime import date
+from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from portico.models.money_movement import MovementKind
 from portico.models.payment import PaymentMethod
-from portico.schemas.billing.payments import PaymentAmount
+from portico.schemas.billing.payments import ManualPaymentRequest, PaymentAmount
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
 from portico.schemas.common.fields import DateInput, Instant, Money, OptionalShortText
+
+# "payments" includes refunds, and "deposit" its releases.
+MovementGroup = Literal["payments", "deposit"]
 
 
 class AmountRequest(RequestSchema):
     amount: PaymentAmount
+
+
+class PaymentPreviewRequest(AmountRequest):
+    invoice_id: UUID | None = Field(default=None, description="Limits the split to this invoice.")
+
+
+class CompanyPaymentRequest(ManualPaymentRequest):
+    expected_balance: Decimal | None = Field(
+        default=None,
+        ge=0,
+        max_digits=18,
+        decimal_places=2,
+        description="The preview's `balance`. The payment is refused if it has changed.",
+    )
 
 
 class RefundRequest(AmountRequest):
@@ -38,6 +56,9 @@ class AllocationPreview(AllocationResponse):
 class PaymentPreview(ResponseSchema):
     amount: Money
     currency: str
+    # What the company owes before and after the payment.
+    balance: Money
+    remaining_balance: Money
     allocations: list[AllocationPreview]
     credit_amount: Money
 
@@ -55,10 +76,33 @@ class MoneyMovementSummary(ResponseSchema):
 
 
 class MoneyMovementPage(Page[MoneyMovementSummary]):
-    pass
+    # The net amount of the group, without what is reversed.
+    total: Money
 
 
 class MoneyMovementResponse(MoneyMovementSummary):
+    number: str
+    company_name: str
     allocations: list[AllocationResponse]
     # What it added to the company's credit. Negative for a refund.
     credit_amount: Money
+
+    @computed_field
+    def pdf_url(self) -> str:
+        return f"/money-movements/{self.id}/pdf"
+
+
+class ReopenedInvoice(ResponseSchema):
+    id: UUID
+    number: str
+    balance: Money
+
+
+class ReversalPreview(ResponseSchema):
+    currency: str
+    # Those on which more is due afterward.
+    reopened_invoices: list[ReopenedInvoice]
+    credit_before: Money
+    credit_after: Money
+    deposit_before: Money
+    deposit_after: Money

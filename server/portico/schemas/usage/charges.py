@@ -6,7 +6,15 @@ from uuid import UUID
 from pydantic import MISSING, Field
 
 from portico.schemas.common.base import EditRequest, RequestSchema, VersionedResponse
-from portico.schemas.common.fields import DateInput, Money, MoneyInput, Quantity, QuantityInput, ShortText
+from portico.schemas.common.fields import (
+    DateInput,
+    Instant,
+    Money,
+    MoneyInput,
+    Quantity,
+    QuantityInput,
+    ShortText,
+)
 
 
 class ItemRequest(RequestSchema):
@@ -45,6 +53,12 @@ class PendingItemResponse(VersionedResponse):
     unit_price: Money
     # Quantity times price.
     amount: Money
+
+
+class ListedPendingItem(PendingItemResponse):
+    created_at: Instant
+    # Null if no audit event records its creation.
+    creator_name: str | None
 
 
 class SubscriptionResponse(PendingItemResponse):

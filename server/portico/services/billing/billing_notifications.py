@@ -105,6 +105,8 @@ def notify_credit_note_issued(
     summary = f"Credit note {note.number} for {format_money(note.total, note.currency)}"
     push = PushContent("New credit note", summary, DeepLink.CREDIT_NOTE, note.id)
     body = "Your credit note is attached. It pays your open invoices first, and the rest stays as credit."
+    if note.reason:
+        body += f"\nReason: {note.reason}"
     email = EmailContent(summary, body, note.id)
     notify_recipient(db, recipient, push=push, email=email, deep_link=push.path, source_id=note.id, now=now)
 

@@ -13,12 +13,14 @@ from portico.core.database import translate_violation
 from portico.core.dates import add_months
 from portico.core.errors import ConflictError, RuleError
 from portico.core.money import round_money
+from portico.models.audit_event import AuditEvent
 from portico.models.invoice_line import InvoiceLine
 from portico.models.member import Member, Permission
 from portico.models.subscription import UNIQUE_SUGGESTION_CONSTRAINT, PendingItem, Subscription
 from portico.schemas.common.base import EditRequest
 from portico.schemas.usage.charges import (
     ItemRequest,
+    ListedPendingItem,
     PendingItemRequest,
     PendingItemResponse,
     PendingItemUpdate,
@@ -158,13 +160,25 @@ async def check_no_plan_overlap(db: AsyncSession, subscription: Subscription) ->
         )
 
 
-async def list_pending_items(
-    db: AsyncSession, *, actor: Actor, company_id: UUID
-) -> list[PendingItemResponse]:
+async def list_pending_items(db: AsyncSession, *, actor: Actor, company_id: UUID) -> list[ListedPendingItem]:
     """List those that are not invoiced."""
-    statement = select(PendingItem).where(PendingItem.company_id == company_id, ~match_invoiced_items())
-    items = await db.scalars(statement.order_by(PendingItem.created_at, PendingItem.id))
-    return [build_item_response(item, actor) for item in items]
+    select_creator_name = (
+        select(Member.name)
+        .join(AuditEvent, AuditEvent.actor_id == Member.id)
+        .where(AuditEvent.record_id == PendingItem.id, AuditEvent.action == AuditAction.PENDING_ITEM_CREATED)
+        .limit(1)
+    )
+    statement = (
+        select(PendingItem, select_creator_name.scalar_subquery())
+        .where(PendingItem.company_id == company_id, ~match_invoiced_items())
+        .order_by(PendingItem.created_at, PendingItem.id)
+    )
+    return [
+        ListedPendingItem(
+            **dict(build_item_response(item, actor)), created_at=item.created_at, creator_name=creator_name
+        )
+        for item, creator_name in await db.execute(statement)
+    ]
 
 
 def match_invoiced_items() -> ColumnElement[bool]:

@@ -6,29 +6,13 @@ from tests.support.billing import pay_invoice, record_payment, reverse_payment
 from tests.support.companies import fetch_last_invoice, send_json
 from tests.support.credit import (
     fetch_totals,
+    issue_invoice,
     list_paid_amounts,
     post_movement,
     record_movement,
     reverse_movement,
 )
-from tests.support.requests import build_invoice_request, build_lines
 from tests.support.responses import get_error
-
-
-def issue_invoice(staff_client, member, subtotal):
-    body = build_invoice_request(member) | {"lines": build_lines([("1", subtotal)])}
-    return send_json(staff_client, "POST", "/desk/invoices", body)
-
-
-@pytest.fixture
-async def open_invoices(staff_client, member):
-    """Open invoices of 545.20 and 348.00."""
-    return [await issue_invoice(staff_client, member, subtotal) for subtotal in ("470.00", "300.00")]
-
-
-@pytest.fixture
-async def transfer(staff_client, member, open_invoices):
-    return await record_movement(staff_client, member, "payments", "1000.00")
 
 
 @pytest.mark.usefixtures("transfer")
@@ -214,3 +198,69 @@ async def test_deposit_fixes_currency(staff_client, member):
     response = await staff_client.patch("/desk/center", json={"currency": "EUR"})
 
     assert get_error(response) == (409, "currency_fixed")
+
+
+async def test_preview_for_one_invoice_skips_older_one(staff_client, member, open_invoices):
+    path = f"/desk/companies/{member.company_id}/payments/preview"
+
+    preview = await send_json(
+        staff_client, "POST", path, {"amount": "400.00", "invoiceId": open_invoices[1]["id"]}
+    )
+
+    assert ([part["amount"] for part in preview["allocations"]], preview["creditAmount"]) == (
+        ["348.00"],
+        "52.00",
+    )
+
+
+@pytest.mark.usefixtures("open_invoices")
+async def test_payment_that_two_colleagues_previewed_is_recorded_once(staff_client, member):
+    responses = await asyncio.gather(
+        *(
+            post_movement(staff_client, member, "payments", "100.00", expectedBalance="893.20")
+            for _ in range(2)
+        )
+    )
+
+    assert sorted(response.status_code for response in responses) == [201, 409]
+
+
+@pytest.mark.parametrize("path", ["payments", "deposits"])
+async def test_fraction_of_yen_is_refused(staff_client, member, path):
+    await staff_client.patch("/desk/center", json={"currency": "JPY"})
+
+    assert get_error(await post_movement(staff_client, member, path, "100.50")) == (422, "amount_not_whole")
+
+
+def preview_reversal(staff_client, movement):
+    return staff_client.post(f"/desk/money-movements/{movement['id']}/reverse/preview")
+
+
+async def test_reversal_preview_lists_invoice_that_took_its_credit(staff_client, member, transfer):
+    await issue_invoice(staff_client, member, "50.00")
+
+    preview = (await preview_reversal(staff_client, transfer)).json()
+
+    assert [invoice["balance"] for invoice in preview["reopenedInvoices"]] == ["545.20", "348.00", "58.00"]
+    assert (preview["creditBefore"], preview["creditAfter"]) == ("48.80", "0.00")
+
+
+async def test_reversal_preview_changes_nothing(staff_client, member, transfer):
+    (await preview_reversal(staff_client, transfer)).raise_for_status()
+
+    assert await fetch_totals(staff_client, member) == ("0.00", "106.80", "0.00")
+
+
+@pytest.mark.usefixtures("release")
+async def test_reversal_preview_reports_refusal(staff_client, deposit):
+    assert get_error(await preview_reversal(staff_client, deposit)) == (409, "deposit_already_released")
+
+
+async def test_reversal_email_names_invoice_that_took_its_credit(
+    staff_client, member, transfer, email_sender
+):
+    await issue_invoice(staff_client, member, "50.00")
+
+    await reverse_movement(staff_client, transfer)
+
+    assert "INV-00003\nAmount due: $58.00" in email_sender.emails[-1].body

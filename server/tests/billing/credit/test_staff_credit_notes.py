@@ -12,7 +12,13 @@ from tests.support.companies import (
     get_totals,
     send_json,
 )
-from tests.support.credit import fetch_totals, list_paid_amounts, post_credit_note, record_movement
+from tests.support.credit import (
+    fetch_totals,
+    issue_invoice,
+    list_paid_amounts,
+    post_credit_note,
+    record_movement,
+)
 from tests.support.responses import get_error
 
 
@@ -184,3 +190,35 @@ async def test_cancelled_booking_is_credited_and_pays_next_invoice(factory, staf
     march_invoice = await fetch_last_invoice(staff_client)
     assert (february_run["creditNoteCount"], february_run["total"]) == (1, "-34.80")
     assert (march_invoice["total"], march_invoice["balance"]) == ("104.40", "69.60")
+
+
+async def test_limits_are_what_credit_notes_have_left(staff_client, february_invoice):
+    await credit_extra_hours(staff_client, february_invoice)
+
+    limits = await send_json(staff_client, "GET", f"/desk/invoices/{february_invoice['id']}/credit-limits")
+
+    assert limits["maxSubtotal"] == "510.00"
+    assert [line["maxSubtotal"] for line in limits["lines"]] == ["470.00", "30.00", "10.00"]
+
+
+async def test_invoice_lists_its_credit_notes(staff_client, member_client, invoice):
+    await post_credit_note(staff_client, invoice.id, "10.00")
+
+    [note] = (await send_json(member_client, "GET", f"/invoices/{invoice.id}"))["creditNotes"]
+
+    assert (note["number"], note["total"], note["reason"]) == ("CN-00001", "11.60", "Broken screen")
+
+
+async def test_email_gives_reason(staff_client, invoice, email_sender):
+    await post_credit_note(staff_client, invoice.id, "10.00")
+
+    assert "Reason: Broken screen" in email_sender.emails[-1].body
+
+
+async def test_fraction_of_yen_is_refused(staff_client, member):
+    await staff_client.patch("/desk/center", json={"currency": "JPY"})
+    yen_invoice = await issue_invoice(staff_client, member, "1000")
+
+    response = await post_credit_note(staff_client, yen_invoice["id"], "10.50")
+
+    assert get_error(response) == (422, "amount_not_whole")

@@ -13,6 +13,7 @@ from tests.support.billing import (
     void_invoice,
 )
 from tests.support.credit import fetch_totals
+from tests.support.files import download_pdf, extract_page_texts
 
 
 @pytest.fixture
@@ -170,6 +171,17 @@ async def test_late_success_after_retry_is_credit(
     await approve_late_charge(runtime)
 
     assert await fetch_totals(staff_client, member) == ("0.00", "150.80", "0.00")
+
+
+async def test_invoice_pdf_does_not_count_late_success(missing_payment, runtime, member_client, invoice):
+    await pay_invoice(member_client, invoice)
+    await approve_late_charge(runtime)
+
+    [text] = extract_page_texts(
+        await download_pdf(member_client, await fetch_invoice(member_client, invoice))
+    )
+
+    assert "$150.80 of the $150.80 charged was kept as credit Jan 20, 2027 $0.00" in text
 
 
 async def test_late_success_on_void_invoice_is_credit(

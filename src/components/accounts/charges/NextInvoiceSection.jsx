@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCenter } from '../../../api/dashboards/home';
+import { formatDate } from '../../../lib/dates';
 import { isNegativeAmount } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
 import ListRow from '../../ui/ListRow';
@@ -41,7 +42,11 @@ export default function NextInvoiceSection({
           <ChargeRow
             key={item.id}
             title={item.description}
-            subtitle={joinDetails(formatUnits(item, currency), 'One time')}
+            subtitle={joinDetails(
+              formatUnits(item, currency),
+              formatDate(item.createdAt),
+              item.creatorName && `Added by ${item.creatorName}`,
+            )}
             amount={item.amount}
             currency={currency}
             onPress={

@@ -1,5 +1,5 @@
 import { useChangePreview } from '../../../api/accounts/deskEffectPreviews';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useIsDebouncing } from '../../../hooks/useDebouncedValue';
 import { summarizeEffects } from './chargeLabels';
 
 /**
@@ -8,8 +8,7 @@ import { summarizeEffects } from './chargeLabels';
  */
 export function useChangePrice(change) {
   const isComplete = change.data !== null;
-  const serializedChange = JSON.stringify(change);
-  const isDebouncing = useDebouncedValue(serializedChange) !== serializedChange;
+  const isDebouncing = useIsDebouncing(change);
   const query = useChangePreview(change, {
     enabled: isComplete && !isDebouncing,
   });

@@ -1,16 +1,9 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useCompanies } from '../../../api/accounts/deskCompanies';
 import { useFormField } from '../../../hooks/useFormField';
-import { spacing } from '../../../theme/metrics';
-import QueryList from '../../layout/QueryList';
 import BottomSheet from '../../ui/BottomSheet';
 import PickerField from '../../ui/PickerField';
-import SearchField from '../../ui/SearchField';
 import CompanyAvatar from './CompanyAvatar';
 import { describeCompany } from './companyLabels';
-import CompanyRow from './CompanyRow';
-import NoMatchingCompany from './NoMatchingCompany';
+import CompanySearch from './CompanySearch';
 
 /** The `company` value of a Desk form: a row of the company list, or null. */
 export default function CompanyField({ label }) {
@@ -42,39 +35,3 @@ export default function CompanyField({ label }) {
     </PickerField>
   );
 }
-
-function CompanySearch({ onSelect }) {
-  const [searchText, setSearchText] = useState('');
-  const companiesQuery = useCompanies(
-    searchText,
-    searchText ? 'all' : 'active',
-  );
-  return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          placeholder="Company, person or office"
-          autoFocus
-          onSearch={setSearchText}
-        />
-      </View>
-      <QueryList
-        // Another search starts at the top.
-        key={searchText}
-        query={companiesQuery}
-        renderItem={company => (
-          <CompanyRow
-            company={company}
-            trailing={null}
-            onPress={() => onSelect(company)}
-          />
-        )}
-        emptyState={<NoMatchingCompany />}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-});

@@ -31,6 +31,10 @@ export default function CompanyTodoCard({ todo, onOpen, onComplete }) {
         value={formatMoney(todo.balance, currency)}
       />
       <DetailRow label="Credit" value={formatMoney(todo.credit, currency)} />
+      <DetailRow
+        label="Deposit held"
+        value={formatMoney(todo.deposit, currency)}
+      />
       <Button
         title="Mark done"
         aria-label={`Mark done: ${todo.name}`}

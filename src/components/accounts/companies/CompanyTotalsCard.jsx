@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCenter } from '../../../api/dashboards/home';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatMoney, isPositiveAmount } from '../../../lib/money';
@@ -5,8 +6,12 @@ import FigureCard from '../../ui/FigureCard';
 import { describeDueDate } from './companyLabels';
 
 export default function CompanyTotalsCard({ company }) {
+  const navigation = useNavigation();
   const { currency } = useCenter();
   const today = useToday();
+  const companyId = company.id;
+  const openLedger = group =>
+    navigation.navigate('DeskLedger', { companyId, group });
   return (
     <FigureCard
       figures={[
@@ -14,11 +19,18 @@ export default function CompanyTotalsCard({ company }) {
           value: formatMoney(company.balance, currency),
           label: describeDueDate(company, today),
           color: isPositiveAmount(company.overdueAmount) ? 'error' : undefined,
+          onPress: () =>
+            navigation.navigate('DeskInvoices', { companyId, status: 'open' }),
         },
-        { value: formatMoney(company.credit, currency), label: 'Credit' },
         {
-          value: formatMoney(company.nextInvoice.total, currency),
-          label: 'Next invoice',
+          value: formatMoney(company.credit, currency),
+          label: 'Credit',
+          onPress: () => openLedger('credit'),
+        },
+        {
+          value: formatMoney(company.deposit, currency),
+          label: 'Deposit',
+          onPress: () => openLedger('deposit'),
         },
       ]}
     />

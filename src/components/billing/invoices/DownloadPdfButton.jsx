@@ -1,11 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import ShareFileButton from '../../ui/ShareFileButton';
 
-/** `invoice` can also be a credit note. */
-export default function DownloadPdfButton({ invoice }) {
+/** `document` is an invoice, a credit note or a money movement. */
+export default function DownloadPdfButton({ document }) {
   const file = {
-    path: invoice.pdfUrl,
-    fileName: `${invoice.number}.pdf`,
+    path: document.pdfUrl,
+    fileName: `${document.number}.pdf`,
     mimeType: 'application/pdf',
   };
   return <ShareFileButton title="Download PDF" icon={Download} file={file} />;

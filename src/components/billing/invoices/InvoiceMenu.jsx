@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import FileMinus from 'lucide-react-native/icons/file-minus';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import { isInvoiceReissuable } from '../../../lib/invoices';
 import ScreenMenu from '../../layout/ScreenMenu';
@@ -12,6 +13,12 @@ export default function InvoiceMenu({ invoice }) {
       title: 'Correct and reissue',
       icon: FilePlus,
       routeName: 'ReissueInvoice',
+    },
+    invoice.status !== 'void' && {
+      title: 'Credit note',
+      subtitle: 'Take some or all of it off',
+      icon: FileMinus,
+      routeName: 'NewCreditNote',
     },
     invoice.isVoidable && {
       title: 'Void invoice',

@@ -25,7 +25,10 @@ export default function InvoiceRow({ invoice, company, onPress }) {
           <Text variant="rowTitle">
             {formatMoney(invoice.total, invoice.currency)}
           </Text>
-          <InvoiceStatusBadge status={invoice.status} />
+          <InvoiceStatusBadge
+            status={invoice.status}
+            paidAt={invoice.lastPaidAt}
+          />
         </Column>
       }
       onPress={onPress}

@@ -1,3 +1,4 @@
+import { formatDate } from '../../../lib/dates';
 import Badge from '../../ui/Badge';
 
 const BADGES_BY_STATUS = {
@@ -7,6 +8,13 @@ const BADGES_BY_STATUS = {
   void: { label: 'Void', tone: 'neutral' },
 };
 
-export default function InvoiceStatusBadge({ status }) {
-  return <Badge {...BADGES_BY_STATUS[status]} />;
+export default function InvoiceStatusBadge({ status, paidAt }) {
+  const { label, tone } = BADGES_BY_STATUS[status];
+  const hasDate = status === 'paid' && paidAt;
+  return (
+    <Badge
+      label={hasDate ? `${label} ${formatDate(paidAt)}` : label}
+      tone={tone}
+    />
+  );
 }

@@ -39,7 +39,7 @@ export default function CardPaymentCallout({ invoice }) {
       <Callout
         tone="warning"
         title="A card payment failed after all"
-        message="It was recorded as charged, but the card provider now reports a failure. Reverse the payment below."
+        message="It was recorded as charged, but the card provider now reports a failure. Open its receipt below, and reverse it."
       />
     )
   );

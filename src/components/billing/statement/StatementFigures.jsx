@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useCenter } from '../../../api/dashboards/home';
 import { useNextInvoice } from '../../../api/usage/usage';
@@ -7,8 +6,8 @@ import { formatMoney, isPositiveAmount } from '../../../lib/money';
 import FigureCard from '../../ui/FigureCard';
 import NextInvoiceSheet from '../../usage/NextInvoiceSheet';
 
-/** The next invoice so far, which opens its lines, and the company's credit if it has any. */
-export default function StatementFigures({ credit }) {
+/** The next invoice so far, and any credit and deposit. Each opens the rows behind it. */
+export default function StatementFigures({ credit, deposit }) {
   const navigation = useNavigation();
   const { currency } = useCenter();
   const chargesQuery = useNextInvoice();
@@ -18,13 +17,18 @@ export default function StatementFigures({ credit }) {
     {
       value: total ? formatMoney(total, currency) : '–',
       label: 'Next invoice so far',
-      icon: ChevronRight,
       onPress: () => setIsSheetOpen(true),
     },
     isPositiveAmount(credit) && {
       value: formatMoney(credit, currency),
       label: 'Unused credit',
       color: 'success',
+      onPress: () => navigation.navigate('Ledger', { group: 'credit' }),
+    },
+    isPositiveAmount(deposit) && {
+      value: formatMoney(deposit, currency),
+      label: 'Deposit held',
+      onPress: () => navigation.navigate('Ledger', { group: 'deposit' }),
     },
   ];
   return (

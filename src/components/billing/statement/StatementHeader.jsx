@@ -39,7 +39,7 @@ export default function StatementHeader({ statement }) {
           }
         }
       />
-      <StatementFigures credit={credit} />
+      <StatementFigures credit={credit} deposit={statement.deposit} />
       <ServicesLinkCard />
     </>
   );

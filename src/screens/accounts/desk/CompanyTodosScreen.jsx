@@ -40,7 +40,7 @@ export default function CompanyTodosScreen({ navigation }) {
       {todoToComplete && (
         <MutationDialog
           title={`Done with ${todoToComplete.name}?`}
-          message="It leaves this list. Its people, charges, balance and credit stay as they are."
+          message="It leaves this list. Its people, charges, balance, credit and deposit stay as they are."
           mutation={completeTodos}
           variables={todoToComplete.id}
           confirmTitle="Yes, it's done"

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useCompany } from '../../../api/accounts/deskCompanies';
 import NextInvoiceSection from '../../../components/accounts/charges/NextInvoiceSection';
 import SubscriptionSection from '../../../components/accounts/charges/SubscriptionSection';
@@ -11,8 +11,8 @@ import CompanyHeader from '../../../components/accounts/companies/CompanyHeader'
 import CompanyMembersCard from '../../../components/accounts/companies/CompanyMembersCard';
 import CompanyMenu from '../../../components/accounts/companies/CompanyMenu';
 import CompanyTotalsCard from '../../../components/accounts/companies/CompanyTotalsCard';
-import CreditNoteSection from '../../../components/accounts/companies/CreditNoteSection';
 import HistorySection from '../../../components/audit/HistorySection';
+import CreditNoteSection from '../../../components/billing/creditNotes/CreditNoteSection';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
 import SectionLabel from '../../../components/ui/SectionLabel';
@@ -25,9 +25,9 @@ import { sizes } from '../../../theme/metrics';
 const SHORTCUTS = [
   { title: 'Add charge', icon: Plus, routeName: 'PendingItemEditor' },
   {
-    title: 'Add person',
-    icon: UserPlus,
-    routeName: 'InviteMember',
+    title: 'Payment',
+    icon: Banknote,
+    routeName: 'RecordPayment',
     permission: 'billing',
   },
   {

@@ -1,7 +1,7 @@
 import Banknote from 'lucide-react-native/icons/banknote';
-import { useState } from 'react';
 import { useDeskInvoice } from '../../../api/billing/deskInvoices';
 import HistorySection from '../../../components/audit/HistorySection';
+import CreditNoteSection from '../../../components/billing/creditNotes/CreditNoteSection';
 import CompanyLinkCard from '../../../components/billing/invoices/CompanyLinkCard';
 import DownloadPdfButton from '../../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../../components/billing/invoices/InvoiceChargesCard';
@@ -9,7 +9,6 @@ import InvoiceMenu from '../../../components/billing/invoices/InvoiceMenu';
 import InvoiceSummaryCard from '../../../components/billing/invoices/InvoiceSummaryCard';
 import CardPaymentCallout from '../../../components/billing/payments/CardPaymentCallout';
 import PaymentHistory from '../../../components/billing/payments/PaymentHistory';
-import ReversePaymentDialog from '../../../components/billing/payments/ReversePaymentDialog';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
 import Button from '../../../components/ui/Button';
@@ -23,30 +22,15 @@ export default function DeskInvoiceScreen({ navigation, route }) {
   const { invoiceId } = route.params;
   const invoiceQuery = useDeskInvoice(invoiceId);
   const invoice = invoiceQuery.data;
-  const [paymentToReverse, setPaymentToReverse] = useState(null);
   useScreenTitle(invoice?.number);
-
-  const actionProps = {
-    disabled: invoice?.hasPendingPayment,
-    requiresConnection: true,
-  };
-
-  function getPaymentAction(payment) {
-    return (
-      invoice.reversiblePaymentIds.includes(payment.id) && {
-        title: 'Reverse',
-        onPress: () => setPaymentToReverse(payment),
-        ...actionProps,
-      }
-    );
-  }
 
   const recordButton = invoice && isInvoiceOpen(invoice) && (
     <Button
       title="Record payment"
       icon={Banknote}
       onPress={() => navigation.navigate('RecordPayment', { invoiceId })}
-      {...actionProps}
+      disabled={invoice.hasPendingPayment}
+      requiresConnection
     />
   );
 
@@ -69,10 +53,8 @@ export default function DeskInvoiceScreen({ navigation, route }) {
             />
             <InvoiceSummaryCard invoice={invoice} />
             <CardPaymentCallout invoice={invoice} />
-            <PaymentHistory
-              payments={invoice.payments}
-              getAction={getPaymentAction}
-            />
+            <PaymentHistory payments={invoice.payments} />
+            <CreditNoteSection creditNotes={invoice.creditNotes} />
             <SectionLabel title="Charges" />
             <InvoiceChargesCard
               invoice={invoice}
@@ -84,18 +66,11 @@ export default function DeskInvoiceScreen({ navigation, route }) {
               }
             />
             <HistorySection record={{ invoiceId }} />
-            <DownloadPdfButton invoice={invoice} />
+            <DownloadPdfButton document={invoice} />
           </>
         )}
       </QueryContent>
       {invoice && <InvoiceMenu invoice={invoice} />}
-      {paymentToReverse && (
-        <ReversePaymentDialog
-          payment={paymentToReverse}
-          invoice={invoice}
-          onClose={() => setPaymentToReverse(null)}
-        />
-      )}
     </Screen>
   );
 }

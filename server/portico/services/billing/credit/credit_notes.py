@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.credit import CreditNote
@@ -14,9 +14,15 @@ from portico.services.common.actor import Actor
 
 
 async def list_credit_notes(db: AsyncSession, *, company_id: UUID | None) -> list[CreditNoteSummary]:
-    statement = (
-        select(CreditNote).where(CreditNote.company_id == company_id).order_by(CreditNote.sequence.desc())
-    )
+    return await fetch_summaries(db, CreditNote.company_id == company_id)
+
+
+async def list_invoice_credit_notes(db: AsyncSession, *, invoice_id: UUID) -> list[CreditNoteSummary]:
+    return await fetch_summaries(db, CreditNote.invoice_id == invoice_id)
+
+
+async def fetch_summaries(db: AsyncSession, condition: ColumnElement[bool]) -> list[CreditNoteSummary]:
+    statement = select(CreditNote).where(condition).order_by(CreditNote.sequence.desc())
     return [CreditNoteSummary.model_validate(note) for note in await db.scalars(statement)]
 
 

@@ -1,4 +1,4 @@
-"""The deposits, refunds and reversals that staff record for a company."""
+"""The deposits, releases and refunds that staff record for a company."""
 
 from uuid import UUID
 
@@ -13,6 +13,7 @@ from portico.schemas.billing.money_movements import AmountRequest, MoneyMovement
 from portico.schemas.billing.payments import ManualPaymentRequest
 from portico.services.audit import audit_log
 from portico.services.billing.credit import (
+    amounts,
     credit_ledger,
     money_movements,
     movement_notifications,
@@ -76,15 +77,8 @@ async def record_refund(
 async def complete_recording(
     db: AsyncSession, *, actor: Actor, movement: MoneyMovement
 ) -> MoneyMovementResponse:
+    amounts.check_minor_unit(movement.amount, movement.currency, field="amount")
     response = await money_movements.post_movement(db, movement=movement, now=actor.now)
     await movement_notifications.notify_recorded(db, movement=response, now=actor.now)
     await audit_log.add_event(db, actor, AuditAction.MOVEMENT_RECORDED, movement)
-    return response
-
-
-async def reverse_movement(db: AsyncSession, *, actor: Actor, movement_id: UUID) -> MoneyMovementResponse:
-    movement = await locks.lock_company_record(db, MoneyMovement, movement_id)
-    response = await money_movements.undo_movement(db, actor=actor, movement=movement)
-    await movement_notifications.notify_reversed(db, movement=response, now=actor.now)
-    await audit_log.add_event(db, actor, AuditAction.MOVEMENT_REVERSED, movement)
     return response

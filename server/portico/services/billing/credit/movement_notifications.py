@@ -1,24 +1,18 @@
 """The push and e-mail about money that is not a payment on one invoice."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import DeepLink
 from portico.core.money import format_money
+from portico.documents.receipt_sections import TITLES_BY_KIND
 from portico.models.invoice import Invoice
-from portico.models.money_movement import MovementKind
 from portico.schemas.billing.money_movements import MoneyMovementResponse
 from portico.services.billing import billing_notifications
 from portico.services.common import companies
 from portico.services.notifications.outbox import EmailContent, PushContent
-
-TITLES_BY_KIND = {
-    MovementKind.PAYMENT: "Payment received",
-    MovementKind.DEPOSIT: "Deposit received",
-    MovementKind.DEPOSIT_RELEASE: "Deposit released",
-    MovementKind.REFUND: "Refund sent",
-}
 
 
 async def notify_recorded(db: AsyncSession, *, movement: MoneyMovementResponse, now: datetime) -> None:
@@ -36,7 +30,9 @@ async def notify_recorded(db: AsyncSession, *, movement: MoneyMovementResponse, 
     await notify_company(db, movement=movement, push=push, body="\n".join([summary, *details]), now=now)
 
 
-async def notify_reversed(db: AsyncSession, *, movement: MoneyMovementResponse, now: datetime) -> None:
+async def notify_reversed(
+    db: AsyncSession, *, movement: MoneyMovementResponse, reopened_invoices: Sequence[Invoice], now: datetime
+) -> None:
     name = movement.kind.replace("_", " ")
     numbers = ", ".join(part.invoice_number for part in movement.allocations)
     words = [
@@ -48,8 +44,7 @@ async def notify_reversed(db: AsyncSession, *, movement: MoneyMovementResponse, 
     summary = f"Your {' '.join(filter(None, words))} was reversed"
     push = PushContent(f"{name.capitalize()} reversed", summary, DeepLink.MONEY_MOVEMENT, movement.id)
     body = f"{summary} by reception, so its receipt no longer applies."
-    for part in movement.allocations:
-        invoice = await db.get_one(Invoice, part.invoice_id)
+    for invoice in reopened_invoices:
         body += f"\n\n{invoice.number}\n{billing_notifications.format_balance(invoice)}"
     await notify_company(db, movement=movement, push=push, body=body, now=now)
 

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.money import ZERO
 from portico.core.pagination import fetch_page
+from portico.models.company import Company
 from portico.models.invoice import Invoice
 from portico.models.money_movement import MoneyMovement, MovementKind
 from portico.models.payment import Payment
@@ -15,13 +16,23 @@ from portico.schemas.billing.money_movements import (
     MoneyMovementPage,
     MoneyMovementResponse,
     MoneyMovementSummary,
+    MovementGroup,
 )
 from portico.services.common import records
 from portico.services.common.actor import Actor
 
+SIGNS_BY_GROUP = {
+    "payments": {MovementKind.PAYMENT: 1, MovementKind.REFUND: -1},
+    "deposit": {MovementKind.DEPOSIT: 1, MovementKind.DEPOSIT_RELEASE: -1},
+}
+
 
 async def get_deposit(db: AsyncSession, *, company_id: UUID | None) -> Decimal:
-    signs = {MovementKind.DEPOSIT: 1, MovementKind.DEPOSIT_RELEASE: -1}
+    return await sum_movements(db, company_id=company_id, group="deposit")
+
+
+async def sum_movements(db: AsyncSession, *, company_id: UUID | None, group: MovementGroup) -> Decimal:
+    signs = SIGNS_BY_GROUP[group]
     statement = select(func.sum(MoneyMovement.amount * case(signs, value=MoneyMovement.kind))).where(
         MoneyMovement.company_id == company_id,
         MoneyMovement.kind.in_(signs),
@@ -31,12 +42,14 @@ async def get_deposit(db: AsyncSession, *, company_id: UUID | None) -> Decimal:
 
 
 async def list_movements(
-    db: AsyncSession, *, company_id: UUID | None, cursor: str | None
+    db: AsyncSession, *, company_id: UUID | None, group: MovementGroup, cursor: str | None
 ) -> MoneyMovementPage:
-    statement = select(MoneyMovement.__table__).where(MoneyMovement.company_id == company_id)
+    statement = select(MoneyMovement.__table__).where(
+        MoneyMovement.company_id == company_id, MoneyMovement.kind.in_(SIGNS_BY_GROUP[group])
+    )
     sort_key = (MoneyMovement.occurred_at, MoneyMovement.id)
     page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=True)
-    return MoneyMovementPage.model_validate(page)
+    return MoneyMovementPage(**vars(page), total=await sum_movements(db, company_id=company_id, group=group))
 
 
 async def get_visible_movement(db: AsyncSession, *, actor: Actor, movement_id: UUID) -> MoneyMovementResponse:
@@ -67,6 +80,8 @@ async def load_response(db: AsyncSession, movement: MoneyMovement) -> MoneyMovem
     }
     return MoneyMovementResponse(
         **dict(MoneyMovementSummary.model_validate(movement)),
+        number=movement.number,
+        company_name=(await db.get_one(Company, movement.company_id)).name,
         allocations=allocations,
         credit_amount=credit_amounts[movement.kind],
     )

@@ -4,14 +4,12 @@ from dataclasses import replace
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError, RuleError
 from portico.core.money import ZERO, Totals, calculate_totals
-from portico.models.credit import CreditNote
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import InvoiceLine, LineKind
 from portico.schemas.billing.credit_notes import (
@@ -22,12 +20,10 @@ from portico.schemas.billing.credit_notes import (
 )
 from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications, document_issuing
-from portico.services.billing.credit import allocations, credit_ledger, credit_notes
+from portico.services.billing.credit import allocations, amounts, credit_ledger, credit_limits, credit_notes
 from portico.services.billing.drafts import Draft
 from portico.services.common import companies, events, locks, records
 from portico.services.common.actor import Actor
-from portico.services.usage import account_loading
-from portico.services.usage.company_account import Source
 from portico.services.usage.line_drafts import LineDraft
 
 
@@ -93,33 +89,17 @@ async def price_credit(
     """Keep within what earlier credit notes have left, so that the last one takes the rest of the tax."""
     if invoice.status == InvoiceStatus.VOID:
         raise InvoiceNotCreditableError(f"invoice_id={invoice.id} is void")
-    notes = (await db.scalars(select(CreditNote).where(CreditNote.invoice_id == invoice.id))).all()
-    remaining_subtotal = invoice.subtotal - sum(note.subtotal for note in notes)
-    remaining_tax = invoice.tax - sum(note.tax for note in notes)
-    limit = (
-        min(remaining_subtotal, await get_line_limit(db, line, invoice.currency))
-        if line
-        else remaining_subtotal
-    )
+    amounts.check_minor_unit(subtotal, invoice.currency, field="subtotal")
+    limits = await credit_limits.get_limits(db, invoice_id=invoice.id)
+    limits_by_line_id = {creditable_line.id: creditable_line.max_subtotal for creditable_line in limits.lines}
+    limit = limits_by_line_id.get(line.id, ZERO) if line else limits.max_subtotal
     if subtotal > limit:
         raise CreditNoteTooLargeError(f"subtotal={subtotal} exceeds the {limit} that is left to credit")
     tax = calculate_totals([subtotal], invoice.tax_percent, invoice.currency).tax
-    if subtotal == remaining_subtotal or tax > remaining_tax:
-        tax = remaining_tax
+    uncredited = await credit_limits.get_uncredited_totals(db, invoice)
+    if subtotal == uncredited.subtotal or tax > uncredited.tax:
+        tax = uncredited.tax
     return Totals(subtotal, tax, subtotal + tax)
-
-
-async def get_line_limit(db: AsyncSession, line: InvoiceLine, currency: str) -> Decimal:
-    """Return what neither staff nor the pricing formula have credited of `line`."""
-    statement = select(func.sum(InvoiceLine.amount)).where(
-        InvoiceLine.company_id == line.company_id, InvoiceLine.credited_line_id == line.id
-    )
-    line_limit = line.amount + (await db.scalar(statement) or ZERO)
-    if line.kind in (LineKind.TYPED, LineKind.OPENING_BALANCE):
-        return line_limit
-    account = await account_loading.fetch_account(db, company_id=line.company_id, currency=currency)
-    source = Source(line.kind, line.source_id, line.month, line.service_code)
-    return min(line_limit, account.billed_amounts[source] - account.staff_credits.get(source, ZERO))
 
 
 def build_line(invoice: Invoice, line: InvoiceLine | None, subtotal: Decimal) -> LineDraft:

@@ -114,7 +114,7 @@ async def get_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) -> De
         payment.id for payment in payments if stalled_payments.is_stalled(payment, actor.now)
     )
     return DeskInvoiceResponse(
-        **dict(invoice_queries.build_invoice_response(invoice, lines, payments)),
+        **dict(await invoice_queries.complete_invoice_response(db, invoice, lines, payments)),
         member=member,
         reminded_on=invoice.reminded_on,
         resent_on=invoice.resent_on,

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.money import ZERO
@@ -34,6 +34,16 @@ SUMMARY_COLUMNS = (
     Invoice.paid_amount,
     Invoice.status,
 )
+LAST_PAID_AT = (
+    select(func.max(Payment.settled_at))
+    .where(
+        Payment.invoice_id == Invoice.id,
+        Payment.status == PaymentStatus.SUCCEEDED,
+        Payment.reversed_at.is_(None),
+        Payment.amount > Payment.excess_amount,
+    )
+    .label("last_paid_at")
+)
 
 
 async def get_balance(db: AsyncSession, *, company_id: UUID | None) -> BalanceSummary:
@@ -57,7 +67,7 @@ async def get_balance(db: AsyncSession, *, company_id: UUID | None) -> BalanceSu
 async def list_own_invoices(db: AsyncSession, *, actor: Actor, cursor: str | None) -> StatementPage:
     """List open invoices first, then the others, each group newest first."""
     company_id = actor.billed_company_id
-    statement = select(*SUMMARY_COLUMNS).where(Invoice.company_id == company_id)
+    statement = select(*SUMMARY_COLUMNS, LAST_PAID_AT).where(Invoice.company_id == company_id)
     page = await fetch_page(
         db, statement, sort_key=[IS_OPEN, Invoice.sequence], cursor=cursor, descending=True
     )
@@ -78,15 +88,15 @@ async def get_own_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) -
     payments = await payment_records.list_payments(db, invoice_id=invoice_id)
     action_payment_ids = (payment.id for payment in payments if payment.get_action_url(actor.member.id))
     return OwnInvoiceResponse(
-        **dict(build_invoice_response(invoice, lines, payments)),
+        **dict(await complete_invoice_response(db, invoice, lines, payments)),
         action_payment_id=next(action_payment_ids, None),
     )
 
 
 async def load_invoice_response(db: AsyncSession, invoice: Invoice) -> InvoiceResponse:
     lines = await list_lines(db, invoice_id=invoice.id)
-    return build_invoice_response(
-        invoice, lines, await payment_records.list_payments(db, invoice_id=invoice.id)
+    return await complete_invoice_response(
+        db, invoice, lines, await payment_records.list_payments(db, invoice_id=invoice.id)
     )
 
 
@@ -95,12 +105,13 @@ async def list_lines(db: AsyncSession, *, invoice_id: UUID) -> Sequence[InvoiceL
     return (await db.scalars(statement.order_by(InvoiceLine.line_index))).all()
 
 
-def build_invoice_response(
-    invoice: Invoice, lines: Sequence[InvoiceLine], payments: Sequence[Payment]
+async def complete_invoice_response(
+    db: AsyncSession, invoice: Invoice, lines: Sequence[InvoiceLine], payments: Sequence[Payment]
 ) -> InvoiceResponse:
     return InvoiceResponse(
         **dict(InvoiceHeader.model_validate(invoice)),
         lines=lines,
         payments=payments,
+        credit_notes=await credit_notes.list_invoice_credit_notes(db, invoice_id=invoice.id),
         has_pending_payment=any(payment.status == PaymentStatus.PENDING for payment in payments),
     )

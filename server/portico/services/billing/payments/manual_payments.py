@@ -7,23 +7,25 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.audit_actions import AuditAction
 from portico.core.contract import ErrorCode
-from portico.core.errors import RuleError
+from portico.core.errors import ConflictError, RuleError
 from portico.models.company import Company
 from portico.models.invoice import Invoice
 from portico.models.money_movement import MoneyMovement, MovementKind
 from portico.models.payment import Payment, PaymentMethod
 from portico.schemas.billing.money_movements import (
     AllocationPreview,
-    AmountRequest,
+    CompanyPaymentRequest,
     MoneyMovementResponse,
     PaymentPreview,
+    PaymentPreviewRequest,
 )
 from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
 from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications
-from portico.services.billing.credit import allocations, desk_movements, money_movements
+from portico.services.billing.credit import allocations, desk_movements, money_movements, reversals
 from portico.services.billing.credit.allocations import Allocation
 from portico.services.billing.credit.money_movements import NotReversibleError
+from portico.services.billing.invoices import invoice_queries
 from portico.services.billing.payments import payment_records
 from portico.services.common import companies, locks, records
 from portico.services.common.actor import Actor
@@ -34,6 +36,10 @@ MAX_DAYS_BEFORE_INVOICE = 60
 class AmountExceedsBalanceError(RuleError):
     code = ErrorCode.AMOUNT_EXCEEDS_BALANCE
     field = "amount"
+
+
+class CompanyBalanceChangedError(ConflictError):
+    code = ErrorCode.COMPANY_BALANCE_CHANGED
 
 
 class PaymentDateTooEarlyError(RuleError):
@@ -66,13 +72,20 @@ async def record_payment(
 
 
 async def preview_company_payment(
-    db: AsyncSession, *, actor: Actor, company_id: UUID, request: AmountRequest
+    db: AsyncSession, *, actor: Actor, company_id: UUID, request: PaymentPreviewRequest
 ) -> PaymentPreview:
     company = await records.get_record(db, Company, company_id)
-    parts = await allocations.split_amount(db, Invoice.company_id == company.id, amount=request.amount)
+    condition = Invoice.company_id == company.id
+    if request.invoice_id:
+        condition &= Invoice.id == request.invoice_id
+    parts = await allocations.split_amount(db, condition, amount=request.amount)
+    allocated_amount = sum(part.amount for part in parts)
+    balance = (await invoice_queries.get_balance(db, company_id=company.id)).balance
     return PaymentPreview(
         amount=request.amount,
         currency=actor.center.currency,
+        balance=balance,
+        remaining_balance=balance - allocated_amount,
         allocations=[
             AllocationPreview(
                 invoice_id=part.invoice.id,
@@ -84,14 +97,17 @@ async def preview_company_payment(
             )
             for part in parts
         ],
-        credit_amount=request.amount - sum(part.amount for part in parts),
+        credit_amount=request.amount - allocated_amount,
     )
 
 
 async def record_company_payment(
-    db: AsyncSession, *, actor: Actor, company_id: UUID, request: ManualPaymentRequest
+    db: AsyncSession, *, actor: Actor, company_id: UUID, request: CompanyPaymentRequest
 ) -> MoneyMovementResponse:
     await locks.lock_company(db, company_id=company_id)
+    balance = (await invoice_queries.get_balance(db, company_id=company_id)).balance
+    if request.expected_balance not in (None, balance):
+        raise CompanyBalanceChangedError(f"balance={balance}, expected {request.expected_balance}")
     movement = await insert_payment_movement(db, actor=actor, company_id=company_id, request=request)
     for part in await allocations.split_amount(db, Invoice.company_id == company_id, amount=request.amount):
         pay_from_movement(db, part, actor=actor, movement=movement, request=request)
@@ -138,5 +154,5 @@ async def reverse_payment(
         raise NotReversibleError(
             f"payment_id={payment_id} has method={payment.method} and status={payment.status}"
         )
-    await desk_movements.reverse_movement(db, actor=actor, movement_id=payment.movement_id)
+    await reversals.reverse_movement(db, actor=actor, movement_id=payment.movement_id)
     return PaymentResponse.model_validate(payment)

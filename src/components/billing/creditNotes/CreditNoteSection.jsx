@@ -1,6 +1,6 @@
-import CreditNoteRow from '../../billing/statement/CreditNoteRow';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
+import CreditNoteRow from './CreditNoteRow';
 
 export default function CreditNoteSection({ creditNotes }) {
   if (creditNotes.length === 0) return null;

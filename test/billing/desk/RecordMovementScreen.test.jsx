@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import RecordMovementScreen from '../../../src/screens/billing/desk/RecordMovementScreen';
+import { buildMovement } from '../../factories/billing';
+import { mockError, mockResponse } from '../../support/mockApi';
+import { mockCompany } from '../../support/mockRecords';
+import { renderLoadedDeskScreen } from '../../support/renderScreen';
+import { fillFields, pressButton } from '../../support/userActions';
+
+const ROUTE_PREFIX = 'POST /desk/companies/{companyId}';
+
+function renderForm(kind) {
+  mockCompany({ credit: '764.13', deposit: '940.00' });
+  return renderLoadedDeskScreen(RecordMovementScreen, {
+    params: { companyId: 'company-1', kind },
+  });
+}
+
+it('holds a deposit', async () => {
+  const requests = mockResponse(
+    `${ROUTE_PREFIX}/deposits`,
+    buildMovement({ amount: '500.00' }),
+  );
+  await renderForm('deposit');
+  fillFields({ 'Deposit received': '500' });
+
+  await pressButton('Hold $500.00');
+
+  expect(
+    await screen.findByText('$500.00 held as a deposit'),
+  ).toBeOnTheScreen();
+  expect(requests[0].body).toEqual({
+    amount: '500',
+    method: 'transfer',
+    receivedOn: '2027-02-10',
+    reference: '',
+  });
+});
+
+it('releases the whole deposit by default', async () => {
+  const requests = mockResponse(
+    `${ROUTE_PREFIX}/deposit-releases`,
+    buildMovement(),
+  );
+  await renderForm('deposit_release');
+
+  await pressButton('Release $940.00');
+
+  await screen.findByText(/released as credit/);
+  expect(requests[0].body).toEqual({ amount: '940.00' });
+});
+
+it('refunds the whole credit by default', async () => {
+  const requests = mockResponse(`${ROUTE_PREFIX}/refunds`, buildMovement());
+  await renderForm('refund');
+
+  await pressButton('Record $764.13');
+
+  await screen.findByText(/recorded as refunded/);
+  expect(requests[0].body).toEqual({
+    amount: '764.13',
+    method: 'transfer',
+    paidOn: '2027-02-10',
+    reference: '',
+  });
+});
+
+it('keeps a refund that exceeds the credit, and shows its error', async () => {
+  mockError(`${ROUTE_PREFIX}/refunds`, 422, 'amount_exceeds_credit', 'amount');
+  await renderForm('refund');
+  fillFields({ 'Amount paid back': '$764.14' });
+
+  await pressButton('Record $764.14');
+
+  expect(
+    await screen.findByText("That's more than the company's credit"),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount paid back')).toHaveDisplayValue(
+    '$764.14',
+  );
+});
