@@ -17,7 +17,7 @@ test("a recorded transfer pays the member's invoice and is exported", async ({
   await openDeskInvoice(staffPhone, invoice);
 
   await staffPhone.tapButton('Record payment');
-  await staffPhone.tapButton('Save and send receipt');
+  await staffPhone.tapButton('Record $150.80');
 
   await expect(memberPhone.getText('Paid')).toBeVisible();
   await staffPhone.page.goto('/');

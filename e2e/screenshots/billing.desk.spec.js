@@ -19,21 +19,13 @@ test('invoice list and export', async ({ openPhone }) => {
   await phone.takeScreenshots('billing-desk-export');
 });
 
-test('record, reverse and void', async ({ openPhone }) => {
+test('void and reissue', async ({ openPhone }) => {
   const invoice = await createInvoice(await createMember());
   const phone = await openPhone(STAFF);
   await openDeskInvoice(phone, invoice);
   await phone.takeScreenshots('billing-desk-invoice');
-  await phone.tapButton('Record payment');
-  await phone.fillFields({ Amount: '200', Reference: 'ACH 481207' });
-  await phone.tapButton('Save and send receipt');
-  await phone.takeScreenshots('billing-desk-record-payment');
-  await phone.fillFields({ Amount: '50' });
-  await phone.tapButton('Save and send receipt');
-  await phone.tapButton('Reverse:');
-  await phone.takeScreenshots('billing-desk-reverse');
-  await phone.tapButton('Reverse payment');
   await phone.tapButton('More actions');
+  await phone.takeScreenshots('billing-desk-invoice-menu');
   await phone.tapButton('Void invoice');
   await phone.fillFields({ Reason: 'Billed to the wrong company' });
   await phone.takeScreenshots('billing-desk-void');
@@ -60,6 +52,6 @@ test('payment history with a pending payment', async ({ openPhone }) => {
   const phone = await openPhone(member);
   await openInvoice(phone);
   await phone.takeScreenshots('billing-invoice-pending');
-  await phone.getButton('View receipt').scrollIntoViewIfNeeded();
+  await phone.getButton(/View receipt/).scrollIntoViewIfNeeded();
   await phone.takeScreenshots('billing-invoice-history');
 });

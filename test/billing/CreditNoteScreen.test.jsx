@@ -1,21 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import CreditNoteScreen from '../../src/screens/billing/CreditNoteScreen';
 import { buildCreditNote } from '../factories/billing';
-import { buildHome, buildProfile } from '../factories/home';
 import { buildOverageLine } from '../factories/invoicing';
 import { createFakeFileSharing } from '../fakes/fakeFileSharing';
 import { API_URL, mockError, mockResponse } from '../support/mockApi';
-import { renderScreen } from '../support/renderScreen';
+import { renderDeskScreen, renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 const route = 'GET /credit-notes/{creditNoteId}';
 const params = { creditNoteId: 'credit-note-1' };
 
 function renderAsRole(role) {
-  return renderScreen(CreditNoteScreen, {
-    params,
-    home: buildHome({ member: buildProfile({ role }) }),
-  });
+  const render = role === 'staff' ? renderDeskScreen : renderScreen;
+  return render(CreditNoteScreen, { params });
 }
 
 beforeEach(() => {
@@ -87,7 +84,7 @@ it.each([
   );
   const { navigations } = renderAsRole(role);
 
-  await pressButton(/Corrects INV-00142.*Broken screen/);
+  await pressButton('Broken screen');
 
   expect(navigations).toEqual([{ name, params: { invoiceId: 'invoice-1' } }]);
 });

@@ -71,12 +71,9 @@ it('offers Retry for a next invoice that failed to load', async () => {
   ).toBeOnTheScreen();
 });
 
-it.each([
-  [1, 'Pay now'],
-  [2, 'Pay oldest'],
-])(
-  'pays the first of %d open invoices with "%s"',
-  async (openInvoiceCount, buttonName) => {
+it.each([1, 2])(
+  'pays the oldest of %d open invoices',
+  async openInvoiceCount => {
     mockResponse(
       'GET /invoices',
       buildStatement([buildInvoice()], {
@@ -87,7 +84,7 @@ it.each([
     );
     const { navigations } = renderScreen(StatementScreen);
 
-    await pressButton(buttonName);
+    await pressButton('Pay now');
 
     expect(navigations).toEqual([
       { name: 'Payment', params: { invoiceId: 'invoice-1' } },

@@ -63,7 +63,7 @@ describe('a receptionist', () => {
       DeskCompanyScreen,
       COMPANY,
       'Postage',
-      /\$0\.00|^(Invoices|Add person|Every month|Preview|Edit)$/,
+      /\$0\.00|^(Invoices|Payment|Every month|Preview|Edit)$/,
     ],
     [
       "a company's people",

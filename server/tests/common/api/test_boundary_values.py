@@ -28,6 +28,7 @@ VALUES_BY_PATTERN = {
 }
 # A valid value for each optional input that the example requests omit.
 OPTIONAL_VALUES = {
+    "expectedBalance": "0.00",
     "closedWeekdays": ["sunday"],
     "hoursMultiplier": "1.5",
     **dict.fromkeys(["active", "includePlanFee", "listed", "notificationsEnabled"], True),

@@ -1,49 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
-import { StyleSheet } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
+import { useToday } from '../../../hooks/useCenterTime';
 import { isPositiveAmount } from '../../../lib/money';
-import { sizes, spacing } from '../../../theme/metrics';
-import Button from '../../ui/Button';
-import Icon from '../../ui/Icon';
-import Row from '../../ui/Row';
+import { capitalizeText, joinDetails } from '../../../lib/text';
+import ChargeRow from '../../accounts/charges/ChargeRow';
+import RowGroup from '../../ui/RowGroup';
 import SummaryCard from '../../ui/SummaryCard';
-import Text from '../../ui/Text';
+import { describeBalanceDue } from './balanceLabels';
 
-/** The gradient card of Home and Billing. `action` holds the props of an optional Button. */
-export default function BalanceSummaryCard({
-  label,
-  balance,
-  caption,
-  action,
-}) {
-  const { currency } = useCenter();
+/**
+ * The balance on Home and Billing, whose button opens the oldest invoice due. With nothing due, it is
+ * one plain row. `summary` is either screen's response.
+ */
+export default function BalanceSummaryCard({ label, captionPrefix, summary }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { acceptsCards, currency } = useCenter();
+  const { balance, nextDueInvoiceId, openInvoiceCount, overdueAmount } =
+    summary;
+
+  function openOldestInvoice() {
+    navigation.navigate(acceptsCards ? 'Payment' : 'InvoiceDetail', {
+      invoiceId: nextDueInvoiceId,
+    });
+  }
+
+  if (openInvoiceCount === 0)
+    return (
+      <RowGroup>
+        <ChargeRow
+          icon={CircleCheck}
+          tone="success"
+          title="Nothing to pay"
+          subtitle={label}
+          amount={balance}
+          currency={currency}
+        />
+      </RowGroup>
+    );
   return (
-    <SummaryCard label={label} amount={balance} currency={currency}>
-      <Row justify="space-between" wrap style={styles.footer}>
-        <Row gap="label" style={styles.caption}>
-          <Icon
-            icon={isPositiveAmount(balance) ? Clock : CircleCheck}
-            color="onGradient"
-            size={sizes.iconSmall}
-          />
-          <Text variant="caption" weight="semibold" color="onGradient">
-            {caption}
-          </Text>
-        </Row>
-        {action && (
-          <Button variant="inverse" compact requiresConnection {...action} />
-        )}
-      </Row>
-    </SummaryCard>
+    <SummaryCard
+      label={label}
+      amount={balance}
+      currency={currency}
+      caption={capitalizeText(
+        joinDetails(
+          captionPrefix,
+          describeBalanceDue(summary, currency, today),
+        ),
+      )}
+      tone={isPositiveAmount(overdueAmount) ? 'alert' : undefined}
+      action={{
+        title: acceptsCards ? 'Pay now' : 'How to pay',
+        onPress: openOldestInvoice,
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    alignContent: 'center',
-    minHeight: sizes.touchTarget,
-    marginTop: spacing.xs,
-  },
-  caption: { flexShrink: 1 },
-});
