@@ -6,9 +6,12 @@ const {
   openMemberPage,
   openPeopleList,
 } = require('../support/memberSteps');
+const { enableAirplaneMode } = require('../support/offlineSteps');
 
 const LONG_NAME =
   'Maximiliane Featherstonehaugh-Cholmondeley Conference Center';
+
+const BOARD_URL = /\/desk\/bookings\?/;
 
 /** Overrides fields of every item in a list response, which leaves the demo center unchanged. */
 function rewriteItems(phone, urlPattern, overrides) {
@@ -17,6 +20,16 @@ function rewriteItems(phone, urlPattern, overrides) {
     const page = await response.json();
     const items = page.items.map(item => ({ ...item, ...overrides }));
     await route.fulfill({ response, json: { ...page, items } });
+  });
+}
+
+function rewriteBoard(phone, transformBoard) {
+  return phone.page.route(BOARD_URL, async route => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: transformBoard(await response.json()),
+    });
   });
 }
 
@@ -136,7 +149,7 @@ test('bookings on Desk', async ({ openPhone }) => {
   await phone.tapButton('Keep blocked');
   await phone.tapButton('New booking');
   await phone.takeScreenshots('booking-desk-room-sheet');
-  await phone.tapButton('Huddle');
+  await phone.tapButton('Huddle 4 people');
   await phone.takeScreenshots('booking-desk-grid');
   await tapRange(phone, { start: '11:00', end: '13:00' });
   await phone.chooseMember({ name: 'Ana Díaz' });
@@ -164,12 +177,29 @@ test('the board on a closed day', async ({ openPhone }) => {
   await phone.takeScreenshots('booking-desk-closed');
 });
 
+test('the states of the board', async ({ openPhone }) => {
+  const phone = await openPhone(STAFF);
+  const pendingRoutes = [];
+  await phone.page.route(BOARD_URL, route => pendingRoutes.push(route));
+  await openDeskBookings(phone);
+  await phone.takeScreenshots('booking-desk-loading', { isLoading: true });
+  await phone.page.route(BOARD_URL, route => route.fulfill({ status: 500 }));
+  await Promise.all(pendingRoutes.map(route => route.fulfill({ status: 500 })));
+  await phone.getButton('Retry').waitFor();
+  await phone.takeScreenshots('booking-desk-error');
+  await rewriteBoard(phone, board => ({ ...board, rooms: [], items: [] }));
+  await phone.tapButton('Retry');
+  await phone.takeScreenshots('booking-desk-no-rooms');
+  await phone.page.unroute(BOARD_URL);
+  await phone.chooseOption('Thursday');
+  await phone.getButton('Boardroom').waitFor();
+  await enableAirplaneMode(phone);
+  await phone.takeScreenshots('booking-desk-offline');
+});
+
 test('a board of 20 full rooms', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
-  await phone.page.route(/\/desk\/bookings\?/, async route => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: fillBoard(await response.json()) });
-  });
+  await rewriteBoard(phone, fillBoard);
   await openDeskBookings(phone);
   await phone.getButton('Room 1, 09:00').hover();
   await phone.page.mouse.wheel(2000, 0);
@@ -192,7 +222,7 @@ test('blocking a room', async ({ openPhone }) => {
 
 test('a past day and an all-rooms block on Desk', async ({ openPhone }) => {
   const phone = await openPhone(STAFF);
-  await rewriteItems(phone, /\/desk\/bookings\?/, { seriesId: 'series-1' });
+  await rewriteItems(phone, BOARD_URL, { seriesId: 'series-1' });
   await openDeskBookings(phone);
   await phone.tapButton('Huddle, 14:30–16:30');
   await phone.takeScreenshots('booking-desk-unblock-all');

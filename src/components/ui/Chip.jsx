@@ -4,7 +4,7 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Chip({ title, icon, isSelected, ...props }) {
+export default function Chip({ title, icon, isSelected, style, ...props }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'textMuted';
   return (
@@ -13,6 +13,7 @@ export default function Chip({ title, icon, isSelected, ...props }) {
         styles.chip,
         icon && styles.withIcon,
         isSelected && styles.selected,
+        style,
       ]}
       {...props}
     >
@@ -28,6 +29,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.label,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.gutter,

@@ -27,7 +27,10 @@ function MoveSchedule({ booking, params }) {
       movedBooking={booking}
       showsAllowance={!params.isDesk}
       header={
-        <PickerField label="Room" title={room.name}>
+        <PickerField
+          label={params.isDesk ? `Room for ${booking.member.name}` : 'Room'}
+          title={room.name}
+        >
           {sheet => <RoomSheet onSelect={setRoom} {...sheet} />}
         </PickerField>
       }

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../../lib/bookings';
 import { formatTime } from '../../../lib/dates';
 import { SLOTS_PER_HOUR } from '../../../lib/slots';
@@ -106,6 +107,7 @@ function RoomFilter({
               title={formatValue(value)}
               isSelected={value === selectedValue}
               onPress={() => selectValue(value)}
+              style={styles.option}
             />
           ))}
         </Row>
@@ -113,3 +115,8 @@ function RoomFilter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Three columns, with their gaps.
+  option: { minWidth: '31%', paddingHorizontal: 0 },
+});
