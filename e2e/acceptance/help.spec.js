@@ -2,7 +2,7 @@ const { createInvoice, createMember } = require('../support/api');
 const { test, expect } = require('../support/fixtures');
 const { openDeskSetting } = require('../support/memberSteps');
 
-test('a questioned charge is answered and resolved live', async ({
+test('a questioned charge is answered with a credit note', async ({
   openPhone,
 }) => {
   const member = await createMember();
@@ -16,10 +16,15 @@ test('a questioned charge is answered and resolved live', async ({
   const staffPhone = await openDeskSetting(openPhone, 'Help requests');
   await staffPhone.tapButton(invoice.number);
 
-  await staffPhone.fillFields({ Message: 'That was for your visitor.' });
+  await staffPhone.fillFields({ Message: 'Sorry, our mistake.' });
   await staffPhone.tapButton('Send');
+  await staffPhone.tapButton('Credit note');
+  await staffPhone.tapButton('Use all');
+  await staffPhone.fillFields({ Reason: 'Billed by mistake' });
+  await staffPhone.tapButton('Issue credit note');
   await staffPhone.tapButton('Mark resolved');
 
-  await expect(memberPhone.getText('That was for your visitor.')).toBeVisible();
+  await expect(memberPhone.getText('Sorry, our mistake.')).toBeVisible();
+  await expect(memberPhone.getText('$34.80 credited')).toBeVisible();
   await expect(memberPhone.getText('Resolved')).toBeVisible();
 });
