@@ -3,11 +3,12 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, exists, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.core.money import ZERO
 from portico.models.base import Audited, AuditKind, Record
+from portico.models.invoice import Invoice
 
 ONE_PENDING_CONSTRAINT = "uq_payments_one_pending"
 
@@ -86,3 +87,5 @@ class Payment(Audited, Record):
 
 # A literal, because a prepared statement cannot match a bound parameter to a partial index.
 IS_PENDING = Payment.status == literal_column("'pending'")
+# For a statement that selects from invoices.
+HAS_PENDING_PAYMENT = exists().where(Payment.invoice_id == Invoice.id, IS_PENDING)

@@ -2,7 +2,7 @@ from datetime import date, timedelta
 
 import pytest
 
-from tests.support.billing import pay_invoice, record_payment
+from tests.support.billing import fetch_invoice, pay_invoice, record_payment
 from tests.support.companies import send_json
 from tests.support.responses import fetch_items
 
@@ -79,3 +79,22 @@ async def test_debtor_with_pending_payment_is_not_remindable(
     [debtor] = await fetch_items(staff_client, PATH)
 
     assert (debtor["hasPendingPayment"], debtor["isRemindable"]) == (True, False)
+
+
+async def test_overdue_amount_omits_invoice_due_today(staff_client, member, factory):
+    for days_late in (0, 1):
+        await create_late_invoice(factory, member, days_late)
+
+    [debtor] = await fetch_items(staff_client, PATH)
+
+    assert (debtor["amount"], debtor["overdueAmount"]) == ("301.60", "150.80")
+
+
+async def test_only_debtor_with_questioned_charge_has_open_ticket(
+    staff_client, member_client, member, factory
+):
+    invoice = await fetch_invoice(member_client, await create_late_invoice(factory, member, 5))
+    await factory.create_invoice(await factory.create_member())
+    await send_json(member_client, "POST", "/tickets", {"text": "Why?", "lineId": invoice["lines"][0]["id"]})
+
+    assert [row["hasOpenTicket"] for row in await fetch_items(staff_client, PATH)] == [True, False]

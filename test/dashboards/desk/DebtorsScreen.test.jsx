@@ -26,6 +26,12 @@ it('shows the count, the days late and the last reminder', async () => {
   expect(screen.getByText('Reminded 11 days ago')).toBeOnTheScreen();
 });
 
+it('names the late part of a partly late debt', async () => {
+  renderDebtor();
+
+  expect(await screen.findByText('$200.00 of it is late')).toBeOnTheScreen();
+});
+
 it('starts with the age of its route', async () => {
   const requests = mockResponse(route, buildEmptyTotalsPage());
 

@@ -24,12 +24,7 @@ beforeEach(() => {
 it.each([
   ['Owed to you', '$700.00', 'Debtors', undefined],
   ['31–60 days', '$100.00', 'Debtors', { age: 'up_to_60_days' }],
-  [
-    'Billed in February',
-    '$1,160.00',
-    'BilledEntries',
-    { figure: 'billed', month },
-  ],
+  ['Billed in Feb', '$1,160.00', 'BilledEntries', { figure: 'billed', month }],
   ['Plans', '$1,000.00', 'BilledEntries', { figure: 'plan', month }],
   ['Collected', '$500.00', 'MoneyEntries', { figure: 'collected', month }],
   ['Refunded', '$40.00', 'MoneyEntries', { figure: 'refunded', month }],
@@ -66,7 +61,7 @@ it("shows a tapped month without the previous month's breakdown", async () => {
 
   await pressControl('radio', /^December 2026/);
 
-  expect(screen.getByText('Billed in December')).toBeOnTheScreen();
+  expect(screen.getByText('Billed in Dec')).toBeOnTheScreen();
   expect(screen.queryByText('Plans')).not.toBeOnTheScreen();
   await waitFor(() => expect(requests[0].query.month).toBe('2026-12'));
 });
@@ -81,7 +76,7 @@ it('pages back to earlier months', async () => {
 
   await pressButton('Earlier months');
 
-  expect(await screen.findByText('Billed in August')).toBeOnTheScreen();
+  expect(await screen.findByText('Billed in Aug')).toBeOnTheScreen();
   expect(requests[0].query.lastMonth).toBe('2026-08');
   expect(screen.getByRole('button', { name: 'Earlier months' })).toBeDisabled();
 });

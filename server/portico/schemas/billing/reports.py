@@ -45,6 +45,7 @@ class AgeAmount(ResponseSchema):
 
 class Debtor(CompanySummary):
     amount: Money
+    overdue_amount: Money
     invoice_count: int
     # The earliest.
     due_date: date
@@ -53,6 +54,7 @@ class Debtor(CompanySummary):
     contact_name: str | None
     contact_phone: str | None
     has_pending_payment: bool
+    has_open_ticket: bool
     is_remindable: bool
 
 

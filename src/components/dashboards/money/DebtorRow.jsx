@@ -49,6 +49,11 @@ export default function DebtorRow({ debtor }) {
           })
         }
       >
+        {isLate && debtor.overdueAmount !== debtor.amount && (
+          <Caption color="error">
+            {formatMoney(debtor.overdueAmount, currency)} of it is late
+          </Caption>
+        )}
         {isLate && <Caption>{describeCollection(debtor, today)}</Caption>}
       </ListRow>
       {isLate && <CollectionActions debtor={debtor} />}
@@ -56,12 +61,16 @@ export default function DebtorRow({ debtor }) {
   );
 }
 
-function describeCollection({ hasPendingPayment, remindedOn }, today) {
+function describeCollection(
+  { hasOpenTicket, hasPendingPayment, remindedOn },
+  today,
+) {
   return joinDetails(
     remindedOn
       ? `Reminded ${formatDayDistance(remindedOn, today)}`
       : 'Not reminded yet',
     hasPendingPayment && 'Card payment pending',
+    hasOpenTicket && 'Questioned a charge',
   );
 }
 

@@ -3,6 +3,7 @@ import QueryFallback from '../../layout/QueryFallback';
 import RefreshError from '../../layout/RefreshError';
 import Card from '../../ui/Card';
 import Divider from '../../ui/Divider';
+import Footnote from '../../ui/Footnote';
 import SectionLabel from '../../ui/SectionLabel';
 import FigureRows from './FigureRows';
 import MonthHeadline from './MonthHeadline';
@@ -33,6 +34,9 @@ export default function MonthFigures({ totals, breakdownQuery, children }) {
           </>
         )}
       </Card>
+      {breakdown && billedFigures.length === 0 && (
+        <Footnote>Nothing billed in {formatMonthName(month)}</Footnote>
+      )}
       {otherFigures.length > 0 && (
         <>
           <SectionLabel title={`Also in ${formatMonthName(month)}`} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
-import { formatMonthName, shiftMonth } from '../../../lib/dates';
+import { formatDate, formatMonthName, shiftMonth } from '../../../lib/dates';
 import { formatMoney } from '../../../lib/money';
 import { sizes, spacing } from '../../../theme/metrics';
 import Row from '../../ui/Row';
@@ -18,7 +18,7 @@ export default function MonthHeadline({ totals }) {
       <SeriesTotal
         totals={totals}
         figure="billed"
-        label={`Billed in ${formatMonthName(month)}`}
+        label={`Billed in ${formatDate(month, 'MMM')}`}
         routeName="BilledEntries"
       >
         {Boolean(percent) && (

@@ -4,11 +4,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.invoice import IS_OPEN, Invoice
-from portico.models.payment import IS_PENDING, Payment, PaymentMethod, PaymentStatus
+from portico.models.payment import HAS_PENDING_PAYMENT, Payment, PaymentMethod, PaymentStatus
 from portico.services.common.actor import Actor
 
 
@@ -22,8 +22,7 @@ async def split_amount(
     db: AsyncSession, condition: ColumnElement[bool], *, amount: Decimal
 ) -> list[Allocation]:
     """Split `amount` over the matching open invoices, oldest due first. Skip one that a card is paying."""
-    has_pending_payment = exists().where(Payment.invoice_id == Invoice.id, IS_PENDING)
-    statement = select(Invoice).where(condition, IS_OPEN, ~has_pending_payment)
+    statement = select(Invoice).where(condition, IS_OPEN, ~HAS_PENDING_PAYMENT)
     allocations = []
     for invoice in await db.scalars(statement.order_by(Invoice.due_date, Invoice.sequence)):
         if allocated_amount := min(amount, invoice.balance):

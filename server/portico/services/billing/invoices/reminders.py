@@ -10,7 +10,7 @@ from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.models.invoice import IS_OPEN, Invoice, InvoiceStatus
-from portico.models.payment import IS_PENDING, Payment
+from portico.models.payment import HAS_PENDING_PAYMENT
 from portico.models.ticket import IS_TICKET_OPEN, Ticket
 from portico.schemas.billing.reminders import DeliveryResponse
 from portico.services.audit import audit_log
@@ -27,7 +27,6 @@ REMINDER_OFFSETS = (timedelta(days=1), timedelta(days=7), timedelta(days=14))
 # A scheduled reminder that was missed by more than this is skipped.
 MAX_REMINDER_DELAY = timedelta(days=2)
 
-HAS_PENDING_PAYMENT = exists().where(Payment.invoice_id == Invoice.id, IS_PENDING)
 HAS_OPEN_TICKET = exists().where(Ticket.invoice_id == Invoice.id, IS_TICKET_OPEN)
 IS_SCHEDULE_PAUSED = HAS_PENDING_PAYMENT | HAS_OPEN_TICKET
 

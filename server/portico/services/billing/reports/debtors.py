@@ -10,8 +10,9 @@ from portico.core.pagination import fetch_page
 from portico.models.company import Company
 from portico.models.invoice import IS_OPEN, Invoice
 from portico.models.member import Member
+from portico.models.payment import HAS_PENDING_PAYMENT
 from portico.schemas.billing.reports import AgeAmount, DebtAge, DebtorPage
-from portico.services.billing.invoices.reminders import HAS_PENDING_PAYMENT
+from portico.services.billing.invoices.reminders import HAS_OPEN_TICKET
 from portico.services.billing.reports.totals import fetch_totals
 from portico.services.common.actor import Actor
 
@@ -48,10 +49,12 @@ async def list_debtors(
 ) -> DebtorPage:
     """List companies by their oldest due date. With `age`, a row covers only the invoices of that age."""
     conditions = [IS_OPEN, select_age(actor.today) == age.value] if age else [IS_OPEN]
+    is_late = Invoice.due_date < actor.today
     debts = (
         select(
             Invoice.company_id,
             func.sum(Invoice.balance).label("amount"),
+            func.sum(case((is_late, Invoice.balance), else_=ZERO)).label("overdue_amount"),
             func.count().label("invoice_count"),
             func.min(Invoice.due_date).label("due_date"),
             func.max(Invoice.reminded_on).label("reminded_on"),
@@ -62,7 +65,7 @@ async def list_debtors(
     )
     select_invoices = select(Invoice.id).where(Invoice.company_id == Company.id, *conditions)
     select_remindable_invoices = select_invoices.where(
-        Invoice.due_date < actor.today,
+        is_late,
         Invoice.reminded_on.is_distinct_from(actor.today),
         ~HAS_PENDING_PAYMENT,
     )
@@ -73,6 +76,7 @@ async def list_debtors(
         SELECT_CONTACT_PHONE.label("contact_phone"),
         SELECT_CONTACT_PHONE.with_only_columns(Member.name).label("contact_name"),
         select_invoices.where(HAS_PENDING_PAYMENT).exists().label("has_pending_payment"),
+        select_invoices.where(HAS_OPEN_TICKET).exists().label("has_open_ticket"),
         select_remindable_invoices.exists().label("is_remindable"),
     ).join_from(debts, Company, Company.id == debts.c.company_id)
     sort_key = (debts.c.due_date, Company.sort_name, Company.id)
