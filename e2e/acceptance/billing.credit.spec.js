@@ -13,7 +13,9 @@ test('a transfer whose response is lost pays two invoices once, and is reversed'
   const phone = await openDeskPage(openPhone, 'Clients');
   await openCompanyPage(phone, member);
   await phone.tapButton('Payment');
-  await phone.fillFields({ 'Amount received': '400' });
+  await phone.fillFields({ 'Amount received': '' });
+  await phone.getButton('Record payment').waitFor();
+  await phone.page.keyboard.type('400');
   await dropNextResponse(phone, `/desk/companies/${member.companyId}/payments`);
 
   await phone.tapButton('Record $400.00');
@@ -30,7 +32,8 @@ test('a transfer whose response is lost pays two invoices once, and is reversed'
     phone.getText(new RegExp(`${number} will have \\$150.80 due`)),
   ).toBeVisible();
   await phone.tapButton('Reverse payment');
-  await phone.tapButton(member.company);
+  await phone.getText('Had gone to').waitFor();
+  await phone.tapButton(new RegExp(`${member.company}$`));
   await expect(phone.getButton('$301.60 Due')).toBeVisible();
 });
 

@@ -32,7 +32,7 @@ class CreditNoteDocument(ItemizedDocument):
             shared_sections.build_parties(note, recipient_label="CREDIT TO"),
             shared_sections.build_status_panel(
                 f"{self.format_amount(note.total)} credited",
-                f"It pays {self.invoice_number or 'your open invoices'} first, and the rest stays as credit.",
+                "It pays your open invoices first, and the rest stays as credit.",
                 status="credit",
                 color=PRIMARY_COLOR,
             ),

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useMovement } from '../../api/billing/moneyMovements';
 import { usePayment } from '../../api/billing/payments';
 import DownloadPdfButton from '../../components/billing/invoices/DownloadPdfButton';
@@ -8,6 +9,7 @@ import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
+import Row from '../../components/ui/Row';
 import Skeleton from '../../components/ui/Skeleton';
 import { sizes } from '../../theme/metrics';
 
@@ -17,18 +19,25 @@ export default function ReceiptScreen({ navigation, route }) {
   const movementId = route.params.movementId ?? paymentQuery.data?.movementId;
   const movementQuery = useMovement(movementId);
   const movement = movementQuery.data;
+  const buttons = (
+    <Row gap="md" wrap>
+      {movement && <DownloadPdfButton document={movement} />}
+      <Button
+        title="Done"
+        style={styles.doneButton}
+        onPress={navigation.goBack}
+      />
+    </Row>
+  );
   return (
-    <Screen footer={<Button title="Done" onPress={navigation.goBack} />}>
+    <Screen footer={buttons}>
       <QueryContent
         query={movementId ? movementQuery : paymentQuery}
         skeleton={<Skeleton blockHeights={[sizes.summaryCard]} rowCount={3} />}
       >
         {() =>
           movement ? (
-            <>
-              <Receipt movement={movement} />
-              <DownloadPdfButton document={movement} />
-            </>
+            <Receipt movement={movement} />
           ) : (
             <MissingReceipt payment={paymentQuery.data} />
           )
@@ -50,3 +59,5 @@ function MissingReceipt({ payment }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ doneButton: { flexGrow: 1 } });

@@ -20,13 +20,13 @@ beforeEach(() => {
         causes: [{ reason: 'end_date_passed', memberName: 'Maya Okafor' }],
         balance: '150.80',
         credit: '12.00',
-        deposit: '0.00',
+        deposit: '940.00',
       },
     ]),
   );
 });
 
-it('shows the cause, balance and credit', async () => {
+it('shows the cause, balance, credit and deposit', async () => {
   await renderLoadedDeskScreen(CompanyTodosScreen);
 
   expect(
@@ -34,6 +34,7 @@ it('shows the cause, balance and credit', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByText('$150.80')).toBeOnTheScreen();
   expect(screen.getByText('$12.00')).toBeOnTheScreen();
+  expect(screen.getByText('$940.00')).toBeOnTheScreen();
 });
 
 it('removes a company that is marked done', async () => {

@@ -111,3 +111,11 @@ async def test_member_on_archived_plan_can_be_edited(staff_client, contact, offi
     profile = await update_member(staff_client, contact, name="Ana Vega", planId=office_plan["id"])
 
     assert profile["name"] == "Ana Vega"
+
+
+async def test_pending_item_has_its_date_and_creator(staff_client, staff, member):
+    await add_pending_item(staff_client, {"companyId": member.company_id}, "4.20")
+
+    [item] = (await send_json(staff_client, "GET", f"/desk/companies/{member.company_id}"))["pendingItems"]
+
+    assert (item["createdAt"], item["creatorName"]) == ("2027-01-20T12:00:00-05:00", staff.name)

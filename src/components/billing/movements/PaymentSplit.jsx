@@ -1,9 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { StyleSheet } from 'react-native';
 import { formatPeriodName } from '../../../lib/dates';
 import { formatMoney, isPositiveAmount } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
+import { opacities } from '../../../theme/metrics';
 import ChargeRow from '../../accounts/charges/ChargeRow';
 import Column from '../../ui/Column';
 import Footnote from '../../ui/Footnote';
@@ -11,12 +13,12 @@ import Icon from '../../ui/Icon';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
 
-/** Where a payment that is not yet recorded would go. */
-export default function PaymentSplit({ preview }) {
+/** Where a payment that is not yet recorded would go. It is faded while it `isOutdated` by the form. */
+export default function PaymentSplit({ preview, isOutdated }) {
   const { allocations, creditAmount, currency, remainingBalance } = preview;
   const hasCredit = isPositiveAmount(creditAmount);
   return (
-    <Column gap="md">
+    <Column gap="md" style={isOutdated && styles.outdated}>
       <SectionLabel title="Goes to" />
       <RowGroup>
         {allocations.map(allocation => (
@@ -69,3 +71,5 @@ function AllocationRow({ allocation, currency }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ outdated: { opacity: opacities.disabled } });

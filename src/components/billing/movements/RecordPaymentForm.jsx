@@ -123,7 +123,7 @@ export default function RecordPaymentForm({ initialCompany, invoice }) {
       {exceedsInvoice && (
         <Callout
           tone="info"
-          title={`That's ${formatMoney(preview.creditAmount, currency)} more than ${invoice.number} can take`}
+          title={`That's ${formatMoney(preview.creditAmount, currency)} more than is due`}
           message="Record it for the whole company: it pays the oldest invoice first, and any rest is credit."
         >
           <Button
@@ -135,7 +135,12 @@ export default function RecordPaymentForm({ initialCompany, invoice }) {
         </Callout>
       )}
       <MovementFields methods={MANUAL_METHODS} dateName="receivedOn" />
-      {preview && !exceedsInvoice && <PaymentSplit preview={preview} />}
+      {preview && !exceedsInvoice && (
+        <PaymentSplit
+          preview={preview}
+          isOutdated={previewQuery.isPlaceholderData}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useCenter } from '../../../api/dashboards/home';
 import { useNextInvoice } from '../../../api/usage/usage';
@@ -13,19 +14,22 @@ export default function StatementFigures({ credit, deposit }) {
   const chargesQuery = useNextInvoice();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const total = chargesQuery.data?.total;
+  const hasCredit = isPositiveAmount(credit);
+  const hasDeposit = isPositiveAmount(deposit);
   const figures = [
     {
       value: total ? formatMoney(total, currency) : '–',
       label: 'Next invoice so far',
+      icon: hasCredit || hasDeposit ? undefined : ChevronRight,
       onPress: () => setIsSheetOpen(true),
     },
-    isPositiveAmount(credit) && {
+    hasCredit && {
       value: formatMoney(credit, currency),
       label: 'Unused credit',
       color: 'success',
       onPress: () => navigation.navigate('Ledger', { group: 'credit' }),
     },
-    isPositiveAmount(deposit) && {
+    hasDeposit && {
       value: formatMoney(deposit, currency),
       label: 'Deposit held',
       onPress: () => navigation.navigate('Ledger', { group: 'deposit' }),
