@@ -1,4 +1,5 @@
 import { buildProfile } from './home';
+import { buildPage } from './page';
 import { buildServiceUsage } from './usage';
 
 export function buildMemberSummary(overrides) {
@@ -71,4 +72,8 @@ export function buildImportRow(overrides) {
     startDate: '2027-02-01',
     ...overrides,
   };
+}
+
+export function buildMemberPage(members) {
+  return { ...buildPage(members), itemCount: members.length };
 }

@@ -2,6 +2,8 @@ export function buildPreviewItem(overrides) {
   return {
     company: { id: 'company-2', name: 'Fieldnote' },
     reasons: [],
+    startDate: null,
+    endDate: null,
     overageAmount: '0.00',
     creditAmount: '0.00',
     total: '545.20',

@@ -35,6 +35,16 @@ async def test_pages_list_each_member_once_in_order(staff_client, factory):
     assert second_page["nextCursor"] is None
 
 
+@pytest.mark.parametrize("member_count", [2, 26])
+async def test_item_count_includes_matches_of_every_page(staff_client, factory, member_count):
+    for index in range(member_count):
+        await factory.create_member(name=f"Member {index}")
+
+    response = await staff_client.get("/desk/members?query=member")
+
+    assert response.json()["itemCount"] == member_count
+
+
 async def test_two_letters_list_best_matches_first(staff_client, factory):
     expected_members = [
         ("Nora Weiss", "Weiss"),

@@ -81,7 +81,8 @@ class DeskMemberRow(DeskMemberSummary):
 
 
 class DeskMemberPage(Page[DeskMemberRow]):
-    pass
+    # Of the whole list, not of one page.
+    item_count: int
 
 
 class DeskMemberResponse(ProfileResponse):

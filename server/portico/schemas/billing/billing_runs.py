@@ -48,6 +48,10 @@ class BillingRunRequest(RequestSchema):
 class BillingPreviewItem(ResponseSchema):
     company: CompanySummary
     reasons: list[ReviewReason]
+    # The first day of the company's subscriptions, if it is after the first day of the month before.
+    start_date: date | None
+    # Their last day, if it is before the last day of the month.
+    end_date: date | None
     overage_amount: Money
     credit_amount: Money
     # With tax; negative for a credit note.

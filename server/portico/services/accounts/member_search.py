@@ -37,7 +37,10 @@ async def list_members(
     page = await fetch_page(
         db, statement, sort_key=[*rank, Member.sort_name, Member.id], cursor=cursor, descending=False
     )
-    return DeskMemberPage.model_validate(page)
+    item_count = len(page.items)
+    if cursor or page.next_cursor:
+        item_count = (await db.execute(statement.with_only_columns(func.count()))).scalar_one()
+    return DeskMemberPage(**vars(page), item_count=item_count)
 
 
 def match_query(query: str) -> ColumnElement[bool]:

@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 
 from portico.models.invoice import Invoice
@@ -33,6 +35,26 @@ async def test_same_fee_as_last_month_is_no_exception(staff_client):
 @pytest.mark.usefixtures("member")
 async def test_first_plan_fee_is_exception(staff_client):
     assert (await fetch_only_exception(staff_client))["reasons"] == ["first_invoice"]
+
+
+@pytest.mark.parametrize(
+    ("start_date", "expected_date"),
+    [(date(2027, 1, 1), None), (date(2027, 1, 18), "2027-01-18"), (date(2027, 2, 18), "2027-02-18")],
+)
+async def test_exception_has_only_recent_start_date(staff_client, factory, start_date, expected_date):
+    await factory.create_member(plan=await factory.create_plan(), start_date=start_date)
+
+    assert (await fetch_only_exception(staff_client))["startDate"] == expected_date
+
+
+@pytest.mark.parametrize(
+    ("end_date", "expected_date"),
+    [(date(2027, 2, 20), "2027-02-20"), (date(2027, 2, 28), None), (None, None)],
+)
+async def test_exception_has_only_early_end_date(staff_client, factory, end_date, expected_date):
+    await factory.create_member(plan=await factory.create_plan(), end_date=end_date)
+
+    assert (await fetch_only_exception(staff_client))["endDate"] == expected_date
 
 
 async def test_changed_plan_is_exception(staff_client, factory, billed_member):

@@ -106,8 +106,8 @@ export default function BillingReview({
         ]}
         getSectionTitle={row =>
           row.suggestion
-            ? 'Possibly missing'
-            : `Different from ${formatPreviousMonth(month)}`
+            ? `Possibly missing · ${suggestions.length}`
+            : `Different from ${formatPreviousMonth(month)} · ${exceptions.length}`
         }
         renderItem={renderRow}
         footer={

@@ -1,4 +1,6 @@
 import { useCenter } from '../../../api/dashboards/home';
+import { useToday } from '../../../hooks/useCenterTime';
+import { formatDate } from '../../../lib/dates';
 import {
   formatMoney,
   formatSignedMoney,
@@ -13,19 +15,29 @@ import Column from '../../ui/Column';
 import ListRow from '../../ui/ListRow';
 import Text from '../../ui/Text';
 
-function describeReasons({ reasons, overageAmount, creditAmount }, currency) {
+function describeDates({ startDate, endDate }, today) {
+  return joinDetails(
+    startDate &&
+      `${startDate > today ? 'Starts' : 'Joined'} ${formatDate(startDate)}`,
+    endDate && `${endDate < today ? 'Left' : 'Leaves'} ${formatDate(endDate)}`,
+  );
+}
+
+function describeReasons(item, currency, today) {
+  const { reasons, overageAmount, creditAmount } = item;
+  const dates = describeDates(item, today);
+  // A date replaces the reason that it explains. `inactive_member` always has an `endDate`.
   const labels = {
-    first_invoice: 'First invoice',
+    first_invoice: !item.startDate && 'First invoice',
     changed_plan: 'Changed plan',
-    changed_price: 'Changed price',
+    changed_price: !dates && 'Changed price',
     no_recipient: 'Nobody to send it to',
     previous_month_unbilled: 'Previous month not billed',
-    inactive_member: 'Has left',
     overage: `${formatMoney(overageAmount, currency)} in extras`,
     credit: `${formatMoney(creditAmount, currency)} credit`,
     pending_item: 'Added charges',
   };
-  return joinDetails(...reasons.map(reason => labels[reason]));
+  return joinDetails(dates, ...reasons.map(reason => labels[reason]));
 }
 
 function describeChange({ reasons, total, difference }, currency) {
@@ -39,11 +51,12 @@ function describeChange({ reasons, total, difference }, currency) {
 /** A company that staff should check, with its total and the change from the month before. */
 export default function ExceptionRow({ item, isExcluded, onPress }) {
   const { currency } = useCenter();
+  const today = useToday();
   return (
     <ListRow
       leading={<CompanyAvatar company={item.company} />}
       title={item.company.name}
-      subtitle={describeReasons(item, currency)}
+      subtitle={describeReasons(item, currency, today)}
       trailing={
         isExcluded ? (
           <Badge label="Left out" tone="neutral" />

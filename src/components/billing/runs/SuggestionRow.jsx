@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Truck from 'lucide-react-native/icons/truck';
 import X from 'lucide-react-native/icons/x';
 import { useCenter } from '../../../api/dashboards/home';
 import { formatMoney } from '../../../lib/money';
@@ -8,10 +11,10 @@ import IconButton from '../../ui/IconButton';
 import ListRow from '../../ui/ListRow';
 import Row from '../../ui/Row';
 
-const REASON_LABELS = {
-  repeated_line: 'on its last two invoices',
-  missing_postage: 'no postage charged',
-  usage_without_plan: 'used without a plan',
+const REASONS = {
+  repeated_line: { label: 'on its last two invoices', icon: Repeat },
+  missing_postage: { label: 'no postage charged', icon: Truck },
+  usage_without_plan: { label: 'used without a plan', icon: Gauge },
 };
 
 function describeCharge({ description, quantity, unitPrice }, currency) {
@@ -38,8 +41,10 @@ export default function SuggestionRow({ suggestion, onDismiss }) {
 
   return (
     <ListRow
+      icon={REASONS[reason].icon}
+      tone="warning"
       title={describeCharge(suggestion, currency)}
-      subtitle={joinDetails(company.name, REASON_LABELS[reason])}
+      subtitle={joinDetails(company.name, REASONS[reason].label)}
       trailing={
         <Row gap="xxs">
           <Button

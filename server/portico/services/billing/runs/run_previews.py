@@ -97,6 +97,8 @@ async def list_items(
             item = BillingPreviewItem(
                 company=company,
                 reasons=list_review_reasons(account, lines, month, has_recipient=company.has_recipient),
+                start_date=find_recent_start_date(account, month),
+                end_date=find_early_end_date(account, month),
                 overage_amount=sum_amounts(filter(is_overage_charge, lines)),
                 credit_amount=abs(sum_amounts(line for line in lines if is_credit(line, account))),
                 total=charges.total,
@@ -153,6 +155,18 @@ def find_fee_reason(account: CompanyAccount, month: date) -> ReviewReason | None
     if sum_fees(account, month) != sum_fees(account, previous_month):
         return ReviewReason.CHANGED_PRICE
     return None
+
+
+def find_recent_start_date(account: CompanyAccount, month: date) -> date | None:
+    """Return the first subscribed day, if it is after the first day of the month before `month`."""
+    start_date = min((terms.start_date for terms in account.subscriptions), default=date.min)
+    return start_date if start_date > add_months(month, -1) else None
+
+
+def find_early_end_date(account: CompanyAccount, month: date) -> date | None:
+    """Return the last subscribed day, if it is before the last day of `month`."""
+    end_date = max((terms.end_date or date.max for terms in account.subscriptions), default=date.max)
+    return end_date if end_date < get_month_end(month) else None
 
 
 def list_plan_holders(account: CompanyAccount, month: date) -> set[tuple[UUID | None, UUID | None]]:
