@@ -62,14 +62,14 @@ test('an imported member sees the opening balance', async ({ openPhone }) => {
 test('deactivating a member signs their phone out', async ({ openPhone }) => {
   const member = await createMember();
   const memberPhone = await openPhone(member);
-  await expect(memberPhone.getText('Balance due')).toBeVisible();
+  await expect(memberPhone.getText('Nothing to pay')).toBeVisible();
   const deskPhone = await openPeopleList(openPhone);
   await openMemberPage(deskPhone, member);
 
-  await deskPhone.tapButton('Deactivate account');
+  await deskPhone.chooseMenuAction('Deactivate account');
   await deskPhone.tapButton(/^Deactivate$/);
 
-  await expect(deskPhone.getButton('Reactivate account')).toBeVisible();
+  await expect(deskPhone.getText('Inactive')).toBeVisible();
   await expect(memberPhone.getControl('textbox', 'E-mail')).toBeVisible();
 });
 

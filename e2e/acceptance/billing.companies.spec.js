@@ -28,7 +28,7 @@ test.describe('in a company of two with an invoice', () => {
   test('a colleague sees the pool and no invoice', async ({ openPhone }) => {
     const phone = await openPhone(colleague);
     await expect(phone.getText('See who handles the invoices')).toBeVisible();
-    await expect(phone.getText('Balance due')).toBeHidden();
+    await expect(phone.getText(/^Balance/)).toBeHidden();
 
     await phone.openTab('Billing');
     await expect(phone.getText('Zoe handles the invoices')).toBeVisible();

@@ -71,14 +71,14 @@ test('Check 9: Cancel booking', async ({ openPhone }) => {
   const member = await createMember();
   await createBooking(member, { ...roomDay, start: '10:00', end: '12:00' });
   const phone = await openPhone(member);
-  await expect(phone.getText('8 of 10 h left')).toBeVisible();
+  await expect(phone.getText('2 of 10 used')).toBeVisible();
 
   await phone.tapButton('Next booking');
-  await phone.tapButton('Cancel Planning');
+  await phone.chooseMenuAction('Cancel this booking', 'Planning');
   await phone.tapButton('Cancel booking');
 
   await phone.goBack();
-  await expect(phone.getText('10 of 10 h left')).toBeVisible();
+  await expect(phone.getText('0 of 10 used')).toBeVisible();
   await openRoomDay(phone, roomDay);
   await expect(phone.getButton('10:00–10:30, free')).toBeEnabled();
 });
@@ -190,16 +190,17 @@ test('cancelling all that follow keeps the earlier bookings of a series', async 
     end: '19:00',
     lastDate: '2027-03-04',
   });
-  const cancelButtons = phone.page.getByRole('button', {
-    name: 'Cancel Planning',
+  const menuButtons = phone.page.getByRole('button', {
+    name: 'More actions for Planning',
   });
-  await cancelButtons.nth(1).click();
+  await menuButtons.nth(1).click();
+  await phone.tapButton('Cancel this booking');
   await expect(phone.getText(/2 bookings, on Feb 25, Mar 4/)).toBeVisible();
 
   await phone.tapButton('Cancel this and all that follow');
 
   await expect(phone.getText('Bookings cancelled')).toBeVisible();
-  await expect(cancelButtons).toHaveCount(1);
+  await expect(menuButtons).toHaveCount(1);
 });
 
 test("a room added on Desk appears on a member's open Book tab", async ({

@@ -14,7 +14,7 @@ test('checking a guest in notifies the host and uses a pass', async ({
   const member = await createMember();
   const guestName = `Guest of ${member.company}`;
   const memberPhone = await openPhone(member);
-  await memberPhone.tapButton('Your guests');
+  await memberPhone.tapButton('Guests');
   await memberPhone.tapButton('Announce a guest');
   await memberPhone.fillFields({ "Guest's name": guestName });
   await memberPhone.tapButton('Tell reception');

@@ -19,7 +19,7 @@ test("after an offline sign-out, the phone gets only the next member's push", as
   await phone.tapButton(/^Sign out$/);
   await phone.page.context().setOffline(false);
   await signInByCode(phone, secondMember);
-  await expect(phone.getText('Balance due')).toBeVisible();
+  await expect(phone.getText('Nothing to pay')).toBeVisible();
   await waitForPushRegistration(phone);
 
   for (const { id, company } of [firstMember, secondMember]) {

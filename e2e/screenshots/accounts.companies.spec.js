@@ -144,7 +144,7 @@ test('pending items', async ({ openPhone }) => {
   await phone.goBack();
   await phone.tapButton('Postage');
   await phone.takeScreenshots('companies-charge-edit');
-  await phone.tapButton('Delete charge');
+  await phone.chooseMenuAction('Delete charge');
   await phone.takeScreenshots('companies-charge-delete');
 });
 
@@ -172,7 +172,7 @@ test('subscription', async ({ openPhone }) => {
   await chooseDate(phone, 'End date', 21);
   await scrollToEffect(phone);
   await phone.takeScreenshots('companies-subscription-effect');
-  await phone.tapButton('Remove item');
+  await phone.chooseMenuAction('Remove item');
   await phone.takeScreenshots('companies-subscription-remove');
 });
 
@@ -216,7 +216,8 @@ test.describe('billing contact', () => {
   });
 
   test('move', async ({ openPhone }) => {
-    const phone = await openContactForm(openPhone, 'Move to another company');
+    const phone = await openContactForm(openPhone, 'More actions');
+    await phone.tapButton('Move to another company');
     await phone.takeScreenshots('companies-move');
     await phone.tapButton('Move to:');
     await phone.fillFields({ 'Company, person or office': 'Northlight' });

@@ -40,8 +40,10 @@ test('member page', async ({ openPhone }) => {
   await phone.tapButton('Change plan');
   await phone.takeScreenshots('members-change-plan');
   await phone.goBack();
-  await phone.getButton('Deactivate account').scrollIntoViewIfNeeded();
+  await phone.getButton('Sign out everywhere').scrollIntoViewIfNeeded();
   await phone.takeScreenshots('members-page-account');
+  await phone.tapButton('More actions');
+  await phone.takeScreenshots('members-menu');
   await phone.tapButton('Deactivate account');
   await phone.takeScreenshots('members-deactivate');
 });

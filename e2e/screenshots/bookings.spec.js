@@ -99,10 +99,10 @@ test('my bookings', async ({ openPhone }) => {
   const phone = await openPhone(MAIN_MEMBER);
   await phone.tapButton('Next booking');
   await phone.takeScreenshots('booking-upcoming');
-  await phone.tapButton('Cancel Interview');
+  await phone.chooseMenuAction('Cancel this booking', 'Interview');
   await phone.takeScreenshots('booking-cancel');
   await phone.tapButton('Keep booking');
-  await phone.tapButton('Cancel Partner meeting');
+  await phone.chooseMenuAction('Cancel this booking', 'Partner meeting');
   await phone.takeScreenshots('booking-cancel-series');
   await phone.tapButton('Keep booking');
   await phone.openTab('Past');
@@ -264,7 +264,7 @@ test('editing rooms', async ({ openPhone }) => {
   await phone.goBack();
   await phone.tapButton('Boardroom');
   await phone.takeScreenshots('booking-desk-room-editor');
-  await phone.tapButton('Delete room');
+  await phone.chooseMenuAction('Delete room');
   await phone.tapButton('Delete for good');
   await phone.takeScreenshots('booking-desk-room-delete');
 });

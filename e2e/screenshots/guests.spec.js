@@ -3,9 +3,9 @@ const { test } = require('../support/fixtures');
 
 test('guests', async ({ openPhone }) => {
   const phone = await openPhone(MAIN_MEMBER);
-  await phone.tapButton('Your guests');
+  await phone.tapButton('Guests');
   await phone.takeScreenshots('guests');
-  await phone.tapButton('Cancel Marcus');
+  await phone.chooseMenuAction('Cancel this visit', 'Marcus');
   await phone.takeScreenshots('guests-cancel');
   await phone.tapButton('Keep visit');
   await phone.openTab('Past');
@@ -14,7 +14,7 @@ test('guests', async ({ openPhone }) => {
 
 test('announcing a guest', async ({ openPhone }) => {
   const phone = await openPhone(NEW_MEMBER);
-  await phone.tapButton('Your guests');
+  await phone.tapButton('Guests');
   await phone.takeScreenshots('guests-empty');
   await phone.tapButton('Announce a guest');
   await phone.fillFields({ "Guest's name": 'Helen Park' });

@@ -62,7 +62,7 @@ test('record usage', async ({ openPhone }) => {
   await phone.takeScreenshots('invoicing-record-usage');
   await phone.tapButton('Copies');
   await phone.takeScreenshots('invoicing-entries-staff');
-  await phone.tapButton('Delete Board packs');
+  await phone.chooseMenuAction('Delete this entry', 'Board packs');
   await phone.takeScreenshots('invoicing-entries-delete');
 });
 

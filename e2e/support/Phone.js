@@ -35,6 +35,14 @@ class Phone {
     return this.getButton(name).click();
   }
 
+  /** Chooses an action from the screen's menu, or from that of the row titled `rowTitle`. */
+  async chooseMenuAction(name, rowTitle) {
+    await this.tapButton(
+      rowTitle ? `More actions for ${rowTitle}` : 'More actions',
+    );
+    await this.tapButton(name);
+  }
+
   /** Opens a tab of the tab bar or of a segmented control. */
   openTab(name) {
     return this.getControl('tab', name).click();

@@ -114,6 +114,15 @@ export function formatElapsedTime(instant, nowMs) {
   return hours < 48 ? `${hours}\u00a0h` : `${Math.floor(hours / 24)}\u00a0days`;
 }
 
+/** Returns the time until a future `instant`, rounded up: "19 min", "2 h" or "1 h 19 min". */
+export function formatRemainingTime(instant, nowMs) {
+  const totalMinutes = Math.ceil((Date.parse(instant) - nowMs) / MS_PER_MINUTE);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
 export function formatDayAndTimeRange(range, today) {
   return `${formatRelativeDay(range.start, today)}, ${formatTimeRange(range)}`;
 }

@@ -48,8 +48,8 @@ it('shows the paid amount of a partly paid invoice', async () => {
   expect(await screen.findByText('$50.00 paid')).toBeOnTheScreen();
 });
 
-it.each(['Northlight', '$34.80', '$572.11'])(
-  'shows the company, its credit and its next invoice: %s',
+it.each(['Nothing to pay', '$34.80', '$572.11'])(
+  'shows the balance, the credit and the next invoice: %s',
   async expectedText => {
     mockResponse('GET /invoices', buildStatement([], { credit: '34.80' }));
 

@@ -12,7 +12,11 @@ import { buildPage } from '../factories/page';
 import { API_URL, mockError, mockResponse } from '../support/mockApi';
 import { mockRoom } from '../support/mockRecords';
 import { renderScreen, setOffline } from '../support/renderScreen';
-import { pressButton, pressControl } from '../support/userActions';
+import {
+  chooseMenuAction,
+  pressButton,
+  pressControl,
+} from '../support/userActions';
 
 const CANCEL_ROUTE = 'POST /bookings/{bookingId}/cancel';
 const FOLLOWING_ROUTE = 'GET /bookings/{bookingId}/following';
@@ -56,7 +60,7 @@ it.each([
 ])('sends the scope of "%s"', async (buttonTitle, expectedScope) => {
   const requests = mockResponse(CANCEL_ROUTE, buildBooking());
   renderBookings([buildBooking({ seriesId: 'series-1' })]);
-  await pressButton('Cancel Planning');
+  await chooseMenuAction('Cancel this booking', 'Planning');
 
   await pressButton(buttonTitle);
 
@@ -67,7 +71,7 @@ it.each([
 it('names the count, dates and hours of all that follow', async () => {
   renderBookings([buildBooking({ seriesId: 'series-1' })]);
 
-  await pressButton('Cancel Planning');
+  await chooseMenuAction('Cancel this booking', 'Planning');
 
   expect(
     await screen.findByText(
@@ -80,7 +84,7 @@ it('does not offer to cancel following bookings that it cannot name', async () =
   mockError(FOLLOWING_ROUTE, 404, 'not_found');
   renderBookings([buildBooking({ seriesId: 'series-1' })]);
 
-  await pressButton('Cancel Planning');
+  await chooseMenuAction('Cancel this booking', 'Planning');
 
   await screen.findByText(/We couldn't load the bookings that follow/);
   expect(
@@ -95,7 +99,7 @@ it('treats the last booking of a series as a single one', async () => {
   );
   renderBookings([buildBooking({ seriesId: 'series-1' })]);
 
-  await pressButton('Cancel Planning');
+  await chooseMenuAction('Cancel this booking', 'Planning');
 
   expect(await screen.findByText('Cancel this booking?')).toBeOnTheScreen();
 });
@@ -113,7 +117,7 @@ it('removes a booking from Upcoming when it ends', async () => {
 it('explains a refused cancellation', async () => {
   mockError(CANCEL_ROUTE, 409, 'booking_started');
   renderBookings([buildBooking()]);
-  await pressButton('Cancel Planning');
+  await chooseMenuAction('Cancel this booking', 'Planning');
 
   await pressButton('Cancel booking');
 
@@ -158,17 +162,27 @@ it('explains that a running booking cannot be extended', async () => {
   ).toBeOnTheScreen();
 });
 
-it.each(['Change Planning', 'Cancel Planning'])(
-  'disables %s when offline',
-  async name => {
-    renderBookings([buildBooking()]);
-    await screen.findByText('Planning');
+it('disables Change when offline', async () => {
+  renderBookings([buildBooking()]);
+  await screen.findByText('Planning');
 
-    setOffline();
+  setOffline();
 
-    expect(screen.getByRole('button', { name })).toBeDisabled();
-  },
-);
+  expect(
+    screen.getByRole('button', { name: 'Change Planning' }),
+  ).toBeDisabled();
+});
+
+it('disables Cancel when offline', async () => {
+  renderBookings([buildBooking()]);
+  await pressButton('More actions for Planning');
+
+  setOffline();
+
+  expect(
+    screen.getByRole('button', { name: 'Cancel this booking' }),
+  ).toBeDisabled();
+});
 
 it('ends a running booking early', async () => {
   mockResponse(

@@ -3,7 +3,7 @@ import MemberProfileScreen from '../../src/screens/community/MemberProfileScreen
 import { buildPublicProfile } from '../factories/community';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
-import { pressButton } from '../support/userActions';
+import { chooseMenuAction, pressButton } from '../support/userActions';
 
 async function renderProfile(overrides) {
   const profile = buildPublicProfile(overrides);
@@ -57,7 +57,7 @@ it('disables Message offline', async () => {
 it('shows why a block failed', async () => {
   mockError('PUT /blocks/{memberId}', 500, 'server_error');
   await renderProfile();
-  await pressButton('Block');
+  await chooseMenuAction('Block');
 
   await pressButton('Block member');
 

@@ -4,7 +4,7 @@ import { buildGuest } from '../factories/guests';
 import { buildPage } from '../factories/page';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
-import { pressButton } from '../support/userActions';
+import { chooseMenuAction, pressButton } from '../support/userActions';
 
 function renderGuests(guests) {
   mockResponse('GET /guests', buildPage(guests));
@@ -13,7 +13,7 @@ function renderGuests(guests) {
 
 async function cancelVisit() {
   renderGuests([buildGuest()]);
-  await pressButton('Cancel Marcus Webb');
+  await chooseMenuAction('Cancel this visit', 'Marcus Webb');
   await pressButton('Cancel visit');
 }
 
@@ -23,6 +23,12 @@ it('shows the loaded content', async () => {
   renderScreen(GuestsScreen);
 
   expect(await screen.findByText('Expected at 14:30')).toBeOnTheScreen();
+});
+
+it('counts the guests', async () => {
+  renderGuests([buildGuest(), buildGuest({ id: 'guest-2' })]);
+
+  expect(await screen.findByText('2 guests')).toBeOnTheScreen();
 });
 
 it('has an empty state', async () => {

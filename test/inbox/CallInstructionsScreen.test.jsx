@@ -3,7 +3,7 @@ import CallInstructionsScreen from '../../src/screens/inbox/CallInstructionsScre
 import { buildCallInstructions } from '../factories/inbox';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
-import { pressButton } from '../support/userActions';
+import { chooseMenuAction, pressButton } from '../support/userActions';
 
 const instructions = buildCallInstructions({
   text: 'Put the bank through',
@@ -49,7 +49,7 @@ it('empties the form once the instructions are removed', async () => {
   mockResponse('DELETE /call-instructions');
   openInstructions();
 
-  await pressButton('Remove instructions');
+  await chooseMenuAction('Remove instructions');
   await pressButton('Remove');
 
   await waitFor(() =>

@@ -5,8 +5,7 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 import { TAP_GUARD_MS } from '../../src/stores/tapGuardStore';
-import { buildDeskMember } from '../factories/accounts';
-import { buildPage } from '../factories/page';
+import { buildDeskMember, buildMemberPage } from '../factories/accounts';
 import { mockResponse } from './mockApi';
 
 /** Presses a control, then advances the timers past TAP_GUARD_MS. */
@@ -19,6 +18,12 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Chooses an action from the screen's menu, or from that of the row titled `rowTitle`. */
+export async function chooseMenuAction(name, rowTitle) {
+  await pressButton(rowTitle ? `More actions for ${rowTitle}` : 'More actions');
+  await pressButton(name);
+}
+
 export function fillFields(valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     fireEvent.changeText(screen.getByLabelText(label), value);
@@ -28,7 +33,7 @@ export function fillFields(valuesByLabel) {
 /** Picks a member in a Desk form's member field, and returns that member. */
 export async function chooseMember(label = 'Member') {
   const member = buildDeskMember();
-  mockResponse('GET /desk/members', buildPage([member]));
+  mockResponse('GET /desk/members', buildMemberPage([member]));
   await pressButton(new RegExp(`^${label}:`));
   await pressButton(member.name);
   return member;

@@ -6,7 +6,7 @@ import { buildPage } from '../factories/page';
 import { buildUsage, buildUsageEntry } from '../factories/usage';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
-import { pressButton } from '../support/userActions';
+import { chooseMenuAction, pressButton } from '../support/userActions';
 
 const STAFF_ROUTE = 'GET /desk/companies/{companyId}/usage/entries';
 const DELETE_ROUTE = 'DELETE /desk/usage-entries/{usageEntryId}';
@@ -49,7 +49,7 @@ it('offers a member no Delete', async () => {
 
   await screen.findByText('Board packs');
   expect(
-    screen.queryByRole('button', { name: /^Delete/ }),
+    screen.queryByRole('button', { name: /^More actions/ }),
   ).not.toBeOnTheScreen();
 });
 
@@ -58,14 +58,14 @@ it('offers staff no Delete for an automatic entry', async () => {
 
   await screen.findByText('Board packs');
   expect(
-    screen.queryByRole('button', { name: /^Delete/ }),
+    screen.queryByRole('button', { name: /^More actions/ }),
   ).not.toBeOnTheScreen();
 });
 
 it('removes an entry that staff delete', async () => {
   const requests = mockResponse(DELETE_ROUTE);
   renderStaffView();
-  await pressButton('Delete Board packs');
+  await chooseMenuAction('Delete this entry', 'Board packs');
   mockResponse(STAFF_ROUTE, buildPage([]));
 
   await pressButton('Delete entry');
@@ -77,7 +77,7 @@ it('removes an entry that staff delete', async () => {
 it('shows a failed deletion in the dialog', async () => {
   mockError(DELETE_ROUTE, 500, 'server_error');
   renderStaffView();
-  await pressButton('Delete Board packs');
+  await chooseMenuAction('Delete this entry', 'Board packs');
 
   await pressButton('Delete entry');
 

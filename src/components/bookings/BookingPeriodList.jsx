@@ -43,6 +43,7 @@ export default function BookingPeriodList({
       <QueryList
         key={period}
         query={query}
+        itemNames={['booking']}
         items={bookings}
         getSectionTitle={booking => formatRelativeDay(booking.start, today)}
         emptyState={

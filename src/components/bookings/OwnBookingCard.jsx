@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { StyleSheet } from 'react-native';
 import { buildCalendarFile } from '../../api/bookings/bookings';
 import { useCenterTime } from '../../hooks/useCenterTime';
@@ -9,6 +10,7 @@ import {
 } from '../../lib/bookings';
 import { useNow } from '../../stores/clockStore';
 import { spacing } from '../../theme/metrics';
+import ActionMenu from '../ui/ActionMenu';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
@@ -37,6 +39,12 @@ export default function OwnBookingCard({
     requiresConnection: true,
     style: styles.action,
   });
+  const cancelAction = {
+    title: 'Cancel this booking',
+    icon: CalendarX,
+    tone: 'error',
+    onPress: onCancel,
+  };
 
   function bookAgain() {
     navigation.navigate('RoomDay', {
@@ -74,7 +82,11 @@ export default function OwnBookingCard({
             {...buildActionProps('Add to calendar')}
             file={buildCalendarFile(booking)}
           />
-          <Button {...buildActionProps('Cancel')} onPress={onCancel} />
+          <ActionMenu
+            key={booking.id}
+            title={booking.title}
+            actions={[cancelAction]}
+          />
         </Row>
       )}
       {isOver && isRoomBookable && (

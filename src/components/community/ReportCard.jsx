@@ -4,6 +4,7 @@ import {
   useResolveReport,
 } from '../../api/community/deskReports';
 import { formatDate, formatDateTime } from '../../lib/dates';
+import { joinDetails } from '../../lib/text';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
@@ -34,12 +35,15 @@ export default function ReportCard({ report }) {
               tone={report.resolvedAt ? 'neutral' : 'error'}
             />
           </Row>
-          <Caption>{formatDateTime(report.sentAt)}</Caption>
+          <Caption>
+            {joinDetails(report.sender.company, formatDateTime(report.sentAt))}
+          </Caption>
         </Column>
       </Row>
       <MessageQuote text={report.text} />
       <Caption>
-        Reported by {report.reporter.name} on {formatDate(report.createdAt)}
+        Reported by {report.reporter.name} ({report.reporter.company}) on{' '}
+        {formatDate(report.createdAt)}
       </Caption>
       <CellRow>
         <Button

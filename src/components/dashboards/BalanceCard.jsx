@@ -3,7 +3,6 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import BalanceSummaryCard from '../billing/statement/BalanceSummaryCard';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
-import Touchable from '../ui/Touchable';
 
 export default function BalanceCard({ home }) {
   const navigation = useNavigation();
@@ -24,10 +23,5 @@ export default function BalanceCard({ home }) {
       </RowGroup>
     );
   }
-  return (
-    // Not one accessibility element, which would hide the button inside it.
-    <Touchable accessible={false} role="none" onPress={openBilling}>
-      <BalanceSummaryCard label="Balance due" summary={home} />
-    </Touchable>
-  );
+  return <BalanceSummaryCard summary={home} onPress={openBilling} />;
 }

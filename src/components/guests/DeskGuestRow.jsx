@@ -13,8 +13,7 @@ export default function DeskGuestRow({ guest }) {
   return (
     <GuestRow
       guest={guest}
-      // Three lines and a button leave no room for an icon at 320 points.
-      leading={null}
+
       action={isToday && <CheckInButton guest={guest} />}
     >
       <Text variant="caption">

@@ -1,9 +1,6 @@
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatTime, getDatePart } from '../../lib/dates';
 import Badge from '../ui/Badge';
-import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 
 const BADGES_BY_STATUS = {
@@ -19,16 +16,6 @@ export default function GuestRow({ guest, action, ...rowProps }) {
     guest.status === 'expected' && getDatePart(guest.expectedAt) >= today;
   return (
     <ListRow
-      leading={
-        guest.checkedInAt ? (
-          <IconTile icon={UserCheck} tone="success" />
-        ) : (
-          <IconTile
-            icon={UserRound}
-            tone={isExpected ? 'primary' : 'neutral'}
-          />
-        )
-      }
       title={guest.name}
       subtitle={
         guest.checkedInAt

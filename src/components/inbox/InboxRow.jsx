@@ -21,7 +21,7 @@ export default function InboxRow({
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <IconTile icon={icon} tone={item.read ? 'neutral' : tone} />
+      {icon && <IconTile icon={icon} tone={item.read ? 'neutral' : tone} />}
       <Column fill gap="xxs">
         <Row gap="label">
           <Text

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { formatCount } from '../../lib/text';
 import { useTheme } from '../../theme';
 import { spacing } from '../../theme/metrics';
+import Footnote from '../ui/Footnote';
 import { useReportDataAge } from './dataAge';
 import FlashListCell from './FlashListCell';
 import ListCell from './ListCell';
@@ -13,7 +15,8 @@ import { useContentPadding } from './ScrollContent';
 /**
  * A FlashList of `items` with every state of their query: loading, error, empty, refresh and paging.
  * Consecutive items with the same `getSectionTitle(item)` share one card, unless `separateCards` is set.
- * `getSectionKey` groups items without a title.
+ * `getSectionKey` groups items without a title. With `itemNames`, which is `[singular, plural?]`, the list
+ * states its size: as its heading, or below the last section if the sections have titles.
  */
 export default function QueryList({
   query,
@@ -23,6 +26,7 @@ export default function QueryList({
   getSectionTitle,
   getSectionKey = getSectionTitle,
   separateCards = false,
+  itemNames,
   header,
   footer,
   emptyState,
@@ -46,6 +50,9 @@ export default function QueryList({
     );
   }
 
+  const countText = itemNames && describeItemCount(query, items, itemNames);
+  const getTitle = getSectionTitle ?? (() => countText);
+
   function fetchNextPage() {
     // FlashList reports the end again after each render, which would repeat a failing request forever.
     if (query.hasNextPage && !query.isFetchNextPageError)
@@ -55,7 +62,7 @@ export default function QueryList({
   return (
     <FlashList
       CellRendererComponent={FlashListCell}
-      data={buildCells(items, getSectionKey, getSectionTitle)}
+      data={buildCells(items, getSectionKey, getTitle)}
       keyExtractor={(cell, index) => getItemKey(cell.item, index)}
       renderItem={({ item: cell }) => (
         <ListCell {...cell} isSeparateCard={separateCards}>
@@ -71,6 +78,7 @@ export default function QueryList({
       ListFooterComponent={
         <View>
           {footer}
+          {getSectionTitle && countText && <Footnote>{countText}</Footnote>}
           {query.isFetchingNextPage && (
             <ActivityIndicator
               accessibilityLabel="Loading more"
@@ -91,6 +99,12 @@ export default function QueryList({
       contentContainerStyle={padding}
     />
   );
+}
+
+/** A response's `itemCount` includes the pages that are not loaded. */
+function describeItemCount({ data, hasNextPage }, items, itemNames) {
+  const text = formatCount(data.itemCount ?? items.length, ...itemNames);
+  return hasNextPage && !data.itemCount ? `More than ${text}` : text;
 }
 
 function buildCells(items, getSectionKey, getSectionTitle) {

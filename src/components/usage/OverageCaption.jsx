@@ -2,6 +2,7 @@ import { useCenter } from '../../api/dashboards/home';
 import { useCurrentMonth } from '../../hooks/useCenterTime';
 import { formatMonthName } from '../../lib/dates';
 import { formatMoney, isPositiveAmount } from '../../lib/money';
+import Caption from '../ui/Caption';
 import Text from '../ui/Text';
 
 function getStatus({ overageAmount, unbilledAmount }, month, currentMonth) {
@@ -29,11 +30,26 @@ function getStatus({ overageAmount, unbilledAmount }, month, currentMonth) {
   return null;
 }
 
-/** Says whether a service's overage in `month` is still to be charged, invoiced or owed back. */
-export default function OverageStatus({ service, month }) {
+function describeOveragePrice(
+  { serviceCode, included, remaining, unitPrice },
+  currency,
+) {
+  if (!isPositiveAmount(unitPrice)) return 'No charge for extras';
+  const price = `${formatMoney(unitPrice, currency)} ${serviceCode === 'room_hours' ? 'an hour' : 'each'}`;
+  if (included === 0) return price;
+  return remaining > 0 ? `Then ${price}` : `Now ${price}`;
+}
+
+/** Says whether a service's overage is still to be charged, invoiced or owed back. Without overage, it gives the price. */
+export default function OverageCaption({ service, usage }) {
   const { currency } = useCenter();
-  const status = getStatus(service, month, useCurrentMonth());
-  if (!status) return null;
+  const status = getStatus(service, usage.month, useCurrentMonth());
+  if (!status)
+    return (
+      usage.planName && (
+        <Caption>{describeOveragePrice(service, currency)}</Caption>
+      )
+    );
   return (
     <Text variant="caption" weight="semibold" color={status.color}>
       {formatMoney(status.amount, currency)} · {status.label}

@@ -1,32 +1,19 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useCenter } from '../../api/dashboards/home';
-import { formatMoney, isPositiveAmount } from '../../lib/money';
-import Caption from '../ui/Caption';
+import { isPositiveAmount } from '../../lib/money';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
-import OverageStatus from './OverageStatus';
+import OverageCaption from './OverageCaption';
 import { SERVICES, formatQuantity } from './services';
 import UsageBar from './UsageBar';
 import UsageShares from './UsageShares';
 
 const FIGURE_NAMES = ['used', 'remaining', 'included'];
 
-function describeOveragePrice(
-  { serviceCode, included, remaining, unitPrice },
-  currency,
-) {
-  if (!isPositiveAmount(unitPrice)) return 'No charge for extras';
-  const price = `${formatMoney(unitPrice, currency)} ${serviceCode === 'room_hours' ? 'an hour' : 'each'}`;
-  if (included === 0) return price;
-  return remaining > 0 ? `Then ${price}` : `Now ${price}`;
-}
-
 export default function ServiceCard({ usage, serviceCode, onPress }) {
-  const { currency } = useCenter();
   const service = usage.services.find(item => item.serviceCode === serviceCode);
   const { name, icon } = SERVICES[serviceCode];
   const isCharged = isPositiveAmount(service.overageAmount);
@@ -36,10 +23,7 @@ export default function ServiceCard({ usage, serviceCode, onPress }) {
         <IconTile icon={icon} tone={isCharged ? 'error' : 'primary'} />
         <Column fill>
           <Text variant="rowTitle">{name}</Text>
-          {usage.planName && (
-            <Caption>{describeOveragePrice(service, currency)}</Caption>
-          )}
-          <OverageStatus service={service} month={usage.month} />
+          <OverageCaption service={service} usage={usage} />
         </Column>
         {onPress && <Icon icon={ChevronRight} />}
       </Row>

@@ -2,20 +2,11 @@ import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
-import { formatQuantity, SERVICES } from './services';
+import { SERVICES } from './services';
 import UsageBar from './UsageBar';
 
-function describeUsage({
-  serviceCode,
-  included,
-  used,
-  remaining,
-  overageQuantity,
-}) {
-  if (overageQuantity > 0)
-    return `${formatQuantity(serviceCode, overageQuantity)} over`;
-  if (included === 0) return `${formatQuantity(serviceCode, used)} used`;
-  return `${remaining} of ${formatQuantity(serviceCode, included)} left`;
+function describeUsage({ included, used }) {
+  return included === 0 ? `${used} used` : `${used} of ${included} used`;
 }
 
 export default function TopServicesCard({ services, onPress }) {

@@ -9,9 +9,9 @@ import {
 } from '../../lib/dates';
 import { capitalizeText, joinDetails } from '../../lib/text';
 import QueryList from '../layout/QueryList';
+import ActionMenu from '../ui/ActionMenu';
 import EmptyState from '../ui/EmptyState';
 import Footnote from '../ui/Footnote';
-import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -39,6 +39,7 @@ export default function UsageEntryList({
   return (
     <QueryList
       query={query}
+      itemNames={['entry', 'entries']}
       header={
         usage && (
           <>
@@ -75,6 +76,12 @@ function UsageEntryRow({ entry, onDelete }) {
   const title =
     entry.description ?? memberName ?? SERVICES[entry.serviceCode].name;
   const day = formatDate(entry.occurredAt, 'EEE, MMM d');
+  const deleteAction = {
+    title: 'Delete this entry',
+    icon: Trash,
+    tone: 'error',
+    onPress: () => onDelete(entry),
+  };
   return (
     <ListRow
       title={title}
@@ -90,13 +97,7 @@ function UsageEntryRow({ entry, onDelete }) {
             {formatQuantity(entry.serviceCode, entry.quantity)}
           </Text>
           {onDelete && entry.isDeletable && (
-            <IconButton
-              icon={Trash}
-              label={`Delete ${title}`}
-              color="textMuted"
-              requiresConnection
-              onPress={() => onDelete(entry)}
-            />
+            <ActionMenu key={entry.id} title={title} actions={[deleteAction]} />
           )}
         </Row>
       }

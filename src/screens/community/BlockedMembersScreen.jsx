@@ -12,6 +12,7 @@ export default function BlockedMembersScreen() {
     <Screen>
       <QueryList
         query={blockedMembersQuery}
+        itemNames={['blocked member']}
         renderItem={member => (
           <MemberRow
             member={member}

@@ -11,6 +11,7 @@ export default function ConversationsScreen({ navigation }) {
     <Screen>
       <QueryList
         query={conversationsQuery}
+        itemNames={['chat']}
         renderItem={conversation => (
           <ConversationRow conversation={conversation} />
         )}

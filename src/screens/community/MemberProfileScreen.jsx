@@ -1,15 +1,15 @@
 import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { usePublicProfile } from '../../api/community/directory';
+import { useCurrentMember } from '../../api/dashboards/home';
 import BlockMemberDialog from '../../components/community/BlockMemberDialog';
 import MessagingGuard from '../../components/community/MessagingGuard';
 import PublicProfile from '../../components/community/PublicProfile';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
+import ScreenMenu from '../../components/layout/ScreenMenu';
 import Button from '../../components/ui/Button';
-import Row from '../../components/ui/Row';
 import Skeleton from '../../components/ui/Skeleton';
 import { sizes } from '../../theme/metrics';
 
@@ -18,27 +18,24 @@ export default function MemberProfileScreen({ navigation, route }) {
   const profileQuery = usePublicProfile(memberId);
   const [isBlockDialogOpen, setIsBlockDialogOpen] = useState(false);
   const member = profileQuery.data;
+  const viewerId = useCurrentMember().id;
+  const canBlock =
+    member?.active && !member.isBlocked && member.id !== viewerId;
+  const blockAction = {
+    title: 'Block',
+    icon: Ban,
+    tone: 'error',
+    onPress: () => setIsBlockDialogOpen(true),
+  };
 
   const footer = member && (
     <MessagingGuard member={member}>
-      <Row gap="md" wrap>
-        <Button
-          title="Block"
-          icon={Ban}
-          variant="outline"
-          requiresConnection
-          onPress={() => setIsBlockDialogOpen(true)}
-        />
-        <Button
-          title="Message"
-          icon={MessageCircle}
-          requiresConnection
-          onPress={() =>
-            navigation.navigate('Chat', { memberId }, { pop: true })
-          }
-          style={styles.mainButton}
-        />
-      </Row>
+      <Button
+        title="Message"
+        icon={MessageCircle}
+        requiresConnection
+        onPress={() => navigation.navigate('Chat', { memberId }, { pop: true })}
+      />
     </MessagingGuard>
   );
   return (
@@ -53,6 +50,7 @@ export default function MemberProfileScreen({ navigation, route }) {
       >
         {profile => <PublicProfile member={profile} />}
       </QueryContent>
+      {canBlock && <ScreenMenu title={member.name} actions={[blockAction]} />}
       {member && isBlockDialogOpen && (
         <BlockMemberDialog
           member={member}
@@ -62,7 +60,3 @@ export default function MemberProfileScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  mainButton: { flexGrow: 1 },
-});

@@ -1,21 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
-import Ticket from 'lucide-react-native/icons/ticket';
 import { useHome } from '../../api/dashboards/home';
 import { usePushPermission } from '../../api/notifications/pushTokens';
 import BalanceCard from '../../components/dashboards/BalanceCard';
+import HomeShortcuts from '../../components/dashboards/HomeShortcuts';
 import NextBookingCard from '../../components/dashboards/NextBookingCard';
 import UnreadCard from '../../components/dashboards/UnreadCard';
-import HelpRow from '../../components/help/HelpRow';
 import HomeAnnouncements from '../../components/help/HomeAnnouncements';
 import QueryContent from '../../components/layout/QueryContent';
 import TabScreen from '../../components/layout/TabScreen';
 import PushPromptCard from '../../components/notifications/PushPromptCard';
 import Avatar from '../../components/ui/Avatar';
 import CellRow from '../../components/ui/CellRow';
-import ListRow from '../../components/ui/ListRow';
-import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
 import Touchable from '../../components/ui/Touchable';
 import TopServicesCard from '../../components/usage/TopServicesCard';
@@ -53,13 +49,14 @@ export default function HomeScreen({ navigation }) {
           <>
             <HomeAnnouncements announcements={home.announcements} />
             <BalanceCard home={home} />
+            <HomeShortcuts home={home} />
             {permission === 'requestable' && member.notificationsEnabled && (
               <PushPromptCard onAccept={requestPermission} />
             )}
             <NextBookingCard nextBooking={home.nextBooking} />
             <CellRow>
               <UnreadCard
-                label="Messages"
+                label="Calls"
                 icon={PhoneIncoming}
                 tone="info"
                 count={home.unreadPhoneMessageCount}
@@ -73,10 +70,6 @@ export default function HomeScreen({ navigation }) {
                 segment="mail"
               />
             </CellRow>
-            <RowGroup>
-              <GuestsRow expectedCount={home.expectedGuestCount} />
-              <HelpRow />
-            </RowGroup>
             <SectionLabel
               title={`${formatMonthName(home.month)} services`}
               actionTitle="See all"
@@ -90,21 +83,5 @@ export default function HomeScreen({ navigation }) {
         )}
       </QueryContent>
     </TabScreen>
-  );
-}
-
-function GuestsRow({ expectedCount }) {
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      icon={Ticket}
-      title="Your guests"
-      subtitle={
-        expectedCount > 0
-          ? `${expectedCount} expected`
-          : "Tell reception who's coming"
-      }
-      onPress={() => navigation.navigate('Guests')}
-    />
   );
 }

@@ -1,10 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useCancelGuest, useGuests } from '../../api/guests/guests';
 import GuestRow from '../../components/guests/GuestRow';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
+import ActionMenu from '../../components/ui/ActionMenu';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import MutationDialog from '../../components/ui/MutationDialog';
@@ -44,18 +46,15 @@ export default function GuestsScreen({ navigation }) {
       <QueryList
         key={period}
         query={guestsQuery}
+        itemNames={['guest']}
         getSectionTitle={guest => formatRelativeDay(guest.expectedAt, today)}
         renderItem={guest => (
           <GuestRow
             guest={guest}
             action={
-              <Button
-                title="Cancel"
-                aria-label={`Cancel ${guest.name}`}
-                variant="tonal"
-                compact
-                requiresConnection
-                onPress={() => setGuestToCancel(guest)}
+              <GuestMenu
+                guest={guest}
+                onCancel={() => setGuestToCancel(guest)}
               />
             }
           />
@@ -75,6 +74,18 @@ export default function GuestsScreen({ navigation }) {
         />
       )}
     </Screen>
+  );
+}
+
+function GuestMenu({ guest, onCancel }) {
+  const cancelAction = {
+    title: 'Cancel this visit',
+    icon: UserX,
+    tone: 'error',
+    onPress: onCancel,
+  };
+  return (
+    <ActionMenu key={guest.id} title={guest.name} actions={[cancelAction]} />
   );
 }
 

@@ -8,7 +8,7 @@ import {
   mockResponse,
 } from '../../support/mockApi';
 import { renderDeskScreen, setOffline } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import { chooseMenuAction, pressButton } from '../../support/userActions';
 
 const ROUTE = 'GET /desk/members/{memberId}';
 const UPDATE_ROUTE = 'PATCH /desk/members/{memberId}';
@@ -45,7 +45,6 @@ it.each([
   ['New invoice', 'NewInvoice'],
   ['Add usage', 'RecordUsage'],
   ['Last day', 'MemberEndDate'],
-  ['Move to another company', 'MoveMember'],
 ])('%s opens %s for the member', async (buttonName, routeName) => {
   const { navigations } = renderMember();
 
@@ -56,10 +55,18 @@ it.each([
   ]);
 });
 
+it('opens Move member from the menu', async () => {
+  const { navigations } = renderMember();
+
+  await chooseMenuAction('Move to another company');
+
+  expect(navigations).toEqual([{ name: 'MoveMember', params }]);
+});
+
 it('names the bookings that deactivation cancels', async () => {
   renderMember();
 
-  await pressButton('Deactivate account');
+  await chooseMenuAction('Deactivate account');
 
   expect(screen.getByText(/cancels 2 upcoming bookings/)).toBeOnTheScreen();
 });
@@ -70,7 +77,7 @@ it.each([
 ])('%s is sent once confirmed', async (title, active, expectedToast) => {
   const requests = mockResponse(UPDATE_ROUTE, buildMemberOverview());
   renderMember({ active });
-  await pressButton(`${title} account`);
+  await chooseMenuAction(`${title} account`);
   await screen.findByText('Effect on Fieldnote');
 
   await pressButton(title);
@@ -83,7 +90,7 @@ it('explains why the last admin stays', async () => {
   mockError(PREVIEW_ROUTE, 409, 'last_staff');
   renderMember({ role: 'staff' });
 
-  await pressButton('Deactivate account');
+  await chooseMenuAction('Deactivate account');
 
   expect(await screen.findByText(/one active admin/)).toBeOnTheScreen();
 });
@@ -112,7 +119,7 @@ it('resends the invitation', async () => {
 
 it('disables deactivation when offline', async () => {
   renderMember();
-  await screen.findByText('Deactivate account');
+  await pressButton('More actions');
 
   setOffline();
 
@@ -124,7 +131,7 @@ it('disables deactivation when offline', async () => {
 it('says what is owed before deactivating', async () => {
   renderMember({ balance: '545.20' });
 
-  await pressButton('Deactivate account');
+  await chooseMenuAction('Deactivate account');
 
   expect(screen.getByText(/Fieldnote still owes \$545\.20/)).toBeOnTheScreen();
 });
@@ -146,7 +153,7 @@ it('cannot deactivate before the effect is shown', async () => {
   mockPendingResponse(PREVIEW_ROUTE);
   renderMember();
 
-  await pressButton('Deactivate account');
+  await chooseMenuAction('Deactivate account');
 
   expect(screen.getByRole('button', { name: 'Deactivate' })).toBeDisabled();
 });
@@ -154,7 +161,7 @@ it('cannot deactivate before the effect is shown', async () => {
 it('closes the deactivation sheet after a version conflict', async () => {
   mockError(UPDATE_ROUTE, 409, 'version_conflict');
   renderMember();
-  await pressButton('Deactivate account');
+  await chooseMenuAction('Deactivate account');
   await screen.findByText('Effect on Fieldnote');
 
   await pressButton('Deactivate');

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import DeskMembersScreen from '../../../src/screens/accounts/desk/DeskMembersScreen';
-import { buildDeskMember } from '../../factories/accounts';
-import { buildPage } from '../../factories/page';
+import { buildDeskMember, buildMemberPage } from '../../factories/accounts';
 import { mockResponse } from '../../support/mockApi';
 import { renderDeskScreen } from '../../support/renderScreen';
 import {
@@ -13,15 +12,26 @@ import {
 const ROUTE = 'GET /desk/members';
 
 it('shows the loaded content', async () => {
-  mockResponse(ROUTE, buildPage([buildDeskMember()]));
+  mockResponse(ROUTE, buildMemberPage([buildDeskMember()]));
 
   renderDeskScreen(DeskMembersScreen);
 
   expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
 
+it('counts the people of every page', async () => {
+  mockResponse(ROUTE, {
+    ...buildMemberPage([buildDeskMember()]),
+    itemCount: 118,
+  });
+
+  renderDeskScreen(DeskMembersScreen);
+
+  expect(await screen.findByText('118 people')).toBeOnTheScreen();
+});
+
 it('opens the page of a member', async () => {
-  mockResponse(ROUTE, buildPage([buildDeskMember()]));
+  mockResponse(ROUTE, buildMemberPage([buildDeskMember()]));
   const { navigations } = renderDeskScreen(DeskMembersScreen);
 
   await pressButton(/Maya Okafor/);
@@ -32,7 +42,7 @@ it('opens the page of a member', async () => {
 });
 
 it('searches inactive members too', async () => {
-  const requests = mockResponse(ROUTE, buildPage([]));
+  const requests = mockResponse(ROUTE, buildMemberPage([]));
   renderDeskScreen(DeskMembersScreen);
 
   fillFields({ 'Name, company or e-mail': 'ma' });
@@ -44,10 +54,10 @@ it('searches inactive members too', async () => {
 });
 
 it('says when nobody is inactive', async () => {
-  mockResponse(ROUTE, buildPage([buildDeskMember()]));
+  mockResponse(ROUTE, buildMemberPage([buildDeskMember()]));
   renderDeskScreen(DeskMembersScreen);
   await screen.findByText('Maya Okafor');
-  mockResponse(ROUTE, buildPage([]));
+  mockResponse(ROUTE, buildMemberPage([]));
 
   await pressControl('tab', 'Inactive');
 
@@ -55,7 +65,7 @@ it('says when nobody is inactive', async () => {
 });
 
 it('invites staff from the staff list', async () => {
-  mockResponse(ROUTE, buildPage([buildDeskMember()]));
+  mockResponse(ROUTE, buildMemberPage([buildDeskMember()]));
   const { navigations } = renderDeskScreen(DeskMembersScreen);
   await pressControl('tab', 'Staff');
 

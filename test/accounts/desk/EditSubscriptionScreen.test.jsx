@@ -7,7 +7,11 @@ import {
 import { mockResponse } from '../../support/mockApi';
 import { mockCompany } from '../../support/mockRecords';
 import { renderLoadedDeskScreen } from '../../support/renderScreen';
-import { chooseDate, pressButton } from '../../support/userActions';
+import {
+  chooseDate,
+  chooseMenuAction,
+  pressButton,
+} from '../../support/userActions';
 
 const PATH = '/desk/subscriptions/{subscriptionId}';
 
@@ -57,7 +61,7 @@ it('removes the item after showing the effect', async () => {
   mockResponse(`POST ${PATH}/removal/preview`, buildChangePreview());
   const requests = mockResponse(`DELETE ${PATH}`);
   const { isScreenOpen } = await renderForm();
-  await pressButton('Remove item');
+  await chooseMenuAction('Remove item');
   await screen.findByText('Effect on Fieldnote');
 
   await pressButton('Remove for good');

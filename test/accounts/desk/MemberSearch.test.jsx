@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import MemberSearch from '../../../src/components/accounts/members/MemberSearch';
-import { buildDeskMember } from '../../factories/accounts';
-import { buildPage } from '../../factories/page';
+import { buildDeskMember, buildMemberPage } from '../../factories/accounts';
 import { mockResponse, mockRoute } from '../../support/mockApi';
 import { renderDeskScreen } from '../../support/renderScreen';
 import { fillFields } from '../../support/userActions';
@@ -10,7 +9,7 @@ import { fillFields } from '../../support/userActions';
 it('finds a deactivated member, who cannot be selected', async () => {
   const member = buildDeskMember({ active: false });
   mockRoute('GET /desk/members', ({ query }) =>
-    HttpResponse.json(buildPage(query.group === 'all' ? [member] : [])),
+    HttpResponse.json(buildMemberPage(query.group === 'all' ? [member] : [])),
   );
   renderDeskScreen(MemberSearch);
 
@@ -26,7 +25,10 @@ it.each([
   [{ officeNumber: '204' }, 'Fieldnote · 204'],
   [{ lastDay: '2027-01-31' }, 'Left Jan 31'],
 ])('shows %j', async (overrides, expectedText) => {
-  mockResponse('GET /desk/members', buildPage([buildDeskMember(overrides)]));
+  mockResponse(
+    'GET /desk/members',
+    buildMemberPage([buildDeskMember(overrides)]),
+  );
 
   renderDeskScreen(MemberSearch);
 

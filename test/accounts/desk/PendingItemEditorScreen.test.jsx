@@ -4,7 +4,11 @@ import { buildPendingItem } from '../../factories/companies';
 import { mockResponse } from '../../support/mockApi';
 import { mockCompany } from '../../support/mockRecords';
 import { renderLoadedDeskScreen } from '../../support/renderScreen';
-import { fillFields, pressButton } from '../../support/userActions';
+import {
+  chooseMenuAction,
+  fillFields,
+  pressButton,
+} from '../../support/userActions';
 
 const CREATE_ROUTE = 'POST /desk/companies/{companyId}/pending-items';
 const ITEM_PATH = '/desk/pending-items/{pendingItemId}';
@@ -71,7 +75,7 @@ it('sends an edit with its version', async () => {
 it('deletes an item once confirmed', async () => {
   const requests = mockResponse(`DELETE ${ITEM_PATH}`);
   const { isScreenOpen } = await renderForm({ itemId: 'item-1' });
-  await pressButton('Delete charge');
+  await chooseMenuAction('Delete charge');
 
   await pressButton('Delete for good');
 

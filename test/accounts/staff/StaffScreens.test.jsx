@@ -2,13 +2,16 @@ import { screen } from '@testing-library/react-native';
 import InviteStaffScreen from '../../../src/screens/accounts/desk/InviteStaffScreen';
 import StaffRightsScreen from '../../../src/screens/accounts/desk/StaffRightsScreen';
 import StaffScreen from '../../../src/screens/accounts/desk/StaffScreen';
-import { buildDeskMember, buildMemberOverview } from '../../factories/accounts';
+import {
+  buildDeskMember,
+  buildMemberOverview,
+  buildMemberPage,
+} from '../../factories/accounts';
 import {
   buildCenter,
   buildProfile,
   buildStaffHome,
 } from '../../factories/home';
-import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
 import { renderDeskScreen } from '../../support/renderScreen';
@@ -23,7 +26,10 @@ const ADMIN = { role: 'staff', permissions: ['billing', 'admin'] };
 const OWN_ACCOUNT = { ...ADMIN, id: 'member-1', name: 'Ana Díaz' };
 
 function mockStaff(...accounts) {
-  mockResponse('GET /desk/members', buildPage(accounts.map(buildDeskMember)));
+  mockResponse(
+    'GET /desk/members',
+    buildMemberPage(accounts.map(buildDeskMember)),
+  );
 }
 
 function renderRights(account) {

@@ -84,7 +84,7 @@ describe('a receptionist', () => {
       DeskMemberScreen,
       MEMBER,
       'Edit details',
-      /balance|invoice|Change plan|Move to|Deactivate|Sign out|Staff rights/i,
+      /balance|invoice|Change plan|Sign out|Staff rights/i,
     ],
     ['Edit member', EditMemberScreen, MEMBER, 'Name', /E-mail|Company/],
     ['an invitation', InviteMemberScreen, {}, 'Plan', /colleague/],
@@ -133,6 +133,23 @@ describe('a receptionist', () => {
   });
 });
 
+it.each([
+  ['member', []],
+  ['staff', ['billing']],
+])(
+  'offers no menu on a %s account with permissions %j',
+  async (role, permissions) => {
+    mockDeskMember({ role });
+
+    await renderLoadedDeskScreen(DeskMemberScreen, {
+      params: MEMBER,
+      permissions,
+    });
+
+    expect(screen.queryByLabelText('More actions')).not.toBeOnTheScreen();
+  },
+);
+
 it('offers billing staff no change of a staff account', async () => {
   mockDeskMember({ role: 'staff', isSignInLocked: true });
 
@@ -143,9 +160,7 @@ it('offers billing staff no change of a staff account', async () => {
 
   expect(screen.getByText('Invoices')).toBeOnTheScreen();
   expect(
-    screen.queryAllByText(
-      /Edit details|Unlock|Billing contact|Move to|Deactivate|Staff rights/,
-    ),
+    screen.queryAllByText(/Edit details|Unlock|Billing contact|Staff rights/),
   ).toHaveLength(0);
 });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import DeskSearchScreen from '../../../src/screens/dashboards/desk/DeskSearchScreen';
-import { buildDeskMember } from '../../factories/accounts';
+import { buildDeskMember, buildMemberPage } from '../../factories/accounts';
 import { buildDeskInvoice } from '../../factories/billing';
 import { buildCompanyPage, buildCompanyRow } from '../../factories/companies';
 import { buildPage } from '../../factories/page';
@@ -14,7 +14,7 @@ const invoice = buildDeskInvoice();
 
 function mockResults(results) {
   mockResponse('GET /desk/search', {
-    members: buildPage([]),
+    members: buildMemberPage([]),
     companies: buildCompanyPage([]),
     invoices: null,
     ...results,
@@ -31,7 +31,7 @@ function renderResults(results) {
 it.each([
   [
     member.name,
-    { members: buildPage([member]) },
+    { members: buildMemberPage([member]) },
     { name: 'DeskMember', params: { memberId: member.id } },
   ],
   [
@@ -55,7 +55,9 @@ it.each([
 it('shows the rest of a section on request', async () => {
   const names = ['Ana', 'Luis', 'Mei', 'Tom'];
   renderResults({
-    members: buildPage(names.map(name => buildDeskMember({ id: name, name }))),
+    members: buildMemberPage(
+      names.map(name => buildDeskMember({ id: name, name })),
+    ),
   });
 
   await pressButton('More people');

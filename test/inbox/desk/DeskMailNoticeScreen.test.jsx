@@ -22,7 +22,11 @@ import {
   renderLoadedDeskScreen,
   renderDeskScreen,
 } from '../../support/renderScreen';
-import { fillFields, pressButton } from '../../support/userActions';
+import {
+  chooseMenuAction,
+  fillFields,
+  pressButton,
+} from '../../support/userActions';
 
 const route = 'GET /desk/mail-notices/{mailNoticeId}';
 const pageRoute = 'POST /desk/mail-notices/{mailNoticeId}/scan-pages';
@@ -53,7 +57,7 @@ it('closes once the notice is deleted', async () => {
   mockResponse('DELETE /desk/mail-notices/{mailNoticeId}');
   const { isScreenOpen } = openNotice();
 
-  await pressButton('Delete');
+  await chooseMenuAction('Delete');
   await pressButton('Delete notice');
 
   await waitFor(() => expect(isScreenOpen()).toBe(false));

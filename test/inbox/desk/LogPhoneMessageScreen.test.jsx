@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import EditPhoneMessageScreen from '../../../src/screens/inbox/desk/EditPhoneMessageScreen';
 import LogPhoneMessageScreen from '../../../src/screens/inbox/desk/LogPhoneMessageScreen';
-import { buildDeskMember } from '../../factories/accounts';
+import { buildDeskMember, buildMemberPage } from '../../factories/accounts';
 import {
   buildCallContext,
   buildKnownCaller,
@@ -10,7 +10,6 @@ import {
   buildCallInstructions,
   buildDeskPhoneMessage,
 } from '../../factories/inbox';
-import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
 import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
@@ -66,7 +65,7 @@ it.each([
     },
   ],
 ])('shows %s after the member search', async (expectedText, context) => {
-  mockResponse('GET /desk/members', buildPage([buildDeskMember()]));
+  mockResponse('GET /desk/members', buildMemberPage([buildDeskMember()]));
   mockResponse(contextRoute, buildCallContext(context));
   await renderLoadedDeskScreen(LogPhoneMessageScreen);
 
@@ -110,7 +109,7 @@ it('narrows the known callers by the typed name', async () => {
 });
 
 it('keeps the caller when the member is changed', async () => {
-  mockResponse('GET /desk/members', buildPage([buildDeskMember()]));
+  mockResponse('GET /desk/members', buildMemberPage([buildDeskMember()]));
   await renderForm();
   fillFields({ Caller: 'Marcus Webb' });
   await pressButton('Change member');

@@ -1,34 +1,12 @@
-import { useState } from 'react';
 import { showErrorToast } from '../../../hooks/toasts';
 import { useWrite } from '../../../hooks/useWrite';
 import SubmitFooter from '../../layout/SubmitFooter';
-import BottomSheet from '../../ui/BottomSheet';
-import Button from '../../ui/Button';
 import Text from '../../ui/Text';
 import EffectPreview from './EffectPreview';
 import { useChangePrice } from './useChangePrice';
 
-/** A Button that shows the effect of a write in a sheet, and sends it from there. `sheet` holds EffectSheet's props. */
-export default function EffectButton({ sheet, ...buttonProps }) {
-  // Captured when the sheet opens, so that a refetch cannot change what is being confirmed.
-  const [openSheet, setOpenSheet] = useState(null);
-  return (
-    <>
-      <Button
-        requiresConnection
-        onPress={() => setOpenSheet(sheet)}
-        {...buttonProps}
-      />
-      {openSheet && (
-        <EffectSheet onClose={() => setOpenSheet(null)} {...openSheet} />
-      )}
-    </>
-  );
-}
-
-/** Previews `change`, then runs `mutation` with `variables`. */
-function EffectSheet({
-  title,
+/** A sheet's content that previews `change`, then runs `mutation` with `variables`. */
+export default function EffectConfirmation({
   message,
   change,
   mutation,
@@ -62,7 +40,7 @@ function EffectSheet({
   }
 
   return (
-    <BottomSheet title={title} visible onClose={onClose}>
+    <>
       <Text color="textMuted">{message}</Text>
       <EffectPreview price={price} />
       <SubmitFooter
@@ -73,6 +51,6 @@ function EffectSheet({
         price={price}
         onPress={() => startWrite(write)}
       />
-    </BottomSheet>
+    </>
   );
 }

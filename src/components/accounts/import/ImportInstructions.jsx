@@ -28,7 +28,7 @@ export default function ImportInstructions({ fileName, error, onChooseFile }) {
         <RowGroup>
           <ListRow
             icon={FileSpreadsheet}
-            tone="success"
+
             title="Save your spreadsheet as CSV"
             subtitle="You see a preview before importing."
           />

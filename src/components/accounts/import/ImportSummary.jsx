@@ -5,7 +5,7 @@ import Button from '../../ui/Button';
 import Callout from '../../ui/Callout';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
-import SummaryCard from '../../ui/SummaryCard';
+import ChargeRow from '../charges/ChargeRow';
 
 function describeCounts({
   errorCount,
@@ -38,7 +38,7 @@ export default function ImportSummary({ fileName, preview, onChooseFile }) {
       <RowGroup>
         <ListRow
           icon={FileSpreadsheet}
-          tone="success"
+          tone={errorCount > 0 ? 'error' : 'success'}
           title={fileName}
           subtitle={describeCounts(preview)}
           trailing={
@@ -51,20 +51,20 @@ export default function ImportSummary({ fileName, preview, onChooseFile }) {
             />
           }
         />
+        {errorCount === 0 && openingBalanceCount > 0 && (
+          <ChargeRow
+            title="Opening balances"
+            subtitle={`${formatCount(openingBalanceCount, 'invoice')} without tax`}
+            amount={preview.openingBalanceTotal}
+            currency={currency}
+          />
+        )}
       </RowGroup>
       {errorCount > 0 && (
         <Callout
           tone="error"
           title={`${formatCount(errorCount, 'problem')} to fix`}
           message={describeErrors(preview)}
-        />
-      )}
-      {errorCount === 0 && openingBalanceCount > 0 && (
-        <SummaryCard
-          label="Opening balances"
-          amount={preview.openingBalanceTotal}
-          currency={currency}
-          caption={`${formatCount(openingBalanceCount, 'invoice')} without tax`}
         />
       )}
       {ignoredColumns.length > 0 && (

@@ -14,13 +14,14 @@ import {
   formatRelativeDay,
   formatTime,
 } from '../../../lib/dates';
+import { formatMoney } from '../../../lib/money';
 import { formatCount, joinDetails } from '../../../lib/text';
 import { describeStandingAction } from '../../inbox/mail/mailLabels';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
 import ShortcutGrid from '../../ui/ShortcutGrid';
-import SummaryCard from '../../ui/SummaryCard';
+import Text from '../../ui/Text';
 import TopServicesCard from '../../usage/TopServicesCard';
 
 const SHORTCUTS = [
@@ -56,7 +57,6 @@ export default function MemberActivity({ overview }) {
   const navigation = useNavigation();
   const today = useToday();
   const hasBilling = overview.balance !== null;
-  const { currency } = useCenter();
 
   function openRoute(routeName) {
     navigation.navigate(routeName, { memberId: overview.id });
@@ -64,14 +64,6 @@ export default function MemberActivity({ overview }) {
 
   return (
     <>
-      {hasBilling && (
-        <SummaryCard
-          label="Company balance"
-          amount={overview.balance}
-          currency={currency}
-          caption={overview.planName ?? 'No plan'}
-        />
-      )}
       {overview.active && (
         <ShortcutGrid
           shortcuts={SHORTCUTS}
@@ -80,31 +72,28 @@ export default function MemberActivity({ overview }) {
       )}
       <RowGroup>
         {hasBilling && (
-          <ListRow
-            icon={ReceiptText}
-            tone={overview.overdueInvoiceCount > 0 ? 'error' : 'primary'}
-            title="Invoices"
-            subtitle={describeInvoices(overview)}
+          <InvoicesRow
+            overview={overview}
             onPress={() => openRoute('DeskInvoices')}
           />
         )}
         <ListRow
           icon={CalendarDays}
-          tone="success"
+          tone={overview.futureBookingCount > 0 ? 'primary' : 'neutral'}
           title="Bookings"
           subtitle={describeBookings(overview, today)}
           onPress={() => openRoute('DeskMemberBookings')}
         />
         <ListRow
           icon={Phone}
-          tone="info"
+          tone={overview.unreadCallCount > 0 ? 'info' : 'neutral'}
           title="Calls"
           subtitle={`${overview.unreadCallCount || 'None'} unread`}
           onPress={() => openRoute('DeskPhoneMessages')}
         />
         <ListRow
           icon={Package}
-          tone="warning"
+          tone={overview.waitingMailCount > 0 ? 'warning' : 'neutral'}
           title="Mail"
           subtitle={joinDetails(
             `${overview.waitingMailCount || 'Nothing'} waiting`,
@@ -123,5 +112,26 @@ export default function MemberActivity({ overview }) {
         onPress={() => openRoute('DeskMemberUsage')}
       />
     </>
+  );
+}
+
+/** Ends in the balance of the member's company, if it has open invoices. */
+function InvoicesRow({ overview, onPress }) {
+  const { currency } = useCenter();
+  const isOverdue = overview.overdueInvoiceCount > 0;
+  const balance = (
+    <Text variant="rowTitle" color={isOverdue ? 'error' : 'text'}>
+      {formatMoney(overview.balance, currency)}
+    </Text>
+  );
+  return (
+    <ListRow
+      icon={ReceiptText}
+      tone={isOverdue ? 'error' : 'neutral'}
+      title="Invoices"
+      subtitle={describeInvoices(overview)}
+      trailing={overview.openInvoiceCount > 0 ? balance : undefined}
+      onPress={onPress}
+    />
   );
 }

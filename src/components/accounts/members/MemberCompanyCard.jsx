@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Building2 from 'lucide-react-native/icons/building-2';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useUpdateMember } from '../../../api/accounts/deskMembers';
@@ -25,16 +24,6 @@ export default function MemberCompanyCard({ member }) {
         }
       />
       {canManage && <BillingContactSwitch member={member} />}
-      {canManage && (
-        <ListRow
-          icon={ArrowRightLeft}
-          title="Move to another company"
-          requiresConnection
-          onPress={() =>
-            navigation.navigate('MoveMember', { memberId: member.id })
-          }
-        />
-      )}
     </RowGroup>
   );
 }

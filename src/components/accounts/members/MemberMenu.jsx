@@ -1,8 +1,18 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useUpdateMember } from '../../../api/accounts/deskMembers';
 import { useCenter } from '../../../api/dashboards/home';
 import { formatMoney, isPositiveAmount } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
-import EffectButton from '../charges/EffectButton';
+import ScreenMenu from '../../layout/ScreenMenu';
+import EffectConfirmation from '../charges/EffectConfirmation';
+
+const MOVE_ACTION = {
+  title: 'Move to another company',
+  icon: ArrowRightLeft,
+  routeName: 'MoveMember',
+};
 
 function describeDeactivation(
   { planId, futureBookingCount, company, balance },
@@ -21,12 +31,22 @@ function describeDeactivation(
     .join(' ');
 }
 
-export default function ActivationButton({ overview }) {
+export default function MemberMenu({ overview }) {
+  const activationAction = useActivationAction(overview);
+  return (
+    <ScreenMenu
+      title={overview.name}
+      actions={[MOVE_ACTION, activationAction]}
+      params={{ memberId: overview.id }}
+    />
+  );
+}
+
+function useActivationAction(overview) {
   const { currency } = useCenter();
   const { id, name, active, version } = overview;
   const verb = active ? 'Deactivate' : 'Reactivate';
-  const sheet = {
-    title: `${verb} ${name}?`,
+  const confirmation = {
     message: active
       ? describeDeactivation(overview, currency)
       : 'They can sign in again, and any fees that ended with their deactivation resume.',
@@ -37,11 +57,15 @@ export default function ActivationButton({ overview }) {
     confirmVariant: active ? 'danger' : 'primary',
     successMessage: `${name} is ${active ? 'deactivated' : 'active'}`,
   };
-  return (
-    <EffectButton
-      title={`${verb} account`}
-      variant={active ? 'danger' : 'tonal'}
-      sheet={sheet}
-    />
-  );
+  return {
+    title: `${verb} account`,
+    icon: active ? UserX : UserCheck,
+    tone: active ? 'error' : 'success',
+    step: {
+      title: `${verb} ${name}?`,
+      renderContent: closeSheet => (
+        <EffectConfirmation {...confirmation} onClose={closeSheet} />
+      ),
+    },
+  };
 }

@@ -1,7 +1,8 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useDeleteRoom } from '../../../api/bookings/deskRooms';
-import ConfirmButton from '../../ui/ConfirmButton';
+import ScreenMenu from '../../layout/ScreenMenu';
 
-export default function DeleteRoomButton({ room, onDeleted }) {
+export default function RoomMenu({ room, disabled, onDeleted }) {
   const dialog = {
     title: `Delete ${room.name}?`,
     message:
@@ -13,5 +14,12 @@ export default function DeleteRoomButton({ room, onDeleted }) {
     closeTitle: 'Keep room',
     onSuccess: onDeleted,
   };
-  return <ConfirmButton title="Delete room" variant="danger" dialog={dialog} />;
+  const deleteAction = {
+    title: 'Delete room',
+    icon: Trash,
+    tone: 'error',
+    disabled,
+    dialog,
+  };
+  return <ScreenMenu title={room.name} actions={[deleteAction]} />;
 }

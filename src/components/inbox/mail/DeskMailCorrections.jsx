@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import {
   useDeleteMailNotice,
   useUndoMailCollection,
 } from '../../../api/inbox/deskMailNotices';
+import ScreenMenu from '../../layout/ScreenMenu';
 import Button from '../../ui/Button';
-import ConfirmButton from '../../ui/ConfirmButton';
 import MutationButton from '../../ui/MutationButton';
 import MarkCollectedButton from './MarkCollectedButton';
 
 export default function DeskMailCorrections({ notice }) {
   const navigation = useNavigation();
   const undoCollection = useUndoMailCollection();
-  const deleteNotice = useDeleteMailNotice();
+
   return (
     <>
       {notice.requestedAction && (
@@ -38,27 +40,31 @@ export default function DeskMailCorrections({ notice }) {
           }
         />
       )}
-      <Button
-        title="Edit or reassign"
-        variant="tonal"
-        compact
-        requiresConnection
-        onPress={() => navigation.navigate('EditMail', { noticeId: notice.id })}
-      />
-      <ConfirmButton
-        title="Delete"
-        variant="danger"
-        compact
-        dialog={{
-          title: 'Delete this notice?',
-          message: `It leaves the Inbox of ${notice.member.name} with its photos, and no longer counts as a mail item.`,
-          confirmTitle: 'Delete notice',
-          mutation: deleteNotice,
-          variables: notice.id,
-          successMessage: 'Notice deleted',
-          onSuccess: navigation.goBack,
-        }}
-      />
+      <NoticeMenu notice={notice} />
     </>
+  );
+}
+
+function NoticeMenu({ notice }) {
+  const navigation = useNavigation();
+  const dialog = {
+    title: 'Delete this notice?',
+    message: `It leaves the Inbox of ${notice.member.name} with its photos, and no longer counts as a mail item.`,
+    confirmTitle: 'Delete notice',
+    mutation: useDeleteMailNotice(),
+    variables: notice.id,
+    successMessage: 'Notice deleted',
+    onSuccess: navigation.goBack,
+  };
+  const actions = [
+    { title: 'Edit or reassign', icon: Pencil, routeName: 'EditMail' },
+    { title: 'Delete', icon: Trash, tone: 'error', dialog },
+  ];
+  return (
+    <ScreenMenu
+      title={`Mail for ${notice.member.name}`}
+      actions={actions}
+      params={{ noticeId: notice.id }}
+    />
   );
 }

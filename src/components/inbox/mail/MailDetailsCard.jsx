@@ -10,7 +10,7 @@ import Photo from '../../ui/Photo';
 import RowGroup from '../../ui/RowGroup';
 import Touchable from '../../ui/Touchable';
 import { MailStatusBadge } from './MailBadges';
-import { MAIL_TYPES } from './mailLabels';
+import { MAIL_TYPES, getMailTone } from './mailLabels';
 
 const CLOSING_LABELS = {
   collected: 'Picked up',
@@ -30,7 +30,7 @@ export default function MailDetailsCard({ notice, onOpenPhoto }) {
     >
       <ListRow
         icon={icon}
-        tone="warning"
+        tone={notice.status === 'waiting' ? getMailTone(notice) : 'neutral'}
         title={label}
         trailing={<MailStatusBadge notice={notice} />}
       />

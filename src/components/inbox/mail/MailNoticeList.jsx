@@ -8,7 +8,7 @@ import Caption from '../../ui/Caption';
 import EmptyState from '../../ui/EmptyState';
 import InboxRow from '../InboxRow';
 import { MailProgressBadges, MailStatusBadge } from './MailBadges';
-import { MAIL_TYPES, describeSender } from './mailLabels';
+import { MAIL_TYPES, describeSender, getMailTone } from './mailLabels';
 
 export default function MailNoticeList() {
   const navigation = useNavigation();
@@ -17,12 +17,13 @@ export default function MailNoticeList() {
   return (
     <QueryList
       query={noticesQuery}
+      itemNames={['mail item']}
       getSectionTitle={notice => formatRelativeDay(notice.receivedAt, today)}
       renderItem={notice => (
         <InboxRow
           item={notice}
           icon={MAIL_TYPES[notice.type].icon}
-          tone="warning"
+          tone={getMailTone(notice)}
           title={MAIL_TYPES[notice.type].label}
           onPress={() =>
             navigation.navigate('MailNotice', { noticeId: notice.id })

@@ -47,6 +47,7 @@ export default function MailRequestOptions({ notice }) {
         />
         <ActionRow
           action="discard"
+          tone="error"
           subtitle="Reception throws it away"
           onPress={() => setIsDiscarding(true)}
         />

@@ -34,6 +34,11 @@ export function describeStandingAction({ standingMailAction }) {
   return STANDING_ACTION_NOTES[standingMailAction];
 }
 
+/** Certified mail can have a deadline. */
+export function getMailTone({ type }) {
+  return type === 'certified' ? 'error' : 'warning';
+}
+
 export function describeSender({ sender }) {
   return sender ? `From ${sender}` : 'Sender not noted';
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import {
@@ -12,9 +12,8 @@ import {
   buildRequiredText,
 } from '../../../lib/validation';
 import FormScreen from '../../layout/FormScreen';
-import Button from '../../ui/Button';
-import DateField from '../../ui/DateField';
-import MutationDialog from '../../ui/MutationDialog';
+import ScreenMenu from '../../layout/ScreenMenu';
+import ClearableDateField from '../../ui/ClearableDateField';
 import TextField from '../../ui/TextField';
 import TextSuggestions from '../../ui/TextSuggestions';
 
@@ -32,8 +31,6 @@ const schema = z.object({
 export default function CallInstructionsForm({ instructions }) {
   const today = useToday();
   const setInstructions = useSetCallInstructions();
-  const deleteInstructions = useDeleteCallInstructions();
-  const [isRemoving, setIsRemoving] = useState(false);
   const form = useApiForm({
     schema,
     defaultValues: {
@@ -50,11 +47,6 @@ export default function CallInstructionsForm({ instructions }) {
     return 'Reception has your instructions';
   }
 
-  function handleRemoved() {
-    form.reset({ text: '', untilDate: null });
-    setIsRemoving(false);
-  }
-
   return (
     <FormScreen form={form} submitTitle="Save instructions">
       <TextField
@@ -65,8 +57,9 @@ export default function CallInstructionsForm({ instructions }) {
         multiline
       />
       <TextSuggestions name="text" suggestions={SUGGESTIONS} />
-      <DateField
+      <ClearableDateField
         name="untilDate"
+        clearTitle="Clear end date"
         label="Until"
         optional
         placeholder="No end date"
@@ -77,37 +70,32 @@ export default function CallInstructionsForm({ instructions }) {
         }
         minDate={today}
       />
-      {untilDate && (
-        <Button
-          title="Clear end date"
-          variant="outline"
-          compact
-          onPress={() =>
-            form.setValue('untilDate', null, { shouldDirty: true })
-          }
-        />
-      )}
       {instructions.text && (
-        <Button
-          title="Remove instructions"
-          variant="danger"
-          compact
-          requiresConnection
-          onPress={() => setIsRemoving(true)}
-        />
-      )}
-      {isRemoving && (
-        <MutationDialog
-          title="Remove your instructions?"
-          message="Reception will answer your calls as usual."
-          confirmTitle="Remove"
-          closeTitle="Keep them"
-          mutation={deleteInstructions}
-          successMessage="Instructions removed"
-          onSuccess={handleRemoved}
-          onClose={() => setIsRemoving(false)}
+        <InstructionsMenu
+          disabled={form.isPending}
+          onRemoved={() => form.reset({ text: '', untilDate: null })}
         />
       )}
     </FormScreen>
   );
+}
+
+function InstructionsMenu({ disabled, onRemoved }) {
+  const dialog = {
+    title: 'Remove your instructions?',
+    message: 'Reception will answer your calls as usual.',
+    confirmTitle: 'Remove',
+    closeTitle: 'Keep them',
+    mutation: useDeleteCallInstructions(),
+    successMessage: 'Instructions removed',
+    onSuccess: onRemoved,
+  };
+  const removeAction = {
+    title: 'Remove instructions',
+    icon: Trash,
+    tone: 'error',
+    disabled,
+    dialog,
+  };
+  return <ScreenMenu title="Call instructions" actions={[removeAction]} />;
 }

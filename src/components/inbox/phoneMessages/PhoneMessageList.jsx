@@ -24,6 +24,7 @@ export default function PhoneMessageList() {
   return (
     <QueryList
       query={messagesQuery}
+      itemNames={['phone message']}
       header={
         instructions?.text && (
           <CallInstructionsCard instructions={instructions} />
@@ -33,8 +34,7 @@ export default function PhoneMessageList() {
       renderItem={message => (
         <InboxRow
           item={message}
-          icon={PhoneIncoming}
-          tone="info"
+
           title={message.callerName}
           onPress={() =>
             navigation.navigate('PhoneMessage', { messageId: message.id })

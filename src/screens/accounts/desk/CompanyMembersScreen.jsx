@@ -34,6 +34,7 @@ export default function CompanyMembersScreen({ navigation, route }) {
     >
       <QueryList
         query={companyQuery}
+        itemNames={['person', 'people']}
         items={companyQuery.data?.members}
         renderItem={member => (
           <CompanyMemberRow

@@ -2,11 +2,11 @@ import {
   useClearSignInLock,
   useDeskMember,
 } from '../../../api/accounts/deskMembers';
-import ActivationButton from '../../../components/accounts/members/ActivationButton';
 import MemberAccountCard from '../../../components/accounts/members/MemberAccountCard';
 import MemberActivity from '../../../components/accounts/members/MemberActivity';
 import MemberCompanyCard from '../../../components/accounts/members/MemberCompanyCard';
 import MemberHeader from '../../../components/accounts/members/MemberHeader';
+import MemberMenu from '../../../components/accounts/members/MemberMenu';
 import { useAccountRights } from '../../../components/accounts/staff/useAccountRights';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
@@ -25,7 +25,7 @@ export default function DeskMemberScreen({ route }) {
         query={overviewQuery}
         skeleton={
           <Skeleton
-            blockHeights={[sizes.avatarLarge, sizes.summaryCard]}
+            blockHeights={[sizes.avatarLarge, sizes.listRow]}
             rowCount={4}
           />
         }
@@ -53,7 +53,7 @@ function MemberOverview({ overview }) {
           <MemberAccountCard overview={overview} />
         </>
       )}
-      {canManage && <ActivationButton overview={overview} />}
+      {canManage && <MemberMenu overview={overview} />}
     </>
   );
 }

@@ -86,6 +86,7 @@ export default function DeskMembersScreen({ navigation }) {
         // Another search or group starts at the top.
         key={`${group}:${searchText}`}
         query={membersQuery}
+        itemNames={['person', 'people']}
         renderItem={member => (
           <MemberRow
             member={member}

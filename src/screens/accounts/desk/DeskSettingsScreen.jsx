@@ -81,13 +81,13 @@ export default function DeskSettingsScreen({ navigation }) {
         <LinkSection title="Center" links={CENTER_LINKS} onOpen={openRoute} />
         <LinkSection
           title="Team"
-          tone="info"
+
           links={TEAM_LINKS}
           onOpen={openRoute}
         />
         <LinkSection
           title="More"
-          tone="neutral"
+
           links={OTHER_LINKS}
           onOpen={openRoute}
         />
@@ -96,7 +96,7 @@ export default function DeskSettingsScreen({ navigation }) {
   );
 }
 
-function LinkSection({ title, tone, links, onOpen }) {
+function LinkSection({ title, links, onOpen }) {
   const permittedLinks = usePermittedItems(links);
   if (permittedLinks.length === 0) return null;
   return (
@@ -107,7 +107,7 @@ function LinkSection({ title, tone, links, onOpen }) {
           <ListRow
             key={link.routeName}
             icon={link.icon}
-            tone={tone}
+
             title={link.title}
             subtitle={link.subtitle}
             onPress={() => onOpen(link.routeName)}

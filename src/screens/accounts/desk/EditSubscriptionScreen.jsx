@@ -1,10 +1,11 @@
+import Trash from 'lucide-react-native/icons/trash';
 import {
   useRemoveSubscription,
   useSubscription,
   useUpdateSubscription,
 } from '../../../api/accounts/deskCharges';
 import { formatSubscriptionName } from '../../../components/accounts/charges/chargeLabels';
-import EffectButton from '../../../components/accounts/charges/EffectButton';
+import EffectConfirmation from '../../../components/accounts/charges/EffectConfirmation';
 import EffectPreview from '../../../components/accounts/charges/EffectPreview';
 import SubscriptionDateFields, {
   subscriptionDatesSchema,
@@ -13,6 +14,7 @@ import SubscriptionRow from '../../../components/accounts/charges/SubscriptionRo
 import { useChangePrice } from '../../../components/accounts/charges/useChangePrice';
 import FormScreen from '../../../components/layout/FormScreen';
 import QueryScreen from '../../../components/layout/QueryScreen';
+import ScreenMenu from '../../../components/layout/ScreenMenu';
 import Callout from '../../../components/ui/Callout';
 import RowGroup from '../../../components/ui/RowGroup';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -61,18 +63,18 @@ function SubscriptionForm({ subscription }) {
       )}
       <SubscriptionDateFields />
       <EffectPreview price={price} />
-      <RemoveSubscriptionButton
+      <SubscriptionMenu
         subscription={subscription}
+        disabled={form.isPending}
         onRemoved={() => form.closeScreen()}
       />
     </FormScreen>
   );
 }
 
-function RemoveSubscriptionButton({ subscription, onRemoved }) {
+function SubscriptionMenu({ subscription, disabled, onRemoved }) {
   const name = formatSubscriptionName(subscription);
-  const sheet = {
-    title: `Remove ${name}?`,
+  const confirmation = {
     message:
       'Everything invoiced for it is credited, as if it had never started. To stop it from now on, set an end date instead.',
     change: { kind: 'subscriptionRemoval', id: subscription.id },
@@ -82,12 +84,17 @@ function RemoveSubscriptionButton({ subscription, onRemoved }) {
     successMessage: `${name} removed`,
     onSuccess: onRemoved,
   };
-  return (
-    <EffectButton
-      title={subscription.memberId ? 'Remove plan' : 'Remove item'}
-      variant="danger"
-      compact
-      sheet={sheet}
-    />
-  );
+  const removeAction = {
+    title: subscription.memberId ? 'Remove plan' : 'Remove item',
+    icon: Trash,
+    tone: 'error',
+    disabled,
+    step: {
+      title: `Remove ${name}?`,
+      renderContent: closeSheet => (
+        <EffectConfirmation {...confirmation} onClose={closeSheet} />
+      ),
+    },
+  };
+  return <ScreenMenu title={name} actions={[removeAction]} />;
 }

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import {
   useDeletePendingItem,
   usePendingItem,
@@ -10,8 +11,8 @@ import CompanyLoader from '../../../components/accounts/companies/CompanyLoader'
 import { lineSchema } from '../../../components/billing/invoices/InvoiceLineFields';
 import FormScreen from '../../../components/layout/FormScreen';
 import QueryScreen from '../../../components/layout/QueryScreen';
+import ScreenMenu from '../../../components/layout/ScreenMenu';
 import Callout from '../../../components/ui/Callout';
-import ConfirmButton from '../../../components/ui/ConfirmButton';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useHasPermission } from '../../../hooks/usePermissions';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
@@ -75,13 +76,17 @@ function PendingItemForm({ company, item }) {
         message="It goes on the next invoice, once. Until then you can change or delete it."
       />
       {item.id && (
-        <DeleteItemButton item={item} onDeleted={() => form.closeScreen()} />
+        <PendingItemMenu
+          item={item}
+          disabled={form.isPending}
+          onDeleted={() => form.closeScreen()}
+        />
       )}
     </FormScreen>
   );
 }
 
-function DeleteItemButton({ item, onDeleted }) {
+function PendingItemMenu({ item, disabled, onDeleted }) {
   const { currency } = useCenter();
   const dialog = {
     title: `Delete ${item.description}?`,
@@ -91,12 +96,12 @@ function DeleteItemButton({ item, onDeleted }) {
     successMessage: `${item.description} deleted`,
     onSuccess: onDeleted,
   };
-  return (
-    <ConfirmButton
-      title="Delete charge"
-      variant="danger"
-      compact
-      dialog={dialog}
-    />
-  );
+  const deleteAction = {
+    title: 'Delete charge',
+    icon: Trash,
+    tone: 'error',
+    disabled,
+    dialog,
+  };
+  return <ScreenMenu title={item.description} actions={[deleteAction]} />;
 }

@@ -22,6 +22,7 @@ export default function DeskRoomsScreen({ navigation }) {
     >
       <QueryList
         query={roomsQuery}
+        itemNames={['room']}
         renderItem={room => (
           <RoomRow
             room={room}

@@ -4,7 +4,7 @@ import {
   useSaveRoom,
   useSaveRoomPhoto,
 } from '../../../api/bookings/deskRooms';
-import DeleteRoomButton from '../../../components/bookings/rooms/DeleteRoomButton';
+import RoomMenu from '../../../components/bookings/rooms/RoomMenu';
 import FormScreen from '../../../components/layout/FormScreen';
 import QueryScreen from '../../../components/layout/QueryScreen';
 import PhotoField from '../../../components/ui/PhotoField';
@@ -146,7 +146,11 @@ function RoomForm({ room }) {
         }
       />
       {room && (
-        <DeleteRoomButton room={room} onDeleted={() => form.closeScreen()} />
+        <RoomMenu
+          room={room}
+          disabled={form.isPending}
+          onDeleted={() => form.closeScreen()}
+        />
       )}
     </FormScreen>
   );

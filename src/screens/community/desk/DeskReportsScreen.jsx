@@ -28,6 +28,7 @@ export default function DeskReportsScreen() {
       <QueryList
         key={status}
         query={reportsQuery}
+        itemNames={['report']}
         separateCards
         renderItem={report => <ReportCard report={report} />}
         emptyState={

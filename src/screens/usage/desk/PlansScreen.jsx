@@ -6,6 +6,7 @@ import QueryList from '../../../components/layout/QueryList';
 import Screen from '../../../components/layout/Screen';
 import Button from '../../../components/ui/Button';
 import Caption from '../../../components/ui/Caption';
+import Column from '../../../components/ui/Column';
 import EmptyState from '../../../components/ui/EmptyState';
 import ListRow from '../../../components/ui/ListRow';
 import Text from '../../../components/ui/Text';
@@ -24,8 +25,12 @@ function describeAllowances({ allowances }) {
     .join(', ');
 }
 
+function formatSectionTitle({ archived }, plans) {
+  const planCount = plans.filter(plan => plan.archived === archived).length;
+  return `${archived ? 'Archived' : 'Offered'} · ${planCount}`;
+}
+
 export default function PlansScreen({ navigation }) {
-  const { currency } = useCenter();
   const plansQuery = usePlans();
   return (
     <Screen
@@ -40,23 +45,16 @@ export default function PlansScreen({ navigation }) {
     >
       <QueryList
         query={plansQuery}
-        getSectionTitle={plan => (plan.archived ? 'Archived' : null)}
+        getSectionTitle={plan =>
+          formatSectionTitle(plan, plansQuery.data.items)
+        }
         renderItem={plan => (
-          <ListRow
-            title={plan.name}
-            subtitle={formatCount(plan.memberCount, 'member')}
+          <PlanRow
+            plan={plan}
             onPress={() =>
               navigation.navigate('PlanEditor', { planId: plan.id })
             }
-          >
-            <Text
-              variant="label"
-              color={plan.archived ? 'textMuted' : 'primary'}
-            >
-              {formatMoney(plan.monthlyFee, currency)} a month
-            </Text>
-            <Caption>{describeAllowances(plan)}</Caption>
-          </ListRow>
+          />
         )}
         emptyState={
           <EmptyState
@@ -67,5 +65,26 @@ export default function PlansScreen({ navigation }) {
         }
       />
     </Screen>
+  );
+}
+
+function PlanRow({ plan, onPress }) {
+  const { currency } = useCenter();
+  return (
+    <ListRow
+      title={plan.name}
+      subtitle={formatCount(plan.memberCount, 'member')}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="rowTitle" color={plan.archived ? 'textMuted' : 'text'}>
+            {formatMoney(plan.monthlyFee, currency)}
+          </Text>
+          <Caption>a month</Caption>
+        </Column>
+      }
+      onPress={onPress}
+    >
+      <Caption>{describeAllowances(plan)}</Caption>
+    </ListRow>
   );
 }
