@@ -142,8 +142,8 @@ describe('scanning', () => {
     openNotice(startedScan);
     await pressButton('Edit page 1');
 
-    await userEvent.press(
-      within(screen.UNSAFE_getByType(Modal)).getByRole('button', {
+    const sheet = screen.UNSAFE_getAllByType(Modal).find(modal => modal.props.visible);
+await userEvent.press(within(sheet).getByRole('button', {
         name: 'Camera',
       }),
     );
