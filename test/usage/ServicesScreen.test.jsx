@@ -156,6 +156,16 @@ it('lists no shares for a company of one', async () => {
   expect(screen.queryByText('You')).not.toBeOnTheScreen();
 });
 
+it('lists no shares if the viewer used all of a pooled total', async () => {
+  const services = [buildServiceUsage({ used: 2 })];
+  const shares = [buildUsageShare({ used: 2 })];
+  mockResponse('GET /usage', buildUsage({ memberCount: 3, services, shares }));
+
+  await renderLoadedScreen(ServicesScreen);
+
+  expect(screen.queryByText('You')).not.toBeOnTheScreen();
+});
+
 it('hides the next invoice once the member is no billing contact', async () => {
   const { queryClient } = renderScreen(ServicesScreen);
   await screen.findByText('Next invoice so far');

@@ -1,13 +1,14 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastClearance } from '../../hooks/useToastClearance';
 import { createStyleHook } from '../../theme';
-import { sizes, spacing } from '../../theme/metrics';
+import { READABLE_COLUMN, radii, sizes, spacing } from '../../theme/metrics';
 
 /** The bar at the bottom of a screen. `onHeightChange` gets its height above the safe area. */
 export default function Footer({ onHeightChange, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCentered = useWindowDimensions().width > READABLE_COLUMN.maxWidth;
   const updateToastClearance = useToastClearance();
 
   function handleLayout(event) {
@@ -18,14 +19,18 @@ export default function Footer({ onHeightChange, children }) {
   return (
     <View
       onLayout={handleLayout}
-      style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+      style={[
+        styles.footer,
+        isCentered && styles.centered,
+        { paddingBottom: insets.bottom + spacing.md },
+      ]}
     >
       {children}
     </View>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, shadows }) => ({
   footer: {
     gap: spacing.md,
     paddingTop: spacing.md,
@@ -33,5 +38,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: sizes.border,
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
+  },
+  centered: {
+    borderTopWidth: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: shadows.tabBar,
   },
 }));

@@ -59,6 +59,7 @@ export default function ActionMenu({
           <IconButton
             icon={EllipsisVertical}
             label={label}
+            color="textMuted"
             onPress={openSheet}
           />
         </ButtonContainer>

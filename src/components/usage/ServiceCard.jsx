@@ -38,7 +38,7 @@ export default function ServiceCard({ usage, serviceCode, onPress }) {
           </Text>
         ))}
       </Row>
-      <UsageShares usage={usage} serviceCode={serviceCode} />
+      <UsageShares usage={usage} service={service} />
     </Card>
   );
 }

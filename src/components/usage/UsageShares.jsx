@@ -12,13 +12,17 @@ import { formatQuantity } from './services';
 const MAX_ROW_COUNT = 5;
 
 /** Who used how much of one service, as far as the viewer may see. Renders nothing for a company of one. */
-export default function UsageShares({ usage, serviceCode }) {
+export default function UsageShares({ usage, service }) {
+  const { serviceCode } = service;
   const viewerId = useCurrentMember().id;
   const shares = usage.shares.filter(
     share => share.serviceCode === serviceCode,
   );
   const isShared = usage.memberCount > 1 || shares.length > 1;
-  if (!isShared || shares.length === 0) return null;
+  // Such a share would only repeat the card's total.
+  const isAllOwnUsage =
+    shares[0]?.memberId === viewerId && shares[0].used === service.used;
+  if (!isShared || shares.length === 0 || isAllOwnUsage) return null;
   return (
     <>
       <Divider />

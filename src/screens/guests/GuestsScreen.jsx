@@ -7,6 +7,7 @@ import GuestRow from '../../components/guests/GuestRow';
 import QueryList from '../../components/layout/QueryList';
 import Screen from '../../components/layout/Screen';
 import ActionMenu from '../../components/ui/ActionMenu';
+import Avatar from '../../components/ui/Avatar';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import MutationDialog from '../../components/ui/MutationDialog';
@@ -51,6 +52,7 @@ export default function GuestsScreen({ navigation }) {
         renderItem={guest => (
           <GuestRow
             guest={guest}
+            leading={<Avatar member={guest} />}
             action={
               <GuestMenu
                 guest={guest}

@@ -8,6 +8,7 @@ import ForwardAddressField from '../../components/inbox/mail/ForwardAddressField
 import {
   MAIL_TYPES,
   describeSender,
+  getMailTone,
 } from '../../components/inbox/mail/mailLabels';
 import FormScreen from '../../components/layout/FormScreen';
 import QueryScreen from '../../components/layout/QueryScreen';
@@ -49,7 +50,7 @@ function ForwardMailForm({ notice, previousAddress }) {
     <FormScreen form={form} submitTitle="Ask to forward">
       <NoteBox
         {...MAIL_TYPES[notice.type]}
-        tone="warning"
+        tone={getMailTone(notice)}
         text={describeSender(notice)}
       />
       <ForwardAddressField />

@@ -142,8 +142,11 @@ describe('scanning', () => {
     openNotice(startedScan);
     await pressButton('Edit page 1');
 
-    const sheet = screen.UNSAFE_getAllByType(Modal).find(modal => modal.props.visible);
-await userEvent.press(within(sheet).getByRole('button', {
+    const sheet = screen
+      .UNSAFE_getAllByType(Modal)
+      .find(modal => modal.props.visible);
+    await userEvent.press(
+      within(sheet).getByRole('button', {
         name: 'Camera',
       }),
     );

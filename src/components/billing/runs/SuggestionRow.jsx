@@ -3,9 +3,11 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Truck from 'lucide-react-native/icons/truck';
 import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
 import { formatMoney } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
+import { spacing } from '../../../theme/metrics';
 import Button from '../../ui/Button';
 import IconButton from '../../ui/IconButton';
 import ListRow from '../../ui/ListRow';
@@ -46,13 +48,14 @@ export default function SuggestionRow({ suggestion, onDismiss }) {
       title={describeCharge(suggestion, currency)}
       subtitle={joinDetails(company.name, REASONS[reason].label)}
       trailing={
-        <Row gap="xxs">
+        <Row style={styles.actions}>
           <Button
             title="Add"
             aria-label={`Add ${name}`}
             variant="tonal"
             compact
             requiresConnection
+            style={styles.addButton}
             onPress={openEditor}
           />
           <IconButton
@@ -67,3 +70,9 @@ export default function SuggestionRow({ suggestion, onDismiss }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Dismiss extends into the row's padding, which leaves more width for the text.
+  actions: { gap: 0, marginRight: -spacing.card },
+  addButton: { paddingHorizontal: spacing.md },
+});
