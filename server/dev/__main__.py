@@ -18,13 +18,15 @@ from portico.core.errors import StartupError
 CHARGES_DIRECTORY = Path(__file__).parent / ".charges"
 
 
-async def prepare_demo_database(database_url: str, clock: Clock, charges_path: Path, *, reset: bool) -> None:
+async def prepare_demo_database(
+    database_url: str, clock: Clock, charges_path: Path, public_url: str, *, reset: bool
+) -> None:
     charges_path.parent.mkdir(exist_ok=True)
     if reset:
         await databases.drop_database(database_url)
         await asyncio.to_thread(charges_path.unlink, missing_ok=True)
     await databases.prepare_database(database_url)
-    runtime = create_dev_app(database_url, clock, charges_path).state.runtime
+    runtime = create_dev_app(database_url, clock, charges_path, public_url).state.runtime
     await seed_demo_center(runtime)
     await runtime.close()
 
@@ -32,18 +34,28 @@ async def prepare_demo_database(database_url: str, clock: Clock, charges_path: P
 @click.command()
 @click.option("--host", default="0.0.0.0", help="The default lets a phone on the local network connect.")
 @click.option("--port", default=8000)
+@click.option("--public-host", default="localhost", help="The host in links to this server.")
 @click.option("--database-name", help="Use this database on the server of DATABASE_URL.")
 @click.option("--reset", is_flag=True, help="Recreate the demo center.")
 @click.option("--start-time", type=datetime.fromisoformat, help="Start the clock at this ISO 8601 instant.")
-def main(host: str, port: int, database_name: str | None, reset: bool, start_time: datetime | None) -> None:
+def main(
+    host: str,
+    port: int,
+    public_host: str,
+    database_name: str | None,
+    reset: bool,
+    start_time: datetime | None,
+) -> None:
     database_url = databases.get_database_url(database_name)
     clock = create_shifted_clock(start_time) if start_time else get_system_time
+    public_url = f"http://{public_host}:{port}"
     try:
         charges_path = CHARGES_DIRECTORY / f"{databases.get_database_name(database_url)}.jsonl"
-        asyncio.run(prepare_demo_database(database_url, clock, charges_path, reset=reset))
+        asyncio.run(prepare_demo_database(database_url, clock, charges_path, public_url, reset=reset))
     except StartupError as error:
         raise click.ClickException(str(error)) from None
-    uvicorn.run(create_dev_app(database_url, clock, charges_path), host=host, port=port, log_level="warning")
+    app = create_dev_app(database_url, clock, charges_path, public_url)
+    uvicorn.run(app, host=host, port=port, log_level="warning")
 
 
 if __name__ == "__main__":

@@ -14,14 +14,17 @@ from portico.core.clock import Clock
 from portico.core.settings import Settings
 
 DEV_SECRET_KEY = "dev-only-secret-key-for-disposable-databases"
+DEFAULT_PUBLIC_URL = "http://localhost:8000"
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
 
 
-def build_dev_settings(database_url: str) -> Settings:
-    return Settings(database_url=database_url, secret_key=DEV_SECRET_KEY)
+def build_dev_settings(database_url: str, public_url: str = DEFAULT_PUBLIC_URL) -> Settings:
+    return Settings(database_url=database_url, secret_key=DEV_SECRET_KEY, public_url=public_url)
 
 
-def create_dev_app(database_url: str, clock: Clock, charges_path: Path | None = None) -> FastAPI:
+def create_dev_app(
+    database_url: str, clock: Clock, charges_path: Path | None = None, public_url: str = DEFAULT_PUBLIC_URL
+) -> FastAPI:
     email_sender, push_sender = ConsoleEmailSender(), ConsolePushSender()
     payment_gateway = FakePaymentGateway(charges_path)
     adapters = Adapters(
@@ -31,7 +34,7 @@ def create_dev_app(database_url: str, clock: Clock, charges_path: Path | None = 
         google_verifier=FakeGoogleVerifier(),
         payment_gateway=payment_gateway,
     )
-    app = create_app(build_dev_settings(database_url), adapters)
+    app = create_app(build_dev_settings(database_url, public_url), adapters)
     app.add_middleware(
         CORSMiddleware, allow_origin_regex=PREVIEW_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
     )

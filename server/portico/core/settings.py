@@ -25,7 +25,7 @@ class Settings(DatabaseSettings):
     """Settings of the application itself, whichever adapters it runs with."""
 
     secret_key: SecretStr
-    public_url: HttpUrl = HttpUrl("http://localhost:8000")
+    public_url: HttpUrl
     redis_url: RedisDsn | None = None
 
     @field_validator("secret_key")
@@ -35,13 +35,6 @@ class Settings(DatabaseSettings):
             raise ValueError(f"expected at least {MIN_SECRET_KEY_LENGTH} characters")
         return secret_key
 
-    @field_validator("public_url")
-    @classmethod
-    def check_https(cls, public_url: HttpUrl) -> HttpUrl:
-        if public_url.scheme != "https" and public_url.host not in LOOPBACK_HOSTS:
-            raise ValueError("expected https, because requests carry session tokens")
-        return public_url
-
     def build_link_url(self, deep_link: str) -> str:
         """Return the URL of the web page that opens `deep_link` in the app."""
         return f"{str(self.public_url).rstrip('/')}{LINK_PAGE_PREFIX}/{deep_link}"
@@ -50,7 +43,6 @@ class Settings(DatabaseSettings):
 class ProductionSettings(Settings):
     """Adds the settings from which `main.py` builds the real adapters."""
 
-    public_url: HttpUrl = Field()
     smtp_host: str
     smtp_port: int = Field(ge=1, le=65535)
     smtp_from: str
@@ -60,6 +52,13 @@ class ProductionSettings(Settings):
     google_client_ids: Annotated[list[str], NoDecode] = []
     expo_access_token: SecretStr | None = None
     payment_gateway: str | None = None
+
+    @field_validator("public_url")
+    @classmethod
+    def check_https(cls, public_url: HttpUrl) -> HttpUrl:
+        if public_url.scheme != "https" and public_url.host not in LOOPBACK_HOSTS:
+            raise ValueError("expected https, because requests carry session tokens")
+        return public_url
 
     @field_validator("google_client_ids", mode="before")
     @classmethod
