@@ -7,7 +7,7 @@ const {
   START_TIME,
   findChromium,
 } = require('./e2e/support/environment');
-const { EXPO_ENVIRONMENT } = require('./scripts/expoEnvironment');
+const { OFFLINE_ENVIRONMENT } = require('./scripts/expoEnvironment');
 
 const SERVER_START_TIMEOUT_MS = 400_000;
 
@@ -53,7 +53,7 @@ module.exports = defineConfig({
     },
     {
       command: `npx expo export dev --platform web && npx expo serve dev/dist --port ${PREVIEW_PORT}`,
-      env: EXPO_ENVIRONMENT,
+      env: OFFLINE_ENVIRONMENT,
       url: PREVIEW_URL,
       timeout: SERVER_START_TIMEOUT_MS,
     },

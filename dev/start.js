@@ -1,9 +1,10 @@
 // `npm run dev`: starts the dev server, then gives the terminal to Metro. Arguments go to the server.
 const { spawn } = require('node:child_process');
+const { networkInterfaces } = require('node:os');
 const { setTimeout: sleep } = require('node:timers/promises');
 const {
   EXPO_CLI_PATH,
-  EXPO_ENVIRONMENT,
+  selectDevEnvironment,
 } = require('../scripts/expoEnvironment');
 const { spawnServerModule } = require('../scripts/serverEnvironment');
 const demoLogins = require('./demoLogins.json');
@@ -23,6 +24,14 @@ function stopProcesses(exitCode) {
 function superviseProcess(childProcess) {
   childProcesses.push(childProcess);
   childProcess.on('exit', exitCode => stopProcesses(exitCode ?? 0));
+}
+
+/** Links in e-mails must open on a phone too. */
+function findLanHost() {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  return lanInterface?.address ?? 'localhost';
 }
 
 function isServerHealthy() {
@@ -56,13 +65,24 @@ async function main() {
   process.on('SIGINT', () => stopProcesses(0));
   process.on('SIGTERM', () => stopProcesses(0));
 
-  const serverArguments = ['--port', API_PORT, ...process.argv.slice(2)];
+  const serverArguments = [
+    '--port',
+    API_PORT,
+    '--public-host',
+    findLanHost(),
+    ...process.argv.slice(2),
+  ];
   superviseProcess(
     spawnServerModule('dev', serverArguments, ['ignore', 'inherit', 'inherit']),
   );
+  const expoEnvironment = await selectDevEnvironment();
   while (!(await isServerHealthy())) await sleep(HEALTH_POLL_INTERVAL_MS);
 
   printInstructions();
+  if (expoEnvironment.EXPO_OFFLINE === '1')
+    console.log(
+      'Expo is offline, so Expo Go on an iPhone cannot open the app.\n',
+    );
   const metroArguments = [
     EXPO_CLI_PATH,
     'start',
@@ -73,7 +93,7 @@ async function main() {
   ];
   superviseProcess(
     spawn(process.execPath, metroArguments, {
-      env: EXPO_ENVIRONMENT,
+      env: expoEnvironment,
       stdio: 'inherit',
     }),
   );

@@ -2,7 +2,7 @@
 const { execFileSync } = require('node:child_process');
 const { readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
-const { EXPO_CLI_PATH, EXPO_ENVIRONMENT } = require('./expoEnvironment');
+const { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT } = require('./expoEnvironment');
 
 const OUTPUT_DIRECTORY = 'dist';
 const MAX_BUNDLE_MEGABYTES = 6.5;
@@ -44,7 +44,7 @@ execFileSync(
   {
     env: {
       EXPO_PUBLIC_API_URL: 'https://portico.example.com',
-      ...EXPO_ENVIRONMENT,
+      ...OFFLINE_ENVIRONMENT,
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   },

@@ -1,11 +1,27 @@
-// Lets the Expo CLI run without a network or a terminal. The caller's variables take precedence.
-const EXPO_ENVIRONMENT = {
-  EXPO_OFFLINE: '1',
+const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+const EXPO_VERSIONS_URL = 'https://api.expo.dev/v2/versions/latest';
+const PROBE_TIMEOUT_MS = 5000;
+
+// Lets the Expo CLI run without a terminal. The caller's variables take precedence.
+const ONLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
   ...process.env,
 };
+const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', ...ONLINE_ENVIRONMENT };
 
-const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+function isExpoReachable() {
+  const signal = AbortSignal.timeout(PROBE_TIMEOUT_MS);
+  return fetch(EXPO_VERSIONS_URL, { signal }).then(
+    response => response.ok,
+    () => false,
+  );
+}
 
-module.exports = { EXPO_CLI_PATH, EXPO_ENVIRONMENT };
+/** Offline only if necessary, because the CLI then drops the login that Expo Go on an iPhone requires. */
+async function selectDevEnvironment() {
+  const isOnline = !process.env.EXPO_OFFLINE && (await isExpoReachable());
+  return isOnline ? ONLINE_ENVIRONMENT : OFFLINE_ENVIRONMENT;
+}
+
+module.exports = { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT, selectDevEnvironment };
