@@ -1,3 +1,4 @@
+import { fakeCalendar } from './fakeCalendar';
 import FakeCardFormView from './FakeCardFormView';
 import { fakeDocumentPicker, fakePhotoPicker } from './fakeFilePickers';
 import { fakeFileSharing } from './fakeFileSharing';
@@ -8,6 +9,7 @@ import { fakeTokenStore } from './fakeTokenStore';
 /** Stand-ins for the device services that a browser lacks. */
 export const browserServices = {
   tokenStore: fakeTokenStore,
+  calendar: fakeCalendar,
   fileSharing: fakeFileSharing,
   photoPicker: fakePhotoPicker,
   documentPicker: fakeDocumentPicker,

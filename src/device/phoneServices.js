@@ -1,3 +1,4 @@
+import { calendar } from './calendar';
 import CardFormView from './CardFormView';
 import { documentPicker } from './documentPicker';
 import { fileSharing } from './fileSharing';
@@ -9,6 +10,7 @@ import { tokenStore } from './tokenStore';
 /** The device services that work in both a release build and Expo Go. */
 export const phoneServices = {
   tokenStore,
+  calendar,
   fileSharing,
   photoPicker,
   documentPicker,

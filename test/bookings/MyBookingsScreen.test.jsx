@@ -9,7 +9,7 @@ import {
   buildRange,
 } from '../factories/bookings';
 import { buildPage } from '../factories/page';
-import { API_URL, mockError, mockResponse } from '../support/mockApi';
+import { mockError, mockResponse } from '../support/mockApi';
 import { mockRoom } from '../support/mockRecords';
 import { renderScreen, setOffline } from '../support/renderScreen';
 import {
@@ -126,18 +126,32 @@ it('explains a refused cancellation', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shares the calendar file', async () => {
-  const fileSharing = { shareRemoteFile: jest.fn() };
-  renderBookings([buildBooking()], { deviceServices: { fileSharing } });
+it("opens the calendar's event dialog, also offline", async () => {
+  const booking = buildBooking();
+  const calendar = { openEventDialog: jest.fn().mockResolvedValue() };
+  renderBookings([booking], { deviceServices: { calendar } });
+  await screen.findByText('Planning');
+  setOffline();
 
   await pressButton(/^Add to calendar/);
 
-  expect(fileSharing.shareRemoteFile).toHaveBeenCalledWith(
-    expect.objectContaining({
-      uri: `${API_URL}/bookings/booking-1/calendar`,
-      mimeType: 'text/calendar',
-    }),
-  );
+  expect(calendar.openEventDialog).toHaveBeenCalledWith({
+    title: 'Planning',
+    location: expect.stringContaining(booking.room.name),
+    start: booking.start,
+    end: booking.end,
+  });
+});
+
+it('explains that the calendar did not open', async () => {
+  const calendar = {
+    openEventDialog: () => Promise.reject({ code: 'calendar_unavailable' }),
+  };
+  renderBookings([buildBooking()], { deviceServices: { calendar } });
+
+  await pressButton(/^Add to calendar/);
+
+  expect(await screen.findByText(/couldn't open a calendar/)).toBeOnTheScreen();
 });
 
 it('extends a running booking up to the next one', async () => {

@@ -122,12 +122,3 @@ export function useCancelBooking({ isDesk }) {
     params: { scope },
   }));
 }
-
-/** Builds the variables of useShareFile. */
-export function buildCalendarFile(booking) {
-  return {
-    path: `/bookings/${booking.id}/calendar`,
-    fileName: 'booking.ics',
-    mimeType: 'text/calendar',
-  };
-}

@@ -14,6 +14,9 @@ export const BOOKING_MESSAGES = {
   booking_outside_hours: 'Rooms can be booked from 08:00 to 20:00.',
   booking_duration: 'A booking lasts from 30 minutes to 8 hours.',
   booking_misaligned: 'A booking starts and ends on the hour or half hour.',
+  calendar_denied:
+    "Portico can't use your calendar. Allow it in your phone's settings.",
+  calendar_unavailable: "We couldn't open a calendar app on this device.",
   center_closed:
     'The center is closed on that day. Pick another, or ask reception.',
   room_inactive: "This room can't be booked at the moment.",

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { StyleSheet } from 'react-native';
-import { buildCalendarFile } from '../../api/bookings/bookings';
 import { useCenterTime } from '../../hooks/useCenterTime';
 import {
   canEndEarly,
@@ -14,7 +13,7 @@ import ActionMenu from '../ui/ActionMenu';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
-import ShareFileButton from '../ui/ShareFileButton';
+import AddToCalendarButton from './AddToCalendarButton';
 import BookingBadge from './BookingBadge';
 import BookingRow from './BookingRow';
 import RoomPhoto from './rooms/RoomPhoto';
@@ -78,9 +77,9 @@ export default function OwnBookingCard({
               navigation.navigate('MoveBooking', { bookingId: booking.id })
             }
           />
-          <ShareFileButton
+          <AddToCalendarButton
             {...buildActionProps('Add to calendar')}
-            file={buildCalendarFile(booking)}
+            booking={booking}
           />
           <ActionMenu
             key={booking.id}
