@@ -5,12 +5,14 @@ import { formatCount } from '../../lib/text';
 import { useTheme } from '../../theme';
 import { spacing } from '../../theme/metrics';
 import Footnote from '../ui/Footnote';
+import { useRowGap } from '../ui/useRowGap';
 import { useReportDataAge } from './dataAge';
 import FlashListCell from './FlashListCell';
 import ListCell from './ListCell';
 import QueryContent from './QueryContent';
 import RefreshError from './RefreshError';
 import { useContentPadding } from './ScrollContent';
+import SlidingRow from './SlidingRow';
 
 /**
  * A FlashList of `items` with every state of their query: loading, error, empty, refresh and paging.
@@ -35,6 +37,8 @@ export default function QueryList({
   const { colors } = useTheme();
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
+  const itemKeys = items.map((item, index) => getItemKey(item, index));
+  const rowGap = useRowGap(itemKeys);
   useReportDataAge(query);
 
   if (items.length === 0) {
@@ -64,10 +68,12 @@ export default function QueryList({
       CellRendererComponent={FlashListCell}
       data={buildCells(items, getSectionKey, getTitle)}
       keyExtractor={(cell, index) => getItemKey(cell.item, index)}
-      renderItem={({ item: cell }) => (
-        <ListCell {...cell} isSeparateCard={separateCards}>
-          {renderItem(cell.item)}
-        </ListCell>
+      renderItem={({ item: cell, index }) => (
+        <SlidingRow rowKey={itemKeys[index]} index={index} rowGap={rowGap}>
+          <ListCell {...cell} isSeparateCard={separateCards}>
+            {renderItem(cell.item)}
+          </ListCell>
+        </SlidingRow>
       )}
       ListHeaderComponent={
         <View style={(header || query.isRefetchError) && styles.header}>

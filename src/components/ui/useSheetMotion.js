@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { sizes, spacing } from '../../theme/metrics';
+import { timings } from '../../theme/motion';
 
-// Reanimated skips the animation under the phone's reduce-motion setting.
-const SLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 const DISMISS_POINTS_PER_SECOND = 800;
 
 /** Returns a sheet's vertical offset, and the gesture that drags the sheet down to close it. */
@@ -14,7 +13,7 @@ export function useSheetMotion({ visible, onClose }) {
   const translateY = useSharedValue(height);
 
   useEffect(() => {
-    translateY.set(withTiming(visible ? 0 : height, SLIDE));
+    translateY.set(withTiming(visible ? 0 : height, timings.slide));
   }, [height, translateY, visible]);
 
   const dragGesture = Gesture.Pan()
@@ -23,7 +22,7 @@ export function useSheetMotion({ visible, onClose }) {
     .activeOffsetY(spacing.sm)
     .onUpdate(({ translationY }) => translateY.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
-      translateY.set(withTiming(0, SLIDE));
+      translateY.set(withTiming(0, timings.slide));
       if (
         translationY > sizes.sheetDismissDistance ||
         velocityY > DISMISS_POINTS_PER_SECOND

@@ -26,6 +26,8 @@ export default function InvoiceRow({ invoice, company, onPress }) {
             {formatMoney(invoice.total, invoice.currency)}
           </Text>
           <InvoiceStatusBadge
+            // A row that is reused for a paid invoice must not pulse.
+            key={invoice.id}
             status={invoice.status}
             paidAt={invoice.lastPaidAt}
           />

@@ -1,5 +1,6 @@
 import { formatDate } from '../../../lib/dates';
 import Badge from '../../ui/Badge';
+import Pulse from '../../ui/Pulse';
 
 const BADGES_BY_STATUS = {
   unpaid: { label: 'Unpaid', tone: 'neutral' },
@@ -12,9 +13,11 @@ export default function InvoiceStatusBadge({ status, paidAt }) {
   const { label, tone } = BADGES_BY_STATUS[status];
   const hasDate = status === 'paid' && paidAt;
   return (
-    <Badge
-      label={hasDate ? `${label} ${formatDate(paidAt)}` : label}
-      tone={tone}
-    />
+    <Pulse isActive={status === 'paid'}>
+      <Badge
+        label={hasDate ? `${label} ${formatDate(paidAt)}` : label}
+        tone={tone}
+      />
+    </Pulse>
   );
 }

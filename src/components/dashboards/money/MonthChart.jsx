@@ -5,6 +5,7 @@ import { formatDate, formatMonthAndYear } from '../../../lib/dates';
 import { formatMoney } from '../../../lib/money';
 import { useTheme } from '../../../theme';
 import { opacities, radii, spacing } from '../../../theme/metrics';
+import BarFill from '../../ui/BarFill';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 
@@ -43,27 +44,29 @@ export default function MonthChart({ months, selectedMonth, onSelect }) {
         style={styles.month}
         onPress={() => onSelect(totals.month)}
       >
-        <Svg width="100%" height={CHART_HEIGHT}>
-          <Line
-            x1={0}
-            x2="100%"
-            y1={zeroY}
-            y2={zeroY}
-            stroke={colors.inputBorder}
-          />
-          {Object.entries(SERIES).map(([name, { color, x }]) => (
-            <Rect
-              key={name}
-              x={x}
-              y={Math.min(zeroY, getY(totals[name]))}
-              width={BAR_WIDTH}
-              height={Math.abs(zeroY - getY(totals[name]))}
-              rx={radii.mark}
-              fill={colors[color]}
-              opacity={isSelected ? 1 : opacities.disabled}
+        <BarFill baselineY={zeroY}>
+          <Svg width="100%" height={CHART_HEIGHT}>
+            <Line
+              x1={0}
+              x2="100%"
+              y1={zeroY}
+              y2={zeroY}
+              stroke={colors.inputBorder}
             />
-          ))}
-        </Svg>
+            {Object.entries(SERIES).map(([name, { color, x }]) => (
+              <Rect
+                key={name}
+                x={x}
+                y={Math.min(zeroY, getY(totals[name]))}
+                width={BAR_WIDTH}
+                height={Math.abs(zeroY - getY(totals[name]))}
+                rx={radii.mark}
+                fill={colors[color]}
+                opacity={isSelected ? 1 : opacities.disabled}
+              />
+            ))}
+          </Svg>
+        </BarFill>
         <Text
           variant="caption"
           weight={isSelected ? 'bold' : 'regular'}

@@ -10,10 +10,10 @@ import Card from '../../ui/Card';
 import Column from '../../ui/Column';
 import Icon from '../../ui/Icon';
 import Row from '../../ui/Row';
+import ShareBar from '../../ui/ShareBar';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 import { DEBT_AGES } from './moneyLabels';
-import ShareBar from './ShareBar';
 import Swatch from './Swatch';
 
 export default function OwedCard({ overview: { owed, owedByAge } }) {

@@ -8,10 +8,10 @@ import Column from '../../ui/Column';
 import Row from '../../ui/Row';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
+import ShareBar from '../../ui/ShareBar';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 import { formatHours } from './moneyLabels';
-import ShareBar from './ShareBar';
 
 export default function RoomUseSection({ roomUse, month }) {
   const isCurrentMonth = useCurrentMonth() === month;
