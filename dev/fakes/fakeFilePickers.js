@@ -14,6 +14,9 @@ function chooseFile(accept) {
   });
 }
 
-export const fakePhotoPicker = { pickPhoto: () => chooseFile('image/*') };
+export const fakePhotoPicker = {
+  pickPhoto: () => chooseFile('image/*'),
+  recoverPhoto: async () => null,
+};
 
 export const fakeDocumentPicker = { pickDocument: () => chooseFile('') };

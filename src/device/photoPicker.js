@@ -31,6 +31,12 @@ export const photoPicker = {
       keepsTransparency ? PNG_FILE : JPEG_FILE,
     );
   },
+
+  /** Resolves, once, to the photo that arrived after Android destroyed the activity behind the picker, or to null. */
+  async recoverPhoto() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result?.assets ? convertImage(result.assets[0], JPEG_FILE) : null;
+  },
 };
 
 async function launchCamera() {

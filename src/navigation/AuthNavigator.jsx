@@ -1,15 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import CodeEntryScreen from '../screens/auth/CodeEntryScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
-import { useTheme } from '../theme';
-import { buildStackOptions } from '../theme/libraryThemes';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator();
 
 export default function AuthNavigator() {
-  const theme = useTheme();
+  const stackOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={buildStackOptions(theme)}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen
         name="SignIn"
         component={SignInScreen}

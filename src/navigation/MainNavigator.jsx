@@ -2,12 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCurrentMember } from '../api/dashboards/home';
 import { filterPermittedItems } from '../hooks/usePermissions';
 import PushListener from '../listeners/PushListener';
+import { useRecoveredPhotoListener } from '../listeners/useRecoveredPhotoListener';
 import { useRightsListener } from '../listeners/useRightsListener';
 import StartupScreen from '../screens/dashboards/StartupScreen';
-import { useTheme } from '../theme';
-import { buildStackOptions } from '../theme/libraryThemes';
 import { DESK_ROUTES, MEMBER_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator();
 
@@ -24,15 +24,16 @@ function listRoutes(member) {
 }
 
 export default function MainNavigator() {
-  const theme = useTheme();
+  const stackOptions = useStackOptions();
   const member = useCurrentMember();
   useRightsListener();
+  useRecoveredPhotoListener();
 
   if (!member) return <StartupScreen />;
 
   return (
     <>
-      <Stack.Navigator screenOptions={buildStackOptions(theme)}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen
           name="Tabs"
           component={TabNavigator}

@@ -42,7 +42,21 @@ it('dials the caller on Call back', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550147');
 });
 
+it('shows no error when the call prompt is cancelled', async () => {
+  Linking.canOpenURL.mockResolvedValue(true);
+  Linking.openURL.mockRejectedValue(new Error('Unable to open URL'));
+  await openMessage();
+
+  await pressButton('Call back');
+
+  expect(Linking.canOpenURL).toHaveBeenCalled();
+  expect(
+    screen.queryByText("This device can't make calls."),
+  ).not.toBeOnTheScreen();
+});
+
 it('explains that the device has no dialer', async () => {
+  Linking.canOpenURL.mockResolvedValue(false);
   Linking.openURL.mockRejectedValue(new Error('Unable to open URL'));
   await openMessage();
 

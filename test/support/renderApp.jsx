@@ -46,6 +46,7 @@ export function setUpPhone() {
       deleteToken: async () => (storedToken = null),
     },
     fileSharing: { deleteSavedFiles: jest.fn() },
+    photoPicker: { recoverPhoto: async () => null },
     googleSignIn: { requestIdToken: async () => 'id-token' },
     crashReporter: { reportError: jest.fn() },
     push: createFakePush('denied'),

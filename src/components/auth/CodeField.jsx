@@ -29,7 +29,8 @@ export default function CodeField({ code, hasError, onChange }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
+        // `caretHidden` would also remove the paste menu.
+        selectionColor="transparent"
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

@@ -1,5 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { MAX_LONG_TEXT_LENGTH } from '../../lib/validation';
 import { setDraft, useDraft } from '../../stores/chatOutboxStore';
 import { createStyleHook, useTheme } from '../../theme';
@@ -23,6 +23,9 @@ export default function Composer({
   const draft = useDraft(threadId);
   const text = draft.trim();
   const isTooLong = text.length > MAX_LONG_TEXT_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const singleLineHeight =
+    typography.body.lineHeight * fontScale + 2 * spacing.md;
 
   return (
     <>
@@ -38,14 +41,14 @@ export default function Composer({
           aria-label="Message"
           placeholder={placeholder}
           multiline
-          numberOfLines={draft === '' ? 1 : undefined}
           editable={!disabled}
           value={draft}
           onChangeText={value => setDraft(threadId, value)}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           keyboardAppearance={colorScheme}
-          style={styles.input}
+          // Not `numberOfLines`: once that is removed again, Android shows one line of any text.
+          style={[styles.input, draft === '' && { height: singleLineHeight }]}
         />
         <IconButton
           icon={ArrowUp}

@@ -1,22 +1,26 @@
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Footer from '../layout/Footer';
 
-/** Shrinks `children`, a MessageList, so that its end and `footer` stay above the keyboard. */
+/**
+ * Shrinks `children`, a MessageList, so that its end and `footer` stay above the keyboard. It must reach
+ * the bottom of the window. KeyboardAvoidingView would measure that, and is wrong during a push transition.
+ */
 export default function ThreadLayout({ footer, children }) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useSafeAreaInsets().bottom;
+  // Negative while the keyboard is open.
+  const keyboardOffset = useReanimatedKeyboardAnimation().height;
+  // The keyboard covers the home indicator, so the footer's inset goes behind it.
+  const keyboardStyle = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(-keyboardOffset.get() - bottomInset, 0),
+  }));
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      automaticOffset
-      // The keyboard covers the home indicator, so the footer's inset goes behind it.
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.content}
-    >
+    <Animated.View style={[styles.content, keyboardStyle]}>
       {children}
       <Footer>{footer}</Footer>
-    </KeyboardAvoidingView>
+    </Animated.View>
   );
 }
 

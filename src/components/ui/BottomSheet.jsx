@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -11,6 +12,7 @@ import { createStyleHook } from '../../theme';
 import { READABLE_COLUMN, radii, sizes, spacing } from '../../theme/metrics';
 import IconButton from './IconButton';
 import Row from './Row';
+import { SheetPhaseContext } from './sheetPhase';
 import Text from './Text';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -25,6 +27,11 @@ export default function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { translateY, dragGesture } = useSheetMotion({ visible, onClose });
+  const [phase, setPhase] = useState('opening');
+  if (!visible && phase === 'shown') setPhase('opening');
+  const content = (
+    <SheetPhaseContext value={phase}>{children}</SheetPhaseContext>
+  );
 
   return (
     <Modal
@@ -33,6 +40,7 @@ export default function BottomSheet({
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={() => setPhase('shown')}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
@@ -71,13 +79,13 @@ export default function BottomSheet({
               </View>
             </GestureDetector>
             {tall ? (
-              children
+              content
             ) : (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >
-                {children}
+                {content}
               </ScrollView>
             )}
           </Animated.View>

@@ -37,6 +37,8 @@ export default function Button({
 
   return (
     <Touchable
+      // Without a label, Android keeps "busy" as the button's description after loading.
+      aria-label={title}
       aria-busy={loading}
       disabled={isDisabled || loading}
       isAction={requiresConnection || variant === 'danger'}

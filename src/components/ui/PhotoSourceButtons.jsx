@@ -6,6 +6,7 @@ import Button from './Button';
 import CellRow from './CellRow';
 import Column from './Column';
 import ErrorCallout from './ErrorCallout';
+import RecoveredPhotoRow from './RecoveredPhotoRow';
 
 /** Calls `onPick` with a photo that has a `uri` and can be uploaded. */
 export default function PhotoSourceButtons({ onPick, ...buttonProps }) {
@@ -21,6 +22,7 @@ export default function PhotoSourceButtons({ onPick, ...buttonProps }) {
 
   return (
     <Column gap="md">
+      <RecoveredPhotoRow onPick={onPick} {...buttonProps} />
       <CellRow>
         <Button
           title="Camera"

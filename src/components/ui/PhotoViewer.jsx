@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme';
 import Column from './Column';
@@ -10,6 +11,13 @@ import ZoomablePhoto from './ZoomablePhoto';
 export default function PhotoViewer({ photoUrl, label }) {
   const { colors } = useTheme();
   const [status, setStatus] = useState('loading');
+  const navigation = useNavigation();
+
+  // From iOS 26, a swipe anywhere goes back, which competes with panning the photo.
+  useEffect(() => {
+    navigation.setOptions({ fullScreenGestureEnabled: false });
+  }, [navigation]);
+
   if (status === 'failed') {
     return (
       <EmptyState

@@ -4,6 +4,7 @@ import { photoPicker } from '../../../src/device/photoPicker';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -100,4 +101,18 @@ it('converts to PNG with keepsTransparency', async () => {
   expect(saveAsync).toHaveBeenCalledWith(
     expect.objectContaining({ format: 'png' }),
   );
+});
+
+it('recovers a photo that arrived after the activity was destroyed', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(buildPickerResult());
+
+  expect(await photoPicker.recoverPhoto()).toMatchObject({
+    uri: 'file:///converted.jpg',
+  });
+});
+
+it('recovers nothing without a pending result', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+
+  expect(await photoPicker.recoverPhoto()).toBeNull();
 });

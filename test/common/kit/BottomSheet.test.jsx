@@ -1,10 +1,12 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import BottomSheet from '../../../src/components/ui/BottomSheet';
+import SearchField from '../../../src/components/ui/SearchField';
 
 it.each([
   ['closes after a long drag', { translationY: 200, velocityY: 0 }, 1],
@@ -22,4 +24,35 @@ it.each([
   );
 
   expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+describe('a search with autoFocus', () => {
+  function SearchSheet({ visible }) {
+    return (
+      <BottomSheet title="Member" visible={visible}>
+        <SearchField placeholder="Name" autoFocus onSearch={jest.fn()} />
+      </BottomSheet>
+    );
+  }
+
+  const emitShow = () => fireEvent(screen.getByText('Member'), 'show');
+
+  it('takes no focus before the sheet is shown', () => {
+    render(<SearchSheet visible />);
+
+    expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', false);
+    expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+  });
+
+  it('takes focus each time the sheet is shown', () => {
+    render(<SearchSheet visible />);
+    emitShow();
+    screen.rerender(<SearchSheet visible={false} />);
+    screen.rerender(<SearchSheet visible />);
+    expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+
+    emitShow();
+
+    expect(TextInput.prototype.focus).toHaveBeenCalledTimes(2);
+  });
 });

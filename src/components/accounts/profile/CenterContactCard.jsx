@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
+import { openDialer } from '../../../hooks/openDialer';
 import { showErrorToast } from '../../../hooks/toasts';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
 import ListRow from '../../ui/ListRow';
@@ -29,7 +30,7 @@ export default function CenterContactCard() {
           tone="info"
           title="Call reception"
           subtitle={contactPhone}
-          onPress={dialUrl && (() => openUrl(dialUrl))}
+          onPress={dialUrl && (() => openDialer(dialUrl))}
         />
       )}
       {contactEmail && (

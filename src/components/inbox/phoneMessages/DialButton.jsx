@@ -1,13 +1,6 @@
-import { Linking } from 'react-native';
-import { showErrorToast } from '../../../hooks/toasts';
+import { openDialer } from '../../../hooks/openDialer';
 import Button from '../../ui/Button';
 
 export default function DialButton({ dialUrl, ...buttonProps }) {
-  function openDialer() {
-    Linking.openURL(dialUrl).catch(() =>
-      showErrorToast({ code: 'dialer_unavailable' }),
-    );
-  }
-
-  return <Button onPress={openDialer} {...buttonProps} />;
+  return <Button onPress={() => openDialer(dialUrl)} {...buttonProps} />;
 }
