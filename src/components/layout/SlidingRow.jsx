@@ -1,18 +1,21 @@
 import { useEffect, useRef } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { IsRecycledContext } from '../ui/useRowGap';
+import Animated from 'react-native-reanimated';
+import { IsRecycledContext, buildClosingStyle } from '../ui/useRowGap';
 
 /**
- * A FlashList row that follows `rowGap`, the result of useRowGap. Its offset is 0 unless a gap is
+ * A FlashList row that follows `rowGap`, the result of useRowGap. It moves only while a gap is
  * closing; a layout animation would also run each time that scrolling recycles the cell.
  */
 export default function SlidingRow({ rowKey, index, rowGap, children }) {
-  const { gapIndex, gapHeight, setRowHeight } = rowGap;
+  const { gap, setRowHeight } = rowGap;
   const heightRef = useRef(0);
-  const isBelowGap = index >= gapIndex;
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: isBelowGap ? gapHeight.get() : 0 }],
-  }));
+  const isBelowGap = gap !== null && index >= gap.index;
+  const slideStyle =
+    isBelowGap &&
+    buildClosingStyle(
+      { transform: [{ translateY: gap.height }] },
+      { transform: [{ translateY: 0 }] },
+    );
 
   // A recycled cell gets no layout event if its height stays the same.
   useEffect(() => {

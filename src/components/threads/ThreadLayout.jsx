@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useKeyboardHandler } from 'react-native-keyboard-controller';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Footer from '../layout/Footer';
 
@@ -10,11 +13,10 @@ import Footer from '../layout/Footer';
  */
 export default function ThreadLayout({ footer, children }) {
   const bottomInset = useSafeAreaInsets().bottom;
-  // Negative while the keyboard is open.
-  const keyboardOffset = useReanimatedKeyboardAnimation().height;
+  const keyboardHeight = useKeyboardHeight();
   // The keyboard covers the home indicator, so the footer's inset goes behind it.
   const keyboardStyle = useAnimatedStyle(() => ({
-    paddingBottom: Math.max(-keyboardOffset.get() - bottomInset, 0),
+    paddingBottom: Math.max(keyboardHeight.get() - bottomInset, 0),
   }));
   return (
     <Animated.View style={[styles.content, keyboardStyle]}>
@@ -22,6 +24,20 @@ export default function ThreadLayout({ footer, children }) {
       <Footer>{footer}</Footer>
     </Animated.View>
   );
+}
+
+/** Follows every frame. On iOS, useReanimatedKeyboardAnimation jumps to the final height. */
+function useKeyboardHeight() {
+  const height = useSharedValue(0);
+  function setHeight(event) {
+    'worklet';
+    height.set(event.height);
+  }
+  useKeyboardHandler(
+    { onMove: setHeight, onInteractive: setHeight, onEnd: setHeight },
+    [],
+  );
+  return height;
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

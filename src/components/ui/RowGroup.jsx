@@ -3,21 +3,23 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Card from './Card';
 import Divider from './Divider';
-import { useRowGap } from './useRowGap';
+import { buildClosingStyle, useRowGap } from './useRowGap';
 
 /** A card of rows with dividers between them. `header` sits above the rows, edge to edge. */
 export default function RowGroup({ header, children }) {
   const rows = Children.toArray(children);
-  const { gapIndex, gapHeight, setRowHeight } = useRowGap(
-    rows.map(row => row.key),
+  const { gap, setRowHeight } = useRowGap(rows.map(row => row.key));
+  const gapView = gap && (
+    <Animated.View
+      style={buildClosingStyle({ height: gap.height }, { height: 0 })}
+    />
   );
-  const gap = <Animated.View style={{ height: gapHeight }} />;
   return (
     <Card padded={false}>
       {header}
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index === gapIndex && gap}
+          {gap?.index === index && gapView}
           <View
             onLayout={({ nativeEvent }) =>
               setRowHeight(row.key, nativeEvent.layout.height)
@@ -28,7 +30,7 @@ export default function RowGroup({ header, children }) {
           </View>
         </Fragment>
       ))}
-      {gapIndex === rows.length && gap}
+      {gap?.index === rows.length && gapView}
     </Card>
   );
 }

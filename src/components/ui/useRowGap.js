@@ -1,45 +1,49 @@
-import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { createContext, use, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTimeout } from '../../hooks/useTimeout';
 import { timings } from '../../theme/motion';
 
 /** True inside a FlashList cell, whose rows change whenever it is reused for another item. */
 export const IsRecycledContext = createContext(false);
 
-/** Returns the one row that is gone, or null for any other change, such as new search results. */
-function findRemoval(previousKeys, keys) {
+/** Returns the gap of the one row that is gone, or null for any other change, such as new search results. */
+function findGap(previousKeys, keys, heightsByKey) {
   const remainingKeys = new Set(keys);
   const removedKeys = previousKeys.filter(key => !remainingKeys.has(key));
   if (removedKeys.length !== 1) return null;
-  const [key] = removedKeys;
-  const index = previousKeys.indexOf(key);
-  return keys[index] === previousKeys[index + 1] ? { key, index } : null;
+  const index = previousKeys.indexOf(removedKeys[0]);
+  const height = heightsByKey.get(removedKeys[0]);
+  const isReplaced = keys[index] !== previousKeys[index + 1];
+  return height && !isReplaced ? { index, height } : null;
 }
 
 /**
- * Closes the gap of a row that leaves `keys`. The gap is above `gapIndex`, and the shared value
- * `gapHeight` shrinks to 0 from the height that the row reported to `setRowHeight`.
+ * After a row leaves `keys`, `gap` is its `{ index, height }` for as long as it takes to close, and
+ * otherwise null. Rows report their heights to `setRowHeight`.
  */
 export function useRowGap(keys) {
   const isRecycled = use(IsRecycledContext);
-  const heightsByKey = useRef(new Map());
-  const gapHeight = useSharedValue(0);
+  const isAnimated = !useReducedMotion() && !isRecycled;
+  const [heightsByKey] = useState(() => new Map());
   const [previousKeys, setPreviousKeys] = useState(keys);
-  const [removal, setRemoval] = useState(null);
+  const [gap, setGap] = useState(null);
+  useTimeout(gap !== null, timings.slide.duration, () => setGap(null));
 
-  if (!isRecycled && keys.join() !== previousKeys.join()) {
+  if (isAnimated && keys.join() !== previousKeys.join()) {
     setPreviousKeys(keys);
-    setRemoval(findRemoval(previousKeys, keys));
+    setGap(findGap(previousKeys, keys, heightsByKey));
   }
 
-  useLayoutEffect(() => {
-    if (!removal) return;
-    gapHeight.set(heightsByKey.current.get(removal.key) ?? 0);
-    gapHeight.set(withTiming(0, timings.slide));
-  }, [gapHeight, removal]);
+  return { gap, setRowHeight: (key, height) => heightsByKey.set(key, height) };
+}
 
+/** A Reanimated CSS animation, which starts in the commit that removes the row. A shared value would lag a frame. */
+export function buildClosingStyle(from, to) {
   return {
-    gapIndex: removal?.index ?? Infinity,
-    gapHeight,
-    setRowHeight: (key, height) => heightsByKey.current.set(key, height),
+    ...from,
+    animationName: { from, to },
+    animationDuration: timings.slide.duration,
+    animationTimingFunction: 'ease-out',
+    animationFillMode: 'forwards',
   };
 }

@@ -1,6 +1,6 @@
 import { render, renderHook, screen } from '@testing-library/react-native';
 import { Dimensions, Text } from 'react-native';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { useKeyboardHandler } from 'react-native-keyboard-controller';
 import CodeField from '../../../src/components/auth/CodeField';
 import Composer from '../../../src/components/threads/Composer';
 import ThreadLayout from '../../../src/components/threads/ThreadLayout';
@@ -28,9 +28,7 @@ it('sets no line count on an empty composer', () => {
 });
 
 it('pads a thread by the height of the keyboard, without a layout event', () => {
-  useReanimatedKeyboardAnimation.mockReturnValue({
-    height: { get: () => -300 },
-  });
+  useKeyboardHandler.mockImplementation(({ onEnd }) => onEnd({ height: 300 }));
 
   renderScreen(() => <ThreadLayout footer={<Text>Send</Text>} />);
 
