@@ -6,15 +6,17 @@ import { timings } from '../../theme/motion';
 /** True inside a FlashList cell, whose rows change whenever it is reused for another item. */
 export const IsRecycledContext = createContext(false);
 
-/** Returns the gap of the one row that is gone, or null for any other change, such as new search results. */
+/** Returns the gap of the adjacent rows that are gone, or null for any other change, such as new search results. */
 function findGap(previousKeys, keys, heightsByKey) {
   const remainingKeys = new Set(keys);
   const removedKeys = previousKeys.filter(key => !remainingKeys.has(key));
-  if (removedKeys.length !== 1) return null;
   const index = previousKeys.indexOf(removedKeys[0]);
-  const height = heightsByKey.get(removedKeys[0]);
-  const isReplaced = keys[index] !== previousKeys[index + 1];
-  return height && !isReplaced ? { index, height } : null;
+  const isSingleGap = keys[index] === previousKeys[index + removedKeys.length];
+  const height = removedKeys.reduce(
+    (sum, key) => sum + (heightsByKey.get(key) ?? 0),
+    0,
+  );
+  return isSingleGap && height > 0 ? { index, height } : null;
 }
 
 /**

@@ -59,9 +59,16 @@ it.each([
 it.each([
   ['a row is replaced', ['a', 'd', 'c']],
   ['a row is added', ['d', 'a', 'b', 'c']],
-  ['a search narrows the rows', ['c']],
+  ['a search narrows the rows', ['b']],
 ])('leaves no gap when %s', (_, keys) => {
   expect(changeRows(keys).current.gap).toBeNull();
+});
+
+it('leaves one gap for adjacent rows', () => {
+  expect(changeRows(['c']).current.gap).toEqual({
+    index: 0,
+    height: 2 * ROW_HEIGHT,
+  });
 });
 
 it('drops the gap once it has closed', () => {
