@@ -26,6 +26,8 @@ QUERY_TIMEOUT_SECONDS = 20
 # Frees the locks of a frozen worker. It limits the pause between two statements, not the transaction.
 IDLE_TRANSACTION_TIMEOUT_SECONDS = 30
 HEALTH_TIMEOUT_SECONDS = 5
+# With its default of 4, which assumes a hard disk, PostgreSQL reads every invoice line to sum one month's.
+RANDOM_PAGE_COST = "1.1"
 CONNECT_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError)
 # asyncpg raises InternalClientError between the server's termination notice and the end of the stream.
 DISCONNECT_ERRORS = (asyncpg.PostgresConnectionError, asyncpg.AdminShutdownError, asyncpg.InternalClientError)
@@ -67,19 +69,21 @@ async def connect_database(database_url: str, *, has_timeouts: bool = True) -> a
             command_timeout=QUERY_TIMEOUT_SECONDS if has_timeouts else None,
         )
         if has_timeouts:
-            await set_session_timeouts(connection, url_parameters=options.parameters)
+            await set_session_parameters(connection, url_parameters=options.parameters)
     except CONNECT_ERRORS as error:
         raise report_unavailable(error) from error
     return connection
 
 
-async def set_session_timeouts(connection: asyncpg.Connection, *, url_parameters: dict[str, str]) -> None:
+async def set_session_parameters(connection: asyncpg.Connection, *, url_parameters: dict[str, str]) -> None:
     """Use a statement, because a connection pooler can reject these as start-up parameters."""
     await connection.execute(
         "SELECT set_config('lock_timeout', $1, false), "
-        "set_config('idle_in_transaction_session_timeout', $2, false)",
+        "set_config('idle_in_transaction_session_timeout', $2, false), "
+        "set_config('random_page_cost', $3, false)",
         url_parameters.get("lock_timeout", f"{LOCK_TIMEOUT_SECONDS}s"),
         url_parameters.get("idle_in_transaction_session_timeout", f"{IDLE_TRANSACTION_TIMEOUT_SECONDS}s"),
+        url_parameters.get("random_page_cost", RANDOM_PAGE_COST),
     )
 
 

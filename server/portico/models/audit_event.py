@@ -18,7 +18,7 @@ class AuditEvent(Record):
         Index(None, "occurred_at", "sequence"),
         Index(None, "kind", "occurred_at", "sequence"),
         Index(None, "actor_id", "occurred_at", "sequence"),
-        Index(None, "record_id"),
+        Index(None, "action", "record_id"),
         Index(None, "company_id", postgresql_where=text("company_id IS NOT NULL")),
     )
 
