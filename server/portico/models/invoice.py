@@ -25,6 +25,8 @@ class Invoice(Audited, BillingDocument):
         CheckConstraint("total >= 0 AND total = subtotal + tax", name="valid_total"),
         CheckConstraint("paid_amount BETWEEN 0 AND total", name="valid_paid_amount"),
         Index(None, "company_id", "sequence"),
+        # Without it, a search by name scans every invoice.
+        Index(None, "member_id", "sequence"),
         Index(None, "status", "sequence"),
         Index(None, "issued_at", "sequence"),
         build_trigram_index("invoices", "search_text"),

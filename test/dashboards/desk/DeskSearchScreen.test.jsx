@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import DeskSearchScreen from '../../../src/screens/dashboards/desk/DeskSearchScreen';
 import { buildDeskMember, buildMemberPage } from '../../factories/accounts';
 import { buildDeskInvoice } from '../../factories/billing';
-import { buildCompanyPage, buildCompanyRow } from '../../factories/companies';
+import { buildCompanyRow } from '../../factories/companies';
 import { buildPage } from '../../factories/page';
 import { mockResponse } from '../../support/mockApi';
 import { renderDeskScreen } from '../../support/renderScreen';
@@ -15,7 +15,7 @@ const invoice = buildDeskInvoice();
 function mockResults(results) {
   mockResponse('GET /desk/search', {
     members: buildMemberPage([]),
-    companies: buildCompanyPage([]),
+    companies: buildPage([]),
     invoices: null,
     ...results,
   });
@@ -36,7 +36,7 @@ it.each([
   ],
   [
     company.name,
-    { companies: buildCompanyPage([company]) },
+    { companies: buildPage([company]) },
     { name: 'DeskCompany', params: { companyId: company.id } },
   ],
   [

@@ -148,7 +148,6 @@ CREATE INDEX ix_usage_entries_member_id ON usage_entries (member_id);
 CREATE INDEX ix_usage_entries_company_id_month_service_code
     ON usage_entries (company_id, month, service_code) INCLUDE (quantity);
 
-DROP INDEX ix_invoices_member_id_sequence;
 ALTER TABLE invoices
     ADD company_id uuid, ADD bill_to_address text, ADD bill_to_tax_id text, ADD purchase_order text;
 UPDATE invoices SET company_id = member_id;

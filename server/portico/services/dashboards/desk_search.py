@@ -10,7 +10,7 @@ from portico.services.common.actor import Actor
 
 async def search_records(db: AsyncSession, *, actor: Actor, query: str) -> DeskSearchResults:
     members = await member_search.list_members(db, group="all", query=query, cursor=None)
-    companies = await company_queries.list_companies(db, actor=actor, group="all", query=query, cursor=None)
+    companies = await company_queries.fetch_company_rows(db, group="all", query=query, cursor=None)
     invoices = None
     if actor.has_permission(Permission.BILLING):
         invoices = await desk_invoice_queries.list_invoices(

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.database import select_count
-from portico.core.pagination import AnySelect, fetch_page
+from portico.core.pagination import AnySelect, RowPage, fetch_page
 from portico.core.search import match_all_words
 from portico.models.company import Company
 from portico.models.invoice import IS_OPEN, IS_OVERDUE, Invoice
@@ -69,15 +69,21 @@ def match_companies(query: str) -> ColumnElement[bool]:
     )
 
 
+async def fetch_company_rows(
+    db: AsyncSession, *, group: CompanyGroup, query: str, cursor: str | None
+) -> RowPage:
+    statement = select_companies().where(GROUP_CONDITIONS[group], match_companies(query))
+    return await fetch_page(
+        db, statement, sort_key=(Company.sort_name, Company.id), cursor=cursor, descending=False
+    )
+
+
 async def list_companies(
     db: AsyncSession, *, actor: Actor, group: CompanyGroup, query: str, cursor: str | None
 ) -> CompanyPage:
     if group == "overdue":
         actor.require_permission(Permission.BILLING)
-    statement = select_companies().where(GROUP_CONDITIONS[group], match_companies(query))
-    page = await fetch_page(
-        db, statement, sort_key=(Company.sort_name, Company.id), cursor=cursor, descending=False
-    )
+    page = await fetch_company_rows(db, group=group, query=query, cursor=cursor)
     select_counts = select(
         func.count(Company.id).label("company_count"),
         func.count().filter(GROUP_CONDITIONS["overdue"]).label("overdue_count"),
