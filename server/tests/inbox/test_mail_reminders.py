@@ -71,6 +71,18 @@ async def test_waiting_mail_gets_one_reminder_after_7_days(mail_path, runtime):
     assert await run_job_after(runtime, days=7) == []
 
 
+async def test_several_waiting_items_get_one_reminder(staff_client, member, runtime):
+    await log_mail(staff_client, member, count=3)
+
+    assert await run_job_after(runtime, days=7) == ["Still waiting at reception: 3 items"]
+
+
+async def test_several_certified_items_get_one_email(staff_client, member, runtime):
+    await log_mail(staff_client, member, type="certified", count=3)
+
+    assert await run_job_after(runtime, hours=4) == ["3 certified items are waiting for you"]
+
+
 async def test_collected_mail_gets_no_reminder(staff_client, certified_path, runtime):
     await staff_client.post(f"/desk{certified_path}/collect")
 

@@ -29,7 +29,6 @@ from portico.services.common.actor import Actor
 from portico.services.common.members import LAST_DAY
 from portico.services.common.versions import advance_version
 from portico.services.inbox import cancelled_requests, inbox_notifications, mail_instructions
-from portico.services.notifications import outbox
 from portico.services.usage import invoiced_usage, usage_entries
 
 
@@ -126,7 +125,7 @@ async def reassign_notice(db: AsyncSession, *, actor: Actor, notice: MailNotice,
     if notice.status == MailStatus.FORWARDED:
         raise ForwardedMailReassignedError(f"mail_notice_id={notice.id} has status=forwarded")
     member = await lock_recipient(db, actor=actor, member_id=member_id)
-    await outbox.withdraw_notifications(db, source_id=notice.id)
+    await inbox_notifications.withdraw_mail_notifications(db, actor=actor, notice=notice)
     await cancelled_requests.erase_request(db, notice=notice)
     notice.member_id = member.id
     notice.read = False
@@ -149,7 +148,7 @@ async def reassign_notice(db: AsyncSession, *, actor: Actor, notice: MailNotice,
 async def delete_notice(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> None:
     notice = await locks.lock_record(db, MailNotice, notice_id)
     await invoiced_usage.authorize_deletion(db, actor, UsageEntry.source_id == notice.id)
-    await outbox.withdraw_notifications(db, source_id=notice.id)
+    await inbox_notifications.withdraw_mail_notifications(db, actor=actor, notice=notice)
     await usage_entries.delete_entries(db, source_id=notice.id)
     await db.delete(notice)
     await photos.delete_photos(db, photo_ids=[notice.photo_id, *notice.scan_photo_ids])

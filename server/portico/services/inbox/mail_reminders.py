@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from itertools import groupby
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -24,42 +25,50 @@ async def send_mail_reminders(runtime: Runtime) -> None:
 
 async def flag_unread_certified_mail(db: AsyncSession, *, now: datetime) -> None:
     center = await get_center(db)
-    for notice, member in await lock_waiting_mail(
+    for notices, member in await lock_waiting_mail(
         db,
         MailNotice.type == MailType.CERTIFIED,
         ~MailNotice.read,
         MailNotice.flagged_at.is_(None),
         func.coalesce(MailNotice.marked_unread_at, MailNotice.received_at) <= now - FLAG_DELAY,
     ):
-        notice.flagged_at = now
+        for notice in notices:
+            notice.flagged_at = now
         inbox_notifications.notify_unread_certified_mail(
-            db, center=center, member=member, notice=notice, now=now
+            db, center=center, member=member, notices=notices, now=now
         )
-        mail_notices.publish_change(db, notice)
+        mail_notices.publish_change(db, notices[0])
 
 
 async def remind_of_waiting_mail(db: AsyncSession, *, now: datetime) -> None:
     """Skip mail with a requested action, which is waiting for staff."""
     center = await get_center(db)
-    for notice, member in await lock_waiting_mail(
+    for notices, member in await lock_waiting_mail(
         db,
         ~HAS_REQUESTED_ACTION,
         MailNotice.reminded_at.is_(None),
         MailNotice.received_at <= now - REMINDER_DELAY,
     ):
-        notice.reminded_at = now
-        inbox_notifications.notify_waiting_mail(db, center=center, member=member, notice=notice, now=now)
+        for notice in notices:
+            notice.reminded_at = now
+        inbox_notifications.notify_waiting_mail(db, center=center, member=member, notices=notices, now=now)
 
 
 async def lock_waiting_mail(
     db: AsyncSession, *conditions: ColumnElement[bool]
-) -> list[tuple[MailNotice, Member]]:
-    """Lock the active members who have matching mail, then read the notices that still match."""
+) -> list[tuple[list[MailNotice], Member]]:
+    """Lock the active members who have matching mail, then read the notices that still match.
+
+    The notices that were logged together form one group.
+    """
     has_matching_mail = Member.id.in_(select(MailNotice.member_id).where(IS_WAITING, *conditions))
     owners_by_id = {
         owner.id: owner for owner in await locks.lock_members(db, Member.active, has_matching_mail)
     }
     notices = await db.scalars(
-        select(MailNotice).where(MailNotice.member_id.in_(owners_by_id), IS_WAITING, *conditions)
+        select(MailNotice)
+        .where(MailNotice.member_id.in_(owners_by_id), IS_WAITING, *conditions)
+        .order_by(MailNotice.member_id, MailNotice.received_at)
     )
-    return [(notice, owners_by_id[notice.member_id]) for notice in notices]
+    groups = groupby(notices, key=lambda notice: (notice.member_id, notice.received_at))
+    return [(list(group), owners_by_id[member_id]) for (member_id, _), group in groups]

@@ -1,5 +1,6 @@
 """Writes outbox rows in the transaction of their event. portico.notification_delivery sends them."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -140,6 +141,18 @@ async def withdraw_notifications(db: AsyncSession, *, source_id: UUID) -> None:
 async def withdraw_linked_notifications(db: AsyncSession, *, deep_link: str) -> None:
     """Delete the undelivered notifications that open `deep_link`."""
     await db.execute(delete(Notification).where(Notification.deep_link == deep_link))
+
+
+async def withdraw_unsent_notifications(
+    db: AsyncSession, *, source_ids: Collection[UUID], deep_link: str
+) -> bool:
+    """Delete those about `source_ids` that open `deep_link`, and return whether there were any."""
+    statement = delete(Notification).where(
+        Notification.source_id.in_(source_ids),
+        Notification.deep_link == deep_link,
+        Notification.medium != Medium.PUSH_RECEIPT,
+    )
+    return await db.scalar(statement.returning(Notification.id)) is not None
 
 
 async def erase_member_notifications(db: AsyncSession, *, member: Member) -> None:
