@@ -12,6 +12,7 @@ const { startTapCounter } = require('../support/tapCounter');
 
 // What the keyboard leaves of a 320-point phone.
 const KEYBOARD_VIEWPORT = { width: 320, height: 400 };
+const GREETING = 'Hart and partners, how may I help you?';
 const CALLER_NAMES = [
   'Marcus Webb',
   'Priya Raman',
@@ -28,6 +29,9 @@ test('five calls from known callers take at most 25 taps', async ({
     callerName,
     callerNumber: `555 010${index}`,
   }));
+  await callApi(STAFF, `PATCH /desk/companies/${member.companyId}`, {
+    greeting: GREETING,
+  });
   for (const caller of callers)
     await callApi(STAFF, 'POST /desk/phone-messages', {
       memberId: member.id,
@@ -39,7 +43,13 @@ test('five calls from known callers take at most 25 taps', async ({
 
   for (const { callerName } of callers) {
     await startCall(phone, member);
+    await expect(phone.getText(`“${GREETING}”`)).toBeInViewport({ ratio: 1 });
+    await phone.page.keyboard.type(callerName.slice(0, 4));
+    await expect(phone.getButton(/555 010\d/)).toHaveCount(1);
     await phone.tapButton(callerName);
+    await expect(
+      phone.page.getByRole('textbox', { name: 'Message' }),
+    ).toBeFocused();
     await expect(phone.getButton('Please call back')).toBeInViewport();
     await phone.tapButton('Please call back');
     await phone.tapButton('Save and notify');

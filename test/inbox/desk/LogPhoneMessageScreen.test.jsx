@@ -94,6 +94,12 @@ it('logs a known caller and a quick message without typing', async () => {
   });
 });
 
+it('starts with the focus in Caller', async () => {
+  await renderForm();
+
+  expect(screen.getByLabelText('Caller')).toHaveProp('autoFocus', true);
+});
+
 it('narrows the known callers by the typed name', async () => {
   const callers = [
     buildKnownCaller(),

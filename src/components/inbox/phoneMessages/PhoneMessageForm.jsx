@@ -1,6 +1,5 @@
-import { useRef } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod/v3';
 import { useCallContext } from '../../../api/inbox/deskPhoneMessages';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -51,12 +50,11 @@ export default function PhoneMessageForm({
   const selectedMember = useWatch({ control: form.control, name: 'member' });
   const contextQuery = useCallContext(message ? null : selectedMember.id);
   const submitTitle = useLogSubmitTitle(form, message);
-  const scrollRef = useRef(null);
+  const caretClearance = useCaretClearance(form);
 
-  function revealQuickMessages() {
-    Keyboard.dismiss();
+  function focusMessage() {
     // In the next frame, the content no longer includes the suggestions.
-    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    requestAnimationFrame(() => form.setFocus('text'));
   }
 
   async function saveMessage({ member, ...call }) {
@@ -68,10 +66,7 @@ export default function PhoneMessageForm({
     <FormScreen
       form={form}
       submitTitle={submitTitle}
-      scrollProps={{
-        ref: scrollRef,
-        caretClearance: sizes.suggestionClearance,
-      }}
+      scrollProps={message ? undefined : { caretClearance }}
     >
       {message ? (
         <MemberField />
@@ -87,13 +82,14 @@ export default function PhoneMessageForm({
         <TextField
           name="callerName"
           label="Caller"
+          autoFocus={!message}
           autoCapitalize="words"
           autoCorrect={false}
           nextField="callerNumber"
         />
         <CallerSuggestions
           callers={contextQuery.data?.callers ?? []}
-          onFill={revealQuickMessages}
+          onFill={focusMessage}
         />
       </Column>
       <TextField
@@ -115,4 +111,15 @@ export default function PhoneMessageForm({
       </Column>
     </FormScreen>
   );
+}
+
+/**
+ * Negative until Caller is edited or blurred, so that its initial focus does not scroll the greeting away.
+ * The change of clearance then scrolls to the focused field.
+ */
+function useCaretClearance({ control }) {
+  const { height } = useWindowDimensions();
+  const { dirtyFields, touchedFields } = useFormState({ control });
+  const isCallerUsed = dirtyFields.callerName || touchedFields.callerName;
+  return isCallerUsed ? sizes.suggestionClearance : -height;
 }
