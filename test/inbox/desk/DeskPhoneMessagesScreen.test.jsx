@@ -24,6 +24,12 @@ it('shows the loaded content', async () => {
   expect(await screen.findByText('Ana Díaz')).toBeOnTheScreen();
 });
 
+it("shows the member's company", async () => {
+  openLog(buildDeskPhoneMessage());
+
+  expect(await screen.findByText(/Northlight/)).toBeOnTheScreen();
+});
+
 it.each([
   [true, /Read/],
   [false, /Unread/],

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
 import { hasOpenReply } from '../../../lib/phoneMessages';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
-import { getFirstName } from '../../../lib/text';
+import { getFirstName, joinDetails } from '../../../lib/text';
 import Callout from '../../ui/Callout';
 import Caption from '../../ui/Caption';
 import Row from '../../ui/Row';
@@ -17,12 +17,14 @@ export default function DeskPhoneMessageRow({ message, onPress }) {
   return (
     <DeskLogRow
       item={message}
-      details={[message.callerName]}
+      details={[message.member.company]}
       badge={<ReadBadge item={message} />}
       footer={hasOpenReply(message) && <OpenReply message={message} />}
       onPress={onPress}
     >
-      {message.callerNumber && <Caption>{message.callerNumber}</Caption>}
+      <Caption>
+        From {joinDetails(message.callerName, message.callerNumber)}
+      </Caption>
       <Text variant="label" weight="regular" numberOfLines={2}>
         {message.text}
       </Text>
