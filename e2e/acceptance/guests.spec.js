@@ -41,6 +41,10 @@ test('a walk-in guest is checked in, and the host is notified', async ({
   const member = await createMember();
   const phone = await openPhone(RECEPTIONIST);
   await phone.tapButton('Walk-in');
+  await expect(phone.page.locator('body')).toHaveJSProperty(
+    'scrollHeight',
+    phone.page.viewportSize().height,
+  );
   await phone.fillFields({ "Guest's name": 'Lena Fox' });
   await phone.tapButton('Visiting:');
   await phone.chooseSearchResult(member.company);

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,23 +22,26 @@ const TOAST_TYPES = {
 };
 
 export default function ToastHost() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const keyboardHeight = useKeyboardState(state => state.height);
   const barHeight = useBottomBarStore(state => state.height);
   return (
-    <ToastMessage
-      config={TOAST_TYPES}
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      position="bottom"
-      bottomOffset={
-        Math.max(keyboardHeight, insets.bottom) +
-        Math.max(barHeight - insets.bottom, 0) +
-        spacing.md
-      }
-      // The library avoids the keyboard only on iOS, and ignores a footer above it.
-      avoidKeyboard={false}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
+      <ToastMessage
+        config={TOAST_TYPES}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        position="bottom"
+        bottomOffset={
+          Math.max(keyboardHeight, insets.bottom) +
+          Math.max(barHeight - insets.bottom, 0) +
+          spacing.md
+        }
+        // The library avoids the keyboard only on iOS, and ignores a footer above it.
+        avoidKeyboard={false}
+      />
+    </View>
   );
 }
 
@@ -67,6 +71,8 @@ function ToastCard({ icon, message, onUndo }) {
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
+  // A hidden toast is translated below the screen, where it would overflow the root view.
+  host: { overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     maxWidth: READABLE_COLUMN.maxWidth,
     marginHorizontal: spacing.gutter,
