@@ -9,17 +9,13 @@ import { formatCount, joinDetails, truncateText } from '../../../lib/text';
 import { REPORT_REASON_LABELS } from '../../community/reportReasons';
 import {
   MAIL_ACTIONS,
+  MAIL_TYPES,
   describeStandingAction,
 } from '../../inbox/mail/mailLabels';
 import DialButton from '../../inbox/phoneMessages/DialButton';
 import MarkReplyDoneButton from '../../inbox/phoneMessages/MarkReplyDoneButton';
 
 const MAX_TICKET_TITLE_LENGTH = 60;
-const MAIL_NOUNS_BY_TYPE = {
-  letter: 'letter',
-  package: 'package',
-  certified: 'certified letter',
-};
 const REVIEW_LABELS_BY_REASON = {
   end_date_passed: 'A last day has passed',
   plan_holder_deleted: 'A plan holder deleted their account',
@@ -90,7 +86,7 @@ function describeReply({ kind, recordId, memberId, name, subject, text }) {
 
 function describeMailRequests(todo, age) {
   const { icon, label } = MAIL_ACTIONS[todo.kind];
-  const noun = MAIL_NOUNS_BY_TYPE[todo.subject] ?? 'item';
+  const noun = MAIL_TYPES[todo.subject]?.noun ?? 'item';
   const link =
     todo.recordCount === 1
       ? { routeName: 'DeskMailNotice', params: { noticeId: todo.recordId } }

@@ -7,9 +7,9 @@ import Shredder from 'lucide-react-native/icons/shredder';
 import Truck from 'lucide-react-native/icons/truck';
 
 export const MAIL_TYPES = {
-  letter: { label: 'Letter', icon: Mail },
-  package: { label: 'Package', icon: Package },
-  certified: { label: 'Certified', icon: BadgeCheck },
+  letter: { label: 'Letter', noun: 'letter', icon: Mail },
+  package: { label: 'Package', noun: 'package', icon: Package },
+  certified: { label: 'Certified', noun: 'certified item', icon: BadgeCheck },
 };
 
 export const MAIL_ACTIONS = {

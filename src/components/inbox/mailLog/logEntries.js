@@ -1,4 +1,5 @@
 import { formatCount } from '../../../lib/text';
+import { MAIL_TYPES } from '../mail/mailLabels';
 
 /**
  * One tap on a recipient.
@@ -17,12 +18,6 @@ import { formatCount } from '../../../lib/text';
 /** The fields of a draft that describe one delivery. The type outlasts them. */
 export const BLANK_DETAILS = { count: 1, sender: '', photo: null };
 
-const TYPE_NOUNS = {
-  letter: 'letter',
-  package: 'package',
-  certified: 'certified item',
-};
-
 export function hasDetails({ count, sender, photo }) {
   return count > 1 || sender.trim() !== '' || photo !== null;
 }
@@ -32,7 +27,8 @@ export function countItems(entries) {
 }
 
 export function describeItems({ type, count }) {
-  return count === 1 ? TYPE_NOUNS[type] : formatCount(count, TYPE_NOUNS[type]);
+  const { noun } = MAIL_TYPES[type];
+  return count === 1 ? noun : formatCount(count, noun);
 }
 
 export function describeEntry(entry) {
