@@ -13,9 +13,16 @@ import OfflineBanner from './OfflineBanner';
 
 /**
  * The frame of every signed-in screen. `header` stays above the scrolling children, and `footer`
- * stays above the keyboard and the home indicator.
+ * stays above the keyboard and the home indicator. A screen whose rows must not move sets
+ * `hasOfflineBanner` to false, and reports that state itself.
  */
-export default function Screen({ header, footer, style, children }) {
+export default function Screen({
+  header,
+  footer,
+  hasOfflineBanner = true,
+  style,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -23,7 +30,7 @@ export default function Screen({ header, footer, style, children }) {
   const [updatedAt, setAgeReports] = useOldestUpdate();
   return (
     <View style={[styles.screen, style]}>
-      {!isOnline && <OfflineBanner updatedAt={updatedAt} />}
+      {hasOfflineBanner && !isOnline && <OfflineBanner updatedAt={updatedAt} />}
       <DataAgeContext value={setAgeReports}>
         {header && <FixedHeader>{header}</FixedHeader>}
         <FooterHeightContext value={footer ? footerHeight : 0}>

@@ -179,6 +179,17 @@ describe('the rows', () => {
   });
 });
 
+it('reports being offline in the status line, since a banner would move the rows', async () => {
+  await openLog();
+
+  setOffline();
+
+  expect(
+    screen.queryByRole('alert', { name: /^Offline/ }),
+  ).not.toBeOnTheScreen();
+  expect(screen.getByText('Offline. Reconnect to log mail.')).toBeOnTheScreen();
+});
+
 describe('fast taps', () => {
   it('log once on one row', async () => {
     const { logRequests } = await openLog();

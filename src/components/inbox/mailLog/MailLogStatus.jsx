@@ -3,11 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDeskMailNotice } from '../../../api/inbox/deskMailNotices';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { joinDetails } from '../../../lib/text';
+import { useIsOnline } from '../../../stores/connectivityStore';
 import { useTheme } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import Column from '../../ui/Column';
@@ -19,15 +21,31 @@ import { describeRequest } from '../mail/mailLabels';
 import FailedEntriesSheet from './FailedEntriesSheet';
 import { countItems, describeEntry, describeFailure } from './logEntries';
 
-/** Reports a failed entry first, then one in flight, then the last one that the server confirmed. */
+/** Reports a failed entry first, then being offline, an entry in flight, and the last confirmed one. */
 export default function MailLogStatus({ mailLog }) {
+  const isOnline = useIsOnline();
   const listEntries = status =>
     mailLog.entries.filter(entry => entry.status === status);
   const failedEntries = listEntries('failed');
   const sendingEntries = listEntries('sending');
   const loggedEntries = listEntries('logged');
   if (failedEntries.length > 0)
-    return <FailureLine entries={failedEntries} mailLog={mailLog} />;
+    return (
+      <FailureLine
+        entries={failedEntries}
+        mailLog={mailLog}
+        isOnline={isOnline}
+      />
+    );
+  if (!isOnline)
+    return (
+      <StatusLine
+        tone="warning"
+        icon={WifiOff}
+        title="Offline."
+        message="Reconnect to log mail."
+      />
+    );
   if (sendingEntries.length > 0)
     return (
       <StatusLine
@@ -55,14 +73,14 @@ function describeEntries(entries) {
     : `${lastText} and ${countItems(entries.slice(0, -1))} more`;
 }
 
-function FailureLine({ entries, mailLog }) {
+function FailureLine({ entries, mailLog, isOnline }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <StatusLine
         tone="error"
         icon={CircleAlert}
-        title={`${describeFailure(entries.at(-1))}:`}
+        title={`${isOnline ? '' : 'Offline. '}${describeFailure(entries.at(-1))}:`}
         message={describeEntries(entries)}
         actionTitle="Review"
         onAction={() => setIsSheetOpen(true)}

@@ -35,6 +35,7 @@ export default function LogMailScreen({ navigation, route }) {
 
   return (
     <Screen
+      hasOfflineBanner={false}
       header={
         <Column gap="sm">
           <MailLogStatus mailLog={mailLog} />
