@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BOOKINGS_KEY } from '../../../src/api/bookings/queryKeys';
 import DeskBookingsScreen from '../../../src/screens/bookings/desk/DeskBookingsScreen';
+import { useClockStore } from '../../../src/stores/clockStore';
 import { sizes } from '../../../src/theme/metrics';
 import { buildMemberSummary } from '../../factories/accounts';
 import {
@@ -13,7 +15,11 @@ import {
 } from '../../factories/bookings';
 import { mockResponse } from '../../support/mockApi';
 import { mockRoom } from '../../support/mockRecords';
-import { renderDeskScreen, setOffline } from '../../support/renderScreen';
+import {
+  renderDeskScreen,
+  setOffline,
+  waitUntilLoaded,
+} from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
 const booking = buildBooking({ member: buildMemberSummary() });
@@ -83,6 +89,36 @@ it('starts a booking at the slot under the finger', async () => {
       },
     },
   ]);
+});
+
+it('turns to the new day at midnight', async () => {
+  const requests = mockResponse('GET /desk/bookings', buildRoomBoard([]));
+  renderDeskScreen(DeskBookingsScreen);
+  await waitUntilLoaded();
+
+  act(() =>
+    useClockStore.setState({ now: Date.parse(`${TOMORROW}T00:01:00-05:00`) }),
+  );
+
+  await waitUntilLoaded();
+  expect(requests.map(request => request.query.date)).toEqual([
+    TODAY,
+    TOMORROW,
+  ]);
+});
+
+it("shows a colleague's change in the open sheet", async () => {
+  const { queryClient } = renderBoard([booking]);
+  await pressButton(/Maya Okafor/);
+  const movedBooking = { ...booking, ...buildRange('14:00', '15:00') };
+  mockResponse(
+    'GET /desk/bookings',
+    buildRoomBoard([movedBooking], { date: TOMORROW }),
+  );
+
+  await act(() => queryClient.refetchQueries({ queryKey: BOOKINGS_KEY }));
+
+  expect(await screen.findByText(/14:00–15:00/)).toBeOnTheScreen();
 });
 
 it('mounts only the first columns of 20 rooms', async () => {

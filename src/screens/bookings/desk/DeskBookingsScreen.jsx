@@ -23,7 +23,8 @@ import { sizes, spacing } from '../../../theme/metrics';
 export default function DeskBookingsScreen({ navigation, route }) {
   const today = useToday();
   const { isClosedOn } = useClosedDays();
-  const [date, setDate] = useState(route.params?.date ?? today);
+  const [selectedDate, setSelectedDate] = useState(route.params?.date);
+  const date = selectedDate ?? today;
   const [selectedBooking, setSelectedBooking] = useState(null);
   const boardQuery = useRoomBoard(date);
   const board = boardQuery.data;
@@ -46,7 +47,7 @@ export default function DeskBookingsScreen({ navigation, route }) {
   const notice = board && getNotice();
   return (
     <Screen
-      header={<DateStrip date={date} allowsPast onChange={setDate} />}
+      header={<DateStrip date={date} allowsPast onChange={setSelectedDate} />}
       footer={
         <NewDeskBookingButton date={bookableDate} disabled={isTooFarAhead} />
       }
@@ -96,7 +97,11 @@ export default function DeskBookingsScreen({ navigation, route }) {
       )}
       {selectedBooking && (
         <DeskBookingActions
-          booking={selectedBooking}
+          // A cancelled booking leaves the board before its dialog closes.
+          booking={
+            board?.items.find(({ id }) => id === selectedBooking.id) ??
+            selectedBooking
+          }
           onClose={() => setSelectedBooking(null)}
         />
       )}
