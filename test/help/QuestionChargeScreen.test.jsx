@@ -26,6 +26,12 @@ it('opens from an invoice line', async () => {
   expect(navigations).toEqual([{ name: 'QuestionCharge', params: PARAMS }]);
 });
 
+it('is offered in words', async () => {
+  await renderWithInvoice(InvoiceDetailScreen);
+
+  expect(screen.getByText('Question this charge')).toBeOnTheScreen();
+});
+
 it('is not offered on a void invoice', async () => {
   await renderWithInvoice(InvoiceDetailScreen, {
     status: 'void',

@@ -3,6 +3,7 @@ import pytest
 from portico.core.pagination import PAGE_SIZE
 from portico.services.inbox.mail_reminders import send_mail_reminders
 from tests.support.chat import create_chat_message
+from tests.support.help import create_ticket
 from tests.support.inbox import FORWARD, SCAN, create_request, log_call, log_mail
 from tests.support.responses import fetch_items
 
@@ -80,6 +81,15 @@ async def test_request_from_standing_instruction_is_marked(staff_client, member_
     await log_mail(staff_client, member, type="letter")
 
     assert await fetch_todos(staff_client, "kind", "isStandingRequest") == [("scan", True)]
+
+
+async def test_ticket_precedes_older_mail_request(staff_client, member_client, member, clock):
+    await create_request(member_client, await log_mail(staff_client, member), SCAN)
+    clock.advance_time(minutes=1)
+
+    await create_ticket(member_client)
+
+    assert await fetch_todos(staff_client, "kind") == [("unread_ticket",), ("scan",)]
 
 
 async def test_report_is_hidden_from_its_sender(staff_client, member_client, member, factory):

@@ -13,6 +13,7 @@ beforeEach(() => mockDeskHub());
 
 it.each([
   ['Walk-in', 'WalkIn'],
+  ['Help requests', 'DeskTickets'],
   ['7', 'DeskMailNotices'],
   ['12', 'DeskPhoneMessages'],
   ['4', 'DeskGuests'],

@@ -13,9 +13,9 @@ from portico.services.dashboards import todo_sources
 SOURCES: list[tuple[Callable[[Actor], AnySelect], Permission | None]] = [
     (todo_sources.select_unread_certified_mail, None),
     (todo_sources.select_open_replies, None),
-    (todo_sources.select_mail_requests, None),
     (todo_sources.select_open_tickets, None),
     (todo_sources.select_open_reports, None),
+    (todo_sources.select_mail_requests, None),
     (todo_sources.select_stalled_payments, Permission.BILLING),
     (todo_sources.select_contradicted_payments, Permission.BILLING),
     (todo_sources.select_company_reviews, Permission.BILLING),

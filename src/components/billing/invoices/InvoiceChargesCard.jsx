@@ -1,15 +1,14 @@
-import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../lib/money';
-import { spacing } from '../../../theme/metrics';
+import { sizes, spacing } from '../../../theme/metrics';
 import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
 import Divider from '../../ui/Divider';
-import IconButton from '../../ui/IconButton';
 import ListRow from '../../ui/ListRow';
 import Row from '../../ui/Row';
 import RowGroup from '../../ui/RowGroup';
 import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 
 /** The lines and totals of an invoice, a credit note or a preview. An overage line calls `onOpenUsage` with its month and service. */
 export default function InvoiceChargesCard({
@@ -20,25 +19,25 @@ export default function InvoiceChargesCard({
   return (
     <RowGroup>
       {invoice.lines.map((line, index) => (
-        <Row key={index} gap="xxs">
-          <Column fill>
-            <InvoiceLineRow
-              line={line}
-              currency={invoice.currency}
-              onOpenUsage={onOpenUsage}
-            />
-          </Column>
+        <View key={index}>
+          <InvoiceLineRow
+            line={line}
+            currency={invoice.currency}
+            onOpenUsage={onOpenUsage}
+          />
           {onQuestionLine && (
-            <IconButton
-              icon={MessageCircleQuestionMark}
-              label={`Question this charge: ${line.description}`}
-              color="primary"
+            <Touchable
+              aria-label={`Question this charge: ${line.description}`}
               requiresConnection
               onPress={() => onQuestionLine(line.id)}
               style={styles.questionButton}
-            />
+            >
+              <Text variant="caption" weight="semibold" color="primary">
+                Question this charge
+              </Text>
+            </Touchable>
           )}
-        </Row>
+        </View>
       ))}
       <InvoiceTotals invoice={invoice} />
     </RowGroup>
@@ -96,6 +95,12 @@ function InvoiceTotals({
 
 const styles = StyleSheet.create({
   totals: { padding: spacing.card },
-  // Takes the place of the row's end padding.
-  questionButton: { marginLeft: -spacing.card },
+  questionButton: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.card,
+    // Overlaps the line's bottom padding.
+    marginTop: -spacing.md,
+  },
 });

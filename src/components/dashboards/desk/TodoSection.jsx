@@ -14,7 +14,11 @@ export default function TodoSection({ page: { items, todoCount } }) {
   const navigation = useNavigation();
   return (
     <>
-      <SectionLabel title={joinDetails('To do', todoCount)} />
+      <SectionLabel
+        title={joinDetails('To do', todoCount)}
+        actionTitle="Help requests"
+        onAction={() => navigation.navigate('DeskTickets')}
+      />
       <RowGroup>
         {items.slice(0, MAX_ROW_COUNT).map(todo => (
           <TodoRow key={getTodoKey(todo)} todo={todo} />
