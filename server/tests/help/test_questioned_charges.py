@@ -145,6 +145,12 @@ async def test_credit_note_shows_in_thread(
     assert (message["side"], message["creditNote"]["total"]) == ("desk", "23.20")
 
 
+async def test_credit_note_leaves_question_unread_on_desk(staff_client, invoice, line_id, ticket_path):
+    await issue_credit_note(staff_client, invoice, line_id)
+
+    assert (await staff_client.get(f"/desk{ticket_path}")).json()["read"] is False
+
+
 async def test_credit_note_for_another_line_stays_out_of_thread(
     member_client, staff_client, invoice, ticket_path
 ):

@@ -132,8 +132,12 @@ async def add_credit_note(
     """
     is_answered = Ticket.line_id == line_id if line_id else IS_TICKET_OPEN
     for ticket in await locks.lock_tickets(db, Ticket.invoice_id == invoice_id, is_answered):
+        is_unread_on_desk = ticket.unread_side == TicketSide.DESK
         message = TicketMessage(credit_note_id=credit_note_id)
         append_message(db, actor=actor, side=TicketSide.DESK, ticket=ticket, message=message)
+        # Staff can issue it from the invoice, without reading the ticket.
+        if is_unread_on_desk:
+            ticket.unread_side = TicketSide.DESK
 
 
 def append_message(
