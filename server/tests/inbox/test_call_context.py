@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 
 from tests.support.inbox import fetch_call_context, log_call
@@ -36,6 +38,13 @@ async def test_context_has_company_greeting(staff_client, member):
     await staff_client.patch(f"/desk/companies/{member.company_id}", json={"greeting": "Northlight, hello"})
 
     assert (await fetch_call_context(staff_client, member))["greeting"] == "Northlight, hello"
+
+
+@pytest.mark.parametrize(("end_date", "expected_count"), [(date(2027, 1, 19), 0), (date(2027, 1, 20), 1)])
+async def test_colleague_is_listed_through_last_day(staff_client, member, factory, end_date, expected_count):
+    await factory.update_record(await factory.create_member(colleague=member), end_date=end_date)
+
+    assert len((await fetch_call_context(staff_client, member))["colleagues"]) == expected_count
 
 
 async def test_colleague_has_number_and_room_but_no_booking_title(staff_client, member, factory, clock):

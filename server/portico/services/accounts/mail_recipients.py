@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,7 +15,7 @@ from portico.models.member import Member
 from portico.schemas.inbox.mail_recipients import CompanyMailRecipient, MailRecipients
 from portico.services.accounts import member_search
 from portico.services.common.actor import Actor
-from portico.services.common.members import LAST_DAY
+from portico.services.common.members import match_departed
 from portico.services.inbox.mail_queries import RECENT_NOTICES
 
 RECENT_RECIPIENT_COUNT = 12
@@ -70,7 +70,3 @@ def select_recipients(today: date) -> AnySelect:
     return member_search.STATEMENTS_BY_GROUP["all"].add_columns(
         Member.notifications_enabled, STANDING_MAIL_ACTION, match_departed(today).label("has_left")
     )
-
-
-def match_departed(today: date) -> ColumnElement[bool]:
-    return ~Member.active | (func.coalesce(LAST_DAY, today) < today)

@@ -1,11 +1,11 @@
 """Member functions that the other services share."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -85,6 +85,11 @@ async def get_member(db: AsyncSession, *, member_id: UUID) -> Member:
     if member is None:
         raise MemberNotFoundError(f"member_id={member_id} does not exist")
     return member
+
+
+def match_departed(today: date) -> ColumnElement[bool]:
+    """The statement must join Company."""
+    return ~Member.active | (func.coalesce(LAST_DAY, today) < today)
 
 
 async def search_member_ids(db: AsyncSession, *, query: str) -> Sequence[UUID]:

@@ -21,8 +21,14 @@ MAX_CALLER_COUNT = 200
 
 async def get_call_context(db: AsyncSession, *, actor: Actor, member_id: UUID) -> CallContext:
     member = await members.get_member(db, member_id=member_id)
-    select_colleagues = select(Member.id, Member.name, Member.phone).where(
-        Member.company_id == member.company_id, Member.active, Member.id != member.id
+    select_colleagues = (
+        select(Member.id, Member.name, Member.phone)
+        .join_from(Member, Company)
+        .where(
+            Member.company_id == member.company_id,
+            ~members.match_departed(actor.today),
+            Member.id != member.id,
+        )
     )
     colleagues = (await db.execute(select_colleagues.order_by(Member.sort_name, Member.id))).all()
     locations_by_member_id = await find_locations(
