@@ -50,7 +50,9 @@ async def seed_invoices(context: DemoContext) -> None:
             await settle_invoices(
                 context, late_payer_names=LATE_PAYER_NAMES_BY_MONTH_OFFSET.get(month_offset, ())
             )
-    await add_pending_item(context, "Keel Capital", UNINVOICED_ITEM, context.now)
+    await add_pending_item(
+        context, "Keel Capital", UNINVOICED_ITEM, context.get_recent_instant(timedelta(minutes=44))
+    )
 
 
 async def bill_month(context: DemoContext, actor: Actor) -> None:

@@ -67,7 +67,7 @@ async def double_hours_multiplier(context: DemoContext, room: Room) -> None:
         amenities=room.amenities,
         hours_multiplier=2 * room.hours_multiplier,
     )
-    actor = context.build_actor(context.staff_member, context.now)
+    actor = context.build_actor(context.staff_member, context.now - timedelta(hours=19))
     await rooms.update_room(context.db, actor=actor, room_id=room.id, request=request)
 
 

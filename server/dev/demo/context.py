@@ -1,5 +1,5 @@
 from dataclasses import dataclass, field
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from random import Random
 from uuid import uuid4
 
@@ -56,6 +56,10 @@ class DemoContext:
 
     def get_instant(self, day: date, wall_time: str) -> datetime:
         return datetime.combine(day, time.fromisoformat(wall_time), self.center.zone)
+
+    def get_recent_instant(self, age: timedelta) -> datetime:
+        """Return the instant `age` ago, or the start of the current month if that is later."""
+        return max(self.get_instant(self.current_month, "00:00"), self.now - age)
 
     async def add_member(self, member: Member, *, company_name: str) -> None:
         """Make the first member of each company its billing contact."""

@@ -1,6 +1,6 @@
 """Deposits, a transfer that pays two invoices, and a credit note from staff."""
 
-from datetime import date
+from datetime import date, timedelta
 
 from sqlalchemy import select
 
@@ -65,7 +65,7 @@ async def credit_phone_outage(context: DemoContext) -> None:
     invoice_id, line_id = (await context.db.execute(statement)).one()
     await staff_credit_notes.issue_credit_note(
         context.db,
-        actor=context.build_actor(context.staff_member, context.now),
+        actor=context.build_actor(context.staff_member, context.get_recent_instant(timedelta(minutes=23))),
         invoice_id=invoice_id,
         request=CreditNoteRequest(subtotal=15, line_id=line_id, reason="The phone line was down for a week"),
     )

@@ -47,7 +47,7 @@ async def create_main_member_mail(context: DemoContext) -> None:
     for file_name in SCAN_PAGES:
         await mail_photos.add_scan_page(
             context.db,
-            actor=context.build_actor(context.staff_member, context.now),
+            actor=context.build_actor(context.staff_member, scanned.received_at + HANDLING_DELAY),
             notice_id=scanned.id,
             renditions=await load_photo(file_name),
         )

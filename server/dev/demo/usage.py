@@ -38,7 +38,7 @@ async def seed_usage(context: DemoContext) -> None:
     month_start = context.get_instant(context.current_month, "00:00")
     await add_member_without_plan(context, month_start)
     for email, age_days, copy_count, description in CURRENT_MONTH_COPIES:
-        recorded_at = max(month_start, context.now - timedelta(days=age_days))
+        recorded_at = context.get_recent_instant(timedelta(days=age_days))
         await record_copies(context, context.members_by_email[email], copy_count, description, recorded_at)
     largest_plan = (await context.db.scalars(select(Plan).order_by(Plan.monthly_fee.desc()).limit(1))).one()
     await subscriptions.change_plan(

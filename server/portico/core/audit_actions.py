@@ -55,7 +55,6 @@ class AuditAction(StrEnum):
     ANNOUNCEMENT_CREATED = auto()
     ANNOUNCEMENT_ENDED = auto()
     TICKET_ANSWERED = auto()
-    TICKET_READ = auto()
     TICKET_REOPENED = auto()
     TICKET_RESOLVED = auto()
 

@@ -20,6 +20,7 @@ class AuditEvent(Record):
         Index(None, "actor_id", "occurred_at", "sequence"),
         Index(None, "action", "record_id"),
         Index(None, "company_id", postgresql_where=text("company_id IS NOT NULL")),
+        Index(None, "previous_company_id", postgresql_where=text("previous_company_id IS NOT NULL")),
     )
 
     # Orders the events of one instant.
@@ -34,6 +35,9 @@ class AuditEvent(Record):
     member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
     invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"))
+    # Set if the write reassigned the record or moved the member.
+    previous_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    previous_company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
     # The record as the write left it or deleted it, and the earlier values of the fields that changed.
     new_values: Mapped[dict[str, Any]] = mapped_column(JSONB)
     old_values: Mapped[dict[str, Any]] = mapped_column(JSONB)

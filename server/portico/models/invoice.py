@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
+from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ColumnElement, Index, case, literal_column
 from sqlalchemy.ext.hybrid import hybrid_property
@@ -44,6 +45,8 @@ class Invoice(Audited, BillingDocument):
     # The last reminder, scheduled or from staff, and the last time that staff resent the invoice.
     reminded_on: Mapped[date | None]
     resent_on: Mapped[date | None]
+    # The billing run or import that issued it, as in `record_id` of their audit event.
+    batch_id: Mapped[UUID | None]
     # Normalized bill-to name and company.
     search_text: Mapped[str]
     # Loaded only on a newly issued invoice.

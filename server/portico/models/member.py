@@ -33,7 +33,7 @@ class Member(Audited, Versioned, Record):
     )
     audit_kind = AuditKind.PEOPLE
     audit_fields = ("role", "permissions", "active", "is_billing_contact", "end_date")
-    personal_audit_fields = ("name", "email", "phone", "company")
+    personal_audit_fields = ("name", "email", "phone")
 
     email: Mapped[str] = mapped_column(unique=True)
     # An import recognizes the member by these too.

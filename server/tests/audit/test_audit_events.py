@@ -2,14 +2,12 @@ import pytest
 from sqlalchemy.exc import DBAPIError
 
 from portico.models.audit_event import AuditEvent
-from tests.support.requests import build_mail_request
+from tests.support.audit import list_actions
+from tests.support.help import create_ticket, resolve_ticket
+from tests.support.requests import build_mail_request, build_phone_message_request
 from tests.support.responses import fetch_items
 
 PATH = "/desk/audit-events"
-
-
-async def list_actions(client, path):
-    return [event["action"] for event in await fetch_items(client, path)]
 
 
 async def test_event_names_actor_time_and_record(staff, staff_client, member):
@@ -87,29 +85,6 @@ async def test_deleted_actor_shows_as_former_member(staff_client, member, recept
     assert event["actor"]["name"] == "Former member"
 
 
-async def test_invoice_history_holds_only_its_events(factory, bookkeeper_client, member):
-    await factory.create_invoice(member)
-    path = f"/desk/invoices/{(await factory.create_invoice(member)).id}"
-
-    await bookkeeper_client.post(f"{path}/payments", json={"amount": "10.00", "method": "cash"})
-
-    assert await list_actions(bookkeeper_client, f"{path}/audit-events") == [
-        "payment_recorded",
-        "invoice_issued",
-    ]
-
-
-async def test_company_history_omits_money_without_billing(
-    factory, member, receptionist_client, bookkeeper_client
-):
-    await factory.create_invoice(member)
-    await receptionist_client.patch(f"/desk/companies/{member.company_id}", json={"officeNumber": "7"})
-    path = f"/desk/companies/{member.company_id}/audit-events"
-
-    assert await list_actions(receptionist_client, path) == ["company_updated"]
-    assert await list_actions(bookkeeper_client, path) == ["company_updated", "invoice_issued"]
-
-
 async def test_events_of_deleted_record_are_marked(staff_client, member):
     await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
     notice = await staff_client.post("/desk/mail-notices", json=build_mail_request(member))
@@ -129,3 +104,56 @@ async def test_new_event_is_published_to_staff(sockets, staff, member, reception
     await receptionist_client.post(f"/desk/members/{member.id}/invitation")
 
     assert await socket.wait_for_event("audit-event:changed") == {}
+
+
+@pytest.mark.parametrize(
+    ("path", "build_request"),
+    [("/desk/mail-notices", build_mail_request), ("/desk/phone-messages", build_phone_message_request)],
+)
+async def test_reassignment_names_previous_member(factory, staff_client, member, path, build_request):
+    new_member = await factory.create_member()
+    record = (await staff_client.post(path, json=build_request(member))).json()
+
+    await staff_client.put(f"{path}/{record['id']}", json=build_request(new_member))
+
+    events = await fetch_items(staff_client, PATH)
+    assert [(event["previousMemberName"], event["memberName"]) for event in events] == [
+        (member.name, new_member.name),
+        (None, member.name),
+    ]
+
+
+async def test_former_colleague_keeps_no_name_of_deleted_member(factory, staff_client, member):
+    freelancer = await factory.create_member(name="Ines Roy", company="Ines Roy")
+    colleague = await factory.create_member(colleague=freelancer)
+    await staff_client.patch(f"/desk/members/{colleague.id}", json={"companyId": str(member.company_id)})
+
+    await (await factory.create_client(freelancer)).delete("/me")
+
+    [event] = await fetch_items(staff_client, PATH)
+    assert "Ines" not in str(event)
+
+
+async def test_rename_through_member_is_company_event(staff_client, member):
+    await staff_client.patch(f"/desk/members/{member.id}", json={"company": "Faro"})
+
+    [event] = await fetch_items(staff_client, PATH)
+    assert (event["action"], event["oldValues"]) == ("company_updated", {"name": member.company})
+
+
+async def test_reading_ticket_adds_no_event(staff_client, member_client):
+    ticket_path = await create_ticket(member_client)
+
+    (await staff_client.post(f"/desk{ticket_path}/read", json={"lastSequence": 1})).raise_for_status()
+
+    assert await list_actions(staff_client, PATH) == []
+
+
+async def test_unchanged_ticket_status_adds_no_event(staff_client, member_client):
+    ticket_path = await create_ticket(member_client)
+
+    await staff_client.post(f"/desk{ticket_path}/reopen")
+    await resolve_ticket(staff_client, ticket_path)
+    await resolve_ticket(staff_client, ticket_path)
+
+    assert await list_actions(staff_client, PATH) == ["ticket_resolved"]

@@ -7,6 +7,7 @@ from dev import databases
 from dev.demo import seed_demo_center
 from portico.core.database import open_connection
 from portico.core.errors import StartupError
+from portico.models.audit_event import AuditEvent
 from portico.models.invoice import Invoice, InvoiceStatus
 from tests.support.smtp import find_free_port
 
@@ -45,3 +46,13 @@ async def test_demo_center_has_invoices_in_every_status(runtime, clock, instant)
 
     async with runtime.begin_transaction() as db:
         assert set(await db.scalars(select(Invoice.status))) == set(InvoiceStatus)
+
+
+async def test_demo_activity_precedes_current_time(runtime, clock):
+    clock.set_time("2027-02-10T09:41:00-05:00")
+
+    await seed_demo_center(runtime)
+
+    statement = select(AuditEvent.action).where(AuditEvent.occurred_at >= runtime.adapters.clock())
+    async with runtime.begin_transaction() as db:
+        assert (await db.scalars(statement)).all() == []

@@ -1,5 +1,6 @@
 import asyncio
 from decimal import Decimal
+from uuid import uuid4
 
 import pytest
 
@@ -146,7 +147,7 @@ async def test_opening_balance_has_no_tax_and_no_overage(runtime, factory, membe
     async with runtime.begin_transaction() as db:
         recipient = await companies.get_recipient(db, company_id=member.company_id)
         await issuing.issue_opening_balances(
-            db, actor=factory.build_actor(member), balances=[(recipient, Decimal("99.50"))]
+            db, actor=factory.build_actor(member), balances=[(recipient, Decimal("99.50"))], import_id=uuid4()
         )
 
     [invoice] = await factory.list_records(Invoice)

@@ -22,6 +22,7 @@ def upgrade() -> None:
     op.alter_column("payments", "company_id", nullable=False)
     op.create_index("ix_payments_company_id", "payments", ["company_id"])
 
+    op.add_column("invoices", sa.Column("batch_id", sa.Uuid()))
     create_audit_events()
     op.create_table(
         "audit_personal_values",
@@ -45,6 +46,8 @@ def create_audit_events() -> None:
         sa.Column("member_id", sa.Uuid(), sa.ForeignKey("members.id")),
         sa.Column("company_id", sa.Uuid(), sa.ForeignKey("companies.id")),
         sa.Column("invoice_id", sa.Uuid(), sa.ForeignKey("invoices.id")),
+        sa.Column("previous_member_id", sa.Uuid(), sa.ForeignKey("members.id")),
+        sa.Column("previous_company_id", sa.Uuid(), sa.ForeignKey("companies.id")),
         sa.Column("new_values", postgresql.JSONB(), nullable=False),
         sa.Column("old_values", postgresql.JSONB(), nullable=False),
         sa.Index(None, "occurred_at", "sequence"),
@@ -52,6 +55,7 @@ def create_audit_events() -> None:
         sa.Index(None, "kind", "occurred_at", "sequence"),
         sa.Index(None, "actor_id", "occurred_at", "sequence"),
         sa.Index(None, "company_id", postgresql_where=sa.text("company_id IS NOT NULL")),
+        sa.Index(None, "previous_company_id", postgresql_where=sa.text("previous_company_id IS NOT NULL")),
     )
     op.execute("""
         CREATE FUNCTION refuse_audit_update() RETURNS trigger LANGUAGE plpgsql

@@ -26,6 +26,8 @@ class AuditEventResponse(ResponseSchema):
     company_name: str | None
     invoice_id: UUID | None
     invoice_number: str | None
+    previous_member_name: str | None = Field(description="Set if the action reassigned the record.")
+    previous_company_name: str | None = Field(description="Set if the action moved the member.")
     new_values: dict[str, Any] = Field(description="The record as the action left it or deleted it.")
     old_values: dict[str, Any] = Field(description="The earlier value of each field that changed.")
 

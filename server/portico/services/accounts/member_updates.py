@@ -59,15 +59,11 @@ async def update_member(
         await email_changes.change_email(
             db, actor=actor, member=member, email=request.email, code=request.code, public_url=public_url
         )
-    await audit_log.add_event(
-        db,
-        actor,
-        AuditAction.MEMBER_UPDATED,
-        member,
-        old_values=old_values,
-        plan_name=await find_plan_name(db, member),
-        plan_start_date=request.plan_start_date,
-    )
+    plan_values = {"plan_name": await find_plan_name(db, member), "plan_start_date": request.plan_start_date}
+    if audit_log.read_values(member, **plan_values) != old_values:
+        await audit_log.add_event(
+            db, actor, AuditAction.MEMBER_UPDATED, member, old_values=old_values, **plan_values
+        )
     events.publish_change(db, ChangeEvent.MEMBER, member_id=member.id)
     directory_changes.publish_if_changed(db, member=member, was_in_directory=was_in_directory)
     return DeskMemberResponse.model_validate(member)
@@ -98,7 +94,9 @@ async def update_membership(db: AsyncSession, *, actor: Actor, member: Member, r
         await memberships.move_member(db, actor=actor, member=member, company=company)
     if request.company and request.company != company.name:
         advance_version(company, EditRequest())
+        old_values = audit_log.read_values(company)
         await company_updates.rename_company(db, company=company, name=request.company)
+        await audit_log.add_event(db, actor, AuditAction.COMPANY_UPDATED, company, old_values=old_values)
     if request.active is not None and request.active != member.active:
         await set_active(db, actor=actor, member=member, active=request.active)
     await update_plan(db, actor=actor, member=member, request=request)

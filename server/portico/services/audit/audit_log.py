@@ -24,9 +24,17 @@ Values = Mapping[str, object]
 
 
 def read_values(record: Audited, **extra_values: object) -> Values:
-    """Read the fields that the record's model lists. An edit calls this first, for `old_values`."""
+    """Read the record's owners and audit fields. An edit calls this first, for `old_values`."""
     field_names = (*record.audit_fields, *record.personal_audit_fields)
-    return {name: getattr(record, name) for name in field_names} | extra_values
+    return {name: getattr(record, name) for name in field_names} | read_owner_ids(record) | extra_values
+
+
+def read_owner_ids(record: Audited) -> dict[str, UUID | None]:
+    return {
+        "member_id": find_related_id(record, Member, "member_id"),
+        "company_id": find_related_id(record, Company, "company_id"),
+        "invoice_id": find_related_id(record, Invoice, "invoice_id"),
+    }
 
 
 async def add_event(
@@ -44,16 +52,18 @@ async def add_event(
     new_values = read_values(record, **extra_values)
     changed_values = {name: value for name, value in (old_values or {}).items() if value != new_values[name]}
     personal_names = set(record.personal_audit_fields)
-    other_names = new_values.keys() - personal_names
+    owner_ids = read_owner_ids(record)
+    other_names = new_values.keys() - personal_names - owner_ids.keys()
+    record_id = getattr(record, "id", None)
     event = AuditEvent(
         occurred_at=actor.now,
         actor_id=actor.member.id,
         action=action,
         kind=record.audit_kind,
-        record_id=record.id if isinstance(record, Record) else None,
-        member_id=find_related_id(record, Member, "member_id"),
-        company_id=find_related_id(record, Company, "company_id"),
-        invoice_id=find_related_id(record, Invoice, "invoice_id"),
+        record_id=record_id if isinstance(record_id, UUID) else None,
+        **owner_ids,
+        previous_member_id=changed_values.get("member_id"),
+        previous_company_id=changed_values.get("company_id"),
         new_values=serialize_values(new_values, other_names, actor),
         old_values=serialize_values(changed_values, other_names, actor),
     )

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, any_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased
 
@@ -19,6 +19,8 @@ from portico.services.common import members, records
 from portico.services.common.actor import Actor
 
 SUBJECT = aliased(Member)
+PREVIOUS_MEMBER = aliased(Member)
+PREVIOUS_COMPANY = aliased(Company)
 DELETION = aliased(AuditEvent)
 DELETION_ACTIONS = [action for action in AuditAction if action.endswith("_deleted")]
 IS_RECORD_DELETED = exists().where(
@@ -40,6 +42,8 @@ SELECT_EVENTS: AnySelect = (
         SUBJECT.deleted_at.is_not(None).label("is_member_deleted"),
         Company.name.label("company_name"),
         Invoice.number.label("invoice_number"),
+        PREVIOUS_MEMBER.name.label("previous_member_name"),
+        PREVIOUS_COMPANY.name.label("previous_company_name"),
         func.coalesce(
             AuditEvent.new_values.concat(AuditPersonalValues.new_values), AuditEvent.new_values
         ).label("new_values"),
@@ -51,6 +55,8 @@ SELECT_EVENTS: AnySelect = (
     .outerjoin(SUBJECT, SUBJECT.id == AuditEvent.member_id)
     .outerjoin(Company, Company.id == AuditEvent.company_id)
     .outerjoin(Invoice, Invoice.id == AuditEvent.invoice_id)
+    .outerjoin(PREVIOUS_MEMBER, PREVIOUS_MEMBER.id == AuditEvent.previous_member_id)
+    .outerjoin(PREVIOUS_COMPANY, PREVIOUS_COMPANY.id == AuditEvent.previous_company_id)
     .outerjoin(AuditPersonalValues, AuditPersonalValues.event_id == AuditEvent.id)
 )
 
@@ -76,17 +82,29 @@ async def list_invoice_events(db: AsyncSession, *, invoice_id: UUID, cursor: str
     invoice = await records.get_record(db, Invoice, invoice_id)
     movement_ids = select(Payment.movement_id).where(Payment.invoice_id == invoice.id)
     is_related = (AuditEvent.invoice_id == invoice.id) | AuditEvent.record_id.in_(movement_ids)
-    return await fetch_event_page(db, AuditEvent.company_id == invoice.company_id, is_related, cursor=cursor)
+    is_own_event = (AuditEvent.company_id == invoice.company_id) & is_related
+    return await fetch_event_page(
+        db, is_own_event | match_batch_events(Invoice.id == invoice.id), cursor=cursor
+    )
 
 
 async def list_company_events(
     db: AsyncSession, *, actor: Actor, company_id: UUID, cursor: str | None
 ) -> AuditEventPage:
     company = await records.get_record(db, Company, company_id)
-    conditions = [AuditEvent.company_id == company.id]
-    if not actor.has_permission(Permission.BILLING):
-        conditions += [AuditEvent.kind != AuditKind.MONEY, AuditEvent.invoice_id.is_(None)]
-    return await fetch_event_page(db, *conditions, cursor=cursor)
+    condition = (AuditEvent.company_id == company.id) | (AuditEvent.previous_company_id == company.id)
+    if actor.has_permission(Permission.BILLING):
+        condition |= match_batch_events(Invoice.company_id == company.id)
+    else:
+        condition &= (AuditEvent.kind != AuditKind.MONEY) & AuditEvent.invoice_id.is_(None)
+    return await fetch_event_page(db, condition, cursor=cursor)
+
+
+def match_batch_events(invoice_condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Match the billing runs and imports that issued those invoices."""
+    batch_ids = select(Invoice.batch_id).where(invoice_condition).correlate(None).scalar_subquery()
+    # Inside an OR, PostgreSQL uses the index for an array, but not for IN with a subquery.
+    return AuditEvent.record_id == any_(func.array(batch_ids))
 
 
 async def fetch_event_page(

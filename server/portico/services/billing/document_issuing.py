@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,7 +28,12 @@ class IssuedDocuments:
 
 
 async def issue_documents(
-    db: AsyncSession, *, drafts: Sequence[Draft], dates: InvoiceDates, now: datetime
+    db: AsyncSession,
+    *,
+    drafts: Sequence[Draft],
+    dates: InvoiceDates,
+    now: datetime,
+    batch_id: UUID | None = None,
 ) -> IssuedDocuments:
     """Store the drafts of locked companies, pay invoices from credit, and notify.
 
@@ -42,7 +48,7 @@ async def issue_documents(
         if sum_amounts(draft.lines) < 0:
             issued.credit_notes.append(build_numbered_credit_note(draft, center, today))
         else:
-            issued.invoices.append(build_numbered_invoice(draft, dates, center, today))
+            issued.invoices.append(build_numbered_invoice(draft, dates, center, today, batch_id))
     db.add_all([*issued.invoices, *issued.credit_notes])
     await db.flush()
 
@@ -66,7 +72,9 @@ async def issue_documents(
     return issued
 
 
-def build_numbered_invoice(draft: Draft, dates: InvoiceDates, center: Center, today: date) -> Invoice:
+def build_numbered_invoice(
+    draft: Draft, dates: InvoiceDates, center: Center, today: date, batch_id: UUID | None
+) -> Invoice:
     """Build the invoice with the center's next number."""
     center.last_invoice_sequence += 1
     totals = calculate_totals((line.amount for line in draft.lines), draft.tax_percent, center.currency)
@@ -77,6 +85,7 @@ def build_numbered_invoice(draft: Draft, dates: InvoiceDates, center: Center, to
         **vars(dates),
         sequence=center.last_invoice_sequence,
         number=f"INV-{center.last_invoice_sequence:05d}",
+        batch_id=batch_id,
         paid_amount=ZERO,
         search_text=normalize_search_text(f"{values['bill_to_name']} {values['bill_to_company']}"),
         status=InvoiceStatus.UNPAID if totals.total else InvoiceStatus.PAID,

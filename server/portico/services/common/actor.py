@@ -26,7 +26,8 @@ class Actor:
         return self.member.role == Role.STAFF
 
     def has_permission(self, permission: Permission) -> bool:
-        return permission in self.member.permissions
+        """Locking the actor's row reloads `member`, who may have been deactivated during the wait."""
+        return self.member.active and permission in self.member.permissions
 
     def require_permission(self, permission: Permission) -> None:
         if not self.has_permission(permission):

@@ -29,8 +29,6 @@ async def mark_read(
     if ticket.unread_side != side or request.last_sequence < ticket.last_sequence:
         return
     ticket.unread_side = None
-    if side == TicketSide.DESK:
-        await audit_log.add_event(db, actor, AuditAction.TICKET_READ, ticket)
     ticket_access.publish_change(db, ticket)
 
 
@@ -45,8 +43,9 @@ async def resolve_ticket(
         if request.last_sequence < ticket.last_sequence:
             raise TicketChangedError(f"lastSequence={request.last_sequence}, expected {ticket.last_sequence}")
         ticket.unread_side = None
-    ticket.status = TicketStatus.RESOLVED
-    await audit_log.add_event(db, actor, AuditAction.TICKET_RESOLVED, ticket)
+    if ticket.status != TicketStatus.RESOLVED:
+        ticket.status = TicketStatus.RESOLVED
+        await audit_log.add_event(db, actor, AuditAction.TICKET_RESOLVED, ticket)
     ticket_access.publish_change(db, ticket)
     return await ticket_queries.get_ticket(db, actor=actor, side=TicketSide.DESK, ticket_id=ticket.id)
 
@@ -55,8 +54,9 @@ async def reopen_ticket(db: AsyncSession, *, actor: Actor, ticket_id: UUID) -> T
     ticket = await ticket_access.lock_visible_ticket(
         db, actor=actor, side=TicketSide.DESK, ticket_id=ticket_id
     )
-    ticket.status = TicketStatus.OPEN
-    await audit_log.add_event(db, actor, AuditAction.TICKET_REOPENED, ticket)
+    if ticket.status != TicketStatus.OPEN:
+        ticket.status = TicketStatus.OPEN
+        await audit_log.add_event(db, actor, AuditAction.TICKET_REOPENED, ticket)
     ticket_access.publish_change(db, ticket)
     return await ticket_queries.get_ticket(db, actor=actor, side=TicketSide.DESK, ticket_id=ticket.id)
 

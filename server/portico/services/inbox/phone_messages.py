@@ -88,6 +88,7 @@ async def update_message(
 ) -> PhoneMessageResponse:
     message = await locks.lock_record(db, PhoneMessage, message_id, new_owner_id=request.member_id)
     advance_version(message, request)
+    old_values = audit_log.read_values(message)
     details = (request.caller_name, request.caller_number, request.text)
     if details != (message.caller_name, message.caller_number, message.text):
         message.caller_name, message.caller_number, message.text = details
@@ -95,7 +96,7 @@ async def update_message(
     publish_change(db, message)
     if request.member_id != message.member_id:
         await reassign_message(db, actor=actor, message=message, member_id=request.member_id)
-    await audit_log.add_event(db, actor, AuditAction.CALL_UPDATED, message)
+    await audit_log.add_event(db, actor, AuditAction.CALL_UPDATED, message, old_values=old_values)
     return PhoneMessageResponse.model_validate(message)
 
 

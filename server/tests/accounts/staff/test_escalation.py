@@ -5,8 +5,11 @@ from itertools import product
 import pytest
 
 from portico.models.member import Member
+from portico.services.common import locks
 from tests.support.member_import import build_csv, build_upload
+from tests.support.requests import build_invoice_request
 from tests.support.responses import get_error
+from tests.support.waiting import start_blocked_request
 
 REFUSAL = (403, "permission_required")
 # An address at which the acting staff member can receive a sign-in code.
@@ -30,6 +33,31 @@ async def test_own_permissions_need_admin(bookkeeper, bookkeeper_client):
 @pytest.mark.parametrize("path", ["sign-in-lock", "sessions"])
 async def test_sign_in_of_staff_account_needs_admin(bookkeeper_client, staff, path):
     assert get_error(await bookkeeper_client.delete(f"/desk/members/{staff.id}/{path}")) == REFUSAL
+
+
+@pytest.mark.parametrize(
+    ("field_name", "revoked_value", "restored_value"),
+    [("permissions", [], ["admin"]), ("active", False, True)],
+)
+async def test_admin_cannot_undo_concurrent_revocation(
+    runtime, staff, staff_client, field_name, revoked_value, restored_value
+):
+    async with runtime.begin_transaction() as db:
+        setattr(await locks.lock_member(db, member_id=staff.id), field_name, revoked_value)
+        request = await start_blocked_request(
+            db, staff_client.patch(f"/desk/members/{staff.id}", json={field_name: restored_value})
+        )
+
+    assert get_error(await request) == REFUSAL
+
+
+async def test_replay_needs_permission_of_route(staff_client, member, bookkeeper, bookkeeper_client):
+    options = {"json": build_invoice_request(member), "headers": {"Idempotency-Key": "invoice-1"}}
+    (await bookkeeper_client.post("/desk/invoices", **options)).raise_for_status()
+
+    await staff_client.patch(f"/desk/members/{bookkeeper.id}", json={"permissions": []})
+
+    assert get_error(await bookkeeper_client.post("/desk/invoices", **options)) == REFUSAL
 
 
 async def send_all_attempts(factory, client, victim):

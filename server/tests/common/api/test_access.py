@@ -20,8 +20,15 @@ from tests.common.api.operations import (
     PUBLIC_LABELS,
     list_accessible_labels,
 )
+from tests.support.billing import fetch_invoice
+from tests.support.credit import post_credit_note, record_movement
+from tests.support.help import create_ticket
 
 UNDOCUMENTED_PATHS = {"/", "/open/{deep_link:path}", "/openapi.json"}
+CHARGE_QUESTION = "We never rented that desk"
+BILLING_DATA_PATTERN = re.compile(
+    rf'(INV|CN)-\d|{CHARGE_QUESTION}|"(balance|credit|deposit|overdueAmount)":"(?!0\.00)'
+)
 
 MEMBER_OPERATIONS = [operation for operation in PRIVATE_OPERATIONS if not operation.is_desk]
 OWNER_OPERATIONS = [
@@ -128,8 +135,14 @@ async def test_no_list_holds_record_of_another_member(examples, other_client):
         assert [record_id for record_id in owned_ids if record_id in response.text] == [], operation.label
 
 
-async def test_receptionist_reads_no_invoice_or_balance(factory, member, examples, receptionist_client):
+async def test_receptionist_reads_no_invoice_or_balance(
+    factory, member, member_client, examples, staff_client, receptionist_client
+):
     invoice = await factory.create_invoice(member)
+    await record_movement(staff_client, member, "deposits", "940.00")
+    (await post_credit_note(staff_client, invoice.id, "10.00")).raise_for_status()
+    [line, _] = (await fetch_invoice(member_client, invoice))["lines"]
+    await create_ticket(member_client, text=CHARGE_QUESTION, lineId=line["id"])
     await factory.update_record(invoice, status="overdue")
     owner_ids = {"companyId": member.company_id, "memberId": member.id}
 
@@ -140,6 +153,4 @@ async def test_receptionist_reads_no_invoice_or_balance(factory, member, example
                 receptionist_client
             )
 
-            assert not re.search(
-                r'INV-\d|"(balance|credit|deposit|overdueAmount)":"(?!0\.00)', response.text
-            ), operation.label
+            assert not BILLING_DATA_PATTERN.search(response.text), operation.label

@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID, uuid4
 
 from sqlalchemy import Text, any_, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -32,10 +33,13 @@ from portico.services.common.companies import Recipient
 MAX_LISTED_ERRORS = 200
 
 
+@dataclass(frozen=True)
 class MemberImport(Audited):
     """The subject of an import's audit event. An import has no row of its own."""
 
     audit_kind = AuditKind.PEOPLE
+
+    id: UUID
 
 
 @dataclass(frozen=True)
@@ -76,9 +80,10 @@ async def import_members(
         new_members += group_members
         balances.append((Recipient(company, [contact]), group.opening_balance))
     await invitations.add_members(db, actor=actor, new_members=new_members, public_url=public_url)
-    await issuing.issue_opening_balances(db, actor=actor, balances=balances)
+    member_import = MemberImport(id=uuid4())
+    await issuing.issue_opening_balances(db, actor=actor, balances=balances, import_id=member_import.id)
     summary = summarize_file(parsed_file, groups)
-    await audit_log.add_event(db, actor, AuditAction.MEMBERS_IMPORTED, MemberImport(), **dict(summary))
+    await audit_log.add_event(db, actor, AuditAction.MEMBERS_IMPORTED, member_import, **dict(summary))
     return summary
 
 

@@ -110,7 +110,7 @@ async def build_lines(
 
 
 async def issue_opening_balances(
-    db: AsyncSession, *, actor: Actor, balances: Sequence[tuple[Recipient, Decimal]]
+    db: AsyncSession, *, actor: Actor, balances: Sequence[tuple[Recipient, Decimal]], import_id: UUID
 ) -> None:
     """Issue one untaxed invoice, without other charges, for each balance other than zero."""
     opening_drafts = [
@@ -123,7 +123,7 @@ async def issue_opening_balances(
         if balance
     ]
     dates = InvoiceDates(actor.today, actor.today, drafts.calculate_due_date(actor.center, actor.today))
-    await issue_documents(db, drafts=opening_drafts, dates=dates, now=actor.now)
+    await issue_documents(db, drafts=opening_drafts, dates=dates, now=actor.now, batch_id=import_id)
 
 
 async def issue_last_invoice(db: AsyncSession, *, actor: Actor, company_id: UUID) -> None:

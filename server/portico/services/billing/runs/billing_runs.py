@@ -115,7 +115,7 @@ async def bill_companies(
         ):
             run_drafts.append(await drafts.build_draft(db, recipient=recipient, lines=lines, center=center))
     dates = InvoiceDates(run.month, get_month_end(run.month), run.due_date)
-    issued = await issue_documents(db, drafts=run_drafts, dates=dates, now=now)
+    issued = await issue_documents(db, drafts=run_drafts, dates=dates, now=now, batch_id=run.id)
     run.invoice_count += len(issued.invoices)
     run.credit_note_count += len(issued.credit_notes)
     run.total += sum(invoice.total for invoice in issued.invoices) - sum(
