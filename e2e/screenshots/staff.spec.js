@@ -33,7 +33,9 @@ test('activity', async ({ openPhone }) => {
   await callApi(STAFF, `POST /desk/invoices/${invoice.id}/void`, {
     reason: 'Wrong period',
   });
-  const voidedRow = phone.getButton(`${STAFF.name} voided ${invoice.number}`);
+  const voidedRow = phone.getButton(
+    `${STAFF.name} voided ${invoice.number.replace('-', '\u2011')}`,
+  );
   await voidedRow.waitFor();
   await phone.takeScreenshots('staff-activity-long');
   await voidedRow.click();

@@ -14,8 +14,8 @@ const RANGE = {
 };
 const COPIES = { serviceCode: 'copies', included: 50, unitPrice: '0.15' };
 
-function formatEvent(action, newValues, oldValues = {}) {
-  const event = buildAuditEvent({ action, newValues, oldValues });
+function formatEvent(action, newValues, oldValues = {}, overrides = {}) {
+  const event = buildAuditEvent({ action, newValues, oldValues, ...overrides });
   const { text, name, suffix = '', details } = describeEvent(event, format);
   return joinDetails(`${text} ${name}${suffix}`, ...details);
 }
@@ -45,6 +45,11 @@ it.each([
     'forwarded a package for Mei Chen',
     'mail_request_completed',
     { type: 'package', requestedAction: 'forward' },
+  ],
+  [
+    'put a letter for Mei Chen back on the waiting list',
+    'mail_reopened',
+    { type: 'letter' },
   ],
   [
     'started billing March 2027 · Due Mar 15',
@@ -97,6 +102,40 @@ it.each([
     expectedText,
   );
 });
+
+it.each([
+  [
+    'reassigned a call to Mei Chen · Was for Ana Díaz',
+    'call_updated',
+    { previousMemberName: 'Ana Díaz' },
+  ],
+  [
+    'reassigned a letter to Mei Chen · Was for Ana Díaz',
+    'mail_updated',
+    { previousMemberName: 'Ana Díaz' },
+  ],
+  [
+    'moved Mei Chen from Faro Studio to Osei Law',
+    'member_updated',
+    { previousCompanyName: 'Faro Studio' },
+  ],
+])('names the previous owner in "%s"', (expectedText, action, overrides) => {
+  expect(formatEvent(action, { type: 'letter' }, {}, overrides)).toBe(
+    expectedText,
+  );
+});
+
+it.each(['booking_created', 'room_blocked'])(
+  'links %s to its day on the room board',
+  action => {
+    const event = buildAuditEvent({ action, newValues: RANGE });
+
+    expect(describeEvent(event, format).link).toEqual({
+      routeName: 'DeskBookings',
+      params: { date: '2027-02-11' },
+    });
+  },
+);
 
 it('lists each change of a plan', () => {
   const text = formatEvent(

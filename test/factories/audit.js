@@ -16,6 +16,8 @@ export function buildAuditEvent(overrides) {
     companyName: 'Osei Law',
     invoiceId: 'invoice-1',
     invoiceNumber: 'INV-00131',
+    previousMemberName: null,
+    previousCompanyName: null,
     newValues: { total: '545.20', voidReason: 'Wrong period' },
     oldValues: {},
     ...overrides,

@@ -44,6 +44,10 @@ export function eraseDeskData(queryClient, fileSharing) {
     predicate: query =>
       query.meta?.isDesk || !(query.meta?.isEssential || query.isStatic()),
   });
+  eraseDownloads(fileSharing);
+}
+
+export function eraseDownloads(fileSharing) {
   fileSharing.deleteSavedFiles();
   Image.clearDiskCache();
 }

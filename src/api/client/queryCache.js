@@ -3,7 +3,11 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '../../stores/sessionStore';
 import { HOME_KEY } from '../dashboards/queryKeys';
-import { reconcileRecords, removeCachedPhotos } from './cacheCleanup';
+import {
+  eraseDownloads,
+  reconcileRecords,
+  removeCachedPhotos,
+} from './cacheCleanup';
 import { serializeCache } from './cacheSerializer';
 import { isForbidden, isNotFound } from './httpClient';
 import { invalidateKeys } from './requestHooks';
@@ -43,10 +47,14 @@ function reloadMemberIfForbidden(queryClient, error) {
   if (isForbidden(error)) invalidateKeys(queryClient, [HOME_KEY]);
 }
 
-export function createPersistOptions(memberId) {
+export function createPersistOptions(memberId, fileSharing) {
   const storage = {
     getItem: key => AsyncStorage.getItem(key),
-    removeItem: key => AsyncStorage.removeItem(key),
+    // Runs for an expired or outdated cache, without which a change of rights cannot be detected.
+    removeItem: key => {
+      eraseDownloads(fileSharing);
+      return AsyncStorage.removeItem(key);
+    },
     // Writes are throttled, so one can come due after sign-out.
     setItem: async (key, value) => {
       if (memberId && memberId === useSessionStore.getState().memberId)

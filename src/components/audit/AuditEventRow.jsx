@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCenter, useCurrentMember } from '../../api/dashboards/home';
 import { useToday } from '../../hooks/useCenterTime';
 import { isPermitted } from '../../hooks/usePermissions';
-import { formatRelativeDay, formatTime } from '../../lib/dates';
+import { formatDayAndTime, formatTime } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 import { joinDetails } from '../../lib/text';
 import { spacing } from '../../theme/metrics';
@@ -14,6 +14,11 @@ import Column from '../ui/Column';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import { describeEvent } from './auditSentences';
+
+/** Gives each invoice or credit note number in `text` a non-breaking hyphen. */
+function preventNumberWrap(text) {
+  return text.replace(/\b(INV|CN)-(?=\d)/g, '$1\u2011');
+}
 
 function isLinkTo(link, record) {
   return Object.entries(record).some(
@@ -36,24 +41,24 @@ export default function AuditEventRow({
     date: useInvoiceDateFormat(),
   });
   const canOpen = link && isPermitted(link, viewer) && !isLinkTo(link, record);
-  const day = showsDay ? `${formatRelativeDay(event.occurredAt, today)}, ` : '';
+  const time = showsDay
+    ? formatDayAndTime(event.occurredAt, today)
+    : formatTime(event.occurredAt);
   const content = (
     <>
       <Avatar member={event.actor} />
       <Column fill gap="xxs">
         <Text>
           <Text weight="bold">{event.actor.name}</Text>
-          {` ${text}`}
+          {` ${preventNumberWrap(text)}`}
           {name && (
             <Text weight="bold" color={canOpen ? 'primary' : 'text'}>
-              {` ${name}`}
+              {` ${preventNumberWrap(name)}`}
             </Text>
           )}
           {suffix}
         </Text>
-        <Caption>
-          {joinDetails(day + formatTime(event.occurredAt), ...details)}
-        </Caption>
+        <Caption>{preventNumberWrap(joinDetails(time, ...details))}</Caption>
       </Column>
     </>
   );

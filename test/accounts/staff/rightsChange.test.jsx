@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildDeskSummary } from '../../factories/deskSummary';
 import { buildPage } from '../../factories/page';
@@ -14,6 +15,7 @@ import {
 } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
+const CACHE_KEY = 'portico.queryCache';
 const PLANS_ROUTE = 'GET /desk/plans';
 const PLAN_NAME = 'Corner Suite';
 
@@ -64,6 +66,20 @@ it('erases the data of a permission that was revoked while the app was closed', 
   await emitSocketEvent('connect');
 
   await waitUntilErased();
+  expect(deviceServices.fileSharing.deleteSavedFiles).toHaveBeenCalledTimes(1);
+});
+
+it('erases the saved files with an expired cache, which held the previous rights', async () => {
+  const cache = JSON.parse(await AsyncStorage.getItem(CACHE_KEY));
+  await AsyncStorage.setItem(
+    CACHE_KEY,
+    JSON.stringify({ ...cache, timestamp: 1 }),
+  );
+  revokeBilling();
+
+  restartApp(deviceServices);
+
+  await screen.findByRole('button', { name: 'Desk settings' });
   expect(deviceServices.fileSharing.deleteSavedFiles).toHaveBeenCalledTimes(1);
 });
 

@@ -21,7 +21,7 @@ it('shows an event as a sentence under its day', async () => {
 
   expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
   expect(
-    screen.getByText('Theo Grant voided INV-00131, $545.20'),
+    screen.getByText('Theo Grant voided INV\u201100131, $545.20'),
   ).toBeOnTheScreen();
   expect(screen.getByText('16:20 · Wrong period')).toBeOnTheScreen();
 });

@@ -46,10 +46,10 @@ function describeMember(event, sentence) {
   return { name: event.memberName, link: buildMemberLink(event), ...sentence };
 }
 
-function describeInvitation({ newValues }) {
+function describeInvitation({ companyName, newValues }) {
   return newValues.role === 'staff'
     ? { text: 'invited', suffix: ` as ${getStaffLevel(newValues).noun}` }
-    : { text: 'invited', details: [newValues.company, newValues.planName] };
+    : { text: 'invited', details: [companyName, newValues.planName] };
 }
 
 function describeCompanyEdit({ oldValues, newValues }, format) {
@@ -58,15 +58,20 @@ function describeCompanyEdit({ oldValues, newValues }, format) {
 }
 
 /** States the most consequential change. */
-function describeMemberEdit({ oldValues, newValues }, format) {
+function describeMemberEdit(event, format) {
+  const { oldValues, newValues, companyName, previousCompanyName } = event;
   if ('role' in oldValues || 'permissions' in oldValues)
     return describeRightsChange(oldValues, newValues);
   if ('active' in oldValues)
     return { text: newValues.active ? 'reactivated' : 'deactivated' };
+  if (previousCompanyName)
+    return {
+      text: 'moved',
+      suffix: ` from ${previousCompanyName} to ${companyName}`,
+    };
   if ('endDate' in oldValues) return describeEndDate(newValues, format);
   if ('planName' in oldValues || 'planStartDate' in oldValues)
     return describePlanChange(oldValues, newValues, format);
-  if ('company' in oldValues) return { text: 'changed the company of' };
   if ('isBillingContact' in oldValues) return describeContactChange(newValues);
   return { text: 'edited' };
 }

@@ -1,6 +1,6 @@
-import { formatTimeRange } from '../../../lib/dates';
+import { formatTimeRange, getDatePart } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
-import { buildMemberLink, buildRecordLink } from '../recordLinks';
+import { buildRecordLink } from '../recordLinks';
 
 export const BOOKING_SENTENCES = {
   booking_cancelled: (event, format) => {
@@ -38,6 +38,10 @@ function formatRange(range, format) {
   return `${format.date(range.start)}, ${formatTimeRange(range)}`;
 }
 
+function buildRoomBoardLink({ start }) {
+  return { routeName: 'DeskBookings', params: { date: getDatePart(start) } };
+}
+
 function describeBooking(text, event, format) {
   return {
     text,
@@ -46,7 +50,7 @@ function describeBooking(text, event, format) {
     details: [
       'start' in event.oldValues ? null : formatRange(event.newValues, format),
     ],
-    link: buildMemberLink(event),
+    link: buildRoomBoardLink(event.newValues),
   };
 }
 
@@ -55,6 +59,7 @@ function describeBlock(text, { newValues }, format) {
     text,
     name: newValues.roomName,
     details: [formatRange(newValues, format), newValues.reason],
+    link: buildRoomBoardLink(newValues),
   };
 }
 

@@ -5,7 +5,6 @@ export const HELP_SENTENCES = {
   announcement_ended: event =>
     describeAnnouncement('ended the announcement', event),
   ticket_answered: event => describeTicket('answered', event),
-  ticket_read: event => describeTicket('read', event),
   ticket_reopened: event => describeTicket('reopened', event),
   ticket_resolved: event => describeTicket('resolved', event),
 };
