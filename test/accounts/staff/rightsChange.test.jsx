@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildDeskSummary } from '../../factories/deskSummary';
 import { buildPage } from '../../factories/page';
 import { buildPlan } from '../../factories/usage';
 import { mockPendingResponse, mockResponse } from '../../support/mockApi';
+import { mockDeskHub } from '../../support/mockDeskHub';
 import {
   buildMemberHome,
   emitSocketEvent,
@@ -39,7 +39,7 @@ function waitUntilErased() {
 beforeEach(async () => {
   home = buildMemberHome('Imani', { role: 'staff', permissions: ['billing'] });
   deviceServices = await setUpSignedInPhone(home);
-  mockResponse('GET /desk/summary', buildDeskSummary());
+  mockDeskHub();
   mockResponse(PLANS_ROUTE, buildPage([{ ...buildPlan(), name: PLAN_NAME }]));
   renderApp(deviceServices);
   await waitUntilStored('desk-summary');

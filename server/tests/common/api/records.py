@@ -14,7 +14,7 @@ from portico.services.billing.payments.stalled_payments import STALL_TIMEOUT
 from tests.common.api.operations import Operation
 from tests.support.chat import create_chat_message
 from tests.support.factory import Factory
-from tests.support.help import ANNOUNCEMENT, add_ticket_photo
+from tests.support.help import ANNOUNCEMENT, add_ticket_photo, resolve_ticket
 from tests.support.images import build_image
 from tests.support.inbox import FORWARD, SCAN, add_scan_page, complete_request, create_request
 from tests.support.requests import build_invoice_request, build_mail_request, build_phone_message_request
@@ -208,7 +208,10 @@ async def create_announcement(context):
 
 
 async def create_ticket(context):
-    return await post_record(context.owner_client, "/tickets", {"text": "Faro"})
+    ticket_id = await post_record(context.owner_client, "/tickets", {"text": "Faro"})
+    if context.operation.path.endswith("/reopen"):
+        await resolve_ticket(context.staff_client, f"/tickets/{ticket_id}")
+    return ticket_id
 
 
 async def create_photo(context):
