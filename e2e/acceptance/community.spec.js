@@ -4,7 +4,7 @@ const {
   createMessages,
   openChatFromDirectory,
   searchDirectory,
-  sendMessage,
+  sendFirstMessage,
 } = require('../support/communitySteps');
 const { test, expect } = require('../support/fixtures');
 
@@ -27,6 +27,17 @@ test('Check 11: Directory visibility', async ({ openPhone }) => {
   await expect(searcherPhone.getText('No members found')).toBeVisible();
 });
 
+test('a skill leads to a chat with someone who has it', async ({ openPhone }) => {
+  const phone = await openPhone(await createMember());
+  await phone.openTab('Community');
+
+  await phone.getControl('checkbox', 'Tax, 3 members').click();
+  await expect(phone.getText('3 members')).toBeVisible();
+  await phone.tapButton('Message Ben Kowalski');
+
+  await expect(phone.getControl('textbox', 'Message')).toBeVisible();
+});
+
 test('two members chat live', async ({ openPhone }) => {
   const recipient = await createMember({ name: 'Leo Park' });
   const senderPhone = await openPhone(await createMember());
@@ -34,7 +45,7 @@ test('two members chat live', async ({ openPhone }) => {
   await recipientPhone.openTab('Community');
   await openChatFromDirectory(senderPhone, recipient);
 
-  await sendMessage(senderPhone, 'Coffee at ten?');
+  await sendFirstMessage(senderPhone, 'Coffee at ten?');
   await expect(
     recipientPhone.getControl('tab', 'Community, 1 unread'),
   ).toBeVisible();
@@ -43,7 +54,7 @@ test('two members chat live', async ({ openPhone }) => {
   await recipientPhone.tapButton('Zoe Hart · 1 unread · Coffee at ten?');
   await expect(senderPhone.getText(/· Read$/)).toBeVisible();
 
-  await sendMessage(recipientPhone, 'See you in the lounge.');
+  await sendFirstMessage(recipientPhone, 'See you in the lounge.');
   await expect(senderPhone.getText('See you in the lounge.')).toBeVisible();
 
   await recipientPhone.goBack();
@@ -70,6 +81,6 @@ test('a long thread opens at its end and scrolls back to its start', async ({
     await expect(phone.getText('Note 1')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
 
-  await sendMessage(phone, 'All read.');
+  await sendFirstMessage(phone, 'All read.');
   await expect(phone.getButton('You: All read.')).toBeInViewport();
 });

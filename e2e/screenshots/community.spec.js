@@ -17,6 +17,10 @@ test('directory', async ({ openPhone }) => {
   const phone = await openPhone(MAIN_MEMBER);
   await phone.openTab('Community');
   await phone.takeScreenshots('community-directory');
+  await phone.getControl('checkbox', 'Design').click();
+  await phone.takeScreenshots('community-skill');
+  await searchDirectory(phone, 'harbor');
+  await phone.takeScreenshots('community-search-staff');
   await searchDirectory(phone, 'd');
   await phone.takeScreenshots('community-search-hint');
   await searchDirectory(phone, 'zzz');
@@ -25,6 +29,14 @@ test('directory', async ({ openPhone }) => {
   await phone.takeScreenshots('community-search');
   await phone.tapButton('José Núñez');
   await phone.takeScreenshots('community-profile');
+});
+
+test('directory offline', async ({ openPhone }) => {
+  const phone = await openPhone(MAIN_MEMBER);
+  await phone.openTab('Community');
+  await phone.getText('New here').waitFor();
+  await phone.page.context().setOffline(true);
+  await phone.takeScreenshots('community-offline');
 });
 
 test('chats', async ({ openPhone }) => {
@@ -68,6 +80,8 @@ test('delete, report and block', async ({ openPhone }) => {
   await phone.takeScreenshots('chat-report');
   await phone.tapButton('Close');
   await sendMessage(phone, 'No, thank you.');
+  await phone.takeScreenshots('chat-community-rules');
+  await phone.tapButton('Agree and send');
   await phone.takeScreenshots('chat-failed-send');
   await phone.tapButton('Chat options');
   await phone.takeScreenshots('chat-options');

@@ -12,12 +12,17 @@ async function openChatFromDirectory(phone, { company }) {
   await searchDirectory(phone, company);
   await phone.getText('1 member').waitFor();
   await phone.tapButton(new RegExp(company));
-  await phone.tapButton('Message');
+  await phone.tapButton(/^Message$/);
 }
 
 async function sendMessage(phone, text) {
   await phone.fillFields({ Message: text });
   await phone.tapButton('Send');
+}
+
+async function sendFirstMessage(phone, text) {
+  await sendMessage(phone, text);
+  await phone.tapButton('Agree and send');
 }
 
 /** Sends `texts` through the socket, without a phone. */
@@ -42,5 +47,6 @@ module.exports = {
   createMessages,
   openChatFromDirectory,
   searchDirectory,
+  sendFirstMessage,
   sendMessage,
 };

@@ -9,6 +9,9 @@ from pydantic import TypeAdapter, ValidationError, validate_email
 from portico import installation
 from portico.adapters.email import Email, EmailDeliveryError
 from portico.adapters.smtp import SmtpEmailSender
+from portico.documents.branding import Branding
+from portico.documents.emails import render_email
+from portico.models.center import Center
 from portico.core.errors import StartupError
 from portico.core.settings import DatabaseSettings, ProductionSettings, load_settings
 from portico.schemas.accounts.center import CenterSetup
@@ -92,7 +95,8 @@ def send_test_email(recipient: str) -> None:
     except ValueError as error:
         raise StartupError(f"RECIPIENT={recipient!r} is invalid: {error}") from None
     settings = load_settings(ProductionSettings)
-    email = Email(address, "Portico test message", f"Portico at {settings.public_url} can send e-mail.")
+    # The center's own branding would make the command depend on the database.
+    email = render_email(Branding(Center(name="Portico")), recipient=address, subject="Portico test message", body=f"Portico at {settings.public_url} can send e-mail.")
     try:
         asyncio.run(SmtpEmailSender(settings).send(email))
     except EmailDeliveryError as error:

@@ -3,7 +3,12 @@
 import asyncio
 import logging
 from collections.abc import Awaitable, Collection, Mapping, Sequence
+from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
+from portico.documents.branding import Branding
+from portico.documents.emails import render_email
+from portico.services.common.center import get_branding
 
 from portico.adapters.email import Email, EmailRejectedError, EmailSettingsError
 from portico.adapters.push import PushDeliveryError, PushStatus
@@ -26,6 +31,14 @@ EMAIL_BATCH_SIZE = 2
 logger = logging.getLogger(__name__)
 
 
+@dataclass(frozen=True)
+class EmailContext:
+    """What the e-mails of one batch need from the database, read once for all of them."""
+
+    branding: Branding
+    open_invoice_ids: Collection[UUID]
+
+
 def create_outbox_consumers() -> dict[Medium, BatchConsumer]:
     return {
         Medium.PUSH: BatchConsumer(Medium.PUSH, PUSH_BATCH_SIZE, send_pushes),
@@ -40,8 +53,13 @@ async def deliver_due_notifications(runtime: Runtime) -> None:
 
 
 async def send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[Outcome]:
+    async with runtime.begin_transaction() as db:
+        context = EmailContext(
+            await get_branding(db),
+            await email_footer.find_open_invoice_ids(db, (delivery.notification for delivery in deliveries)),
+        )
     return await asyncio.gather(
-        *(attempt_delivery(delivery, send_email(runtime, delivery)) for delivery in deliveries)
+        *(attempt_delivery(delivery, send_email(runtime, delivery, context)) for delivery in deliveries)
     )
 
 
@@ -58,9 +76,9 @@ async def attempt_delivery(delivery: Delivery, attempt: Awaitable[Outcome]) -> O
         return "retry"
 
 
-async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
+async def send_email(runtime: Runtime, delivery: Delivery, context: EmailContext) -> Outcome:
     try:
-        await email_health.send_email(runtime, await build_email(runtime, delivery))
+        await email_health.send_email(runtime, await build_email(runtime, delivery, context))
     except EmailSettingsError:
         return "retry_without_limit"
     except EmailRejectedError as error:
@@ -74,7 +92,7 @@ async def send_email(runtime: Runtime, delivery: Delivery) -> Outcome:
     return "finished"
 
 
-async def build_email(runtime: Runtime, delivery: Delivery) -> Email:
+async def build_email(runtime: Runtime, delivery: Delivery, context: EmailContext) -> Email:
     notification = delivery.notification
     attachment = None
     if notification.attached_document_id:
@@ -82,14 +100,20 @@ async def build_email(runtime: Runtime, delivery: Delivery) -> Email:
             runtime, document_id=notification.attached_document_id
         )
     body = notification.email_body or ""
-    if notification.deep_link:
-        can_sign_in = delivery.is_member_active and notification.email_address is None
-        footer = await email_footer.build_footer(runtime, notification=notification, can_sign_in=can_sign_in)
-        body = f"{body}\n\n{footer}"
-    return Email(
+    link = None
+    is_payment_due = notification.source_id in context.open_invoice_ids
+    can_sign_in = delivery.is_member_active and notification.email_address is None
+    if can_sign_in:
+        link = email_footer.build_link(runtime.settings, deep_link=notification.deep_link, is_payment_due=is_payment_due)
+    elif notification.deep_link:
+        instructions = email_footer.format_contact_instructions(context.branding.center, is_payment_due=is_payment_due)
+        body = f"{body}\n\n{instructions}"
+    return render_email(
+        context.branding,
         recipient=delivery.email_address,
         subject=notification.email_subject or "",
         body=body,
+        link=link,
         attachment=attachment,
     )
 

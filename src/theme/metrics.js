@@ -38,6 +38,7 @@ export const sizes = {
   touchTarget: 44,
   avatarSmall: 28,
   avatar: 44,
+  avatarMedium: 56,
   avatarLarge: 88,
   input: 50,
   multilineInput: 116,

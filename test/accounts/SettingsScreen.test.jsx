@@ -9,9 +9,9 @@ import SettingsScreen from '../../src/screens/accounts/SettingsScreen';
 import { startSession, useSessionStore } from '../../src/stores/sessionStore';
 import { buildCenter, buildHome, buildProfile } from '../factories/home';
 import { createFakePush } from '../fakes/createFakePush';
-import { mockError, mockResponse } from '../support/mockApi';
+import { API_URL, mockError, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
-import { pressButton } from '../support/userActions';
+import { pressButton, pressControl } from '../support/userActions';
 
 function renderSettings({ permission, ...homeOverrides } = {}) {
   const push = createFakePush(permission);
@@ -157,4 +157,13 @@ describe('Sign out everywhere', () => {
     expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
     expect(useSessionStore.getState().status).toBe('signedIn');
   });
+});
+
+it('opens the privacy page', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  renderScreen(SettingsScreen);
+
+  await pressControl('link', /^Privacy/);
+
+  expect(openUrl).toHaveBeenLastCalledWith(`${API_URL}/privacy`);
 });

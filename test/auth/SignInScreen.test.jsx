@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import SignInScreen from '../../src/screens/auth/SignInScreen';
-import { mockError, mockNetworkError, mockResponse } from '../support/mockApi';
+import { API_URL, mockError, mockNetworkError, mockResponse } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
-import { fillFields, pressButton } from '../support/userActions';
+import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 it('opens code entry for the normalized address', async () => {
   mockResponse('POST /auth/code', { resendDelaySeconds: 30 });
@@ -87,3 +88,12 @@ it.each([
     expect(requests).toHaveLength(1);
   },
 );
+
+it('opens the privacy page', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  renderScreen(SignInScreen);
+
+  await pressControl('link', /^Privacy/);
+
+  expect(openUrl).toHaveBeenLastCalledWith(`${API_URL}/privacy`);
+});

@@ -1,11 +1,12 @@
 import { buildMemberSummary } from './accounts';
 
-function buildPublicMember() {
+export function buildPublicMember(overrides) {
   return {
     ...buildMemberSummary(),
     title: 'Founder',
     skills: ['Product design', 'Research'],
     role: 'member',
+    ...overrides,
   };
 }
 

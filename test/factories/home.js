@@ -20,6 +20,7 @@ export function buildProfile(overrides) {
     listed: true,
     notificationsEnabled: true,
     planId: null,
+    communityRulesAcceptedAt: '2026-09-02T09:00:00-04:00',
     createdAt: '2026-09-01T09:00:00-04:00',
     ...overrides,
   };
@@ -33,6 +34,7 @@ export function buildCenter(overrides) {
     taxId: null,
     contactEmail: null,
     contactPhone: null,
+    privacyUrl: null,
     timeZone: 'America/New_York',
     utcOffsetMinutes: -300,
     currency: 'USD',

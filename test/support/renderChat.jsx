@@ -30,7 +30,7 @@ export function mockThread(messages, nextCursor) {
 }
 
 /** Opens the mocked thread with member-2, on a connected FakeSocket. */
-export async function renderChat(partnerOverrides) {
+export async function renderChat(partnerOverrides, renderOptions) {
   const socket = new FakeSocket();
   const receiveEvent = (name, payload) =>
     act(async () => socket.emit(name, payload));
@@ -39,6 +39,7 @@ export async function renderChat(partnerOverrides) {
   mockResponse('GET /members/{memberId}', buildPublicProfile(partnerOverrides));
   const result = renderScreen(ConnectedChatScreen, {
     params: { memberId: 'member-2' },
+    ...renderOptions,
   });
   await receiveEvent('connect');
   await waitUntilLoaded();

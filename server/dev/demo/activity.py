@@ -46,14 +46,13 @@ async def add_bookkeeper(context: DemoContext) -> None:
         permissions=[],
     )
     bookkeeper = await invitations.invite_member(
-        context.db, actor=build_past_actor(context, admin, age_minutes=1410), request=request, public_url=""
+        context.db, actor=build_past_actor(context, admin, age_minutes=1410), request=request
     )
     await member_updates.update_member(
         context.db,
         actor=build_past_actor(context, admin, age_minutes=31),
         member_id=bookkeeper.id,
         request=MemberUpdate(permissions=[Permission.BILLING]),
-        public_url="",
     )
 
 

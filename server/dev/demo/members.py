@@ -1,5 +1,5 @@
 import csv
-from datetime import datetime
+from datetime import datetime, timedelta
 from pathlib import Path
 
 from dev.demo.center import create_plans
@@ -13,6 +13,8 @@ from portico.services.usage import subscriptions
 
 MEMBERS_CSV = (Path(__file__).parent / "members.csv").read_text(encoding="utf-8")
 LOCKED_MEMBER_EMAIL = "tomas@meridian.example"
+# The other members joined when the center opened.
+AGE_DAYS_BY_EMAIL = {NEW_MEMBER_EMAIL: 0, "tessa@keelcapital.example": 12, "victor@osei-law.example": 20, "leo@northlight.example": 27}
 
 
 async def seed_members(context: DemoContext) -> None:
@@ -20,17 +22,19 @@ async def seed_members(context: DemoContext) -> None:
     opened_at = context.get_instant(add_months(context.current_month, 1 - HISTORY_MONTH_COUNT), "00:00")
     for index, row in enumerate(csv.DictReader(MEMBERS_CSV.splitlines())):
         is_new = row["email"] == NEW_MEMBER_EMAIL
+        age_days = AGE_DAYS_BY_EMAIL.get(row["email"])
+        created_at = opened_at if age_days is None else context.now - timedelta(days=age_days)
         member = members.build_member(
             email=row["email"],
             name=row["name"],
             role=Role(row["role"]),
             permissions=[Permission.ADMIN] if row["email"] == STAFF_EMAIL else [],
-            now=context.now if is_new else opened_at,
+            now=created_at,
         )
         member.title, member.bio = row["title"] or None, row["bio"] or None
         member.skills = row["skills"].split(";") if row["skills"] else []
         member.phone = f"+1 207 555 01{index:02}"
-        member.last_signed_in_at = None if is_new else opened_at
+        member.last_signed_in_at = member.community_rules_accepted_at = None if is_new else created_at
         await context.add_member(member, company_name=row["company"])
         if plan := plans_by_name.get(row["plan"]):
             member.plan_id = plan.id

@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from typing import Protocol
 
+LOGO_CONTENT_ID = "logo@portico"
+
 
 @dataclass(frozen=True)
 class Attachment:
@@ -15,6 +17,9 @@ class Email:
     recipient: str
     subject: str
     body: str
+    html: str
+    # A JPEG file, which `html` references by LOGO_CONTENT_ID.
+    logo: bytes | None = None
     attachment: Attachment | None = None
 
 

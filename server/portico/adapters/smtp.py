@@ -1,12 +1,12 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from email.message import EmailMessage
+from email.message import EmailMessage, MIMEPart
 from email.utils import formatdate, make_msgid, parseaddr
 
 import aiosmtplib
 
-from portico.adapters.email import Email
+from portico.adapters.email import LOGO_CONTENT_ID, Email
 from portico.adapters.smtp_errors import classify_error
 from portico.core.settings import ProductionSettings
 
@@ -57,8 +57,20 @@ def build_message(email: Email, *, sender: str) -> EmailMessage:
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].partition("@")[2])
     message.set_content(email.body)
+    message.make_alternative()
+    message.attach(build_html_part(email))
     if attachment := email.attachment:
         message.add_attachment(
             attachment.content, maintype="application", subtype="pdf", filename=attachment.file_name
         )
     return message
+
+
+def build_html_part(email: Email) -> EmailMessage:
+    part = EmailMessage()
+    part.set_content(email.html, subtype="html", cte="quoted-printable")
+    if email.logo:
+        part.add_related(email.logo, maintype="image", subtype="jpeg", cid=f"<{LOGO_CONTENT_ID}>", disposition="inline", filename="logo.jpg")
+        # RFC 2387 requires the type of the root part.
+        part.set_param("type", "text/html")
+    return part

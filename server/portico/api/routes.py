@@ -9,6 +9,7 @@ from portico.api.accounts import (
     desk_member_import,
     desk_members,
     profile,
+    web_pages,
 )
 from portico.api.audit import desk_audit_events
 from portico.api.auth import sessions
@@ -43,6 +44,7 @@ from portico.api.usage import desk_charges, desk_plans, desk_usage, usage
 ROUTERS = (
     # accounts
     center.router,
+    web_pages.router,
     profile.router,
     profile.upload_router,
     desk_center.router,

@@ -4,6 +4,8 @@ from enum import StrEnum, auto
 
 # The server's page at `<LINK_PAGE_PREFIX>/<deep link>` opens that deep link in the app.
 LINK_PAGE_PREFIX = "/open"
+PRIVACY_PAGE_PATH = "/privacy"
+ACCOUNT_DELETION_PAGE_PATH = "/delete-account"
 
 
 class ChangeEvent(StrEnum):

@@ -35,9 +35,12 @@ class Settings(DatabaseSettings):
             raise ValueError(f"expected at least {MIN_SECRET_KEY_LENGTH} characters")
         return secret_key
 
+    def build_url(self, path: str) -> str:
+        return str(self.public_url).rstrip("/") + path
+
     def build_link_url(self, deep_link: str) -> str:
         """Return the URL of the web page that opens `deep_link` in the app."""
-        return f"{str(self.public_url).rstrip('/')}{LINK_PAGE_PREFIX}/{deep_link}"
+        return self.build_url(f"{LINK_PAGE_PREFIX}/{deep_link}")
 
 
 class ProductionSettings(Settings):

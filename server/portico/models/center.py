@@ -35,6 +35,7 @@ class Center(Audited, Versioned, Base):
         "tax_id",
         "contact_email",
         "contact_phone",
+        "privacy_url",
         "time_zone",
         "closed_weekdays",
         "currency",
@@ -49,6 +50,8 @@ class Center(Audited, Versioned, Base):
     tax_id: Mapped[str | None]
     contact_email: Mapped[str | None]
     contact_phone: Mapped[str | None]
+    # Replaces the built-in privacy page.
+    privacy_url: Mapped[str | None]
     # The logo.
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id", ondelete="SET NULL"))
     time_zone: Mapped[str]
@@ -67,6 +70,10 @@ class Center(Audited, Versioned, Base):
     @property
     def zone(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
+
+    @property
+    def contact_details(self) -> list[str]:
+        return [detail for detail in (self.contact_email, self.contact_phone) if detail]
 
     @property
     def has_invoices(self) -> bool:

@@ -65,6 +65,7 @@ class Member(Audited, Versioned, Record):
     directory_text: Mapped[str]
     created_at: Mapped[datetime]
     last_signed_in_at: Mapped[datetime | None]
+    community_rules_accepted_at: Mapped[datetime | None]
     # A deleted account is inactive and anonymized. The row remains for its invoices and payments.
     deleted_at: Mapped[datetime | None]
 

@@ -22,7 +22,6 @@ async def test_booking_during_deactivation_is_refused(
             actor=factory.build_actor(staff),
             member_id=member.id,
             request=MemberUpdate(active=False),
-            public_url="http://portico.test",
         )
         booking_task = await start_blocked_request(
             db, member_client.post(path, json=build_booking_request(room) | extra_fields)

@@ -72,7 +72,7 @@ async def test_edit_keeps_terms_of_concurrent_plan_change(
 
     async with runtime.begin_transaction() as db:
         await member_updates.update_member(
-            db, actor=factory.build_actor(member), member_id=member.id, request=request, public_url=""
+            db, actor=factory.build_actor(member), member_id=member.id, request=request
         )
         edit_task = await start_blocked_request(db, edit_plan(staff_client, member, included=15))
     (await edit_task).raise_for_status()

@@ -30,6 +30,11 @@ export function useSetProfilePhoto() {
   );
 }
 
+/** @returns {Mutation<ProfileResponse, void>} */
+export function useAcceptCommunityRules() {
+  return useProfileMutation(() => ({ method: 'PUT', url: '/me/community-rules-acceptance' }));
+}
+
 /** @returns {Mutation<void, void>} */
 export function useDeleteAccount() {
   return useApiMutation(null, () => ({ method: 'DELETE', url: '/me' }), {

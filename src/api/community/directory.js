@@ -7,18 +7,18 @@ import {
 } from '../client/requestHooks';
 import { DIRECTORY_KEY, PROFILES_KEY } from './queryKeys';
 
-export function buildDirectoryQuery(searchText) {
+export function buildDirectoryQuery(searchText, skill) {
   return {
-    queryKey: [...DIRECTORY_KEY, 'list', searchText],
-    request: { url: '/members', params: { query: searchText } },
+    queryKey: [...DIRECTORY_KEY, 'list', searchText, { skill }],
+    request: { url: '/members', params: { query: searchText, skill } },
     meta: { isEssential: true },
-    ...buildSearchOptions(searchText),
+    ...buildSearchOptions(searchText || skill),
   };
 }
 
 /** @returns {PagedQuery<DirectoryPage>} */
-export function useDirectory(searchText) {
-  return usePagedQuery(buildDirectoryQuery(searchText));
+export function useDirectory(searchText, skill) {
+  return usePagedQuery(buildDirectoryQuery(searchText, skill));
 }
 
 /** @returns {Query<PublicProfileResponse>} */

@@ -43,6 +43,7 @@ const FIELDS = {
   taxId: { label: 'Tax ID' },
   contactEmail: { label: 'Contact e-mail' },
   contactPhone: { label: 'Contact phone' },
+  privacyUrl: { label: 'Privacy page' },
   timeZone: { label: 'Time zone' },
   closedWeekdays: {
     label: 'Closed on',

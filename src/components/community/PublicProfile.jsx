@@ -38,7 +38,6 @@ export default function PublicProfile({ member }) {
           <Card>
             <SkillList
               skills={member.skills}
-              highlightedSkills={member.skills}
             />
           </Card>
         </>

@@ -4,27 +4,17 @@ import { radii, spacing } from '../../theme/metrics';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-export default function SkillList({ skills, highlightedSkills }) {
+export default function SkillList({ skills }) {
   const styles = useStyles();
   return (
     <Row gap="label" wrap>
-      {skills.map((skill, index) => {
-        const isHighlighted = highlightedSkills.includes(skill);
-        return (
-          <View
-            key={index}
-            style={[styles.chip, isHighlighted && styles.highlighted]}
-          >
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={isHighlighted ? 'primary' : 'textMuted'}
-            >
-              {skill}
-            </Text>
-          </View>
-        );
-      })}
+      {skills.map((skill, index) => (
+        <View key={index} style={styles.chip}>
+          <Text variant="caption" weight="semibold" color="primary">
+            {skill}
+          </Text>
+        </View>
+      ))}
     </Row>
   );
 }
@@ -35,7 +25,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.primaryContainer,
   },
-  highlighted: { backgroundColor: colors.primaryContainer },
 }));

@@ -1,6 +1,7 @@
 import { useIsMutating } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,6 +12,7 @@ import { useRevokeOwnSessions, useSignOut } from '../../api/auth/sessions';
 import { useCurrentMember } from '../../api/dashboards/home';
 import CenterContactCard from '../../components/accounts/profile/CenterContactCard';
 import ProfileCard from '../../components/accounts/profile/ProfileCard';
+import { openPrivacyPage } from '../../components/auth/openPrivacyPage';
 import SignOutEverywhereRow from '../../components/auth/SignOutEverywhereRow';
 import HelpRow from '../../components/help/HelpRow';
 import Screen from '../../components/layout/Screen';
@@ -75,6 +77,7 @@ export default function SettingsScreen({ navigation }) {
         <CenterContactCard />
         <SectionLabel title="Account" />
         <RowGroup>
+<ListRow role="link" icon={Lock} tone="neutral" title="Privacy" subtitle="What is stored, and who sees it" onPress={openPrivacyPage} />
           <ListRow
             icon={LogOut}
             tone="neutral"

@@ -7,6 +7,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useGoogleSignIn, useSendCode } from '../../api/auth/sessions';
+import { openPrivacyPage } from '../../components/auth/openPrivacyPage';
 import SignInHero from '../../components/auth/SignInHero';
 import ScrollContent from '../../components/layout/ScrollContent';
 import Button from '../../components/ui/Button';
@@ -102,7 +103,10 @@ export default function SignInScreen({ navigation }) {
           />
         </>
       )}
-      <Footnote icon={Lock}>Use the address reception invited.</Footnote>
+<Column>
+<Footnote icon={Lock}>Use the address reception invited.</Footnote>
+<Button role="link" title="Privacy" variant="text" compact onPress={openPrivacyPage} />
+</Column>
     </ScrollContent>
   );
 }

@@ -142,3 +142,12 @@ it.each([
   await screen.findByText('Settings saved');
   expect(requests).toHaveLength(1);
 });
+
+it('rejects a privacy URL without https', async () => {
+  await renderForm();
+  fillFields({ 'Your own privacy page': 'example.com/privacy' });
+
+  await pressButton('Save settings');
+
+  expect(await screen.findByText('Enter a web address that starts with https://')).toBeOnTheScreen();
+});

@@ -5,7 +5,7 @@ from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Databa
 from portico.api.common.photos import PhotoId, PhotoResponse
 from portico.core.contract import LINK_PAGE_PREFIX
 from portico.schemas.accounts.center import CenterResponse
-from portico.services.accounts import center_logo, welcome_page
+from portico.services.accounts import center_logo
 from portico.services.common import center
 from portico.services.common.photos import PhotoSize
 
@@ -22,13 +22,3 @@ async def get_center_logo(
     photo_id: PhotoId, db: Database, _actor: CurrentActor, size: PhotoSize = "full"
 ) -> PhotoResponse:
     return PhotoResponse(await center_logo.get_logo(db, photo_id=photo_id, size=size))
-
-
-@router.get("/", include_in_schema=False)
-async def get_welcome_page(db: Database) -> HTMLResponse:
-    return HTMLResponse(welcome_page.render_page(await center.get_center(db)))
-
-
-@router.get(LINK_PAGE_PREFIX + "/{deep_link:path}", include_in_schema=False)
-async def get_link_page(db: Database, deep_link: str) -> HTMLResponse:
-    return HTMLResponse(welcome_page.render_page(await center.get_center(db), deep_link))

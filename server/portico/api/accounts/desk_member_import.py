@@ -49,5 +49,5 @@ async def import_members(
     file: CsvUpload, options: Options, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> ImportSummary:
     return await member_import.import_members(
-        db, actor=actor, content=file, options=options, public_url=str(runtime.settings.public_url)
+        db, actor=actor, content=file, options=options
     )

@@ -54,7 +54,7 @@ async def invite_member(
     idempotency: Idempotency,
 ) -> ProfileResponse:
     member = await invitations.invite_member(
-        db, actor=actor, request=body, public_url=str(runtime.settings.public_url)
+        db, actor=actor, request=body
     )
     return idempotency.store_response(member, subject_member_id=member.id)
 
@@ -69,7 +69,7 @@ async def update_member(
     member_id: MemberId, body: MemberUpdate, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> DeskMemberResponse:
     return await member_updates.update_member(
-        db, actor=actor, member_id=member_id, request=body, public_url=str(runtime.settings.public_url)
+        db, actor=actor, member_id=member_id, request=body
     )
 
 
@@ -78,7 +78,7 @@ async def resend_invitation(
     member_id: MemberId, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> None:
     await invitations.resend_invitation(
-        db, actor=actor, member_id=member_id, public_url=str(runtime.settings.public_url)
+        db, actor=actor, member_id=member_id
     )
 
 

@@ -25,6 +25,11 @@ async def delete_account(db: Database, actor: CurrentActor) -> None:
     await account_deletion.delete_account(db, actor=actor)
 
 
+@router.put("/community-rules-acceptance")
+async def accept_community_rules(db: Database, actor: CurrentActor) -> ProfileResponse:
+    return await profile.accept_community_rules(db, actor=actor)
+
+
 @upload_router.put("/photo", tags=["Profile"])
 async def set_profile_photo(
     file: PhotoFile, runtime: CurrentRuntime, actor: DetachedActor

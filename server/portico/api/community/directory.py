@@ -11,9 +11,9 @@ router = APIRouter(prefix="/members", tags=["Directory"])
 
 @router.get("")
 async def search_directory(
-    db: Database, _actor: CurrentActor, query: SearchQuery = "", cursor: Cursor = None
+    db: Database, actor: CurrentActor, query: SearchQuery = "", skill: SearchQuery = "", cursor: Cursor = None
 ) -> DirectoryPage:
-    return await directory.search_members(db, query=query, cursor=cursor)
+    return await directory.search_members(db, actor=actor, query=query, skill=skill, cursor=cursor)
 
 
 @router.get("/{memberId}")

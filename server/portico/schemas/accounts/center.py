@@ -1,8 +1,9 @@
+from contextlib import suppress
 from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, AfterValidator, BaseModel, Field, computed_field
+from pydantic import MISSING, AfterValidator, BaseModel, Field, HttpUrl, ValidationError, computed_field
 from pydantic_core import PydanticCustomError
 
 from portico.core import regions
@@ -31,6 +32,15 @@ def check_currency(code: str) -> str:
     return code
 
 
+def normalize_https_url(url: str | None) -> str | None:
+    if url is None:
+        return None
+    with suppress(ValidationError):
+        if (parsed_url := HttpUrl(url)).scheme == "https":
+            return str(parsed_url)
+    raise PydanticCustomError("invalid_url", "expected a URL that starts with https://")
+
+
 def sort_weekdays(weekdays: list[Weekday]) -> list[Weekday]:
     return [weekday for weekday in Weekday if weekday in weekdays]
 
@@ -39,6 +49,7 @@ TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
 # At least one weekday stays open.
 ClosedWeekdays = Annotated[list[Weekday], Field(max_length=len(Weekday) - 1), AfterValidator(sort_weekdays)]
 CurrencyCode = Annotated[str, AfterValidator(str.upper), AfterValidator(check_currency)]
+OptionalHttpsUrl = Annotated[OptionalLongText, AfterValidator(normalize_https_url)]
 TaxPercent = Annotated[Decimal, Field(ge=0, le=100, decimal_places=3)]
 PaymentTermsDays = Annotated[int, Field(ge=0, le=MAX_PAYMENT_TERMS_DAYS)]
 
@@ -62,6 +73,7 @@ class CenterUpdate(EditRequest):
     tax_id: OptionalShortText | MISSING = MISSING
     contact_email: EmailAddress | MISSING | None = MISSING
     contact_phone: OptionalShortText | MISSING = MISSING
+    privacy_url: OptionalHttpsUrl | MISSING = MISSING
     time_zone: TimeZoneName | MISSING = MISSING
     closed_weekdays: ClosedWeekdays | MISSING = MISSING
     currency: CurrencyCode | MISSING = MISSING
@@ -76,6 +88,7 @@ class CenterDetails(VersionedResponse):
     tax_id: str | None
     contact_email: str | None
     contact_phone: str | None
+    privacy_url: str | None
     time_zone: str
     closed_weekdays: list[Weekday]
     currency: str

@@ -44,3 +44,4 @@ class ProfileResponse(MemberSummary, VersionedResponse):
     notifications_enabled: bool
     plan_id: UUID | None
     created_at: Instant
+    community_rules_accepted_at: Instant | None

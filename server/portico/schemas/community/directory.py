@@ -1,5 +1,6 @@
 from portico.models.member import Role
-from portico.schemas.common.base import Page
+from pydantic import Field
+from portico.schemas.common.base import Page, ResponseSchema
 from portico.schemas.common.member_summary import MemberSummary
 
 
@@ -14,8 +15,19 @@ class DirectoryEntry(PublicMember):
     matching_skills: list[str]
 
 
+class SkillCount(ResponseSchema):
+    name: str
+    member_count: int
+
+
+class DirectoryOverview(ResponseSchema):
+    member_count: int
+    top_skills: list[SkillCount]
+    new_members: list[PublicMember]
+
+
 class DirectoryPage(Page[DirectoryEntry]):
-    pass
+    overview: DirectoryOverview | None = Field(None, description="Only on the first page without a filter.")
 
 
 class PublicProfileResponse(PublicMember):

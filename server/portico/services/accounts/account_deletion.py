@@ -88,7 +88,8 @@ async def erase_profile(db: AsyncSession, *, member: Member, now: datetime) -> N
     member.email = f"{member.id}@deleted.invalid"
     member.name = DELETED_MEMBER_NAME
     member.company = ""
-    member.title = member.bio = member.phone = member.last_signed_in_at = None
+    member.title = member.bio = member.phone = None
+    member.last_signed_in_at = member.community_rules_accepted_at = None
     member.skills = []
     member.previous_emails = []
     members.set_role(member, Role.MEMBER)

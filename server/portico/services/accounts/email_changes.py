@@ -19,7 +19,7 @@ class EmailCodeRequiredError(RuleError):
 
 
 async def change_email(
-    db: AsyncSession, *, actor: Actor, member: Member, email: str, code: str | None, public_url: str
+    db: AsyncSession, *, actor: Actor, member: Member, email: str, code: str | None
 ) -> None:
     """Change the address of the locked `member`. The actor's own needs the `code` sent to `email`."""
     notify_old_address(db, actor=actor, member=member, new_email=email)
@@ -31,7 +31,7 @@ async def change_email(
         return
     await sessions.revoke_member_sessions(db, member_id=member.id)
     if member.active:
-        invitations.queue_invitation(db, actor=actor, member=member, public_url=public_url)
+        invitations.queue_invitation(db, actor=actor, member=member)
 
 
 def notify_old_address(db: AsyncSession, *, actor: Actor, member: Member, new_email: str) -> None:

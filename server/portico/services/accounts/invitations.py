@@ -33,7 +33,7 @@ class NewMember:
 
 
 async def invite_member(
-    db: AsyncSession, *, actor: Actor, request: InvitationRequest, public_url: str
+    db: AsyncSession, *, actor: Actor, request: InvitationRequest
 ) -> ProfileResponse:
     field_permissions.authorize_invitation(actor, request)
     await locks.lock_plans(db)
@@ -52,22 +52,22 @@ async def invite_member(
     else:
         db.add(members.start_company(member, name=request.company))
     new_member = NewMember(member, plan, request.start_date or actor.current_month)
-    await add_members(db, actor=actor, new_members=[new_member], public_url=public_url)
+    await add_members(db, actor=actor, new_members=[new_member])
     await audit_log.add_event(
         db, actor, AuditAction.MEMBER_INVITED, member, plan_name=plan.name if plan else None
     )
     return ProfileResponse.model_validate(member)
 
 
-async def resend_invitation(db: AsyncSession, *, actor: Actor, member_id: UUID, public_url: str) -> None:
+async def resend_invitation(db: AsyncSession, *, actor: Actor, member_id: UUID) -> None:
     member = await locks.lock_active_member(db, member_id=member_id)
     field_permissions.authorize_account_change(actor, member)
     await audit_log.add_event(db, actor, AuditAction.INVITATION_RESENT, member)
-    queue_invitation(db, actor=actor, member=member, public_url=public_url)
+    queue_invitation(db, actor=actor, member=member)
 
 
 async def add_members(
-    db: AsyncSession, *, actor: Actor, new_members: Sequence[NewMember], public_url: str
+    db: AsyncSession, *, actor: Actor, new_members: Sequence[NewMember]
 ) -> None:
     """Insert the companies already added to `db`, then the members, their plans and their invitations."""
     await db.flush()
@@ -80,17 +80,16 @@ async def add_members(
             subscriptions.start_plan(
                 db, member=new_member.member, plan=new_member.plan, start_date=new_member.start_date
             )
-        queue_invitation(db, actor=actor, member=new_member.member, public_url=public_url)
+        queue_invitation(db, actor=actor, member=new_member.member)
     events.publish_event(db, ChangeEvent.MEMBER, channels=[events.STAFF_CHANNEL])
     directory_changes.publish_change(db)
 
 
-def queue_invitation(db: AsyncSession, *, actor: Actor, member: Member, public_url: str) -> None:
+def queue_invitation(db: AsyncSession, *, actor: Actor, member: Member) -> None:
     center_name = actor.center.name
     body = (
         f"Hello {member.name},\n\n"
         f"{center_name} has invited you to Portico, where you can {FEATURES_BY_ROLE[member.role]}.\n\n"
-        f"Open this link on your phone to get started:\n{public_url}\n\n"
         f"Sign in to the app with {member.email}. There is no password: we e-mail you a code."
     )
     email = outbox.EmailContent(f"Welcome to {center_name}", body)

@@ -31,7 +31,7 @@ class PlanRequiredError(RuleError):
 
 
 async def update_member(
-    db: AsyncSession, *, actor: Actor, member_id: UUID, request: MemberUpdate, public_url: str
+    db: AsyncSession, *, actor: Actor, member_id: UUID, request: MemberUpdate
 ) -> DeskMemberResponse:
     # A rename writes the colleagues too.
     await locks.lock_members(
@@ -57,7 +57,7 @@ async def update_member(
     members.update_search_columns(member)
     if request.email is not None and request.email != member.email:
         await email_changes.change_email(
-            db, actor=actor, member=member, email=request.email, code=request.code, public_url=public_url
+            db, actor=actor, member=member, email=request.email, code=request.code
         )
     plan_values = {"plan_name": await find_plan_name(db, member), "plan_start_date": request.plan_start_date}
     if audit_log.read_values(member, **plan_values) != old_values:

@@ -34,5 +34,13 @@ async def set_profile_photo(
     return ProfileResponse.model_validate(member)
 
 
+async def accept_community_rules(db: AsyncSession, *, actor: Actor) -> ProfileResponse:
+    """Record the first acceptance. Chat does not require it, because a 1.0.0 app cannot ask for it."""
+    member = await locks.lock_member(db, member_id=actor.member.id)
+    member.community_rules_accepted_at = member.community_rules_accepted_at or actor.now
+    publish_profile_change(db, member=member)
+    return ProfileResponse.model_validate(member)
+
+
 def publish_profile_change(db: AsyncSession, *, member: Member) -> None:
     events.publish_event(db, ChangeEvent.PROFILE, channels=[events.get_member_channel(member.id)])

@@ -13,6 +13,9 @@ from portico.adapters.email import Email, EmailDeliveryError, EmailRejectedError
 from portico.core.contract import ErrorCode
 from portico.core.database import select_count
 from portico.core.errors import RateLimitError, RuleError
+from portico.documents.branding import Branding
+from portico.documents.emails import render_email
+from portico.services.common.center import get_branding
 from portico.models.member import Member
 from portico.models.session import SignInCode
 from portico.schemas.auth.sessions import CodeResponse
@@ -79,9 +82,11 @@ async def send_code(db: AsyncSession, *, email: str, secret_key: SecretStr, now:
 
 async def deliver_code(runtime: Runtime, *, email: str, code: str) -> None:
     """Mail `code`, and retry from memory while it can still be redeemed."""
+    async with runtime.begin_transaction() as db:
+        branding = await get_branding(db)
     for retry_delay_seconds in (*EMAIL_RETRY_DELAYS_SECONDS, None):
         try:
-            await email_health.send_email(runtime, build_code_email(email, code))
+            await email_health.send_email(runtime, build_code_email(branding, email, code))
             return
         except EmailDeliveryError as error:
             if retry_delay_seconds is None or isinstance(error, EmailRejectedError):
@@ -180,12 +185,13 @@ def hash_code(email: str, code: str, secret_key: SecretStr) -> str:
     return hmac.new(secret_key.get_secret_value().encode(), f"{email}:{code}".encode(), "sha256").hexdigest()
 
 
-def build_code_email(email: str, code: str) -> Email:
-    return Email(
+def build_code_email(branding: Branding, email: str, code: str) -> Email:
+    return render_email(
+        branding,
         recipient=email,
         subject="Your Portico sign-in code",
+        sign_in_code=code,
         body=(
-            f"Your sign-in code is {code}.\n\n"
             f"It works once, for {CODE_LIFETIME_MINUTES} minutes. "
             "If you didn't ask for it, ignore this e-mail."
         ),

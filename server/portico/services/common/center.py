@@ -3,6 +3,9 @@ from datetime import timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters import Adapters
+from sqlalchemy import select
+from portico.documents.branding import Branding
+from portico.models.photo import Photo
 from portico.models.center import CENTER_ID, Center
 from portico.schemas.accounts.center import CenterDetails, CenterResponse
 from portico.services.common.actor import Actor
@@ -10,6 +13,11 @@ from portico.services.common.actor import Actor
 
 async def get_center(db: AsyncSession) -> Center:
     return await db.get_one(Center, CENTER_ID)
+
+
+async def get_branding(db: AsyncSession) -> Branding:
+    center, logo = (await db.execute(select(Center, Photo.thumbnail).outerjoin_from(Center, Photo))).one()
+    return Branding(center, logo)
 
 
 def build_center_response(*, actor: Actor, adapters: Adapters) -> CenterResponse:

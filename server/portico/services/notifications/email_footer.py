@@ -1,26 +1,35 @@
 """Builds an e-mail's footer at delivery, because a member can lose access while the e-mail is queued."""
 
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from portico.core.settings import Settings
+from portico.documents.emails import EmailLink
 from portico.models.center import Center
 from portico.models.invoice import Invoice
 from portico.models.notification import Notification
-from portico.services.common.center import get_center
-from portico.services.common.runtime import Runtime
 
 
-async def build_footer(runtime: Runtime, *, notification: Notification, can_sign_in: bool) -> str:
-    async with runtime.begin_transaction() as db:
-        center = await get_center(db)
-        invoice = await db.get(Invoice, notification.source_id) if notification.source_id else None
-    is_payment_due = invoice is not None and invoice.is_open
-    if not can_sign_in:
-        return f"{format_contact_instructions(center, is_payment_due=is_payment_due)}\n\n{center.name}"
-    url = runtime.settings.build_link_url(notification.deep_link or "")
-    purpose = "To see how to pay" if is_payment_due else "To see it in Portico"
-    return f"{purpose}, open this link on your phone:\n{url}\n\n{center.name}"
+async def find_open_invoice_ids(db: AsyncSession, notifications: Iterable[Notification]) -> set[UUID]:
+    source_ids = [notification.source_id for notification in notifications]
+    invoices = await db.scalars(select(Invoice).where(Invoice.id.in_(source_ids)))
+    return {invoice.id for invoice in invoices if invoice.is_open}
+
+
+def build_link(settings: Settings, *, deep_link: str | None, is_payment_due: bool) -> EmailLink:
+    if deep_link is None:
+        return EmailLink(str(settings.public_url), "Open Portico", "To open Portico, use this link on your phone:")
+    url = settings.build_link_url(deep_link)
+    if is_payment_due:
+        return EmailLink(url, "See how to pay", "To see how to pay, open this link on your phone:")
+    return EmailLink(url, "See it in Portico", "To see it in Portico, open this link on your phone:")
 
 
 def format_contact_instructions(center: Center, *, is_payment_due: bool) -> str:
-    contact_details = " or ".join(filter(None, [center.contact_email, center.contact_phone]))
+    contact_details = " or ".join(center.contact_details)
     reception = f"reception at {contact_details}" if contact_details else "reception"
     if not is_payment_due:
         return f"If you have a question, contact {reception}."

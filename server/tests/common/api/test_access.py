@@ -24,7 +24,7 @@ from tests.support.billing import fetch_invoice
 from tests.support.credit import post_credit_note, record_movement
 from tests.support.help import create_ticket
 
-UNDOCUMENTED_PATHS = {"/", "/open/{deep_link:path}", "/openapi.json"}
+UNDOCUMENTED_PATHS = {"/", "/open/{deep_link:path}", "/privacy", "/delete-account", "/openapi.json"}
 CHARGE_QUESTION = "We never rented that desk"
 BILLING_DATA_PATTERN = re.compile(
     rf'(INV|CN)-\d|{CHARGE_QUESTION}|"(balance|credit|deposit|overdueAmount)":"(?!0\.00)'

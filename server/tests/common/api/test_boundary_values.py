@@ -31,6 +31,8 @@ OPTIONAL_VALUES = {
     "expectedBalance": "0.00",
     "closedWeekdays": ["sunday"],
     "hoursMultiplier": "1.5",
+    "privacyUrl": "https://example.com/privacy",
+    "skill": "Packaging",
     **dict.fromkeys(["active", "includePlanFee", "listed", "notificationsEnabled"], True),
     **dict.fromkeys(["callerNumber", "contactPhone", "cursor", "forwardAddress", "legalAddress"], "Faro"),
     **dict.fromkeys(["reference", "taxId", "trackingNumber", "transferInstructions"], "Faro"),

@@ -33,7 +33,7 @@ export default function LogoField() {
   }
 
   return (
-    <Field label={LABEL} optional hint="Printed on invoices and credit notes.">
+    <Field label={LABEL} optional hint="Shown on invoices, credit notes and e-mails.">
       {value ? (
         <Row>
           <View style={styles.page}>

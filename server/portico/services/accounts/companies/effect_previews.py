@@ -25,7 +25,7 @@ async def preview_plan_start(db: AsyncSession, *, actor: Actor, request: PlanSta
             **dict(request), email=f"{uuid4()}@example.com", name=PREVIEW_MEMBER_NAME
         )
         return [
-            (await invitations.invite_member(db, actor=actor, request=invitation, public_url="")).company_id
+            (await invitations.invite_member(db, actor=actor, request=invitation)).company_id
         ]
 
     return await preview_change(db, actor=actor, make_change=make_change)
@@ -39,7 +39,7 @@ async def preview_member_update(
         # A change of address redeems its code outside the dry run, and changes no charge.
         changes = request.model_copy(update={"email": None})
         member = await member_updates.update_member(
-            db, actor=actor, member_id=member_id, request=changes, public_url=""
+            db, actor=actor, member_id=member_id, request=changes
         )
         return [old_company_id, member.company_id]
 

@@ -63,7 +63,7 @@ async def preview_import(
 
 
 async def import_members(
-    db: AsyncSession, *, actor: Actor, content: bytes, options: ImportOptions, public_url: str
+    db: AsyncSession, *, actor: Actor, content: bytes, options: ImportOptions
 ) -> ImportSummary:
     """Add every new member or none. Imports are serialized, so a concurrent repeat skips every row."""
     await locks.lock_member_import(db)
@@ -79,7 +79,7 @@ async def import_members(
         db.add(company)
         new_members += group_members
         balances.append((Recipient(company, [contact]), group.opening_balance))
-    await invitations.add_members(db, actor=actor, new_members=new_members, public_url=public_url)
+    await invitations.add_members(db, actor=actor, new_members=new_members)
     member_import = MemberImport(id=uuid4())
     await issuing.issue_opening_balances(db, actor=actor, balances=balances, import_id=member_import.id)
     summary = summarize_file(parsed_file, groups)
