@@ -27,7 +27,9 @@ test('Check 11: Directory visibility', async ({ openPhone }) => {
   await expect(searcherPhone.getText('No members found')).toBeVisible();
 });
 
-test('a skill leads to a chat with someone who has it', async ({ openPhone }) => {
+test('a skill leads to a chat with someone who has it', async ({
+  openPhone,
+}) => {
   const phone = await openPhone(await createMember());
   await phone.openTab('Community');
 

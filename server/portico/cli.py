@@ -7,13 +7,14 @@ import uvicorn
 from pydantic import TypeAdapter, ValidationError, validate_email
 
 from portico import installation
-from portico.adapters.email import Email, EmailDeliveryError
+from portico.adapters.email import EmailDeliveryError
 from portico.adapters.smtp import SmtpEmailSender
-from portico.documents.branding import Branding
-from portico.documents.emails import render_email
-from portico.models.center import Center
 from portico.core.errors import StartupError
 from portico.core.settings import DatabaseSettings, ProductionSettings, load_settings
+from portico.documents.branding import Branding
+from portico.documents.emails import render_email
+from portico.main import create_production_app
+from portico.models.center import Center
 from portico.schemas.accounts.center import CenterSetup
 from portico.schemas.common.fields import EmailAddress, ShortText
 
@@ -85,6 +86,17 @@ def grant_admin(address: str, name: str | None) -> None:
     click.echo(f"{'Created' if is_created else 'Updated'} the account of {email}. It can sign in as staff.")
 
 
+@cli.command("delete-account")
+@click.argument("address")
+@click.confirmation_option(prompt="Deleting an account cannot be undone. Continue?")
+@report_startup_error()
+def delete_account(address: str) -> None:
+    """Delete the account of ADDRESS, as its owner would in the app."""
+    email = parse_argument("ADDRESS", address, TypeAdapter(EmailAddress))
+    asyncio.run(installation.delete_account(create_production_app().state.runtime, email=email))
+    click.echo(f"Deleted the account of {email}.")
+
+
 @cli.command("send-test-email")
 @click.argument("recipient")
 @report_startup_error()
@@ -96,7 +108,12 @@ def send_test_email(recipient: str) -> None:
         raise StartupError(f"RECIPIENT={recipient!r} is invalid: {error}") from None
     settings = load_settings(ProductionSettings)
     # The center's own branding would make the command depend on the database.
-    email = render_email(Branding(Center(name="Portico")), recipient=address, subject="Portico test message", body=f"Portico at {settings.public_url} can send e-mail.")
+    email = render_email(
+        Branding(Center(name="Portico")),
+        recipient=address,
+        subject="Portico test message",
+        body=f"Portico at {settings.public_url} can send e-mail.",
+    )
     try:
         asyncio.run(SmtpEmailSender(settings).send(email))
     except EmailDeliveryError as error:

@@ -15,7 +15,9 @@ from portico.core import database
 from portico.core.clock import get_system_time
 from portico.core.errors import StartupError
 from portico.schemas.accounts.center import CenterSetup
-from portico.services.accounts import center_settings, staff_accounts
+from portico.services.accounts import account_deletion, center_settings, staff_accounts
+from portico.services.common.members import MemberNotFoundError
+from portico.services.common.runtime import Runtime
 
 # Each method also takes one positional argument.
 GATEWAY_KEYWORDS_BY_METHOD = {
@@ -48,6 +50,20 @@ async def grant_admin(database_url: str, *, email: str, name: str) -> bool:
     await check_database_ready(database_url)
     async with begin_command_transaction(database_url) as db:
         return await staff_accounts.grant_admin(db, email=email, name=name, now=get_system_time())
+
+
+async def delete_account(runtime: Runtime, *, email: str) -> None:
+    """Close `runtime` afterwards. Deletion needs it to publish events and to send the last invoice."""
+    await check_database_ready(runtime.settings.database_url)
+    try:
+        async with runtime.begin_transaction() as db:
+            await account_deletion.delete_account_by_email(db, email=email, now=runtime.adapters.clock())
+    except MemberNotFoundError:
+        raise StartupError(f"ADDRESS={email!r} has no account") from None
+    except staff_accounts.LastAdminError:
+        raise StartupError(f"ADDRESS={email!r} is the last admin; run `portico grant-admin` first") from None
+    finally:
+        await runtime.close()
 
 
 @asynccontextmanager

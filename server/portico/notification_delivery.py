@@ -6,16 +6,16 @@ from collections.abc import Awaitable, Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
-from portico.documents.branding import Branding
-from portico.documents.emails import render_email
-from portico.services.common.center import get_branding
 
 from portico.adapters.email import Email, EmailRejectedError, EmailSettingsError
 from portico.adapters.push import PushDeliveryError, PushStatus
+from portico.documents.branding import Branding
+from portico.documents.emails import render_email
 from portico.models.notification import Medium, Notification
 from portico.outbox_consumer import BatchConsumer, Delivery, Outcome, Requeue
 from portico.services.billing import pdf_rendering
 from portico.services.common import email_health
+from portico.services.common.center import get_branding
 from portico.services.common.runtime import Runtime
 from portico.services.notifications import email_footer, push_tokens
 
@@ -104,9 +104,13 @@ async def build_email(runtime: Runtime, delivery: Delivery, context: EmailContex
     is_payment_due = notification.source_id in context.open_invoice_ids
     can_sign_in = delivery.is_member_active and notification.email_address is None
     if can_sign_in:
-        link = email_footer.build_link(runtime.settings, deep_link=notification.deep_link, is_payment_due=is_payment_due)
+        link = email_footer.build_link(
+            runtime.settings, deep_link=notification.deep_link, is_payment_due=is_payment_due
+        )
     elif notification.deep_link:
-        instructions = email_footer.format_contact_instructions(context.branding.center, is_payment_due=is_payment_due)
+        instructions = email_footer.format_contact_instructions(
+            context.branding.center, is_payment_due=is_payment_due
+        )
         body = f"{body}\n\n{instructions}"
     return render_email(
         context.branding,

@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import SignInScreen from '../../src/screens/auth/SignInScreen';
-import { API_URL, mockError, mockNetworkError, mockResponse } from '../support/mockApi';
+import {
+  API_URL,
+  mockError,
+  mockNetworkError,
+  mockResponse,
+} from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 import { fillFields, pressButton, pressControl } from '../support/userActions';
 

@@ -26,8 +26,9 @@ beforeEach(async () => {
   mockThread([]);
   const member = buildProfile({ communityRulesAcceptedAt: null });
   ({ socket } = await renderChat({}, { home: buildHome({ member }) }));
-  socket.emitWithAck.mockImplementation(async (_name, { clientMessageId, text }) =>
-    buildOwnMessage({ clientMessageId, text }),
+  socket.emitWithAck.mockImplementation(
+    async (_name, { clientMessageId, text }) =>
+      buildOwnMessage({ clientMessageId, text }),
   );
   fillFields({ Message: 'Coffee?' });
   await pressButton('Send');

@@ -8,7 +8,10 @@ import { renderScreen, setOffline } from '../support/renderScreen';
 import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 const DIRECTORY = {
-  ...buildPage([buildDirectoryEntry(), buildDirectoryEntry({ id: 'member-1', name: 'Ana Díaz', title: null })]),
+  ...buildPage([
+    buildDirectoryEntry(),
+    buildDirectoryEntry({ id: 'member-1', name: 'Ana Díaz', title: null }),
+  ]),
   overview: {
     memberCount: 118,
     topSkills: [{ name: 'Tax', memberCount: 4 }],
@@ -77,7 +80,9 @@ it('shows a matching skill before the ones that do not fit', async () => {
 
   renderScreen(CommunityScreen);
 
-  expect(await screen.findByText('Web design · Hiring · Sales · +2')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Web design · Hiring · Sales · +2'),
+  ).toBeOnTheScreen();
 });
 
 it('opens a profile', async () => {
@@ -112,12 +117,17 @@ it.each([
 it('has no message button for the current member', async () => {
   await renderDirectory();
 
-  expect(screen.queryByRole('button', { name: 'Message Ana Díaz' })).not.toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: 'Message Ana Díaz' }),
+  ).not.toBeOnTheScreen();
 });
 
 it('filters by a skill', async () => {
   await renderDirectory();
-  const requests = mockResponse('GET /members', buildPage([buildDirectoryEntry()]));
+  const requests = mockResponse(
+    'GET /members',
+    buildPage([buildDirectoryEntry()]),
+  );
 
   await pressControl('checkbox', TAX_CHIP);
 
@@ -142,5 +152,7 @@ it('disables the skills and the message buttons offline', async () => {
   setOffline();
 
   expect(screen.getByRole('checkbox', { name: TAX_CHIP })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Message Maya Okafor' })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: 'Message Maya Okafor' }),
+  ).toBeDisabled();
 });

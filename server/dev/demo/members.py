@@ -14,7 +14,12 @@ from portico.services.usage import subscriptions
 MEMBERS_CSV = (Path(__file__).parent / "members.csv").read_text(encoding="utf-8")
 LOCKED_MEMBER_EMAIL = "tomas@meridian.example"
 # The other members joined when the center opened.
-AGE_DAYS_BY_EMAIL = {NEW_MEMBER_EMAIL: 0, "tessa@keelcapital.example": 12, "victor@osei-law.example": 20, "leo@northlight.example": 27}
+AGE_DAYS_BY_EMAIL = {
+    NEW_MEMBER_EMAIL: 0,
+    "tessa@keelcapital.example": 12,
+    "victor@osei-law.example": 20,
+    "leo@northlight.example": 27,
+}
 
 
 async def seed_members(context: DemoContext) -> None:

@@ -1,7 +1,7 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from email.message import EmailMessage, MIMEPart
+from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 
 import aiosmtplib
@@ -70,7 +70,14 @@ def build_html_part(email: Email) -> EmailMessage:
     part = EmailMessage()
     part.set_content(email.html, subtype="html", cte="quoted-printable")
     if email.logo:
-        part.add_related(email.logo, maintype="image", subtype="jpeg", cid=f"<{LOGO_CONTENT_ID}>", disposition="inline", filename="logo.jpg")
+        part.add_related(
+            email.logo,
+            maintype="image",
+            subtype="jpeg",
+            cid=f"<{LOGO_CONTENT_ID}>",
+            disposition="inline",
+            filename="logo.jpg",
+        )
         # RFC 2387 requires the type of the root part.
         part.set_param("type", "text/html")
     return part

@@ -48,7 +48,9 @@ def render_email(
         html_blocks.insert(0, fill_template("email_code", code=escape(sign_in_code)))
     if link:
         text_blocks.append(f"{link.prompt}\n{link.url}")
-        html_blocks.append(fill_template("email_button", url=escape(link.url), title=escape(link.button_title)))
+        html_blocks.append(
+            fill_template("email_button", url=escape(link.url), title=escape(link.button_title))
+        )
     center = branding.center
     html = fill_template(
         "email",

@@ -11,7 +11,7 @@ async def test_code_refused_with_451_is_retried(anonymous_client, member, smtp_p
         await anonymous_client.post("/auth/code", json={"email": member.email})
 
     [message] = messages
-    code = re.search(r"\d{6}", message.get_content())[0]
+    code = re.search(r"\d{6}", message.get_body(["plain"]).get_content())[0]
     response = await anonymous_client.post("/auth/verify", json={"email": member.email, "code": code})
     assert response.status_code == 200
 

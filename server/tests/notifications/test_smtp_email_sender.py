@@ -1,9 +1,13 @@
+from dataclasses import replace
+
 import pytest
 
 from portico.adapters.email import Attachment, Email, EmailDeliveryError
 from tests.support.smtp import build_smtp_sender, find_free_port, run_smtp_server
 
-EMAIL = Email(recipient="ana@example.com", subject="Hola, Díaz", body="Łukasz called.")
+EMAIL = Email(
+    recipient="ana@example.com", subject="Hola, Díaz", body="Łukasz called.", html="<p>Łukasz called.</p>"
+)
 
 
 async def test_email_arrives_with_accents_intact():
@@ -14,14 +18,14 @@ async def test_email_arrives_with_accents_intact():
 
     [message] = messages
     assert (message["To"], message["Subject"]) == (EMAIL.recipient, EMAIL.subject)
-    assert message.get_content().strip() == EMAIL.body
+    assert [part.get_content().strip() for part in message.iter_parts()] == [EMAIL.body, EMAIL.html]
 
 
 async def test_line_break_in_subject_adds_no_header():
     port = find_free_port()
 
     with run_smtp_server(port) as messages:
-        await build_smtp_sender(port).send(Email("ana@example.com", "Call\r\nBcc: other@example.com", "Text"))
+        await build_smtp_sender(port).send(replace(EMAIL, subject="Call\r\nBcc: other@example.com"))
 
     assert messages[0]["Subject"] == "Call Bcc: other@example.com"
 
@@ -40,7 +44,7 @@ async def test_unreachable_server_raises_delivery_error():
 
 async def test_attachment_arrives_as_pdf():
     port = find_free_port()
-    email = Email("ana@example.com", "Invoice", "Text", Attachment("INV-00001.pdf", b"%PDF\xff"))
+    email = replace(EMAIL, attachment=Attachment("INV-00001.pdf", b"%PDF\xff"))
 
     with run_smtp_server(port) as messages:
         await build_smtp_sender(port).send(email)

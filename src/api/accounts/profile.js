@@ -32,7 +32,10 @@ export function useSetProfilePhoto() {
 
 /** @returns {Mutation<ProfileResponse, void>} */
 export function useAcceptCommunityRules() {
-  return useProfileMutation(() => ({ method: 'PUT', url: '/me/community-rules-acceptance' }));
+  return useProfileMutation(() => ({
+    method: 'PUT',
+    url: '/me/community-rules-acceptance',
+  }));
 }
 
 /** @returns {Mutation<void, void>} */

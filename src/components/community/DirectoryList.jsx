@@ -13,7 +13,8 @@ import NewMembers from './NewMembers';
 import SkillChips from './SkillChips';
 
 function formatListTitle({ data, hasNextPage }) {
-  if (data.overview) return `Everyone · ${data.overview.memberCount.toLocaleString('en-US')}`;
+  if (data.overview)
+    return `Everyone · ${data.overview.memberCount.toLocaleString('en-US')}`;
   const memberCount = data.items.length;
   return hasNextPage
     ? `${memberCount}+ members`
@@ -32,7 +33,9 @@ export default function DirectoryList({ searchText }) {
   const skillChips = shownSkills.length > 0 && (
     <SkillChips skills={shownSkills} value={skill} onChange={setChosenSkill} />
   );
-  const newMemberCards = newMembers.length > 0 && <NewMembers members={newMembers} />;
+  const newMemberCards = newMembers.length > 0 && (
+    <NewMembers members={newMembers} />
+  );
 
   // Otherwise the previous list would stay, as if it were the result.
   if (directoryQuery.isPlaceholderData && directoryQuery.isPaused) {
@@ -70,7 +73,10 @@ export default function DirectoryList({ searchText }) {
       }
       getSectionTitle={() => formatListTitle(directoryQuery)}
       renderItem={member => (
-        <DirectoryRow member={member} isCurrentMember={member.id === currentMember.id} />
+        <DirectoryRow
+          member={member}
+          isCurrentMember={member.id === currentMember.id}
+        />
       )}
       emptyState={
         <EmptyState

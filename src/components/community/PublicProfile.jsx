@@ -36,9 +36,7 @@ export default function PublicProfile({ member }) {
         <>
           <SectionLabel title="Skills" />
           <Card>
-            <SkillList
-              skills={member.skills}
-            />
+            <SkillList skills={member.skills} />
           </Card>
         </>
       )}

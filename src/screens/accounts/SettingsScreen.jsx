@@ -77,7 +77,14 @@ export default function SettingsScreen({ navigation }) {
         <CenterContactCard />
         <SectionLabel title="Account" />
         <RowGroup>
-<ListRow role="link" icon={Lock} tone="neutral" title="Privacy" subtitle="What is stored, and who sees it" onPress={openPrivacyPage} />
+          <ListRow
+            role="link"
+            icon={Lock}
+            tone="neutral"
+            title="Privacy"
+            subtitle="What is stored, and who sees it"
+            onPress={openPrivacyPage}
+          />
           <ListRow
             icon={LogOut}
             tone="neutral"

@@ -103,10 +103,16 @@ export default function SignInScreen({ navigation }) {
           />
         </>
       )}
-<Column>
-<Footnote icon={Lock}>Use the address reception invited.</Footnote>
-<Button role="link" title="Privacy" variant="text" compact onPress={openPrivacyPage} />
-</Column>
+      <Column>
+        <Footnote icon={Lock}>Use the address reception invited.</Footnote>
+        <Button
+          role="link"
+          title="Privacy"
+          variant="text"
+          compact
+          onPress={openPrivacyPage}
+        />
+      </Column>
     </ScrollContent>
   );
 }

@@ -149,5 +149,7 @@ it('rejects a privacy URL without https', async () => {
 
   await pressButton('Save settings');
 
-  expect(await screen.findByText('Enter a web address that starts with https://')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Enter a web address that starts with https://'),
+  ).toBeOnTheScreen();
 });

@@ -1,9 +1,7 @@
 from fastapi import APIRouter
-from fastapi.responses import HTMLResponse
 
 from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
 from portico.api.common.photos import PhotoId, PhotoResponse
-from portico.core.contract import LINK_PAGE_PREFIX
 from portico.schemas.accounts.center import CenterResponse
 from portico.services.accounts import center_logo
 from portico.services.common import center

@@ -48,6 +48,4 @@ async def preview_member_import(
 async def import_members(
     file: CsvUpload, options: Options, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> ImportSummary:
-    return await member_import.import_members(
-        db, actor=actor, content=file, options=options
-    )
+    return await member_import.import_members(db, actor=actor, content=file, options=options)

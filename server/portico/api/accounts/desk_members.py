@@ -53,9 +53,7 @@ async def invite_member(
     runtime: CurrentRuntime,
     idempotency: Idempotency,
 ) -> ProfileResponse:
-    member = await invitations.invite_member(
-        db, actor=actor, request=body
-    )
+    member = await invitations.invite_member(db, actor=actor, request=body)
     return idempotency.store_response(member, subject_member_id=member.id)
 
 
@@ -68,18 +66,14 @@ async def get_desk_member(member_id: MemberId, db: Database, actor: CurrentActor
 async def update_member(
     member_id: MemberId, body: MemberUpdate, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> DeskMemberResponse:
-    return await member_updates.update_member(
-        db, actor=actor, member_id=member_id, request=body
-    )
+    return await member_updates.update_member(db, actor=actor, member_id=member_id, request=body)
 
 
 @router.post("/{memberId}/invitation", status_code=204)
 async def resend_invitation(
     member_id: MemberId, db: Database, actor: CurrentActor, runtime: CurrentRuntime
 ) -> None:
-    await invitations.resend_invitation(
-        db, actor=actor, member_id=member_id
-    )
+    await invitations.resend_invitation(db, actor=actor, member_id=member_id)
 
 
 @billing_router.delete("/{memberId}/sign-in-lock", status_code=204)

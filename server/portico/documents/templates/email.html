@@ -9,10 +9,10 @@
     <style>
       @media (prefers-color-scheme: dark) {
         .page { background-color: #0f1020 !important; }
-        .card { background-color: #191b2e !important; border-color: #2a2d48 !important; }
-        .code { background-color: #2a2657 !important; }
+        .card { background-color: #191b2e !important; border-color: #2a2d47 !important; }
+        .code { background-color: #2b2757 !important; }
         .text { color: #f1f3fb !important; }
-        .muted { color: #a3a9c2 !important; }
+        .muted { color: #a3abc4 !important; }
       }
     </style>
   </head>
@@ -27,13 +27,13 @@
               <td class="text" style="padding: 0 4px 16px; font-family: $font_family; font-size: 17px; line-height: 24px; font-weight: 700; color: #0f172a">$center_name</td>
             </tr>
             <tr>
-              <td class="card text" style="padding: 24px 24px 8px; border: 1px solid #e4e7f5; border-radius: 16px; background-color: #ffffff; font-family: $font_family; font-size: 16px; line-height: 24px; color: #0f172a">
+              <td class="card text" style="padding: 24px 24px 8px; border: 1px solid #e8ebf5; border-radius: 16px; background-color: #ffffff; font-family: $font_family; font-size: 16px; line-height: 24px; color: #0f172a">
                 <h1 style="margin: 0 0 16px; font-size: 22px; line-height: 28px">$subject</h1>
                 $content
               </td>
             </tr>
             <tr>
-              <td class="muted" style="padding: 16px 4px 0; font-family: $font_family; font-size: 13px; line-height: 20px; color: #566178">$signature</td>
+              <td class="muted" style="padding: 16px 4px 0; font-family: $font_family; font-size: 13px; line-height: 20px; color: #5b6880">$signature</td>
             </tr>
           </table>
           <!--[if mso]></td></tr></table><![endif]-->

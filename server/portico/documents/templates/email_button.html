@@ -5,6 +5,6 @@
     </td>
   </tr>
   <tr>
-    <td class="muted" align="center" style="padding: 8px 0 12px; font-family: $font_family; font-size: 13px; line-height: 20px; color: #566178">Opens the app on your phone.</td>
+    <td class="muted" align="center" style="padding: 8px 0 12px; font-family: $font_family; font-size: 13px; line-height: 20px; color: #5b6880">Opens the app on your phone.</td>
   </tr>
 </table>

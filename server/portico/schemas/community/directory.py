@@ -1,5 +1,6 @@
-from portico.models.member import Role
 from pydantic import Field
+
+from portico.models.member import Role
 from portico.schemas.common.base import Page, ResponseSchema
 from portico.schemas.common.member_summary import MemberSummary
 

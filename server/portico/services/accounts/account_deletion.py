@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +15,7 @@ from portico.services.billing.invoices import issuing
 from portico.services.bookings import booking_changes, booking_erasure
 from portico.services.common import companies, events, idempotency, locks, members, photos
 from portico.services.common.actor import Actor
+from portico.services.common.center import get_center
 from portico.services.common.versions import advance_version
 from portico.services.community import conversations, directory_changes, member_blocks
 from portico.services.guests import guests
@@ -53,6 +55,15 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await leave_company(db, actor=actor, member=member, company=company)
     await outbox.erase_member_notifications(db, member=member)
     await erase_profile(db, member=member, now=actor.now)
+
+
+async def delete_account_by_email(db: AsyncSession, *, email: str, now: datetime) -> None:
+    """Act for a member who has no session, such as a deactivated one."""
+    matching_members = await locks.lock_members(db, Member.email == email)
+    if not matching_members:
+        raise members.MemberNotFoundError("email belongs to no member")
+    actor = Actor(member=matching_members[0], session_id=uuid4(), center=await get_center(db), now=now)
+    await delete_account(db, actor=actor)
 
 
 async def leave_company(db: AsyncSession, *, actor: Actor, member: Member, company: Company) -> None:

@@ -32,9 +32,7 @@ class NewMember:
     start_date: date
 
 
-async def invite_member(
-    db: AsyncSession, *, actor: Actor, request: InvitationRequest
-) -> ProfileResponse:
+async def invite_member(db: AsyncSession, *, actor: Actor, request: InvitationRequest) -> ProfileResponse:
     field_permissions.authorize_invitation(actor, request)
     await locks.lock_plans(db)
     plan = await plans.get_unarchived_plan(db, plan_id=request.plan_id) if request.plan_id else None
@@ -66,9 +64,7 @@ async def resend_invitation(db: AsyncSession, *, actor: Actor, member_id: UUID) 
     queue_invitation(db, actor=actor, member=member)
 
 
-async def add_members(
-    db: AsyncSession, *, actor: Actor, new_members: Sequence[NewMember]
-) -> None:
+async def add_members(db: AsyncSession, *, actor: Actor, new_members: Sequence[NewMember]) -> None:
     """Insert the companies already added to `db`, then the members, their plans and their invitations."""
     await db.flush()
     for new_member in new_members:

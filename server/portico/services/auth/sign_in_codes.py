@@ -15,11 +15,11 @@ from portico.core.database import select_count
 from portico.core.errors import RateLimitError, RuleError
 from portico.documents.branding import Branding
 from portico.documents.emails import render_email
-from portico.services.common.center import get_branding
 from portico.models.member import Member
 from portico.models.session import SignInCode
 from portico.schemas.auth.sessions import CodeResponse
 from portico.services.common import email_health, locks
+from portico.services.common.center import get_branding
 from portico.services.common.runtime import Runtime, start_after_commit
 
 CODE_LIFETIME_MINUTES = 10

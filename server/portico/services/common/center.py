@@ -1,12 +1,12 @@
 from datetime import timedelta
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters import Adapters
-from sqlalchemy import select
 from portico.documents.branding import Branding
-from portico.models.photo import Photo
 from portico.models.center import CENTER_ID, Center
+from portico.models.photo import Photo
 from portico.schemas.accounts.center import CenterDetails, CenterResponse
 from portico.services.common.actor import Actor
 

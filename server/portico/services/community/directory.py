@@ -1,17 +1,24 @@
 from datetime import timedelta
 from uuid import UUID
-from portico.core.database import select_count
 
 from sqlalchemy import ColumnElement, Exists, and_, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ErrorCode
+from portico.core.database import select_count
 from portico.core.errors import RuleError
 from portico.core.pagination import fetch_page
 from portico.core.search import match_all_words, normalize_search_text
 from portico.models.chat import MemberBlock
 from portico.models.member import Member, Role
-from portico.schemas.community.directory import DirectoryEntry, DirectoryOverview, DirectoryPage, PublicMember, PublicProfileResponse, SkillCount
+from portico.schemas.community.directory import (
+    DirectoryEntry,
+    DirectoryOverview,
+    DirectoryPage,
+    PublicMember,
+    PublicProfileResponse,
+    SkillCount,
+)
 from portico.services.common import photos
 from portico.services.common.actor import Actor
 from portico.services.common.members import SUMMARY_COLUMNS, MemberNotFoundError
@@ -43,7 +50,9 @@ def select_has_blocked(*, blocker_id: UUID, blocked_id: UUID) -> Exists:
     return exists().where(MemberBlock.blocker_id == blocker_id, MemberBlock.blocked_id == blocked_id)
 
 
-async def search_members(db: AsyncSession, *, actor: Actor, query: str, skill: str, cursor: str | None) -> DirectoryPage:
+async def search_members(
+    db: AsyncSession, *, actor: Actor, query: str, skill: str, cursor: str | None
+) -> DirectoryPage:
     if 0 < len(query) < MIN_QUERY_LENGTH:
         raise QueryTooShortError(f"query must be empty or have at least {MIN_QUERY_LENGTH} characters")
     statement = select(*PUBLIC_COLUMNS).where(IS_IN_DIRECTORY, match_all_words(Member.directory_text, query))
@@ -90,7 +99,9 @@ async def list_top_skills(db: AsyncSession) -> list[SkillCount]:
 async def list_new_members(db: AsyncSession, *, actor: Actor) -> list[PublicMember]:
     statement = (
         select(*PUBLIC_COLUMNS)
-        .where(IS_IN_DIRECTORY, Member.id != actor.member.id, Member.created_at > actor.now - NEW_MEMBER_PERIOD)
+        .where(
+            IS_IN_DIRECTORY, Member.id != actor.member.id, Member.created_at > actor.now - NEW_MEMBER_PERIOD
+        )
         .order_by(Member.created_at.desc(), *NAME_SORT_KEY)
         .limit(MAX_NEW_MEMBER_COUNT)
     )

@@ -21,7 +21,9 @@ async def find_open_invoice_ids(db: AsyncSession, notifications: Iterable[Notifi
 
 def build_link(settings: Settings, *, deep_link: str | None, is_payment_due: bool) -> EmailLink:
     if deep_link is None:
-        return EmailLink(str(settings.public_url), "Open Portico", "To open Portico, use this link on your phone:")
+        return EmailLink(
+            str(settings.public_url), "Open Portico", "To open Portico, use this link on your phone:"
+        )
     url = settings.build_link_url(deep_link)
     if is_payment_due:
         return EmailLink(url, "See how to pay", "To see how to pay, open this link on your phone:")

@@ -78,7 +78,7 @@ def queue_email(
 ) -> None:
     """Queue `email` to `address`, or to `member` even if their notifications are off.
 
-    With `deep_link`, delivery adds a footer.
+    Delivery adds a link to `deep_link` or to the app, if the recipient can sign in.
     """
     notification = Notification(
         member_id=member.id if member else None,

@@ -20,7 +20,7 @@ async def sign_in(client, *, email, messages):
     """Authorize `client` with the code that the SMTP server receives for `email`."""
 
     async def find_code():
-        bodies = [message.get_body().get_content() for message in messages if message["To"] == email]
+        bodies = [message.get_body(["plain"]).get_content() for message in messages if message["To"] == email]
         return re.search(r"code is (\d{6})", " ".join(bodies))
 
     await client.post("/auth/code", json={"email": email})

@@ -83,7 +83,16 @@ export default function CenterSettingsForm({ choices }) {
         options={choices.timeZones.map(buildTimeZoneOption)}
       />
       <ClosedWeekdaysField />
-<TextField name="privacyUrl" label="Your own privacy page" hint="Members see it instead of Portico's page." placeholder="https://" optional inputMode="url" autoCapitalize="none" autoCorrect={false} />
+      <TextField
+        name="privacyUrl"
+        label="Your own privacy page"
+        hint="Members see it instead of Portico's page."
+        placeholder="https://"
+        optional
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <SectionLabel title="On new invoices" />
       <LogoField />
       <TextField name="legalAddress" label="Legal address" optional multiline />

@@ -33,7 +33,11 @@ export default function LogoField() {
   }
 
   return (
-    <Field label={LABEL} optional hint="Shown on invoices, credit notes and e-mails.">
+    <Field
+      label={LABEL}
+      optional
+      hint="Shown on invoices, credit notes and e-mails."
+    >
       {value ? (
         <Row>
           <View style={styles.page}>

@@ -22,7 +22,10 @@ export const centerSchema = z.object({
   name: buildRequiredText("Enter the center's name"),
   contactEmail: optionalEmailSchema,
   contactPhone: buildOptionalText(),
-  privacyUrl: buildOptionalText(MAX_LONG_TEXT_LENGTH).regex(/^(https:\/\/\S+)?$/i, 'Enter a web address that starts with https://'),
+  privacyUrl: buildOptionalText(MAX_LONG_TEXT_LENGTH).regex(
+    /^(https:\/\/\S+)?$/i,
+    'Enter a web address that starts with https://',
+  ),
   logo: z.any(),
   timeZone: z.string(),
   closedWeekdays: z

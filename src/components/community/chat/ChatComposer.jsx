@@ -50,7 +50,10 @@ export default function ChatComposer({ partnerId }) {
         onSend={communityRulesAcceptedAt ? sendDraft : showRules}
       />
       {pendingText !== null && (
-        <CommunityRulesSheet onAccepted={() => sendDraft(pendingText)} onClose={() => setPendingText(null)} />
+        <CommunityRulesSheet
+          onAccepted={() => sendDraft(pendingText)}
+          onClose={() => setPendingText(null)}
+        />
       )}
     </>
   );

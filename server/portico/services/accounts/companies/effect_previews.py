@@ -24,9 +24,7 @@ async def preview_plan_start(db: AsyncSession, *, actor: Actor, request: PlanSta
         invitation = InvitationRequest(
             **dict(request), email=f"{uuid4()}@example.com", name=PREVIEW_MEMBER_NAME
         )
-        return [
-            (await invitations.invite_member(db, actor=actor, request=invitation)).company_id
-        ]
+        return [(await invitations.invite_member(db, actor=actor, request=invitation)).company_id]
 
     return await preview_change(db, actor=actor, make_change=make_change)
 
@@ -38,9 +36,7 @@ async def preview_member_update(
         old_company_id = (await members.get_member(db, member_id=member_id)).company_id
         # A change of address redeems its code outside the dry run, and changes no charge.
         changes = request.model_copy(update={"email": None})
-        member = await member_updates.update_member(
-            db, actor=actor, member_id=member_id, request=changes
-        )
+        member = await member_updates.update_member(db, actor=actor, member_id=member_id, request=changes)
         return [old_company_id, member.company_id]
 
     return await preview_change(db, actor=actor, make_change=make_change)

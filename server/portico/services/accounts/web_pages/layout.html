@@ -6,9 +6,9 @@
     <meta name="color-scheme" content="light dark" />
     <title>$title</title>
     <style>
-      :root { --background: #f7f9ff; --surface: #fff; --text: #0f172a; --muted: #566178; --link: #6450dc; --divider: #e4e7f5; }
+      :root { --background: #f7f9ff; --surface: #fff; --text: #0f172a; --muted: #5b6880; --link: #6450dc; --divider: #e8ebf5; }
       @media (prefers-color-scheme: dark) {
-        :root { --background: #0f1020; --surface: #191b2e; --text: #f1f3fb; --muted: #a3a9c2; --link: #b0a3ff; --divider: #2a2d48; }
+        :root { --background: #0f1020; --surface: #191b2e; --text: #f1f3fb; --muted: #a3abc4; --link: #b0a3ff; --divider: #2a2d47; }
       }
       body { max-width: 40rem; margin: 0 auto; padding: 2.5rem 1rem; background: var(--background); color: var(--text); font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
       img { display: block; max-width: 11rem; max-height: 3rem; padding: 0.375rem; border-radius: 0.75rem; background: #fff; }

@@ -63,7 +63,7 @@
         <li>A request that you withdrew for waiting mail: $withdrawn_request_retention.</li>
         <li>A notification or e-mail: until it is delivered or delivery is given up.</li>
       </ul>
-      Each is erased at the next clean-up after that time.
+      Expired data is erased every hour.
     </dd>
     <dt>As the center decides</dt>
     <dd>Backups, server logs and files that staff export.</dd>
