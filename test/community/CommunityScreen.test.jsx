@@ -1,23 +1,26 @@
 import { screen } from '@testing-library/react-native';
 import CommunityScreen from '../../src/screens/community/CommunityScreen';
-import { buildDirectoryEntry, buildPublicMember } from '../factories/community';
+import {
+  buildDirectoryEntry,
+  buildDirectoryPage,
+  buildPublicMember,
+} from '../factories/community';
 import { buildHome } from '../factories/home';
-import { buildPage } from '../factories/page';
 import { mockError, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
 import { fillFields, pressButton, pressControl } from '../support/userActions';
 
-const DIRECTORY = {
-  ...buildPage([
+const DIRECTORY = buildDirectoryPage(
+  [
     buildDirectoryEntry(),
     buildDirectoryEntry({ id: 'member-1', name: 'Ana Díaz', title: null }),
-  ]),
-  overview: {
+  ],
+  {
     memberCount: 118,
     topSkills: [{ name: 'Tax', memberCount: 4 }],
     newMembers: [buildPublicMember({ id: 'member-3', name: 'Yuki Tanaka' })],
   },
-};
+);
 const TAX_CHIP = 'Tax, 4 members';
 
 function searchDirectory(text) {
@@ -50,7 +53,7 @@ it('shows a hint and sends no request for one character', async () => {
 
 it('says when a search finds nobody', async () => {
   await renderDirectory();
-  const requests = mockResponse('GET /members', buildPage([]));
+  const requests = mockResponse('GET /members', buildDirectoryPage([]));
 
   searchDirectory('zz');
 
@@ -73,7 +76,7 @@ it('shows a matching skill before the ones that do not fit', async () => {
   const skills = ['Hiring', 'Sales', 'Tax', 'Video', 'Web design'];
   mockResponse(
     'GET /members',
-    buildPage([
+    buildDirectoryPage([
       buildDirectoryEntry({ skills, matchingSkills: ['Web design'] }),
     ]),
   );
@@ -126,7 +129,7 @@ it('filters by a skill', async () => {
   await renderDirectory();
   const requests = mockResponse(
     'GET /members',
-    buildPage([buildDirectoryEntry()]),
+    buildDirectoryPage([buildDirectoryEntry()]),
   );
 
   await pressControl('checkbox', TAX_CHIP);

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import CommunityScreen from '../../src/screens/community/CommunityScreen';
-import { buildChatMessage, buildDirectoryEntry } from '../factories/community';
-import { buildPage } from '../factories/page';
+import {
+  buildChatMessage,
+  buildDirectoryEntry,
+  buildDirectoryPage,
+} from '../factories/community';
 import { mockResponse } from '../support/mockApi';
 import { takeRenderedIds } from '../support/profileRenders';
 import { mockThread, renderChat } from '../support/renderChat';
@@ -60,14 +63,14 @@ it('does not redraw a member who still matches after a keystroke in search', asy
   const remainingEntry = buildDirectoryEntry();
   mockResponse(
     'GET /members',
-    buildPage([
+    buildDirectoryPage([
       remainingEntry,
       buildDirectoryEntry({ id: 'member-3', name: 'Yuki' }),
     ]),
   );
   renderScreen(CommunityScreen);
   await screen.findByText('Yuki');
-  mockResponse('GET /members', buildPage([remainingEntry]));
+  mockResponse('GET /members', buildDirectoryPage([remainingEntry]));
   await takeRenderedIds();
 
   fillFields({ 'Name, company or skill': 'ma' });
@@ -77,7 +80,7 @@ it('does not redraw a member who still matches after a keystroke in search', asy
 });
 
 it('redraws no text for a keystroke in search before the pause', async () => {
-  mockResponse('GET /members', buildPage([buildDirectoryEntry()]));
+  mockResponse('GET /members', buildDirectoryPage([buildDirectoryEntry()]));
   renderScreen(CommunityScreen);
   await screen.findByText('1 member');
   await takeRenderedIds();

@@ -1,4 +1,5 @@
 import { buildMemberSummary } from './accounts';
+import { buildPage } from './page';
 
 export function buildPublicMember(overrides) {
   return {
@@ -12,6 +13,10 @@ export function buildPublicMember(overrides) {
 
 export function buildDirectoryEntry(overrides) {
   return { ...buildPublicMember(), matchingSkills: [], ...overrides };
+}
+
+export function buildDirectoryPage(entries, overview = null) {
+  return { ...buildPage(entries), overview };
 }
 
 export function buildPublicProfile(overrides) {

@@ -1,5 +1,6 @@
 import { buildStatement } from '../factories/billing';
 import { buildAvailability } from '../factories/bookings';
+import { buildDirectoryPage } from '../factories/community';
 import { buildPage } from '../factories/page';
 import { mockResponse } from './mockApi';
 
@@ -7,12 +8,12 @@ import { mockResponse } from './mockApi';
 export function mockMainLists() {
   mockResponse('GET /invoices', buildStatement([]));
   mockResponse('GET /availability', buildAvailability());
+  mockResponse('GET /members', buildDirectoryPage([]));
   for (const path of [
     '/bookings',
     '/rooms',
     '/phone-messages',
     '/mail-notices',
-    '/members',
   ])
     mockResponse(`GET ${path}`, buildPage([]));
 }

@@ -74,6 +74,7 @@ async def test_button_without_deep_link_opens_welcome_page(member, runtime, emai
     assert list_link_urls(email_sender.emails[0]) == [str(runtime.settings.public_url)]
 
 
+@pytest.mark.usefixtures("factory")
 async def test_address_without_account_gets_no_link(runtime, email_sender):
     await deliver_email(runtime, EmailContent("Subject", "https://example.com"), address="books@example.com")
 

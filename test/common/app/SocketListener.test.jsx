@@ -5,6 +5,7 @@ import { useDirectory } from '../../../src/api/community/directory';
 import { getThreadKey } from '../../../src/api/community/threadCache';
 import { useHome } from '../../../src/api/dashboards/home';
 import SocketListener from '../../../src/listeners/SocketListener';
+import { buildDirectoryPage } from '../../factories/community';
 import { buildHome } from '../../factories/home';
 import { buildPage } from '../../factories/page';
 import { FakeSocket } from '../../fakes/FakeSocket';
@@ -42,11 +43,11 @@ function usePartnerThread() {
 }
 
 it.each([
-  ['member:changed', 'GET /members', buildPage([])],
-  ['profile:changed', 'GET /members', buildPage([])],
+  ['member:changed', 'GET /members', buildDirectoryPage([])],
+  ['profile:changed', 'GET /members', buildDirectoryPage([])],
   ['profile:changed', 'GET /home', buildHome()],
 ])('on %s, sends %s', async (eventName, route, response) => {
-  mockResponse('GET /members', buildPage([]));
+  mockResponse('GET /members', buildDirectoryPage([]));
   const { receiveEvent } = await renderListener(useFullDirectory);
   const requests = mockResponse(route, response);
 
