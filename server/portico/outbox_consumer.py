@@ -5,6 +5,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Literal
+from uuid import UUID
 
 from sqlalchemy import delete, func, select, update
 
@@ -78,8 +79,7 @@ class BatchConsumer:
         if len(deliveries) == self._batch_size:
             self._may_have_due_rows = True
         outcomes = await self._handle_batch(runtime, deliveries)
-        for delivery, outcome in zip(deliveries, outcomes, strict=True):
-            await store_outcome(runtime, delivery.notification, outcome)
+        await store_outcomes(runtime, [delivery.notification for delivery in deliveries], outcomes)
 
 
 async def claim_batch(runtime: Runtime, medium: Medium, batch_size: int) -> list[Delivery]:
@@ -117,16 +117,19 @@ def get_retry_delay(previous_attempt_count: int) -> timedelta:
     return RETRY_DELAYS[min(previous_attempt_count, len(RETRY_DELAYS) - 1)]
 
 
-async def store_outcome(runtime: Runtime, notification: Notification, outcome: Outcome) -> None:
-    if outcome == "finished":
-        await delete_row(runtime, notification)
-    elif outcome == "retry_without_limit":
-        await cap_attempt_count(runtime, notification)
-    elif notification.attempt_count >= MAX_ATTEMPT_COUNT:
-        logger.error("notification_id=%s is discarded after %s attempts", notification.id, MAX_ATTEMPT_COUNT)
-        await delete_row(runtime, notification)
-    elif isinstance(outcome, Requeue):
-        await requeue_row(runtime, notification, outcome)
+async def store_outcomes(runtime: Runtime, notifications: Sequence[Notification], outcomes: Sequence[Outcome]) -> None:
+    finished_ids = []
+    for notification, outcome in zip(notifications, outcomes, strict=True):
+        if outcome == "finished":
+            finished_ids.append(notification.id)
+        elif outcome == "retry_without_limit":
+            await cap_attempt_count(runtime, notification)
+        elif notification.attempt_count >= MAX_ATTEMPT_COUNT:
+            logger.error("notification_id=%s is discarded after %s attempts", notification.id, MAX_ATTEMPT_COUNT)
+            finished_ids.append(notification.id)
+        elif isinstance(outcome, Requeue):
+            await requeue_row(runtime, notification, outcome)
+    await delete_rows(runtime, finished_ids)
 
 
 async def cap_attempt_count(runtime: Runtime, notification: Notification) -> None:
@@ -140,9 +143,9 @@ async def cap_attempt_count(runtime: Runtime, notification: Notification) -> Non
         await db.execute(statement)
 
 
-async def delete_row(runtime: Runtime, notification: Notification) -> None:
+async def delete_rows(runtime: Runtime, notification_ids: Sequence[UUID]) -> None:
     async with runtime.begin_transaction() as db:
-        await db.execute(delete(Notification).where(Notification.id == notification.id))
+        await db.execute(delete(Notification).where(Notification.id.in_(notification_ids)))
 
 
 async def requeue_row(runtime: Runtime, notification: Notification, requeue: Requeue) -> None:

@@ -58,7 +58,7 @@ def render_email(
         logo_row=render_logo_row(branding.logo) if branding.logo else "",
         center_name=escape(center.name),
         content="".join(html_blocks),
-        signature=escape(" · ".join(center.contact_details)),
+        signature="<br>".join(map(escape, center.contact_details)),
     )
     text = "\n\n".join([*text_blocks, center.name])
     return Email(recipient, subject, text, html, logo=branding.logo, attachment=attachment)

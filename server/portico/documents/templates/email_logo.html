@@ -1,5 +1,11 @@
 <tr>
-  <td style="padding: 0 4px 10px">
-    <img src="cid:$content_id" alt="" width="$width" height="$height" style="display: block; border: 6px solid #ffffff; border-radius: 12px; background-color: #ffffff" />
+  <td style="padding-bottom: 12px">
+    <table role="presentation" cellpadding="0" cellspacing="0">
+      <tr>
+        <td style="padding: 8px; border-radius: 12px; background-color: #ffffff">
+          <img src="cid:$content_id" alt="" width="$width" height="$height" style="display: block" />
+        </td>
+      </tr>
+    </table>
   </td>
 </tr>

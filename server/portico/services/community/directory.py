@@ -84,13 +84,15 @@ async def get_overview(db: AsyncSession, *, actor: Actor) -> DirectoryOverview:
 async def list_top_skills(db: AsyncSession) -> list[SkillCount]:
     """Ignore letter case, as match_skill does, and name each skill by its most frequent spelling."""
     skill = func.unnest(Member.skills).column_valued("skill", joins_implicitly=True)
+    # Sorting by bytes is faster than by the database's locale.
+    skill_key = func.lower(skill).collate("C")
     member_count = func.count(Member.id.distinct()).label("member_count")
     statement = (
         select(func.mode().within_group(skill).label("name"), member_count)
         .select_from(Member)
         .where(IS_IN_DIRECTORY)
-        .group_by(func.lower(skill))
-        .order_by(member_count.desc(), func.lower(skill))
+        .group_by(skill_key)
+        .order_by(member_count.desc(), skill_key)
         .limit(TOP_SKILL_COUNT)
     )
     return [SkillCount.model_validate(row) for row in await db.execute(statement)]
