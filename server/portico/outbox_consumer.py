@@ -117,7 +117,9 @@ def get_retry_delay(previous_attempt_count: int) -> timedelta:
     return RETRY_DELAYS[min(previous_attempt_count, len(RETRY_DELAYS) - 1)]
 
 
-async def store_outcomes(runtime: Runtime, notifications: Sequence[Notification], outcomes: Sequence[Outcome]) -> None:
+async def store_outcomes(
+    runtime: Runtime, notifications: Sequence[Notification], outcomes: Sequence[Outcome]
+) -> None:
     finished_ids = []
     for notification, outcome in zip(notifications, outcomes, strict=True):
         if outcome == "finished":
@@ -125,7 +127,9 @@ async def store_outcomes(runtime: Runtime, notifications: Sequence[Notification]
         elif outcome == "retry_without_limit":
             await cap_attempt_count(runtime, notification)
         elif notification.attempt_count >= MAX_ATTEMPT_COUNT:
-            logger.error("notification_id=%s is discarded after %s attempts", notification.id, MAX_ATTEMPT_COUNT)
+            logger.error(
+                "notification_id=%s is discarded after %s attempts", notification.id, MAX_ATTEMPT_COUNT
+            )
             finished_ids.append(notification.id)
         elif isinstance(outcome, Requeue):
             await requeue_row(runtime, notification, outcome)

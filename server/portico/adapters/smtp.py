@@ -1,10 +1,7 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from email.message import EmailMessage, Message
-from email.mime.image import MIMEImage
-from email.mime.multipart import MIMEMultipart
-from email.mime.text import MIMEText
+from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 
 import aiosmtplib
@@ -69,12 +66,18 @@ def build_message(email: Email, *, sender: str) -> EmailMessage:
     return message
 
 
-def build_html_part(email: Email) -> Message:
-    """Use email.mime, which takes a fraction of the time of EmailMessage because it parses no header."""
-    html_part = MIMEText(email.html, "html", "utf-8")
-    if not email.logo:
-        return html_part
-    logo_part = MIMEImage(email.logo, "jpeg")
-    logo_part.add_header("Content-ID", f"<{LOGO_CONTENT_ID}>")
-    logo_part.add_header("Content-Disposition", "inline", filename="logo.jpg")
-    return MIMEMultipart("related", _subparts=[html_part, logo_part], type="text/html")
+def build_html_part(email: Email) -> EmailMessage:
+    part = EmailMessage()
+    part.set_content(email.html, subtype="html", cte="quoted-printable")
+    if email.logo:
+        part.add_related(
+            email.logo,
+            maintype="image",
+            subtype="jpeg",
+            cid=f"<{LOGO_CONTENT_ID}>",
+            disposition="inline",
+            filename="logo.jpg",
+        )
+        # RFC 2387 requires the type of the root part.
+        part.set_param("type", "text/html")
+    return part
