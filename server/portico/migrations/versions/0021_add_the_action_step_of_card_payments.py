@@ -10,6 +10,7 @@ down_revision = "0020"
 def upgrade() -> None:
     op.add_column("payments", sa.Column("action_url", sa.Text()))
     op.add_column("payments", sa.Column("started_by", sa.Uuid(), sa.ForeignKey("members.id")))
+    op.add_column("payments", sa.Column("refreshed_at", sa.DateTime(timezone=True)))
     op.add_column("payments", sa.Column("contradicted_at", sa.DateTime(timezone=True)))
     op.create_index(
         "ix_payments_contradicted_at",

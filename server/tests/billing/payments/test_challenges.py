@@ -76,6 +76,30 @@ async def test_return_without_answer_leaves_payment_pending(payment_id, member_c
     assert response.json()["status"] == "pending"
 
 
+async def test_concurrent_refreshes_make_one_lookup(payment_id, member_client, gateway):
+    gateway.get_charge = AsyncMock(wraps=gateway.get_charge)
+
+    responses = await asyncio.gather(
+        *(member_client.post(f"/payments/{payment_id}/refresh") for _ in range(4))
+    )
+
+    assert [response.json()["status"] for response in responses] == ["pending"] * 4
+    assert gateway.get_charge.await_count == 1
+
+
+@pytest.mark.parametrize(("delay_seconds", "expected_status"), [(1, "pending"), (2, "succeeded")])
+async def test_refresh_repeats_lookup_after_two_seconds(
+    payment_id, member_client, gateway, clock, delay_seconds, expected_status
+):
+    await member_client.post(f"/payments/{payment_id}/refresh")
+    gateway.approve_challenge(payment_id)
+    clock.advance_time(seconds=delay_seconds)
+
+    response = await member_client.post(f"/payments/{payment_id}/refresh")
+
+    assert response.json()["status"] == expected_status
+
+
 async def test_failed_challenge_is_decline(payment_id, member_client, gateway):
     gateway.fail_challenge(payment_id)
 

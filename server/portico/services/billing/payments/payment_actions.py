@@ -1,15 +1,21 @@
 """The member's side of a payment that waits for an action, such as a 3-D Secure challenge."""
 
+from datetime import timedelta
 from uuid import UUID
+
+from sqlalchemy import update
 
 from portico.core.contract import ErrorCode
 from portico.core.errors import ConflictError
-from portico.models.payment import FailureKind, Payment, PaymentStatus
+from portico.models.payment import IS_PENDING, FailureKind, Payment, PaymentStatus
 from portico.schemas.billing.payments import OwnPaymentResponse
 from portico.services.billing.payments import card_payments, charge_updates, payment_records
 from portico.services.common import records
 from portico.services.common.actor import Actor
 from portico.services.common.runtime import Runtime
+
+# Shorter than the interval at which the app polls.
+MIN_REFRESH_INTERVAL = timedelta(seconds=2)
 
 
 class PaymentNotCancelledError(ConflictError):
@@ -17,10 +23,19 @@ class PaymentNotCancelledError(ConflictError):
 
 
 async def refresh_payment(runtime: Runtime, *, actor: Actor, payment_id: UUID) -> OwnPaymentResponse:
+    """Within MIN_REFRESH_INTERVAL of the last refresh, return the stored state without a lookup."""
     payment = await load_started_payment(runtime, actor=actor, payment_id=payment_id)
-    if payment.status == PaymentStatus.PENDING:
+    if await try_mark_refreshed(runtime, actor=actor, payment_id=payment_id):
         await charge_updates.refresh_charge(runtime, card_payments.get_gateway(runtime), payment)
     return await load_response(runtime, actor=actor, payment_id=payment_id)
+
+
+async def try_mark_refreshed(runtime: Runtime, *, actor: Actor, payment_id: UUID) -> bool:
+    """Check and set `refreshed_at` in one statement, so that the limit holds across workers."""
+    is_due = Payment.refreshed_at.is_(None) | (Payment.refreshed_at <= actor.now - MIN_REFRESH_INTERVAL)
+    statement = update(Payment).where(Payment.id == payment_id, IS_PENDING, is_due)
+    async with runtime.begin_transaction() as db:
+        return await db.scalar(statement.values(refreshed_at=actor.now).returning(Payment.id)) is not None
 
 
 async def cancel_payment(runtime: Runtime, *, actor: Actor, payment_id: UUID) -> OwnPaymentResponse:
