@@ -232,6 +232,22 @@ async def test_fraction_of_yen_is_refused(staff_client, member, path):
     assert get_error(await post_movement(staff_client, member, path, "100.50")) == (422, "amount_not_whole")
 
 
+async def test_fraction_of_yen_on_one_invoice_is_refused(factory, staff_client, invoice):
+    await factory.update_record(invoice, currency="JPY")
+
+    response = await record_payment(staff_client, invoice, amount="100.50")
+
+    assert get_error(response) == (422, "amount_not_whole")
+
+
+async def test_fractional_yen_balance_can_be_paid_in_full(factory, staff_client, invoice):
+    await factory.update_record(invoice, currency="JPY")
+
+    await record_payment(staff_client, invoice, amount="150.80")
+
+    assert await list_paid_amounts(staff_client) == [("paid", "150.80")]
+
+
 def preview_reversal(staff_client, movement):
     return staff_client.post(f"/desk/money-movements/{movement['id']}/reverse/preview")
 

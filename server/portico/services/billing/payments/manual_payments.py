@@ -22,7 +22,7 @@ from portico.schemas.billing.money_movements import (
 from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
 from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications
-from portico.services.billing.credit import allocations, desk_movements, money_movements, reversals
+from portico.services.billing.credit import allocations, amounts, desk_movements, money_movements, reversals
 from portico.services.billing.credit.allocations import Allocation
 from portico.services.billing.credit.money_movements import NotReversibleError
 from portico.services.billing.invoices import invoice_queries
@@ -55,6 +55,9 @@ async def record_payment(
     await payment_records.check_no_pending_payment(db, invoice_id=invoice_id)
     if request.amount > invoice.balance:
         raise AmountExceedsBalanceError(f"amount={request.amount} exceeds balance={invoice.balance}")
+    # An invoice of 1.0.0 can have a fractional balance in any currency.
+    if request.amount < invoice.balance:
+        amounts.check_minor_unit(request.amount, invoice.currency, field="amount")
     earliest_date = invoice.issued_at - timedelta(days=MAX_DAYS_BEFORE_INVOICE)
     if request.received_on and request.received_on < earliest_date:
         raise PaymentDateTooEarlyError(f"receivedOn={request.received_on} is before {earliest_date}")
