@@ -1,10 +1,12 @@
 import asyncio
 
 import pytest
+from sqlalchemy import true
 
 from dev.fake_gateway import APPROVED_TOKEN
 from portico.services.billing.payments.reconciliation import reconcile_payments
-from tests.support.billing import void_invoice
+from portico.services.common import locks
+from tests.support.billing import fetch_invoice, void_invoice
 from tests.support.companies import (
     add_monthly_item,
     bill_month,
@@ -19,7 +21,9 @@ from tests.support.credit import (
     post_credit_note,
     record_movement,
 )
+from tests.support.help import create_ticket
 from tests.support.responses import get_error
+from tests.support.waiting import start_blocked_request
 
 
 @pytest.fixture
@@ -222,3 +226,16 @@ async def test_fraction_of_yen_is_refused(staff_client, member):
     response = await post_credit_note(staff_client, yen_invoice["id"], "10.50")
 
     assert get_error(response) == (422, "amount_not_whole")
+
+
+async def test_ticket_is_locked_before_center(staff_client, member_client, invoice, runtime):
+    """The transaction takes its locks in the order of an account deletion that issues a last invoice."""
+    [line, _] = (await fetch_invoice(member_client, invoice))["lines"]
+    await create_ticket(member_client, lineId=line["id"])
+
+    async with runtime.begin_transaction() as db:
+        await locks.lock_tickets(db, true())
+        request = await start_blocked_request(db, post_credit_note(staff_client, invoice.id, "10.00"))
+        await locks.lock_center(db)
+
+    assert (await request).status_code == 201

@@ -12,6 +12,7 @@ from portico.core.errors import ConflictError, RuleError
 from portico.core.money import ZERO, Totals, calculate_totals
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import InvoiceLine, LineKind
+from portico.models.ticket import Ticket
 from portico.schemas.billing.credit_notes import (
     CreditAmountRequest,
     CreditNotePreview,
@@ -56,6 +57,8 @@ async def issue_credit_note(
     db: AsyncSession, *, actor: Actor, invoice_id: UUID, request: CreditNoteRequest
 ) -> CreditNoteResponse:
     invoice = await locks.lock_company_record(db, Invoice, invoice_id)
+    # The caller adds the credit note to these tickets, which precede the center in the lock order.
+    await locks.lock_tickets(db, Ticket.invoice_id == invoice.id)
     line = await find_line(db, invoice=invoice, line_id=request.line_id)
     totals = await price_credit(db, invoice=invoice, line=line, subtotal=request.subtotal)
     recipient = await companies.get_recipient(db, company_id=invoice.company_id)
