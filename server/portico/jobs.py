@@ -8,6 +8,7 @@ from portico import notification_delivery, retention
 from portico.core.clock import get_system_time
 from portico.core.database import terminate_stalled_transactions
 from portico.core.job_lock import JobLock
+from portico.services.billing.credit import unapplied_credit
 from portico.services.billing.invoices import overdue, reminders
 from portico.services.billing.payments import reconciliation
 from portico.services.billing.runs import billing_runs
@@ -25,6 +26,7 @@ SCHEDULE = (
     (announcements.withdraw_ended_announcements, timedelta(minutes=1)),
     (booking_reminders.send_booking_reminders, timedelta(minutes=1)),
     (mail_reminders.send_mail_reminders, timedelta(minutes=5)),
+    (unapplied_credit.pay_open_invoices, timedelta(hours=1)),
     (overdue.mark_overdue_invoices, timedelta(hours=1)),
     (reminders.send_scheduled_reminders, timedelta(hours=1)),
     (retention.delete_expired_records, timedelta(hours=1)),

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from datetime import date, datetime
+from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
@@ -59,6 +60,14 @@ def notify_payment_received(
     if payment.provider_payment_id:
         details += f"\nReference: {payment.provider_payment_id}"
     queue_push_and_email(db, push=push, details=details, invoice=invoice, recipient=recipient, now=now)
+
+
+def notify_credit_applied(
+    db: AsyncSession, *, amount: Decimal, invoice: Invoice, recipient: Recipient, now: datetime
+) -> None:
+    summary = f"{format_money(amount, invoice.currency)} of your credit went to invoice {invoice.number}"
+    push = PushContent("Paid from credit", summary, DeepLink.INVOICE, invoice.id)
+    queue_push_and_email(db, push=push, details=f"{summary}.", invoice=invoice, recipient=recipient, now=now)
 
 
 def notify_payment_failed(

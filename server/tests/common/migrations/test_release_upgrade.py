@@ -24,12 +24,13 @@ from dev import databases
 from portico import migrations
 from portico.core.database import create_engine, open_connection
 from portico.models.member import Member
-from portico.models.payment import Payment
+from portico.services.billing.credit.unapplied_credit import pay_open_invoices
 from portico.services.billing.invoices.reminders import send_scheduled_reminders
 from portico.services.billing.payments.reconciliation import reconcile_payments
 from portico.services.billing.runs import billing_runs
 from portico.services.common.center import get_center
 from tests.common.api.operations import OPERATIONS, list_accessible_labels
+from tests.support.billing import reverse_payment
 from tests.support.companies import bill_month, list_amounts, send_json, update_member
 from tests.support.factory import Factory
 from tests.support.outbox import run_job_after
@@ -152,21 +153,35 @@ async def test_overpayment_becomes_credit(factory):
     await check_response(client, "/invoices", {"credit": OVERPAID_INVOICE["overpaidAmount"]})
 
 
-async def test_overpayment_pays_open_invoice_with_next_run(factory, staff_client):
+async def test_overpayment_pays_oldest_open_invoice(factory, runtime):
     client = await factory.create_client(Member(email="ben@example.com"))
 
-    await bill_month(staff_client, "2027-03")
+    await pay_open_invoices(runtime)
 
-    credit_payments = [
-        payment for payment in await factory.list_records(Payment) if payment.method == "credit"
-    ]
-    paid_amount = sum(
-        payment.amount
-        for payment in credit_payments
-        if str(payment.company_id) == OVERPAID_INVOICE["memberId"]
+    await check_response(
+        client, "/invoices", {"balance": "175.16", "credit": "0.00", "nextDueDate": "2027-02-03"}
     )
-    assert str(paid_amount) == OVERPAID_INVOICE["overpaidAmount"]
-    await check_response(client, "/invoices", {"credit": "0.00"})
+
+
+@pytest.mark.usefixtures("factory")
+async def test_applied_overpayment_is_notified_once(runtime, email_sender):
+    await asyncio.gather(pay_open_invoices(runtime), pay_open_invoices(runtime))
+
+    await runtime.tasks.wait_until_idle()
+    assert [
+        (email.recipient, email.subject) for email in email_sender.emails if "credit" in email.subject
+    ] == [("ben@example.com", "$174.00 of your credit went to invoice INV-00013")]
+
+
+async def test_reversing_applied_overpayment_restores_balance(staff_client, runtime):
+    await pay_open_invoices(runtime)
+    invoice = await send_json(staff_client, "GET", f"/desk/invoices/{OVERPAID_INVOICE['id']}")
+    [payment] = [payment for payment in invoice["payments"] if payment["excessAmount"] != "0.00"]
+
+    await reverse_payment(staff_client, payment)
+
+    path = f"/desk/companies/{OVERPAID_INVOICE['memberId']}"
+    await check_response(staff_client, path, {"balance": "349.16", "credit": "0.00"})
 
 
 async def test_stranded_credit_reaches_former_member(staff_client):
@@ -281,3 +296,15 @@ async def test_upgrade_sends_no_reminder_backlog(runtime, email_sender):
 
     await runtime.tasks.wait_until_idle()
     assert [email.subject for email in email_sender.emails if "was due" in email.subject] == []
+
+
+@pytest.mark.usefixtures("factory")
+async def test_invoice_that_overpayment_covers_gets_no_reminder(runtime, clock, email_sender):
+    clock.set_time("2027-01-23T09:00-05:00")
+
+    await send_scheduled_reminders(runtime)
+
+    await runtime.tasks.wait_until_idle()
+    recipients = {email.recipient for email in email_sender.emails if "was due" in email.subject}
+    assert recipients
+    assert "ben@example.com" not in recipients

@@ -15,6 +15,7 @@ from portico.models.ticket import IS_TICKET_OPEN, Ticket
 from portico.schemas.billing.reminders import DeliveryResponse
 from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications
+from portico.services.billing.credit.unapplied_credit import COMPANY_HAS_CREDIT
 from portico.services.billing.payments import payment_records
 from portico.services.common import companies, events, locks
 from portico.services.common.actor import Actor
@@ -28,7 +29,7 @@ REMINDER_OFFSETS = (timedelta(days=1), timedelta(days=7), timedelta(days=14))
 MAX_REMINDER_DELAY = timedelta(days=2)
 
 HAS_OPEN_TICKET = exists().where(Ticket.invoice_id == Invoice.id, IS_TICKET_OPEN)
-IS_SCHEDULE_PAUSED = HAS_PENDING_PAYMENT | HAS_OPEN_TICKET
+IS_SCHEDULE_PAUSED = HAS_PENDING_PAYMENT | HAS_OPEN_TICKET | COMPANY_HAS_CREDIT
 
 
 class AlreadyRemindedError(ConflictError):
