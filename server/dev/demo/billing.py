@@ -9,7 +9,7 @@ from dev.demo.payments import pay_invoice, void_invoice
 from dev.demo.usage import record_last_month_overage
 from portico.core.dates import add_months, get_month_end
 from portico.models.billing_run import BillingRun
-from portico.models.invoice import Invoice, InvoiceStatus
+from portico.models.invoice import IS_OPEN, Invoice, InvoiceStatus
 from portico.schemas.billing.billing_runs import BillingRunRequest
 from portico.schemas.billing.issuing import InvoiceRequest
 from portico.schemas.usage.charges import PendingItemRequest
@@ -27,6 +27,20 @@ LATE_PAYER_NAMES_BY_MONTH_OFFSET = {
     -2: ("Saltmarsh Press", TRANSFER_PAYER_NAME),
     -1: ("Tidewater Freight", "Brightpath Tutoring"),
 }
+# These have paid the current month's invoice already.
+EARLY_PAYER_NAMES = (
+    "Anchor Insurance",
+    "Chen Wellness",
+    "Cobalt Security",
+    "Evergreen People",
+    "Fieldnote",
+    "Lumen Photo",
+    "Lund & Partners",
+    "Marlowe PR",
+    "Osei Law",
+    "Quarry Data",
+    "Verbatim Translations",
+)
 # Keeps the current month's invoices within their payment terms on any day of the month.
 MAX_CURRENT_INVOICE_AGE = timedelta(days=9)
 
@@ -50,6 +64,7 @@ async def seed_invoices(context: DemoContext) -> None:
             await settle_invoices(
                 context, late_payer_names=LATE_PAYER_NAMES_BY_MONTH_OFFSET.get(month_offset, ())
             )
+    await pay_current_invoices(context)
     await add_pending_item(
         context, "Keel Capital", UNINVOICED_ITEM, context.get_recent_instant(timedelta(minutes=44))
     )
@@ -77,6 +92,12 @@ async def settle_invoices(context: DemoContext, *, late_payer_names: tuple[str, 
             invoice.reminded_on = max((day for day in reminder_dates if day < context.today), default=None)
         else:
             await pay_invoice(context, invoice)
+
+
+async def pay_current_invoices(context: DemoContext) -> None:
+    statement = select(Invoice).where(IS_OPEN, Invoice.bill_to_company.in_(EARLY_PAYER_NAMES))
+    for invoice in await context.db.scalars(statement.order_by(Invoice.bill_to_company)):
+        await pay_invoice(context, invoice)
 
 
 async def issue_main_member_invoice(context: DemoContext, actor: Actor) -> Invoice:

@@ -1,4 +1,5 @@
-from datetime import time, timedelta
+import calendar
+from datetime import date, time, timedelta
 from io import BytesIO
 from pathlib import Path
 
@@ -6,6 +7,7 @@ from dev.demo.context import DemoContext
 from portico.core.images import Renditions
 from portico.models.center import Weekday
 from portico.models.member import Member
+from portico.models.plan import Plan
 from portico.models.room import Room
 from portico.schemas.bookings.bookings import BookingRequest, RoomBlockRequest, SeriesRequest
 from portico.schemas.bookings.rooms import RoomRequest
@@ -38,6 +40,7 @@ OTHER_RANGES = {
 OTHER_TITLES = ("Team meeting", "Client call", "Workshop", "Interview", "Sales demo")
 OTHER_DAY_OFFSETS = range(-3, 8)
 OCCUPANCY = 0.6
+PAST_OCCUPANCY_BY_ROOM_NAME = {"Boardroom": 0.9, "Studio": 0.7, "Huddle": 0.6, "Lounge": 0.35}
 
 
 async def seed_bookings(context: DemoContext) -> None:
@@ -49,6 +52,8 @@ async def seed_bookings(context: DemoContext) -> None:
     for day_offset in OTHER_DAY_OFFSETS:
         for room in rooms_by_name.values():
             await create_other_bookings(context, room, day_offset)
+    for room in rooms_by_name.values():
+        await create_past_bookings(context, room)
     # A weekly series that starts this afternoon meets a taken date.
     await create_booking(
         context, context.other_members[0], rooms_by_name["Boardroom"], 7, "14:30-15:30", "Pitch"
@@ -125,11 +130,43 @@ async def create_other_bookings(context: DemoContext, room: Room, day_offset: in
             await create_booking(context, member, room, day_offset, time_range, title)
 
 
+async def create_past_bookings(context: DemoContext, room: Room) -> None:
+    """Book the weekdays before OTHER_DAY_OFFSETS in one batch, which is faster than one request for each."""
+    members = context.other_members
+    # Members on a larger plan book more often.
+    weights = [float((await context.db.get_one(Plan, member.plan_id)).monthly_fee) for member in members]
+    bookings = [
+        booking_changes.build_booking(
+            build_request(context, room, day, time_range),
+            member=context.random.choices(members, weights)[0],
+            room=room,
+            hours_multiplier=room.hours_multiplier,
+            title=context.random.choice(OTHER_TITLES),
+        )
+        for day in list_past_weekdays(context)
+        for time_range in OTHER_RANGES[room.name]
+        if context.random.random() < PAST_OCCUPANCY_BY_ROOM_NAME[room.name]
+    ]
+    actor = context.build_actor(context.staff_member, bookings[0].start)
+    await booking_changes.save_bookings(context.db, actor=actor, bookings=bookings, room=room)
+
+
+def list_past_weekdays(context: DemoContext) -> list[date]:
+    first_offset = (context.first_month - context.today).days
+    days = (context.today + timedelta(days=offset) for offset in range(first_offset, OTHER_DAY_OFFSETS.start))
+    return [day for day in days if day.weekday() < calendar.SATURDAY]
+
+
+def build_request(
+    context: DemoContext, room: Room, day: date, time_range: str, title: str | None = None
+) -> BookingRequest:
+    start, end = (context.get_instant(day, wall_time) for wall_time in time_range.split("-"))
+    return BookingRequest(room_id=room.id, start=start, end=end, title=title)
+
+
 async def create_booking(
     context: DemoContext, member: Member, room: Room, day_offset: int, time_range: str, title: str
 ) -> None:
-    day = context.today + timedelta(days=day_offset)
-    start, end = (context.get_instant(day, wall_time) for wall_time in time_range.split("-"))
-    actor = context.build_actor(member, min(context.now, start - timedelta(days=1)))
-    request = BookingRequest(room_id=room.id, start=start, end=end, title=title)
+    request = build_request(context, room, context.today + timedelta(days=day_offset), time_range, title)
+    actor = context.build_actor(member, min(context.now, request.start - timedelta(days=1)))
     await booking_changes.create_booking(context.db, actor=actor, member_id=member.id, request=request)

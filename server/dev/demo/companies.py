@@ -2,7 +2,7 @@ import csv
 from datetime import datetime
 from pathlib import Path
 
-from dev.demo.context import HISTORY_MONTH_COUNT, LEAVER_EMAIL, DemoContext
+from dev.demo.context import LEAVER_EMAIL, DemoContext
 from portico.core.dates import add_months, get_month_end
 from portico.schemas.accounts.companies import CompanyUpdate
 from portico.schemas.usage.charges import PendingItemRequest, SubscriptionRequest
@@ -34,7 +34,7 @@ async def seed_companies(context: DemoContext) -> None:
 
 async def create_monthly_items(context: DemoContext) -> None:
     month = context.current_month
-    start_date = add_months(month, 1 - HISTORY_MONTH_COUNT)
+    start_date = context.first_month
     actor = context.build_actor(context.staff_member, context.get_instant(start_date, "00:00"))
     for company_name, description, quantity, unit_price, end_offset in MONTHLY_ITEMS:
         request = SubscriptionRequest(

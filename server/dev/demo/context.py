@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.dates import add_months
 from portico.models.center import Center
 from portico.models.company import Company
 from portico.models.member import Member
@@ -35,6 +36,10 @@ class DemoContext:
     @property
     def current_month(self) -> date:
         return self.center.get_month(self.now)
+
+    @property
+    def first_month(self) -> date:
+        return add_months(self.current_month, 1 - HISTORY_MONTH_COUNT)
 
     @property
     def main_member(self) -> Member:

@@ -4,8 +4,7 @@ from datetime import date, timedelta
 
 from sqlalchemy import select
 
-from dev.demo.context import HISTORY_MONTH_COUNT, DemoContext
-from portico.core.dates import add_months
+from dev.demo.context import DemoContext
 from portico.models.invoice import Invoice
 from portico.models.invoice_line import InvoiceLine
 from portico.schemas.billing.credit_notes import CreditNoteRequest
@@ -30,8 +29,7 @@ async def seed_credit(context: DemoContext) -> None:
 
 
 async def hold_deposits(context: DemoContext) -> None:
-    start_date = add_months(context.current_month, 1 - HISTORY_MONTH_COUNT)
-    actor = context.build_actor(context.staff_member, context.get_instant(start_date, "09:00"))
+    actor = context.build_actor(context.staff_member, context.get_instant(context.first_month, "09:00"))
     for company_name, amount in DEPOSITS_BY_COMPANY_NAME.items():
         await desk_movements.record_deposit(
             context.db,

@@ -3,8 +3,7 @@ from datetime import datetime, timedelta
 from pathlib import Path
 
 from dev.demo.center import create_plans
-from dev.demo.context import HISTORY_MONTH_COUNT, NEW_MEMBER_EMAIL, STAFF_EMAIL, DemoContext
-from portico.core.dates import add_months
+from dev.demo.context import NEW_MEMBER_EMAIL, STAFF_EMAIL, DemoContext
 from portico.models.member import Member, Permission, Role
 from portico.models.session import SignInCode
 from portico.services.auth.sign_in_codes import MAX_FAILED_ATTEMPTS_PER_DAY
@@ -24,7 +23,7 @@ AGE_DAYS_BY_EMAIL = {
 
 async def seed_members(context: DemoContext) -> None:
     plans_by_name = await create_plans(context.db)
-    opened_at = context.get_instant(add_months(context.current_month, 1 - HISTORY_MONTH_COUNT), "00:00")
+    opened_at = context.get_instant(context.first_month, "00:00")
     for index, row in enumerate(csv.DictReader(MEMBERS_CSV.splitlines())):
         is_new = row["email"] == NEW_MEMBER_EMAIL
         age_days = AGE_DAYS_BY_EMAIL.get(row["email"])

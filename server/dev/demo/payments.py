@@ -13,6 +13,7 @@ from portico.services.billing.payments import card_payments, manual_payments, se
 from portico.services.common.runtime import get_runtime
 
 STALLED_PAYER_EMAIL = "quinn@looproad.example"
+MAX_PAYMENT_DELAY_DAYS = 12
 METHOD_WEIGHTS = {PaymentMethod.CARD: 6, PaymentMethod.TRANSFER: 3, PaymentMethod.CHECK: 1}
 REFERENCE_FORMATS = {
     PaymentMethod.CARD: "ch_{:06X}",
@@ -22,7 +23,9 @@ REFERENCE_FORMATS = {
 
 
 async def pay_invoice(context: DemoContext, invoice: Invoice) -> None:
-    paid_on = invoice.issued_at + timedelta(days=context.random.randint(1, 12))
+    past_day_count = (context.today - invoice.issued_at).days - 1
+    delay_days = context.random.randint(1, max(1, min(MAX_PAYMENT_DELAY_DAYS, past_day_count)))
+    paid_on = invoice.issued_at + timedelta(days=delay_days)
     paid_at = min(context.get_instant(paid_on, "10:15"), context.now)
     [method] = context.random.choices(list(METHOD_WEIGHTS), list(METHOD_WEIGHTS.values()))
     reference = REFERENCE_FORMATS[method].format(context.random.getrandbits(24))

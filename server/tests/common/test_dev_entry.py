@@ -5,10 +5,14 @@ from sqlalchemy import select
 
 from dev import databases
 from dev.demo import seed_demo_center
+from dev.demo.context import DemoContext
 from portico.core.database import open_connection
 from portico.core.errors import StartupError
 from portico.models.audit_event import AuditEvent
 from portico.models.invoice import Invoice, InvoiceStatus
+from portico.models.member import Member
+from portico.services.common.center import get_center
+from portico.services.dashboards import money_figures, room_use
 from tests.support.smtp import find_free_port
 
 
@@ -56,3 +60,19 @@ async def test_demo_activity_precedes_current_time(runtime, clock):
     statement = select(AuditEvent.action).where(AuditEvent.occurred_at >= runtime.adapters.clock())
     async with runtime.begin_transaction() as db:
         assert (await db.scalars(statement)).all() == []
+
+
+async def test_demo_center_has_payments_and_room_use(runtime, clock):
+    clock.set_time("2027-02-10T09:41:00-05:00")
+
+    await seed_demo_center(runtime)
+
+    async with runtime.begin_transaction() as db:
+        context = DemoContext(db=db, center=await get_center(db), now=clock.now)
+        actor = context.build_actor(Member(), clock.now)
+        *_, january, february = await money_figures.list_month_totals(
+            db, actor=actor, last_month=context.current_month
+        )
+        january_room_use = await room_use.get_room_use(db, actor=actor, month=january.month)
+    assert february.billed / 4 < february.collected < february.billed
+    assert january_room_use.percent >= 10
