@@ -67,6 +67,16 @@ it.each([false, true])(
   },
 );
 
+it('offers no transfer while a card payment is pending', async () => {
+  const center = buildCenter({ transferInstructions: 'Account 123' });
+  mockResponse(route, buildInvoice({ hasPendingPayment: true }));
+
+  renderScreen(InvoiceDetailScreen, { params, home: buildHome({ center }) });
+
+  await screen.findByText('Charges');
+  expect(screen.queryByText('Account 123')).not.toBeOnTheScreen();
+});
+
 it.each([
   ['$50.00 of $150.80 paid', { paidAmount: '50.00', balance: '100.80' }],
   ['Billed to Northlight', {}],

@@ -24,6 +24,7 @@ export default function InvoiceDetailScreen({ navigation, route }) {
   const invoiceQuery = useInvoice(invoiceId);
   const invoice = invoiceQuery.data;
   const isOpen = Boolean(invoice) && isInvoiceOpen(invoice);
+  const isPayable = isOpen && !invoice.hasPendingPayment;
   useScreenTitle(invoice?.number);
 
   function questionLine(lineId) {
@@ -59,7 +60,7 @@ export default function InvoiceDetailScreen({ navigation, route }) {
             {invoice.hasPendingPayment && (
               <PendingPaymentCallout invoice={invoice} />
             )}
-            {isOpen && (transferInstructions || !acceptsCards) && (
+            {isPayable && (transferInstructions || !acceptsCards) && (
               <Callout
                 tone="info"
                 title={acceptsCards ? 'Or pay by bank transfer' : 'How to pay'}
