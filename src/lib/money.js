@@ -9,8 +9,18 @@ function createFormatters(currency) {
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
   });
+  const rounded = new Intl.NumberFormat('en-US', {
+    ...options,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
   const hasMinorUnit = standard.resolvedOptions().maximumFractionDigits !== 0;
-  return { fractional, integer: hasMinorUnit ? fractional : standard };
+  return { fractional, rounded, integer: hasMinorUnit ? fractional : standard };
+}
+
+function getFormatters(currency) {
+  formattersByCurrency[currency] ??= createFormatters(currency);
+  return formattersByCurrency[currency];
 }
 
 /**
@@ -18,10 +28,13 @@ function createFormatters(currency) {
  * currency without a minor unit. The app does no arithmetic on money.
  */
 export function formatMoney(amount, currency) {
-  formattersByCurrency[currency] ??= createFormatters(currency);
-  const { fractional, integer } = formattersByCurrency[currency];
+  const { fractional, integer } = getFormatters(currency);
   const value = Number(amount);
   return (Number.isInteger(value) ? integer : fractional).format(value);
+}
+
+export function formatRoundedMoney(amount, currency) {
+  return getFormatters(currency).rounded.format(Number(amount));
 }
 
 /** Returns what precedes the digits in formatMoney, such as "$" or "MX$". */

@@ -23,7 +23,7 @@ beforeEach(() => {
 
 it.each([
   ['Owed to you', '$700.00', 'Debtors', undefined],
-  ['31–60 days', '$100.00', 'Debtors', { age: 'up_to_60_days' }],
+  ['31–60', '$100', 'Debtors', { age: 'up_to_60_days' }],
   ['Billed in Feb', '$1,160.00', 'BilledEntries', { figure: 'billed', month }],
   ['Plans', '$1,000.00', 'BilledEntries', { figure: 'plan', month }],
   ['Collected', '$500.00', 'MoneyEntries', { figure: 'collected', month }],
@@ -43,6 +43,16 @@ it.each([
     expect(navigations).toEqual([{ name, params }]);
   },
 );
+
+it('rounds the amount of an age, except for a screen reader', async () => {
+  const owedByAge = [{ age: 'over_60_days', amount: '127.60' }];
+  mockResponse(overviewRoute, { ...buildMoneyOverview(), owedByAge });
+
+  renderDeskScreen(MoneyPage);
+
+  expect(await screen.findByText('$128')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Over 60 days, $127.60')).toBeOnTheScreen();
+});
 
 it('gives a screen reader the figures of each month', async () => {
   renderDeskScreen(MoneyPage);

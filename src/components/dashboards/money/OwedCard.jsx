@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
-import { formatMoney, isPositiveAmount } from '../../../lib/money';
+import {
+  formatMoney,
+  formatRoundedMoney,
+  isPositiveAmount,
+} from '../../../lib/money';
 import { sizes } from '../../../theme/metrics';
 import Amount from '../../ui/Amount';
 import Caption from '../../ui/Caption';
@@ -16,9 +20,16 @@ import Touchable from '../../ui/Touchable';
 import { DEBT_AGES } from './moneyLabels';
 import Swatch from './Swatch';
 
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
+const MAX_SINGLE_ROW_AMOUNT = 999_999;
+
 export default function OwedCard({ overview: { owed, owedByAge } }) {
   const navigation = useNavigation();
   const { currency } = useCenter();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow =
+    width >= MIN_SINGLE_ROW_WINDOW_WIDTH * fontScale &&
+    Number(owed) <= MAX_SINGLE_ROW_AMOUNT;
   const segments = owedByAge.map(({ age, amount }) => ({
     color: DEBT_AGES[age].color,
     fraction: amount / owed,
@@ -41,17 +52,12 @@ export default function OwedCard({ overview: { owed, owedByAge } }) {
           <ShareBar segments={segments} />
           <View style={styles.legend}>
             {owedByAge.map(({ age, amount }) => (
-              <Touchable
+              <AgeButton
                 key={age}
-                style={styles.age}
-                onPress={() => navigation.navigate('Debtors', { age })}
-              >
-                <Row gap="xs">
-                  <Swatch color={DEBT_AGES[age].color} />
-                  <Caption>{DEBT_AGES[age].label}</Caption>
-                </Row>
-                <Text variant="label">{formatMoney(amount, currency)}</Text>
-              </Touchable>
+                age={age}
+                amount={amount}
+                isSingleRow={isSingleRow}
+              />
             ))}
           </View>
         </Column>
@@ -60,11 +66,34 @@ export default function OwedCard({ overview: { owed, owedByAge } }) {
   );
 }
 
+function AgeButton({ age, amount, isSingleRow }) {
+  const navigation = useNavigation();
+  const { currency } = useCenter();
+  const { label, shortLabel = label, color } = DEBT_AGES[age];
+  return (
+    <Touchable
+      aria-label={`${label}, ${formatMoney(amount, currency)}`}
+      style={[styles.age, !isSingleRow && styles.halfWidth]}
+      onPress={() => navigation.navigate('Debtors', { age })}
+    >
+      <Row gap="xs">
+        <Swatch color={color} />
+        <Caption>{shortLabel}</Caption>
+      </Row>
+      <Text variant="label">{formatRoundedMoney(amount, currency)}</Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap' },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
   age: {
-    minWidth: '50%',
     minHeight: sizes.touchTarget,
     justifyContent: 'flex-end',
   },
+  halfWidth: { minWidth: '50%' },
 });

@@ -9,11 +9,13 @@ export const DEBT_AGES = {
   },
   up_to_60_days: {
     label: '31–60 days',
+    shortLabel: '31–60',
     description: '31–60 days late',
     color: 'overage',
   },
   over_60_days: {
     label: 'Over 60 days',
+    shortLabel: 'Over 60',
     description: 'over 60 days late',
     color: 'chartAlert',
   },
