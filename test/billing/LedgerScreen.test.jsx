@@ -8,7 +8,11 @@ import { renderDeskScreen, renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
 function mockLedger(path, items, total = '940.00') {
-  return mockResponse(`GET ${path}`, { ...buildPage(items), total });
+  return mockResponse(`GET ${path}`, {
+    ...buildPage(items),
+    itemCount: items.length,
+    total,
+  });
 }
 
 it.each([
@@ -53,6 +57,14 @@ it.each([
   await pressButton(title);
 
   expect(navigations).toEqual([{ name, params }]);
+});
+
+it('counts the rows', async () => {
+  mockLedger('/money-movements', [buildMovement()]);
+
+  renderScreen(LedgerScreen, { params: { group: 'payments' } });
+
+  expect(await screen.findByText('1 entry')).toBeOnTheScreen();
 });
 
 it('offers a member no action', async () => {

@@ -20,5 +20,6 @@ class CreditEntryResponse(ResponseSchema):
 
 
 class CreditEntryPage(Page[CreditEntryResponse]):
+    item_count: int
     # The company's credit.
     total: Money

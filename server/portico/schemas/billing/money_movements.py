@@ -76,6 +76,7 @@ class MoneyMovementSummary(ResponseSchema):
 
 
 class MoneyMovementPage(Page[MoneyMovementSummary]):
+    item_count: int
     # The net amount of the group, without what is reversed.
     total: Money
 

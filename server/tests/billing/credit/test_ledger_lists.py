@@ -26,6 +26,17 @@ async def test_group_has_its_movements_and_net_total(
     )
 
 
+@pytest.mark.usefixtures("transfer")
+@pytest.mark.parametrize(
+    ("path", "expected_count"),
+    [("/money-movements", 2), ("/money-movements?group=deposit", 0), ("/credit-entries", 2)],
+)
+async def test_list_counts_its_rows(staff_client, member_client, member, path, expected_count):
+    await record_movement(staff_client, member, "refunds", "10.00")
+
+    assert (await send_json(member_client, "GET", path))["itemCount"] == expected_count
+
+
 async def test_reversed_movement_is_listed_but_not_summed(staff_client, member, transfer):
     await reverse_movement(staff_client, transfer)
 

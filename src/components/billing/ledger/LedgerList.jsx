@@ -1,4 +1,5 @@
 import { useCenter } from '../../../api/dashboards/home';
+import { formatCount } from '../../../lib/text';
 import { sizes } from '../../../theme/metrics';
 import QueryList from '../../layout/QueryList';
 import Amount from '../../ui/Amount';
@@ -6,6 +7,7 @@ import Caption from '../../ui/Caption';
 import Card from '../../ui/Card';
 import Column from '../../ui/Column';
 import EmptyState from '../../ui/EmptyState';
+import Row from '../../ui/Row';
 import Skeleton from '../../ui/Skeleton';
 import Text from '../../ui/Text';
 
@@ -16,9 +18,14 @@ export default function LedgerList({ page, query }) {
   const totalCard = query.data?.items.length > 0 && (
     <Card accessible>
       <Column gap="xxs">
-        <Text variant="section" color="textMuted">
-          {totalLabel}
-        </Text>
+        <Row justify="space-between" wrap>
+          <Text variant="section" color="textMuted">
+            {totalLabel}
+          </Text>
+          <Caption>
+            {formatCount(query.data.itemCount, 'entry', 'entries')}
+          </Caption>
+        </Row>
         <Amount amount={query.data.total} currency={currency} />
         <Caption>{caption}</Caption>
       </Column>

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.database import select_count
 from portico.core.pagination import fetch_page
 from portico.models.credit import CreditEntry, CreditNote
 from portico.models.invoice import Invoice
@@ -34,4 +35,8 @@ SORT_KEY = (CreditEntry.created_at, CreditEntry.amount < 0, CreditEntry.id)
 async def list_entries(db: AsyncSession, *, company_id: UUID | None, cursor: str | None) -> CreditEntryPage:
     statement = SELECT_ENTRIES.where(CreditEntry.company_id == company_id)
     page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=True)
-    return CreditEntryPage(**vars(page), total=await credit_ledger.get_credit(db, company_id=company_id))
+    return CreditEntryPage(
+        **vars(page),
+        item_count=await db.scalar(select_count(CreditEntry.company_id == company_id)),
+        total=await credit_ledger.get_credit(db, company_id=company_id),
+    )

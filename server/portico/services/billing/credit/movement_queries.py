@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.database import select_count
 from portico.core.money import ZERO
 from portico.core.pagination import fetch_page
 from portico.models.company import Company
@@ -44,12 +45,15 @@ async def sum_movements(db: AsyncSession, *, company_id: UUID | None, group: Mov
 async def list_movements(
     db: AsyncSession, *, company_id: UUID | None, group: MovementGroup, cursor: str | None
 ) -> MoneyMovementPage:
-    statement = select(MoneyMovement.__table__).where(
-        MoneyMovement.company_id == company_id, MoneyMovement.kind.in_(SIGNS_BY_GROUP[group])
-    )
+    condition = (MoneyMovement.company_id == company_id) & MoneyMovement.kind.in_(SIGNS_BY_GROUP[group])
+    statement = select(MoneyMovement.__table__).where(condition)
     sort_key = (MoneyMovement.occurred_at, MoneyMovement.id)
     page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=True)
-    return MoneyMovementPage(**vars(page), total=await sum_movements(db, company_id=company_id, group=group))
+    return MoneyMovementPage(
+        **vars(page),
+        item_count=await db.scalar(select_count(condition)),
+        total=await sum_movements(db, company_id=company_id, group=group),
+    )
 
 
 async def get_visible_movement(db: AsyncSession, *, actor: Actor, movement_id: UUID) -> MoneyMovementResponse:
