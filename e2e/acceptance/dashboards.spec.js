@@ -74,3 +74,18 @@ test("the Desk's search opens an invoice by its number", async ({
 
   await expect(phone.getText('Day office')).toBeVisible();
 });
+
+test("Home's Pay now opens the older of two open invoices", async ({
+  openPhone,
+}) => {
+  const member = await createMember();
+  const olderInvoice = await createInvoice(member);
+  await createInvoice(member);
+  const phone = await openPhone(member);
+
+  await phone.tapButton('Pay now');
+
+  await expect(
+    phone.getText(`${olderInvoice.number} · February 2027`),
+  ).toBeVisible();
+});

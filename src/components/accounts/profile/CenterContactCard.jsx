@@ -18,16 +18,10 @@ export default function CenterContactCard() {
   const dialUrl = buildDialUrl(contactPhone);
   return (
     <RowGroup>
-      <ListRow
-        icon={Building}
-        tone="info"
-        title={name}
-        subtitle={legalAddress}
-      />
+      <ListRow icon={Building} title={name} subtitle={legalAddress} />
       {contactPhone && (
         <ListRow
           icon={Phone}
-          tone="info"
           title="Call reception"
           subtitle={contactPhone}
           onPress={dialUrl && (() => openDialer(dialUrl))}
@@ -36,7 +30,6 @@ export default function CenterContactCard() {
       {contactEmail && (
         <ListRow
           icon={Mail}
-          tone="info"
           title="E-mail reception"
           subtitle={contactEmail}
           onPress={() => openUrl(`mailto:${contactEmail}`)}

@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Truck from 'lucide-react-native/icons/truck';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
 import { formatMoney } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
@@ -13,6 +13,8 @@ import IconButton from '../../ui/IconButton';
 import ListRow from '../../ui/ListRow';
 import Row from '../../ui/Row';
 
+// Below this window width, an icon and two buttons leave too little room for the text.
+const MIN_WIDTH_WITH_ICON = 375;
 const REASONS = {
   repeated_line: { label: 'on its last two invoices', icon: Repeat },
   missing_postage: { label: 'no postage charged', icon: Truck },
@@ -28,6 +30,7 @@ function describeCharge({ description, quantity, unitPrice }, currency) {
 export default function SuggestionRow({ suggestion, onDismiss }) {
   const navigation = useNavigation();
   const { currency } = useCenter();
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
   const { key, company, reason, description, quantity, unitPrice } = suggestion;
   const name = `${description} for ${company.name}`;
 
@@ -43,7 +46,7 @@ export default function SuggestionRow({ suggestion, onDismiss }) {
 
   return (
     <ListRow
-      icon={REASONS[reason].icon}
+      icon={hasIcon && REASONS[reason].icon}
       tone="warning"
       title={describeCharge(suggestion, currency)}
       subtitle={joinDetails(company.name, REASONS[reason].label)}
