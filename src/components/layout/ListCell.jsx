@@ -37,7 +37,8 @@ export default function ListCell({
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   spaced: { paddingBottom: spacing.md },
-  row: { backgroundColor: colors.surface },
+  // Keeps the ripple inside the rounded corners.
+  row: { overflow: 'hidden', backgroundColor: colors.surface },
   firstRow: {
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

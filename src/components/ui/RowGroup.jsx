@@ -1,5 +1,5 @@
 import { Children, Fragment } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Card from './Card';
 import Divider from './Divider';
@@ -15,7 +15,7 @@ export default function RowGroup({ header, children }) {
     />
   );
   return (
-    <Card padded={false}>
+    <Card padded={false} style={styles.card}>
       {header}
       {rows.map((row, index) => (
         <Fragment key={row.key}>
@@ -34,3 +34,6 @@ export default function RowGroup({ header, children }) {
     </Card>
   );
 }
+
+// Keeps a row's ripple inside the rounded corners.
+const styles = StyleSheet.create({ card: { overflow: 'hidden' } });

@@ -20,7 +20,7 @@ function findGap(previousKeys, keys, heightsByKey) {
 }
 
 /**
- * After a row leaves `keys`, `gap` is its `{ index, height }` for as long as it takes to close, and
+ * After rows leave `keys`, `gap` is their `{ index, height }` for as long as it takes to close, and
  * otherwise null. Rows report their heights to `setRowHeight`.
  */
 export function useRowGap(keys) {
