@@ -28,3 +28,7 @@ jest.mock('expo-crypto', () => ({
 Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
   value: true,
 });
+
+// React Native's mock of View lacks the commands that Android's ripple sends on a press.
+require('react-native/Libraries/Components/View/ViewNativeComponent').Commands =
+  { hotspotUpdate: jest.fn(), setPressed: jest.fn() };
