@@ -30,6 +30,9 @@ test('loading, error and offline with six tabs', async ({ openPhone }) => {
   );
   await phone.openTab('Community');
   await phone.takeScreenshots('state-staff-loading', { isLoading: true });
+  await phone.page.route(`${API_URL}/members?*`, route =>
+    route.fulfill({ status: 500 }),
+  );
   await (await pendingRoute).fulfill({ status: 500 });
   await phone.takeScreenshots('state-staff-error');
   await phone.page.context().setOffline(true);

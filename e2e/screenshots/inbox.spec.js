@@ -73,6 +73,7 @@ test('empty inbox', async ({ openPhone }) => {
   await phone.openTab('Inbox');
   await phone.openTab('Mail');
   await phone.takeScreenshots('inbox-empty');
+  await phone.openTab('Phone messages');
   await phone.tapButton('Call instructions');
   await phone.takeScreenshots('inbox-instructions-empty');
 });

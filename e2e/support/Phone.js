@@ -98,14 +98,27 @@ class Phone {
     }).toPass({ intervals: [0] });
   }
 
+  /** `colorScheme` must differ from the current one. A busy browser reports the change late. */
+  async switchColorScheme(colorScheme) {
+    const listener = await this.page.evaluateHandle(() => {
+      const query = globalThis.matchMedia('(prefers-color-scheme: dark)');
+      return {
+        query,
+        change: new Promise(resolve => (query.onchange = () => resolve())),
+      };
+    });
+    await this.page.emulateMedia({ colorScheme });
+    await listener.evaluate(({ change }) => change);
+    await this.page.waitForTimeout(THEME_DELAY_MS);
+  }
+
   /** Writes `screenshots/<width>/<name>-light.png` and `-dark.png`. */
   async takeScreenshots(name, { isLoading = false } = {}) {
     if (!isLoading)
       await expect(this.getControl('progressbar', 'Loading')).toBeHidden();
     await this.page.waitForTimeout(SETTLE_DELAY_MS);
     for (const colorScheme of ['dark', 'light']) {
-      await this.page.emulateMedia({ colorScheme });
-      await this.page.waitForTimeout(THEME_DELAY_MS);
+      await this.switchColorScheme(colorScheme);
       await this.page.screenshot({
         path: `screenshots/${this.page.viewportSize().width}/${name}-${colorScheme}.png`,
       });

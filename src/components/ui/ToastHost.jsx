@@ -27,17 +27,17 @@ export default function ToastHost() {
   const isMotionReduced = useReducedMotion();
   const keyboardHeight = useKeyboardState(state => state.height);
   const barHeight = useBottomBarStore(state => state.height);
+  // The host moves, because a visible toast keeps the `bottomOffset` with which it appeared.
+  const bottom =
+    Math.max(keyboardHeight, insets.bottom) +
+    Math.max(barHeight - insets.bottom, 0);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.host]}>
+    <View style={[StyleSheet.absoluteFill, styles.host, { bottom }]}>
       <ToastMessage
         config={TOAST_TYPES}
         animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
         position="bottom"
-        bottomOffset={
-          Math.max(keyboardHeight, insets.bottom) +
-          Math.max(barHeight - insets.bottom, 0) +
-          spacing.md
-        }
+        bottomOffset={spacing.md}
         // The library avoids the keyboard only on iOS, and ignores a footer above it.
         avoidKeyboard={false}
       />
@@ -70,8 +70,8 @@ function ToastCard({ icon, message, onUndo }) {
   );
 }
 
-const useStyles = createStyleHook(({ colors, shadows }) => ({
-  // A hidden toast is translated below the screen, where it would overflow the root view.
+const useStyles = createStyleHook(({ colors }) => ({
+  // A hidden toast is translated below its host.
   host: { overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     maxWidth: READABLE_COLUMN.maxWidth,
@@ -80,7 +80,6 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.button,
     backgroundColor: colors.text,
-    boxShadow: shadows.raised,
   },
   // Fills the card's padding, for a full touch target.
   undo: {

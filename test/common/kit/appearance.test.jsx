@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import ToastMessage from 'react-native-toast-message';
 import Screen from '../../../src/components/layout/Screen';
 import Text from '../../../src/components/ui/Text';
-import { spacing } from '../../../src/theme/metrics';
 import { renderScreen } from '../../support/renderScreen';
 
 const TABULAR_STYLE = { fontVariant: ['tabular-nums'] };
@@ -17,7 +17,9 @@ function renderFooter() {
 }
 
 function getToastOffset() {
-  return screen.UNSAFE_getByType(ToastMessage).props.bottomOffset;
+  return StyleSheet.flatten(
+    screen.UNSAFE_getByType(ToastMessage).parent.props.style,
+  ).bottom;
 }
 
 it.each(['$1,200.00', '-$47.00', '¥1,357', 'CHF 12.00', 'CA$9.50'])(
@@ -38,7 +40,7 @@ it('sets an invoice number in proportional figures', () => {
 it('places a toast above the footer', () => {
   renderFooter();
 
-  expect(getToastOffset()).toBe(FOOTER_HEIGHT + spacing.md);
+  expect(getToastOffset()).toBe(FOOTER_HEIGHT);
 });
 
 it('ignores the footer of a covered screen', () => {
@@ -46,5 +48,5 @@ it('ignores the footer of a covered screen', () => {
 
   coverScreen();
 
-  expect(getToastOffset()).toBe(spacing.md);
+  expect(getToastOffset()).toBe(0);
 });
