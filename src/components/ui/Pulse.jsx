@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import Animated, {
   useSharedValue,
@@ -8,12 +9,17 @@ import { timings } from '../../theme/motion';
 
 const PEAK_SCALE = 1.25;
 
-/** Enlarges its children briefly when `isActive` turns true. In a recycled row, key it by the record. */
+/**
+ * Enlarges its children briefly when `isActive` turns true or, on a covered screen, once that screen is
+ * focused again. In a recycled row, key it by the record.
+ */
 export default function Pulse({ isActive, children }) {
   const scale = useSharedValue(1);
   const wasActive = useRef(isActive);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    if (!isFocused) return;
     if (isActive && !wasActive.current)
       scale.set(
         withSequence(
@@ -22,7 +28,7 @@ export default function Pulse({ isActive, children }) {
         ),
       );
     wasActive.current = isActive;
-  }, [isActive, scale]);
+  }, [isActive, isFocused, scale]);
 
   return (
     <Animated.View style={{ transform: [{ scale }] }}>{children}</Animated.View>

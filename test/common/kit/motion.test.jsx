@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, render, renderHook } from '@testing-library/react-native';
 import InvoiceStatusBadge from '../../../src/components/billing/invoices/InvoiceStatusBadge';
 import ShareBar from '../../../src/components/ui/ShareBar';
@@ -6,6 +7,11 @@ import {
   useRowGap,
 } from '../../../src/components/ui/useRowGap';
 import { timings } from '../../../src/theme/motion';
+
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: jest.fn(),
+}));
 
 const Reanimated = require('react-native-reanimated');
 
@@ -25,7 +31,10 @@ function changeRows(keys, options) {
   return result;
 }
 
-beforeEach(() => useReducedMotion.mockReturnValue(false));
+beforeEach(() => {
+  useReducedMotion.mockReturnValue(false);
+  useIsFocused.mockReturnValue(true);
+});
 
 it('fills a bar when it appears', () => {
   render(<ShareBar segments={[{ color: 'accent', fraction: 0.5 }]} />);
@@ -47,6 +56,18 @@ it.each([
     expect(withTiming.mock.calls.length > 0).toBe(expected);
   },
 );
+
+it('delays the pulse of an invoice that is paid on another screen', () => {
+  useIsFocused.mockReturnValue(false);
+  const { rerender } = render(<InvoiceStatusBadge status="unpaid" />);
+  rerender(<InvoiceStatusBadge status="paid" />);
+  expect(withTiming).not.toHaveBeenCalled();
+
+  useIsFocused.mockReturnValue(true);
+  rerender(<InvoiceStatusBadge status="paid" />);
+
+  expect(withTiming).toHaveBeenCalled();
+});
 
 it.each([
   ['the first row is removed', ['b', 'c'], 0],
