@@ -29,7 +29,7 @@
   <p>Portico sets no time limit on these:</p>
   <ul>
     <li>Invoices and credit notes as they were issued, with the names and addresses on them, and payments, deposits and refunds. What is due stays due.</li>
-    <li>Your company's details. If you are its last billing contact and anything is left to settle, your address becomes its billing e-mail, unless it has one.</li>
+    <li>Your company's details, with its name, which may be yours. If you are its last billing contact and anything is left to settle, your address becomes its billing e-mail, unless it has one.</li>
     <li>Your plans, the amounts that you used, the times of your bookings and the staff's activity log, all under “Former member”.</li>
     <li>The text of chat messages that were reported.</li>
     <li>If you were staff, what you wrote for other members, such as phone messages and replies.</li>

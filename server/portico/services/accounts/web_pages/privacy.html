@@ -6,11 +6,11 @@
     <dt>Your account</dt>
     <dd>Your name, company, phone number, present and earlier e-mail addresses and settings, and when you joined, last signed in and accepted the community rules. Your title, bio, skills and photo, if you add them.</dd>
     <dt>Billing</dt>
-    <dd>Your company's billing details, office and reception's notes on it. Plans, the services that you use, invoices, credit notes, payments, deposits and refunds.</dd>
+    <dd>Your company's billing details, office, phone greeting and reception's notes on it. Plans, the services that you use, invoices, credit notes, payments, deposits and refunds.</dd>
     <dt>Rooms and guests</dt>
     <dd>Your bookings with their titles, and your guests' names and arrival times.</dd>
     <dt>Calls and mail</dt>
-    <dd>Callers' names, numbers and messages, and your replies. Your mail's senders, photos, scans, forwarding addresses and tracking numbers. Your instructions for both.</dd>
+    <dd>Callers' names, numbers and messages, and your replies. Your mail's senders, photos, scans, forwarding addresses and tracking numbers. Your instructions for both, and whether you have read each item.</dd>
     <dt>Chats and help</dt>
     <dd>Your chat messages and whether they were read, whom you block and what you report. Your help requests with their photos, and which announcements you dismissed.</dd>
     <dt>What staff do</dt>
@@ -27,7 +27,7 @@
     <dt>Other members</dt>
     <dd>Your name, company, title, bio, skills and photo, and whether you are new here. If you turn off “Listed in directory”, only staff and those who already have a chat with you see your profile. Staff are always listed.</dd>
     <dt>Your company</dt>
-    <dd>Colleagues see the use of shared allowances. Its billing contacts see its invoices and what each person used.</dd>
+    <dd>Colleagues see the use of shared allowances, and who the billing contacts are. Those contacts see the invoices and what each person used, also of people who are not listed. The company's billing e-mail gets a copy of each billing e-mail.</dd>
     <dt>Staff</dt>
     <dd>Your account, bookings, guests, calls, mail and help requests and, with billing rights, invoices and payments. The app shows them another person's chat message only if it is reported.</dd>
     <dt>Whoever runs the server</dt>
@@ -40,7 +40,7 @@
     <dt>The center's e-mail provider</dt>
     <dd>Your address and each e-mail to you: sign-in codes, invoices, and notices such as phone messages.</dd>
     <dt>Expo, and Apple or Google</dt>
-    <dd>If you allow notifications, they get your phone's notification address and each notification's title and text. That can be a caller's or guest's name, an amount or the start of a message.</dd>
+    <dd>If you allow notifications, they get your phone's notification address and each notification's title and text. That can be the name of a caller, guest or member, an amount or the start of a message.</dd>
     $google_entry $card_entry
     <dt>Sentry</dt>
     <dd>If the center has turned on crash reports, Sentry gets the error, the app's version, your phone's model and system, and a random installation number. Your account is not attached to a report.</dd>
