@@ -23,6 +23,8 @@ const MESSAGES_BY_CODE = {
     "That's too large to send: 1 MB at most, or 2 MB for an import.",
   camera_denied:
     "Portico can't use the camera. Allow it in your phone's settings, or go on without a photo.",
+  browser_missing: "This device can't open web pages.",
+  email_app_missing: 'This device has no e-mail app.',
   invalid_photo: "That file isn't a photo we can read.",
   photo_file_too_large: 'That photo is larger than 15 MB.',
   photo_too_large:

@@ -3,6 +3,7 @@ import ToastMessage from 'react-native-toast-message';
 import { getErrorMessage } from '../api/errorMessages';
 
 const UNDO_DURATION_MS = 8000;
+
 function showToast(type, message, options) {
   ToastMessage.show({ type, text1: message, ...options });
   AccessibilityInfo.announceForAccessibility(message);
@@ -11,6 +12,7 @@ function showToast(type, message, options) {
 export function showSuccessToast(message) {
   showToast('success', message);
 }
+
 export function showUndoToast(message, onUndo) {
   showToast('success', message, {
     props: { onUndo },

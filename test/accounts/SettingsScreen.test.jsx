@@ -124,6 +124,17 @@ it('dials reception', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550100');
 });
 
+it('says that the device has no e-mail app', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('No activity found'));
+  renderSettings({ center: buildCenter({ contactEmail: 'desk@example.com' }) });
+
+  await pressButton('E-mail reception');
+
+  expect(
+    await screen.findByText('This device has no e-mail app.'),
+  ).toBeOnTheScreen();
+});
+
 it('signs out without waiting for the server', async () => {
   const push = await signOut();
 

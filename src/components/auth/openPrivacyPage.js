@@ -1,10 +1,7 @@
-import { Linking } from 'react-native';
 import { getApiUrl } from '../../api/client/httpClient';
-import { showErrorToast } from '../../hooks/toasts';
+import { openUrl } from '../../hooks/openUrl';
 
 /** The server redirects to the center's own page if it has one, so this needs no session. */
 export function openPrivacyPage() {
-  Linking.openURL(`${getApiUrl().replace(/\/$/, '')}/privacy`).catch(
-    showErrorToast,
-  );
+  openUrl(`${getApiUrl().replace(/\/$/, '')}/privacy`, 'browser_missing');
 }

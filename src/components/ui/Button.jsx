@@ -24,7 +24,6 @@ export default function Button({
   loading = false,
   disabled,
   requiresConnection,
-
   style,
   children,
   ...props

@@ -1,17 +1,12 @@
 import Building from 'lucide-react-native/icons/building';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import { Linking } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
 import { openDialer } from '../../../hooks/openDialer';
-import { showErrorToast } from '../../../hooks/toasts';
+import { openUrl } from '../../../hooks/openUrl';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
-
-function openUrl(url) {
-  Linking.openURL(url).catch(showErrorToast);
-}
 
 export default function CenterContactCard() {
   const { name, legalAddress, contactPhone, contactEmail } = useCenter();
@@ -32,7 +27,7 @@ export default function CenterContactCard() {
           icon={Mail}
           title="E-mail reception"
           subtitle={contactEmail}
-          onPress={() => openUrl(`mailto:${contactEmail}`)}
+          onPress={() => openUrl(`mailto:${contactEmail}`, 'email_app_missing')}
         />
       )}
     </RowGroup>

@@ -1,9 +1,6 @@
-import { Linking } from 'react-native';
-import { showErrorToast } from '../../../hooks/toasts';
+import { openUrl } from '../../../hooks/openUrl';
 
 /** Opens a link of a payment page in the browser or in a bank's app. */
 export function openPaymentLink(url) {
-  Linking.openURL(url).catch(() =>
-    showErrorToast({ code: 'payment_app_missing' }),
-  );
+  openUrl(url, 'payment_app_missing');
 }
