@@ -28,8 +28,7 @@ test('Billing the month twice bills each company once and picks up one that was 
     memberPhone.page.getByRole('button', { name: /^March 2027/ }),
   ).toHaveCount(1);
   await memberPhone.tapButton('March 2027');
-  await memberPhone.tapButton(
-    /^Extra copies, February 2027.*See usage.*\$6\.00/,
-  );
+  await memberPhone.tapButton(/^Extra copies, February 2027.*\$6\.00/);
+  await memberPhone.tapButton('See usage');
   await expect(memberPhone.getText(/Recorded by Rosa Marín/)).toBeVisible();
 });

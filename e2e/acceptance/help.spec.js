@@ -10,7 +10,8 @@ test('a questioned charge is answered with a credit note', async ({
   const memberPhone = await openPhone(member);
   await memberPhone.openTab('Billing');
   await memberPhone.tapButton('February 2027');
-  await memberPhone.tapButton('Question this charge: Parking');
+  await memberPhone.tapButton('Parking');
+  await memberPhone.tapButton('Question this charge');
   await memberPhone.fillFields({ 'Your question': 'We have no car.' });
   await memberPhone.tapButton('Send to reception');
   const staffPhone = await openDeskSetting(openPhone, 'Help requests');

@@ -51,7 +51,9 @@ test('a questioned charge', async ({ openPhone }) => {
   await phone.takeScreenshots('help-charge');
   await phone.tapButton('Extra');
   await phone.takeScreenshots('help-invoice');
-  await phone.tapButton('Question this charge: Extra');
+  await phone.tapButton('Extra');
+  await phone.takeScreenshots('help-invoice-line');
+  await phone.tapButton('Question this charge');
   await phone.takeScreenshots('help-charge-new');
 });
 

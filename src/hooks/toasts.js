@@ -23,3 +23,7 @@ export function showUndoToast(message, onUndo) {
 export function showErrorToast(error) {
   showToast('error', getErrorMessage(error));
 }
+
+export function hideToast() {
+  ToastMessage.hide();
+}

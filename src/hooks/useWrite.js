@@ -5,14 +5,14 @@ import { isRefused } from '../api/client/httpClient';
 import { getErrorMessage } from '../api/errorMessages';
 import { useSessionStore } from '../stores/sessionStore';
 import { addWriteNotice } from '../stores/writeNoticeStore';
-import { showSuccessToast, showUndoToast } from './toasts';
+import { hideToast, showSuccessToast, showUndoToast } from './toasts';
 
 /**
  * @typedef {object} Write
  * @property {string} title The user's name for the write, usually its button's title.
  * @property {() => Promise<unknown>} send
  * @property {string[]} [enteredLines] What the user typed, shown if a refusal on another screen would lose it.
- * @property {string | ((result: unknown) => string)} [successMessage]
+ * @property {string | ((result: unknown, isScreenVisible: boolean) => string | null)} [successMessage]
  * @property {() => Promise<unknown>} [undo] Adds Undo to the success message.
  * @property {(result: unknown) => void} [onSuccess] Called only on the write's own screen.
  * @property {(error: Error) => void} [onError] Called only on the write's own screen.
@@ -59,10 +59,15 @@ export async function runWrite(write, screen = NO_SCREEN) {
   else reportFailure(write, screen, outcome.reason);
 }
 
+/** Returns a `successMessage` that shows only if the user has left, for a write whose `onSuccess` opens its result. */
+export function buildBackgroundMessage(message) {
+  return (_result, isScreenVisible) => (isScreenVisible ? null : message);
+}
+
 function reportSuccess({ successMessage, undo, onSuccess }, screen, result) {
   const message =
     typeof successMessage === 'function'
-      ? successMessage(result)
+      ? successMessage(result, screen.isVisible())
       : successMessage;
   const undoWrite = { title: 'Undo', send: undo, successMessage: 'Undone' };
   if (undo) showUndoToast(message, () => runWrite(undoWrite));
@@ -76,6 +81,8 @@ function reportFailure(write, screen, error) {
     addWriteNotice({ title: 'This was already saved', message });
     screen.callWhenVisible(() => write.onSuccess?.());
   } else if (screen.isVisible()) {
+    // An earlier write's success toast would contradict this error.
+    hideToast();
     write.onError(error);
   } else {
     const isUnknown = error.isOutcomeUnknown || error.mayBeRepeat;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-/** Chat text that exists only on this phone. An unsent message is `{ clientMessageId, recipientId, text }`. */
+/** Chat text that exists only on this phone. An unsent message is `{ clientMessageId, recipientId, text, refusalCode? }`. */
 export const useChatOutboxStore = create(
   persist(() => ({ draftsByPartnerId: {}, unsentMessages: [] }), {
     name: 'portico.chatOutbox',
@@ -32,6 +32,16 @@ export function addUnsentMessage(message) {
   removeUnsentMessage(message.clientMessageId);
   useChatOutboxStore.setState(({ unsentMessages }) => ({
     unsentMessages: [...unsentMessages, message],
+  }));
+}
+
+export function setRefusalCode(clientMessageId, refusalCode) {
+  useChatOutboxStore.setState(({ unsentMessages }) => ({
+    unsentMessages: unsentMessages.map(message =>
+      message.clientMessageId === clientMessageId
+        ? { ...message, refusalCode }
+        : message,
+    ),
   }));
 }
 

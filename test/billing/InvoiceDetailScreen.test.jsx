@@ -3,7 +3,7 @@ import InvoiceDetailScreen from '../../src/screens/billing/InvoiceDetailScreen';
 import { startSession, useSessionStore } from '../../src/stores/sessionStore';
 import { buildInvoice, buildPayment } from '../factories/billing';
 import { buildCenter, buildHome } from '../factories/home';
-import { buildFeeLine } from '../factories/invoicing';
+import { buildFeeLine, buildOverageLine } from '../factories/invoicing';
 import { createFakeFileSharing } from '../fakes/fakeFileSharing';
 import { API_URL, mockError, mockResponse } from '../support/mockApi';
 import { renderScreen, setOffline } from '../support/renderScreen';
@@ -18,6 +18,21 @@ it('shows the loaded content', async () => {
   renderScreen(InvoiceDetailScreen, { params });
 
   expect(await screen.findByText('2 × $65.00')).toBeOnTheScreen();
+});
+
+it("opens usage from an overage line's actions", async () => {
+  mockResponse(route, buildInvoice({ lines: [buildOverageLine()] }));
+  const { navigations } = renderScreen(InvoiceDetailScreen, { params });
+  await pressButton(/^Extra room hours/);
+
+  await pressButton('See usage');
+
+  expect(navigations).toEqual([
+    {
+      name: 'UsageEntries',
+      params: { month: '2027-01', serviceCode: 'room_hours' },
+    },
+  ]);
 });
 
 it.each(['paid', 'void'])('hides Pay when the invoice is %s', async status => {
@@ -81,7 +96,7 @@ it.each([
   ['$50.00 of $150.80 paid', { paidAmount: '50.00', balance: '100.80' }],
   ['Billed to Northlight', {}],
   ['Purchase order PO-77', { purchaseOrder: 'PO-77' }],
-  ['Ana Díaz · February 2027', { lines: [buildFeeLine()] }],
+  [/^Ana Díaz · February 2027 · \d × \$/, { lines: [buildFeeLine()] }],
   ['Dec 1, 2026', { issuedAt: '2026-12-01' }],
   [
     'Voided Feb 3: Wrong period',

@@ -73,6 +73,13 @@ it('opens the receipt when the charge succeeds', async () => {
   );
 });
 
+it('shows no toast when the receipt opens', async () => {
+  const { navigations } = await submitCard(buildPayment());
+
+  await waitFor(() => expect(navigations).toHaveLength(1));
+  expect(screen.queryByText('INV-00142 is paid')).not.toBeOnTheScreen();
+});
+
 it('offers a retry with the reason when the card is declined', async () => {
   await submitCard(
     buildPayment({

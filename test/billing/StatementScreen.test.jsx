@@ -31,6 +31,24 @@ it('shows the loaded content', async () => {
   expect(await screen.findByText('INV-00142 · Due Feb 15')).toBeOnTheScreen();
 });
 
+it('sorts open invoices by due date, oldest first', async () => {
+  const overdueInvoice = buildInvoice({
+    id: 'invoice-2',
+    number: 'INV-00100',
+    status: 'overdue',
+    dueDate: '2027-01-15',
+  });
+  mockResponse(
+    'GET /invoices',
+    buildStatement([buildInvoice(), overdueInvoice]),
+  );
+
+  renderScreen(StatementScreen);
+
+  const [firstSubtitle] = await screen.findAllByText(/^INV-/);
+  expect(firstSubtitle).toHaveTextContent(/^INV-00100/);
+});
+
 it('shows the empty state without invoices', async () => {
   mockResponse('GET /invoices', buildStatement([]));
 

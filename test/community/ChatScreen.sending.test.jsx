@@ -88,7 +88,9 @@ it('explains a refused send', async () => {
   await pressButton('Send');
 
   expect(
-    await screen.findByText("This member can't receive your messages."),
+    await screen.findByText(
+      "Not sent · This member can't receive your messages.",
+    ),
   ).toBeOnTheScreen();
 });
 

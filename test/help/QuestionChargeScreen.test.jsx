@@ -21,7 +21,8 @@ function renderWithInvoice(Component, overrides) {
 it('opens from an invoice line', async () => {
   const { navigations } = await renderWithInvoice(InvoiceDetailScreen);
 
-  await pressButton('Question this charge: Day office');
+  await pressButton(/^Day office/);
+  await pressButton('Question this charge');
 
   expect(navigations).toEqual([{ name: 'QuestionCharge', params: PARAMS }]);
 });
@@ -29,7 +30,7 @@ it('opens from an invoice line', async () => {
 it('is offered in words', async () => {
   await renderWithInvoice(InvoiceDetailScreen);
 
-  expect(screen.getByText('Question this charge')).toBeOnTheScreen();
+  expect(screen.getByText('Tap one to check or question it')).toBeOnTheScreen();
 });
 
 it('is not offered on a void invoice', async () => {
@@ -40,7 +41,7 @@ it('is not offered on a void invoice', async () => {
   });
 
   expect(
-    screen.queryByLabelText(/^Question this charge/),
+    screen.queryByRole('button', { name: /^Day office/ }),
   ).not.toBeOnTheScreen();
 });
 

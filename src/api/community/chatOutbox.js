@@ -10,6 +10,7 @@ import {
   addUnsentMessage,
   removeUnsentMessage,
   setDraft,
+  setRefusalCode,
   useChatOutboxStore,
 } from '../../stores/chatOutboxStore';
 import { readPersistedQueries } from '../client/queryCache';
@@ -43,6 +44,9 @@ export function useSendMessage(partnerId) {
     onSuccess: message => {
       addCachedMessage(queryClient, partnerId, message);
       removeUnsentMessage(message.clientMessageId);
+    },
+    onError: ({ code }, { clientMessageId }) => {
+      if (code !== 'unreachable') setRefusalCode(clientMessageId, code);
     },
   });
 }

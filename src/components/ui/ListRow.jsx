@@ -26,7 +26,7 @@ export default function ListRow({
   return (
     <Container style={styles.row} {...props}>
       {leading}
-      <Row gap="md" wrap style={styles.content}>
+      <Row gap="md" justify="flex-end" wrap style={styles.content}>
         <Column
           style={[styles.text, { flexBasis: sizes.minRowText * fontScale }]}
         >

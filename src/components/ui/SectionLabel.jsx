@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme/metrics';
+import Caption from './Caption';
 import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
 export default function SectionLabel({
   title,
+  hint,
   actionTitle,
   onAction,
   ...actionProps
@@ -13,11 +15,13 @@ export default function SectionLabel({
   return (
     <Row
       justify="space-between"
+      wrap={Boolean(hint)}
       style={actionTitle ? styles.rowWithAction : styles.row}
     >
       <Text role="heading" variant="section" color="textMuted">
         {title}
       </Text>
+      {hint && <Caption>{hint}</Caption>}
       {actionTitle && (
         <Touchable onPress={onAction} style={styles.action} {...actionProps}>
           <Text variant="caption" weight="semibold" color="primary">

@@ -1,9 +1,12 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useState } from 'react';
 import { useInvoice } from '../../api/billing/invoices';
 import { useCenter } from '../../api/dashboards/home';
 import CreditNoteSection from '../../components/billing/creditNotes/CreditNoteSection';
 import DownloadPdfButton from '../../components/billing/invoices/DownloadPdfButton';
 import InvoiceChargesCard from '../../components/billing/invoices/InvoiceChargesCard';
+import InvoiceLineSheet from '../../components/billing/invoices/InvoiceLineSheet';
 import InvoiceSummaryCard from '../../components/billing/invoices/InvoiceSummaryCard';
 import PaymentHistory from '../../components/billing/payments/PaymentHistory';
 import PendingPaymentCallout from '../../components/billing/payments/PendingPaymentCallout';
@@ -11,6 +14,8 @@ import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
 import Callout from '../../components/ui/Callout';
+import ListRow from '../../components/ui/ListRow';
+import RowGroup from '../../components/ui/RowGroup';
 import SectionLabel from '../../components/ui/SectionLabel';
 import Skeleton from '../../components/ui/Skeleton';
 import { useScreenTitle } from '../../hooks/useScreenTitle';
@@ -25,11 +30,9 @@ export default function InvoiceDetailScreen({ navigation, route }) {
   const invoice = invoiceQuery.data;
   const isOpen = Boolean(invoice) && isInvoiceOpen(invoice);
   const isPayable = isOpen && !invoice.hasPendingPayment;
+  const canQuestion = invoice?.status !== 'void';
+  const [selectedLine, setSelectedLine] = useState(null);
   useScreenTitle(invoice?.number);
-
-  function questionLine(lineId) {
-    navigation.navigate('QuestionCharge', { invoiceId, lineId });
-  }
 
   const payButton = isOpen && acceptsCards && (
     <Button
@@ -60,27 +63,46 @@ export default function InvoiceDetailScreen({ navigation, route }) {
             {invoice.hasPendingPayment && (
               <PendingPaymentCallout invoice={invoice} />
             )}
-            {isPayable && (transferInstructions || !acceptsCards) && (
+            {isPayable && !acceptsCards && (
               <Callout
                 tone="info"
-                title={acceptsCards ? 'Or pay by bank transfer' : 'How to pay'}
+                title="How to pay"
                 message={transferInstructions ?? 'Pay at reception.'}
               />
             )}
-            <SectionLabel title="Charges" />
+            <SectionLabel
+              title="Charges"
+              hint={canQuestion && 'Tap one to check or question it'}
+            />
             <InvoiceChargesCard
               invoice={invoice}
-              onQuestionLine={invoice.status !== 'void' && questionLine}
+              onSelectLine={canQuestion && setSelectedLine}
               onOpenUsage={params =>
                 navigation.navigate('UsageEntries', params)
               }
             />
+            {isPayable && acceptsCards && Boolean(transferInstructions) && (
+              <RowGroup>
+                <ListRow
+                  icon={Landmark}
+                  title="Or pay by bank transfer"
+                  subtitle={transferInstructions}
+                />
+              </RowGroup>
+            )}
             <DownloadPdfButton document={invoice} />
             <CreditNoteSection creditNotes={invoice.creditNotes} />
             <PaymentHistory payments={invoice.payments} />
           </>
         )}
       </QueryContent>
+      {selectedLine && (
+        <InvoiceLineSheet
+          invoiceId={invoiceId}
+          line={selectedLine}
+          onClose={() => setSelectedLine(null)}
+        />
+      )}
     </Screen>
   );
 }

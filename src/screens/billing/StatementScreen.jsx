@@ -55,6 +55,7 @@ function listRows({ items, creditNotes }) {
   return [
     ...items
       .filter(isInvoiceOpen)
+      .sort((first, second) => first.dueDate.localeCompare(second.dueDate))
       .map(invoice => ({ sectionTitle: 'To pay', invoice })),
     ...creditNotes.map(creditNote => ({
       sectionTitle: 'Credit notes',

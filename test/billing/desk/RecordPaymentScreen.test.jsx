@@ -177,3 +177,14 @@ it('starts at the choice of a company without params', async () => {
 
   expect(await screen.findByText('Record $893.20')).toBeOnTheScreen();
 });
+
+it('groups the digits of the prefilled amount', async () => {
+  mockCompany({ balance: '1432098.75' });
+
+  await renderForm({ companyId: 'company-1' });
+
+  expect(screen.getByLabelText('Amount received')).toHaveDisplayValue(
+    '$1,432,098.75',
+  );
+  expect(screen.getByText('Record $1,432,098.75')).toBeOnTheScreen();
+});

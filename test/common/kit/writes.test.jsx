@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import ToastMessage from 'react-native-toast-message';
 import { z } from 'zod/v3';
 import { useStartBillingRun } from '../../../src/api/billing/deskBillingRuns';
 import { useDeleteRoom } from '../../../src/api/bookings/deskRooms';
@@ -51,6 +52,15 @@ function GuestForm() {
 function getKey(request) {
   return request.headers['idempotency-key'];
 }
+
+it('hides an earlier toast when a write fails', async () => {
+  const hideToast = jest.spyOn(ToastMessage, 'hide');
+  mockError(ROUTE, 422, 'guest_time_passed');
+
+  await submitGuestForm();
+
+  await waitFor(() => expect(hideToast).toHaveBeenCalled());
+});
 
 describe('after Back during a save', () => {
   let response;

@@ -18,18 +18,18 @@ function renderDebtor(overrides) {
   return renderDeskScreen(DebtorsScreen);
 }
 
-it('shows the count, the days late and the last reminder', async () => {
+it('shows the count, the phone number and the last reminder', async () => {
   renderDebtor();
 
   expect(await screen.findByText('1 company')).toBeOnTheScreen();
-  expect(screen.getByText('25 days late')).toBeOnTheScreen();
+  expect(screen.getByText('+1 207 555 0101')).toBeOnTheScreen();
   expect(screen.getByText('Reminded 11 days ago')).toBeOnTheScreen();
 });
 
 it('names the late part of a partly late debt', async () => {
   renderDebtor();
 
-  expect(await screen.findByText('$200.00 of it is late')).toBeOnTheScreen();
+  expect(await screen.findByText('$200.00 · 25 days late')).toBeOnTheScreen();
 });
 
 it('starts with the age of its route', async () => {

@@ -71,7 +71,8 @@ export default function ClientsPage() {
         <Row>
           <Column fill>
             <SearchField
-              placeholder="Company, person or office"
+              placeholder="Name or office"
+              aria-label="Company, person or office"
               onSearch={setSearchText}
             />
           </Column>

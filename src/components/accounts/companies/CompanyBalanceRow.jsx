@@ -8,6 +8,7 @@ import Text from '../../ui/Text';
 import CompanyBadge, { getCompanyStatus } from './CompanyBadge';
 import { describeDueDate } from './companyLabels';
 import CompanyRow from './CompanyRow';
+import OverdueCaption from './OverdueCaption';
 
 /** A row of the Clients list. It ends in the balance if there is one, and otherwise in the status. */
 export default function CompanyBalanceRow({ company, onPress }) {
@@ -29,16 +30,20 @@ export default function CompanyBalanceRow({ company, onPress }) {
       company={company}
       trailing={
         <Column align="flex-end">
-          <Text variant="rowTitle" color={isOverdue ? 'error' : 'text'}>
+          <Text variant="rowTitle">
             {formatMoney(company.balance, currency)}
           </Text>
-          <Caption color={isOverdue ? 'error' : 'textMuted'}>
-            {describeDueDate(company, today)}
-          </Caption>
+          {!isOverdue && <Caption>{describeDueDate(company, today)}</Caption>}
         </Column>
       }
       onPress={onPress}
     >
+      {isOverdue && (
+        <OverdueCaption
+          amount={company.overdueAmount}
+          dueDate={company.nextDueDate}
+        />
+      )}
       <CompanyBadge company={company} />
     </CompanyRow>
   );

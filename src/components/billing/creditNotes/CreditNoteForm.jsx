@@ -9,7 +9,11 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useIsDebouncing } from '../../../hooks/useDebouncedValue';
 import { useValidValues } from '../../../hooks/useValidValues';
 import { getBilledCompany } from '../../../lib/invoices';
-import { formatMoney, isPositiveAmount } from '../../../lib/money';
+import {
+  formatAmountInput,
+  formatMoney,
+  isPositiveAmount,
+} from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
 import {
   buildRequiredText,
@@ -125,7 +129,9 @@ export default function CreditNoteForm({ invoice, limits, initialLineId }) {
             variant="text"
             compact
             onPress={() =>
-              form.setValue('subtotal', maxSubtotal, { shouldDirty: true })
+              form.setValue('subtotal', formatAmountInput(maxSubtotal), {
+                shouldDirty: true,
+              })
             }
           />
         )}

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../lib/money';
-import { sizes, spacing } from '../../../theme/metrics';
+import { joinDetails } from '../../../lib/text';
+import { spacing } from '../../../theme/metrics';
 import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
 import Divider from '../../ui/Divider';
@@ -8,56 +9,49 @@ import ListRow from '../../ui/ListRow';
 import Row from '../../ui/Row';
 import RowGroup from '../../ui/RowGroup';
 import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
 
-/** The lines and totals of an invoice, a credit note or a preview. An overage line calls `onOpenUsage` with its month and service. */
+/**
+ * The lines and totals of an invoice, a credit note or a preview. A tap on a line calls `onSelectLine`.
+ * Without it, only an overage line is tappable, and calls `onOpenUsage` with its month and service.
+ */
 export default function InvoiceChargesCard({
   invoice,
   onOpenUsage,
-  onQuestionLine,
+  onSelectLine,
 }) {
   return (
     <RowGroup>
       {invoice.lines.map((line, index) => (
-        <View key={index}>
-          <InvoiceLineRow
-            line={line}
-            currency={invoice.currency}
-            onOpenUsage={onOpenUsage}
-          />
-          {onQuestionLine && (
-            <Touchable
-              aria-label={`Question this charge: ${line.description}`}
-              requiresConnection
-              onPress={() => onQuestionLine(line.id)}
-              style={styles.questionButton}
-            >
-              <Text variant="caption" weight="semibold" color="primary">
-                Question this charge
-              </Text>
-            </Touchable>
-          )}
-        </View>
+        <InvoiceLineRow
+          key={index}
+          line={line}
+          currency={invoice.currency}
+          onOpenUsage={onOpenUsage}
+          onSelect={onSelectLine}
+        />
       ))}
       <InvoiceTotals invoice={invoice} />
     </RowGroup>
   );
 }
 
-function InvoiceLineRow({ line, currency, onOpenUsage }) {
+function InvoiceLineRow({ line, currency, onOpenUsage, onSelect }) {
   const { month, serviceCode } = line;
+  const openUsage = serviceCode && (() => onOpenUsage({ month, serviceCode }));
   return (
     <ListRow
       title={line.description}
-      subtitle={line.detail}
       trailing={
         <Text variant="rowTitle">{formatMoney(line.amount, currency)}</Text>
       }
-      onPress={serviceCode && (() => onOpenUsage({ month, serviceCode }))}
+      onPress={onSelect ? () => onSelect(line) : openUsage}
     >
       <Caption>
-        {line.quantity} × {formatMoney(line.unitPrice, currency)}
-        {serviceCode && (
+        {joinDetails(
+          line.detail,
+          `${line.quantity}\u00a0×\u00a0${formatMoney(line.unitPrice, currency)}`,
+        )}
+        {openUsage && !onSelect && (
           <>
             {' · '}
             <Text variant="caption" weight="semibold" color="primary">
@@ -95,12 +89,4 @@ function InvoiceTotals({
 
 const styles = StyleSheet.create({
   totals: { padding: spacing.card },
-  questionButton: {
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.card,
-    // Overlaps the line's bottom padding.
-    marginTop: -spacing.md,
-  },
 });

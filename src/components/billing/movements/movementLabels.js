@@ -1,4 +1,8 @@
-import { formatMoney, isPositiveAmount } from '../../../lib/money';
+import {
+  formatAmountInput,
+  formatMoney,
+  isPositiveAmount,
+} from '../../../lib/money';
 
 /** An outgoing movement reduces the total of its list. */
 export const MOVEMENT_KINDS = {
@@ -25,5 +29,5 @@ export function describeDebt(balance, currency) {
 
 /** Returns an amount field's initial text, which is blank for zero. */
 export function getDefaultAmount(amount) {
-  return isPositiveAmount(amount) ? amount : '';
+  return isPositiveAmount(amount) ? formatAmountInput(amount) : '';
 }

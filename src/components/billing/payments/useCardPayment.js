@@ -8,7 +8,7 @@ import {
 } from '../../../api/billing/payments';
 import { ApiError } from '../../../api/client/httpClient';
 import { useTimeout } from '../../../hooks/useTimeout';
-import { useWrite } from '../../../hooks/useWrite';
+import { buildBackgroundMessage, useWrite } from '../../../hooks/useWrite';
 
 const CHARGE_TIMEOUT_MS = 30_000;
 
@@ -57,7 +57,7 @@ export function useCardPayment(invoice, onPaid) {
     startWrite({
       title: `Pay ${invoice.number}`,
       send: () => sendPayment(request),
-      successMessage: `${invoice.number} is paid`,
+      successMessage: buildBackgroundMessage(`${invoice.number} is paid`),
       onSuccess: onPaid,
       onError: writeError =>
         writeError.code === 'payment_action_required'

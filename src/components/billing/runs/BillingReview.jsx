@@ -158,7 +158,7 @@ function UnchangedCompaniesRow({ preview, exclusions }) {
       </RowGroup>
       {isOpen && (
         <UnchangedCompaniesSheet
-          title={`Same fees as ${previousMonth}`}
+          previousMonthName={previousMonth}
           items={unchanged}
           exclusions={exclusions}
           onClose={() => setIsOpen(false)}

@@ -4,11 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatDate, formatMonthName } from '../../../lib/dates';
-import {
-  formatAbsoluteMoney,
-  isPositiveAmount,
-  isZeroAmount,
-} from '../../../lib/money';
+import { isZeroAmount } from '../../../lib/money';
 import { sizes, spacing } from '../../../theme/metrics';
 import Button from '../../ui/Button';
 import CalendarSheet from '../../ui/CalendarSheet';
@@ -19,6 +15,7 @@ import SummaryCard from '../../ui/SummaryCard';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 import {
+  formatDifference,
   formatDocumentCounts,
   formatPreviousMonth,
   hasDocuments,
@@ -29,8 +26,7 @@ function describeDifference({ difference, month }, currency) {
   const monthName = formatMonthName(month);
   if (isZeroAmount(difference))
     return `${monthName} comes to the same as ${previousMonth}`;
-  const direction = isPositiveAmount(difference) ? 'more' : 'less';
-  return `${monthName} comes to ${formatAbsoluteMoney(difference, currency)} ${direction} than ${previousMonth}`;
+  return `${monthName} comes to ${formatDifference(difference, currency)} than ${previousMonth}`;
 }
 
 export default function BillingSummary({

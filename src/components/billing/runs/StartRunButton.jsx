@@ -1,5 +1,6 @@
 import { useStartBillingRun } from '../../../api/billing/deskBillingRuns';
 import { useCenter } from '../../../api/dashboards/home';
+import { buildBackgroundMessage } from '../../../hooks/useWrite';
 import { formatDate, formatMonthAndYear } from '../../../lib/dates';
 import { formatMoney } from '../../../lib/money';
 import ConfirmButton from '../../ui/ConfirmButton';
@@ -39,7 +40,7 @@ export default function StartRunButton({ previewQuery, request, onStart }) {
         confirmVariant: 'primary',
         closeTitle: 'Not yet',
         onSuccess: run => onStart(run?.id),
-        successMessage: 'Billing has started',
+        successMessage: buildBackgroundMessage('Billing has started'),
       }}
     />
   );

@@ -2,11 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
-import {
-  formatMoney,
-  formatSignedMoney,
-  isZeroAmount,
-} from '../../../lib/money';
+import { formatMoney, isZeroAmount } from '../../../lib/money';
 import { searchItems } from '../../../lib/search';
 import { joinDetails } from '../../../lib/text';
 import { spacing } from '../../../theme/metrics';
@@ -18,10 +14,11 @@ import Column from '../../ui/Column';
 import Footnote from '../../ui/Footnote';
 import SearchField from '../../ui/SearchField';
 import SwitchRow from '../../ui/SwitchRow';
+import { formatDifference } from './runLabels';
 
 /** Lists the companies with nothing to review, each with a switch that includes them. Open while mounted. */
 export default function UnchangedCompaniesSheet({
-  title,
+  previousMonthName,
   items,
   exclusions,
   onClose,
@@ -43,7 +40,7 @@ export default function UnchangedCompaniesSheet({
             isExcluded ? 'Left out' : formatMoney(total, currency),
             !isExcluded &&
               !isZeroAmount(difference) &&
-              formatSignedMoney(difference, currency),
+              `${formatDifference(difference, currency)} than ${previousMonthName}`,
           )}
           value={!isExcluded}
           requiresConnection
@@ -54,7 +51,12 @@ export default function UnchangedCompaniesSheet({
   }
 
   return (
-    <BottomSheet title={title} tall visible onClose={onClose}>
+    <BottomSheet
+      title={`Same fees as ${previousMonthName}`}
+      tall
+      visible
+      onClose={onClose}
+    >
       <Column fill gap="md" style={styles.content}>
         <SearchField placeholder="Company name" onSearch={setSearchText} />
         <FlashList

@@ -1,4 +1,5 @@
 import { formatMonthName, shiftMonth } from '../../../lib/dates';
+import { formatAbsoluteMoney, isPositiveAmount } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
 
 /** Counts the documents of a run or of its preview. */
@@ -15,4 +16,9 @@ export function hasDocuments({ invoiceCount, creditNoteCount }) {
 
 export function formatPreviousMonth(month) {
   return formatMonthName(shiftMonth(month, -1));
+}
+
+export function formatDifference(difference, currency) {
+  const direction = isPositiveAmount(difference) ? 'more' : 'less';
+  return `${formatAbsoluteMoney(difference, currency)} ${direction}`;
 }

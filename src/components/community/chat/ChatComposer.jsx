@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 import { useSendMessage } from '../../../api/community/chatOutbox';
 import { useCurrentMember } from '../../../api/dashboards/home';
 import { getErrorMessage } from '../../../api/errorMessages';
-import { showErrorToast } from '../../../hooks/toasts';
 import { setDraft } from '../../../stores/chatOutboxStore';
 import {
   useIsSocketConnected,
@@ -29,9 +28,7 @@ export default function ChatComposer({ partnerId }) {
 
   function sendDraft(text) {
     setPendingText(null);
-    sendMessage
-      .mutateAsync({ clientMessageId: randomUUID(), text })
-      .catch(showErrorToast);
+    sendMessage.mutate({ clientMessageId: randomUUID(), text });
     setDraft(partnerId, '');
   }
 

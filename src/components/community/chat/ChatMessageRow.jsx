@@ -4,7 +4,8 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo } from 'react';
 import { Keyboard } from 'react-native';
 import { useSendMessage } from '../../../api/community/chatOutbox';
-import { showErrorToast } from '../../../hooks/toasts';
+import { getErrorMessage } from '../../../api/errorMessages';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatTime } from '../../../lib/dates';
 import { joinDetails } from '../../../lib/text';
 import { removeUnsentMessage } from '../../../stores/chatOutboxStore';
@@ -65,33 +66,36 @@ function MessageStatus({ message, hasReadMark }) {
 }
 
 function FailedSendActions({ message }) {
-  const { recipientId, clientMessageId, text } = message;
+  const { recipientId, clientMessageId, text, refusalCode } = message;
   const isConnected = useIsSocketConnected();
   const sendMessage = useSendMessage(recipientId);
+  const statusText = joinDetails(
+    'Not sent',
+    refusalCode && getErrorMessage({ code: refusalCode }),
+  );
+  useAnnouncement(statusText);
 
   return (
     <Row justify="flex-end" wrap>
       <Text role="alert" variant="caption" weight="semibold" color="error">
-        Not sent
+        {statusText}
       </Text>
-      <Button
-        title="Discard"
-        variant="outline"
-        compact
-        onPress={() => removeUnsentMessage(clientMessageId)}
-      />
-      <Button
-        title="Retry"
-        icon={RotateCw}
-        variant="tonal"
-        compact
-        disabled={!isConnected}
-        onPress={() =>
-          sendMessage
-            .mutateAsync({ clientMessageId, text })
-            .catch(showErrorToast)
-        }
-      />
+      <Row>
+        <Button
+          title="Discard"
+          variant="outline"
+          compact
+          onPress={() => removeUnsentMessage(clientMessageId)}
+        />
+        <Button
+          title="Retry"
+          icon={RotateCw}
+          variant="tonal"
+          compact
+          disabled={!isConnected}
+          onPress={() => sendMessage.mutate({ clientMessageId, text })}
+        />
+      </Row>
     </Row>
   );
 }

@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
-import { StyleSheet } from 'react-native';
 import { useRemindCompany } from '../../../api/billing/deskReminders';
 import { useCenter } from '../../../api/dashboards/home';
+import { openDialer } from '../../../hooks/openDialer';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatDayDistance } from '../../../lib/dates';
 import { formatMoney } from '../../../lib/money';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
 import { formatCount, joinDetails } from '../../../lib/text';
+import { createStyleHook } from '../../../theme';
 import { spacing } from '../../../theme/metrics';
 import { describeDueDate } from '../../accounts/companies/companyLabels';
-import DialButton from '../../inbox/phoneMessages/DialButton';
+import OverdueCaption from '../../accounts/companies/OverdueCaption';
 import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
+import IconButton from '../../ui/IconButton';
 import ListRow from '../../ui/ListRow';
 import MutationButton from '../../ui/MutationButton';
 import Row from '../../ui/Row';
@@ -28,18 +30,15 @@ export default function DebtorRow({ debtor }) {
     <>
       <ListRow
         title={debtor.name}
-        subtitle={joinDetails(
-          formatCount(debtor.invoiceCount, 'invoice'),
-          debtor.contactName,
-        )}
+        subtitle={
+          !isLate && describeDueDate({ nextDueDate: debtor.dueDate }, today)
+        }
         trailing={
           <Column align="flex-end">
-            <Text variant="rowTitle" color={isLate ? 'error' : 'text'}>
+            <Text variant="rowTitle">
               {formatMoney(debtor.amount, currency)}
             </Text>
-            <Caption color={isLate ? 'error' : 'textMuted'}>
-              {describeDueDate({ nextDueDate: debtor.dueDate }, today)}
-            </Caption>
+            <Caption>{formatCount(debtor.invoiceCount, 'invoice')}</Caption>
           </Column>
         }
         onPress={() =>
@@ -49,10 +48,11 @@ export default function DebtorRow({ debtor }) {
           })
         }
       >
-        {isLate && debtor.overdueAmount !== debtor.amount && (
-          <Caption color="error">
-            {formatMoney(debtor.overdueAmount, currency)} of it is late
-          </Caption>
+        {isLate && (
+          <OverdueCaption
+            amount={debtor.overdueAmount}
+            dueDate={debtor.dueDate}
+          />
         )}
         {isLate && <Caption>{describeCollection(debtor, today)}</Caption>}
       </ListRow>
@@ -75,22 +75,25 @@ function describeCollection(
 }
 
 function CollectionActions({ debtor }) {
+  const styles = useStyles();
   const remindCompany = useRemindCompany();
   const dialUrl = buildDialUrl(debtor.contactPhone);
   return (
-    <Row justify="space-between" wrap style={styles.actions}>
-      {dialUrl ? (
-        <DialButton
-          title={debtor.contactPhone}
-          aria-label={`Call ${debtor.contactName}, ${debtor.contactPhone}`}
+    <Row style={styles.actions}>
+      <Column fill>
+        {debtor.contactName && (
+          <Caption numberOfLines={1}>{debtor.contactName}</Caption>
+        )}
+        <Caption selectable>{debtor.contactPhone || 'No phone number'}</Caption>
+      </Column>
+      {dialUrl && (
+        <IconButton
           icon={Phone}
-          variant="outline"
-          compact
-          dialUrl={dialUrl}
-          style={styles.dialButton}
+          label={`Call ${debtor.contactName}, ${debtor.contactPhone}`}
+          color="textMuted"
+          style={styles.callButton}
+          onPress={() => openDialer(dialUrl)}
         />
-      ) : (
-        <Caption>No phone number</Caption>
       )}
       <MutationButton
         title="Remind"
@@ -108,7 +111,12 @@ function CollectionActions({ debtor }) {
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { paddingHorizontal: spacing.card, paddingBottom: spacing.md },
-  dialButton: { maxWidth: '100%', paddingHorizontal: spacing.md },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  actions: {
+    // Overlaps the ListRow's bottom padding.
+    marginTop: -spacing.md,
+    paddingHorizontal: spacing.card,
+    paddingBottom: spacing.md,
+  },
+  callButton: { backgroundColor: colors.surfaceMuted },
+}));
