@@ -33,7 +33,7 @@ test('mail', async ({ openPhone }) => {
   await phone.tapButton(/Forwarded/);
   await phone.takeScreenshots('inbox-mail-forwarded');
   await phone.goBack();
-  await phone.tapButton('Certified');
+  await phone.tapButton(/Certified/);
   await phone.takeScreenshots('inbox-mail-scanned');
   await phone.tapButton('Page 1');
   await phone.takeScreenshots('inbox-scan-page');
@@ -59,7 +59,7 @@ test('mail requests and long names', async ({ openPhone }) => {
   await phone.takeScreenshots('inbox-call-long-name');
   await phone.goBack();
   await phone.openTab('Mail');
-  await phone.tapButton('Letter');
+  await phone.tapButton(longName);
   await phone.takeScreenshots('inbox-mail-waiting');
   await phone.tapButton('Discard');
   await phone.takeScreenshots('inbox-discard');

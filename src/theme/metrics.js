@@ -64,7 +64,6 @@ export const sizes = {
   // The narrowest that a list row's text gets before its trailing element moves below it.
   minRowText: 100,
   minDateCell: 160,
-  maxSuggestionText: 220,
   // Room below the caret for the rest of its field and an error line, or a row of suggestions.
   caretClearance: 48,
   suggestionClearance: 104,

@@ -21,12 +21,12 @@ it('shows the loaded content', async () => {
   expect(await screen.findByText('Marcus Webb')).toBeOnTheScreen();
 });
 
-it('shows the loaded content', async () => {
+it('titles a mail notice by its sender', async () => {
   mockResponse('GET /mail-notices', buildPage([buildMailNotice()]));
 
   renderScreen(InboxScreen, { params: { segment: 'mail' } });
 
-  expect(await screen.findByText('From Fenwick Print')).toBeOnTheScreen();
+  expect(await screen.findByText('Fenwick Print')).toBeOnTheScreen();
 });
 
 it.each([

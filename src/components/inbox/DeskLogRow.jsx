@@ -9,7 +9,7 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
-/** A logged call or mail notice. `footer` is outside the tappable area, so it can hold buttons. */
+/** A logged mail notice. `footer` is outside the tappable area, so it can hold buttons. */
 export default function DeskLogRow({
   item,
   details,

@@ -9,7 +9,7 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
-/** `item` is a phone message or a mail notice. A read one loses its tone, weight and dot. */
+/** `item` is a phone message or a mail notice. A read one loses its weight and dot. */
 export default function InboxRow({
   item,
   icon,
@@ -21,7 +21,7 @@ export default function InboxRow({
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      {icon && <IconTile icon={icon} tone={item.read ? 'neutral' : tone} />}
+      {icon && <IconTile icon={icon} tone={tone} />}
       <Column fill gap="xxs">
         <Row gap="label">
           <Text

@@ -1,6 +1,6 @@
 import Badge from '../ui/Badge';
 
-/** Tells staff whether the member has opened a phone message or mail notice. */
+/** Tells staff whether the member has opened a mail notice. */
 export default function ReadBadge({ item }) {
   return item.read ? (
     <Badge label="Read" tone="success" />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme';
 import { sizes, spacing } from '../../theme/metrics';
@@ -8,15 +9,31 @@ import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Up to four `figures` of `{ value, label, color?, icon?, onPress? }`, which wrap where one line is too narrow. */
+/**
+ * Up to four `figures` of `{ value, label, color?, icon?, onPress? }` in equal columns. If one overflows
+ * its column, all are sized by their content, and wrap where one line is too narrow.
+ */
 export default function FigureCard({ figures }) {
   const styles = useStyles();
+  const [hasWrapped, setHasWrapped] = useState(false);
+  // The total is below 100%, so that rounding cannot wrap the last cell.
+  const equalWidthStyle = { minWidth: `${99.9 / figures.length}%` };
+
+  function detectWrap({ nativeEvent }) {
+    if (nativeEvent.layout.y > 0) setHasWrapped(true);
+  }
+
   return (
     <Card>
       <View style={styles.clip}>
         <View style={styles.cells}>
           {figures.map(figure => (
-            <FigureCell key={figure.label} {...figure} />
+            <FigureCell
+              key={figure.label}
+              style={[styles.cell, !hasWrapped && equalWidthStyle]}
+              onLayout={detectWrap}
+              {...figure}
+            />
           ))}
         </View>
       </View>
@@ -24,8 +41,7 @@ export default function FigureCard({ figures }) {
   );
 }
 
-function FigureCell({ value, label, color, icon, onPress }) {
-  const styles = useStyles();
+function FigureCell({ value, label, color, icon, onPress, ...props }) {
   const content = (
     <>
       <Row justify="space-between">
@@ -38,11 +54,11 @@ function FigureCell({ value, label, color, icon, onPress }) {
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.cell}>
+    <Touchable onPress={onPress} {...props}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.cell}>
+    <View accessible {...props}>
       {content}
     </View>
   );
@@ -50,13 +66,13 @@ function FigureCell({ value, label, color, icon, onPress }) {
 
 const useStyles = createStyleHook(({ colors }) => ({
   clip: { overflow: 'hidden' },
-  // The negative margin clips the divider of the first cell in each line.
+  // The negative margins clip the first cell's divider and the last cell's padding in each line.
   cells: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs,
     rowGap: spacing.md,
     marginLeft: -spacing.sm - sizes.border,
+    marginRight: -spacing.xs,
   },
   cell: {
     flexGrow: 1,
@@ -64,6 +80,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     minHeight: sizes.touchTarget,
     gap: spacing.xxs,
     paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
     borderLeftWidth: sizes.border,
     borderLeftColor: colors.divider,
   },

@@ -15,6 +15,7 @@ export default function ListRow({
   tone,
   leading = icon && <IconTile icon={icon} tone={tone} />,
   title,
+  titleLineCount,
   subtitle,
   trailing,
   children,
@@ -30,7 +31,9 @@ export default function ListRow({
         <Column
           style={[styles.text, { flexBasis: sizes.minRowText * fontScale }]}
         >
-          <Text variant="rowTitle">{title}</Text>
+          <Text variant="rowTitle" numberOfLines={titleLineCount}>
+            {title}
+          </Text>
           {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
           {children}
         </Column>

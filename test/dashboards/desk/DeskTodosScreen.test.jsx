@@ -27,7 +27,7 @@ it('describes every kind of to-do', () => {
 
 it.each([
   [
-    'Certified letter unread for 3 days',
+    'Unread certified letter',
     { kind: 'certified_mail' },
     { name: 'DeskMailNotice', params: { noticeId: 'record-1' } },
   ],
@@ -71,6 +71,14 @@ it('names the standing instruction behind a request', async () => {
   renderTodo({ kind: 'scan', subject: 'letter', isStandingRequest: true });
 
   expect(await screen.findByText('Ana Díaz · Always scans')).toBeOnTheScreen();
+});
+
+it('shows how long certified mail has been unread', async () => {
+  renderTodo({ kind: 'certified_mail', subject: 'Tax Office' });
+
+  expect(
+    await screen.findByText('3 days · Ana Díaz · Tax Office'),
+  ).toBeOnTheScreen();
 });
 
 it('dials the member about unread certified mail', async () => {

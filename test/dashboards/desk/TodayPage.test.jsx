@@ -28,13 +28,13 @@ it.each([
 
 it('continues a long to-do list on its own screen', async () => {
   mockDeskHub({
-    todos: Array.from({ length: 9 }, (_, index) =>
+    todos: Array.from({ length: 5 }, (_, index) =>
       buildDeskTodo({ recordId: `record-${index}` }),
     ),
   });
   const { navigations } = renderDeskScreen(TodayPage);
 
-  await pressButton('Show all 9');
+  await pressButton('Show all 5');
 
   expect(navigations).toEqual([{ name: 'DeskTodos' }]);
 });

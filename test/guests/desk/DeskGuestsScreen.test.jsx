@@ -4,7 +4,11 @@ import { buildDeskGuest, buildGuest } from '../../factories/guests';
 import { buildPage } from '../../factories/page';
 import { mockError, mockResponse } from '../../support/mockApi';
 import { renderDeskScreen, setOffline } from '../../support/renderScreen';
-import { pressButton, pressControl } from '../../support/userActions';
+import {
+  chooseMenuAction,
+  pressButton,
+  pressControl,
+} from '../../support/userActions';
 
 const CHECK_IN_ROUTE = 'POST /desk/guests/{guestId}/check-in';
 const UNDO_ROUTE = 'DELETE /desk/guests/{guestId}/check-in';
@@ -20,9 +24,8 @@ function renderGuests(guests = [guest]) {
 it('names the host and their company', async () => {
   renderGuests();
 
-  expect(
-    await screen.findByText('Visiting Maya Okafor · Fieldnote'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Visiting Maya Okafor')).toBeOnTheScreen();
+  expect(screen.getByText('Fieldnote')).toBeOnTheScreen();
 });
 
 it("lists another day's guests without Check in", async () => {
@@ -88,7 +91,7 @@ it('undoes an earlier check-in from its row', async () => {
     overageAmount: null,
   };
   renderGuests([buildDeskGuest(checkIn)]);
-  await pressButton('Undo check-in of Marcus Webb');
+  await chooseMenuAction('Undo check-in', 'Marcus Webb');
 
   await pressButton('Mark as not arrived');
 

@@ -10,6 +10,7 @@ import { pressButton, pressControl } from '../../support/userActions';
 
 const route = 'GET /desk/phone-messages';
 const doneRoute = 'POST /desk/phone-messages/{phoneMessageId}/reply/done';
+const rowTitle = 'Marcus Webb → Ana Díaz';
 
 function openLog(message) {
   mockResponse(route, buildPage([message]));
@@ -21,7 +22,7 @@ it('shows the loaded content', async () => {
 
   renderDeskScreen(DeskPhoneMessagesScreen);
 
-  expect(await screen.findByText('Ana Díaz')).toBeOnTheScreen();
+  expect(await screen.findByText(rowTitle)).toBeOnTheScreen();
 });
 
 it("shows the member's company", async () => {
@@ -31,15 +32,22 @@ it("shows the member's company", async () => {
 });
 
 it.each([
-  [true, /Read/],
-  [false, /Unread/],
-])('labels a message with read=%p', async (read, expectedLabel) => {
-  openLog(buildDeskPhoneMessage({ read }));
+  [true, 0],
+  [false, 1],
+])(
+  'gives a message with read=%p %i unread dots',
+  async (read, expectedCount) => {
+    openLog(buildDeskPhoneMessage({ read }));
 
-  expect(
-    await screen.findByRole('button', { name: 'Ana Díaz' }),
-  ).toHaveTextContent(expectedLabel);
-});
+    await screen.findByText(rowTitle);
+
+    expect(
+      screen
+        .queryAllByLabelText('Unread')
+        .filter(element => element.props.role === 'img'),
+    ).toHaveLength(expectedCount);
+  },
+);
 
 it("filters one member's calls by segment", async () => {
   const member = buildMemberSummary();
@@ -81,7 +89,7 @@ it('opens a message for editing', async () => {
   const message = buildDeskPhoneMessage();
   const { navigations } = openLog(message);
 
-  await pressButton('Ana Díaz');
+  await pressButton(rowTitle);
   await pressButton('Edit or reassign');
 
   expect(navigations).toEqual([
@@ -92,7 +100,7 @@ it('opens a message for editing', async () => {
 it('deletes a message after asking', async () => {
   const requests = mockResponse('DELETE /desk/phone-messages/{phoneMessageId}');
   openLog(buildDeskPhoneMessage());
-  await pressButton('Ana Díaz');
+  await pressButton(rowTitle);
 
   await pressButton('Delete');
   await pressButton('Delete message');

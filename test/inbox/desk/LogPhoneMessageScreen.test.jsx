@@ -81,7 +81,7 @@ it('logs a known caller and a quick message without typing', async () => {
   );
   const requests = mockResponse('POST /desk/phone-messages', message);
   await renderForm();
-  await pressButton('3 calls, last yesterday');
+  await pressButton('+1 202 555 0147 · 3 calls, last yesterday');
   await pressButton('Will call again');
 
   await pressButton('Save and notify Ana');

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { formatTime } from '../../../lib/dates';
-import CheckInButton from '../../guests/CheckInButton';
-import PassPrice from '../../guests/PassPrice';
+import DeskGuestRow from '../../guests/DeskGuestRow';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
-import Text from '../../ui/Text';
+import StartTime from '../../ui/StartTime';
 
 export default function AgendaSection({ agenda }) {
   const entries = [
@@ -20,26 +18,13 @@ export default function AgendaSection({ agenda }) {
       <RowGroup>
         {entries.map(({ guest, booking }) =>
           guest ? (
-            <GuestEntry key={guest.id} guest={guest} />
+            <DeskGuestRow key={guest.id} guest={guest} />
           ) : (
             <BookingEntry key={booking.id} booking={booking} />
           ),
         )}
       </RowGroup>
     </>
-  );
-}
-
-function GuestEntry({ guest }) {
-  return (
-    <ListRow
-      leading={<StartTime instant={guest.expectedAt} />}
-      title={guest.name}
-      subtitle={`Visiting ${guest.member.name}`}
-      trailing={<CheckInButton guest={guest} />}
-    >
-      <PassPrice amount={guest.overageAmount} />
-    </ListRow>
   );
 }
 
@@ -54,15 +39,3 @@ function BookingEntry({ booking: { room, member, start, end } }) {
     />
   );
 }
-
-function StartTime({ instant }) {
-  return (
-    <Text variant="label" weight="bold" color="primary" style={styles.time}>
-      {formatTime(instant)}
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({
-  time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
-});

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { formatElapsedTime } from '../../../lib/dates';
 import { useNow } from '../../../stores/clockStore';
 import { spacing } from '../../../theme/metrics';
-import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
 import ListRow from '../../ui/ListRow';
 import Row from '../../ui/Row';
@@ -17,21 +16,17 @@ export default function TodoRow({ todo }) {
   const navigation = useNavigation();
   const age = formatElapsedTime(todo.waitingSince, useNow());
   const describeTodo = TODO_DESCRIBERS[todo.kind];
-  const { subtitle, action, routeName, params, ...rowProps } = describeTodo(
-    todo,
-    age,
-  );
+  const { action, routeName, params, ...rowProps } = describeTodo(todo, age);
   // The action is beside the tappable row, because a screen reader skips a button inside another.
   return (
     <Row style={action && styles.rowWithAction}>
       <Column fill>
         <ListRow
+          titleLineCount={1}
           trailing={action ? null : undefined}
           onPress={() => navigation.navigate(routeName, params)}
           {...rowProps}
-        >
-          <Caption numberOfLines={4}>{subtitle}</Caption>
-        </ListRow>
+        />
       </Column>
       {action}
     </Row>

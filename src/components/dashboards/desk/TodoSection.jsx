@@ -8,7 +8,7 @@ import SectionLabel from '../../ui/SectionLabel';
 import TodoRow, { getTodoKey } from './TodoRow';
 
 // More rows would push the day's guests and bookings out of reach.
-const MAX_ROW_COUNT = 8;
+const MAX_ROW_COUNT = 4;
 
 export default function TodoSection({ page: { items, todoCount } }) {
   const navigation = useNavigation();

@@ -24,7 +24,8 @@ const REVIEW_LABELS_BY_REASON = {
 
 /**
  * For each kind, maps a DeskTodo and its formatted age to
- * `{ icon, tone?, title, subtitle, routeName, params?, action? }`. `action` is a button that acts in place.
+ * `{ icon, tone?, title, titleLineCount?, subtitle, routeName, params?, action? }`.
+ * `action` is a button that acts in place.
  */
 export const TODO_DESCRIBERS = {
   certified_mail: describeCertifiedMail,
@@ -46,8 +47,8 @@ function describeCertifiedMail({ recordId, name, phone, subject }, age) {
   return {
     icon: BadgeAlert,
     tone: 'error',
-    title: `Certified letter unread for ${age}`,
-    subtitle: joinDetails(name, subject),
+    title: 'Unread certified letter',
+    subtitle: joinDetails(age, name, subject),
     routeName: 'DeskMailNotice',
     params: { noticeId: recordId },
     action: dialUrl && (
@@ -68,6 +69,8 @@ function describeReply({ kind, recordId, memberId, name, subject, text }) {
     icon: Reply,
     tone: isChanged ? 'warning' : 'info',
     title: `Tell ${subject}`,
+    // Done acts in place, so the caller's name must be readable on a narrow screen.
+    titleLineCount: 2,
     subtitle: `${name}${isChanged ? ' now says' : ''}: “${text}”`,
     routeName: 'DeskPhoneMessages',
     params: { status: 'replied', memberId },

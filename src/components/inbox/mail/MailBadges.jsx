@@ -13,13 +13,12 @@ export function MailStatusBadge({ notice }) {
   return <Badge {...STATUS_BADGES[notice.status]} />;
 }
 
-/** `children`, then the notice's flag, open request and completed scan. Renders nothing if it has none. */
-export function MailProgressBadges({ notice, children }) {
+/** The notice's flag, open request and completed scan. Renders nothing if it has none. */
+export function MailProgressBadges({ notice }) {
   const { flagged, requestedAction, scannedAt } = notice;
-  if (!children && !flagged && !requestedAction && !scannedAt) return null;
+  if (!flagged && !requestedAction && !scannedAt) return null;
   return (
     <RowActions>
-      {children}
       {flagged && <Badge label="Unread over 4 hours" tone="error" />}
       {requestedAction && (
         <Badge label={describeRequest(notice)} tone="primary" />

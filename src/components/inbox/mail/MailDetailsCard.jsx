@@ -30,7 +30,7 @@ export default function MailDetailsCard({ notice, onOpenPhoto }) {
     >
       <ListRow
         icon={icon}
-        tone={notice.status === 'waiting' ? getMailTone(notice) : 'neutral'}
+        tone={getMailTone(notice)}
         title={label}
         trailing={<MailStatusBadge notice={notice} />}
       />

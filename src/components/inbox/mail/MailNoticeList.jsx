@@ -3,12 +3,19 @@ import Mailbox from 'lucide-react-native/icons/mailbox';
 import { useMailNotices } from '../../../api/inbox/mailNotices';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatRelativeDay } from '../../../lib/dates';
+import { joinDetails } from '../../../lib/text';
 import QueryList from '../../layout/QueryList';
 import Caption from '../../ui/Caption';
 import EmptyState from '../../ui/EmptyState';
+import Row from '../../ui/Row';
 import InboxRow from '../InboxRow';
-import { MailProgressBadges, MailStatusBadge } from './MailBadges';
-import { MAIL_TYPES, describeSender, getMailTone } from './mailLabels';
+import { MailStatusBadge } from './MailBadges';
+import {
+  MAIL_TYPES,
+  describeRequest,
+  describeSender,
+  getMailTone,
+} from './mailLabels';
 
 export default function MailNoticeList() {
   const navigation = useNavigation();
@@ -24,15 +31,15 @@ export default function MailNoticeList() {
           item={notice}
           icon={MAIL_TYPES[notice.type].icon}
           tone={getMailTone(notice)}
-          title={MAIL_TYPES[notice.type].label}
+          title={notice.sender || MAIL_TYPES[notice.type].label}
           onPress={() =>
             navigation.navigate('MailNotice', { noticeId: notice.id })
           }
         >
-          <Caption numberOfLines={2}>{describeSender(notice)}</Caption>
-          <MailProgressBadges notice={notice}>
+          <Row justify="space-between">
+            <Caption>{describeNotice(notice)}</Caption>
             <MailStatusBadge notice={notice} />
-          </MailProgressBadges>
+          </Row>
         </InboxRow>
       )}
       emptyState={
@@ -43,5 +50,13 @@ export default function MailNoticeList() {
         />
       }
     />
+  );
+}
+
+function describeNotice(notice) {
+  return joinDetails(
+    notice.sender ? MAIL_TYPES[notice.type].label : describeSender(notice),
+    notice.requestedAction && describeRequest(notice),
+    notice.scannedAt && 'Scanned',
   );
 }

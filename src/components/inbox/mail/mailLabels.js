@@ -35,7 +35,8 @@ export function describeStandingAction({ standingMailAction }) {
 }
 
 /** Certified mail can have a deadline. */
-export function getMailTone({ type }) {
+export function getMailTone({ type, status }) {
+  if (status !== 'waiting') return 'neutral';
   return type === 'certified' ? 'error' : 'warning';
 }
 

@@ -1,5 +1,6 @@
 import { ActivityIndicator, View, useWindowDimensions } from 'react-native';
 import { joinDetails } from '../../../lib/text';
+import { useIsOnline } from '../../../stores/connectivityStore';
 import { createStyleHook, useTheme } from '../../../theme';
 import { opacities, radii, sizes, spacing } from '../../../theme/metrics';
 import Avatar from '../../ui/Avatar';
@@ -38,7 +39,7 @@ export default function RecipientRow({
           member={addressee}
           style={[
             addressee !== member && styles.companyAvatar,
-            member.hasLeft && styles.fadedAvatar,
+            member.hasLeft && styles.faded,
           ]}
         />
       )}
@@ -70,6 +71,7 @@ export default function RecipientRow({
       fixedRowKey={member.id}
       onPress={onPress}
       style={styles.row}
+      disabledStyle={null}
     >
       {content}
       <ActionPill title={actionTitle} isLoading={entryStatus === 'sending'} />
@@ -80,8 +82,9 @@ export default function RecipientRow({
 function ActionPill({ title, isLoading }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isOnline = useIsOnline();
   return (
-    <View style={styles.pill}>
+    <View style={[styles.pill, !isOnline && styles.faded]}>
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors.onPrimary} />
       ) : (
@@ -105,7 +108,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     marginVertical: spacing.label,
   },
   companyAvatar: { borderRadius: radii.input },
-  fadedAvatar: { opacity: opacities.disabled },
+  faded: { opacity: opacities.disabled },
   // A fixed size, so that a change of status never rewraps the text.
   pill: {
     width: sizes.thumbnail - spacing.sm,

@@ -2,19 +2,16 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatDayDistance } from '../../../lib/dates';
 import { searchItems } from '../../../lib/search';
-import { createStyleHook } from '../../../theme';
-import { radii, sizes, spacing } from '../../../theme/metrics';
-import Caption from '../../ui/Caption';
+import { joinDetails } from '../../../lib/text';
+import Card from '../../ui/Card';
+import Chip from '../../ui/Chip';
 import ChipRow from '../../ui/ChipRow';
-import Column from '../../ui/Column';
-import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import ListRow from '../../ui/ListRow';
 
 const MAX_SUGGESTION_COUNT = 10;
 
 /** The `callers` who match the form's `callerName`. A tap fills that field and `callerNumber`. */
 export default function CallerSuggestions({ callers, onFill }) {
-  const styles = useStyles();
   const today = useToday();
   const { setValue } = useFormContext();
   const [name, number] = useWatch({ name: ['callerName', 'callerNumber'] });
@@ -31,25 +28,29 @@ export default function CallerSuggestions({ callers, onFill }) {
     onFill();
   }
 
+  if (matches.length === 1) {
+    const [caller] = matches;
+    return (
+      <Card padded={false}>
+        <ListRow
+          title={caller.name}
+          titleLineCount={1}
+          subtitle={joinDetails(caller.number, describeCalls(caller, today))}
+          trailing={null}
+          onPress={() => fillCaller(caller)}
+        />
+      </Card>
+    );
+  }
   // One row fits above the keyboard of a small phone.
   return (
     <ChipRow aria-label="Earlier callers">
       {matches.slice(0, MAX_SUGGESTION_COUNT).map(caller => (
-        <Touchable
+        <Chip
           key={caller.name}
-          style={styles.suggestion}
+          title={caller.name}
           onPress={() => fillCaller(caller)}
-        >
-          <Column style={styles.details}>
-            <Text variant="rowTitle" numberOfLines={1}>
-              {caller.name}
-            </Text>
-            {caller.number && (
-              <Caption numberOfLines={1}>{caller.number}</Caption>
-            )}
-            <Caption>{describeCalls(caller, today)}</Caption>
-          </Column>
-        </Touchable>
+        />
       ))}
     </ChipRow>
   );
@@ -61,17 +62,3 @@ function describeCalls({ callCount, lastCalledAt }, today) {
     ? `Called ${lastDay}`
     : `${callCount} calls, last ${lastDay}`;
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  suggestion: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.card,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    borderWidth: sizes.border,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  details: { maxWidth: sizes.maxSuggestionText },
-}));

@@ -1,41 +1,46 @@
 import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
+import { StyleSheet } from 'react-native';
 import { hasOpenReply } from '../../../lib/phoneMessages';
 import { buildDialUrl } from '../../../lib/phoneNumbers';
-import { getFirstName, joinDetails } from '../../../lib/text';
+import { getFirstName, truncateText } from '../../../lib/text';
+import { spacing } from '../../../theme/metrics';
 import Callout from '../../ui/Callout';
 import Caption from '../../ui/Caption';
+import Column from '../../ui/Column';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
-import DeskLogRow from '../DeskLogRow';
-import ReadBadge from '../ReadBadge';
+import InboxRow from '../InboxRow';
 import DialButton from './DialButton';
 import MarkReplyDoneButton from './MarkReplyDoneButton';
 import ReplyNote from './ReplyNote';
 
+// Leaves room for the recipient in the two lines of the title.
+const MAX_CALLER_NAME_LENGTH = 24;
+
 export default function DeskPhoneMessageRow({ message, onPress }) {
+  const callerName = truncateText(message.callerName, MAX_CALLER_NAME_LENGTH);
   return (
-    <DeskLogRow
-      item={message}
-      details={[message.member.company]}
-      badge={<ReadBadge item={message} />}
-      footer={hasOpenReply(message) && <OpenReply message={message} />}
-      onPress={onPress}
-    >
-      <Caption>
-        From {joinDetails(message.callerName, message.callerNumber)}
-      </Caption>
-      <Text variant="label" weight="regular" numberOfLines={2}>
-        {message.text}
-      </Text>
-    </DeskLogRow>
+    <>
+      <InboxRow
+        item={message}
+        title={`${callerName} → ${message.member.name}`}
+        onPress={onPress}
+      >
+        <Caption numberOfLines={1}>For {message.member.company}</Caption>
+        <Text variant="label" weight="regular" numberOfLines={1}>
+          {message.text}
+        </Text>
+      </InboxRow>
+      {hasOpenReply(message) && <OpenReply message={message} />}
+    </>
   );
 }
 
 function OpenReply({ message }) {
   const dialUrl = buildDialUrl(message.callerNumber);
   return (
-    <>
+    <Column gap="sm" style={styles.reply}>
       {message.previousReplyText && (
         <Callout
           tone="warning"
@@ -57,13 +62,20 @@ function OpenReply({ message }) {
         {dialUrl && (
           <DialButton
             dialUrl={dialUrl}
-            title="Call"
+            title={message.callerNumber}
+            aria-label={`Call ${message.callerNumber}`}
             icon={Phone}
             variant="outline"
             compact
+            style={styles.dialButton}
           />
         )}
       </Row>
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  reply: { paddingHorizontal: spacing.card, paddingBottom: spacing.md },
+  dialButton: { flexShrink: 1 },
+});

@@ -85,20 +85,13 @@ export default function PhoneMessageForm({
           autoFocus={!message}
           autoCapitalize="words"
           autoCorrect={false}
-          nextField="callerNumber"
+          nextField="text"
         />
         <CallerSuggestions
           callers={contextQuery.data?.callers ?? []}
           onFill={focusMessage}
         />
       </Column>
-      <TextField
-        name="callerNumber"
-        label="Number"
-        optional
-        inputMode="tel"
-        nextField="text"
-      />
       <Column gap="sm">
         <TextField
           name="text"
@@ -107,8 +100,9 @@ export default function PhoneMessageForm({
           multiline
           compact
         />
-        <TextSuggestions name="text" suggestions={QUICK_MESSAGES} />
+        <TextSuggestions name="text" suggestions={QUICK_MESSAGES} singleLine />
       </Column>
+      <TextField name="callerNumber" label="Number" optional inputMode="tel" />
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import DeskGuestRow from '../../../components/guests/DeskGuestRow';
 import QueryList from '../../../components/layout/QueryList';
 import Screen from '../../../components/layout/Screen';
 import Button from '../../../components/ui/Button';
+import Caption from '../../../components/ui/Caption';
 import EmptyState from '../../../components/ui/EmptyState';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatRelativeDay } from '../../../lib/dates';
@@ -38,7 +39,11 @@ export default function DeskGuestsScreen({ navigation }) {
         getSectionTitle={() =>
           `${formatRelativeDay(date, today)} · ${formatCount(guestsQuery.data.guestCount, 'guest')}`
         }
-        renderItem={guest => <DeskGuestRow guest={guest} />}
+        renderItem={guest => (
+          <DeskGuestRow guest={guest}>
+            <Caption numberOfLines={1}>{guest.member.company}</Caption>
+          </DeskGuestRow>
+        )}
         emptyState={
           <EmptyState
             icon={Ticket}
