@@ -1,13 +1,16 @@
 import {
   countDaysBetween,
   formatDate,
+  formatDayAndTimeRange,
+  formatDayDistance,
+  formatRemainingTime,
   formatTime,
   formatTimeRange,
   getDatePart,
   shiftDate,
 } from './dates';
 import { SLOT_DURATION_MS } from './slots';
-import { formatCount } from './text';
+import { capitalizeText, formatCount, joinDetails } from './text';
 
 const DAYS_PER_WEEK = 7;
 
@@ -28,6 +31,25 @@ export function canEndEarly(booking, now) {
 
 export function hasEnded(booking, now) {
   return Date.parse(booking.end) <= now;
+}
+
+function formatCountdown(booking, now, today) {
+  if (getBookingPhase(booking, now) === 'running') return 'Happening now';
+  return getDatePart(booking.start) === today
+    ? `In ${formatRemainingTime(booking.start, now)}`
+    : capitalizeText(formatDayDistance(booking.start, today));
+}
+
+export function describeNextBooking(booking, now, today) {
+  // The countdown identifies today and tomorrow.
+  const timeText =
+    countDaysBetween(today, booking.start) > 1
+      ? formatDayAndTimeRange(booking, today)
+      : formatTimeRange(booking);
+  return {
+    countdown: formatCountdown(booking, now, today),
+    details: joinDetails(timeText, booking.room.name),
+  };
 }
 
 export function listTakenDates(seriesPreview) {

@@ -50,7 +50,7 @@ export const sizes = {
   ringOuter: 100,
   summaryCard: 150,
   owedCard: 194,
-  cardPhoto: 132,
+  cardPhoto: 116,
   heroPhoto: 170,
   cardForm: 264,
   emptyState: 320,

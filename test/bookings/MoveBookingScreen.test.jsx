@@ -23,6 +23,12 @@ beforeEach(() => {
   mockResponse('GET /bookings/{bookingId}', buildBooking());
   mockResponse('GET /rooms', buildPage([otherRoom]));
   mockResponse('GET /usage', buildUsage());
+  mockResponse('POST /bookings/{bookingId}/move/preview', {
+    month: '2027-02',
+    hours: 2,
+    overageHours: 0,
+    overageAmount: '0.00',
+  });
   mockResponse('GET /availability', availability);
 });
 
@@ -32,6 +38,14 @@ it('shows the loaded content', async () => {
   renderScreen(MoveBookingScreen, { params });
 
   expect(await screen.findByText('Tomorrow, 10:00–12:00')).toBeOnTheScreen();
+});
+
+it('states that a move adds no charge', async () => {
+  renderScreen(MoveBookingScreen, { params });
+
+  expect(
+    await screen.findByText('Uses 2 h · no added charge'),
+  ).toBeOnTheScreen();
 });
 
 it("treats the booking's own slots as free", async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import MyBookingsScreen from '../../src/screens/bookings/MyBookingsScreen';
 import { useClockStore } from '../../src/stores/clockStore';
 import {
@@ -46,6 +46,57 @@ it('shows the loaded content', async () => {
   renderScreen(MyBookingsScreen);
 
   expect(await screen.findByText('Planning')).toBeOnTheScreen();
+});
+
+describe('with a later booking', () => {
+  const bookings = [
+    buildBooking(),
+    buildBooking({
+      id: 'booking-2',
+      title: 'Review',
+      ...buildRange('14:00', '15:00', '2027-02-15'),
+    }),
+  ];
+
+  it('states the count once', async () => {
+    renderBookings(bookings);
+
+    expect(await screen.findAllByText('2 bookings')).toHaveLength(1);
+  });
+
+  it('shows action buttons only for the next booking', async () => {
+    renderBookings(bookings);
+
+    expect(
+      await screen.findByRole('button', { name: /^Change/ }),
+    ).toHaveAccessibleName('Change Planning');
+  });
+
+  it('changes the later booking from its menu', async () => {
+    const { navigations } = renderBookings(bookings);
+
+    await chooseMenuAction('Change time or room', 'Review');
+
+    expect(navigations).toEqual([
+      { name: 'MoveBooking', params: { bookingId: 'booking-2' } },
+    ]);
+  });
+
+  it('adds the later booking to the calendar from its menu, also offline', async () => {
+    const calendar = { openEventDialog: jest.fn().mockResolvedValue() };
+    renderBookings(bookings, { deviceServices: { calendar } });
+    await screen.findByText('Review');
+    setOffline();
+
+    await chooseMenuAction('Add to my calendar', 'Review');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Add to my calendar')).not.toBeOnTheScreen(),
+    );
+    expect(calendar.openEventDialog).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Review' }),
+    );
+  });
 });
 
 it('explains an empty list', async () => {

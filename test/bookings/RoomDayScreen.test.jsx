@@ -5,7 +5,12 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import RoomDayScreen from '../../src/screens/bookings/RoomDayScreen';
-import { TOMORROW, buildAvailability, buildRange } from '../factories/bookings';
+import {
+  TOMORROW,
+  buildAvailability,
+  buildBookingPreview,
+  buildRange,
+} from '../factories/bookings';
 import { buildUsage } from '../factories/usage';
 import { mockResponse } from '../support/mockApi';
 import { mockRoom } from '../support/mockRecords';
@@ -18,6 +23,7 @@ const availability = buildAvailability([buildRange('12:00', '13:30')]);
 beforeEach(() => {
   mockRoom();
   mockResponse('GET /usage', buildUsage());
+  mockResponse('POST /bookings/preview', buildBookingPreview());
   mockResponse('GET /availability', availability);
 });
 
@@ -65,7 +71,30 @@ it('opens on the last bookable date instead of a later one', async () => {
   ).toBeChecked();
 });
 
-it('names the month of each day in the date strip', async () => {
+it.each([
+  [{ hours: 2 }, 'Uses 2 h of 8 h left in February'],
+  [{ hours: 10, overageHours: 2 }, 'Uses 10 h · 2 h over allowance'],
+])(
+  'describes a selection with the preview %j',
+  async (preview, expectedText) => {
+    mockResponse('POST /bookings/preview', buildBookingPreview(preview));
+
+    renderScreen(RoomDayScreen, {
+      params: { ...params, range: buildRange('14:00', '16:00') },
+    });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('names the month once in the date strip', async () => {
+  renderScreen(RoomDayScreen, { params });
+  await screen.findByText('08:00');
+
+  expect(screen.getAllByText('Feb')).toHaveLength(1);
+});
+
+it('names a new month on its first day in the date strip', async () => {
   renderScreen(RoomDayScreen, { params: { ...params, date: '2027-03-01' } });
   await screen.findByText('08:00');
 

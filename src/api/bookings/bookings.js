@@ -66,6 +66,17 @@ export function useMovePreview(bookingId, roomRange, { isDesk }) {
 }
 
 /**
+ * Previews a member's new booking, or the move of `movedBookingId` if it is given.
+ * @returns {Query<BookingPreview | MovePreview>}
+ */
+export function useSelectionPreview(roomRange, movedBookingId) {
+  const url = movedBookingId
+    ? `${getBookingUrl(movedBookingId, false)}/move`
+    : '/bookings';
+  return usePreviewQuery(`${url}/preview`, roomRange);
+}
+
+/**
  * Disabled for a booking that is not in a series.
  * @returns {Query<FollowingBookings>}
  */

@@ -1,7 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useToday } from '../../hooks/useCenterTime';
 import { hasEnded } from '../../lib/bookings';
-import { formatRelativeDay } from '../../lib/dates';
 import { useNow } from '../../stores/clockStore';
 import QueryList from '../layout/QueryList';
 import Screen from '../layout/Screen';
@@ -13,7 +11,7 @@ const PERIODS = [
   { value: 'past', label: 'Past' },
 ];
 
-/** A screen with one member's upcoming or past bookings, by day. The other props are QueryList's. */
+/** A screen with one member's upcoming or past bookings. The other props are QueryList's. */
 export default function BookingPeriodList({
   period,
   onPeriodChange,
@@ -28,7 +26,6 @@ export default function BookingPeriodList({
   const bookings = query.data?.items.filter(
     booking => period === 'past' || !hasEnded(booking, now),
   );
-  const today = useToday();
   return (
     <Screen
       header={
@@ -45,7 +42,6 @@ export default function BookingPeriodList({
         query={query}
         itemNames={['booking']}
         items={bookings}
-        getSectionTitle={booking => formatRelativeDay(booking.start, today)}
         emptyState={
           <EmptyState
             icon={CalendarDays}

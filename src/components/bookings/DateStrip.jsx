@@ -59,6 +59,9 @@ export default function DateStrip({
         style={[styles.tile, styles.calendarTile]}
       >
         <Icon icon={Calendar} color="primary" />
+        <Text variant="micro" color="primary" compact>
+          {formatDate(date, 'MMM')}
+        </Text>
       </Touchable>
       <CalendarSheet
         title="Choose a date"
@@ -77,6 +80,7 @@ export default function DateStrip({
 function DayTile({ day, isSelected, isClosed, ...props }) {
   const styles = useStyles();
   const dayName = formatDate(day, 'EEEE, MMMM d');
+  const dayNumber = formatDate(day, 'd');
   const numberColor = isClosed ? 'textMuted' : 'text';
   const captionColor = isSelected ? 'onPrimary' : 'textMuted';
   return (
@@ -92,7 +96,7 @@ function DayTile({ day, isSelected, isClosed, ...props }) {
       {...props}
     >
       <Text variant="micro" color={captionColor} compact>
-        {formatDate(day, 'EEE')}
+        {formatDate(day, dayNumber === '1' ? 'MMM' : 'EEE')}
       </Text>
       <Text
         variant="heading"
@@ -100,10 +104,7 @@ function DayTile({ day, isSelected, isClosed, ...props }) {
         compact
         style={isClosed && styles.closedNumber}
       >
-        {formatDate(day, 'd')}
-      </Text>
-      <Text variant="micro" color={captionColor} compact>
-        {formatDate(day, 'MMM')}
+        {dayNumber}
       </Text>
     </Touchable>
   );

@@ -55,7 +55,7 @@ export default function QueryList({
   }
 
   const countText = itemNames && describeItemCount(query, items, itemNames);
-  const getTitle = getSectionTitle ?? (() => countText);
+  const getTitle = getSectionTitle ?? (item => item === items[0] && countText);
 
   function fetchNextPage() {
     // FlashList reports the end again after each render, which would repeat a failing request forever.

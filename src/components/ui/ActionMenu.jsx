@@ -16,7 +16,9 @@ import RowGroup from './RowGroup';
  * - `routeName`, which opens with `params`;
  * - `dialog`, the props of a MutationDialog;
  * - `step`, `{ title, renderContent(closeSheet) }`, which replaces the list in the same sheet,
- *   because iOS presents one modal at a time.
+ *   because iOS presents one modal at a time;
+ * - `openSystemDialog`, which works offline. The sheet stays open until its promise resolves,
+ *   because iOS would dismiss the system's dialog with the sheet.
  */
 export default function ActionMenu({
   title,
@@ -39,8 +41,9 @@ export default function ActionMenu({
     setIsOpen(true);
   }
 
-  function runAction({ onPress, routeName, dialog, step }) {
+  function runAction({ onPress, routeName, dialog, step, openSystemDialog }) {
     if (step) return setOpenStep(step);
+    if (openSystemDialog) return openSystemDialog().then(closeSheet);
     closeSheet();
     if (dialog) setOpenDialog(dialog);
     else if (onPress) onPress();
@@ -81,7 +84,8 @@ export default function ActionMenu({
                 title={action.title}
                 subtitle={action.subtitle}
                 disabled={action.disabled}
-                requiresConnection
+                requiresConnection={!action.openSystemDialog}
+                isAction
                 onPress={() => runAction(action)}
               />
             ))}

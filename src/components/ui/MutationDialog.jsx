@@ -1,3 +1,4 @@
+import { isRefused } from '../../api/client/httpClient';
 import { showErrorToast } from '../../hooks/toasts';
 import { useWrite } from '../../hooks/useWrite';
 import Button from './Button';
@@ -23,6 +24,8 @@ export default function MutationDialog({
 }) {
   const { startWrite, pendingWrite, isPending, error, setError } = useWrite();
   const choices = [{ confirmTitle, variables, successMessage }, alternative];
+  // After a refusal of one choice, the other can still succeed.
+  const canConfirm = !error || !isRefused(error) || Boolean(alternative);
 
   function handleError(writeError) {
     if (!OUTDATED_CODES.includes(writeError.code)) return setError(writeError);
@@ -60,7 +63,7 @@ export default function MutationDialog({
       onClose={onClose}
       {...dialogProps}
     >
-      {choices.filter(Boolean).map(renderChoice)}
+      {canConfirm && choices.filter(Boolean).map(renderChoice)}
     </ConfirmDialog>
   );
 }

@@ -5,8 +5,10 @@ import BookingPeriodList from '../../components/bookings/BookingPeriodList';
 import CancelBookingDialog from '../../components/bookings/CancelBookingDialog';
 import EndBookingDialog from '../../components/bookings/EndBookingDialog';
 import ExtendOptions from '../../components/bookings/ExtendOptions';
-import OwnBookingCard from '../../components/bookings/OwnBookingCard';
+import OwnBookingRow from '../../components/bookings/OwnBookingRow';
 import BottomSheet from '../../components/ui/BottomSheet';
+import { getBookingPhase, hasEnded } from '../../lib/bookings';
+import { useNow } from '../../stores/clockStore';
 
 export default function MyBookingsScreen({ navigation }) {
   const [period, setPeriod] = useState('upcoming');
@@ -16,6 +18,13 @@ export default function MyBookingsScreen({ navigation }) {
   const bookingsQuery = useBookings(period);
   const activeRooms = useRooms().data?.items ?? [];
   const closeExtendSheet = () => setBookingToExtend(null);
+  const now = useNow();
+  const nextBooking = bookingsQuery.data?.items.find(
+    booking => !hasEnded(booking, now),
+  );
+  const isExpanded = booking =>
+    period === 'upcoming' &&
+    (booking === nextBooking || getBookingPhase(booking, now) === 'running');
 
   return (
     <>
@@ -23,10 +32,11 @@ export default function MyBookingsScreen({ navigation }) {
         period={period}
         onPeriodChange={setPeriod}
         query={bookingsQuery}
-        separateCards
+        getSectionKey={isExpanded}
         renderItem={booking => (
-          <OwnBookingCard
+          <OwnBookingRow
             booking={booking}
+            isExpanded={isExpanded(booking)}
             isRoomBookable={activeRooms.some(
               room => room.id === booking.roomId,
             )}

@@ -251,6 +251,7 @@ it('explains a center without rooms', async () => {
   renderBoard([], { rooms: [] });
 
   expect(await screen.findByText('No rooms to book')).toBeOnTheScreen();
+  expect(screen.queryByText('New booking')).not.toBeOnTheScreen();
 });
 
 it.each([

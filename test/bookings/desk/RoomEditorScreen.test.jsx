@@ -117,6 +117,7 @@ it('explains that a room with bookings cannot be deleted', async () => {
   await pressButton('Delete for good');
 
   expect(await screen.findByText(/has upcoming bookings/)).toBeOnTheScreen();
+  expect(screen.queryByText('Delete for good')).not.toBeOnTheScreen();
 });
 
 it('disables Save room when offline', async () => {

@@ -48,7 +48,10 @@ export default function DayGrid({ onComplete, onLayout, ...layerProps }) {
         <EndRow
           key={instant}
           instant={instant}
-          isBooked={slots[index]?.status === 'booked'}
+          touchesRange={
+            slots[index]?.status === 'booked' ||
+            containsIndex(selection, index - 1)
+          }
           onPress={handlePress}
         />
       );

@@ -1,13 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../../api/bookings/rooms';
-import { useUsage } from '../../../api/usage/usage';
-import {
-  countHours,
-  formatMonthName,
-  getDatePart,
-  getMonthPart,
-} from '../../../lib/dates';
+import { countHours, getDatePart } from '../../../lib/dates';
 import {
   SLOTS_PER_HOUR,
   buildRoomDay,
@@ -19,12 +13,12 @@ import { useNow } from '../../../stores/clockStore';
 import { spacing } from '../../../theme/metrics';
 import QueryContent from '../../layout/QueryContent';
 import Screen from '../../layout/Screen';
-import Caption from '../../ui/Caption';
 import Skeleton from '../../ui/Skeleton';
 import ClosedDayState from '../ClosedDayState';
 import DateStrip from '../DateStrip';
 import { useClosedDays } from '../useClosedDays';
 import { useSelectedDate } from '../useSelectedDate';
+import AllowanceCaption from './AllowanceCaption';
 import DayGrid from './DayGrid';
 import SelectionFooter from './SelectionFooter';
 import { useGridScroll } from './useGridScroll';
@@ -104,7 +98,12 @@ export default function RoomSchedule({
             stage={selection?.stage}
             onContinue={() => onContinue(range)}
           >
-            {showsAllowance && <AllowanceCaption date={date} />}
+            {showsAllowance && (
+              <AllowanceCaption
+                roomRange={{ roomId, ...range }}
+                movedBookingId={movedBooking?.id}
+              />
+            )}
           </SelectionFooter>
         )
       }
@@ -134,20 +133,6 @@ export default function RoomSchedule({
         <ClosedDayState date={date} onDateChange={setDate} />
       )}
     </Screen>
-  );
-}
-
-/** The signed-in member's remaining room hours in the month of `date`. */
-function AllowanceCaption({ date }) {
-  const usage = useUsage(getMonthPart(date)).data;
-  if (!usage?.planName) return null;
-  const roomHours = usage.services.find(
-    service => service.serviceCode === 'room_hours',
-  );
-  return (
-    <Caption>
-      {`${roomHours.remaining} h left in ${formatMonthName(date)}`}
-    </Caption>
   );
 }
 

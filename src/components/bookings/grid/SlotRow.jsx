@@ -24,18 +24,19 @@ export default function SlotRow({ slot, isSelected, onPress }) {
   );
 }
 
-/** Replaces a row at whose time the started selection can end. */
-export function EndRow({ instant, isBooked, onPress }) {
+/** Replaces a row at whose time the started selection can end. With `touchesRange`, the edge of a range replaces its line. */
+export function EndRow({ instant, touchesRange, onPress }) {
   const styles = useStyles();
   const label = `Until ${formatTime(instant)}`;
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.row, isBooked && styles.aboveBookedRange]}
+      style={[styles.row, touchesRange && styles.aboveRange]}
     >
       <TimeLabel instant={instant} />
-      <View style={[styles.cell, styles.endCell]}>
+      <View style={!touchesRange && styles.cell} />
+      <View style={styles.endBadge}>
         <Badge label={label} tone="primary" />
       </View>
     </Touchable>
@@ -80,7 +81,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: sizes.border,
     borderTopColor: colors.divider,
   },
-  endCell: { alignItems: 'flex-end', padding: spacing.xs },
-  aboveBookedRange: { zIndex: 1 },
+  endBadge: {
+    position: 'absolute',
+    right: spacing.sm,
+    top: -typography.badge.lineHeight / 2 - spacing.xs,
+  },
+  aboveRange: { zIndex: 1 },
   pastCell: { backgroundColor: colors.background },
 }));

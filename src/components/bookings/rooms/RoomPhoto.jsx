@@ -8,22 +8,27 @@ import Icon from '../../ui/Icon';
 import Photo from '../../ui/Photo';
 
 /** `variant` is 'thumbnail', or for the top of a card 'card', 'hero' or 'cover', which fills its parent. */
-export default function RoomPhoto({ room, variant }) {
+export default function RoomPhoto({ room, variant, style }) {
   const styles = useStyles();
   const isThumbnail = variant === 'thumbnail';
-  const style = [styles.photo, !isThumbnail && styles.cardTop, styles[variant]];
+  const photoStyle = [
+    styles.photo,
+    !isThumbnail && styles.cardTop,
+    styles[variant],
+    style,
+  ];
   if (room.photoUrl)
     return (
       <Photo
         photoUrl={room.photoUrl}
         size={isThumbnail ? 'thumbnail' : 'full'}
-        style={style}
+        style={photoStyle}
       />
     );
   return (
     <LinearGradient
       colors={gradients.brand}
-      style={[style, variant === 'cover' && styles.iconInCorner]}
+      style={[photoStyle, variant === 'cover' && styles.iconInCorner]}
     >
       <Icon
         icon={DoorOpen}

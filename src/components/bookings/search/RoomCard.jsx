@@ -1,9 +1,9 @@
+import { ScrollView } from 'react-native';
 import { formatTimeRange } from '../../../lib/dates';
 import { createStyleHook } from '../../../theme';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import Caption from '../../ui/Caption';
 import Card from '../../ui/Card';
-import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 import RoomCover from './RoomCover';
@@ -14,7 +14,13 @@ export default function RoomCard({ room, freeRanges = [], emptyText, onOpen }) {
   return (
     <Card padded={false}>
       <RoomCover room={room} onPress={onOpen} />
-      <Row gap="label" wrap style={styles.times}>
+      <ScrollView
+        // Resets the scroll position when FlashList recycles the card.
+        key={room.id}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.times}
+      >
         {freeRanges.map(range => (
           <Touchable
             key={range.start}
@@ -28,14 +34,15 @@ export default function RoomCard({ room, freeRanges = [], emptyText, onOpen }) {
           </Touchable>
         ))}
         {freeRanges.length === 0 && <Caption>{emptyText}</Caption>}
-      </Row>
+      </ScrollView>
     </Card>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   times: {
-    alignContent: 'center',
+    alignItems: 'center',
+    gap: spacing.label,
     // The card keeps its height while the times load.
     minHeight: sizes.touchTarget + 2 * spacing.sm,
     paddingHorizontal: spacing.card,

@@ -28,6 +28,7 @@ export default function DeskBookingsScreen({ navigation, route }) {
   const [selectedBooking, setSelectedBooking] = useState(null);
   const boardQuery = useRoomBoard(date);
   const board = boardQuery.data;
+  const hasNoRooms = board?.rooms.length === 0;
   const isPast = date < today;
   // Such a day stays selectable, because it can have blocks.
   const isTooFarAhead = date > board?.lastBookableDate;
@@ -49,20 +50,24 @@ export default function DeskBookingsScreen({ navigation, route }) {
     <Screen
       header={<DateStrip date={date} allowsPast onChange={setSelectedDate} />}
       footer={
-        <NewDeskBookingButton date={bookableDate} disabled={isTooFarAhead} />
+        !hasNoRooms && (
+          <NewDeskBookingButton date={bookableDate} disabled={isTooFarAhead} />
+        )
       }
     >
-      <HeaderAction>
-        <Button
-          title="Block a room"
-          variant="text"
-          compact
-          requiresConnection
-          onPress={() =>
-            navigation.navigate('BlockRoom', { date: bookableDate })
-          }
-        />
-      </HeaderAction>
+      {!hasNoRooms && (
+        <HeaderAction>
+          <Button
+            title="Block a room"
+            variant="text"
+            compact
+            requiresConnection
+            onPress={() =>
+              navigation.navigate('BlockRoom', { date: bookableDate })
+            }
+          />
+        </HeaderAction>
+      )}
       {board?.rooms.length > 0 ? (
         <Column fill gap="sm" style={styles.content}>
           <RefreshError query={boardQuery} />

@@ -6,8 +6,10 @@ import BookingPeriodList from '../../../components/bookings/BookingPeriodList';
 import BookingRow from '../../../components/bookings/BookingRow';
 import DeskBookingActions from '../../../components/bookings/desk/DeskBookingActions';
 import NewDeskBookingButton from '../../../components/bookings/desk/NewDeskBookingButton';
+import { useToday } from '../../../hooks/useCenterTime';
 import { useScreenTitle } from '../../../hooks/useScreenTitle';
 import { getBookingPhase } from '../../../lib/bookings';
+import { formatRelativeDay } from '../../../lib/dates';
 import { getFirstName } from '../../../lib/text';
 import { useNow } from '../../../stores/clockStore';
 
@@ -24,6 +26,7 @@ function MemberBookings({ member }) {
   const [selectedBooking, setSelectedBooking] = useState(null);
   const bookingsQuery = useMemberBookings(member.id, period);
   const now = useNow();
+  const today = useToday();
   useScreenTitle(`${getFirstName(member.name)}'s bookings`);
 
   function renderRow(booking) {
@@ -47,6 +50,7 @@ function MemberBookings({ member }) {
         period={period}
         onPeriodChange={setPeriod}
         query={bookingsQuery}
+        getSectionTitle={booking => formatRelativeDay(booking.start, today)}
         renderItem={renderRow}
         emptyMessage={`Rooms booked by or for ${member.name} show up here.`}
         footer={<NewDeskBookingButton memberId={member.id} />}

@@ -1,26 +1,17 @@
 import { useCenter } from '../../api/dashboards/home';
 import { useDeviceServices } from '../../contexts/deviceServices';
 import { showErrorToast } from '../../hooks/toasts';
-import Button from '../ui/Button';
 
-export default function AddToCalendarButton({ booking, ...buttonProps }) {
+/** Returns a function that opens the system's event dialog for `booking`. Its promise never rejects. */
+export function useAddToCalendar(booking) {
   const { calendar } = useDeviceServices();
   const center = useCenter();
 
-  function openEventDialog() {
+  return function addToCalendar() {
     const { title, start, end, room } = booking;
     const location = `${room.name}, ${center.name}`;
-    calendar
+    return calendar
       .openEventDialog({ title, location, start, end })
       .catch(showErrorToast);
-  }
-
-  return (
-    <Button
-      {...buttonProps}
-      requiresConnection={false}
-      isAction
-      onPress={openEventDialog}
-    />
-  );
+  };
 }
