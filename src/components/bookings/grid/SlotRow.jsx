@@ -83,7 +83,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   endBadge: {
     position: 'absolute',
-    right: spacing.sm,
+    right: 0,
     top: -typography.badge.lineHeight / 2 - spacing.xs,
   },
   aboveRange: { zIndex: 1 },
