@@ -40,7 +40,7 @@ export default function UnchangedCompaniesSheet({
             isExcluded ? 'Left out' : formatMoney(total, currency),
             !isExcluded &&
               !isZeroAmount(difference) &&
-              `${formatDifference(difference, currency)} than ${previousMonthName}`,
+              `${formatDifference(difference, currency)} than ${previousMonthName.slice(0, 3)}`,
           )}
           value={!isExcluded}
           requiresConnection

@@ -77,7 +77,13 @@ function FailedSendActions({ message }) {
 
   return (
     <Row justify="flex-end" wrap>
-      <Text role="alert" variant="caption" weight="semibold" color="error">
+      <Text
+        role="alert"
+        variant="caption"
+        weight="semibold"
+        color="error"
+        align="right"
+      >
         {statusText}
       </Text>
       <Row>

@@ -114,7 +114,7 @@ function CollectionActions({ debtor }) {
 const useStyles = createStyleHook(({ colors }) => ({
   actions: {
     // Overlaps the ListRow's bottom padding.
-    marginTop: -spacing.md,
+    marginTop: -spacing.sm,
     paddingHorizontal: spacing.card,
     paddingBottom: spacing.md,
   },
