@@ -66,13 +66,13 @@ async def test_edit_leaves_members_of_other_plans(staff_client, member_client, f
 
 
 async def test_edit_keeps_terms_of_concurrent_plan_change(
-    runtime, staff_client, member_client, member, factory
+    runtime, staff, staff_client, member_client, member, factory
 ):
     request = MemberUpdate(plan_id=(await factory.create_plan(name="Flex", room_hours=20)).id)
 
     async with runtime.begin_transaction() as db:
         await member_updates.update_member(
-            db, actor=factory.build_actor(member), member_id=member.id, request=request
+            db, actor=factory.build_actor(staff), member_id=member.id, request=request
         )
         edit_task = await start_blocked_request(db, edit_plan(staff_client, member, included=15))
     (await edit_task).raise_for_status()

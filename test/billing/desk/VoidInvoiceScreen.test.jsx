@@ -42,7 +42,9 @@ it('explains a refusal', async () => {
   await pressButton(SUBMIT_TITLE);
 
   expect(
-    await screen.findByText('This invoice has a payment or is already void.'),
+    await screen.findByText(
+      'This invoice has a payment or a credit note, or is already void.',
+    ),
   ).toBeOnTheScreen();
 });
 

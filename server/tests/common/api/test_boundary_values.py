@@ -44,6 +44,7 @@ OPTIONAL_VALUES = {
     "actorId": str(uuid4()),
     "age": "not_due",
     "endsAt": "2027-02-01T12:00:00-05:00",
+    "count": 2,
     "excludedCompanyIds": [str(uuid4())],
     "figure": "plan",
     "group": "all",
