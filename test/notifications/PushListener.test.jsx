@@ -19,8 +19,9 @@ function launchFromPush(deepLink) {
   mockResponse('GET /home', buildHome({ pushToken: DEVICE_TOKEN }));
   mockMainLists();
   startSession({ token: 'token-1', memberId: 'member-1' });
+  const photoPicker = { recoverPhoto: async () => null };
   render(
-    <DeviceServicesContext value={{ push }}>
+    <DeviceServicesContext value={{ push, photoPicker }}>
       <QueryClientProvider client={createQueryClient()}>
         <UiProvider>
           <RootNavigator />

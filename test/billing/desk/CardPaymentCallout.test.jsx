@@ -36,5 +36,5 @@ it('opens the form for a stalled payment', async () => {
 it('asks for the reversal of a contradicted payment', async () => {
   renderCallout({ hasContradictedPayment: true });
 
-  expect(await screen.findByText(/Reverse the payment/)).toBeOnTheScreen();
+  expect(await screen.findByText(/and reverse it/)).toBeOnTheScreen();
 });
