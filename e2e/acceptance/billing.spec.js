@@ -14,7 +14,7 @@ test('Check 2: Empty billing', async ({ openPhone }) => {
   await phone.openTab('Billing');
 
   await expect(phone.getText('No invoices yet.')).toBeVisible();
-  await expect(phone.getText('$0.00')).toBeVisible();
+  await expect(phone.getText('Balance $0.00')).toBeVisible();
 });
 
 test.describe('with an unpaid invoice of 150.80', () => {

@@ -11,6 +11,7 @@ import { buildPage } from '../factories/page';
 import { DEVICE_TOKEN, createFakePush } from '../fakes/createFakePush';
 import { mockPendingResponse, mockResponse } from '../support/mockApi';
 import { mockMainLists } from '../support/mockMainLists';
+import { setUpPhone } from '../support/renderApp';
 
 /** Starts the app without a cache, as a tap on a push does. */
 function launchFromPush(deepLink) {
@@ -19,9 +20,8 @@ function launchFromPush(deepLink) {
   mockResponse('GET /home', buildHome({ pushToken: DEVICE_TOKEN }));
   mockMainLists();
   startSession({ token: 'token-1', memberId: 'member-1' });
-  const photoPicker = { recoverPhoto: async () => null };
   render(
-    <DeviceServicesContext value={{ push, photoPicker }}>
+    <DeviceServicesContext value={{ ...setUpPhone(), push }}>
       <QueryClientProvider client={createQueryClient()}>
         <UiProvider>
           <RootNavigator />
