@@ -148,8 +148,10 @@ async def cap_attempt_count(runtime: Runtime, notification: Notification) -> Non
 
 
 async def delete_rows(runtime: Runtime, notification_ids: Sequence[UUID]) -> None:
-    async with runtime.begin_transaction() as db:
-        await db.execute(delete(Notification).where(Notification.id.in_(notification_ids)))
+    """Use one transaction for each row, because a withdrawal locks several in another order."""
+    for notification_id in notification_ids:
+        async with runtime.begin_transaction() as db:
+            await db.execute(delete(Notification).where(Notification.id == notification_id))
 
 
 async def requeue_row(runtime: Runtime, notification: Notification, requeue: Requeue) -> None:

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased
 
 from portico.core.audit_actions import AuditAction
+from portico.core.database import select_count
 from portico.core.pagination import AnySelect, fetch_page
 from portico.models.audit_event import AuditEvent, AuditPersonalValues
 from portico.models.base import AuditKind
@@ -23,8 +24,12 @@ PREVIOUS_MEMBER = aliased(Member)
 PREVIOUS_COMPANY = aliased(Company)
 DELETION = aliased(AuditEvent)
 DELETION_ACTIONS = [action for action in AuditAction if action.endswith("_deleted")]
-IS_RECORD_DELETED = exists().where(
-    DELETION.record_id == AuditEvent.record_id, DELETION.action.in_(DELETION_ACTIONS)
+# A count, because for EXISTS PostgreSQL can choose to read every deletion first.
+IS_RECORD_DELETED = (
+    select_count(
+        DELETION.record_id == AuditEvent.record_id, DELETION.action.in_(DELETION_ACTIONS)
+    ).scalar_subquery()
+    > 0
 )
 SELECT_EVENTS: AnySelect = (
     select(
@@ -102,9 +107,10 @@ async def list_company_events(
 
 def match_batch_events(invoice_condition: ColumnElement[bool]) -> ColumnElement[bool]:
     """Match the billing runs and imports that issued those invoices."""
-    batch_ids = select(Invoice.batch_id).where(invoice_condition).correlate(None).scalar_subquery()
+    batch_ids = select(Invoice.batch_id).where(invoice_condition).correlate(None)
+    is_batch = AuditEvent.action.in_([AuditAction.BILLING_RUN_STARTED, AuditAction.MEMBERS_IMPORTED])
     # Inside an OR, PostgreSQL uses the index for an array, but not for IN with a subquery.
-    return AuditEvent.record_id == any_(func.array(batch_ids))
+    return is_batch & (AuditEvent.record_id == any_(func.array(batch_ids.scalar_subquery())))
 
 
 async def fetch_event_page(
