@@ -1,13 +1,13 @@
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from importlib.metadata import version
 from typing import Any
 
 import socketio
 from fastapi import Depends, FastAPI
 from pydantic import TypeAdapter
 
+from portico import __version__
 from portico.adapters import Adapters
 from portico.adapters.events import SocketEventPublisher
 from portico.api.common.body_admission import BodyAdmissionMiddleware
@@ -72,7 +72,7 @@ def create_http_app() -> FastAPI:
     """Create the HTTP routes without a runtime, which is enough to generate the OpenAPI document."""
     app = PorticoApi(
         title="Portico",
-        version=version("portico"),
+        version=__version__,
         lifespan=lifespan,
         dependencies=[Depends(forbid_caching)],
         # The interactive pages load their scripts from a third-party host.

@@ -6,7 +6,7 @@ import click
 import uvicorn
 from pydantic import TypeAdapter, ValidationError, validate_email
 
-from portico import installation
+from portico import __version__, installation
 from portico.adapters.email import EmailDeliveryError
 from portico.adapters.smtp import SmtpEmailSender
 from portico.core.errors import StartupError
@@ -40,7 +40,7 @@ def parse_argument(name: str, value: str, adapter: TypeAdapter[str]) -> str:
 
 
 @click.group()
-@click.version_option(package_name="portico")
+@click.version_option(__version__)
 def cli() -> None:
     """Run a Portico server. Settings come from environment variables."""
 
