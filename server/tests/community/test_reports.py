@@ -1,5 +1,6 @@
 import pytest
 
+from portico.models.audit_event import AuditEvent
 from portico.models.chat import ChatMessage, MemberBlock
 from portico.models.member import Role
 from portico.retention import delete_expired_records
@@ -108,6 +109,12 @@ async def test_erasure_keeps_only_reports_and_chats_of_others(
 async def resolved_report(member_client, staff_client, message):
     report = (await report_message(member_client, message)).json()
     return (await staff_client.post(f"/desk/reports/{report['id']}/resolve")).json()
+
+
+async def test_resolving_again_adds_no_audit_event(staff_client, resolved_report, factory):
+    await staff_client.post(f"/desk/reports/{resolved_report['id']}/resolve")
+
+    assert len(await factory.list_records(AuditEvent)) == 1
 
 
 async def test_staff_reopen_resolved_report(staff_client, resolved_report):

@@ -78,6 +78,14 @@ async def test_completed_request_cannot_be_withdrawn(member_client, mail_path, s
     assert get_error(await member_client.delete(f"{mail_path}/request")) == (409, "mail_closed")
 
 
+async def test_completed_scan_cannot_be_withdrawn(member_client, mail_path, staff_client):
+    await create_request(member_client, mail_path, SCAN)
+    await add_scan_page(staff_client, mail_path)
+    await complete_request(staff_client, mail_path, SCAN)
+
+    assert get_error(await member_client.delete(f"{mail_path}/request")) == (409, "mail_request_changed")
+
+
 async def test_collection_closes_open_request(staff_client, mail_path, member_client):
     await create_request(member_client, mail_path, FORWARD)
 

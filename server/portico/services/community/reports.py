@@ -93,17 +93,19 @@ async def list_reports(
 
 async def resolve_report(db: AsyncSession, *, actor: Actor, report_id: UUID) -> ReportResponse:
     report = await get_reviewable_report(db, actor=actor, report_id=report_id)
-    report.resolved_at = report.resolved_at or actor.now
-    await audit_log.add_event(db, actor, AuditAction.REPORT_RESOLVED, report)
-    publish_report_change(db)
+    if report.resolved_at is None:
+        report.resolved_at = actor.now
+        await audit_log.add_event(db, actor, AuditAction.REPORT_RESOLVED, report)
+        publish_report_change(db)
     return ReportResponse.model_validate(report)
 
 
 async def reopen_report(db: AsyncSession, *, actor: Actor, report_id: UUID) -> ReportResponse:
     report = await get_reviewable_report(db, actor=actor, report_id=report_id)
-    report.resolved_at = None
-    await audit_log.add_event(db, actor, AuditAction.REPORT_REOPENED, report)
-    publish_report_change(db)
+    if report.resolved_at:
+        report.resolved_at = None
+        await audit_log.add_event(db, actor, AuditAction.REPORT_REOPENED, report)
+        publish_report_change(db)
     return ReportResponse.model_validate(report)
 
 

@@ -55,6 +55,9 @@ async def request_action(
 async def withdraw_action(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> MailNoticeResponse:
     notice = await locks.lock_own_record(db, MailNotice, notice_id, actor=actor)
     mail_notices.check_status(notice, MailStatus.WAITING)
+    # A completed scan leaves the mail waiting.
+    if notice.scanned_at and not (notice.requested_action or notice.cancelled_action):
+        raise ActionChangedError(f"the scan of mail_notice_id={notice.id} is completed")
     cancelled_requests.cancel_request(notice, now=actor.now)
     mail_notices.publish_change(db, notice)
     return MailNoticeResponse.model_validate(notice)

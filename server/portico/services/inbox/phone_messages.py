@@ -156,9 +156,10 @@ async def mark_reply_done(
 
 async def reopen_reply(db: AsyncSession, *, actor: Actor, message_id: UUID) -> PhoneMessageResponse:
     message = await locks.lock_record(db, PhoneMessage, message_id)
-    message.reply_done_at = None
-    await audit_log.add_event(db, actor, AuditAction.REPLY_REOPENED, message)
-    publish_change(db, message)
+    if message.reply_done_at:
+        message.reply_done_at = None
+        await audit_log.add_event(db, actor, AuditAction.REPLY_REOPENED, message)
+        publish_change(db, message)
     return PhoneMessageResponse.model_validate(message)
 
 

@@ -63,7 +63,10 @@ async def create_message(context):
 
 async def create_report(context):
     path = f"/chat-messages/{await context.get_or_create_record_id('chatMessageId')}/reports"
-    return await post_record(context.owner_client, path, {"reason": "spam"})
+    report_id = await post_record(context.owner_client, path, {"reason": "spam"})
+    if context.operation.path.endswith("/reopen"):
+        await context.staff_client.post(f"/desk/reports/{report_id}/resolve")
+    return report_id
 
 
 async def create_plan(context):
@@ -173,6 +176,10 @@ async def create_phone_message(context):
     body = build_phone_message_request(context.owner)
     message_id = await post_record(context.staff_client, "/desk/phone-messages", body)
     await context.owner_client.put(f"/phone-messages/{message_id}/reply", json={"text": REPLY_TEXT})
+    if context.operation.path.endswith("/reopen"):
+        await context.staff_client.post(
+            f"/desk/phone-messages/{message_id}/reply/done", json={"text": REPLY_TEXT}
+        )
     return message_id
 
 
