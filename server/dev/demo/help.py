@@ -7,6 +7,7 @@ from sqlalchemy import select
 from dev.demo.context import COLLEAGUE_EMAIL, MAIN_MEMBER_EMAIL, STAFF_EMAIL, DemoContext
 from portico.models.invoice import Invoice
 from portico.models.invoice_line import InvoiceLine, LineKind
+from portico.models.ticket import TicketSide
 from portico.schemas.help.announcements import AnnouncementRequest
 from portico.schemas.help.tickets import (
     TicketMarkRequest,
@@ -93,12 +94,10 @@ async def create_ticket(
         request=TicketRequest(text=text, line_id=line_id),
     )
     for age_minutes, email, text in replies:
-        send_reply = (
-            ticket_messages.reply_as_desk if email == STAFF_EMAIL else ticket_messages.reply_as_member
-        )
+        side = TicketSide.DESK if email == STAFF_EMAIL else TicketSide.MEMBER
         sender = build_sender(context, age_minutes, email)
-        ticket = await send_reply(
-            context.db, actor=sender, ticket_id=ticket.id, request=TicketMessageRequest(text=text)
+        ticket = await ticket_messages.send_reply(
+            context.db, actor=sender, side=side, ticket_id=ticket.id, request=TicketMessageRequest(text=text)
         )
     return ticket
 

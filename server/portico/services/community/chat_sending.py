@@ -57,7 +57,7 @@ async def send_message(db: AsyncSession, *, actor: Actor, request: ChatMessageRe
     await db.flush()
     push = PushContent(
         title=actor.member.name,
-        body=request.text[: outbox.MAX_PUSH_BODY_LENGTH],
+        body=request.text,
         deep_link=DeepLink.CHAT,
         source_id=message.id,
         link_id=actor.member.id,
@@ -87,8 +87,8 @@ async def find_stored_message(
 async def get_reachable_member(db: AsyncSession, *, actor: Actor, member_id: UUID) -> Member:
     statement = select(
         Member,
-        directory.select_has_blocked(blocker_id=actor.member.id, blocked_id=member_id),
-        directory.select_has_blocked(blocker_id=member_id, blocked_id=actor.member.id),
+        directory.match_member_block(blocker_id=actor.member.id, blocked_id=member_id),
+        directory.match_member_block(blocker_id=member_id, blocked_id=actor.member.id),
     ).where(directory.match_visible_member(actor, member_id))
     row = (await db.execute(statement)).first()
     if row is None:

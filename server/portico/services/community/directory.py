@@ -46,7 +46,7 @@ def match_visible_member(actor: Actor, member_id: UUID) -> ColumnElement[bool]:
     return (Member.id == member_id) & (IS_IN_DIRECTORY | has_conversation)
 
 
-def select_has_blocked(*, blocker_id: UUID, blocked_id: UUID) -> Exists:
+def match_member_block(*, blocker_id: UUID, blocked_id: UUID) -> Exists:
     return exists().where(MemberBlock.blocker_id == blocker_id, MemberBlock.blocked_id == blocked_id)
 
 
@@ -115,7 +115,7 @@ def find_matching_skills(skills: list[str], words: list[str]) -> list[str]:
 
 
 async def get_profile(db: AsyncSession, *, actor: Actor, member_id: UUID) -> PublicProfileResponse:
-    is_blocked = select_has_blocked(blocker_id=actor.member.id, blocked_id=member_id).label("is_blocked")
+    is_blocked = match_member_block(blocker_id=actor.member.id, blocked_id=member_id).label("is_blocked")
     statement = select(*PUBLIC_COLUMNS, Member.bio, Member.active, is_blocked)
     row = (await db.execute(statement.where(match_visible_member(actor, member_id)))).first()
     if row is None:

@@ -46,9 +46,7 @@ async def create_announcement(
     )
     db.add(announcement)
     await audit_log.add_event(db, actor, AuditAction.ANNOUNCEMENT_CREATED, announcement)
-    push = PushContent(
-        request.title, request.text[: outbox.MAX_PUSH_BODY_LENGTH], DeepLink.ANNOUNCEMENTS, announcement.id
-    )
+    push = PushContent(request.title, request.text, DeepLink.ANNOUNCEMENTS, announcement.id)
     await outbox.queue_broadcast(
         db, push=push, email=EmailContent(request.title, request.text), now=actor.now
     )

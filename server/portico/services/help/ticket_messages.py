@@ -59,14 +59,15 @@ async def add_ticket(db: AsyncSession, *, actor: Actor, line: InvoiceLine | None
     return ticket
 
 
-async def reply_as_member(
-    db: AsyncSession, *, actor: Actor, ticket_id: UUID, request: TicketMessageRequest
+async def send_reply(
+    db: AsyncSession, *, actor: Actor, side: TicketSide, ticket_id: UUID, request: TicketMessageRequest
 ) -> TicketResponse:
-    ticket = await ticket_access.lock_visible_ticket(
-        db, actor=actor, side=TicketSide.MEMBER, ticket_id=ticket_id
-    )
-    await send_from_member(db, actor=actor, ticket=ticket, message=TicketMessage(text=request.text))
-    return await ticket_queries.get_ticket(db, actor=actor, side=TicketSide.MEMBER, ticket_id=ticket.id)
+    ticket = await ticket_access.lock_visible_ticket(db, actor=actor, side=side, ticket_id=ticket_id)
+    if side == TicketSide.MEMBER:
+        await send_from_member(db, actor=actor, ticket=ticket, message=TicketMessage(text=request.text))
+    else:
+        await send_from_desk(db, actor=actor, ticket=ticket, text=request.text)
+    return await ticket_queries.get_ticket(db, actor=actor, side=side, ticket_id=ticket.id)
 
 
 async def add_photo(
@@ -92,7 +93,7 @@ async def ends_with_photo(db: AsyncSession, *, ticket: Ticket, renditions: Rendi
 
 
 async def send_from_member(db: AsyncSession, *, actor: Actor, ticket: Ticket, message: TicketMessage) -> None:
-    """Notify staff only of the first message that they have not read, since each notice goes to them all."""
+    """Notify staff only of the first message that they have not read, since each goes to them all."""
     await check_message_rate(db, actor=actor)
     if ticket.unread_side != TicketSide.DESK:
         await ticket_notifications.notify_desk(
@@ -102,12 +103,7 @@ async def send_from_member(db: AsyncSession, *, actor: Actor, ticket: Ticket, me
     append_message(db, actor=actor, side=TicketSide.MEMBER, ticket=ticket, message=message)
 
 
-async def reply_as_desk(
-    db: AsyncSession, *, actor: Actor, ticket_id: UUID, request: TicketMessageRequest
-) -> TicketResponse:
-    ticket = await ticket_access.lock_visible_ticket(
-        db, actor=actor, side=TicketSide.DESK, ticket_id=ticket_id
-    )
+async def send_from_desk(db: AsyncSession, *, actor: Actor, ticket: Ticket, text: str) -> None:
     await check_message_rate(db, actor=actor)
     member = await db.scalar(
         select(Member).join(Ticket).where(Ticket.id == ticket.id, ticket_access.CAN_MEMBER_READ)
@@ -115,12 +111,9 @@ async def reply_as_desk(
     if member is None:
         raise TicketMemberUnavailableError(f"member_id={ticket.member_id} cannot read ticket_id={ticket.id}")
     ticket.status = TicketStatus.OPEN
-    append_message(
-        db, actor=actor, side=TicketSide.DESK, ticket=ticket, message=TicketMessage(text=request.text)
-    )
-    ticket_notifications.notify_member(db, actor=actor, ticket=ticket, member=member, text=request.text)
+    append_message(db, actor=actor, side=TicketSide.DESK, ticket=ticket, message=TicketMessage(text=text))
+    ticket_notifications.notify_member(db, actor=actor, ticket=ticket, member=member, text=text)
     await audit_log.add_event(db, actor, AuditAction.TICKET_ANSWERED, ticket)
-    return await ticket_queries.get_ticket(db, actor=actor, side=TicketSide.DESK, ticket_id=ticket.id)
 
 
 async def add_credit_note(

@@ -14,7 +14,7 @@ from portico.services.notifications.outbox import EmailContent, PushContent
 async def notify_desk(db: AsyncSession, *, actor: Actor, ticket: Ticket, text: str) -> None:
     topic = "Question about a charge" if ticket.invoice_id else "Help request"
     headline = f"{topic} from {actor.member.name}"
-    push = PushContent(headline, text[: outbox.MAX_PUSH_BODY_LENGTH], DeepLink.DESK_TICKET, ticket.id)
+    push = PushContent(headline, text, DeepLink.DESK_TICKET, ticket.id)
     for reader in await ticket_access.list_desk_readers(db, ticket):
         if reader.id != actor.member.id:
             outbox.queue_push(
@@ -24,7 +24,7 @@ async def notify_desk(db: AsyncSession, *, actor: Actor, ticket: Ticket, text: s
 
 def notify_member(db: AsyncSession, *, actor: Actor, ticket: Ticket, member: Member, text: str) -> None:
     headline = "Reception replied"
-    push = PushContent(headline, text[: outbox.MAX_PUSH_BODY_LENGTH], DeepLink.TICKET, ticket.id)
+    push = PushContent(headline, text, DeepLink.TICKET, ticket.id)
     outbox.queue_push(
         db, member=member, push=push, fallback_email=EmailContent(headline, text), now=actor.now
     )

@@ -80,13 +80,13 @@ async def apply_type_change(
         await cancelled_requests.erase_request(db, notice=notice)
     elif action is None:
         instruction = await get_instruction(db, member_id=notice.member_id)
-        if select_action(instruction, previous_type) is None:
+        if get_applicable_action(instruction, previous_type) is None:
             open_standing_request(notice, instruction, now=now)
 
 
 def open_standing_request(notice: MailNotice, instruction: MailInstruction, *, now: datetime) -> None:
     """`notice` must have no request. Do nothing if `instruction` does not apply to it."""
-    action = select_action(instruction, notice.type)
+    action = get_applicable_action(instruction, notice.type)
     is_repeated_scan = action == MailAction.SCAN and notice.scanned_at is not None
     if action is None or is_repeated_scan or notice.status != MailStatus.WAITING:
         return
@@ -96,7 +96,7 @@ def open_standing_request(notice: MailNotice, instruction: MailInstruction, *, n
     notice.forward_address = instruction.forward_address
 
 
-def select_action(instruction: MailInstruction, mail_type: MailType) -> MailAction | None:
+def get_applicable_action(instruction: MailInstruction, mail_type: MailType) -> MailAction | None:
     """Certified mail and packages are opened only on a request for that item."""
     if instruction.action == StandingAction.FORWARD:
         return MailAction.FORWARD

@@ -56,7 +56,7 @@ def queue_push(
         medium=Medium.PUSH,
         is_urgent=True,
         push_title=push.title,
-        push_body=push.body,
+        push_body=push.body[:MAX_PUSH_BODY_LENGTH],
         deep_link=push.path,
         email_subject=fallback_email.subject if fallback_email else None,
         email_body=fallback_email.body if fallback_email else None,
@@ -116,7 +116,7 @@ async def queue_broadcast(db: AsyncSession, *, push: PushContent, email: EmailCo
     shared_values = {
         "source_id": push.source_id,
         "push_title": push.title,
-        "push_body": push.body,
+        "push_body": push.body[:MAX_PUSH_BODY_LENGTH],
         "deep_link": push.path,
         "email_subject": email.subject,
         "email_body": email.body,
