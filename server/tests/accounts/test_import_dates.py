@@ -23,11 +23,11 @@ from portico.services.accounts.member_import.errors import InvalidCellError
     ],
 )
 def test_spellings_give_same_date(text):
-    assert parse_date(text) == date(2027, 1, 18)
+    assert parse_date(text, None) == date(2027, 1, 18)
 
 
 def test_equal_day_and_month_are_not_ambiguous():
-    assert parse_date("03/03/2027") == date(2027, 3, 3)
+    assert parse_date("03/03/2027", None) == date(2027, 3, 3)
 
 
 @pytest.mark.parametrize(
@@ -42,7 +42,7 @@ def test_equal_day_and_month_are_not_ambiguous():
 )
 def test_unclear_date_is_refused(text, expected_code):
     with pytest.raises(InvalidCellError) as error:
-        parse_date(text)
+        parse_date(text, None)
 
     assert error.value.code == expected_code
 
@@ -53,4 +53,4 @@ def test_unclear_date_is_refused(text, expected_code):
     date_format=strategies.sampled_from(["short", "medium", "long", "full"]),
 )
 def test_day_after_twelfth_parses_in_any_english_locale(day, locale, date_format):
-    assert parse_date(format_date(day, date_format, locale=locale)) == day
+    assert parse_date(format_date(day, date_format, locale=locale), None) == day

@@ -149,3 +149,24 @@ def test_unclear_amount_is_refused(text, expected_code):
         parse_amount(text, "USD")
 
     assert error.value.code == expected_code
+
+
+def build_dated_csv(*start_dates):
+    rows = (f"member{index}@example.com,Ana,Studio,,{text}" for index, text in enumerate(start_dates))
+    return build_csv(*rows, header="email,name,company,plan,start date")
+
+
+@pytest.mark.parametrize(
+    ("other_text", "expected_date"), [("18/01/2027", date(2027, 3, 1)), ("1/18/27", date(2027, 1, 3))]
+)
+def test_another_row_decides_order_of_day_and_month(other_text, expected_date):
+    parsed_file = parse_content(build_dated_csv("01/03/2027", other_text))
+
+    assert [row.start_date for row in parsed_file.rows] == [expected_date, date(2027, 1, 18)]
+
+
+@pytest.mark.parametrize(
+    "other_texts", [["18/01/2027", "01/18/2027"], ["18 Jan 2027"], ["2027-01-18"], ["03/03/2027"], [""]]
+)
+def test_date_stays_ambiguous_unless_file_shows_one_order(other_texts):
+    assert list_errors(build_dated_csv("01/03/2027", *other_texts)) == [(2, "startDate", "ambiguous_date")]

@@ -13,7 +13,7 @@ from portico.models.plan import Plan
 from portico.schemas.accounts.member_import import ImportColumn, ImportErrorCode, ImportRowError
 from portico.schemas.common.fields import EmailAddress, LongText, ShortText
 from portico.services.accounts.member_import.amounts import parse_amount
-from portico.services.accounts.member_import.dates import parse_date
+from portico.services.accounts.member_import.dates import detect_order, parse_date
 from portico.services.accounts.member_import.errors import InvalidCellError, build_row_error
 from portico.services.accounts.member_import.table import read_table
 
@@ -64,6 +64,7 @@ def parse_file(
     content: bytes, *, plans: Sequence[Plan], currency: str, default_start_date: date
 ) -> ParsedFile:
     table = read_table(content)
+    date_order = detect_order(table.get_cell(record, "startDate") for record in table.records)
     seen_emails: set[str] = set()
     parsers_by_column: dict[ImportColumn, Callable[[str], Any]] = {
         "email": lambda cell: parse_email(cell, seen_emails),
@@ -72,7 +73,7 @@ def parse_file(
         "plan": lambda cell: find_plan(cell, plans),
         "openingBalance": lambda cell: parse_amount(cell, currency),
         "phone": parse_identifier,
-        "startDate": lambda cell: parse_date(cell) if cell else default_start_date,
+        "startDate": lambda cell: parse_date(cell, date_order) if cell else default_start_date,
         "billingAddress": lambda cell: cell and validate_cell(cell, ADDRESS_ADAPTER, "invalid_address"),
         "taxId": parse_identifier,
         "purchaseOrder": parse_identifier,
