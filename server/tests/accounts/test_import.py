@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from sqlalchemy import event
 
 from portico.models.invoice import Invoice
 from portico.models.member import Member
@@ -127,3 +128,24 @@ async def test_repeat_skips_member_whose_address_changed(staff_client, factory):
 
     assert response.json()["newMemberCount"] == 0
     assert len(await factory.list_records(Invoice)) == 1
+
+
+@pytest.fixture
+def statements(runtime):
+    executed_statements = []
+
+    def record_statement(statement, **_arguments):
+        executed_statements.append(statement)
+
+    event.listen(runtime.engine.sync_engine, "before_cursor_execute", record_statement, named=True)
+    yield executed_statements
+    event.remove(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+async def test_import_inserts_notifications_in_batches(staff_client, statements):
+    rows = [f"member{index}@example.com,Ana,Studio {index},,100.00" for index in range(5)]
+
+    await upload_rows(staff_client, IMPORT_PATH, *rows)
+
+    # One for the invitations, and one for the invoices' pushes and e-mails.
+    assert sum(statement.startswith("INSERT INTO notifications") for statement in statements) == 2

@@ -86,6 +86,8 @@ def queue_email(
         source_id=source_id,
         deep_link=deep_link,
         medium=Medium.EMAIL,
+        # Set as in queue_push, because the ORM batches only the inserts that have the same columns.
+        is_urgent=False,
         email_subject=email.subject,
         email_body=email.body,
         attached_document_id=email.attached_document_id,
