@@ -2,6 +2,7 @@
 
 from io import BytesIO
 
+from reportlab import rl_config
 from reportlab.lib.colors import HexColor
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Frame, PageTemplate, Spacer
@@ -14,6 +15,9 @@ BAND_HEIGHT_POINTS = 8
 BAND_COLORS = [HexColor("#7450ec"), HexColor("#5661d6"), HexColor("#24799f")]
 FOOTER_BASELINE_POINTS = 30
 SECTION_GAP_POINTS = 18
+
+# Writes binary streams. Encoding the logo as ASCII85 would take a third of the rendering time.
+rl_config.useA85 = 0
 
 
 class NumberedCanvas(Canvas):
