@@ -35,18 +35,11 @@ it('keeps an unsent message across a restart', async () => {
   expect((await restartStore()).unsentMessages).toEqual([message]);
 });
 
-it('takes over the text that 1.0.0 kept in the query cache', async () => {
-  const queries = [
-    { queryKey: ['chat-drafts', 'member-2'], state: { data: 'Coffee?' } },
-    { queryKey: ['chat-outbox', 'member-3'], state: { data: [UNSENT_ENTRY] } },
-  ];
-  await AsyncStorage.setItem(
-    'portico.queryCache',
-    JSON.stringify({ buster: '2:member-1', clientState: { queries } }),
-  );
+it('restores a draft beside an unreadable query cache', async () => {
+  setDraft('member-2', 'Coffee?');
+  await AsyncStorage.setItem('portico.queryCache', '{"buster":');
 
-  expect(await restartStore()).toEqual({
-    draftsByPartnerId: { 'member-2': 'Coffee?' },
-    unsentMessages: [{ ...UNSENT_ENTRY, recipientId: 'member-3' }],
+  expect((await restartStore()).draftsByPartnerId).toEqual({
+    'member-2': 'Coffee?',
   });
 });

@@ -84,8 +84,9 @@ export function deletePersistedCache() {
   return AsyncStorage.removeItem(STORAGE_KEY);
 }
 
-/** Returns the stored queries, whatever their cache version. */
-export async function readPersistedQueries() {
-  const cache = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
-  return cache?.clientState.queries ?? [];
+/** Returns the stored queries, whatever their cache version, or none if the cache is unreadable. */
+export function readPersistedQueries() {
+  return AsyncStorage.getItem(STORAGE_KEY)
+    .then(json => JSON.parse(json)?.clientState.queries ?? [])
+    .catch(() => []);
 }
