@@ -34,6 +34,9 @@ async def migrate_database(database_url: str) -> None:
         await asyncio.to_thread(migrations.upgrade_database, database_url)
     except DBAPIError as error:
         raise StartupError(f"Migration of DATABASE_URL failed and was rolled back: {error.orig}") from None
+    async with database.open_connection(database_url) as connection:
+        # A new column or a restored table has no planner statistics, and a rewritten table no visibility map.
+        await connection.execute("VACUUM ANALYZE")
 
 
 async def initialize_center(database_url: str, setup: CenterSetup) -> None:

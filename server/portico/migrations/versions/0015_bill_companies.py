@@ -128,6 +128,7 @@ CREATE TABLE credit_entries (
 CREATE INDEX ix_credit_entries_company_id ON credit_entries (company_id)
 """
 
+# TYPE ... USING fills a column by rewriting the table, which is faster than an UPDATE of every row and index.
 ASSIGN_COMPANIES = """
 ALTER TABLE members
     ADD company_id uuid, ADD is_billing_contact boolean, ADD phone text, ADD end_date date;
@@ -140,8 +141,8 @@ CREATE INDEX ix_members_company_id ON members (company_id);
 
 DROP INDEX ix_usage_entries_member_id_month_service_code;
 ALTER TABLE usage_entries ADD company_id uuid;
-UPDATE usage_entries SET company_id = member_id;
 ALTER TABLE usage_entries
+    ALTER company_id TYPE uuid USING member_id,
     ALTER company_id SET NOT NULL,
     ADD CONSTRAINT fk_usage_entries_company_id FOREIGN KEY (company_id) REFERENCES companies;
 CREATE INDEX ix_usage_entries_member_id ON usage_entries (member_id);
@@ -150,8 +151,8 @@ CREATE INDEX ix_usage_entries_company_id_month_service_code
 
 ALTER TABLE invoices
     ADD company_id uuid, ADD bill_to_address text, ADD bill_to_tax_id text, ADD purchase_order text;
-UPDATE invoices SET company_id = member_id;
 ALTER TABLE invoices
+    ALTER company_id TYPE uuid USING member_id,
     ALTER company_id SET NOT NULL,
     ADD CONSTRAINT fk_invoices_company_id FOREIGN KEY (company_id) REFERENCES companies;
 CREATE INDEX ix_invoices_company_id_sequence ON invoices (company_id, sequence);

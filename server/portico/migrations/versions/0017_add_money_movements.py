@@ -39,9 +39,6 @@ def upgrade() -> None:
     op.add_column(
         "payments", sa.Column("excess_amount", sa.Numeric(18, 2), server_default="0", nullable=False)
     )
-    op.add_column(
-        "payments", sa.Column("movement_id", sa.Uuid(), sa.ForeignKey("money_movements.id"), index=True)
-    )
     op.add_column("credit_entries", sa.Column("movement_id", sa.Uuid(), sa.ForeignKey("money_movements.id")))
     op.add_column(
         "credit_notes", sa.Column("invoice_id", sa.Uuid(), sa.ForeignKey("invoices.id"), index=True)
@@ -50,7 +47,7 @@ def upgrade() -> None:
     op.add_column("invoice_lines", sa.Column("credited_line_id", sa.Uuid()))
 
     op.execute(INSERT_MOVEMENTS)
-    op.execute("UPDATE payments SET movement_id = id WHERE status = 'succeeded'")
+    link_payments_to_movements()
     convert_overpayments()
 
 
@@ -72,6 +69,16 @@ def create_money_movements() -> None:
         sa.Index(None, "company_id", "kind"),
         sa.Index(None, "reversed_at", postgresql_where=sa.text("reversed_at IS NOT NULL")),
     )
+
+
+def link_payments_to_movements() -> None:
+    op.add_column("payments", sa.Column("movement_id", sa.Uuid()))
+    # Rewrites the table, which is faster than an UPDATE of every row and index.
+    op.execute(
+        "ALTER TABLE payments ALTER movement_id TYPE uuid USING CASE status WHEN 'succeeded' THEN id END"
+    )
+    op.create_foreign_key("fk_payments_movement_id", "payments", "money_movements", ["movement_id"], ["id"])
+    op.create_index("ix_payments_movement_id", "payments", ["movement_id"])
 
 
 def convert_overpayments() -> None:

@@ -116,6 +116,13 @@ async def test_second_init_is_refused(environment):
     assert "already has a center" in await get_error_line(build_init_arguments(), environment)
 
 
+async def test_migrate_collects_planner_statistics(environment):
+    await invoke_cli(["migrate"], environment)
+
+    async with open_connection(environment["DATABASE_URL"]) as connection:
+        assert await connection.fetchval("SELECT count(*) FROM pg_stats WHERE schemaname = 'public'") > 0
+
+
 async def test_database_of_newer_version_is_refused(environment):
     async with open_connection(environment["DATABASE_URL"]) as connection:
         await connection.execute("CREATE TABLE alembic_version AS SELECT '9999' AS version_num")
