@@ -58,6 +58,7 @@ async def test_zero_total_is_paid_at_issue(staff_client, member):
     [
         ({"lines": [("1", "-0.01")]}, "negative_total"),
         ({"lines": []}, "empty_invoice"),
+        ({"lines": [("1", "0.00")]}, "empty_invoice"),
         ({"periodEnd": "2026-12-31"}, "invalid_period"),
         ({"lines": [("1", "1.499")]}, "validation_failed"),
         ({"lines": [("0", "1.00")]}, "validation_failed"),

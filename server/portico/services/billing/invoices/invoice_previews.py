@@ -29,9 +29,8 @@ async def find_company_id(db: AsyncSession, request: InvoiceContentRequest) -> U
 
 def split_fee_lines(lines: Sequence[LineDraft]) -> tuple[list[LineDraft], list[LineDraft]]:
     """Return the fee lines and the others."""
-    return [line for line in lines if line.kind == LineKind.FEE], [
-        line for line in lines if line.kind != LineKind.FEE
-    ]
+    fee_lines = [line for line in lines if line.kind == LineKind.FEE]
+    return fee_lines, [line for line in lines if line.kind != LineKind.FEE]
 
 
 async def preview_invoice(

@@ -102,8 +102,8 @@ async def build_lines(
     lines = [*fee_lines, *typed_lines, *other_lines]
     if fee_month and not fee_lines:
         raise PlanFeeNotDueError(f"company_id={company_id} has no unbilled fee for {fee_month:%Y-%m}")
-    if not lines:
-        raise EmptyInvoiceError(f"lines is empty and company_id={company_id} has no unbilled charge")
+    if not any(line.amount for line in lines):
+        raise EmptyInvoiceError(f"lines has no amount and company_id={company_id} has no unbilled charge")
     if sum_amounts(typed_lines) < 0 and sum_amounts(lines) < 0:
         raise NegativeTotalError(f"subtotal={sum_amounts(lines)} is negative")
     return lines

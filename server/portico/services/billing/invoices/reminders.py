@@ -27,6 +27,8 @@ from portico.services.common.runtime import Runtime
 REMINDER_OFFSETS = (timedelta(days=1), timedelta(days=7), timedelta(days=14))
 # A scheduled reminder that was missed by more than this is skipped.
 MAX_REMINDER_DELAY = timedelta(days=2)
+# In the center's time zone, so that no push arrives at night.
+REMINDER_HOURS = range(9, 20)
 
 HAS_OPEN_TICKET = exists().where(Ticket.invoice_id == Invoice.id, IS_TICKET_OPEN)
 IS_SCHEDULE_PAUSED = HAS_PENDING_PAYMENT | HAS_OPEN_TICKET | COMPANY_HAS_CREDIT
@@ -67,7 +69,10 @@ def match_due_reminders(today: date) -> ColumnElement[bool]:
 async def send_scheduled_reminders(runtime: Runtime) -> None:
     now = runtime.adapters.clock()
     async with runtime.begin_transaction() as db:
-        today = (await get_center(db)).get_date(now)
+        local_now = now.astimezone((await get_center(db)).zone)
+        if local_now.hour not in REMINDER_HOURS:
+            return
+        today = local_now.date()
         select_due_ids = select(Invoice.id).where(match_due_reminders(today))
         invoice_ids = (await db.scalars(select_due_ids)).all()
     for invoice_id in invoice_ids:
@@ -110,7 +115,7 @@ async def send_staff_reminders(
     for invoice in invoices:
         queue_reminder(db, invoice=invoice, recipient=recipient, today=actor.today, now=actor.now)
         await audit_log.add_event(db, actor, AuditAction.REMINDER_SENT, invoice)
-    return DeliveryResponse(invoice_count=len(invoices), recipient_count=len(recipient.addresses))
+    return DeliveryResponse(invoice_count=len(invoices))
 
 
 def queue_reminder(
@@ -134,7 +139,7 @@ async def resend_invoice(db: AsyncSession, *, actor: Actor, invoice_id: UUID) ->
     )
     await audit_log.add_event(db, actor, AuditAction.INVOICE_RESENT, invoice)
     events.publish_company_change(db, ChangeEvent.INVOICE, company_id=invoice.company_id)
-    return DeliveryResponse(invoice_count=1, recipient_count=len(recipient.addresses))
+    return DeliveryResponse(invoice_count=1)
 
 
 async def get_reachable_recipient(db: AsyncSession, *, company_id: UUID) -> Recipient:
