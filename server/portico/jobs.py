@@ -26,6 +26,7 @@ SCHEDULE = (
     (announcements.withdraw_ended_announcements, timedelta(minutes=1)),
     (booking_reminders.send_booking_reminders, timedelta(minutes=1)),
     (mail_reminders.send_mail_reminders, timedelta(minutes=5)),
+    (reconciliation.recheck_provisional_results, timedelta(minutes=5)),
     (unapplied_credit.pay_open_invoices, timedelta(hours=1)),
     (overdue.mark_overdue_invoices, timedelta(hours=1)),
     (reminders.send_scheduled_reminders, timedelta(hours=1)),

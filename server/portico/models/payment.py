@@ -65,8 +65,9 @@ class Payment(Audited, Record):
     # Set only while a pending payment waits for `started_by`, the one member who may see it.
     action_url: Mapped[str | None]
     started_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
-    # When `started_by` last had the charge looked up.
+    # When `started_by` last had the charge looked up, and last asked to cancel it.
     refreshed_at: Mapped[datetime | None]
+    cancel_requested_at: Mapped[datetime | None]
     failure_kind: Mapped[FailureKind | None]
     failure_reason: Mapped[str | None]
     created_at: Mapped[datetime]

@@ -1,5 +1,5 @@
 from dev.fake_gateway import APPROVED_TOKEN
-from portico.services.billing.payments.reconciliation import reconcile_payments
+from portico.services.billing.payments.reconciliation import recheck_provisional_results, reconcile_payments
 from tests.support.requests import build_payment_request
 
 
@@ -34,4 +34,5 @@ async def list_desk_numbers(staff_client, **params):
 async def reconcile_payments_after(runtime, **duration):
     runtime.adapters.clock.advance_time(**duration)
     await reconcile_payments(runtime)
+    await recheck_provisional_results(runtime)
     await runtime.tasks.wait_until_idle()

@@ -95,9 +95,9 @@ async def test_decline_has_failure_kind(late_decline, member_client, invoice):
     assert payment["failureKind"] == "declined"
 
 
-@pytest.mark.parametrize("age_hours", [0, 25])
-async def test_outage_has_failure_kind(missing_payment, member_client, runtime, age_hours):
-    await reconcile_payments_after(runtime, hours=age_hours)
+@pytest.mark.parametrize("age_days", [0, 31])
+async def test_outage_has_failure_kind(missing_payment, member_client, runtime, age_days):
+    await reconcile_payments_after(runtime, days=age_days)
 
     payment = (await member_client.get(f"/payments/{missing_payment['id']}")).json()
 
@@ -138,8 +138,8 @@ async def test_unreachable_gateway_fails_no_payment(
     assert (await fetch_invoice(member_client, invoice))["hasPendingPayment"] is True
 
 
-@pytest.mark.parametrize(("age_hours", "expected_status"), [(23.9, "paid"), (24, "unpaid")])
-async def test_missing_charge_is_rechecked_for_24_hours(
+@pytest.mark.parametrize(("age_hours", "expected_status"), [(30 * 24 - 1, "paid"), (30 * 24, "unpaid")])
+async def test_missing_charge_is_rechecked_for_30_days(
     missing_payment, runtime, member_client, invoice, age_hours, expected_status
 ):
     await approve_late_charge(runtime, age_hours)
@@ -148,7 +148,7 @@ async def test_missing_charge_is_rechecked_for_24_hours(
 
 
 async def test_recheck_does_not_extend_its_deadline(missing_payment, runtime, member_client, invoice):
-    await reconcile_payments_after(runtime, hours=23)
+    await reconcile_payments_after(runtime, days=29, hours=23)
 
     await approve_late_charge(runtime, hours=2)
 

@@ -1,10 +1,10 @@
-"""Settles the card payments that their charge request left pending."""
+"""Settles the card payments that their charge request left pending, and rechecks provisional results."""
 
 import asyncio
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from portico.adapters.payment_gateway import (
     CHARGE_TIMEOUT_SECONDS,
@@ -19,20 +19,20 @@ MAX_CONCURRENT_LOOKUPS_PER_RUN = 10
 
 
 async def reconcile_payments(runtime: Runtime) -> None:
-    """Look up the pending payments that timed out, then recheck those with a provisional result.
+    timeout = timedelta(seconds=CHARGE_TIMEOUT_SECONDS)
+    await start_lookups(runtime, IS_PENDING & (Payment.created_at <= runtime.adapters.clock() - timeout))
 
-    Each payment has its own task, so a lookup that fails or hangs delays neither the others nor the next run.
-    """
+
+async def recheck_provisional_results(runtime: Runtime) -> None:
+    await start_lookups(runtime, Payment.recheck_until > runtime.adapters.clock())
+
+
+async def start_lookups(runtime: Runtime, condition: ColumnElement[bool]) -> None:
+    """Give each payment a task, so that a lookup that hangs delays neither the others nor the next run."""
     gateway = runtime.adapters.payment_gateway
     if gateway is None:
         return
-    now = runtime.adapters.clock()
-    has_timed_out = IS_PENDING & (Payment.created_at <= now - timedelta(seconds=CHARGE_TIMEOUT_SECONDS))
-    statement = (
-        select(Payment)
-        .where(has_timed_out | (Payment.recheck_until > now))
-        .order_by(IS_PENDING.desc(), Payment.created_at)
-    )
+    statement = select(Payment).where(condition).order_by(Payment.created_at)
     async with runtime.begin_transaction() as db:
         payments = (await db.scalars(statement)).all()
     semaphore = asyncio.Semaphore(MAX_CONCURRENT_LOOKUPS_PER_RUN)

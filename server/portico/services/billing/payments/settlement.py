@@ -16,7 +16,8 @@ from portico.services.billing.credit import credit_ledger, money_movements
 from portico.services.common import companies, events, locks
 from portico.services.common.runtime import Runtime
 
-RECHECK_DURATION = timedelta(hours=24)
+# For a result that the gateway did not give.
+RECHECK_DURATION = timedelta(days=30)
 # A decline has the gateway's own reason.
 REASONS_BY_FAILURE_KIND = {
     FailureKind.PROVIDER_UNAVAILABLE: "The payment didn't reach the card provider",
@@ -68,30 +69,16 @@ async def record_missing_charge(runtime: Runtime, *, invoice_id: UUID, payment_i
         if payment.status == PaymentStatus.PENDING and not (
             payment.provider_payment_id or payment.action_url
         ):
-            await record_provisional_result(
+            now = runtime.adapters.clock()
+            payment.recheck_until = now + RECHECK_DURATION
+            await record_result(
                 db,
                 payment=payment,
                 invoice=invoice,
                 charge=Charge("failed"),
                 failure_kind=FailureKind.PROVIDER_UNAVAILABLE,
-                now=runtime.adapters.clock(),
+                now=now,
             )
-
-
-async def record_provisional_result(
-    db: AsyncSession,
-    *,
-    payment: Payment,
-    invoice: Invoice,
-    charge: Charge,
-    failure_kind: FailureKind,
-    now: datetime,
-) -> None:
-    """Record a result that the gateway did not give, and have the reconciler recheck it."""
-    payment.recheck_until = now + RECHECK_DURATION
-    await record_result(
-        db, payment=payment, invoice=invoice, charge=charge, failure_kind=failure_kind, now=now
-    )
 
 
 async def record_result(
@@ -135,7 +122,8 @@ async def apply_charge(db: AsyncSession, *, payment: Payment, invoice: Invoice, 
         reference=payment.provider_payment_id,
         occurred_at=now,
     )
-    await money_movements.insert_movement(db, movement)
+    db.add(movement)
+    await db.flush()
     payment.movement_id = movement.id
     payment.excess_amount = max(ZERO, payment.amount - invoice.balance)
     invoice.add_paid_amount(payment.amount - payment.excess_amount)

@@ -39,7 +39,8 @@ async def resolve_payment(
         )
     payment.recorded_by = actor.member.id
     charge = Charge(request.status, payment.provider_payment_id or request.reference)
-    await settlement.record_provisional_result(
+    payment.recheck_until = actor.now + settlement.RECHECK_DURATION
+    await settlement.record_result(
         db,
         payment=payment,
         invoice=invoice,
