@@ -42,11 +42,6 @@ export function getCurrencyPrefix(currency) {
   return formatMoney(0, currency).split(/[.0]/)[0];
 }
 
-/** Groups the digits of one of the API's decimal strings, as the text of an AmountField. */
-export function formatAmountInput(amount) {
-  return amount.replace(/\B(?=(\d{3})+\.)/g, ',');
-}
-
 export function formatSignedMoney(amount, currency) {
   return `${isPositiveAmount(amount) ? '+' : ''}${formatMoney(amount, currency)}`;
 }

@@ -126,9 +126,7 @@ export function buildMovement(overrides) {
 
 export function buildPaymentPreview(overrides) {
   return {
-    amount: '150.80',
     currency: 'USD',
-    balance: '150.80',
     remainingBalance: '0.00',
     allocations: [buildAllocation({ remainingBalance: '0.00' })],
     creditAmount: '0.00',

@@ -7,12 +7,11 @@ from sqlalchemy import select
 from dev.demo.context import DemoContext
 from portico.models.invoice import Invoice
 from portico.models.invoice_line import InvoiceLine
+from portico.models.money_movement import MovementKind
 from portico.schemas.billing.credit_notes import CreditNoteRequest
-from portico.schemas.billing.money_movements import CompanyPaymentRequest
 from portico.schemas.billing.payments import ManualPaymentRequest
 from portico.services.billing.credit import desk_movements, staff_credit_notes
 from portico.services.billing.invoices import invoice_queries
-from portico.services.billing.payments import manual_payments
 
 DEPOSITS_BY_COMPANY_NAME = {
     "Northlight Consulting": 940,
@@ -31,10 +30,11 @@ async def seed_credit(context: DemoContext) -> None:
 async def hold_deposits(context: DemoContext) -> None:
     actor = context.build_actor(context.staff_member, context.get_instant(context.first_month, "09:00"))
     for company_name, amount in DEPOSITS_BY_COMPANY_NAME.items():
-        await desk_movements.record_deposit(
+        await desk_movements.record_movement(
             context.db,
             actor=actor,
             company_id=context.companies_by_name[company_name].id,
+            kind=MovementKind.DEPOSIT,
             request=ManualPaymentRequest(amount=amount, method="transfer"),
         )
 
@@ -44,11 +44,12 @@ async def transfer_round_amount(context: DemoContext, company_name: str, paid_on
     company_id = context.companies_by_name[company_name].id
     balance = (await invoice_queries.get_balance(context.db, company_id=company_id)).balance
     amount = (balance // TRANSFER_MULTIPLE + 1) * TRANSFER_MULTIPLE
-    await manual_payments.record_company_payment(
+    await desk_movements.record_movement(
         context.db,
         actor=context.build_actor(context.staff_member, context.get_instant(paid_on, "09:10")),
         company_id=company_id,
-        request=CompanyPaymentRequest(amount=amount, method="transfer", reference="TR-88214"),
+        kind=MovementKind.PAYMENT,
+        request=ManualPaymentRequest(amount=amount, method="transfer", reference="TR-88214"),
     )
 
 

@@ -114,7 +114,7 @@ class ErrorCode(StrEnum):
     BALANCE_CHANGED = auto()
     CARD_FORM_UNAVAILABLE = auto()
     CARDS_NOT_ACCEPTED = auto()
-    COMPANY_BALANCE_CHANGED = auto()
+    DUPLICATE_AMOUNT = auto()
     CREDIT_ALREADY_REFUNDED = auto()
     CREDIT_NOTE_TOO_LARGE = auto()
     DEPOSIT_ALREADY_RELEASED = auto()

@@ -67,7 +67,7 @@ async def test_credit_note_has_its_sections(member_client, credit_note):
 
     assert "Credit note CN-00001 ISSUE DATE Jan 20, 2027" in text
     assert "CREDIT TO Northlight Ana Díaz $369.33 credited" in text
-    assert "Ana Díaz · Now due for Jan 1–10, 2027 (10 of 31 days) 1 $318.39 $318.39" in text
+    assert "Ana Díaz · Now covers Jan 1–10, 2027 (10 of 31 days) 1 $318.39 $318.39" in text
     assert "Subtotal $318.39 Tax (16%) $50.94 Total credit (USD) $369.33" in text
 
 

@@ -1,5 +1,5 @@
 /** @import { Mutation, Query } from '../client/requestHooks' */
-/** @import { AmountRequest, CompanyPaymentRequest, ManualPaymentRequest, MoneyMovementResponse, PaymentPreview, PaymentPreviewRequest, PaymentResponse, RefundRequest, ReversalPreview } from '../schema' */
+/** @import { ManualPaymentRequest, MoneyMovementResponse, MovementRequest, PaymentPreview, PaymentPreviewRequest, PaymentResponse, RefundRequest, ReversalPreview } from '../schema' */
 import { keepPreviousData } from '@tanstack/react-query';
 import {
   TRANSIENT_QUERY,
@@ -33,9 +33,8 @@ export function usePaymentPreview(companyId, data, { enabled }) {
 }
 
 /**
- * Pays the invoice with `invoiceId`, or without one, the company's open invoices. Both share one
- * Idempotency-Key, so a payment whose response was lost cannot be recorded again the other way.
- * @returns {Mutation<PaymentResponse | MoneyMovementResponse, ManualPaymentRequest | CompanyPaymentRequest>}
+ * Pays the invoice with `invoiceId`, or without one, the company's open invoices.
+ * @returns {Mutation<PaymentResponse | MoneyMovementResponse, ManualPaymentRequest>}
  */
 export function useRecordPayment({ companyId, invoiceId }) {
   return useApiMutation('invoice:changed', data => ({
@@ -47,7 +46,7 @@ export function useRecordPayment({ companyId, invoiceId }) {
   }));
 }
 
-/** @returns {Mutation<MoneyMovementResponse, ManualPaymentRequest | AmountRequest | RefundRequest>} */
+/** @returns {Mutation<MoneyMovementResponse, ManualPaymentRequest | MovementRequest | RefundRequest>} */
 export function useRecordMovement(companyId, kind) {
   return useApiMutation('invoice:changed', data => ({
     method: 'POST',

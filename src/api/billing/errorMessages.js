@@ -19,8 +19,8 @@ export const BILLING_MESSAGES = {
   amount_exceeds_credit: "That's more than the company's credit",
   amount_exceeds_deposit: "That's more than the deposit held",
   amount_not_whole: 'This currency has no decimals',
-  company_balance_changed:
-    "Nothing was recorded, because what this company owes just changed. Check that a colleague hasn't recorded this payment.",
+  duplicate_amount:
+    "Not saved: the same amount is already on record within a week. Check that a colleague hasn't entered it.",
   credit_already_refunded:
     'Some of this money has been refunded. Reverse that refund first.',
   deposit_already_released:
@@ -42,7 +42,7 @@ export const BILLING_MESSAGES = {
     "The discounts are larger than the charges. The total can't be negative.",
   due_date_in_past: 'Choose today or a later date',
   invalid_period: "Can't be before the start",
-  empty_invoice: 'There is nothing to invoice yet. Add a line.',
+  empty_invoice: 'There is nothing to invoice yet. Add a line with a price.',
   plan_fee_not_due:
     'This company has no fees left to invoice for that month. Switch them off and try again.',
   month_too_far_ahead: 'Choose a month within the next year.',

@@ -22,8 +22,12 @@ it.each([
   ['Maya Okafor · Private Office', { officeNumber: null }],
   ['Due Feb 15', { balance: '600.88', nextDueDate: '2027-02-15' }],
   [
-    '$200.00 · 25 days late',
+    '$200.00 late',
     { balance: '545.20', overdueAmount: '200.00', nextDueDate: '2027-01-16' },
+  ],
+  [
+    '25 days late',
+    { balance: '545.20', overdueAmount: '545.20', nextDueDate: '2027-01-16' },
   ],
   ['Leaves Mar 10', { endDate: '2027-03-10' }],
   ['Starts Feb 18', { startDate: '2027-02-18' }],

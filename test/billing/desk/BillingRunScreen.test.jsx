@@ -129,10 +129,25 @@ it('searches the unchanged companies without accents', async () => {
   expect(screen.getByText('Núñez Design')).toBeOnTheScreen();
 });
 
+it('finds an unchanged company from the search of many exceptions', async () => {
+  const exceptions = Array.from({ length: 10 }, (_, index) =>
+    buildPreviewItem({
+      company: { id: `firm-${index}`, name: `Firm ${index}` },
+    }),
+  );
+  renderPreview({ exceptions });
+  await screen.findByText('Firm 0');
+
+  fillFields({ 'Find a company': 'nunez' });
+
+  expect(await screen.findByText('Núñez Design')).toBeOnTheScreen();
+  expect(screen.queryByText('Firm 0')).not.toBeOnTheScreen();
+});
+
 it('shows progress until the run has finished', async () => {
   renderPreview();
   await startRun();
-  await screen.findByText('100 of 300 members');
+  await screen.findByText('98 invoices so far');
 
   mockResponse(
     RUN_ROUTE,
@@ -147,7 +162,7 @@ it('opens a run that another phone started', async () => {
 
   await pressButton('See progress');
 
-  expect(await screen.findByText('100 of 300 members')).toBeOnTheScreen();
+  expect(await screen.findByText('98 invoices so far')).toBeOnTheScreen();
 });
 
 it('shows a failed start in the dialog', async () => {

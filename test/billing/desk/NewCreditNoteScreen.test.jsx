@@ -63,6 +63,7 @@ it.each([
     lineId: expectedLineId,
     subtotal: '40.00',
     reason: 'Broken screen',
+    refuseDuplicate: true,
   });
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import RecordMovementScreen from '../../../src/screens/billing/desk/RecordMovementScreen';
 import { buildMovement } from '../../factories/billing';
 import { mockError, mockResponse } from '../../support/mockApi';
@@ -33,7 +33,26 @@ it('holds a deposit', async () => {
     method: 'transfer',
     receivedOn: '2027-02-10',
     reference: '',
+    refuseDuplicate: true,
   });
+});
+
+it('checks another amount again after a duplicate', async () => {
+  const requests = mockError(
+    `${ROUTE_PREFIX}/deposits`,
+    409,
+    'duplicate_amount',
+  );
+  await renderForm('deposit');
+  fillFields({ 'Deposit received': '500' });
+  await pressButton('Hold $500.00');
+  await screen.findByText(/^Not saved/);
+  fillFields({ 'Deposit received': '600' });
+
+  await pressButton('Hold $600.00');
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  expect(requests[1].body.refuseDuplicate).toBe(true);
 });
 
 it('releases the whole deposit by default', async () => {
@@ -46,7 +65,7 @@ it('releases the whole deposit by default', async () => {
   await pressButton('Release $940.00');
 
   await screen.findByText(/released as credit/);
-  expect(requests[0].body).toEqual({ amount: '940.00' });
+  expect(requests[0].body).toEqual({ amount: '940.00', refuseDuplicate: true });
 });
 
 it('refunds the whole credit by default', async () => {
@@ -61,6 +80,7 @@ it('refunds the whole credit by default', async () => {
     method: 'transfer',
     paidOn: '2027-02-10',
     reference: '',
+    refuseDuplicate: true,
   });
 });
 

@@ -63,6 +63,7 @@ describe('for one invoice', () => {
       amount: '150.80',
       receivedOn: '2027-02-10',
       reference: '',
+      refuseDuplicate: true,
     });
   });
 
@@ -133,13 +134,17 @@ describe('for a company', () => {
     ).toBeOnTheScreen();
   });
 
-  it('sends the previewed balance, and explains that it has changed', async () => {
-    const requests = mockError(COMPANY_ROUTE, 409, 'company_balance_changed');
+  it('records a duplicate only after a confirmation', async () => {
+    mockError(COMPANY_ROUTE, 409, 'duplicate_amount');
+    await pressButton('Record $150.80');
+    await screen.findByText(/^Not saved: the same amount/);
+    const requests = mockResponse(COMPANY_ROUTE, buildMovement());
 
     await pressButton('Record $150.80');
+    await pressButton('Save it again');
 
-    expect(await screen.findByText(/^Nothing was recorded/)).toBeOnTheScreen();
-    expect(requests[0].body.expectedBalance).toBe('150.80');
+    await screen.findByText(/recorded on/);
+    expect(requests).toMatchObject([{ body: { refuseDuplicate: false } }]);
   });
 
   it('cannot be submitted while the split is of another amount', () => {
@@ -178,13 +183,13 @@ it('starts at the choice of a company without params', async () => {
   expect(await screen.findByText('Record $893.20')).toBeOnTheScreen();
 });
 
-it('groups the digits of the prefilled amount', async () => {
+it('prefills no group separator, which an edit could turn into a decimal comma', async () => {
   mockCompany({ balance: '1432098.75' });
 
   await renderForm({ companyId: 'company-1' });
 
   expect(screen.getByLabelText('Amount received')).toHaveDisplayValue(
-    '$1,432,098.75',
+    '$1432098.75',
   );
   expect(screen.getByText('Record $1,432,098.75')).toBeOnTheScreen();
 });

@@ -1,3 +1,6 @@
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from functools import partial
 from typing import Annotated
 
 from fastapi import Depends, Query
@@ -14,62 +17,58 @@ from portico.services.billing.reports.periods import Period
 router = create_desk_router("/exports", permission=Permission.BILLING)
 
 
-async def get_period(
-    start: Annotated[DateInput, Query(alias="periodStart")],
-    end: Annotated[DateInput, Query(alias="periodEnd")],
-    actor: CurrentActor,
-) -> Period:
-    return Period(start, end, actor.center.zone)
+@dataclass(frozen=True)
+class CsvExport:
+    """The inputs that every export shares."""
+
+    db: Database
+    actor: CurrentActor
+    start: Annotated[DateInput, Query(alias="periodStart")]
+    end: Annotated[DateInput, Query(alias="periodEnd")]
+
+    async def build_response(self, name: str, build_content: Callable[..., Awaitable[bytes]]) -> CsvResponse:
+        period = Period(self.start, self.end, self.actor.center.zone)
+        content = await build_content(self.db, actor=self.actor, period=period)
+        return CsvResponse(content, headers=build_download_headers(f"{name}_{self.start}_{self.end}.csv"))
 
 
-PeriodQuery = Annotated[Period, Depends(get_period)]
-
-
-def build_response(content: bytes, name: str, period: Period) -> CsvResponse:
-    return CsvResponse(content, headers=build_download_headers(f"{name}_{period.start}_{period.end}.csv"))
+Export = Annotated[CsvExport, Depends()]
 
 
 @router.get("/invoices", response_class=CsvResponse)
-async def export_invoices(period: PeriodQuery, db: Database, actor: CurrentActor) -> CsvResponse:
-    content = await document_exports.export_invoices(db, actor=actor, period=period)
-    return build_response(content, "invoices", period)
+async def export_invoices(export: Export) -> CsvResponse:
+    return await export.build_response("invoices", document_exports.export_invoices)
 
 
 @router.get("/invoice-lines", response_class=CsvResponse)
-async def export_invoice_lines(period: PeriodQuery, db: Database, actor: CurrentActor) -> CsvResponse:
-    content = await document_exports.export_lines(db, actor=actor, period=period)
-    return build_response(content, "invoice-lines", period)
+async def export_invoice_lines(export: Export) -> CsvResponse:
+    return await export.build_response("invoice-lines", document_exports.export_lines)
 
 
 @router.get("/credit-notes", response_class=CsvResponse)
-async def export_credit_notes(period: PeriodQuery, db: Database, actor: CurrentActor) -> CsvResponse:
-    content = await document_exports.export_credit_notes(db, actor=actor, period=period)
-    return build_response(content, "credit-notes", period)
+async def export_credit_notes(export: Export) -> CsvResponse:
+    return await export.build_response("credit-notes", document_exports.export_credit_notes)
 
 
 @router.get("/payments", response_class=CsvResponse)
-async def export_payments(period: PeriodQuery, db: Database, actor: CurrentActor) -> CsvResponse:
-    content = await money_exports.export_payments(db, actor=actor, period=period)
-    return build_response(content, "payments", period)
+async def export_payments(export: Export) -> CsvResponse:
+    return await export.build_response("payments", money_exports.export_payments)
 
 
 @router.get("/credit-payments", response_class=CsvResponse)
-async def export_credit_payments(period: PeriodQuery, db: Database, actor: CurrentActor) -> CsvResponse:
-    content = await money_exports.export_credit_payments(db, actor=actor, period=period)
-    return build_response(content, "credit-payments", period)
+async def export_credit_payments(export: Export) -> CsvResponse:
+    return await export.build_response("credit-payments", money_exports.export_credit_payments)
 
 
 @router.get("/refunds", response_class=CsvResponse)
-async def export_refunds(period: PeriodQuery, db: Database, actor: CurrentActor) -> CsvResponse:
-    content = await money_exports.export_movements(
-        db, actor=actor, period=period, figure=MoneyFigure.REFUNDED
+async def export_refunds(export: Export) -> CsvResponse:
+    return await export.build_response(
+        "refunds", partial(money_exports.export_movements, figure=MoneyFigure.REFUNDED)
     )
-    return build_response(content, "refunds", period)
 
 
 @router.get("/deposits", response_class=CsvResponse)
-async def export_deposits(period: PeriodQuery, db: Database, actor: CurrentActor) -> CsvResponse:
-    content = await money_exports.export_movements(
-        db, actor=actor, period=period, figure=MoneyFigure.DEPOSITS
+async def export_deposits(export: Export) -> CsvResponse:
+    return await export.build_response(
+        "deposits", partial(money_exports.export_movements, figure=MoneyFigure.DEPOSITS)
     )
-    return build_response(content, "deposits", period)

@@ -4,10 +4,9 @@ from portico.api.common.desk_routers import create_desk_router
 from portico.api.common.idempotency import Idempotency
 from portico.models.company import Company
 from portico.models.member import Permission
+from portico.models.money_movement import MovementKind
 from portico.schemas.billing.credit_entries import CreditEntryPage
 from portico.schemas.billing.money_movements import (
-    AmountRequest,
-    CompanyPaymentRequest,
     MoneyMovementPage,
     MoneyMovementResponse,
     MovementGroup,
@@ -16,7 +15,7 @@ from portico.schemas.billing.money_movements import (
     RefundRequest,
     ReversalPreview,
 )
-from portico.schemas.billing.payments import ManualPaymentRequest
+from portico.schemas.billing.payments import ManualPaymentRequest, MovementRequest
 from portico.services.billing.credit import credit_entries, desk_movements, movement_queries, reversals
 from portico.services.billing.payments import manual_payments
 from portico.services.common import records
@@ -50,13 +49,13 @@ async def preview_company_payment(
 @router.post("/companies/{companyId}/payments", status_code=201)
 async def record_company_payment(
     company_id: CompanyId,
-    body: CompanyPaymentRequest,
+    body: ManualPaymentRequest,
     db: Database,
     actor: CurrentActor,
     idempotency: Idempotency,
 ) -> MoneyMovementResponse:
-    movement = await manual_payments.record_company_payment(
-        db, actor=actor, company_id=company_id, request=body
+    movement = await desk_movements.record_movement(
+        db, actor=actor, company_id=company_id, kind=MovementKind.PAYMENT, request=body
     )
     return idempotency.store_response(movement)
 
@@ -69,15 +68,19 @@ async def record_deposit(
     actor: CurrentActor,
     idempotency: Idempotency,
 ) -> MoneyMovementResponse:
-    movement = await desk_movements.record_deposit(db, actor=actor, company_id=company_id, request=body)
+    movement = await desk_movements.record_movement(
+        db, actor=actor, company_id=company_id, kind=MovementKind.DEPOSIT, request=body
+    )
     return idempotency.store_response(movement)
 
 
 @router.post("/companies/{companyId}/deposit-releases", status_code=201)
 async def release_deposit(
-    company_id: CompanyId, body: AmountRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
+    company_id: CompanyId, body: MovementRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> MoneyMovementResponse:
-    movement = await desk_movements.release_deposit(db, actor=actor, company_id=company_id, request=body)
+    movement = await desk_movements.record_movement(
+        db, actor=actor, company_id=company_id, kind=MovementKind.DEPOSIT_RELEASE, request=body
+    )
     return idempotency.store_response(movement)
 
 
@@ -85,7 +88,9 @@ async def release_deposit(
 async def record_refund(
     company_id: CompanyId, body: RefundRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> MoneyMovementResponse:
-    movement = await desk_movements.record_refund(db, actor=actor, company_id=company_id, request=body)
+    movement = await desk_movements.record_movement(
+        db, actor=actor, company_id=company_id, kind=MovementKind.REFUND, request=body
+    )
     return idempotency.store_response(movement)
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from portico.schemas.billing.invoice_lines import InvoiceLineResponse
-from portico.schemas.billing.payments import PaymentAmount
+from portico.schemas.billing.payments import PaymentAmount, RefuseDuplicate
 from portico.schemas.common.base import RequestSchema, ResponseSchema
 from portico.schemas.common.fields import Money, Quantity, ShortText
 
@@ -16,6 +16,7 @@ class CreditAmountRequest(RequestSchema):
 
 class CreditNoteRequest(CreditAmountRequest):
     reason: ShortText
+    refuse_duplicate: RefuseDuplicate = False
 
 
 class CreditableLine(ResponseSchema):

@@ -1,5 +1,4 @@
 from datetime import date
-from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
@@ -7,7 +6,7 @@ from pydantic import Field, computed_field
 
 from portico.models.money_movement import MovementKind
 from portico.models.payment import PaymentMethod
-from portico.schemas.billing.payments import ManualPaymentRequest, PaymentAmount
+from portico.schemas.billing.payments import MovementRequest, PaymentAmount
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
 from portico.schemas.common.fields import DateInput, Instant, Money, OptionalShortText
 
@@ -15,25 +14,12 @@ from portico.schemas.common.fields import DateInput, Instant, Money, OptionalSho
 MovementGroup = Literal["payments", "deposit"]
 
 
-class AmountRequest(RequestSchema):
+class PaymentPreviewRequest(RequestSchema):
     amount: PaymentAmount
-
-
-class PaymentPreviewRequest(AmountRequest):
     invoice_id: UUID | None = Field(default=None, description="Limits the split to this invoice.")
 
 
-class CompanyPaymentRequest(ManualPaymentRequest):
-    expected_balance: Decimal | None = Field(
-        default=None,
-        ge=0,
-        max_digits=18,
-        decimal_places=2,
-        description="The preview's `balance`. The payment is refused if it has changed.",
-    )
-
-
-class RefundRequest(AmountRequest):
+class RefundRequest(MovementRequest):
     method: Literal["cash", "transfer", "check", "card"]
     reference: OptionalShortText = None
     paid_on: DateInput | None = Field(default=None, description="Defaults to today.")
@@ -54,10 +40,8 @@ class AllocationPreview(AllocationResponse):
 
 
 class PaymentPreview(ResponseSchema):
-    amount: Money
     currency: str
-    # What the company owes before and after the payment.
-    balance: Money
+    # What the company owes after the payment.
     remaining_balance: Money
     allocations: list[AllocationPreview]
     credit_amount: Money

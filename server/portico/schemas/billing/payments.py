@@ -9,6 +9,9 @@ from portico.schemas.common.base import RequestSchema, ResponseSchema
 from portico.schemas.common.fields import DateInput, Instant, LongText, Money, OptionalShortText
 
 PaymentAmount = Annotated[Decimal, Field(gt=0, max_digits=18, decimal_places=2)]
+RefuseDuplicate = Annotated[
+    bool, Field(description="Answers 409 `duplicate_amount` if the same amount is on record within 7 days.")
+]
 
 
 class CardFormResponse(ResponseSchema):
@@ -21,8 +24,12 @@ class CardPaymentRequest(RequestSchema):
     card_token: LongText = Field(repr=False)
 
 
-class ManualPaymentRequest(RequestSchema):
+class MovementRequest(RequestSchema):
     amount: PaymentAmount
+    refuse_duplicate: RefuseDuplicate = False
+
+
+class ManualPaymentRequest(MovementRequest):
     method: Literal["cash", "transfer", "check"]
     reference: OptionalShortText = None
     # Today by default.

@@ -79,7 +79,7 @@ def build_fee_line(terms: SubscriptionTerms, month: date, amount: Decimal, curre
     covered_days = describe_covered_days(terms, month)
     if is_correction and terms.count_covered_days(month):
         # Otherwise they would read as the days that the adjustment charges or credits.
-        covered_days = f"Now due for {covered_days}"
+        covered_days = f"Now covers {covered_days}"
     detail = " · ".join(filter(None, [terms.member_name, covered_days]))
     quantity, unit_price = split_amount(amount, terms.quantity, terms.unit_price, currency)
     return LineDraft(LineKind.FEE, description, quantity, unit_price, amount, detail, terms.id, month)

@@ -213,18 +213,6 @@ async def test_preview_for_one_invoice_skips_older_one(staff_client, member, ope
     )
 
 
-@pytest.mark.usefixtures("open_invoices")
-async def test_payment_that_two_colleagues_previewed_is_recorded_once(staff_client, member):
-    responses = await asyncio.gather(
-        *(
-            post_movement(staff_client, member, "payments", "100.00", expectedBalance="893.20")
-            for _ in range(2)
-        )
-    )
-
-    assert sorted(response.status_code for response in responses) == [201, 409]
-
-
 @pytest.mark.parametrize("path", ["payments", "deposits"])
 async def test_fraction_of_yen_is_refused(staff_client, member, path):
     await staff_client.patch("/desk/center", json={"currency": "JPY"})

@@ -28,7 +28,7 @@ VALUES_BY_PATTERN = {
 }
 # A valid value for each optional input that the example requests omit.
 OPTIONAL_VALUES = {
-    "expectedBalance": "0.00",
+    "refuseDuplicate": True,
     "closedWeekdays": ["sunday"],
     "hoursMultiplier": "1.5",
     "privacyUrl": "https://example.com/privacy",

@@ -8,7 +8,6 @@ import Text from '../../ui/Text';
 import CompanyBadge, { getCompanyStatus } from './CompanyBadge';
 import { describeDueDate } from './companyLabels';
 import CompanyRow from './CompanyRow';
-import OverdueCaption from './OverdueCaption';
 
 /** A row of the Clients list. It ends in the balance if there is one, and otherwise in the status. */
 export default function CompanyBalanceRow({ company, onPress }) {
@@ -33,17 +32,15 @@ export default function CompanyBalanceRow({ company, onPress }) {
           <Text variant="rowTitle">
             {formatMoney(company.balance, currency)}
           </Text>
-          {!isOverdue && <Caption>{describeDueDate(company, today)}</Caption>}
+          <Caption color={isOverdue ? 'error' : 'textMuted'}>
+            {isOverdue && company.overdueAmount !== company.balance
+              ? `${formatMoney(company.overdueAmount, currency)} late`
+              : describeDueDate(company, today)}
+          </Caption>
         </Column>
       }
       onPress={onPress}
     >
-      {isOverdue && (
-        <OverdueCaption
-          amount={company.overdueAmount}
-          dueDate={company.nextDueDate}
-        />
-      )}
       <CompanyBadge company={company} />
     </CompanyRow>
   );

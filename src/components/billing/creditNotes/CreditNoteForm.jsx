@@ -9,11 +9,7 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useIsDebouncing } from '../../../hooks/useDebouncedValue';
 import { useValidValues } from '../../../hooks/useValidValues';
 import { getBilledCompany } from '../../../lib/invoices';
-import {
-  formatAmountInput,
-  formatMoney,
-  isPositiveAmount,
-} from '../../../lib/money';
+import { formatMoney, isPositiveAmount } from '../../../lib/money';
 import { joinDetails } from '../../../lib/text';
 import {
   buildRequiredText,
@@ -26,6 +22,7 @@ import Callout from '../../ui/Callout';
 import Column from '../../ui/Column';
 import SelectField from '../../ui/SelectField';
 import TextField from '../../ui/TextField';
+import { getDuplicateConfirmation } from '../duplicateConfirmation';
 import InvoiceBalanceCard from '../invoices/InvoiceBalanceCard';
 import CreditNoteEffect from './CreditNoteEffect';
 
@@ -86,9 +83,15 @@ export default function CreditNoteForm({ invoice, limits, initialLineId }) {
   const previewQuery = useCreditNotePreview(invoice.id, previewValues, {
     enabled: previewValues !== null && !isDebouncing && !form.isPending,
   });
+  const confirmation = getDuplicateConfirmation(issueCreditNote, {
+    subtotal: previewValues?.subtotal,
+  });
 
   async function saveCreditNote(values) {
-    const note = await issueCreditNote.mutateAsync(values);
+    const note = await issueCreditNote.mutateAsync({
+      ...values,
+      refuseDuplicate: !confirmation,
+    });
     return `${formatMoney(note.total, note.currency)} credited with ${note.number}`;
   }
 
@@ -96,6 +99,7 @@ export default function CreditNoteForm({ invoice, limits, initialLineId }) {
     <FormScreen
       form={form}
       submitTitle="Issue credit note"
+      confirmation={confirmation}
       price={
         previewValues && {
           query: previewQuery,
@@ -129,7 +133,7 @@ export default function CreditNoteForm({ invoice, limits, initialLineId }) {
             variant="text"
             compact
             onPress={() =>
-              form.setValue('subtotal', formatAmountInput(maxSubtotal), {
+              form.setValue('subtotal', maxSubtotal, {
                 shouldDirty: true,
               })
             }

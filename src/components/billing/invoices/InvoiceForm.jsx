@@ -6,6 +6,7 @@ import {
   formatAbsoluteMoney,
   formatMoney,
   isNegativeAmount,
+  isZeroAmount,
 } from '../../../lib/money';
 import { buildRequiredChoice } from '../../../lib/validation';
 import CompanyField from '../../accounts/companies/CompanyField';
@@ -44,8 +45,8 @@ function buildConfirmation(company, preview) {
         "Any billing contact gets it by e-mail at once. A credit note can't be voided or edited.",
       confirmTitle,
     };
-  if (preview.lines.length === 0 || isNegativeAmount(preview.total))
-    return null;
+  const isEmpty = preview.lines.every(line => isZeroAmount(line.amount));
+  if (isEmpty || isNegativeAmount(preview.total)) return null;
   return {
     title: `Invoice ${company.name} for ${value}?`,
     message:

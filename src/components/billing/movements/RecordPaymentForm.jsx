@@ -19,6 +19,7 @@ import FormScreen from '../../layout/FormScreen';
 import AmountField from '../../ui/AmountField';
 import Button from '../../ui/Button';
 import Callout from '../../ui/Callout';
+import { getDuplicateConfirmation } from '../duplicateConfirmation';
 import InvoiceBalanceCard from '../invoices/InvoiceBalanceCard';
 import MovementFields, { MANUAL_METHODS } from './MovementFields';
 import { getDefaultAmount } from './movementLabels';
@@ -66,7 +67,7 @@ export default function RecordPaymentForm({ initialCompany, invoice }) {
       receivedOn: today,
       reference: '',
     },
-    onSubmit: invoiceId ? payInvoice : payCompanyInvoices,
+    onSubmit: savePayment,
   });
   const amount = useValidValues(form, previewSchema)?.amount;
   const isDebouncing = useIsDebouncing(amount);
@@ -83,19 +84,16 @@ export default function RecordPaymentForm({ initialCompany, invoice }) {
     describe: describeRemainingBalance,
     subject: 'balance',
   };
+  const confirmation = getDuplicateConfirmation(recordPayment, { amount });
 
-  async function payInvoice(values) {
-    const payment = await recordPayment.mutateAsync(values);
-    return `${formatMoney(payment.amount, payment.currency)} recorded on ${invoice.number}`;
-  }
-
-  async function payCompanyInvoices(values) {
-    return describeSplit(
-      await recordPayment.mutateAsync({
-        ...values,
-        expectedBalance: preview.balance,
-      }),
-    );
+  async function savePayment(values) {
+    const payment = await recordPayment.mutateAsync({
+      ...values,
+      refuseDuplicate: !confirmation,
+    });
+    return invoiceId
+      ? `${formatMoney(payment.amount, payment.currency)} recorded on ${invoice.number}`
+      : describeSplit(payment);
   }
 
   function changeCompany(newCompany) {
@@ -113,6 +111,7 @@ export default function RecordPaymentForm({ initialCompany, invoice }) {
         amount ? `Record ${formatMoney(amount, currency)}` : 'Record payment'
       }
       price={amount && !exceedsInvoice ? price : undefined}
+      confirmation={confirmation}
     >
       {invoiceId ? (
         <InvoiceBalanceCard invoice={invoice} />

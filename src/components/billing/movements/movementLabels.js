@@ -1,8 +1,4 @@
-import {
-  formatAmountInput,
-  formatMoney,
-  isPositiveAmount,
-} from '../../../lib/money';
+import { formatMoney, isPositiveAmount } from '../../../lib/money';
 
 /** An outgoing movement reduces the total of its list. */
 export const MOVEMENT_KINDS = {
@@ -27,7 +23,7 @@ export function describeDebt(balance, currency) {
     : 'Owes nothing';
 }
 
-/** Returns an amount field's initial text, which is blank for zero. */
+/** Returns an amount field's initial text, which is blank for zero. It has no group separator, which an edit could turn into a decimal comma. */
 export function getDefaultAmount(amount) {
-  return isPositiveAmount(amount) ? formatAmountInput(amount) : '';
+  return isPositiveAmount(amount) ? amount : '';
 }

@@ -1,30 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import Button from '../../ui/Button';
 import Callout from '../../ui/Callout';
 
 /** Tells staff about a Desk invoice's pending, stalled or contradicted card payment, if it has one. */
 export default function CardPaymentCallout({ invoice }) {
-  const navigation = useNavigation();
   if (invoice.stalledPaymentId)
     return (
       <Callout
         tone="warning"
         title="A card payment has had no answer for over an hour"
         message="Look it up in your card provider's dashboard, and record what it shows."
-      >
-        <Button
-          title="Record result"
-          variant="outline"
-          compact
-          requiresConnection
-          onPress={() =>
-            navigation.navigate('ResolvePayment', {
-              invoiceId: invoice.id,
-              paymentId: invoice.stalledPaymentId,
-            })
-          }
-        />
-      </Callout>
+      />
     );
   if (invoice.hasPendingPayment)
     return (

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
-import { View } from 'react-native';
 import { useBillingRun } from '../../../api/billing/deskBillingRuns';
 import { useCenter } from '../../../api/dashboards/home';
-import { formatCount } from '../../../lib/text';
-import { createStyleHook } from '../../../theme';
-import { radii, sizes } from '../../../theme/metrics';
+import { sizes } from '../../../theme/metrics';
 import QueryContent from '../../layout/QueryContent';
 import Screen from '../../layout/Screen';
 import Amount from '../../ui/Amount';
 import Button from '../../ui/Button';
 import Card from '../../ui/Card';
 import IconHeading from '../../ui/IconHeading';
+import ShareBar from '../../ui/ShareBar';
 import Skeleton from '../../ui/Skeleton';
 import Text from '../../ui/Text';
 import { formatDocumentCounts, hasDocuments } from './runLabels';
@@ -48,8 +46,8 @@ export default function BillingProgress({ runId }) {
   );
 }
 
-function UnfinishedRun({ run: { memberCount, processedMemberCount } }) {
-  const styles = useStyles();
+function UnfinishedRun({ run }) {
+  const fraction = run.processedMemberCount / (run.memberCount || 1);
   return (
     <>
       <IconHeading
@@ -60,18 +58,12 @@ function UnfinishedRun({ run: { memberCount, processedMemberCount } }) {
       <Card
         accessible
         role="progressbar"
-        aria-label="Members done"
         aria-valuemin={0}
-        aria-valuemax={memberCount}
-        aria-valuenow={processedMemberCount}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(fraction * 100)}
       >
-        <Text variant="label">
-          {processedMemberCount} of {formatCount(memberCount, 'member')}
-        </Text>
-        <View style={styles.track}>
-          <View style={[styles.bar, { flex: processedMemberCount }]} />
-          <View style={{ flex: memberCount - processedMemberCount }} />
-        </View>
+        <Text variant="label">{formatDocumentCounts(run)} so far</Text>
+        <ShareBar segments={[{ color: 'accent', fraction }]} />
       </Card>
     </>
   );
@@ -95,13 +87,3 @@ function FinishedRun({ run }) {
     </IconHeading>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  track: {
-    flexDirection: 'row',
-    height: sizes.bar,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primaryContainer,
-  },
-  bar: { borderRadius: radii.pill, backgroundColor: colors.accent },
-}));

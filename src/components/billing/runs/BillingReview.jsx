@@ -5,13 +5,16 @@ import { useBillingPreview } from '../../../api/billing/deskBillingRuns';
 import { useCenter } from '../../../api/dashboards/home';
 import { useToday } from '../../../hooks/useCenterTime';
 import { formatMoney } from '../../../lib/money';
+import { searchItems } from '../../../lib/search';
 import { joinDetails } from '../../../lib/text';
 import { sizes } from '../../../theme/metrics';
 import QueryList from '../../layout/QueryList';
 import Screen from '../../layout/Screen';
 import EmptyState from '../../ui/EmptyState';
+import Footnote from '../../ui/Footnote';
 import ListRow from '../../ui/ListRow';
 import RowGroup from '../../ui/RowGroup';
+import SearchField from '../../ui/SearchField';
 import Skeleton from '../../ui/Skeleton';
 import BillingSummary from './BillingSummary';
 import CompanyChargesSheet from './CompanyChargesSheet';
@@ -21,6 +24,35 @@ import { formatPreviousMonth, hasDocuments } from './runLabels';
 import StartRunButton from './StartRunButton';
 import SuggestionRow from './SuggestionRow';
 import UnchangedCompaniesSheet from './UnchangedCompaniesSheet';
+
+// A shorter list is quicker to read than to search.
+const MIN_SEARCHABLE_COUNT = 10;
+
+/** Each row has an `id`, a `sectionTitle`, and a `suggestion` or an `item`. Only a search lists unchanged companies. */
+function listRows({ month, suggestions, exceptions, unchanged }, searchText) {
+  const previousMonth = formatPreviousMonth(month);
+  const buildRow = sectionTitle => item => ({
+    id: item.company.id,
+    sectionTitle,
+    item,
+  });
+  const rows = [
+    ...suggestions.map(suggestion => ({
+      id: suggestion.key,
+      sectionTitle: `Possibly missing · ${suggestions.length}`,
+      suggestion,
+    })),
+    ...exceptions.map(
+      buildRow(`Different from ${previousMonth} · ${exceptions.length}`),
+    ),
+  ];
+  if (!searchText) return rows;
+  return searchItems(
+    [...rows, ...unchanged.map(buildRow(`Same fees as ${previousMonth}`))],
+    searchText,
+    row => [(row.suggestion ?? row.item).company.name],
+  );
+}
 
 /** The preview of a billing run: its total, possibly missing charges, the exceptions, then the other companies. */
 export default function BillingReview({
@@ -41,10 +73,12 @@ export default function BillingReview({
   const preview = previewQuery.data;
   const [openCompany, setOpenCompany] = useState(null);
   const [suggestionToDismiss, setSuggestionToDismiss] = useState(null);
-  const { suggestions = [], exceptions = [], unchanged = [] } = preview ?? {};
-  const hasCompanies = exceptions.length > 0 || unchanged.length > 0;
+  const { exceptions = [], unchanged = [] } = preview ?? {};
+  const [searchText, setSearchText] = useState('');
+  const isSearchable =
+    Boolean(searchText) || exceptions.length >= MIN_SEARCHABLE_COUNT;
 
-  function renderRow({ suggestion, exception }) {
+  function renderRow({ suggestion, item }) {
     if (suggestion)
       return (
         <SuggestionRow
@@ -54,16 +88,45 @@ export default function BillingReview({
       );
     return (
       <ExceptionRow
-        item={exception}
-        isExcluded={exclusions.hasCompany(exception.company)}
-        onPress={() => setOpenCompany(exception.company)}
+        item={item}
+        isExcluded={exclusions.hasCompany(item.company)}
+        onPress={() => setOpenCompany(item.company)}
+      />
+    );
+  }
+
+  function renderSummary() {
+    if (exceptions.length === 0 && unchanged.length === 0)
+      return (
+        <EmptyState
+          icon={CalendarCheck}
+          tone="success"
+          title="Nothing left to bill"
+          message="Every fee for this month is invoiced. New extras and charges go on the next invoice."
+        />
+      );
+    return (
+      <BillingSummary
+        preview={preview}
+        onDueDateChange={setDueDate}
+        onOpenRun={onOpenRun}
       />
     );
   }
 
   return (
     <Screen
-      header={header}
+      header={
+        <>
+          {header}
+          {isSearchable && (
+            <SearchField
+              placeholder="Find a company"
+              onSearch={setSearchText}
+            />
+          )}
+        </>
+      }
       footer={
         preview &&
         hasDocuments(preview) && (
@@ -78,39 +141,17 @@ export default function BillingReview({
       <QueryList
         query={previewQuery}
         skeleton={<Skeleton blockHeights={[sizes.summaryCard]} rowCount={4} />}
-        header={
-          hasCompanies ? (
-            <BillingSummary
-              preview={preview}
-              onDueDateChange={setDueDate}
-              onOpenRun={onOpenRun}
-            />
-          ) : (
-            <EmptyState
-              icon={CalendarCheck}
-              tone="success"
-              title="Nothing left to bill"
-              message="Every fee for this month is invoiced. New extras and charges go on the next invoice."
-            />
+        header={!searchText && renderSummary()}
+        items={preview && listRows(preview, searchText)}
+        getSectionTitle={row => row.sectionTitle}
+        emptyState={
+          Boolean(searchText) && (
+            <Footnote>No company here matches that search.</Footnote>
           )
-        }
-        items={[
-          ...suggestions.map(suggestion => ({
-            id: suggestion.key,
-            suggestion,
-          })),
-          ...exceptions.map(exception => ({
-            id: exception.company.id,
-            exception,
-          })),
-        ]}
-        getSectionTitle={row =>
-          row.suggestion
-            ? `Possibly missing · ${suggestions.length}`
-            : `Different from ${formatPreviousMonth(month)} · ${exceptions.length}`
         }
         renderItem={renderRow}
         footer={
+          !searchText &&
           unchanged.length > 0 && (
             <UnchangedCompaniesRow preview={preview} exclusions={exclusions} />
           )

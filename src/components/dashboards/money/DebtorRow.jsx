@@ -11,7 +11,6 @@ import { formatCount, joinDetails } from '../../../lib/text';
 import { createStyleHook } from '../../../theme';
 import { spacing } from '../../../theme/metrics';
 import { describeDueDate } from '../../accounts/companies/companyLabels';
-import OverdueCaption from '../../accounts/companies/OverdueCaption';
 import Caption from '../../ui/Caption';
 import Column from '../../ui/Column';
 import IconButton from '../../ui/IconButton';
@@ -26,13 +25,12 @@ export default function DebtorRow({ debtor }) {
   const { currency } = useCenter();
   const today = useToday();
   const isLate = debtor.dueDate < today;
+  const dueText = describeDueDate({ nextDueDate: debtor.dueDate }, today);
   return (
     <>
       <ListRow
         title={debtor.name}
-        subtitle={
-          !isLate && describeDueDate({ nextDueDate: debtor.dueDate }, today)
-        }
+        subtitle={!isLate && dueText}
         trailing={
           <Column align="flex-end">
             <Text variant="rowTitle">
@@ -49,10 +47,9 @@ export default function DebtorRow({ debtor }) {
         }
       >
         {isLate && (
-          <OverdueCaption
-            amount={debtor.overdueAmount}
-            dueDate={debtor.dueDate}
-          />
+          <Caption color="error">
+            {joinDetails(formatMoney(debtor.overdueAmount, currency), dueText)}
+          </Caption>
         )}
         {isLate && <Caption>{describeCollection(debtor, today)}</Caption>}
       </ListRow>

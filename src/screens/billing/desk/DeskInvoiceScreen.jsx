@@ -24,18 +24,33 @@ export default function DeskInvoiceScreen({ navigation, route }) {
   const invoice = invoiceQuery.data;
   useScreenTitle(invoice?.number);
 
-  const recordButton = invoice && isInvoiceOpen(invoice) && (
-    <Button
-      title="Record payment"
-      icon={Banknote}
-      onPress={() => navigation.navigate('RecordPayment', { invoiceId })}
-      disabled={invoice.hasPendingPayment}
-      requiresConnection
-    />
-  );
+  function renderMainAction() {
+    const paymentId = invoice.stalledPaymentId;
+    if (paymentId)
+      return (
+        <Button
+          title="Record result"
+          requiresConnection
+          onPress={() =>
+            navigation.navigate('ResolvePayment', { invoiceId, paymentId })
+          }
+        />
+      );
+    return (
+      isInvoiceOpen(invoice) && (
+        <Button
+          title="Record payment"
+          icon={Banknote}
+          disabled={invoice.hasPendingPayment}
+          requiresConnection
+          onPress={() => navigation.navigate('RecordPayment', { invoiceId })}
+        />
+      )
+    );
+  }
 
   return (
-    <Screen footer={recordButton}>
+    <Screen footer={invoice && renderMainAction()}>
       <QueryContent
         query={invoiceQuery}
         skeleton={

@@ -3,6 +3,7 @@ import { useRecordMovement } from '../../../api/billing/deskMovements';
 import { useCenter } from '../../../api/dashboards/home';
 import CompanyLoader from '../../../components/accounts/companies/CompanyLoader';
 import CompanyRow from '../../../components/accounts/companies/CompanyRow';
+import { getDuplicateConfirmation } from '../../../components/billing/duplicateConfirmation';
 import MovementFields, {
   MANUAL_METHODS,
 } from '../../../components/billing/movements/MovementFields';
@@ -101,9 +102,13 @@ function MovementForm({ company, kind }) {
     onSubmit: saveMovement,
   });
   const amount = useValidValues(form, baseSchema)?.amount;
+  const confirmation = getDuplicateConfirmation(recordMovement, { amount });
 
   async function saveMovement(values) {
-    const movement = await recordMovement.mutateAsync(values);
+    const movement = await recordMovement.mutateAsync({
+      ...values,
+      refuseDuplicate: !confirmation,
+    });
     return `${formatMoney(movement.amount, movement.currency)} ${outcome}`;
   }
 
@@ -111,6 +116,7 @@ function MovementForm({ company, kind }) {
     <FormScreen
       form={form}
       submitTitle={amount ? `${verb} ${formatMoney(amount, currency)}` : title}
+      confirmation={confirmation}
     >
       <RowGroup>
         <CompanyRow

@@ -34,7 +34,7 @@ export default function ReissueInvoiceScreen({ navigation, route }) {
                   message={`Filled in from ${invoice.number}, which stays void. This invoice gets a new number.`}
                 />
               }
-              // Skips the void invoice, whose main action would reissue it again.
+              // Skips the void invoice, whose menu would offer to reissue it again.
               onSuccess={() => navigation.pop(2)}
             />
           )}

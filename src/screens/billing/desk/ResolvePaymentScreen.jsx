@@ -33,13 +33,13 @@ const CONFIRMATIONS = {
   succeeded: {
     title: 'Record it as charged?',
     message:
-      'The company gets a receipt. If the provider reports a failure within a day, Desk asks you to reverse it.',
+      'The company gets a receipt. If the provider reports a failure within 30 days, Desk asks you to reverse it.',
     confirmTitle: 'Record as charged',
   },
   failed: {
     title: 'Record it as not charged?',
     message:
-      'The company is told, and can pay again. If the provider reports a charge within a day, it still counts.',
+      'The company is told, and can pay again. If the provider reports a charge within 30 days, it still counts.',
     confirmTitle: 'Record as not charged',
   },
 };

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.invoice import IS_OPEN, Invoice
+from portico.models.money_movement import MoneyMovement
 from portico.models.payment import HAS_PENDING_PAYMENT, Payment, PaymentMethod, PaymentStatus
 from portico.services.common.actor import Actor
 
@@ -31,7 +32,9 @@ async def split_amount(
     return allocations
 
 
-def pay_invoice(db: AsyncSession, allocation: Allocation, *, method: PaymentMethod, now: datetime) -> Payment:
+def pay_invoice(
+    db: AsyncSession, allocation: Allocation, *, method: PaymentMethod | None, now: datetime
+) -> Payment:
     invoice = allocation.invoice
     payment = Payment(
         invoice_id=invoice.id,
@@ -45,6 +48,17 @@ def pay_invoice(db: AsyncSession, allocation: Allocation, *, method: PaymentMeth
     )
     db.add(payment)
     invoice.add_paid_amount(payment.amount)
+    return payment
+
+
+def pay_from_movement(
+    db: AsyncSession, allocation: Allocation, *, movement: MoneyMovement, now: datetime
+) -> Payment:
+    payment = pay_invoice(db, allocation, method=movement.method, now=now)
+    payment.movement_id = movement.id
+    payment.provider_payment_id = movement.reference
+    payment.settled_at = movement.occurred_at
+    payment.recorded_by = movement.recorded_by
     return payment
 
 

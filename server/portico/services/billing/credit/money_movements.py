@@ -1,7 +1,6 @@
 """Records and reverses money movements. A caller holds the company's lock."""
 
 from datetime import date, datetime, time
-from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
@@ -11,9 +10,9 @@ from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError, RuleError
 from portico.models.money_movement import MoneyMovement, MovementKind
 from portico.models.payment import Payment, PaymentMethod
-from portico.schemas.billing.money_movements import MoneyMovementResponse
-from portico.schemas.billing.payments import ManualPaymentRequest
-from portico.services.billing.credit import allocations, credit_ledger, movement_queries
+from portico.schemas.billing.money_movements import MoneyMovementResponse, RefundRequest
+from portico.schemas.billing.payments import ManualPaymentRequest, MovementRequest
+from portico.services.billing.credit import allocations, credit_ledger, duplicates, movement_queries
 from portico.services.billing.payments import payment_records
 from portico.services.common import events
 from portico.services.common.actor import Actor
@@ -37,23 +36,27 @@ class DepositAlreadyReleasedError(ConflictError):
     code = ErrorCode.DEPOSIT_ALREADY_RELEASED
 
 
-def build_movement(actor: Actor, *, company_id: UUID, kind: MovementKind, amount: Decimal) -> MoneyMovement:
-    return MoneyMovement(
+async def create_movement(
+    db: AsyncSession, *, actor: Actor, company_id: UUID, kind: MovementKind, request: MovementRequest
+) -> MoneyMovement:
+    movement = MoneyMovement(
         company_id=company_id,
         kind=kind,
-        amount=amount,
+        amount=request.amount,
         currency=actor.center.currency,
         occurred_at=actor.now,
         recorded_by=actor.member.id,
     )
-
-
-def build_received_movement(
-    actor: Actor, *, company_id: UUID, kind: MovementKind, request: ManualPaymentRequest
-) -> MoneyMovement:
-    movement = build_movement(actor, company_id=company_id, kind=kind, amount=request.amount)
-    movement.method, movement.reference = PaymentMethod(request.method), request.reference
-    movement.occurred_at = resolve_instant(actor, request.received_on, field="receivedOn")
+    if isinstance(request, ManualPaymentRequest):
+        movement.method, movement.reference = PaymentMethod(request.method), request.reference
+        movement.occurred_at = resolve_instant(actor, request.received_on, field="receivedOn")
+    elif isinstance(request, RefundRequest):
+        movement.method, movement.reference = PaymentMethod(request.method), request.reference
+        movement.occurred_at = resolve_instant(actor, request.paid_on, field="paidOn")
+    if request.refuse_duplicate:
+        await duplicates.check_movement(db, movement)
+    db.add(movement)
+    await db.flush()
     return movement
 
 
@@ -63,11 +66,6 @@ def resolve_instant(actor: Actor, day: date | None, *, field: str) -> datetime:
     if day > actor.today:
         raise FutureDateError(field, day, actor.today)
     return datetime.combine(day, BACKDATED_TIME, actor.center.zone)
-
-
-async def insert_movement(db: AsyncSession, movement: MoneyMovement) -> None:
-    db.add(movement)
-    await db.flush()
 
 
 async def post_movement(db: AsyncSession, *, movement: MoneyMovement, now: datetime) -> MoneyMovementResponse:

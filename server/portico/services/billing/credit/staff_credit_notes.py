@@ -21,7 +21,14 @@ from portico.schemas.billing.credit_notes import (
 )
 from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications, document_issuing
-from portico.services.billing.credit import allocations, amounts, credit_ledger, credit_limits, credit_notes
+from portico.services.billing.credit import (
+    allocations,
+    amounts,
+    credit_ledger,
+    credit_limits,
+    credit_notes,
+    duplicates,
+)
 from portico.services.billing.drafts import Draft
 from portico.services.common import companies, events, locks, records
 from portico.services.common.actor import Actor
@@ -61,6 +68,10 @@ async def issue_credit_note(
     await locks.lock_tickets(db, Ticket.invoice_id == invoice.id)
     line = await find_line(db, invoice=invoice, line_id=request.line_id)
     totals = await price_credit(db, invoice=invoice, line=line, subtotal=request.subtotal)
+    if request.refuse_duplicate:
+        await duplicates.check_credit_note(
+            db, invoice_id=invoice.id, subtotal=totals.subtotal, today=actor.today
+        )
     recipient = await companies.get_recipient(db, company_id=invoice.company_id)
     draft = Draft(recipient, [build_line(invoice, line, totals.subtotal)], invoice.tax_percent)
     note = document_issuing.build_numbered_credit_note(draft, await locks.lock_center(db), actor.today)

@@ -1,4 +1,4 @@
-"""Records received money for staff, on one invoice or on all that a company owes."""
+"""Records and reverses received money on one invoice for staff, and previews any received payment."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -7,22 +7,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.audit_actions import AuditAction
 from portico.core.contract import ErrorCode
-from portico.core.errors import ConflictError, RuleError
+from portico.core.errors import RuleError
 from portico.models.company import Company
 from portico.models.invoice import Invoice
-from portico.models.money_movement import MoneyMovement, MovementKind
-from portico.models.payment import Payment, PaymentMethod
+from portico.models.money_movement import MovementKind
+from portico.models.payment import Payment
 from portico.schemas.billing.money_movements import (
     AllocationPreview,
-    CompanyPaymentRequest,
-    MoneyMovementResponse,
     PaymentPreview,
     PaymentPreviewRequest,
 )
 from portico.schemas.billing.payments import ManualPaymentRequest, PaymentResponse
 from portico.services.audit import audit_log
 from portico.services.billing import billing_notifications
-from portico.services.billing.credit import allocations, amounts, desk_movements, money_movements, reversals
+from portico.services.billing.credit import allocations, amounts, money_movements, reversals
 from portico.services.billing.credit.allocations import Allocation
 from portico.services.billing.credit.money_movements import NotReversibleError
 from portico.services.billing.invoices import invoice_queries
@@ -36,10 +34,6 @@ MAX_DAYS_BEFORE_INVOICE = 60
 class AmountExceedsBalanceError(RuleError):
     code = ErrorCode.AMOUNT_EXCEEDS_BALANCE
     field = "amount"
-
-
-class CompanyBalanceChangedError(ConflictError):
-    code = ErrorCode.COMPANY_BALANCE_CHANGED
 
 
 class PaymentDateTooEarlyError(RuleError):
@@ -61,9 +55,11 @@ async def record_payment(
     earliest_date = invoice.issued_at - timedelta(days=MAX_DAYS_BEFORE_INVOICE)
     if request.received_on and request.received_on < earliest_date:
         raise PaymentDateTooEarlyError(f"receivedOn={request.received_on} is before {earliest_date}")
-    movement = await insert_payment_movement(db, actor=actor, company_id=invoice.company_id, request=request)
-    payment = pay_from_movement(
-        db, Allocation(invoice, request.amount), actor=actor, movement=movement, request=request
+    movement = await money_movements.create_movement(
+        db, actor=actor, company_id=invoice.company_id, kind=MovementKind.PAYMENT, request=request
+    )
+    payment = allocations.pay_from_movement(
+        db, Allocation(invoice, request.amount), movement=movement, now=actor.now
     )
     await money_movements.post_movement(db, movement=movement, now=actor.now)
     recipient = await companies.get_recipient(db, company_id=invoice.company_id)
@@ -85,9 +81,7 @@ async def preview_company_payment(
     allocated_amount = sum(part.amount for part in parts)
     balance = (await invoice_queries.get_balance(db, company_id=company.id)).balance
     return PaymentPreview(
-        amount=request.amount,
         currency=actor.center.currency,
-        balance=balance,
         remaining_balance=balance - allocated_amount,
         allocations=[
             AllocationPreview(
@@ -102,45 +96,6 @@ async def preview_company_payment(
         ],
         credit_amount=request.amount - allocated_amount,
     )
-
-
-async def record_company_payment(
-    db: AsyncSession, *, actor: Actor, company_id: UUID, request: CompanyPaymentRequest
-) -> MoneyMovementResponse:
-    await locks.lock_company(db, company_id=company_id)
-    balance = (await invoice_queries.get_balance(db, company_id=company_id)).balance
-    if request.expected_balance not in (None, balance):
-        raise CompanyBalanceChangedError(f"balance={balance}, expected {request.expected_balance}")
-    movement = await insert_payment_movement(db, actor=actor, company_id=company_id, request=request)
-    for part in await allocations.split_amount(db, Invoice.company_id == company_id, amount=request.amount):
-        pay_from_movement(db, part, actor=actor, movement=movement, request=request)
-    return await desk_movements.complete_recording(db, actor=actor, movement=movement)
-
-
-async def insert_payment_movement(
-    db: AsyncSession, *, actor: Actor, company_id: UUID, request: ManualPaymentRequest
-) -> MoneyMovement:
-    movement = money_movements.build_received_movement(
-        actor, company_id=company_id, kind=MovementKind.PAYMENT, request=request
-    )
-    await money_movements.insert_movement(db, movement)
-    return movement
-
-
-def pay_from_movement(
-    db: AsyncSession,
-    allocation: Allocation,
-    *,
-    actor: Actor,
-    movement: MoneyMovement,
-    request: ManualPaymentRequest,
-) -> Payment:
-    payment = allocations.pay_invoice(db, allocation, method=PaymentMethod(request.method), now=actor.now)
-    payment.movement_id = movement.id
-    payment.provider_payment_id = movement.reference
-    payment.settled_at = movement.occurred_at
-    payment.recorded_by = movement.recorded_by
-    return payment
 
 
 def is_reversible(payment: Payment) -> bool:

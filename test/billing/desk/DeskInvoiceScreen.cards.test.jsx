@@ -1,16 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import CardPaymentCallout from '../../../src/components/billing/payments/CardPaymentCallout';
+import DeskInvoiceScreen from '../../../src/screens/billing/desk/DeskInvoiceScreen';
 import { buildDeskInvoice } from '../../factories/billing';
+import { buildPage } from '../../factories/page';
+import { mockResponse } from '../../support/mockApi';
 import { renderDeskScreen } from '../../support/renderScreen';
 import { pressButton } from '../../support/userActions';
 
-function renderCallout(overrides) {
-  const invoice = buildDeskInvoice(overrides);
-  return renderDeskScreen(() => <CardPaymentCallout invoice={invoice} />);
+function renderInvoice(overrides) {
+  mockResponse('GET /desk/invoices/{invoiceId}', buildDeskInvoice(overrides));
+  mockResponse('GET /desk/invoices/{invoiceId}/audit-events', buildPage([]));
+  return renderDeskScreen(DeskInvoiceScreen, {
+    params: { invoiceId: 'invoice-1' },
+  });
 }
 
 it('offers no result for a payment that is not stalled', async () => {
-  renderCallout({ hasPendingPayment: true });
+  renderInvoice({ hasPendingPayment: true });
 
   await screen.findByText('A card payment is being confirmed');
 
@@ -18,7 +23,7 @@ it('offers no result for a payment that is not stalled', async () => {
 });
 
 it('opens the form for a stalled payment', async () => {
-  const { navigations } = renderCallout({
+  const { navigations } = renderInvoice({
     hasPendingPayment: true,
     stalledPaymentId: 'payment-1',
   });
@@ -34,7 +39,7 @@ it('opens the form for a stalled payment', async () => {
 });
 
 it('asks for the reversal of a contradicted payment', async () => {
-  renderCallout({ hasContradictedPayment: true });
+  renderInvoice({ hasContradictedPayment: true });
 
   expect(await screen.findByText(/and reverse it/)).toBeOnTheScreen();
 });
