@@ -81,8 +81,8 @@ def grant_admin(address: str, name: str | None) -> None:
     """Make ADDRESS an active staff account, creating it if there is none."""
     email = parse_argument("ADDRESS", address, TypeAdapter(EmailAddress))
     name = parse_argument("--name", name or email.partition("@")[0], TypeAdapter(ShortText))
-    database_url = load_settings(DatabaseSettings).database_url
-    is_created = asyncio.run(installation.grant_admin(database_url, email=email, name=name))
+    runtime = create_production_app().state.runtime
+    is_created = asyncio.run(installation.grant_admin(runtime, email=email, name=name))
     click.echo(f"{'Created' if is_created else 'Updated'} the account of {email}. It can sign in as staff.")
 
 

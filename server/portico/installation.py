@@ -48,23 +48,29 @@ async def initialize_center(database_url: str, setup: CenterSetup) -> None:
         raise StartupError("DATABASE_URL already has a center; change its settings on the Desk tab") from None
 
 
-async def grant_admin(database_url: str, *, email: str, name: str) -> bool:
+async def grant_admin(runtime: Runtime, *, email: str, name: str) -> bool:
     """Return True if the account was created."""
-    await check_database_ready(database_url)
-    async with begin_command_transaction(database_url) as db:
-        return await staff_accounts.grant_admin(db, email=email, name=name, now=get_system_time())
+    async with begin_runtime_transaction(runtime) as db:
+        return await staff_accounts.grant_admin(db, email=email, name=name, now=runtime.adapters.clock())
 
 
 async def delete_account(runtime: Runtime, *, email: str) -> None:
-    """Close `runtime` afterwards. Deletion needs it to publish events and to send the last invoice."""
-    await check_database_ready(runtime.settings.database_url)
     try:
-        async with runtime.begin_transaction() as db:
+        async with begin_runtime_transaction(runtime) as db:
             await account_deletion.delete_account_by_email(db, email=email, now=runtime.adapters.clock())
     except MemberNotFoundError:
         raise StartupError(f"ADDRESS={email!r} has no account") from None
     except staff_accounts.LastAdminError:
         raise StartupError(f"ADDRESS={email!r} is the last admin; run `portico grant-admin` first") from None
+
+
+@asynccontextmanager
+async def begin_runtime_transaction(runtime: Runtime) -> AsyncIterator[AsyncSession]:
+    """For a command that publishes events or sends e-mail. Close `runtime` afterwards."""
+    await check_database_ready(runtime.settings.database_url)
+    try:
+        async with runtime.begin_transaction() as db:
+            yield db
     finally:
         await runtime.close()
 

@@ -8,6 +8,7 @@ from portico import notification_delivery, retention
 from portico.core.clock import get_system_time
 from portico.core.database import terminate_stalled_transactions
 from portico.core.job_lock import JobLock
+from portico.services.accounts import ended_plans
 from portico.services.billing.credit import unapplied_credit
 from portico.services.billing.invoices import overdue, reminders
 from portico.services.billing.payments import reconciliation
@@ -30,6 +31,7 @@ SCHEDULE = (
     (unapplied_credit.pay_open_invoices, timedelta(hours=1)),
     (overdue.mark_overdue_invoices, timedelta(hours=1)),
     (reminders.send_scheduled_reminders, timedelta(hours=1)),
+    (ended_plans.clear_ended_plans, timedelta(hours=1)),
     (retention.delete_expired_records, timedelta(hours=1)),
 )
 

@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
@@ -13,6 +14,23 @@ class MemberSession(Record):
     __tablename__ = "sessions"
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class SignOutReason(StrEnum):
+    MEMBER_REQUEST = "member_request"
+    STAFF_REQUEST = "staff_request"
+    EMAIL_CHANGED = "email_changed"
+    DEACTIVATED = "deactivated"
+    ACCOUNT_DELETED = "account_deleted"
+
+
+class RevokedSession(Record):
+    """Has the `id` and `expires_at` of a deleted MemberSession. It names no member."""
+
+    __tablename__ = "revoked_sessions"
+
+    reason: Mapped[SignOutReason]
     expires_at: Mapped[datetime]
 
 

@@ -77,3 +77,9 @@ async def test_cleared_lock_allows_new_code(staff_client, anonymous_client, fact
     await staff_client.delete(f"/desk/members/{member.id}/sign-in-lock")
 
     assert (await anonymous_client.post("/auth/code", json={"email": member.email})).is_success
+
+
+async def test_last_day_includes_that_of_company(staff_client, member):
+    await staff_client.patch(f"/desk/companies/{member.company_id}", json={"endDate": "2027-02-05"})
+
+    assert (await staff_client.get(f"/desk/members/{member.id}")).json()["lastDay"] == "2027-02-05"

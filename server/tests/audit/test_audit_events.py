@@ -157,3 +157,12 @@ async def test_unchanged_ticket_status_adds_no_event(staff_client, member_client
     await resolve_ticket(staff_client, ticket_path)
 
     assert await list_actions(staff_client, PATH) == ["ticket_resolved"]
+
+
+@pytest.mark.parametrize(
+    "path", ["/desk/center", "/desk/companies/{member.company_id}", "/desk/members/{member.id}"]
+)
+async def test_edit_without_change_adds_no_event(staff_client, member, path):
+    await staff_client.patch(path.format(member=member), json={"version": 1})
+
+    assert await fetch_items(staff_client, PATH) == []

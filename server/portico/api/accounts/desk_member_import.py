@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import Depends, File, Query
 
-from portico.api.common.dependencies import CurrentActor, CurrentRuntime, Database
+from portico.api.common.dependencies import CurrentActor, Database
 from portico.api.common.desk_routers import create_desk_router
 from portico.models.member import Permission
 from portico.schemas.accounts.member_import import ImportPreview, ImportSummary, StartMonth
@@ -46,6 +46,6 @@ async def preview_member_import(
 
 @router.post("", status_code=201, max_body_size=MAX_BODY_BYTES)
 async def import_members(
-    file: CsvUpload, options: Options, db: Database, actor: CurrentActor, runtime: CurrentRuntime
+    file: CsvUpload, options: Options, db: Database, actor: CurrentActor
 ) -> ImportSummary:
     return await member_import.import_members(db, actor=actor, content=file, options=options)

@@ -1,6 +1,5 @@
 from portico.api.common.dependencies import (
     CurrentActor,
-    CurrentRuntime,
     Cursor,
     Database,
     MemberId,
@@ -47,11 +46,7 @@ async def preview_invitation(body: PlanStartRequest, db: Database, actor: Curren
 
 @router.post("", status_code=201)
 async def invite_member(
-    body: InvitationRequest,
-    db: Database,
-    actor: CurrentActor,
-    runtime: CurrentRuntime,
-    idempotency: Idempotency,
+    body: InvitationRequest, db: Database, actor: CurrentActor, idempotency: Idempotency
 ) -> ProfileResponse:
     member = await invitations.invite_member(db, actor=actor, request=body)
     return idempotency.store_response(member, subject_member_id=member.id)
@@ -64,15 +59,13 @@ async def get_desk_member(member_id: MemberId, db: Database, actor: CurrentActor
 
 @router.patch("/{memberId}")
 async def update_member(
-    member_id: MemberId, body: MemberUpdate, db: Database, actor: CurrentActor, runtime: CurrentRuntime
+    member_id: MemberId, body: MemberUpdate, db: Database, actor: CurrentActor
 ) -> DeskMemberResponse:
     return await member_updates.update_member(db, actor=actor, member_id=member_id, request=body)
 
 
 @router.post("/{memberId}/invitation", status_code=204)
-async def resend_invitation(
-    member_id: MemberId, db: Database, actor: CurrentActor, runtime: CurrentRuntime
-) -> None:
+async def resend_invitation(member_id: MemberId, db: Database, actor: CurrentActor) -> None:
     await invitations.resend_invitation(db, actor=actor, member_id=member_id)
 
 

@@ -6,10 +6,12 @@ from portico.schemas.auth.sessions import (
     CodeResponse,
     GoogleSignInRequest,
     SessionResponse,
+    SignOutReasonRequest,
+    SignOutReasonResponse,
     VerifyRequest,
 )
 from portico.schemas.common.fields import response_time_zone
-from portico.services.auth import google_sign_in, sessions, sign_in_codes
+from portico.services.auth import google_sign_in, sessions, sign_in_codes, sign_outs
 from portico.services.common import center
 from portico.services.common.runtime import Runtime
 
@@ -41,7 +43,14 @@ async def revoke_session(db: Database, actor: CurrentActor) -> None:
 
 @router.delete("/sessions", status_code=204)
 async def revoke_own_sessions(db: Database, actor: CurrentActor) -> None:
-    await sessions.revoke_own_sessions(db, actor=actor)
+    await sign_outs.sign_out_actor_everywhere(db, actor=actor)
+
+
+@router.post("/sign-out-reason")
+async def get_sign_out_reason(
+    body: SignOutReasonRequest, db: Database, runtime: CurrentRuntime
+) -> SignOutReasonResponse:
+    return await sign_outs.get_reason(db, token=body.token, secret_key=runtime.settings.secret_key)
 
 
 async def sign_in(runtime: Runtime, *, verified_email: str) -> SessionResponse:

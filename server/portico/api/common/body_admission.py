@@ -13,7 +13,7 @@ from portico.api.common.errors import handle_named_error
 from portico.core.errors import PorticoError
 from portico.core.keyed_semaphore import KeyedSemaphore
 
-PUBLIC_BODY_PATHS = {"/auth/code", "/auth/verify", "/auth/google"}
+PUBLIC_BODY_PATHS = {"/auth/code", "/auth/verify", "/auth/google", "/auth/sign-out-reason"}
 MAX_UPLOADS_PER_MEMBER = 2
 # Uvicorn buffers this much of a body whether or not the application reads it.
 MAX_SMALL_BODY_BYTES = 64 * 1024

@@ -1,5 +1,5 @@
 from datetime import date
-from typing import Literal, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import MISSING, Field, model_validator
@@ -22,6 +22,10 @@ from portico.schemas.common.member_summary import MemberSummary
 from portico.schemas.usage.usage import ServiceUsage
 
 MemberGroup = Literal["active", "inactive", "staff", "all"]
+
+LastDay = Annotated[
+    date | None, Field(description="The earlier of the member's and the company's end dates.")
+]
 
 
 class PlanStartRequest(RequestSchema):
@@ -51,6 +55,9 @@ class MemberUpdate(EditRequest):
     name: ShortText | None = None
     company: ShortText | None = Field(default=None, description="Renames the member's company.")
     company_id: UUID | None = Field(default=None, description="Moves the member.")
+    new_company: ShortText | None = Field(
+        default=None, description="Moves the member to a new company of this name, as its billing contact."
+    )
     is_billing_contact: bool | None = None
     plan_id: UUID | None = None
     plan_start_date: DateInput | None = None
@@ -63,8 +70,8 @@ class MemberUpdate(EditRequest):
 
     @model_validator(mode="after")
     def check_single_company_change(self) -> Self:
-        if self.company and self.company_id:
-            raise ValueError("expected either company or companyId")
+        if sum(map(bool, [self.company, self.company_id, self.new_company])) > 1:
+            raise ValueError("expected at most one of company, companyId and newCompany")
         return self
 
 
@@ -77,7 +84,7 @@ class DeskMemberSummary(MemberSummary):
 class DeskMemberRow(DeskMemberSummary):
     company_id: UUID
     office_number: str | None
-    last_day: date | None = Field(description="The earlier of the member's and the company's end dates.")
+    last_day: LastDay
 
 
 class DeskMemberPage(Page[DeskMemberRow]):
@@ -92,6 +99,7 @@ class DeskMemberResponse(ProfileResponse):
 
 class DeskMemberOverview(DeskMemberResponse):
     is_sign_in_locked: bool
+    last_day: LastDay
     # The member's own plan. The balance, invoices and services are the company's.
     plan_name: str | None
     balance: BillingOnly[Money]

@@ -1,3 +1,6 @@
+from pydantic import Field
+
+from portico.models.session import SignOutReason
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.schemas.common.base import RequestSchema, ResponseSchema
 from portico.schemas.common.fields import EmailAddress, EmailCode, LongText
@@ -23,3 +26,11 @@ class GoogleSignInRequest(RequestSchema):
 class SessionResponse(ResponseSchema):
     token: str
     member: ProfileResponse
+
+
+class SignOutReasonRequest(RequestSchema):
+    token: LongText
+
+
+class SignOutReasonResponse(ResponseSchema):
+    reason: SignOutReason | None = Field(description="Null unless the session was revoked and is unexpired.")

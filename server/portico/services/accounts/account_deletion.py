@@ -6,11 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ChangeEvent
 from portico.models.company import Company, TodoReason
 from portico.models.member import Member, Role
+from portico.models.session import SignOutReason
 from portico.schemas.common.base import EditRequest
 from portico.services.accounts import staff_accounts, unclaimed_mail
 from portico.services.accounts.companies import company_todos, memberships
 from portico.services.audit import audit_log
-from portico.services.auth import sessions, sign_in_codes
+from portico.services.auth import sign_in_codes, sign_outs
 from portico.services.billing.invoices import issuing
 from portico.services.bookings import booking_changes, booking_erasure
 from portico.services.common import companies, events, idempotency, locks, members, photos
@@ -48,7 +49,7 @@ async def delete_account(db: AsyncSession, *, actor: Actor) -> None:
     await idempotency.erase_member_responses(db, member_id=member.id)
     await audit_log.erase_personal_values(db, record_id=member.id)
     await sign_in_codes.delete_codes(db, email=member.email)
-    await sessions.revoke_member_sessions(db, member_id=member.id)
+    await sign_outs.sign_out_everywhere(db, member_id=member.id, reason=SignOutReason.ACCOUNT_DELETED)
     await booking_erasure.erase_member_titles(db, member_id=member.id)
     await booking_changes.cancel_unstarted_bookings(db, actor=actor, member_id=member.id)
     # The last invoice needs the member's name and address, and queues notifications of its own.

@@ -75,7 +75,8 @@ async def update_center(
         setattr(center, field_name, value)
     if center.transfer_instructions != old_values["transfer_instructions"]:
         await announce_transfer_instructions(db, actor=actor, center=center)
-    await audit_log.add_event(db, actor, AuditAction.CENTER_UPDATED, center, old_values=old_values)
+    if audit_log.read_values(center) != old_values:
+        await audit_log.add_event(db, actor, AuditAction.CENTER_UPDATED, center, old_values=old_values)
     events.publish_event(db, ChangeEvent.CENTER, channels=[events.CENTER_CHANNEL])
     return build_center_response(actor=actor, adapters=adapters)
 

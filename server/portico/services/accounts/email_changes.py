@@ -5,8 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ErrorCode
 from portico.core.errors import RuleError
 from portico.models.member import Member
+from portico.models.session import SignOutReason
 from portico.services.accounts import invitations
-from portico.services.auth import sessions, sign_in_codes
+from portico.services.auth import sign_in_codes, sign_outs
 from portico.services.common import members
 from portico.services.common.actor import Actor
 from portico.services.common.runtime import get_runtime
@@ -26,11 +27,13 @@ async def change_email(
     member.previous_emails = sorted({*member.previous_emails, member.email})
     member.email = email
     await members.flush_members(db)
+    # An actor who changes their own address stays signed in on this phone.
+    await sign_outs.sign_out_everywhere(
+        db, member_id=member.id, reason=SignOutReason.EMAIL_CHANGED, kept_session_id=actor.session_id
+    )
     if member.id == actor.member.id:
         await confirm_own_email(db, actor=actor, email=email, code=code)
-        return
-    await sessions.revoke_member_sessions(db, member_id=member.id)
-    if member.active:
+    elif member.active:
         invitations.queue_invitation(db, actor=actor, member=member)
 
 
@@ -51,4 +54,3 @@ async def confirm_own_email(db: AsyncSession, *, actor: Actor, email: str, code:
         )
     # In a second transaction, so that a failed attempt is counted although `db` rolls back.
     await sign_in_codes.redeem_code(get_runtime(db), email=email, code=code)
-    await sessions.revoke_other_sessions(db, actor=actor)

@@ -12,6 +12,7 @@ from portico.models.plan import Plan
 from portico.schemas.accounts.members import InvitationRequest
 from portico.schemas.accounts.profile import ProfileResponse
 from portico.services.accounts import field_permissions
+from portico.services.accounts.companies import company_todos
 from portico.services.audit import audit_log
 from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
@@ -46,11 +47,13 @@ async def invite_member(db: AsyncSession, *, actor: Actor, request: InvitationRe
     member.phone = request.phone
     if request.company_id:
         members.join_company(member, await locks.lock_company(db, company_id=request.company_id))
-        events.publish_company_change(db, ChangeEvent.COMPANY, company_id=request.company_id)
     else:
         db.add(members.start_company(member, name=request.company))
     new_member = NewMember(member, plan, request.start_date or actor.current_month)
     await add_members(db, actor=actor, new_members=[new_member])
+    if request.company_id:
+        await company_todos.review_billing_contacts(db, actor=actor, company_id=request.company_id)
+        events.publish_company_change(db, ChangeEvent.COMPANY, company_id=request.company_id)
     await audit_log.add_event(
         db, actor, AuditAction.MEMBER_INVITED, member, plan_name=plan.name if plan else None
     )

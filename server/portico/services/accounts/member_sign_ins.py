@@ -6,9 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent
+from portico.models.session import SignOutReason
 from portico.services.accounts import field_permissions
 from portico.services.audit import audit_log
-from portico.services.auth import sessions, sign_in_codes
+from portico.services.auth import sign_in_codes, sign_outs
 from portico.services.common import events, locks
 from portico.services.common.actor import Actor
 
@@ -25,5 +26,5 @@ async def clear_lockout(db: AsyncSession, *, actor: Actor, member_id: UUID) -> N
 async def sign_out_member(db: AsyncSession, *, actor: Actor, member_id: UUID) -> None:
     member = await locks.lock_member(db, member_id=member_id)
     field_permissions.authorize_account_change(actor, member)
-    await sessions.revoke_member_sessions(db, member_id=member.id)
+    await sign_outs.sign_out_everywhere(db, member_id=member.id, reason=SignOutReason.STAFF_REQUEST)
     await audit_log.add_event(db, actor, AuditAction.MEMBER_SIGNED_OUT, member)

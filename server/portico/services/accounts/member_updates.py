@@ -11,12 +11,13 @@ from portico.core.errors import RuleError
 from portico.models.company import Company
 from portico.models.member import Member, Permission, Role
 from portico.models.plan import Plan
+from portico.models.session import SignOutReason
 from portico.schemas.accounts.members import DeskMemberResponse, MemberUpdate
 from portico.schemas.common.base import EditRequest
 from portico.services.accounts import email_changes, field_permissions, staff_accounts
 from portico.services.accounts.companies import company_todos, company_updates, memberships
 from portico.services.audit import audit_log
-from portico.services.auth import sessions
+from portico.services.auth import sessions, sign_outs
 from portico.services.bookings import desk_bookings
 from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
@@ -90,7 +91,10 @@ async def update_membership(db: AsyncSession, *, actor: Actor, member: Member, r
     )
     company = await records.get_record(db, Company, request.company_id or member.company_id)
     was_active_contact = member.active and member.is_billing_contact
-    if company.id != member.company_id:
+    old_company_id = member.company_id
+    if request.new_company:
+        await memberships.move_to_new_company(db, actor=actor, member=member, name=request.new_company)
+    elif company.id != old_company_id:
         await memberships.move_member(db, actor=actor, member=member, company=company)
     if request.company and request.company != company.name:
         advance_version(company, EditRequest())
@@ -104,8 +108,9 @@ async def update_membership(db: AsyncSession, *, actor: Actor, member: Member, r
         await memberships.set_end_date(db, actor=actor, member=member, end_date=request.end_date)
     if request.is_billing_contact is not None:
         member.is_billing_contact = request.is_billing_contact
+    is_active_contact = member.active and member.is_billing_contact
     for locked_company in locked_companies:
-        if was_active_contact or (member.active and member.is_billing_contact):
+        if is_active_contact != was_active_contact or member.company_id != old_company_id:
             await company_todos.review_billing_contacts(db, actor=actor, company_id=locked_company.id)
         events.publish_company_change(db, ChangeEvent.COMPANY, company_id=locked_company.id)
 
@@ -129,7 +134,7 @@ async def set_active(db: AsyncSession, *, actor: Actor, member: Member, active: 
         await memberships.resume_fees(db, actor=actor, member=member)
     else:
         await memberships.stop_fees(db, actor=actor, member=member)
-        await sessions.revoke_member_sessions(db, member_id=member.id)
+        await sign_outs.sign_out_everywhere(db, member_id=member.id, reason=SignOutReason.DEACTIVATED)
         await desk_bookings.cancel_unstarted_for_member(db, actor=actor, member_id=member.id)
     member.active = active
     # Desk lists only the guests of active hosts.

@@ -92,20 +92,6 @@ async def revoke_session(db: AsyncSession, *, actor: Actor) -> None:
     await delete_sessions(db, MemberSession.id == actor.session_id)
 
 
-async def revoke_other_sessions(db: AsyncSession, *, actor: Actor) -> None:
-    is_own = MemberSession.member_id == actor.member.id
-    await delete_sessions(db, is_own & (MemberSession.id != actor.session_id))
-
-
-async def revoke_own_sessions(db: AsyncSession, *, actor: Actor) -> None:
-    await locks.lock_member(db, member_id=actor.member.id)
-    await revoke_member_sessions(db, member_id=actor.member.id)
-
-
-async def revoke_member_sessions(db: AsyncSession, *, member_id: UUID) -> None:
-    await delete_sessions(db, MemberSession.member_id == member_id)
-
-
 async def disconnect_member_sockets(db: AsyncSession, *, member_id: UUID) -> None:
     """Close sockets by session channel, which a socket joins before its handshake reads the member."""
     for session_id in await db.scalars(select(MemberSession.id).where(MemberSession.member_id == member_id)):

@@ -105,7 +105,7 @@ async def remove_subscription(db: AsyncSession, *, actor: Actor, subscription_id
     subscription = await lock_subscription(db, subscription_id=subscription_id)
     advance_version(subscription, EditRequest())
     subscription.end_date = subscription.start_date - subscriptions.ONE_DAY
-    await update_member_plan(db, actor=actor, member_id=subscription.member_id)
+    await update_member_plan(db, member_id=subscription.member_id, today=actor.today)
     await audit_log.add_event(db, actor, AuditAction.SUBSCRIPTION_REMOVED, subscription)
     events.publish_company_change(db, ChangeEvent.COMPANY, company_id=subscription.company_id)
 
@@ -121,7 +121,7 @@ async def save_subscription(
     await db.flush()
     if subscription.member_id:
         await check_no_plan_overlap(db, subscription)
-    await update_member_plan(db, actor=actor, member_id=subscription.member_id)
+    await update_member_plan(db, member_id=subscription.member_id, today=actor.today)
     events.publish_company_change(db, ChangeEvent.COMPANY, company_id=subscription.company_id)
     [response] = await list_subscriptions(db, actor=actor, condition=Subscription.id == subscription.id)
     return response
@@ -135,12 +135,12 @@ async def lock_subscription(db: AsyncSession, *, subscription_id: UUID) -> Subsc
     return await locks.lock_company_record(db, Subscription, subscription_id)
 
 
-async def update_member_plan(db: AsyncSession, *, actor: Actor, member_id: UUID | None) -> None:
+async def update_member_plan(db: AsyncSession, *, member_id: UUID | None, today: date) -> None:
     """Set `Member.plan_id` from the member's last subscription that has not ended."""
     if member_id is None:
         return
     statement = select(Subscription.plan_id).where(
-        Subscription.member_id == member_id, subscriptions.match_unended_subscriptions(actor.today)
+        Subscription.member_id == member_id, subscriptions.match_unended_subscriptions(today)
     )
     member = await members.get_member(db, member_id=member_id)
     member.plan_id = await db.scalar(statement.order_by(Subscription.start_date.desc()).limit(1))

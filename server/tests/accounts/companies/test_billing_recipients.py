@@ -59,3 +59,16 @@ async def test_deletion_keeps_no_address_while_contact_remains(factory, staff_cl
     await delete_account(factory, contact)
 
     assert (await fetch_company(staff_client, contact))["billingEmail"] is None
+
+
+async def test_only_person_still_gets_invoice_after_move(staff_client, contact):
+    await update_member(staff_client, contact, newCompany="Faro")
+
+    assert (await fetch_company(staff_client, contact))["billingEmail"] == contact["email"]
+
+
+@pytest.mark.usefixtures("colleague")
+async def test_moved_contact_gets_no_invoice_of_former_colleagues(staff_client, contact):
+    await update_member(staff_client, contact, newCompany="Faro")
+
+    assert (await fetch_company(staff_client, contact))["billingEmail"] is None

@@ -45,7 +45,7 @@ async def test_deleted_plan_holder_is_todo(factory, staff_client, contact, desk_
     assert await list_reasons(staff_client) == ["plan_holder_deleted"]
 
 
-@pytest.mark.parametrize("changes", [{"active": False}, {"isBillingContact": False}])
+@pytest.mark.parametrize("changes", [{"active": False}, {"isBillingContact": False}, {"newCompany": "Faro"}])
 async def test_losing_last_contact_is_todo_with_balance(staff_client, contact, changes):
     await bill_month(staff_client, "2027-01")
 
@@ -82,3 +82,12 @@ async def test_desk_summary_counts_each_company_once(staff_client, contact):
     await update_member(staff_client, contact, isBillingContact=False, endDate="2027-01-10")
 
     assert (await send_json(staff_client, "GET", "/desk/todos"))["todoCount"] == 1
+
+
+async def test_joining_company_without_contact_is_todo(staff_client, office_plan):
+    former_member = await invite_member(staff_client)
+    await update_member(staff_client, former_member, active=False)
+
+    await invite_member(staff_client, office_plan, companyId=former_member["companyId"])
+
+    assert await list_reasons(staff_client) == ["no_billing_contact"]

@@ -91,3 +91,17 @@ async def test_new_plan_covers_no_day_that_old_company_pays(staff_client, contac
 
     [new_subscription] = (await fetch_company(staff_client, new_colleague))["subscriptions"]
     assert new_subscription["startDate"] == "2027-01-16"
+
+
+async def test_member_is_billing_contact_of_new_company(staff_client, colleague):
+    profile = await update_member(staff_client, colleague, newCompany="Ortiz Studio")
+
+    assert (profile["company"], profile["isBillingContact"]) == ("Ortiz Studio", True)
+
+
+async def test_preview_of_move_to_new_company_prices_both(staff_client, contact):
+    path = f"/desk/members/{contact['id']}/preview"
+
+    preview = await send_json(staff_client, "POST", path, {"newCompany": "Ortiz Studio"})
+
+    assert [effect["company"]["name"] for effect in preview["effects"]] == ["Northlight", "Ortiz Studio"]

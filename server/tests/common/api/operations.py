@@ -8,7 +8,13 @@ from uuid import uuid4
 from portico.app import create_http_app
 
 OPENAPI_DOCUMENT = create_http_app().openapi()
-PUBLIC_LABELS = {"POST /auth/code", "POST /auth/verify", "POST /auth/google", "GET /health"}
+PUBLIC_LABELS = {
+    "POST /auth/code",
+    "POST /auth/verify",
+    "POST /auth/google",
+    "POST /auth/sign-out-reason",
+    "GET /health",
+}
 
 
 @dataclass(frozen=True)

@@ -6,10 +6,13 @@ from click.testing import CliRunner
 from portico.cli import cli
 from portico.models.member import Member
 from portico.models.session import SignInCode
+from tests.support.companies import fetch_company, update_member
+from tests.support.processes import build_environment
+from tests.support.smtp import find_free_port
 
 
 def grant_admin(factory, *arguments):
-    environment = {"DATABASE_URL": factory.runtime.settings.database_url}
+    environment = build_environment(factory.runtime.settings.database_url, smtp_port=find_free_port())
     # A command starts its own event loop.
     return asyncio.to_thread(CliRunner().invoke, cli, ["grant-admin", *arguments], env=environment)
 
@@ -20,6 +23,15 @@ async def test_deactivated_member_becomes_active_staff(factory, member):
     await grant_admin(factory, "Ana@Example.com")
 
     assert (await (await factory.create_client(member)).get("/desk/summary")).status_code == 200
+
+
+async def test_reactivation_resumes_plan(factory, staff_client, member):
+    profile = await update_member(staff_client, {"id": member.id}, active=False)
+
+    await grant_admin(factory, member.email)
+
+    subscriptions = (await fetch_company(staff_client, profile))["subscriptions"]
+    assert subscriptions[-1]["effectiveEndDate"] is None
 
 
 @pytest.mark.parametrize(

@@ -47,7 +47,7 @@ def add_todo(db: AsyncSession, *, actor: Actor, company_id: UUID, reason: TodoRe
 
 
 async def review_billing_contacts(db: AsyncSession, *, actor: Actor, company_id: UUID) -> None:
-    """Call after the active billing contacts of a locked company have changed."""
+    """Call after the people or the billing contacts of a locked company have changed."""
     reason = TodoReason.NO_BILLING_CONTACT
     await db.execute(
         delete(CompanyTodo).where(CompanyTodo.company_id == company_id, CompanyTodo.reason == reason)

@@ -36,7 +36,8 @@ async def update_company(
         )
         for member in company_members:
             await memberships.cancel_bookings_after(db, actor=actor, member=member, end_date=company.end_date)
-    await audit_log.add_event(db, actor, AuditAction.COMPANY_UPDATED, company, old_values=old_values)
+    if audit_log.read_values(company) != old_values:
+        await audit_log.add_event(db, actor, AuditAction.COMPANY_UPDATED, company, old_values=old_values)
     events.publish_company_change(db, ChangeEvent.COMPANY, company_id=company.id)
     return await company_queries.get_company(db, actor=actor, company_id=company.id)
 

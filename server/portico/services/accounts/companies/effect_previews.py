@@ -46,9 +46,8 @@ async def preview_company_update(
     db: AsyncSession, *, actor: Actor, company_id: UUID, request: CompanyUpdate
 ) -> ChangePreview:
     async def make_change() -> list[UUID]:
-        return [
-            (await company_updates.update_company(db, actor=actor, company_id=company_id, request=request)).id
-        ]
+        await company_updates.update_company(db, actor=actor, company_id=company_id, request=request)
+        return [company_id]
 
     return await preview_change(db, actor=actor, make_change=make_change)
 
@@ -57,13 +56,8 @@ async def preview_monthly_item(
     db: AsyncSession, *, actor: Actor, company_id: UUID, request: SubscriptionRequest
 ) -> ChangePreview:
     async def make_change() -> list[UUID]:
-        return [
-            (
-                await company_charges.create_monthly_item(
-                    db, actor=actor, company_id=company_id, request=request
-                )
-            ).company_id
-        ]
+        await company_charges.create_monthly_item(db, actor=actor, company_id=company_id, request=request)
+        return [company_id]
 
     return await preview_change(db, actor=actor, make_change=make_change)
 
@@ -72,13 +66,10 @@ async def preview_subscription_update(
     db: AsyncSession, *, actor: Actor, subscription_id: UUID, request: SubscriptionUpdate
 ) -> ChangePreview:
     async def make_change() -> list[UUID]:
-        return [
-            (
-                await company_charges.update_subscription(
-                    db, actor=actor, subscription_id=subscription_id, request=request
-                )
-            ).company_id
-        ]
+        subscription = await company_charges.update_subscription(
+            db, actor=actor, subscription_id=subscription_id, request=request
+        )
+        return [subscription.company_id]
 
     return await preview_change(db, actor=actor, make_change=make_change)
 
