@@ -219,9 +219,8 @@ test.describe('billing contact', () => {
     const phone = await openContactForm(openPhone, 'More actions');
     await phone.tapButton('Move to another company');
     await phone.takeScreenshots('companies-move');
-    await phone.tapButton('Move to:');
-    await phone.fillFields({ 'Company, person or office': 'Northlight' });
-    await phone.takeScreenshots('companies-move-picker');
+    await phone.fillFields({ 'Move to': 'Northlight' });
+    await phone.takeScreenshots('companies-move-suggestions');
     await phone.tapButton('Northlight');
     await scrollToEffect(phone);
     await phone.takeScreenshots('companies-move-effect');

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { eraseDeskData } from '../api/client/cacheCleanup';
 import { HOME_KEY } from '../api/dashboards/queryKeys';
 import { useDeviceServices } from '../contexts/deviceServices';
+import { showSuccessToast } from '../hooks/toasts';
 
 /**
  * Erases the Desk's data when the member's role or permissions differ from the cached ones, which
@@ -17,8 +18,9 @@ export function useRightsListener() {
     return queryClient.getQueryCache().subscribe(() => {
       const previousRights = rights;
       rights = readCachedRights(queryClient);
-      if (previousRights && rights && previousRights !== rights)
-        eraseDeskData(queryClient, fileSharing);
+      if (!previousRights || !rights || previousRights === rights) return;
+      eraseDeskData(queryClient, fileSharing);
+      showSuccessToast('Your staff rights have changed');
     });
   }, [fileSharing, queryClient]);
 }

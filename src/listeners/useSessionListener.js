@@ -45,7 +45,7 @@ async function storeSession({ tokenStore }, { token, memberId }) {
   await AsyncStorage.setItem(MEMBER_ID_KEY, memberId);
 }
 
-function eraseSessionData({ tokenStore, fileSharing }) {
+function eraseSessionData({ tokenStore, fileSharing, push }) {
   return Promise.all([
     revokeStoredToken(tokenStore),
     eraseWriteNotices(),
@@ -53,6 +53,7 @@ function eraseSessionData({ tokenStore, fileSharing }) {
     deletePersistedCache(),
     eraseChatOutbox(),
     fileSharing.deleteSavedFiles(),
+    push.dismissPushes(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);

@@ -5,8 +5,8 @@ export const useSessionStore = create(() => ({
   status: 'restoring',
   token: null,
   memberId: null,
-  // Whether the server, and not the user, ended the last session.
-  isExpired: false,
+  // Set if the server, and not the user, ended the last session.
+  expiredToken: null,
   // Aborts the session's requests when it ends.
   abortController: new AbortController(),
 }));
@@ -16,19 +16,19 @@ export function startSession({ token, memberId }) {
     status: 'signedIn',
     token,
     memberId,
-    isExpired: false,
+    expiredToken: null,
   });
 }
 
 export function endSession() {
-  closeSession({ isExpired: false });
+  closeSession({ expiredToken: null });
 }
 
-function closeSession({ isExpired }) {
+function closeSession({ expiredToken }) {
   useSessionStore.getState().abortController.abort();
   useSessionStore.setState({
     status: 'signedOut',
-    isExpired,
+    expiredToken,
     token: null,
     memberId: null,
     abortController: new AbortController(),
@@ -37,6 +37,6 @@ function closeSession({ isExpired }) {
 
 /** Ends a session that the server has refused, unless the user has already signed out. */
 export function expireSession() {
-  if (useSessionStore.getState().status === 'signedOut') return;
-  closeSession({ isExpired: true });
+  const { status, token } = useSessionStore.getState();
+  if (status !== 'signedOut') closeSession({ expiredToken: token });
 }

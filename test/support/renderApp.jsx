@@ -38,6 +38,7 @@ export function setUpPhone() {
   mockResponse('GET /usage', buildUsage());
   mockResponse('GET /usage/next-invoice', buildNextInvoice());
   mockResponse('DELETE /auth/session');
+  mockResponse('POST /auth/sign-out-reason', { reason: null });
   mockMainLists();
   return {
     tokenStore: {

@@ -1,7 +1,8 @@
 export const ACCOUNT_MESSAGES = {
   plan_required: 'Choose a plan',
   email_code_required: 'Enter the code sent to your new address',
-  email_taken: 'Someone with this address is already invited',
+  email_taken:
+    'Someone with this address is already invited. If they have left, reactivate their account.',
   member_not_found: 'This member has left or is no longer listed.',
   last_staff:
     'The center needs one active admin. Make someone else an admin first.',

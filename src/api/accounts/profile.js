@@ -1,7 +1,7 @@
 /** @import { Mutation } from '../client/requestHooks' */
 /** @import { ProfileResponse, ProfileUpdate } from '../schema' */
 import { useQueryClient } from '@tanstack/react-query';
-import { useSignOut } from '../auth/sessions';
+import { endSession } from '../../stores/sessionStore';
 import { buildUploadRequest } from '../client/files';
 import { useApiMutation } from '../client/requestHooks';
 import { updateCachedHome } from '../dashboards/home';
@@ -41,6 +41,6 @@ export function useAcceptCommunityRules() {
 /** @returns {Mutation<void, void>} */
 export function useDeleteAccount() {
   return useApiMutation(null, () => ({ method: 'DELETE', url: '/me' }), {
-    onSuccess: useSignOut(),
+    onSuccess: endSession,
   });
 }

@@ -1,11 +1,15 @@
-/** @import { Mutation } from '../client/requestHooks' */
-/** @import { CodeRequest, CodeResponse, SessionResponse, VerifyRequest } from '../schema' */
+/** @import { Mutation, Query } from '../client/requestHooks' */
+/** @import { CodeRequest, CodeResponse, SessionResponse, SignOutReasonResponse, VerifyRequest } from '../schema' */
 import { useMutation } from '@tanstack/react-query';
 import { useDeviceServices } from '../../contexts/deviceServices';
 import { waitForDelay } from '../../lib/delay';
 import { endSession, startSession } from '../../stores/sessionStore';
 import { sendAnonymousRequest, sendRequest } from '../client/httpClient';
-import { useApiMutation } from '../client/requestHooks';
+import {
+  TRANSIENT_QUERY,
+  useApiMutation,
+  useApiQuery,
+} from '../client/requestHooks';
 
 const REVOCATION_RETRY_DELAY_MS = 5000;
 
@@ -16,20 +20,19 @@ function acceptSession({ token, member }) {
 
 /** @returns {Mutation<CodeResponse, CodeRequest>} */
 export function useSendCode() {
-  return useApiMutation(null, data => ({
-    method: 'POST',
-    url: '/auth/code',
-    data,
-  }));
+  return useMutation({
+    mutationFn: data =>
+      sendRequest({ method: 'POST', url: '/auth/code', data }),
+  });
 }
 
 /** @returns {Mutation<SessionResponse, VerifyRequest>} */
 export function useVerifyCode() {
-  return useApiMutation(
-    null,
-    data => ({ method: 'POST', url: '/auth/verify', data }),
-    { onSuccess: acceptSession },
-  );
+  return useMutation({
+    mutationFn: data =>
+      sendRequest({ method: 'POST', url: '/auth/verify', data }),
+    onSuccess: acceptSession,
+  });
 }
 
 export function useGoogleSignIn() {
@@ -49,13 +52,13 @@ export function useGoogleSignIn() {
   });
 }
 
-/** Returns a function that signs out without waiting for the server, and empties the notification tray. */
-export function useSignOut() {
-  const { push } = useDeviceServices();
-  return () => {
-    endSession();
-    push.dismissPushes();
-  };
+/** @returns {Query<SignOutReasonResponse>} */
+export function useSignOutReason(token) {
+  return useApiQuery({
+    queryKey: ['sign-out-reason'],
+    request: { method: 'POST', url: '/auth/sign-out-reason', data: { token } },
+    ...TRANSIENT_QUERY,
+  });
 }
 
 /** @returns {Mutation<void, void>} */
@@ -63,7 +66,7 @@ export function useRevokeOwnSessions() {
   return useApiMutation(
     null,
     () => ({ method: 'DELETE', url: '/auth/sessions' }),
-    { onSuccess: useSignOut() },
+    { onSuccess: endSession },
   );
 }
 

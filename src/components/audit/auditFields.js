@@ -10,7 +10,6 @@ const FIELDS = {
   name: { label: 'Name' },
   email: { label: 'E-mail' },
   phone: { label: 'Phone' },
-  company: { label: 'Company' },
   planName: { label: 'Plan' },
   isBillingContact: {
     label: 'Billing contact',

@@ -8,7 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useUpdateProfile } from '../../api/accounts/profile';
-import { useRevokeOwnSessions, useSignOut } from '../../api/auth/sessions';
+import { useRevokeOwnSessions } from '../../api/auth/sessions';
 import { useCurrentMember } from '../../api/dashboards/home';
 import CenterContactCard from '../../components/accounts/profile/CenterContactCard';
 import ProfileCard from '../../components/accounts/profile/ProfileCard';
@@ -26,6 +26,7 @@ import SectionLabel from '../../components/ui/SectionLabel';
 import SwitchRow from '../../components/ui/SwitchRow';
 import { showErrorToast } from '../../hooks/toasts';
 import { useWrite } from '../../hooks/useWrite';
+import { endSession } from '../../stores/sessionStore';
 
 const STAFF_LISTING_PROPS = {
   subtitle: 'Reception staff are always listed',
@@ -35,7 +36,6 @@ const STAFF_LISTING_PROPS = {
 
 export default function SettingsScreen({ navigation }) {
   const member = useCurrentMember();
-  const signOut = useSignOut();
   const isSaving = useIsMutating() > 0;
   const revokeSessions = useRevokeOwnSessions();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
@@ -116,7 +116,7 @@ export default function SettingsScreen({ navigation }) {
           closeTitle="Stay signed in"
           onClose={() => setIsConfirmingSignOut(false)}
         >
-          <Button title="Sign out" variant="danger" onPress={signOut} />
+          <Button title="Sign out" variant="danger" onPress={endSession} />
         </ConfirmDialog>
       )}
     </Screen>

@@ -9,9 +9,9 @@ import { z } from 'zod/v3';
 import { useGoogleSignIn, useSendCode } from '../../api/auth/sessions';
 import { openPrivacyPage } from '../../components/auth/openPrivacyPage';
 import SignInHero from '../../components/auth/SignInHero';
+import SignOutCallout from '../../components/auth/SignOutCallout';
 import ScrollContent from '../../components/layout/ScrollContent';
 import Button from '../../components/ui/Button';
-import Callout from '../../components/ui/Callout';
 import Column from '../../components/ui/Column';
 import Divider from '../../components/ui/Divider';
 import ErrorCallout from '../../components/ui/ErrorCallout';
@@ -28,7 +28,7 @@ const schema = z.object({ email: emailSchema });
 
 export default function SignInScreen({ navigation }) {
   const isFocused = useIsFocused();
-  const isSessionExpired = useSessionStore(session => session.isExpired);
+  const expiredToken = useSessionStore(session => session.expiredToken);
   const hasGoogleSignIn = Boolean(useDeviceServices().googleSignIn);
   const googleSignIn = useGoogleSignIn();
   const sendCode = useSendCode();
@@ -54,13 +54,7 @@ export default function SignInScreen({ navigation }) {
   return (
     <ScrollContent gap="gutter" hero={<SignInHero />} bounces={false}>
       {isFocused && <StatusBar style="light" />}
-      {isSessionExpired && (
-        <Callout
-          tone="info"
-          title="You were signed out"
-          message="This happens after 90 days, after “Sign out everywhere”, and when your address is changed or your account is closed."
-        />
-      )}
+      {expiredToken && <SignOutCallout token={expiredToken} />}
       <ErrorCallout error={googleSignIn.error ?? error} />
       <FormProvider {...form}>
         <TextField

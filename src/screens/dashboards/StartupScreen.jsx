@@ -1,11 +1,11 @@
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useSignOut } from '../../api/auth/sessions';
 import { useHome } from '../../api/dashboards/home';
 import QueryFallback from '../../components/layout/QueryFallback';
 import ScrollContent from '../../components/layout/ScrollContent';
 import Button from '../../components/ui/Button';
 import Skeleton from '../../components/ui/Skeleton';
 import { useIsOnline } from '../../stores/connectivityStore';
+import { endSession } from '../../stores/sessionStore';
 import { createStyleHook } from '../../theme';
 import { sizes } from '../../theme/metrics';
 
@@ -21,7 +21,6 @@ export default function StartupScreen() {
   const styles = useStyles();
   const homeQuery = useHome();
   const isOnline = useIsOnline();
-  const signOut = useSignOut();
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
       <ScrollContent>
@@ -30,7 +29,7 @@ export default function StartupScreen() {
           skeleton={<Skeleton blockHeights={BLOCK_HEIGHTS} rowCount={3} />}
         />
         {(homeQuery.isError || !isOnline) && (
-          <Button title="Sign out" variant="text" onPress={signOut} />
+          <Button title="Sign out" variant="text" onPress={endSession} />
         )}
       </ScrollContent>
     </SafeAreaView>

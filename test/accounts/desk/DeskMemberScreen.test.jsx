@@ -55,6 +55,13 @@ it.each([
   ]);
 });
 
+it('says that a member has left with their company', async () => {
+  renderMember({ lastDay: '2027-02-05', endDate: null });
+
+  expect(await screen.findByText('Left Feb 5')).toBeOnTheScreen();
+  expect(screen.getByText('Feb 5, 2027, with the company')).toBeOnTheScreen();
+});
+
 it('opens Move member from the menu', async () => {
   const { navigations } = renderMember();
 

@@ -4,42 +4,50 @@ import { buildMemberOverview } from '../../factories/accounts';
 import {
   buildChangePreview,
   buildCompanyEffect,
+  buildCompanyMember,
   buildCompanyPage,
   buildCompanyRow,
 } from '../../factories/companies';
 import { mockResponse } from '../../support/mockApi';
-import { mockDeskMember } from '../../support/mockRecords';
+import { mockCompany, mockDeskMember } from '../../support/mockRecords';
 import { renderLoadedDeskScreen } from '../../support/renderScreen';
-import { pressButton } from '../../support/userActions';
+import { fillFields, pressButton } from '../../support/userActions';
 
 const faro = { id: 'company-2', name: 'Faro' };
 
-async function chooseCompany(name) {
-  mockDeskMember();
-  mockResponse(
-    'GET /desk/companies',
-    buildCompanyPage([buildCompanyRow(faro), buildCompanyRow()]),
-  );
-  await renderLoadedDeskScreen(MoveMemberScreen, {
+const PREVIEW_ROUTE = 'POST /desk/members/{memberId}/preview';
+const UPDATE_ROUTE = 'PATCH /desk/members/{memberId}';
+
+function renderForm(members = [buildCompanyMember()]) {
+  mockDeskMember({ isBillingContact: true });
+  mockCompany({ members });
+  return renderLoadedDeskScreen(MoveMemberScreen, {
     params: { memberId: 'member-2' },
   });
-  await pressButton(/^Move to:/);
-  await pressButton(name);
 }
 
-it('moves the member after showing the effect on both companies', async () => {
+beforeEach(() => {
   mockResponse(
-    'POST /desk/members/{memberId}/preview',
+    PREVIEW_ROUTE,
     buildChangePreview([
       buildCompanyEffect({ company: faro }),
       buildCompanyEffect(),
     ]),
   );
-  const requests = mockResponse(
-    'PATCH /desk/members/{memberId}',
-    buildMemberOverview({ companyId: faro.id, company: faro.name }),
+  mockResponse(
+    'GET /desk/companies',
+    buildCompanyPage([buildCompanyRow(faro), buildCompanyRow()]),
   );
-  await chooseCompany('Faro');
+});
+
+it('moves the member after showing the effect on both companies', async () => {
+  const requests = mockResponse(
+    UPDATE_ROUTE,
+    buildMemberOverview({ company: faro.name }),
+  );
+  await renderForm();
+  fillFields({ 'Move to': 'F' });
+  await pressButton('Faro');
   await screen.findByText('Change for 2 companies');
 
   await pressButton('Move member');
@@ -48,12 +56,42 @@ it('moves the member after showing the effect on both companies', async () => {
   expect(requests[0].body).toEqual({ companyId: faro.id, version: 1 });
 });
 
+it('moves the member to a new company', async () => {
+  const requests = mockResponse(
+    UPDATE_ROUTE,
+    buildMemberOverview({ company: 'Okafor Labs' }),
+  );
+  await renderForm();
+  fillFields({ 'Move to': 'Okafor Labs' });
+  await screen.findByText('Change for 2 companies');
+
+  await pressButton('Move to a new company');
+
+  await screen.findByText('Maya Okafor moved to Okafor Labs');
+  expect(requests[0].body).toEqual({ newCompany: 'Okafor Labs', version: 1 });
+});
+
 it("refuses the member's own company", async () => {
-  await chooseCompany('Fieldnote');
+  await renderForm();
+  fillFields({ 'Move to': 'F' });
+  await pressButton('Fieldnote');
 
   await pressButton('Move member');
 
   expect(
     await screen.findByText('They are already in this company'),
   ).toBeOnTheScreen();
+});
+
+it.each([
+  ['nobody stays', [], /e-mailed to maya@example.com/],
+  [
+    'a colleague stays',
+    [buildCompanyMember({ id: 'member-3', isBillingContact: false })],
+    /on a colleague's page/,
+  ],
+])('says who gets the invoices if %s', async (_, colleagues, expectedText) => {
+  await renderForm([buildCompanyMember(), ...colleagues]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -58,6 +58,16 @@ it('closes the screen, and erases its data and the saved files, when a permissio
   expect(deviceServices.fileSharing.deleteSavedFiles).toHaveBeenCalledTimes(1);
 });
 
+it('says why the screen closed', async () => {
+  revokeBilling();
+
+  await emitSocketEvent('connect');
+
+  expect(
+    await screen.findByText('Your staff rights have changed'),
+  ).toBeOnTheScreen();
+});
+
 it('erases the data of a permission that was revoked while the app was closed', async () => {
   revokeBilling();
   restartApp(deviceServices);

@@ -4,6 +4,7 @@ import { useCompanies } from '../../../api/accounts/deskCompanies';
 import { READABLE_COLUMN, spacing } from '../../../theme/metrics';
 import QueryList from '../../layout/QueryList';
 import SearchField from '../../ui/SearchField';
+import CompanyBadge from './CompanyBadge';
 import CompanyBalanceRow from './CompanyBalanceRow';
 import CompanyRow from './CompanyRow';
 import NoMatchingCompany from './NoMatchingCompany';
@@ -20,7 +21,9 @@ export default function CompanySearch({ showsBalances = false, onSelect }) {
     return showsBalances ? (
       <CompanyBalanceRow {...rowProps} />
     ) : (
-      <CompanyRow trailing={null} {...rowProps} />
+      <CompanyRow trailing={null} {...rowProps}>
+        <CompanyBadge company={company} />
+      </CompanyRow>
     );
   }
 

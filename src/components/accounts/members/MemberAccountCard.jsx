@@ -19,6 +19,12 @@ import RowGroup from '../../ui/RowGroup';
 import { getStaffLevel } from '../staff/staffLevels';
 import { useAccountRights } from '../staff/useAccountRights';
 
+function describeLastDay({ lastDay, endDate }) {
+  if (!lastDay) return 'Not set';
+  const dayText = formatDate(lastDay, 'MMM d, yyyy');
+  return lastDay === endDate ? dayText : `${dayText}, with the company`;
+}
+
 export default function MemberAccountCard({ overview }) {
   const navigation = useNavigation();
   const today = useToday();
@@ -58,11 +64,7 @@ export default function MemberAccountCard({ overview }) {
       <ListRow
         icon={CalendarOff}
         title="Last day"
-        subtitle={
-          overview.endDate
-            ? formatDate(overview.endDate, 'MMM d, yyyy')
-            : 'Not set'
-        }
+        subtitle={describeLastDay(overview)}
         {...(canManage && buildLinkProps('MemberEndDate'))}
       />
       {isAdmin && (

@@ -2,11 +2,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeskMembers } from '../../../api/accounts/deskMembers';
-import { useToday } from '../../../hooks/useCenterTime';
-import { formatDate } from '../../../lib/dates';
 import { spacing } from '../../../theme/metrics';
 import QueryList from '../../layout/QueryList';
-import Badge from '../../ui/Badge';
 import EmptyState from '../../ui/EmptyState';
 import MemberRow from '../../ui/MemberRow';
 import SearchField from '../../ui/SearchField';
@@ -35,7 +32,7 @@ export default function MemberSearch({ onSelect }) {
         renderItem={member => (
           <MemberRow
             member={member}
-            trailing={<DepartureBadge member={member} />}
+            trailing={<AccountBadge member={member} />}
             onPress={member.active ? () => onSelect(member) : undefined}
           />
         )}
@@ -49,13 +46,6 @@ export default function MemberSearch({ onSelect }) {
       />
     </>
   );
-}
-
-function DepartureBadge({ member }) {
-  const today = useToday();
-  if (!member.active) return <AccountBadge member={member} />;
-  if (!member.lastDay || member.lastDay >= today) return null;
-  return <Badge label={`Left ${formatDate(member.lastDay)}`} tone="neutral" />;
 }
 
 const styles = StyleSheet.create({

@@ -22,7 +22,6 @@ export default function TodoRow({ todo }) {
     <Row style={action && styles.rowWithAction}>
       <Column fill>
         <ListRow
-          titleLineCount={1}
           trailing={action ? null : undefined}
           onPress={() => navigation.navigate(routeName, params)}
           {...rowProps}

@@ -24,7 +24,7 @@ const REVIEW_LABELS_BY_REASON = {
 
 /**
  * For each kind, maps a DeskTodo and its formatted age to
- * `{ icon, tone?, title, titleLineCount?, subtitle, routeName, params?, action? }`.
+ * `{ icon, tone?, title, subtitle, routeName, params?, action? }`.
  * `action` is a button that acts in place.
  */
 export const TODO_DESCRIBERS = {
@@ -69,8 +69,6 @@ function describeReply({ kind, recordId, memberId, name, subject, text }) {
     icon: Reply,
     tone: isChanged ? 'warning' : 'info',
     title: `Tell ${subject}`,
-    // Done acts in place, so the caller's name must be readable on a narrow screen.
-    titleLineCount: 2,
     subtitle: `${name}${isChanged ? ' now says' : ''}: “${text}”`,
     routeName: 'DeskPhoneMessages',
     params: { status: 'replied', memberId },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -73,30 +74,28 @@ const OTHER_LINKS = [
   },
 ];
 
-export default function DeskSettingsScreen({ navigation }) {
-  const openRoute = routeName => navigation.navigate(routeName);
+export default function DeskSettingsScreen() {
   return (
     <Screen>
       <ScrollContent>
-        <LinkSection title="Center" links={CENTER_LINKS} onOpen={openRoute} />
+        <LinkSection title="Center" links={CENTER_LINKS} />
         <LinkSection
           title="Team"
 
           links={TEAM_LINKS}
-          onOpen={openRoute}
         />
         <LinkSection
           title="More"
 
           links={OTHER_LINKS}
-          onOpen={openRoute}
         />
       </ScrollContent>
     </Screen>
   );
 }
 
-function LinkSection({ title, links, onOpen }) {
+function LinkSection({ title, links }) {
+  const navigation = useNavigation();
   const permittedLinks = usePermittedItems(links);
   if (permittedLinks.length === 0) return null;
   return (
@@ -110,7 +109,7 @@ function LinkSection({ title, links, onOpen }) {
 
             title={link.title}
             subtitle={link.subtitle}
-            onPress={() => onOpen(link.routeName)}
+            onPress={() => navigation.navigate(link.routeName)}
           />
         ))}
       </RowGroup>

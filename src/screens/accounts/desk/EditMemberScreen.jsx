@@ -9,15 +9,12 @@ import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import { useAccountRights } from '../../../components/accounts/staff/useAccountRights';
 import { CODE_LENGTH } from '../../../components/auth/CodeField';
 import FormScreen from '../../../components/layout/FormScreen';
-import TextField from '../../../components/ui/TextField';
 import { useApiForm } from '../../../hooks/useApiForm';
-import { buildRequiredText } from '../../../lib/validation';
 
 /** Outputs a `code` only for an address of which `requiresCode` is true. */
 function buildSchema(requiresCode) {
   return accountSchema
     .extend({
-      company: buildRequiredText('Enter their company'),
       code: z.string().transform(text => text.replace(/\D/g, '')),
     })
     .refine(
@@ -41,24 +38,19 @@ export default function EditMemberScreen({ route }) {
 }
 
 function EditMemberForm({ member }) {
-  const { id, email, name, phone, company, version } = member;
+  const { id, email, name, phone, version } = member;
   const { canManage } = useAccountRights(member);
   const updateMember = useUpdateMember(id);
   const isOwnAccount = useCurrentMember().id === id;
   const form = useApiForm({
     schema: buildSchema(newEmail => isOwnAccount && newEmail !== email),
-    defaultValues: { email, name, phone: phone ?? '', company, code: '' },
+    defaultValues: { email, name, phone: phone ?? '', code: '' },
     version,
     onSubmit: saveMember,
   });
 
   async function saveMember(values) {
-    // The member's version does not cover `company`, so an unedited value could undo a rename.
-    const isRenamed = form.getFieldState('company').isDirty;
-    await updateMember.mutateAsync({
-      ...values,
-      company: isRenamed ? values.company : undefined,
-    });
+    await updateMember.mutateAsync(values);
     return 'Changes saved';
   }
 
@@ -72,15 +64,6 @@ function EditMemberForm({ member }) {
         <AccountFields
           showsEmail={canManage}
           emailHint="A new address signs them out and gets an invitation."
-        />
-      )}
-      {canManage && (
-        <TextField
-          name="company"
-          label="Company"
-          hint="Changing this renames the company for everyone in it. To move only this person, use Move on their page."
-          autoCapitalize="words"
-          returnKeyType="done"
         />
       )}
     </FormScreen>

@@ -6,7 +6,7 @@ import { useInviteMember } from '../../../api/accounts/deskMembers';
 import EffectPreview from '../../../components/accounts/charges/EffectPreview';
 import { useChangePrice } from '../../../components/accounts/charges/useChangePrice';
 import CompanyLoader from '../../../components/accounts/companies/CompanyLoader';
-import InvitationCompanyField from '../../../components/accounts/companies/InvitationCompanyField';
+import CompanyNameField from '../../../components/accounts/companies/CompanyNameField';
 import AccountFields, {
   accountSchema,
 } from '../../../components/accounts/members/AccountFields';
@@ -105,7 +105,12 @@ function InvitationForm({ defaultValues, onContinue }) {
 
   return (
     <FormScreen form={form} submitTitle="Send invitation" price={price}>
-      <InvitationCompanyField />
+      <CompanyNameField
+        label="Company"
+        emptyHint="Without one, they are invoiced in their own name."
+        optional
+        nextField="email"
+      />
       <AccountFields emailHint="They sign in with this address." />
       <PlanField />
       {planId && (

@@ -1,25 +1,41 @@
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
+import { useCompany } from '../../../api/accounts/deskCompanies';
 import { useUpdateMember } from '../../../api/accounts/deskMembers';
 import EffectPreview from '../../../components/accounts/charges/EffectPreview';
 import { useChangePrice } from '../../../components/accounts/charges/useChangePrice';
-import CompanyField from '../../../components/accounts/companies/CompanyField';
+import CompanyNameField from '../../../components/accounts/companies/CompanyNameField';
 import MemberHeader from '../../../components/accounts/members/MemberHeader';
 import MemberLoader from '../../../components/accounts/members/MemberLoader';
 import FormScreen from '../../../components/layout/FormScreen';
 import Callout from '../../../components/ui/Callout';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useValidValues } from '../../../hooks/useValidValues';
-import { buildRequiredChoice } from '../../../lib/validation';
+import { buildOptionalText } from '../../../lib/validation';
 
 function buildSchema(member) {
   return z
     .object({
-      company: buildRequiredChoice('Choose a company').refine(
-        company => company?.id !== member.companyId,
-        'They are already in this company',
-      ),
+      company: buildOptionalText(),
+      existingCompany: z.object({ id: z.string() }).nullable(),
     })
-    .transform(({ company }) => ({ companyId: company.id }));
+    .refine(({ company, existingCompany }) => company || existingCompany, {
+      path: ['company'],
+      message: "Enter the company's name",
+    })
+    .refine(
+      // The name also keeps a retry, after a lost response, from creating a second company.
+      ({ company, existingCompany }) =>
+        existingCompany
+          ? existingCompany.id !== member.companyId
+          : company !== member.company,
+      { path: ['company'], message: 'They are already in this company' },
+    )
+    .transform(({ company, existingCompany }) =>
+      existingCompany
+        ? { companyId: existingCompany.id }
+        : { newCompany: company },
+    );
 }
 
 export default function MoveMemberScreen({ route }) {
@@ -35,9 +51,13 @@ function MoveMemberForm({ member }) {
   const schema = buildSchema(member);
   const form = useApiForm({
     schema,
-    defaultValues: { company: null },
+    defaultValues: { company: '', existingCompany: null },
     version: member.version,
     onSubmit: moveMember,
+  });
+  const existingCompany = useWatch({
+    control: form.control,
+    name: 'existingCompany',
   });
   const price = useChangePrice({
     kind: 'memberUpdate',
@@ -51,20 +71,44 @@ function MoveMemberForm({ member }) {
   }
 
   return (
-    <FormScreen form={form} submitTitle="Move member" price={price}>
+    <FormScreen
+      form={form}
+      submitTitle={existingCompany ? 'Move member' : 'Move to a new company'}
+      price={price}
+    >
       <MemberHeader member={member} />
-      <CompanyField label="Move to" />
+      <CompanyNameField
+        label="Move to"
+        emptyHint="Find a company, or name a new one."
+        returnKeyType="done"
+      />
       <Callout
         tone="info"
-        message={`Their plan and upcoming bookings move from today. Earlier usage, issued invoices and any credit stay with ${member.company}.`}
+        message={`Their plan and upcoming bookings move from today. Earlier usage, monthly items, issued invoices and any credit stay with ${member.company}.`}
       />
-      {member.isBillingContact && (
-        <Callout
-          tone="warning"
-          message={`They stop being a billing contact. Check that someone else gets the invoices of ${member.company}.`}
-        />
-      )}
+      {member.isBillingContact && <LastContactCallout member={member} />}
       <EffectPreview price={price} />
     </FormScreen>
+  );
+}
+
+/** Says who gets the old company's invoices, if no other billing contact does. */
+function LastContactCallout({ member }) {
+  const company = useCompany(member.companyId).data;
+  if (!company) return null;
+  const colleagues = company.members.filter(
+    ({ id, active }) => active && id !== member.id,
+  );
+  if (colleagues.some(colleague => colleague.isBillingContact)) return null;
+  return (
+    <Callout
+      tone="warning"
+      title={`${company.name} loses its only billing contact`}
+      message={
+        colleagues.length > 0
+          ? "Switch on Billing contact on a colleague's page, so that someone can see and pay its invoices."
+          : `Nobody can pay its invoices in the app. Anything left to settle is e-mailed to ${company.billingEmail ?? member.email}.`
+      }
+    />
   );
 }

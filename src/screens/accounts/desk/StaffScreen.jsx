@@ -7,14 +7,9 @@ import Screen from '../../../components/layout/Screen';
 import Badge from '../../../components/ui/Badge';
 import Button from '../../../components/ui/Button';
 import MemberRow from '../../../components/ui/MemberRow';
-import { formatCount } from '../../../lib/text';
 
 export default function StaffScreen({ navigation }) {
   const staffQuery = useDeskMembers('', 'staff');
-  const getSectionTitle = () =>
-    staffQuery.hasNextPage
-      ? null
-      : formatCount(staffQuery.data.items.length, 'person', 'people');
   return (
     <Screen
       footer={
@@ -28,7 +23,7 @@ export default function StaffScreen({ navigation }) {
     >
       <QueryList
         query={staffQuery}
-        getSectionTitle={getSectionTitle}
+        itemNames={['person', 'people']}
         renderItem={member => (
           <StaffRow
             member={member}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useCompanies } from '../../../api/accounts/deskCompanies';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useHasPermission } from '../../../hooks/usePermissions';
@@ -16,13 +16,15 @@ import RowGroup from '../../ui/RowGroup';
 import SectionLabel from '../../ui/SectionLabel';
 import TextField from '../../ui/TextField';
 import CompanyAvatar from './CompanyAvatar';
+import CompanyBadge from './CompanyBadge';
 import CompanyRow from './CompanyRow';
 
 const MAX_SUGGESTION_COUNT = 3;
 
-/** An invitation's `existingCompany`, or while that is null, the name of a new `company`. */
-export default function InvitationCompanyField() {
+/** The form's `existingCompany`, or while that is null, the name of a new `company`. */
+export default function CompanyNameField({ label, emptyHint, ...fieldProps }) {
   const { setValue } = useFormContext();
+  const { errors } = useFormState({ name: 'company' });
   const [typedName, existingCompany] = useWatch({
     name: ['company', 'existingCompany'],
   });
@@ -32,7 +34,11 @@ export default function InvitationCompanyField() {
 
   if (existingCompany) {
     return (
-      <Field label="Company" hint="They share its invoice and its allowance.">
+      <Field
+        label={label}
+        hint="They share its invoice and its allowance."
+        error={errors.company}
+      >
         <RowGroup>
           <ListRow
             leading={<CompanyAvatar company={existingCompany} />}
@@ -54,16 +60,15 @@ export default function InvitationCompanyField() {
     <Column gap="sm">
       <TextField
         name="company"
-        label="Company"
-        optional
+        label={label}
         hint={
           typedName.trim()
             ? 'This starts a new company, with its own invoices.'
-            : 'Without one, they are invoiced in their own name.'
+            : emptyHint
         }
         autoCapitalize="words"
         maxLength={MAX_SHORT_TEXT_LENGTH}
-        nextField="email"
+        {...fieldProps}
       />
       {searchText !== '' && (
         <CompanySuggestions searchText={searchText} onSelect={selectCompany} />
@@ -101,7 +106,9 @@ function CompanySuggestions({ searchText, onSelect }) {
             company={company}
             trailing={<Icon icon={Plus} color="primary" />}
             onPress={() => onSelect(company)}
-          />
+          >
+            <CompanyBadge company={company} />
+          </CompanyRow>
         ))}
       </RowGroup>
     </>
