@@ -1,3 +1,3 @@
 export function buildPage(items, nextCursor = null) {
-  return { items, nextCursor };
+  return { items, nextCursor, itemCount: items.length };
 }

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, func, literal, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ErrorCode
@@ -46,6 +46,11 @@ class RowPage:
     next_cursor: str | None
 
 
+@dataclass(frozen=True)
+class CountedRowPage(RowPage):
+    item_count: int
+
+
 async def fetch_page(
     db: AsyncSession,
     statement: AnySelect,
@@ -70,6 +75,22 @@ async def fetch_page(
         return RowPage(items=rows, next_cursor=None)
     last_row = rows[PAGE_SIZE - 1]
     return RowPage(items=rows[:PAGE_SIZE], next_cursor=encode_cursor(last_row[-len(sort_key) :]))
+
+
+async def fetch_counted_page(
+    db: AsyncSession,
+    statement: AnySelect,
+    *,
+    sort_key: Sequence[SQLColumnExpression[Any]],
+    cursor: str | None,
+    descending: bool,
+) -> CountedRowPage:
+    """Like fetch_page, with the number of rows on all pages. A list of one page needs no second query."""
+    page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=descending)
+    item_count = len(page.items)
+    if cursor or page.next_cursor:
+        item_count = (await db.execute(select(func.count()).select_from(statement.subquery()))).scalar_one()
+    return CountedRowPage(page.items, page.next_cursor, item_count)
 
 
 def encode_cursor(key_values: Sequence[Any]) -> str:

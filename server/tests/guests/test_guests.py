@@ -69,6 +69,15 @@ async def test_desk_omits_guests_of_inactive_host(member_client, staff_client, f
     assert await list_names(staff_client, "/desk/guests") == []
 
 
+async def test_desk_keeps_arrived_guest_of_inactive_host(member_client, staff_client, factory, member):
+    guest = await announce_guest(member_client)
+    await check_in_guest(staff_client, guest)
+
+    await factory.update_record(member, active=False)
+
+    assert await list_names(staff_client, "/desk/guests") == [guest["name"]]
+
+
 async def test_concurrent_check_ins_use_one_pass(member_client, staff_client):
     guest = await announce_guest(member_client)
 

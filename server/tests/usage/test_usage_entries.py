@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from portico.core.pagination import PAGE_SIZE
 from tests.support.usage import fetch_service_usage
 
 
@@ -71,6 +72,15 @@ async def test_entry_of_booking_cannot_be_deleted(staff_client, member_client, m
     response = await staff_client.delete(f"/desk/usage-entries/{entry['id']}")
 
     assert (entry["isDeletable"], response.status_code) == (False, 409)
+
+
+async def test_entry_count_includes_later_pages(member_client, member, factory):
+    for _ in range(PAGE_SIZE + 1):
+        await factory.create_usage_entry(member, "copies", 1)
+
+    page = (await member_client.get("/usage/entries?serviceCode=copies")).json()
+
+    assert (len(page["items"]), page["itemCount"]) == (PAGE_SIZE, PAGE_SIZE + 1)
 
 
 async def test_entries_of_other_members_are_not_listed(member_client, factory):

@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form';
 import { useCenter } from '../../api/dashboards/home';
 import { usePlans } from '../../api/usage/deskPlans';
 import { formatMoney } from '../../lib/money';
@@ -11,18 +10,15 @@ const NO_PLAN_OPTION = {
   subtitle: "Shares the company's allowance, if it has one",
 };
 
-/** The `planId` value of a Desk form. With `required`, "No plan" is not offered. */
-export default function PlanField({ required = false }) {
+/** The `planId` value of a Desk form. With `member`, it omits "No plan", and offers their plan even if archived. */
+export default function PlanField({ member }) {
   const { currency } = useCenter();
   const plansQuery = usePlans();
-  const plans = plansQuery.data?.items ?? [];
-  const planId = useWatch({ name: 'planId' });
-  const archivedPlan = plans.find(plan => plan.archived && plan.id === planId);
-  const planOptions = plans
-    .filter(plan => !plan.archived)
+  const planOptions = (plansQuery.data?.items ?? [])
+    .filter(plan => !plan.archived || plan.id === member?.planId)
     .map(plan => ({
       value: plan.id,
-      label: plan.name,
+      label: plan.archived ? `${plan.name} (archived)` : plan.name,
       subtitle: `${formatMoney(plan.monthlyFee, currency)} a month`,
     }));
   return (
@@ -30,10 +26,8 @@ export default function PlanField({ required = false }) {
       <SelectField
         name="planId"
         label="Plan"
-        placeholder={
-          archivedPlan ? `${archivedPlan.name} (archived)` : 'Choose a plan'
-        }
-        options={required ? planOptions : [...planOptions, NO_PLAN_OPTION]}
+        placeholder="Choose a plan"
+        options={member ? planOptions : [...planOptions, NO_PLAN_OPTION]}
       />
       <RefreshError query={plansQuery} title="We couldn't load the plans" />
     </>

@@ -13,6 +13,7 @@ from portico.schemas.bookings.bookings import (
     BookingRequest,
     BookingResponse,
     CancellationScope,
+    CountedBookingPage,
     FollowingBookings,
     MovePreview,
     MoveRequest,
@@ -41,7 +42,7 @@ class CalendarResponse(Response):
 @router.get("")
 async def list_bookings(
     db: Database, actor: CurrentActor, period: BookingPeriod = "upcoming", cursor: Cursor = None
-) -> BookingPage:
+) -> CountedBookingPage:
     return await booking_queries.list_member_bookings(
         db, actor=actor, member_id=actor.member.id, period=period, cursor=cursor
     )

@@ -14,6 +14,7 @@ from portico.schemas.bookings.bookings import (
     BookingPreviewRequest,
     BookingResponse,
     CancellationScope,
+    CountedBookingPage,
     DeskBookingRequest,
     DeskBookingResponse,
     FollowingBookings,
@@ -91,7 +92,7 @@ async def list_member_bookings(
     actor: CurrentActor,
     period: BookingPeriod = "upcoming",
     cursor: Cursor = None,
-) -> BookingPage:
+) -> CountedBookingPage:
     return await booking_queries.list_member_bookings(
         db, actor=actor, member_id=member_id, period=period, cursor=cursor
     )

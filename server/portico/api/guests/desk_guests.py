@@ -10,8 +10,8 @@ from portico.schemas.common.fields import DateInput
 from portico.schemas.guests.guests import (
     CheckInRequest,
     DeskGuestPage,
+    GuestPreview,
     GuestResponse,
-    WalkInPreview,
     WalkInPreviewRequest,
     WalkInRequest,
 )
@@ -31,7 +31,7 @@ async def list_desk_guests(
 
 
 @router.post("/preview")
-async def preview_walk_in(body: WalkInPreviewRequest, db: Database, actor: CurrentActor) -> WalkInPreview:
+async def preview_walk_in(body: WalkInPreviewRequest, db: Database, actor: CurrentActor) -> GuestPreview:
     return await guest_prices.preview_walk_in(db, actor=actor, request=body)
 
 

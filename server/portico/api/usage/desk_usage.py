@@ -36,13 +36,14 @@ async def get_member_usage(
 @router.get("/members/{memberId}/usage/entries")
 async def list_member_usage_entries(
     db: Database,
+    actor: CurrentActor,
     member: PathMember,
     month: RequestedMonth,
     service_code: ServiceCodeQuery,
     cursor: Cursor = None,
 ) -> UsageEntryPage:
-    return await usage_entries.list_entries(
-        db, company_id=member.company_id, month=month, service_code=service_code, cursor=cursor
+    return await usage_entries.list_desk_entries(
+        db, actor=actor, company_id=member.company_id, month=month, service_code=service_code, cursor=cursor
     )
 
 
@@ -61,14 +62,15 @@ async def get_company_usage(
 @router.get("/companies/{companyId}/usage/entries")
 async def list_company_usage_entries(
     db: Database,
+    actor: CurrentActor,
     company_id: CompanyId,
     month: RequestedMonth,
     service_code: ServiceCodeQuery,
     cursor: Cursor = None,
 ) -> UsageEntryPage:
     company = await records.get_record(db, Company, company_id)
-    return await usage_entries.list_entries(
-        db, company_id=company.id, month=month, service_code=service_code, cursor=cursor
+    return await usage_entries.list_desk_entries(
+        db, actor=actor, company_id=company.id, month=month, service_code=service_code, cursor=cursor
     )
 
 

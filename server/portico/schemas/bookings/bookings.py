@@ -136,6 +136,10 @@ class BookingPage(Page[BookingResponse]):
     pass
 
 
+class CountedBookingPage(BookingPage):
+    item_count: int
+
+
 class DeskBookingResponse(BookingResponse):
     member: MemberSummary
 

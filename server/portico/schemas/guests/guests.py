@@ -36,12 +36,8 @@ class WalkInRequest(RequestSchema):
     expected_amount: ShownAmount = None
 
 
-class WalkInPreview(ResponseSchema):
-    overage_amount: Money
-
-
 class GuestPreview(ResponseSchema):
-    # What one more guest costs if the member's other expected guests of that month all check in.
+    # What one more guest pass costs.
     overage_amount: Money
 
 
@@ -55,7 +51,7 @@ class GuestResponse(ResponseSchema):
 
 
 class GuestPage(Page[GuestResponse]):
-    pass
+    item_count: int
 
 
 class DeskGuest(GuestResponse):

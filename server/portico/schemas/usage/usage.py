@@ -2,7 +2,7 @@ from datetime import date
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from portico.models.plan import ServiceCode
 from portico.schemas.common.base import Page, RequestSchema, ResponseSchema
@@ -76,12 +76,10 @@ class UsageEntryResponse(ResponseSchema):
     # Null on a colleague's entry.
     description: str | None
     source_id: UUID | None
-    recorded_by_name: str | None = None
-
-    @computed_field
-    def is_deletable(self) -> bool:
-        return self.source_id is None
+    recorded_by_name: str | None
+    # True if staff recorded it. On Desk, an entry whose overage is invoiced also needs `billing`.
+    is_deletable: bool
 
 
 class UsageEntryPage(Page[UsageEntryResponse]):
-    pass
+    item_count: int

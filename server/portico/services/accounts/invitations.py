@@ -36,7 +36,7 @@ class NewMember:
 async def invite_member(db: AsyncSession, *, actor: Actor, request: InvitationRequest) -> ProfileResponse:
     field_permissions.authorize_invitation(actor, request)
     await locks.lock_plans(db)
-    plan = await plans.get_unarchived_plan(db, plan_id=request.plan_id) if request.plan_id else None
+    plan = await plans.get_assignable_plan(db, plan_id=request.plan_id) if request.plan_id else None
     member = members.build_member(
         email=request.email,
         name=request.name,

@@ -123,7 +123,7 @@ async def update_plan(db: AsyncSession, *, actor: Actor, member: Member, request
         if request.plan_start_date:
             raise PlanRequiredError("planStartDate needs a planId")
     elif request.plan_id != member.plan_id or request.plan_start_date:
-        plan = await plans.get_unarchived_plan(db, plan_id=request.plan_id)
+        plan = await plans.get_assignable_plan(db, plan_id=request.plan_id, current_plan_id=member.plan_id)
         await subscriptions.change_plan(
             db, actor=actor, member=member, plan=plan, from_date=request.plan_start_date
         )

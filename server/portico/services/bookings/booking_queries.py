@@ -4,15 +4,15 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
-from portico.core.pagination import fetch_page
+from portico.core.pagination import fetch_counted_page
 from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking
 from portico.models.member import Member
 from portico.models.room import Room
 from portico.schemas.bookings.bookings import (
-    BookingPage,
     BookingPeriod,
     BookingResponse,
     CancellationScope,
+    CountedBookingPage,
     DeskBookingResponse,
     FollowingBookings,
 )
@@ -72,8 +72,8 @@ async def get_confirmed_booking(db: AsyncSession, *, booking_id: UUID) -> DeskBo
 async def get_own_following_bookings(
     db: AsyncSession, *, actor: Actor, booking_id: UUID
 ) -> FollowingBookings:
-    booking = await records.get_own_record(db, Booking, booking_id, actor=actor)
-    return await get_following_bookings(db, actor=actor, booking_id=booking.id)
+    await records.get_own_record(db, Booking, booking_id, actor=actor)
+    return await get_following_bookings(db, actor=actor, booking_id=booking_id)
 
 
 async def get_following_bookings(db: AsyncSession, *, actor: Actor, booking_id: UUID) -> FollowingBookings:
@@ -91,11 +91,11 @@ async def get_following_bookings(db: AsyncSession, *, actor: Actor, booking_id: 
 
 async def list_member_bookings(
     db: AsyncSession, *, actor: Actor, member_id: UUID, period: BookingPeriod, cursor: str | None
-) -> BookingPage:
+) -> CountedBookingPage:
     """List upcoming bookings soonest first, or past ones latest first and then cancelled future ones."""
     is_past = period == "past"
     is_in_period = ~IS_ROOM_BLOCK & ~match_upcoming(actor) if is_past else match_upcoming(actor)
     statement = SELECT_BOOKINGS.where(Booking.member_id == member_id, is_in_period)
     sort_key = (Booking.start <= actor.now, *SORT_KEY) if is_past else SORT_KEY
-    page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=is_past)
-    return BookingPage.model_validate(page)
+    page = await fetch_counted_page(db, statement, sort_key=sort_key, cursor=cursor, descending=is_past)
+    return CountedBookingPage.model_validate(page)

@@ -3,8 +3,7 @@ from datetime import date
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.database import select_count
-from portico.core.pagination import fetch_page
+from portico.core.pagination import fetch_counted_page
 from portico.models.guest import Guest, GuestStatus
 from portico.models.member import Member
 from portico.schemas.guests.guests import DeskGuest, DeskGuestPage
@@ -16,17 +15,14 @@ SELECT_DESK_GUESTS = select(Guest.__table__, members.MEMBER_SUMMARY).join_from(G
 
 
 def match_desk_guests(actor: Actor, day: date) -> ColumnElement[bool]:
-    """The statement must join Member, the host."""
-    return guests.match_day_guests(actor, day) & Member.active
+    """Omit those whom an inactive host still expects. The statement must join Member, the host."""
+    return guests.match_day_guests(actor, day) & (Member.active | (Guest.status == GuestStatus.ARRIVED))
 
 
 async def list_day_guests(db: AsyncSession, *, actor: Actor, day: date, cursor: str | None) -> DeskGuestPage:
-    is_listed = match_desk_guests(actor, day)
-    rows = await fetch_page(
-        db, SELECT_DESK_GUESTS.where(is_listed), sort_key=guests.SORT_KEY, cursor=cursor, descending=False
-    )
-    guest_count = await db.scalar(select_count(is_listed).join_from(Guest, Member))
-    page = DeskGuestPage(items=rows.items, next_cursor=rows.next_cursor, guest_count=guest_count)
+    statement = SELECT_DESK_GUESTS.where(match_desk_guests(actor, day))
+    rows = await fetch_counted_page(db, statement, sort_key=guests.SORT_KEY, cursor=cursor, descending=False)
+    page = DeskGuestPage(items=rows.items, next_cursor=rows.next_cursor, guest_count=rows.item_count)
     if day == actor.today:
         await set_check_in_amounts(db, actor=actor, todays_guests=page.items)
     return page

@@ -15,7 +15,6 @@ from portico.models.plan import ServiceCode
 from portico.schemas.guests.guests import (
     GuestPreview,
     GuestPreviewRequest,
-    WalkInPreview,
     WalkInPreviewRequest,
 )
 from portico.schemas.usage.usage import UsageResponse
@@ -51,10 +50,10 @@ async def calculate_check_in_amounts(
     }
 
 
-async def preview_walk_in(db: AsyncSession, *, actor: Actor, request: WalkInPreviewRequest) -> WalkInPreview:
+async def preview_walk_in(db: AsyncSession, *, actor: Actor, request: WalkInPreviewRequest) -> GuestPreview:
     host = await members.get_member(db, member_id=request.member_id)
     amounts_by_host_id = await calculate_check_in_amounts(db, actor=actor, host_ids=[host.id])
-    return WalkInPreview(overage_amount=amounts_by_host_id[host.id])
+    return GuestPreview(overage_amount=amounts_by_host_id[host.id])
 
 
 async def preview_guest(db: AsyncSession, *, actor: Actor, request: GuestPreviewRequest) -> GuestPreview:
@@ -63,7 +62,7 @@ async def preview_guest(db: AsyncSession, *, actor: Actor, request: GuestPreview
 
 
 async def calculate_guest_amount(db: AsyncSession, *, actor: Actor, expected_at: datetime) -> Decimal:
-    """Price the pass that follows those of the actor's expected guests in the month of `expected_at`."""
+    """Price the pass that follows those of the guests whom the actor's company expects in that month."""
     guest_count = await count_expected_guests_in_month(db, actor=actor, instant=expected_at)
     usage = await monthly_usage.get_usage(
         db, actor=actor, company_id=actor.member.company_id, month=actor.center.get_month(expected_at)

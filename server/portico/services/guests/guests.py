@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.dates import get_day_bounds
 from portico.core.errors import ConflictError, RuleError
-from portico.core.pagination import fetch_page
+from portico.core.pagination import fetch_counted_page
 from portico.models.guest import Guest, GuestStatus
 from portico.schemas.guests.guests import GuestPage, GuestPeriod, GuestRequest, GuestResponse
 from portico.services.common import events, locks, shown_amounts
@@ -81,7 +81,7 @@ async def list_own_guests(
         Guest.member_id == actor.member.id, ~is_upcoming if is_past else is_upcoming
     )
     sort_key = (Guest.expected_at < day_start, *SORT_KEY) if is_past else SORT_KEY
-    page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=is_past)
+    page = await fetch_counted_page(db, statement, sort_key=sort_key, cursor=cursor, descending=is_past)
     return GuestPage.model_validate(page)
 
 

@@ -53,10 +53,12 @@ async def list_plans(db: AsyncSession, *conditions: ColumnElement[bool]) -> Plan
     )
 
 
-async def get_unarchived_plan(db: AsyncSession, *, plan_id: UUID) -> Plan:
-    """Return a plan that takes new members. The caller holds locks.lock_plans."""
+async def get_assignable_plan(
+    db: AsyncSession, *, plan_id: UUID, current_plan_id: UUID | None = None
+) -> Plan:
+    """Refuse an archived plan, unless the member already has it. The caller holds locks.lock_plans."""
     plan = await records.get_record(db, Plan, plan_id)
-    if plan.archived:
+    if plan.archived and plan_id != current_plan_id:
         raise PlanArchivedError(f"plan_id={plan_id} is archived")
     return plan
 

@@ -11,9 +11,9 @@ from sqlalchemy.orm import aliased
 from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError, RuleError
-from portico.core.pagination import fetch_page
+from portico.core.pagination import fetch_counted_page
 from portico.models.company import CompanyMove
-from portico.models.member import Member
+from portico.models.member import Member, Permission
 from portico.models.plan import ServiceCode
 from portico.models.usage import UsageEntry
 from portico.schemas.usage.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse
@@ -101,15 +101,40 @@ async def list_entries(
     recorder = aliased(Member)
     statement = (
         select(
-            UsageEntry.__table__, Member.name.label("member_name"), recorder.name.label("recorded_by_name")
+            UsageEntry.__table__,
+            Member.name.label("member_name"),
+            recorder.name.label("recorded_by_name"),
+            UsageEntry.source_id.is_(None).label("is_deletable"),
         )
         .join(Member, Member.id == UsageEntry.member_id)
         .outerjoin(recorder, recorder.id == UsageEntry.recorded_by)
         .where(UsageEntry.company_id == company_id, UsageEntry.month == month)
         .where(UsageEntry.service_code == service_code, *conditions)
     )
-    page = await fetch_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=True)
+    page = await fetch_counted_page(db, statement, sort_key=SORT_KEY, cursor=cursor, descending=True)
     return UsageEntryPage.model_validate(page)
+
+
+async def list_desk_entries(
+    db: AsyncSession,
+    *,
+    actor: Actor,
+    company_id: UUID,
+    month: date,
+    service_code: ServiceCode,
+    cursor: str | None,
+) -> UsageEntryPage:
+    page = await list_entries(
+        db, company_id=company_id, month=month, service_code=service_code, cursor=cursor
+    )
+    if not actor.has_permission(Permission.BILLING):
+        account = await invoiced_usage.fetch_month_account(
+            db, actor=actor, company_id=company_id, month=month
+        )
+        for entry in page.items:
+            if invoiced_usage.is_invoiced(account, month, service_code, entry.quantity):
+                entry.is_deletable = False
+    return page
 
 
 async def list_visible_entries(
@@ -143,7 +168,9 @@ async def record_entry(db: AsyncSession, *, actor: Actor, request: UsageEntryReq
         description=request.description,
     )
     await audit_log.add_event(db, actor, AuditAction.USAGE_RECORDED, entry)
-    return UsageEntryResponse(**vars(entry), member_name=member.name, recorded_by_name=actor.member.name)
+    return UsageEntryResponse(
+        **vars(entry), member_name=member.name, recorded_by_name=actor.member.name, is_deletable=True
+    )
 
 
 async def delete_recorded_entry(db: AsyncSession, *, actor: Actor, entry_id: UUID) -> None:

@@ -105,6 +105,16 @@ async def test_change_to_archived_plan_is_refused(staff_client, colleague, offic
     assert get_error(response) == (422, "plan_archived")
 
 
+async def test_archived_plan_applies_corrected_price_to_its_member(staff_client, contact, office_plan):
+    await bill_month(staff_client, "2027-01")
+    corrected_plan = OFFICE_PLAN | {"monthlyFee": "480.00", "archived": True}
+    await send_json(staff_client, "PUT", f"/desk/plans/{office_plan['id']}", corrected_plan)
+
+    await update_member(staff_client, contact, planId=office_plan["id"], planStartDate="2027-01-01")
+
+    assert (await bill_month(staff_client, "2027-01"))["total"] == "11.60"
+
+
 async def test_member_on_archived_plan_can_be_edited(staff_client, contact, office_plan):
     await archive_plan(staff_client, office_plan)
 

@@ -178,6 +178,23 @@ async def test_receptionist_deletes_usage_recorded_after_invoice(factory, recept
     assert (await receptionist_client.delete(f"/desk/usage-entries/{entry.id}")).status_code == 204
 
 
+async def test_receptionist_sees_only_uninvoiced_usage_as_deletable(
+    factory, receptionist_client, member, overage_entry
+):
+    await factory.create_invoice(member)
+    later_entry = await factory.create_usage_entry(member, "room_hours", 1)
+
+    entries = await fetch_items(
+        receptionist_client,
+        f"/desk/companies/{member.company_id}/usage/entries?serviceCode=room_hours",
+    )
+
+    assert {entry["id"]: entry["isDeletable"] for entry in entries} == {
+        str(overage_entry.id): False,
+        str(later_entry.id): True,
+    }
+
+
 async def test_deleting_invoiced_mail_needs_billing(factory, receptionist_client, member):
     await factory.create_usage_entry(member, "mail_items", 20)
     notice = await receptionist_client.post("/desk/mail-notices", json=build_mail_request(member))

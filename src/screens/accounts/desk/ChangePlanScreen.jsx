@@ -54,7 +54,7 @@ function ChangePlanForm({ member }) {
   return (
     <FormScreen form={form} submitTitle="Save plan" price={price}>
       <MemberHeader member={member} />
-      <PlanField required />
+      <PlanField member={member} />
       <ClearableDateField
         name="planStartDate"
         label="Start date"
