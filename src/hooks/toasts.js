@@ -1,11 +1,14 @@
 import { AccessibilityInfo } from 'react-native';
 import ToastMessage from 'react-native-toast-message';
 import { getErrorMessage } from '../api/errorMessages';
+import { callWhenSheetsClose } from '../stores/sheetStore';
 
 const UNDO_DURATION_MS = 8000;
 
 function showToast(type, message, options) {
-  ToastMessage.show({ type, text1: message, ...options });
+  callWhenSheetsClose(() =>
+    ToastMessage.show({ type, text1: message, ...options }),
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { formatCount } from '../../lib/text';
 import { useTheme } from '../../theme';
-import { spacing } from '../../theme/metrics';
+import { opacities, spacing } from '../../theme/metrics';
 import Footnote from '../ui/Footnote';
 import { useRowGap } from '../ui/useRowGap';
 import { useReportDataAge } from './dataAge';
 import FlashListCell from './FlashListCell';
 import ListCell from './ListCell';
-import QueryContent from './QueryContent';
+import QueryContent, { isPlaceholderPaused } from './QueryContent';
 import RefreshError from './RefreshError';
 import { useContentPadding } from './ScrollContent';
 import SlidingRow from './SlidingRow';
@@ -39,9 +40,12 @@ export default function QueryList({
   const refreshControl = useRefreshControl(query.refetch);
   const itemKeys = items.map((item, index) => getItemKey(item, index));
   const rowGap = useRowGap(itemKeys);
+  // The previous search's rows fade once the new ones are slow to come.
+  const isFaded =
+    useDebouncedValue(query.isPlaceholderData) && query.isPlaceholderData;
   useReportDataAge(query);
 
-  if (items.length === 0) {
+  if (items.length === 0 || isPlaceholderPaused(query)) {
     return (
       <QueryContent query={query} skeleton={skeleton}>
         {() => (
@@ -103,14 +107,17 @@ export default function QueryList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={padding}
+      style={isFaded ? styles.faded : undefined}
     />
   );
 }
 
 /** A response's `itemCount` includes the pages that are not loaded. */
 function describeItemCount({ data, hasNextPage }, items, itemNames) {
-  const text = formatCount(data.itemCount ?? items.length, ...itemNames);
-  return hasNextPage && !data.itemCount ? `More than ${text}` : text;
+  if (!hasNextPage) return formatCount(items.length, ...itemNames);
+  return data.itemCount
+    ? formatCount(data.itemCount, ...itemNames)
+    : `More than ${formatCount(items.length, ...itemNames)}`;
 }
 
 function buildCells(items, getSectionKey, getSectionTitle) {
@@ -125,4 +132,5 @@ function buildCells(items, getSectionKey, getSectionTitle) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  faded: { opacity: opacities.disabled },
 });

@@ -1,3 +1,4 @@
+import { isRefused } from '../../api/client/httpClient';
 import { useIsOnline } from '../../stores/connectivityStore';
 import Button from '../ui/Button';
 import ErrorCallout from '../ui/ErrorCallout';
@@ -10,6 +11,9 @@ export default function RefreshError({
 }) {
   const isOnline = useIsOnline();
   useReportDataAge(query);
+  // A refusal states its own reason, and a retry would be refused too.
+  if (query.error && isRefused(query.error))
+    return <ErrorCallout error={query.error} />;
   return (
     <ErrorCallout error={isOnline && query.error} title={title}>
       <Button

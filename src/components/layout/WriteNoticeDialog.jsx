@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useSheetStore } from '../../stores/sheetStore';
 import {
   dismissWriteNotice,
   useWriteNoticeStore,
@@ -10,7 +11,8 @@ import NoteBox from '../ui/NoteBox';
 /** Reports the outcome of a write over whichever screen is open. */
 export default function WriteNoticeDialog() {
   const notice = useWriteNoticeStore(state => state.notices[0]);
-  if (!notice) return null;
+  const isSheetOpen = useSheetStore(state => state.openSheetCount > 0);
+  if (!notice || isSheetOpen) return null;
   const { title, message, retry, enteredText } = notice;
 
   function retryWrite() {

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -8,6 +8,7 @@ import {
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { registerOpenSheet } from '../../stores/sheetStore';
 import { createStyleHook } from '../../theme';
 import { READABLE_COLUMN, radii, sizes, spacing } from '../../theme/metrics';
 import IconButton from './IconButton';
@@ -29,6 +30,7 @@ export default function BottomSheet({
   const { translateY, dragGesture } = useSheetMotion({ visible, onClose });
   const [phase, setPhase] = useState('opening');
   if (!visible && phase === 'shown') setPhase('opening');
+  useEffect(() => (visible ? registerOpenSheet() : undefined), [visible]);
   const content = (
     <SheetPhaseContext value={phase}>{children}</SheetPhaseContext>
   );

@@ -5,8 +5,13 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import ActionMenu from '../../../src/components/ui/ActionMenu';
 import BottomSheet from '../../../src/components/ui/BottomSheet';
 import SearchField from '../../../src/components/ui/SearchField';
+import { showSuccessToast } from '../../../src/hooks/toasts';
+import { addWriteNotice } from '../../../src/stores/writeNoticeStore';
+import { renderScreen } from '../../support/renderScreen';
+import { pressButton } from '../../support/userActions';
 
 it.each([
   ['closes after a long drag', { translationY: 200, velocityY: 0 }, 1],
@@ -55,4 +60,18 @@ describe('a search with autoFocus', () => {
 
     expect(TextInput.prototype.focus).toHaveBeenCalledTimes(2);
   });
+});
+
+it.each([
+  ['toast', () => showSuccessToast('Saved')],
+  ['notice', () => addWriteNotice({ title: 'Saved', message: 'Earlier' })],
+])('defers a %s until the sheet closes', async (_, reportOutcome) => {
+  renderScreen(() => <ActionMenu title="Plan" actions={[{ title: 'Edit' }]} />);
+  await pressButton('More actions for Plan');
+  act(reportOutcome);
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });

@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { ROOMS_KEY } from '../../../src/api/bookings/queryKeys';
 import { useRoom, useRooms } from '../../../src/api/bookings/rooms';
-import { invalidateKeys } from '../../../src/api/client/requestHooks';
+import {
+  buildSearchOptions,
+  invalidateKeys,
+  useApiQuery,
+} from '../../../src/api/client/requestHooks';
 import QueryContent from '../../../src/components/layout/QueryContent';
 import QueryList from '../../../src/components/layout/QueryList';
 import QueryScreen from '../../../src/components/layout/QueryScreen';
 import Screen from '../../../src/components/layout/Screen';
+import Button from '../../../src/components/ui/Button';
 import ListRow from '../../../src/components/ui/ListRow';
 import { buildRoom } from '../../factories/bookings';
 import { buildPage } from '../../factories/page';
@@ -47,6 +53,22 @@ function RecordScreen() {
     <QueryScreen query={useRoom(ROOMS.items[0].id)}>
       {room => <Screen>{renderRoom(room)}</Screen>}
     </QueryScreen>
+  );
+}
+
+function SearchScreen() {
+  const [searchText, setSearchText] = useState('');
+  const query = useApiQuery({
+    queryKey: [...ROOMS_KEY, searchText],
+    request: { url: '/rooms' },
+    ...buildSearchOptions(searchText),
+  });
+  return (
+    <Screen
+      header={<Button title="Search" onPress={() => setSearchText('loft')} />}
+    >
+      <QueryList query={query} renderItem={renderRoom} />
+    </Screen>
   );
 }
 
@@ -118,4 +140,15 @@ describe.each([
     ).toBeOnTheScreen();
     expect(screen.queryByText('Studio')).not.toBeOnTheScreen();
   });
+});
+
+it("drops the previous search's rows when offline", async () => {
+  mockResponse(ROUTE, ROOMS);
+  renderScreen(SearchScreen);
+  await screen.findByText('Studio');
+  setOffline();
+
+  await pressButton('Search');
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
