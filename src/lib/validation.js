@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 
 export const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_LONG_TEXT_LENGTH = 4000;
-const MAX_QUANTITY = 99_999.99;
+export const MAX_QUANTITY = 99_999.99;
 const MAX_AMOUNT = 9_999_999.99;
 // 1.234 or 1,234.
 const AMBIGUOUS_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import BookingConfirmScreen from '../../src/screens/bookings/BookingConfirmScreen';
+
 import {
   buildBookingPreview,
   buildRange,
@@ -7,6 +8,7 @@ import {
 } from '../factories/bookings';
 import { buildPage } from '../factories/page';
 import {
+  mockDelayedResponse,
   mockError,
   mockPendingResponse,
   mockResponse,
@@ -139,4 +141,32 @@ describe('weekly series', () => {
 
     expect(screen.getByRole('button', { name: 'Reserve' })).toBeDisabled();
   });
+});
+
+it('repeats the shown price after a lost response', async () => {
+  const { requests, sendResponse } = mockDelayedResponse('POST /bookings');
+  await renderLoadedScreen(BookingConfirmScreen, { params });
+  await screen.findByText('No extra charge');
+  mockResponse(
+    'POST /bookings/preview',
+    buildBookingPreview({ overageHours: 2, overageAmount: '40.00' }),
+  );
+  await pressButton('Reserve');
+  await sendResponse({ code: 'database_unavailable' }, 503);
+  await screen.findByText(/it won't be saved twice/);
+
+  await pressButton('Reserve');
+
+  await waitFor(() => expect(requests[1].body.expectedAmount).toBe('0.00'));
+});
+
+it('gives the reason for a refused preview, without Retry', async () => {
+  mockError('POST /bookings/preview', 422, 'booking_after_end_date');
+
+  await renderLoadedScreen(BookingConfirmScreen, { params });
+
+  expect(
+    await screen.findByText("That's after the membership's last day."),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
 });

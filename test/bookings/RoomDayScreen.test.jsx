@@ -11,6 +11,7 @@ import {
   buildBookingPreview,
   buildRange,
 } from '../factories/bookings';
+import { buildPage } from '../factories/page';
 import { buildUsage } from '../factories/usage';
 import { mockResponse } from '../support/mockApi';
 import { mockRoom } from '../support/mockRecords';
@@ -160,4 +161,12 @@ it('opens with a tapped time as the start', async () => {
   await pressButton('Until 15:00');
 
   expect(navigations[0].params.range).toEqual(buildRange('13:30', '15:00'));
+});
+
+it('replaces the grid of a room that is no longer active', async () => {
+  mockResponse('GET /rooms', buildPage([]));
+
+  renderScreen(RoomDayScreen, { params });
+
+  expect(await screen.findByText('Nothing here now')).toBeOnTheScreen();
 });

@@ -1,21 +1,13 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, FollowingBookings, MovePreview, MoveRequest, SeriesPreview, SeriesRequest } from '../schema' */
+/** @import { BookingPage, BookingPreview, BookingRequest, BookingResponse, CountedBookingPage, FollowingBookings, MovePreview, MoveRequest, SeriesPreview, SeriesRequest } from '../schema' */
 import {
   TRANSIENT_QUERY,
   useApiMutation,
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
+import { usePreviewQuery } from '../client/usePreviewQuery';
 import { BOOKINGS_KEY, BOOKING_PREVIEWS_KEY } from './queryKeys';
-
-export function usePreviewQuery(url, data, options) {
-  return useApiQuery({
-    queryKey: [...BOOKING_PREVIEWS_KEY, url, data],
-    request: { method: 'POST', url, data },
-    ...TRANSIENT_QUERY,
-    ...options,
-  });
-}
 
 /** With `isDesk`, staff act on any member's booking. */
 function getBookingUrl(bookingId, isDesk) {
@@ -31,7 +23,7 @@ export function buildBookingsQuery(period) {
   };
 }
 
-/** @returns {PagedQuery<BookingPage>} */
+/** @returns {PagedQuery<CountedBookingPage>} */
 export function useBookings(period) {
   return usePagedQuery(buildBookingsQuery(period));
 }
@@ -43,25 +35,35 @@ export function useBooking(bookingId, { isDesk }) {
 }
 
 /** @returns {Query<BookingPreview>} */
-export function useBookingPreview(roomRange) {
-  return usePreviewQuery('/bookings/preview', roomRange);
+export function useBookingPreview(roomRange, write) {
+  return usePreviewQuery(BOOKING_PREVIEWS_KEY, '/bookings/preview', roomRange, {
+    write,
+  });
 }
 
 /**
  * Disabled while `series.lastDate` is null.
  * @returns {Query<SeriesPreview>}
  */
-export function useSeriesPreview(series) {
-  return usePreviewQuery('/bookings/series/preview', series, {
-    enabled: series.lastDate !== null,
-  });
+export function useSeriesPreview(series, write) {
+  return usePreviewQuery(
+    BOOKING_PREVIEWS_KEY,
+    '/bookings/series/preview',
+    series,
+    {
+      enabled: series.lastDate !== null,
+      write,
+    },
+  );
 }
 
 /** @returns {Query<MovePreview>} */
-export function useMovePreview(bookingId, roomRange, { isDesk }) {
+export function useMovePreview(bookingId, roomRange, { isDesk, write }) {
   return usePreviewQuery(
+    BOOKING_PREVIEWS_KEY,
     `${getBookingUrl(bookingId, isDesk)}/move/preview`,
     roomRange,
+    { write },
   );
 }
 
@@ -73,7 +75,7 @@ export function useSelectionPreview(roomRange, movedBookingId) {
   const url = movedBookingId
     ? `${getBookingUrl(movedBookingId, false)}/move`
     : '/bookings';
-  return usePreviewQuery(`${url}/preview`, roomRange);
+  return usePreviewQuery(BOOKING_PREVIEWS_KEY, `${url}/preview`, roomRange);
 }
 
 /**

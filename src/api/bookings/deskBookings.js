@@ -1,12 +1,12 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { BookingPage, BookingPreview, BookingResponse, DeskBookingRequest, RoomBlockPreview, RoomBlockRequest, RoomBoard } from '../schema' */
+/** @import { BookingPage, BookingPreview, BookingResponse, CountedBookingPage, DeskBookingRequest, RoomBlockPreview, RoomBlockRequest, RoomBoard } from '../schema' */
 import {
   useApiMutation,
   useApiQuery,
   usePagedQuery,
 } from '../client/requestHooks';
-import { usePreviewQuery } from './bookings';
-import { BOOKINGS_KEY } from './queryKeys';
+import { usePreviewQuery } from '../client/usePreviewQuery';
+import { BOOKINGS_KEY, BOOKING_PREVIEWS_KEY } from './queryKeys';
 
 /** @returns {Query<RoomBoard>} */
 export function useRoomBoard(date) {
@@ -16,7 +16,7 @@ export function useRoomBoard(date) {
   });
 }
 
-/** @returns {PagedQuery<BookingPage>} */
+/** @returns {PagedQuery<CountedBookingPage>} */
 export function useMemberBookings(memberId, period) {
   return usePagedQuery({
     queryKey: [...BOOKINGS_KEY, 'member', memberId, period],
@@ -28,13 +28,12 @@ export function useMemberBookings(memberId, period) {
  * Disabled while `memberId` is undefined.
  * @returns {Query<BookingPreview>}
  */
-export function useMemberBookingPreview(memberId, roomRange) {
+export function useMemberBookingPreview(memberId, roomRange, write) {
   return usePreviewQuery(
+    BOOKING_PREVIEWS_KEY,
     `/desk/members/${memberId}/bookings/preview`,
     roomRange,
-    {
-      enabled: memberId !== undefined,
-    },
+    { enabled: memberId !== undefined, write },
   );
 }
 
@@ -51,10 +50,16 @@ export function useCreateMemberBooking() {
  * Disabled while `blockRange` is null.
  * @returns {Query<RoomBlockPreview>}
  */
-export function useRoomBlockPreview(blockRange) {
-  return usePreviewQuery('/desk/room-blocks/preview', blockRange, {
-    enabled: blockRange !== null,
-  });
+export function useRoomBlockPreview(blockRange, write) {
+  return usePreviewQuery(
+    BOOKING_PREVIEWS_KEY,
+    '/desk/room-blocks/preview',
+    blockRange,
+    {
+      enabled: blockRange !== null,
+      write,
+    },
+  );
 }
 
 /** @returns {Mutation<BookingPage, RoomBlockRequest>} */

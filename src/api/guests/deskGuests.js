@@ -1,11 +1,7 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
-/** @import { DeskGuest, DeskGuestPage, GuestResponse, WalkInPreview, WalkInRequest } from '../schema' */
-import {
-  TRANSIENT_QUERY,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-} from '../client/requestHooks';
+/** @import { DeskGuest, DeskGuestPage, GuestPreview, GuestResponse, WalkInRequest } from '../schema' */
+import { useApiMutation, usePagedQuery } from '../client/requestHooks';
+import { usePreviewQuery } from '../client/usePreviewQuery';
 import { DESK_GUESTS_KEY, GUEST_PREVIEWS_KEY } from './queryKeys';
 
 /** @returns {PagedQuery<DeskGuestPage>} */
@@ -18,19 +14,15 @@ export function useDeskGuests(date) {
 
 /**
  * Disabled without a `memberId`.
- * @returns {Query<WalkInPreview>}
+ * @returns {Query<GuestPreview>}
  */
-export function useWalkInPreview(memberId) {
-  return useApiQuery({
-    queryKey: [...GUEST_PREVIEWS_KEY, 'walk-in', memberId],
-    request: {
-      method: 'POST',
-      url: '/desk/guests/preview',
-      data: { memberId },
-    },
-    enabled: Boolean(memberId),
-    ...TRANSIENT_QUERY,
-  });
+export function useWalkInPreview(memberId, write) {
+  return usePreviewQuery(
+    GUEST_PREVIEWS_KEY,
+    '/desk/guests/preview',
+    { memberId },
+    { enabled: Boolean(memberId), write },
+  );
 }
 
 /** @returns {Mutation<GuestResponse, WalkInRequest>} */
@@ -47,7 +39,8 @@ export function useCheckInGuest() {
   return useApiMutation('guest:changed', guest => ({
     method: 'POST',
     url: `/desk/guests/${guest.id}/check-in`,
-    data: { expectedAmount: guest.overageAmount },
+    // A list from before midnight has no prices, and so has shown none.
+    data: { expectedAmount: guest.overageAmount ?? '0.00' },
   }));
 }
 

@@ -1,11 +1,7 @@
 /** @import { Mutation, PagedQuery, Query } from '../client/requestHooks' */
 /** @import { GuestPage, GuestPreview, GuestRequest, GuestResponse } from '../schema' */
-import {
-  TRANSIENT_QUERY,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-} from '../client/requestHooks';
+import { useApiMutation, usePagedQuery } from '../client/requestHooks';
+import { usePreviewQuery } from '../client/usePreviewQuery';
 import { GUESTS_KEY, GUEST_PREVIEWS_KEY } from './queryKeys';
 
 /**
@@ -20,12 +16,13 @@ export function useGuests(period) {
 }
 
 /** @returns {Query<GuestPreview>} */
-export function useGuestPreview(date) {
-  return useApiQuery({
-    queryKey: [...GUEST_PREVIEWS_KEY, date],
-    request: { method: 'POST', url: '/guests/preview', data: { date } },
-    ...TRANSIENT_QUERY,
-  });
+export function useGuestPreview(date, write) {
+  return usePreviewQuery(
+    GUEST_PREVIEWS_KEY,
+    '/guests/preview',
+    { date },
+    { write },
+  );
 }
 
 /** @returns {Mutation<GuestResponse, GuestRequest>} */

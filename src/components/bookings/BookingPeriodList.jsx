@@ -4,12 +4,7 @@ import { useNow } from '../../stores/clockStore';
 import QueryList from '../layout/QueryList';
 import Screen from '../layout/Screen';
 import EmptyState from '../ui/EmptyState';
-import SegmentedControl from '../ui/SegmentedControl';
-
-const PERIODS = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
-];
+import PeriodControl from '../ui/PeriodControl';
 
 /** A screen with one member's upcoming or past bookings. The other props are QueryList's. */
 export default function BookingPeriodList({
@@ -28,13 +23,7 @@ export default function BookingPeriodList({
   );
   return (
     <Screen
-      header={
-        <SegmentedControl
-          options={PERIODS}
-          value={period}
-          onChange={onPeriodChange}
-        />
-      }
+      header={<PeriodControl value={period} onChange={onPeriodChange} />}
       footer={footer}
     >
       <QueryList

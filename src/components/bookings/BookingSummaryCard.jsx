@@ -2,7 +2,6 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useWindowDimensions } from 'react-native';
 import { useRoom } from '../../api/bookings/rooms';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatDuration } from '../../lib/bookings';
@@ -17,11 +16,8 @@ import QueryFallback from '../layout/QueryFallback';
 import Caption from '../ui/Caption';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
+import ConfirmationPhoto from './rooms/ConfirmationPhoto';
 import { describeMultiplier, describeRoom } from './rooms/roomLabels';
-import RoomPhoto from './rooms/RoomPhoto';
-
-// In a shorter window, the photo would push the allowance warning out of view.
-const MIN_WINDOW_HEIGHT_FOR_PHOTO = 780;
 
 /** `usedHours` is undefined until the preview has loaded. With `lastDate`, describes a weekly series. */
 export default function BookingSummaryCard({
@@ -34,15 +30,13 @@ export default function BookingSummaryCard({
   const roomQuery = useRoom(roomId);
   const room = roomQuery.data;
   const today = useToday();
-  const { height } = useWindowDimensions();
-  const hasPhoto = showsPhoto && height >= MIN_WINDOW_HEIGHT_FOR_PHOTO;
   if (!room) return <QueryFallback query={roomQuery} />;
   const usageText =
     usedHours === undefined
       ? formatDuration(countHours(range))
       : `Uses ${formatCount(usedHours, 'room hour')}`;
   return (
-    <RowGroup header={hasPhoto && <RoomPhoto room={room} variant="card" />}>
+    <RowGroup header={showsPhoto && <ConfirmationPhoto room={room} />}>
       <ListRow
         icon={DoorOpen}
         title={room.name}

@@ -88,12 +88,15 @@ export default function OwnBookingRow({
     );
     return (
       <ListRow
+        // Beside Book again, a photo would leave the text too little room.
         leading={
-          <RoomPhoto
-            room={booking.room}
-            variant="thumbnail"
-            style={styles.smallPhoto}
-          />
+          phase === 'upcoming' && (
+            <RoomPhoto
+              room={booking.room}
+              variant="thumbnail"
+              style={styles.smallPhoto}
+            />
+          )
         }
         title={booking.title}
         subtitle={joinDetails(

@@ -1,7 +1,11 @@
 import { useCenter } from '../../api/dashboards/home';
 import { useCurrentMonth } from '../../hooks/useCenterTime';
 import { formatMonthName } from '../../lib/dates';
-import { formatMoney, isPositiveAmount } from '../../lib/money';
+import {
+  formatMoney,
+  isNegativeAmount,
+  isPositiveAmount,
+} from '../../lib/money';
 import Caption from '../ui/Caption';
 import Text from '../ui/Text';
 
@@ -13,7 +17,7 @@ function getStatus({ overageAmount, unbilledAmount }, month, currentMonth) {
         : 'Charged on next invoice';
     return { amount: unbilledAmount, label, color: 'error' };
   }
-  if (Number(unbilledAmount) < 0) {
+  if (isNegativeAmount(unbilledAmount)) {
     return {
       amount: unbilledAmount,
       label: 'Credited on a coming invoice',

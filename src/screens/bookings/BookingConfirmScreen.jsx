@@ -40,8 +40,8 @@ export default function BookingConfirmScreen({ navigation, route }) {
     errorHandlers: { booking_conflict: handleConflict },
   });
   const lastDate = useWatch({ control: form.control, name: 'lastDate' });
-  const previewQuery = useBookingPreview(roomRange);
-  const seriesQuery = useSeriesPreview({ ...roomRange, lastDate });
+  const previewQuery = useBookingPreview(roomRange, form);
+  const seriesQuery = useSeriesPreview({ ...roomRange, lastDate }, form);
   const repeatDates = previewQuery.data?.repeatDates ?? [];
   const price = useOveragePrice(lastDate ? seriesQuery : previewQuery);
 

@@ -7,7 +7,7 @@ import {
 } from '../../api/bookings/bookings';
 import { useRoom } from '../../api/bookings/rooms';
 import OverageCallout from '../../components/bookings/OverageCallout';
-import RoomPhoto from '../../components/bookings/rooms/RoomPhoto';
+import ConfirmationPhoto from '../../components/bookings/rooms/ConfirmationPhoto';
 import QueryContent from '../../components/layout/QueryContent';
 import Screen from '../../components/layout/Screen';
 import SubmitFooter from '../../components/layout/SubmitFooter';
@@ -44,13 +44,13 @@ export default function MoveConfirmScreen({ navigation, route }) {
   const bookingQuery = useBooking(bookingId, { isDesk });
   const booking = bookingQuery.data;
   const roomQuery = useTargetRoom(bookingQuery, roomId);
-  const previewQuery = useMovePreview(bookingId, roomRange, { isDesk });
+  const write = useWrite();
+  const previewQuery = useMovePreview(bookingId, roomRange, { isDesk, write });
   const moveBooking = useMoveBooking(bookingId, { isDesk });
   const price = useOveragePrice(previewQuery);
-  const { startWrite, isPending, error, setError } = useWrite();
 
   function handleError(moveError) {
-    if (moveError.code !== 'booking_conflict') return setError(moveError);
+    if (moveError.code !== 'booking_conflict') return write.setError(moveError);
     showErrorToast(moveError);
     navigation.goBack();
   }
@@ -61,7 +61,7 @@ export default function MoveConfirmScreen({ navigation, route }) {
       version: booking?.version,
       expectedAmount: previewQuery.data.overageAmount,
     };
-    startWrite({
+    write.startWrite({
       title: 'Change booking',
       send: () => moveBooking.mutateAsync(move),
       successMessage: 'Booking changed',
@@ -76,8 +76,8 @@ export default function MoveConfirmScreen({ navigation, route }) {
       footer={
         <SubmitFooter
           title={isDesk ? 'Save and notify' : 'Save change'}
-          loading={isPending}
-          error={error}
+          loading={write.isPending}
+          error={write.error}
           price={price}
           onPress={saveChange}
         />
@@ -86,9 +86,7 @@ export default function MoveConfirmScreen({ navigation, route }) {
       <QueryContent query={roomQuery} gap="field">
         {room => (
           <>
-            <RowGroup
-              header={!isDesk && <RoomPhoto room={room} variant="hero" />}
-            >
+            <RowGroup header={!isDesk && <ConfirmationPhoto room={room} />}>
               {booking?.member && <MemberRow member={booking.member} />}
               <RangeRow
                 label="New"

@@ -1,18 +1,7 @@
-import RoomSchedule from '../../components/bookings/grid/RoomSchedule';
-import { useRoomHeader } from '../../components/bookings/rooms/useRoomHeader';
+import NewBookingSchedule from '../../components/bookings/grid/NewBookingSchedule';
 
-export default function RoomDayScreen({ navigation, route }) {
-  const { roomId, date, range: initialRange, title } = route.params;
-  useRoomHeader(roomId);
+export default function RoomDayScreen() {
   return (
-    <RoomSchedule
-      roomId={roomId}
-      initialDate={date}
-      initialRange={initialRange}
-      showsAllowance
-      onContinue={range =>
-        navigation.navigate('BookingConfirm', { roomId, range, title })
-      }
-    />
+    <NewBookingSchedule confirmRouteName="BookingConfirm" showsAllowance />
   );
 }

@@ -31,7 +31,7 @@ export default function RoomsScreen({ navigation }) {
   const now = useNow();
   const [date, setDate] = useSelectedDate();
   const [filters, setFilters] = useState(NO_FILTERS);
-  const isOpen = useClosedDays().canBookOn(date);
+  const isDateBookable = useClosedDays().canBookOn(date);
   const roomsQuery = useRooms();
   const availabilityQuery = useAvailability(date);
   const availability = availabilityQuery.data;
@@ -57,14 +57,14 @@ export default function RoomsScreen({ navigation }) {
             maxDate={availability?.lastBookableDate}
             onChange={setDate}
           />
-          {isOpen && rooms.length > 0 && (
+          {isDateBookable && rooms.length > 0 && (
             <RoomFilters
               searchData={searchData}
               filters={filters}
               onChange={setFilters}
             />
           )}
-          {isOpen && roomsQuery.isSuccess && (
+          {isDateBookable && roomsQuery.isSuccess && (
             <RefreshError
               query={availabilityQuery}
               title="We couldn't load free times"
@@ -73,7 +73,7 @@ export default function RoomsScreen({ navigation }) {
         </>
       }
     >
-      {isOpen ? (
+      {isDateBookable ? (
         <QueryList
           query={roomsQuery}
           items={results}

@@ -34,6 +34,7 @@ export default function AnnounceGuestScreen() {
   });
   const previewQuery = useGuestPreview(
     useWatch({ control: form.control, name: 'date' }),
+    form,
   );
   const price = useOveragePrice(previewQuery);
 
@@ -69,7 +70,7 @@ export default function AnnounceGuestScreen() {
             ? "We'll let you know when your guest arrives"
             : "Your notifications are off, so we can't tell you when your guest arrives"
         }
-        message="Checking in uses one guest pass. The price counts your other expected guests that month."
+        message="Checking in uses one guest pass. The price counts the other guests your company expects that month."
       />
     </FormScreen>
   );

@@ -11,14 +11,9 @@ import Avatar from '../../components/ui/Avatar';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import MutationDialog from '../../components/ui/MutationDialog';
-import SegmentedControl from '../../components/ui/SegmentedControl';
+import PeriodControl from '../../components/ui/PeriodControl';
 import { useToday } from '../../hooks/useCenterTime';
 import { formatDate, formatRelativeDay, formatTime } from '../../lib/dates';
-
-const PERIODS = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
-];
 
 export default function GuestsScreen({ navigation }) {
   const today = useToday();
@@ -28,13 +23,7 @@ export default function GuestsScreen({ navigation }) {
 
   return (
     <Screen
-      header={
-        <SegmentedControl
-          options={PERIODS}
-          value={period}
-          onChange={setPeriod}
-        />
-      }
+      header={<PeriodControl value={period} onChange={setPeriod} />}
       footer={
         <Button
           title="Announce a guest"

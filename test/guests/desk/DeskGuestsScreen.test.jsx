@@ -116,3 +116,13 @@ it('disables Check in when offline', async () => {
 
   expect(button).toBeDisabled();
 });
+
+it('accepts no charge for a guest whose row shows no price', async () => {
+  const requests = mockResponse(CHECK_IN_ROUTE, buildGuest());
+  renderGuests([buildDeskGuest({ overageAmount: null })]);
+
+  await pressButton(`Check in ${guest.name}`);
+
+  await screen.findByText(`${guest.name} is checked in`);
+  expect(requests[0].body).toEqual({ expectedAmount: '0.00' });
+});

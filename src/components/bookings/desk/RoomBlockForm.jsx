@@ -138,6 +138,7 @@ export default function RoomBlockForm({ date, rooms, slots }) {
         </>
       )}
       <RoomBlockOverlaps
+        form={form}
         blockRange={isRangeValid ? buildBlockRange(values) : null}
       />
       <TextField

@@ -13,8 +13,8 @@ import DeskBookingRow from './DeskBookingRow';
 import RoomBlockRow from './RoomBlockRow';
 
 /** The bookings and blocks in `blockRange`, each of which opens its actions. `blockRange` is null until it is valid. */
-export default function RoomBlockOverlaps({ blockRange }) {
-  const previewQuery = useRoomBlockPreview(blockRange);
+export default function RoomBlockOverlaps({ blockRange, form }) {
+  const previewQuery = useRoomBlockPreview(blockRange, form);
   const preview = previewQuery.data;
   const [selectedBooking, setSelectedBooking] = useState(null);
 

@@ -23,9 +23,9 @@ export default function BookedRange({ range }) {
   return (
     <View
       style={[
-        styles.block,
+        styles.range,
         styles.booking,
-        isOwn && styles.ownBlock,
+        isOwn && styles.ownBooking,
         getRangeStyle(range),
       ]}
     >
@@ -46,7 +46,7 @@ function BlockedRange({ range }) {
   return (
     <>
       <Touchable
-        style={[styles.block, getRangeStyle(range)]}
+        style={[styles.range, getRangeStyle(range)]}
         onPress={() => setIsDialogOpen(true)}
       >
         <Stripes />
@@ -102,13 +102,13 @@ function Stripes() {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  block: {
+  range: {
     borderRadius: radii.input,
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
   booking: { pointerEvents: 'none' },
-  ownBlock: {
+  ownBooking: {
     borderWidth: sizes.border,
     borderColor: colors.accent,
     backgroundColor: colors.primaryContainer,

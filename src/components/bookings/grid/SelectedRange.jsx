@@ -12,7 +12,7 @@ export default function SelectedRange({ range, style }) {
   const styles = useStyles();
   const hours = countHours(range);
   return (
-    <View aria-hidden style={[styles.block, style]}>
+    <View aria-hidden style={[styles.range, style]}>
       <View style={styles.labels}>
         <Text variant="label" color="onPrimary" compact>
           {formatTimeRange(range)}
@@ -30,7 +30,7 @@ export default function SelectedRange({ range, style }) {
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
-  block: {
+  range: {
     borderRadius: radii.input,
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,

@@ -4,7 +4,7 @@ import { sizes, spacing } from '../../../theme/metrics';
 // At least half a touch target, so that a handle at the first slot stays inside the card.
 export const GRID_TOP_PADDING = spacing.lg;
 
-/** Positions a block over the slots from `firstIndex` to `lastIndex`. */
+/** Positions a view over the slots from `firstIndex` to `lastIndex`. */
 export function getRangeStyle(indexRange) {
   return {
     position: 'absolute',

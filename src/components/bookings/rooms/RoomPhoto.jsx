@@ -7,7 +7,7 @@ import { radii, sizes, spacing } from '../../../theme/metrics';
 import Icon from '../../ui/Icon';
 import Photo from '../../ui/Photo';
 
-/** `variant` is 'thumbnail', or for the top of a card 'card', 'hero' or 'cover', which fills its parent. */
+/** `variant` is 'thumbnail', or for the top of a card 'card' or 'cover', which fills its parent. */
 export default function RoomPhoto({ room, variant, style }) {
   const styles = useStyles();
   const isThumbnail = variant === 'thumbnail';
@@ -62,5 +62,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'flex-start',
     padding: spacing.card,
   },
-  hero: { height: sizes.heroPhoto },
 }));

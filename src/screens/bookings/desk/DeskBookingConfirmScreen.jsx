@@ -52,10 +52,11 @@ function DeskBookingForm({ roomId, range, defaultValues }) {
     errorHandlers: { booking_conflict: returnToGrid },
   });
   const selectedMember = useWatch({ control: form.control, name: 'member' });
-  const previewQuery = useMemberBookingPreview(selectedMember?.id, {
-    roomId,
-    ...range,
-  });
+  const previewQuery = useMemberBookingPreview(
+    selectedMember?.id,
+    { roomId, ...range },
+    form,
+  );
   const submitTitle = useNotifyTitle(form);
   const price = useOveragePrice(previewQuery);
 

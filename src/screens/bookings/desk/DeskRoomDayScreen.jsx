@@ -1,22 +1,5 @@
-import RoomSchedule from '../../../components/bookings/grid/RoomSchedule';
-import { useRoomHeader } from '../../../components/bookings/rooms/useRoomHeader';
+import NewBookingSchedule from '../../../components/bookings/grid/NewBookingSchedule';
 
-export default function DeskRoomDayScreen({ navigation, route }) {
-  const { roomId, date, range: initialRange, memberId, title } = route.params;
-  useRoomHeader(roomId);
-  return (
-    <RoomSchedule
-      roomId={roomId}
-      initialDate={date}
-      initialRange={initialRange}
-      onContinue={range =>
-        navigation.navigate('DeskBookingConfirm', {
-          roomId,
-          range,
-          memberId,
-          title,
-        })
-      }
-    />
-  );
+export default function DeskRoomDayScreen() {
+  return <NewBookingSchedule confirmRouteName="DeskBookingConfirm" />;
 }

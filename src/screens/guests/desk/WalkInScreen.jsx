@@ -31,7 +31,7 @@ export default function WalkInScreen() {
   });
   const host = useWatch({ control: form.control, name: 'member' });
   const isNotifiable = useIsNotifiable(host?.id);
-  const previewQuery = useWalkInPreview(host?.id);
+  const previewQuery = useWalkInPreview(host?.id, form);
   const price = useOveragePrice(previewQuery);
 
   async function saveWalkIn({ name, member }) {

@@ -18,12 +18,12 @@ import { formatMonthName } from '../../../lib/dates';
 import { formatMoney } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
 import {
+  MAX_QUANTITY,
   amountSchema,
   buildRequiredText,
   decimalSchema,
 } from '../../../lib/validation';
 
-const MAX_INCLUDED_QUANTITY = 99_999.99;
 const SERVICE_CODES = Object.keys(SERVICES);
 const EMPTY_PLAN = {
   name: '',
@@ -46,7 +46,7 @@ function defaultToZero(numberSchema) {
 
 const priceSchema = rejectNegative(amountSchema);
 const includedSchema = rejectNegative(decimalSchema).refine(
-  text => Number(text) <= MAX_INCLUDED_QUANTITY,
+  text => Number(text) <= MAX_QUANTITY,
   'Must be under 100,000',
 );
 
