@@ -140,7 +140,6 @@ async def create_past_bookings(context: DemoContext, room: Room) -> None:
             build_request(context, room, day, time_range),
             member=context.random.choices(members, weights)[0],
             room=room,
-            hours_multiplier=room.hours_multiplier,
             title=context.random.choice(OTHER_TITLES),
         )
         for day in list_past_weekdays(context)

@@ -159,11 +159,17 @@ async def begin_transaction(session_factory: async_sessionmaker[AsyncSession]) -
 
     The block must not commit or roll back itself; work that needs two transactions opens two.
     """
+    # `session_factory.begin()` would also start a task for each transaction, a tenth of a small request.
+    db = session_factory(autobegin=False, expire_on_commit=False)
     with translate_connection_error():
-        async with session_factory.begin() as db:
+        try:
+            await db.begin()
             yield db
             if not db.in_transaction():
                 raise RuntimeError("the transaction was ended inside begin_transaction")
+            await db.commit()
+        finally:
+            await db.close()
     for callback in db.info.get(AFTER_COMMIT_KEY, []):
         callback()
 

@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, column
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from portico.core.prebuilt import Bindable
 from portico.models.base import Audited, AuditKind, Base, Record, Versioned
 from portico.models.room import DEFAULT_HOURS_MULTIPLIER, Room
 
@@ -72,7 +73,7 @@ IS_ROOM_BLOCK = Booking.status == literal_column("'blocked'")
 OCCUPIES_ROOM = Booking.status != literal_column("'cancelled'")
 
 
-def match_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:
+def match_overlap(start: Bindable[datetime], end: Bindable[datetime] | None) -> ColumnElement[bool]:
     """Match bookings and blocks in the form that the constraint's index serves. A null `end` is unbounded."""
     return OCCUPIES_ROOM & func.tstzrange(Booking.start, Booking.end).bool_op("&&")(
         func.tstzrange(start, end)

@@ -42,13 +42,12 @@ class BodyAdmissionMiddleware:
                 await self._app(scope, partial(receive_with_timeout, receive), send)
 
     async def _admit_request(self, request: Request, exit_stack: AsyncExitStack) -> None:
-        runtime = await dependencies.get_runtime(request)
         credentials = await dependencies.bearer_scheme(request)
         if is_upload(request):
-            actor = await dependencies.authenticate_in_own_transaction(runtime, credentials)
+            actor = await dependencies.authenticate_in_own_transaction(request, credentials)
             await exit_stack.enter_async_context(self._upload_slots.get_semaphore(actor.member.id))
         else:
-            dependencies.decode_credentials(runtime, credentials)
+            dependencies.decode_credentials(await dependencies.get_runtime(request), credentials)
 
 
 def has_private_body(request: Request) -> bool:

@@ -1,3 +1,5 @@
+"""FastAPI visits a dependency's whole tree for each use, so those of every request take `Request` itself."""
+
 from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
@@ -27,7 +29,8 @@ async def get_runtime(request: Request) -> Runtime:
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def begin_request_transaction(runtime: CurrentRuntime) -> AsyncIterator[AsyncSession]:
+async def begin_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:
+    runtime = await get_runtime(request)
     async with runtime.begin_transaction() as db:
         yield db
 
@@ -45,7 +48,8 @@ def decode_credentials(runtime: Runtime, credentials: Credentials) -> UUID:
     return sessions.decode_token(credentials.credentials, runtime.settings.secret_key)
 
 
-async def authenticate_request(runtime: CurrentRuntime, db: Database, credentials: Credentials) -> Actor:
+async def authenticate_request(request: Request, db: Database, credentials: Credentials) -> Actor:
+    runtime = await get_runtime(request)
     session_id = decode_credentials(runtime, credentials)
     actor = await sessions.authenticate_session(db, session_id=session_id, now=runtime.adapters.clock())
     response_time_zone.set(actor.center.zone)
@@ -53,9 +57,10 @@ async def authenticate_request(runtime: CurrentRuntime, db: Database, credential
     return actor
 
 
-async def authenticate_in_own_transaction(runtime: CurrentRuntime, credentials: Credentials) -> Actor:
+async def authenticate_in_own_transaction(request: Request, credentials: Credentials) -> Actor:
+    runtime = await get_runtime(request)
     async with runtime.begin_transaction() as db:
-        return await authenticate_request(runtime, db, credentials)
+        return await authenticate_request(request, db, credentials)
 
 
 CurrentActor = Annotated[Actor, Depends(authenticate_request)]

@@ -1,5 +1,6 @@
 """The Idempotency-Key header. A route takes `Idempotency` and returns through `store_response`."""
 
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated, TypeVar
 from urllib.parse import quote
@@ -8,7 +9,6 @@ from uuid import UUID
 from fastapi import Depends, Header, Request, Response
 
 from portico.api.common.dependencies import CurrentActor, Database
-from portico.models.idempotency import IdempotencyRecord
 from portico.schemas.common.base import ResponseSchema
 from portico.schemas.common.fields import MAX_SHORT_TEXT_LENGTH, ShortText
 from portico.services.common import idempotency
@@ -23,15 +23,14 @@ class DuplicateRequestError(Exception):
         self.response_body = response_body
 
 
-@dataclass(frozen=True)
+@dataclass
 class IdempotencyClaim:
-    record: IdempotencyRecord | None
+    response: ResponseSchema | None = None
+    subject_member_id: UUID | None = None
 
     def store_response(self, response: ResponseT, *, subject_member_id: UUID | None = None) -> ResponseT:
         """Pass `subject_member_id` if `response` holds the data of a member other than the actor."""
-        if self.record:
-            self.record.subject_member_id = subject_member_id
-            self.record.response_body = response.model_dump_json()
+        self.response, self.subject_member_id = response, subject_member_id
         return response
 
 
@@ -40,21 +39,33 @@ async def claim_idempotency_key(
     db: Database,
     actor: CurrentActor,
     key: Annotated[ShortText | None, Header(alias="Idempotency-Key")] = None,
-) -> IdempotencyClaim:
+) -> AsyncIterator[IdempotencyClaim]:
+    claim = IdempotencyClaim()
     if key is None:
-        return IdempotencyClaim(None)
+        yield claim
+        return
     # Path parameters are not validated yet, so the path can hold any character and have any length.
     path = quote(request.url.path)[:MAX_SHORT_TEXT_LENGTH]
-    record = await idempotency.claim_key(
+    stored_body = await idempotency.claim_key(
         db, actor=actor, path=path, key=key, request_body=await request.body()
     )
-    if record.response_body is not None:
-        raise DuplicateRequestError(record.response_body)
-    return IdempotencyClaim(record)
+    if stored_body is not None:
+        raise DuplicateRequestError(stored_body)
+    yield claim
+    if claim.response:
+        await idempotency.store_response(
+            db,
+            actor=actor,
+            path=path,
+            key=key,
+            response_body=claim.response.model_dump_json(),
+            subject_member_id=claim.subject_member_id,
+        )
 
 
 async def replay_response(request: Request, error: DuplicateRequestError) -> Response:
     return Response(error.response_body, request.scope["route"].status_code, media_type="application/json")
 
 
-Idempotency = Annotated[IdempotencyClaim, Depends(claim_idempotency_key)]
+# The function scope stores the response before the request's transaction commits.
+Idempotency = Annotated[IdempotencyClaim, Depends(claim_idempotency_key, scope="function")]

@@ -15,9 +15,7 @@ AnnouncementId = Annotated[UUID, Path(alias="announcementId")]
 @router.get("")
 async def list_announcements(db: Database, actor: CurrentActor) -> AnnouncementPage:
     """Every announcement that has not ended, including those dismissed from Home."""
-    return AnnouncementPage(
-        items=await announcements.list_announcements(db, announcements.match_current(actor))
-    )
+    return await announcements.list_announcements(db, actor=actor)
 
 
 @router.put("/{announcementId}/dismissal", status_code=204)

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -9,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ErrorCode
 from portico.core.errors import AuthenticationError, ForbiddenError
+from portico.core.prebuilt import NOW
 from portico.models.center import CENTER_ID, Center
 from portico.models.member import Member
 from portico.models.session import MemberSession
@@ -18,8 +20,8 @@ from portico.services.common.actor import Actor
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+TOKEN_CACHE_SIZE = 10_000
 
-# Built once, because every request runs it; see "Prebuilt statements" in docs/performance.md.
 SELECT_ACTOR = (
     select(Member, Center)
     .select_from(MemberSession)
@@ -27,7 +29,7 @@ SELECT_ACTOR = (
     .join(Center, Center.id == CENTER_ID)
     .where(
         MemberSession.id == bindparam("session_id"),
-        MemberSession.expires_at > bindparam("now"),
+        MemberSession.expires_at > NOW,
         Member.active,
     )
 )
@@ -46,7 +48,9 @@ def encode_token(session_id: UUID, secret_key: SecretStr) -> str:
     return jwt.encode({"sid": str(session_id)}, load_key(secret_key), TOKEN_ALGORITHM)
 
 
+@lru_cache(maxsize=TOKEN_CACHE_SIZE)
 def decode_token(token: str, secret_key: SecretStr) -> UUID:
+    """Check the signature. The result never changes; `authenticate_session` decides whether it is valid."""
     try:
         claims = jwt.decode(token, load_key(secret_key), [TOKEN_ALGORITHM], {"require": ["sid"]})
     except (jwt.InvalidTokenError, UnicodeError):

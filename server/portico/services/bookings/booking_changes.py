@@ -5,7 +5,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent, ErrorCode
@@ -25,7 +25,7 @@ from portico.schemas.bookings.bookings import (
     CancellationScope,
     SeriesRequest,
 )
-from portico.services.bookings import booked_time_limit, booking_queries, rooms, slots
+from portico.services.bookings import booked_time_limit, booking_queries, slots
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
 from portico.services.usage import added_overage, usage_entries
@@ -57,22 +57,10 @@ class RoomInactiveError(ConflictError):
 async def create_booking(
     db: AsyncSession, *, actor: Actor, member_id: UUID, request: BookingRequest
 ) -> BookingResponse:
-    member = await locks.lock_active_member(db, member_id=member_id)
     slots.check_bookable_range(request.start, request.end, zone=actor.center.zone, now=actor.now)
-    check_center_open(request.start, actor=actor)
-    added_time = request.end - request.start
-    await booked_time_limit.check_added_time(db, actor=actor, member_id=member.id, added_time=added_time)
-    hours_multiplier = await rooms.get_hours_multiplier(db, room_id=request.room_id)
-    changes = [build_usage_change(request, hours_multiplier)]
-    await added_overage.check_charge(
-        db, actor=actor, member_id=member.id, changes=changes, expected_amount=request.expected_amount
+    [booking] = await book_ranges(
+        db, actor=actor, member_id=member_id, request=request, time_ranges=[request], series_id=None
     )
-    room = await locks.lock_room(db, room_id=request.room_id)
-    check_room_active(room)
-    booking = build_booking(
-        request, member=member, room=room, hours_multiplier=hours_multiplier, title=request.title
-    )
-    await save_bookings(db, actor=actor, bookings=[booking], room=room)
     return BookingResponse.model_validate(booking)
 
 
@@ -84,31 +72,45 @@ async def create_series(db: AsyncSession, *, actor: Actor, request: SeriesReques
     ]
     if not time_ranges:
         raise slots.EmptySeriesError(f"skippedDates covers every date through {request.last_date}")
+    series = await book_ranges(
+        db,
+        actor=actor,
+        member_id=actor.member.id,
+        request=request,
+        time_ranges=time_ranges,
+        series_id=uuid4(),
+    )
+    return BookingPage(items=series)
+
+
+async def book_ranges(
+    db: AsyncSession,
+    *,
+    actor: Actor,
+    member_id: UUID,
+    request: BookingRequest | SeriesRequest,
+    time_ranges: Sequence[Slot | BookingRangeRequest],
+    series_id: UUID | None,
+) -> list[Booking]:
     check_center_open(request.start, actor=actor)
-    member = await locks.lock_active_member(db, member_id=actor.member.id)
+    member = await locks.lock_active_member(db, member_id=member_id)
+    # Colleagues share the allowance.
+    company = await locks.lock_company(db, company_id=member.company_id)
+    check_before_last_day(time_ranges[-1].start, actor=actor, member=member, company=company)
     added_time = (request.end - request.start) * len(time_ranges)
     await booked_time_limit.check_added_time(db, actor=actor, member_id=member.id, added_time=added_time)
-    hours_multiplier = await rooms.get_hours_multiplier(db, room_id=request.room_id)
-    changes = [build_usage_change(time_range, hours_multiplier) for time_range in time_ranges]
-    await added_overage.check_charge(
-        db, actor=actor, member_id=member.id, changes=changes, expected_amount=request.expected_amount
-    )
     room = await locks.lock_room(db, room_id=request.room_id)
     check_room_active(room)
-    series_id = uuid4()
-    series = [
-        build_booking(
-            time_range,
-            member=member,
-            room=room,
-            hours_multiplier=hours_multiplier,
-            title=request.title,
-            series_id=series_id,
-        )
+    changes = [build_usage_change(time_range, room.hours_multiplier) for time_range in time_ranges]
+    await added_overage.check_charge(
+        db, actor=actor, company=company, changes=changes, expected_amount=request.expected_amount
+    )
+    bookings = [
+        build_booking(time_range, member=member, room=room, title=request.title, series_id=series_id)
         for time_range in time_ranges
     ]
-    await save_bookings(db, actor=actor, bookings=series, room=room)
-    return BookingPage(items=series)
+    await save_bookings(db, actor=actor, bookings=bookings, room=room)
+    return bookings
 
 
 def build_usage_change(time_range: Slot | BookingRangeRequest, hours_multiplier: Decimal) -> UsageChange:
@@ -117,23 +119,23 @@ def build_usage_change(time_range: Slot | BookingRangeRequest, hours_multiplier:
 
 
 def build_booking(
-    time_range: Slot | BookingRequest,
+    time_range: Slot | BookingRangeRequest,
     *,
     member: Member,
     room: Room,
-    hours_multiplier: Decimal,
     title: str | None,
     series_id: UUID | None = None,
 ) -> Booking:
     return Booking(
+        id=uuid4(),
         room=room,
         member_id=member.id,
         title=title or DEFAULT_TITLE,
         start=time_range.start,
         end=time_range.end,
         status=BookingStatus.CONFIRMED,
-        hours=slots.calculate_used_hours(time_range.start, time_range.end, hours_multiplier),
-        hours_multiplier=hours_multiplier,
+        hours=slots.calculate_used_hours(time_range.start, time_range.end, room.hours_multiplier),
+        hours_multiplier=room.hours_multiplier,
         series_id=series_id,
     )
 
@@ -150,19 +152,30 @@ def check_room_active(room: Room) -> None:
         raise RoomInactiveError(f"room_id={room.id} is inactive")
 
 
-async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Booking], room: Room) -> None:
-    """Flush new or moved bookings of the locked `room`, and add their usage entries."""
+def check_before_last_day(start: datetime, *, actor: Actor, member: Member, company: Company) -> None:
+    last_day = get_last_day(member, company)
+    if actor.center.get_date(start) > last_day and start > actor.now:
+        raise BookingAfterEndDateError(f"start={start.isoformat()} is after end_date={last_day}")
 
-    db.add_all(bookings)
+
+def get_last_day(member: Member, company: Company) -> date:
+    return min(member.end_date or date.max, company.end_date or date.max)
+
+
+async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Booking], room: Room) -> None:
+    """Write new or moved bookings of the locked `room`, with their usage entries."""
     conflict = BookingConflictError(f"room_id={room.id} is booked or blocked in a requested range")
     with translate_violation(NO_OVERLAP_CONSTRAINT, conflict):
+        for booking in bookings:
+            db.add(booking)
+            await add_usage_entry(db, actor=actor, booking=booking)
+            publish_booking_change(db, actor=actor, booking=booking)
         await db.flush()
-    await check_before_last_day(db, actor=actor, member_id=bookings[-1].member_id, start=bookings[-1].start)
-    for booking in bookings:
-        publish_booking_change(db, actor=actor, booking=booking)
-        # With a multiplier of 0, a booking uses nothing.
-        if not booking.hours:
-            continue
+
+
+async def add_usage_entry(db: AsyncSession, *, actor: Actor, booking: Booking) -> None:
+    # With a multiplier of 0, a booking uses nothing.
+    if booking.hours:
         await usage_entries.add_entry(
             db,
             actor=actor,
@@ -171,21 +184,8 @@ async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Bo
             quantity=booking.hours,
             occurred_at=booking.start,
             source_id=booking.id,
-            description=f"{booking.title} · {room.name}",
+            description=f"{booking.title} · {booking.room.name}",
         )
-
-
-async def check_before_last_day(db: AsyncSession, *, actor: Actor, member_id: UUID, start: datetime) -> date:
-    """Return the last day of the member or their company. Raise if a future `start` is after it."""
-    statement = (
-        select(func.least(Member.end_date, Company.end_date))
-        .join_from(Member, Company)
-        .where(Member.id == member_id)
-    )
-    end_date: date = await db.scalar(statement) or date.max
-    if actor.center.get_date(start) > end_date and start > actor.now:
-        raise BookingAfterEndDateError(f"start={start.isoformat()} is after end_date={end_date}")
-    return end_date
 
 
 async def cancel_own_booking(

@@ -13,7 +13,7 @@ from portico.models.plan import ServiceCode
 from portico.models.room import Room
 from portico.schemas.bookings.bookings import BookingResponse, MoveRequest, RoomRangeRequest
 from portico.services.bookings import booked_time_limit, booking_changes, booking_queries, rooms, slots
-from portico.services.common import locks, records
+from portico.services.common import locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
 from portico.services.usage import added_overage
@@ -43,6 +43,9 @@ async def move_booking(
     if booking.status == BookingStatus.CANCELLED:
         raise BookingCancelledError(f"booking_id={booking.id} is cancelled")
     check_move(booking, request, actor=actor)
+    member = await members.get_member(db, member_id=booking.member_id)
+    company = await locks.lock_company(db, company_id=member.company_id)
+    booking_changes.check_before_last_day(request.start, actor=actor, member=member, company=company)
     added_time = (request.end - request.start) - (booking.end - booking.start)
     await booked_time_limit.check_added_time(
         db, actor=actor, member_id=booking.member_id, added_time=added_time
@@ -50,7 +53,7 @@ async def move_booking(
     hours_multiplier = await get_move_multiplier(db, booking=booking, room_id=request.room_id)
     changes = list_move_changes(booking, request, hours_multiplier)
     await added_overage.check_charge(
-        db, actor=actor, member_id=booking.member_id, changes=changes, expected_amount=request.expected_amount
+        db, actor=actor, company=company, changes=changes, expected_amount=request.expected_amount
     )
     locked_rooms = await locks.lock_rooms(db, Room.id.in_([booking.room_id, request.room_id]))
     room = next((room for room in locked_rooms if room.id == request.room_id), None)

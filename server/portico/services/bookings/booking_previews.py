@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.money import ZERO
 from portico.models.booking import Booking, match_overlap
+from portico.models.company import Company
 from portico.models.room import DEFAULT_HOURS_MULTIPLIER
 from portico.schemas.bookings.bookings import (
     BookingPreview,
@@ -21,6 +22,7 @@ from portico.schemas.bookings.bookings import (
     SeriesRangeRequest,
 )
 from portico.services.bookings import booking_changes, booking_moves, rooms, slots
+from portico.services.common import members, records
 from portico.services.common.actor import Actor
 from portico.services.usage import added_overage
 from portico.services.usage.added_overage import UsageChange
@@ -37,11 +39,11 @@ async def preview_booking(
         else DEFAULT_HOURS_MULTIPLIER
     )
     change = booking_changes.build_usage_change(request, hours_multiplier)
+    member = await members.get_member(db, member_id=member_id)
+    company = await records.get_record(db, Company, member.company_id)
+    booking_changes.check_before_last_day(request.start, actor=actor, member=member, company=company)
     [overage] = await preview_months(db, actor=actor, member_id=member_id, changes=[change])
-    end_date = await booking_changes.check_before_last_day(
-        db, actor=actor, member_id=member_id, start=request.start
-    )
-    last_date = min(end_date, actor.today + slots.BOOKING_WINDOW)
+    last_date = min(booking_changes.get_last_day(member, company), actor.today + slots.BOOKING_WINDOW)
     dates = slots.list_weekly_dates(actor.center.get_date(request.start), last_date)
     return BookingPreview(**dict(overage), hours=change.quantity, repeat_dates=dates[1:])
 
@@ -89,9 +91,10 @@ async def list_occurrences(
 async def preview_months(
     db: AsyncSession, *, actor: Actor, member_id: UUID, changes: Sequence[UsageChange]
 ) -> list[MonthOverage]:
+    member = await members.get_member(db, member_id=member_id)
     return [
         MonthOverage(month=overage.month, overage_hours=overage.quantity, overage_amount=overage.amount)
         for overage in await added_overage.calculate_added_overage(
-            db, actor=actor, member_id=member_id, changes=changes
+            db, actor=actor, company_id=member.company_id, changes=changes
         )
     ]

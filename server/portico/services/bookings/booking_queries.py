@@ -1,10 +1,12 @@
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.errors import NotFoundError
 from portico.core.pagination import fetch_counted_page
+from portico.core.prebuilt import Bindable
 from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking
 from portico.models.member import Member
 from portico.models.room import Room
@@ -24,12 +26,13 @@ from portico.services.common.members import MEMBER_SUMMARY
 
 SORT_KEY = (Booking.start, Booking.id)
 SELECT_BOOKINGS = select(Booking.__table__, ROOM_SUMMARY).join_from(Booking, Room)
+SELECT_BOOKING = SELECT_BOOKINGS.where(Booking.id == bindparam("booking_id"))
 SELECT_DESK_BOOKINGS = SELECT_BOOKINGS.add_columns(MEMBER_SUMMARY).join_from(Booking, Member)
 
 
-def match_upcoming(actor: Actor) -> ColumnElement[bool]:
+def match_upcoming(now: Bindable[datetime]) -> ColumnElement[bool]:
     """Match the bookings that have not ended. The bound on `start` lets the index skip the history."""
-    return IS_CONFIRMED & (Booking.end > actor.now) & (Booking.start > actor.now - MAX_DURATION)
+    return IS_CONFIRMED & (Booking.end > now) & (Booking.start > now - MAX_DURATION)
 
 
 def match_scope(booking: Booking, scope: CancellationScope) -> ColumnElement[bool]:
@@ -39,17 +42,13 @@ def match_scope(booking: Booking, scope: CancellationScope) -> ColumnElement[boo
 
 
 async def get_booking(db: AsyncSession, *, booking_id: UUID) -> BookingResponse:
-    result = await db.execute(SELECT_BOOKINGS.where(Booking.id == booking_id))
+    result = await db.execute(SELECT_BOOKING, {"booking_id": booking_id})
     return BookingResponse.model_validate(result.one())
 
 
 async def find_first_booking(db: AsyncSession, condition: ColumnElement[bool]) -> BookingResponse | None:
     row = (await db.execute(SELECT_BOOKINGS.where(condition).order_by(Booking.start).limit(1))).first()
     return BookingResponse.model_validate(row) if row else None
-
-
-async def find_next_booking(db: AsyncSession, *, actor: Actor) -> BookingResponse | None:
-    return await find_first_booking(db, (Booking.member_id == actor.member.id) & match_upcoming(actor))
 
 
 async def get_own_confirmed_booking(db: AsyncSession, *, actor: Actor, booking_id: UUID) -> BookingResponse:
@@ -94,7 +93,7 @@ async def list_member_bookings(
 ) -> CountedBookingPage:
     """List upcoming bookings soonest first, or past ones latest first and then cancelled future ones."""
     is_past = period == "past"
-    is_in_period = ~IS_ROOM_BLOCK & ~match_upcoming(actor) if is_past else match_upcoming(actor)
+    is_in_period = ~IS_ROOM_BLOCK & ~match_upcoming(actor.now) if is_past else match_upcoming(actor.now)
     statement = SELECT_BOOKINGS.where(Booking.member_id == member_id, is_in_period)
     sort_key = (Booking.start <= actor.now, *SORT_KEY) if is_past else SORT_KEY
     page = await fetch_counted_page(db, statement, sort_key=sort_key, cursor=cursor, descending=is_past)

@@ -37,7 +37,6 @@ async def list_active_rooms(db: AsyncSession) -> RoomPage:
 
 
 async def get_hours_multiplier(db: AsyncSession, *, room_id: UUID) -> Decimal:
-    """Read without a lock: a booking is priced under its company's lock, which precedes the room's."""
     hours_multiplier = await db.scalar(select(Room.hours_multiplier).where(Room.id == room_id, ~Room.deleted))
     if hours_multiplier is None:
         raise records.build_not_found_error(Room, room_id)

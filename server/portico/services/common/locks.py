@@ -16,10 +16,11 @@ Taking a lock that the transaction already holds is safe at any point.
 """
 
 from collections.abc import Sequence
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, func, select
+from sqlalchemy import Select, SQLColumnExpression, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.models.base import Base
@@ -67,10 +68,10 @@ async def lock_members(db: AsyncSession, *conditions: SQLColumnExpression[bool])
 
 async def lock_member(db: AsyncSession, *, member_id: UUID) -> Member:
     """Raise MemberNotFoundError for a deleted account."""
-    locked_members = await lock_members(db, Member.id == member_id, Member.deleted_at.is_(None))
-    if not locked_members:
+    member = await find_and_lock_row(db, Member, member_id)
+    if member is None or member.deleted_at:
         raise MemberNotFoundError(f"member_id={member_id} does not exist")
-    return locked_members[0]
+    return member
 
 
 async def lock_active_member(db: AsyncSession, *, member_id: UUID) -> Member:
@@ -157,10 +158,10 @@ async def lock_rooms(db: AsyncSession, condition: SQLColumnExpression[bool]) -> 
 
 
 async def lock_room(db: AsyncSession, *, room_id: UUID) -> Room:
-    locked_rooms = await lock_rooms(db, Room.id == room_id)
-    if not locked_rooms:
+    room = await lock_row(db, Room, room_id)
+    if room.deleted:
         raise build_not_found_error(Room, room_id)
-    return locked_rooms[0]
+    return room
 
 
 async def lock_center(db: AsyncSession) -> Center:
@@ -169,16 +170,29 @@ async def lock_center(db: AsyncSession) -> Center:
 
 
 async def lock_row(db: AsyncSession, model: type[RecordT], record_id: UUID) -> RecordT:
-    records = await lock_rows(db, select(model).where(model.id == record_id))
-    if not records:
+    record = await find_and_lock_row(db, model, record_id)
+    if record is None:
         raise build_not_found_error(model, record_id)
-    return records[0]
+    return record
+
+
+async def find_and_lock_row(db: AsyncSession, model: type[RecordT], record_id: UUID) -> RecordT | None:
+    record: RecordT | None = await db.scalar(select_locked_row(model), {"record_id": record_id})
+    return record
+
+
+@cache
+def select_locked_row(model: type[RecordT]) -> Select[RecordT]:
+    return add_row_lock(select(model).where(model.id == bindparam("record_id")))
 
 
 async def lock_rows(db: AsyncSession, statement: Select[ModelT]) -> Sequence[ModelT]:
+    return (await db.scalars(add_row_lock(statement))).all()
+
+
+def add_row_lock(statement: Select[ModelT]) -> Select[ModelT]:
     """Take FOR NO KEY UPDATE, which blocks no foreign key check, and reload the entities."""
-    locking_statement = statement.with_for_update(key_share=True).execution_options(populate_existing=True)
-    return (await db.scalars(locking_statement)).all()
+    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 async def lock_name(db: AsyncSession, name: str) -> None:

@@ -39,9 +39,7 @@ class Runtime:
         self.pdf_worker = PdfWorker()
         self.engine = database.create_engine(settings.database_url)
         self._outbox_consumers = outbox_consumers
-        self._session_factory = async_sessionmaker(
-            self.engine, expire_on_commit=False, info={RUNTIME_KEY: self}
-        )
+        self._session_factory = async_sessionmaker(self.engine, info={RUNTIME_KEY: self})
 
     def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         return database.begin_transaction(self._session_factory)

@@ -1,10 +1,11 @@
-from sqlalchemy import select
+from sqlalchemy import Uuid, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters import Adapters
 from portico.core.database import select_count
 from portico.core.dates import get_day_bounds
-from portico.core.pagination import AnySelect
+from portico.core.prebuilt import NOW, fetch_rows
+from portico.models.booking import Booking
 from portico.models.chat import IS_UNREAD, ChatMessage
 from portico.models.guest import Guest, GuestStatus
 from portico.models.mail_notice import IS_WAITING, MailNotice
@@ -19,45 +20,64 @@ from portico.services.common.actor import Actor
 from portico.services.help import announcements, ticket_access
 from portico.services.usage import monthly_usage
 
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+SELECT_ANNOUNCEMENTS = announcements.select_current(NOW).where(~announcements.match_dismissed(MEMBER_ID))
+SELECT_SUMMARY = select(
+    select_count(PhoneMessage.member_id == MEMBER_ID, ~PhoneMessage.read).label("unread_phone_message_count"),
+    select_count(MailNotice.member_id == MEMBER_ID, ~MailNotice.read).label("unread_mail_notice_count"),
+    select_count(MailNotice.member_id == MEMBER_ID, IS_WAITING).label("waiting_mail_count"),
+    select_count(ChatMessage.recipient_id == MEMBER_ID, IS_UNREAD).label("unread_chat_message_count"),
+    select_count(
+        ticket_access.match_own_ticket(MEMBER_ID, bindparam("billed_company_id")),
+        Ticket.unread_side == TicketSide.MEMBER,
+    ).label("unread_ticket_count"),
+    select_count(
+        Guest.member_id == MEMBER_ID,
+        Guest.status == GuestStatus.EXPECTED,
+        Guest.expected_at >= bindparam("day_start"),
+    ).label("expected_guest_count"),
+    select(PushToken.token)
+    .where(PushToken.session_id == bindparam("session_id"))
+    .limit(1)
+    .label("push_token"),
+    # Most members have neither, so each of these two usually saves a statement.
+    SELECT_ANNOUNCEMENTS.exists().label("has_announcement"),
+    select(Booking.id)
+    .where(Booking.member_id == MEMBER_ID, booking_queries.match_upcoming(NOW))
+    .order_by(Booking.start)
+    .limit(1)
+    .label("next_booking_id"),
+)
+
 
 async def get_home(db: AsyncSession, *, actor: Actor, adapters: Adapters) -> HomeResponse:
-    counts_and_token = (await db.execute(select_counts_and_push_token(actor))).one()
+    member = actor.member
+    day_start, _ = get_day_bounds(actor.today, actor.center.zone)
+    [summary] = await fetch_rows(
+        db,
+        SELECT_SUMMARY,
+        member_id=member.id,
+        billed_company_id=actor.billed_company_id,
+        session_id=actor.session_id,
+        day_start=day_start,
+        now=actor.now,
+    )
+    shown_announcements, next_booking = None, None
+    if summary.has_announcement:
+        shown_announcements = await fetch_rows(db, SELECT_ANNOUNCEMENTS, member_id=member.id, now=actor.now)
+    if summary.next_booking_id:
+        next_booking = await booking_queries.get_booking(db, booking_id=summary.next_booking_id)
     balance = await invoice_queries.get_balance(db, company_id=actor.billed_company_id)
     usage = await monthly_usage.get_usage(
-        db, actor=actor, company_id=actor.member.company_id, month=actor.current_month
+        db, actor=actor, company_id=member.company_id, month=actor.current_month
     )
-    # On most days there is none, and the check saves a statement.
-    shown_announcements = []
-    if counts_and_token.announcement_count:
-        shown_announcements = await announcements.list_announcements(
-            db, announcements.match_shown_on_home(actor)
-        )
     return HomeResponse(
         **dict(balance),
-        **counts_and_token._asdict(),
-        member=actor.member,
+        **summary._asdict(),
+        member=member,
         center=center.build_center_response(actor=actor, adapters=adapters),
-        next_booking=await booking_queries.find_next_booking(db, actor=actor),
-        announcements=shown_announcements,
+        next_booking=next_booking,
+        announcements=shown_announcements or [],
         month=usage.month,
         top_services=monthly_usage.get_top_services(usage.services),
-    )
-
-
-def select_counts_and_push_token(actor: Actor) -> AnySelect:
-    member_id = actor.member.id
-    day_start, _ = get_day_bounds(actor.today, actor.center.zone)
-    is_expected = (Guest.status == GuestStatus.EXPECTED) & (Guest.expected_at >= day_start)
-    is_own_ticket = ticket_access.match_visible_ticket(actor, TicketSide.MEMBER)
-    return select(
-        select_count(PhoneMessage.member_id == member_id, ~PhoneMessage.read).label(
-            "unread_phone_message_count"
-        ),
-        select_count(MailNotice.member_id == member_id, ~MailNotice.read).label("unread_mail_notice_count"),
-        select_count(MailNotice.member_id == member_id, IS_WAITING).label("waiting_mail_count"),
-        select_count(ChatMessage.recipient_id == member_id, IS_UNREAD).label("unread_chat_message_count"),
-        select_count(is_own_ticket, Ticket.unread_side == TicketSide.MEMBER).label("unread_ticket_count"),
-        select_count(announcements.match_current(actor)).label("announcement_count"),
-        select_count(Guest.member_id == member_id, is_expected).label("expected_guest_count"),
-        select(PushToken.token).where(PushToken.session_id == actor.session_id).limit(1).label("push_token"),
     )

@@ -57,8 +57,9 @@ async def record_arrival(
 ) -> GuestResponse:
     """Use a guest pass of `host`, who must be locked, and notify them."""
     changes = [guest_prices.build_pass_change(actor.now)]
+    company = await locks.lock_company(db, company_id=host.company_id)
     await added_overage.check_charge(
-        db, actor=actor, member_id=host.id, changes=changes, expected_amount=expected_amount
+        db, actor=actor, company=company, changes=changes, expected_amount=expected_amount
     )
     guest.status = GuestStatus.ARRIVED
     guest.checked_in_at = actor.now

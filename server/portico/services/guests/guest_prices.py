@@ -1,7 +1,7 @@
 """What a guest pass adds to the host's overage."""
 
 from collections.abc import Collection
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -17,20 +17,20 @@ from portico.schemas.guests.guests import (
     GuestPreviewRequest,
     WalkInPreviewRequest,
 )
-from portico.schemas.usage.usage import UsageResponse
 from portico.services.common import members
 from portico.services.common.actor import Actor
-from portico.services.usage import added_overage, monthly_usage
+from portico.services.usage import account_loading, added_overage
 from portico.services.usage.added_overage import UsageChange
+from portico.services.usage.company_account import CompanyAccount
 
 
 def build_pass_change(occurs_at: datetime) -> UsageChange:
     return UsageChange(ServiceCode.GUEST_PASSES, occurs_at, Decimal(1))
 
 
-def price_passes(usage: UsageResponse, pass_count: int, currency: str) -> Decimal:
+def price_passes(account: CompanyAccount, month: date, pass_count: int) -> Decimal:
     return added_overage.price_added_usage(
-        usage, ServiceCode.GUEST_PASSES, Decimal(pass_count), currency
+        account, month, ServiceCode.GUEST_PASSES, Decimal(pass_count)
     ).amount
 
 
@@ -39,15 +39,11 @@ async def calculate_check_in_amounts(
 ) -> dict[UUID, Decimal]:
     """Return what one pass costs each host now."""
     hosts = (await db.execute(select(Member.id, Member.company_id).where(Member.id.in_(host_ids)))).all()
-    usage_by_company = await monthly_usage.get_usage_by_company(
-        db,
-        actor=actor,
-        company_ids={host.company_id for host in hosts},
-        month=actor.current_month,
+    month = actor.current_month
+    accounts = await account_loading.fetch_month_usage(
+        db, company_ids={host.company_id for host in hosts}, month=month, currency=actor.center.currency
     )
-    return {
-        host.id: price_passes(usage_by_company[host.company_id], 1, actor.center.currency) for host in hosts
-    }
+    return {host.id: price_passes(accounts[host.company_id], month, 1) for host in hosts}
 
 
 async def preview_walk_in(db: AsyncSession, *, actor: Actor, request: WalkInPreviewRequest) -> GuestPreview:
@@ -64,11 +60,12 @@ async def preview_guest(db: AsyncSession, *, actor: Actor, request: GuestPreview
 async def calculate_guest_amount(db: AsyncSession, *, actor: Actor, expected_at: datetime) -> Decimal:
     """Price the pass that follows those of the guests whom the actor's company expects in that month."""
     guest_count = await count_expected_guests_in_month(db, actor=actor, instant=expected_at)
-    usage = await monthly_usage.get_usage(
-        db, actor=actor, company_id=actor.member.company_id, month=actor.center.get_month(expected_at)
+    company_id, month = actor.member.company_id, actor.center.get_month(expected_at)
+    accounts = await account_loading.fetch_month_usage(
+        db, company_ids=[company_id], month=month, currency=actor.center.currency
     )
-    currency = actor.center.currency
-    return price_passes(usage, guest_count + 1, currency) - price_passes(usage, guest_count, currency)
+    account = accounts[company_id]
+    return price_passes(account, month, guest_count + 1) - price_passes(account, month, guest_count)
 
 
 async def count_expected_guests_in_month(db: AsyncSession, *, actor: Actor, instant: datetime) -> int:

@@ -8,11 +8,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, DeepLink, ErrorCode
 from portico.core.errors import RuleError
-from portico.core.pagination import fetch_page
+from portico.core.pagination import AnySelect, fetch_page
+from portico.core.prebuilt import Bindable
 from portico.models.announcement import Announcement, AnnouncementDismissal
 from portico.models.member import Member
 from portico.models.notification import Notification
-from portico.schemas.help.announcements import AnnouncementRequest, AnnouncementResponse, DeskAnnouncementPage
+from portico.schemas.help.announcements import (
+    AnnouncementPage,
+    AnnouncementRequest,
+    AnnouncementResponse,
+    DeskAnnouncementPage,
+)
 from portico.services.audit import audit_log
 from portico.services.common import events, locks, records
 from portico.services.common.actor import Actor
@@ -93,7 +99,7 @@ async def list_desk_announcements(
     db: AsyncSession, *, actor: Actor, cursor: str | None
 ) -> DeskAnnouncementPage:
     """List the latest end first, so current announcements precede past ones."""
-    has_ended = (~match_current(actor)).label("has_ended")
+    has_ended = (~match_current(actor.now)).label("has_ended")
     statement = select(Announcement.__table__, Member.name.label("author_name"), has_ended).join_from(
         Announcement, Member
     )
@@ -102,21 +108,22 @@ async def list_desk_announcements(
     return DeskAnnouncementPage.model_validate(page)
 
 
-def match_current(actor: Actor) -> ColumnElement[bool]:
-    return Announcement.ends_at > actor.now
+def match_current(now: Bindable[datetime]) -> ColumnElement[bool]:
+    return Announcement.ends_at > now
 
 
-def match_shown_on_home(actor: Actor) -> ColumnElement[bool]:
-    is_dismissed = exists().where(
-        AnnouncementDismissal.member_id == actor.member.id,
-        AnnouncementDismissal.announcement_id == Announcement.id,
+def match_dismissed(member_id: Bindable[UUID]) -> ColumnElement[bool]:
+    return exists().where(
+        AnnouncementDismissal.member_id == member_id, AnnouncementDismissal.announcement_id == Announcement.id
     )
-    return match_current(actor) & ~is_dismissed
 
 
-async def list_announcements(db: AsyncSession, condition: ColumnElement[bool]) -> list[AnnouncementResponse]:
-    statement = select(Announcement.__table__).where(condition).order_by(Announcement.created_at.desc())
-    return [AnnouncementResponse.model_validate(row) for row in await db.execute(statement)]
+def select_current(now: Bindable[datetime]) -> AnySelect:
+    return select(Announcement.__table__).where(match_current(now)).order_by(Announcement.created_at.desc())
+
+
+async def list_announcements(db: AsyncSession, *, actor: Actor) -> AnnouncementPage:
+    return AnnouncementPage(items=(await db.execute(select_current(actor.now))).all())
 
 
 async def dismiss_announcement(db: AsyncSession, *, actor: Actor, announcement_id: UUID) -> None:

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, false, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.contract import ChangeEvent
+from portico.core.prebuilt import Bindable
 from portico.models.member import IS_ACTIVE_STAFF, Member, Permission
 from portico.models.ticket import Ticket, TicketSide
 from portico.services.common import events, locks, records
@@ -19,10 +20,15 @@ CAN_MEMBER_READ = Member.active & (
 )
 
 
+def match_own_ticket(
+    member_id: Bindable[UUID], billed_company_id: Bindable[UUID | None]
+) -> ColumnElement[bool]:
+    return (Ticket.member_id == member_id) & (HAS_NO_CHARGE | (Ticket.company_id == billed_company_id))
+
+
 def match_visible_ticket(actor: Actor, side: TicketSide) -> ColumnElement[bool]:
     if side == TicketSide.MEMBER:
-        is_billed_to_actor = Ticket.company_id == actor.billed_company_id
-        return (Ticket.member_id == actor.member.id) & (HAS_NO_CHARGE | is_billed_to_actor)
+        return match_own_ticket(actor.member.id, actor.billed_company_id)
     if not actor.is_staff:
         return false()
     return true() if actor.has_permission(Permission.BILLING) else HAS_NO_CHARGE

@@ -6,11 +6,12 @@ from itertools import groupby
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, exists, func, select
+from sqlalchemy import Date, SQLColumnExpression, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from portico.core.pagination import AnyRow, AnySelect
+from portico.core.prebuilt import fetch_rows, match_any_id
 from portico.models.company import Company
 from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.invoice_line import InvoiceLine, LineKind
@@ -30,6 +31,8 @@ from portico.services.usage.company_account import (
 EFFECTIVE_END_DATE = func.least(
     Subscription.end_date, Subscription.cutoff_date, Member.end_date, Company.end_date, type_=Date
 )
+USAGE_KEY = (UsageEntry.company_id, UsageEntry.month, UsageEntry.service_code)
+NET_QUANTITY = func.sum(InvoiceLine.quantity * func.sign(InvoiceLine.amount))
 USED_QUANTITY = func.sum(UsageEntry.quantity)
 # A line's company, then the fields of its Source.
 SOURCE_KEY = (
@@ -41,32 +44,6 @@ SOURCE_KEY = (
 )
 
 Accounts = Mapping[UUID, CompanyAccount]
-
-
-async def fetch_accounts(db: AsyncSession, *, company_ids: Iterable[UUID], currency: str) -> Accounts:
-    accounts = {company_id: CompanyAccount(currency) for company_id in company_ids}
-    await load_subscriptions(db, accounts)
-    await load_pending_items(db, accounts)
-    await load_used_quantities(db, accounts, select_chargeable_usage(accounts))
-    await load_billed_amounts(db, accounts)
-    await load_staff_credits(db, accounts)
-    return accounts
-
-
-async def fetch_account(db: AsyncSession, *, company_id: UUID, currency: str) -> CompanyAccount:
-    return (await fetch_accounts(db, company_ids=[company_id], currency=currency))[company_id]
-
-
-async def fetch_month_accounts(
-    db: AsyncSession, *, company_ids: Iterable[UUID], month: date, currency: str
-) -> Accounts:
-    """Load only what prices the overage of `month`."""
-    accounts = {company_id: CompanyAccount(currency) for company_id in company_ids}
-    await load_subscriptions(db, accounts)
-    await load_used_quantities(db, accounts, select_usage(accounts).where(UsageEntry.month == month))
-    await load_billed_amounts(db, accounts, InvoiceLine.month == month)
-    await load_staff_credits(db, accounts)
-    return accounts
 
 
 def select_subscriptions() -> AnySelect:
@@ -83,16 +60,91 @@ def select_subscriptions() -> AnySelect:
     )
 
 
-async def load_subscriptions(db: AsyncSession, accounts: Accounts) -> None:
-    statement = (
-        select_subscriptions()
-        .add_columns(Allowance.service_code, Allowance.included, Allowance.unit_price.label("overage_price"))
-        .outerjoin(Allowance, Allowance.set_id == Subscription.allowance_set_id)
-        .where(Subscription.company_id.in_(accounts))
+def select_billed_lines(*columns: SQLColumnExpression[Any]) -> AnySelect:
+    """Select from the lines of credit notes and of invoices that are not void."""
+    is_void = exists().where(Invoice.id == InvoiceLine.invoice_id, Invoice.status == InvoiceStatus.VOID)
+    return select(*columns).select_from(InvoiceLine).where(~is_void)
+
+
+def select_chargeable_usage() -> AnySelect:
+    """Omit quantities within the company's smallest allowance ever: they cost nothing, and are most rows."""
+    key = (Subscription.company_id, Allowance.service_code)
+    smallest = (
+        select(*key, func.min(Allowance.included).label("included"))
+        .join(Allowance, Allowance.set_id == Subscription.allowance_set_id)
+        .where(match_any_id(Subscription.company_id, "company_ids"))
+        .group_by(*key)
+        .subquery()
     )
-    for _, group in groupby(await db.execute(statement), key=lambda row: row.id):
+    return SELECT_USAGE.where(
+        smallest.c.company_id == UsageEntry.company_id, smallest.c.service_code == UsageEntry.service_code
+    ).having(func.min(smallest.c.included) < USED_QUANTITY)
+
+
+SELECT_TERMS = (
+    select_subscriptions()
+    .add_columns(Allowance.service_code, Allowance.included, Allowance.unit_price.label("overage_price"))
+    .outerjoin(Allowance, Allowance.set_id == Subscription.allowance_set_id)
+    .where(match_any_id(Subscription.company_id, "company_ids"))
+)
+SELECT_USAGE = (
+    select(*USAGE_KEY, USED_QUANTITY)
+    .where(match_any_id(UsageEntry.company_id, "company_ids"))
+    .group_by(*USAGE_KEY)
+)
+SELECT_CHARGEABLE_USAGE = select_chargeable_usage()
+SELECT_MONTH_USAGE = SELECT_USAGE.where(UsageEntry.month == bindparam("month"))
+SELECT_BILLED = (
+    select_billed_lines(*SOURCE_KEY, func.sum(InvoiceLine.amount), NET_QUANTITY)
+    .where(match_any_id(InvoiceLine.company_id, "company_ids"))
+    .group_by(*SOURCE_KEY)
+)
+SELECT_MONTH_BILLED_OVERAGE = SELECT_BILLED.where(
+    InvoiceLine.month == bindparam("month"), InvoiceLine.kind != LineKind.FEE
+)
+
+
+async def fetch_accounts(db: AsyncSession, *, company_ids: Iterable[UUID], currency: str) -> Accounts:
+    accounts = await fetch_subscriptions(db, company_ids=company_ids, currency=currency)
+    await load_pending_items(db, accounts)
+    add_used_quantities(accounts, await fetch_rows(db, SELECT_CHARGEABLE_USAGE, company_ids=list(accounts)))
+    add_billed_amounts(accounts, await fetch_rows(db, SELECT_BILLED, company_ids=list(accounts)))
+    await load_staff_credits(db, accounts)
+    return accounts
+
+
+async def fetch_account(db: AsyncSession, *, company_id: UUID, currency: str) -> CompanyAccount:
+    return (await fetch_accounts(db, company_ids=[company_id], currency=currency))[company_id]
+
+
+async def fetch_month_usage(
+    db: AsyncSession, *, company_ids: Iterable[UUID], month: date, currency: str
+) -> Accounts:
+    """Load only what prices the overage that is due for `month`."""
+    accounts = await fetch_subscriptions(db, company_ids=company_ids, currency=currency)
+    rows = await fetch_rows(db, SELECT_MONTH_USAGE, company_ids=list(accounts), month=month)
+    add_used_quantities(accounts, rows)
+    return accounts
+
+
+async def fetch_month_account(
+    db: AsyncSession, *, company_id: UUID, month: date, currency: str
+) -> CompanyAccount:
+    """Like fetch_month_usage, with the overage that was billed for `month`."""
+    accounts = await fetch_month_usage(db, company_ids=[company_id], month=month, currency=currency)
+    rows = await fetch_rows(db, SELECT_MONTH_BILLED_OVERAGE, company_ids=[company_id], month=month)
+    add_billed_amounts(accounts, rows)
+    await load_staff_credits(db, accounts)
+    return accounts[company_id]
+
+
+async def fetch_subscriptions(db: AsyncSession, *, company_ids: Iterable[UUID], currency: str) -> Accounts:
+    accounts = {company_id: CompanyAccount(currency) for company_id in company_ids}
+    terms_rows = await fetch_rows(db, SELECT_TERMS, company_ids=list(accounts))
+    for _, group in groupby(terms_rows, key=lambda row: row.id):
         rows = list(group)
         accounts[rows[0].company_id].subscriptions.append(build_terms(rows))
+    return accounts
 
 
 def build_terms(rows: Sequence[AnyRow]) -> SubscriptionTerms:
@@ -123,50 +175,19 @@ async def load_pending_items(db: AsyncSession, accounts: Accounts) -> None:
         accounts[item.company_id].pending_items.append(terms)
 
 
-def select_usage(accounts: Accounts) -> AnySelect:
-    """Select the quantity that each company used, by month and service."""
-    key = (UsageEntry.company_id, UsageEntry.month, UsageEntry.service_code)
-    return select(*key, USED_QUANTITY).where(UsageEntry.company_id.in_(accounts)).group_by(*key)
-
-
-def select_chargeable_usage(accounts: Accounts) -> AnySelect:
-    """Omit quantities within the company's smallest allowance ever: they cost nothing, and are most rows."""
-    key = (Subscription.company_id, Allowance.service_code)
-    smallest = (
-        select(*key, func.min(Allowance.included).label("included"))
-        .join(Allowance, Allowance.set_id == Subscription.allowance_set_id)
-        .where(Subscription.company_id.in_(accounts))
-        .group_by(*key)
-        .subquery()
-    )
-    return (
-        select_usage(accounts)
-        .where(
-            smallest.c.company_id == UsageEntry.company_id, smallest.c.service_code == UsageEntry.service_code
-        )
-        .having(func.min(smallest.c.included) < USED_QUANTITY)
-    )
-
-
-async def load_used_quantities(db: AsyncSession, accounts: Accounts, statement: AnySelect) -> None:
-    for company_id, month, service_code, quantity in (await db.execute(statement)).all():
+def add_used_quantities(accounts: Accounts, rows: Sequence[AnyRow]) -> None:
+    for company_id, month, service_code, quantity in rows:
         accounts[company_id].used_quantities[month, service_code] = quantity
 
 
-async def load_billed_amounts(db: AsyncSession, accounts: Accounts, *conditions: ColumnElement[bool]) -> None:
-    net_quantity = func.sum(InvoiceLine.quantity * func.sign(InvoiceLine.amount))
-    statement = select_billed_lines(*SOURCE_KEY, func.sum(InvoiceLine.amount), net_quantity).where(
-        InvoiceLine.company_id.in_(accounts), *conditions
-    )
-    for company_id, *source_fields, amount, quantity in (
-        await db.execute(statement.group_by(*SOURCE_KEY))
-    ).all():
+def add_billed_amounts(accounts: Accounts, rows: Sequence[AnyRow]) -> None:
+    for company_id, *source_fields, amount, quantity in rows:
         account, source = accounts[company_id], Source(*source_fields)
         account.billed_amounts[source], account.billed_quantities[source] = amount, quantity
 
 
 async def load_staff_credits(db: AsyncSession, accounts: Accounts) -> None:
-    """Call after load_billed_amounts, which shows the few companies that have a staff credit note."""
+    """Call after add_billed_amounts, which shows the few companies that have a staff credit note."""
     company_ids = [
         company_id
         for company_id, account in accounts.items()
@@ -183,9 +204,3 @@ async def load_staff_credits(db: AsyncSession, accounts: Accounts) -> None:
     )
     for company_id, *source_fields, amount in await db.execute(statement):
         accounts[company_id].staff_credits[Source(*source_fields)] = amount
-
-
-def select_billed_lines(*columns: SQLColumnExpression[Any]) -> AnySelect:
-    """Select from the lines of credit notes and of invoices that are not void."""
-    is_void = exists().where(Invoice.id == InvoiceLine.invoice_id, Invoice.status == InvoiceStatus.VOID)
-    return select(*columns).select_from(InvoiceLine).where(~is_void)

@@ -1,7 +1,6 @@
 from dataclasses import replace
 from datetime import date
 from decimal import Decimal
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -23,18 +22,11 @@ async def authorize_deletion(db: AsyncSession, actor: Actor, condition: ColumnEl
     entry = await db.scalar(select(UsageEntry).where(condition))
     if entry is None:
         return
-    account = await fetch_month_account(db, actor=actor, company_id=entry.company_id, month=entry.month)
+    account = await account_loading.fetch_month_account(
+        db, company_id=entry.company_id, month=entry.month, currency=actor.center.currency
+    )
     if is_invoiced(account, entry.month, entry.service_code, entry.quantity):
         actor.require_permission(Permission.BILLING)
-
-
-async def fetch_month_account(
-    db: AsyncSession, *, actor: Actor, company_id: UUID, month: date
-) -> CompanyAccount:
-    accounts = await account_loading.fetch_month_accounts(
-        db, company_ids=[company_id], month=month, currency=actor.center.currency
-    )
-    return accounts[company_id]
 
 
 def is_invoiced(account: CompanyAccount, month: date, service_code: ServiceCode, quantity: Decimal) -> bool:

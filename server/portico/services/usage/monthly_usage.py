@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
@@ -18,16 +18,10 @@ TOP_SERVICE_COUNT = 3
 
 
 async def get_usage(db: AsyncSession, *, actor: Actor, company_id: UUID, month: date) -> UsageResponse:
-    return (await get_usage_by_company(db, actor=actor, company_ids=[company_id], month=month))[company_id]
-
-
-async def get_usage_by_company(
-    db: AsyncSession, *, actor: Actor, company_ids: Iterable[UUID], month: date
-) -> dict[UUID, UsageResponse]:
-    accounts = await account_loading.fetch_month_accounts(
-        db, company_ids=company_ids, month=month, currency=actor.center.currency
+    account = await account_loading.fetch_month_account(
+        db, company_id=company_id, month=month, currency=actor.center.currency
     )
-    return {company_id: build_usage(account, month) for company_id, account in accounts.items()}
+    return build_usage(account, month)
 
 
 def build_usage(account: CompanyAccount, month: date) -> UsageResponse:

@@ -20,7 +20,7 @@ from portico.schemas.usage.usage import UsageEntryPage, UsageEntryRequest, Usage
 from portico.services.audit import audit_log
 from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
-from portico.services.usage import invoiced_usage
+from portico.services.usage import account_loading, invoiced_usage
 
 SORT_KEY = (UsageEntry.occurred_at, UsageEntry.id)
 
@@ -128,8 +128,8 @@ async def list_desk_entries(
         db, company_id=company_id, month=month, service_code=service_code, cursor=cursor
     )
     if not actor.has_permission(Permission.BILLING):
-        account = await invoiced_usage.fetch_month_account(
-            db, actor=actor, company_id=company_id, month=month
+        account = await account_loading.fetch_month_account(
+            db, company_id=company_id, month=month, currency=actor.center.currency
         )
         for entry in page.items:
             if invoiced_usage.is_invoiced(account, month, service_code, entry.quantity):

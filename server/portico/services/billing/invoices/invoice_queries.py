@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.money import ZERO
 from portico.core.pagination import fetch_page
+from portico.core.prebuilt import fetch_rows
 from portico.models.invoice import IS_OPEN, IS_OVERDUE, Invoice
 from portico.models.invoice_line import InvoiceLine
 from portico.models.payment import Payment, PaymentStatus
@@ -44,15 +45,15 @@ LAST_PAID_AT = (
     )
     .label("last_paid_at")
 )
+SELECT_OPEN_INVOICES = (
+    select(Invoice.id, Invoice.due_date, Invoice.balance, IS_OVERDUE.label("is_overdue"))
+    .where(Invoice.company_id == bindparam("company_id"), IS_OPEN)
+    .order_by(Invoice.due_date, Invoice.sequence)
+)
 
 
 async def get_balance(db: AsyncSession, *, company_id: UUID | None) -> BalanceSummary:
-    statement = (
-        select(Invoice.id, Invoice.due_date, Invoice.balance, IS_OVERDUE.label("is_overdue"))
-        .where(Invoice.company_id == company_id, IS_OPEN)
-        .order_by(Invoice.due_date, Invoice.sequence)
-    )
-    open_invoices = (await db.execute(statement)).all()
+    open_invoices = await fetch_rows(db, SELECT_OPEN_INVOICES, company_id=company_id) if company_id else []
     next_due_date = open_invoices[0].due_date if open_invoices else None
     return BalanceSummary(
         balance=sum((invoice.balance for invoice in open_invoices), ZERO),
