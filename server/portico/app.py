@@ -27,6 +27,8 @@ from portico.schemas.common.errors import ErrorResponse
 from portico.services.common import email_health
 from portico.services.common.runtime import Runtime
 
+# In allocations. At the default of 700, a billing run spends a tenth of its time collecting.
+GC_THRESHOLD = 20_000
 # Without `content`, FastAPI documents the errors of a file route with the media type of the file.
 ERROR_RESPONSE = {
     "model": ErrorResponse,
@@ -40,6 +42,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Modules, routes and schemas live as long as the process, so later collections need not scan them.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(GC_THRESHOLD)
     async with run_scheduler(runtime) as scheduler:
         # Outside the job lock: each worker checks its own sockets and its own access to the mail server.
         scheduler.add_job(

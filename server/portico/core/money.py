@@ -3,10 +3,12 @@ from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 from functools import cache
 
+from babel import Locale
 from babel.numbers import format_currency, get_currency_precision
 
 ZERO = Decimal("0.00")
 MAX_DECIMAL_PLACES = 2
+LOCALE = Locale("en", "US")
 
 
 @dataclass(frozen=True)
@@ -41,4 +43,4 @@ def calculate_percent(part: Decimal, whole: Decimal) -> int | None:
 def format_money(amount: Decimal, currency: str) -> str:
     """Omit the decimals in a currency that has none, unless a unit price has a fraction."""
     is_whole = get_minor_unit(currency) == 1 and amount % 1 == 0
-    return format_currency(amount, currency, locale="en_US", currency_digits=is_whole)
+    return format_currency(amount, currency, locale=LOCALE, currency_digits=is_whole)

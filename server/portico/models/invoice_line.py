@@ -27,7 +27,13 @@ class InvoiceLine(Record):
     __table_args__ = (
         CheckConstraint("num_nonnulls(invoice_id, credit_note_id) = 1", name="one_document"),
         UniqueConstraint("invoice_id", "line_index"),
-        Index(None, "company_id", "month"),
+        # Holds every column that pricing reads, since a company's lines lie on one page each.
+        Index(
+            None,
+            "company_id",
+            "month",
+            postgresql_include=["kind", "source_id", "service_code", "amount", "quantity", "invoice_id"],
+        ),
         Index(None, "kind", postgresql_where=text("kind = 'opening_balance'")),
     )
 

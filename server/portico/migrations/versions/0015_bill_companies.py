@@ -225,7 +225,8 @@ ALTER TABLE invoice_lines
     ALTER kind SET NOT NULL,
     ADD CONSTRAINT fk_invoice_lines_company_id FOREIGN KEY (company_id) REFERENCES companies,
     ADD CONSTRAINT ck_invoice_lines_one_document CHECK (num_nonnulls(invoice_id, credit_note_id) = 1);
-CREATE INDEX ix_invoice_lines_company_id_month ON invoice_lines (company_id, month);
+CREATE INDEX ix_invoice_lines_company_id_month ON invoice_lines (company_id, month)
+    INCLUDE (kind, source_id, service_code, amount, quantity, invoice_id);
 CREATE INDEX ix_invoice_lines_credit_note_id ON invoice_lines (credit_note_id);
 DROP TABLE plan_terms
 """

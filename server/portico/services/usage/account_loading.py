@@ -6,7 +6,7 @@ from itertools import groupby
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, SQLColumnExpression, bindparam, exists, func, select
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -32,8 +32,6 @@ EFFECTIVE_END_DATE = func.least(
     Subscription.end_date, Subscription.cutoff_date, Member.end_date, Company.end_date, type_=Date
 )
 USAGE_KEY = (UsageEntry.company_id, UsageEntry.month, UsageEntry.service_code)
-NET_QUANTITY = func.sum(InvoiceLine.quantity * func.sign(InvoiceLine.amount))
-USED_QUANTITY = func.sum(UsageEntry.quantity)
 # A line's company, then the fields of its Source.
 SOURCE_KEY = (
     InvoiceLine.company_id,
@@ -66,6 +64,23 @@ def select_billed_lines(*columns: SQLColumnExpression[Any]) -> AnySelect:
     return select(*columns).select_from(InvoiceLine).where(~is_void)
 
 
+def select_billed_amounts(condition: ColumnElement[bool]) -> AnySelect:
+    """Select the net of each source. A fee rarely changes, so one row lists all months with equal sums."""
+    net_quantity = func.sum(InvoiceLine.quantity * func.sign(InvoiceLine.amount))
+    sums = (
+        select_billed_lines(
+            *SOURCE_KEY,
+            func.sum(InvoiceLine.amount).label("amount"),
+            net_quantity.filter(InvoiceLine.kind == LineKind.OVERAGE).label("overage_quantity"),
+        )
+        .where(match_any_id(InvoiceLine.company_id, "company_ids"), condition)
+        .group_by(*SOURCE_KEY)
+        .subquery()
+    )
+    key = sums.c["company_id", "kind", "source_id", "service_code", "amount", "overage_quantity"]
+    return select(*key, func.array_agg(sums.c.month)).group_by(*key)
+
+
 def select_chargeable_usage() -> AnySelect:
     """Omit quantities within the company's smallest allowance ever: they cost nothing, and are most rows."""
     key = (Subscription.company_id, Allowance.service_code)
@@ -76,9 +91,12 @@ def select_chargeable_usage() -> AnySelect:
         .group_by(*key)
         .subquery()
     )
-    return SELECT_USAGE.where(
-        smallest.c.company_id == UsageEntry.company_id, smallest.c.service_code == UsageEntry.service_code
-    ).having(func.min(smallest.c.included) < USED_QUANTITY)
+    usage = SELECT_USAGE.subquery()
+    return select(usage).where(
+        usage.c.company_id == smallest.c.company_id,
+        usage.c.service_code == smallest.c.service_code,
+        usage.c.quantity > smallest.c.included,
+    )
 
 
 SELECT_TERMS = (
@@ -88,19 +106,15 @@ SELECT_TERMS = (
     .where(match_any_id(Subscription.company_id, "company_ids"))
 )
 SELECT_USAGE = (
-    select(*USAGE_KEY, USED_QUANTITY)
+    select(*USAGE_KEY, func.sum(UsageEntry.quantity).label("quantity"))
     .where(match_any_id(UsageEntry.company_id, "company_ids"))
     .group_by(*USAGE_KEY)
 )
 SELECT_CHARGEABLE_USAGE = select_chargeable_usage()
 SELECT_MONTH_USAGE = SELECT_USAGE.where(UsageEntry.month == bindparam("month"))
-SELECT_BILLED = (
-    select_billed_lines(*SOURCE_KEY, func.sum(InvoiceLine.amount), NET_QUANTITY)
-    .where(match_any_id(InvoiceLine.company_id, "company_ids"))
-    .group_by(*SOURCE_KEY)
-)
-SELECT_MONTH_BILLED_OVERAGE = SELECT_BILLED.where(
-    InvoiceLine.month == bindparam("month"), InvoiceLine.kind != LineKind.FEE
+SELECT_BILLED = select_billed_amounts(InvoiceLine.kind != LineKind.TYPED)
+SELECT_MONTH_BILLED = select_billed_amounts(
+    (InvoiceLine.month == bindparam("month")) & (InvoiceLine.kind != LineKind.FEE)
 )
 
 
@@ -132,7 +146,7 @@ async def fetch_month_account(
 ) -> CompanyAccount:
     """Like fetch_month_usage, with the overage that was billed for `month`."""
     accounts = await fetch_month_usage(db, company_ids=[company_id], month=month, currency=currency)
-    rows = await fetch_rows(db, SELECT_MONTH_BILLED_OVERAGE, company_ids=[company_id], month=month)
+    rows = await fetch_rows(db, SELECT_MONTH_BILLED, company_ids=[company_id], month=month)
     add_billed_amounts(accounts, rows)
     await load_staff_credits(db, accounts)
     return accounts[company_id]
@@ -181,9 +195,12 @@ def add_used_quantities(accounts: Accounts, rows: Sequence[AnyRow]) -> None:
 
 
 def add_billed_amounts(accounts: Accounts, rows: Sequence[AnyRow]) -> None:
-    for company_id, *source_fields, amount, quantity in rows:
-        account, source = accounts[company_id], Source(*source_fields)
-        account.billed_amounts[source], account.billed_quantities[source] = amount, quantity
+    for company_id, kind, source_id, service_code, amount, overage_quantity, months in rows:
+        account = accounts[company_id]
+        sources = [Source(kind, source_id, month, service_code) for month in months]
+        account.billed_amounts.update(dict.fromkeys(sources, amount))
+        if service_code:
+            account.billed_quantities.update(dict.fromkeys(sources, overage_quantity))
 
 
 async def load_staff_credits(db: AsyncSession, accounts: Accounts) -> None:

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
+from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
@@ -45,6 +46,9 @@ class SubscriptionTerms:
     def get_covered_dates(self, month: date) -> tuple[date, date]:
         return max(self.start_date, month), min(self.end_date or date.max, get_month_end(month))
 
+    def covers_whole_month(self, month: date) -> bool:
+        return self.start_date <= month and get_month_end(month) <= (self.end_date or date.max)
+
     def count_covered_days(self, month: date) -> int:
         first_date, last_date = self.get_covered_dates(month)
         return max(0, (last_date - first_date).days + 1)
@@ -67,12 +71,12 @@ class CompanyAccount:
     used_quantities: dict[tuple[date, ServiceCode], Decimal] = field(default_factory=dict)
     # The net amount on documents that are not void.
     billed_amounts: dict[Source, Decimal] = field(default_factory=dict)
-    # The net quantity on the same lines. It words an overage line, and prices nothing.
+    # The net quantity on the overage lines. It words a line, and prices nothing.
     billed_quantities: dict[Source, Decimal] = field(default_factory=dict)
     # What staff credit notes have credited of the lines that they name. It is no part of `billed_amounts`.
     staff_credits: dict[Source, Decimal] = field(default_factory=dict)
 
-    @property
+    @cached_property
     def billed_fee_months(self) -> set[date]:
         return {
             source.month for source in self.billed_amounts if source.kind == LineKind.FEE and source.month

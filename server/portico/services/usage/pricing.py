@@ -31,6 +31,7 @@ def subtract_amounts(
     differences = {
         source: amount - round_money(other_amounts.get(source, ZERO), currency)
         for source, amount in amounts.items()
+        if amount != other_amounts.get(source)
     }
     return {source: difference for source, difference in differences.items() if difference}
 
@@ -64,7 +65,10 @@ def offset_staff_credits(
 
 
 def calculate_fee(terms: SubscriptionTerms, month: date) -> Decimal:
-    return terms.quantity * terms.unit_price * terms.count_covered_days(month) / get_month_end(month).day
+    monthly_fee = terms.quantity * terms.unit_price
+    if terms.covers_whole_month(month):
+        return monthly_fee
+    return monthly_fee * terms.count_covered_days(month) / get_month_end(month).day
 
 
 def list_overage_keys(account: CompanyAccount, current_month: date) -> list[tuple[date, ServiceCode]]:

@@ -1,5 +1,6 @@
 """Pays invoices from an amount of credit or of received money. A caller holds the company's lock."""
 
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -22,10 +23,18 @@ class Allocation:
 async def split_amount(
     db: AsyncSession, condition: ColumnElement[bool], *, amount: Decimal
 ) -> list[Allocation]:
-    """Split `amount` over the matching open invoices, oldest due first. Skip one that a card is paying."""
+    return allocate_amount(await list_payable_invoices(db, condition), amount=amount)
+
+
+async def list_payable_invoices(db: AsyncSession, condition: ColumnElement[bool]) -> Sequence[Invoice]:
+    """List the matching open invoices, oldest due first. Skip one that a card is paying."""
     statement = select(Invoice).where(condition, IS_OPEN, ~HAS_PENDING_PAYMENT)
+    return (await db.scalars(statement.order_by(Invoice.due_date, Invoice.sequence))).all()
+
+
+def allocate_amount(invoices: Iterable[Invoice], *, amount: Decimal) -> list[Allocation]:
     allocations = []
-    for invoice in await db.scalars(statement.order_by(Invoice.due_date, Invoice.sequence)):
+    for invoice in invoices:
         if allocated_amount := min(amount, invoice.balance):
             allocations.append(Allocation(invoice, allocated_amount))
             amount -= allocated_amount

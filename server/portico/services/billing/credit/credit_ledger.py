@@ -52,15 +52,24 @@ async def apply_credit(db: AsyncSession, *, company_ids: Collection[UUID], now: 
         .group_by(CreditEntry.company_id)
         .having(credit_sum > 0)
     )
-    for company_id, credit in (await db.execute(statement)).all():
-        await pay_from_credit(db, Invoice.company_id == company_id, amount=credit, now=now)
+    credit_by_company_id = dict((await db.execute(statement)).all())
+    if not credit_by_company_id:
+        return
+    invoices = await allocations.list_payable_invoices(db, Invoice.company_id.in_(credit_by_company_id))
+    for company_id, credit in credit_by_company_id.items():
+        company_invoices = (invoice for invoice in invoices if invoice.company_id == company_id)
+        add_credit_payments(db, allocations.allocate_amount(company_invoices, amount=credit), now=now)
 
 
 async def pay_from_credit(
     db: AsyncSession, condition: ColumnElement[bool], *, amount: Decimal, now: datetime
 ) -> None:
     """Spend up to `amount` on the invoices that match `condition`."""
-    for allocation in await allocations.split_amount(db, condition, amount=amount):
+    add_credit_payments(db, await allocations.split_amount(db, condition, amount=amount), now=now)
+
+
+def add_credit_payments(db: AsyncSession, parts: Iterable[allocations.Allocation], *, now: datetime) -> None:
+    for allocation in parts:
         payment = allocations.pay_invoice(db, allocation, method=PaymentMethod.CREDIT, now=now)
         db.add(
             CreditEntry(

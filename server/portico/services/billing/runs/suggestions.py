@@ -10,7 +10,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, any_, exists, func, literal, select, union_all
+from sqlalchemy import ColumnElement, Text, any_, exists, func, literal, select, true, union_all
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
@@ -32,6 +32,7 @@ from portico.schemas.billing.billing_runs import Suggestion, SuggestionReason
 from portico.services.audit import audit_log
 from portico.services.common import events
 from portico.services.common.actor import Actor
+from portico.services.common.members import LAST_DAY
 from portico.services.usage import account_loading, company_charges, postage
 from portico.services.usage.line_drafts import SERVICE_NAMES
 
@@ -72,12 +73,12 @@ async def list_repeated_lines(db: AsyncSession, *, month: date) -> list[Suggesti
     """List what staff put on a company's last two invoices, if both are for periods before `month`."""
     lines_by_charge: dict[tuple[UUID, str], dict[int, AnyRow]] = defaultdict(dict)
     for line in await db.execute(select_recent_typed_lines(month)):
-        lines_by_charge[line.company.id, normalize_description(line.description)][line.invoice_rank] = line
+        lines_by_charge[line.company.id, normalize_description(line.description)][line.sequence] = line
     upcoming_charges = await fetch_upcoming_charges(db, month=month)
     latest_lines = [
-        lines_by_rank[1]
-        for charge, lines_by_rank in lines_by_charge.items()
-        if len(lines_by_rank) == COMPARED_INVOICE_COUNT and charge not in upcoming_charges
+        lines_by_sequence[max(lines_by_sequence)]
+        for charge, lines_by_sequence in lines_by_charge.items()
+        if len(lines_by_sequence) == COMPARED_INVOICE_COUNT and charge not in upcoming_charges
     ]
     reason = SuggestionReason.REPEATED_LINE
     return [
@@ -86,14 +87,15 @@ async def list_repeated_lines(db: AsyncSession, *, month: date) -> list[Suggesti
 
 
 def select_recent_typed_lines(month: date) -> AnySelect:
-    """Select from the companies that have not left. The latest invoice has `invoice_rank` 1."""
-    rank = func.row_number().over(partition_by=Invoice.company_id, order_by=Invoice.sequence.desc())
-    invoices = (
-        select(Invoice.id, Invoice.period_start, rank.label("invoice_rank"))
-        .where(Invoice.status != InvoiceStatus.VOID)
-        .subquery()
+    """Select from the companies that have not left."""
+    recent_invoices = (
+        select(Invoice.id, Invoice.sequence, Invoice.period_start)
+        .where(Invoice.company_id == Company.id, Invoice.status != InvoiceStatus.VOID)
+        .order_by(Invoice.sequence.desc())
+        .limit(COMPARED_INVOICE_COUNT)
+        .lateral()
     )
-    last_day = func.least(Member.end_date, Company.end_date, date.max)
+    last_day = func.coalesce(LAST_DAY, date.max)
     return (
         select(
             COMPANY_SUMMARY,
@@ -101,13 +103,12 @@ def select_recent_typed_lines(month: date) -> AnySelect:
             InvoiceLine.description,
             InvoiceLine.quantity,
             InvoiceLine.unit_price,
-            invoices.c.invoice_rank,
+            recent_invoices.c.sequence,
         )
-        .join_from(InvoiceLine, Company)
-        .join(invoices, invoices.c.id == InvoiceLine.invoice_id)
+        .join_from(Company, recent_invoices, true())
+        .join(InvoiceLine, InvoiceLine.invoice_id == recent_invoices.c.id)
         .where(
-            invoices.c.invoice_rank <= COMPARED_INVOICE_COUNT,
-            invoices.c.period_start < month,
+            recent_invoices.c.period_start < month,
             InvoiceLine.kind.in_([LineKind.TYPED, LineKind.PENDING_ITEM]),
             InvoiceLine.amount != 0,
             exists().where(Member.company_id == Company.id, Member.active, last_day >= month),
