@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { listOutdatedKeys } from '../../src/api/changeEvents';
+import { invalidateKeys } from '../../src/api/client/requestHooks';
 import BookingConfirmScreen from '../../src/screens/bookings/BookingConfirmScreen';
-
 import {
   buildBookingPreview,
   buildRange,
@@ -169,4 +170,19 @@ it('gives the reason for a refused preview, without Retry', async () => {
     await screen.findByText("That's after the membership's last day."),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
+});
+
+it('updates the price when a colleague uses the allowance', async () => {
+  const { queryClient } = await renderLoadedScreen(BookingConfirmScreen, {
+    params,
+  });
+  await screen.findByText('No extra charge');
+  mockResponse(
+    'POST /bookings/preview',
+    buildBookingPreview({ overageHours: 2, overageAmount: '40.00' }),
+  );
+
+  invalidateKeys(queryClient, listOutdatedKeys('usage:changed'));
+
+  expect(await screen.findByText('$40.00 plus tax')).toBeOnTheScreen();
 });

@@ -7,12 +7,6 @@ import { formatDate, formatTimeRange } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import MutationDialog from '../ui/MutationDialog';
 
-const FOLLOWING_CHOICE = {
-  confirmTitle: 'Cancel this and all that follow',
-
-  successMessage: 'Bookings cancelled',
-};
-
 function describeReturnedHours(hours, member) {
   if (hours === 0)
     return member
@@ -42,7 +36,8 @@ export default function CancelBookingDialog({ booking, member, onClose }) {
     message: `Only this one: ${message}\n\n${describeFollowingBookings(followingQuery, member)}`,
     confirmTitle: 'Cancel only this one',
     alternative: followingQuery.data && {
-      ...FOLLOWING_CHOICE,
+      confirmTitle: 'Cancel this and all that follow',
+      successMessage: 'Bookings cancelled',
       variables: { bookingId: booking.id, scope: 'following' },
     },
   };

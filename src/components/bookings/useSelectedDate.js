@@ -6,7 +6,9 @@ import { useLastBookableDate } from './useLastBookableDate';
 export function useSelectedDate(initialDate) {
   const today = useToday();
   const lastBookableDate = useLastBookableDate();
-  const [date, setDate] = useState(initialDate ?? today);
-  if (date > lastBookableDate) return [lastBookableDate, setDate];
-  return [date < today ? today : date, setDate];
+  const [chosenDate, setDate] = useState(initialDate ?? today);
+  const upcomingDate = chosenDate < today ? today : chosenDate;
+  const date =
+    upcomingDate > lastBookableDate ? lastBookableDate : upcomingDate;
+  return { date, lastBookableDate, setDate };
 }

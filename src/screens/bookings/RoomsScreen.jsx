@@ -29,7 +29,7 @@ function describeMissingTimes({ data, isError, isPaused }) {
 
 export default function RoomsScreen({ navigation }) {
   const now = useNow();
-  const [date, setDate] = useSelectedDate();
+  const { date, lastBookableDate, setDate } = useSelectedDate();
   const [filters, setFilters] = useState(NO_FILTERS);
   const isDateBookable = useClosedDays().canBookOn(date);
   const roomsQuery = useRooms();
@@ -54,7 +54,7 @@ export default function RoomsScreen({ navigation }) {
         <>
           <DateStrip
             date={date}
-            maxDate={availability?.lastBookableDate}
+            maxDate={lastBookableDate}
             onChange={setDate}
           />
           {isDateBookable && rooms.length > 0 && (

@@ -42,3 +42,12 @@ it('starts a booking for the member', async () => {
     { name: 'DeskRoomDay', params: { ...params, roomId: 'room-1' } },
   ]);
 });
+
+it('omits New booking for a deactivated member', async () => {
+  mockDeskMember({ active: false });
+
+  renderDeskScreen(DeskMemberBookingsScreen, { params });
+
+  await screen.findByText('No upcoming bookings');
+  expect(screen.queryByText('New booking')).not.toBeOnTheScreen();
+});

@@ -45,7 +45,7 @@ export default function RoomSchedule({
 }) {
   const now = useNow();
   const gridScroll = useGridScroll();
-  const [date, setDate] = useSelectedDate(initialDate);
+  const { date, lastBookableDate, setDate } = useSelectedDate(initialDate);
   const [choice, setChoice] = useState(() =>
     buildInitialChoice(movedBooking, initialRange),
   );
@@ -86,7 +86,7 @@ export default function RoomSchedule({
           {header}
           <DateStrip
             date={date}
-            maxDate={availability?.lastBookableDate}
+            maxDate={lastBookableDate}
             onChange={setDate}
           />
         </>

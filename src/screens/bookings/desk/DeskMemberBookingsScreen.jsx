@@ -53,7 +53,7 @@ function MemberBookings({ member }) {
         getSectionTitle={booking => formatRelativeDay(booking.start, today)}
         renderItem={renderRow}
         emptyMessage={`Rooms booked by or for ${member.name} show up here.`}
-        footer={<NewDeskBookingButton memberId={member.id} />}
+        footer={member.active && <NewDeskBookingButton memberId={member.id} />}
       />
       {selectedBooking && (
         <DeskBookingActions

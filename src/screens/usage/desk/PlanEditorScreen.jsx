@@ -131,7 +131,7 @@ function PlanForm({ plan }) {
     Number(newFee) !== Number(plan.monthlyFee);
   const confirmation = isRepriced && {
     title: `Charge ${formatCount(plan.memberCount, 'member')} ${formatMoney(newFee, currency)} a month?`,
-    message: `Each pays ${formatMoney(plan.monthlyFee, currency)} now. ${describeAffectedMembers(plan, today).message}`,
+    message: `The fee is ${formatMoney(plan.monthlyFee, currency)} now. ${describeAffectedMembers(plan, today).message}`,
     confirmTitle: 'Change the fee',
   };
   useScreenTitle(plan && 'Edit plan');
