@@ -20,6 +20,21 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+// Host components, because the real ones parse every attribute of every icon.
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  default: 'Svg',
+  Circle: 'Circle',
+  Defs: 'Defs',
+  Ellipse: 'Ellipse',
+  Line: 'Line',
+  Path: 'Path',
+  Pattern: 'Pattern',
+  Polygon: 'Polygon',
+  Polyline: 'Polyline',
+  Rect: 'Rect',
+  Svg: 'Svg',
+}));
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
