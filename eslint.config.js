@@ -29,6 +29,12 @@ const SUBPATH_ONLY_PACKAGES = [
   'react-native-calendars',
 ];
 
+const PLATFORM_IMPORT = {
+  name: 'react-native',
+  importNames: ['Platform'],
+  message: 'Only the kit and src/device/ are tested under both Jest presets.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['server/.venv', '**/dist', '**/.expo', 'src/api/schema.d.ts']),
   expoConfig,
@@ -63,7 +69,21 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/**', 'App.jsx'], rules: { 'no-console': 'error' } },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['src/**', 'App.jsx'],
+    ignores: ['src/components/{ui,layout}/**', 'src/device/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...SUBPATH_ONLY_PACKAGES,
+        PLATFORM_IMPORT,
+      ],
+    },
+  },
+  {
+    files: ['test/**'],
+    languageOptions: { globals: { ...globals.jest, __dirname: 'readonly' } },
+  },
   {
     files: ['scripts/**', 'e2e/**', 'dev/start.js', '**/*.config.js'],
     languageOptions: { globals: globals.node },

@@ -1,9 +1,9 @@
 import { useCenter } from '../../../api/dashboards/home';
 import { useHasPermission } from '../../../hooks/usePermissions';
-import { SIGNED_KEYBOARD_TYPE } from '../../billing/invoices/InvoiceLineFields';
 import Caption from '../../ui/Caption';
 import CellRow from '../../ui/CellRow';
 import Column from '../../ui/Column';
+import { SIGNED_KEYBOARD_TYPE } from '../../ui/keyboardTypes';
 import TextField from '../../ui/TextField';
 
 /** The fields of lineSchema, for a monthly item or a pending item. */

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { z } from 'zod/v3';
 import {
   amountSchema,
@@ -12,14 +11,10 @@ import Button from '../../ui/Button';
 import Card from '../../ui/Card';
 import CellRow from '../../ui/CellRow';
 import IconButton from '../../ui/IconButton';
+import { SIGNED_KEYBOARD_TYPE } from '../../ui/keyboardTypes';
 import TextField from '../../ui/TextField';
 
 const MAX_LINE_COUNT = 500;
-// A discount needs the minus sign, which the decimal keypad lacks.
-export const SIGNED_KEYBOARD_TYPE = Platform.select({
-  ios: 'numbers-and-punctuation',
-  default: 'numeric',
-});
 
 export const EMPTY_LINE = { description: '', quantity: '1', unitPrice: '' };
 
