@@ -9,8 +9,6 @@ import { mockError, mockResponse } from '../support/mockApi';
 import { mockThread, renderChat } from '../support/renderChat';
 import { pressButton, pressControl } from '../support/userActions';
 
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-
 const DELETE_ROUTE = 'DELETE /chat-messages/{chatMessageId}';
 const REPORT_ROUTE = 'POST /chat-messages/{chatMessageId}/reports';
 const OWN_MESSAGE = buildOwnMessage({ sequence: 2 });

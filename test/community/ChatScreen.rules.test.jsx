@@ -5,8 +5,6 @@ import { mockError, mockResponse } from '../support/mockApi';
 import { mockThread, renderChat } from '../support/renderChat';
 import { fillFields, pressButton } from '../support/userActions';
 
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-
 const ACCEPTANCE_ROUTE = 'PUT /me/community-rules-acceptance';
 
 let socket;

@@ -4,8 +4,6 @@ import { mockThread, renderChat } from '../support/renderChat';
 import { setOffline } from '../support/renderScreen';
 import { fillFields, pressButton } from '../support/userActions';
 
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-
 let socket;
 let receiveEvent;
 

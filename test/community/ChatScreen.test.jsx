@@ -13,8 +13,6 @@ import { mockResponse, mockRoute } from '../support/mockApi';
 import { THREAD_ROUTE, mockThread, renderChat } from '../support/renderChat';
 import { renderScreen } from '../support/renderScreen';
 
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-
 const [FIRST, SECOND, THIRD, FOURTH] = [1, 2, 3, 4].map(sequence =>
   buildChatMessage({ sequence }),
 );

@@ -11,7 +11,6 @@ import { mockThread, renderChat } from '../support/renderChat';
 import { renderScreen } from '../support/renderScreen';
 import { fillFields } from '../support/userActions';
 
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.mock('../../src/components/ui/Text', () =>
   require('../support/profileRenders').profileComponent(
     jest.requireActual('../../src/components/ui/Text').default,

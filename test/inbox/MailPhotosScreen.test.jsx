@@ -4,11 +4,12 @@ import { listOutdatedKeys } from '../../src/api/changeEvents';
 import { invalidateKeys } from '../../src/api/client/requestHooks';
 import MailPhotosScreen from '../../src/screens/inbox/MailPhotosScreen';
 import { buildMailNotice } from '../factories/inbox';
+import { createFakeFileSharing } from '../fakes/fakeFileSharing';
 import { API_URL, mockError, mockResponse } from '../support/mockApi';
 import { renderLoadedScreen } from '../support/renderScreen';
 import { pressButton } from '../support/userActions';
 
-const fileSharing = { shareRemoteFile: jest.fn(async () => {}) };
+const fileSharing = createFakeFileSharing();
 
 let queryClient;
 

@@ -19,7 +19,6 @@ import { API_URL, mockResponse } from './mockApi';
 import { mockMainLists } from './mockMainLists';
 import { resetSessionState } from './resetSessionState';
 
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 io.mockImplementation(() => new FakeSocket());
 jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
 jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);

@@ -1,4 +1,3 @@
-// A test file that uses these must call jest.mock('socket.io-client').
 import { act } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
 import SocketListener from '../../src/listeners/SocketListener';

@@ -10,6 +10,8 @@ import { eraseWriteNotices } from '../../src/stores/writeNoticeStore';
 import { API_URL, mockServer } from './mockApi';
 import { resetSessionState } from './resetSessionState';
 
+jest.mock('socket.io-client', () => ({ io: jest.fn() }));
+
 const NOW = '2027-02-10T09:41:00-05:00';
 
 // React captures a stack for every element, and Jest raises the limit to 100 frames.

@@ -7,8 +7,6 @@ import {
 import { useSocketStore } from '../../../src/stores/socketStore';
 import { FakeSocket } from '../../fakes/FakeSocket';
 
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-
 let socket;
 let closeSocket;
 

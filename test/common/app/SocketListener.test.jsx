@@ -12,8 +12,6 @@ import { FakeSocket } from '../../fakes/FakeSocket';
 import { mockResponse } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-
 /** Mounts the listener beside Home's query and another. `receiveEvent` resolves once the refetches are done. */
 async function renderListener(useObservedQuery) {
   function ObservingScreen() {

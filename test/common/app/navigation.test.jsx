@@ -1,7 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { mockRoute } from '../../support/mockApi';
+import { mockDelayedResponse } from '../../support/mockApi';
 import {
   buildMemberHome,
   emitNativeEvent,
@@ -50,16 +49,12 @@ describe('a deep link', () => {
   });
 
   it('waits for the Home response', async () => {
-    let sendResponse;
-    const response = new Promise(resolve => (sendResponse = resolve));
     renderApp(await setUpSignedInPhone());
-    mockRoute('GET /home', () => response);
+    const { sendResponse } = mockDelayedResponse('GET /home');
     await screen.findByRole('progressbar', { name: 'Loading' });
     await openLink('portico://notes/7');
 
-    await act(async () =>
-      sendResponse(HttpResponse.json(buildMemberHome('Ana'))),
-    );
+    await sendResponse(buildMemberHome('Ana'));
 
     expect(await screen.findByText('Close note 7')).toBeOnTheScreen();
   });

@@ -1,13 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { HttpResponse } from 'msw';
 import { endSession } from '../../../src/stores/sessionStore';
 import { buildInvoice, buildStatement } from '../../factories/billing';
 import {
+  mockDelayedResponse,
   mockError,
   mockNetworkError,
   mockResponse,
-  mockRoute,
 } from '../../support/mockApi';
 import {
   buildMemberHome,
@@ -85,14 +84,10 @@ describe("a response to A's request that arrives after B signed in", () => {
     ['data', 200, buildStatement([buildInvoice({ number: 'INV-OF-A' })])],
     ['a 401', 401, { code: 'unauthenticated', message: 'Revoked' }],
   ])('is dropped if it is %s', async (_, status, body) => {
-    let sendResponse;
     renderApp(await setUpSignedInPhone());
-    mockRoute(
-      'GET /invoices',
-      () => new Promise(resolve => (sendResponse = resolve)),
-    );
+    const { requests, sendResponse } = mockDelayedResponse('GET /invoices');
     await openTab('Billing');
-    await waitFor(() => expect(sendResponse).toBeDefined());
+    await waitFor(() => expect(requests).toHaveLength(1));
     act(endSession);
     mockResponse(
       'GET /invoices',
@@ -101,7 +96,7 @@ describe("a response to A's request that arrives after B signed in", () => {
     await signInWithGoogle(buildMemberHome('Ben'));
     await findGreeting('Ben');
 
-    sendResponse(HttpResponse.json(body, { status }));
+    await sendResponse(body, status);
     await openTab('Billing');
 
     await waitUntilStored('INV-OF-B');
