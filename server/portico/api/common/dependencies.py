@@ -15,6 +15,9 @@ from portico.services.auth import sessions
 from portico.services.common.actor import Actor
 from portico.services.common.runtime import Runtime
 
+# An export reads through a cursor, which needs a transaction.
+EXPORTS_PATH = "/desk/exports/"
+
 
 async def forbid_caching(response: Response) -> None:
     """Keep responses out of a phone's HTTP cache, which sign-out does not erase."""
@@ -31,7 +34,8 @@ CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 async def begin_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:
     runtime = await get_runtime(request)
-    async with runtime.begin_transaction() as db:
+    is_plain_read = request.method == "GET" and not request.scope["path"].startswith(EXPORTS_PATH)
+    async with runtime.begin_reading() if is_plain_read else runtime.begin_transaction() as db:
         yield db
 
 

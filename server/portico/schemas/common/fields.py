@@ -3,6 +3,7 @@
 from contextvars import ContextVar
 from datetime import UTC, date, datetime
 from decimal import Decimal
+from functools import lru_cache
 from typing import Annotated, TypeVar
 from zoneinfo import ZoneInfo
 
@@ -40,8 +41,14 @@ def convert_blank_to_none(text: str | None) -> str | None:
     return text or None
 
 
-def convert_to_response_zone(instant: datetime) -> datetime:
-    return instant.astimezone(response_time_zone.get())
+def serialize_instant(instant: datetime) -> str:
+    return format_timestamp(instant.timestamp(), response_time_zone.get())
+
+
+@lru_cache(maxsize=4096)
+def format_timestamp(timestamp: float, zone: ZoneInfo) -> str:
+    """Cached, because a day's bookings repeat a few dozen instants."""
+    return datetime.fromtimestamp(timestamp, zone).isoformat()
 
 
 def serialize_for_billing(value: object, serialize: SerializerFunctionWrapHandler):  # type: ignore[no-untyped-def]  # noqa: ANN201
@@ -78,7 +85,9 @@ MonthInput = Annotated[
 Money = Annotated[Decimal, PlainSerializer(lambda amount: f"{amount:.2f}", return_type=str)]
 Quantity = Annotated[Decimal, PlainSerializer(float, return_type=float)]
 Month = Annotated[date, PlainSerializer(lambda month: f"{month:%Y-%m}", return_type=str)]
-Instant = Annotated[datetime, PlainSerializer(convert_to_response_zone)]
+Instant = Annotated[
+    datetime, PlainSerializer(serialize_instant), WithJsonSchema({"type": "string", "format": "date-time"})
+]
 # For a response that all staff get: a company's balance, credit, deposit or invoices.
 BillingOnly = Annotated[
     ValueT | None,

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from portico.core.dates import get_day_bounds
 from portico.core.prebuilt import fetch_rows
 from portico.models.booking import IS_CONFIRMED, IS_ROOM_BLOCK, Booking, match_overlap
-from portico.schemas.bookings.availability import AvailabilityResponse, BookedRange, RoomAvailability
+from portico.schemas.bookings.availability import AvailabilityResponse, RoomAvailability
 from portico.services.bookings import slots
 from portico.services.common.actor import Actor
 
@@ -34,13 +34,13 @@ async def get_availability(db: AsyncSession, *, actor: Actor, day: date) -> Avai
     ranges_by_room_id = defaultdict(list)
     for room_id, start, end, own_booking_id, own_title, block_reason in rows:
         ranges_by_room_id[room_id].append(
-            BookedRange(
-                start=start,
-                end=end,
-                own_booking_id=own_booking_id,
-                own_title=own_title,
-                block_reason=block_reason,
-            )
+            {
+                "start": start,
+                "end": end,
+                "own_booking_id": own_booking_id,
+                "own_title": own_title,
+                "block_reason": block_reason,
+            }
         )
     return AvailabilityResponse(
         date=day,

@@ -40,9 +40,16 @@ class Runtime:
         self.engine = database.create_engine(settings.database_url)
         self._outbox_consumers = outbox_consumers
         self._session_factory = async_sessionmaker(self.engine, info={RUNTIME_KEY: self})
+        self._autocommit_session_factory = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT"), info={RUNTIME_KEY: self}
+        )
 
     def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         return database.begin_transaction(self._session_factory)
+
+    def begin_reading(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Omit BEGIN and COMMIT. Under READ COMMITTED, each statement has its own snapshot either way."""
+        return database.begin_transaction(self._autocommit_session_factory)
 
     def start_delivery(self, medium: Medium) -> None:
         self._outbox_consumers[medium].start_draining(self)
