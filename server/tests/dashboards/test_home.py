@@ -35,6 +35,14 @@ async def test_home_lists_three_services_by_share_used(member_client, member, fa
     assert [service["serviceCode"] for service in services] == ["guest_passes", "copies", "mail_items"]
 
 
+async def test_home_shows_invoiced_overage_as_billed(member_client, member, factory, overage_entry):
+    await factory.create_invoice(member)
+
+    room_hours, *_ = (await member_client.get("/home")).json()["topServices"]
+
+    assert (room_hours["overageAmount"], room_hours["unbilledAmount"]) == ("50.00", "0.00")
+
+
 async def test_center_offset_follows_daylight_saving(member_client, clock):
     clock.set_time("2027-03-15T12:00:00Z")
 

@@ -1,4 +1,4 @@
-from sqlalchemy import Uuid, bindparam, select
+from sqlalchemy import Uuid, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.adapters import Adapters
@@ -8,6 +8,7 @@ from portico.core.prebuilt import NOW, fetch_rows
 from portico.models.booking import Booking
 from portico.models.chat import IS_UNREAD, ChatMessage
 from portico.models.guest import Guest, GuestStatus
+from portico.models.invoice_line import InvoiceLine, LineKind
 from portico.models.mail_notice import IS_WAITING, MailNotice
 from portico.models.notification import PushToken
 from portico.models.phone_message import PhoneMessage
@@ -18,7 +19,7 @@ from portico.services.bookings import booking_queries
 from portico.services.common import center
 from portico.services.common.actor import Actor
 from portico.services.help import announcements, ticket_access
-from portico.services.usage import monthly_usage
+from portico.services.usage import account_loading, monthly_usage
 
 MEMBER_ID = bindparam("member_id", type_=Uuid)
 SELECT_ANNOUNCEMENTS = announcements.select_current(NOW).where(~announcements.match_dismissed(MEMBER_ID))
@@ -40,7 +41,14 @@ SELECT_SUMMARY = select(
     .where(PushToken.session_id == bindparam("session_id"))
     .limit(1)
     .label("push_token"),
-    # Most members have neither, so each of these two usually saves a statement.
+    # Each of these three usually saves a statement.
+    exists()
+    .where(
+        InvoiceLine.company_id == bindparam("company_id"),
+        InvoiceLine.month == bindparam("month"),
+        InvoiceLine.kind == LineKind.OVERAGE,
+    )
+    .label("has_billed_overage"),
     SELECT_ANNOUNCEMENTS.exists().label("has_announcement"),
     select(Booking.id)
     .where(Booking.member_id == MEMBER_ID, booking_queries.match_upcoming(NOW))
@@ -51,12 +59,14 @@ SELECT_SUMMARY = select(
 
 
 async def get_home(db: AsyncSession, *, actor: Actor, adapters: Adapters) -> HomeResponse:
-    member = actor.member
+    member, month = actor.member, actor.current_month
     day_start, _ = get_day_bounds(actor.today, actor.center.zone)
     [summary] = await fetch_rows(
         db,
         SELECT_SUMMARY,
         member_id=member.id,
+        company_id=member.company_id,
+        month=month,
         billed_company_id=actor.billed_company_id,
         session_id=actor.session_id,
         day_start=day_start,
@@ -68,9 +78,12 @@ async def get_home(db: AsyncSession, *, actor: Actor, adapters: Adapters) -> Hom
     if summary.next_booking_id:
         next_booking = await booking_queries.get_booking(db, booking_id=summary.next_booking_id)
     balance = await invoice_queries.get_balance(db, company_id=actor.billed_company_id)
-    usage = await monthly_usage.get_usage(
-        db, actor=actor, company_id=member.company_id, month=actor.current_month
+    accounts = await account_loading.fetch_month_usage(
+        db, company_ids=[member.company_id], month=month, currency=actor.center.currency
     )
+    if summary.has_billed_overage:
+        await account_loading.load_billed_overage(db, accounts, month=month)
+    usage = monthly_usage.build_usage(accounts[member.company_id], month)
     return HomeResponse(
         **dict(balance),
         **summary._asdict(),
@@ -78,6 +91,6 @@ async def get_home(db: AsyncSession, *, actor: Actor, adapters: Adapters) -> Hom
         center=center.build_center_response(actor=actor, adapters=adapters),
         next_booking=next_booking,
         announcements=shown_announcements or [],
-        month=usage.month,
+        month=month,
         top_services=monthly_usage.get_top_services(usage.services),
     )

@@ -146,10 +146,14 @@ async def fetch_month_account(
 ) -> CompanyAccount:
     """Like fetch_month_usage, with the overage that was billed for `month`."""
     accounts = await fetch_month_usage(db, company_ids=[company_id], month=month, currency=currency)
-    rows = await fetch_rows(db, SELECT_MONTH_BILLED, company_ids=[company_id], month=month)
+    await load_billed_overage(db, accounts, month=month)
+    return accounts[company_id]
+
+
+async def load_billed_overage(db: AsyncSession, accounts: Accounts, *, month: date) -> None:
+    rows = await fetch_rows(db, SELECT_MONTH_BILLED, company_ids=list(accounts), month=month)
     add_billed_amounts(accounts, rows)
     await load_staff_credits(db, accounts)
-    return accounts[company_id]
 
 
 async def fetch_subscriptions(db: AsyncSession, *, company_ids: Iterable[UUID], currency: str) -> Accounts:
