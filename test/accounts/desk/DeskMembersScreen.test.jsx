@@ -22,6 +22,7 @@ it('shows the loaded content', async () => {
 it('counts the people of every page', async () => {
   mockResponse(ROUTE, {
     ...buildMemberPage([buildDeskMember()]),
+    nextCursor: 'cursor-2',
     itemCount: 118,
   });
 
