@@ -2,7 +2,6 @@
 
 import asyncio
 import socket
-from uuid import uuid4
 
 import pytest
 import uvicorn
@@ -14,9 +13,11 @@ from dev.demo.center import create_center
 from dev.fake_google import FakeGoogleVerifier
 from portico.adapters import Adapters
 from portico.app import create_app
+from portico.core.database import open_connection
 from portico.migrations import load_metadata
 from portico.models.member import Role
 from portico.services.auth import sign_in_codes
+from tests.support.databases import create_empty_database
 from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, FakeEmailSender
 from tests.support.gateway import FakeUnreliableGateway
@@ -27,7 +28,8 @@ from tests.support.sockets import SocketPool
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 
-TABLES = load_metadata().sorted_tables
+# One round trip. On tables this small, TRUNCATE is far slower.
+DELETE_ALL_ROWS = "; ".join(f"DELETE FROM {table}" for table in reversed(load_metadata().sorted_tables))
 
 
 def build_adapters():
@@ -42,10 +44,16 @@ def build_adapters():
 
 @pytest.fixture(scope="session")
 async def database_url():
-    url = databases.get_database_url(f"portico_test_{uuid4().hex[:12]}")
-    await databases.prepare_database(url)
-    yield url
-    await databases.drop_database(url)
+    async with create_empty_database() as url:
+        await databases.prepare_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def cleanup_connection(database_url):
+    async with open_connection(database_url) as connection:
+        await connection.execute("SET lock_timeout = '10s'")
+        yield connection
 
 
 @pytest.fixture(scope="session")
@@ -69,7 +77,7 @@ async def server_url(app):
 
 
 @pytest.fixture
-async def runtime(app, monkeypatch):
+async def runtime(app, cleanup_connection, monkeypatch):
     # A test client waits for background tasks, so a retry must not sleep.
     monkeypatch.setattr(sign_in_codes, "EMAIL_RETRY_DELAYS_SECONDS", (0, 0))
     runtime = app.state.runtime
@@ -77,9 +85,7 @@ async def runtime(app, monkeypatch):
     runtime.email_failed_at = None
     yield runtime
     await runtime.tasks.stop_tasks()
-    async with runtime.begin_transaction() as db:
-        for table in reversed(TABLES):
-            await db.execute(table.delete())
+    await cleanup_connection.execute(DELETE_ALL_ROWS)
 
 
 @pytest.fixture

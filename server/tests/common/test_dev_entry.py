@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 from sqlalchemy import select
 
@@ -13,12 +11,13 @@ from portico.models.invoice import Invoice, InvoiceStatus
 from portico.models.member import Member
 from portico.services.common.center import get_center
 from portico.services.dashboards import money_figures, room_use
+from tests.support.databases import build_unique_database_url
 from tests.support.smtp import find_free_port
 
 
 @pytest.fixture
 async def foreign_database_url():
-    database_url = databases.get_database_url(f"portico_test_{uuid4().hex[:12]}")
+    database_url = build_unique_database_url()
     await databases.create_database(database_url)
     async with open_connection(database_url) as connection:
         await connection.execute("CREATE TABLE customers (id int)")

@@ -2,9 +2,9 @@ from dataclasses import replace
 from uuid import uuid4
 
 import pytest
-import socketio
 
 from tests.support.chat import build_message_request
+from tests.support.sockets import fetch_handshake_refusal
 
 
 def raise_internal_error():
@@ -70,11 +70,7 @@ async def test_internal_error_is_acknowledged(member_socket, runtime, partner):
 async def test_internal_error_refuses_handshake(server_url, runtime, factory, member):
     auth = {"token": await factory.create_token(member)}
     runtime.adapters = replace(runtime.adapters, clock=raise_internal_error)
-    refusals = []
-    client = socketio.AsyncClient(reconnection=False)
-    client.on("connect_error", refusals.append)
 
-    with pytest.raises(socketio.exceptions.ConnectionError):
-        await client.connect(server_url, auth=auth, transports=["websocket"], wait_timeout=10)
+    refusal = await fetch_handshake_refusal(server_url, auth)
 
-    assert refusals[0]["data"] == {"code": "server_error"}
+    assert refusal["data"] == {"code": "server_error"}

@@ -12,6 +12,7 @@ from portico.core import database
 from portico.core.clock import get_system_time
 from portico.services.auth import sessions
 from tests.support import processes
+from tests.support.databases import create_empty_database
 from tests.support.smtp import find_free_port
 
 # Above the idle server's use. Decoding a 50-megapixel photo takes more than this.
@@ -37,7 +38,7 @@ async def create_staff_token(environment):
 
 @asynccontextmanager
 async def run_capped_server():
-    async with processes.create_empty_database() as database_url:
+    async with create_empty_database() as database_url:
         environment = processes.build_environment(database_url, smtp_port=find_free_port())
         await installation.migrate_database(database_url)
         await processes.run_command(processes.build_init_arguments(), environment)

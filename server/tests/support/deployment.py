@@ -43,9 +43,7 @@ class Deployment:
         """Connect to `server` with the session of `client`."""
         socket = SocketClient()
         token = client.headers["Authorization"].removeprefix("Bearer ")
-        await socket.client.connect(
-            server.url, auth={"token": token}, transports=["websocket"], wait_timeout=PROCESS_TIMEOUT_SECONDS
-        )
+        await socket.connect(server.url, {"token": token})
         self._exit_stack.push_async_callback(socket.client.disconnect)
         return socket
 

@@ -92,10 +92,10 @@ class Factory:
             else:
                 db.add(members.start_company(member, name=company))
                 await db.flush()
+            member.plan_id = plan and plan.id
             db.add(member)
             await db.flush()
             if plan:
-                member.plan_id = plan.id
                 subscriptions.start_plan(
                     db, member=member, plan=plan, start_date=start_date or self.center.get_month(self.now)
                 )

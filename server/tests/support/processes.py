@@ -7,11 +7,9 @@ import sys
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
-from uuid import uuid4
 
 import httpx
 
-from dev import databases
 from portico.core.settings import ProductionSettings
 from tests.support.smtp import find_free_port
 from tests.support.waiting import wait_until
@@ -57,18 +55,6 @@ def build_environment(database_url, *, smtp_port):
 
 
 @asynccontextmanager
-async def create_empty_database():
-    """Yield the URL of a database without tables, and drop it on exit."""
-    database_url = databases.get_database_url(f"portico_test_{uuid4().hex[:12]}")
-    await databases.create_database(database_url)
-    await databases.claim_database(database_url)
-    try:
-        yield database_url
-    finally:
-        await databases.drop_database(database_url)
-
-
-@asynccontextmanager
 async def start_command(arguments, environment):
     """Yield the process of `portico <arguments>`, whose output pytest captures. Terminates it on exit."""
     process = await asyncio.create_subprocess_exec(
@@ -94,14 +80,14 @@ async def run_server(environment, *options):
     port = find_free_port()
     async with start_command(["serve", f"--port={port}", *options], environment) as process:
         server = ServerProcess(f"http://127.0.0.1:{port}", process)
-        await wait_until(lambda: is_healthy(server))
+        async with httpx.AsyncClient(base_url=server.url) as client:
+            await wait_until(lambda: is_healthy(server, client))
         yield server
 
 
-async def is_healthy(server):
+async def is_healthy(server, client):
     assert server.process.returncode is None, f"portico serve exited with {server.process.returncode}"
     try:
-        async with httpx.AsyncClient() as client:
-            return (await client.get(f"{server.url}/health")).is_success
+        return (await client.get("/health")).is_success
     except httpx.TransportError:
         return False

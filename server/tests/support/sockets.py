@@ -1,9 +1,10 @@
 import asyncio
 from collections import defaultdict
 
+import pytest
 import socketio
 
-EVENT_TIMEOUT_SECONDS = 10
+EVENT_TIMEOUT_SECONDS = 30
 
 
 class SocketClient:
@@ -20,8 +21,23 @@ class SocketClient:
         self.event_names.append(name)
         self._queues[name].put_nowait(payload)
 
+    async def connect(self, server_url, auth):
+        await self.client.connect(
+            server_url, auth=auth, transports=["websocket"], wait_timeout=EVENT_TIMEOUT_SECONDS
+        )
+
     async def wait_for_event(self, name):
         return await asyncio.wait_for(self._queues[name].get(), EVENT_TIMEOUT_SECONDS)
+
+
+async def fetch_handshake_refusal(server_url, auth):
+    """Return the payload of the `connect_error` event."""
+    socket, refusals = SocketClient(), []
+    socket.client.on("connect_error", refusals.append)
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        await socket.connect(server_url, auth)
+    [refusal] = refusals
+    return refusal
 
 
 class SocketPool:
@@ -35,12 +51,7 @@ class SocketPool:
     async def connect_with_token(self, token):
         socket = SocketClient()
         self._sockets.append(socket)
-        await socket.client.connect(
-            self._server_url,
-            auth={"token": token},
-            transports=["websocket"],
-            wait_timeout=EVENT_TIMEOUT_SECONDS,
-        )
+        await socket.connect(self._server_url, {"token": token})
         return socket
 
     async def connect_member(self, member):

@@ -4,7 +4,7 @@ import inspect
 from sqlalchemy import text
 
 WAIT_TIMEOUT_SECONDS = 90
-POLL_INTERVAL_SECONDS = 0.02
+POLL_INTERVAL_SECONDS = 0.01
 # Yields a row once another connection waits for a lock that this connection holds.
 SELECT_IS_BLOCKING = (
     "SELECT true FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
@@ -36,7 +36,10 @@ async def start_blocked_request(db, request):
     """Start `request`, and return its task once it waits for a lock."""
     initial_count = await count_lock_waits(db)
     task = asyncio.create_task(request)
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
-        while await count_lock_waits(db) <= initial_count:
-            assert not task.done(), f"request finished without waiting for a lock: {task.result()}"
+
+    async def is_blocked():
+        assert not task.done(), f"request finished without waiting for a lock: {task.result()}"
+        return await count_lock_waits(db) > initial_count
+
+    await wait_until(is_blocked)
     return task

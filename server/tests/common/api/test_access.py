@@ -42,8 +42,13 @@ LIST_OPERATIONS = [
     if operation.method == "GET" and not operation.path_parameter_names
 ]
 NESTED_OPERATIONS = [operation for operation in OPERATIONS if len(operation.path_parameter_names) > 1]
-ALLOWED_CALLS = [
-    (operation, name) for operation in PRIVATE_OPERATIONS for name in list_allowed_callers(operation)
+READ_OPERATIONS = [operation for operation in PRIVATE_OPERATIONS if not operation.is_write]
+# A write can change its records, so each caller needs a test of its own.
+ALLOWED_WRITES = [
+    (operation, name)
+    for operation in PRIVATE_OPERATIONS
+    for name in list_allowed_callers(operation)
+    if operation.is_write
 ]
 
 
@@ -71,6 +76,11 @@ async def create_caller_client(factory, caller_name, *, owner):
     if caller_name == "billing_contact":
         await factory.update_record(caller, is_billing_contact=True)
     return await factory.create_client(caller)
+
+
+async def send_as_caller(example, caller_name, *, factory, owner):
+    request = remove_billing_fields(example) if caller_name == "receptionist" else example
+    return await request.send(await create_caller_client(factory, caller_name, owner=owner))
 
 
 @pytest.fixture
@@ -106,11 +116,19 @@ async def test_route_refuses_other_callers(operation, example, factory, member):
     assert statuses == dict.fromkeys(statuses, 403 if operation.is_desk else 404)
 
 
-@pytest.mark.parametrize(("operation", "caller_name"), ALLOWED_CALLS, ids=str)
-async def test_route_accepts_allowed_caller(operation, caller_name, example, factory, member):
-    request = remove_billing_fields(example) if caller_name == "receptionist" else example
+@pytest.mark.parametrize("operation", READ_OPERATIONS, ids=str)
+async def test_read_accepts_allowed_callers(operation, example, factory, member):
+    statuses = {
+        name: (await send_as_caller(example, name, factory=factory, owner=member)).status_code
+        for name in list_allowed_callers(operation)
+    }
 
-    response = await request.send(await create_caller_client(factory, caller_name, owner=member))
+    assert statuses == dict.fromkeys(statuses, operation.success_status)
+
+
+@pytest.mark.parametrize(("operation", "caller_name"), ALLOWED_WRITES, ids=str)
+async def test_write_accepts_allowed_caller(operation, caller_name, example, factory, member):
+    response = await send_as_caller(example, caller_name, factory=factory, owner=member)
 
     assert response.status_code == operation.success_status, response.text
 
@@ -146,11 +164,10 @@ async def test_receptionist_reads_no_invoice_or_balance(
     await factory.update_record(invoice, status="overdue")
     owner_ids = {"companyId": member.company_id, "memberId": member.id}
 
-    for operation in PRIVATE_OPERATIONS:
-        if not operation.is_write:
-            example = await examples.create_request(operation)
-            response = await replace(example, path_parameters=example.path_parameters | owner_ids).send(
-                receptionist_client
-            )
+    for operation in READ_OPERATIONS:
+        example = await examples.create_request(operation)
+        request = replace(example, path_parameters=example.path_parameters | owner_ids)
 
-            assert not BILLING_DATA_PATTERN.search(response.text), operation.label
+        response = await request.send(receptionist_client)
+
+        assert not BILLING_DATA_PATTERN.search(response.text), operation.label

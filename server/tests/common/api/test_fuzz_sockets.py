@@ -1,5 +1,4 @@
 import pytest
-import socketio
 from hypothesis import given
 from hypothesis import strategies as st
 
@@ -7,7 +6,7 @@ from portico.realtime.chat import CHAT_HANDLERS
 from tests.common.api.fuzzing import build_fuzz_settings
 from tests.support.chat import build_message_request, create_chat_message
 from tests.support.responses import list_logged_errors
-from tests.support.sockets import EVENT_TIMEOUT_SECONDS
+from tests.support.sockets import EVENT_TIMEOUT_SECONDS, fetch_handshake_refusal
 
 # Unlike the default alphabet, this one has lone surrogates.
 TEXTS = st.text(st.characters())
@@ -66,13 +65,6 @@ async def test_unknown_event_is_not_found(member_socket, event_name, payload):
     | st.fixed_dictionaries({"token": JSON_VALUES | TEXTS})
 )
 async def test_handshake_without_valid_token_is_unauthenticated(server_url, auth):
-    refusals = []
-    client = socketio.AsyncClient(reconnection=False)
-    client.on("connect_error", refusals.append)
+    refusal = await fetch_handshake_refusal(server_url, auth)
 
-    with pytest.raises(socketio.exceptions.ConnectionError):
-        await client.connect(
-            server_url, auth=auth, transports=["websocket"], wait_timeout=EVENT_TIMEOUT_SECONDS
-        )
-
-    assert [refusal["data"] for refusal in refusals] == [{"code": "unauthenticated"}], ascii(auth)
+    assert refusal["data"] == {"code": "unauthenticated"}, ascii(auth)

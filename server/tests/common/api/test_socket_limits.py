@@ -1,10 +1,10 @@
 import asyncio
 
 import pytest
-import socketio
 
 from portico.realtime.connections import MAX_SOCKETS_PER_MEMBER, list_socket_ids
 from portico.services.common import events, locks
+from tests.support.sockets import fetch_handshake_refusal
 from tests.support.waiting import count_lock_waits, wait_until
 
 
@@ -14,15 +14,10 @@ async def member_sockets(sockets, member):
 
 
 async def test_socket_over_limit_is_refused(member_sockets, server_url, factory, member):
-    client, refusals = socketio.AsyncClient(reconnection=False), []
-    client.on("connect_error", refusals.append)
-    auth = {"token": await factory.create_token(member)}
+    refusal = await fetch_handshake_refusal(server_url, {"token": await factory.create_token(member)})
 
-    with pytest.raises(socketio.exceptions.ConnectionError):
-        await client.connect(server_url, auth=auth, transports=["websocket"], wait_timeout=10)
-
-    assert refusals[0]["data"] == {"code": "too_many_sockets"}
-    assert "limit of 10" in refusals[0]["message"]
+    assert refusal["data"] == {"code": "too_many_sockets"}
+    assert "limit of 10" in refusal["message"]
 
 
 async def test_closed_socket_frees_its_slot(member_sockets, app, sockets, member):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.processes import build_environment, create_empty_database
+from tests.support.databases import create_empty_database
+from tests.support.processes import build_environment
 from tests.support.smtp import find_free_port
 
 

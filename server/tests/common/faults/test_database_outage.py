@@ -2,10 +2,10 @@ import asyncio
 import re
 from uuid import uuid4
 
-from dev import databases
 from portico.core import database
 from portico.models.invoice import Invoice
 from tests.support.apps import open_app
+from tests.support.databases import build_unique_database_url
 from tests.support.deployment import post_with_retries
 from tests.support.requests import build_invoice_request
 from tests.support.responses import get_error
@@ -43,7 +43,7 @@ async def test_connections_terminated_under_load_lose_and_repeat_no_invoice(
 
 
 async def test_every_route_answers_503_without_database(runtime):
-    missing_database_url = databases.get_database_url(f"portico_test_{uuid4().hex[:12]}")
+    missing_database_url = build_unique_database_url()
     outcomes = {}
 
     async with open_app(missing_database_url, runtime.adapters) as (app, client):

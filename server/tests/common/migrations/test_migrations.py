@@ -11,7 +11,7 @@ from sqlalchemy import text
 
 from portico import migrations
 from portico.core.database import create_engine, open_connection
-from tests.support.processes import create_empty_database
+from tests.support.databases import create_empty_database
 
 FIRST_REVISION_ROWS = Template(
     (Path(__file__).parent / "first_revision_rows.sql").read_text(encoding="utf-8")

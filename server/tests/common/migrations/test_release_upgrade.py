@@ -32,9 +32,9 @@ from portico.services.common.center import get_center
 from tests.common.api.operations import OPERATIONS, list_accessible_labels
 from tests.support.billing import reverse_payment
 from tests.support.companies import bill_month, list_amounts, send_json, update_member
+from tests.support.databases import create_empty_database
 from tests.support.factory import Factory
 from tests.support.outbox import run_job_after
-from tests.support.processes import create_empty_database
 from tests.support.responses import fetch_items
 from tests.support.times import START_TIME
 

@@ -67,7 +67,7 @@ async def test_run_of_frozen_worker_is_finished_by_other_worker(deployment, work
     finally:
         process.send_signal(signal.SIGCONT)
 
-    await wait_until(lambda: is_healthy(workers[0]))
+    await wait_until(lambda: is_healthy(workers[0], frozen_client))
     assert len(await factory.list_records(Invoice)) == len(member_ids) + 1
 
 
