@@ -1,6 +1,7 @@
 """Each test gets an empty center in America/New_York with 16% tax, at 2027-01-20 12:00 center time."""
 
 import asyncio
+import gc
 import socket
 
 import pytest
@@ -59,6 +60,8 @@ async def cleanup_connection(database_url):
 @pytest.fixture(scope="session")
 async def app(database_url):
     app = create_app(build_dev_settings(database_url), build_adapters())
+    # As the lifespan does. Each full collection would otherwise scan every module and collected test.
+    gc.freeze()
     yield app
     await app.state.runtime.close()
 

@@ -1,13 +1,14 @@
 """The operations of the OpenAPI document, from which the access and bad-input tests are generated."""
 
+import json
 import re
 from dataclasses import dataclass
 from fnmatch import fnmatchcase
+from pathlib import Path
 from uuid import uuid4
 
-from portico.app import create_http_app
-
-OPENAPI_DOCUMENT = create_http_app().openapi()
+# Generating it would take seconds in each worker. test_conventions.py checks that the file is current.
+OPENAPI_DOCUMENT = json.loads((Path(__file__).parents[3] / "openapi.json").read_bytes())
 PUBLIC_LABELS = {
     "POST /auth/code",
     "POST /auth/verify",
@@ -64,6 +65,9 @@ class Operation:
             list(OPENAPI_DOCUMENT["components"]["schemas"][schema_name]["properties"]) if schema_name else []
         )
 
+    def build_random_url(self):
+        return self.path.format(**dict.fromkeys(self.path_parameter_names, uuid4()))
+
     def get_body_schema_name(self, media_type):
         content = self.definition.get("requestBody", {}).get("content", {})
         return content[media_type]["schema"]["$ref"].rpartition("/")[2] if media_type in content else None
@@ -80,7 +84,8 @@ PRIVATE_OPERATIONS = [operation for operation in OPERATIONS if operation.label n
 async def list_accessible_labels(client, operations, *, refusal_status):
     labels = set()
     for operation in operations:
-        url = operation.path.format(**dict.fromkeys(operation.path_parameter_names, uuid4()))
-        if (await client.request(operation.method, url)).status_code != refusal_status:
+        if (
+            await client.request(operation.method, operation.build_random_url())
+        ).status_code != refusal_status:
             labels.add(operation.label)
     return labels

@@ -4,10 +4,17 @@ import pytest
 
 from portico.core.pagination import encode_cursor
 from portico.models.invoice import Invoice
+from tests.common.api.operations import OPENAPI_DOCUMENT
 from tests.support.requests import build_invoice_request
 from tests.support.responses import get_error
 
 KEY_HEADER = {"Idempotency-Key": "key-1"}
+
+
+async def test_openapi_file_is_current(app):
+    is_current = app.openapi() == OPENAPI_DOCUMENT
+
+    assert is_current, "openapi.json is outdated; run `npm run api:generate`"
 
 
 async def test_json_response_is_not_cacheable(member_client):

@@ -1,9 +1,8 @@
 import asyncio
-import re
-from uuid import uuid4
 
 from portico.core import database
 from portico.models.invoice import Invoice
+from tests.common.api.operations import OPERATIONS
 from tests.support.apps import open_app
 from tests.support.databases import build_unique_database_url
 from tests.support.deployment import post_with_retries
@@ -46,13 +45,12 @@ async def test_every_route_answers_503_without_database(runtime):
     missing_database_url = build_unique_database_url()
     outcomes = {}
 
-    async with open_app(missing_database_url, runtime.adapters) as (app, client):
-        for path, operations in app.openapi()["paths"].items():
-            for method in operations:
-                response = await client.request(
-                    method, re.sub(r"{\w+}", str(uuid4()), path), json=PUBLIC_BODIES.get(path)
-                )
-                outcomes[method, path] = get_error(response)
+    async with open_app(missing_database_url, runtime.adapters) as (_, client):
+        for operation in OPERATIONS:
+            response = await client.request(
+                operation.method, operation.build_random_url(), json=PUBLIC_BODIES.get(operation.path)
+            )
+            outcomes[operation.label] = get_error(response)
 
     assert outcomes == dict.fromkeys(outcomes, (503, "database_unavailable"))
 
