@@ -123,8 +123,7 @@ test('a last day shows its effect before it is saved', async ({
   const member = await createMember();
   const phone = await openDeskPage(openPhone, 'Clients');
   await openCompanyPage(phone, member);
-  await phone.tapButton('More actions');
-  await phone.tapButton('Set a last day');
+  await phone.chooseMenuAction('Set a last day');
   await chooseDate(phone, 'Last day', 14);
   await expect(phone.getText(/^[-−]\$235\.00$/)).toBeVisible();
   await expect(phone.getText(/14 of 28 days/)).toBeVisible();

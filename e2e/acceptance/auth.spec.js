@@ -1,6 +1,7 @@
 const { UNINVITED, createMember } = require('../support/api');
 const { signInByCode } = require('../support/authSteps');
 const { test, expect } = require('../support/fixtures');
+const { waitUntilCached } = require('../support/offlineSteps');
 
 const NOT_REGISTERED_MESSAGE =
   "Your account isn't registered with the center; ask reception";
@@ -42,9 +43,7 @@ test("signing out erases the member's data from the phone", async ({
 }) => {
   const member = await createMember();
   const phone = await openPhone(member);
-  const readStorage = () =>
-    phone.page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readStorage).toContain(member.company);
+  await waitUntilCached(phone, member.company);
 
   await phone.tapButton('Profile and settings');
   await phone.tapButton('Sign out');
@@ -54,5 +53,5 @@ test("signing out erases the member's data from the phone", async ({
     .click();
 
   await expect(phone.getButton('Send me a code')).toBeVisible();
-  expect(await readStorage()).not.toContain(member.id);
+  expect(await phone.readStorage()).not.toContain(member.id);
 });

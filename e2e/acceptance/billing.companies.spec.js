@@ -89,8 +89,7 @@ test('a voided invoice is reissued with its typed lines and its fee', async ({
   const phone = await openPhone(STAFF);
   await openDeskInvoice(phone, invoice);
 
-  await phone.tapButton('More actions');
-  await phone.tapButton('Correct and reissue');
+  await phone.chooseMenuAction('Correct and reissue');
   await phone.tapButton('Issue invoice');
   await phone.tapButton('Issue and send');
 

@@ -5,6 +5,7 @@ const {
   createMember,
 } = require('../support/api');
 const {
+  chooseCalendarDate,
   dragHandle,
   getHandlePosition,
   openDeskBookings,
@@ -21,6 +22,7 @@ async function openServices(phone) {
   await phone.openTab('Home');
   await phone.tapButton('See all');
 }
+
 /** Opens My bookings for a new member who has booked the Lounge on Feb 18. */
 async function openOwnBooking(openPhone, fields) {
   const member = await createMember();
@@ -242,8 +244,7 @@ test('a filtered time books with the multiplied hours', async ({
   const member = await createMember();
   const phone = await openPhone(member);
   await phone.openTab('Book');
-  await phone.tapButton('Choose a date');
-  await phone.tapButton(/ 22 February 2027/);
+  await chooseCalendarDate(phone, '2027-02-22');
   await phone.tapButton('Length:');
   await phone.chooseOption('2 hours');
 
@@ -262,8 +263,7 @@ test('staff book the tapped slot of the board, then extend it', async ({
   const member = await createMember();
   const phone = await openPhone(STAFF);
   await openDeskBookings(phone);
-  await phone.tapButton('Choose a date');
-  await phone.tapButton(/ 23 February 2027/);
+  await chooseCalendarDate(phone, '2027-02-23');
 
   await phone
     .getButton('Boardroom, 08:00–20:00, free')

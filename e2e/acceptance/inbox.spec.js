@@ -25,6 +25,7 @@ async function openPhones(openPhone, name) {
   await staffPhone.openTab('Desk');
   return { member, memberPhone, staffPhone };
 }
+
 /** Like openPhones, with a waiting letter open on the member's phone and the requests on the Desk. */
 async function openLetter(openPhone, name) {
   const { member, memberPhone, staffPhone } = await openPhones(openPhone, name);

@@ -1,6 +1,7 @@
-const { STAFF, callApi, createMember } = require('../support/api');
+const { createMember } = require('../support/api');
 const { signInByCode } = require('../support/authSteps');
 const { test, expect } = require('../support/fixtures');
+const { createPhoneMessage } = require('../support/inboxSteps');
 const {
   waitForPushRegistration,
   waitForPushes,
@@ -22,13 +23,8 @@ test("after an offline sign-out, the phone gets only the next member's push", as
   await expect(phone.getText('Nothing to pay')).toBeVisible();
   await waitForPushRegistration(phone);
 
-  for (const { id, company } of [firstMember, secondMember]) {
-    await callApi(STAFF, 'POST /desk/phone-messages', {
-      memberId: id,
-      callerName: company,
-      text: 'Please call back.',
-    });
-  }
+  for (const member of [firstMember, secondMember])
+    await createPhoneMessage(member, member.company);
 
   expect(await waitForPushes(phone)).toMatchObject([
     { body: `New phone message from ${secondMember.company}` },

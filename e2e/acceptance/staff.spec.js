@@ -1,10 +1,7 @@
 const { MAIN_MEMBER, createMember } = require('../support/api');
 const { expect, test } = require('../support/fixtures');
 const { openCompanyPage, openDeskSetting } = require('../support/memberSteps');
-
-function readStorage({ page }) {
-  return page.evaluate('JSON.stringify(localStorage)');
-}
+const { waitUntilCached } = require('../support/offlineSteps');
 
 test('a revoked permission applies at once on another phone, and is logged', async ({
   openPhone,
@@ -18,7 +15,7 @@ test('a revoked permission applies at once on another phone, and is logged', asy
   await phone.openTab('Clients');
   await openCompanyPage(phone, { company: 'Northlight Consulting' });
   await phone.tapButton('Invoices');
-  await expect.poll(() => readStorage(phone)).toContain('INV-');
+  await waitUntilCached(phone, 'INV-');
   const adminPhone = await openDeskSetting(openPhone, 'Staff');
 
   await adminPhone.tapButton(bookkeeper.name);
@@ -29,7 +26,7 @@ test('a revoked permission applies at once on another phone, and is logged', asy
     phone.getText(`${MAIN_MEMBER.name} gets the invoices`),
   ).toBeVisible();
   await expect(phone.getButton('Invoices')).toBeHidden();
-  await expect.poll(() => readStorage(phone)).not.toContain('INV-');
+  await expect.poll(() => phone.readStorage()).not.toContain('INV-');
   await adminPhone.getButton('Invite staff').waitFor();
   await adminPhone.goBack();
   await adminPhone.tapButton('Activity');

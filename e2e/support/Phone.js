@@ -98,6 +98,18 @@ class Phone {
     }).toPass({ intervals: [0] });
   }
 
+  /** Returns all that the app has stored, as one string. */
+  readStorage() {
+    return this.page.evaluate(() => JSON.stringify(localStorage));
+  }
+
+  /** Answers the file chooser that the button opens. `files` is the argument of Playwright's `setFiles`. */
+  async chooseFiles(buttonName, files) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.tapButton(buttonName);
+    await (await fileChooser).setFiles(files);
+  }
+
   /** `colorScheme` must differ from the current one. A busy browser reports the change late. */
   async switchColorScheme(colorScheme) {
     const listener = await this.page.evaluateHandle(() => {

@@ -1,8 +1,12 @@
-/** Opens a room's grid on a day of February 2027, through the calendar. */
-async function openRoomDay(phone, { roomName, date }) {
-  await phone.openTab('Book');
+/** Picks an ISO `date` of February 2027 through the calendar. */
+async function chooseCalendarDate(phone, date) {
   await phone.tapButton('Choose a date');
   await phone.tapButton(new RegExp(` ${Number(date.slice(8))} February 2027`));
+}
+
+async function openRoomDay(phone, { roomName, date }) {
+  await phone.openTab('Book');
+  await chooseCalendarDate(phone, date);
   await phone.tapButton(roomName);
 }
 
@@ -35,6 +39,7 @@ async function dragHandle(phone, { time, slotCount }) {
 }
 
 module.exports = {
+  chooseCalendarDate,
   dragHandle,
   getHandlePosition,
   openDeskBookings,

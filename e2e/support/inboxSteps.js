@@ -10,6 +10,7 @@ function createMailNotice(member, sender) {
     sender,
   });
 }
+
 function createPhoneMessage(member, callerName) {
   return callApi(STAFF, 'POST /desk/phone-messages', {
     memberId: member.id,
@@ -19,10 +20,8 @@ function createPhoneMessage(member, callerName) {
 }
 
 /** Picks one of the demo center's photos through the Gallery button. */
-async function pickPhoto(phone, fileName) {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton('Gallery');
-  await (await fileChooser).setFiles(path.join(PHOTO_DIRECTORY, fileName));
+function pickPhoto(phone, fileName) {
+  return phone.chooseFiles('Gallery', path.join(PHOTO_DIRECTORY, fileName));
 }
 
 function openCallLog(phone) {

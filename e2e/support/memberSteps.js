@@ -50,12 +50,8 @@ async function openMemberPage(phone, { email, company }) {
 }
 
 /** Answers the file chooser that `buttonName` opens with `lines`, saved as Excel does on Windows. */
-async function chooseCsvFile(phone, buttonName, lines) {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton(buttonName);
-  await (
-    await fileChooser
-  ).setFiles({
+function chooseCsvFile(phone, buttonName, lines) {
+  return phone.chooseFiles(buttonName, {
     name: 'members.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\r\n'), 'latin1'),
@@ -69,10 +65,10 @@ async function openDeskMember(openPhone, member) {
 }
 
 module.exports = {
-  openDeskMember,
   chooseCsvFile,
   chooseDate,
   openCompanyPage,
+  openDeskMember,
   openDeskPage,
   openDeskScreen,
   openDeskSetting,

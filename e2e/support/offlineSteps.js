@@ -9,10 +9,8 @@ async function enableAirplaneMode({ page }) {
   await page.context().setOffline(true);
 }
 
-function waitUntilCached({ page }, text) {
-  return expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toContain(text);
+function waitUntilCached(phone, text) {
+  return expect.poll(() => phone.readStorage()).toContain(text);
 }
 
 module.exports = { enableAirplaneMode, waitUntilCached };

@@ -2,12 +2,12 @@ const { expect } = require('@playwright/test');
 const { STAFF, callApi } = require('./api');
 const { API_URL } = require('./environment');
 
-function readStorage(phone, key) {
+function readStorageItem(phone, key) {
   return phone.page.evaluate(name => localStorage.getItem(name), key);
 }
 
 async function fetchSessionPushToken(phone) {
-  const sessionToken = await readStorage(phone, 'portico.previewToken');
+  const sessionToken = await readStorageItem(phone, 'portico.previewToken');
   const response = await fetch(`${API_URL}/home`, {
     headers: { Authorization: `Bearer ${sessionToken}` },
   });
@@ -20,7 +20,7 @@ function waitForPushRegistration(phone) {
 
 /** Waits for a first push, and returns every `{ title, body, deepLink }` sent to the phone. */
 async function waitForPushes(phone) {
-  const token = await readStorage(phone, 'portico.previewPushToken');
+  const token = await readStorageItem(phone, 'portico.previewPushToken');
   const listPushes = () => callApi(STAFF, `GET /dev/pushes?token=${token}`);
   await expect.poll(listPushes).not.toEqual([]);
   return listPushes();
