@@ -1,19 +1,35 @@
 const { defineConfig } = require('@playwright/test');
-const {
-  API_PORT,
-  API_URL,
-  PREVIEW_PORT,
-  PREVIEW_URL,
-  START_TIME,
-  findChromium,
-} = require('./e2e/support/environment');
-const { OFFLINE_ENVIRONMENT } = require('./scripts/expoEnvironment');
+const { buildLaunchOptions } = require('./e2e/support/chromium');
+const { PREVIEW_URL } = require('./e2e/support/environment');
 
 const SERVER_START_TIMEOUT_MS = 400_000;
+const SCREENSHOT_VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 693 },
+];
+
+/** A test tagged `@last` stores amounts that would distort the center's totals in other pictures. */
+function buildScreenshotProjects(viewport) {
+  const project = {
+    testDir: 'e2e/screenshots',
+    use: { deviceScaleFactor: 2, viewport },
+  };
+  return [
+    { ...project, name: `screenshots-${viewport.width}`, grepInvert: /@last/ },
+    {
+      ...project,
+      name: `screenshots-${viewport.width}-last`,
+      grep: /@last/,
+      dependencies: SCREENSHOT_VIEWPORTS.map(
+        ({ width }) => `screenshots-${width}`,
+      ),
+    },
+  ];
+}
 
 module.exports = defineConfig({
   fullyParallel: true,
-  workers: 2,
+  workers: 4,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -23,7 +39,7 @@ module.exports = defineConfig({
     actionTimeout: 20_000,
     // Far from the center's zone, so that any use of the phone's zone shows.
     timezoneId: 'Asia/Tokyo',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: buildLaunchOptions(),
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
@@ -34,28 +50,11 @@ module.exports = defineConfig({
       dependencies: ['acceptance'],
       workers: 1,
     },
-    {
-      name: 'screenshots-390',
-      testDir: 'e2e/screenshots',
-      use: { deviceScaleFactor: 2 },
-    },
-    {
-      name: 'screenshots-320',
-      testDir: 'e2e/screenshots',
-      use: { deviceScaleFactor: 2, viewport: { width: 320, height: 693 } },
-    },
+    ...SCREENSHOT_VIEWPORTS.flatMap(buildScreenshotProjects),
   ],
-  webServer: [
-    {
-      command: `node scripts/runServerModule.js dev --host 127.0.0.1 --port ${API_PORT} --database-name portico_e2e_${API_PORT} --reset --start-time ${START_TIME}`,
-      url: `${API_URL}/health`,
-      timeout: SERVER_START_TIMEOUT_MS,
-    },
-    {
-      command: `npx expo export dev --platform web && npx expo serve dev/dist --port ${PREVIEW_PORT}`,
-      env: OFFLINE_ENVIRONMENT,
-      url: PREVIEW_URL,
-      timeout: SERVER_START_TIMEOUT_MS,
-    },
-  ],
+  webServer: {
+    command: 'node e2e/support/startServers.js',
+    url: PREVIEW_URL,
+    timeout: SERVER_START_TIMEOUT_MS,
+  },
 });

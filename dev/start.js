@@ -1,18 +1,19 @@
 // `npm run dev`: starts the dev server, then gives the terminal to Metro. Arguments go to the server.
 const { spawn } = require('node:child_process');
 const { networkInterfaces } = require('node:os');
-const { setTimeout: sleep } = require('node:timers/promises');
 const {
   EXPO_CLI_PATH,
   selectDevEnvironment,
 } = require('../scripts/expoEnvironment');
-const { spawnServerModule } = require('../scripts/serverEnvironment');
+const {
+  spawnServerModule,
+  waitUntilHealthy,
+} = require('../scripts/serverEnvironment');
 const demoLogins = require('./demoLogins.json');
 const testCards = require('./testCards.json');
 
 const METRO_PORT = Number(process.env.DEV_PORT ?? 8081);
 const API_PORT = METRO_PORT + 1;
-const HEALTH_POLL_INTERVAL_MS = 250;
 
 const childProcesses = [];
 
@@ -32,13 +33,6 @@ function findLanHost() {
     .flat()
     .find(({ family, internal }) => family === 'IPv4' && !internal);
   return lanInterface?.address ?? 'localhost';
-}
-
-function isServerHealthy() {
-  return fetch(`http://127.0.0.1:${API_PORT}/health`).then(
-    response => response.ok,
-    () => false,
-  );
 }
 
 function printInstructions() {
@@ -76,7 +70,7 @@ async function main() {
     spawnServerModule('dev', serverArguments, ['ignore', 'inherit', 'inherit']),
   );
   const expoEnvironment = await selectDevEnvironment();
-  while (!(await isServerHealthy())) await sleep(HEALTH_POLL_INTERVAL_MS);
+  await waitUntilHealthy(API_PORT);
 
   printInstructions();
   if (expoEnvironment.EXPO_OFFLINE === '1')

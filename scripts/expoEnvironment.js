@@ -2,12 +2,8 @@ const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 const EXPO_VERSIONS_URL = 'https://api.expo.dev/v2/versions/latest';
 const PROBE_TIMEOUT_MS = 5000;
 
-// Lets the Expo CLI run without a terminal. The caller's variables take precedence.
-const ONLINE_ENVIRONMENT = {
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
-  ...process.env,
-};
+// The caller's variables take precedence.
+const ONLINE_ENVIRONMENT = { EXPO_NO_TELEMETRY: '1', ...process.env };
 const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', ...ONLINE_ENVIRONMENT };
 
 function isExpoReachable() {
@@ -21,7 +17,11 @@ function isExpoReachable() {
 /** Offline only if necessary, because the CLI then drops the login that Expo Go on an iPhone requires. */
 async function selectDevEnvironment() {
   const isOnline = !process.env.EXPO_OFFLINE && (await isExpoReachable());
-  return isOnline ? ONLINE_ENVIRONMENT : OFFLINE_ENVIRONMENT;
+  return {
+    // Lets `expo start` run without a terminal.
+    EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+    ...(isOnline ? ONLINE_ENVIRONMENT : OFFLINE_ENVIRONMENT),
+  };
 }
 
 module.exports = { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT, selectDevEnvironment };

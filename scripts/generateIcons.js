@@ -1,7 +1,7 @@
 // Draws the icons and the splash image in assets/ from src/theme/brand.json.
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
-const { findChromium } = require('../e2e/support/environment');
+const { buildLaunchOptions } = require('../e2e/support/chromium');
 const brand = require('../src/theme/brand.json');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets');
@@ -30,7 +30,7 @@ const IMAGES = {
 };
 
 async function main() {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(buildLaunchOptions());
   const page = await browser.newPage();
   for (const [name, { size, shapes }] of Object.entries(IMAGES)) {
     await page.setContent(
