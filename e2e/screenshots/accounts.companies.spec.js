@@ -121,7 +121,7 @@ test('company that is loading', async ({ openPhone }) => {
   await phone.takeScreenshots('companies-page-loading', { isLoading: true });
 });
 
-test('long names and large amounts', async ({ openPhone, viewport }) => {
+test('long names and large amounts @last', async ({ openPhone, viewport }) => {
   const contact = await createFirm(
     {
       name: 'Bartholomew-Alexander Cholmondeley de los Santos y Aragón',

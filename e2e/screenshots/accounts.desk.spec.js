@@ -48,7 +48,7 @@ test('member page', async ({ openPhone }) => {
   await phone.takeScreenshots('members-deactivate');
 });
 
-test('long names and a large balance', async ({ openPhone }) => {
+test('long names and a large balance @last', async ({ openPhone }) => {
   const member = await createMember({
     name: 'Maximiliana-Wilhelmina Featherstonehaugh de la Cruz y Borbón',
     company: 'Featherstonehaugh International Maritime Arbitration Partners',

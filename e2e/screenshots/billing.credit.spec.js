@@ -55,7 +55,7 @@ test('one payment for two invoices', async ({ openPhone }) => {
   await phone.takeScreenshots('credit-receipt-reversed');
 });
 
-test('deposit and refund', async ({ openPhone }) => {
+test('deposit and refund @last', async ({ openPhone }) => {
   const member = await createMember();
   await createInvoice(member);
   const phone = await openCompany(openPhone, member);

@@ -83,7 +83,7 @@ test('asking for help', async ({ openPhone }) => {
   await phone.takeScreenshots('help-ticket-offline');
 });
 
-test('answering with a credit note', async ({ openPhone }) => {
+test('answering with a credit note @last', async ({ openPhone }) => {
   const member = await createMember({
     name: 'Maximiliana Featherstonehaugh-Cholmondeley de la Santa Cruz',
   });

@@ -22,7 +22,12 @@ test('activity', async ({ openPhone }) => {
   await phone.chooseOption(RECEPTIONIST.name);
   await phone.chooseOption('Settings');
   await phone.takeScreenshots('staff-activity-empty');
-  await phone.tapButton('Show everything');
+});
+
+test('activity with long names and a large amount @last', async ({
+  openPhone,
+}) => {
+  const phone = await openDeskSetting(openPhone, 'Activity');
   const member = await createMember({
     name: 'Bartholomew-Alexander Montgomery-Featherstone de la Fontaine',
     company: 'Montgomery-Featherstone Transatlantic Shipping and Salvage Co',

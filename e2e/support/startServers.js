@@ -37,10 +37,7 @@ async function main() {
       `--start-time=${START_TIME}`,
     ]),
   );
-  await once(
-    spawnExpo('export', '--platform', 'web', 'dev'),
-    'exit',
-  );
+  await once(spawnExpo('export', '--platform', 'web', 'dev'), 'exit');
   await waitUntilHealthy(API_PORT);
   spawnExpo('serve', 'dev/dist', '--port', PREVIEW_PORT);
 }
