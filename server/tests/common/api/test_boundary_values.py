@@ -50,6 +50,7 @@ OPTIONAL_VALUES = {
     "group": "all",
     "kind": "money",
     "lastMonth": "2027-01",
+    "newCompany": "Faro",
     "paidOn": "2027-01-20",
     "period": "past",
     "permissions": ["billing"],
