@@ -5,6 +5,7 @@ from sqlalchemy import event
 
 from portico.models.invoice import Invoice
 from portico.models.member import Member
+from portico.services.accounts import member_import
 from tests.support.member_import import build_csv, build_upload
 from tests.support.responses import get_error
 
@@ -149,3 +150,15 @@ async def test_import_inserts_notifications_in_batches(staff_client, statements)
 
     # One for the invitations, and one for the invoices' pushes and e-mails.
     assert sum(statement.startswith("INSERT INTO notifications") for statement in statements) == 2
+
+
+async def test_import_of_several_batches_numbers_invoices_in_row_order(staff_client, factory, monkeypatch):
+    monkeypatch.setattr(member_import, "BATCH_COMPANY_COUNT", 2)
+    rows = [f"member{index}@example.com,Ana,Studio {index},,100.00" for index in range(5)]
+
+    await upload_rows(staff_client, IMPORT_PATH, *rows)
+
+    invoices = await factory.list_records(Invoice)
+    assert {invoice.sequence: invoice.bill_to_company for invoice in invoices} == {
+        index + 1: f"Studio {index}" for index in range(5)
+    }

@@ -54,6 +54,7 @@ async def invite_member(db: AsyncSession, *, actor: Actor, request: InvitationRe
     if request.company_id:
         await company_todos.review_billing_contacts(db, actor=actor, company_id=request.company_id)
         events.publish_company_change(db, ChangeEvent.COMPANY, company_id=request.company_id)
+    publish_new_members(db)
     await audit_log.add_event(
         db, actor, AuditAction.MEMBER_INVITED, member, plan_name=plan.name if plan else None
     )
@@ -80,6 +81,9 @@ async def add_members(db: AsyncSession, *, actor: Actor, new_members: Sequence[N
                 db, member=new_member.member, plan=new_member.plan, start_date=new_member.start_date
             )
         queue_invitation(db, actor=actor, member=new_member.member)
+
+
+def publish_new_members(db: AsyncSession) -> None:
     events.publish_event(db, ChangeEvent.MEMBER, channels=[events.STAFF_CHANNEL])
     directory_changes.publish_change(db)
 

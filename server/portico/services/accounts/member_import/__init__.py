@@ -31,6 +31,8 @@ from portico.services.common.actor import Actor
 from portico.services.common.companies import Recipient
 
 MAX_LISTED_ERRORS = 200
+# Other requests run between batches, so this bounds how long an import holds the event loop.
+BATCH_COMPANY_COUNT = 150
 
 
 @dataclass(frozen=True)
@@ -51,7 +53,7 @@ class ImportOptions:
 async def preview_import(
     db: AsyncSession, *, actor: Actor, content: bytes, options: ImportOptions
 ) -> ImportPreview:
-    parsed_file, groups = await read_file(db, actor=actor, content=content, options=options)
+    parsed_file, groups = await parse_and_group_rows(db, actor=actor, content=content, options=options)
     errors = list_errors(parsed_file, groups)
     return ImportPreview(
         **dict(summarize_file(parsed_file, groups)),
@@ -68,9 +70,23 @@ async def import_members(
     """Add every new member or none. Imports are serialized, so a concurrent repeat skips every row."""
     await locks.lock_member_import(db)
     await locks.lock_plans(db)
-    parsed_file, groups = await read_file(db, actor=actor, content=content, options=options)
+    parsed_file, groups = await parse_and_group_rows(db, actor=actor, content=content, options=options)
     if errors := list_errors(parsed_file, groups):
         raise InvalidRowsError(f"{errors[0].message} (error 1 of {len(errors)})")
+    member_import = MemberImport(id=uuid4())
+    for start in range(0, len(groups), BATCH_COMPANY_COUNT):
+        batch = groups[start : start + BATCH_COMPANY_COUNT]
+        await add_companies(db, actor=actor, groups=batch, import_id=member_import.id)
+    invitations.publish_new_members(db)
+    summary = summarize_file(parsed_file, groups)
+    await audit_log.add_event(db, actor, AuditAction.MEMBERS_IMPORTED, member_import, **dict(summary))
+    return summary
+
+
+async def add_companies(
+    db: AsyncSession, *, actor: Actor, groups: Sequence[CompanyGroup], import_id: UUID
+) -> None:
+    """Insert each group's company and members, and issue its opening balance."""
     new_members, balances = [], []
     for group in groups:
         group_members = [build_new_member(row, actor.now) for row in group.rows]
@@ -80,11 +96,7 @@ async def import_members(
         new_members += group_members
         balances.append((Recipient(company, [contact]), group.opening_balance))
     await invitations.add_members(db, actor=actor, new_members=new_members)
-    member_import = MemberImport(id=uuid4())
-    await issuing.issue_opening_balances(db, actor=actor, balances=balances, import_id=member_import.id)
-    summary = summarize_file(parsed_file, groups)
-    await audit_log.add_event(db, actor, AuditAction.MEMBERS_IMPORTED, member_import, **dict(summary))
-    return summary
+    await issuing.issue_opening_balances(db, actor=actor, balances=balances, import_id=import_id)
 
 
 def build_new_member(row: ImportRow, now: datetime) -> NewMember:
@@ -104,7 +116,7 @@ def build_company(group: CompanyGroup, contact: Member, colleagues: Sequence[Mem
     return company
 
 
-async def read_file(
+async def parse_and_group_rows(
     db: AsyncSession, *, actor: Actor, content: bytes, options: ImportOptions
 ) -> tuple[ParsedFile, list[CompanyGroup]]:
     """Parse `content` in a thread, mark the rows whose address is or was a member's, and group the others."""
