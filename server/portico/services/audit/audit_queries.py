@@ -20,8 +20,6 @@ from portico.services.common import members, records
 from portico.services.common.actor import Actor
 
 SUBJECT = aliased(Member)
-PREVIOUS_MEMBER = aliased(Member)
-PREVIOUS_COMPANY = aliased(Company)
 DELETION = aliased(AuditEvent)
 DELETION_ACTIONS = [action for action in AuditAction if action.endswith("_deleted")]
 # A count, because for EXISTS PostgreSQL can choose to read every deletion first.
@@ -31,6 +29,7 @@ IS_RECORD_DELETED = (
     ).scalar_subquery()
     > 0
 )
+# The names are subqueries, because PostgreSQL takes 20 ms to plan them as joins.
 SELECT_EVENTS: AnySelect = (
     select(
         AuditEvent.id,
@@ -43,12 +42,16 @@ SELECT_EVENTS: AnySelect = (
         AuditEvent.company_id,
         AuditEvent.invoice_id,
         Bundle("actor", *members.SUMMARY_COLUMNS),
-        SUBJECT.name.label("member_name"),
-        SUBJECT.deleted_at.is_not(None).label("is_member_deleted"),
-        Company.name.label("company_name"),
-        Invoice.number.label("invoice_number"),
-        PREVIOUS_MEMBER.name.label("previous_member_name"),
-        PREVIOUS_COMPANY.name.label("previous_company_name"),
+        select(SUBJECT.name).where(SUBJECT.id == AuditEvent.member_id).label("member_name"),
+        exists()
+        .where(SUBJECT.id == AuditEvent.member_id, SUBJECT.deleted_at.is_not(None))
+        .label("is_member_deleted"),
+        select(Company.name).where(Company.id == AuditEvent.company_id).label("company_name"),
+        select(Invoice.number).where(Invoice.id == AuditEvent.invoice_id).label("invoice_number"),
+        select(SUBJECT.name).where(SUBJECT.id == AuditEvent.previous_member_id).label("previous_member_name"),
+        select(Company.name)
+        .where(Company.id == AuditEvent.previous_company_id)
+        .label("previous_company_name"),
         func.coalesce(
             AuditEvent.new_values.concat(AuditPersonalValues.new_values), AuditEvent.new_values
         ).label("new_values"),
@@ -57,11 +60,6 @@ SELECT_EVENTS: AnySelect = (
         ).label("old_values"),
     )
     .join_from(AuditEvent, Member, Member.id == AuditEvent.actor_id)
-    .outerjoin(SUBJECT, SUBJECT.id == AuditEvent.member_id)
-    .outerjoin(Company, Company.id == AuditEvent.company_id)
-    .outerjoin(Invoice, Invoice.id == AuditEvent.invoice_id)
-    .outerjoin(PREVIOUS_MEMBER, PREVIOUS_MEMBER.id == AuditEvent.previous_member_id)
-    .outerjoin(PREVIOUS_COMPANY, PREVIOUS_COMPANY.id == AuditEvent.previous_company_id)
     .outerjoin(AuditPersonalValues, AuditPersonalValues.event_id == AuditEvent.id)
 )
 
