@@ -77,6 +77,8 @@ class Invoice(Audited, BillingDocument):
             self.status = InvoiceStatus.OVERDUE if today > self.due_date else InvoiceStatus.UNPAID
 
 
-IS_OPEN = (Invoice.status == InvoiceStatus.UNPAID) | (Invoice.status == InvoiceStatus.OVERDUE)
-# A literal, because a prepared statement cannot match a bound parameter to a partial index.
+# Literals, because a prepared statement cannot match a bound parameter to a partial index.
+IS_OPEN = Invoice.status.in_([literal_column("'unpaid'"), literal_column("'overdue'")])
 IS_OVERDUE = Invoice.status == literal_column("'overdue'")
+
+Index("ix_invoices_open", Invoice.company_id, postgresql_where=IS_OPEN)

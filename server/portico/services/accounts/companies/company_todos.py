@@ -8,13 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent
-from portico.core.pagination import fetch_page
+from portico.core.pagination import AnyRow, fetch_page
 from portico.models.company import Company, CompanyTodo, TodoReason
 from portico.models.member import Member
 from portico.schemas.accounts.companies import CompanyTodoPage, CompanyTodoResponse
 from portico.services.accounts.companies import company_queries
 from portico.services.audit import audit_log
-from portico.services.billing.credit import credit_ledger, movement_queries
 from portico.services.common import events, locks
 from portico.services.common.actor import Actor
 
@@ -72,25 +71,23 @@ async def has_open_amounts(db: AsyncSession, *, actor: Actor, company_id: UUID) 
 async def list_todos(db: AsyncSession, *, actor: Actor, cursor: str | None) -> CompanyTodoPage:
     """List each company once, with all of its causes."""
     is_due = CompanyTodo.due_date <= actor.today
-    statement = company_queries.select_companies().where(
+    statement = company_queries.SELECT_COMPANIES_WITH_FUNDS.where(
         Company.id.in_(select(CompanyTodo.company_id).where(is_due))
     )
     page = await fetch_page(
         db, statement, sort_key=(Company.sort_name, Company.id), cursor=cursor, descending=False
     )
+    causes_by_company: dict[UUID, list[AnyRow]] = {company.id: [] for company in page.items}
     select_causes = (
-        select(CompanyTodo.reason, Member.name.label("member_name"))
+        select(CompanyTodo.company_id, CompanyTodo.reason, Member.name.label("member_name"))
         .outerjoin_from(CompanyTodo, Member)
-        .where(is_due)
+        .where(is_due, CompanyTodo.company_id.in_(causes_by_company))
         .order_by(CompanyTodo.due_date, CompanyTodo.reason)
     )
+    for cause in await db.execute(select_causes):
+        causes_by_company[cause.company_id].append(cause)
     items = [
-        CompanyTodoResponse(
-            **company._asdict(),
-            causes=(await db.execute(select_causes.where(CompanyTodo.company_id == company.id))).all(),
-            credit=await credit_ledger.get_credit(db, company_id=company.id),
-            deposit=await movement_queries.get_deposit(db, company_id=company.id),
-        )
+        CompanyTodoResponse(**company._asdict(), causes=causes_by_company[company.id])
         for company in page.items
     ]
     return CompanyTodoPage(items=items, next_cursor=page.next_cursor)

@@ -18,16 +18,15 @@ from portico.models.payment import Payment, PaymentMethod
 from portico.services.billing.credit import allocations
 from portico.services.common.actor import Actor
 
+SELECT_CREDIT = select(func.coalesce(func.sum(CreditEntry.amount), ZERO))
+
 
 class CreditAlreadyRefundedError(ConflictError):
     code = ErrorCode.CREDIT_ALREADY_REFUNDED
 
 
 async def get_credit(db: AsyncSession, *, company_id: UUID | None) -> Decimal:
-    return (
-        await db.scalar(select(func.sum(CreditEntry.amount)).where(CreditEntry.company_id == company_id))
-        or ZERO
-    )
+    return (await db.execute(SELECT_CREDIT.where(CreditEntry.company_id == company_id))).scalar_one()
 
 
 def add_credit_note(db: AsyncSession, *, note: CreditNote, now: datetime) -> None:

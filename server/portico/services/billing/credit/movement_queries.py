@@ -3,7 +3,7 @@
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import Select, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.database import select_count
@@ -33,13 +33,16 @@ async def get_deposit(db: AsyncSession, *, company_id: UUID | None) -> Decimal:
 
 
 async def sum_movements(db: AsyncSession, *, company_id: UUID | None, group: MovementGroup) -> Decimal:
+    statement = select_movement_sum(group).where(MoneyMovement.company_id == company_id)
+    return (await db.execute(statement)).scalar_one()
+
+
+def select_movement_sum(group: MovementGroup) -> Select[Decimal]:
     signs = SIGNS_BY_GROUP[group]
-    statement = select(func.sum(MoneyMovement.amount * case(signs, value=MoneyMovement.kind))).where(
-        MoneyMovement.company_id == company_id,
-        MoneyMovement.kind.in_(signs),
-        MoneyMovement.reversed_at.is_(None),
+    signed_amount = MoneyMovement.amount * case(signs, value=MoneyMovement.kind)
+    return select(func.coalesce(func.sum(signed_amount), ZERO)).where(
+        MoneyMovement.kind.in_(signs), MoneyMovement.reversed_at.is_(None)
     )
-    return await db.scalar(statement) or ZERO
 
 
 async def list_movements(
