@@ -1,7 +1,7 @@
 from sqlalchemy import ColumnElement, and_, case, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from portico.core.pagination import fetch_page
+from portico.core.pagination import fetch_counted_page
 from portico.core.search import match_all_words, normalize_search_text
 from portico.models.company import Company
 from portico.models.member import IS_ACTIVE_STAFF, IS_INACTIVE, Member
@@ -34,13 +34,10 @@ async def list_members(
     """List the best matches of `query` first, and equal matches alphabetically."""
     statement = STATEMENTS_BY_GROUP[group].where(match_query(query))
     rank = [build_match_rank(query)] if query else []
-    page = await fetch_page(
+    page = await fetch_counted_page(
         db, statement, sort_key=[*rank, Member.sort_name, Member.id], cursor=cursor, descending=False
     )
-    item_count = len(page.items)
-    if cursor or page.next_cursor:
-        item_count = (await db.execute(statement.with_only_columns(func.count()))).scalar_one()
-    return DeskMemberPage(**vars(page), item_count=item_count)
+    return DeskMemberPage.model_validate(page)
 
 
 def match_query(query: str) -> ColumnElement[bool]:
