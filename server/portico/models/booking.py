@@ -80,5 +80,5 @@ def match_overlap(start: Bindable[datetime], end: Bindable[datetime] | None) -> 
     )
 
 
-def match_confirmed_overlap(start: datetime, end: datetime | None) -> ColumnElement[bool]:
+def match_confirmed_overlap(start: Bindable[datetime], end: Bindable[datetime] | None) -> ColumnElement[bool]:
     return IS_CONFIRMED & match_overlap(start, end)

@@ -10,6 +10,7 @@ from portico.core.audit_actions import AuditAction
 from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError
 from portico.core.pagination import fetch_page
+from portico.core.prebuilt import Bindable
 from portico.models.chat import ChatMessage
 from portico.models.member import IS_ACTIVE_STAFF, Member
 from portico.models.report import IS_REPORT_OPEN, Report
@@ -41,9 +42,9 @@ class MessageDeletedError(ConflictError):
     code = ErrorCode.MESSAGE_DELETED
 
 
-def match_reviewable_report(actor: Actor) -> ColumnElement[bool]:
+def match_reviewable_report(staff_id: Bindable[UUID]) -> ColumnElement[bool]:
     """Staff cannot see or change a report of their own message."""
-    return Report.sender_id != actor.member.id
+    return Report.sender_id != staff_id
 
 
 async def report_message(
@@ -85,7 +86,7 @@ async def list_reports(
     db: AsyncSession, *, actor: Actor, status: ReportStatus, cursor: str | None
 ) -> DeskReportPage:
     has_status = IS_REPORT_OPEN if status == "open" else ~IS_REPORT_OPEN
-    statement = SELECT_REPORTS.where(has_status, match_reviewable_report(actor))
+    statement = SELECT_REPORTS.where(has_status, match_reviewable_report(actor.member.id))
     sort_key = (Report.created_at, Report.id)
     page = await fetch_page(db, statement, sort_key=sort_key, cursor=cursor, descending=True)
     return DeskReportPage.model_validate(page)
@@ -110,7 +111,9 @@ async def reopen_report(db: AsyncSession, *, actor: Actor, report_id: UUID) -> R
 
 
 async def get_reviewable_report(db: AsyncSession, *, actor: Actor, report_id: UUID) -> Report:
-    report = await db.scalar(select(Report).where(Report.id == report_id, match_reviewable_report(actor)))
+    report = await db.scalar(
+        select(Report).where(Report.id == report_id, match_reviewable_report(actor.member.id))
+    )
     if report is None:
         raise records.build_not_found_error(Report, report_id)
     return report

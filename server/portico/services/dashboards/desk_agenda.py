@@ -17,9 +17,9 @@ MAX_GUEST_DELAY = timedelta(hours=1)
 
 
 async def get_agenda(db: AsyncSession, *, actor: Actor) -> DeskAgenda:
-    _, day_end = get_day_bounds(actor.today, actor.center.zone)
+    day_start, day_end = get_day_bounds(actor.today, actor.center.zone)
     select_guests = desk_guests.SELECT_DESK_GUESTS.where(
-        desk_guests.match_desk_guests(actor, actor.today),
+        desk_guests.match_desk_guests(day_start, day_end),
         Guest.status == GuestStatus.EXPECTED,
         Guest.expected_at >= actor.now - MAX_GUEST_DELAY,
     ).order_by(*guests.SORT_KEY)

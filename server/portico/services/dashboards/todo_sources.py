@@ -1,13 +1,28 @@
-"""One statement for each source of Desk's to-do list. All of them select the fields of DeskTodo."""
+"""One prebuilt statement for each source of Desk's to-do list. All of them select the fields of DeskTodo."""
 
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, SQLColumnExpression, case, cast, false, func, literal, null, select
+from sqlalchemy import (
+    Date,
+    DateTime,
+    Interval,
+    SQLColumnExpression,
+    Uuid,
+    bindparam,
+    case,
+    cast,
+    false,
+    func,
+    literal,
+    null,
+    select,
+)
 
 from portico.core.database import aggregate_first
 from portico.core.pagination import AnySelect
+from portico.core.prebuilt import NOW
 from portico.models.company import Company, CompanyTodo
 from portico.models.invoice import Invoice
 from portico.models.mail_notice import HAS_REQUESTED_ACTION, IS_FLAGGED, MailNotice
@@ -18,10 +33,12 @@ from portico.models.report import IS_REPORT_OPEN, Report
 from portico.models.ticket import IS_TICKET_OPEN, Ticket, TicketMessage, TicketSide
 from portico.schemas.dashboards.desk_todos import TodoKind
 from portico.services.billing.payments.stalled_payments import STALL_TIMEOUT
-from portico.services.common.actor import Actor
 from portico.services.community import reports
 from portico.services.help import ticket_access
 
+ACTOR_ID = bindparam("actor_id", type_=Uuid)
+TODAY = bindparam("today", type_=Date)
+UTC_OFFSET = bindparam("utc_offset", type_=Interval)
 DEFAULT_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
     "record_count": literal(1),
     "member_id": Member.id,
@@ -46,7 +63,7 @@ def select_todo_columns(
     return select(*(column.label(name) for name, column in columns.items()))
 
 
-def select_unread_certified_mail(actor: Actor) -> AnySelect:
+def select_unread_certified_mail() -> AnySelect:
     return select_todo_columns(
         kind=literal(TodoKind.CERTIFIED_MAIL.value),
         record_id=MailNotice.id,
@@ -56,7 +73,7 @@ def select_unread_certified_mail(actor: Actor) -> AnySelect:
     ).where(Member.id == MailNotice.member_id, IS_FLAGGED)
 
 
-def select_open_replies(actor: Actor) -> AnySelect:
+def select_open_replies() -> AnySelect:
     is_first_reply = PhoneMessage.previous_reply_text.is_(None)
     return select_todo_columns(
         kind=case((is_first_reply, TodoKind.REPLY.value), else_=TodoKind.CHANGED_REPLY.value),
@@ -67,7 +84,7 @@ def select_open_replies(actor: Actor) -> AnySelect:
     ).where(Member.id == PhoneMessage.member_id, HAS_OPEN_REPLY)
 
 
-def select_mail_requests(actor: Actor) -> AnySelect:
+def select_mail_requests() -> AnySelect:
     """Group by member and action. `subject` is the mail type, or null if the types differ."""
     return (
         select_todo_columns(
@@ -84,7 +101,7 @@ def select_mail_requests(actor: Actor) -> AnySelect:
     )
 
 
-def select_open_tickets(actor: Actor) -> AnySelect:
+def select_open_tickets(*, has_billing: bool) -> AnySelect:
     """`text` is the first message, and `subject` the number of a questioned invoice."""
     is_unread = Ticket.unread_side == TicketSide.DESK
     return select_todo_columns(
@@ -98,26 +115,26 @@ def select_open_tickets(actor: Actor) -> AnySelect:
         TicketMessage.ticket_id == Ticket.id,
         TicketMessage.sequence == 1,
         IS_TICKET_OPEN,
-        ticket_access.match_visible_ticket(actor, TicketSide.DESK),
+        ticket_access.match_desk_ticket(has_billing=has_billing),
     )
 
 
-def select_open_reports(actor: Actor) -> AnySelect:
+def select_open_reports() -> AnySelect:
     return select_todo_columns(
         kind=literal(TodoKind.REPORT.value),
         record_id=Report.id,
         waiting_since=Report.created_at,
         subject=Report.reason,
-    ).where(Member.id == Report.sender_id, IS_REPORT_OPEN, reports.match_reviewable_report(actor))
+    ).where(Member.id == Report.sender_id, IS_REPORT_OPEN, reports.match_reviewable_report(ACTOR_ID))
 
 
-def select_stalled_payments(actor: Actor) -> AnySelect:
+def select_stalled_payments() -> AnySelect:
     return select_payment_todos(TodoKind.STALLED_PAYMENT, waiting_since=Payment.created_at).where(
-        IS_PENDING, Payment.created_at <= actor.now - STALL_TIMEOUT
+        IS_PENDING, Payment.created_at <= NOW - STALL_TIMEOUT
     )
 
 
-def select_contradicted_payments(actor: Actor) -> AnySelect:
+def select_contradicted_payments() -> AnySelect:
     return select_payment_todos(TodoKind.CONTRADICTED_PAYMENT, waiting_since=Payment.contradicted_at).where(
         Payment.contradicted_at.is_not(None), Payment.reversed_at.is_(None)
     )
@@ -139,19 +156,18 @@ def select_payment_todos(kind: TodoKind, *, waiting_since: SQLColumnExpression[d
     )
 
 
-def select_company_reviews(actor: Actor) -> AnySelect:
+def select_company_reviews() -> AnySelect:
     """Group by company. `subject` is the reason of its oldest to-do."""
     first_due_date = cast(func.min(CompanyTodo.due_date), DateTime)
-    utc_offset = actor.now.astimezone(actor.center.zone).utcoffset()
     return (
         select_todo_columns(
             kind=literal(TodoKind.COMPANY_REVIEW.value),
             record_id=Company.id,
-            waiting_since=func.timezone("UTC", first_due_date - utc_offset),
+            waiting_since=func.timezone("UTC", first_due_date - UTC_OFFSET),
             member_id=null(),
             name=Company.name,
             subject=aggregate_first(CompanyTodo.reason, CompanyTodo.due_date),
         )
-        .where(Company.id == CompanyTodo.company_id, CompanyTodo.due_date <= actor.today)
+        .where(Company.id == CompanyTodo.company_id, CompanyTodo.due_date <= TODAY)
         .group_by(Company.id)
     )

@@ -1,9 +1,11 @@
-from datetime import date
+from datetime import date, datetime
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from portico.core.dates import get_day_bounds
 from portico.core.pagination import fetch_counted_page
+from portico.core.prebuilt import Bindable
 from portico.models.guest import Guest, GuestStatus
 from portico.models.member import Member
 from portico.schemas.guests.guests import DeskGuest, DeskGuestPage
@@ -14,13 +16,15 @@ from portico.services.guests import guest_prices, guests
 SELECT_DESK_GUESTS = select(Guest.__table__, members.MEMBER_SUMMARY).join_from(Guest, Member)
 
 
-def match_desk_guests(actor: Actor, day: date) -> ColumnElement[bool]:
+def match_desk_guests(day_start: Bindable[datetime], day_end: Bindable[datetime]) -> ColumnElement[bool]:
     """Omit those whom an inactive host still expects. The statement must join Member, the host."""
-    return guests.match_day_guests(actor, day) & (Member.active | (Guest.status == GuestStatus.ARRIVED))
+    return guests.match_day_guests(day_start, day_end) & (
+        Member.active | (Guest.status == GuestStatus.ARRIVED)
+    )
 
 
 async def list_day_guests(db: AsyncSession, *, actor: Actor, day: date, cursor: str | None) -> DeskGuestPage:
-    statement = SELECT_DESK_GUESTS.where(match_desk_guests(actor, day))
+    statement = SELECT_DESK_GUESTS.where(match_desk_guests(*get_day_bounds(day, actor.center.zone)))
     rows = await fetch_counted_page(db, statement, sort_key=guests.SORT_KEY, cursor=cursor, descending=False)
     page = DeskGuestPage(items=rows.items, next_cursor=rows.next_cursor, guest_count=rows.item_count)
     if day == actor.today:

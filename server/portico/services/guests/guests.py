@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, func, select
@@ -8,6 +8,7 @@ from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.dates import get_day_bounds
 from portico.core.errors import ConflictError, RuleError
 from portico.core.pagination import fetch_counted_page
+from portico.core.prebuilt import Bindable
 from portico.models.guest import Guest, GuestStatus
 from portico.schemas.guests.guests import GuestPage, GuestPeriod, GuestRequest, GuestResponse
 from portico.services.common import events, locks, shown_amounts
@@ -63,7 +64,9 @@ async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestReques
 
 
 async def check_guest_limit(db: AsyncSession, *, actor: Actor, day: date) -> None:
-    statement = select(func.count()).where(Guest.member_id == actor.member.id, match_day_guests(actor, day))
+    statement = select(func.count()).where(
+        Guest.member_id == actor.member.id, match_day_guests(*get_day_bounds(day, actor.center.zone))
+    )
     if (await db.execute(statement)).scalar_one() >= MAX_GUESTS_PER_DAY:
         raise GuestLimitError(
             f"member_id={actor.member.id} has the limit of {MAX_GUESTS_PER_DAY} guests on {day}"
@@ -85,8 +88,7 @@ async def list_own_guests(
     return GuestPage.model_validate(page)
 
 
-def match_day_guests(actor: Actor, day: date) -> ColumnElement[bool]:
-    day_start, day_end = get_day_bounds(day, actor.center.zone)
+def match_day_guests(day_start: Bindable[datetime], day_end: Bindable[datetime]) -> ColumnElement[bool]:
     return (Guest.expected_at >= day_start) & (Guest.expected_at < day_end) & IS_NOT_CANCELLED
 
 

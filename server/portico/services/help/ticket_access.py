@@ -26,12 +26,16 @@ def match_own_ticket(
     return (Ticket.member_id == member_id) & (HAS_NO_CHARGE | (Ticket.company_id == billed_company_id))
 
 
+def match_desk_ticket(*, has_billing: bool) -> ColumnElement[bool]:
+    return true() if has_billing else HAS_NO_CHARGE
+
+
 def match_visible_ticket(actor: Actor, side: TicketSide) -> ColumnElement[bool]:
     if side == TicketSide.MEMBER:
         return match_own_ticket(actor.member.id, actor.billed_company_id)
     if not actor.is_staff:
         return false()
-    return true() if actor.has_permission(Permission.BILLING) else HAS_NO_CHARGE
+    return match_desk_ticket(has_billing=actor.has_permission(Permission.BILLING))
 
 
 async def get_ticket_member_id(db: AsyncSession, *, actor: Actor, side: TicketSide, ticket_id: UUID) -> UUID:
