@@ -13,9 +13,7 @@ test('a transfer whose response is lost pays two invoices once, and is reversed'
   const phone = await openDeskPage(openPhone, 'Clients');
   await openCompanyPage(phone, member);
   await phone.tapButton('Payment');
-  await phone.fillFields({ 'Amount received': '' });
-  await phone.getButton('Record payment').waitFor();
-  await phone.page.keyboard.type('400');
+  await phone.fillFields({ 'Amount received': '400' });
   await dropNextResponse(phone, `/desk/companies/${member.companyId}/payments`);
 
   await phone.tapButton('Record $400.00');
