@@ -1,6 +1,6 @@
 /** @import { Query } from '../client/requestHooks' */
 /** @import { ChangePreview } from '../schema' */
-import { TRANSIENT_QUERY, useApiQuery } from '../client/requestHooks';
+import { usePreviewQuery } from '../client/usePreviewQuery';
 import { EFFECT_PREVIEWS_KEY } from './queryKeys';
 
 const URL_BUILDERS_BY_KIND = {
@@ -19,11 +19,7 @@ const URL_BUILDERS_BY_KIND = {
  * Previews a write. `kind` is a key of URL_BUILDERS_BY_KIND, `id` the argument of that builder, and `data` the write's body.
  * @returns {Query<ChangePreview>}
  */
-export function useChangePreview({ kind, id, data }, { enabled }) {
-  return useApiQuery({
-    queryKey: [...EFFECT_PREVIEWS_KEY, kind, id, data],
-    request: { method: 'POST', url: URL_BUILDERS_BY_KIND[kind](id), data },
-    enabled,
-    ...TRANSIENT_QUERY,
-  });
+export function useChangePreview({ kind, id, data }, options) {
+  const url = URL_BUILDERS_BY_KIND[kind](id);
+  return usePreviewQuery(EFFECT_PREVIEWS_KEY, url, data, options);
 }

@@ -12,16 +12,17 @@ import {
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 
 /**
- * `options` is `{ groupByCompany, startMonth }`.
+ * `options` is `{ groupByCompany, startMonth }`. While `isFrozen`, a loaded preview is not refetched.
  * @returns {Query<ImportPreview>}
  */
-export function useImportPreview(file, options) {
+export function useImportPreview(file, options, { isFrozen }) {
   return useApiQuery({
     queryKey: ['member-import', file.uri, options],
     request: {
       ...buildUploadRequest('POST', '/desk/members/import/preview', file),
       params: options,
     },
+    enabled: query => !(isFrozen && query.state.data),
     placeholderData: keepPreviousData,
     ...TRANSIENT_QUERY,
   });

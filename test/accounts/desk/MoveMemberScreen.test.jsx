@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import MoveMemberScreen from '../../../src/screens/accounts/desk/MoveMemberScreen';
+import { setServerStatus } from '../../../src/stores/connectivityStore';
 import { buildMemberOverview } from '../../factories/accounts';
 import {
   buildChangePreview,
@@ -8,7 +9,7 @@ import {
   buildCompanyPage,
   buildCompanyRow,
 } from '../../factories/companies';
-import { mockResponse } from '../../support/mockApi';
+import { mockNetworkError, mockResponse } from '../../support/mockApi';
 import { mockCompany, mockDeskMember } from '../../support/mockRecords';
 import { renderLoadedDeskScreen } from '../../support/renderScreen';
 import { fillFields, pressButton } from '../../support/userActions';
@@ -69,6 +70,26 @@ it('moves the member to a new company', async () => {
 
   await screen.findByText('Maya Okafor moved to Okafor Labs');
   expect(requests[0].body).toEqual({ newCompany: 'Okafor Labs', version: 1 });
+});
+
+it('creates no second company on a retry after a lost response', async () => {
+  mockNetworkError(UPDATE_ROUTE);
+  await renderForm();
+  fillFields({ 'Move to': 'Okafor Labs' });
+  await screen.findByText('Change for 2 companies');
+  const movedMember = { company: 'Okafor Labs', companyId: 'company-3' };
+  mockDeskMember(movedMember);
+  await pressButton('Move to a new company');
+  await screen.findByText(/^We can't reach/);
+  act(() => setServerStatus('reachable'));
+  await screen.findByText(/stay with Okafor Labs/);
+  await screen.findByText('Change for 2 companies');
+  const requests = mockResponse(UPDATE_ROUTE, buildMemberOverview(movedMember));
+
+  await pressButton('Move to a new company');
+
+  await screen.findByText('Maya Okafor moved to Okafor Labs');
+  expect(requests[0].body).toEqual({ companyId: 'company-3', version: 1 });
 });
 
 it("refuses the member's own company", async () => {

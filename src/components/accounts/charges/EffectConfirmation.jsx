@@ -17,8 +17,8 @@ export default function EffectConfirmation({
   onSuccess,
   onClose,
 }) {
-  const price = useChangePrice(change);
   const { startWrite, isPending, error, setError } = useWrite();
+  const price = useChangePrice({ isPending, error }, change);
   const write = {
     title: confirmTitle,
     send: () => mutation.mutateAsync(variables),

@@ -28,7 +28,7 @@ export default function EndDateForm({
     version: record.version,
     onSubmit: saveEndDate,
   });
-  const price = useChangePrice({
+  const price = useChangePrice(form, {
     kind: changeKind,
     id: record.id,
     data: useValidValues(form, schema),

@@ -56,12 +56,15 @@ export default function ImportPreview({
   onChooseFile,
 }) {
   const navigation = useNavigation();
-  const previewQuery = useImportPreview(file, options);
+  const { startWrite, isPending, error } = useWrite();
+  // After a lost response, a new preview would find nobody to import and offer no retry.
+  const previewQuery = useImportPreview(file, options, {
+    isFrozen: error?.isOutcomeUnknown,
+  });
   const importMembers = useImportMembers(options);
   const preview = previewQuery.data;
   const hasErrors = preview?.errorCount > 0;
 
-  const { startWrite, isPending, error } = useWrite();
   const importWrite = {
     title: `Import ${file.name}`,
     send: () => importMembers.mutateAsync(file),

@@ -11,14 +11,16 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useValidValues } from '../../../hooks/useValidValues';
 import { buildRequiredChoice } from '../../../lib/validation';
 
-function buildSchema(member) {
+/** `isRetry` accepts the current plan, which an attempt whose response was lost may have set. */
+function buildSchema(member, { isRetry }) {
   return z
     .object({
       planId: buildRequiredChoice('Choose a plan'),
       planStartDate: z.string().nullable(),
     })
     .refine(
-      ({ planId, planStartDate }) => planId !== member.planId || planStartDate,
+      ({ planId, planStartDate }) =>
+        isRetry || planId !== member.planId || planStartDate,
       { path: ['planId'], message: 'Choose another plan, or a start date' },
     );
 }
@@ -33,14 +35,14 @@ export default function ChangePlanScreen({ route }) {
 
 function ChangePlanForm({ member }) {
   const updateMember = useUpdateMember(member.id);
-  const schema = buildSchema(member);
+  const schema = buildSchema(member, { isRetry: updateMember.isError });
   const form = useApiForm({
     schema,
     defaultValues: { planId: member.planId, planStartDate: null },
     version: member.version,
     onSubmit: savePlan,
   });
-  const price = useChangePrice({
+  const price = useChangePrice(form, {
     kind: 'memberUpdate',
     id: member.id,
     data: useValidValues(form, schema),

@@ -39,7 +39,7 @@ function SubscriptionForm({ subscription }) {
     version,
     onSubmit: saveDates,
   });
-  const price = useChangePrice({
+  const price = useChangePrice(form, {
     kind: 'subscriptionUpdate',
     id,
     data: useValidValues(form, subscriptionDatesSchema),

@@ -76,7 +76,7 @@ function InvitationForm({ defaultValues, onContinue }) {
     control: form.control,
     name: ['existingCompany', 'planId', 'startDate'],
   });
-  const price = useChangePrice({
+  const price = useChangePrice(form, {
     kind: 'invitation',
     data: planId && { companyId: selectedCompany?.id, planId, startDate },
   });

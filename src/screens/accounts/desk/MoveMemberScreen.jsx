@@ -13,7 +13,16 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useValidValues } from '../../../hooks/useValidValues';
 import { buildOptionalText } from '../../../lib/validation';
 
-function buildSchema(member) {
+/** The name of the member's own company means that company, so that a retry creates no second one. */
+function buildMove(member, { company, existingCompany }) {
+  if (existingCompany) return { companyId: existingCompany.id };
+  return company === member.company
+    ? { companyId: member.companyId }
+    : { newCompany: company };
+}
+
+/** `isRetry` accepts the current company, which an attempt whose response was lost may have set. */
+function buildSchema(member, { isRetry }) {
   return z
     .object({
       company: buildOptionalText(),
@@ -23,19 +32,11 @@ function buildSchema(member) {
       path: ['company'],
       message: "Enter the company's name",
     })
-    .refine(
-      // The name also keeps a retry, after a lost response, from creating a second company.
-      ({ company, existingCompany }) =>
-        existingCompany
-          ? existingCompany.id !== member.companyId
-          : company !== member.company,
-      { path: ['company'], message: 'They are already in this company' },
-    )
-    .transform(({ company, existingCompany }) =>
-      existingCompany
-        ? { companyId: existingCompany.id }
-        : { newCompany: company },
-    );
+    .transform(values => buildMove(member, values))
+    .refine(({ companyId }) => isRetry || companyId !== member.companyId, {
+      path: ['company'],
+      message: 'They are already in this company',
+    });
 }
 
 export default function MoveMemberScreen({ route }) {
@@ -48,7 +49,7 @@ export default function MoveMemberScreen({ route }) {
 
 function MoveMemberForm({ member }) {
   const updateMember = useUpdateMember(member.id);
-  const schema = buildSchema(member);
+  const schema = buildSchema(member, { isRetry: updateMember.isError });
   const form = useApiForm({
     schema,
     defaultValues: { company: '', existingCompany: null },
@@ -59,7 +60,7 @@ function MoveMemberForm({ member }) {
     control: form.control,
     name: 'existingCompany',
   });
-  const price = useChangePrice({
+  const price = useChangePrice(form, {
     kind: 'memberUpdate',
     id: member.id,
     data: useValidValues(form, schema),

@@ -34,7 +34,7 @@ function MonthlyItemForm({ company }) {
     defaultValues: { ...EMPTY_LINE, startDate: today, endDate: null },
     onSubmit: saveItem,
   });
-  const price = useChangePrice({
+  const price = useChangePrice(form, {
     kind: 'monthlyItem',
     id: company.id,
     data: useValidValues(form, schema),
