@@ -67,9 +67,26 @@ it('keeps Pay disabled and says so after 30 s without an answer', async () => {
   act(() => jest.advanceTimersByTime(30_000));
 
   expect(
-    await screen.findByText('Your payment is being confirmed'),
+    await screen.findByText('A payment is being confirmed'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay $150.80' })).toBeDisabled();
+});
+
+it("reports a colleague's pending payment after a decline", async () => {
+  await submitCard(pendingPayment);
+  const payments = [{ ...pendingPayment, id: 'payment-2' }];
+
+  mockResponse(
+    'GET /invoices/{invoiceId}',
+    buildInvoice({ hasPendingPayment: true, payments }),
+  );
+  mockResponse(
+    'GET /payments/{paymentId}',
+    buildPayment({ status: 'failed', failureKind: 'declined' }),
+  );
+
+  expect(await screen.findByText(/is being confirmed/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
 });
 
 it('does not call an outage a decline', async () => {

@@ -20,7 +20,7 @@ export const BILLING_MESSAGES = {
   amount_exceeds_deposit: "That's more than the deposit held",
   amount_not_whole: 'This currency has no decimals',
   duplicate_amount:
-    "Not saved: the same amount is already on record within a week. Check that a colleague hasn't entered it.",
+    'Not saved: the same amount was already entered within a week. If this is another one, save again.',
   credit_already_refunded:
     'Some of this money has been refunded. Reverse that refund first.',
   deposit_already_released:

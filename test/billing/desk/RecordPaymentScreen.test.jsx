@@ -175,6 +175,22 @@ describe('for a company', () => {
   );
 });
 
+it('offers no credit for an invoice that a colleague has paid', async () => {
+  mockResponse(
+    'GET /desk/invoices/{invoiceId}',
+    buildDeskInvoice({ status: 'paid' }),
+  );
+  mockResponse(
+    PREVIEW_ROUTE,
+    buildPaymentPreview({ allocations: [], creditAmount: '150.80' }),
+  );
+
+  renderDeskScreen(RecordPaymentScreen, { params: { invoiceId: 'invoice-1' } });
+
+  expect(await screen.findByText('INV-00142 is now paid')).toBeOnTheScreen();
+  expect(screen.queryByText('Use for all invoices')).not.toBeOnTheScreen();
+});
+
 it('starts at the choice of a company without params', async () => {
   renderDeskScreen(RecordPaymentScreen);
 

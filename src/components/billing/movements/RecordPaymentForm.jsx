@@ -9,6 +9,7 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useCenterTime';
 import { useIsDebouncing } from '../../../hooks/useDebouncedValue';
 import { useValidValues } from '../../../hooks/useValidValues';
+import { isInvoiceOpen } from '../../../lib/invoices';
 import { formatMoney, isPositiveAmount } from '../../../lib/money';
 import { formatCount } from '../../../lib/text';
 import {
@@ -120,18 +121,11 @@ export default function RecordPaymentForm({ initialCompany, invoice }) {
       )}
       <AmountField name="amount" label="Amount received" currency={currency} />
       {exceedsInvoice && (
-        <Callout
-          tone="info"
-          title={`That's ${formatMoney(preview.creditAmount, currency)} more than is due`}
-          message="Record it for the whole company: it pays the oldest invoice first, and any rest is credit."
-        >
-          <Button
-            title="Use for all invoices"
-            variant="outline"
-            compact
-            onPress={() => setInvoiceId(undefined)}
-          />
-        </Callout>
+        <ExcessCallout
+          invoice={invoice}
+          preview={preview}
+          onUseForAll={() => setInvoiceId(undefined)}
+        />
       )}
       <MovementFields methods={MANUAL_METHODS} dateName="receivedOn" />
       {preview && !exceedsInvoice && (
@@ -141,5 +135,30 @@ export default function RecordPaymentForm({ initialCompany, invoice }) {
         />
       )}
     </FormScreen>
+  );
+}
+
+function ExcessCallout({ invoice, preview, onUseForAll }) {
+  if (!isInvoiceOpen(invoice))
+    return (
+      <Callout
+        tone="warning"
+        title={`${invoice.number} is now ${invoice.status}`}
+        message="Go back and check its payments before you record more."
+      />
+    );
+  return (
+    <Callout
+      tone="info"
+      title={`That's ${formatMoney(preview.creditAmount, preview.currency)} more than is due`}
+      message="Record it for the whole company: it pays the oldest invoice first, and any rest is credit."
+    >
+      <Button
+        title="Use for all invoices"
+        variant="outline"
+        compact
+        onPress={onUseForAll}
+      />
+    </Callout>
   );
 }

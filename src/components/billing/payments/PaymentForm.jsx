@@ -49,6 +49,17 @@ export default function PaymentForm({
       />
     );
   }
+  function renderStatus() {
+    if (isConfirming) return <PendingPaymentCallout invoice={invoice} />;
+    if (!failedPayment) return <ErrorCallout error={error} />;
+    return (
+      <Callout
+        {...FAILURE_CALLOUTS[failedPayment.failureKind]}
+        message={describeFailure(failedPayment.failureReason)}
+      />
+    );
+  }
+
   return (
     <>
       <Column gap="sm" align="center" style={styles.heading}>
@@ -57,18 +68,7 @@ export default function PaymentForm({
         </Footnote>
         <Amount amount={invoice.balance} currency={invoice.currency} />
       </Column>
-      {failedPayment && (
-        <Callout
-          {...FAILURE_CALLOUTS[failedPayment.failureKind]}
-          message={describeFailure(failedPayment.failureReason)}
-        />
-      )}
-      {!failedPayment &&
-        (isConfirming ? (
-          <PendingPaymentCallout invoice={invoice} />
-        ) : (
-          <ErrorCallout error={error} />
-        ))}
+      {renderStatus()}
       <View onLayout={onCardFormLayout}>
         <CardForm
           invoiceId={invoice.id}

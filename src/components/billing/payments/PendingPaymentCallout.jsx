@@ -10,7 +10,7 @@ export default function PendingPaymentCallout({ invoice }) {
   ) : (
     <Callout
       tone="info"
-      title="Your payment is being confirmed"
+      title="A payment is being confirmed"
       message="There's no need to pay again. This invoice updates as soon as the bank answers."
     />
   );

@@ -74,11 +74,16 @@ export function useCardPayment(invoice, onPaid) {
     setError(buildPaymentError(payment));
   }
 
+  // The invoice can still list the payment that has just failed as pending.
+  const failedPaymentId = error?.payment?.id;
+  const hasOtherPayment = invoice.payments.some(
+    ({ id, status }) => status === 'pending' && id !== failedPaymentId,
+  );
+
   return {
     error,
     isCharging,
-    // The invoice also reports a payment that another phone started.
-    isConfirming: !isCharging && (isPending || invoice.hasPendingPayment),
+    isConfirming: !isCharging && (isPending || hasOtherPayment),
     actionPaymentId,
     chargeCard,
     finishAction,

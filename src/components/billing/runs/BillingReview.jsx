@@ -39,11 +39,19 @@ function listRows({ month, suggestions, exceptions, unchanged }, searchText) {
   const rows = [
     ...suggestions.map(suggestion => ({
       id: suggestion.key,
-      sectionTitle: `Possibly missing · ${suggestions.length}`,
+      sectionTitle: joinDetails(
+        'Possibly missing',
+        !searchText && String(suggestions.length),
+      ),
       suggestion,
     })),
     ...exceptions.map(
-      buildRow(`Different from ${previousMonth} · ${exceptions.length}`),
+      buildRow(
+        joinDetails(
+          `Different from ${previousMonth}`,
+          !searchText && String(exceptions.length),
+        ),
+      ),
     ),
   ];
   if (!searchText) return rows;
