@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useCenter } from '../../../api/dashboards/home';
 import { formatDate, formatMonthName, shiftMonth } from '../../../lib/dates';
-import { formatMoney } from '../../../lib/money';
+import { formatMoney, isZeroAmount } from '../../../lib/money';
 import { sizes, spacing } from '../../../theme/metrics';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
@@ -21,7 +21,7 @@ export default function MonthHeadline({ totals }) {
         label={`Billed in ${formatDate(month, 'MMM')}`}
         routeName="BilledEntries"
       >
-        {Boolean(percent) && (
+        {Boolean(percent) && !isZeroAmount(totals.billed) && (
           <Text
             variant="caption"
             weight="bold"
