@@ -40,10 +40,9 @@ test('bill the month', async ({ openPhone }) => {
   await phone.tapButton('Brightwell Audio');
   await phone.takeScreenshots('invoicing-run-company');
   await phone.tapButton('Leave out of this run');
+  await phone.takeScreenshots('invoicing-run-left-out');
   await phone.tapButton(/with the same fees as/);
   await phone.takeScreenshots('invoicing-run-unchanged');
-  await phone.tapButton('Close');
-  await phone.takeScreenshots('invoicing-run-left-out');
   await stubBillingRun(phone, { processedMemberCount: 100 });
   await confirmBillingRun(phone);
   await phone.takeScreenshots('invoicing-run-progress');

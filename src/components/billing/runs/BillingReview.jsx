@@ -19,17 +19,20 @@ import Skeleton from '../../ui/Skeleton';
 import BillingSummary from './BillingSummary';
 import CompanyChargesSheet from './CompanyChargesSheet';
 import DismissSuggestionDialog from './DismissSuggestionDialog';
-import ExceptionRow from './ExceptionRow';
+import RunCompanyRow from './RunCompanyRow';
 import { formatPreviousMonth, hasDocuments } from './runLabels';
 import StartRunButton from './StartRunButton';
 import SuggestionRow from './SuggestionRow';
-import UnchangedCompaniesSheet from './UnchangedCompaniesSheet';
 
 // A shorter list is quicker to read than to search.
 const MIN_SEARCHABLE_COUNT = 10;
 
-/** Each row has an `id`, a `sectionTitle`, and a `suggestion` or an `item`. Only a search lists unchanged companies. */
-function listRows({ month, suggestions, exceptions, unchanged }, searchText) {
+/** Each row has an `id`, a `sectionTitle`, and a `suggestion` or an `item`. */
+function listRows(
+  { month, suggestions, exceptions, unchanged },
+  searchText,
+  listsUnchanged,
+) {
   const previousMonth = formatPreviousMonth(month);
   const buildRow = sectionTitle => item => ({
     id: item.company.id,
@@ -53,13 +56,13 @@ function listRows({ month, suggestions, exceptions, unchanged }, searchText) {
         ),
       ),
     ),
+    ...(listsUnchanged ? unchanged : []).map(
+      buildRow(`Same fees as ${previousMonth}`),
+    ),
   ];
-  if (!searchText) return rows;
-  return searchItems(
-    [...rows, ...unchanged.map(buildRow(`Same fees as ${previousMonth}`))],
-    searchText,
-    row => [(row.suggestion ?? row.item).company.name],
-  );
+  return searchItems(rows, searchText, row => [
+    (row.suggestion ?? row.item).company.name,
+  ]);
 }
 
 /** The preview of a billing run: its total, possibly missing charges, the exceptions, then the other companies. */
@@ -83,8 +86,10 @@ export default function BillingReview({
   const [suggestionToDismiss, setSuggestionToDismiss] = useState(null);
   const { exceptions = [], unchanged = [] } = preview ?? {};
   const [searchText, setSearchText] = useState('');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const listsUnchanged = isExpanded || Boolean(searchText);
   const isSearchable =
-    Boolean(searchText) || exceptions.length >= MIN_SEARCHABLE_COUNT;
+    listsUnchanged || exceptions.length >= MIN_SEARCHABLE_COUNT;
 
   function renderRow({ suggestion, item }) {
     if (suggestion)
@@ -95,7 +100,7 @@ export default function BillingReview({
         />
       );
     return (
-      <ExceptionRow
+      <RunCompanyRow
         item={item}
         isExcluded={exclusions.hasCompany(item.company)}
         onPress={() => setOpenCompany(item.company)}
@@ -150,7 +155,7 @@ export default function BillingReview({
         query={previewQuery}
         skeleton={<Skeleton blockHeights={[sizes.summaryCard]} rowCount={4} />}
         header={!searchText && renderSummary()}
-        items={preview && listRows(preview, searchText)}
+        items={preview && listRows(preview, searchText, listsUnchanged)}
         getSectionTitle={row => row.sectionTitle}
         emptyState={
           Boolean(searchText) && (
@@ -159,9 +164,13 @@ export default function BillingReview({
         }
         renderItem={renderRow}
         footer={
-          !searchText &&
+          !listsUnchanged &&
           unchanged.length > 0 && (
-            <UnchangedCompaniesRow preview={preview} exclusions={exclusions} />
+            <UnchangedCompaniesRow
+              preview={preview}
+              exclusions={exclusions}
+              onPress={() => setIsExpanded(true)}
+            />
           )
         }
       />
@@ -183,36 +192,25 @@ export default function BillingReview({
   );
 }
 
-function UnchangedCompaniesRow({ preview, exclusions }) {
+function UnchangedCompaniesRow({ preview, exclusions, onPress }) {
   const { currency } = useCenter();
-  const [isOpen, setIsOpen] = useState(false);
   const { month, unchanged, unchangedTotal } = preview;
   const previousMonth = formatPreviousMonth(month);
   const excludedCount = unchanged.filter(item =>
     exclusions.hasCompany(item.company),
   ).length;
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          icon={Check}
-          tone="success"
-          title={`${unchanged.length} with the same fees as ${previousMonth}`}
-          subtitle={joinDetails(
-            formatMoney(unchangedTotal, currency),
-            excludedCount > 0 && `${excludedCount} left out`,
-          )}
-          onPress={() => setIsOpen(true)}
-        />
-      </RowGroup>
-      {isOpen && (
-        <UnchangedCompaniesSheet
-          previousMonthName={previousMonth}
-          items={unchanged}
-          exclusions={exclusions}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <RowGroup>
+      <ListRow
+        icon={Check}
+        tone="success"
+        title={`${unchanged.length} with the same fees as ${previousMonth}`}
+        subtitle={joinDetails(
+          formatMoney(unchangedTotal, currency),
+          excludedCount > 0 && `${excludedCount} left out`,
+        )}
+        onPress={onPress}
+      />
+    </RowGroup>
   );
 }

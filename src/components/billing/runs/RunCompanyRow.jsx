@@ -48,8 +48,8 @@ function describeChange({ reasons, total, difference }, currency) {
     : formatSignedMoney(difference, currency);
 }
 
-/** A company that staff should check, with its total and the change from the month before. */
-export default function ExceptionRow({ item, isExcluded, onPress }) {
+/** A company in a run, with any reasons to check it, its total and the change from the month before. */
+export default function RunCompanyRow({ item, isExcluded, onPress }) {
   const { currency } = useCenter();
   const today = useToday();
   return (
