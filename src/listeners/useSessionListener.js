@@ -5,6 +5,7 @@ import { revokeSession } from '../api/auth/sessions';
 import { deletePersistedCache } from '../api/client/queryCache';
 import { restoreChatOutbox } from '../api/community/chatOutbox';
 import { eraseChatOutbox } from '../stores/chatOutboxStore';
+import { eraseMailLog } from '../stores/mailLogStore';
 import {
   endSession,
   startSession,
@@ -52,6 +53,7 @@ function eraseSessionData({ tokenStore, fileSharing, push }) {
     AsyncStorage.removeItem(MEMBER_ID_KEY),
     deletePersistedCache(),
     eraseChatOutbox(),
+    eraseMailLog(),
     fileSharing.deleteSavedFiles(),
     push.dismissPushes(),
     Image.clearMemoryCache(),

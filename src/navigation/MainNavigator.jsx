@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCurrentMember } from '../api/dashboards/home';
 import { filterPermittedItems } from '../hooks/usePermissions';
 import PushListener from '../listeners/PushListener';
+import { useMailLogListener } from '../listeners/useMailLogListener';
 import { useRecoveredPhotoListener } from '../listeners/useRecoveredPhotoListener';
 import { useRightsListener } from '../listeners/useRightsListener';
 import StartupScreen from '../screens/dashboards/StartupScreen';
@@ -28,6 +29,7 @@ export default function MainNavigator() {
   const member = useCurrentMember();
   useRightsListener();
   useRecoveredPhotoListener();
+  useMailLogListener(member?.role);
 
   if (!member) return <StartupScreen />;
 

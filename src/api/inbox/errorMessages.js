@@ -6,6 +6,7 @@ export const INBOX_MESSAGES = {
     'A colleague just changed one of these items, so nothing was done. Check the list again.',
   mail_recipient_left:
     "This member has left, so mail can't be logged for them.",
+  mail_log_interrupted: 'Portico closed before this was confirmed.',
   mail_closed: 'This mail is no longer at reception.',
   mail_not_forwarded: 'Only forwarded mail has a tracking number.',
   mail_request_exists:

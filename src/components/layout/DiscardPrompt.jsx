@@ -9,6 +9,7 @@ export default function DiscardPrompt({
   title = 'Discard changes?',
   message,
   isClosing,
+  onDiscard,
 }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -19,6 +20,11 @@ export default function DiscardPrompt({
       : setBlockedAction(data.action),
   );
 
+  function leaveScreen() {
+    navigation.dispatch(blockedAction);
+    onDiscard?.();
+  }
+
   if (!blockedAction) return null;
   return (
     <ConfirmDialog
@@ -27,11 +33,7 @@ export default function DiscardPrompt({
       closeTitle="Keep editing"
       onClose={() => setBlockedAction(null)}
     >
-      <Button
-        title="Discard"
-        variant="danger"
-        onPress={() => navigation.dispatch(blockedAction)}
-      />
+      <Button title="Discard" variant="danger" onPress={leaveScreen} />
     </ConfirmDialog>
   );
 }

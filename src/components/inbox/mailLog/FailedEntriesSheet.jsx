@@ -1,6 +1,7 @@
-import { isRefused } from '../../../api/client/httpClient';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { capitalizeText } from '../../../lib/text';
+import { useNow } from '../../../stores/clockStore';
+import { removeLogEntry } from '../../../stores/mailLogStore';
 import BottomSheet from '../../ui/BottomSheet';
 import Button from '../../ui/Button';
 import Caption from '../../ui/Caption';
@@ -9,14 +10,14 @@ import Column from '../../ui/Column';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 import { describeSender } from '../mail/mailLabels';
-import { describeEntry } from './logEntries';
+import { canRetryEntry, describeEntry, isEntryExpired } from './logEntries';
 
 export default function FailedEntriesSheet({
   entries,
   onRetry,
-  onDiscard,
   ...sheetProps
 }) {
+  const now = useNow();
   return (
     <BottomSheet title="Mail to check" {...sheetProps}>
       {entries.map(entry => (
@@ -28,9 +29,13 @@ export default function FailedEntriesSheet({
               </Text>
               <Caption>{describeSender(entry)}</Caption>
             </Column>
-            <Caption color="error">{getErrorMessage(entry.error)}</Caption>
+            <Caption color="error">
+              {isEntryExpired(entry, now)
+                ? 'This is over a day old. Check their mail before you log it again.'
+                : getErrorMessage(entry.error)}
+            </Caption>
             <Row wrap>
-              {!isRefused(entry.error) && (
+              {canRetryEntry(entry, now) && (
                 <Button
                   title="Try again"
                   compact
@@ -42,7 +47,7 @@ export default function FailedEntriesSheet({
                 title="Dismiss"
                 variant="danger"
                 compact
-                onPress={() => onDiscard(entry)}
+                onPress={() => removeLogEntry(entry)}
               />
             </Row>
           </Column>

@@ -89,7 +89,6 @@ function FailureLine({ entries, mailLog, isOnline }) {
         entries={entries}
         visible={isSheetOpen}
         onRetry={mailLog.submitEntry}
-        onDiscard={mailLog.discardEntry}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -1,3 +1,4 @@
+import { isRefused } from '../../../api/client/httpClient';
 import { formatCount } from '../../../lib/text';
 import { MAIL_TYPES } from '../mail/mailLabels';
 
@@ -5,6 +6,7 @@ import { MAIL_TYPES } from '../mail/mailLabels';
  * One tap on a recipient.
  * @typedef {object} LogEntry
  * @property {object} attempt Identifies the entry, and holds its Idempotency-Key.
+ * @property {number} createdAtMs
  * @property {'sending' | 'logged' | 'failed'} status
  * @property {import('../../../api/schema').MailRecipient} member
  * @property {string} type
@@ -14,6 +16,9 @@ import { MAIL_TYPES } from '../mail/mailLabels';
  * @property {object} [notice] The first notice, once logged.
  * @property {Error} [error]
  */
+
+// How long the server recognizes an Idempotency-Key.
+const KEY_RETENTION_MS = 24 * 60 * 60_000;
 
 /** The fields of a draft that describe one delivery. The type outlasts them. */
 export const BLANK_DETAILS = { count: 1, sender: '', photo: null };
@@ -37,4 +42,13 @@ export function describeEntry(entry) {
 
 export function describeFailure({ attempt }) {
   return attempt.mayHaveSucceeded ? 'Not confirmed' : 'Not logged';
+}
+
+/** True if a retry of this failed entry could log it twice. */
+export function isEntryExpired({ attempt, createdAtMs }, nowMs) {
+  return attempt.mayHaveSucceeded && nowMs - createdAtMs >= KEY_RETENTION_MS;
+}
+
+export function canRetryEntry(entry, nowMs) {
+  return !isRefused(entry.error) && !isEntryExpired(entry, nowMs);
 }

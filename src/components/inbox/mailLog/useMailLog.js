@@ -2,36 +2,38 @@ import { useState } from 'react';
 import { createAttempt } from '../../../api/client/requestHooks';
 import { useLogMail } from '../../../api/inbox/deskMailNotices';
 import { useWrite } from '../../../hooks/useWrite';
+import { useNow } from '../../../stores/clockStore';
+import {
+  addLogEntry,
+  removeLogEntry,
+  updateLogEntry,
+  useMailLogStore,
+} from '../../../stores/mailLogStore';
 import { useSaveMailPhoto } from '../mail/useSaveMailPhoto';
-import { BLANK_DETAILS, describeEntry, hasDetails } from './logEntries';
+import {
+  BLANK_DETAILS,
+  canRetryEntry,
+  describeEntry,
+  hasDetails,
+} from './logEntries';
 
 /** Holds the draft of Log mail, and a LogEntry for each tap. No entry waits for another's response. */
 export function useMailLog() {
   const logMail = useLogMail();
   const savePhoto = useSaveMailPhoto();
   const { startWrite } = useWrite();
+  const now = useNow();
   const [draft, setDraft] = useState({ type: 'letter', ...BLANK_DETAILS });
-  const [entries, setEntries] = useState([]);
+  const [loggedEntries, setLoggedEntries] = useState([]);
+  const unconfirmedEntries = useMailLogStore(state => state.entries);
 
   function updateDraft(changes) {
     setDraft(current => ({ ...current, ...changes }));
   }
 
-  function updateEntry({ attempt }, changes) {
-    setEntries(current =>
-      current.map(entry =>
-        entry.attempt === attempt ? { ...entry, ...changes } : entry,
-      ),
-    );
-  }
-
-  function discardEntry({ attempt }) {
-    setEntries(current => current.filter(entry => entry.attempt !== attempt));
-  }
-
   async function sendEntry(entry) {
     const { attempt, member, type, count, sender, photo } = entry;
-    updateEntry(entry, { status: 'sending' });
+    updateLogEntry(entry, { status: 'sending' });
     try {
       const notice = await logMail.mutateAsync({
         attempt,
@@ -40,10 +42,14 @@ export function useMailLog() {
         count,
         sender,
       });
-      updateEntry(entry, { status: 'logged', notice });
+      setLoggedEntries(current => [
+        ...current,
+        { ...entry, status: 'logged', notice },
+      ]);
+      removeLogEntry(entry);
       if (photo) savePhoto({ notice, member, photo });
     } catch (error) {
-      updateEntry(entry, { status: 'failed', error });
+      updateLogEntry(entry, { status: 'failed', error });
       throw error;
     }
   }
@@ -58,11 +64,11 @@ export function useMailLog() {
   /** Returns the unconfirmed entry that a tap on `member` would repeat, if any. */
   function findRepeatedEntry(member) {
     if (hasDetails(draft)) return undefined;
-    return entries.find(
+    return unconfirmedEntries.find(
       entry =>
-        entry.status !== 'logged' &&
         entry.member.id === member.id &&
-        entry.type === draft.type,
+        entry.type === draft.type &&
+        (entry.status === 'sending' || canRetryEntry(entry, now)),
     );
   }
 
@@ -74,20 +80,20 @@ export function useMailLog() {
       sender: draft.sender.trim(),
       member,
       attempt: createAttempt(),
+      createdAtMs: now,
       status: 'sending',
     };
-    setEntries(current => [...current, entry]);
+    addLogEntry(entry);
     updateDraft(BLANK_DETAILS);
     submitEntry(entry);
   }
 
   return {
     draft,
-    entries,
+    entries: [...loggedEntries, ...unconfirmedEntries],
     updateDraft,
     logDraft,
     findRepeatedEntry,
     submitEntry,
-    discardEntry,
   };
 }
