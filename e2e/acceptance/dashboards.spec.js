@@ -44,8 +44,6 @@ test('five calls from known callers take at most 25 taps', async ({
   for (const { callerName } of callers) {
     await startCall(phone, member);
     await expect(phone.getText(`“${GREETING}”`)).toBeInViewport({ ratio: 1 });
-    await phone.page.keyboard.type(callerName.slice(0, 4));
-    await expect(phone.getButton(/555 010\d/)).toHaveCount(1);
     await phone.tapButton(callerName);
     await expect(
       phone.page.getByRole('textbox', { name: 'Message' }),

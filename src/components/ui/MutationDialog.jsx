@@ -16,6 +16,7 @@ export default function MutationDialog({
   confirmTitle,
   confirmVariant = 'danger',
   successMessage,
+  undo,
   alternative,
   closeTitle = 'Keep it',
   onClose,
@@ -38,6 +39,7 @@ export default function MutationDialog({
       title: choice.confirmTitle,
       send: () => mutation.mutateAsync(choice.variables),
       successMessage: choice.successMessage,
+      undo,
       onSuccess,
       onError: handleError,
     };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import DeskPhoneMessagesScreen from '../../../src/screens/inbox/desk/DeskPhoneMessagesScreen';
 import { buildMemberSummary } from '../../factories/accounts';
 import { OPEN_REPLY, buildDeskPhoneMessage } from '../../factories/inbox';
@@ -109,19 +109,38 @@ it('deletes a message after asking', async () => {
   expect(requests[0].params).toEqual({ phoneMessageId: 'message-1' });
 });
 
-it('undoes Mark done', async () => {
-  mockResponse(doneRoute, buildDeskPhoneMessage());
-  const requests = mockResponse(
-    'POST /desk/phone-messages/{phoneMessageId}/reply/reopen',
-    buildDeskPhoneMessage(),
+it.each([
+  [null, [/^Mark done/]],
+  ['At noon', [/^Mark done/, 'I passed on the new reply']],
+])(
+  'undoes Mark done with previousReplyText=%p',
+  async (previousReplyText, buttonNames) => {
+    mockResponse(doneRoute, buildDeskPhoneMessage());
+    const requests = mockResponse(
+      'POST /desk/phone-messages/{phoneMessageId}/reply/reopen',
+      buildDeskPhoneMessage(),
+    );
+    openLog(buildDeskPhoneMessage({ ...OPEN_REPLY, previousReplyText }));
+    for (const name of buttonNames) await pressButton(name);
+
+    await pressButton('Undo');
+
+    await screen.findByText('Undone');
+    expect(requests[0].params).toEqual({ phoneMessageId: 'message-1' });
+  },
+);
+
+it("shows a colleague's correction in the open sheet", async () => {
+  const { queryClient } = openLog(buildDeskPhoneMessage());
+  await pressButton(rowTitle);
+  mockResponse(
+    route,
+    buildPage([buildDeskPhoneMessage({ callerNumber: '555 0199' })]),
   );
-  openLog(buildDeskPhoneMessage(OPEN_REPLY));
-  await pressButton(/^Mark done/);
 
-  await pressButton('Undo');
+  await act(() => queryClient.invalidateQueries());
 
-  await screen.findByText('Undone');
-  expect(requests[0].params).toEqual({ phoneMessageId: 'message-1' });
+  expect(await screen.findByText('555 0199')).toBeOnTheScreen();
 });
 
 it('shows that a reply changed before it is marked done', async () => {

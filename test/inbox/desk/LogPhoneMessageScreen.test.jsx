@@ -10,7 +10,11 @@ import {
   buildCallInstructions,
   buildDeskPhoneMessage,
 } from '../../factories/inbox';
-import { mockError, mockResponse } from '../../support/mockApi';
+import {
+  mockError,
+  mockPendingResponse,
+  mockResponse,
+} from '../../support/mockApi';
 import { mockDeskMember } from '../../support/mockRecords';
 import { renderLoadedDeskScreen, setOffline } from '../../support/renderScreen';
 import {
@@ -94,10 +98,12 @@ it('logs a known caller and a quick message without typing', async () => {
   });
 });
 
-it('starts with the focus in Caller', async () => {
+it('says that the instructions are still loading', async () => {
+  mockPendingResponse(contextRoute);
+
   await renderForm();
 
-  expect(screen.getByLabelText('Caller')).toHaveProp('autoFocus', true);
+  expect(screen.getByText('Loading their instructions…')).toBeOnTheScreen();
 });
 
 it('narrows the known callers by the typed name', async () => {

@@ -17,7 +17,7 @@ import Text from '../../ui/Text';
 import WhereaboutsList from './WhereaboutsList';
 
 /** The form's `member`, and once `context` has loaded, how to answer for them. */
-export default function CallContextCard({ context }) {
+export default function CallContextCard({ context, isLoading }) {
   const styles = useStyles();
   const { value: member, onChange } = useMemberField().field;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -42,6 +42,9 @@ export default function CallContextCard({ context }) {
           />
         }
       />
+      {isLoading && (
+        <Caption style={styles.note}>Loading their instructions…</Caption>
+      )}
       {context?.greeting && (
         <View style={[styles.note, styles.greeting]}>
           <Text variant="button" color="primary">

@@ -24,6 +24,7 @@ export default function MarkReplyDoneButton({
     mutation: markDone,
     variables: reply,
     successMessage: 'Marked as done',
+    undo: () => reopenReply.mutateAsync(messageId),
   };
 
   if (isChanged) {
@@ -42,12 +43,5 @@ export default function MarkReplyDoneButton({
       />
     );
   }
-  return (
-    <MutationButton
-      compact
-      {...buttonProps}
-      {...mutationProps}
-      undo={() => reopenReply.mutateAsync(messageId)}
-    />
-  );
+  return <MutationButton compact {...buttonProps} {...mutationProps} />;
 }

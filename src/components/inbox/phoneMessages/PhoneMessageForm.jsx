@@ -1,5 +1,4 @@
-import { useFormState, useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { useCallContext } from '../../../api/inbox/deskPhoneMessages';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -30,7 +29,7 @@ const schema = z.object({
   text: buildRequiredText('Enter the message', MAX_LONG_TEXT_LENGTH),
 });
 
-/** Logs a call, or edits `message` if one is given. */
+/** Logs a call, or edits `message`. No field takes the focus, since the keyboard would cover the instructions. */
 export default function PhoneMessageForm({
   message,
   initialMember = message.member,
@@ -50,7 +49,6 @@ export default function PhoneMessageForm({
   const selectedMember = useWatch({ control: form.control, name: 'member' });
   const contextQuery = useCallContext(message ? null : selectedMember.id);
   const submitTitle = useLogSubmitTitle(form, message);
-  const caretClearance = useCaretClearance(form);
 
   function focusMessage() {
     // In the next frame, the content no longer includes the suggestions.
@@ -66,12 +64,15 @@ export default function PhoneMessageForm({
     <FormScreen
       form={form}
       submitTitle={submitTitle}
-      scrollProps={message ? undefined : { caretClearance }}
+      scrollProps={{ caretClearance: sizes.suggestionClearance }}
     >
       {message ? (
         <MemberField />
       ) : (
-        <CallContextCard context={contextQuery.data} />
+        <CallContextCard
+          context={contextQuery.data}
+          isLoading={contextQuery.isLoading}
+        />
       )}
       <RefreshError
         query={contextQuery}
@@ -82,7 +83,6 @@ export default function PhoneMessageForm({
         <TextField
           name="callerName"
           label="Caller"
-          autoFocus={!message}
           autoCapitalize="words"
           autoCorrect={false}
           nextField="text"
@@ -105,15 +105,4 @@ export default function PhoneMessageForm({
       <TextField name="callerNumber" label="Number" optional inputMode="tel" />
     </FormScreen>
   );
-}
-
-/**
- * Negative until Caller is edited or blurred, so that its initial focus does not scroll the greeting away.
- * The change of clearance then scrolls to the focused field.
- */
-function useCaretClearance({ control }) {
-  const { height } = useWindowDimensions();
-  const { dirtyFields, touchedFields } = useFormState({ control });
-  const isCallerUsed = dirtyFields.callerName || touchedFields.callerName;
-  return isCallerUsed ? sizes.suggestionClearance : -height;
 }

@@ -78,7 +78,11 @@ export default function DeskPhoneMessagesScreen({ navigation }) {
       />
       {openMessage && (
         <DeskPhoneMessageSheet
-          message={openMessage}
+          // The tapped copy stands in once the message has left this segment.
+          message={
+            messagesQuery.data?.items.find(({ id }) => id === openMessage.id) ??
+            openMessage
+          }
           onClose={() => setOpenMessage(null)}
         />
       )}
