@@ -88,6 +88,18 @@ it('retries a reply with the same Idempotency-Key', async () => {
   );
 });
 
+it('sends another text after a lost response as a new reply', async () => {
+  const requests = mockNetworkError(SEND_ROUTE);
+  await renderTicket();
+  await sendReply('Thanks.');
+
+  await sendReply('One more thing');
+
+  expect(requests[1].headers['idempotency-key']).not.toBe(
+    requests[0].headers['idempotency-key'],
+  );
+});
+
 it('disables Send while offline', async () => {
   await renderTicket();
   fillFields({ Message: 'Thanks.' });

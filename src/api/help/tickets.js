@@ -52,12 +52,13 @@ export function useCreateTicket() {
   }));
 }
 
-/** @returns {Mutation<TicketResponse, TicketMessageRequest>} */
+/** @returns {Mutation<TicketResponse, TicketMessageRequest & { attempt: object }>} */
 export function useSendTicketMessage(side, ticketId) {
-  return useApiMutation('ticket:changed', data => ({
+  return useApiMutation('ticket:changed', ({ attempt, ...data }) => ({
     method: 'POST',
     url: `${BASE_URLS[side]}/${ticketId}/messages`,
     data,
+    attempt,
   }));
 }
 

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import { createAttempt } from '../../api/client/requestHooks';
 import { useSendTicketMessage } from '../../api/help/tickets';
 import { useWrite } from '../../hooks/useWrite';
 import { removeSentText } from '../../stores/chatOutboxStore';
@@ -10,9 +12,14 @@ export default function TicketComposer({ side, ticket }) {
   const sendMessage = useSendTicketMessage(side, ticket.id);
   const { startWrite, isPending, error } = useWrite();
   const threadId = `${side}:${ticket.id}`;
+  const unconfirmedReplyRef = useRef(null);
 
   async function sendReply(text) {
-    await sendMessage.mutateAsync({ text });
+    // Another text is a new message, not a retry, even if the last response was lost.
+    if (unconfirmedReplyRef.current?.text !== text)
+      unconfirmedReplyRef.current = { text, attempt: createAttempt() };
+    await sendMessage.mutateAsync(unconfirmedReplyRef.current);
+    unconfirmedReplyRef.current = null;
     removeSentText(threadId, text);
   }
 

@@ -11,9 +11,8 @@ import { useScreenTitle } from '../../hooks/useScreenTitle';
 import { buildThreadRows } from '../../lib/threadRows';
 import { spacing } from '../../theme/metrics';
 import HeaderAction from '../layout/HeaderAction';
-import QueryFallback from '../layout/QueryFallback';
+import QueryScreen from '../layout/QueryScreen';
 import Screen from '../layout/Screen';
-import ScrollContent from '../layout/ScrollContent';
 import MessageList from '../threads/MessageList';
 import ThreadLayout from '../threads/ThreadLayout';
 import Badge from '../ui/Badge';
@@ -35,19 +34,11 @@ export default function TicketThread({ side, ticketId }) {
   const ticket = ticketQuery.data;
   useScreenTitle(ticket?.charge && 'Billing question');
 
+  if (!ticket) return <QueryScreen query={ticketQuery} />;
+  if (!messagesQuery.data) return <QueryScreen query={messagesQuery} />;
   return (
     <Screen>
-      {ticket && messagesQuery.data ? (
-        <LoadedThread
-          side={side}
-          ticket={ticket}
-          messagesQuery={messagesQuery}
-        />
-      ) : (
-        <ScrollContent>
-          <QueryFallback query={ticket ? messagesQuery : ticketQuery} />
-        </ScrollContent>
-      )}
+      <LoadedThread side={side} ticket={ticket} messagesQuery={messagesQuery} />
     </Screen>
   );
 }
