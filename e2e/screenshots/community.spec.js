@@ -83,7 +83,7 @@ test('delete, report and block', async ({ openPhone }) => {
   await phone.takeScreenshots('chat-community-rules');
   await phone.tapButton('Agree and send');
   await phone.takeScreenshots('chat-failed-send');
-  await phone.tapButton('Chat options');
+  await phone.tapButton('More actions');
   await phone.takeScreenshots('chat-options');
   await phone.tapButton('Block');
   await phone.takeScreenshots('chat-block-dialog');

@@ -80,7 +80,7 @@ it('replaces the composer after a block', async () => {
     'GET /members/{memberId}',
     buildPublicProfile({ isBlocked: true }),
   );
-  await pressButton('Chat options');
+  await pressButton('More actions');
   await pressButton('Block');
 
   await pressButton('Block member');

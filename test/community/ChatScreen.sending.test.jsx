@@ -102,14 +102,11 @@ it('names the length limit and keeps a longer text unsent', () => {
 it.each([
   ['the socket is down', () => receiveEvent('disconnect', 'transport close')],
   ['offline', setOffline],
-])(
-  'disables the composer and keeps its text while %s',
-  async (_state, loseConnection) => {
-    fillFields({ Message: 'Coffee?' });
+])('disables only Send while %s', async (_state, loseConnection) => {
+  fillFields({ Message: 'Coffee?' });
 
-    await loseConnection();
+  await loseConnection();
 
-    expect(screen.getByDisplayValue('Coffee?')).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  },
-);
+  expect(screen.getByDisplayValue('Coffee?')).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});

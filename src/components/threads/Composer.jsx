@@ -13,7 +13,7 @@ import Row from '../ui/Row';
 export default function Composer({
   threadId,
   placeholder = 'Message',
-  disabled = false,
+  canSend = true,
   leading,
   sendButtonProps,
   onSend,
@@ -41,7 +41,6 @@ export default function Composer({
           aria-label="Message"
           placeholder={placeholder}
           multiline
-          editable={!disabled}
           value={draft}
           onChangeText={value => setDraft(threadId, value)}
           placeholderTextColor={colors.textMuted}
@@ -54,7 +53,7 @@ export default function Composer({
           icon={ArrowUp}
           label="Send"
           color="onPrimary"
-          disabled={disabled || text === '' || isTooLong}
+          disabled={!canSend || text === '' || isTooLong}
           onPress={() => onSend(text)}
           style={styles.sendButton}
           {...sendButtonProps}

@@ -15,7 +15,7 @@ export default function ChatScreen({ route }) {
   const threadQuery = useThread(memberId);
   const partner = partnerQuery.data;
 
-  // The key resets the screen's state when a push opens another member's chat in it.
+  // The key resets the screen's state when a profile's Message button reuses it for another member.
   return (
     <Screen key={memberId}>
       {partner && <ChatHeader partner={partner} />}

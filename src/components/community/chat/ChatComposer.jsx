@@ -43,7 +43,7 @@ export default function ChatComposer({ partnerId }) {
       )}
       <Composer
         threadId={partnerId}
-        disabled={!isConnected}
+        canSend={isConnected}
         onSend={communityRulesAcceptedAt ? sendDraft : showRules}
       />
       {pendingText !== null && (

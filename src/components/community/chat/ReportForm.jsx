@@ -1,13 +1,10 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useReportMessage } from '../../../api/community/chat';
 import { useWrite } from '../../../hooks/useWrite';
 import Button from '../../ui/Button';
 import ErrorCallout from '../../ui/ErrorCallout';
 import Footnote from '../../ui/Footnote';
-import Icon from '../../ui/Icon';
-import ListRow from '../../ui/ListRow';
+import OptionRow from '../../ui/OptionRow';
 import RowGroup from '../../ui/RowGroup';
 import { REPORT_REASON_LABELS } from '../reportReasons';
 
@@ -29,19 +26,11 @@ export default function ReportForm({ messageId, onReported }) {
     <>
       <RowGroup>
         {Object.entries(REPORT_REASON_LABELS).map(([value, label]) => (
-          <ListRow
+          <OptionRow
             key={value}
-            role="radio"
-            aria-checked={value === reason}
-            title={label}
-            trailing={
-              value === reason ? (
-                <Icon icon={CircleCheck} color="primary" />
-              ) : (
-                <Icon icon={Circle} />
-              )
-            }
-            onPress={() => setReason(value)}
+            option={{ value, label }}
+            selectedValue={reason}
+            onSelect={setReason}
           />
         ))}
       </RowGroup>

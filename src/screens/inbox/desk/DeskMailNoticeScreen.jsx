@@ -8,12 +8,15 @@ import MailDetailsCard from '../../../components/inbox/mail/MailDetailsCard';
 import MailRequestNote from '../../../components/inbox/mail/MailRequestNote';
 import ScanEditor from '../../../components/inbox/mail/ScanEditor';
 import NotificationsOffCallout from '../../../components/inbox/NotificationsOffCallout';
-import ReadBadge from '../../../components/inbox/ReadBadge';
 import QueryContent from '../../../components/layout/QueryContent';
 import Screen from '../../../components/layout/Screen';
+import Badge from '../../../components/ui/Badge';
 import Callout from '../../../components/ui/Callout';
 import Card from '../../../components/ui/Card';
 import MemberRow from '../../../components/ui/MemberRow';
+
+const READ_BADGE = { label: 'Read', tone: 'success' };
+const UNREAD_BADGE = { label: 'Unread', tone: 'warning' };
 
 export default function DeskMailNoticeScreen({ navigation, route }) {
   const { noticeId } = route.params;
@@ -39,7 +42,9 @@ export default function DeskMailNoticeScreen({ navigation, route }) {
             <Card padded={false}>
               <MemberRow
                 member={notice.member}
-                trailing={<ReadBadge item={notice} />}
+                trailing={
+                  <Badge {...(notice.read ? READ_BADGE : UNREAD_BADGE)} />
+                }
               />
             </Card>
             {notice.flagged && (
