@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, true
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, literal_column, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portico.models.base import Audited, AuditKind, Record, Versioned, build_trigram_index
@@ -64,6 +64,8 @@ class Member(Audited, Versioned, Record):
     # Normalized name, company, title and skills, which the directory searches.
     directory_text: Mapped[str]
     created_at: Mapped[datetime]
+    # If so, `created_at` is the time of the import, not when the member joined the center.
+    is_imported: Mapped[bool] = mapped_column(server_default=false())
     last_signed_in_at: Mapped[datetime | None]
     community_rules_accepted_at: Mapped[datetime | None]
     # A deleted account is inactive and anonymized. The row remains for its invoices and payments.

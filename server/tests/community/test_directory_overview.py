@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from portico.core.pagination import PAGE_SIZE
+from tests.support.member_import import build_csv, build_upload
 
 
 async def fetch_overview(client, **params):
@@ -41,6 +42,14 @@ async def test_new_members_are_those_of_30_days_newest_first(member_client, fact
         await factory.create_member(name=name, created_at=clock() - timedelta(days=age_days))
 
     assert list_names((await fetch_overview(member_client))["newMembers"]) == ["Yuki", "Leo"]
+
+
+async def test_imported_member_is_not_new(member_client, staff_client):
+    upload = build_upload(build_csv("iris@example.com,Iris,Calloway,,"))
+
+    (await staff_client.post("/desk/members/import", files=upload)).raise_for_status()
+
+    assert "Iris" not in list_names((await fetch_overview(member_client))["newMembers"])
 
 
 async def test_skill_filter_matches_whole_skill_of_listed_members(member_client, factory):

@@ -101,9 +101,8 @@ async def list_top_skills(db: AsyncSession) -> list[SkillCount]:
 async def list_new_members(db: AsyncSession, *, actor: Actor) -> list[PublicMember]:
     statement = (
         select(*PUBLIC_COLUMNS)
-        .where(
-            IS_IN_DIRECTORY, Member.id != actor.member.id, Member.created_at > actor.now - NEW_MEMBER_PERIOD
-        )
+        .where(IS_IN_DIRECTORY, Member.id != actor.member.id)
+        .where(~Member.is_imported, Member.created_at > actor.now - NEW_MEMBER_PERIOD)
         .order_by(Member.created_at.desc(), *NAME_SORT_KEY)
         .limit(MAX_NEW_MEMBER_COUNT)
     )

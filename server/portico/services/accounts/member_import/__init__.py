@@ -102,6 +102,7 @@ async def add_companies(
 def build_new_member(row: ImportRow, now: datetime) -> NewMember:
     member = members.build_member(email=row.email, name=row.name, role=Role.MEMBER, now=now)
     member.phone = row.phone
+    member.is_imported = True
     return NewMember(member, row.plan, row.start_date)
 
 
