@@ -57,6 +57,19 @@ it('leaves out an item that is switched off', async () => {
   });
 });
 
+it('names the item whose request has changed', async () => {
+  mockError(route, 409, 'mail_request_changed');
+  await openForm();
+  mockResponse(
+    'GET /desk/mail-notices/waiting',
+    buildWaitingMailPage([notices[0]]),
+  );
+
+  await pressButton('Save and notify Ana');
+
+  expect(await screen.findByText(/No longer requested/)).toBeOnTheScreen();
+});
+
 it.each([
   ['0', 'Must be above 0, or empty'],
   ['four', 'Enter a number'],

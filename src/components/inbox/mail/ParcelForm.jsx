@@ -33,14 +33,14 @@ const schema = trackingFormSchema.extend({
 export default function ParcelForm({ notice, waitingNotices }) {
   // Staff pack and address the parcel from these copies. The server refuses it if a request changes meanwhile.
   const [{ member, forwardAddress }] = useState(notice);
+  const requestedNotices = waitingNotices.filter(
+    other =>
+      other.requestedAction === 'forward' &&
+      other.forwardAddress === forwardAddress,
+  );
   const [notices] = useState(() => [
     notice,
-    ...waitingNotices.filter(
-      other =>
-        other.id !== notice.id &&
-        other.requestedAction === 'forward' &&
-        other.forwardAddress === forwardAddress,
-    ),
+    ...requestedNotices.filter(({ id }) => id !== notice.id),
   ]);
   const { currency } = useCenter();
   const forwardParcel = useForwardParcel();
@@ -82,7 +82,12 @@ export default function ParcelForm({ notice, waitingNotices }) {
         text={forwardAddress}
       />
       <NotificationsOffCallout member={member} />
-      {notices.length > 1 && <ContentsField notices={notices} />}
+      {notices.length > 1 && (
+        <ContentsField
+          notices={notices}
+          requestedIds={requestedNotices.map(({ id }) => id)}
+        />
+      )}
       <TrackingNumberField nextField="postage" />
       <TextField
         name="postage"
@@ -96,7 +101,8 @@ export default function ParcelForm({ notice, waitingNotices }) {
   );
 }
 
-function ContentsField({ notices }) {
+/** `requestedIds` are those of `notices` that should still go to the parcel's address. */
+function ContentsField({ notices, requestedIds }) {
   const { field, fieldState } = useFormField(
     'noticeIds',
     'In this parcel',
@@ -116,6 +122,7 @@ function ContentsField({ notices }) {
             subtitle={joinDetails(
               MAIL_TYPES[notice.type].label,
               formatDate(notice.receivedAt),
+              !requestedIds.includes(notice.id) && 'No longer requested',
             )}
             value={selectedIds.includes(notice.id)}
             onChange={isOn =>
