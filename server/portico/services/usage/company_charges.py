@@ -32,7 +32,7 @@ from portico.services.audit import audit_log
 from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
 from portico.services.common.versions import advance_version
-from portico.services.usage import account_loading, subscriptions
+from portico.services.usage import account_queries, subscriptions
 
 
 class EndBeforeStartError(RuleError):
@@ -55,7 +55,7 @@ class SuggestionAlreadyAddedError(ConflictError):
 async def list_subscriptions(
     db: AsyncSession, *, actor: Actor, condition: ColumnElement[bool]
 ) -> list[SubscriptionResponse]:
-    rows = await db.execute(account_loading.select_subscriptions().where(condition))
+    rows = await db.execute(account_queries.select_subscriptions().where(condition))
     return [
         SubscriptionResponse(
             **row._asdict(), amount=round_money(row.quantity * row.unit_price, actor.center.currency)
@@ -68,7 +68,7 @@ async def list_current_subscriptions(
     db: AsyncSession, *, actor: Actor, company_id: UUID
 ) -> list[SubscriptionResponse]:
     """List those that cover a day of last month or a later one, so that a recent end can be corrected."""
-    end_date = func.coalesce(account_loading.EFFECTIVE_END_DATE, date.max)
+    end_date = func.coalesce(account_queries.EFFECTIVE_END_DATE, date.max)
     is_current = end_date >= func.greatest(Subscription.start_date, add_months(actor.current_month, -1))
     return await list_subscriptions(
         db, actor=actor, condition=(Subscription.company_id == company_id) & is_current
@@ -182,7 +182,7 @@ async def list_pending_items(db: AsyncSession, *, actor: Actor, company_id: UUID
 
 
 def match_invoiced_items() -> ColumnElement[bool]:
-    lines = account_loading.select_billed_lines(InvoiceLine.id)
+    lines = account_queries.select_billed_lines(InvoiceLine.id)
     return lines.where(
         InvoiceLine.company_id == PendingItem.company_id, InvoiceLine.source_id == PendingItem.id
     ).exists()

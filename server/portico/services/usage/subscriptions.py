@@ -16,7 +16,7 @@ from portico.models.plan import Plan
 from portico.models.subscription import Subscription
 from portico.services.common import locks
 from portico.services.common.actor import Actor
-from portico.services.usage import account_loading
+from portico.services.usage import account_queries
 
 ONE_DAY = timedelta(days=1)
 
@@ -77,7 +77,7 @@ async def fetch_first_unbilled_months(
     """Return each company's first month, from the current one on, after all its fee and overage lines."""
     months = dict.fromkeys(company_ids, actor.current_month)
     statement = (
-        account_loading.select_billed_lines(InvoiceLine.company_id, func.max(InvoiceLine.month))
+        account_queries.select_billed_lines(InvoiceLine.company_id, func.max(InvoiceLine.month))
         .where(InvoiceLine.company_id.in_(company_ids), InvoiceLine.month >= actor.current_month)
         .group_by(InvoiceLine.company_id)
     )

@@ -28,7 +28,7 @@ SIGNS_BY_GROUP = {
 }
 
 
-async def get_deposit(db: AsyncSession, *, company_id: UUID | None) -> Decimal:
+async def get_deposit(db: AsyncSession, *, company_id: UUID) -> Decimal:
     return await sum_movements(db, company_id=company_id, group="deposit")
 
 

@@ -3,14 +3,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Uuid, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from portico.core.money import ZERO
 from portico.core.pagination import fetch_page
 from portico.core.prebuilt import fetch_rows
+from portico.models.credit import CreditEntry, CreditNote
 from portico.models.invoice import IS_OPEN, IS_OVERDUE, Invoice
 from portico.models.invoice_line import InvoiceLine
+from portico.models.member import Member
+from portico.models.money_movement import MoneyMovement
 from portico.models.payment import Payment, PaymentStatus
 from portico.schemas.billing.invoices import (
     BalanceSummary,
@@ -21,7 +24,7 @@ from portico.schemas.billing.invoices import (
 )
 from portico.services.billing.credit import credit_ledger, credit_notes, movement_queries
 from portico.services.billing.payments import payment_records
-from portico.services.common import companies, records
+from portico.services.common import members, records
 from portico.services.common.actor import Actor
 
 SUMMARY_COLUMNS = (
@@ -45,10 +48,23 @@ LAST_PAID_AT = (
     )
     .label("last_paid_at")
 )
+COMPANY_ID = bindparam("company_id", type_=Uuid)
 SELECT_OPEN_INVOICES = (
     select(Invoice.id, Invoice.due_date, Invoice.balance, IS_OVERDUE.label("is_overdue"))
-    .where(Invoice.company_id == bindparam("company_id"), IS_OPEN)
+    .where(Invoice.company_id == COMPANY_ID, IS_OPEN)
     .order_by(Invoice.due_date, Invoice.sequence)
+)
+SELECT_FUNDS = select(
+    credit_ledger.SELECT_CREDIT.where(CreditEntry.company_id == COMPANY_ID).label("credit"),
+    movement_queries.select_movement_sum("deposit")
+    .where(MoneyMovement.company_id == COMPANY_ID)
+    .label("deposit"),
+    exists().where(CreditNote.company_id == COMPANY_ID).label("has_credit_note"),
+)
+SELECT_ACTIVE_CONTACTS = (
+    select(*members.SUMMARY_COLUMNS)
+    .where(Member.company_id == COMPANY_ID, Member.is_billing_contact, Member.active)
+    .order_by(Member.created_at, Member.sort_name)
 )
 
 
@@ -72,14 +88,15 @@ async def list_own_invoices(db: AsyncSession, *, actor: Actor, cursor: str | Non
     page = await fetch_page(
         db, statement, sort_key=[IS_OPEN, Invoice.sequence], cursor=cursor, descending=True
     )
-    recipient = await companies.get_recipient(db, company_id=actor.member.company_id)
+    [funds] = await fetch_rows(db, SELECT_FUNDS, company_id=company_id)
+    notes = await credit_notes.list_credit_notes(db, company_id=company_id) if funds.has_credit_note else []
     return StatementPage(
         **vars(page),
         **dict(await get_balance(db, company_id=company_id)),
-        billing_contacts=[contact for contact in recipient.contacts if contact.active],
-        credit=await credit_ledger.get_credit(db, company_id=company_id),
-        deposit=await movement_queries.get_deposit(db, company_id=company_id),
-        credit_notes=await credit_notes.list_credit_notes(db, company_id=company_id),
+        billing_contacts=await fetch_rows(db, SELECT_ACTIVE_CONTACTS, company_id=actor.member.company_id),
+        credit=funds.credit,
+        deposit=funds.deposit,
+        credit_notes=notes,
     )
 
 

@@ -33,7 +33,7 @@ from portico.services.audit import audit_log
 from portico.services.common import events
 from portico.services.common.actor import Actor
 from portico.services.common.members import LAST_DAY
-from portico.services.usage import account_loading, company_charges, postage
+from portico.services.usage import account_queries, company_charges, postage
 from portico.services.usage.line_drafts import SERVICE_NAMES
 
 COMPARED_INVOICE_COUNT = 2
@@ -132,7 +132,7 @@ async def fetch_upcoming_charges(db: AsyncSession, *, month: date) -> set[tuple[
 def select_month_subscriptions(month: date) -> AnySelect:
     """Select the `company_id` of each subscription that covers a day of `month`."""
     first_date = func.greatest(Subscription.start_date, month)
-    last_date = func.least(account_loading.EFFECTIVE_END_DATE, get_month_end(month))
+    last_date = func.least(account_queries.EFFECTIVE_END_DATE, get_month_end(month))
     return (
         select(Subscription.company_id)
         .join(Company, Company.id == Subscription.company_id)
