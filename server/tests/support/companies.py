@@ -3,21 +3,16 @@
 from uuid import uuid4
 
 from portico.models.member import Member
+from tests.support.invoicing import build_plan_request
+
+OFFICE_PLAN = build_plan_request(name="Office")
+DESK_PLAN = build_plan_request(name="Desk", monthlyFee="150.00", included=4, unit_price="25.00")
 
 
 async def send_json(client, method, path, body=None):
     response = await client.request(method, path, json=body)
     assert response.is_success, response.text
     return response.json() if response.content else None
-
-
-def build_room_plan(name, monthly_fee, included_hours, hour_price):
-    allowance = {"serviceCode": "room_hours", "included": included_hours, "unitPrice": hour_price}
-    return {"name": name, "monthlyFee": monthly_fee, "allowances": [allowance]}
-
-
-OFFICE_PLAN = build_room_plan("Office", "470.00", 10, "20.00")
-DESK_PLAN = build_room_plan("Desk", "150.00", 4, "25.00")
 
 
 def create_plan(staff_client, plan_request):

@@ -1,4 +1,4 @@
-"""Runs the production commands as real processes, from the checkout."""
+"""Runs the production commands from the checkout, as real processes or in a thread."""
 
 import asyncio
 import os
@@ -9,7 +9,9 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
+from click.testing import CliRunner
 
+from portico.cli import cli
 from portico.core.settings import ProductionSettings
 from tests.support.smtp import find_free_port
 from tests.support.waiting import wait_until
@@ -52,6 +54,13 @@ def build_environment(database_url, *, smtp_port):
         "SMTP_FROM": "reception@example.com",
         "SMTP_SECURITY": "none",
     }
+
+
+def invoke_cli(arguments, environment, standard_input=None):
+    """Run `portico <arguments>` in a thread, because a command starts its own event loop."""
+    return asyncio.to_thread(
+        CliRunner().invoke, cli, arguments, input=standard_input, env=environment, catch_exceptions=False
+    )
 
 
 @asynccontextmanager

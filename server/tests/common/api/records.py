@@ -14,6 +14,7 @@ from portico.services.billing.payments.stalled_payments import STALL_TIMEOUT
 from tests.common.api.operations import Operation
 from tests.support.chat import create_chat_message
 from tests.support.factory import Factory
+from tests.support.guests import announce_guest, check_in_guest
 from tests.support.help import ANNOUNCEMENT, add_ticket_photo, resolve_ticket
 from tests.support.images import build_image
 from tests.support.inbox import FORWARD, SCAN, add_scan_page, complete_request, create_request
@@ -164,11 +165,10 @@ async def create_room_block(context):
 
 
 async def create_guest(context):
-    body = {"name": "Marcus Webb", "expectedAt": "2027-01-20T14:30:00-05:00"}
-    guest_id = await post_record(context.owner_client, "/guests", body)
+    guest = await announce_guest(context.owner_client)
     if context.operation.label == "DELETE /desk/guests/{guestId}/check-in":
-        await context.staff_client.post(f"/desk/guests/{guest_id}/check-in")
-    return guest_id
+        await check_in_guest(context.staff_client, guest)
+    return guest["id"]
 
 
 async def create_phone_message(context):

@@ -1,20 +1,13 @@
-import asyncio
-
 import pytest
-from click.testing import CliRunner
 
-from portico.cli import cli
 from portico.models.member import Member
-from tests.support.processes import build_environment
+from tests.support.processes import build_environment, invoke_cli
 from tests.support.smtp import find_free_port
 
 
 def delete_account(factory, address, answer="y"):
     environment = build_environment(factory.runtime.settings.database_url, smtp_port=find_free_port())
-    # A command starts its own event loop.
-    return asyncio.to_thread(
-        CliRunner().invoke, cli, ["delete-account", address], input=answer, env=environment
-    )
+    return invoke_cli(["delete-account", address], environment, answer)
 
 
 async def list_member_names(factory):

@@ -1,20 +1,15 @@
-import asyncio
-
 import pytest
-from click.testing import CliRunner
 
-from portico.cli import cli
 from portico.models.member import Member
 from portico.models.session import SignInCode
 from tests.support.companies import fetch_company, update_member
-from tests.support.processes import build_environment
+from tests.support.processes import build_environment, invoke_cli
 from tests.support.smtp import find_free_port
 
 
 def grant_admin(factory, *arguments):
     environment = build_environment(factory.runtime.settings.database_url, smtp_port=find_free_port())
-    # A command starts its own event loop.
-    return asyncio.to_thread(CliRunner().invoke, cli, ["grant-admin", *arguments], env=environment)
+    return invoke_cli(["grant-admin", *arguments], environment)
 
 
 async def test_deactivated_member_becomes_active_staff(factory, member):

@@ -1,27 +1,16 @@
-import asyncio
-
 import pytest
-from click.testing import CliRunner
 
 from dev import databases
-from portico.cli import cli
 from portico.core.database import open_connection
 from portico.core.errors import StartupError
 from portico.installation import load_payment_gateway
-from tests.support.processes import build_environment, build_init_arguments
+from tests.support.processes import build_environment, build_init_arguments, invoke_cli
 from tests.support.smtp import find_free_port
 
 
 @pytest.fixture
 def environment_without_database():
     return build_environment(databases.get_database_url("portico_test_absent"), smtp_port=find_free_port())
-
-
-async def invoke_cli(arguments, environment):
-    # A command starts its own event loop.
-    return await asyncio.to_thread(
-        CliRunner().invoke, cli, arguments, env=environment, catch_exceptions=False
-    )
 
 
 async def get_error_line(arguments, environment):
