@@ -1,7 +1,12 @@
 import asyncio
+from uuid import uuid4
 
+from pydantic import SecretStr
+
+from dev.app import DEV_SECRET_KEY
 from portico.core import database
 from portico.models.invoice import Invoice
+from portico.services.auth.sessions import encode_token
 from tests.common.api.operations import OPERATIONS
 from tests.support.apps import open_app
 from tests.support.databases import build_unique_database_url
@@ -17,6 +22,7 @@ PUBLIC_BODIES = {
     "/auth/code": {"email": "ana@example.com"},
     "/auth/verify": {"email": "ana@example.com", "code": "123456"},
     "/auth/google": {"idToken": "ana@example.com"},
+    "/auth/sign-out-reason": {"token": encode_token(uuid4(), SecretStr(DEV_SECRET_KEY))},
 }
 
 
