@@ -16,6 +16,7 @@ export function buildDeskGuest(overrides) {
   return buildGuest({
     member: buildMemberSummary(),
     isWalkIn: false,
+    isUndoable: false,
     overageAmount: '12.00',
     ...overrides,
   });

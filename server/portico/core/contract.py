@@ -167,6 +167,7 @@ class ErrorCode(StrEnum):
 
     # guests
     CHECK_IN_NOT_TODAY = auto()
+    GUEST_AFTER_END_DATE = auto()
     GUEST_ARRIVED = auto()
     GUEST_LIMIT_REACHED = auto()
     GUEST_NOT_EXPECTED = auto()

@@ -3,7 +3,7 @@ import pytest
 from tests.support.guests import announce_guest, check_in_guest
 from tests.support.outbox import run_job_after
 from tests.support.push import create_push_token
-from tests.support.responses import get_error
+from tests.support.responses import fetch_items, get_error
 from tests.support.usage import fetch_service_usage
 
 
@@ -45,3 +45,27 @@ async def test_undo_on_later_day_is_refused(staff_client, guest, clock):
     clock.set_time("2027-01-21T00:00:00-05:00")
 
     assert get_error(await undo_check_in(staff_client, guest)) == (409, "check_in_not_today")
+
+
+@pytest.mark.parametrize(("is_invoiced", "expected"), [(False, True), (True, False)])
+async def test_receptionist_sees_only_uninvoiced_check_in_as_undoable(
+    factory, receptionist_client, member, guest, is_invoiced, expected
+):
+    await factory.create_usage_entry(member, "guest_passes", 20)
+    await check_in_guest(receptionist_client, guest)
+    if is_invoiced:
+        await factory.create_invoice(member)
+
+    [desk_guest] = await fetch_items(receptionist_client, "/desk/guests")
+
+    assert desk_guest["isUndoable"] is expected
+
+
+async def test_billing_staff_see_invoiced_check_in_as_undoable(factory, staff_client, member, guest):
+    await factory.create_usage_entry(member, "guest_passes", 20)
+    await check_in_guest(staff_client, guest)
+    await factory.create_invoice(member)
+
+    [desk_guest] = await fetch_items(staff_client, "/desk/guests")
+
+    assert desk_guest["isUndoable"]

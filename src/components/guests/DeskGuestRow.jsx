@@ -13,7 +13,7 @@ import PassPrice from './PassPrice';
 export default function DeskGuestRow({ guest, children }) {
   const isToday = getDatePart(guest.expectedAt) === useToday();
   const menuProps = isToday &&
-    guest.status === 'arrived' && { trailing: <CheckInMenu guest={guest} /> };
+    guest.isUndoable && { trailing: <CheckInMenu guest={guest} /> };
   return (
     <GuestRow
       guest={guest}

@@ -89,6 +89,7 @@ it('undoes an earlier check-in from its row', async () => {
     status: 'arrived',
     checkedInAt: '2027-02-10T08:00:00-05:00',
     overageAmount: null,
+    isUndoable: true,
   };
   renderGuests([buildDeskGuest(checkIn)]);
   await chooseMenuAction('Undo check-in', 'Marcus Webb');
@@ -97,6 +98,14 @@ it('undoes an earlier check-in from its row', async () => {
 
   await screen.findByText('Marcus Webb is expected again');
   expect(requests[0].params).toEqual({ guestId: guest.id });
+});
+
+it('has no menu for a check-in that cannot be undone', async () => {
+  renderGuests([buildDeskGuest({ status: 'arrived', isUndoable: false })]);
+
+  await screen.findByText('Visiting Maya Okafor');
+
+  expect(screen.queryByLabelText(/^More actions/)).not.toBeOnTheScreen();
 });
 
 it('explains that the host has cancelled', async () => {

@@ -13,7 +13,7 @@ from portico.schemas.guests.guests import (
     GuestRequest,
     GuestResponse,
 )
-from portico.services.guests import guest_prices, guests
+from portico.services.guests import guests
 
 router = APIRouter(prefix="/guests", tags=["Guests"])
 
@@ -29,7 +29,7 @@ async def list_guests(
 
 @router.post("/preview")
 async def preview_guest(body: GuestPreviewRequest, db: Database, actor: CurrentActor) -> GuestPreview:
-    return await guest_prices.preview_guest(db, actor=actor, request=body)
+    return await guests.preview_guest(db, actor=actor, request=body)
 
 
 @router.post("", status_code=201)

@@ -59,6 +59,8 @@ class DeskGuest(GuestResponse):
     is_walk_in: bool
     # What a check-in would cost the host now. Null unless the guest is expected today.
     overage_amount: Money | None = None
+    # True for a check-in of today, unless its pass is invoiced and the actor lacks `billing`.
+    is_undoable: bool = False
 
 
 class DeskGuestPage(Page[DeskGuest]):

@@ -1,7 +1,7 @@
 """Creates and cancels bookings."""
 
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID, uuid4
 
@@ -26,7 +26,7 @@ from portico.schemas.bookings.bookings import (
     SeriesRequest,
 )
 from portico.services.bookings import booked_time_limit, booking_queries, slots
-from portico.services.common import events, locks, records
+from portico.services.common import events, locks, members, records
 from portico.services.common.actor import Actor
 from portico.services.usage import added_overage, usage_entries
 from portico.services.usage.added_overage import UsageChange
@@ -153,13 +153,9 @@ def check_room_active(room: Room) -> None:
 
 
 def check_before_last_day(start: datetime, *, actor: Actor, member: Member, company: Company) -> None:
-    last_day = get_last_day(member, company)
+    last_day = members.get_last_day(member, company)
     if actor.center.get_date(start) > last_day and start > actor.now:
         raise BookingAfterEndDateError(f"start={start.isoformat()} is after end_date={last_day}")
-
-
-def get_last_day(member: Member, company: Company) -> date:
-    return min(member.end_date or date.max, company.end_date or date.max)
 
 
 async def save_bookings(db: AsyncSession, *, actor: Actor, bookings: Sequence[Booking], room: Room) -> None:

@@ -43,7 +43,7 @@ async def preview_booking(
     company = await records.get_record(db, Company, member.company_id)
     booking_changes.check_before_last_day(request.start, actor=actor, member=member, company=company)
     [overage] = await preview_months(db, actor=actor, member_id=member_id, changes=[change])
-    last_date = min(booking_changes.get_last_day(member, company), actor.today + slots.BOOKING_WINDOW)
+    last_date = min(members.get_last_day(member, company), actor.today + slots.BOOKING_WINDOW)
     dates = slots.list_weekly_dates(actor.center.get_date(request.start), last_date)
     return BookingPreview(**dict(overage), hours=change.quantity, repeat_dates=dates[1:])
 

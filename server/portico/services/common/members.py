@@ -103,3 +103,8 @@ def update_search_columns(member: Member) -> None:
     member.search_text = normalize_search_text(f"{member.name} {member.company}")
     profile_texts = filter(None, [member.name, member.company, member.title, *member.skills])
     member.directory_text = normalize_search_text(" ".join(profile_texts))
+
+
+def get_last_day(member: Member, company: Company) -> date:
+    """Return `date.max` if neither has an end date."""
+    return min(member.end_date or date.max, company.end_date or date.max)

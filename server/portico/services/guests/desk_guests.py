@@ -8,10 +8,12 @@ from portico.core.pagination import fetch_counted_page
 from portico.core.prebuilt import Bindable
 from portico.models.guest import Guest, GuestStatus
 from portico.models.member import Member
+from portico.models.usage import UsageEntry
 from portico.schemas.guests.guests import DeskGuest, DeskGuestPage
 from portico.services.common import members
 from portico.services.common.actor import Actor
 from portico.services.guests import guest_prices, guests
+from portico.services.usage import invoiced_usage
 
 SELECT_DESK_GUESTS = select(Guest.__table__, members.MEMBER_SUMMARY).join_from(Guest, Member)
 
@@ -29,6 +31,7 @@ async def list_day_guests(db: AsyncSession, *, actor: Actor, day: date, cursor: 
     page = DeskGuestPage(items=rows.items, next_cursor=rows.next_cursor, guest_count=rows.item_count)
     if day == actor.today:
         await set_check_in_amounts(db, actor=actor, todays_guests=page.items)
+        await mark_undoable_check_ins(db, actor=actor, todays_guests=page.items)
     return page
 
 
@@ -42,3 +45,11 @@ async def set_check_in_amounts(db: AsyncSession, *, actor: Actor, todays_guests:
     )
     for guest in expected_guests:
         guest.overage_amount = amounts_by_host_id[guest.member_id]
+
+
+async def mark_undoable_check_ins(db: AsyncSession, *, actor: Actor, todays_guests: list[DeskGuest]) -> None:
+    arrived_ids = {guest.id for guest in todays_guests if guest.status == GuestStatus.ARRIVED}
+    entries = await invoiced_usage.list_undeletable_entries(db, actor, UsageEntry.source_id.in_(arrived_ids))
+    undoable_ids = arrived_ids - {entry.source_id for entry in entries}
+    for guest in todays_guests:
+        guest.is_undoable = guest.id in undoable_ids

@@ -12,11 +12,7 @@ from portico.core.dates import get_day_bounds, get_month_end
 from portico.models.guest import Guest, GuestStatus
 from portico.models.member import Member
 from portico.models.plan import ServiceCode
-from portico.schemas.guests.guests import (
-    GuestPreview,
-    GuestPreviewRequest,
-    WalkInPreviewRequest,
-)
+from portico.schemas.guests.guests import GuestPreview, WalkInPreviewRequest
 from portico.services.common import members
 from portico.services.common.actor import Actor
 from portico.services.usage import account_loading, added_overage
@@ -50,11 +46,6 @@ async def preview_walk_in(db: AsyncSession, *, actor: Actor, request: WalkInPrev
     host = await members.get_member(db, member_id=request.member_id)
     amounts_by_host_id = await calculate_check_in_amounts(db, actor=actor, host_ids=[host.id])
     return GuestPreview(overage_amount=amounts_by_host_id[host.id])
-
-
-async def preview_guest(db: AsyncSession, *, actor: Actor, request: GuestPreviewRequest) -> GuestPreview:
-    day_start, _ = get_day_bounds(request.date, actor.center.zone)
-    return GuestPreview(overage_amount=await calculate_guest_amount(db, actor=actor, expected_at=day_start))
 
 
 async def calculate_guest_amount(db: AsyncSession, *, actor: Actor, expected_at: datetime) -> Decimal:

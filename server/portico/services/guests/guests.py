@@ -9,9 +9,18 @@ from portico.core.dates import get_day_bounds
 from portico.core.errors import ConflictError, RuleError
 from portico.core.pagination import fetch_counted_page
 from portico.core.prebuilt import Bindable
+from portico.models.company import Company
 from portico.models.guest import Guest, GuestStatus
-from portico.schemas.guests.guests import GuestPage, GuestPeriod, GuestRequest, GuestResponse
-from portico.services.common import events, locks, shown_amounts
+from portico.models.member import Member
+from portico.schemas.guests.guests import (
+    GuestPage,
+    GuestPeriod,
+    GuestPreview,
+    GuestPreviewRequest,
+    GuestRequest,
+    GuestResponse,
+)
+from portico.services.common import events, locks, members, records, shown_amounts
 from portico.services.common.actor import Actor
 from portico.services.guests import guest_prices
 
@@ -34,12 +43,23 @@ class GuestTooFarAheadError(RuleError):
     field = "expectedAt"
 
 
+class GuestAfterEndDateError(RuleError):
+    code = ErrorCode.GUEST_AFTER_END_DATE
+
+
 class GuestArrivedError(ConflictError):
     code = ErrorCode.GUEST_ARRIVED
 
 
 class GuestLimitError(RuleError):
     code = ErrorCode.GUEST_LIMIT_REACHED
+
+
+async def preview_guest(db: AsyncSession, *, actor: Actor, request: GuestPreviewRequest) -> GuestPreview:
+    await check_before_last_day(db, host=actor.member, day=request.date)
+    day_start, _ = get_day_bounds(request.date, actor.center.zone)
+    amount = await guest_prices.calculate_guest_amount(db, actor=actor, expected_at=day_start)
+    return GuestPreview(overage_amount=amount)
 
 
 async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestRequest) -> GuestResponse:
@@ -52,7 +72,9 @@ async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestReques
             f"expectedAt={expected_at.isoformat()} is over {MAX_DAYS_AHEAD} days ahead"
         )
     host = await locks.lock_active_member(db, member_id=actor.member.id)
-    await check_guest_limit(db, actor=actor, day=actor.center.get_date(expected_at))
+    day = actor.center.get_date(expected_at)
+    await check_before_last_day(db, host=host, day=day)
+    await check_guest_limit(db, actor=actor, day=day)
     if request.expected_amount is not None:
         charge = await guest_prices.calculate_guest_amount(db, actor=actor, expected_at=expected_at)
         shown_amounts.check_charge(charge, expected_amount=request.expected_amount, actor=actor)
@@ -61,6 +83,12 @@ async def announce_guest(db: AsyncSession, *, actor: Actor, request: GuestReques
     await db.flush()
     events.publish_change(db, ChangeEvent.GUEST, member_id=guest.member_id)
     return GuestResponse.model_validate(guest)
+
+
+async def check_before_last_day(db: AsyncSession, *, host: Member, day: date) -> None:
+    last_day = members.get_last_day(host, await records.get_record(db, Company, host.company_id))
+    if day > last_day:
+        raise GuestAfterEndDateError(f"date={day} is after end_date={last_day}")
 
 
 async def check_guest_limit(db: AsyncSession, *, actor: Actor, day: date) -> None:

@@ -13,14 +13,14 @@ from portico.core.contract import ChangeEvent, ErrorCode
 from portico.core.errors import ConflictError, RuleError
 from portico.core.pagination import fetch_counted_page
 from portico.models.company import CompanyMove
-from portico.models.member import Member, Permission
+from portico.models.member import Member
 from portico.models.plan import ServiceCode
 from portico.models.usage import UsageEntry
 from portico.schemas.usage.usage import UsageEntryPage, UsageEntryRequest, UsageEntryResponse
 from portico.services.audit import audit_log
 from portico.services.common import events, locks, members
 from portico.services.common.actor import Actor
-from portico.services.usage import account_loading, invoiced_usage
+from portico.services.usage import invoiced_usage
 
 SORT_KEY = (UsageEntry.occurred_at, UsageEntry.id)
 
@@ -127,13 +127,13 @@ async def list_desk_entries(
     page = await list_entries(
         db, company_id=company_id, month=month, service_code=service_code, cursor=cursor
     )
-    if not actor.has_permission(Permission.BILLING):
-        account = await account_loading.fetch_month_account(
-            db, company_id=company_id, month=month, currency=actor.center.currency
-        )
-        for entry in page.items:
-            if invoiced_usage.is_invoiced(account, month, service_code, entry.quantity):
-                entry.is_deletable = False
+    is_listed = UsageEntry.id.in_([entry.id for entry in page.items])
+    undeletable_ids = {
+        entry.id for entry in await invoiced_usage.list_undeletable_entries(db, actor, is_listed)
+    }
+    for entry in page.items:
+        if entry.id in undeletable_ids:
+            entry.is_deletable = False
     return page
 
 

@@ -12,6 +12,7 @@ from tests.support.companies import (
     send_json,
     update_member,
 )
+from tests.support.guests import announce_guest
 from tests.support.requests import build_booking_request
 from tests.support.responses import get_error
 
@@ -117,6 +118,23 @@ async def test_booking_cannot_move_past_last_day(factory, member_client, member,
     response = await move_booking(member_client, booking, room, day="2027-01-22")
 
     assert get_error(response) == (422, "booking_after_end_date")
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_code"), [("2027-01-21", None), ("2027-01-22", "guest_after_end_date")]
+)
+async def test_guest_is_refused_only_after_last_day(member_client, set_last_day, day, expected_code):
+    await set_last_day("2027-01-21")
+
+    assert (await announce_guest(member_client, f"{day}T23:00")).get("code") == expected_code
+
+
+async def test_guest_after_last_day_has_no_price(member_client, set_last_day):
+    await set_last_day("2027-01-21")
+
+    response = await member_client.post("/guests/preview", json={"date": "2027-01-22"})
+
+    assert get_error(response) == (422, "guest_after_end_date")
 
 
 async def test_member_pays_after_last_day(factory, member, set_last_day):
