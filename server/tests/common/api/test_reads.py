@@ -3,7 +3,7 @@
 import re
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, func, select
 
 from tests.common.api.operations import PRIVATE_OPERATIONS
 
@@ -32,3 +32,13 @@ async def test_get_route_neither_writes_nor_locks(operation, example, authorized
 
     assert response.status_code == operation.success_status
     assert list(filter(WRITE_OR_LOCK_PATTERN.search, statements)) == []
+
+
+async def test_connection_has_transactions_again_after_get(member_client, runtime):
+    await member_client.get("/me")
+
+    async with runtime.begin_transaction() as db:
+        first_id = await db.scalar(select(func.txid_current()))
+        second_id = await db.scalar(select(func.txid_current()))
+
+    assert first_id == second_id
