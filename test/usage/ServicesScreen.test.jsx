@@ -10,8 +10,10 @@ import {
   buildUsageShare,
 } from '../factories/usage';
 import { mockResponse } from '../support/mockApi';
+import { mockDeskMember } from '../support/mockRecords';
 import {
   renderDeskScreen,
+  renderLoadedDeskScreen,
   renderLoadedScreen,
   renderScreen,
 } from '../support/renderScreen';
@@ -93,6 +95,7 @@ it('shows the next invoice so far', async () => {
 });
 
 it("opens the staff view from an overage line of a member's next invoice", async () => {
+  mockDeskMember();
   mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
   mockResponse(
     'GET /desk/members/{memberId}/usage/next-invoice',
@@ -116,6 +119,27 @@ it("opens the staff view from an overage line of a member's next invoice", async
     },
   ]);
 });
+
+it.each([
+  [1, true],
+  [0, false],
+])(
+  'has %i Record usage buttons if active is %s',
+  async (expectedCount, active) => {
+    mockDeskMember({ active });
+    mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
+    mockResponse(
+      'GET /desk/members/{memberId}/usage/next-invoice',
+      buildNextInvoice(),
+    );
+
+    await renderLoadedDeskScreen(DeskMemberUsageScreen, {
+      params: { memberId: 'member-2' },
+    });
+
+    expect(screen.queryAllByText('Record usage')).toHaveLength(expectedCount);
+  },
+);
 
 it.each([
   ['Then $20.00 an hour', {}],

@@ -121,6 +121,7 @@ describe('a receptionist', () => {
   });
 
   it("does not request a member's next invoice", async () => {
+    mockDeskMember();
     mockResponse('GET /desk/members/{memberId}/usage', buildUsage());
     const requests = mockResponse(
       'GET /desk/members/{memberId}/usage/next-invoice',

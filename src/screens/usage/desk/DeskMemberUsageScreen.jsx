@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { useDeskMember } from '../../../api/accounts/deskMembers';
 import {
   useMemberNextInvoice,
   useMemberUsage,
@@ -14,6 +15,7 @@ export default function DeskMemberUsageScreen({ navigation, route }) {
   const { memberId } = route.params;
   const [month, setMonth] = useState(useCurrentMonth());
   const usageQuery = useMemberUsage(memberId, month);
+  const member = useDeskMember(memberId).data;
   const hasBilling = useHasPermission('billing');
   const chargesQuery = useMemberNextInvoice(memberId, { enabled: hasBilling });
   useScreenTitle(usageQuery.data?.company.name);
@@ -23,12 +25,14 @@ export default function DeskMemberUsageScreen({ navigation, route }) {
       usageQuery={usageQuery}
       chargesQuery={hasBilling && chargesQuery}
       footer={
-        <Button
-          title="Record usage"
-          icon={Plus}
-          requiresConnection
-          onPress={() => navigation.navigate('RecordUsage', { memberId })}
-        />
+        member?.active && (
+          <Button
+            title="Record usage"
+            icon={Plus}
+            requiresConnection
+            onPress={() => navigation.navigate('RecordUsage', { memberId })}
+          />
+        )
       }
       onMonthChange={setMonth}
       onOpenUsage={params =>
