@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import DayChangeListener from '../listeners/DayChangeListener';
 import OfflinePrefetcher from '../listeners/OfflinePrefetcher';
 import { useIsOnline } from '../stores/connectivityStore';
 import { useDeepLinkStore } from '../stores/deepLinkStore';
@@ -31,6 +32,7 @@ export default function RootNavigator() {
       {isSignedIn ? <MainNavigator /> : <AuthNavigator />}
       {isSignedIn && isReady && (
         <>
+          <DayChangeListener />
           <DeepLinkHandler />
           <OfflinePrefetcher />
         </>

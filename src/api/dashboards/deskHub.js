@@ -12,7 +12,7 @@ import {
   DESK_TODOS_KEY,
 } from './queryKeys';
 
-// No change event announces that a booking has started or that a day has ended.
+// No change event announces that a booking has started.
 const REFETCH_INTERVAL_MS = 120_000;
 
 /** @returns {Query<DeskSummary>} */
