@@ -64,7 +64,7 @@ test('Check 8: Booking conflict', async ({ openPhone }) => {
   await phone.tapButton('Reserve');
 
   await expect(phone.getText('That slot was just taken')).toBeVisible();
-  await expect(phone.getText('Booked · 10:00–11:00')).toBeVisible();
+  await expect(phone.getText('Booked · 10:00–\u206011:00')).toBeVisible();
 });
 
 test('Check 9: Cancel booking', async ({ openPhone }) => {

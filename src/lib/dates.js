@@ -76,6 +76,11 @@ export function formatTimeRange({ start, end }) {
   return `${formatTime(start)}–${formatTime(end)}`;
 }
 
+/** For a range that follows other text. The word joiner keeps a line from breaking at the dash. */
+export function formatInlineTimeRange(range) {
+  return formatTimeRange(range).replace('–', '–\u2060');
+}
+
 export function formatDateTime(instant) {
   return `${formatDate(instant, 'MMM d, yyyy')}, ${formatTime(instant)}`;
 }
@@ -124,7 +129,7 @@ export function formatRemainingTime(instant, nowMs) {
 }
 
 export function formatDayAndTimeRange(range, today) {
-  return `${formatRelativeDay(range.start, today)}, ${formatTimeRange(range)}`;
+  return `${formatRelativeDay(range.start, today)}, ${formatInlineTimeRange(range)}`;
 }
 
 /** Omits the year, unless the period has two. */

@@ -37,7 +37,7 @@ it.each([
     { role: 'staff', permissions: [] },
   ],
   [
-    'cancelled 3 Studio bookings of Mei Chen · Feb 11, 10:00–11:00',
+    'cancelled 3 Studio bookings of Mei Chen · Feb 11, 10:00–\u206011:00',
     'booking_cancelled',
     { ...RANGE, roomName: 'Studio', bookingCount: 3 },
   ],

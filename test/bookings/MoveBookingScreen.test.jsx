@@ -37,7 +37,9 @@ it('shows the loaded content', async () => {
 
   renderScreen(MoveBookingScreen, { params });
 
-  expect(await screen.findByText('Tomorrow, 10:00–12:00')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Tomorrow, 10:00–\u206012:00'),
+  ).toBeOnTheScreen();
 });
 
 it('states that a move adds no charge', async () => {

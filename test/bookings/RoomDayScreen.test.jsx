@@ -33,7 +33,9 @@ it('shows the loaded content', async () => {
 
   renderScreen(RoomDayScreen, { params });
 
-  expect(await screen.findByText('Booked · 12:00–13:30')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Booked · 12:00–\u206013:30'),
+  ).toBeOnTheScreen();
 });
 
 it.each([
@@ -59,7 +61,7 @@ it('stops a longer range at 8 hours and says so', async () => {
 
   await pressButton('18:00–18:30, free');
 
-  expect(screen.getByText('Tomorrow, 08:00–16:00')).toBeOnTheScreen();
+  expect(screen.getByText('Tomorrow, 08:00–\u206016:00')).toBeOnTheScreen();
   expect(screen.getByText('8 hours is the longest booking')).toBeOnTheScreen();
   expect(navigations).toEqual([]);
 });
@@ -137,7 +139,9 @@ it("labels a block of several days with its reason and this day's hours", async 
 
   renderScreen(RoomDayScreen, { params });
 
-  expect(await screen.findByText('Painting · 08:00–20:00')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Painting · 08:00–\u206020:00'),
+  ).toBeOnTheScreen();
 });
 
 it("shows a block's whole reason on a tap", async () => {

@@ -3,7 +3,7 @@ import {
   useFollowingBookings,
 } from '../../api/bookings/bookings';
 import { formatDateList } from '../../lib/bookings';
-import { formatDate, formatTimeRange } from '../../lib/dates';
+import { formatDate, formatInlineTimeRange } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import MutationDialog from '../ui/MutationDialog';
 
@@ -30,7 +30,7 @@ export default function CancelBookingDialog({ booking, member, onClose }) {
   const cancelBooking = useCancelBooking({ isDesk });
   const followingQuery = useFollowingBookings(booking, { isDesk });
   const isSingle = !booking.seriesId || followingQuery.data?.dates.length <= 1;
-  const message = `${booking.room.name} on ${formatDate(booking.start)}, ${formatTimeRange(booking)} becomes free for others. ${describeReturnedHours(booking.hours, member)}`;
+  const message = `${booking.room.name} on ${formatDate(booking.start)}, ${formatInlineTimeRange(booking)} becomes free for others. ${describeReturnedHours(booking.hours, member)}`;
   const seriesProps = !isSingle && {
     title: 'Cancel a weekly booking?',
     message: `Only this one: ${message}\n\n${describeFollowingBookings(followingQuery, member)}`,

@@ -1,4 +1,4 @@
-import { formatTimeRange, getDatePart } from '../../../lib/dates';
+import { formatInlineTimeRange, getDatePart } from '../../../lib/dates';
 import { formatCount } from '../../../lib/text';
 import { buildRecordLink } from '../recordLinks';
 
@@ -35,7 +35,7 @@ export const BOOKING_SENTENCES = {
 };
 
 function formatRange(range, format) {
-  return `${format.date(range.start)}, ${formatTimeRange(range)}`;
+  return `${format.date(range.start)}, ${formatInlineTimeRange(range)}`;
 }
 
 function buildRoomBoardLink({ start }) {

@@ -1,7 +1,7 @@
 import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, Path, Pattern, Rect, Svg } from 'react-native-svg';
-import { formatTimeRange } from '../../../lib/dates';
+import { formatInlineTimeRange } from '../../../lib/dates';
 import { countSlots } from '../../../lib/slots';
 import { joinDetails } from '../../../lib/text';
 import { createStyleHook, useTheme } from '../../../theme';
@@ -54,7 +54,7 @@ function BlockedRange({ range }) {
       </Touchable>
       {isDialogOpen && (
         <ConfirmDialog
-          title={`Blocked ${formatTimeRange(range)}`}
+          title={`Blocked ${formatInlineTimeRange(range)}`}
           message={range.blockReason}
           closeTitle="Close"
           onClose={() => setIsDialogOpen(false)}
@@ -75,7 +75,7 @@ function RangeLabel({ range, title, color }) {
         numberOfLines={countSlots(range) * LINES_PER_SLOT}
         compact
       >
-        {joinDetails(title, formatTimeRange(range))}
+        {joinDetails(title, formatInlineTimeRange(range))}
       </Text>
     </View>
   );

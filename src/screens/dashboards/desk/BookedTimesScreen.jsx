@@ -11,7 +11,7 @@ import Text from '../../../components/ui/Text';
 import {
   formatDate,
   formatMonthAndYear,
-  formatTimeRange,
+  formatInlineTimeRange,
   getDatePart,
 } from '../../../lib/dates';
 import { formatCount, joinDetails } from '../../../lib/text';
@@ -34,7 +34,7 @@ export default function BookedTimesScreen({ navigation, route }) {
         }
       >
         <Caption>
-          {joinDetails(booking.roomName, formatTimeRange(booking))}
+          {joinDetails(booking.roomName, formatInlineTimeRange(booking))}
         </Caption>
       </ListRow>
     );
