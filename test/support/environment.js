@@ -14,5 +14,7 @@ module.exports = class WarningEnvironment extends PresetEnvironment {
   async teardown() {
     process.off('warning', this.forwardWarning);
     await super.teardown();
+    // Needs --expose-gc. Otherwise a worker's heap exceeds 1 GB, and freeing it outlasts Jest's 500 ms exit timeout.
+    globalThis.gc?.();
   }
 };
