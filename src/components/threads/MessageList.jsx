@@ -12,8 +12,6 @@ import ScrollContent from '../layout/ScrollContent';
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
-  // During an animation the list is not at its end, so it would not follow a second change.
-  animateAutoScrollToBottom: false,
 };
 
 /** `rows` come from buildThreadRows, and the next page of `query` holds older messages. */
