@@ -77,7 +77,12 @@ export function buildMailNotice(overrides) {
 }
 
 export function buildDeskMailNotice(overrides) {
-  return buildMailNotice({ member: RECIPIENT, flagged: false, ...overrides });
+  return buildMailNotice({
+    member: RECIPIENT,
+    flagged: false,
+    isDeletable: true,
+    ...overrides,
+  });
 }
 
 export function buildMailRecipient(overrides) {

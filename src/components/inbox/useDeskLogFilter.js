@@ -11,6 +11,7 @@ export function useDeskLogFilter({ title, defaultStatus }) {
   return {
     status,
     memberId,
+    canLog: member?.active !== false,
     setStatus: value => navigation.setParams({ status: value }),
   };
 }

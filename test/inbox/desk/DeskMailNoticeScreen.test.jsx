@@ -63,6 +63,15 @@ it('closes once the notice is deleted', async () => {
   await waitFor(() => expect(isScreenOpen()).toBe(false));
 });
 
+it('offers no Delete for a notice that cannot be deleted', async () => {
+  openNotice({ isDeletable: false });
+
+  await pressButton(/^More actions/);
+
+  expect(await screen.findByText('Edit')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete')).not.toBeOnTheScreen();
+});
+
 it('undoes a collection', async () => {
   mockResponse(
     'POST /desk/mail-notices/{mailNoticeId}/reopen',

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import DeskPhoneMessagesScreen from '../../../src/screens/inbox/desk/DeskPhoneMessagesScreen';
 import { buildMemberSummary } from '../../factories/accounts';
 import { OPEN_REPLY, buildDeskPhoneMessage } from '../../factories/inbox';
@@ -64,6 +64,20 @@ it("filters one member's calls by segment", async () => {
     status: 'replied',
     memberId: member.id,
   });
+});
+
+it('offers no Log call for a deactivated member', async () => {
+  mockResponse(route, buildPage([]));
+  mockDeskMember({ active: false });
+  renderDeskScreen(DeskPhoneMessagesScreen, {
+    params: { memberId: 'member-2' },
+  });
+
+  await screen.findByText('No calls logged');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Log call')).not.toBeOnTheScreen(),
+  );
 });
 
 it('marks the reply on screen as done', async () => {

@@ -16,6 +16,13 @@ function renderEditor(savedNotice) {
   });
 }
 
+it('offers no other member for a notice that cannot be deleted', async () => {
+  await renderEditor(buildDeskMailNotice({ isDeletable: false }));
+
+  expect(screen.getByText('Ana Díaz')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Member:/)).not.toBeOnTheScreen();
+});
+
 it('keeps a photo that a colleague added during an edit', async () => {
   mockResponse(
     'PUT /desk/mail-notices/{mailNoticeId}',

@@ -105,8 +105,8 @@ async def forward_parcel(
 
 
 @router.get("/{mailNoticeId}")
-async def get_desk_mail_notice(notice_id: MailNoticeId, db: Database) -> DeskMailNotice:
-    return await mail_queries.get_desk_notice(db, notice_id=notice_id)
+async def get_desk_mail_notice(notice_id: MailNoticeId, db: Database, actor: CurrentActor) -> DeskMailNotice:
+    return await mail_queries.get_desk_notice(db, actor=actor, notice_id=notice_id)
 
 
 @router.put("/{mailNoticeId}")

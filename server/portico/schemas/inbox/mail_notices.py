@@ -113,7 +113,9 @@ class DeskMailSummary(MailNoticeSummary, DeskMailFields):
 
 
 class DeskMailNotice(MailNoticeResponse, DeskMailFields):
-    pass
+    is_deletable: bool = Field(
+        description="False if it is invoiced and the actor lacks `billing`. Reassigning is then refused too."
+    )
 
 
 class MailBatch(ResponseSchema):

@@ -9,6 +9,7 @@ from portico.core.search import match_all_words, normalize_search_text
 from portico.models.company import Company
 from portico.models.mail_notice import HAS_REQUESTED_ACTION, IS_FLAGGED, IS_WAITING, MailNotice, MailStatus
 from portico.models.member import Member
+from portico.models.usage import UsageEntry
 from portico.schemas.inbox.mail_notices import (
     DeskMailNotice,
     DeskMailNoticePage,
@@ -21,6 +22,7 @@ from portico.schemas.inbox.mail_notices import (
 from portico.schemas.inbox.mail_recipients import RecentSenders
 from portico.services.common import members, records
 from portico.services.common.actor import Actor
+from portico.services.usage import invoiced_usage
 
 MailFilter = MailStatus | Literal["requested", "flagged", "closed"]
 
@@ -122,11 +124,12 @@ async def get_own_notice(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> 
     )
 
 
-async def get_desk_notice(db: AsyncSession, *, notice_id: UUID) -> DeskMailNotice:
+async def get_desk_notice(db: AsyncSession, *, actor: Actor, notice_id: UUID) -> DeskMailNotice:
     row = (await db.execute(SELECT_DESK_NOTICES.where(MailNotice.id == notice_id))).first()
     if row is None:
         raise records.build_not_found_error(MailNotice, notice_id)
-    return DeskMailNotice.model_validate(row)
+    entries = await invoiced_usage.list_undeletable_entries(db, actor, UsageEntry.source_id == notice_id)
+    return DeskMailNotice(**row._asdict(), is_deletable=not entries)
 
 
 async def get_last_forward_address(db: AsyncSession, *, actor: Actor) -> LastForwardAddress:

@@ -205,6 +205,20 @@ async def test_deleting_invoiced_mail_needs_billing(factory, receptionist_client
     assert get_error(response) == REFUSAL
 
 
+@pytest.mark.parametrize(("is_invoiced", "expected"), [(False, True), (True, False)])
+async def test_receptionist_sees_only_uninvoiced_mail_as_deletable(
+    factory, receptionist_client, member, is_invoiced, expected
+):
+    await factory.create_usage_entry(member, "mail_items", 20)
+    notice = await receptionist_client.post("/desk/mail-notices", json=build_mail_request(member))
+    if is_invoiced:
+        await factory.create_invoice(member)
+
+    response = await receptionist_client.get(f"/desk/mail-notices/{notice.json()['id']}")
+
+    assert response.json()["isDeletable"] is expected
+
+
 async def test_overdue_group_needs_billing(receptionist_client):
     assert get_error(await receptionist_client.get("/desk/companies?group=overdue")) == REFUSAL
 

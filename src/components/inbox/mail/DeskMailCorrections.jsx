@@ -56,9 +56,14 @@ function NoticeMenu({ notice }) {
     successMessage: 'Notice deleted',
     onSuccess: navigation.goBack,
   };
+  const { isDeletable } = notice;
   const actions = [
-    { title: 'Edit or reassign', icon: Pencil, routeName: 'EditMail' },
-    { title: 'Delete', icon: Trash, tone: 'error', dialog },
+    {
+      title: isDeletable ? 'Edit or reassign' : 'Edit',
+      icon: Pencil,
+      routeName: 'EditMail',
+    },
+    isDeletable && { title: 'Delete', icon: Trash, tone: 'error', dialog },
   ];
   return (
     <ScreenMenu

@@ -6,7 +6,9 @@ import { buildOptionalText } from '../../../lib/validation';
 import MemberField, { memberSchema } from '../../accounts/members/MemberField';
 import FormScreen from '../../layout/FormScreen';
 import Callout from '../../ui/Callout';
+import Card from '../../ui/Card';
 import ChoiceField from '../../ui/ChoiceField';
+import MemberRow from '../../ui/MemberRow';
 import PhotoField from '../../ui/PhotoField';
 import TextField from '../../ui/TextField';
 import NotificationsOffCallout from '../NotificationsOffCallout';
@@ -52,7 +54,13 @@ export default function MailForm({ notice }) {
 
   return (
     <FormScreen form={form} submitTitle={submitTitle}>
-      <MemberField />
+      {notice.isDeletable ? (
+        <MemberField />
+      ) : (
+        <Card padded={false}>
+          <MemberRow member={notice.member} />
+        </Card>
+      )}
       <NotificationsOffCallout member={selectedMember} />
       {isReopening && (
         <Callout

@@ -51,7 +51,7 @@ const EMPTY_STATES = {
 };
 
 export default function DeskMailNoticesScreen({ navigation }) {
-  const { status, setStatus, memberId } = useDeskLogFilter({
+  const { status, setStatus, memberId, canLog } = useDeskLogFilter({
     title: 'Mail',
     defaultStatus: 'waiting',
   });
@@ -73,11 +73,13 @@ export default function DeskMailNoticesScreen({ navigation }) {
         </>
       }
       footer={
-        <Button
-          title="Log mail"
-          requiresConnection
-          onPress={() => navigation.navigate('LogMail', { memberId })}
-        />
+        canLog && (
+          <Button
+            title="Log mail"
+            requiresConnection
+            onPress={() => navigation.navigate('LogMail', { memberId })}
+          />
+        )
       }
     >
       {/* Remounted, or the previous segment's rows would stay until the next ones load. */}

@@ -39,7 +39,7 @@ const EMPTY_STATES = {
 
 export default function DeskPhoneMessagesScreen({ navigation }) {
   const today = useToday();
-  const { status, setStatus, memberId } = useDeskLogFilter({
+  const { status, setStatus, memberId, canLog } = useDeskLogFilter({
     title: 'Calls',
     defaultStatus: 'all',
   });
@@ -55,11 +55,13 @@ export default function DeskPhoneMessagesScreen({ navigation }) {
         />
       }
       footer={
-        <Button
-          title="Log call"
-          requiresConnection
-          onPress={() => navigation.navigate('LogPhoneMessage', { memberId })}
-        />
+        canLog && (
+          <Button
+            title="Log call"
+            requiresConnection
+            onPress={() => navigation.navigate('LogPhoneMessage', { memberId })}
+          />
+        )
       }
     >
       <QueryList
