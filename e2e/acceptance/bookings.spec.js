@@ -43,7 +43,7 @@ test('Check 7: Room booking uses allowance', async ({ openPhone }) => {
   await tapRange(phone, { start: '10:00', end: '12:00' });
   await phone.tapButton('Reserve');
 
-  await expect(phone.getText(/10:00–12:00 · Huddle/)).toBeVisible();
+  await expect(phone.getText(/10:00–\u206012:00 · Huddle/)).toBeVisible();
   await phone.goBack();
   await openServices(phone);
   await expect(phone.getText('2 h used')).toBeVisible();
@@ -167,7 +167,7 @@ test('dragging a handle extends a booking', async ({ openPhone }) => {
   await phone.tapButton('Continue');
   await phone.tapButton('Save change');
 
-  await expect(phone.getText(/09:00–11:00 · Lounge/)).toBeVisible();
+  await expect(phone.getText(/09:00–\u206011:00 · Lounge/)).toBeVisible();
 });
 
 test('Add to calendar opens an event with the times of the booking', async ({
@@ -233,7 +233,7 @@ test("a phone in Tokyo books in the center's time", async ({ openPhone }) => {
   await tapRange(phone, { start: '10:00', end: '11:00' });
   await phone.tapButton('Reserve');
 
-  await expect(phone.getText(/10:00–11:00 · Lounge/)).toBeVisible();
+  await expect(phone.getText(/10:00–\u206011:00 · Lounge/)).toBeVisible();
   const { items } = await callApi(member, 'GET /bookings');
   expect(items[0].start).toBe('2027-02-20T10:00:00-05:00');
 });
@@ -253,7 +253,7 @@ test('a filtered time books with the multiplied hours', async ({
   await expect(phone.getText('Uses 4 room hours')).toBeVisible();
   await phone.tapButton('Reserve');
 
-  await expect(phone.getText(/08:00–10:00 · Boardroom/)).toBeVisible();
+  await expect(phone.getText(/08:00–\u206010:00 · Boardroom/)).toBeVisible();
   expect((await callApi(member, 'GET /bookings')).items[0].hours).toBe(4);
 });
 

@@ -92,6 +92,6 @@ test.describe('after a restart in airplane mode', () => {
     await restartOffline(phone, 'upcoming');
 
     await phone.tapButton('Next booking');
-    await expect(phone.getText(/19:00–20:00 · Boardroom/)).toBeVisible();
+    await expect(phone.getText(/19:00–\u206020:00 · Boardroom/)).toBeVisible();
   });
 });
