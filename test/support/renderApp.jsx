@@ -10,6 +10,7 @@ import {
 import { Image } from 'expo-image';
 import { io } from 'socket.io-client';
 import App from '../../App';
+import { useClockStore } from '../../src/stores/clockStore';
 import { buildHome, buildProfile } from '../factories/home';
 import { buildNextInvoice } from '../factories/invoicing';
 import { buildUsage } from '../factories/usage';
@@ -22,6 +23,9 @@ import { resetSessionState } from './resetSessionState';
 io.mockImplementation(() => new FakeSocket());
 jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
 jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+
+// The app copies the system time into the clock store, and refetches if that changes the date.
+beforeEach(() => jest.setSystemTime(useClockStore.getState().now));
 
 /** The id is unique, so that a throttled cache write of an earlier test is refused. */
 export function buildMemberHome(name, overrides) {
