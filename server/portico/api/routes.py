@@ -42,6 +42,10 @@ from portico.api.notifications import push_tokens
 from portico.api.usage import desk_charges, desk_plans, desk_usage, usage
 
 ROUTERS = (
+    # The busiest first, because FastAPI tries the routers in order.
+    home.router,
+    rooms.router,
+    bookings.router,
     # accounts
     center.router,
     web_pages.router,
@@ -75,8 +79,6 @@ ROUTERS = (
     desk_money_movements.router,
     desk_reminders.router,
     # bookings
-    bookings.router,
-    rooms.router,
     desk_bookings.router,
     desk_rooms.router,
     desk_rooms.upload_router,
@@ -87,7 +89,6 @@ ROUTERS = (
     directory.router,
     desk_reports.router,
     # dashboards
-    home.router,
     desk_money.router,
     desk_hub.router,
     # guests
