@@ -21,7 +21,7 @@ class RequestOriginMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] == "http":
+        if scope.get("method") == "POST":
             request_origin.set(str(Request(scope).base_url).rstrip("/"))
         await self.app(scope, receive, send)
 
