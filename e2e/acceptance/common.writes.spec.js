@@ -19,6 +19,7 @@ const {
   delayResponses,
   dropNextResponse,
   holdNextRequest,
+  holdRequestsUntil,
 } = require('../support/networkSteps');
 const {
   enableAirplaneMode,
@@ -127,7 +128,7 @@ test('Reserve refuses a price that rose after it was shown', async ({
   await openRoomDay(phone, { roomName, date: '2027-02-27' });
   await tapRange(phone, { start: '09:00', end: '12:00' });
   await expect(phone.getText('No extra charge')).toBeVisible();
-  await holdNextRequest(phone, '/bookings/preview');
+  await holdRequestsUntil(phone, '/bookings/preview', '/bookings');
   await createBooking(member, {
     roomName,
     date: '2027-02-26',

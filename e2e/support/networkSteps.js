@@ -20,6 +20,15 @@ async function holdNextRequest({ page }, path) {
   return async () => (await heldRoute).abort();
 }
 
+/** Holds every request to `path` until one to `awaitedPath` has been answered. */
+function holdRequestsUntil({ page }, path, awaitedPath) {
+  const response = page.waitForResponse(API_URL + awaitedPath);
+  return page.route(API_URL + path, async route => {
+    await response;
+    await route.continue();
+  });
+}
+
 /** Delays the response to each request whose URL matches `urlPattern`. */
 function delayResponses({ page }, urlPattern, delayMs) {
   return page.route(urlPattern, async route => {
@@ -45,5 +54,6 @@ module.exports = {
   delayResponses,
   dropNextResponse,
   holdNextRequest,
+  holdRequestsUntil,
   patchResponses,
 };

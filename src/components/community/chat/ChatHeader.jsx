@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useLayoutEffect } from 'react';
+import { memo, useLayoutEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { sizes, spacing } from '../../../theme/metrics';
 import ScreenMenu from '../../layout/ScreenMenu';
@@ -16,7 +16,7 @@ const HEADER_BUTTONS_WIDTH = 2 * (sizes.touchTarget + spacing.xl);
 const TITLE_LINE_PROPS = { numberOfLines: 1, compact: true };
 
 /** Puts the partner and the menu in the stack's header. */
-export default function ChatHeader({ partner }) {
+function ChatHeader({ partner }) {
   const navigation = useNavigation();
   const blockAction = useBlockAction(partner);
 
@@ -41,6 +41,9 @@ export default function ChatHeader({ partner }) {
     <ScreenMenu title={partner.name} actions={[profileAction, blockAction]} />
   );
 }
+
+// Each render of the menu redraws the header, and the screen renders for every message.
+export default memo(ChatHeader);
 
 function PartnerTitle({ partner }) {
   const { width } = useWindowDimensions();
