@@ -1,7 +1,13 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it takes a fifth less CPU.
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const DISABLED_FEATURES = [
   // Each browser context would start renderers for these, which cost as much CPU as a short test.
   'SpareRendererForSitePerProcess',

@@ -1,6 +1,7 @@
 // Seeds the dev server while the preview is exported. The preview is served last, so Playwright waits for both.
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
+const { availableParallelism } = require('node:os');
 const {
   EXPO_CLI_PATH,
   OFFLINE_ENVIRONMENT,
@@ -37,7 +38,11 @@ async function main() {
       `--start-time=${START_TIME}`,
     ]),
   );
-  await once(spawnExpo('export', '--platform', 'web', 'dev'), 'exit');
+  const workerOption = `--max-workers=${availableParallelism()}`;
+  await once(
+    spawnExpo('export', workerOption, '--platform', 'web', 'dev'),
+    'exit',
+  );
   await waitUntilHealthy(API_PORT);
   spawnExpo('serve', 'dev/dist', '--port', PREVIEW_PORT);
 }
