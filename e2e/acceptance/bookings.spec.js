@@ -10,6 +10,7 @@ const {
   getHandlePosition,
   openDeskBookings,
   openRoomDay,
+  tapAtOffset,
   tapRange,
 } = require('../support/bookingSteps');
 const { test, expect } = require('../support/fixtures');
@@ -265,9 +266,7 @@ test('staff book the tapped slot of the board, then extend it', async ({
   await openDeskBookings(phone);
   await chooseCalendarDate(phone, '2027-02-23');
 
-  await phone
-    .getButton('Boardroom, 08:00–20:00, free')
-    .click({ position: { x: 20, y: 110 } });
+  await tapAtOffset(phone, 'Boardroom, 08:00–20:00, free', 110);
   await phone.tapButton('Until 10:00');
   await phone.chooseMember(member);
   await phone.tapButton('Save');

@@ -21,6 +21,19 @@ async function tapRange(phone, { start, end }) {
   await phone.tapButton(`Until ${end}`);
 }
 
+/** Taps `offsetY` below the button's top. Measuring and tapping are one task, so the layout cannot change between them. */
+async function tapAtOffset(phone, name, offsetY) {
+  const button = phone.getButton(name);
+  await button.click({ trial: true, position: { x: 20, y: offsetY } });
+  await button.evaluate((element, y) => {
+    const clientY = element.getBoundingClientRect().top + y;
+    for (const type of ['mousedown', 'mouseup', 'click'])
+      element.dispatchEvent(
+        new globalThis.MouseEvent(type, { bubbles: true, clientY }),
+      );
+  }, offsetY);
+}
+
 /** Returns the center of a selection handle on the line at `time`. */
 async function getHandlePosition(phone, time) {
   // A slot's last child is the cell beside its time label.
@@ -44,5 +57,6 @@ module.exports = {
   getHandlePosition,
   openDeskBookings,
   openRoomDay,
+  tapAtOffset,
   tapRange,
 };
